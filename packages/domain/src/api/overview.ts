@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { challengeSchema } from '../challenges/challenge.ts';
+import { coachingTipSchema } from '../coaching/coachingTip.ts';
+import { profileSchema } from '../people/profile.ts';
+import { vehicleSchema } from '../vehicles/vehicle.ts';
+
+/** All that the app keeps of an account besides its trips, in one reply with one ETag. */
+export const overviewSchema = z.object({
+  profile: profileSchema,
+  vehicles: z.array(vehicleSchema),
+  challenges: z.array(challengeSchema),
+  tips: z.array(coachingTipSchema),
+});
+export type Overview = z.infer<typeof overviewSchema>;

@@ -1,0 +1,26 @@
+import type { AccelSeries } from '../samples/samples.ts';
+
+/** Events are judged on one-second means, for which ten values a second are enough. */
+export const ACCEL_STEP_MS = 100;
+
+/** One mean for each tenth of a second that has readings, stamped with its middle. */
+export function accelMeans(accel: AccelSeries): AccelSeries {
+  const means: AccelSeries = { t: [], x: [], y: [], z: [] };
+  let index = 0;
+  while (index < accel.t.length) {
+    const step = Math.floor(accel.t[index] / ACCEL_STEP_MS);
+    const sum = { x: 0, y: 0, z: 0, count: 0 };
+    do {
+      sum.x += accel.x[index];
+      sum.y += accel.y[index];
+      sum.z += accel.z[index];
+      sum.count += 1;
+      index += 1;
+    } while (Math.floor(accel.t[index] / ACCEL_STEP_MS) === step);
+    means.t.push((step + 0.5) * ACCEL_STEP_MS);
+    means.x.push(sum.x / sum.count);
+    means.y.push(sum.y / sum.count);
+    means.z.push(sum.z / sum.count);
+  }
+  return means;
+}

@@ -1,0 +1,109 @@
+import { gunzipSync, strFromU8 } from 'fflate';
+import {
+  ACTIVITY_TYPES,
+  AUDIO_ROUTES,
+  type AccelSeries,
+  type ActivityReading,
+  type GpsFix,
+  type Samples,
+  type ScreenState,
+} from '../samples/samples.ts';
+import { chunkSchema, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
+
+/** Its message names the cause and never quotes a sample, so it is safe to log and to send. */
+export class InvalidChunkError extends Error {
+  override name = 'InvalidChunkError';
+}
+
+/** For bytes that we packed ourselves. Inflate an upload under a size limit, then use `parseChunk`. */
+export function unpackChunk(packed: Uint8Array): Samples {
+  return parseChunk(strFromU8(gunzipSync(packed)));
+}
+
+export function parseChunk(json: string): Samples {
+  const { data: chunk, error } = chunkSchema.safeParse(parseJson(json));
+  if (error) {
+    const [{ path, message }] = error.issues;
+    throw new InvalidChunkError(`${path.join('.') || 'chunk'}: ${message}`);
+  }
+  return {
+    gps: decodeGps(chunk.gps),
+    accel: decodeAccel(chunk.accel),
+    screen: decodeScreen(chunk.screen),
+    activity: decodeActivity(chunk.activity),
+  };
+}
+
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    // The parser's own message quotes the text around the fault, which may be a position.
+    throw new InvalidChunkError('chunk: not valid JSON');
+  }
+}
+
+function decodeGps(columns: Chunk['gps']): GpsFix[] {
+  const lat = fromColumn(columns.lat, STEPS_PER_UNIT.degreeOfPosition);
+  const lon = fromColumn(columns.lon, STEPS_PER_UNIT.degreeOfPosition);
+  const speed = fromColumn(columns.speed, STEPS_PER_UNIT.speedMps);
+  const heading = fromColumn(columns.heading, STEPS_PER_UNIT.headingDeg);
+  const accuracy = fromColumn(columns.accuracy, STEPS_PER_UNIT.accuracyM);
+  if (
+    lat.some((degrees) => Math.abs(degrees) > 90) ||
+    lon.some((degrees) => Math.abs(degrees) > 180)
+  ) {
+    throw new InvalidChunkError('gps: a position is not on Earth');
+  }
+  return fromColumn(columns.t).map((t, row) => ({
+    t,
+    lat: lat[row],
+    lon: lon[row],
+    speedMps: knownOrNull(speed[row]),
+    headingDeg: knownOrNull(heading[row]),
+    accuracyM: knownOrNull(accuracy[row]),
+  }));
+}
+
+function decodeAccel(columns: Chunk['accel']): AccelSeries {
+  return {
+    t: fromColumn(columns.t),
+    x: fromColumn(columns.x, STEPS_PER_UNIT.accelMps2),
+    y: fromColumn(columns.y, STEPS_PER_UNIT.accelMps2),
+    z: fromColumn(columns.z, STEPS_PER_UNIT.accelMps2),
+  };
+}
+
+function decodeScreen(columns: Chunk['screen']): ScreenState[] {
+  const unlocked = fromColumn(columns.unlocked);
+  const inCall = fromColumn(columns.inCall);
+  const audioRoute = fromColumn(columns.audioRoute);
+  return fromColumn(columns.t).map((t, row) => ({
+    t,
+    unlocked: unlocked[row] === UNKNOWN ? null : unlocked[row] === 1,
+    inCall: inCall[row] === 1,
+    audioRoute: AUDIO_ROUTES[audioRoute[row]] ?? 'unknown',
+  }));
+}
+
+function decodeActivity(columns: Chunk['activity']): ActivityReading[] {
+  const type = fromColumn(columns.type);
+  const confidence = fromColumn(columns.confidence);
+  return fromColumn(columns.t).map((t, row) => ({
+    t,
+    type: ACTIVITY_TYPES[type[row]] ?? 'unknown',
+    confidence: confidence[row],
+  }));
+}
+
+function fromColumn(differences: number[], stepsPerUnit = 1): number[] {
+  let steps = 0;
+  return differences.map((difference) => {
+    steps += difference;
+    return steps / stepsPerUnit;
+  });
+}
+
+function knownOrNull(value: number): number | null {
+  return value < 0 ? null : value;
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { lineOfText } from '../api/text.ts';
+import { instantSchema } from '../time/calendar.ts';
+
+export const ROLES = ['driver', 'manager'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const COMPANY_STATUSES = ['active', 'suspended'] as const;
+export type CompanyStatus = (typeof COMPANY_STATUSES)[number];
+
+export const DISPLAY_NAME_LENGTH = { min: 1, max: 80 };
+export const ALIAS_LENGTH = { min: 1, max: 30 };
+
+export const profileSchema = z.object({
+  id: z.uuid(),
+  email: z.string(),
+  displayName: z.string(),
+  alias: z.string().nullable(),
+  role: z.enum(ROLES),
+  company: z.object({
+    id: z.uuid(),
+    name: z.string(),
+    status: z.enum(COMPANY_STATUSES),
+    timeZone: z.string(),
+  }),
+  leaderboardOptOut: z.boolean(),
+  autoDetect: z.boolean(),
+  notificationsOn: z.boolean(),
+  onboardedAt: instantSchema.nullable(),
+  deletionRequestedAt: instantSchema.nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const displayNameSchema = lineOfText(DISPLAY_NAME_LENGTH);
+export const aliasSchema = lineOfText(ALIAS_LENGTH);
+
+export const profileChangesSchema = z
+  .object({
+    displayName: displayNameSchema,
+    alias: aliasSchema.nullable(),
+    leaderboardOptOut: z.boolean(),
+    autoDetect: z.boolean(),
+    notificationsOn: z.boolean(),
+    onboardedAt: instantSchema,
+  })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+
+export const deletionReplySchema = z.object({ deletionRequestedAt: instantSchema });

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { addDays, isoDateSchema, type IsoDate } from '../time/calendar.ts';
+import { scoreSchema } from '../trips/trip.ts';
+import { tripTotals, tripTotalsSchema, type TripFigures } from './tripTotals.ts';
+
+export const TREND_WEEKS = 12;
+
+export const weeklyStatSchema = tripTotalsSchema.extend({ weekStart: isoDateSchema });
+export type WeeklyStat = z.infer<typeof weeklyStatSchema>;
+
+export const FLEET_MIN_DRIVERS = 5;
+
+/** Whole weeks, oldest first. A score is null where fewer than five drivers contributed to it. */
+export const fleetAveragesSchema = z.object({
+  weeks: z.array(
+    z.object({ weekStart: isoDateSchema, safetyScore: scoreSchema, distractionScore: scoreSchema }),
+  ),
+});
+export type FleetAverages = z.infer<typeof fleetAveragesSchema>;
+
+/** The Mondays of the twelve weeks that end with the given one, oldest first. */
+export function trendWeeks(lastWeekStart: IsoDate): IsoDate[] {
+  return Array.from({ length: TREND_WEEKS }, (_week, index) =>
+    addDays(lastWeekStart, (index + 1 - TREND_WEEKS) * 7),
+  );
+}
+
+export function weeklyStats(
+  trips: (TripFigures & { weekStart: IsoDate })[],
+  weekStarts: IsoDate[],
+): WeeklyStat[] {
+  return weekStarts.map((weekStart) => ({
+    weekStart,
+    ...tripTotals(trips.filter((trip) => trip.weekStart === weekStart)),
+  }));
+}

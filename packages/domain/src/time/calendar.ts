@@ -1,0 +1,52 @@
+import { Temporal } from 'temporal-polyfill';
+import { z } from 'zod';
+
+/** A day with no zone, as `2027-01-04`. These sort and compare as plain strings. */
+export type IsoDate = string;
+
+const SATURDAY = 6;
+
+export const isoDateSchema = z.iso.date().refine(isInSupportedYears, 'year_out_of_range');
+export const instantSchema = z.iso.datetime().refine(isInSupportedYears, 'year_out_of_range');
+export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'unknown_time_zone');
+
+export function localDate(epochMs: number, timeZone: string): IsoDate {
+  return Temporal.Instant.fromEpochMilliseconds(Math.floor(epochMs))
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDate()
+    .toString();
+}
+
+/** The first moment of a day in a zone, in Unix milliseconds. */
+export function startOfDay(date: IsoDate, timeZone: string): number {
+  return Temporal.PlainDate.from(date).toZonedDateTime(timeZone).epochMilliseconds;
+}
+
+export function addDays(date: IsoDate, days: number): IsoDate {
+  return Temporal.PlainDate.from(date).add({ days }).toString();
+}
+
+export function daysBetween(from: IsoDate, to: IsoDate): number {
+  return Temporal.PlainDate.from(from).until(to).days;
+}
+
+export function mondayOf(date: IsoDate): IsoDate {
+  return addDays(date, 1 - Temporal.PlainDate.from(date).dayOfWeek);
+}
+
+export function isWeekend(date: IsoDate): boolean {
+  return Temporal.PlainDate.from(date).dayOfWeek >= SATURDAY;
+}
+
+function isInSupportedYears(text: string): boolean {
+  return text >= '1970' && text < '2200';
+}
+
+function isTimeZone(name: string): boolean {
+  try {
+    new Temporal.ZonedDateTime(0n, name);
+    return true;
+  } catch {
+    return false;
+  }
+}

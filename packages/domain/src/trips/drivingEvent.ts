@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { instantSchema } from '../time/calendar.ts';
+
+export const SAFETY_EVENT_TYPES = ['harsh_brake', 'harsh_accel', 'harsh_turn', 'speeding'] as const;
+export const PHONE_EVENT_TYPES = ['phone_handling', 'call'] as const;
+export const EVENT_TYPES = [...SAFETY_EVENT_TYPES, ...PHONE_EVENT_TYPES] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+
+export const INTENSITIES = ['low', 'medium', 'high'] as const;
+export type Intensity = (typeof INTENSITIES)[number];
+
+export const drivingEventSchema = z.object({
+  id: z.string(),
+  type: z.enum(EVENT_TYPES),
+  at: instantSchema,
+  /** Null where GPS had no position, and once the company's retention period has passed. */
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  /** Null where GPS had no speed, as in a tunnel. */
+  speedKmh: z.number().nullable(),
+  intensity: z.enum(INTENSITIES),
+  durationSec: z.number().nullable(),
+  /** Harsh events only. */
+  peakG: z.number().nullable(),
+  /** Speeding only. */
+  limitKmh: z.number().nullable(),
+  /** The points that this event took from its score, before the score stops at zero. */
+  cost: z.number(),
+});
+export type DrivingEvent = z.infer<typeof drivingEventSchema>;

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { instantSchema, isoDateSchema } from '../time/calendar.ts';
+import { drivingEventSchema, EVENT_TYPES } from './drivingEvent.ts';
+
+export const TRIP_STATUSES = [
+  'recording',
+  'pending_upload',
+  'analysing',
+  'scored',
+  'excluded',
+  'failed',
+] as const;
+export type TripStatus = (typeof TRIP_STATUSES)[number];
+
+export const EXCLUDED_REASONS = ['passenger', 'transit', 'other'] as const;
+export type ExcludedReason = (typeof EXCLUDED_REASONS)[number];
+
+export const WEATHERS = ['clear', 'rain', 'snow', 'fog', 'unknown'] as const;
+export type Weather = (typeof WEATHERS)[number];
+
+export const TRAFFICS = ['fluid', 'dense', 'unknown'] as const;
+export type Traffic = (typeof TRAFFICS)[number];
+
+/** Null means "not measured", which is never shown or averaged as a number. */
+export const scoreSchema = z.number().min(0).max(10).nullable();
+
+const shareSchema = z.number().min(0).max(1);
+
+/** What lies behind a trip's two scores. */
+export const scoreDetailsSchema = z.object({
+  subScores: z.record(z.enum(EVENT_TYPES), scoreSchema),
+  /** Uncapped, so that progress shows while the safety score is still zero. */
+  weightedEventsPer100Km: z.number().nullable(),
+  phoneUseMin: z.number().nullable(),
+  unlocks: z.int().nullable(),
+  /** The share of the trip's time in which a sensor could see harsh driving. */
+  measuredShare: shareSchema,
+  /** The share of the trip's distance on roads with a known limit. */
+  knownLimitShare: shareSchema,
+});
+export type ScoreDetails = z.infer<typeof scoreDetailsSchema>;
+
+export const tripSchema = z.object({
+  id: z.uuid(),
+  vehicleId: z.uuid().nullable(),
+  startAt: instantSchema,
+  endAt: instantSchema,
+  timeZone: z.string(),
+  /** The Monday of the week in which the trip began, in its own zone. */
+  weekStart: isoDateSchema,
+  distanceKm: z.number(),
+  durationMin: z.number(),
+  status: z.enum(TRIP_STATUSES),
+  excludedReason: z.enum(EXCLUDED_REASONS).nullable(),
+  safetyScore: scoreSchema,
+  distractionScore: scoreSchema,
+  /** Null until the trip has been analysed. */
+  details: scoreDetailsSchema.nullable(),
+  isNight: z.boolean(),
+  isWeekend: z.boolean(),
+  weather: z.enum(WEATHERS),
+  traffic: z.enum(TRAFFICS),
+  /** An encoded polyline of precision 5. Empty before analysis and after the retention period. */
+  routePolyline: z.string(),
+  events: z.array(drivingEventSchema),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+export const tripPageSchema = z.object({
+  trips: z.array(tripSchema),
+  deletedTripIds: z.array(z.uuid()),
+  /** Opaque. Send it as `since` to get what changed afterwards. */
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+export type TripPage = z.infer<typeof tripPageSchema>;

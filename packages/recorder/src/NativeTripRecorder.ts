@@ -1,0 +1,97 @@
+import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
+
+/** Kept natively, so that detection goes on after a restart with no JavaScript running. */
+export type DetectionSettings = {
+  userId: string;
+  vehicleId: string;
+  deviceModel: string;
+  deviceOs: string;
+  /** What the app's database leaves of the storage limit. Recording pauses at this size. */
+  journalLimitBytes: number;
+  /** Whether a missing permission raises a daily reminder. */
+  remindersOn: boolean;
+  texts: NotificationTexts;
+};
+
+export type NotificationTexts = {
+  recordingChannel: string;
+  probingTitle: string;
+  recordingTitle: string;
+  recordingBody: string;
+  reminderChannel: string;
+  reminderTitle: string;
+  reminderBody: string;
+  storageFullTitle: string;
+  storageFullBody: string;
+};
+
+export type RecorderStatus = {
+  state: 'off' | 'idle' | 'probing' | 'recording';
+  /** Why detection is not working although it was started. */
+  problem: 'none' | 'permission_missing' | 'wake_up_failed' | 'storage_full';
+  journalBytes: number;
+};
+
+export type TripStarted = {
+  tripId: string;
+  userId: string;
+  vehicleId: string;
+  /** Unix milliseconds. */
+  startAt: number;
+  timeZone: string;
+  deviceModel: string;
+  deviceOs: string;
+};
+
+/** `seq` counts from zero. */
+export type ChunkReady = { tripId: string; seq: number };
+
+export type TripEnded = { tripId: string; endAt: number; chunkCount: number };
+
+/** One event that waits to be acknowledged. It has exactly one of the three bodies. */
+export type OutboxEntry = {
+  id: string;
+  tripStarted?: TripStarted;
+  chunkReady?: ChunkReady;
+  tripEnded?: TripEnded;
+};
+
+export interface Spec extends TurboModule {
+  /** Safe to repeat. New settings apply from the next trip; another user ends the current one. */
+  startDetection(settings: DetectionSettings): Promise<void>;
+  /** Switches every sensor and wake-up off. A trip in progress ends, and is kept. */
+  stopDetection(): Promise<void>;
+  getStatus(): Promise<RecorderStatus>;
+
+  /** One user's events that are not yet acknowledged, oldest first. */
+  readOutbox(userId: string): Promise<OutboxEntry[]>;
+  /** A chunk's decrypted journal records, in base64. */
+  readChunk(tripId: string, seq: number): Promise<string>;
+  /** Drops the event, and the samples of a `chunkReady`. Safe to repeat. */
+  acknowledge(entryId: string): Promise<void>;
+  /** Erases all that the journal holds for one user. */
+  eraseUser(userId: string): Promise<void>;
+
+  /**
+   * Ends the background time that the system gave for a sync. While work is left, the system is
+   * asked to wake the app again when there is a network.
+   */
+  reportSyncFinished(isWorkLeft: boolean): void;
+  /** A native timer, because JavaScript's can stall in the background. */
+  delay(milliseconds: number): Promise<void>;
+
+  /** A lower-case version 4 UUID. React Native has no secure random source of its own. */
+  randomUuid(): string;
+  /** 32 secure random bytes, in hexadecimal. */
+  randomKey(): string;
+
+  // An event with no listener is dropped, so these three only say that the outbox has news.
+  readonly tripStarted: CodegenTypes.EventEmitter<TripStarted>;
+  readonly chunkReady: CodegenTypes.EventEmitter<ChunkReady>;
+  readonly tripEnded: CodegenTypes.EventEmitter<TripEnded>;
+  readonly statusChanged: CodegenTypes.EventEmitter<RecorderStatus>;
+  /** The system has given background time. Answer with `reportSyncFinished`. */
+  readonly syncRequested: CodegenTypes.EventEmitter<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('TripRecorder');

@@ -1,0 +1,10 @@
+export type {
+  ChunkReady,
+  DetectionSettings,
+  NotificationTexts,
+  OutboxEntry,
+  Spec as Recorder,
+  RecorderStatus,
+  TripEnded,
+  TripStarted,
+} from './NativeTripRecorder.ts';

@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    setupFiles: [import.meta.dirname + '/tools/seedPropertyTests.js'],
+    // Long enough for a busy two-core machine. No test measures time.
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'packages', include: ['{packages,tools}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'api', include: ['apps/api/**/*.test.ts'] } },
+    ],
+  },
+});
