@@ -1,0 +1,7 @@
+import type { ColumnType } from 'kysely';
+
+/** A `timestamptz`. It is read as ISO 8601 text in UTC, the form that replies use. */
+export type Instant = ColumnType<string, Date | string, Date | string>;
+
+/** A `jsonb`. It is written as text, because pg would send a list as a PostgreSQL array. */
+export type Json<Value> = ColumnType<Value, string, string>;

@@ -1,0 +1,31 @@
+export const peopleMigration = `
+  create table companies (
+    id uuid primary key default gen_random_uuid(),
+    name text not null,
+    status text not null default 'active' check (status in ('active', 'suspended')),
+    time_zone text not null,
+    created_at timestamptz not null default now()
+  );
+
+  create table users (
+    id uuid primary key default gen_random_uuid(),
+    company_id uuid not null references companies,
+    email text not null unique,
+    display_name text not null,
+    alias text,
+    role text not null check (role in ('driver', 'manager')),
+    status text not null default 'active' check (status in ('active', 'deactivated')),
+    leaderboard_opt_out boolean not null default false,
+    auto_detect boolean not null default true,
+    notifications_on boolean not null default true,
+    onboarded_at timestamptz,
+    trip_revision bigint not null default 0,
+    created_at timestamptz not null default now()
+  );
+  create index on users (company_id);
+
+  create table erased_users (
+    id uuid primary key,
+    erased_at timestamptz not null
+  );
+`;

@@ -1,0 +1,69 @@
+import { createHash, randomBytes } from 'node:crypto';
+import pg from 'pg';
+import { pino } from 'pino';
+import { devDatabaseUrl, siblingDatabaseUrl } from '../dev/databaseUrl.ts';
+import { openDatabase } from '../src/db/database.ts';
+import { migrate } from '../src/db/migrate.ts';
+import { MIGRATIONS } from '../src/db/migrations.ts';
+
+const MAX_CONNECTIONS = 6;
+
+export const testLog = pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' });
+
+/** A database of the caller's own. `drop()` closes and removes it. */
+export async function createTestDatabase({ migrated = true } = {}) {
+  const name = `fleet_test_${randomBytes(8).toString('hex')}`;
+  await onServer(async (server) => {
+    const template = migrated ? await migratedTemplate(server) : 'template0';
+    await server.query(`create database ${name} template ${template}`);
+  });
+  const database = open(name);
+  async function drop() {
+    await database.pool.end();
+    await onServer((server) => server.query(`drop database ${name} with (force)`));
+  }
+  return { ...database, url: urlOf(name), drop };
+}
+
+/** Named after the migrations, so that checkouts with different ones can share a server. */
+async function migratedTemplate(server: pg.Client) {
+  const digest = createHash('sha256').update(JSON.stringify(MIGRATIONS)).digest('hex');
+  const template = `fleet_template_${digest.slice(0, 16)}`;
+  await server.query('select pg_advisory_lock(hashtext($1))', [template]);
+  const found = await server.query('select from pg_database where datname = $1', [template]);
+  if (found.rowCount === 0) await buildTemplate(server, template);
+  await server.query('select pg_advisory_unlock_all()');
+  return template;
+}
+
+/** It gets its name last, so that an interrupted build is never taken for a whole one. */
+async function buildTemplate(server: pg.Client, template: string) {
+  const draft = `${template}_draft`;
+  await server.query(`drop database if exists ${draft} with (force)`);
+  await server.query(`create database ${draft} template template0`);
+  const database = open(draft);
+  await migrate(database).finally(() => database.pool.end());
+  await server.query(`alter database ${draft} rename to ${template}`);
+}
+
+async function onServer(work: (server: pg.Client) => Promise<unknown>) {
+  const server = new pg.Client(urlOf('postgres'));
+  await server.connect().catch((cause) => {
+    const address = `${server.host}:${server.port}`;
+    throw new Error(`Cannot use PostgreSQL at ${address}: start it, or set DATABASE_URL.`, {
+      cause,
+    });
+  });
+  await work(server).finally(() => server.end());
+}
+
+function open(name: string) {
+  return openDatabase(
+    { connectionString: urlOf(name), max: MAX_CONNECTIONS, options: '-c synchronous_commit=off' },
+    testLog,
+  );
+}
+
+function urlOf(name: string) {
+  return siblingDatabaseUrl(devDatabaseUrl(), name);
+}

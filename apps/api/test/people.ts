@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import type { Db } from '../src/db/database.ts';
+import type { CompanyRow, UserRow } from '../src/people/tables.ts';
+
+export function addCompany(db: Db, fields: Partial<CompanyRow> = {}) {
+  return db
+    .insertInto('companies')
+    .values({ name: 'Acme Deliveries', timeZone: 'Europe/London', ...fields })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** An onboarded driver, in a company of their own unless `companyId` is given. */
+export async function addDriver(db: Db, fields: Partial<UserRow> = {}) {
+  return db
+    .insertInto('users')
+    .values({
+      email: `${randomUUID()}@acme.example`,
+      displayName: 'Dana Driver',
+      role: 'driver',
+      onboardedAt: '2026-01-01T09:00:00.000Z',
+      ...fields,
+      companyId: fields.companyId ?? (await addCompany(db)).id,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function addManager(db: Db, fields: Partial<UserRow> = {}) {
+  return addDriver(db, { displayName: 'Morgan Manager', role: 'manager', ...fields });
+}

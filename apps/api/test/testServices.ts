@@ -1,0 +1,19 @@
+import { fixedContextSource } from '../dev/fixedContextSource.ts';
+import type { Database } from '../src/db/database.ts';
+import type { Services } from '../src/services.ts';
+import { testLog } from './createTestDatabase.ts';
+
+/** The real database, and a stand-in for each other service. */
+export async function testServices(
+  { db, pool }: Database,
+  overrides: Partial<Services> = {},
+): Promise<Services> {
+  return {
+    db,
+    pool,
+    now: () => new Date(),
+    log: testLog,
+    contextSource: fixedContextSource,
+    ...overrides,
+  };
+}
