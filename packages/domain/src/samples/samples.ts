@@ -26,6 +26,9 @@ export interface AccelSeries {
   z: number[];
 }
 
+/** Standard gravity. */
+export const MPS2_PER_G = 9.80665;
+
 // Chunks store positions in these two lists: add values at the end only.
 export const AUDIO_ROUTES = ['unknown', 'earpiece', 'speaker', 'hands_free'] as const;
 export const ACTIVITY_TYPES = ['unknown', 'still', 'walking', 'cycling', 'driving'] as const;

@@ -1,0 +1,2 @@
+export * from './analyseTrip.ts';
+export type { SpeedLimit } from './context/speedLimit.ts';
