@@ -1,10 +1,19 @@
 import type { Logger } from 'pino';
+import type { SigningKeys } from './auth/signingKeys.ts';
 import type { TripContextSource } from './context/TripContextSource.ts';
 import type { Database } from './db/database.ts';
+import type { SendMail } from './mail/smtpSender.ts';
 
 /** All that the API and the worker take from outside. An entry point hands it in. */
 export interface Services extends Database {
   now: () => Date;
   log: Logger;
   contextSource: TripContextSource;
+  sendMail: SendMail;
+  /** The origin at which phones reach the API, which is also the issuer of its tokens. */
+  publicUrl: string;
+  signingKeys: SigningKeys;
+  newSignInCode: () => string;
+  /** Where sign-in may return to, besides the phone app. */
+  extraRedirectUrls: string[];
 }

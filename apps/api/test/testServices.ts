@@ -2,6 +2,7 @@ import { fixedContextSource } from '../dev/fixedContextSource.ts';
 import type { Database } from '../src/db/database.ts';
 import type { Services } from '../src/services.ts';
 import { testLog } from './createTestDatabase.ts';
+import { signInStandIn } from './signInStandIn.ts';
 
 /** The real database, and a stand-in for each other service. */
 export async function testServices(
@@ -14,6 +15,7 @@ export async function testServices(
     now: () => new Date(),
     log: testLog,
     contextSource: fixedContextSource,
+    ...signInStandIn(),
     ...overrides,
   };
 }

@@ -1,0 +1,49 @@
+import type { AccountRefusal, Role, TokenClaims } from '@fleet/domain';
+import type { Db } from '../db/database.ts';
+
+export interface Account {
+  id: string;
+  email: string;
+  companyId: string;
+  role: Role;
+}
+
+export type AccountCheck = { account: Account } | { refusal: AccountRefusal };
+
+/** Whether the user that a token names may still use the service. */
+export async function checkAccountById(db: Db, id: string): Promise<AccountCheck> {
+  const check = await checkAccount(db, 'users.id', id);
+  if (check) return check;
+  const marker = await db.selectFrom('erasedUsers').select('id').where('id', '=', id).execute();
+  // A phone wipes itself on `account_deleted`. A user who is merely absent, as after restoring an
+  // old backup, must keep their unsent trips.
+  return { refusal: marker.length > 0 ? 'account_deleted' : 'account_inactive' };
+}
+
+/** Undefined for an address that no company has registered. */
+export function checkAccountByEmail(db: Db, email: string): Promise<AccountCheck | undefined> {
+  return checkAccount(db, 'users.email', email);
+}
+
+export function tokenClaims({ id, email, companyId, role }: Account): TokenClaims {
+  return { sub: id, email, companyId, roles: [role] };
+}
+
+async function checkAccount(
+  db: Db,
+  column: 'users.id' | 'users.email',
+  value: string,
+): Promise<AccountCheck | undefined> {
+  const row = await db
+    .selectFrom('users')
+    .innerJoin('companies', 'companies.id', 'users.companyId')
+    .select(['users.id', 'email', 'companyId', 'role', 'users.status'])
+    .select('companies.status as companyStatus')
+    .where(column, '=', value)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { status, companyStatus, ...account } = row;
+  if (companyStatus !== 'active') return { refusal: 'company_suspended' };
+  if (status !== 'active') return { refusal: 'account_inactive' };
+  return { account };
+}
