@@ -1,3 +1,4 @@
+export { decodeJournalChunk, InvalidJournalChunkError } from './decodeJournalChunk.ts';
 export type {
   ChunkReady,
   DetectionSettings,
