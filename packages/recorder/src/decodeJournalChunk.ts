@@ -100,3 +100,20 @@ function readAccelRun(view: DataView, offset: number, firstAt: number, accel: Ac
   }
   return end;
 }
+
+function readScreen(view: DataView, offset: number, t: number): ScreenState {
+  return {
+    t,
+    unlocked: UNLOCKED_VALUES[view.getUint8(offset)] ?? null,
+    inCall: view.getUint8(offset + 1) === 1,
+    audioRoute: AUDIO_ROUTES[view.getUint8(offset + 2)] ?? 'unknown',
+  };
+}
+
+function readActivity(view: DataView, offset: number, t: number): ActivityReading {
+  return {
+    t,
+    type: ACTIVITY_TYPES[view.getUint8(offset)] ?? 'unknown',
+    confidence: view.getUint8(offset + 1),
+  };
+}
