@@ -1,0 +1,63 @@
+import type { GpsFix } from '../samples/samples.ts';
+import { MINUTE_MS, SECOND_MS } from '../time/units.ts';
+import { offsetMetres, RADIANS_PER_DEGREE } from './position.ts';
+import { TOP_SPEED_MPS } from './trackPoint.ts';
+
+/** How far a good fix can lie from where the one before it points. */
+const POSITION_SLACK_M = 25;
+/** Brisk driving between two fixes, which takes the vehicle off that course. */
+const UNSEEN_MPS2 = 3;
+/** A signal reflected by a building misleads a moving receiver for a few seconds at most. */
+const FIXES_TO_CONFIRM = 5;
+/** Anywhere is within reach after a long silence, so a fix then needs others to confirm it. */
+const LONGEST_SILENCE_MS = 10 * MINUTE_MS;
+/** A phone opens with the last position it knew. It stands out by the wait that follows it. */
+const STALE_WAIT_RATIO = 20;
+
+/**
+ * Keeps each fix that follows from the last one kept. One that does not is believed only when
+ * enough fixes in a row follow from it instead. Takes fixes in time order.
+ */
+export function dropStrays(fixes: GpsFix[]): GpsFix[] {
+  const kept: GpsFix[] = [];
+  let doubted: GpsFix[] = [];
+  for (const fix of opensStale(fixes) ? fixes.slice(1) : fixes) {
+    if (continues(kept, fix)) {
+      kept.push(fix);
+      doubted = [];
+    } else {
+      doubted = continues(doubted, fix) ? [...doubted, fix] : [fix];
+    }
+    if (doubted.length === FIXES_TO_CONFIRM) {
+      kept.push(...doubted);
+      doubted = [];
+    }
+  }
+  return kept.length > 0 ? kept : doubted;
+}
+
+function opensStale(fixes: GpsFix[]): boolean {
+  const [first, second, third] = fixes;
+  return fixes.length > 2 && second.t - first.t > STALE_WAIT_RATIO * (third.t - second.t);
+}
+
+function continues(run: GpsFix[], fix: GpsFix): boolean {
+  if (run.length === 0) return false;
+  const last = run[run.length - 1];
+  if (fix.t - last.t > LONGEST_SILENCE_MS) return false;
+
+  const seconds = (fix.t - last.t) / SECOND_MS;
+  const { east, north } = offsetMetres(last, fix);
+  if (Math.hypot(east, north) > POSITION_SLACK_M + TOP_SPEED_MPS * seconds) return false;
+
+  // Some phones report an unknown speed as 0, so 0 points nowhere.
+  const { speedMps, headingDeg } = last.speedMps ? last : fix;
+  if (!speedMps) return true;
+  const expectedM = speedMps * seconds;
+  const heading = headingDeg === null ? Math.atan2(east, north) : headingDeg * RADIANS_PER_DEGREE;
+  const offCourseM = Math.hypot(
+    east - expectedM * Math.sin(heading),
+    north - expectedM * Math.cos(heading),
+  );
+  return offCourseM <= POSITION_SLACK_M + (UNSEEN_MPS2 * seconds ** 2) / 2;
+}
