@@ -1,0 +1,178 @@
+import {
+  challengeSchema,
+  CHUNK_CONTENT_TYPE,
+  chunkReceiptSchema,
+  coachingTipSchema,
+  deletedReplySchema,
+  deletionReplySchema,
+  fleetAveragesSchema,
+  leaderboardSchema,
+  mapTokenSchema,
+  overviewSchema,
+  profileSchema,
+  tripPageSchema,
+  tripSchema,
+  tripStatusReplySchema,
+  vehicleSchema,
+  type Challenge,
+  type ChallengeForm,
+  type CoachingTip,
+  type ExcludedReason,
+  type FleetAverages,
+  type Leaderboard,
+  type MapToken,
+  type Overview,
+  type Profile,
+  type ProfileChanges,
+  type Trip,
+  type TripEnd,
+  type TripPage,
+  type Vehicle,
+  type VehicleForm,
+} from '@fleet/domain';
+import type { z } from 'zod';
+import { readBody, type HttpRequest } from './http';
+import type { SignedInClient } from './SignedInClient';
+
+/** The routes of the Fleet API. Every reply is checked, also where its content is not needed. */
+export class FleetApi {
+  private readonly client: SignedInClient;
+
+  constructor(client: SignedInClient) {
+    this.client = client;
+  }
+
+  /** Null if nothing has changed since the reply that carried `knownEtag`. */
+  async getOverview(knownEtag?: string): Promise<{ overview: Overview; etag: string } | null> {
+    const headers = knownEtag ? { 'if-none-match': knownEtag } : undefined;
+    const reply = await this.client.send({ method: 'GET', path: '/me/overview', headers });
+    if (reply.status === 304) return null;
+    return { overview: readBody(reply, overviewSchema), etag: reply.etag ?? '' };
+  }
+
+  changeProfile(changes: ProfileChanges): Promise<Profile> {
+    return this.write('PATCH', '/me', profileSchema, changes);
+  }
+
+  async requestDeletion(): Promise<void> {
+    await this.write('POST', '/me/deletion', deletionReplySchema);
+  }
+
+  saveVehicle(id: string, form: VehicleForm): Promise<Vehicle> {
+    return this.write('PUT', `/vehicles/${id}`, vehicleSchema, form);
+  }
+
+  chooseDefaultVehicle(id: string): Promise<Vehicle> {
+    return this.write('PUT', `/vehicles/${id}/default`, vehicleSchema);
+  }
+
+  async deleteVehicle(id: string): Promise<void> {
+    await this.write('DELETE', `/vehicles/${id}`, deletedReplySchema);
+  }
+
+  async sendChunk(tripId: string, seq: number, packed: Uint8Array): Promise<void> {
+    const reply = await this.client.send({
+      method: 'POST',
+      path: `/trips/${tripId}/chunks?seq=${seq}`,
+      headers: { 'content-type': CHUNK_CONTENT_TYPE },
+      body: new Uint8Array(packed),
+    });
+    readBody(reply, chunkReceiptSchema);
+  }
+
+  async endTrip(id: string, end: TripEnd): Promise<void> {
+    await this.write('POST', `/trips/${id}/end`, tripStatusReplySchema, end);
+  }
+
+  getTrips(since?: string): Promise<TripPage> {
+    return this.read(
+      since ? `/trips?since=${encodeURIComponent(since)}` : '/trips',
+      tripPageSchema,
+    );
+  }
+
+  getTrip(id: string): Promise<Trip> {
+    return this.read(`/trips/${id}`, tripSchema);
+  }
+
+  assignVehicle(tripId: string, vehicleId: string): Promise<Trip> {
+    return this.write('PUT', `/trips/${tripId}/vehicle`, tripSchema, { vehicleId });
+  }
+
+  excludeTrip(id: string, reason: ExcludedReason): Promise<Trip> {
+    return this.write('PUT', `/trips/${id}/exclusion`, tripSchema, { reason });
+  }
+
+  includeTrip(id: string): Promise<Trip> {
+    return this.write('DELETE', `/trips/${id}/exclusion`, tripSchema);
+  }
+
+  retryTrip(id: string): Promise<Trip> {
+    return this.write('POST', `/trips/${id}/retry`, tripSchema);
+  }
+
+  async deleteTrip(id: string): Promise<void> {
+    await this.write('DELETE', `/trips/${id}`, deletedReplySchema);
+  }
+
+  createChallenge(id: string, form: ChallengeForm): Promise<Challenge> {
+    return this.write('POST', '/challenges', challengeSchema, { id, ...form });
+  }
+
+  updateChallenge(id: string, form: ChallengeForm): Promise<Challenge> {
+    return this.write('PUT', `/challenges/${id}`, challengeSchema, form);
+  }
+
+  async deleteDraftChallenge(id: string): Promise<void> {
+    await this.write('DELETE', `/challenges/${id}`, deletedReplySchema);
+  }
+
+  endChallenge(id: string): Promise<Challenge> {
+    return this.write('POST', `/challenges/${id}/end`, challengeSchema);
+  }
+
+  cancelChallenge(id: string): Promise<Challenge> {
+    return this.write('POST', `/challenges/${id}/cancel`, challengeSchema);
+  }
+
+  joinChallenge(id: string): Promise<Challenge> {
+    return this.write('PUT', `/challenges/${id}/entry`, challengeSchema);
+  }
+
+  leaveChallenge(id: string): Promise<Challenge> {
+    return this.write('DELETE', `/challenges/${id}/entry`, challengeSchema);
+  }
+
+  getLeaderboard(challengeId: string): Promise<Leaderboard> {
+    return this.read(`/challenges/${challengeId}/leaderboard`, leaderboardSchema);
+  }
+
+  getFleetAverages(): Promise<FleetAverages> {
+    return this.read('/fleet/averages', fleetAveragesSchema);
+  }
+
+  markTipRead(id: string): Promise<CoachingTip> {
+    return this.write('PUT', `/coaching/tips/${id}/read`, coachingTipSchema);
+  }
+
+  getMapToken(): Promise<MapToken> {
+    return this.read('/maps/token', mapTokenSchema);
+  }
+
+  private async read<Reply>(path: string, schema: z.ZodType<Reply>): Promise<Reply> {
+    return readBody(await this.client.send({ method: 'GET', path }), schema);
+  }
+
+  private async write<Reply>(
+    method: HttpRequest['method'],
+    path: string,
+    schema: z.ZodType<Reply>,
+    body?: object,
+  ): Promise<Reply> {
+    const json = body && {
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    };
+    return readBody(await this.client.send({ method, path, ...json }), schema);
+  }
+}

@@ -1,0 +1,35 @@
+import type { ErrorReply } from '@fleet/domain';
+
+/** No reply of ours came: no network, a timeout, or something else answered, like a captive portal. */
+export class UnreachableError extends Error {
+  override name = 'UnreachableError';
+}
+
+/** The session is over, and the app is already on its way to the sign-in screen. */
+export class SessionEndedError extends Error {
+  override name = 'SessionEndedError';
+}
+
+const STATUSES_WORTH_REPEATING = [401, 408, 429];
+
+/** The Fleet API itself answered with an error. */
+export class ApiError extends Error {
+  override name = 'ApiError';
+  readonly status: number;
+  readonly reply: ErrorReply;
+
+  constructor(status: number, reply: ErrorReply) {
+    super(`The Fleet API answered ${status} ${reply.code}`);
+    this.status = status;
+    this.reply = reply;
+  }
+}
+
+/** Whether sending the same request again would get the same answer. */
+export function isLastingRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    error.status < 500 &&
+    !STATUSES_WORTH_REPEATING.includes(error.status)
+  );
+}

@@ -1,0 +1,93 @@
+import type { Challenge, CoachingTip, Profile, Vehicle } from '@fleet/domain';
+import { Database, Model } from '@nozbe/watermelondb';
+import { Subject, switchMap, takeUntil, type Observable } from 'rxjs';
+import type { DatabaseFile } from '../runtime/services';
+import type {
+  BookmarkRow,
+  ChunkRow,
+  EditRow,
+  FleetAveragesRow,
+  LeaderboardRow,
+  NotificationRow,
+  RefusedEditRow,
+  RouteRow,
+  TripRow,
+} from './rows';
+import { schema } from './schema';
+import { fetchRecords, prepareRecords, Table, type Change } from './Table';
+
+// Rows are plain objects, so WatermelonDB's model classes need nothing but their table's name.
+const modelClasses = Object.keys(schema.tables).map(
+  (name) =>
+    class extends Model {
+      static override table = name;
+    },
+);
+
+/** One user's data on this phone. */
+export class LocalDatabase {
+  readonly trips: Table<TripRow>;
+  readonly routes: Table<RouteRow>;
+  readonly chunks: Table<ChunkRow>;
+  readonly edits: Table<EditRow>;
+  readonly profiles: Table<Profile>;
+  readonly vehicles: Table<Vehicle>;
+  readonly challenges: Table<Challenge>;
+  readonly leaderboards: Table<LeaderboardRow>;
+  readonly fleetAverages: Table<FleetAveragesRow>;
+  readonly tips: Table<CoachingTip>;
+  readonly notifications: Table<NotificationRow>;
+  readonly refusedEdits: Table<RefusedEditRow>;
+  readonly bookmarks: Table<BookmarkRow>;
+
+  private readonly file: DatabaseFile;
+  private readonly database: Database;
+  private readonly closing = new Subject<void>();
+
+  constructor(file: DatabaseFile) {
+    const database = new Database({ adapter: file.adapter, modelClasses });
+    this.file = file;
+    this.database = database;
+    this.trips = new Table(database.get('trips'));
+    this.routes = new Table(database.get('routes'));
+    this.chunks = new Table(database.get('chunks'));
+    this.edits = new Table(database.get('edits'));
+    this.profiles = new Table(database.get('profiles'));
+    this.vehicles = new Table(database.get('vehicles'));
+    this.challenges = new Table(database.get('challenges'));
+    this.leaderboards = new Table(database.get('leaderboards'));
+    this.fleetAverages = new Table(database.get('fleetAverages'));
+    this.tips = new Table(database.get('tips'));
+    this.notifications = new Table(database.get('notifications'));
+    this.refusedEdits = new Table(database.get('refusedEdits'));
+    this.bookmarks = new Table(database.get('bookmarks'));
+  }
+
+  /** No other write runs while `decide` reads. Its changes are stored all together or not at all. */
+  write(decide: () => Change[] | Promise<Change[]>): Promise<void> {
+    return this.database.write(async () => {
+      const changes = await decide();
+      const existing = await Promise.all(changes.map(fetchRecords));
+      await this.database.batch(
+        changes.flatMap((change, index) => prepareRecords(change, existing[index])),
+      );
+    });
+  }
+
+  /** Reads now, and again after each write to one of the tables. */
+  observe<Value>(tables: { name: string }[], read: () => Promise<Value>): Observable<Value> {
+    return this.database
+      .withChangesForTables(tables.map((table) => table.name))
+      .pipe(switchMap(read), takeUntil(this.closing));
+  }
+
+  sizeInBytes(): Promise<number> {
+    return this.file.sizeInBytes();
+  }
+
+  /** Waits for the writes that were asked for before it. */
+  close(): Promise<void> {
+    this.closing.next();
+    return this.database.write(() => this.file.close());
+  }
+}

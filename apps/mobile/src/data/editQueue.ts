@@ -1,0 +1,32 @@
+import { Q } from '@nozbe/watermelondb';
+import { editOverview } from './editOverview';
+import { isTripEdit } from './edits';
+import { editTrip } from './editTrip';
+import type { LocalDatabase } from './LocalDatabase';
+import { prepareSaveOverview, readOverview } from './overview';
+import type { EditRow } from './rows';
+import type { Change } from './Table';
+import { prepareEraseTrips } from './trips';
+
+export function readQueuedEdits(db: LocalDatabase): Promise<EditRow[]> {
+  return db.edits.list(Q.sortBy('position'));
+}
+
+/** Shows the edit at once, and queues it for the server in the same transaction. */
+export function queueEdit(db: LocalDatabase, made: Omit<EditRow, 'position'>): Promise<void> {
+  return db.write(async () => {
+    const [last] = await db.edits.list(Q.sortBy('position', Q.desc), Q.take(1));
+    const row = { ...made, position: last ? last.position + 1 : 0 };
+    return [db.edits.prepareSave([row]), ...(await prepareLocalEffect(db, row))];
+  });
+}
+
+async function prepareLocalEffect(db: LocalDatabase, row: EditRow): Promise<Change[]> {
+  if (isTripEdit(row.edit)) {
+    const { tripId } = row.edit;
+    const trip = editTrip(await db.trips.find(tripId), row);
+    return trip ? [db.trips.prepareSave([trip])] : prepareEraseTrips(db, [tripId]);
+  }
+  const overview = await readOverview(db);
+  return overview ? prepareSaveOverview(db, editOverview(overview, row)) : [];
+}

@@ -1,0 +1,23 @@
+import type { ExcludedReason, ProfileChanges, VehicleForm } from '@fleet/domain';
+
+/** A change that the driver can make offline. */
+export type Edit = AccountEdit | TripEdit;
+
+export type AccountEdit =
+  | { type: 'changeProfile'; changes: ProfileChanges }
+  | { type: 'requestDeletion' }
+  | { type: 'saveVehicle'; vehicleId: string; form: VehicleForm }
+  | { type: 'chooseDefaultVehicle'; vehicleId: string }
+  | { type: 'deleteVehicle'; vehicleId: string }
+  | { type: 'markTipRead'; tipId: string };
+
+export type TripEdit =
+  | { type: 'assignVehicle'; tripId: string; vehicleId: string }
+  | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason }
+  | { type: 'includeTrip'; tripId: string }
+  | { type: 'retryTrip'; tripId: string }
+  | { type: 'deleteTrip'; tripId: string };
+
+export function isTripEdit(edit: Edit): edit is TripEdit {
+  return 'tripId' in edit;
+}

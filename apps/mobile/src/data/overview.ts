@@ -1,0 +1,32 @@
+import type { Overview, Profile } from '@fleet/domain';
+import type { LocalDatabase } from './LocalDatabase';
+import type { Change } from './Table';
+
+/** Null until the first sync. */
+export async function readProfile(db: LocalDatabase): Promise<Profile | null> {
+  const [profile] = await db.profiles.list();
+  return profile ?? null;
+}
+
+export async function readOverview(db: LocalDatabase): Promise<Overview | null> {
+  const profile = await readProfile(db);
+  if (!profile) return null;
+  return {
+    profile,
+    vehicles: await db.vehicles.list(),
+    challenges: await db.challenges.list(),
+    tips: await db.tips.list(),
+  };
+}
+
+export async function prepareSaveOverview(
+  db: LocalDatabase,
+  overview: Overview,
+): Promise<Change[]> {
+  return [
+    db.profiles.prepareSave([overview.profile]),
+    await db.vehicles.prepareReplace(overview.vehicles),
+    await db.challenges.prepareReplace(overview.challenges),
+    await db.tips.prepareReplace(overview.tips),
+  ];
+}

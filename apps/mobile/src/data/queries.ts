@@ -1,0 +1,122 @@
+import type {
+  Challenge,
+  CoachingTip,
+  FleetAverages,
+  IsoDate,
+  Leaderboard,
+  Profile,
+  Vehicle,
+} from '@fleet/domain';
+import { Q } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
+import { isTripEdit } from './edits';
+import type { LocalDatabase } from './LocalDatabase';
+import { readProfile } from './overview';
+import type { RefusedEditRow, RouteRow, TripRow } from './rows';
+
+export interface ShownTrip extends TripRow {
+  /** False while the trip, or a change to it, has not reached the server. */
+  isSynced: boolean;
+}
+
+export function observeProfile(db: LocalDatabase): Observable<Profile | null> {
+  return db.observe([db.profiles], () => readProfile(db));
+}
+
+/** Oldest first, deleted ones included. */
+export function observeVehicles(db: LocalDatabase): Observable<Vehicle[]> {
+  return db.observe([db.vehicles], () => db.vehicles.list(Q.sortBy('createdAt')));
+}
+
+export function observeNewestTrips(db: LocalDatabase, count: number): Observable<ShownTrip[]> {
+  return db.observe([db.trips, db.edits], () =>
+    readShownTrips(db, Q.sortBy('startAt', Q.desc), Q.take(count)),
+  );
+}
+
+export function observeTrip(db: LocalDatabase, tripId: string): Observable<ShownTrip | null> {
+  return db.observe([db.trips, db.edits], async () => {
+    const [trip] = await readShownTrips(db, Q.where('id', tripId));
+    return trip ?? null;
+  });
+}
+
+/** Null before the upload, and when the route was dropped for room. */
+export function observeRoute(db: LocalDatabase, tripId: string): Observable<RouteRow | null> {
+  return db.observe([db.routes], () => db.routes.find(tripId));
+}
+
+export function observeTripsOfWeeks(
+  db: LocalDatabase,
+  firstWeek: IsoDate,
+  lastWeek: IsoDate,
+): Observable<TripRow[]> {
+  return db.observe([db.trips], () =>
+    db.trips.list(Q.where('weekStart', Q.gte(firstWeek)), Q.where('weekStart', Q.lte(lastWeek))),
+  );
+}
+
+export function observeFirstWeek(db: LocalDatabase): Observable<IsoDate | null> {
+  return db.observe([db.trips], async () => {
+    const [oldest] = await db.trips.list(Q.sortBy('weekStart'), Q.take(1));
+    return oldest?.weekStart ?? null;
+  });
+}
+
+export function observeScoredTripCount(db: LocalDatabase, since: string): Observable<number> {
+  return db.observe([db.trips], () =>
+    db.trips.count(Q.where('status', 'scored'), Q.where('startAt', Q.gte(since))),
+  );
+}
+
+export function observeUnsentTripCount(db: LocalDatabase): Observable<number> {
+  return db.observe([db.trips], () => db.trips.count(Q.where('upload', Q.notEq('done'))));
+}
+
+/** False on a new phone, where an empty list does not yet mean that there are no trips. */
+export function observeHasPulledTrips(db: LocalDatabase): Observable<boolean> {
+  return db.observe([db.bookmarks], async () => (await db.bookmarks.find('tripsCursor')) !== null);
+}
+
+/** Latest start first. */
+export function observeChallenges(db: LocalDatabase): Observable<Challenge[]> {
+  return db.observe([db.challenges], () => db.challenges.list(Q.sortBy('startDate', Q.desc)));
+}
+
+export function observeChallenge(
+  db: LocalDatabase,
+  challengeId: string,
+): Observable<Challenge | null> {
+  return db.observe([db.challenges], () => db.challenges.find(challengeId));
+}
+
+/** Null until it has been fetched once. */
+export function observeLeaderboard(
+  db: LocalDatabase,
+  challengeId: string,
+): Observable<Leaderboard | null> {
+  return db.observe([db.leaderboards], () => db.leaderboards.find(challengeId));
+}
+
+export function observeFleetAverages(db: LocalDatabase): Observable<FleetAverages | null> {
+  return db.observe([db.fleetAverages], () => db.fleetAverages.find('fleet'));
+}
+
+/** Newest first. */
+export function observeTips(db: LocalDatabase): Observable<CoachingTip[]> {
+  return db.observe([db.tips], () => db.tips.list(Q.sortBy('createdAt', Q.desc)));
+}
+
+export function observeRefusedEdits(db: LocalDatabase): Observable<RefusedEditRow[]> {
+  return db.observe([db.refusedEdits], () => db.refusedEdits.list());
+}
+
+async function readShownTrips(db: LocalDatabase, ...clauses: Q.Clause[]): Promise<ShownTrip[]> {
+  const trips = await db.trips.list(...clauses);
+  const edits = (await db.edits.list()).map((row) => row.edit);
+  const editedIds = new Set(edits.filter(isTripEdit).map((edit) => edit.tripId));
+  return trips.map((trip) => ({
+    ...trip,
+    isSynced: trip.upload === 'done' && !editedIds.has(trip.id),
+  }));
+}

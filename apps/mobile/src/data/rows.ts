@@ -1,0 +1,62 @@
+import type { DrivingEvent, FleetAverages, Leaderboard, Trip } from '@fleet/domain';
+import type { LocalNotification } from '../runtime/services';
+import type { Edit } from './edits';
+
+export interface TripRow extends Omit<Trip, 'routePolyline' | 'events'> {
+  /** `done` once the server has acknowledged the trip's end. Until then only this phone has it. */
+  upload: 'recording' | 'waiting' | 'refused' | 'done';
+  /** Kept until the upload is done. */
+  recordedWith: { deviceModel: string; deviceOs: string } | null;
+}
+
+/** The bulky part of a trip, under the trip's id. It may be dropped for room and fetched again. */
+export interface RouteRow {
+  id: string;
+  startAt: string;
+  polyline: string;
+  events: DrivingEvent[];
+}
+
+export interface ChunkRow {
+  id: string;
+  tripId: string;
+  tripStartAt: string;
+  seq: number;
+  packedBase64: string;
+  uploaded: boolean;
+}
+
+/** A change that the server has yet to hear of. Edits are sent in order of `position`. */
+export interface EditRow {
+  id: string;
+  position: number;
+  madeAt: string;
+  edit: Edit;
+}
+
+/** A change that the server turned down, kept until the driver has seen that. */
+export interface RefusedEditRow {
+  id: string;
+  edit: Edit;
+  errorCode: string;
+}
+
+/** Under the id of its challenge. */
+export interface LeaderboardRow extends Leaderboard {
+  id: string;
+}
+
+export interface FleetAveragesRow extends FleetAverages {
+  id: 'fleet';
+}
+
+/** A notification that waits for the drive to end. */
+export interface NotificationRow extends LocalNotification {
+  id: string;
+}
+
+/** Where sync left off. */
+export interface BookmarkRow {
+  id: 'tripsCursor' | 'overviewEtag' | 'storageWarnedAt';
+  value: string;
+}

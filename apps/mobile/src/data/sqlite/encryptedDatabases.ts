@@ -1,0 +1,55 @@
+import type { Databases, Secrets } from '../../runtime/services';
+import { migrations, schema } from '../schema';
+import { migrate } from './migrate';
+import type { SqlCipher } from './sqlCipher';
+import { SqlCipherAdapter } from './SqlCipherAdapter';
+
+interface Parts {
+  sqlCipher: SqlCipher;
+  secrets: Secrets;
+  /** 32 secure random bytes, in hexadecimal. */
+  randomKey(): string;
+}
+
+/** One SQLCipher file for each user, with its own key in the system keystore. */
+export function encryptedDatabases({ sqlCipher, secrets, randomKey }: Parts): Databases {
+  // A locked keystore rejects, so a new key is made only where there truly is none.
+  async function keyOf(userId: string): Promise<string> {
+    const storedKey = await secrets.get(keyName(userId));
+    if (storedKey) return storedKey;
+
+    // A file without its key, as after a move to a new phone, can never be read again.
+    sqlCipher.deleteFile(fileName(userId));
+    const key = randomKey();
+    await secrets.set(keyName(userId), key);
+    return key;
+  }
+
+  return {
+    async open(userId) {
+      // x'…' marks a raw key, which spares the slow stretching that a password would need.
+      const connection = sqlCipher.open(fileName(userId), `x'${await keyOf(userId)}'`);
+      try {
+        await migrate(connection, schema, migrations);
+      } catch (error) {
+        connection.close();
+        throw error;
+      }
+      const adapter = new SqlCipherAdapter(connection, schema);
+      return { adapter, sizeInBytes: () => adapter.sizeInBytes(), close: () => adapter.close() };
+    },
+
+    async erase(userId) {
+      sqlCipher.deleteFile(fileName(userId));
+      await secrets.remove(keyName(userId));
+    },
+  };
+}
+
+function fileName(userId: string): string {
+  return `fleet-${userId}.db`;
+}
+
+function keyName(userId: string): string {
+  return `database-key-${userId}`;
+}

@@ -1,0 +1,43 @@
+import type { AppSchema } from '@nozbe/watermelondb';
+import {
+  encodeMigrationSteps,
+  encodeSchema,
+} from '@nozbe/watermelondb/adapters/sqlite/encodeSchema';
+import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { stepsForMigration } from '@nozbe/watermelondb/Schema/migrations/stepsForMigration';
+import type { SqlConnection } from './sqlCipher';
+
+export async function migrate(
+  connection: SqlConnection,
+  schema: AppSchema,
+  migrations: SchemaMigrations,
+): Promise<void> {
+  const [{ user_version }] = await connection.all('pragma user_version', []);
+  const storedVersion = Number(user_version);
+  if (storedVersion === schema.version) return;
+
+  // Pruning must shrink the file, and SQLite takes this setting only before the first table.
+  if (storedVersion === 0) await connection.all('pragma auto_vacuum = full', []);
+  const script =
+    storedVersion === 0
+      ? encodeSchema(schema)
+      : upgradeScript(migrations, storedVersion, schema.version);
+  const statements = [
+    ...script.split(';').filter(Boolean),
+    `pragma user_version = ${schema.version}`,
+  ];
+  await connection.transaction(statements.map((sql) => [sql, []]));
+}
+
+function upgradeScript(
+  migrations: SchemaMigrations,
+  fromVersion: number,
+  toVersion: number,
+): string {
+  const steps =
+    fromVersion < toVersion && stepsForMigration({ migrations, fromVersion, toVersion });
+  // WatermelonDB's own adapter empties the database here, which would lose unsent trips.
+  if (!steps)
+    throw new Error(`No migration leads from database version ${fromVersion} to ${toVersion}`);
+  return encodeMigrationSteps(steps);
+}

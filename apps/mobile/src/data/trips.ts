@@ -1,0 +1,36 @@
+import type { Trip } from '@fleet/domain';
+import { Q } from '@nozbe/watermelondb';
+import { editTrip } from './editTrip';
+import type { LocalDatabase } from './LocalDatabase';
+import type { EditRow, RouteRow, TripRow } from './rows';
+import type { Change } from './Table';
+
+/** Takes the server's trips, with the edits that it has not heard of yet laid over them. */
+export function prepareSaveServerTrips(
+  db: LocalDatabase,
+  trips: Trip[],
+  queuedEdits: EditRow[],
+): Change[] {
+  const tripRows: TripRow[] = [];
+  const routeRows: RouteRow[] = [];
+  for (const { routePolyline, events, ...summary } of trips) {
+    const row = queuedEdits.reduce<TripRow | null>(editTrip, {
+      ...summary,
+      upload: 'done',
+      recordedWith: null,
+    });
+    if (!row) continue;
+    tripRows.push(row);
+    routeRows.push({ id: row.id, startAt: row.startAt, polyline: routePolyline, events });
+  }
+  return [db.trips.prepareSave(tripRows), db.routes.prepareSave(routeRows)];
+}
+
+export async function prepareEraseTrips(db: LocalDatabase, tripIds: string[]): Promise<Change[]> {
+  const chunkIds = await db.chunks.ids(Q.where('tripId', Q.oneOf(tripIds)));
+  return [
+    db.trips.prepareRemove(tripIds),
+    db.routes.prepareRemove(tripIds),
+    db.chunks.prepareRemove(chunkIds),
+  ];
+}

@@ -1,0 +1,74 @@
+import type { MapToken } from '@fleet/domain';
+import { FleetApi } from '../api/FleetApi';
+import { createHttp } from '../api/http';
+import { SignedInClient } from '../api/SignedInClient';
+import { queueEdit } from '../data/editQueue';
+import type { Edit } from '../data/edits';
+import { LocalDatabase } from '../data/LocalDatabase';
+import type { SessionEnd } from '../session/sessionSlice';
+import type { Tokens } from '../session/tokens';
+import { challengeActions, type ChallengeActions } from '../sync/challengeActions';
+import { pullRoute } from '../sync/pullTrips';
+import type { AccountParts, AppParts } from './accountParts';
+import { startBackgroundWork } from './startBackgroundWork';
+
+/** The signed-in driver's data, and all that the screens can do with it. */
+export interface Account {
+  db: LocalDatabase;
+  /** Resolves once the change is stored on the phone. It reaches the server when it can. */
+  edit(edit: Edit): Promise<void>;
+  dismissRefusedEdit(id: string): Promise<void>;
+  /** Never rejects: the outcome is in the store's `sync` state. */
+  sync(): Promise<void>;
+  steerRecorder(): Promise<void>;
+  challenges: ChallengeActions;
+  pullRoute(tripId: string): Promise<void>;
+  getMapToken(): Promise<MapToken>;
+  /** Stops all work, and resolves with the last tokens. */
+  close(): Promise<Tokens>;
+}
+
+export async function openAccount(
+  app: AppParts,
+  tokens: Tokens,
+  onSessionEnded: (reason: SessionEnd) => void,
+): Promise<Account> {
+  const { databases, secrets, recorder, clock } = app.services;
+  const db = new LocalDatabase(await databases.open(tokens.userId));
+  const client = new SignedInClient(tokens, {
+    http: createHttp(app.services),
+    secrets,
+    onSessionEnded,
+  });
+  const parts: AccountParts = {
+    ...app,
+    userId: tokens.userId,
+    db,
+    api: new FleetApi(client),
+    onSessionEnded,
+  };
+  const work = startBackgroundWork(parts);
+
+  return {
+    db,
+    async edit(edit) {
+      await queueEdit(db, {
+        id: recorder.randomUuid(),
+        madeAt: new Date(clock.now()).toISOString(),
+        edit,
+      });
+      work.sync();
+    },
+    dismissRefusedEdit: (id) => db.write(() => [db.refusedEdits.prepareRemove([id])]),
+    sync: work.sync,
+    steerRecorder: work.steer,
+    challenges: challengeActions(parts),
+    pullRoute: (tripId) => pullRoute(parts, tripId),
+    getMapToken: () => parts.api.getMapToken(),
+    async close() {
+      const [lastTokens] = await Promise.all([client.close(), work.stop()]);
+      await db.close();
+      return lastTokens;
+    },
+  };
+}

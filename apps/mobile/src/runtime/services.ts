@@ -1,0 +1,105 @@
+import type { Recorder } from '@fleet/recorder';
+import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
+
+/** What the app needs of a device even with no screen showing. An entry point hands it all in. */
+export interface Services {
+  apiUrl: string;
+  network: Network;
+  /** Opens the hosted sign-in page. Rejects if the sign-in could not be completed. */
+  authorize(): Promise<Authorization>;
+  secrets: Secrets;
+  databases: Databases;
+  recorder: Recorder;
+  permissions: Permissions;
+  notifications: Notifications;
+  monitoring: Monitoring;
+  clock: Clock;
+  phone: Phone;
+}
+
+export type Unsubscribe = () => void;
+
+export interface Network {
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  /** Calls the listener at once, and then on each change. */
+  onChange(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export type Authorization =
+  | { outcome: 'granted'; accessToken: string; refreshToken: string; idToken: string }
+  | { outcome: 'denied'; description: string }
+  | { outcome: 'cancelled' };
+
+/** The system keystore. Its calls reject while it is locked; null means that there is no value. */
+export interface Secrets {
+  get(name: string): Promise<string | null>;
+  set(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+/** Each user of a phone has a database of their own. */
+export interface Databases {
+  open(userId: string): Promise<DatabaseFile>;
+  erase(userId: string): Promise<void>;
+}
+
+export interface DatabaseFile {
+  adapter: DatabaseAdapter;
+  sizeInBytes(): Promise<number>;
+  close(): Promise<void>;
+}
+
+export type PermissionName = 'location' | 'motion' | 'notifications';
+
+/** `while_using` and `approximate` are the two ways of giving too little of `location`. */
+export type PermissionStatus = 'not_asked' | 'granted' | 'while_using' | 'approximate' | 'refused';
+
+export interface Permissions {
+  check(name: PermissionName): Promise<PermissionStatus>;
+  request(name: PermissionName): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+/** What a tap on a notification opens. */
+export interface NotificationTarget {
+  tripId?: string;
+  challengeId?: string;
+}
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+export interface Notifications {
+  show(notification: LocalNotification): void;
+  /** Also reports the tap that launched the app. */
+  onOpened(listener: (target: NotificationTarget) => void): Unsubscribe;
+}
+
+export interface FaultTags {
+  area: 'recorder' | 'upload' | 'sync' | 'session' | 'screen';
+  tripId?: string;
+}
+
+export interface Monitoring {
+  /** Never throws and never waits. */
+  report(error: unknown, tags: FaultTags): void;
+}
+
+export interface Clock {
+  now(): number;
+  /** Like `setTimeout`, but it also fires in the background. */
+  after(milliseconds: number, callback: () => void): Unsubscribe;
+}
+
+export interface Phone {
+  model: string;
+  os: string;
+  /** A language tag such as `en-GB`. */
+  locale(): string;
+  timeZone(): string;
+  uses24HourClock(): boolean;
+  onForeground(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,63 @@
+import { showWaitingNotifications } from '../notifications/showWaitingNotifications';
+import { collectRecordings } from '../recording/collectRecordings';
+import { detectionChanged } from '../recording/detectionSlice';
+import { steerRecorder } from '../recording/steerRecorder';
+import { createSyncJob } from '../sync/createSyncJob';
+import { exchangeWithServer } from '../sync/exchangeWithServer';
+import { makeRoom } from '../sync/makeRoom';
+import { syncStatusChanged } from '../sync/syncSlice';
+import type { AccountParts } from './accountParts';
+import { createJob } from './createJob';
+
+export interface BackgroundWork {
+  sync(): Promise<void>;
+  /** Has the recorder look at its settings and permissions again. */
+  steer(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** All that the app does by itself for a signed-in driver, and what sets each part off. */
+export function startBackgroundWork(account: AccountParts): BackgroundWork {
+  const { db, store } = account;
+  const { recorder, network, monitoring } = account.services;
+  const report = (error: unknown): void => monitoring.report(error, { area: 'recorder' });
+
+  const collect = createJob(() => collectRecordings(account), report);
+  const steer = createJob(() => steerRecorder(account), report);
+  const notify = createJob(() => showWaitingNotifications(account), report);
+  const sync = createSyncJob(account, async () => {
+    await collect.run();
+    const hasWorked = await exchangeWithServer(account);
+    await makeRoom(account);
+    await steer.run();
+    await notify.run();
+    return hasWorked;
+  });
+
+  const settings = db.observe([db.profiles, db.vehicles], steer.run).subscribe();
+  const recorderEvents = [
+    recorder.tripStarted(collect.run),
+    recorder.chunkReady(collect.run),
+    // Collected at once too, because the sync before this one may be waiting for its timeout.
+    recorder.tripEnded(() => collect.run().then(sync.run)),
+    recorder.statusChanged((status) => {
+      store.dispatch(detectionChanged({ recorder: status }));
+      notify.run();
+    }),
+  ];
+  const stopWatchingNetwork = network.onChange((isOnline) => {
+    store.dispatch(syncStatusChanged({ isOnline }));
+    if (isOnline) sync.run();
+  });
+
+  return {
+    sync: sync.run,
+    steer: steer.run,
+    async stop() {
+      settings.unsubscribe();
+      recorderEvents.forEach((subscription) => subscription.remove());
+      stopWatchingNetwork();
+      await Promise.all([collect, steer, notify, sync].map((job) => job.stop()));
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import type { i18n } from 'i18next';
+import { checkPermissions } from '../recording/checkPermissions';
+import { Session } from '../session/Session';
+import { createI18n } from '../strings/createI18n';
+import type { AppParts } from './accountParts';
+import { createJob } from './createJob';
+import type { PermissionName, Services } from './services';
+import { createStore, type AppStore } from './store';
+
+/** The app without its screens. It also runs when the system wakes the app in the background. */
+export interface Runtime {
+  services: Services;
+  store: AppStore;
+  i18n: i18n;
+  session: Session;
+  requestPermission(name: PermissionName): Promise<void>;
+  /** Catches up on the sign-in, the permissions and sync. Never rejects. */
+  wake(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function startRuntime(services: Services): Runtime {
+  const { recorder, phone, permissions, monitoring } = services;
+  const store = createStore();
+  const i18n = createI18n();
+  const app: AppParts = { services, store, t: i18n.t };
+  const session = new Session(app);
+  const permissionCheck = createJob(
+    () => checkPermissions(app),
+    (error) => monitoring.report(error, { area: 'recorder' }),
+  );
+
+  async function wake(): Promise<void> {
+    await Promise.all([session.restore(), permissionCheck.run()]);
+    const { account } = session;
+    if (account) await Promise.all([account.steerRecorder(), account.sync()]);
+    else recorder.reportSyncFinished(store.getState().session.phase === 'unavailable');
+  }
+
+  const syncRequests = recorder.syncRequested(wake);
+  const stopWatchingForeground = phone.onForeground(wake);
+  wake();
+
+  return {
+    services,
+    store,
+    i18n,
+    session,
+    wake,
+    async requestPermission(name) {
+      await permissions.request(name);
+      await permissionCheck.run();
+      await session.account?.steerRecorder();
+    },
+    async stop() {
+      syncRequests.remove();
+      stopWatchingForeground();
+      await session.suspend();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+export const notifications = {
+  recorder: {
+    recordingChannel: 'Trip recording',
+    probingTitle: 'Checking whether you are driving',
+    recordingTitle: 'Recording your trip',
+    recordingBody: 'It ends by itself a few minutes after you park.',
+    reminderChannel: 'Recording problems',
+    reminderTitle: 'Trips cannot be detected',
+    reminderBody: 'Fleet Driving needs motion access, and precise location set to “Always”.',
+    storageFullTitle: 'Recording is paused',
+    storageFullBody: 'The store is full of unsent trips. Go online and open the app to send them.',
+  },
+  tripScored: {
+    title: 'Your trip is scored',
+    body: 'Safety {{safety}}, distraction {{distraction}}, out of 10.',
+  },
+  storageLow: {
+    title: 'Trips are waiting to be sent',
+    body: 'Go online soon. Recording pauses when the store is full.',
+  },
+  signedOut: {
+    title: 'You were signed out',
+    body: 'Trips are no longer recorded. Open the app to see why.',
+  },
+  challenge: {
+    opened: 'A new challenge is open',
+    started: 'Your challenge has started',
+    finished: 'Your challenge has finished',
+    resultsFinal: 'The final results are in',
+    cancelled: 'Your challenge was cancelled',
+  },
+} as const;

@@ -1,0 +1,53 @@
+import type { Challenge, ChallengeForm } from '@fleet/domain';
+import type { AccountParts } from '../runtime/accountParts';
+
+/**
+ * Challenges are shared with colleagues and bound to dates, so these are not queued. Each needs
+ * the server, stores its answer, and rejects with an `UnreachableError` or an `ApiError`.
+ */
+export interface ChallengeActions {
+  /** Make the id once for each form, so that saving again after a lost reply makes no twin. */
+  create(id: string, form: ChallengeForm): Promise<void>;
+  update(id: string, form: ChallengeForm): Promise<void>;
+  deleteDraft(id: string): Promise<void>;
+  end(id: string): Promise<void>;
+  cancel(id: string): Promise<void>;
+  join(id: string): Promise<void>;
+  leave(id: string): Promise<void>;
+  pullLeaderboard(id: string): Promise<void>;
+  pullFleetAverages(): Promise<void>;
+}
+
+export function challengeActions({ db, api }: AccountParts): ChallengeActions {
+  async function keep(reply: Promise<Challenge>): Promise<void> {
+    const challenge = await reply;
+    await db.write(() => [
+      db.challenges.prepareSave([challenge]),
+      db.bookmarks.prepareRemove(['overviewEtag']),
+    ]);
+  }
+
+  return {
+    create: (id, form) => keep(api.createChallenge(id, form)),
+    update: (id, form) => keep(api.updateChallenge(id, form)),
+    end: (id) => keep(api.endChallenge(id)),
+    cancel: (id) => keep(api.cancelChallenge(id)),
+    join: (id) => keep(api.joinChallenge(id)),
+    leave: (id) => keep(api.leaveChallenge(id)),
+
+    async deleteDraft(id) {
+      await api.deleteDraftChallenge(id);
+      await db.write(() => [db.challenges.prepareRemove([id])]);
+    },
+
+    async pullLeaderboard(id) {
+      const leaderboard = await api.getLeaderboard(id);
+      await db.write(() => [db.leaderboards.prepareSave([{ id, ...leaderboard }])]);
+    },
+
+    async pullFleetAverages() {
+      const averages = await api.getFleetAverages();
+      await db.write(() => [db.fleetAverages.prepareSave([{ id: 'fleet', ...averages }])]);
+    },
+  };
+}

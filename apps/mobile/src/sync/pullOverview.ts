@@ -1,0 +1,26 @@
+import { editOverview } from '../data/editOverview';
+import { readQueuedEdits } from '../data/editQueue';
+import { prepareSaveOverview, readOverview } from '../data/overview';
+import { challengeNotifications } from '../notifications/challengeNotifications';
+import type { AccountParts } from '../runtime/accountParts';
+
+/** Pulls the profile, vehicles, challenges and tips. */
+export async function pullOverview({ db, api, t }: AccountParts): Promise<void> {
+  const knownEtag = await db.bookmarks.find('overviewEtag');
+  const news = await api.getOverview(knownEtag?.value);
+  if (!news) return;
+
+  await db.write(async () => {
+    const before = await readOverview(db);
+    // The driver may have changed something while the reply was on its way.
+    const overview = (await readQueuedEdits(db)).reduce(editOverview, news.overview);
+    const notifications = before
+      ? challengeNotifications(t, before.challenges, overview.challenges)
+      : [];
+    return [
+      ...(await prepareSaveOverview(db, overview)),
+      db.notifications.prepareSave(notifications),
+      db.bookmarks.prepareSave([{ id: 'overviewEtag', value: news.etag }]),
+    ];
+  });
+}

@@ -1,0 +1,41 @@
+import type { TripPage } from '@fleet/domain';
+import { Q } from '@nozbe/watermelondb';
+import { readQueuedEdits } from '../data/editQueue';
+import { prepareEraseTrips, prepareSaveServerTrips } from '../data/trips';
+import { tripNotifications } from '../notifications/tripNotifications';
+import type { AccountParts } from '../runtime/accountParts';
+
+export async function pullTrips(account: AccountParts): Promise<void> {
+  let page: TripPage;
+  do {
+    const cursor = await account.db.bookmarks.find('tripsCursor');
+    page = await account.api.getTrips(cursor?.value);
+    await storePage(account, page);
+  } while (page.hasMore);
+}
+
+function storePage(
+  account: AccountParts,
+  { trips, deletedTripIds, cursor }: TripPage,
+): Promise<void> {
+  const { db } = account;
+  return db.write(async () => {
+    const before = await db.trips.list(Q.where('id', Q.oneOf(trips.map((trip) => trip.id))));
+    return [
+      ...prepareSaveServerTrips(db, trips, await readQueuedEdits(db)),
+      ...(await prepareEraseTrips(db, deletedTripIds)),
+      db.notifications.prepareSave(tripNotifications(account, before, trips)),
+      db.bookmarks.prepareSave([{ id: 'tripsCursor', value: cursor }]),
+    ];
+  });
+}
+
+/** Brings back a route that was dropped for room. */
+export async function pullRoute({ db, api }: AccountParts, tripId: string): Promise<void> {
+  const { startAt, routePolyline, events } = await api.getTrip(tripId);
+  await db.write(async () => {
+    const isDeletedMeanwhile = (await db.trips.find(tripId)) === null;
+    if (isDeletedMeanwhile) return [];
+    return [db.routes.prepareSave([{ id: tripId, startAt, polyline: routePolyline, events }])];
+  });
+}

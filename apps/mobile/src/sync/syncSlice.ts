@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface SyncStatus {
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** The last sync left something undone. It is tried again by itself. */
+  hasFailed: boolean;
+  /** Unsent trips are close to filling the phone's store. */
+  isStorageLow: boolean;
+}
+
+const initialState: SyncStatus = {
+  isOnline: true,
+  isSyncing: false,
+  hasFailed: false,
+  isStorageLow: false,
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    syncStatusChanged: (state, action: PayloadAction<Partial<SyncStatus>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+});
+
+export const { syncStatusChanged } = syncSlice.actions;
