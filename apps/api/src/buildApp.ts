@@ -4,10 +4,12 @@ import Fastify, {
   type FastifyServerOptions,
 } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { signInRoutes } from './auth/signInRoutes.ts';
 import { fleetRoutes } from './fleetRoutes.ts';
 import { ApiError } from './http/ApiError.ts';
 import { serveOpenApi } from './http/openApi.ts';
 import { replyWithError } from './http/replyWithError.ts';
+import { PAGE_STYLESHEET, serveStylesheet } from './pages/stylesheets.ts';
 import type { Services } from './services.ts';
 
 /** Routes that take a file set their own limit. */
@@ -37,6 +39,8 @@ export async function buildApp(
   });
 
   await serveOpenApi(app);
+  serveStylesheet(app, PAGE_STYLESHEET);
+  await app.register(signInRoutes, services);
   await app.register(fleetRoutes, services);
   return app;
 }

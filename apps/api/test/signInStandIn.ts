@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@fleet/domain';
 import { SignJWT } from 'jose';
 import { type Account, tokenClaims } from '../src/auth/accounts.ts';
-import { ACCESS_TOKEN_TYPE } from '../src/auth/requireAccessToken.ts';
+import { ACCESS_TOKEN_TYPE, API_AUDIENCE } from '../src/auth/requireAccessToken.ts';
 import {
   generateSigningKeyText,
   parseSigningKey,
@@ -34,7 +34,7 @@ export function issueAccessToken(
   return new SignJWT(tokenClaims(account))
     .setProtectedHeader({ alg: SIGNING_ALGORITHM, typ: ACCESS_TOKEN_TYPE, kid: key.id })
     .setIssuer(publicUrl)
-    .setAudience(publicUrl)
+    .setAudience(API_AUDIENCE)
     .setIssuedAt(now())
     .setExpirationTime(new Date(now().getTime() + HOUR_MS))
     .sign(key.privateKey);

@@ -13,8 +13,9 @@ declare module 'fastify' {
   }
 }
 
-/** An ID token is signed with the same key, but has another type. */
+/** An ID token is signed with the same key, but has another type and audience. */
 export const ACCESS_TOKEN_TYPE = 'at+jwt';
+export const API_AUDIENCE = 'urn:fleet-driving-analysis:api';
 
 const REFUSAL_MESSAGES: Record<AccountRefusal, string> = {
   company_suspended: 'Your company’s access is suspended',
@@ -48,7 +49,7 @@ async function verifiedUserId(
       algorithms: [SIGNING_ALGORITHM],
       typ: ACCESS_TOKEN_TYPE,
       issuer: publicUrl,
-      audience: publicUrl,
+      audience: API_AUDIENCE,
       requiredClaims: ['exp'],
       currentDate: now(),
     });

@@ -1,6 +1,20 @@
+import { authMigration } from '../auth/migration.ts';
+import { challengesMigration } from '../challenges/migration.ts';
+import { coachingMigration } from '../coaching/migration.ts';
+import { contextMigration } from '../context/migration.ts';
 import { peopleMigration } from '../people/migration.ts';
+import { statsMigration } from '../stats/migration.ts';
+import { tripsMigration } from '../trips/migration.ts';
+import { vehiclesMigration } from '../vehicles/migration.ts';
 
 /** SQL scripts, each run once, in the order of their names. */
 export const MIGRATIONS: Record<string, string> = {
   '010-people': peopleMigration,
+  '020-auth': authMigration,
+  '030-vehicles': vehiclesMigration,
+  '040-trips': tripsMigration,
+  '045-stats': statsMigration,
+  '050-challenges': challengesMigration,
+  '060-coaching': coachingMigration,
+  '070-context': contextMigration,
 };

@@ -1,14 +1,32 @@
 import type { Db } from '../db/database.ts';
 
 /**
- * Erases all that is held on a user and leaves a dated marker, in one statement. The foreign keys
- * settle a race: a write that got in first is erased too, and a later one is refused.
+ * Erases all that is held on a user. It leaves a dated marker with the hashes of their refresh
+ * tokens, by which their phones learn of it. The foreign keys settle a race: a write that got in
+ * first is erased too, and a later one is refused.
  */
 export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise<void> {
+  if (!db.isTransaction) return db.transaction().execute((trx) => eraseUser(trx, userId, erasedAt));
+
+  const user = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!user) return;
+
+  const refreshTokens = db
+    .selectFrom('oauthRecords')
+    .select(['idHash', 'userId'])
+    .where('userId', '=', userId)
+    .where('kind', '=', 'RefreshToken');
+  await db.insertInto('erasedUsers').values({ id: userId, erasedAt }).execute();
   await db
-    .with('erased', (query) => query.deleteFrom('users').where('id', '=', userId).returning('id'))
-    .insertInto('erasedUsers')
-    .columns(['id', 'erasedAt'])
-    .expression((eb) => eb.selectFrom('erased').select(['id', eb.val(erasedAt).as('erasedAt')]))
+    .insertInto('erasedRefreshTokens')
+    .columns(['idHash', 'erasedUser'])
+    .expression(refreshTokens)
     .execute();
+  await db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+  await db.deleteFrom('users').where('id', '=', userId).execute();
 }
