@@ -1,0 +1,5 @@
+import type { Services } from '../runtime/services';
+import type { ScreenServices } from '../ui/screenServices';
+
+/** All that an entry point hands in. */
+export type AppServices = Services & ScreenServices;

@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+export type HomeTabs = {
+  Trips: undefined;
+  Stats: undefined;
+  Challenges: undefined;
+  Coaching: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Permissions: undefined;
+  Home: NavigatorScreenParams<HomeTabs> | undefined;
+  TripDetail: { tripId: string };
+  Vehicles: undefined;
+  /** Without an id, each form makes a new one. */
+  VehicleForm: { vehicleId?: string };
+  ChallengeDetail: { challengeId: string };
+  ChallengeForm: { challengeId?: string };
+};
+
+export interface RouteProps<Name extends keyof StackRoutes> {
+  route: RouteProp<StackRoutes, Name>;
+}
+
+// React Navigation's own way to give every `useNavigation()` these routes.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

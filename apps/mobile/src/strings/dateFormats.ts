@@ -1,0 +1,70 @@
+import { addDays, type IsoDate } from '@fleet/domain';
+import type { TFunction } from 'i18next';
+import { dateFormatter } from './formatters';
+
+export interface DateSettings {
+  locale: string;
+  uses24HourClock: boolean;
+  /** In the phone's own zone. */
+  today: IsoDate;
+}
+
+export interface DateFormats {
+  today: IsoDate;
+  /** The time of day of an instant, in the given zone. */
+  time(instant: string, timeZone: string): string;
+  timeRange(period: { startAt: string; endAt: string; timeZone: string }): string;
+  /** "7 Jan 2027". */
+  date(date: IsoDate): string;
+  /** "7 Jan". */
+  shortDate(date: IsoDate): string;
+  /** "4 Jan – 10 Jan", with the year if it ends in another one. */
+  dateRange(from: IsoDate, to: IsoDate): string;
+  /** "Today", "Yesterday" or "Tuesday 5 Jan", with the year if it is another one. */
+  day(date: IsoDate): string;
+}
+
+/** Hermes has neither `formatRange` nor `Intl.RelativeTimeFormat`, so those words are our own. */
+export function dateFormats(
+  { locale, uses24HourClock, today }: DateSettings,
+  t: TFunction,
+): DateFormats {
+  const yesterday = addDays(today, -1);
+  const range = (from: string, to: string): string => t('formats.range', { from, to });
+  const yearIfOther = (date: IsoDate): Intl.DateTimeFormatOptions =>
+    date.slice(0, 4) === today.slice(0, 4) ? {} : { year: 'numeric' };
+
+  function time(instant: string, timeZone: string): string {
+    const hours: Intl.DateTimeFormatOptions = uses24HourClock
+      ? { hour: '2-digit', hourCycle: 'h23' }
+      : { hour: 'numeric', hourCycle: 'h12' };
+    return dateFormatter(locale, { ...hours, minute: '2-digit', timeZone }).format(
+      new Date(instant),
+    );
+  }
+
+  // A date with no time is parsed as midnight in UTC.
+  function dayAndMonth(date: IsoDate, more?: Intl.DateTimeFormatOptions): string {
+    return dateFormatter(locale, {
+      day: 'numeric',
+      month: 'short',
+      timeZone: 'UTC',
+      ...more,
+    }).format(new Date(date));
+  }
+
+  return {
+    today,
+    time,
+    timeRange: ({ startAt, endAt, timeZone }) =>
+      range(time(startAt, timeZone), time(endAt, timeZone)),
+    date: (date) => dayAndMonth(date, { year: 'numeric' }),
+    shortDate: (date) => dayAndMonth(date),
+    dateRange: (from, to) => range(dayAndMonth(from), dayAndMonth(to, yearIfOther(to))),
+    day(date) {
+      if (date === today) return t('formats.today');
+      if (date === yesterday) return t('formats.yesterday');
+      return dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) });
+    },
+  };
+}

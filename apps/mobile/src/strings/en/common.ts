@@ -1,0 +1,36 @@
+export const common = {
+  appName: 'Fleet Driving',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  loading: 'Loading',
+  ok: 'OK',
+  save: 'Save',
+  tryAgain: 'Try again',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  failure: {
+    unreachable: {
+      title: 'No connection',
+      message: 'This needs the internet. Try again when you are online.',
+    },
+    refused: {
+      title: 'That is no longer possible',
+      message: 'Something has changed in the meantime. Refresh and look again.',
+    },
+    serverBusy: { title: 'The server has a problem', message: 'Try again in a few minutes.' },
+    unexpected: {
+      title: 'That did not work',
+      message: 'Try again. If it keeps happening, check that your phone has free space.',
+    },
+  },
+  crash: {
+    title: 'This screen could not be shown',
+    message: 'Your trips are safe, and recording is not affected.',
+  },
+} as const;

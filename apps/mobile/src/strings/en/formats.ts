@@ -1,0 +1,10 @@
+export const formats = {
+  km: '{{value}}\u00A0km',
+  kmh: '{{value}}\u00A0km/h',
+  seconds: '{{value}}\u00A0s',
+  minutes: '{{value}}\u00A0min',
+  hours: '{{value}}\u00A0h',
+  range: '{{from}} – {{to}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+} as const;

@@ -1,0 +1,16 @@
+export const scores = {
+  safety: 'Safety',
+  distraction: 'Distraction',
+  scale: '/\u00A010',
+  higherIsBetter: 'Higher is better for both',
+  band: { good: 'Good', fair: 'Fair', poor: 'Needs work', neutral: 'Not measured' },
+  spoken: '{{label}} {{score}} out of 10, {{word}}',
+  spokenMissing: '{{label}}, no score',
+  trend: {
+    up: 'Up from {{before}}',
+    down: 'Down from {{before}}',
+    level: 'No change',
+    spoken: 'Compared with the week before: {{trend}}',
+  },
+  weightedEvents: 'Weighted events per 100\u00A0km',
+} as const;

@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { radius, space, TOUCH_TARGET, useColors } from './theme';
+import { TONES, type Tone } from './tones';
+
+/** With less room than this for the words, the action moves to a line of its own. */
+const MIN_WORDS_WIDTH = 190;
+
+interface Props {
+  icon: LucideIcon;
+  tone?: Tone;
+  title?: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({ icon, tone = 'neutral', title, message, action }: Props): ReactNode {
+  const colors = useColors();
+  const { ink, tint } = TONES[tone];
+  return (
+    <Row wraps style={[styles.banner, { backgroundColor: colors[tint] }]}>
+      <Row accessible aria-live="polite" gap="md" align="flex-start" style={styles.words}>
+        <Icon icon={icon} color={ink} />
+        <Column fills>
+          {title !== undefined && <Text variant="label">{title}</Text>}
+          <Text variant="detail">{message}</Text>
+        </Column>
+      </Row>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
+          <Text variant="label" color="accent">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: 0, justifyContent: 'flex-end', borderRadius: radius.control },
+  words: { flexGrow: 1, flexBasis: MIN_WORDS_WIDTH, padding: space.md },
+  action: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+  },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { roundScore } from '../../strings/formatScore';
+import { useFormat } from '../../strings/useFormat';
+import { Text } from '../Text';
+
+interface Props {
+  score: number | null;
+  weekBefore: number | null;
+}
+
+/** The change in a weekly score. Nothing, unless both weeks have one. */
+export function ScoreTrend({ score, weekBefore }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (score === null || weekBefore === null) return null;
+
+  const direction = directionOf(roundScore(score) - roundScore(weekBefore));
+  const trend = t(`scores.trend.${direction}`, { before: format.score(weekBefore) });
+  return (
+    <Text aria-label={t('scores.trend.spoken', { trend })} variant="caption" color="textSoft">
+      {trend}
+    </Text>
+  );
+}
+
+function directionOf(change: number): 'up' | 'down' | 'level' {
+  if (change === 0) return 'level';
+  return change > 0 ? 'up' : 'down';
+}

@@ -1,0 +1,64 @@
+import type { EventType, IsoDate } from '@fleet/domain';
+import { createContext, useContext, type ComponentType } from 'react';
+
+/** What only the screens need of a device. An entry point hands it all in. */
+export interface ScreenServices {
+  dialogs: Dialogs;
+  DatePicker: ComponentType<DatePickerProps>;
+  TripMap: ComponentType<TripMapProps>;
+}
+
+export interface Dialogs {
+  /** Resolves with whether the driver agreed. */
+  confirm(question: Question): Promise<boolean>;
+  alert(notice: Notice): void;
+}
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive: boolean;
+}
+
+export interface Notice {
+  title: string;
+  message: string;
+  closeLabel: string;
+}
+
+/** The picker is open for as long as it is mounted. */
+export interface DatePickerProps {
+  title: string;
+  value: IsoDate;
+  earliest?: IsoDate;
+  onPick(date: IsoDate): void;
+  onDismiss(): void;
+}
+
+export interface MapEvent {
+  id: string;
+  type: EventType;
+  lat: number;
+  lon: number;
+  /** What a screen reader calls the marker. */
+  label: string;
+}
+
+/** The map fills its parent. */
+export interface TripMapProps {
+  /** An encoded polyline of precision 5, never empty. */
+  polyline: string;
+  events: MapEvent[];
+  onSelectEvent(eventId: string): void;
+  onFail(): void;
+}
+
+export const ScreenServicesContext = createContext<ScreenServices | null>(null);
+
+export function useScreenServices(): ScreenServices {
+  const services = useContext(ScreenServicesContext);
+  if (!services) throw new Error('useScreenServices needs a ScreenServicesContext above it');
+  return services;
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useAccount } from '../../runtime/hooks';
+import { space } from '../theme';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface Props {
+  /** What a pull does, in place of a sync. */
+  onRefresh?(): Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The scrolling body of one of Home's tabs. Home's header and tab bar take the safe areas. */
+export function TabScreen({ onRefresh, children }: Props): ReactNode {
+  const { sync } = useAccount();
+  const refreshControl = usePullToRefresh(onRefresh ?? sync);
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.xl, padding: space.lg },
+});
