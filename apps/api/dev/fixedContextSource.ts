@@ -1,6 +1,10 @@
+import type { SpeedLimit } from '@fleet/analysis';
 import type { TripContextSource } from '../src/context/TripContextSource.ts';
 
+/** No road's own limit is claimed, since that would invent speeding and traffic on a real drive. */
+const HIGHEST_LIMIT: SpeedLimit = { kmh: 130, source: 'country' };
+
 export const fixedContextSource: TripContextSource = {
-  speedLimits: async (track) => track.map(() => null),
+  speedLimits: async (track) => track.map(() => HIGHEST_LIMIT),
   weather: async () => 'clear',
 };

@@ -3,12 +3,15 @@ import type { SigningKeys } from './auth/signingKeys.ts';
 import type { TripContextSource } from './context/TripContextSource.ts';
 import type { Database } from './db/database.ts';
 import type { SendMail } from './mail/smtpSender.ts';
+import type { MapKey } from './maps/mapToken.ts';
 
 /** All that the API and the worker take from outside. An entry point hands it in. */
 export interface Services extends Database {
   now: () => Date;
   log: Logger;
   contextSource: TripContextSource;
+  /** Without one, the Android app lists a trip's events with no map. */
+  mapKey: MapKey | null;
   sendMail: SendMail;
   /** The origin at which phones reach the API, which is also the issuer of its tokens. */
   publicUrl: string;

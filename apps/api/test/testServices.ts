@@ -15,6 +15,7 @@ export async function testServices(
     now: () => new Date(),
     log: testLog,
     contextSource: fixedContextSource,
+    mapKey: null,
     ...signInStandIn(),
     ...overrides,
   };

@@ -12,3 +12,7 @@ export class ApiError extends Error {
     this.details = details;
   }
 }
+
+/** For a user who was erased after their request had been let in. */
+export const accountDeleted = (): ApiError =>
+  new ApiError('account_deleted', 'This account was deleted');

@@ -1,6 +1,7 @@
 import { ERROR_STATUS, type ErrorCode, type ErrorReply } from '@fleet/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError } from './ApiError.ts';
+import pg from 'pg';
+import { accountDeleted, ApiError } from './ApiError.ts';
 
 /** For the refusals of Fastify and its plugins. */
 const CODE_BY_STATUS: Partial<Record<number, ErrorCode>> = {
@@ -25,6 +26,11 @@ export function replyWithError(
 function toApiError(error: FastifyError): ApiError {
   const status = error.statusCode ?? 500;
   if (error instanceof ApiError) return error;
+  if (refersToMissingUser(error)) return accountDeleted();
   if (status >= 500) return new ApiError('server_error', 'The server failed. Try again later.');
   return new ApiError(CODE_BY_STATUS[status] ?? 'invalid_request', error.message);
+}
+
+function refersToMissingUser(error: Error): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === `${error.table}_user_id_fkey`;
 }

@@ -1,10 +1,25 @@
+import { DAY_MS } from '@fleet/domain';
 import type { CronItem, JobHelpers } from 'graphile-worker';
+import { freezeResults } from '../challenges/freezeResults.ts';
+import { COACH_ALL_DRIVERS, coachAllDrivers } from '../coaching/coachAllDrivers.ts';
 import type { Services } from '../services.ts';
+import { freeStalledScoring } from '../trips/scoring/freeStalledScoring.ts';
+import { SCORE_TRIP } from '../trips/scoring/queueScoring.ts';
+import { scoreTrip } from '../trips/scoring/scoreTrip.ts';
 
 /** A task parses its own payload. If it throws, its job is tried again later. */
 export type Task = (services: Services, payload: unknown, helpers: JobHelpers) => Promise<void>;
 
-export const TASKS: Record<string, Task> = {};
+export const TASKS: Record<string, Task> = {
+  [SCORE_TRIP]: scoreTrip,
+  free_stalled_scoring: freeStalledScoring,
+  freeze_results: freezeResults,
+  [COACH_ALL_DRIVERS]: coachAllDrivers,
+};
 
 /** Times are in UTC. */
-export const SCHEDULE: CronItem[] = [];
+export const SCHEDULE: CronItem[] = [
+  { task: 'free_stalled_scoring', match: '* * * * *' },
+  { task: 'freeze_results', match: '*/15 * * * *' },
+  { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
+];

@@ -1,12 +1,20 @@
 import { z } from 'zod';
 import { addDays, isoDateSchema, type IsoDate } from '../time/calendar.ts';
 import { scoreSchema } from '../trips/trip.ts';
+import { contextStatSchema } from './contextStats.ts';
 import { tripTotals, tripTotalsSchema, type TripFigures } from './tripTotals.ts';
 
 export const TREND_WEEKS = 12;
 
 export const weeklyStatSchema = tripTotalsSchema.extend({ weekStart: isoDateSchema });
 export type WeeklyStat = z.infer<typeof weeklyStatSchema>;
+
+/** Twelve weeks, oldest first, and the contexts of the trips in all twelve. */
+export const weeklyReportSchema = z.object({
+  weeks: z.array(weeklyStatSchema),
+  contexts: z.array(contextStatSchema),
+});
+export type WeeklyReport = z.infer<typeof weeklyReportSchema>;
 
 export const FLEET_MIN_DRIVERS = 5;
 

@@ -1,0 +1,34 @@
+import { latestFinalEnd } from '@fleet/domain';
+import type { Db } from '../db/database.ts';
+import type { Services } from '../services.ts';
+
+/**
+ * Scores stop changing by the clock alone. This also writes down the ranks, so that nobody moves up
+ * when a winner erases their account, and an old challenge costs nothing to read.
+ */
+export async function freezeResults({ db, now }: Services): Promise<void> {
+  const due = await db
+    .selectFrom('challenges')
+    .select('id')
+    .where('state', '!=', 'draft')
+    .where('endsAt', '<=', latestFinalEnd(now()))
+    .where('finalParticipants', 'is', null)
+    .execute();
+  for (const { id } of due) await db.transaction().execute((trx) => freeze(trx, id));
+}
+
+async function freeze(trx: Db, challengeId: string): Promise<void> {
+  const { numUpdatedRows } = await trx
+    .updateTable('challengeEntries as entry')
+    .from('challengeStandings as standing')
+    .set(({ ref }) => ({ finalRank: ref('standing.rank') }))
+    .whereRef('standing.userId', '=', 'entry.userId')
+    .where('standing.challengeId', '=', challengeId)
+    .where('entry.challengeId', '=', challengeId)
+    .executeTakeFirst();
+  await trx
+    .updateTable('challenges')
+    .set({ finalParticipants: Number(numUpdatedRows) })
+    .where('id', '=', challengeId)
+    .execute();
+}

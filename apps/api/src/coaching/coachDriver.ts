@@ -1,0 +1,52 @@
+import {
+  COACHING_WINDOW_DAYS,
+  DAY_MS,
+  localDate,
+  mondayOf,
+  reviewDriving,
+  type IsoDate,
+} from '@fleet/domain';
+import type { Db } from '../db/database.ts';
+import { listTips } from './tips.ts';
+import { writeTip } from './writeTip.ts';
+
+/** Writes this week's tip, unless the driver has it already or has driven too little. */
+export async function coachDriver(trx: Db, userId: string, now: Date): Promise<void> {
+  const earlierTips = await listTips(trx, userId);
+  const weekStart = weekOf(now);
+  const latest = earlierTips.at(0);
+  if (latest && weekOf(new Date(latest.createdAt)) >= weekStart) return;
+
+  const windowStart = new Date(now.getTime() - COACHING_WINDOW_DAYS * DAY_MS);
+  const trips = await trx
+    .selectFrom('trips')
+    .select(['status', 'startAt', 'distanceKm', 'events'])
+    .select(['isNight', 'isWeekend', 'weather', 'traffic'])
+    .where('userId', '=', userId)
+    .where('startAt', '>=', windowStart.toISOString())
+    .execute();
+  const review = reviewDriving(trips, now);
+  if (!review) return;
+
+  const tip = writeTip(
+    review,
+    earlierTips.map(({ text }) => text),
+  );
+  await trx
+    .insertInto('coachingTips')
+    .values({ ...tip, userId, weekStart, createdAt: now })
+    .execute();
+}
+
+/** So that a tip does not blame the driver for a trip that they have since disowned. */
+export async function withdrawUnreadTip(trx: Db, userId: string, now: Date): Promise<void> {
+  await trx
+    .deleteFrom('coachingTips')
+    .where((eb) => eb.and({ userId, weekStart: weekOf(now) }))
+    .where('readAt', 'is', null)
+    .execute();
+}
+
+function weekOf(now: Date): IsoDate {
+  return mondayOf(localDate(now.getTime(), 'UTC'));
+}

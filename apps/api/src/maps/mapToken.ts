@@ -1,0 +1,28 @@
+import type { KeyObject } from 'node:crypto';
+import { MINUTE_MS, type MapToken } from '@fleet/domain';
+import { SignJWT } from 'jose';
+
+/** A MapKit JS key from the operator's Apple developer account. */
+export interface MapKey {
+  teamId: string;
+  keyId: string;
+  privateKey: KeyObject;
+  /** The origin that the app gives its map page. */
+  origin: string;
+}
+
+const LIFETIME_MS = 30 * MINUTE_MS;
+
+export async function signMapToken(
+  { teamId, keyId, privateKey, origin }: MapKey,
+  now: Date,
+): Promise<MapToken> {
+  const expiresAt = new Date(now.getTime() + LIFETIME_MS);
+  const token = await new SignJWT({ origin, scope: 'mapkit_js' })
+    .setProtectedHeader({ alg: 'ES256', kid: keyId, typ: 'JWT' })
+    .setIssuer(teamId)
+    .setIssuedAt(now)
+    .setExpirationTime(expiresAt)
+    .sign(privateKey);
+  return { token, origin, expiresAt: expiresAt.toISOString() };
+}

@@ -1,0 +1,51 @@
+import etag from '@fastify/etag';
+import {
+  deletionReplySchema,
+  overviewSchema,
+  profileChangesSchema,
+  profileSchema,
+} from '@fleet/domain';
+import { listChallenges } from '../challenges/readChallenges.ts';
+import { listTips } from '../coaching/tips.ts';
+import type { Routes } from '../http/Routes.ts';
+import { replies } from '../http/schemas.ts';
+import { listVehicles } from '../vehicles/vehicles.ts';
+import { eraseUser } from './eraseUser.ts';
+import { changeProfile, readProfile } from './profiles.ts';
+
+const schemas = {
+  read: { summary: 'Read my profile', response: replies(profileSchema) },
+  change: {
+    summary: 'Change my profile',
+    body: profileChangesSchema,
+    response: replies(profileSchema),
+  },
+  overview: {
+    summary: 'Read my profile, vehicles, challenges and tips, or 304 if the ETag still holds',
+    response: replies(overviewSchema),
+  },
+  erase: { summary: 'Erase my account and all my data', response: replies(deletionReplySchema) },
+};
+
+export const meRoutes: Routes = async (app, { db, now }) => {
+  await app.register(etag);
+
+  app.get('/me', { schema: schemas.read }, ({ user }) => readProfile(db, user.id));
+
+  app.patch('/me', { schema: schemas.change }, ({ user, body }) =>
+    changeProfile(db, user.id, body),
+  );
+
+  app.get('/me/overview', { schema: schemas.overview }, async ({ user }) => ({
+    profile: await readProfile(db, user.id),
+    vehicles: await listVehicles(db, user.id),
+    challenges: await listChallenges(db, { user, now: now() }),
+    tips: await listTips(db, user.id),
+  }));
+
+  app.post('/me/deletion', { schema: schemas.erase }, async ({ user }) => {
+    const requestedAt = now();
+    await eraseUser(db, user.id, requestedAt);
+    return { deletionRequestedAt: requestedAt.toISOString() };
+  });
+};

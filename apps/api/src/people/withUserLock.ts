@@ -1,0 +1,16 @@
+import type { Db } from '../db/database.ts';
+
+/**
+ * Runs `work` in a transaction, after any other change to this user's data has ended. Rules that
+ * span rows, such as the limit on vehicles, then hold without locks of their own.
+ */
+export function withUserLock<Result>(
+  db: Db,
+  userId: string,
+  work: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+    return work(trx);
+  });
+}

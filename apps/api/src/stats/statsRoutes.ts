@@ -1,0 +1,53 @@
+import {
+  addDays,
+  fleetAveragesSchema,
+  isoDateSchema,
+  localDate,
+  mondayOf,
+  trendWeeks,
+  weeklyReportSchema,
+  type IsoDate,
+} from '@fleet/domain';
+import { z } from 'zod';
+import { managersOnly } from '../http/managersOnly.ts';
+import type { Routes } from '../http/Routes.ts';
+import { replies } from '../http/schemas.ts';
+import { companyTimeZone } from '../people/companyTimeZone.ts';
+import { readFleetAverages } from './readFleetAverages.ts';
+import { readWeeklyReport } from './readWeeklyReport.ts';
+
+// The weeks before it must be dates that a reply can carry too.
+const untilSchema = isoDateSchema.refine((date) => date >= '1971', 'year_out_of_range');
+
+const schemas = {
+  weekly: {
+    summary: 'Read my twelve weeks up to the week of a date, or up to this week',
+    querystring: z.object({ until: untilSchema.optional() }),
+    response: replies(weeklyReportSchema),
+  },
+  fleet: {
+    summary: 'Read the anonymous averages of the last twelve whole weeks (managers)',
+    response: replies(fleetAveragesSchema),
+  },
+};
+
+export const statsRoutes: Routes = async (app, { db, now }) => {
+  async function today(companyId: string): Promise<IsoDate> {
+    return localDate(now().getTime(), await companyTimeZone(db, companyId));
+  }
+
+  app.get('/stats/weekly', { schema: schemas.weekly }, async ({ user, query }) => {
+    const until = query.until ?? (await today(user.companyId));
+    return readWeeklyReport(db, user.id, trendWeeks(mondayOf(until)));
+  });
+
+  app.get(
+    '/fleet/averages',
+    { schema: schemas.fleet, onRequest: managersOnly },
+    async ({ user }) => {
+      // Watching the current week change would show a manager each trip as it arrived.
+      const lastWeek = addDays(mondayOf(await today(user.companyId)), -7);
+      return readFleetAverages(db, user.companyId, trendWeeks(lastWeek));
+    },
+  );
+};

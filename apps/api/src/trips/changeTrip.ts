@@ -1,0 +1,35 @@
+import { sql, type Updateable, type UpdateQueryBuilder } from 'kysely';
+import type { Db } from '../db/database.ts';
+import type { Tables } from '../db/tables.ts';
+import type { TripKey, TripTables } from './tables.ts';
+
+/** Changes a trip so that the user's phones fetch it again. */
+export async function changeTrip(
+  db: Db,
+  { userId, tripId }: TripKey,
+  changes: Updateable<TripTables['trips']>,
+): Promise<void> {
+  await db
+    .with('next', () => nextRevision(db, userId))
+    .updateTable('trips')
+    .set((eb) => ({ ...changes, revision: eb.selectFrom('next').select('revision') }))
+    .where('userId', '=', userId)
+    .where('id', '=', tripId)
+    .execute();
+}
+
+/**
+ * Numbers a change to a user's trips. Their row stays locked until the commit, so revisions become
+ * visible in order and a cursor never skips one. Revisions keep up with the clock, so that those
+ * made after restoring an old backup still come after every cursor that a phone holds.
+ */
+export function nextRevision(
+  db: Db,
+  userId: string,
+): UpdateQueryBuilder<Tables, 'users', 'users', { revision: number }> {
+  return db
+    .updateTable('users')
+    .set('tripRevision', sql`greatest(trip_revision + 1, extract(epoch from now()) * 1000)`)
+    .where('id', '=', userId)
+    .returning('tripRevision as revision');
+}

@@ -1,0 +1,35 @@
+import { withdrawUnreadTip } from '../coaching/coachDriver.ts';
+import type { Db } from '../db/database.ts';
+import { withUserLock } from '../people/withUserLock.ts';
+import { nextRevision } from './changeTrip.ts';
+import { recountTrip } from './recountTrip.ts';
+import type { TripKey } from './tables.ts';
+
+/** An id that the server has not seen is marked too, since its chunks may be on their way. */
+export function deleteTrip(db: Db, key: TripKey, now: Date): Promise<void> {
+  return withUserLock(db, key.userId, async (trx) => {
+    await trx
+      .with('next', () => nextRevision(trx, key.userId))
+      .insertInto('deletedTrips')
+      .values((eb) => ({ ...key, revision: eb.selectFrom('next').select('revision') }))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await deleteChunks(trx, key);
+    const trip = await trx
+      .deleteFrom('trips')
+      .where('userId', '=', key.userId)
+      .where('id', '=', key.tripId)
+      .returningAll()
+      .executeTakeFirst();
+    if (trip?.status !== 'scored') return;
+    await withdrawUnreadTip(trx, key.userId, now);
+    await recountTrip(trx, trip, now);
+  });
+}
+
+export async function deleteChunks(db: Db, key: TripKey): Promise<void> {
+  await db
+    .deleteFrom('tripChunks')
+    .where((eb) => eb.and(key))
+    .execute();
+}

@@ -1,0 +1,31 @@
+import type { Db } from '../db/database.ts';
+import { ApiError } from '../http/ApiError.ts';
+import type { TripKey, TripRow } from './tables.ts';
+
+export const tripDeleted = (): ApiError => new ApiError('trip_deleted', 'This trip was deleted');
+
+export async function readTrip(db: Db, key: TripKey): Promise<TripRow> {
+  const trip = await findTrip(db, key);
+  if (trip) return trip;
+  if (await isTripDeleted(db, key)) throw tripDeleted();
+  // For a colleague's trip too: 403 would reveal that it exists.
+  throw new ApiError('not_found', 'Trip not found');
+}
+
+export function findTrip(db: Db, { userId, tripId }: TripKey): Promise<TripRow | undefined> {
+  return db
+    .selectFrom('trips')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('id', '=', tripId)
+    .executeTakeFirst();
+}
+
+export async function isTripDeleted(db: Db, key: TripKey): Promise<boolean> {
+  const markers = await db
+    .selectFrom('deletedTrips')
+    .select('tripId')
+    .where((eb) => eb.and(key))
+    .execute();
+  return markers.length > 0;
+}

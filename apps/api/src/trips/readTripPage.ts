@@ -1,0 +1,46 @@
+import type { TripPage } from '@fleet/domain';
+import type { Db } from '../db/database.ts';
+import { accountDeleted } from '../http/ApiError.ts';
+
+/** Few enough to cross a slow network within the app's time-out. */
+export const CHANGES_PER_PAGE = 50;
+
+/** The changes to a user's trips after revision `since`, oldest first. */
+export async function readTripPage(db: Db, userId: string, since: number): Promise<TripPage> {
+  const { tripRevision: latest } = await db
+    .selectFrom('users')
+    .select('tripRevision')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(accountDeleted);
+
+  // Both lists stop at `latest`, so a change that commits between them waits for the next page.
+  const trips = await db
+    .selectFrom('trips')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where((eb) => eb.between('revision', since + 1, latest))
+    .orderBy('revision')
+    .limit(CHANGES_PER_PAGE + 1)
+    .execute();
+  const deletions = await db
+    .selectFrom('deletedTrips')
+    .select(['tripId', 'revision'])
+    .where('userId', '=', userId)
+    .where((eb) => eb.between('revision', since + 1, latest))
+    .orderBy('revision')
+    .limit(CHANGES_PER_PAGE + 1)
+    .execute();
+
+  const revisions = [...trips, ...deletions]
+    .map(({ revision }) => revision)
+    .sort((first, second) => first - second);
+  const hasMore = revisions.length > CHANGES_PER_PAGE;
+  const cursor = hasMore ? revisions[CHANGES_PER_PAGE - 1] : latest;
+  const isOnPage = ({ revision }: { revision: number }): boolean => revision <= cursor;
+  return {
+    trips: trips.filter(isOnPage),
+    deletedTripIds: deletions.filter(isOnPage).map(({ tripId }) => tripId),
+    cursor: String(cursor),
+    hasMore,
+  };
+}

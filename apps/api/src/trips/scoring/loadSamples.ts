@@ -1,0 +1,30 @@
+import { joinSamples, type Samples } from '@fleet/domain';
+import type { Db } from '../../db/database.ts';
+import type { TripRow } from '../tables.ts';
+import { openChunk } from '../upload/openChunk.ts';
+
+/** Six real hours hold about 250,000. Chunks that are each within their limit could hold far more. */
+const MAX_READINGS = 1_000_000;
+
+/** Undefined once any of the trip's chunks has passed its retention period. */
+export async function loadSamples(db: Db, trip: TripRow): Promise<Samples | undefined> {
+  const chunks = await db
+    .selectFrom('tripChunks')
+    .select('packed')
+    .where('userId', '=', trip.userId)
+    .where('tripId', '=', trip.id)
+    .where('seq', '<', trip.chunkCount)
+    .orderBy('seq')
+    .execute();
+  if (chunks.length < trip.chunkCount) return undefined;
+
+  const parts: Samples[] = [];
+  let readings = 0;
+  for (const { packed } of chunks) {
+    const part = openChunk(packed);
+    readings += part.gps.length + part.accel.t.length + part.screen.length + part.activity.length;
+    if (readings > MAX_READINGS) throw new Error(`The trip has over ${MAX_READINGS} readings`);
+    parts.push(part);
+  }
+  return joinSamples(parts);
+}

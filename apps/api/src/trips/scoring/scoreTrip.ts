@@ -1,0 +1,43 @@
+import { analyseTrip } from '@fleet/analysis';
+import { cleanTrack, sliceSamples, type Samples } from '@fleet/domain';
+import { z } from 'zod';
+import type { Task } from '../../jobs/tasks.ts';
+import type { Services } from '../../services.ts';
+import { findTrip } from '../readTrip.ts';
+import type { TripRow } from '../tables.ts';
+import { loadSamples } from './loadSamples.ts';
+import { storeFailure, storeScoring, type Scoring } from './storeScoring.ts';
+import { vehicleTypeOf } from './vehicleTypeOf.ts';
+
+/** The queue waits 3, 7 and 20 seconds after each failed try. */
+export const SCORING_TRIES = 3;
+
+const payloadSchema = z.object({ userId: z.uuid(), tripId: z.uuid() });
+
+export const scoreTrip: Task = async (services, payload, { job }) => {
+  const { db, now } = services;
+  const key = payloadSchema.parse(payload);
+  // Giving up is an attempt of its own, so it happens even if the analysis kills the process.
+  if (job.attempts > SCORING_TRIES) return storeFailure(db, key);
+
+  const trip = await findTrip(db, key);
+  if (!trip) return;
+  const samples = await loadSamples(db, trip);
+  if (!samples) return storeFailure(db, key);
+  await storeScoring(db, key, await analyse(services, trip, samples), now());
+};
+
+async function analyse(
+  { db, contextSource }: Services,
+  trip: TripRow,
+  uploaded: Samples,
+): Promise<Scoring> {
+  const period = { startAt: Date.parse(trip.startAt), endAt: Date.parse(trip.endAt) };
+  const samples = sliceSamples(uploaded, period);
+  const track = cleanTrack(samples.gps);
+  const vehicleType = await vehicleTypeOf(db, trip);
+  const speedLimits = await contextSource.speedLimits(track, vehicleType);
+  const analysis = analyseTrip({ samples, track, speedLimits, period, timeZone: trip.timeZone });
+  const weather = analysis.midpoint ? await contextSource.weather(analysis.midpoint) : 'unknown';
+  return { analysis, weather, vehicleType };
+}

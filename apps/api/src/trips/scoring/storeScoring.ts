@@ -1,0 +1,61 @@
+import { ANALYSIS_VERSION, type TripAnalysis } from '@fleet/analysis';
+import { tripSchema, type VehicleType, type Weather } from '@fleet/domain';
+import type { Updateable } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { withUserLock } from '../../people/withUserLock.ts';
+import { changeTrip } from '../changeTrip.ts';
+import { findTrip } from '../readTrip.ts';
+import { recountTrip } from '../recountTrip.ts';
+import type { TripKey, TripRow, TripTables } from '../tables.ts';
+import { identifyEvents } from './identifyEvents.ts';
+import { queueScoring } from './queueScoring.ts';
+import { vehicleTypeOf } from './vehicleTypeOf.ts';
+
+export interface Scoring {
+  analysis: TripAnalysis;
+  weather: Weather;
+  /** The type whose speed limits were used. */
+  vehicleType: VehicleType;
+}
+
+/** The trip is read afresh, since its driver may have changed or deleted it during the analysis. */
+export function storeScoring(db: Db, key: TripKey, scoring: Scoring, now: Date): Promise<void> {
+  return withUserLock(db, key.userId, async (trx) => {
+    const trip = await findTrip(trx, key);
+    if (!trip) return;
+    if (scoring.vehicleType !== (await vehicleTypeOf(trx, trip))) return queueScoring(trx, key);
+    await changeTrip(trx, key, scoredColumns(trip, scoring));
+    await recountTrip(trx, trip, now);
+  });
+}
+
+/** A trip that was scored before keeps those scores. */
+export function storeFailure(db: Db, key: TripKey): Promise<void> {
+  return withUserLock(db, key.userId, async (trx) => {
+    const trip = await findTrip(trx, key);
+    if (trip?.analysisStatus !== 'analysing') return;
+    await changeTrip(trx, key, { analysisStatus: 'failed' });
+  });
+}
+
+function scoredColumns(
+  trip: TripRow,
+  { analysis, weather }: Scoring,
+): Updateable<TripTables['trips']> {
+  const { midpoint, ...results } = analysis;
+  const events = identifyEvents(results.events, trip.events);
+  // A result that no reply can carry, such as NaN, would block the sync of all later trips.
+  tripSchema.parse({ ...trip, ...results, events });
+  return {
+    ...results,
+    events: JSON.stringify(events),
+    details: JSON.stringify(results.details),
+    // Observations are dropped sooner than chunks, so a rescore may no longer find the weather.
+    weather: weather === 'unknown' ? trip.weather : weather,
+    midpointAt: midpoint && new Date(midpoint.t),
+    midpointLat: midpoint && midpoint.lat,
+    midpointLon: midpoint && midpoint.lon,
+    analysisStatus: 'scored',
+    analysisVersion: ANALYSIS_VERSION,
+  };
+}

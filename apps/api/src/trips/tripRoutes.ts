@@ -1,0 +1,62 @@
+import {
+  deletedReplySchema,
+  tripExclusionSchema,
+  tripPageSchema,
+  tripSchema,
+  tripVehicleSchema,
+} from '@fleet/domain';
+import { z } from 'zod';
+import type { Routes } from '../http/Routes.ts';
+import { idParams, replies } from '../http/schemas.ts';
+import { deleteTrip } from './deleteTrip.ts';
+import { assignVehicle, retryAnalysis, setExclusion } from './editTrip.ts';
+import { readTrip } from './readTrip.ts';
+import { readTripPage } from './readTripPage.ts';
+
+const cursorSchema = z.string().regex(/^\d{0,15}$/, 'must be the cursor of an earlier page');
+
+const oneTrip = { params: idParams, response: replies(tripSchema) };
+const schemas = {
+  page: {
+    summary: 'List my trips that changed or were deleted after a cursor',
+    querystring: z.object({ since: cursorSchema.default('0') }),
+    response: replies(tripPageSchema),
+  },
+  read: { ...oneTrip, summary: 'Read a trip' },
+  delete: { summary: 'Erase a trip', params: idParams, response: replies(deletedReplySchema) },
+  assignVehicle: { ...oneTrip, summary: 'Change the vehicle of a trip', body: tripVehicleSchema },
+  exclude: { ...oneTrip, summary: 'Mark a trip as "not a driver"', body: tripExclusionSchema },
+  include: { ...oneTrip, summary: 'Undo "not a driver"' },
+  retry: { ...oneTrip, summary: 'Analyse a failed trip again' },
+};
+
+export const tripRoutes: Routes = async (app, { db, now }) => {
+  app.get('/trips', { schema: schemas.page }, ({ user, query }) =>
+    readTripPage(db, user.id, Number(query.since)),
+  );
+
+  app.get('/trips/:id', { schema: schemas.read }, ({ user, params }) =>
+    readTrip(db, { userId: user.id, tripId: params.id }),
+  );
+
+  app.delete('/trips/:id', { schema: schemas.delete }, async ({ user, params }) => {
+    await deleteTrip(db, { userId: user.id, tripId: params.id }, now());
+    return { deletedId: params.id };
+  });
+
+  app.put('/trips/:id/vehicle', { schema: schemas.assignVehicle }, ({ user, params, body }) =>
+    assignVehicle(db, { userId: user.id, tripId: params.id }, body.vehicleId),
+  );
+
+  app.put('/trips/:id/exclusion', { schema: schemas.exclude }, ({ user, params, body }) =>
+    setExclusion(db, { userId: user.id, tripId: params.id }, body.reason, now()),
+  );
+
+  app.delete('/trips/:id/exclusion', { schema: schemas.include }, ({ user, params }) =>
+    setExclusion(db, { userId: user.id, tripId: params.id }, null, now()),
+  );
+
+  app.post('/trips/:id/retry', { schema: schemas.retry }, ({ user, params }) =>
+    retryAnalysis(db, { userId: user.id, tripId: params.id }),
+  );
+};

@@ -1,0 +1,58 @@
+import { localDate, MINUTE_MS, mondayOf, type TripEnd, type TripStatus } from '@fleet/domain';
+import type { Db } from '../../db/database.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { withUserLock } from '../../people/withUserLock.ts';
+import { nextRevision } from '../changeTrip.ts';
+import { findTrip, isTripDeleted, tripDeleted } from '../readTrip.ts';
+import { queueScoring } from '../scoring/queueScoring.ts';
+import type { TripKey } from '../tables.ts';
+
+/** Makes a trip of its chunks and queues its analysis. A repeat only reports the status. */
+export function endTrip(db: Db, key: TripKey, end: TripEnd): Promise<TripStatus> {
+  return withUserLock(db, key.userId, async (trx) => {
+    const trip = await findTrip(trx, key);
+    if (trip) return trip.status;
+    if (await isTripDeleted(trx, key)) throw tripDeleted();
+
+    const missing = await missingChunks(trx, key, end.chunkCount);
+    if (missing.length > 0) {
+      throw new ApiError('missing_chunks', 'Some chunks of this trip have not arrived', {
+        missing,
+      });
+    }
+    await insertTrip(trx, key, end);
+    await queueScoring(trx, key);
+    return 'analysing';
+  });
+}
+
+async function missingChunks(trx: Db, key: TripKey, chunkCount: number): Promise<number[]> {
+  const chunks = await trx
+    .selectFrom('tripChunks')
+    .select('seq')
+    .where((eb) => eb.and(key))
+    .execute();
+  const stored = new Set(chunks.map(({ seq }) => seq));
+  return [...Array(chunkCount).keys()].filter((seq) => !stored.has(seq));
+}
+
+async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): Promise<void> {
+  const startAt = Date.parse(end.startAt);
+  await trx
+    .with('next', () => nextRevision(trx, userId))
+    .insertInto('trips')
+    .values(({ selectFrom }) => ({
+      ...end,
+      userId,
+      id: tripId,
+      revision: selectFrom('next').select('revision'),
+      // A vehicle that is not the user's becomes null. Refusing it would lose the trip.
+      vehicleId: selectFrom('vehicles')
+        .select('id')
+        .where('userId', '=', userId)
+        .where('id', '=', end.vehicleId),
+      weekStart: mondayOf(localDate(startAt, end.timeZone)),
+      durationMin: (Date.parse(end.endAt) - startAt) / MINUTE_MS,
+    }))
+    .execute();
+}

@@ -1,0 +1,27 @@
+import { gunzipSync } from 'node:zlib';
+import {
+  InvalidChunkError,
+  MAX_UNPACKED_CHUNK_BYTES,
+  parseChunk,
+  type Samples,
+} from '@fleet/domain';
+import { ApiError } from '../../http/ApiError.ts';
+
+/** The samples in bytes that came from outside. */
+export function openChunk(packed: Uint8Array): Samples {
+  try {
+    return parseChunk(inflate(packed));
+  } catch (error) {
+    throw error instanceof InvalidChunkError ? new ApiError('invalid_chunk', error.message) : error;
+  }
+}
+
+function inflate(packed: Uint8Array): string {
+  try {
+    return gunzipSync(packed, { maxOutputLength: MAX_UNPACKED_CHUNK_BYTES }).toString();
+  } catch (error) {
+    throw error instanceof RangeError
+      ? new ApiError('too_large', `chunk: over ${MAX_UNPACKED_CHUNK_BYTES} bytes when unpacked`)
+      : new ApiError('invalid_chunk', 'chunk: not gzip data, or damaged');
+  }
+}

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addDays,
+  challengePeriod,
+  localDate,
+  MINUTE_MS,
+  mondayOf,
+  type ChallengeForm,
+  type DrivingEvent,
+  type VehicleForm,
+} from '@fleet/domain';
+import type { ChallengeRow } from '../src/challenges/tables.ts';
+import { companyTimeZone } from '../src/people/companyTimeZone.ts';
+import type { UserRow } from '../src/people/tables.ts';
+import { withUserLock } from '../src/people/withUserLock.ts';
+import type { Services } from '../src/services.ts';
+import { nextRevision } from '../src/trips/changeTrip.ts';
+import { recountTrip } from '../src/trips/recountTrip.ts';
+import type { TripRow } from '../src/trips/tables.ts';
+import { saveVehicle } from '../src/vehicles/vehicles.ts';
+
+export function aVehicleForm(fields: Partial<VehicleForm> = {}): VehicleForm {
+  return { name: 'White van', type: 'van', fuel: 'diesel', plate: null, ...fields };
+}
+
+export function aChallengeForm(
+  startDate: string,
+  fields: Partial<ChallengeForm> = {},
+): ChallengeForm {
+  return {
+    title: 'Smooth fortnight',
+    metric: 'safety',
+    startDate,
+    endDate: addDays(startDate, 13),
+    minDistanceKm: 0,
+    rewardText: 'A day off',
+    isDraft: false,
+    ...fields,
+  };
+}
+
+export function anEvent(fields: Partial<DrivingEvent> = {}): DrivingEvent {
+  return {
+    id: randomUUID(),
+    type: 'harsh_brake',
+    at: '2027-01-05T11:05:00.000Z',
+    lat: 52.4,
+    lon: -1.5,
+    speedKmh: 50,
+    intensity: 'low',
+    durationSec: null,
+    peakG: 0.35,
+    limitKmh: null,
+    cost: 2.5,
+    ...fields,
+  };
+}
+
+export function addVehicle({ db }: Services, user: UserRow, fields: Partial<VehicleForm> = {}) {
+  return saveVehicle(db, { userId: user.id, id: randomUUID() }, aVehicleForm(fields));
+}
+
+/** It began a week ago, unless other dates are given. Dates in the past are allowed here. */
+export async function addChallenge(
+  { db, now }: Services,
+  manager: UserRow,
+  fields: Partial<ChallengeRow> = {},
+) {
+  const { id: createdBy, companyId } = manager;
+  const timeZone = await companyTimeZone(db, companyId);
+  const weekAgo = addDays(localDate(now().getTime(), timeZone), -7);
+  const { isDraft, ...form } = aChallengeForm(fields.startDate ?? weekAgo, fields);
+  const state = isDraft ? 'draft' : 'published';
+  return db
+    .insertInto('challenges')
+    .values({
+      id: randomUUID(),
+      companyId,
+      createdBy,
+      state,
+      ...challengePeriod(form, timeZone),
+      ...form,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** A trip with the given results, for tests of what is worked out from trips. It has no chunks. */
+export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Partial<TripRow> = {}) {
+  const { durationMin = 30, events = [] } = fields;
+  const startAt = fields.startAt
+    ? Date.parse(fields.startAt)
+    : now().getTime() - durationMin * MINUTE_MS;
+  return withUserLock(db, user.id, async (trx) => {
+    const trip = await trx
+      .insertInto('trips')
+      .values({
+        userId: user.id,
+        id: randomUUID(),
+        ...(await nextRevision(trx, user.id).executeTakeFirstOrThrow()),
+        startAt: new Date(startAt),
+        endAt: new Date(startAt + durationMin * MINUTE_MS),
+        timeZone: 'UTC',
+        weekStart: mondayOf(localDate(startAt, 'UTC')),
+        chunkCount: 1,
+        deviceModel: 'Test phone',
+        deviceOs: 'None',
+        analysisStatus: 'scored',
+        distanceKm: 20,
+        durationMin,
+        safetyScore: 10,
+        distractionScore: 10,
+        ...fields,
+        events: JSON.stringify(events),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await recountTrip(trx, trip, now());
+    return trip;
+  });
+}
