@@ -17,13 +17,15 @@ export async function coachDriver(trx: Db, userId: string, now: Date): Promise<v
   const latest = earlierTips.at(0);
   if (latest && weekOf(new Date(latest.createdAt)) >= weekStart) return;
 
-  const windowStart = new Date(now.getTime() - COACHING_WINDOW_DAYS * DAY_MS);
+  const daysFromNow = (days: number): string =>
+    new Date(now.getTime() + days * DAY_MS).toISOString();
   const trips = await trx
     .selectFrom('trips')
     .select(['status', 'startAt', 'distanceKm', 'events'])
     .select(['isNight', 'isWeekend', 'weather', 'traffic'])
     .where('userId', '=', userId)
-    .where('startAt', '>=', windowStart.toISOString())
+    // Up to tomorrow, because a phone's clock may run fast.
+    .where((eb) => eb.between('startAt', daysFromNow(-COACHING_WINDOW_DAYS), daysFromNow(1)))
     .execute();
   const review = reviewDriving(trips, now);
   if (!review) return;
