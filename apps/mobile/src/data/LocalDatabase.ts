@@ -85,6 +85,10 @@ export class LocalDatabase {
     return this.file.sizeInBytes();
   }
 
+  shrink(): Promise<void> {
+    return this.file.shrink();
+  }
+
   /** Waits for the writes that were asked for before it. */
   close(): Promise<void> {
     this.closing.next();

@@ -46,6 +46,8 @@ export interface Databases {
 export interface DatabaseFile {
   adapter: DatabaseAdapter;
   sizeInBytes(): Promise<number>;
+  /** Gives the room of removed rows back to the phone. */
+  shrink(): Promise<void>;
   close(): Promise<void>;
 }
 

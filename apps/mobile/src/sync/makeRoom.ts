@@ -17,11 +17,14 @@ export async function makeRoom(account: AccountParts): Promise<void> {
   const { journalBytes } = await services.recorder.getStatus();
   const usedBytes = async (): Promise<number> => journalBytes + (await db.sizeInBytes());
 
+  const bytesBefore = await usedBytes();
   while ((await usedBytes()) > PRUNE_ABOVE_BYTES) {
     const hasDropped = (await dropOldestSentChunks(db)) || (await dropOldestRoutes(db));
     if (!hasDropped) break;
   }
-  await warnOnce(account, (await usedBytes()) > WARN_ABOVE_BYTES);
+  const bytesAfter = await usedBytes();
+  if (bytesAfter < bytesBefore) await db.shrink();
+  await warnOnce(account, bytesAfter > WARN_ABOVE_BYTES);
 }
 
 async function dropOldestSentChunks(db: LocalDatabase): Promise<boolean> {

@@ -75,10 +75,13 @@ export class SqlCipherAdapter implements DatabaseAdapter {
   }
 
   async sizeInBytes(): Promise<number> {
-    // SQLCipher gives the page size under another column name than SQLite does.
-    const onlyValue = ([row]: SqlRow[]): number => Number(Object.values(row)[0]);
-    const pages = await this.select(['pragma page_count', []], onlyValue);
-    return pages * (await this.select(['pragma page_size', []], onlyValue));
+    const usedPages = (await this.pragma('page_count')) - (await this.pragma('freelist_count'));
+    return usedPages * (await this.pragma('page_size'));
+  }
+
+  // Not `auto_vacuum`: set on a new encrypted file, it corrupted the file in our tests' driver.
+  async shrink(): Promise<void> {
+    await this.inTurn(() => this.connection.all('vacuum', []));
   }
 
   close(): Promise<void> {
@@ -98,6 +101,11 @@ export class SqlCipherAdapter implements DatabaseAdapter {
   getLocal = unsupported;
   setLocal = unsupported;
   removeLocal = unsupported;
+
+  private pragma(name: string): Promise<number> {
+    // SQLCipher names some of these columns differently from SQLite.
+    return this.select([`pragma ${name}`, []], ([row]) => Number(Object.values(row)[0]));
+  }
 
   private select<Value>(statement: Statement, read: (rows: SqlRow[]) => Value): Promise<Value> {
     return this.inTurn(async () => read(await this.connection.all(...statement)));

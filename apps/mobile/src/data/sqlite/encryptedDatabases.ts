@@ -36,7 +36,12 @@ export function encryptedDatabases({ sqlCipher, secrets, randomKey }: Parts): Da
         throw error;
       }
       const adapter = new SqlCipherAdapter(connection, schema);
-      return { adapter, sizeInBytes: () => adapter.sizeInBytes(), close: () => adapter.close() };
+      return {
+        adapter,
+        sizeInBytes: () => adapter.sizeInBytes(),
+        shrink: () => adapter.shrink(),
+        close: () => adapter.close(),
+      };
     },
 
     async erase(userId) {

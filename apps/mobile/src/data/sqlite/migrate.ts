@@ -16,8 +16,6 @@ export async function migrate(
   const storedVersion = Number(user_version);
   if (storedVersion === schema.version) return;
 
-  // Pruning must shrink the file, and SQLite takes this setting only before the first table.
-  if (storedVersion === 0) await connection.all('pragma auto_vacuum = full', []);
   const script =
     storedVersion === 0
       ? encodeSchema(schema)

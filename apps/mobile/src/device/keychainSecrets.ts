@@ -1,0 +1,21 @@
+import * as Keychain from 'react-native-keychain';
+import type { Secrets } from '../runtime/services';
+
+/** Readable on a locked phone, which is where most trips end, and never copied to another one. */
+const PROTECTION = {
+  accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
+};
+
+export const keychainSecrets: Secrets = {
+  async get(name) {
+    const item = await Keychain.getGenericPassword({ service: name });
+    return item ? item.password : null;
+  },
+  async set(name, value) {
+    await Keychain.setGenericPassword(name, value, { service: name, ...PROTECTION });
+  },
+  async remove(name) {
+    await Keychain.resetGenericPassword({ service: name });
+  },
+};

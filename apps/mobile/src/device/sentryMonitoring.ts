@@ -1,0 +1,42 @@
+import * as Sentry from '@sentry/react-native';
+import type { Monitoring } from '../runtime/services';
+
+/** Degrees with their decimals, or the same as a chunk stores them: scaled to a long integer. */
+const COULD_BE_A_COORDINATE = /-?\d+[.,]\d{2,}|-?\d{4,}/g;
+
+/** Crashes are reported by Sentry itself. With no DSN, nothing is sent. */
+export function startSentry(
+  destination: Pick<Sentry.ReactNativeOptions, 'dsn' | 'transport'>,
+): Monitoring {
+  Sentry.init({
+    ...destination,
+    sendDefaultPii: false,
+    // Breadcrumbs quote console output and tapped text. This setting reaches the native SDKs too.
+    maxBreadcrumbs: 0,
+    beforeSend: withoutPositions,
+  });
+  return {
+    report(error, { area, tripId }) {
+      Sentry.captureException(error, { tags: { area, tripId } });
+    },
+  };
+}
+
+/** Our own errors never quote a position, but a library's might. */
+function withoutPositions(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+  const values = event.exception?.values?.map((thrown) => ({
+    ...thrown,
+    value: blankNumbers(thrown.value),
+  }));
+  return {
+    ...event,
+    message: blankNumbers(event.message),
+    exception: { values },
+    breadcrumbs: undefined,
+    extra: undefined,
+  };
+}
+
+function blankNumbers(text: string | undefined): string | undefined {
+  return text?.replace(COULD_BE_A_COORDINATE, '[number]');
+}

@@ -1,0 +1,25 @@
+import { AppState } from 'react-native';
+import {
+  getManufacturerSync,
+  getModel,
+  getSystemName,
+  getSystemVersion,
+} from 'react-native-device-info';
+import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
+import type { Phone } from '../runtime/services';
+
+export function thisPhone(): Phone {
+  return {
+    model: `${getManufacturerSync()} ${getModel()}`,
+    os: `${getSystemName()} ${getSystemVersion()}`,
+    locale: () => getLocales()[0].languageTag,
+    timeZone: getTimeZone,
+    uses24HourClock,
+    onForeground(listener) {
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') listener();
+      });
+      return () => subscription.remove();
+    },
+  };
+}

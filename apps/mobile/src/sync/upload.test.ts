@@ -1,0 +1,171 @@
+import { HOUR_MS, MINUTE_MS } from '@fleet/domain';
+import { waitFor } from '@testing-library/react-native';
+import { aDriverReadyToDrive, backend, tripsOnServer } from '../../test/backend';
+import { aShortDrive } from '../../test/drives';
+import { captivePortal, lostReply, noAnswer, serverError } from '../../test/replies';
+import { aPhoneSignedInAs } from '../../test/TestPhone';
+import { TIMEOUT_MS } from '../api/http';
+
+const laterDrive = aShortDrive({ startAt: aShortDrive().period().endAt + HOUR_MS });
+const damageBody = (send) => send({ body: new Uint8Array([1, 2, 3]) });
+
+async function aPhoneWithAnUnsentTrip() {
+  const driver = await aDriverReadyToDrive();
+  const phone = await aPhoneSignedInAs(driver);
+  phone.network.setAirplaneMode(true);
+  await phone.drive(aShortDrive());
+  await phone.sync();
+  const [tripId] = await phone.db.trips.ids();
+  return { driver, phone, tripId };
+}
+
+async function goOnline(phone) {
+  phone.network.setAirplaneMode(false);
+  await phone.settle();
+}
+
+test('a trip reaches the server with the model and system of the phone', async () => {
+  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+
+  await goOnline(phone);
+
+  const stored = await backend.db
+    .selectFrom('trips')
+    .selectAll()
+    .where('id', '=', tripId)
+    .execute();
+  expect(stored).toMatchObject([{ deviceModel: 'Test Phone', deviceOs: 'TestOS 1' }]);
+});
+
+describe.each([
+  ['a server error', serverError],
+  ['a captive portal', captivePortal],
+  ['a lost reply', lostReply],
+  ['a rate limit', () => Response.json({ code: 'rate_limited', message: 'Wait' }, { status: 429 })],
+  ["a proxy's refusal", () => new Response('Blocked by policy', { status: 403 })],
+])('after %s', (_name, fault) => {
+  test.each(['chunks', 'end'])('on /%s the trip stays queued', async (route) => {
+    const { phone } = await aPhoneWithAnUnsentTrip();
+    phone.network.meddle(new RegExp(`/${route}|GET /trips`), fault);
+
+    await goOnline(phone);
+
+    expect(await phone.tripStatuses()).toEqual(['pending_upload']);
+  });
+});
+
+test.each(['chunks', 'end'])(
+  'a trip is stored once although the reply from /%s was lost',
+  async (route) => {
+    const { driver, phone } = await aPhoneWithAnUnsentTrip();
+    const mend = phone.network.meddle(new RegExp(`/${route}`), lostReply);
+    await goOnline(phone);
+
+    mend();
+    await phone.settle();
+
+    expect(await tripsOnServer(driver)).toMatchObject([{ status: 'scored' }]);
+  },
+);
+
+test('a failed upload is tried again with no one asking', async () => {
+  const { driver, phone } = await aPhoneWithAnUnsentTrip();
+  const mend = phone.network.meddle(/chunks/, serverError);
+  await goOnline(phone);
+
+  mend();
+  phone.clock.skip(15 * MINUTE_MS);
+
+  await waitFor(async () => expect(await tripsOnServer(driver)).toHaveLength(1));
+});
+
+test('a request is given up after fifteen seconds', async () => {
+  const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+  phone.network.meddle(/maps/, noAnswer);
+
+  const request = phone.account.getMapToken();
+  phone.clock.skip(TIMEOUT_MS);
+
+  await expect(request).rejects.toThrow('did not answer');
+});
+
+test('an interrupted upload does not send its first chunks again', async () => {
+  const { phone } = await aPhoneWithAnUnsentTrip();
+  const mend = phone.network.meddle(/seq=1/, captivePortal);
+  await goOnline(phone);
+
+  mend();
+  await phone.relaunch();
+
+  expect(phone.network.requests.filter((request) => request.endsWith('seq=0'))).toHaveLength(1);
+});
+
+test('chunks that the server has dropped meanwhile are sent again', async () => {
+  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+  const mend = phone.network.meddle(/\/end/, captivePortal);
+  await goOnline(phone);
+  await backend.db.deleteFrom('tripChunks').where('tripId', '=', tripId).execute();
+
+  mend();
+  await phone.settle();
+
+  expect(await phone.tripStatuses()).toEqual(['scored']);
+});
+
+test('a trip that the server refuses for good holds up no other', async () => {
+  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+  await phone.drive(laterDrive);
+  phone.network.meddle(new RegExp(`${tripId}/chunks`), damageBody);
+
+  await goOnline(phone);
+
+  expect(await phone.tripStatuses()).toEqual(['failed', 'scored']);
+});
+
+test('a trip on which the server keeps failing holds up no other', async () => {
+  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+  await phone.drive(laterDrive);
+  phone.network.meddle(new RegExp(`${tripId}/chunks`), serverError);
+
+  await goOnline(phone);
+
+  expect(await phone.tripStatuses()).toEqual(['pending_upload', 'scored']);
+});
+
+test('a refused trip keeps its data, so that a retry can score it', async () => {
+  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+  const mend = phone.network.meddle(/chunks/, damageBody);
+  await goOnline(phone);
+
+  mend();
+  await phone.account.edit({ type: 'retryTrip', tripId });
+  await phone.settle();
+
+  expect(await phone.tripStatuses()).toEqual(['scored']);
+});
+
+test('a failed upload is reported with the id of its trip', async () => {
+  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+  phone.network.meddle(/chunks/, damageBody);
+
+  await goOnline(phone);
+
+  expect(phone.faults).toMatchObject([{ area: 'upload', tripId }]);
+});
+
+test('being offline is not reported as a fault', async () => {
+  const { phone } = await aPhoneWithAnUnsentTrip();
+
+  expect(phone.faults).toEqual([]);
+});
+
+test('the system is asked for another wake-up only while a trip is unsent', async () => {
+  const { phone } = await aPhoneWithAnUnsentTrip();
+  phone.recorder.reportSyncFinished = jest.fn();
+
+  await phone.sync();
+  expect(phone.recorder.reportSyncFinished).toHaveBeenLastCalledWith(true);
+
+  await goOnline(phone);
+  expect(phone.recorder.reportSyncFinished).toHaveBeenLastCalledWith(false);
+});

@@ -1,0 +1,17 @@
+/** This test file's real API, worker and database, with their factories. See environment.cjs. */
+export const backend = globalThis.backend;
+
+/** An onboarded driver with a vehicle, so that detection is on. */
+export async function aDriverReadyToDrive(fields = {}) {
+  const driver = await backend.addDriver(fields);
+  await backend.addVehicle(driver);
+  return driver;
+}
+
+export async function tripsOnServer(driver) {
+  return (await backend.as(driver).read('/trips')).trips;
+}
+
+export function setCompanyStatus({ companyId }, status) {
+  return backend.db.updateTable('companies').set({ status }).where('id', '=', companyId).execute();
+}

@@ -1,0 +1,66 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { Pressable, TextInput, View } from 'react-native';
+import { App } from '../src/app/App';
+import type { TestPhone } from './TestPhone';
+
+/** Renders the whole app on a phone, and gives the system alerts that it raises. */
+export async function showApp(phone: TestPhone, { TripMap = MarkerList } = {}) {
+  const dialogs = someDialogs();
+  await render(<App runtime={phone.runtime} screenServices={{ dialogs, DatePicker, TripMap }} />);
+  return dialogs;
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function openTab(name: string) {
+  return press(new RegExp(`^${name}`), 'tab');
+}
+
+/** Answers the date picker that is open. */
+export async function pickDate(date: string) {
+  await fireEvent.changeText(await screen.findByTestId('date-picker'), date);
+}
+
+export function FailingMap({ onFail }) {
+  useEffect(() => onFail(), [onFail]);
+  return null;
+}
+
+function MarkerList({ events, onSelectEvent }) {
+  return (
+    <View testID="trip-map">
+      {events.map(({ id, label }) => (
+        <Pressable
+          key={id}
+          testID="map-marker"
+          aria-label={label}
+          onPress={() => onSelectEvent(id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function DatePicker({ onPick }) {
+  return <TextInput testID="date-picker" onChangeText={onPick} />;
+}
+
+function someDialogs() {
+  const open = [];
+  const alerts = [];
+  return {
+    alerts,
+    alert: (notice) => alerts.push(notice),
+    confirm: (question) => new Promise((resolve) => open.push({ question, resolve })),
+    /** Waits for a question, answers it, and gives it. */
+    async answer(isAgreed: boolean) {
+      await waitFor(() => expect(open).not.toEqual([]));
+      const { question, resolve } = open.shift();
+      await act(async () => resolve(isAgreed));
+      return question;
+    },
+  };
+}
