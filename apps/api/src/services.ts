@@ -10,6 +10,8 @@ export interface Services extends Database {
   now: () => Date;
   log: Logger;
   contextSource: TripContextSource;
+  /** The address of a METAR CSV, which the worker fetches on a schedule. */
+  weatherFeedUrl?: string;
   /** Without one, the Android app lists a trip's events with no map. */
   mapKey: MapKey | null;
   sendMail: SendMail;
@@ -19,4 +21,5 @@ export interface Services extends Database {
   newSignInCode: () => string;
   /** Where sign-in may return to, besides the phone app. */
   extraRedirectUrls: string[];
+  chunkRetentionDays: number;
 }

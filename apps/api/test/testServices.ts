@@ -1,5 +1,6 @@
 import { fixedContextSource } from '../dev/fixedContextSource.ts';
 import type { Database } from '../src/db/database.ts';
+import { DEFAULT_CHUNK_RETENTION_DAYS } from '../src/retention/applyRetention.ts';
 import type { Services } from '../src/services.ts';
 import { testLog } from './createTestDatabase.ts';
 import { signInStandIn } from './signInStandIn.ts';
@@ -16,6 +17,7 @@ export async function testServices(
     log: testLog,
     contextSource: fixedContextSource,
     mapKey: null,
+    chunkRetentionDays: DEFAULT_CHUNK_RETENTION_DAYS,
     ...signInStandIn(),
     ...overrides,
   };

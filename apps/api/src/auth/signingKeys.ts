@@ -28,11 +28,15 @@ export function generateSigningKeyText(): string {
 
 export function parseSigningKey(text: string): SigningKey {
   const privateKey = createPrivateKey({ key: Buffer.from(text, 'base64url'), ...PKCS8 });
-  if (privateKey.asymmetricKeyDetails?.namedCurve !== CURVE) throw new Error('Not a P-256 key');
+  if (!isEs256Key(privateKey)) throw new Error('Not a P-256 key');
   const publicKey = createPublicKey(privateKey);
   const publicBytes = publicKey.export({ type: 'spki', format: 'der' });
   const id = createHash('sha256').update(publicBytes).digest('hex').slice(0, 16);
   return { id, privateKey, publicKey };
+}
+
+export function isEs256Key(key: KeyObject): boolean {
+  return key.asymmetricKeyDetails?.namedCurve === CURVE;
 }
 
 /** A secret for one purpose, so that an operator has only the signing keys to keep and rotate. */

@@ -3,6 +3,7 @@ import { challengesMigration } from '../challenges/migration.ts';
 import { coachingMigration } from '../coaching/migration.ts';
 import { contextMigration } from '../context/migration.ts';
 import { peopleMigration } from '../people/migration.ts';
+import { retentionMigration } from '../retention/migration.ts';
 import { statsMigration } from '../stats/migration.ts';
 import { tripsMigration } from '../trips/migration.ts';
 import { vehiclesMigration } from '../vehicles/migration.ts';
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '050-challenges': challengesMigration,
   '060-coaching': coachingMigration,
   '070-context': contextMigration,
+  '075-retention': retentionMigration,
 };

@@ -1,7 +1,10 @@
 import { DAY_MS } from '@fleet/domain';
 import type { CronItem, JobHelpers } from 'graphile-worker';
+import { dropSpentSignIns } from '../auth/dropSpentSignIns.ts';
 import { freezeResults } from '../challenges/freezeResults.ts';
 import { COACH_ALL_DRIVERS, coachAllDrivers } from '../coaching/coachAllDrivers.ts';
+import { fetchWeather } from '../context/weather/fetchWeather.ts';
+import { applyRetention } from '../retention/applyRetention.ts';
 import type { Services } from '../services.ts';
 import { freeStalledScoring } from '../trips/scoring/freeStalledScoring.ts';
 import { SCORE_TRIP } from '../trips/scoring/queueScoring.ts';
@@ -15,6 +18,9 @@ export const TASKS: Record<string, Task> = {
   free_stalled_scoring: freeStalledScoring,
   freeze_results: freezeResults,
   [COACH_ALL_DRIVERS]: coachAllDrivers,
+  apply_retention: applyRetention,
+  drop_spent_sign_ins: dropSpentSignIns,
+  fetch_weather: fetchWeather,
 };
 
 /** Times are in UTC. */
@@ -22,4 +28,8 @@ export const SCHEDULE: CronItem[] = [
   { task: 'free_stalled_scoring', match: '* * * * *' },
   { task: 'freeze_results', match: '*/15 * * * *' },
   { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
+  { task: 'apply_retention', match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
+  { task: 'drop_spent_sign_ins', match: '40 * * * *' },
+  // The key keeps retries from piling up while the feed is down.
+  { task: 'fetch_weather', match: '*/10 * * * *', options: { jobKey: 'fetch_weather' } },
 ];

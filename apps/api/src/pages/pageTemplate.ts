@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { type PathLike, readFileSync } from 'node:fs';
 import { Eta } from 'eta';
 import type { FastifyReply } from 'fastify';
 import { PAGE_STYLESHEET, type Stylesheet } from './stylesheets.ts';
@@ -15,7 +15,7 @@ eta.loadTemplate('@brand', readFileSync(new URL('brand.eta', import.meta.url), '
 
 /** Compiles the template of a page's body into a function that returns the whole document. */
 export function pageTemplate(
-  file: URL,
+  file: PathLike,
   extraStylesheets: Stylesheet[] = [],
 ): (values: PageValues) => string {
   const body = eta.compile(readFileSync(file, 'utf8'));

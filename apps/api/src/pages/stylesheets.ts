@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { type PathLike, readFileSync } from 'node:fs';
 import type { FastifyInstance } from 'fastify';
 
 export interface Stylesheet {
@@ -11,7 +11,7 @@ export interface Stylesheet {
 export const PAGE_STYLESHEET = readStylesheet(new URL('page.css', import.meta.url));
 
 /** Its path comes from its content, so that a browser can keep it for good. */
-export function readStylesheet(file: URL): Stylesheet {
+export function readStylesheet(file: PathLike): Stylesheet {
   const css = readFileSync(file, 'utf8');
   return { path: `/assets/${hash('sha256', css).slice(0, 16)}.css`, css };
 }

@@ -10,6 +10,8 @@ export interface PeopleTables {
     name: string;
     status: Generated<CompanyStatus>;
     timeZone: string;
+    /** How long trips keep their routes and event positions: 1 to 120. */
+    routeRetentionMonths: Generated<number>;
     createdAt: Generated<string>;
   };
   /** All that is held on a person references this row `on delete cascade`. */

@@ -1,0 +1,221 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { request } from 'node:https';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import { CHUNK_CONTENT_TYPE } from '@fleet/domain';
+import pg from 'pg';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { siblingDatabaseUrl } from '../dev/databaseUrl.ts';
+import { toUpload } from '../dev/uploadDrive.ts';
+import { apiClient } from '../test/apiClient.ts';
+import { createTestDatabase } from '../test/createTestDatabase.ts';
+import { SHORT_DRIVE } from '../test/drives.ts';
+import { freePort } from '../test/freePort.ts';
+import { addDriver } from '../test/people.ts';
+import { runEntry } from '../test/runEntry.ts';
+import { prepareSignIn, refreshOverHttp } from '../test/signInOverHttp.ts';
+import { startProduction } from '../test/startProduction.ts';
+
+const PATIENTLY = { timeout: 45_000 };
+const upload = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
+const run = promisify(execFile);
+
+const production = await startProduction();
+afterAll(production.stop);
+const { url, settings, db } = production;
+
+async function signedInDriver() {
+  const { email } = await addDriver(db);
+  const tokens = await production.signIn(email);
+  return { email, tokens, client: clientWith(tokens, url) };
+}
+
+function clientWith({ access_token }, apiUrl: string) {
+  return apiClient(apiUrl, async () => access_token);
+}
+
+async function uploadAndAwaitScores(client) {
+  const tripId = crypto.randomUUID();
+  for (const [seq, chunk] of upload.chunks.entries()) {
+    await client.post(`/trips/${tripId}/chunks?seq=${seq}`, chunk);
+  }
+  await client.post(`/trips/${tripId}/end`, upload.end);
+  return vi.waitUntil(async () => {
+    const { trips } = await client.read('/trips');
+    return trips[0].status !== 'analysing' && trips;
+  }, PATIENTLY);
+}
+
+/** One more API process of the same deployment, reached at a port of its own. */
+async function startAnotherApi(overrides = {}) {
+  const PORT = String(await freePort());
+  const api = runEntry('main', { ...settings, PORT, METRICS_PORT: '0', ...overrides });
+  onTestFinished(api.stop);
+  await api.untilReady();
+  return { ...api, url: `https://127.0.0.1:${PORT}` };
+}
+
+function monitoring(port: string, path: string) {
+  return fetch(`http://127.0.0.1:${port}${path}`);
+}
+
+async function duringDatabaseOutage(work) {
+  const name = new URL(settings.DATABASE_URL).pathname.slice(1);
+  const server = new pg.Client(siblingDatabaseUrl(settings.DATABASE_URL, 'postgres'));
+  await server.connect();
+  try {
+    await server.query(`alter database ${name} allow_connections false`);
+    await server.query(
+      `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+    );
+    return await work();
+  } finally {
+    await server.query(`alter database ${name} allow_connections true`);
+    await server.end();
+  }
+}
+
+test('a driver signs in, uploads a drive and gets its scores', async () => {
+  const { client } = await signedInDriver();
+
+  const [trip] = await uploadAndAwaitScores(client);
+
+  expect(trip).toMatchObject({ status: 'scored', events: [{ type: 'harsh_brake' }] });
+});
+
+test('a server with no road or weather data says so', () => {
+  expect(production.worker.output()).toMatch(/no road data[^]*no weather data/);
+});
+
+test('sign-in cookies travel over https only', async () => {
+  const { authorizeUrl } = await prepareSignIn(url);
+
+  const { headers } = await fetch(authorizeUrl, { redirect: 'manual' });
+
+  expect(headers.getSetCookie()[0]).toMatch(/samesite=lax; secure; httponly/);
+});
+
+test.each(['/metrics', '/dev/mailbox'])('the public port has no %s', async (path) => {
+  expect((await fetch(url + path)).status).toBe(404);
+});
+
+test('the metrics show requests and the time to score', async () => {
+  await uploadAndAwaitScores((await signedInDriver()).client);
+  const metricsAt = async (port: string) => (await monitoring(port, '/metrics')).text();
+
+  expect(await metricsAt(settings.METRICS_PORT)).toContain('route="/trips/:id/end",status="200"');
+  await expect
+    .poll(() => metricsAt(settings.WORKER_METRICS_PORT), PATIENTLY)
+    .toMatch(/^fleet_time_to_score_seconds_count [1-9]/m);
+});
+
+test('the logs hold no token, code, address or coordinate', async () => {
+  const { email, tokens, client } = await signedInDriver();
+  const [trip] = await uploadAndAwaitScores(client);
+
+  const logs = production.api.output() + production.worker.output();
+
+  const secrets = [...Object.values(tokens), email, String(trip.events[0].lat)];
+  expect(secrets.filter((secret) => logs.includes(secret))).toEqual([]);
+  expect(logs).not.toMatch(new RegExp(`\\b${production.mailbox.latestCode(email)}\\b`));
+});
+
+test('without its database a process is live but not ready, and a refresh is a 500', async () => {
+  const { tokens } = await signedInDriver();
+
+  const statuses = await duringDatabaseOutage(async () => ({
+    live: (await fetch(`${url}/health/live`)).status,
+    ready: (await fetch(`${url}/health/ready`)).status,
+    workerReady: (await monitoring(settings.WORKER_METRICS_PORT, '/health/ready')).status,
+    metrics: (await monitoring(settings.METRICS_PORT, '/metrics')).status,
+    refresh: (await refreshOverHttp(url, tokens.refresh_token)).status,
+  }));
+
+  expect(statuses).toEqual({ live: 200, ready: 503, workerReady: 503, metrics: 200, refresh: 500 });
+});
+
+test('API and worker carry on after a database outage', async () => {
+  const { client } = await signedInDriver();
+
+  await duringDatabaseOutage(() => client.get('/trips'));
+
+  expect(await uploadAndAwaitScores(client)).toMatchObject([{ status: 'scored' }]);
+});
+
+test('on SIGTERM the API finishes an upload that is under way, and exits cleanly', async () => {
+  const { tokens } = await signedInDriver();
+  const api = await startAnotherApi();
+  const sending = request(`${api.url}/trips/${crypto.randomUUID()}/chunks?seq=0`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${tokens.access_token}`,
+      'content-type': CHUNK_CONTENT_TYPE,
+      expect: '100-continue',
+    },
+  });
+  await once(sending, 'continue');
+
+  const ended = api.stop();
+  await expect.poll(api.output, PATIENTLY).toContain('The API is stopping');
+  const [reply] = await once(sending.end(upload.chunks[0]), 'response');
+
+  expect(reply.statusCode).toBe(202);
+  expect(await ended).toMatchObject({ exitCode: 0 });
+});
+
+test('on SIGTERM the worker exits cleanly', async () => {
+  const worker = runEntry('worker', { ...settings, WORKER_METRICS_PORT: '0' });
+  await worker.untilReady();
+
+  expect(await worker.stop()).toMatchObject({ exitCode: 0 });
+});
+
+test('after a new key is put first, tokens of the old one still work', async () => {
+  const { email, tokens } = await signedInDriver();
+  const { output: newKey } = await production.admin('make-key');
+
+  const api = await startAnotherApi({ SIGNING_KEYS: `${newKey},${settings.SIGNING_KEYS}` });
+
+  expect(await clientWith(tokens, api.url).read('/me')).toMatchObject({ email });
+});
+
+test('a pg_dump restored into an empty database serves the same trips, with no new sign-in', async () => {
+  const { tokens, client } = await signedInDriver();
+  const trips = await uploadAndAwaitScores(client);
+  const empty = await createTestDatabase({ migrated: false });
+  onTestFinished(empty.drop);
+  const DATABASE_URL = siblingDatabaseUrl(settings.DATABASE_URL, new URL(empty.url).pathname);
+  const dump = join(dirname(settings.TLS_CERT_FILE), 'fleet.dump');
+
+  await run('pg_dump', ['--format=custom', `--file=${dump}`, settings.DATABASE_URL]);
+  await run('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${DATABASE_URL}`, dump]);
+
+  const restored = await startAnotherApi({ DATABASE_URL });
+  const renewed = await refreshOverHttp(restored.url, tokens.refresh_token);
+  expect((await clientWith(renewed, restored.url).read('/trips')).trips).toEqual(trips);
+});
+
+test('a busy port gets one sentence', async () => {
+  const ended = await runEntry('main', { ...settings, LOG_LEVEL: 'error' }).ended;
+
+  expect(ended).toEqual({
+    exitCode: 1,
+    output: `Port ${settings.PORT} is in use: stop the program that has it, or change HOST or PORT.\n`,
+  });
+});
+
+test('a database that cannot be used gets one sentence', async () => {
+  const DATABASE_URL = siblingDatabaseUrl(settings.DATABASE_URL, 'fleet_absent');
+
+  const ended = await runEntry('worker', { ...settings, DATABASE_URL }).ended;
+
+  expect(ended.output).toMatch(/^Cannot use PostgreSQL \(.*fleet_absent.*correct DATABASE_URL.\n$/);
+});
+
+test('`admin migrate` can be run again', async () => {
+  expect(await production.admin('migrate')).toEqual({
+    exitCode: 0,
+    output: expect.stringContaining('The database is up to date.'),
+  });
+});

@@ -1,0 +1,33 @@
+import { startWorker } from './jobs/startWorker.ts';
+import { measureJobs } from './monitoring/metrics.ts';
+import { startMonitoring } from './monitoring/startMonitoring.ts';
+import { openServices } from './production/openServices.ts';
+import { readSettings } from './production/readSettings.ts';
+import { runService } from './production/runService.ts';
+import { SERVICE_SETTINGS } from './production/settings.ts';
+
+await runService(async () => {
+  const settings = readSettings(SERVICE_SETTINGS);
+  const services = await openServices(settings);
+
+  // Before any job is taken, so that a busy port strands none.
+  const { METRICS_HOST: host, WORKER_METRICS_PORT: port } = settings.general;
+  const monitoring = await startMonitoring(services, { host, port }, 'WORKER_METRICS_PORT');
+
+  const worker = await startWorker(services);
+  measureJobs(worker.events);
+  // A process that outlived its runner would look healthy and score nothing.
+  let askedToStop = false;
+  void worker.promise.then(() => {
+    if (!askedToStop) throw new Error('The job runner stopped by itself');
+  });
+  services.log.info('The worker is ready');
+
+  return async function stop() {
+    services.log.info('The worker is stopping');
+    askedToStop = true;
+    await worker.stop();
+    await monitoring.close();
+    await services.pool.end();
+  };
+});
