@@ -1,0 +1,58 @@
+import {
+  COUNTRY_LIMITS,
+  KMH_PER_MPH,
+  NO_LIMIT,
+  REGIONAL_IMPLICIT_LIMITS,
+  WALKING_PACE_KMH,
+} from './countryLimits.ts';
+
+/** No sign shows a figure outside these, so such a value is a mapper's slip. */
+const SIGNED_KMH = { min: 3, max: 200 };
+
+const FIGURE = /^(?<figure>\d+(?:\.\d+)?) ?(?<unit>mph|km\/h|kmh|kph)?$/;
+/** `DE:zone30`, `DE:zone:30` and `DE:30`. */
+const ZONE_PREFIX = /^[a-z]{2}(?:-[a-z]+)?:(?:zone:?)?(?=\d)/;
+
+const NAMED_LIMITS = namedLimits();
+
+/** What a limit's value leaves unsaid. */
+export interface RoadSetting {
+  isSignedInMph: boolean;
+  isOneWay: boolean;
+}
+
+/** Reads an OpenStreetMap `maxspeed` value, in km/h. A list, or one value a lane, gives its highest. */
+export function parseLimit(value: string, setting: RoadSetting): number | null {
+  const parts = value.toLowerCase().split(/[;|]/);
+  return highestLimit(parts.map((part) => parseOneLimit(part.trim(), setting)));
+}
+
+/** An unknown limit could be the highest, so it makes the answer unknown. */
+export function highestLimit(limits: (number | null)[]): number | null {
+  return limits.every((limit) => limit !== null) ? Math.max(...limits) : null;
+}
+
+function parseOneLimit(value: string, { isSignedInMph, isOneWay }: RoadSetting): number | null {
+  // It may be half of a dual carriageway, whose default is higher in many countries.
+  if (isOneWay && value.endsWith(':rural')) return null;
+
+  const parts = FIGURE.exec(value.replace(ZONE_PREFIX, ''))?.groups;
+  if (!parts) return NAMED_LIMITS.get(value.replace(/^uk:/, 'gb:')) ?? null;
+
+  // A bare figure means km/h, but where signs are in mph the mapper has forgotten the unit.
+  const isMph = parts.unit ? parts.unit === 'mph' : isSignedInMph;
+  const kmh = Number(parts.figure) * (isMph ? KMH_PER_MPH : 1);
+  return kmh >= SIGNED_KMH.min && kmh <= SIGNED_KMH.max ? kmh : null;
+}
+
+function namedLimits(): Map<string, number> {
+  const named: Record<string, number> = {
+    none: NO_LIMIT,
+    walk: WALKING_PACE_KMH,
+    ...REGIONAL_IMPLICIT_LIMITS,
+  };
+  for (const [country, { implicit }] of Object.entries(COUNTRY_LIMITS)) {
+    for (const [kind, kmh] of Object.entries(implicit)) named[`${country}:${kind}`] = kmh;
+  }
+  return new Map(Object.entries(named).map(([name, kmh]) => [name.toLowerCase(), kmh]));
+}

@@ -1,0 +1,74 @@
+import { ROAD_CLASSES, type Limits, type Road, type RoadClass } from '../roads/road.ts';
+import { highestLimit, parseLimit, type RoadSetting } from './parseLimit.ts';
+
+export type Tags = Partial<Record<string, string>>;
+type Direction = 'forward' | 'backward';
+
+/** Where mappers put an implicit value such as `DE:urban` when they give no `maxspeed`. */
+const IMPLICIT_LIMIT_KEYS = ['maxspeed:type', 'source:maxspeed', 'zone:maxspeed'];
+/** The `@ (Mo-Fr 06:00-19:00; Sa)` or `@ wet` after each value of a conditional limit. */
+const CONDITION = /@(?:\([^)]*\)|[^;])*/g;
+
+const CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>(
+  ROAD_CLASSES.map((roadClass) => [roadClass.highway, roadClass]),
+);
+
+/** Undefined for a way that is not a road. One being built may have opened since the extract. */
+export function roadClassOf(tags: Tags): RoadClass | undefined {
+  if (tags.area === 'yes') return undefined;
+  return CLASS_BY_HIGHWAY.get(isBeingBuilt(tags) ? (tags.construction ?? 'road') : tags.highway);
+}
+
+export function roadFromTags(tags: Tags, isSignedInMph: boolean): Road | null {
+  const roadClass = roadClassOf(tags);
+  if (!roadClass) return null;
+
+  const onlyDirection = oneWayDirection(tags);
+  const setting = { isSignedInMph, isOneWay: onlyDirection !== null };
+  return {
+    roadClass,
+    forward: onlyDirection === 'backward' ? null : limitsGoing('forward', tags, setting),
+    backward: onlyDirection === 'forward' ? null : limitsGoing('backward', tags, setting),
+  };
+}
+
+function isBeingBuilt(tags: Tags): boolean {
+  return tags.highway === 'construction';
+}
+
+function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null {
+  if (oneway === '-1') return 'backward';
+  if (oneway !== undefined) return ['yes', 'true', '1'].includes(oneway) ? 'forward' : null;
+  return highway === 'motorway' || junction === 'roundabout' ? 'forward' : null;
+}
+
+function limitsGoing(direction: Direction, tags: Tags, setting: RoadSetting): Limits {
+  // Its tags give the limit of the old road or of the works.
+  if (isBeingBuilt(tags)) return { car: null, truck: null };
+
+  /** The limit under `key` at its highest: at any time, in any weather, in any lane. */
+  function limitUnder(key: string, otherwise: number | null): number | null {
+    const valueOf = (kind: string, suffix = ''): string | undefined =>
+      tags[`${kind}:${direction}${suffix}`] ?? tags[`${kind}${suffix}`];
+    const read = (value: string | undefined, absent: number | null): number | null =>
+      value ? parseLimit(value, setting) : absent;
+
+    const usual = read(valueOf(key), otherwise);
+    const byLane = (valueOf(`${key}:lanes`) ?? '').split('|').map((lane) => read(lane, usual));
+    const standing = highestLimit(usual === null ? byLane : [usual, ...byLane]);
+    const conditional = read(valueOf(key, ':conditional')?.replace(CONDITION, ''), standing);
+    return highestLimit([standing, conditional]);
+  }
+
+  const car = limitUnder('maxspeed', implicitLimit(tags, setting));
+  return { car, truck: limitUnder('maxspeed:hgv', car) };
+}
+
+function implicitLimit(tags: Tags, setting: RoadSetting): number | null {
+  // These keys also hold words such as "sign" and "survey", which say nothing of the figure.
+  const limits = IMPLICIT_LIMIT_KEYS.flatMap((key) => {
+    const value = tags[key];
+    return value?.includes(':') ? (parseLimit(value, setting) ?? []) : [];
+  });
+  return limits.length > 0 ? Math.max(...limits) : null;
+}

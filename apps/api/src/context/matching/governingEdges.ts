@@ -1,0 +1,63 @@
+import { KMH_PER_MPS, SECOND_MS, type TrackPoint } from '@fleet/domain';
+import type { LimitedVehicle } from '../roads/road.ts';
+import type { RoadCache } from '../roads/RoadCache.ts';
+import type { Edge } from '../roads/RoadTile.ts';
+import { matchRoute, MAX_SEARCH_RADIUS_M } from './matchRoute.ts';
+import { placesNear, type Place } from './placesNear.ts';
+import { steadyFixes, type Fix } from './steadyFixes.ts';
+
+/** A phone can be this far out for minutes on end, and a sign this far from where it is mapped. */
+const DOUBT_RADIUS_M = 50;
+/** The cosine of 30°: a road at a wider angle to the heading is not the one being driven. */
+const LEAST_ALIGNMENT = 0.866;
+/** Both are well short of a speeding event, which takes a tenth over the limit for ten seconds. */
+const SUSPECT_SPEED_RATIO = 1.03;
+const SUSPECT_MS = 4 * SECOND_MS;
+
+/**
+ * The edge whose limit each point is held to, or null off the mapped roads. That is the matched
+ * edge, unless the vehicle stays over its limit and a faster road runs the same way close by. No
+ * match is trusted to tell a motorway from the slow road beside, above or under it.
+ */
+export async function governingEdges(
+  track: TrackPoint[],
+  vehicle: LimitedVehicle,
+  roads: RoadCache,
+): Promise<(Edge | null)[]> {
+  const fixes = steadyFixes(track);
+  const points = fixes.map((fix) => fix.point);
+  const network = await roads.networkAround(points, Math.max(MAX_SEARCH_RADIUS_M, DOUBT_RADIUS_M));
+
+  const edges = matchRoute(fixes, network);
+  const limitsKmh = edges.map((edge) => edge?.limits[vehicle] ?? Infinity);
+  for (const index of suspectedOfSpeeding(fixes, limitsKmh)) {
+    const places = placesNear(fixes[index], DOUBT_RADIUS_M, network);
+    edges[index] = fasterEdge(places, limitsKmh[index], vehicle) ?? edges[index];
+  }
+  return edges;
+}
+
+/** The indexes of the fixes in each lasting run above the limit. */
+function suspectedOfSpeeding(fixes: Fix[], limitsKmh: number[]): number[] {
+  const runs: number[][] = [];
+  fixes.forEach((fix, index) => {
+    if (fix.speedMps * KMH_PER_MPS <= limitsKmh[index] * SUSPECT_SPEED_RATIO) return;
+    const run = runs.at(-1);
+    if (run?.at(-1) === index - 1) run.push(index);
+    else runs.push([index]);
+  });
+  return runs.filter((run) => fixes[run[run.length - 1]].t - fixes[run[0]].t >= SUSPECT_MS).flat();
+}
+
+/** A road of a faster class with no known limit beats all others, as its limit could be anything. */
+function fasterEdge(places: Place[], thanKmh: number, vehicle: LimitedVehicle): Edge | null {
+  let fastest: Edge | null = null;
+  let fastestKmh = thanKmh;
+  for (const { edge, alignment } of places) {
+    if (alignment < LEAST_ALIGNMENT) continue;
+    const kmh = edge.limits[vehicle];
+    if (kmh === null && edge.roadClass.usualKmh > thanKmh) return edge;
+    if (kmh !== null && kmh > fastestKmh) [fastest, fastestKmh] = [edge, kmh];
+  }
+  return fastest;
+}

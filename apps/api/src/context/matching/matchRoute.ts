@@ -1,0 +1,106 @@
+import { KMH_PER_MPS } from '@fleet/domain';
+import { gridDistanceM } from '../roads/grid.ts';
+import type { RoadNetwork } from '../roads/RoadNetwork.ts';
+import type { Edge } from '../roads/RoadTile.ts';
+import { placesNear, type Place } from './placesNear.ts';
+import type { Fix } from './steadyFixes.ts';
+
+// A cost is a negative log-likelihood: one that is 1 higher is e times less likely.
+
+/** For each fix on no mapped road. A road that fits worse than this is not considered. */
+const OFF_ROAD_COST = 6;
+/** For leaving the mapped roads, and again for joining them. */
+const LEAVE_COST = 8;
+/** For a heading at right angles to the road. */
+const CROSSWISE_COST = 10;
+/** For each metre by which the way by road differs from the straight line between two fixes. */
+const DETOUR_COST_PER_M = 0.25;
+/** Real traffic often runs this far over a road's speed. More hints at another road. */
+const COMMON_SPEED_RATIO = 1.3;
+/** Kept under the off-road cost, so that wild speeding squarely on a road stays on it. */
+const MAX_SPEED_COST = 4.5;
+
+export const MAX_SEARCH_RADIUS_M = 60;
+/** A longer detour between two fixes is not looked for. */
+const MAX_DETOUR_M = 20;
+/** Across a longer gap, such as a tunnel, the route is picked up afresh. */
+const MAX_FOLLOWED_GAP_M = 400;
+
+/** The cheapest route that ends at one place. A null place is off the mapped roads. */
+interface Route {
+  place: Place | null;
+  cost: number;
+  before: Route | null;
+}
+
+/**
+ * The edge that each fix lies on, or null off the mapped roads. It finds the likeliest route for
+ * the whole trip by the Viterbi algorithm, from distance, heading, speed and how the roads join.
+ */
+export function matchRoute(fixes: Fix[], network: RoadNetwork): (Edge | null)[] {
+  let routes: Route[] = [];
+  fixes.forEach((fix, index) => {
+    const stepM = index === 0 ? Infinity : gridDistanceM(fixes[index - 1].point, fix.point);
+    routes = dropHopeless(extendRoutes(routes, fix, stepM, network));
+  });
+
+  const edges: (Edge | null)[] = [];
+  for (let route = routes.at(0) ?? null; route; route = route.before) {
+    edges.push(route.place?.edge ?? null);
+  }
+  return edges.reverse();
+}
+
+function extendRoutes(routes: Route[], fix: Fix, stepM: number, network: RoadNetwork): Route[] {
+  function cheapestRouteTo(place: Place | null, ownCost: number): Route {
+    if (stepM > MAX_FOLLOWED_GAP_M) return { place, cost: ownCost, before: routes.at(0) ?? null };
+
+    let before = routes[0];
+    let leastCost = Infinity;
+    for (const route of routes) {
+      if (route.cost >= leastCost) break;
+      const cost = route.cost + stepCost(route.place, place, stepM, network);
+      if (cost < leastCost) [before, leastCost] = [route, cost];
+    }
+    return { place, cost: leastCost + ownCost, before };
+  }
+
+  const radiusM = Math.min(fix.errorM * Math.sqrt(2 * OFF_ROAD_COST), MAX_SEARCH_RADIUS_M);
+  const extended = [cheapestRouteTo(null, OFF_ROAD_COST)];
+  for (const place of placesNear(fix, radiusM, network)) {
+    // If that road goes on, its next edge is the better place.
+    if (place.beyondM > fix.errorM) continue;
+    const cost = placeCost(place, fix);
+    if (cost < OFF_ROAD_COST + LEAVE_COST) extended.push(cheapestRouteTo(place, cost));
+  }
+  return extended;
+}
+
+/** Cheapest first, without those that the cheapest could overtake by leaving the road and rejoining. */
+function dropHopeless(routes: Route[]): Route[] {
+  routes.sort((first, second) => first.cost - second.cost);
+  return routes.filter((route) => route.cost < routes[0].cost + 2 * LEAVE_COST);
+}
+
+function placeCost({ edge, awayM, alignment }: Place, fix: Fix): number {
+  const speedRatio = (fix.speedMps * KMH_PER_MPS) / (edge.limits.car ?? edge.roadClass.usualKmh);
+  const excess = Math.min(Math.max(speedRatio - COMMON_SPEED_RATIO, 0), 1);
+  return (awayM / fix.errorM) ** 2 / 2 + (1 - alignment) * CROSSWISE_COST + excess * MAX_SPEED_COST;
+}
+
+function stepCost(
+  from: Place | null,
+  to: Place | null,
+  stepM: number,
+  network: RoadNetwork,
+): number {
+  if (!from || !to) return from === to ? 0 : LEAVE_COST;
+  const detourM = Math.abs(metresByRoad(from, to, stepM + MAX_DETOUR_M, network) - stepM);
+  return Math.min(detourM * DETOUR_COST_PER_M, 2 * LEAVE_COST);
+}
+
+function metresByRoad(from: Place, to: Place, withinM: number, network: RoadNetwork): number {
+  if (from.edge === to.edge) return to.alongM - from.alongM;
+  const onOwnEdgesM = from.edge.lengthM - from.alongM + to.alongM;
+  return onOwnEdgesM + network.metresBetween(from.edge.to, to.edge.from, withinM - onOwnEdgesM);
+}

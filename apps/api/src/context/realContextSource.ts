@@ -1,0 +1,43 @@
+import type { SpeedLimit } from '@fleet/analysis';
+import type { Position, TrackPoint, VehicleType, Weather } from '@fleet/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/database.ts';
+import { countryTopLimit } from './limits/countryTopLimit.ts';
+import { governingEdges } from './matching/governingEdges.ts';
+import { RoadCache } from './roads/RoadCache.ts';
+import type { TripContextSource } from './TripContextSource.ts';
+import { nearestWeather } from './weather/nearestWeather.ts';
+
+/** Answers from our own database, so no position goes to a third party. Make one a process. */
+export function createRealContextSource(db: Db): TripContextSource {
+  const roads = new RoadCache(db);
+  return {
+    speedLimits: (track, vehicleType) => speedLimits(roads, track, vehicleType),
+    weather: (place) => weatherAt(db, place),
+  };
+}
+
+async function speedLimits(
+  roads: RoadCache,
+  track: TrackPoint[],
+  vehicleType: VehicleType,
+): Promise<(SpeedLimit | null)[]> {
+  const vehicle = vehicleType === 'truck' ? 'truck' : 'car';
+  const edges = await governingEdges(track, vehicle, roads);
+  return edges.map((edge, index) => {
+    const roadKmh = edge?.limits[vehicle];
+    if (roadKmh) return { kmh: roadKmh, source: 'road' };
+    const countryKmh = countryTopLimit(track[index]);
+    return countryKmh ? { kmh: countryKmh, source: 'country' } : null;
+  });
+}
+
+async function weatherAt(db: Db, { t, lat, lon }: Position & { t: number }): Promise<Weather> {
+  const nearest = nearestWeather({
+    at: sql`${new Date(t)}::timestamptz`,
+    lat: sql`${lat}::float8`,
+    lon: sql`${lon}::float8`,
+  });
+  const { weather } = await db.selectNoFrom(nearest.as('weather')).executeTakeFirstOrThrow();
+  return weather ?? 'unknown';
+}

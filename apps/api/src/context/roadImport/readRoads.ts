@@ -1,0 +1,75 @@
+import { roadSpeedUnit } from '@rapideditor/country-coder';
+import { roadClassOf, roadFromTags } from '../limits/roadFromTags.ts';
+import { gridDistanceM, toLonLat, type GridPoint } from '../roads/grid.ts';
+import type { RoadPiece } from '../roads/tileFormat.ts';
+import { NodePositions } from './NodePositions.ts';
+import type { BlockPlace } from './osmBlocks.ts';
+import { OsmFile, type OsmWay } from './OsmFile.ts';
+
+/** No road runs this far between two nodes, so one of them is misplaced. */
+const MAX_NODE_GAP_M = 50_000;
+
+export type OnProgress = (stage: string, shareDone: number) => void;
+
+/**
+ * The roads of an extract, a block of the file at a time. The file is gone through three times, so
+ * that only the roads' own nodes are ever held, and so that its order does not matter.
+ */
+export async function* readRoads(
+  path: string,
+  onProgress: OnProgress,
+): AsyncGenerator<RoadPiece[]> {
+  await using file = await OsmFile.open(path);
+  const { positions, nodeBlocks, roadBlocks } = await survey(file, onProgress);
+
+  for (const [index, block] of nodeBlocks.entries()) {
+    for (const node of (await file.read(block)).nodes) positions.note(node);
+    onProgress('2/3 Reading positions', (index + 1) / nodeBlocks.length);
+  }
+  for (const [index, block] of roadBlocks.entries()) {
+    yield (await file.read(block)).ways.flatMap((way) => piecesOf(way, positions));
+    onProgress('3/3 Storing roads', (index + 1) / roadBlocks.length);
+  }
+}
+
+async function survey(
+  file: OsmFile,
+  onProgress: OnProgress,
+): Promise<{ positions: NodePositions; nodeBlocks: BlockPlace[]; roadBlocks: BlockPlace[] }> {
+  const blocks = await file.blocks();
+  const nodeBlocks: BlockPlace[] = [];
+  const roadBlocks: BlockPlace[] = [];
+  const nodeIds: Float64Array[] = [];
+  for (const [index, block] of blocks.entries()) {
+    const { nodes, ways } = await file.read(block);
+    const roads = ways.filter((way) => way.tags && roadClassOf(way.tags));
+    if (nodes.length > 0) nodeBlocks.push(block);
+    if (roads.length > 0) roadBlocks.push(block);
+    nodeIds.push(new Float64Array(roads.flatMap((way) => way.refs)));
+    onProgress('1/3 Finding roads', (index + 1) / blocks.length);
+  }
+  return { positions: new NodePositions(nodeIds), nodeBlocks, roadBlocks };
+}
+
+function piecesOf({ refs, tags }: OsmWay, positions: NodePositions): RoadPiece[] {
+  if (!tags || !roadClassOf(tags)) return [];
+  return unbrokenRuns(refs.map((id) => positions.get(id))).flatMap((points) => {
+    const road = roadFromTags(tags, roadSpeedUnit(toLonLat(points[0])) === 'mph');
+    return road ? [{ road, points }] : [];
+  });
+}
+
+/** A way that leaves a clipped extract and comes back must not be joined across the missing part. */
+function unbrokenRuns(points: (GridPoint | null)[]): GridPoint[][] {
+  const runs: GridPoint[][] = [];
+  let previous: GridPoint | null = null;
+  for (const point of points) {
+    if (point) {
+      const gapM = previous ? gridDistanceM(previous, point) : Infinity;
+      if (gapM > MAX_NODE_GAP_M) runs.push([point]);
+      else if (gapM > 0) runs[runs.length - 1].push(point);
+    }
+    previous = point;
+  }
+  return runs.filter((run) => run.length > 1);
+}

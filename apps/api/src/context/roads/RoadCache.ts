@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../db/database.ts';
+import type { GridPoint } from './grid.ts';
+import { regionsInUse } from './regions.ts';
+import { RoadNetwork, tilesNear } from './RoadNetwork.ts';
+import { RoadTile } from './RoadTile.ts';
+
+/** About 100 MB. */
+const MAX_CACHED_EDGES = 600_000;
+
+/** The stored roads, with the tiles last used kept in memory. */
+export class RoadCache {
+  readonly #db: Db;
+  /** A key names the regions in use, so after an import the old tiles are never found again. */
+  readonly #tiles = new LRUCache<string, { tile: RoadTile | null }>({
+    maxSize: MAX_CACHED_EDGES,
+    sizeCalculation: ({ tile }) => tile?.edges.length ?? 1,
+  });
+
+  constructor(db: Db) {
+    this.#db = db;
+  }
+
+  /** A network that holds every road within `radiusM` of any of the points. */
+  async networkAround(points: GridPoint[], radiusM: number): Promise<RoadNetwork> {
+    const regionIds = await this.#regionIds();
+    const edition = regionIds.join();
+    const tiles = new Map<number, RoadTile>();
+    const missing: number[] = [];
+    for (const number of tilesAround(points, radiusM)) {
+      const cached = this.#tiles.get(`${number} ${edition}`);
+      if (!cached) missing.push(number);
+      else if (cached.tile) tiles.set(number, cached.tile);
+    }
+    if (missing.length === 0 || regionIds.length === 0) return new RoadNetwork(tiles);
+
+    const read = await readTiles(this.#db, regionIds, missing);
+    // An import that ended just now may have deleted the tiles before they were read.
+    if ((await this.#regionIds()).join() !== edition) return this.networkAround(points, radiusM);
+
+    for (const number of missing) {
+      this.#tiles.set(`${number} ${edition}`, { tile: read.get(number) ?? null });
+    }
+    return new RoadNetwork(new Map([...tiles, ...read]));
+  }
+
+  async #regionIds(): Promise<number[]> {
+    return (await regionsInUse(this.#db)).map((region) => region.id);
+  }
+}
+
+function tilesAround(points: GridPoint[], radiusM: number): Set<number> {
+  const numbers = new Set<number>();
+  for (const point of points) {
+    for (const number of tilesNear(point, radiusM)) numbers.add(number);
+  }
+  return numbers;
+}
+
+/** Where regions overlap, a tile holds the roads of each. */
+async function readTiles(
+  db: Db,
+  regionIds: number[],
+  numbers: number[],
+): Promise<Map<number, RoadTile>> {
+  const rows = await db
+    .selectFrom('roadTiles')
+    .select(['tile', sql<Uint8Array>`string_agg(pieces, '')`.as('pieces')])
+    .where('regionId', '=', sql<number>`any(${regionIds})`)
+    .where('tile', '=', sql<number>`any(${numbers})`)
+    .groupBy('tile')
+    .execute();
+  return new Map(rows.map(({ tile, pieces }) => [tile, new RoadTile(pieces)]));
+}

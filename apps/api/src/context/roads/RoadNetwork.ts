@@ -1,0 +1,62 @@
+import FlatQueue from 'flatqueue';
+import { boxAround, gridDistanceM, tileAt, tilesIn, type GridPoint } from './grid.ts';
+import type { Edge, RoadTile } from './RoadTile.ts';
+import { MAX_SEGMENT_M } from './tileFormat.ts';
+
+interface Arrival {
+  point: GridPoint;
+  metres: number;
+}
+
+/** The tiles that can hold an edge passing within `radiusM` of the point. */
+export function tilesNear(point: GridPoint, radiusM: number): number[] {
+  return tilesIn(boxAround(point, radiusM + MAX_SEGMENT_M));
+}
+
+/** The roads around one trip. */
+export class RoadNetwork {
+  readonly #tiles: Map<number, RoadTile>;
+
+  constructor(tiles: Map<number, RoadTile>) {
+    this.#tiles = tiles;
+  }
+
+  /** Every edge that passes within `radiusM`, and some that pass a little further off. */
+  edgesNear(point: GridPoint, radiusM: number): Edge[] {
+    const box = boxAround(point, radiusM);
+    const edges: Edge[] = [];
+    for (const tileNumber of tilesNear(point, radiusM)) {
+      this.#tiles.get(tileNumber)?.collectEdges(box, edges);
+    }
+    return edges;
+  }
+
+  /** The length of the shortest way by road, found by A*. Infinity if it is over `withinM`. */
+  metresBetween(start: GridPoint, goal: GridPoint, withinM: number): number {
+    // Nearly every question is settled by one of these two, with no search.
+    if (isSamePoint(start, goal)) return 0;
+    if (gridDistanceM(start, goal) > withinM) return Infinity;
+
+    const driven = new Set<Edge>();
+    const queue = new FlatQueue<Arrival>();
+    for (let at: Arrival | undefined = { point: start, metres: 0 }; at; at = queue.pop()) {
+      for (const edge of this.#edgesLeaving(at.point)) {
+        const metres = at.metres + edge.lengthM;
+        if (isSamePoint(edge.to, goal)) return metres;
+        const leastTotalM = metres + gridDistanceM(edge.to, goal);
+        if (leastTotalM > withinM || driven.has(edge)) continue;
+        driven.add(edge);
+        queue.push({ point: edge.to, metres }, leastTotalM);
+      }
+    }
+    return Infinity;
+  }
+
+  #edgesLeaving(point: GridPoint): Edge[] {
+    return this.#tiles.get(tileAt(point))?.edgesLeaving(point) ?? [];
+  }
+}
+
+function isSamePoint(first: GridPoint, second: GridPoint): boolean {
+  return first.x === second.x && first.y === second.y;
+}

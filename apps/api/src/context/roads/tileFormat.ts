@@ -1,0 +1,81 @@
+import { PbfReader, type PbfWriter } from 'pbf';
+import { NO_LIMIT } from '../limits/countryLimits.ts';
+import type { GridPoint } from './grid.ts';
+import { ROAD_CLASSES, type Limits, type Road } from './road.ts';
+
+/**
+ * Raise it when these bytes, the road classes or the reading of tags change. Regions of another
+ * version go unused until they are imported again.
+ */
+export const TILE_FORMAT_VERSION = 1;
+
+/** A segment is stored only in the tile of its first point, so it reaches at most this far out. */
+export const MAX_SEGMENT_M = 100;
+
+/** A tile's bytes are pieces one after another, so two tiles' bytes joined are again a tile. */
+export interface RoadPiece {
+  road: Road;
+  points: GridPoint[];
+}
+
+/** A limit is stored in hundredths of a km/h, which leaves the lowest numbers free. */
+const STEPS_PER_KMH = 100;
+const UNKNOWN_CODE = 0;
+const NO_LIMIT_CODE = 1;
+
+export function writePiece(writer: PbfWriter, { road, points }: RoadPiece): void {
+  writer.writeVarint(ROAD_CLASSES.indexOf(road.roadClass));
+  writeLimits(writer, road.forward);
+  writeLimits(writer, road.backward);
+  writer.writeVarint(points.length);
+  let previous = { x: 0, y: 0 };
+  for (const point of points) {
+    writer.writeSVarint(point.x - previous.x);
+    writer.writeSVarint(point.y - previous.y);
+    previous = point;
+  }
+}
+
+export function readPieces(bytes: Uint8Array): RoadPiece[] {
+  const reader = new PbfReader(bytes);
+  const pieces: RoadPiece[] = [];
+  while (reader.pos < reader.length) {
+    const roadClass = ROAD_CLASSES[reader.readVarint()];
+    const road = { roadClass, forward: readLimits(reader), backward: readLimits(reader) };
+    pieces.push({ road, points: readPoints(reader) });
+  }
+  return pieces;
+}
+
+function readPoints(reader: PbfReader): GridPoint[] {
+  const count = reader.readVarint();
+  const points: GridPoint[] = [];
+  let point = { x: 0, y: 0 };
+  while (points.length < count) {
+    point = { x: point.x + reader.readSVarint(), y: point.y + reader.readSVarint() };
+    points.push(point);
+  }
+  return points;
+}
+
+function writeLimits(writer: PbfWriter, limits: Limits | null): void {
+  writer.writeBoolean(limits !== null);
+  if (!limits) return;
+  writer.writeVarint(encodeLimit(limits.car));
+  writer.writeVarint(encodeLimit(limits.truck));
+}
+
+function readLimits(reader: PbfReader): Limits | null {
+  if (!reader.readBoolean()) return null;
+  return { car: decodeLimit(reader.readVarint()), truck: decodeLimit(reader.readVarint()) };
+}
+
+function encodeLimit(kmh: number | null): number {
+  if (kmh === null) return UNKNOWN_CODE;
+  return kmh === NO_LIMIT ? NO_LIMIT_CODE : Math.round(kmh * STEPS_PER_KMH);
+}
+
+function decodeLimit(code: number): number | null {
+  if (code === UNKNOWN_CODE) return null;
+  return code === NO_LIMIT_CODE ? NO_LIMIT : code / STEPS_PER_KMH;
+}

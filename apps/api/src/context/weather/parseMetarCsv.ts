@@ -1,0 +1,63 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { DataFileError } from '../DataFileError.ts';
+import { BadCellError, COLUMNS, readObservation, type Observation } from './readObservation.ts';
+
+const STATION_HEADING = /station[_ ]?id/i;
+const DELIMITER = /[,;\t|]/;
+const MAX_LINE_LENGTH = 10_000;
+
+/** Reads the METAR CSV of NOAA's Aviation Weather Center, also as a spreadsheet saves it again. */
+export function parseMetarCsv(name: string, text: string): Observation[] {
+  const { lineNumber, delimiter } = findHeader(name, text);
+  const observations: Observation[] = [];
+  try {
+    parse<null, Record<string, string>>(text, {
+      delimiter,
+      fromLine: lineNumber,
+      recordDelimiter: ['\r\n', '\n', '\r'],
+      columns: (headings) => columnsOf(name, headings),
+      relaxQuotes: true,
+      skipEmptyLines: true,
+      skipRecordsWithEmptyValues: true,
+      trim: true,
+      onRecord(row, { lines }) {
+        const observation = readObservation(row, lines);
+        if (observation) observations.push(observation);
+        return null;
+      },
+    });
+  } catch (cause) {
+    if (cause instanceof BadCellError) throw new DataFileError(name, cause.message, { cause });
+    if (!(cause instanceof CsvError)) throw cause;
+    throw new DataFileError(name, `The file is cut short or damaged at line ${cause.lines}.`, {
+      cause,
+    });
+  }
+  if (observations.length === 0) throw new DataFileError(name, 'It holds no usable observation.');
+  return observations;
+}
+
+/** Older copies have a few lines of remarks above the header. */
+function findHeader(name: string, text: string): { lineNumber: number; delimiter: string } {
+  const lines = text.slice(0, MAX_LINE_LENGTH).split(/\r\n|\n|\r/);
+  const index = lines.findIndex((line) => STATION_HEADING.test(line) && DELIMITER.test(line));
+  const delimiter = DELIMITER.exec(lines[index] ?? '')?.[0];
+  if (!delimiter)
+    throw new DataFileError(name, 'This is not a METAR CSV in UTF-8: it has no station_id column.');
+  return { lineNumber: index + 1, delimiter };
+}
+
+/** `false` has the parser leave a column out. */
+function columnsOf(name: string, headings: string[]): (string | false)[] {
+  const names = headings.map((heading) => heading.trim().toLowerCase().replaceAll(' ', '_'));
+  const missing = COLUMNS.required.filter((column) => !names.includes(column));
+  if (missing.length > 0) {
+    throw new DataFileError(
+      name,
+      `This is not a METAR CSV: it has no ${missing.join(' or ')} column.`,
+    );
+  }
+  return names.map(
+    (column) => [...COLUMNS.required, ...COLUMNS.optional].includes(column) && column,
+  );
+}
