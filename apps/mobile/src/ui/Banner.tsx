@@ -16,13 +16,22 @@ interface Props {
   title?: string;
   message: string;
   action?: { label: string; onPress(): void };
+  /** Runs from edge to edge of the screen, with square corners. */
+  isStrip?: boolean;
 }
 
-export function Banner({ icon, tone = 'neutral', title, message, action }: Props): ReactNode {
+export function Banner({
+  icon,
+  tone = 'neutral',
+  title,
+  message,
+  action,
+  isStrip,
+}: Props): ReactNode {
   const colors = useColors();
   const { ink, tint } = TONES[tone];
   return (
-    <Row wraps style={[styles.banner, { backgroundColor: colors[tint] }]}>
+    <Row wraps style={[styles.banner, isStrip && styles.strip, { backgroundColor: colors[tint] }]}>
       <Row accessible aria-live="polite" gap="md" align="flex-start" style={styles.words}>
         <Icon icon={icon} color={ink} />
         <Column fills>
@@ -47,6 +56,7 @@ export function Banner({ icon, tone = 'neutral', title, message, action }: Props
 
 const styles = StyleSheet.create({
   banner: { gap: 0, justifyContent: 'flex-end', borderRadius: radius.control },
+  strip: { paddingHorizontal: space.xs, borderRadius: 0 },
   words: { flexGrow: 1, flexBasis: MIN_WORDS_WIDTH, padding: space.md },
   action: {
     minHeight: TOUCH_TARGET,

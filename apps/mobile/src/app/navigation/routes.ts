@@ -17,6 +17,8 @@ export type StackRoutes = {
   VehicleForm: { vehicleId?: string };
   ChallengeDetail: { challengeId: string };
   ChallengeForm: { challengeId?: string };
+  FleetAverages: undefined;
+  ProfileForm: undefined;
 };
 
 export interface RouteProps<Name extends keyof StackRoutes> {

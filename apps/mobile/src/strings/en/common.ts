@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  done: 'Done',
   loading: 'Loading',
   ok: 'OK',
   save: 'Save',

@@ -2,6 +2,17 @@ import { common } from './common';
 import { driving } from './driving';
 import { formats } from './formats';
 import { scores } from './scores';
+import { home } from './home';
+import { permissions } from './permissions';
+import { signIn } from './signIn';
+import { trips } from './trips';
+import { tripDetail } from './tripDetail';
+import { challenges } from './challenges';
+import { coaching } from './coaching';
+import { forms } from './forms';
+import { profile } from './profile';
+import { stats } from './stats';
+import { vehicles } from './vehicles';
 import { notifications } from './notifications';
 
 /** Every word that the app shows. */
@@ -11,4 +22,15 @@ export const en = {
   formats,
   notifications,
   scores,
+  home,
+  permissions,
+  signIn,
+  trips,
+  tripDetail,
+  challenges,
+  coaching,
+  forms,
+  profile,
+  stats,
+  vehicles,
 } as const;

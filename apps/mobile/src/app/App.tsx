@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { RuntimeContext } from '../runtime/hooks';
+import type { Runtime } from '../runtime/startRuntime';
+import { FormatProvider } from '../strings/FormatProvider';
+import { ScreenServicesContext, type ScreenServices } from '../ui/screenServices';
+import { ThemedStatusBar } from '../ui/ThemedStatusBar';
+import { ScreenBoundary } from './ScreenBoundary';
+import { SessionGate } from './SessionGate';
+
+interface Props {
+  runtime: Runtime;
+  screenServices: ScreenServices;
+}
+
+export function App({ runtime, screenServices }: Props): ReactNode {
+  return (
+    <RuntimeContext value={runtime}>
+      <ScreenServicesContext value={screenServices}>
+        <StoreProvider store={runtime.store}>
+          <I18nextProvider i18n={runtime.i18n}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <ThemedStatusBar />
+                <ScreenBoundary>
+                  <FormatProvider>
+                    <SessionGate />
+                  </FormatProvider>
+                </ScreenBoundary>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </StoreProvider>
+      </ScreenServicesContext>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { observeProfile } from '../data/queries';
+import { useLocalQuery } from '../data/useLocalQuery';
+import { FirstSyncScreen } from '../features/signIn/FirstSyncScreen';
+import type { NotificationTarget } from '../runtime/services';
+import { Screen } from '../ui/screens/Screen';
+import { LoadingState } from '../ui/states';
+import { useColors } from '../ui/theme';
+import { SignedInStack } from './navigation/SignedInStack';
+
+interface Props {
+  /** A tapped notification that is waiting to be opened. */
+  target: NotificationTarget | null;
+  onOpened(): void;
+}
+
+export function SignedInApp({ target, onOpened }: Props): ReactNode {
+  const profile = useLocalQuery(observeProfile);
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const { ground } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
+    [ground],
+  );
+
+  useEffect(() => {
+    if (!isReady || !target) return;
+    const { tripId, challengeId } = target;
+    if (tripId) navigation.navigate('TripDetail', { tripId });
+    if (challengeId) navigation.navigate('ChallengeDetail', { challengeId });
+    onOpened();
+  }, [isReady, target, navigation, onOpened]);
+
+  if (profile === undefined)
+    return (
+      <Screen>
+        <LoadingState />
+      </Screen>
+    );
+  if (profile === null) return <FirstSyncScreen />;
+  return (
+    <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
+      <SignedInStack firstScreen={profile.onboardedAt ? 'Home' : 'Permissions'} />
+    </NavigationContainer>
+  );
+}

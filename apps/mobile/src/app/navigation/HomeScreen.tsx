@@ -1,0 +1,34 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ReactNode } from 'react';
+import { ChallengesScreen } from '../../features/challenges/list/ChallengesScreen';
+import { CoachingScreen } from '../../features/coaching/CoachingScreen';
+import { HomeHeader } from '../../features/home/HomeHeader';
+import { ProfileScreen } from '../../features/profile/ProfileScreen';
+import { StatsScreen } from '../../features/stats/StatsScreen';
+import { TripsScreen } from '../../features/trips/TripsScreen';
+import { HomeTabBar } from './HomeTabBar';
+import type { HomeTabs } from './routes';
+
+const Tabs = createMaterialTopTabNavigator<HomeTabs>();
+
+export function HomeScreen(): ReactNode {
+  return (
+    <Tabs.Navigator
+      tabBarPosition="bottom"
+      tabBar={(props) => <HomeTabBar {...props} />}
+      screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
+      layout={({ state, children }) => (
+        <>
+          <HomeHeader leadsWithScores={state.routes[state.index].name === 'Trips'} />
+          {children}
+        </>
+      )}
+    >
+      <Tabs.Screen name="Trips" component={TripsScreen} />
+      <Tabs.Screen name="Stats" component={StatsScreen} />
+      <Tabs.Screen name="Challenges" component={ChallengesScreen} />
+      <Tabs.Screen name="Coaching" component={CoachingScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

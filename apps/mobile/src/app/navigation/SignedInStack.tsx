@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ChallengeDetailScreen } from '../../features/challenges/detail/ChallengeDetailScreen';
+import { FleetAveragesScreen } from '../../features/challenges/fleet/FleetAveragesScreen';
+import { ChallengeFormScreen } from '../../features/challenges/form/ChallengeFormScreen';
+import { PermissionsScreen } from '../../features/permissions/PermissionsScreen';
+import { ProfileFormScreen } from '../../features/profile/ProfileFormScreen';
+import { TripDetailScreen } from '../../features/tripDetail/TripDetailScreen';
+import { VehicleFormScreen } from '../../features/vehicles/VehicleFormScreen';
+import { VehiclesScreen } from '../../features/vehicles/VehiclesScreen';
+import { HomeScreen } from './HomeScreen';
+import { Stack } from './Stack';
+
+/** With `getId`, opening a second trip adds a screen, and does not reuse the first one's state. */
+export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissions' }): ReactNode {
+  return (
+    <Stack.Navigator initialRouteName={firstScreen}>
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Permissions" component={PermissionsScreen} />
+      <Stack.Screen
+        name="TripDetail"
+        component={TripDetailScreen}
+        getId={({ params }) => params.tripId}
+      />
+      <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+      <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+      <Stack.Screen
+        name="ChallengeDetail"
+        component={ChallengeDetailScreen}
+        getId={({ params }) => params.challengeId}
+      />
+      <Stack.Screen name="ChallengeForm" component={ChallengeFormScreen} />
+      <Stack.Screen name="FleetAverages" component={FleetAveragesScreen} />
+      <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,63 @@
+import { defaultVehicle } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions } from 'react-native';
+import { observeVehicles } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { Icon } from '../../ui/Icon';
+import { VEHICLE_ICONS } from '../../ui/icons';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../ui/theme';
+
+/** A long name is cut short down to this width. Below it, the button takes a line of its own. */
+const MIN_WIDTH = 96;
+
+export function ActiveVehicle(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const vehicles = useLocalQuery(observeVehicles);
+  if (!vehicles) return <Row style={styles.target} />;
+
+  const vehicle = defaultVehicle(vehicles);
+  const name = vehicle?.name ?? t('home.noVehicle');
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('home.activeVehicle', { name })}
+      onPress={() => navigation.navigate('Vehicles')}
+      style={({ pressed }) => [
+        styles.target,
+        { flexBasis: MIN_WIDTH * fontScale },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Row style={styles.pill}>
+        <Icon icon={VEHICLE_ICONS[vehicle?.type ?? 'car']} size={18} color="accent" />
+        <Text variant="label" numberOfLines={1}>
+          {name}
+        </Text>
+      </Row>
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.fill,
+  },
+  pressed: { opacity: 0.6 },
+}));

@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '../../ui/layout';
+import { FixedScheme, palettes, space, themedStyles } from '../../ui/theme';
+import { ThemedStatusBar } from '../../ui/ThemedStatusBar';
+import { ActiveVehicle } from './ActiveVehicle';
+import { DetectionBanner } from './DetectionBanner';
+import { DetectionLight } from './DetectionLight';
+import { RefusedEditBanner } from './RefusedEditBanner';
+import { SyncBanner } from './SyncBanner';
+import { WeekScores } from './WeekScores';
+
+/** In points at the usual text size. On a shorter screen the scores shrink to one line. */
+const TALL_SCREEN_FROM = 700;
+/** Past this share of the screen the header scrolls, so that the tab below keeps its room. */
+const MAX_SCREEN_SHARE = 0.42;
+
+export function HomeHeader({ leadsWithScores }: { leadsWithScores: boolean }): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const { top } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+
+  return (
+    <View style={[styles.behindStatusBar, { paddingTop: top }]}>
+      <ScrollView
+        bounces={false}
+        persistentScrollbar
+        style={[styles.header, { maxHeight: height * MAX_SCREEN_SHARE }]}
+      >
+        <FixedScheme value="dark">
+          {isFocused && <ThemedStatusBar />}
+          <View style={styles.panel}>
+            <Row spreads wraps>
+              <DetectionLight />
+              <ActiveVehicle />
+            </Row>
+            <WeekScores isLarge={leadsWithScores && height / fontScale >= TALL_SCREEN_FROM} />
+          </View>
+        </FixedScheme>
+        <DetectionBanner />
+        <RefusedEditBanner />
+        <SyncBanner />
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  behindStatusBar: { backgroundColor: palettes.dark.surface },
+  header: { flexGrow: 0, backgroundColor: colors.ground },
+  panel: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    backgroundColor: palettes.dark.surface,
+  },
+}));

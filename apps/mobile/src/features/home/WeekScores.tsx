@@ -1,0 +1,68 @@
+import { addDays, mondayOf, weeklyStats } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { observeTripsOfWeeks } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useFormat } from '../../strings/useFormat';
+import { Divider } from '../../ui/Card';
+import { Column, Row } from '../../ui/layout';
+import { ScoreBadge } from '../../ui/score/ScoreBadge';
+import { ScoreFigure } from '../../ui/score/ScoreFigure';
+import { SCORE_NAMES } from '../../ui/score/scoreNames';
+import { ScoreTrend } from '../../ui/score/ScoreTrend';
+import { Text } from '../../ui/Text';
+
+export function WeekScores({ isLarge }: { isLarge: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const monday = mondayOf(useFormat().today);
+  const mondayBefore = addDays(monday, -7);
+  const trips = useLocalQuery(observeTripsOfWeeks, mondayBefore, monday) ?? [];
+  const [weekBefore, week] = weeklyStats(trips, [mondayBefore, monday]);
+  const heading = (
+    <Text variant="captionStrong" color="textSoft">
+      {t('home.thisWeek')}
+    </Text>
+  );
+
+  if (!isLarge) {
+    return (
+      <Row testID="week-scores" gap="xs" spreads wraps>
+        {heading}
+        <Row gap="md" wraps style={{ flexShrink: 1 }}>
+          {SCORE_NAMES.map((name) => (
+            <Row key={name} gap="xs">
+              <Text aria-hidden variant="caption">
+                {t(`scores.${name}`)}
+              </Text>
+              <ScoreBadge label={t(`scores.${name}`)} score={week[`${name}Score`]} />
+            </Row>
+          ))}
+        </Row>
+      </Row>
+    );
+  }
+
+  return (
+    <Column testID="week-scores" gap="sm">
+      <Divider />
+      <Row spreads wraps>
+        {heading}
+        <Text variant="caption" color="textSoft">
+          {t('scores.higherIsBetter')}
+        </Text>
+      </Row>
+      <Row gap="xl" align="flex-start" wraps>
+        {SCORE_NAMES.map((name) => (
+          <ScoreFigure
+            key={name}
+            label={t(`scores.${name}`)}
+            score={week[`${name}Score`]}
+            missingWord={week.trips === 0 ? t('home.noScoreYet') : undefined}
+          >
+            <ScoreTrend score={week[`${name}Score`]} weekBefore={weekBefore[`${name}Score`]} />
+          </ScoreFigure>
+        ))}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
+import Bell from 'lucide-react-native/icons/bell';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PermissionName, PermissionStatus } from '../../runtime/services';
+import { Card } from '../../ui/Card';
+import { IconDisc } from '../../ui/Icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { TONES, type Tone } from '../../ui/tones';
+
+const ICONS: Record<PermissionName, LucideIcon> = {
+  location: MapPin,
+  motion: Activity,
+  notifications: Bell,
+};
+
+const STATUS_TONES: Record<PermissionStatus, Tone> = {
+  not_asked: 'neutral',
+  granted: 'good',
+  while_using: 'poor',
+  approximate: 'poor',
+  refused: 'poor',
+};
+
+interface Props {
+  name: PermissionName;
+  status: PermissionStatus;
+  isCurrent: boolean;
+}
+
+export function PermissionStep({ name, status, isCurrent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isGranted = status === 'granted';
+  const tone = STATUS_TONES[status];
+  return (
+    <Card accessible testID={`permission-${name}`}>
+      <Row gap="md">
+        <IconDisc icon={isGranted ? Check : ICONS[name]} tone={isCurrent ? 'accent' : tone} />
+        <Column fills>
+          <Text variant="headline">{t(`permissions.steps.${name}.title`)}</Text>
+          <Text variant="detail" color={TONES[tone].ink}>
+            {t(`permissions.status.${status}`)}
+          </Text>
+        </Column>
+      </Row>
+      {!isGranted && (
+        <Text variant="detail" color={isCurrent ? 'text' : 'textSoft'}>
+          {t(`permissions.steps.${name}.why`)}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { DrivingEvent } from '@fleet/domain';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRuntime } from '../../runtime/hooks';
+import { useFormat } from '../../strings/useFormat';
+import { Banner } from '../../ui/Banner';
+import { useScreenServices } from '../../ui/screenServices';
+import { radius, themedStyles } from '../../ui/theme';
+
+interface Props {
+  polyline: string;
+  events: DrivingEvent[];
+  timeZone: string;
+  onSelectEvent(eventId: string): void;
+}
+
+/** The platform's map. If it fails in any way, the rest of the screen carries on without it. */
+export function RouteMap({ polyline, events, timeZone, onSelectEvent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const { TripMap } = useScreenServices();
+  const { monitoring } = useRuntime().services;
+  const [hasFailed, setHasFailed] = useState(false);
+  const fail = useCallback(() => setHasFailed(true), []);
+
+  const markers = useMemo(
+    () =>
+      events.flatMap(({ id, type, at, lat, lon }) => {
+        if (lat === null || lon === null) return [];
+        const label = t('tripDetail.events.marker', {
+          type: t(`driving.event.${type}`),
+          time: format.time(at, timeZone),
+        });
+        return { id, type, lat, lon, label };
+      }),
+    [events, timeZone, format, t],
+  );
+
+  function reportAndFail(error: unknown): void {
+    monitoring.report(error, { area: 'screen' });
+    fail();
+  }
+
+  if (polyline === '') return <Banner icon={MapPinOff} message={t('tripDetail.map.noRoute')} />;
+  if (hasFailed) {
+    const action = { label: t('common.tryAgain'), onPress: () => setHasFailed(false) };
+    return <Banner icon={MapPinOff} message={t('tripDetail.map.failed')} action={action} />;
+  }
+  return (
+    <View style={styles.frame}>
+      <ErrorBoundary fallback={null} onError={reportAndFail}>
+        <TripMap polyline={polyline} events={markers} onSelectEvent={onSelectEvent} onFail={fail} />
+      </ErrorBoundary>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    aspectRatio: 1.2,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.fill,
+  },
+}));

@@ -1,0 +1,40 @@
+import { EVENT_TYPES, type ScoreDetails } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { EVENT_ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/ListRow';
+import { ScoreBadge } from '../../ui/score/ScoreBadge';
+import { scoreLoweredBy } from '../../ui/score/scoreNames';
+import { useSpokenScore } from '../../ui/score/useSpokenScore';
+import { Section } from '../../ui/Section';
+
+export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
+  const { t } = useTranslation();
+  const spokenScore = useSpokenScore();
+  return (
+    <Section title={t('tripDetail.subScores.title')} footnote={t('tripDetail.subScores.footnote')}>
+      <ListCard>
+        {EVENT_TYPES.map((type) => {
+          const name = t(`tripDetail.subScores.name.${type}`);
+          const score = details.subScores[type];
+          const reason =
+            score === null
+              ? t(`tripDetail.notMeasured.${type === 'speeding' ? type : scoreLoweredBy(type)}`)
+              : undefined;
+          return (
+            <ListRow
+              key={type}
+              aria-label={[spokenScore(name, score), reason].filter(Boolean).join('. ')}
+              leading={<Icon icon={EVENT_ICONS[type]} />}
+              title={name}
+              detail={reason}
+              trailing={<ScoreBadge label={name} score={score} />}
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}

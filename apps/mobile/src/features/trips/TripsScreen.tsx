@@ -1,0 +1,76 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Route from 'lucide-react-native/icons/route';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { observeNewestTrips } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useAccount } from '../../runtime/hooks';
+import { useFormat } from '../../strings/useFormat';
+import { TabScreen } from '../../ui/screens/TabScreen';
+import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
+import { EmptyState, LoadingState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { AfterFirstPull } from './AfterFirstPull';
+import { groupByDay, type TripListItem } from './groupByDay';
+import { TripListRow } from './TripListRow';
+
+/** Only the newest trips are read. The window doubles each time that the driver nears its end. */
+const FIRST_WINDOW = 50;
+
+export function TripsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [windowSize, setWindowSize] = useState(FIRST_WINDOW);
+  const trips = useLocalQuery(observeNewestTrips, windowSize);
+  const items = useMemo(() => groupByDay(trips ?? []), [trips]);
+  const refreshControl = usePullToRefresh(useAccount().sync);
+  const list = useRef<FlashListRef<TripListItem>>(null);
+  useScrollToTop(list);
+
+  if (!trips) return <LoadingState />;
+  if (trips.length === 0)
+    return (
+      <TabScreen>
+        <AfterFirstPull>
+          <EmptyState icon={Route} title={t('trips.empty')} />
+        </AfterFirstPull>
+      </TabScreen>
+    );
+  return (
+    <FlashList
+      ref={list}
+      testID="trip-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      onEndReached={() => setWindowSize(Math.max(windowSize, trips.length * 2))}
+      onEndReachedThreshold={2}
+      // Otherwise a new trip would be added above the top of the screen, out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+function renderItem({ item }: { item: TripListItem }): ReactElement {
+  if (item.type === 'day') return <DayHeading date={item.date} />;
+  return <TripListRow trip={item.trip} isFirst={item.isFirst} isLast={item.isLast} />;
+}
+
+function DayHeading({ date }: { date: string }): ReactNode {
+  const format = useFormat();
+  return (
+    <Text role="heading" variant="label" color="textSoft" style={styles.day}>
+      {format.day(date)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  day: { paddingTop: space.lg, paddingBottom: space.sm },
+});

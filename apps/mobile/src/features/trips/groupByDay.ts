@@ -1,0 +1,29 @@
+import { localDate, type IsoDate } from '@fleet/domain';
+import type { ShownTrip } from '../../data/queries';
+
+export type TripListItem =
+  | { type: 'day'; key: string; date: IsoDate }
+  | { type: 'trip'; key: string; trip: ShownTrip; isFirst: boolean; isLast: boolean };
+
+/** The day on which a trip began, where it began. */
+export function tripDate({ startAt, timeZone }: Pick<ShownTrip, 'startAt' | 'timeZone'>): IsoDate {
+  return localDate(Date.parse(startAt), timeZone);
+}
+
+/** One flat list, in the order given, with a heading before each day's trips. */
+export function groupByDay(trips: ShownTrip[]): TripListItem[] {
+  const dates = trips.map(tripDate);
+  return trips.flatMap((trip, index): TripListItem[] => {
+    const date = dates[index];
+    const isFirst = date !== dates[index - 1];
+    const row: TripListItem = {
+      type: 'trip',
+      key: trip.id,
+      trip,
+      isFirst,
+      isLast: date !== dates[index + 1],
+    };
+    // Keyed by its trip, because a date can come twice for a driver who crosses time zones.
+    return isFirst ? [{ type: 'day', key: `day-${trip.id}`, date }, row] : [row];
+  });
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../runtime/hooks';
+import { useAction, type Action } from '../../ui/useAction';
+import { useConfirm } from '../../ui/useConfirm';
+
+/** Deletes the trip, once the driver has confirmed it. */
+export function useDeleteTrip(tripId: string, onDeleted?: () => void): Action<[]> {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const confirm = useConfirm();
+  return useAction(async () => {
+    if (!(await confirm(t('trips.confirmDelete', { returnObjects: true })))) return;
+    await account.edit({ type: 'deleteTrip', tripId });
+    onDeleted?.();
+  });
+}

@@ -1,0 +1,39 @@
+export const permissions = {
+  title: 'Permissions',
+  welcome: 'Let trips record themselves',
+  steps: {
+    location: {
+      title: 'Location, “Always”',
+      // The app stores require this disclosure before the system's own question.
+      why: 'Fleet Driving collects precise location to detect, record and score your trips, even when the app is closed or not in use. Trips are sent to your company’s Fleet Driving server. Your manager never sees your routes.',
+      allow: 'Allow location',
+    },
+    motion: {
+      title: 'Motion and activity',
+      why: 'Tells driving from walking, so that GPS rests between trips and your battery lasts.',
+      allow: 'Allow motion and activity',
+    },
+    notifications: {
+      title: 'Notifications',
+      why: 'Tells you when a trip is scored, a challenge changes or detection stops. They wait until you have parked.',
+      allow: 'Allow notifications',
+    },
+  },
+  status: {
+    not_asked: 'Not allowed yet',
+    granted: 'Allowed',
+    while_using: 'Only while using',
+    approximate: 'Only approximate',
+    refused: 'Refused',
+  },
+  cannotDetect: 'Trips cannot be detected',
+  fixes: {
+    location: 'Set location to “Always” (“Allow all the time”), with precise location on.',
+    motion: 'Allow motion and activity.',
+    notifications: 'Without notifications, you will not hear of it when trips cannot be detected.',
+  },
+  phoneLocationOff: 'Check that location is switched on for the whole phone.',
+  openSettings: 'Open settings',
+  notNow: 'Not now',
+  continue: 'Continue',
+} as const;

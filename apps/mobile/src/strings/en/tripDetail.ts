@@ -1,0 +1,83 @@
+export const tripDetail = {
+  title: 'Trip',
+  gone: { title: 'This trip is no longer here', message: 'It has been deleted.' },
+  waiting: {
+    recording: 'It ends by itself a few minutes after you park.',
+    pending_upload:
+      'The trip is safe on this phone. Its map and scores follow once it has been sent.',
+    analysing: 'Its map and scores will be here in a moment.',
+  },
+  excluded: {
+    message: '{{reason}}. This trip does not count in your scores, stats or challenges.',
+    undo: 'I was driving',
+  },
+  map: {
+    failed: 'The map could not be loaded.',
+    noRoute: 'No route is kept for this trip.',
+    notOnPhone: 'The route and events of this older trip are on the server. Go online to see them.',
+    loading: 'Getting the route',
+  },
+  notMeasured: {
+    safety: 'No usable motion or GPS readings',
+    distraction: 'The phone did not report when it was unlocked',
+    speeding: 'No known speed limits on this route',
+  },
+  unknownWeather: 'Weather unknown',
+  unknownTraffic: 'Traffic unknown',
+  subScores: {
+    title: 'Sub-scores',
+    footnote: 'Each is the score that the trip would have had with that kind of event alone.',
+    name: {
+      harsh_brake: 'Braking',
+      harsh_accel: 'Acceleration',
+      harsh_turn: 'Cornering',
+      speeding: 'Speed',
+      phone_handling: 'Phone use',
+      call: 'Calls',
+    },
+  },
+  events: {
+    title: 'Events',
+    none: 'No events on this trip',
+    noneDetail: 'Nothing was taken off your scores.',
+    footnote:
+      'Each score starts at 10, loses the points shown, and stops at 0. The same event costs more on a short trip.',
+    showAll: 'Show all {{total}} events',
+    marker: '{{type}} at {{time}}',
+    overLimit: '{{speed}}, limit {{limit}}',
+    cost: '−{{points}}',
+    spoken: '{{name}}, {{facts}}. {{cost}}',
+    costSentence: {
+      safety: 'It took {{points}} points off this trip’s safety score.',
+      distraction: 'It took {{points}} points off this trip’s distraction score.',
+    },
+    time: 'Time',
+    speed: 'Speed',
+    unknownSpeed: 'No GPS signal',
+    limit: 'Speed limit',
+    intensity: 'Intensity',
+    peak: 'Peak force',
+    peakG: '{{value}}\u00A0g',
+    duration: 'Duration',
+  },
+  vehicle: {
+    change: 'Change the vehicle',
+    deleted: 'Deleted vehicle',
+    none: 'No vehicle',
+    choose: 'Which vehicle was it?',
+  },
+  notADriver: {
+    title: 'Not a driver',
+    detail: 'Leave this trip out of your scores',
+    choose: 'How did you travel?',
+    reason: { passenger: 'Passenger', transit: 'Public transport', other: 'Another way' },
+  },
+  measurement: {
+    title: 'Behind the scores',
+    phoneUse: 'Phone in use while moving',
+    unlocks: 'Unlocks while moving',
+    measuredShare: 'Share of the trip measured',
+    knownLimitShare: 'Share with known speed limits',
+    credit: 'Speed limits © OpenStreetMap contributors (ODbL).',
+  },
+} as const;

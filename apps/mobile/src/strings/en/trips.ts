@@ -1,0 +1,27 @@
+export const trips = {
+  empty: 'No trips yet — drive at least 5 minutes with the app installed.',
+  loading: 'Getting your trips',
+  notLoaded: {
+    title: 'Your trips are not on this phone yet',
+    message: 'They arrive as soon as the server can be reached.',
+  },
+  status: {
+    recording: 'Recording this trip',
+    pending_upload: 'Waiting to upload',
+    analysing: 'Being scored',
+    excluded: 'Not a driver',
+    failed: 'Not scored',
+  },
+  since: 'Since {{time}}',
+  synced: 'Synced',
+  notSynced: 'Not synced yet',
+  failed: 'Scoring this trip failed.',
+  retry: 'Retry',
+  delete: 'Delete trip',
+  confirmDelete: {
+    title: 'Delete this trip?',
+    message:
+      'Its route, events and scores are erased from this phone and from the server. This cannot be undone.',
+    confirmLabel: 'Delete',
+  },
+} as const;
