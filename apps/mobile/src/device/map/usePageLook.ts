@@ -1,0 +1,44 @@
+import { EVENT_TYPES, type EventType } from '@fleet/domain';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { eventColor, MAP_MARGIN, ROUTE_WIDTH } from '../../ui/mapMarks';
+import { palettes, useScheme } from '../../ui/theme';
+import type { PageLook } from './mapPage';
+
+const GLYPHS: Record<EventType, string> = {
+  harsh_brake: '▼',
+  harsh_accel: '▲',
+  harsh_turn: '↱',
+  speeding: '»',
+  phone_handling: '▯',
+  call: '✆',
+};
+
+export function usePageLook(): PageLook {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  return useMemo(() => {
+    const colors = palettes[scheme];
+    const glyphColor = colors.surface;
+    const eventMarkers = EVENT_TYPES.map((type) => [
+      type,
+      {
+        title: t(`driving.event.${type}`),
+        color: colors[eventColor(type)],
+        glyphColor,
+        glyphText: GLYPHS[type],
+      },
+    ]);
+    return {
+      isDark: scheme === 'dark',
+      routeColor: colors.accent,
+      routeWidth: ROUTE_WIDTH,
+      margin: MAP_MARGIN,
+      markers: {
+        ...Object.fromEntries(eventMarkers),
+        start: { color: colors.accent, glyphColor, glyphText: '○' },
+        finish: { color: colors.accent, glyphColor, glyphText: '●' },
+      },
+    };
+  }, [scheme, t]);
+}
