@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { lineOfText } from '../api/text.ts';
 import { daysBetween, isoDateSchema, type IsoDate } from '../time/calendar.ts';
-import { CHALLENGE_METRICS } from './challenge.ts';
+import { CHALLENGE_METRICS, type Challenge } from './challenge.ts';
 
 export const CHALLENGE_TITLE_LENGTH = { min: 3, max: 60 };
 export const REWARD_TEXT_LENGTH = { min: 0, max: 200 };
@@ -27,20 +27,28 @@ export const newChallengeSchema = challengeFormSchema.extend({ id: z.uuid() });
 
 export type ChallengeDateProblem =
   | { field: 'startDate'; code: 'start_in_past' }
-  | { field: 'endDate'; code: 'end_not_after_start' | 'too_many_days' };
+  | { field: 'endDate'; code: 'end_not_after_start' | 'too_many_days' | 'end_in_past' };
 
-/**
- * `earliestStart` is today in the company's zone, or the start date of a challenge that is
- * already running.
- */
+type SavedChallenge = Pick<Challenge, 'status' | 'startDate'>;
+
+/** A running challenge may keep the start that it has. */
+export function earliestChallengeStart(today: IsoDate, saved?: SavedChallenge): IsoDate {
+  return saved?.status === 'active' ? saved.startDate : today;
+}
+
+/** `today` is in the company's zone, and `saved` is the challenge before an edit. */
 export function challengeDateProblems(
   { startDate, endDate }: Pick<ChallengeForm, 'startDate' | 'endDate'>,
-  earliestStart: IsoDate,
+  today: IsoDate,
+  saved?: SavedChallenge,
 ): ChallengeDateProblem[] {
   const problems: ChallengeDateProblem[] = [];
+  const earliestStart = earliestChallengeStart(today, saved);
   const daysIncluded = daysBetween(startDate, endDate) + 1;
   if (startDate < earliestStart) problems.push({ field: 'startDate', code: 'start_in_past' });
   if (endDate <= startDate) problems.push({ field: 'endDate', code: 'end_not_after_start' });
   if (daysIncluded > MAX_CHALLENGE_DAYS) problems.push({ field: 'endDate', code: 'too_many_days' });
+  // A manager who could end a challenge in the past could choose its winner.
+  if (endDate < today) problems.push({ field: 'endDate', code: 'end_in_past' });
   return problems;
 }
