@@ -8,7 +8,8 @@ import { encryptedDatabases } from '../src/data/sqlite/encryptedDatabases';
 import type { Services } from '../src/runtime/services';
 import { startRuntime, type Runtime } from '../src/runtime/startRuntime';
 import { loadTokens, saveTokens } from '../src/session/tokens';
-import { backend } from './backend';
+import { aDriverReadyToDrive, backend } from './backend';
+import { aShortDrive } from './drives';
 import { fileSqlCipher } from './fileSqlCipher';
 import {
   aClock,
@@ -81,6 +82,11 @@ export class TestPhone {
     await this.sync();
   }
 
+  async goOnline() {
+    this.network.setAirplaneMode(false);
+    await this.settle();
+  }
+
   /** The statuses of the stored trips, oldest first. */
   async tripStatuses() {
     return (await this.db.trips.list(Q.sortBy('startAt'))).map((trip) => trip.status);
@@ -133,6 +139,17 @@ export async function aPhoneSignedInAs(user, options?) {
   const phone = new TestPhone(options);
   await phone.signIn(user);
   return phone;
+}
+
+/** The phone is still in airplane mode. */
+export async function aPhoneWithAnUnsentTrip() {
+  const driver = await aDriverReadyToDrive();
+  const phone = await aPhoneSignedInAs(driver);
+  phone.network.setAirplaneMode(true);
+  await phone.drive(aShortDrive());
+  await phone.sync();
+  const [tripId] = await phone.db.trips.ids();
+  return { driver, phone, tripId };
 }
 
 /** Does what the driver and the browser would do on the real sign-in pages. */

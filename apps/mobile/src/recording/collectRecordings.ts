@@ -30,6 +30,10 @@ export async function collectRecordings(account: AccountParts): Promise<void> {
   }
 }
 
+export async function isEndedTripInJournal({ services, userId }: AccountParts): Promise<boolean> {
+  return (await services.recorder.readOutbox(userId)).some((entry) => entry.tripEnded);
+}
+
 async function storeEntry(account: AccountParts, entry: OutboxEntry): Promise<void> {
   if (entry.tripStarted) await storeStart(account, entry.tripStarted);
   if (entry.chunkReady) await storeChunk(account, entry.chunkReady);

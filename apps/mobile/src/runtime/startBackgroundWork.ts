@@ -1,5 +1,5 @@
 import { showWaitingNotifications } from '../notifications/showWaitingNotifications';
-import { collectRecordings } from '../recording/collectRecordings';
+import { collectRecordings, isEndedTripInJournal } from '../recording/collectRecordings';
 import { detectionChanged } from '../recording/detectionSlice';
 import { steerRecorder } from '../recording/steerRecorder';
 import { createSyncJob } from '../sync/createSyncJob';
@@ -31,7 +31,7 @@ export function startBackgroundWork(account: AccountParts): BackgroundWork {
     await makeRoom(account);
     await steer.run();
     await notify.run();
-    return hasWorked;
+    return hasWorked && !(await isEndedTripInJournal(account));
   });
 
   const settings = db.observe([db.profiles, db.vehicles], steer.run).subscribe();

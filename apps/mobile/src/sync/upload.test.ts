@@ -3,31 +3,16 @@ import { waitFor } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend, tripsOnServer } from '../../test/backend';
 import { aShortDrive } from '../../test/drives';
 import { captivePortal, lostReply, noAnswer, serverError } from '../../test/replies';
-import { aPhoneSignedInAs } from '../../test/TestPhone';
+import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../test/TestPhone';
 import { TIMEOUT_MS } from '../api/http';
 
 const laterDrive = aShortDrive({ startAt: aShortDrive().period().endAt + HOUR_MS });
 const damageBody = (send) => send({ body: new Uint8Array([1, 2, 3]) });
 
-async function aPhoneWithAnUnsentTrip() {
-  const driver = await aDriverReadyToDrive();
-  const phone = await aPhoneSignedInAs(driver);
-  phone.network.setAirplaneMode(true);
-  await phone.drive(aShortDrive());
-  await phone.sync();
-  const [tripId] = await phone.db.trips.ids();
-  return { driver, phone, tripId };
-}
-
-async function goOnline(phone) {
-  phone.network.setAirplaneMode(false);
-  await phone.settle();
-}
-
 test('a trip reaches the server with the model and system of the phone', async () => {
   const { phone, tripId } = await aPhoneWithAnUnsentTrip();
 
-  await goOnline(phone);
+  await phone.goOnline();
 
   const stored = await backend.db
     .selectFrom('trips')
@@ -48,7 +33,7 @@ describe.each([
     const { phone } = await aPhoneWithAnUnsentTrip();
     phone.network.meddle(new RegExp(`/${route}|GET /trips`), fault);
 
-    await goOnline(phone);
+    await phone.goOnline();
 
     expect(await phone.tripStatuses()).toEqual(['pending_upload']);
   });
@@ -59,7 +44,7 @@ test.each(['chunks', 'end'])(
   async (route) => {
     const { driver, phone } = await aPhoneWithAnUnsentTrip();
     const mend = phone.network.meddle(new RegExp(`/${route}`), lostReply);
-    await goOnline(phone);
+    await phone.goOnline();
 
     mend();
     await phone.settle();
@@ -71,7 +56,7 @@ test.each(['chunks', 'end'])(
 test('a failed upload is tried again with no one asking', async () => {
   const { driver, phone } = await aPhoneWithAnUnsentTrip();
   const mend = phone.network.meddle(/chunks/, serverError);
-  await goOnline(phone);
+  await phone.goOnline();
 
   mend();
   phone.clock.skip(15 * MINUTE_MS);
@@ -92,7 +77,7 @@ test('a request is given up after fifteen seconds', async () => {
 test('an interrupted upload does not send its first chunks again', async () => {
   const { phone } = await aPhoneWithAnUnsentTrip();
   const mend = phone.network.meddle(/seq=1/, captivePortal);
-  await goOnline(phone);
+  await phone.goOnline();
 
   mend();
   await phone.relaunch();
@@ -103,7 +88,7 @@ test('an interrupted upload does not send its first chunks again', async () => {
 test('chunks that the server has dropped meanwhile are sent again', async () => {
   const { phone, tripId } = await aPhoneWithAnUnsentTrip();
   const mend = phone.network.meddle(/\/end/, captivePortal);
-  await goOnline(phone);
+  await phone.goOnline();
   await backend.db.deleteFrom('tripChunks').where('tripId', '=', tripId).execute();
 
   mend();
@@ -117,7 +102,7 @@ test('a trip that the server refuses for good holds up no other', async () => {
   await phone.drive(laterDrive);
   phone.network.meddle(new RegExp(`${tripId}/chunks`), damageBody);
 
-  await goOnline(phone);
+  await phone.goOnline();
 
   expect(await phone.tripStatuses()).toEqual(['failed', 'scored']);
 });
@@ -127,7 +112,7 @@ test('a trip on which the server keeps failing holds up no other', async () => {
   await phone.drive(laterDrive);
   phone.network.meddle(new RegExp(`${tripId}/chunks`), serverError);
 
-  await goOnline(phone);
+  await phone.goOnline();
 
   expect(await phone.tripStatuses()).toEqual(['pending_upload', 'scored']);
 });
@@ -135,7 +120,7 @@ test('a trip on which the server keeps failing holds up no other', async () => {
 test('a refused trip keeps its data, so that a retry can score it', async () => {
   const { phone, tripId } = await aPhoneWithAnUnsentTrip();
   const mend = phone.network.meddle(/chunks/, damageBody);
-  await goOnline(phone);
+  await phone.goOnline();
 
   mend();
   await phone.account.edit({ type: 'retryTrip', tripId });
@@ -148,7 +133,7 @@ test('a failed upload is reported with the id of its trip', async () => {
   const { phone, tripId } = await aPhoneWithAnUnsentTrip();
   phone.network.meddle(/chunks/, damageBody);
 
-  await goOnline(phone);
+  await phone.goOnline();
 
   expect(phone.faults).toMatchObject([{ area: 'upload', tripId }]);
 });
@@ -166,6 +151,6 @@ test('the system is asked for another wake-up only while a trip is unsent', asyn
   await phone.sync();
   expect(phone.recorder.reportSyncFinished).toHaveBeenLastCalledWith(true);
 
-  await goOnline(phone);
+  await phone.goOnline();
   expect(phone.recorder.reportSyncFinished).toHaveBeenLastCalledWith(false);
 });

@@ -1,0 +1,52 @@
+import { aDriverReadyToDrive, backend } from '../../test/backend';
+import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../test/TestPhone';
+
+test('a new phone gets every page of trips', async () => {
+  const driver = await aDriverReadyToDrive();
+  for (let count = 0; count < 250; count += 1) await backend.addScoredTrip(driver);
+
+  const phone = await aPhoneSignedInAs(driver);
+
+  expect((await backend.as(driver).read('/trips')).hasMore).toBe(true);
+  expect(await phone.db.trips.count()).toBe(250);
+});
+
+test('a trip deleted elsewhere goes, with its route and chunks', async () => {
+  const { driver, phone, tripId } = await aPhoneWithAnUnsentTrip();
+  await phone.goOnline();
+  await backend.as(driver).delete(`/trips/${tripId}`);
+
+  await phone.sync();
+
+  const { trips, routes, chunks } = phone.db;
+  expect(await Promise.all([trips.count(), routes.count(), chunks.count()])).toEqual([0, 0, 0]);
+});
+
+test('a page that a full disk could not store is pulled again', async () => {
+  const driver = await aDriverReadyToDrive();
+  const phone = await aPhoneSignedInAs(driver);
+  phone.storage.disk.isFull = true;
+  await backend.addScoredTrip(driver);
+  await phone.sync();
+
+  phone.storage.disk.isFull = false;
+  await phone.sync();
+
+  expect(await phone.tripStatuses()).toEqual(['scored']);
+});
+
+test('a sync with nothing new brings hardly any bytes', async () => {
+  const driver = await aDriverReadyToDrive();
+  await backend.addScoredTrip(driver);
+  const phone = await aPhoneSignedInAs(driver);
+  let bodies = '';
+  phone.network.meddle(/GET/, async (send) => {
+    const reply = await send();
+    bodies += await reply.clone().text();
+    return reply;
+  });
+
+  await phone.sync();
+
+  expect(bodies.length).toBeLessThan(100);
+});
