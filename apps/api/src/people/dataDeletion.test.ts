@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { toUpload } from '../../dev/uploadDrive.ts';
+import { SHORT_DRIVE } from '../../test/drives.ts';
+import { TEST_NOW, useTestBackend } from '../../test/useTestBackend.ts';
+import { eraseUser } from './eraseUser.ts';
+
+const backend = await useTestBackend();
+const { db } = backend;
+const { chunks } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
+
+/** Searches the text of every row of every table, the job queue's included. */
+async function tablesMentioning(...traces: string[]) {
+  const tables = await sql`
+    select format('%I.%I', schemaname, tablename)::regclass::text as name
+    from pg_tables where schemaname not in ('pg_catalog', 'information_schema') order by name
+  `.execute(db);
+  const found = [];
+  for (const { name } of tables.rows) {
+    const matches = sql`select from ${sql.table(name)} as t where (t.*)::text ~ ${traces.join('|')}`;
+    if ((await matches.execute(db)).rows.length > 0) found.push(name);
+  }
+  return found;
+}
+
+async function aUserOfEveryFeature() {
+  const user = await backend.addManager({ displayName: 'Zenobia Quill', alias: 'Zephyr' });
+  const phone = backend.as(user);
+  await backend.signIn(user.email);
+  await backend.addVehicle(user, { plate: 'ZQ70 ZEN' });
+  await phone.put(`/challenges/${(await backend.addChallenge(user)).id}/entry`);
+  for (let count = 0; count < 5; count++) await backend.addScoredTrip(user);
+  const trip = await backend.addDrive(user, SHORT_DRIVE);
+  await phone.delete(`/trips/${randomUUID()}`);
+  return { phone, traces: [user.id, user.email, 'Zenobia', 'Zephyr', 'ZQ70 ZEN', trip.id] };
+}
+
+test('a deletion leaves nothing of the person in any table but the dated marker', async () => {
+  const { phone, traces } = await aUserOfEveryFeature();
+  const withUserColumn = (await db.introspection.getTables())
+    .filter(({ isView, columns }) => !isView && columns.some(({ name }) => name === 'user_id'))
+    .map(({ name }) => name);
+  expect(await tablesMentioning(...traces)).toEqual(expect.arrayContaining(withUserColumn));
+
+  expect((await phone.post('/me/deletion')).body).toEqual({ deletionRequestedAt: TEST_NOW });
+
+  expect(await tablesMentioning(...traces)).toEqual(['erased_refresh_tokens', 'erased_users']);
+});
+
+test('a deletion whose reply was lost is confirmed by the next call', async () => {
+  const phone = backend.as(await backend.addDriver());
+  await phone.post('/me/deletion');
+
+  expect(await phone.post('/me/deletion')).toMatchObject({
+    status: 410,
+    body: { code: 'account_deleted' },
+  });
+});
+
+test('an upload that was let in just before the deletion brings nothing back', async () => {
+  const driver = await backend.addDriver();
+  const deletion = await db.startTransaction().execute();
+  await eraseUser(deletion, driver.id, new Date());
+  const upload = backend.as(driver).post(`/trips/${randomUUID()}/chunks?seq=0`, chunks[0]);
+  const waiting = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `;
+  await expect
+    .poll(async () => (await waiting.execute(db)).rows, { timeout: 30_000 })
+    .toHaveLength(1);
+
+  await deletion.commit().execute();
+
+  expect((await upload).body.code).toBe('account_deleted');
+  expect(await tablesMentioning(driver.id)).toEqual(['erased_users']);
+});
+
+test('an analysis that is under way during the deletion brings nothing back', async () => {
+  const driver = await backend.addDriver();
+  backend.setContext({ weather: () => eraseUser(db, driver.id, new Date()).then(() => 'clear') });
+
+  await backend.sendDrive(driver, SHORT_DRIVE);
+  await backend.finishJobs();
+
+  expect(await tablesMentioning(driver.id)).toEqual(['erased_users']);
+});
+
+test('a challenge outlives the manager who made it', async () => {
+  const manager = await backend.addManager();
+  const colleague = await backend.addDriver({ companyId: manager.companyId });
+  const { id } = await backend.addChallenge(manager);
+
+  await backend.as(manager).post('/me/deletion');
+
+  expect(await backend.as(colleague).read('/challenges')).toMatchObject([{ id }]);
+});

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { anEvent } from '../../../test/factories.ts';
+import { identifyEvents } from './identifyEvents.ts';
+
+const earlier = anEvent({ id: 'known', at: '2027-01-05T11:05:00.000Z' });
+
+function keepsId(...found) {
+  return identifyEvents(found.map(anEvent), [earlier]).map(({ id }) => id === 'known');
+}
+
+test('an event found a moment later keeps its id', () => {
+  expect(keepsId({ at: '2027-01-05T11:05:00.700Z' })).toEqual([true]);
+});
+
+test('an event at another time is a new one', () => {
+  expect(keepsId({ at: '2027-01-05T11:05:03.000Z' })).toEqual([false]);
+});
+
+test('an event of another type is a new one', () => {
+  expect(keepsId({ at: earlier.at, type: 'harsh_turn' })).toEqual([false]);
+});
+
+test('two events never share an id', () => {
+  expect(keepsId({ at: '2027-01-05T11:04:59.000Z' }, { at: '2027-01-05T11:05:01.000Z' })).toEqual([
+    true,
+    false,
+  ]);
+});

@@ -1,0 +1,152 @@
+import { gzipSync, gunzipSync } from 'node:zlib';
+import { ANALYSIS_VERSION } from '@fleet/analysis';
+import { sql } from 'kysely';
+import { expect, test, vi } from 'vitest';
+import { toUpload, uploadDrive } from '../../../dev/uploadDrive.ts';
+import { SHORT_DRIVE } from '../../../test/drives.ts';
+import { useTestBackend } from '../../../test/useTestBackend.ts';
+import { runDueJobs } from '../../jobs/startWorker.ts';
+import { readTrip } from '../readTrip.ts';
+import { freeStalledScoring } from './freeStalledScoring.ts';
+import { queueScoring } from './queueScoring.ts';
+
+const backend = await useTestBackend();
+const { db, services } = backend;
+
+const outage = () => Promise.reject(new Error('No weather today'));
+
+async function anEndedTrip(end = {}) {
+  const driver = await backend.addDriver();
+  const key = { userId: driver.id, tripId: await backend.sendDrive(driver, SHORT_DRIVE, end) };
+  async function scored() {
+    await backend.finishJobs();
+    return readTrip(db, key);
+  }
+  return {
+    driver,
+    key,
+    phone: backend.as(driver),
+    path: `/trips/${key.tripId}`,
+    scored,
+    rescored: () => queueScoring(db, key).then(scored),
+  };
+}
+
+/** The weather is looked up after the analysis has read the trip, and before it stores it. */
+function duringAnalysis(action) {
+  backend.setContext({ weather: () => action().then(() => 'clear') });
+}
+
+test('a scored trip records its device, its midpoint and the analysis that scored it', async () => {
+  const trip = await anEndedTrip({ deviceModel: 'Pixel 9', deviceOs: 'Android 16' });
+
+  expect(await trip.scored()).toMatchObject({
+    deviceModel: 'Pixel 9',
+    deviceOs: 'Android 16',
+    analysisVersion: ANALYSIS_VERSION,
+    midpointAt: expect.stringContaining('2027-01-05T11:03'),
+    midpointLat: expect.closeTo(52.4, 0),
+  });
+});
+
+test('a passing fault is retried', async () => {
+  backend.setContext({ weather: vi.fn().mockImplementationOnce(outage).mockResolvedValue('fog') });
+  const trip = await anEndedTrip();
+
+  expect(await trip.scored()).toMatchObject({ status: 'scored', weather: 'fog' });
+});
+
+test('a lasting fault fails the trip', async () => {
+  backend.setContext({ weather: outage });
+  const trip = await anEndedTrip();
+
+  expect(await trip.scored()).toMatchObject({ status: 'failed', safetyScore: null });
+});
+
+test('the driver can retry a failed trip', async () => {
+  backend.setContext({ weather: outage });
+  const trip = await anEndedTrip();
+  await trip.scored();
+  backend.setContext({});
+
+  expect((await trip.phone.post(`${trip.path}/retry`)).body.status).toBe('analysing');
+  expect((await trip.scored()).status).toBe('scored');
+});
+
+test('a trip held by a worker that was killed goes to another', async () => {
+  const { key } = await anEndedTrip();
+  await sql`
+    update graphile_worker._private_jobs
+    set locked_by = 'killed', locked_at = now() - interval '3 minutes'
+  `.execute(db);
+
+  await freeStalledScoring(services);
+  await runDueJobs(services);
+
+  expect((await readTrip(db, key)).status).toBe('scored');
+});
+
+test('a trip with more readings than any phone records fails', async () => {
+  const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period(), { chunkCount: 11 });
+  const zeros = Array(100_000).fill(0);
+  const accel = { t: zeros, x: zeros, y: zeros, z: zeros };
+  const crowded = gzipSync(JSON.stringify({ ...JSON.parse(gunzipSync(chunks[0])), accel }));
+  const { id: userId } = await backend.addDriver();
+
+  const tripId = await uploadDrive(services, userId, { chunks: Array(11).fill(crowded), end });
+  await backend.finishJobs();
+
+  expect((await readTrip(db, { userId, tripId })).status).toBe('failed');
+});
+
+test('samples after the end of the trip are not judged', async () => {
+  const beforeTheBrake = '2027-01-05T11:02:30Z';
+  const trip = await anEndedTrip({ endAt: beforeTheBrake });
+
+  expect(await trip.scored()).toMatchObject({ events: [], safetyScore: 10 });
+});
+
+test('a trip marked during its analysis stays excluded', async () => {
+  const trip = await anEndedTrip();
+  duringAnalysis(() => trip.phone.put(`${trip.path}/exclusion`, { reason: 'passenger' }));
+
+  expect(await trip.scored()).toMatchObject({ status: 'excluded', analysisStatus: 'scored' });
+});
+
+test('a trip deleted during its analysis stays deleted', async () => {
+  const trip = await anEndedTrip();
+  duringAnalysis(() => trip.phone.delete(trip.path));
+
+  await expect(trip.scored()).rejects.toMatchObject({ code: 'trip_deleted' });
+});
+
+test('a rescore of the same data gives the same trip, event ids included', async () => {
+  const trip = await anEndedTrip();
+  const before = await trip.scored();
+
+  expect(await trip.rescored()).toEqual({ ...before, revision: expect.any(Number) });
+});
+
+test('a rescore keeps weather that the source no longer knows', async () => {
+  const trip = await anEndedTrip();
+  await trip.scored();
+  backend.setContext({ weather: async () => 'unknown' });
+
+  expect((await trip.rescored()).weather).toBe('clear');
+});
+
+test('a rescore that fails leaves the scores', async () => {
+  const trip = await anEndedTrip();
+  const before = await trip.scored();
+  backend.setContext({ weather: outage });
+
+  expect(await trip.rescored()).toEqual(before);
+});
+
+test('a trip that has lost a chunk to retention is not rescored on the rest', async () => {
+  const trip = await anEndedTrip();
+  const before = await trip.scored();
+  await db.deleteFrom('tripChunks').where('tripId', '=', before.id).where('seq', '=', 0).execute();
+
+  expect(await trip.rescored()).toEqual(before);
+});

@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest';
+import { defaultVehicle } from './vehicle.ts';
+
+const oldest = { createdAt: '2026-01-01T00:00:00Z', isDefault: false, deletedAt: null };
+const newer = { ...oldest, createdAt: '2026-06-01T00:00:00Z' };
+const chosen = { ...newer, isDefault: true };
+const deleted = { ...chosen, deletedAt: '2026-07-01T00:00:00Z' };
+
+test('the chosen vehicle is the default', () => {
+  expect(defaultVehicle([oldest, chosen])).toBe(chosen);
+});
+
+test('once that is deleted, the oldest remaining one is', () => {
+  expect(defaultVehicle([deleted, newer, oldest])).toBe(oldest);
+});
+
+test('with none remaining there is no default', () => {
+  expect(defaultVehicle([deleted])).toBeUndefined();
+});
