@@ -1,0 +1,30 @@
+import { challengeAllows, type Challenge } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../runtime/hooks';
+import { Button } from '../../ui/Button';
+import { useAction } from '../../ui/useAction';
+
+export function isOpenToJoin(challenge: Challenge): boolean {
+  return !challenge.entry && challengeAllows(challenge, 'join');
+}
+
+interface Props {
+  challenge: Challenge;
+  variant: 'primary' | 'secondary';
+}
+
+export function JoinButton({ challenge: { id, title }, variant }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { challenges } = useAccount();
+  const join = useAction(() => challenges.join(id));
+  return (
+    <Button
+      label={t('challenges.join')}
+      spokenLabel={t('challenges.spokenJoin', { title })}
+      variant={variant}
+      isBusy={join.isRunning}
+      onPress={join.run}
+    />
+  );
+}

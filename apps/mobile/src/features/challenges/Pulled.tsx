@@ -1,0 +1,58 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../runtime/hooks';
+import { createJob } from '../../runtime/createJob';
+import { Banner } from '../../ui/Banner';
+import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
+
+interface Props<Value> {
+  /** The phone's copy: undefined while it is being read, and null if there is none. */
+  copy: Value | null | undefined;
+  /** Renews the copy. Keep it the same function from one render to the next. */
+  pull(): Promise<void>;
+  /** Anything whose change makes the copy out of date. */
+  version?: string;
+  children(copy: Value): ReactNode;
+}
+
+/** Shows data that sync leaves out. It is pulled on opening, and again when the network returns. */
+export function Pulled<Value>({ copy, pull, version, children }: Props<Value>): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector((state) => state.sync.isOnline);
+  const [hasFailed, setHasFailed] = useState(false);
+  const job = useMemo(() => {
+    async function attempt(): Promise<void> {
+      setHasFailed(false);
+      await pull();
+    }
+    return createJob(attempt, () => setHasFailed(true));
+  }, [pull]);
+  useEffect(() => {
+    job.run();
+  }, [job, version, isOnline]);
+
+  if (copy) {
+    const retry = isOnline ? { label: t('common.tryAgain'), onPress: job.run } : undefined;
+    return (
+      <>
+        {hasFailed && (
+          <Banner icon={CloudOff} message={t('challenges.pull.stale')} action={retry} />
+        )}
+        {children(copy)}
+      </>
+    );
+  }
+  if (copy === undefined || !hasFailed) return <LoadingState />;
+  if (isOnline)
+    return (
+      <ErrorState {...t('challenges.pull.failed', { returnObjects: true })} onRetry={job.run} />
+    );
+  return (
+    <EmptyState
+      icon={CloudOff}
+      tone="neutral"
+      {...t('challenges.pull.offline', { returnObjects: true })}
+    />
+  );
+}

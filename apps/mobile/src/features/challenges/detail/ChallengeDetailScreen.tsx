@@ -1,0 +1,78 @@
+import { challengeAllows, type Challenge } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RouteProps } from '../../../app/navigation/routes';
+import { observeChallenge } from '../../../data/queries';
+import { useLocalQuery } from '../../../data/useLocalQuery';
+import { useAccount } from '../../../runtime/hooks';
+import { IconButton } from '../../../ui/Button';
+import { LoadingScreen } from '../../../ui/screens/LoadingScreen';
+import { StackScreen } from '../../../ui/screens/StackScreen';
+import { usePullToRefresh } from '../../../ui/screens/usePullToRefresh';
+import { EmptyState } from '../../../ui/states';
+import { isOpenToJoin, JoinButton } from '../JoinButton';
+import { asSeenBy, useViewer, type Viewer } from '../useViewer';
+import { ChallengeHeading } from './ChallengeHeading';
+import { ClosingActions } from './ClosingActions';
+import { Leaderboard } from './Leaderboard';
+import { Rules } from './Rules';
+import { StandingCard } from './StandingCard';
+
+export function ChallengeDetailScreen({ route }: RouteProps<'ChallengeDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useAccount();
+  const viewer = useViewer();
+  const stored = useLocalQuery(observeChallenge, route.params.challengeId);
+  // The driver's rank comes by sync, and must not lag behind the leaderboard below it.
+  useEffect(() => {
+    sync();
+  }, [sync]);
+
+  if (!viewer || stored === undefined) return <LoadingScreen />;
+  if (stored) return <Detail challenge={asSeenBy(viewer, stored)} viewer={viewer} />;
+  return (
+    <StackScreen title={t('challenges.detail.title')}>
+      <EmptyState
+        icon={Trophy}
+        tone="neutral"
+        {...t('challenges.detail.gone', { returnObjects: true })}
+      />
+    </StackScreen>
+  );
+}
+
+function Detail({ challenge, viewer }: { challenge: Challenge; viewer: Viewer }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sync, challenges } = useAccount();
+  const refreshControl = usePullToRefresh(() =>
+    Promise.all([sync(), challenges.pullLeaderboard(challenge.id)]),
+  );
+  const isManager = viewer.profile.role === 'manager';
+  const isOpen = isOpenToJoin(challenge);
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label={t('challenges.form.editTitle')}
+      onPress={() => navigation.navigate('ChallengeForm', { challengeId: challenge.id })}
+    />
+  );
+
+  return (
+    <StackScreen
+      title={t('challenges.detail.title')}
+      action={isManager && challengeAllows(challenge, 'edit') && editButton}
+      footer={isOpen && <JoinButton challenge={challenge} variant="primary" />}
+      refreshControl={refreshControl}
+    >
+      <ChallengeHeading challenge={challenge} today={viewer.today} />
+      {isOpen ? <Rules challenge={challenge} /> : <StandingCard challenge={challenge} />}
+      <Leaderboard challenge={challenge} profile={viewer.profile} />
+      {!isOpen && <Rules challenge={challenge} />}
+      <ClosingActions challenge={challenge} isManager={isManager} />
+    </StackScreen>
+  );
+}

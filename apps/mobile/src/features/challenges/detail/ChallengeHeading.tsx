@@ -1,0 +1,40 @@
+import type { Challenge, IsoDate } from '@fleet/domain';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../strings/useFormat';
+import { Banner } from '../../../ui/Banner';
+import { Column, Row } from '../../../ui/layout';
+import { Tag } from '../../../ui/Tag';
+import { Text } from '../../../ui/Text';
+import { challengeTiming } from '../challengeTiming';
+
+export function ChallengeHeading({
+  challenge,
+  today,
+}: {
+  challenge: Challenge;
+  today: IsoDate;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { title, startDate, endDate, rewardText, status } = challenge;
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <Text role="heading" variant="largeTitle">
+          {title}
+        </Text>
+        <Row wraps>
+          <Tag {...challengeTiming(t, challenge, today)} />
+          <Text variant="detail" color="textSoft">
+            {format.dateRange(startDate, endDate)}
+          </Text>
+        </Row>
+      </Column>
+      {rewardText !== '' && status !== 'cancelled' && (
+        <Banner icon={Gift} tone="accent" title={t('challenges.reward')} message={rewardText} />
+      )}
+    </Column>
+  );
+}

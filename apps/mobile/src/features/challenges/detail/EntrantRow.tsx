@@ -1,0 +1,64 @@
+import type { LeaderboardRow } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../../strings/useFormat';
+import { ListRow } from '../../../ui/ListRow';
+import { ScoreBadge } from '../../../ui/score/ScoreBadge';
+import { useSpokenScore } from '../../../ui/score/useSpokenScore';
+import { Text } from '../../../ui/Text';
+import { radius, space, themedStyles } from '../../../ui/theme';
+
+const PODIUM_PLACES = 3;
+
+export function EntrantRow({
+  entrant,
+  scoreLabel,
+}: {
+  entrant: LeaderboardRow;
+  scoreLabel: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const spokenScore = useSpokenScore();
+  const styles = useStyles();
+  const { rank, score, isMe } = entrant;
+  const name = isMe ? t('challenges.leaderboard.me', { name: entrant.name }) : entrant.name;
+  const distance = format.distance(entrant.distanceKm);
+  const detail = rank === null ? t('challenges.leaderboard.unranked', { distance }) : distance;
+  const place = rank !== null && t('challenges.standing.place', { count: rank, ordinal: true });
+
+  return (
+    <View style={isMe && styles.mine}>
+      <ListRow
+        role="listitem"
+        aria-label={[place, name, spokenScore(scoreLabel, score), detail]
+          .filter(Boolean)
+          .join(', ')}
+        leading={<RankMark rank={rank} />}
+        title={name}
+        detail={detail}
+        trailing={<ScoreBadge label={scoreLabel} score={score} />}
+      />
+    </View>
+  );
+}
+
+function RankMark({ rank }: { rank: number | null }): ReactNode {
+  const format = useFormat();
+  const styles = useStyles();
+  const isOnPodium = rank !== null && rank <= PODIUM_PLACES;
+  return (
+    <View style={[styles.rank, isOnPodium && styles.podium]}>
+      <Text variant="label" color={isOnPodium ? 'surface' : 'textSoft'} isTabular>
+        {rank === null ? '—' : format.number(rank)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  mine: { backgroundColor: colors.accentTint },
+  rank: { minWidth: 28, alignItems: 'center', padding: space.xs, borderRadius: radius.round },
+  podium: { backgroundColor: colors.text },
+}));

@@ -1,0 +1,86 @@
+import {
+  LEADERBOARD_ROWS,
+  type Challenge,
+  type Leaderboard as Board,
+  type Profile,
+} from '@fleet/domain';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { observeLeaderboard } from '../../../data/queries';
+import { useLocalQuery } from '../../../data/useLocalQuery';
+import { useAccount } from '../../../runtime/hooks';
+import { Button } from '../../../ui/Button';
+import { Card, ListCard } from '../../../ui/Card';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
+import { Pulled } from '../Pulled';
+import { EntrantRow } from './EntrantRow';
+
+/** So that the rules below a long leaderboard stay within reach. */
+const ROWS_AT_FIRST = 10;
+
+export function Leaderboard({
+  challenge,
+  profile,
+}: {
+  challenge: Challenge;
+  profile: Profile;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { status, participants } = challenge;
+  if (status === 'cancelled') return <Note text={t('challenges.detail.cancelled')} />;
+  return (
+    <Section title={t('challenges.leaderboard.title')} footnote={leaderboardNameNote(t, profile)}>
+      {status === 'upcoming' ? (
+        <Note text={t('challenges.leaderboard.joined', { count: participants })} />
+      ) : (
+        <PulledBoard challenge={challenge} />
+      )}
+    </Section>
+  );
+}
+
+function PulledBoard({ challenge }: { challenge: Challenge }): ReactNode {
+  const { t } = useTranslation();
+  const { challenges } = useAccount();
+  const { id, metric } = challenge;
+  const copy = useLocalQuery(observeLeaderboard, id);
+  const pull = useCallback(() => challenges.pullLeaderboard(id), [challenges, id]);
+  return (
+    <Pulled copy={copy} pull={pull} version={JSON.stringify(challenge)}>
+      {(board) => <Entrants board={board} scoreLabel={t(`challenges.metric.${metric}`)} />}
+    </Pulled>
+  );
+}
+
+function Entrants({ board, scoreLabel }: { board: Board; scoreLabel: string }): ReactNode {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const { rows, participants } = board;
+  if (rows.length === 0) return <Note text={t('challenges.leaderboard.none')} />;
+
+  const shown = rows.filter((row, index) => showsAll || index < ROWS_AT_FIRST || row.isMe);
+  const moreLabel =
+    participants > LEADERBOARD_ROWS
+      ? t('challenges.leaderboard.showTop', { rows: LEADERBOARD_ROWS })
+      : t('challenges.leaderboard.showAll', { rows: participants });
+  return (
+    <ListCard testID="leaderboard">
+      {shown.map((row, index) => (
+        <EntrantRow key={index} entrant={row} scoreLabel={scoreLabel} />
+      ))}
+      {shown.length < rows.length && (
+        <Button label={moreLabel} variant="plain" onPress={() => setShowsAll(true)} />
+      )}
+    </ListCard>
+  );
+}
+
+function Note({ text }: { text: string }): ReactNode {
+  return (
+    <Card>
+      <Text color="textSoft">{text}</Text>
+    </Card>
+  );
+}

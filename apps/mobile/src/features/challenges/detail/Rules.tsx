@@ -1,0 +1,42 @@
+import { LATE_UPLOAD_HOURS, type Challenge } from '@fleet/domain';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Route from 'lucide-react-native/icons/route';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../strings/useFormat';
+import { ListCard } from '../../../ui/Card';
+import { Icon } from '../../../ui/Icon';
+import { ListRow } from '../../../ui/ListRow';
+import { Section } from '../../../ui/Section';
+
+export function Rules({ challenge }: { challenge: Challenge }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { metric, minDistanceKm, startDate, endDate } = challenge;
+  const distanceRule =
+    minDistanceKm > 0
+      ? t('challenges.rules.minDistance', { distance: format.distance(minDistanceKm) })
+      : t('challenges.rules.anyDistance');
+  return (
+    <Section title={t('challenges.rules.title')}>
+      <ListCard>
+        <ListRow
+          leading={<Icon icon={Trophy} size={24} />}
+          title={t(`challenges.rules.winner.${metric}`)}
+          detail={t('challenges.rules.weighting')}
+        />
+        <ListRow
+          leading={<Icon icon={Route} size={24} />}
+          title={distanceRule}
+          detail={t('challenges.rules.qualifying')}
+        />
+        <ListRow
+          leading={<Icon icon={CalendarDays} size={24} />}
+          title={format.dateRange(startDate, endDate)}
+          detail={t('challenges.rules.period', { hours: LATE_UPLOAD_HOURS })}
+        />
+      </ListCard>
+    </Section>
+  );
+}

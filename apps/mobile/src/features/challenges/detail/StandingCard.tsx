@@ -1,0 +1,81 @@
+import type { Challenge } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useFormat } from '../../../strings/useFormat';
+import { Card } from '../../../ui/Card';
+import { Column, Row } from '../../../ui/layout';
+import { ScoreFigure } from '../../../ui/score/ScoreFigure';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { StandingLine } from '../StandingLine';
+import { useStanding } from '../useStanding';
+
+const MIN_RANK_WIDTH = 112;
+
+export function StandingCard({ challenge }: { challenge: Challenge }): ReactNode {
+  const { t } = useTranslation();
+  const standing = useStanding(challenge);
+  const { entry, metric, status, participants } = challenge;
+  if (!entry || !standing) return null;
+
+  const { rank, score, distanceKm } = entry;
+  return (
+    <Section title={t('challenges.standing.title')}>
+      <Card testID="standing">
+        {status !== 'upcoming' && (
+          <Row gap="xl" align="flex-start" wraps>
+            {rank !== null && (
+              <Rank
+                rank={rank}
+                participants={participants}
+                distanceKm={distanceKm}
+                sentence={standing.sentence}
+              />
+            )}
+            <ScoreFigure
+              label={t(`challenges.metric.${metric}`)}
+              score={score}
+              missingWord={t('stats.noTrips')}
+            />
+          </Row>
+        )}
+        {rank === null && <StandingLine {...standing} />}
+      </Card>
+    </Section>
+  );
+}
+
+interface RankProps {
+  rank: number;
+  participants: number;
+  distanceKm: number;
+  sentence: string;
+}
+
+function Rank({ rank, participants, distanceKm, sentence }: RankProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const counted = t('challenges.standing.counted', { distance: format.distance(distanceKm) });
+  return (
+    <Column
+      accessible
+      aria-label={`${sentence}, ${counted}`}
+      style={{ flexGrow: 1, flexBasis: MIN_RANK_WIDTH * fontScale }}
+    >
+      <Text variant="label">{t('challenges.standing.rank')}</Text>
+      <Row gap="xs" align="baseline" wraps>
+        <Text variant="figure">
+          {t('challenges.standing.place', { count: rank, ordinal: true })}
+        </Text>
+        <Text variant="detail" color="textSoft">
+          {t('challenges.standing.outOf', { participants: format.number(participants) })}
+        </Text>
+      </Row>
+      <Text variant="detail" color="textSoft">
+        {counted}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,126 @@
+import type { Challenge, IsoDate } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useFormat } from '../../../strings/useFormat';
+import { Card, Divider } from '../../../ui/Card';
+import { Icon } from '../../../ui/Icon';
+import { Column, Row } from '../../../ui/layout';
+import { ScoreBadge } from '../../../ui/score/ScoreBadge';
+import { Tag } from '../../../ui/Tag';
+import { Text } from '../../../ui/Text';
+import { space, themedStyles } from '../../../ui/theme';
+import { challengeTiming } from '../challengeTiming';
+import { isOpenToJoin, JoinButton } from '../JoinButton';
+import { StandingLine } from '../StandingLine';
+import { useStanding, type Standing } from '../useStanding';
+
+interface Props {
+  challenge: Challenge;
+  today: IsoDate;
+}
+
+export function ChallengeCard({ challenge, today }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <Summary challenge={challenge} today={today} />
+      {isOpenToJoin(challenge) && (
+        <View style={styles.join}>
+          <JoinButton challenge={challenge} variant="secondary" />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function Summary({ challenge, today }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { id: challengeId, title, status, rewardText } = challenge;
+  const standing = useStanding(challenge);
+  const timing = challengeTiming(t, challenge, today);
+  const facts = [
+    t(`challenges.metric.${challenge.metric}`),
+    useFormat().dateRange(challenge.startDate, challenge.endDate),
+  ];
+  const reward = status === 'finished' || status === 'cancelled' ? '' : rewardText;
+  const spoken = [
+    title,
+    ...facts,
+    timing.label,
+    reward && t('challenges.spokenReward', { reward }),
+    standing?.sentence,
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() =>
+        navigation.navigate(status === 'draft' ? 'ChallengeForm' : 'ChallengeDetail', {
+          challengeId,
+        })
+      }
+      style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+    >
+      <Row spreads>
+        <Tag {...timing} />
+        <Icon icon={ChevronRight} />
+      </Row>
+      <Column>
+        <Text variant="headline">{title}</Text>
+        <Text variant="detail" color="textSoft">
+          {facts.join(' · ')}
+        </Text>
+      </Column>
+      {reward !== '' && <RewardLine text={reward} />}
+      {standing && <StandingRow challenge={challenge} standing={standing} />}
+    </Pressable>
+  );
+}
+
+function RewardLine({ text }: { text: string }): ReactNode {
+  return (
+    <Row align="flex-start">
+      <Icon icon={Gift} />
+      <Text variant="detail" numberOfLines={2}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function StandingRow({
+  challenge: { entry, metric },
+  standing,
+}: {
+  challenge: Challenge;
+  standing: Standing;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Divider />
+      <Row>
+        <Column fills>
+          <StandingLine {...standing} />
+        </Column>
+        {entry?.qualified && (
+          <ScoreBadge label={t(`challenges.metric.${metric}`)} score={entry.score} />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { padding: 0, gap: 0 },
+  summary: { padding: space.lg, gap: space.md },
+  pressed: { backgroundColor: colors.fill },
+  join: { padding: space.lg, paddingTop: 0 },
+}));

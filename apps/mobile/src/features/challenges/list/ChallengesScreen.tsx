@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { observeChallenges } from '../../../data/queries';
+import { useLocalQuery } from '../../../data/useLocalQuery';
+import { Button } from '../../../ui/Button';
+import { ListCard } from '../../../ui/Card';
+import { IconDisc } from '../../../ui/Icon';
+import { Column } from '../../../ui/layout';
+import { ListRow } from '../../../ui/ListRow';
+import { TabScreen } from '../../../ui/screens/TabScreen';
+import { Section } from '../../../ui/Section';
+import { EmptyState, LoadingState } from '../../../ui/states';
+import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
+import { asSeenBy, useViewer } from '../useViewer';
+import { ChallengeCard } from './ChallengeCard';
+import { groupChallenges } from './groupChallenges';
+
+export function ChallengesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const viewer = useViewer();
+  const stored = useLocalQuery(observeChallenges);
+  if (!viewer || !stored) return <LoadingState />;
+
+  const { profile, today } = viewer;
+  const groups = groupChallenges(stored.map((challenge) => asSeenBy(viewer, challenge)));
+  return (
+    <TabScreen>
+      {profile.role === 'manager' && <ManagerTools />}
+      {groups.map(({ name, challenges }) => (
+        <Section
+          key={name}
+          title={t(`challenges.group.${name}`)}
+          footnote={name === 'open' ? leaderboardNameNote(t, profile) : undefined}
+        >
+          <Column gap="sm" testID={`${name}-challenges`}>
+            {challenges.map((challenge) => (
+              <ChallengeCard key={challenge.id} challenge={challenge} today={today} />
+            ))}
+          </Column>
+        </Section>
+      ))}
+      {groups.length === 0 && (
+        <EmptyState
+          icon={Trophy}
+          title={t('challenges.empty.title')}
+          message={t(`challenges.empty.${profile.role}`)}
+        />
+      )}
+    </TabScreen>
+  );
+}
+
+function ManagerTools(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Column gap="sm">
+      <Button
+        label={t('challenges.new')}
+        icon={Plus}
+        onPress={() => navigation.navigate('ChallengeForm', {})}
+      />
+      <ListCard>
+        <ListRow
+          title={t('challenges.fleet.title')}
+          detail={t('challenges.fleet.summary')}
+          leading={<IconDisc icon={Users} />}
+          onPress={() => navigation.navigate('FleetAverages')}
+        />
+      </ListCard>
+    </Column>
+  );
+}

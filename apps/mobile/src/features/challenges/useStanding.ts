@@ -1,0 +1,40 @@
+import type { Challenge } from '@fleet/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../strings/useFormat';
+
+export interface Standing {
+  sentence: string;
+  /** How much of the minimum distance is driven, while there is still time to drive the rest. */
+  qualifyingShare?: number;
+}
+
+/** How the driver is doing in a challenge. Null if they are not in it, or it was cancelled. */
+export function useStanding(challenge: Challenge): Standing | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { entry, status, minDistanceKm } = challenge;
+
+  if (!entry || status === 'cancelled') return null;
+  if (status === 'upcoming') {
+    return {
+      sentence: t('challenges.standing.waiting', { date: format.shortDate(challenge.startDate) }),
+    };
+  }
+  if (entry.rank !== null) {
+    const sentence = t(`challenges.standing.${challenge.resultsFinal ? 'placed' : 'ranked'}`, {
+      place: t('challenges.standing.place', { count: entry.rank, ordinal: true }),
+      participants: format.number(challenge.participants),
+    });
+    return { sentence };
+  }
+  if (status === 'finished') return { sentence: t('challenges.standing.missed') };
+  if (minDistanceKm === 0) return { sentence: t('challenges.standing.needsTrip') };
+  return {
+    // Rounded down, so that 99.97 km never reads as all of 100.
+    sentence: t('challenges.standing.qualifying', {
+      driven: format.number(Math.floor(entry.distanceKm)),
+      needed: format.distance(minDistanceKm),
+    }),
+    qualifyingShare: entry.distanceKm / minDistanceKm,
+  };
+}

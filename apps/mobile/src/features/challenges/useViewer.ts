@@ -1,0 +1,36 @@
+import {
+  challengePeriod,
+  challengeStatus,
+  localDate,
+  type Challenge,
+  type IsoDate,
+  type Profile,
+} from '@fleet/domain';
+import { observeProfile } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useRuntime } from '../../runtime/hooks';
+import { useFormat } from '../../strings/useFormat';
+
+/** Who is looking at the challenges, and when. */
+export interface Viewer {
+  profile: Profile;
+  now: Date;
+  /** In the company's zone, as a challenge's dates are. */
+  today: IsoDate;
+}
+
+export function useViewer(): Viewer | undefined {
+  const profile = useLocalQuery(observeProfile);
+  const nowMs = useRuntime().services.clock.now();
+  // Renders again on each new day.
+  useFormat();
+  if (!profile) return undefined;
+  return { profile, now: new Date(nowMs), today: localDate(nowMs, profile.company.timeZone) };
+}
+
+/** A challenge starts and finishes by its dates, also on a phone that has not synced since. */
+export function asSeenBy({ profile, now }: Viewer, challenge: Challenge): Challenge {
+  if (challenge.status !== 'upcoming' && challenge.status !== 'active') return challenge;
+  const period = challengePeriod(challenge, profile.company.timeZone);
+  return { ...challenge, status: challengeStatus({ state: 'published', ...period }, now) };
+}

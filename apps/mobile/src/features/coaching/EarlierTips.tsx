@@ -1,0 +1,45 @@
+import type { CoachingTip } from '@fleet/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../ui/Card';
+import { IconDisc } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { Sheet } from '../../ui/Sheet';
+import { Tag } from '../../ui/Tag';
+import { TipCard } from './TipCard';
+import { useTipHeading } from './useTipHeading';
+
+export function EarlierTips({ tips }: { tips: CoachingTip[] }): ReactNode {
+  const { t } = useTranslation();
+  const [openTipId, setOpenTipId] = useState<string | null>(null);
+  const openTip = tips.find(({ id }) => id === openTipId);
+  return (
+    <Section title={t('coaching.earlier')}>
+      <ListCard>
+        {tips.map((tip) => (
+          <TipRow key={tip.id} tip={tip} onPress={() => setOpenTipId(tip.id)} />
+        ))}
+      </ListCard>
+      {openTip && (
+        <Sheet title={t('coaching.earlierTip')} onClose={() => setOpenTipId(null)}>
+          <TipCard tip={openTip} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+function TipRow({ tip, onPress }: { tip: CoachingTip; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { icon, title, detail } = useTipHeading(tip);
+  return (
+    <ListRow
+      title={title}
+      detail={detail}
+      leading={<IconDisc icon={icon} tone={tip.readAt ? 'neutral' : 'accent'} />}
+      trailing={tip.readAt ? undefined : <Tag label={t('coaching.unread')} tone="accent" />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { CoachingTip } from '@fleet/domain';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../runtime/hooks';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { IconDisc } from '../../ui/Icon';
+import { Column, Row } from '../../ui/layout';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { useAction } from '../../ui/useAction';
+import { useTipHeading } from './useTipHeading';
+
+export function TipCard({ tip }: { tip: CoachingTip }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { icon, title, detail } = useTipHeading(tip);
+  const [figures, advice] = tip.text.split('\n\n');
+  return (
+    <Card>
+      <Row accessible gap="md">
+        <IconDisc icon={icon} tone={tip.focus ? 'accent' : 'good'} size={48} />
+        <Column fills>
+          <Text variant="title">{title}</Text>
+          <Text variant="detail" color="textSoft">
+            {detail}
+          </Text>
+        </Column>
+      </Row>
+      <Text>{figures}</Text>
+      <Column accessible gap="xs" style={styles.advice}>
+        <Text variant="label" color="accent">
+          {t('coaching.tryThis')}
+        </Text>
+        <Text>{advice}</Text>
+      </Column>
+      <ReadMark tip={tip} />
+    </Card>
+  );
+}
+
+function ReadMark({ tip }: { tip: CoachingTip }): ReactNode {
+  const { t } = useTranslation();
+  const { edit } = useAccount();
+  const markRead = useAction(() => edit({ type: 'markTipRead', tipId: tip.id }));
+  if (!tip.readAt)
+    return <Button label={t('coaching.markRead')} icon={Check} onPress={markRead.run} />;
+  return (
+    <Row aria-live="polite">
+      <Tag label={t('coaching.read')} icon={Check} />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  advice: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,30 @@
+import { localDate, type CoachingFocus, type CoachingTip } from '@fleet/domain';
+import type { LucideIcon } from 'lucide-react-native';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../runtime/hooks';
+import { useFormat } from '../../strings/useFormat';
+import { EVENT_ICONS } from '../../ui/icons';
+
+const FOCUS_ICONS: Record<CoachingFocus, LucideIcon> = {
+  braking: EVENT_ICONS.harsh_brake,
+  acceleration: EVENT_ICONS.harsh_accel,
+  cornering: EVENT_ICONS.harsh_turn,
+  speeding: EVENT_ICONS.speeding,
+  phone: EVENT_ICONS.phone_handling,
+};
+
+export function useTipHeading({ focus, context, createdAt }: CoachingTip): {
+  icon: LucideIcon;
+  title: string;
+  detail: string;
+} {
+  const { t } = useTranslation();
+  const { phone } = useRuntime().services;
+  const date = useFormat().date(localDate(Date.parse(createdAt), phone.timeZone()));
+  return {
+    icon: focus ? FOCUS_ICONS[focus] : ThumbsUp,
+    title: t(`coaching.focus.${focus ?? 'none'}`),
+    detail: context ? `${t(`driving.context.${context}`)} · ${date}` : date,
+  };
+}

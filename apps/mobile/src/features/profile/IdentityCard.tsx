@@ -1,0 +1,31 @@
+import type { Profile } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
+import Building from 'lucide-react-native/icons/building';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../ui/Card';
+import { IconDisc } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+
+export function IdentityCard({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { displayName, email, company, role } = profile;
+  return (
+    <ListCard>
+      <ListRow
+        aria-label={[displayName, email, t('profile.edit')].join(', ')}
+        leading={<IconDisc icon={UserRound} />}
+        title={displayName}
+        detail={email}
+        onPress={() => navigation.navigate('ProfileForm')}
+      />
+      <ListRow
+        leading={<IconDisc icon={Building} tone="neutral" />}
+        title={company.name}
+        detail={t(`profile.role.${role}`)}
+      />
+    </ListCard>
+  );
+}

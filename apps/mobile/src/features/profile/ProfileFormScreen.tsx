@@ -1,0 +1,70 @@
+import {
+  ALIAS_LENGTH,
+  aliasSchema,
+  DISPLAY_NAME_LENGTH,
+  displayNameSchema,
+  type Profile,
+} from '@fleet/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { observeProfile } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useAccount } from '../../runtime/hooks';
+import { Button } from '../../ui/Button';
+import { blankAsNull } from '../../ui/form/blankAsNull';
+import { FormTextField } from '../../ui/form/FormTextField';
+import { FormScreen } from '../../ui/screens/FormScreen';
+import { LoadingScreen } from '../../ui/screens/LoadingScreen';
+import { useAction } from '../../ui/useAction';
+
+const namesSchema = z.object({
+  displayName: displayNameSchema,
+  alias: blankAsNull.pipe(aliasSchema.nullable()),
+});
+
+export function ProfileFormScreen(): ReactNode {
+  const profile = useLocalQuery(observeProfile);
+  return profile ? <Form profile={profile} /> : <LoadingScreen />;
+}
+
+function Form({ profile: { displayName, alias } }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const { edit } = useAccount();
+  const [isDone, setIsDone] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(namesSchema),
+    defaultValues: { displayName, alias: alias ?? '' },
+  });
+  const save = useAction<[]>(
+    handleSubmit((changes) => edit({ type: 'changeProfile', changes }).then(() => setIsDone(true))),
+  );
+
+  return (
+    <FormScreen
+      title={t('profile.form.title')}
+      hasChanges={formState.isDirty}
+      isDone={isDone}
+      footer={<Button label={t('common.save')} isBusy={save.isRunning} onPress={save.run} />}
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('profile.form.name')}
+        limits={DISPLAY_NAME_LENGTH}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="alias"
+        label={t('profile.leaderboards.alias')}
+        hint={t('profile.form.aliasHint')}
+        limits={ALIAS_LENGTH}
+        autoCorrect={false}
+      />
+    </FormScreen>
+  );
+}

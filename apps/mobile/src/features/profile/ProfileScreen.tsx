@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { observeProfile } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useAccount } from '../../runtime/hooks';
+import { ConfirmedButton } from '../../ui/ConfirmedButton';
+import { Column } from '../../ui/layout';
+import { TabScreen } from '../../ui/screens/TabScreen';
+import { LoadingState } from '../../ui/states';
+import { DeletionWaiting } from './DeletionWaiting';
+import { IdentityCard } from './IdentityCard';
+import { LeaderboardSettings, RecordingSettings } from './settings';
+import { SignOutButton } from './SignOutButton';
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { edit } = useAccount();
+  const profile = useLocalQuery(observeProfile);
+  if (!profile) return <LoadingState />;
+  if (profile.deletionRequestedAt) return <DeletionWaiting />;
+  return (
+    <TabScreen>
+      <IdentityCard profile={profile} />
+      <RecordingSettings profile={profile} />
+      <LeaderboardSettings profile={profile} />
+      <Column gap="md">
+        <SignOutButton />
+        <ConfirmedButton
+          label={t('profile.deletion.button')}
+          question={t('profile.deletion.question', { returnObjects: true })}
+          onConfirm={() => edit({ type: 'requestDeletion' })}
+        />
+      </Column>
+    </TabScreen>
+  );
+}

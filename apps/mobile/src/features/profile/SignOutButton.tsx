@@ -1,0 +1,35 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { observeUnsentTripCount } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useRuntime } from '../../runtime/hooks';
+import { ConfirmedButton } from '../../ui/ConfirmedButton';
+
+interface Props {
+  /** Said in place of what happens to recording and to unsent trips. */
+  warning?: string;
+}
+
+export function SignOutButton({ warning }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const unsentTrips = useLocalQuery(observeUnsentTripCount);
+  const consequences: string[] = [t('profile.signOut.stops')];
+  if (unsentTrips) consequences.push(t('profile.signOut.unsent', { count: unsentTrips }));
+
+  const label = t('profile.signOut.button');
+  return (
+    <ConfirmedButton
+      label={label}
+      icon={LogOut}
+      variant="secondary"
+      question={{
+        title: t('profile.signOut.title'),
+        message: warning ?? consequences.join(' '),
+        confirmLabel: label,
+      }}
+      onConfirm={() => session.signOut()}
+    />
+  );
+}

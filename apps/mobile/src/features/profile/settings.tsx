@@ -1,0 +1,90 @@
+import { defaultVehicle, type Profile } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { observeVehicles } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useAccount, useAppSelector } from '../../runtime/hooks';
+import { ListCard } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { useAction } from '../../ui/useAction';
+import { leaderboardNameNote } from './leaderboardNameNote';
+
+interface Props {
+  profile: Profile;
+}
+
+export function RecordingSettings({ profile }: Props): ReactNode {
+  const { t } = useTranslation();
+  const words = t('profile.recording', { returnObjects: true });
+  const navigation = useNavigation();
+  const vehicles = useLocalQuery(observeVehicles);
+  const permissions = useAppSelector((state) => state.detection.permissions);
+  const isBlocked = profile.notificationsOn && permissions?.notifications !== 'granted';
+  return (
+    <Section title={words.title}>
+      <ListCard>
+        <SettingSwitch
+          profile={profile}
+          setting="autoDetect"
+          title={words.autoDetect}
+          detail={profile.autoDetect ? words.autoDetectOn : words.autoDetectOff}
+        />
+        <SettingSwitch
+          profile={profile}
+          setting="notificationsOn"
+          title={words.notifications}
+          detail={isBlocked ? words.notificationsBlocked : words.notificationsHint}
+        />
+        <ListRow
+          title={t('vehicles.title')}
+          detail={vehicles && (defaultVehicle(vehicles)?.name ?? words.noVehicle)}
+          onPress={() => navigation.navigate('Vehicles')}
+        />
+        <ListRow
+          title={words.permissions}
+          detail={words.permissionsHint}
+          onPress={() => navigation.navigate('Permissions')}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+export function LeaderboardSettings({ profile }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('profile.leaderboards.title')} footnote={leaderboardNameNote(t, profile)}>
+      <ListCard>
+        <SettingSwitch
+          profile={profile}
+          setting="leaderboardOptOut"
+          title={t('profile.leaderboards.optOut')}
+          detail={t('profile.leaderboards.optOutHint')}
+        />
+        <ListRow
+          title={t('profile.leaderboards.alias')}
+          detail={profile.alias ?? t('profile.leaderboards.noAlias')}
+          onPress={() => navigation.navigate('ProfileForm')}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+interface SettingSwitchProps extends Props {
+  setting: 'autoDetect' | 'notificationsOn' | 'leaderboardOptOut';
+  title: string;
+  detail: string;
+}
+
+function SettingSwitch({ profile, setting, ...words }: SettingSwitchProps): ReactNode {
+  const { edit } = useAccount();
+  const change = useAction((isOn: boolean) =>
+    edit({ type: 'changeProfile', changes: { [setting]: isOn } }),
+  );
+  return <SwitchRow value={profile[setting]} onChange={change.run} {...words} />;
+}

@@ -1,0 +1,65 @@
+import { EVENT_WEIGHTS, type WeeklyStat } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../strings/useFormat';
+import { ListCard } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { sundayOf } from './weeks';
+
+interface Props {
+  week: WeeklyStat;
+  weekBefore: WeeklyStat;
+}
+
+export function WeekTotals({ week, weekBefore }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dates = format.dateRange(week.weekStart, sundayOf(week.weekStart));
+  const eventsDetail =
+    weekBefore.weightedEventsPer100Km === null
+      ? t('stats.totals.eventsHint')
+      : t('stats.totals.eventsBefore', { before: format.score(weekBefore.weightedEventsPer100Km) });
+  const footnote = t('stats.totals.footnote', {
+    low: format.number(EVENT_WEIGHTS.low, 1),
+    medium: format.number(EVENT_WEIGHTS.medium),
+    high: format.number(EVENT_WEIGHTS.high),
+  });
+
+  return (
+    <Section title={t('stats.totals.title', { dates })} footnote={footnote}>
+      <ListCard>
+        <Total title={t('stats.totals.distance')} value={format.distance(week.distanceKm)} />
+        <Total title={t('stats.totals.trips')} value={format.number(week.trips)} />
+        <Total title={t('stats.totals.drivingTime')} value={format.duration(week.drivingMin)} />
+        <Total
+          title={t('scores.weightedEvents')}
+          value={format.score(week.weightedEventsPer100Km)}
+          detail={eventsDetail}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+interface TotalProps {
+  title: string;
+  value: string;
+  detail?: string;
+}
+
+function Total({ title, value, detail }: TotalProps): ReactNode {
+  return (
+    <ListRow
+      aria-label={[title, value, detail].filter(Boolean).join(', ')}
+      title={title}
+      detail={detail}
+      trailing={
+        <Text variant="headline" isTabular>
+          {value}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Line, Rect, Svg } from 'react-native-svg';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { SCORE_NAMES, type ScoreName } from '../../../ui/score/scoreNames';
+import { useColors } from '../../../ui/theme';
+import { LINE_WIDTH, SERIES } from './chartStyle';
+
+export function Legend(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row aria-hidden gap="lg" wraps>
+      {SCORE_NAMES.map((name) => (
+        <Row key={name}>
+          <LineSample name={name} />
+          <Text variant="captionStrong">{t(`scores.${name}`)}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+function LineSample({ name }: { name: ScoreName }): ReactNode {
+  const { color, dashes, marker, markerRadius } = SERIES[name];
+  const ink = useColors()[color];
+  return (
+    <Svg width={28} height={12} viewBox="-14 -6 28 12">
+      <Line x1={-14} x2={14} stroke={ink} strokeWidth={LINE_WIDTH} strokeDasharray={dashes} />
+      <Rect
+        x={-markerRadius}
+        y={-markerRadius}
+        width={2 * markerRadius}
+        height={2 * markerRadius}
+        rx={marker === 'circle' ? markerRadius : 0}
+        fill={ink}
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Vehicle } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../runtime/hooks';
+import { ListCard } from '../../ui/Card';
+import { Icon, IconDisc } from '../../ui/Icon';
+import { VEHICLE_ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/ListRow';
+import { space } from '../../ui/theme';
+import { useAction } from '../../ui/useAction';
+
+export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { edit } = useAccount();
+  const { id: vehicleId, name, type, fuel, plate, isDefault } = vehicle;
+  const choose = useAction(() => edit({ type: 'chooseDefaultVehicle', vehicleId }));
+  const facts = [t(`vehicles.type.${type}`), t(`vehicles.fuel.${fuel}`), plate].filter(Boolean);
+
+  return (
+    <ListCard>
+      <ListRow
+        aria-label={t('vehicles.spokenEdit', { name, description: facts.join(', ') })}
+        title={name}
+        detail={facts.join(' · ')}
+        leading={<IconDisc icon={VEHICLE_ICONS[type]} tone={isDefault ? 'accent' : 'neutral'} />}
+        onPress={() => navigation.navigate('VehicleForm', { vehicleId })}
+      />
+      <ListRow
+        aria-label={t(isDefault ? 'vehicles.spokenIsDefault' : 'vehicles.spokenSetDefault', {
+          name,
+        })}
+        title={t(isDefault ? 'vehicles.isDefault' : 'vehicles.setDefault')}
+        titleColor={isDefault ? 'text' : 'accent'}
+        leading={
+          <View style={styles.underDisc}>
+            <Icon
+              icon={isDefault ? CircleCheck : Circle}
+              size={24}
+              color={isDefault ? 'accent' : 'controlLine'}
+            />
+          </View>
+        }
+        trailing={null}
+        onPress={isDefault ? undefined : choose.run}
+      />
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  underDisc: { paddingHorizontal: space.sm },
+});

@@ -1,0 +1,17 @@
+export const forms = {
+  checkFields: 'Not saved yet. See the message under each field.',
+  /** By the codes that the domain's schemas give as their messages. */
+  problem: {
+    too_short_one: 'Fill this in.',
+    too_short_other: 'Use at least {{count}} characters.',
+    too_long: 'Use at most {{max}} characters.',
+    not_printable: 'Remove line breaks and hidden characters.',
+    not_a_number: 'Enter a plain number, such as 1500.',
+    too_big: 'Enter {{max}} or less.',
+    start_in_past: 'The start date cannot be in the past.',
+    end_in_past: 'The end date cannot be in the past.',
+    end_not_after_start: 'The end date must be after the start date.',
+    too_many_days: 'A challenge lasts at most {{max}} days.',
+    other: 'This is not accepted. Check it and try again.',
+  },
+} as const;

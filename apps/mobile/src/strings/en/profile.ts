@@ -1,0 +1,56 @@
+export const profile = {
+  role: { driver: 'Driver', manager: 'Fleet manager' },
+  edit: 'Edit name and alias',
+  recording: {
+    title: 'Recording',
+    autoDetect: 'Auto-detection',
+    autoDetectOn: 'Trips are recorded by themselves.',
+    autoDetectOff: 'No trips are recorded.',
+    notifications: 'Notifications',
+    notificationsHint: 'Scored trips, challenges and reminders.',
+    notificationsBlocked: 'Your phone does not allow them yet. See Permissions.',
+    noVehicle: 'None yet, so detection is off',
+    permissions: 'Permissions',
+    permissionsHint: 'Location, motion and notifications',
+  },
+  leaderboards: {
+    title: 'Leaderboards',
+    optOut: 'Leaderboard opt-out',
+    optOutHint: 'Hides your name. You are still ranked.',
+    alias: 'Display alias',
+    noAlias: 'None',
+    seenAs: 'On leaderboards, others see you as “{{name}}”.',
+    seenAsNumber:
+      'On leaderboards, others see you as “Driver #” and a number that differs in each challenge.',
+  },
+  form: {
+    title: 'Name and alias',
+    name: 'Name',
+    aliasHint: 'Optional. It stands in for your name on leaderboards while you opt out.',
+  },
+  signOut: {
+    button: 'Sign out',
+    title: 'Sign out?',
+    stops: 'No trips are recorded until you sign in again.',
+    unsent_one:
+      '1 trip has not been sent yet. It stays on this phone, and is sent when you sign in here again.',
+    unsent_other:
+      '{{count}} trips have not been sent yet. They stay on this phone, and are sent when you sign in here again.',
+    deletionWaits:
+      'The server has not confirmed your deletion request. It is sent when you sign in on this phone again.',
+  },
+  deletion: {
+    button: 'Request data deletion',
+    question: {
+      title: 'Delete all your data?',
+      message:
+        'Detection stops now. Your account, trips, scores, vehicles, challenge entries and tips are erased from the server and from this phone, and you are signed out. This cannot be undone.',
+      confirmLabel: 'Delete my data',
+    },
+    waitingTitle: 'Data deletion requested',
+    sending:
+      'Detection is off. Once the server confirms, this phone’s copy is erased and you are signed out.',
+    offline:
+      'Detection is off. The request is sent as soon as you are online. Then your data is erased and you are signed out.',
+  },
+} as const;
