@@ -1,5 +1,5 @@
 import type { Scenario } from './language/scenario.ts';
-import { drive, happen, look, stand } from './language/steps.ts';
+import { drive, happen, look, stand } from './language/verbs.ts';
 
 export const acceptance3: Scenario = {
   name: 'acceptance 3: 15 minutes above 30 km/h, then a stop of 4 minutes, is one trip',

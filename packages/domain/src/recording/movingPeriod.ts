@@ -1,10 +1,13 @@
 import type { Period } from '../samples/samples.ts';
-import { SECOND_MS } from '../time/units.ts';
+import { KMH_PER_MPS, SECOND_MS } from '../time/units.ts';
+import { metresBetween } from '../track/position.ts';
 import type { TrackPoint } from '../track/trackPoint.ts';
-import { speedRuns } from './speedRuns.ts';
+import { speedRuns, type Run } from './speedRuns.ts';
 
 /** Faster than a walk, for longer than a GPS glitch. */
 const VEHICLE_MOVEMENT = { kmh: 10, forMs: 5 * SECOND_MS };
+/** Further than two poor fixes of one place lie apart. */
+const SHORTEST_UNSEEN_STRETCH_M = 200;
 /** A receiver at rest reports up to about this much. */
 const STANDING_MPS = 0.5;
 /** Pulling away and rolling to a halt are brief. Longer slow movement is the walk to or from the car. */
@@ -12,11 +15,26 @@ const LONGEST_ROLL_MS = 20 * SECOND_MS;
 
 /** From the vehicle's first movement to its last, on whole seconds. Null if it never moved. */
 export function movingPeriod(track: TrackPoint[]): Period | null {
-  const runs = speedRuns(track, VEHICLE_MOVEMENT);
+  const runs = [...speedRuns(track, VEHICLE_MOVEMENT), ...unseenStretches(track)];
   if (runs.length === 0) return null;
-  const first = endOfRoll(track, runs[0].first, -1);
-  const last = endOfRoll(track, runs[runs.length - 1].last, 1);
+  const first = endOfRoll(track, Math.min(...runs.map((run) => run.first)), -1);
+  const last = endOfRoll(track, Math.max(...runs.map((run) => run.last)), 1);
   return { startAt: wholeSecond(first.t), endAt: wholeSecond(last.t) + SECOND_MS };
+}
+
+/** Gaps in the track that were crossed faster than on foot, though both ends may be at rest. */
+function unseenStretches(track: TrackPoint[]): Run[] {
+  const stretches: Run[] = [];
+  for (let last = 1; last < track.length; last++) {
+    const gapMs = track[last].t - track[last - 1].t;
+    if (gapMs < VEHICLE_MOVEMENT.forMs) continue;
+    const metres = metresBetween(track[last - 1], track[last]);
+    const kmh = (metres / (gapMs / SECOND_MS)) * KMH_PER_MPS;
+    if (metres >= SHORTEST_UNSEEN_STRETCH_M && kmh >= VEHICLE_MOVEMENT.kmh) {
+      stretches.push({ first: last - 1, last });
+    }
+  }
+  return stretches;
 }
 
 function endOfRoll(track: TrackPoint[], from: number, direction: 1 | -1): TrackPoint {

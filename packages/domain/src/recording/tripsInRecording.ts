@@ -4,7 +4,7 @@ import { cleanTrack } from '../track/cleanTrack.ts';
 import { trackDistanceKm } from '../track/trackDistance.ts';
 import type { TrackPoint } from '../track/trackPoint.ts';
 import { MAX_TRIP_MS } from '../trips/tripRequests.ts';
-import { isBicycleRide } from './isBicycleRide.ts';
+import { isUnmotorised } from './isUnmotorised.ts';
 import { movingPeriod } from './movingPeriod.ts';
 
 const MIN_TRIP_KM = 1;
@@ -21,7 +21,7 @@ export function tripsInRecording({
 }: Pick<Samples, 'gps' | 'activity'>): RecordedTrip[] {
   const track = cleanTrack(gps);
   const period = movingPeriod(track);
-  if (!period || isBicycleRide(pointsIn(track, period), activity, period)) return [];
+  if (!period || isUnmotorised(pointsIn(track, period), activity, period)) return [];
   return splitAtLimit(period)
     .map((part) => ({ ...part, distanceKm: trackDistanceKm(pointsIn(track, part)) }))
     .filter((trip) => trip.distanceKm >= MIN_TRIP_KM && trip.endAt - trip.startAt >= MIN_TRIP_MS);

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS, type Period } from '@fleet/domain';
-import type { Step } from './steps.ts';
+import type { Step } from './step.ts';
 
 /** Minutes and seconds since the scenario began. */
 export type Moment = `${number}:${number}`;

@@ -1,6 +1,6 @@
 import { emptySamples, SECOND_MS, type AccelSeries, type Samples } from '@fleet/domain';
 import type { Scenario } from './scenario.ts';
-import { screen } from './steps.ts';
+import { screen } from './verbs.ts';
 import { timeline, type AccelSecond } from './timeline.ts';
 
 /** All that the sensors give during a scenario, whether or not a recorder is listening. */

@@ -1,5 +1,5 @@
 import { KMH_PER_MPS, MPS2_PER_G, SECOND_MS, type GpsFix } from '@fleet/domain';
-import type { Instant, Step, StrayFix, Travel } from './steps.ts';
+import type { Instant, Step, StrayFix, Travel } from './step.ts';
 
 /** Every scenario follows one straight road, due north from here. */
 export const ROAD_START = { lat: 52.4, lon: -1.5 };
