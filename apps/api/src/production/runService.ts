@@ -10,11 +10,13 @@ const STOP_DEADLINE_MS = 25 * SECOND_MS;
 export async function runService(start: () => Promise<() => Promise<void>>): Promise<void> {
   // Node's own report of a crash prints every field of the error, and so the rows that it quotes.
   process.on('uncaughtException', exitWith);
-  const stop = await start();
+  const [stop] = await Promise.all([start(), stopSignal()]);
+  await stop();
+}
 
+async function stopSignal(): Promise<void> {
   await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   setTimeout(exitWith, STOP_DEADLINE_MS, new Error('Work in hand did not end in time')).unref();
-  await stop();
 }
 
 function exitWith(err: Error): never {
