@@ -1,4 +1,4 @@
-import { localDate } from '@fleet/domain';
+import { localDate, STATUSES_ALLOWING } from '@fleet/domain';
 import type { Db } from '../db/database.ts';
 import { companyTimeZone } from '../people/companyTimeZone.ts';
 import { lockChallenge, requireStatus } from './lockChallenge.ts';
@@ -10,7 +10,7 @@ export function endChallenge(db: Db, caller: Caller, id: string): Promise<void> 
   return db.transaction().execute(async (trx) => {
     const challenge = await lockChallenge(trx, caller, id);
     if (challenge.status === 'finished') return;
-    requireStatus(challenge, ['active'], 'ended');
+    requireStatus(challenge, STATUSES_ALLOWING.end, 'ended');
     const endDate = localDate(now.getTime(), await companyTimeZone(trx, user.companyId));
     await trx
       .updateTable('challenges')
@@ -24,7 +24,7 @@ export function cancelChallenge(db: Db, caller: Caller, id: string): Promise<voi
   return db.transaction().execute(async (trx) => {
     const challenge = await lockChallenge(trx, caller, id);
     if (challenge.status === 'cancelled') return;
-    requireStatus(challenge, ['upcoming', 'active'], 'cancelled');
+    requireStatus(challenge, STATUSES_ALLOWING.cancel, 'cancelled');
     await trx
       .updateTable('challenges')
       .set({ state: 'cancelled', endsAt: caller.now })

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { STATUSES_ALLOWING } from '@fleet/domain';
 import type { Db } from '../db/database.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import { lockChallenge, requireStatus } from './lockChallenge.ts';
@@ -11,7 +12,7 @@ export function joinChallenge(db: Db, caller: Caller, challengeId: string): Prom
   const userId = caller.user.id;
   return withUserLock(db, userId, async (trx) => {
     const challenge = await lockChallenge(trx, caller, challengeId);
-    requireStatus(challenge, ['upcoming', 'active'], 'joined');
+    requireStatus(challenge, STATUSES_ALLOWING.join, 'joined');
     await trx
       .insertInto('challengeEntries')
       .values({ userId, challengeId, driverNumber: await freeDriverNumber(trx, challenge, userId) })
@@ -24,7 +25,7 @@ export function joinChallenge(db: Db, caller: Caller, challengeId: string): Prom
 export function leaveChallenge(db: Db, caller: Caller, challengeId: string): Promise<void> {
   const userId = caller.user.id;
   return withUserLock(db, userId, async (trx) => {
-    requireStatus(await lockChallenge(trx, caller, challengeId), ['upcoming', 'active'], 'left');
+    requireStatus(await lockChallenge(trx, caller, challengeId), STATUSES_ALLOWING.leave, 'left');
     await trx
       .deleteFrom('challengeEntries')
       .where((eb) => eb.and({ userId, challengeId }))

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { aChallengeForm } from '../../test/factories.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
+import { MAX_CURRENT_CHALLENGES } from './saveChallenge.ts';
 
 const backend = await useTestBackend();
 
@@ -71,6 +72,17 @@ test('a challenge sent twice is made once', async () => {
 
   expect(replies).toMatchObject([{ status: 200 }, { status: 200 }]);
   expect(await phone.read('/challenges')).toHaveLength(1);
+});
+
+test('a company cannot pile up unfinished challenges without end', async () => {
+  const manager = await backend.addManager();
+  for (let count = 0; count < MAX_CURRENT_CHALLENGES; count++) await backend.addChallenge(manager);
+
+  const reply = await backend
+    .as(manager)
+    .post('/challenges', { ...aChallengeForm(TODAY), id: randomUUID() });
+
+  expect(reply.status).toBe(409);
 });
 
 test('reusing the id of a challenge of another company does not overwrite it', async () => {

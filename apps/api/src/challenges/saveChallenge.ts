@@ -2,6 +2,7 @@ import {
   challengeDateProblems,
   challengePeriod,
   localDate,
+  STATUSES_ALLOWING,
   type ChallengeForm,
 } from '@fleet/domain';
 import type { Db } from '../db/database.ts';
@@ -9,12 +10,15 @@ import { ApiError } from '../http/ApiError.ts';
 import { companyTimeZone } from '../people/companyTimeZone.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import { lockChallenge, requireStatus, type LockedChallenge } from './lockChallenge.ts';
-import type { Caller } from './readChallenges.ts';
+import { listChallenges, type Caller } from './readChallenges.ts';
 import { recountEntriesOfChallenge } from './recountEntries.ts';
 import type { ChallengeRow } from './tables.ts';
 
 type FormColumns = Omit<ChallengeForm, 'isDraft'> &
   Pick<ChallengeRow, 'state' | 'startsAt' | 'endsAt'>;
+
+/** Every sync reads them all. */
+export const MAX_CURRENT_CHALLENGES = 50;
 
 const RULES_OF_COUNTING = ['metric', 'minDistanceKm', 'startsAt', 'endsAt'] as const;
 
@@ -29,6 +33,7 @@ export function createChallenge(
   return withUserLock(db, createdBy, async (trx) => {
     const existing = await trx.selectFrom('challenges').select('id').where('id', '=', id).execute();
     if (existing.length > 0) return applyEdit(trx, caller, id, form);
+    await requireRoomForAnother(trx, caller);
     const columns = await checkedColumns(trx, caller, form);
     await trx
       .insertInto('challenges')
@@ -46,9 +51,19 @@ export function editChallenge(
   return db.transaction().execute((trx) => applyEdit(trx, caller, id, form));
 }
 
+async function requireRoomForAnother(trx: Db, caller: Caller): Promise<void> {
+  const listed = await listChallenges(trx, caller);
+  const current = listed.filter(({ status }) => status !== 'finished' && status !== 'cancelled');
+  if (current.length < MAX_CURRENT_CHALLENGES) return;
+  throw new ApiError(
+    'conflict',
+    `A company can have at most ${MAX_CURRENT_CHALLENGES} unfinished challenges`,
+  );
+}
+
 async function applyEdit(trx: Db, caller: Caller, id: string, form: ChallengeForm): Promise<void> {
   const before = await lockChallenge(trx, caller, id);
-  requireStatus(before, ['draft', 'upcoming', 'active'], 'edited');
+  requireStatus(before, STATUSES_ALLOWING.edit, 'edited');
   if (form.isDraft) requireStatus(before, ['draft'], 'made a draft again');
 
   const columns = await checkedColumns(trx, caller, form, before);
@@ -66,10 +81,7 @@ async function checkedColumns(
 ): Promise<FormColumns> {
   const timeZone = await companyTimeZone(trx, user.companyId);
   const today = localDate(now.getTime(), timeZone);
-  const earliestStart = before?.status === 'active' ? before.startDate : today;
-  const problem = challengeDateProblems(form, earliestStart).at(0);
+  const problem = challengeDateProblems(form, today, before).at(0);
   if (problem) throw new ApiError('invalid_request', `body/${problem.field} ${problem.code}`);
-  // A manager who could end a challenge in the past could choose its winner.
-  if (form.endDate < today) throw new ApiError('invalid_request', 'body/endDate end_in_past');
   return { ...form, ...challengePeriod(form, timeZone), state: isDraft ? 'draft' : 'published' };
 }

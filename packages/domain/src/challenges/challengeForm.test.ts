@@ -15,3 +15,11 @@ test.each([
     codes,
   );
 });
+
+test('a running challenge may keep its start, but may not end in the past', () => {
+  const running = { status: 'active', startDate: '2026-12-01' };
+
+  expect(challengeDateProblems({ ...running, endDate: '2026-12-31' }, TODAY, running)).toEqual([
+    { field: 'endDate', code: 'end_in_past' },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { chosenName } from '../people/chosenName.ts';
 import type { Profile } from '../people/profile.ts';
 
 type Entrant = Pick<Profile, 'displayName' | 'alias' | 'leaderboardOptOut'> & {
@@ -5,6 +6,5 @@ type Entrant = Pick<Profile, 'displayName' | 'alias' | 'leaderboardOptOut'> & {
 };
 
 export function leaderboardName(entrant: Entrant): string {
-  if (!entrant.leaderboardOptOut) return entrant.displayName;
-  return entrant.alias ?? `Driver #${entrant.driverNumber}`;
+  return chosenName(entrant) ?? `Driver #${entrant.driverNumber}`;
 }
