@@ -1,18 +1,16 @@
 export const contextMigration = `
   create table road_regions (
     id integer primary key generated always as identity,
-    name text not null,
-    format_version integer not null,
-    in_use boolean not null default false
+    name text not null unique,
+    format_version integer not null
   );
-  create unique index on road_regions (name) where in_use;
 
   create table road_tiles (
-    tile integer not null,
     region_id integer not null references road_regions on delete cascade,
-    pieces bytea not null
+    tile integer not null,
+    pieces bytea not null,
+    primary key (region_id, tile)
   );
-  create index on road_tiles (region_id, tile);
 
   create table weather_stations (
     id text primary key,

@@ -14,7 +14,6 @@ export async function missingContextWarnings(db: Db): Promise<string[]> {
   const outdated = await db
     .selectFrom('roadRegions')
     .select('name')
-    .where('inUse', '=', true)
     .where('formatVersion', '!=', TILE_FORMAT_VERSION)
     .execute();
   const warnings = outdated.map(

@@ -7,10 +7,8 @@ export interface ContextTables {
     id: Generated<number>;
     name: string;
     formatVersion: number;
-    /** False while it is being imported, and again once it is replaced or removed. */
-    inUse: Generated<boolean>;
   };
-  /** A large region has several rows a tile. The rows of a region in use never change. */
+  /** These never change: importing a region again gives it a new id. */
   roadTiles: {
     tile: number;
     regionId: number;

@@ -7,10 +7,13 @@ import type { Fix } from './steadyFixes.ts';
 
 // A cost is a negative log-likelihood: one that is 1 higher is e times less likely.
 
-/** For each fix on no mapped road. A road that fits worse than this is not considered. */
+/** For each fix on no mapped road. */
 const OFF_ROAD_COST = 6;
 /** For leaving the mapped roads, and again for joining them. */
 const LEAVE_COST = 8;
+/** Between roads that do not join, since the map may lack the link. */
+const JUMP_COST = 2 * LEAVE_COST;
+const TURN_ROUND_COST = 3;
 /** For a heading at right angles to the road. */
 const CROSSWISE_COST = 10;
 /** For each metre by which the way by road differs from the straight line between two fixes. */
@@ -76,10 +79,10 @@ function extendRoutes(routes: Route[], fix: Fix, stepM: number, network: RoadNet
   return extended;
 }
 
-/** Cheapest first, without those that the cheapest could overtake by leaving the road and rejoining. */
+/** Cheapest first, without those that the cheapest could overtake by jumping. */
 function dropHopeless(routes: Route[]): Route[] {
   routes.sort((first, second) => first.cost - second.cost);
-  return routes.filter((route) => route.cost < routes[0].cost + 2 * LEAVE_COST);
+  return routes.filter((route) => route.cost < routes[0].cost + JUMP_COST);
 }
 
 function placeCost({ edge, awayM, alignment }: Place, fix: Fix): number {
@@ -96,7 +99,8 @@ function stepCost(
 ): number {
   if (!from || !to) return from === to ? 0 : LEAVE_COST;
   const detourM = Math.abs(metresByRoad(from, to, stepM + MAX_DETOUR_M, network) - stepM);
-  return Math.min(detourM * DETOUR_COST_PER_M, 2 * LEAVE_COST);
+  const turnCost = to.edge.to === from.edge.from ? TURN_ROUND_COST : 0;
+  return Math.min(detourM * DETOUR_COST_PER_M + turnCost, JUMP_COST);
 }
 
 function metresByRoad(from: Place, to: Place, withinM: number, network: RoadNetwork): number {

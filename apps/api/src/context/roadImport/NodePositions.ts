@@ -13,9 +13,8 @@ export class NodePositions {
   readonly #xs: Int32Array;
   readonly #ys: Int32Array;
 
-  /** The ids may come in any order, and more than once. */
-  constructor(idLists: Float64Array[]) {
-    this.#ids = sortedDistinct(idLists);
+  constructor(sortedIds: Float64Array) {
+    this.#ids = sortedIds;
     this.#xs = new Int32Array(this.#ids.length).fill(NOT_SEEN);
     this.#ys = new Int32Array(this.#ids.length);
   }
@@ -46,19 +45,4 @@ export class NodePositions {
     }
     return this.#ids[low] === id ? low : -1;
   }
-}
-
-function sortedDistinct(lists: Float64Array[]): Float64Array {
-  const all = new Float64Array(lists.reduce((sum, list) => sum + list.length, 0));
-  let filled = 0;
-  for (const list of lists) {
-    all.set(list, filled);
-    filled += list.length;
-  }
-
-  let distinct = 0;
-  for (const id of all.sort()) {
-    if (distinct === 0 || id !== all[distinct - 1]) all[distinct++] = id;
-  }
-  return all.subarray(0, distinct);
 }

@@ -2,14 +2,12 @@ import { basename } from 'node:path';
 import type { Db } from '../../db/database.ts';
 import { DataFileError } from '../DataFileError.ts';
 import { gridDistanceM } from '../roads/grid.ts';
-import { replaceRegion } from '../roads/regions.ts';
+import { replaceRegion, type TilePart } from '../roads/regions.ts';
 import type { RoadPiece } from '../roads/tileFormat.ts';
+import { cutIntoTiles } from './cutIntoTiles.ts';
 import { readRoads, type OnProgress } from './readRoads.ts';
-import { TileBatch } from './TileBatch.ts';
 
-/** Ways come in no order of place, so a larger batch means fewer rows a tile, and more memory. */
-const BATCH_BYTES = 32 * 1024 * 1024;
-const ROWS_AN_INSERT = 1000;
+const NO_ROADS = 'It holds no roads, or not their nodes.';
 
 export interface RoadImport {
   region: string;
@@ -27,21 +25,19 @@ export async function importRoads(
   const { region = regionNameOf(path), onProgress = () => {} } = options;
   const report = { region, roadKm: 0, limitedKm: 0 };
 
-  await replaceRegion(db, region, async (connection, regionId) => {
-    const batch = new TileBatch();
+  async function* tileParts(): AsyncGenerator<TilePart[]> {
     for await (const pieces of readRoads(path, onProgress)) {
       for (const piece of pieces) {
-        batch.add(piece);
         const km = lengthKm(piece);
         report.roadKm += km;
         if (piece.road.forward?.car || piece.road.backward?.car) report.limitedKm += km;
       }
-      if (batch.byteCount >= BATCH_BYTES) await store(connection, regionId, batch);
+      yield cutIntoTiles(pieces);
     }
-    if (report.roadKm === 0)
-      throw new DataFileError(path, 'It holds no roads, or not their nodes.');
-    await store(connection, regionId, batch);
-  });
+    if (report.roadKm === 0) throw new DataFileError(path, NO_ROADS);
+  }
+
+  await replaceRegion(db, region, tileParts());
   return report;
 }
 
@@ -62,12 +58,4 @@ function lengthKm({ points }: RoadPiece): number {
     metres += gridDistanceM(points[index - 1], points[index]);
   }
   return metres / 1000;
-}
-
-async function store(db: Db, regionId: number, batch: TileBatch): Promise<void> {
-  const tiles = batch.take();
-  while (tiles.length > 0) {
-    const rows = tiles.splice(-ROWS_AN_INSERT).map((tile) => ({ ...tile, regionId }));
-    await db.insertInto('roadTiles').values(rows).execute();
-  }
 }

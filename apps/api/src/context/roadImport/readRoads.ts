@@ -2,6 +2,7 @@ import { roadSpeedUnit } from '@rapideditor/country-coder';
 import { roadClassOf, roadFromTags } from '../limits/roadFromTags.ts';
 import { gridDistanceM, toLonLat, type GridPoint } from '../roads/grid.ts';
 import type { RoadPiece } from '../roads/tileFormat.ts';
+import { NodeIdList } from './NodeIdList.ts';
 import { NodePositions } from './NodePositions.ts';
 import type { BlockPlace } from './osmBlocks.ts';
 import { OsmFile, type OsmWay } from './OsmFile.ts';
@@ -39,16 +40,16 @@ async function survey(
   const blocks = await file.blocks();
   const nodeBlocks: BlockPlace[] = [];
   const roadBlocks: BlockPlace[] = [];
-  const nodeIds: Float64Array[] = [];
+  const nodeIds = new NodeIdList();
   for (const [index, block] of blocks.entries()) {
     const { nodes, ways } = await file.read(block);
     const roads = ways.filter((way) => way.tags && roadClassOf(way.tags));
     if (nodes.length > 0) nodeBlocks.push(block);
     if (roads.length > 0) roadBlocks.push(block);
-    nodeIds.push(new Float64Array(roads.flatMap((way) => way.refs)));
+    nodeIds.add(roads.flatMap((way) => way.refs));
     onProgress('1/3 Finding roads', (index + 1) / blocks.length);
   }
-  return { positions: new NodePositions(nodeIds), nodeBlocks, roadBlocks };
+  return { positions: new NodePositions(nodeIds.sortedDistinct()), nodeBlocks, roadBlocks };
 }
 
 function piecesOf({ refs, tags }: OsmWay, positions: NodePositions): RoadPiece[] {

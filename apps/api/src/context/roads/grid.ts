@@ -17,6 +17,8 @@ const UNITS_PER_DEGREE = 1e6;
 /** A hundredth of a degree: about a kilometre. */
 const TILE_UNITS = 10_000;
 const TILES_A_ROW = (360 * UNITS_PER_DEGREE) / TILE_UNITS;
+/** Keeps a fix at a pole, where a degree of longitude has no width, from spanning every tile. */
+const NARROWEST = 0.1;
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = 111_195;
@@ -24,7 +26,8 @@ export const METRES_PER_Y = METRES_PER_DEGREE / UNITS_PER_DEGREE;
 
 /** Over the few hundred metres that matching looks at, the earth is flat. */
 export function metresPerX(y: number): number {
-  return METRES_PER_Y * Math.cos((y / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE);
+  const narrowing = Math.cos((y / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE);
+  return METRES_PER_Y * Math.max(narrowing, NARROWEST);
 }
 
 export function gridDistanceM(from: GridPoint, to: GridPoint): number {
@@ -49,8 +52,7 @@ export function toLonLat({ x, y }: GridPoint): [number, number] {
 }
 
 export function boxAround({ x, y }: GridPoint, radiusM: number): GridBox {
-  // Without the cap, a box at the pole would take in every tile of its row.
-  const halfWidth = Math.min(radiusM / metresPerX(y), TILE_UNITS);
+  const halfWidth = radiusM / metresPerX(y);
   const halfHeight = radiusM / METRES_PER_Y;
   return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
 }

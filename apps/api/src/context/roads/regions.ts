@@ -2,74 +2,66 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { TILE_FORMAT_VERSION } from './tileFormat.ts';
 
+/** Some of one tile's roads. An extract is in no order of place, so a tile comes in many parts. */
+export interface TilePart {
+  tile: number;
+  bytes: Uint8Array;
+}
+
 export function regionsInUse(db: Db): Promise<{ id: number; name: string }[]> {
   return db
     .selectFrom('roadRegions')
     .select(['id', 'name'])
-    .where('inUse', '=', true)
     .where('formatVersion', '=', TILE_FORMAT_VERSION)
     .orderBy('id')
     .execute();
 }
 
 /**
- * Has `fill` write a new region's tiles out of sight, then puts it in place of any of that name.
- * It is not one transaction, since one that lasted a country's import would hold up vacuuming.
+ * Stores a region in place of any of that name. The parts wait in a temporary table, which goes
+ * with its connection, so an import that fails or is killed leaves nothing behind.
  */
 export function replaceRegion(
   db: Db,
   name: string,
-  fill: (connection: Db, regionId: number) => Promise<void>,
+  batches: AsyncIterable<TilePart[]>,
 ): Promise<void> {
-  return changeRegions(db, async (connection) => {
-    const { id } = await connection
-      .insertInto('roadRegions')
-      .values({ name, formatVersion: TILE_FORMAT_VERSION })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await fill(connection, id);
-    await connection.transaction().execute(async (transaction) => {
-      await retire(transaction, name);
-      await transaction
-        .updateTable('roadRegions')
-        .set({ inUse: true })
-        .where('id', '=', id)
-        .execute();
-    });
-  });
-}
-
-/** False if there is no such region. */
-export function removeRegion(db: Db, name: string): Promise<boolean> {
-  return changeRegions(db, (connection) => retire(connection, name));
-}
-
-/** One change runs at a time, so any region not in use before or after it is rubbish. */
-function changeRegions<Result>(
-  db: Db,
-  change: (connection: Db) => Promise<Result>,
-): Promise<Result> {
   return db.connection().execute(async (connection) => {
-    await sql`select pg_advisory_lock(hashtext('road_regions'))`.execute(connection);
+    await sql`create temporary table tile_parts (tile integer, bytes bytea)`.execute(connection);
     try {
-      await deleteUnused(connection);
-      return await change(connection);
+      for await (const parts of batches) await addParts(connection, parts);
+      await connection.transaction().execute((transaction) => publishParts(transaction, name));
     } finally {
-      await deleteUnused(connection);
-      await sql`select pg_advisory_unlock(hashtext('road_regions'))`.execute(connection);
+      await sql`drop table tile_parts`.execute(connection);
     }
   });
 }
 
-async function retire(db: Db, name: string): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('roadRegions')
-    .set({ inUse: false })
-    .where('name', '=', name)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
+/** False if there is no such region. */
+export async function removeRegion(db: Db, name: string): Promise<boolean> {
+  const result = await db.deleteFrom('roadRegions').where('name', '=', name).executeTakeFirst();
+  return result.numDeletedRows > 0;
 }
 
-async function deleteUnused(db: Db): Promise<void> {
-  await db.deleteFrom('roadRegions').where('inUse', '=', false).execute();
+async function addParts(connection: Db, parts: TilePart[]): Promise<void> {
+  const tiles = parts.map((part) => part.tile);
+  const bytes = parts.map((part) => part.bytes);
+  await sql`
+    insert into tile_parts select * from unnest(${tiles}::integer[], ${bytes}::bytea[])
+  `.execute(connection);
+}
+
+async function publishParts(transaction: Db, name: string): Promise<void> {
+  // Makes a second import wait its turn. Readers are not held up.
+  await sql`lock table road_regions in exclusive mode`.execute(transaction);
+  await removeRegion(transaction, name);
+  const { id } = await transaction
+    .insertInto('roadRegions')
+    .values({ name, formatVersion: TILE_FORMAT_VERSION })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await sql`
+    insert into road_tiles (region_id, tile, pieces)
+    select ${id}, tile, string_agg(bytes, '') from tile_parts group by tile order by tile
+  `.execute(transaction);
 }

@@ -1,4 +1,4 @@
-import { PbfReader, type PbfWriter } from 'pbf';
+import { PbfReader, PbfWriter } from 'pbf';
 import { NO_LIMIT } from '../limits/countryLimits.ts';
 import type { GridPoint } from './grid.ts';
 import { ROAD_CLASSES, type Limits, type Road } from './road.ts';
@@ -23,17 +23,15 @@ const STEPS_PER_KMH = 100;
 const UNKNOWN_CODE = 0;
 const NO_LIMIT_CODE = 1;
 
-export function writePiece(writer: PbfWriter, { road, points }: RoadPiece): void {
-  writer.writeVarint(ROAD_CLASSES.indexOf(road.roadClass));
-  writeLimits(writer, road.forward);
-  writeLimits(writer, road.backward);
-  writer.writeVarint(points.length);
-  let previous = { x: 0, y: 0 };
-  for (const point of points) {
-    writer.writeSVarint(point.x - previous.x);
-    writer.writeSVarint(point.y - previous.y);
-    previous = point;
+export function writePieces(pieces: RoadPiece[]): Uint8Array {
+  const writer = new PbfWriter();
+  for (const { road, points } of pieces) {
+    writer.writeVarint(ROAD_CLASSES.indexOf(road.roadClass));
+    writeLimits(writer, road.forward);
+    writeLimits(writer, road.backward);
+    writePoints(writer, points);
   }
+  return writer.finish();
 }
 
 export function readPieces(bytes: Uint8Array): RoadPiece[] {
@@ -45,6 +43,16 @@ export function readPieces(bytes: Uint8Array): RoadPiece[] {
     pieces.push({ road, points: readPoints(reader) });
   }
   return pieces;
+}
+
+function writePoints(writer: PbfWriter, points: GridPoint[]): void {
+  writer.writeVarint(points.length);
+  let previous = { x: 0, y: 0 };
+  for (const point of points) {
+    writer.writeSVarint(point.x - previous.x);
+    writer.writeSVarint(point.y - previous.y);
+    previous = point;
+  }
 }
 
 function readPoints(reader: PbfReader): GridPoint[] {

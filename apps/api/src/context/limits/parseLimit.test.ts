@@ -1,0 +1,68 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { COUNTRY_LIMITS } from './countryLimits.ts';
+import { parseLimit } from './parseLimit.ts';
+
+const TWO_WAY = { isSignedInMph: false, isOneWay: false };
+
+test.each([
+  ['50', 50],
+  ['50 km/h', 50],
+  ['30 mph', 48.28],
+  ['30mph', 48.28],
+  ['walk', 15],
+  ['DE:urban', 50],
+  ['de:rural', 100],
+  ['GB:nsl_single', 96.56],
+  ['UK:nsl_dual', 112.65],
+  ['BE-VLG:rural', 70],
+  ['DE:zone30', 30],
+  ['DE:zone:20', 20],
+  ['FR:30', 30],
+  ['50;70', 70],
+  ['120|100|80', 120],
+])('%s is %d km/h', (value, kmh) => {
+  expect(parseLimit(value, TWO_WAY)).toBeCloseTo(kmh, 1);
+});
+
+test.each(['none', 'DE:motorway'])('%s is no limit', (value) => {
+  expect(parseLimit(value, TWO_WAY)).toBe(Infinity);
+});
+
+test.each(['signals', '', '0', '-30', '500', '10 knots', 'US:urban', '50;signals', 'constructor'])(
+  '"%s" is unknown',
+  (value) => {
+    expect(parseLimit(value, TWO_WAY)).toBeNull();
+  },
+);
+
+test.each(['20', 'GB:zone20'])('where signs are in mph, %s is in mph', (value) => {
+  expect(parseLimit(value, { ...TWO_WAY, isSignedInMph: true })).toBeCloseTo(32.19, 1);
+});
+
+test('a stated unit holds where signs are in mph', () => {
+  expect(parseLimit('20 km/h', { ...TWO_WAY, isSignedInMph: true })).toBe(20);
+});
+
+test('the rural default is not trusted on what may be a dual carriageway', () => {
+  expect(parseLimit('DE:rural', { ...TWO_WAY, isOneWay: true })).toBeNull();
+});
+
+test('no implicit value is above the highest limit of its country', () => {
+  const faulty = Object.entries(COUNTRY_LIMITS).filter(
+    ([, { top, implicit }]) => Math.max(...Object.values(implicit)) > top,
+  );
+
+  expect(faulty).toEqual([]);
+});
+
+test('any text gives a limit that a sign could show, or unknown', () => {
+  const part = fc.oneof(fc.string(), fc.nat(999), fc.constantFrom(' mph', ';', 'DE:', 'zone', '.'));
+  fc.assert(
+    fc.property(fc.array(part, { maxLength: 4 }), (parts) => {
+      expect(parseLimit(parts.join(''), TWO_WAY)).toSatisfy(
+        (kmh) => kmh === null || (kmh >= 3 && kmh <= 200),
+      );
+    }),
+  );
+});

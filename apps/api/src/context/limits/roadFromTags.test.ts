@@ -1,0 +1,114 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { roadFromTags, type Tags } from './roadFromTags.ts';
+
+const road = (tags: Tags) => roadFromTags({ highway: 'primary', ...tags }, false);
+const carLimit = (tags: Tags) => road(tags)?.forward?.car;
+
+test.each([{ highway: 'footway' }, { highway: undefined }, { area: 'yes' }])(
+  '%o is not a road',
+  (tags) => {
+    expect(road(tags)).toBeNull();
+  },
+);
+
+test('a limit is never guessed from the class of road', () => {
+  expect(carLimit({ highway: 'living_street' })).toBeNull();
+});
+
+test('each direction has its own limit', () => {
+  expect(road({ maxspeed: '50', 'maxspeed:backward': '70' })).toMatchObject({
+    forward: { car: 50 },
+    backward: { car: 70 },
+  });
+});
+
+test('a limit in one direction says nothing of the other', () => {
+  expect(carLimit({ 'maxspeed:backward': '70' })).toBeNull();
+});
+
+test.each([{ oneway: 'yes' }, { highway: 'motorway' }, { junction: 'roundabout' }])(
+  '%o is one-way',
+  (tags) => {
+    expect(road(tags)?.backward).toBeNull();
+  },
+);
+
+test('oneway=-1 runs against the order of its points', () => {
+  expect(road({ oneway: '-1', maxspeed: '50' })).toMatchObject({
+    forward: null,
+    backward: { car: 50 },
+  });
+});
+
+test('a reversible motorway can be driven both ways', () => {
+  expect(road({ highway: 'motorway', oneway: 'reversible' })?.backward).not.toBeNull();
+});
+
+test('maxspeed:hgv is for trucks only', () => {
+  expect(road({ maxspeed: '100', 'maxspeed:hgv': '60' })?.forward).toEqual({ car: 100, truck: 60 });
+});
+
+test('with no limit of its own, a truck has the general one', () => {
+  expect(road({ maxspeed: '100' })?.forward?.truck).toBe(100);
+});
+
+test.each([
+  ['130 @ (19:00-06:00)', 130],
+  ['80 @ wet', 100],
+  ['80 @ (Mo-Fr 07:00-09:00; Sa 10:00-12:00); 120 @ (22:00-06:00)', 120],
+  ['none @ (22:00-06:00)', Infinity],
+  ['signals @ (22:00-06:00)', null],
+])('100 with the conditional limit %s counts as %s', (conditional, kmh) => {
+  expect(carLimit({ maxspeed: '100', 'maxspeed:conditional': conditional })).toBe(kmh);
+});
+
+test('a conditional limit alone leaves the limit unknown', () => {
+  expect(carLimit({ 'maxspeed:conditional': '30 @ (07:00-17:00)' })).toBeNull();
+});
+
+test("a truck's conditional limit can raise its own", () => {
+  const tags = {
+    maxspeed: '100',
+    'maxspeed:hgv': '60',
+    'maxspeed:hgv:conditional': '80 @ (05:00-22:00)',
+  };
+
+  expect(road(tags)?.forward?.truck).toBe(80);
+});
+
+test('the fastest lane counts', () => {
+  expect(carLimit({ maxspeed: '80', 'maxspeed:lanes': '100||60' })).toBe(100);
+});
+
+test('a lane with no limit of any kind leaves the limit unknown', () => {
+  expect(carLimit({ 'maxspeed:lanes': '|60' })).toBeNull();
+});
+
+test.each(['maxspeed:type', 'source:maxspeed'])('%s stands in for a missing maxspeed', (key) => {
+  expect(carLimit({ [key]: 'DE:urban' })).toBe(50);
+});
+
+test('a maxspeed that cannot be read is not replaced by the implicit value', () => {
+  expect(carLimit({ maxspeed: 'signals', 'maxspeed:type': 'DE:urban' })).toBeNull();
+});
+
+test('a motorway being built is a motorway with an unknown limit', () => {
+  expect(road({ highway: 'construction', construction: 'motorway', maxspeed: '30' })).toMatchObject(
+    {
+      roadClass: { highway: 'motorway' },
+      forward: { car: null },
+    },
+  );
+});
+
+test('no conditional limit, however it is written, lowers a limit', () => {
+  const part = fc.oneof(fc.string(), fc.nat(150), fc.constantFrom(' @ ', '(', ')', ';', 'wet'));
+  fc.assert(
+    fc.property(fc.array(part), (parts) => {
+      const limit = carLimit({ maxspeed: '100', 'maxspeed:conditional': parts.join('') });
+
+      expect(limit ?? Infinity).toBeGreaterThanOrEqual(100);
+    }),
+  );
+});

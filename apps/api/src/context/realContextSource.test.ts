@@ -1,0 +1,41 @@
+import { expect, test } from 'vitest';
+import { aRoad, eastward, trackAlong } from '../../test/madeUpRoads.ts';
+import { useRealContext } from '../../test/useRealContext.ts';
+
+const { addRoads, limitsAlong, source } = await useRealContext();
+
+const TRACK = trackAlong(eastward(), 45);
+
+async function firstLimit(track = TRACK) {
+  return (await source.speedLimits(track, 'car'))[0];
+}
+
+test("with no roads, the limit is the country's highest", async () => {
+  expect(await firstLimit()).toEqual({ kmh: 130, source: 'country' });
+});
+
+test("on a road with no limit in the map, the limit is the country's highest", async () => {
+  await addRoads([aRoad('residential', null, eastward())]);
+
+  expect(await firstLimit()).toEqual({ kmh: 130, source: 'country' });
+});
+
+test('with no roads in Germany, nothing is known', async () => {
+  expect(await firstLimit(trackAlong(eastward(), 45, { lat: 51, lon: 10 }))).toBeNull();
+});
+
+test('a road with no limit at all is known to have none', async () => {
+  await addRoads([aRoad('motorway', 'none', eastward())]);
+
+  expect(await firstLimit()).toEqual({ kmh: Infinity, source: 'road' });
+});
+
+test.each([
+  ['truck', 60],
+  ['van', 90],
+  ['motorcycle', 90],
+] as const)('where trucks have a limit of their own, a %s has %d', async (vehicleType, kmh) => {
+  await addRoads([aRoad('primary', '90', eastward(), { 'maxspeed:hgv': '60' })]);
+
+  expect(await limitsAlong(TRACK, vehicleType)).toEqual([kmh]);
+});

@@ -1,0 +1,16 @@
+import { mkdtempDisposable, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+
+/** A folder of these files, which lasts until the test ends. */
+export async function scratchFolder(files: Record<string, string | Uint8Array>) {
+  const { path, remove } = await mkdtempDisposable(join(tmpdir(), 'fleet-test-'));
+  onTestFinished(remove);
+  for (const [name, content] of Object.entries(files)) await writeFile(join(path, name), content);
+  return path;
+}
+
+export async function scratchFile(name: string, content: string | Uint8Array) {
+  return join(await scratchFolder({ [name]: content }), name);
+}
