@@ -1,0 +1,25 @@
+import { Subject } from 'rxjs';
+import type { Notifications, NotificationTarget } from '../../src/runtime/services';
+import { listenTo, permissionStatuses } from './phoneSettings';
+import { showOverApp } from './showOverApp';
+
+const taps = new Subject<NotificationTarget>();
+
+export const pageNotifications: Notifications = {
+  show({ title, body, target }) {
+    if (permissionStatuses.value.notifications !== 'granted') return;
+    showOverApp((remove) => (
+      <button
+        className="notification"
+        onAnimationEnd={remove}
+        onClick={() => {
+          remove();
+          taps.next(target);
+        }}
+      >
+        <strong>{title}</strong> {body}
+      </button>
+    ));
+  },
+  onOpened: (listener) => listenTo(taps, listener),
+};

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import type { DevServices } from '../replay';
+import { Mailbox } from './Mailbox';
+import { PhoneSettings } from './PhoneSettings';
+import { Replay } from './Replay';
+
+const DEMO_ACCOUNTS = {
+  'driver@demo.example': 'Twelve weeks of trips',
+  'manager@demo.example': 'Runs challenges',
+  'new@demo.example': 'First sign-in',
+};
+
+export function DevPanel({ services }: { services: DevServices }): ReactNode {
+  return (
+    <>
+      <header>
+        <h1>Fleet Driving preview</h1>
+        <p>The phone app on the real API. This panel is not part of it.</p>
+      </header>
+      <section>
+        <h2>Demo accounts</h2>
+        <p>
+          Press Sign in, enter an address in the window that opens, then the code from the mailbox.
+        </p>
+        {Object.entries(DEMO_ACCOUNTS).map(([address, purpose]) => (
+          <div key={address} className="line">
+            <code>{address}</code>
+            <small>{purpose}</small>
+          </div>
+        ))}
+      </section>
+      <Mailbox url={`${services.apiUrl}/dev/mailbox`} />
+      <Replay services={services} />
+      <PhoneSettings />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { createReplayRecorder } from '@fleet/recorder/dev';
+import { Alert, DevSettings } from 'react-native';
+import { registerApp } from '../src/app/registerApp';
+import { phoneServices } from '../src/device/phoneServices';
+import { BUILT_IN_DRIVES } from './builtInDrives';
+import { DEFAULT_SPEED, replay } from './replay';
+
+const real = phoneServices();
+const recorder = createReplayRecorder({
+  randomUuid: () => real.recorder.randomUuid(),
+  randomKey: () => real.recorder.randomKey(),
+});
+const services = { ...real, recorder };
+registerApp(services);
+
+for (const { name, drive } of BUILT_IN_DRIVES) {
+  DevSettings.addMenuItem(`Replay: ${name}`, () => {
+    replay(services, drive().samples(), DEFAULT_SPEED).catch((error: Error) =>
+      Alert.alert(error.message),
+    );
+  });
+}
