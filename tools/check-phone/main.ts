@@ -1,0 +1,59 @@
+// Checks all of the phone app that can be checked without Apple's or Google's SDK.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { checkAndroidDeclarations } from './androidDeclarations.ts';
+import { checkAutolinking, readLinkedLibraries } from './autolinking.ts';
+import { checkAndroidModule, checkIosModule, generateSpecs } from './codegen.ts';
+import { checkGradleProject } from './gradleProject.ts';
+import { checkIosDeclarations } from './iosDeclarations.ts';
+import { PLATFORMS, type Platform } from './projectFiles.ts';
+import { REPOSITORY } from './reactNativeTools.ts';
+import { bundleRelease, checkBundleSources, compileToBytecode } from './releaseBundle.ts';
+import { checkXcodeProject } from './xcodeProject.ts';
+
+const scratch = mkdtempSync(path.join(tmpdir(), 'check-phone-'));
+
+run('Xcode project', () => checkXcodeProject(REPOSITORY));
+run('Gradle project', () => checkGradleProject(REPOSITORY));
+run('iOS declarations', () => checkIosDeclarations(REPOSITORY));
+run('Android declarations', () => checkAndroidDeclarations(REPOSITORY));
+run('Autolinking', () => checkAutolinking(REPOSITORY, readLinkedLibraries()));
+run('Codegen', checkCodegen);
+for (const platform of PLATFORMS)
+  run(`Release bundle for ${platform}`, () => checkRelease(platform));
+
+rmSync(scratch, { recursive: true });
+
+function run(title: string, check: () => string[]): void {
+  console.log(title);
+  const problems = problemsOf(check);
+  for (const problem of problems) console.log(`  FAILED: ${problem}`);
+  if (problems.length === 0) console.log('  ok');
+  else process.exitCode = 1;
+}
+
+function problemsOf(check: () => string[]): string[] {
+  try {
+    return check();
+  } catch (error) {
+    return [String(error)];
+  }
+}
+
+function checkCodegen(): string[] {
+  const specs = generateSpecs(REPOSITORY, scratch);
+  return [...checkIosModule(REPOSITORY, specs), ...checkAndroidModule(REPOSITORY, specs)];
+}
+
+function checkRelease(platform: Platform): string[] {
+  const bundleFile = path.join(scratch, `${platform}.bundle`);
+  const sources = bundleRelease(platform, bundleFile);
+  const bytes = compileToBytecode(bundleFile);
+  const bytecode =
+    bytes === null
+      ? 'bytecode skipped: Hermes has no compiler for this machine'
+      : `${(bytes / 1e6).toFixed(2)} MB of Hermes bytecode`;
+  console.log(`  ${sources.length} modules, ${bytecode}`);
+  return checkBundleSources(sources);
+}
