@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 import { App } from '../src/app/App';
@@ -11,12 +11,25 @@ export async function showApp(phone: TestPhone, { TripMap = MarkerList } = {}) {
   return dialogs;
 }
 
+/** `fireEvent.press` would wait for the whole action, which may itself be waiting for an answer. */
 export async function press(name: string | RegExp, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export function openTab(name: string) {
   return press(new RegExp(`^${name}`), 'tab');
+}
+
+export async function typeInto(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function goOffline(phone: TestPhone) {
+  return act(() => phone.network.setAirplaneMode(true));
+}
+
+export function goOnline(phone: TestPhone) {
+  return act(() => phone.network.setAirplaneMode(false));
 }
 
 /** Answers the date picker that is open. */

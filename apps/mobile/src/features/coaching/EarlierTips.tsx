@@ -32,11 +32,11 @@ export function EarlierTips({ tips }: { tips: CoachingTip[] }): ReactNode {
 
 function TipRow({ tip, onPress }: { tip: CoachingTip; onPress(): void }): ReactNode {
   const { t } = useTranslation();
-  const { icon, title, detail } = useTipHeading(tip);
+  const { icon, title, date } = useTipHeading(tip);
   return (
     <ListRow
       title={title}
-      detail={detail}
+      detail={date}
       leading={<IconDisc icon={icon} tone={tip.readAt ? 'neutral' : 'accent'} />}
       trailing={tip.readAt ? undefined : <Tag label={t('coaching.unread')} tone="accent" />}
       onPress={onPress}

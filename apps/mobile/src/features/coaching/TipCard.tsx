@@ -1,11 +1,12 @@
 import type { CoachingTip } from '@fleet/domain';
 import Check from 'lucide-react-native/icons/check';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { IconDisc } from '../../ui/Icon';
+import { Icon, IconDisc } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
@@ -16,7 +17,7 @@ import { useTipHeading } from './useTipHeading';
 export function TipCard({ tip }: { tip: CoachingTip }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { icon, title, detail } = useTipHeading(tip);
+  const { icon, title, date } = useTipHeading(tip);
   const [figures, advice] = tip.text.split('\n\n');
   return (
     <Card>
@@ -25,15 +26,16 @@ export function TipCard({ tip }: { tip: CoachingTip }): ReactNode {
         <Column fills>
           <Text variant="title">{title}</Text>
           <Text variant="detail" color="textSoft">
-            {detail}
+            {date}
           </Text>
         </Column>
       </Row>
       <Text>{figures}</Text>
       <Column accessible gap="xs" style={styles.advice}>
-        <Text variant="label" color="accent">
-          {t('coaching.tryThis')}
-        </Text>
+        <Row gap="xs">
+          <Icon icon={Lightbulb} size={18} color="text" />
+          <Text variant="label">{t('coaching.tryThis')}</Text>
+        </Row>
         <Text>{advice}</Text>
       </Column>
       <ReadMark tip={tip} />
@@ -55,5 +57,5 @@ function ReadMark({ tip }: { tip: CoachingTip }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  advice: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.accentTint },
+  advice: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.ground },
 }));

@@ -17,14 +17,15 @@ const FOCUS_ICONS: Record<CoachingFocus, LucideIcon> = {
 export function useTipHeading({ focus, context, createdAt }: CoachingTip): {
   icon: LucideIcon;
   title: string;
-  detail: string;
+  date: string;
 } {
   const { t } = useTranslation();
+  const format = useFormat();
   const { phone } = useRuntime().services;
-  const date = useFormat().date(localDate(Date.parse(createdAt), phone.timeZone()));
+  const subject = t(`coaching.focus.${focus ?? 'none'}`);
   return {
     icon: focus ? FOCUS_ICONS[focus] : ThumbsUp,
-    title: t(`coaching.focus.${focus ?? 'none'}`),
-    detail: context ? `${t(`driving.context.${context}`)} · ${date}` : date,
+    title: context ? t(`coaching.inContext.${context}`, { subject }) : subject,
+    date: format.date(localDate(Date.parse(createdAt), phone.timeZone())),
   };
 }

@@ -3,8 +3,10 @@ import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../strings/useFormat';
-import { Banner } from '../../../ui/Banner';
+import { ListCard } from '../../../ui/Card';
+import { IconDisc } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/ListRow';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { challengeTiming } from '../challengeTiming';
@@ -33,7 +35,14 @@ export function ChallengeHeading({
         </Row>
       </Column>
       {rewardText !== '' && status !== 'cancelled' && (
-        <Banner icon={Gift} tone="accent" title={t('challenges.reward')} message={rewardText} />
+        <ListCard>
+          <ListRow
+            aria-label={t('challenges.spokenReward', { reward: rewardText })}
+            leading={<IconDisc icon={Gift} />}
+            title={rewardText}
+            detail={t('challenges.reward')}
+          />
+        </ListCard>
       )}
     </Column>
   );

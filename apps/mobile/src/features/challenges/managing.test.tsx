@@ -1,0 +1,221 @@
+import { mondayOf } from '@fleet/domain';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { aFleet, inDays, openChallenges } from '../../../test/aFleet';
+import { backend } from '../../../test/backend';
+import { lostReply, serverError } from '../../../test/replies';
+import { pickDate, press, typeInto } from '../../../test/showApp';
+
+const CARD = /^Smooth fortnight,/;
+
+const group = (name) => screen.findByTestId(`${name}-challenges`);
+const challengesOf = (user) => backend.as(user).read('/challenges');
+
+async function setDate(label, date) {
+  await press(new RegExp(`^${label}`));
+  await pickDate(date);
+}
+
+async function openChallenge(fields = {}) {
+  const fleet = await aFleet();
+  await fleet.addChallenge(fields);
+  const app = await openChallenges(fleet.manager);
+  await press(CARD);
+  return { ...fleet, ...app };
+}
+
+describe('a new challenge', () => {
+  async function startForm() {
+    const fleet = await aFleet();
+    const app = await openChallenges(fleet.manager);
+    await press('New challenge');
+    await typeInto('Title', 'Spring cup');
+    return { ...fleet, ...app };
+  }
+
+  test('reaches the drivers with every field', async () => {
+    const { driver } = await startForm();
+
+    await press('Distraction', 'radio');
+    await setDate('Start date', inDays(2));
+    await setDate('End date', inDays(9));
+    await typeInto('Minimum distance (km)', '62,5');
+    await typeInto('Reward', 'A day off');
+    await press('Publish');
+    await group('open');
+
+    expect(await challengesOf(driver)).toMatchObject([
+      {
+        title: 'Spring cup',
+        metric: 'distraction',
+        startDate: inDays(2),
+        endDate: inDays(9),
+        minDistanceKm: 62.5,
+        rewardText: 'A day off',
+      },
+    ]);
+  });
+
+  test.each([
+    ['Start date', -1, 'The start date cannot be in the past.'],
+    ['End date', 0, 'The end date must be after the start date.'],
+    ['End date', 90, 'A challenge lasts at most 90 days.'],
+  ])('is refused with its %s %i days from now', async (label, days, message) => {
+    await startForm();
+
+    await setDate(label, inDays(days));
+    await press('Publish');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  });
+
+  test.each([
+    ['Title', 'Go', 'Use at least 3 characters.'],
+    ['Minimum distance (km)', '', 'Enter a plain number, such as 1500.'],
+    ['Minimum distance (km)', '1,000', 'Enter a plain number, such as 1500.'],
+    ['Minimum distance (km)', '100001', 'Enter 100,000 or less.'],
+  ])('is refused with the %s “%s”', async (label, text, message) => {
+    await startForm();
+
+    await typeInto(label, text);
+    await press('Publish');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  });
+
+  test('shows a wrong date together with a wrong number', async () => {
+    await startForm();
+
+    await typeInto('Minimum distance (km)', 'far');
+    await setDate('End date', inDays(0));
+    await press('Publish');
+
+    expect(await screen.findAllByRole('alert')).toHaveLength(2);
+  });
+
+  test('loses its end date’s error when an earlier start puts it right', async () => {
+    await startForm();
+    await setDate('Start date', inDays(40));
+    await press('Publish');
+    await screen.findByRole('alert');
+
+    await setDate('Start date', inDays(1));
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+  });
+
+  test('keeps what was typed when the server fails', async () => {
+    const { phone, dialogs } = await startForm();
+    phone.network.meddle(/POST \/challenges/, serverError);
+
+    await press('Publish');
+
+    await waitFor(() => expect(dialogs.alerts).toHaveLength(1));
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Spring cup');
+  });
+
+  test('is not doubled by publishing again after a lost reply', async () => {
+    const { phone, dialogs, manager } = await startForm();
+    const mendNetwork = phone.network.meddle(/POST \/challenges/, lostReply);
+    await press('Publish');
+    await waitFor(() => expect(dialogs.alerts).toHaveLength(1));
+    mendNetwork();
+
+    await press('Publish');
+    await group('open');
+
+    expect(await challengesOf(manager)).toHaveLength(1);
+  });
+
+  test('saved as a draft is hidden from drivers', async () => {
+    const { driver } = await startForm();
+
+    await press('Save as draft');
+
+    expect(await group('drafts')).toHaveTextContent(/Spring cup/);
+    expect(await challengesOf(driver)).toEqual([]);
+  });
+});
+
+describe('a draft', () => {
+  const DRAFT = { isDraft: true, startDate: inDays(5) };
+
+  test('can be published', async () => {
+    const { driver } = await openChallenge(DRAFT);
+
+    await press('Publish');
+    await group('open');
+
+    expect(await challengesOf(driver)).toMatchObject([{ status: 'upcoming' }]);
+  });
+
+  test('can be deleted', async () => {
+    const { dialogs } = await openChallenge(DRAFT);
+
+    await press('Delete draft');
+    await dialogs.answer(true);
+
+    expect(await screen.findByText('No challenges yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a running challenge', () => {
+  test('can be edited though its start has passed', async () => {
+    await openChallenge();
+
+    await press('Edit challenge');
+    await typeInto('Reward', 'Two days off');
+    await press('Save');
+
+    expect(await screen.findByText('Two days off')).toBeOnTheScreen();
+  });
+
+  test('cannot be given an end in the past', async () => {
+    await openChallenge();
+
+    await press('Edit challenge');
+    await setDate('End date', inDays(-1));
+    await press('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'The end date cannot be in the past.',
+    );
+  });
+
+  test.each([
+    ['End now', 'Provisional results'],
+    ['Cancel challenge', 'Cancelled'],
+  ])('is closed for good by “%s”', async (button, status) => {
+    const { dialogs } = await openChallenge();
+
+    await press(button);
+    await dialogs.answer(true);
+
+    expect(await screen.findByText(status)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Edit|End now|Cancel|Join/ })).toBeNull();
+  });
+});
+
+describe('fleet averages', () => {
+  async function openAverages(safetyScores) {
+    const { manager, addDriver } = await aFleet();
+    const startAt = `${mondayOf(inDays(-7))}T12:00:00Z`;
+    for (const safetyScore of safetyScores)
+      await backend.addScoredTrip(await addDriver(), { startAt, safetyScore });
+    await openChallenges(manager);
+    await press(/^Fleet averages/);
+  }
+
+  test('show last week’s mean of five drivers', async () => {
+    await openAverages([5, 6, 7, 8, 9]);
+
+    const lastWeek = within(await screen.findByTestId('picked-week'));
+    expect(lastWeek.getByLabelText('Safety 7.0 out of 10, Fair')).toBeOnTheScreen();
+  });
+
+  test('explain why four drivers are too few', async () => {
+    await openAverages([5, 6, 7, 8]);
+
+    expect(await screen.findByText('No averages yet')).toBeOnTheScreen();
+    expect(screen.getByText(/at least 5 drivers/)).toBeOnTheScreen();
+  });
+});
