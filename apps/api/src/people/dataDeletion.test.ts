@@ -58,23 +58,29 @@ test('a deletion whose reply was lost is confirmed by the next call', async () =
   });
 });
 
-test('an upload that was let in just before the deletion brings nothing back', async () => {
-  const driver = await backend.addDriver();
-  const deletion = await db.startTransaction().execute();
-  await eraseUser(deletion, driver.id, new Date());
-  const upload = backend.as(driver).post(`/trips/${randomUUID()}/chunks?seq=0`, chunks[0]);
-  const waiting = sql`
+test.each([
+  ['POST', `/trips/${randomUUID()}/chunks?seq=0`, chunks[0]],
+  ['DELETE', `/trips/${randomUUID()}`, undefined],
+])(
+  'a %s that was let in just before the deletion brings nothing back',
+  async (method, path, body) => {
+    const driver = await backend.addDriver();
+    const deletion = await db.startTransaction().execute();
+    await eraseUser(deletion, driver.id, new Date());
+    const reply = backend.as(driver).call(method, path, body);
+    const waiting = sql`
     select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
   `;
-  await expect
-    .poll(async () => (await waiting.execute(db)).rows, { timeout: 30_000 })
-    .toHaveLength(1);
+    await expect
+      .poll(async () => (await waiting.execute(db)).rows, { timeout: 30_000 })
+      .toHaveLength(1);
 
-  await deletion.commit().execute();
+    await deletion.commit().execute();
 
-  expect((await upload).body.code).toBe('account_deleted');
-  expect(await tablesMentioning(driver.id)).toEqual(['erased_users']);
-});
+    expect((await reply).body.code).toBe('account_deleted');
+    expect(await tablesMentioning(driver.id)).toEqual(['erased_users']);
+  },
+);
 
 test('an analysis that is under way during the deletion brings nothing back', async () => {
   const driver = await backend.addDriver();

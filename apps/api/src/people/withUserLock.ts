@@ -1,4 +1,5 @@
 import type { Db } from '../db/database.ts';
+import { accountDeleted } from '../http/ApiError.ts';
 
 /**
  * Runs `work` in a transaction, after any other change to this user's data has ended. Rules that
@@ -10,7 +11,12 @@ export function withUserLock<Result>(
   work: (trx: Db) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+    await trx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .forUpdate()
+      .executeTakeFirstOrThrow(accountDeleted);
     return work(trx);
   });
 }

@@ -16,13 +16,10 @@ import { companyTimeZone } from '../people/companyTimeZone.ts';
 import { readFleetAverages } from './readFleetAverages.ts';
 import { readWeeklyReport } from './readWeeklyReport.ts';
 
-// The weeks before it must be dates that a reply can carry too.
-const untilSchema = isoDateSchema.refine((date) => date >= '1971', 'year_out_of_range');
-
 const schemas = {
   weekly: {
     summary: 'Read my twelve weeks up to the week of a date, or up to this week',
-    querystring: z.object({ until: untilSchema.optional() }),
+    querystring: z.object({ until: isoDateSchema.optional() }),
     response: replies(weeklyReportSchema),
   },
   fleet: {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { addDays, isoDateSchema, type IsoDate } from '../time/calendar.ts';
-import { scoreSchema } from '../trips/trip.ts';
+import { addDays, type IsoDate } from '../time/calendar.ts';
+import { scoreSchema, weekStartSchema } from '../trips/trip.ts';
 import { contextStatSchema } from './contextStats.ts';
 import { tripTotals, tripTotalsSchema, type TripFigures } from './tripTotals.ts';
 
 export const TREND_WEEKS = 12;
 
-export const weeklyStatSchema = tripTotalsSchema.extend({ weekStart: isoDateSchema });
+export const weeklyStatSchema = tripTotalsSchema.extend({ weekStart: weekStartSchema });
 export type WeeklyStat = z.infer<typeof weeklyStatSchema>;
 
 /** Twelve weeks, oldest first, and the contexts of the trips in all twelve. */
@@ -21,7 +21,11 @@ export const FLEET_MIN_DRIVERS = 5;
 /** Whole weeks, oldest first. A score is null where fewer than five drivers contributed to it. */
 export const fleetAveragesSchema = z.object({
   weeks: z.array(
-    z.object({ weekStart: isoDateSchema, safetyScore: scoreSchema, distractionScore: scoreSchema }),
+    z.object({
+      weekStart: weekStartSchema,
+      safetyScore: scoreSchema,
+      distractionScore: scoreSchema,
+    }),
   ),
 });
 export type FleetAverages = z.infer<typeof fleetAveragesSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, isoDateSchema } from '../time/calendar.ts';
+import { instantSchema } from '../time/calendar.ts';
 import { drivingEventSchema, EVENT_TYPES } from './drivingEvent.ts';
 
 export const TRIP_STATUSES = [
@@ -24,6 +24,9 @@ export type Traffic = (typeof TRAFFICS)[number];
 /** Null means "not measured", which is never shown or averaged as a number. */
 export const scoreSchema = z.number().min(0).max(10).nullable();
 
+/** Any year: the week of a phone whose clock was reset to 1970 begins in 1969. */
+export const weekStartSchema = z.iso.date();
+
 const shareSchema = z.number().min(0).max(1);
 
 /** What lies behind a trip's two scores. */
@@ -47,7 +50,7 @@ export const tripSchema = z.object({
   endAt: instantSchema,
   timeZone: z.string(),
   /** The Monday of the week in which the trip began, in its own zone. */
-  weekStart: isoDateSchema,
+  weekStart: weekStartSchema,
   distanceKm: z.number(),
   durationMin: z.number(),
   status: z.enum(TRIP_STATUSES),

@@ -17,11 +17,11 @@ const payloadSchema = z.object({ userId: z.uuid(), tripId: z.uuid() });
 export const scoreTrip: Task = async (services, payload, { job }) => {
   const { db, now } = services;
   const key = payloadSchema.parse(payload);
+  const trip = await findTrip(db, key);
+  if (!trip) return;
   // Giving up is an attempt of its own, so it happens even if the analysis kills the process.
   if (job.attempts > SCORING_TRIES) return storeFailure(db, key);
 
-  const trip = await findTrip(db, key);
-  if (!trip) return;
   const samples = await loadSamples(db, trip);
   if (!samples) return storeFailure(db, key);
   await storeScoring(db, key, await analyse(services, trip, samples), now());

@@ -130,6 +130,14 @@ test('a trip belongs to the week of its start, in its own zone', async () => {
   expect((await upload.phone.read(upload.path)).weekStart).toBe('2026-12-28');
 });
 
+test('a trip from a phone whose clock was reset does not block the sync', async () => {
+  const upload = await anUploadWithAllChunks();
+
+  await upload.sendEnd({ startAt: '1970-01-01T00:10:00Z', endAt: '1970-01-01T00:40:00Z' });
+
+  expect((await upload.phone.read('/trips')).trips).toHaveLength(1);
+});
+
 test('a trip keeps its vehicle even if that was deleted before the upload', async () => {
   const upload = await anUploadWithAllChunks();
   const vehicle = await backend.addVehicle(upload.driver);
