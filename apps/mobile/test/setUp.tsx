@@ -3,6 +3,11 @@ import { configure } from '@testing-library/react-native';
 // The app talks to a real server here, so what it shows can take a while on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 
+// Sync redraws screens whenever a reply comes, as on a phone, so React must not expect `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // Native views have nothing to draw on in Jest.
 jest.mock(
   'react-native-safe-area-context',

@@ -7,7 +7,10 @@ export type IsoDate = string;
 const SATURDAY = 6;
 
 export const isoDateSchema = z.iso.date().refine(isInSupportedYears, 'year_out_of_range');
-export const instantSchema = z.iso.datetime().refine(isInSupportedYears, 'year_out_of_range');
+export const instantSchema = z.iso
+  .datetime()
+  .max(30)
+  .refine(isInSupportedYears, 'year_out_of_range');
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'unknown_time_zone');
 
 export function localDate(epochMs: number, timeZone: string): IsoDate {
