@@ -1,105 +1,104 @@
 import {
-  harshIntensity,
-  isWeekend,
-  localDate,
+  DAY_MS,
+  isWithin,
   MINUTE_MS,
-  MPS2_PER_G,
-  KMH_PER_MPS,
-  safetyScore,
+  sliceStates,
   trackDistanceKm,
-  weightedEventsPer100Km,
   type DrivingEvent,
   type Period,
-  type Position,
   type Samples,
   type ScoreDetails,
   type TrackPoint,
   type Traffic,
 } from '@fleet/domain';
-import polyline from '@mapbox/polyline';
-import type { SpeedLimit } from './context/speedLimit.ts';
+import { roadConditions } from './context/roadConditions.ts';
+import type { PointOnRoad, SpeedLimit } from './context/speedLimit.ts';
+import { timeOfTrip, type TimeOfTrip } from './context/timeOfTrip.ts';
+import { harshEvents } from './events/harshEvents.ts';
+import { phoneEvents } from './events/phoneEvents.ts';
+import { speedingEvents } from './events/speedingEvents.ts';
+import { vehicleForces } from './forces/vehicleForces.ts';
+import { placeEvent } from './route/placeEvent.ts';
+import { encodeRoute, simplifyRoute } from './route/route.ts';
+import { rateDistraction } from './scores/rateDistraction.ts';
+import { rateSafety } from './scores/rateSafety.ts';
 
 /** Stored with each trip. Raise it with any change that can alter a result. */
 export const ANALYSIS_VERSION = 1;
 
+/** Time and memory follow the period, whatever the samples hold, so the period is bounded. */
+export const LONGEST_ANALYSIS_MS = DAY_MS;
+
 export interface TripInput {
   samples: Samples;
+  /** `cleanTrack` of the samples' fixes. */
   track: TrackPoint[];
   /** One for each point of the track. */
   speedLimits: (SpeedLimit | null)[];
+  /** Samples outside it are ignored. */
   period: Period;
   timeZone: string;
 }
 
-export interface TripAnalysis {
+export interface TripAnalysis extends TimeOfTrip {
   distanceKm: number;
   durationMin: number;
   routePolyline: string;
+  /** In time order. */
   events: Omit<DrivingEvent, 'id'>[];
   safetyScore: number | null;
   distractionScore: number | null;
   details: ScoreDetails;
-  isNight: boolean;
-  isWeekend: boolean;
   traffic: Traffic;
-  midpoint: (Position & { t: number }) | null;
 }
 
-export function analyseTrip({ track, period, timeZone }: TripInput): TripAnalysis {
+export function analyseTrip(input: TripInput): TripAnalysis {
+  const { samples, period, timeZone } = input;
+  const durationMin = checkedDurationMin(period);
+  const road = roadDuringPeriod(input);
+  const track = road.map(({ point }) => point);
+  const screen = sliceStates(samples.screen, period);
+
   const distanceKm = trackDistanceKm(track);
-  const forces = track.map((point, index) =>
-    index === 0
-      ? 0
-      : ((track[index - 1].speedMps - point.speedMps) * 1000) /
-        (point.t - track[index - 1].t) /
-        MPS2_PER_G,
-  );
-  const events = track.flatMap((point, index): TripAnalysis['events'] => {
-    if (forces[index] < 0.3 || forces[index - 1] >= 0.3) return [];
-    const peakG = Math.max(...forces.slice(index, index + 3));
-    const intensity = harshIntensity('harsh_brake', peakG);
-    return [
-      {
-        type: 'harsh_brake',
-        at: new Date(point.t).toISOString(),
-        lat: point.lat,
-        lon: point.lon,
-        speedKmh: point.speedMps * KMH_PER_MPS,
-        intensity,
-        durationSec: null,
-        peakG,
-        limitKmh: null,
-        cost: weightedEventsPer100Km([{ intensity }], distanceKm),
-      },
-    ];
-  });
-  const score = distanceKm > 0 ? safetyScore(events, distanceKm) : null;
-  const middle = track.at(track.length / 2);
+  const route = simplifyRoute(track);
+  const { knownLimitShare, traffic } = roadConditions(road);
+  const forces = vehicleForces(samples.accel, track, period);
+
+  const drivingFaults = [...harshEvents(forces, period), ...speedingEvents(road)];
+  const safety = rateSafety(drivingFaults, { distanceKm, forces, knownLimitShare });
+  const phoneFaults = phoneEvents(screen, track, period);
+  const distraction = rateDistraction(phoneFaults, { durationMin, screen, track });
+
   return {
+    ...timeOfTrip(track, period, timeZone),
     distanceKm,
-    durationMin: (period.endAt - period.startAt) / MINUTE_MS,
-    routePolyline: polyline.encode(track.map(({ lat, lon }) => [lat, lon])),
-    events,
-    safetyScore: score,
-    distractionScore: null,
+    durationMin,
+    traffic,
+    routePolyline: encodeRoute(route),
+    events: [...safety.events, ...distraction.events]
+      .sort((first, second) => first.t - second.t)
+      .map((event) => placeEvent(event, track, route)),
+    safetyScore: safety.score,
+    distractionScore: distraction.score,
     details: {
-      subScores: {
-        harsh_brake: score,
-        harsh_accel: null,
-        harsh_turn: null,
-        speeding: null,
-        phone_handling: null,
-        call: null,
-      },
-      weightedEventsPer100Km: distanceKm > 0 ? weightedEventsPer100Km(events, distanceKm) : null,
-      phoneUseMin: null,
-      unlocks: null,
-      measuredShare: score === null ? 0 : 1,
-      knownLimitShare: 0,
+      subScores: { ...safety.subScores, ...distraction.subScores },
+      weightedEventsPer100Km: safety.weightedEventsPer100Km,
+      phoneUseMin: distraction.use?.phoneUseMin ?? null,
+      unlocks: distraction.use?.unlocks ?? null,
+      measuredShare: safety.measuredShare,
+      knownLimitShare,
     },
-    isNight: false,
-    isWeekend: isWeekend(localDate((period.startAt + period.endAt) / 2, timeZone)),
-    traffic: 'unknown',
-    midpoint: middle ? { t: middle.t, lat: middle.lat, lon: middle.lon } : null,
   };
+}
+
+function checkedDurationMin({ startAt, endAt }: Period): number {
+  const durationMs = endAt - startAt;
+  if (durationMs >= 0 && durationMs <= LONGEST_ANALYSIS_MS) return durationMs / MINUTE_MS;
+  throw new RangeError('A trip must end after its start, by 24 hours at most');
+}
+
+function roadDuringPeriod({ track, speedLimits, period }: TripInput): PointOnRoad[] {
+  return track
+    .map((point, index) => ({ point, limit: speedLimits[index] ?? null }))
+    .filter(({ point }) => isWithin(period, point.t));
 }

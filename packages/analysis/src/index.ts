@@ -1,2 +1,5 @@
 export * from './analyseTrip.ts';
 export type { SpeedLimit } from './context/speedLimit.ts';
+export type { Forces } from './forces/forces.ts';
+export { vehicleForces } from './forces/vehicleForces.ts';
+export { isKnown, spansWhere, timeOfStep, type Signal } from './signals/signal.ts';

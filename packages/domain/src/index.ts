@@ -18,6 +18,7 @@ export * from './people/chosenName.ts';
 export * from './people/profile.ts';
 export * from './recording/tripsInRecording.ts';
 export * from './samples/joinSamples.ts';
+export * from './samples/pickRows.ts';
 export * from './samples/samples.ts';
 export * from './samples/sliceSamples.ts';
 export * from './scores/distractionScore.ts';

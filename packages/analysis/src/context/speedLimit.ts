@@ -1,3 +1,5 @@
+import type { TrackPoint } from '@fleet/domain';
+
 export interface SpeedLimit {
   /** `Infinity` on a road that has no limit. */
   kmh: number;
@@ -6,4 +8,9 @@ export interface SpeedLimit {
    * speeding event, but says nothing about traffic and does not count as a known limit.
    */
   source: 'road' | 'country';
+}
+
+export interface PointOnRoad {
+  point: TrackPoint;
+  limit: SpeedLimit | null;
 }

@@ -1,31 +1,26 @@
-import type { AccelSeries, Samples } from './samples.ts';
+import { pickRows } from './pickRows.ts';
+import { byTime, type AccelSeries, type Samples } from './samples.ts';
 
 /** Joins a trip's chunks in time order: a reading that arrived late sits in a later chunk. */
 export function joinSamples(parts: Samples[]): Samples {
   return {
-    gps: parts.flatMap((part) => part.gps).sort(byTime),
+    gps: concat(parts.map((part) => part.gps)).sort(byTime),
     accel: joinAccel(parts.map((part) => part.accel)),
-    screen: parts.flatMap((part) => part.screen).sort(byTime),
-    activity: parts.flatMap((part) => part.activity).sort(byTime),
+    screen: concat(parts.map((part) => part.screen)).sort(byTime),
+    activity: concat(parts.map((part) => part.activity)).sort(byTime),
   };
-}
-
-function byTime(first: { t: number }, second: { t: number }): number {
-  return first.t - second.t;
 }
 
 function joinAccel(parts: AccelSeries[]): AccelSeries {
-  const joined = (name: keyof AccelSeries): number[] =>
-    Array<number>().concat(...parts.map((part) => part[name]));
-  const times = joined('t');
-  const order = times
-    .map((_t, index) => index)
-    .sort((first, second) => times[first] - times[second]);
-  const inOrder = (column: number[]): number[] => order.map((index) => column[index]);
-  return {
-    t: inOrder(times),
-    x: inOrder(joined('x')),
-    y: inOrder(joined('y')),
-    z: inOrder(joined('z')),
-  };
+  const column = (name: keyof AccelSeries): number[] => concat(parts.map((part) => part[name]));
+  const times = column('t');
+  const joined = { t: times, x: column('x'), y: column('y'), z: column('z') };
+  if (times.every((t, row) => row === 0 || t >= times[row - 1])) return joined;
+  const rows = [...times.keys()].sort((first, second) => times[first] - times[second]);
+  return pickRows(joined, rows);
+}
+
+/** Many times faster than `flat` on long lists. */
+function concat<Item>(lists: Item[][]): Item[] {
+  return Array<Item>().concat(...lists);
 }

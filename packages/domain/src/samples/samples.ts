@@ -61,3 +61,11 @@ export interface Period {
 export function emptySamples(): Samples {
   return { gps: [], accel: { t: [], x: [], y: [], z: [] }, screen: [], activity: [] };
 }
+
+export function isWithin({ startAt, endAt }: Period, t: number): boolean {
+  return t >= startAt && t < endAt;
+}
+
+export function byTime(first: { t: number }, second: { t: number }): number {
+  return first.t - second.t;
+}

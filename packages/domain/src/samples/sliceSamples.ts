@@ -1,4 +1,5 @@
-import type { AccelSeries, Period, Samples } from './samples.ts';
+import { pickRows } from './pickRows.ts';
+import { byTime, isWithin, type AccelSeries, type Period, type Samples } from './samples.ts';
 
 /** The samples of a period. The screen state and activity in force at its start are carried in. */
 export function sliceSamples(samples: Samples, period: Period): Samples {
@@ -10,17 +11,18 @@ export function sliceSamples(samples: Samples, period: Period): Samples {
   };
 }
 
-function isWithin({ startAt, endAt }: Period, t: number): boolean {
-  return t >= startAt && t < endAt;
+function sliceAccel(accel: AccelSeries, period: Period): AccelSeries {
+  const rows: number[] = [];
+  for (let row = 0; row < accel.t.length; row++) {
+    if (isWithin(period, accel.t[row])) rows.push(row);
+  }
+  return rows.length === accel.t.length ? accel : pickRows(accel, rows);
 }
 
-function sliceAccel({ t, x, y, z }: AccelSeries, period: Period): AccelSeries {
-  const isKept = (_value: number, index: number): boolean => isWithin(period, t[index]);
-  return { t: t.filter(isKept), x: x.filter(isKept), y: y.filter(isKept), z: z.filter(isKept) };
-}
-
-function sliceStates<State extends { t: number }>(states: State[], period: Period): State[] {
-  const opening = states.filter((state) => state.t <= period.startAt).at(-1);
-  const changes = states.filter((state) => state.t > period.startAt && state.t < period.endAt);
+/** The state in force at the period's start, then its changes, in time order. */
+export function sliceStates<State extends { t: number }>(states: State[], period: Period): State[] {
+  const inOrder = states.filter((state) => state.t < period.endAt).sort(byTime);
+  const opening = inOrder.filter((state) => state.t <= period.startAt).at(-1);
+  const changes = inOrder.filter((state) => state.t > period.startAt);
   return opening ? [{ ...opening, t: period.startAt }, ...changes] : changes;
 }

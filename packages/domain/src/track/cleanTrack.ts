@@ -1,4 +1,4 @@
-import type { GpsFix } from '../samples/samples.ts';
+import { byTime, type GpsFix } from '../samples/samples.ts';
 import { dropStrays } from './dropStrays.ts';
 import { fillSpeeds } from './fillSpeeds.ts';
 import { TOP_SPEED_MPS, type TrackPoint } from './trackPoint.ts';
@@ -11,7 +11,7 @@ export function cleanTrack(fixes: GpsFix[]): TrackPoint[] {
   const inOrder = fixes
     .filter(hasUsablePosition)
     .map(forgetImpossibleValues)
-    .sort((first, second) => first.t - second.t)
+    .sort(byTime)
     .filter((fix, index, sorted) => index === 0 || fix.t > sorted[index - 1].t);
   return fillSpeeds(dropStrays(inOrder));
 }

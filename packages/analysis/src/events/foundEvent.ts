@@ -1,0 +1,16 @@
+import type { DrivingEvent } from '@fleet/domain';
+
+/** What an event rule finds. Its place and its cost are added afterwards. */
+export interface FoundEvent extends Pick<DrivingEvent, 'type' | 'intensity'> {
+  /** When it began, in Unix milliseconds. */
+  t: number;
+  durationSec: number;
+  peakG?: number;
+  limitKmh?: number;
+  /** Shown in place of the speed at the event's start. */
+  peakKmh?: number;
+}
+
+export interface CostedEvent extends FoundEvent {
+  cost: number;
+}

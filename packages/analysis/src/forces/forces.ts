@@ -1,0 +1,11 @@
+import type { Signal } from '../signals/signal.ts';
+
+/** The vehicle's own acceleration in g, as a mean over one second. */
+export interface Forces<Value = Signal> {
+  /** Positive when speeding up. */
+  along: Value;
+  /** Positive when turning right. */
+  across: Value;
+}
+
+export const FORCE_MEAN_SEC = 1;

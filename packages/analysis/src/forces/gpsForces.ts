@@ -1,0 +1,76 @@
+import {
+  degreesBetween,
+  metresBetween,
+  MPS2_PER_G,
+  RADIANS_PER_DEGREE,
+  SECOND_MS,
+  type Period,
+  type TrackPoint,
+} from '@fleet/domain';
+import {
+  movingMean,
+  stepAt,
+  stepCount,
+  STEPS_PER_SECOND,
+  unknownSignal,
+  type Signal,
+  type Span,
+} from '../signals/signal.ts';
+import { FORCE_MEAN_SEC, type Forces } from './forces.ts';
+
+/** One missed fix can be bridged. A longer gap could hide a whole manoeuvre. */
+const LONGEST_INTERVAL_SEC = 2.5;
+/** At a walking pace a heading is noise, and nothing is harsh. */
+const WALKING_MPS = 1.5;
+/** A receiver smooths its speed and heading, which flattens short peaks by about this much. */
+const RECEIVER_BLUR = { seconds: 1.5, share: 0.3 };
+
+/** The forces that follow from the change of speed and heading between fixes. */
+export function gpsForces(track: TrackPoint[], period: Period): Forces {
+  const along = unknownSignal(stepCount(period));
+  const across = unknownSignal(stepCount(period));
+  const gaps: Span[] = [];
+  for (let index = 1; index < track.length; index++) {
+    const from = track[index - 1];
+    const to = track[index];
+    const start = stepAt(period, from.t);
+    const end = stepAt(period, to.t);
+    const seconds = (to.t - from.t) / SECOND_MS;
+    if (seconds <= LONGEST_INTERVAL_SEC) {
+      along.fill((to.speedMps - from.speedMps) / seconds / MPS2_PER_G, start, end);
+      across.fill(sidewaysChangeMps(from, to) / seconds / MPS2_PER_G, start, end);
+    } else if (metresBetween(from, to) / seconds < WALKING_MPS) {
+      // Some phones send no fixes while they stand.
+      along.fill(0, start, end);
+      across.fill(0, start, end);
+    } else {
+      gaps.push({ start, end });
+    }
+  }
+  const finish = (force: Signal): Signal =>
+    restorePeaks(movingMean(forgetBeside(gaps, force), FORCE_MEAN_SEC));
+  return { along: finish(along), across: finish(across) };
+}
+
+function sidewaysChangeMps(from: TrackPoint, to: TrackPoint): number {
+  if (Math.min(from.speedMps, to.speedMps) < WALKING_MPS) return 0;
+  if (from.headingDeg === null || to.headingDeg === null) return NaN;
+  const turnRadians = degreesBetween(from.headingDeg, to.headingDeg) * RADIANS_PER_DEGREE;
+  return (turnRadians * (from.speedMps + to.speedMps)) / 2;
+}
+
+/** A receiver is at its worst in the second in which it loses the sky, or finds it again. */
+function forgetBeside(gaps: Span[], force: Signal): Signal {
+  for (const { start, end } of gaps) {
+    force.fill(NaN, Math.max(0, start - STEPS_PER_SECOND), end + STEPS_PER_SECOND);
+  }
+  return force;
+}
+
+function restorePeaks(force: Signal): Signal {
+  const blurred = movingMean(force, RECEIVER_BLUR.seconds);
+  for (let step = 0; step < force.length; step++) {
+    force[step] += RECEIVER_BLUR.share * (force[step] - blurred[step]);
+  }
+  return force;
+}

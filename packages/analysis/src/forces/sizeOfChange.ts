@@ -1,0 +1,21 @@
+import { STEPS_PER_SECOND, unknownSignal, type Signal } from '../signals/signal.ts';
+
+/** A change runs from this many steps before a moment to as many after it. */
+export const CHANGE_REACH = STEPS_PER_SECOND;
+
+/**
+ * How much a force changes around each step, in whatever direction. It is the same at any angle
+ * of the phone, so the two sensors can be compared before that angle is known.
+ */
+export function sizeOfChange(axes: Signal[]): Signal {
+  const sizes = unknownSignal(axes[0].length);
+  for (let step = CHANGE_REACH; step < sizes.length - CHANGE_REACH; step++) {
+    let squares = 0;
+    for (let axis = 0; axis < axes.length; axis++) {
+      const change = axes[axis][step + CHANGE_REACH] - axes[axis][step - CHANGE_REACH];
+      squares += change * change;
+    }
+    sizes[step] = Math.sqrt(squares);
+  }
+  return sizes;
+}

@@ -1,0 +1,39 @@
+import type { AccelSeries, Period, TrackPoint } from '@fleet/domain';
+import { shiftEarlier, stepAt, type Span } from '../signals/signal.ts';
+import { combineSensors } from './combineSensors.ts';
+import type { Forces } from './forces.ts';
+import { gpsDelaySteps } from './gpsDelay.ts';
+import { gpsForces } from './gpsForces.ts';
+import { phoneForces } from './phoneForces.ts';
+import { phoneReadings } from './phoneReadings.ts';
+import { restingSpans } from './restingSpans.ts';
+import { sizeOfChange } from './sizeOfChange.ts';
+
+/**
+ * The vehicle's own acceleration. The accelerometer is quick, but also feels hills, potholes and
+ * hands. GPS feels none of these, but is slow, late and sometimes absent. Each checks the other.
+ */
+export function vehicleForces(accel: AccelSeries, track: TrackPoint[], period: Period): Forces {
+  const measuredTrack = track.filter((point) => point.isSpeedMeasured);
+  const lateGps = gpsForces(measuredTrack, period);
+  const readings = phoneReadings(accel, period, onTheRoad(track, period));
+
+  const phoneChange = sizeOfChange([readings.smooth.x, readings.smooth.y, readings.smooth.z]);
+  const lateGpsChange = sizeOfChange([lateGps.along, lateGps.across]);
+  const delay = gpsDelaySteps(phoneChange, lateGpsChange);
+  const gps = {
+    along: shiftEarlier(lateGps.along, delay),
+    across: shiftEarlier(lateGps.across, delay),
+  };
+
+  const resting = restingSpans(readings.smooth, phoneChange, shiftEarlier(lateGpsChange, delay));
+  // Bare positions are too rough to judge a driver by, but they do show which way is forward.
+  const guide = measuredTrack.length < track.length / 2 ? gpsForces(track, period) : gps;
+  return combineSensors(phoneForces(readings, resting, guide), gps);
+}
+
+/** Before the first fix and after the last, nothing shows that the phone was in a vehicle. */
+function onTheRoad(track: TrackPoint[], period: Period): Span {
+  if (track.length === 0) return { start: 0, end: 0 };
+  return { start: stepAt(period, track[0].t), end: stepAt(period, track[track.length - 1].t) };
+}

@@ -1,0 +1,54 @@
+import { unknownSignal, type Signal } from './signal.ts';
+
+/** A direction or a reading on the phone's three axes. */
+export interface Vector<Value = number> {
+  x: Value;
+  y: Value;
+  z: Value;
+}
+
+export function eachAxis<Value>(valueOn: (axis: keyof Vector) => Value): Vector<Value> {
+  return { x: valueOn('x'), y: valueOn('y'), z: valueOn('z') };
+}
+
+export function unknownVectors(length: number): Vector<Signal> {
+  return eachAxis(() => unknownSignal(length));
+}
+
+export function vectorAt({ x, y, z }: Vector<Signal>, step: number): Vector {
+  return { x: x[step], y: y[step], z: z[step] };
+}
+
+export function plus(first: Vector, second: Vector): Vector {
+  return { x: first.x + second.x, y: first.y + second.y, z: first.z + second.z };
+}
+
+export function minus(first: Vector, second: Vector): Vector {
+  return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
+}
+
+export function times({ x, y, z }: Vector, factor: number): Vector {
+  return { x: x * factor, y: y * factor, z: z * factor };
+}
+
+/** How far the first reaches along the second, when the second has a length of one. */
+export function dot(first: Vector, second: Vector): number {
+  return first.x * second.x + first.y * second.y + first.z * second.z;
+}
+
+/** At right angles to both: forward × up is right, and up × right is forward. */
+export function cross(first: Vector, second: Vector): Vector {
+  return {
+    x: first.y * second.z - first.z * second.y,
+    y: first.z * second.x - first.x * second.z,
+    z: first.x * second.y - first.y * second.x,
+  };
+}
+
+export function lengthOf(vector: Vector): number {
+  return Math.sqrt(dot(vector, vector));
+}
+
+export function directionOf(vector: Vector): Vector {
+  return times(vector, 1 / lengthOf(vector));
+}
