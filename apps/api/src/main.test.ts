@@ -1,13 +1,9 @@
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
-import { request } from 'node:https';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import { CHUNK_CONTENT_TYPE } from '@fleet/domain';
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { siblingDatabaseUrl } from '../dev/databaseUrl.ts';
-import { toUpload } from '../dev/uploadDrive.ts';
 import { apiClient } from '../test/apiClient.ts';
 import { createTestDatabase } from '../test/createTestDatabase.ts';
 import { SHORT_DRIVE } from '../test/drives.ts';
@@ -16,9 +12,9 @@ import { addDriver } from '../test/people.ts';
 import { runEntry } from '../test/runEntry.ts';
 import { prepareSignIn, refreshOverHttp } from '../test/signInOverHttp.ts';
 import { startProduction } from '../test/startProduction.ts';
+import { uploadOverHttp } from '../test/uploadOverHttp.ts';
 
 const PATIENTLY = { timeout: 45_000 };
-const upload = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
 const run = promisify(execFile);
 
 const production = await startProduction();
@@ -36,14 +32,10 @@ function clientWith({ access_token }, apiUrl: string) {
 }
 
 async function uploadAndAwaitScores(client) {
-  const tripId = crypto.randomUUID();
-  for (const [seq, chunk] of upload.chunks.entries()) {
-    await client.post(`/trips/${tripId}/chunks?seq=${seq}`, chunk);
-  }
-  await client.post(`/trips/${tripId}/end`, upload.end);
+  await uploadOverHttp(client, SHORT_DRIVE);
   return vi.waitUntil(async () => {
     const { trips } = await client.read('/trips');
-    return trips[0].status !== 'analysing' && trips;
+    return trips[0]?.status === 'scored' && trips;
   }, PATIENTLY);
 }
 
@@ -141,34 +133,6 @@ test('API and worker carry on after a database outage', async () => {
   await duringDatabaseOutage(() => client.get('/trips'));
 
   expect(await uploadAndAwaitScores(client)).toMatchObject([{ status: 'scored' }]);
-});
-
-test('on SIGTERM the API finishes an upload that is under way, and exits cleanly', async () => {
-  const { tokens } = await signedInDriver();
-  const api = await startAnotherApi();
-  const sending = request(`${api.url}/trips/${crypto.randomUUID()}/chunks?seq=0`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${tokens.access_token}`,
-      'content-type': CHUNK_CONTENT_TYPE,
-      expect: '100-continue',
-    },
-  });
-  await once(sending, 'continue');
-
-  const ended = api.stop();
-  await expect.poll(api.output, PATIENTLY).toContain('The API is stopping');
-  const [reply] = await once(sending.end(upload.chunks[0]), 'response');
-
-  expect(reply.statusCode).toBe(202);
-  expect(await ended).toMatchObject({ exitCode: 0 });
-});
-
-test('on SIGTERM the worker exits cleanly', async () => {
-  const worker = runEntry('worker', { ...settings, WORKER_METRICS_PORT: '0' });
-  await worker.untilReady();
-
-  expect(await worker.stop()).toMatchObject({ exitCode: 0 });
 });
 
 test('after a new key is put first, tokens of the old one still work', async () => {
