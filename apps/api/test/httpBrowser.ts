@@ -11,7 +11,7 @@ export interface Page {
 export function httpBrowser(headers: Record<string, string> = {}) {
   const cookies = new CookieJar();
 
-  async function open(address: URL | string, init: RequestInit = {}): Promise<Page> {
+  async function request(address: URL | string, init: RequestInit = {}): Promise<Page> {
     const url = new URL(address);
     const reply = await fetch(url, {
       ...init,
@@ -19,17 +19,20 @@ export function httpBrowser(headers: Record<string, string> = {}) {
       headers: { ...headers, accept: 'text/html', cookie: await cookies.getCookieString(url.href) },
     });
     for (const cookie of reply.headers.getSetCookie()) await cookies.setCookie(cookie, url.href);
-    const page = { url, status: reply.status, headers: reply.headers, html: await reply.text() };
+    return { url, status: reply.status, headers: reply.headers, html: await reply.text() };
+  }
 
-    const location = reply.headers.get('location');
+  async function open(address: URL | string, init: RequestInit = {}): Promise<Page> {
+    const page = await request(address, init);
+    const location = page.headers.get('location');
     if (!location) return page;
-    const target = new URL(location, url);
-    return target.origin === url.origin ? open(target) : { ...page, url: target };
+    const target = new URL(location, page.url);
+    return target.origin === page.url.origin ? open(target) : { ...page, url: target };
   }
 
   function submit(address: URL | string, fields: Record<string, string>) {
     return open(address, { method: 'POST', body: new URLSearchParams(fields) });
   }
 
-  return { open, submit };
+  return { request, open, submit };
 }

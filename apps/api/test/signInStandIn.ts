@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@fleet/domain';
 import { SignJWT } from 'jose';
 import { type Account, tokenClaims } from '../src/auth/accounts.ts';
-import { ACCESS_TOKEN_TYPE, API_AUDIENCE } from '../src/auth/requireAccessToken.ts';
+import { ACCESS_TOKEN_TYPE, API_AUDIENCE } from '../src/auth/accessTokens.ts';
 import {
   generateSigningKeyText,
   parseSigningKey,

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@fleet/domain';
 import * as fc from 'fast-check';
 import Fastify from 'fastify';
 import { decodeJwt, UnsecuredJWT } from 'jose';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabase } from '../../test/createTestDatabase.ts';
 import { addCompany, addDriver, addManager } from '../../test/people.ts';
 import { aSigningKey, issueAccessToken } from '../../test/signInStandIn.ts';
@@ -46,6 +46,16 @@ test('an expired token is refused', async () => {
   const token = await issueAccessToken({ ...services, now }, await addDriver(db));
 
   expect(await callWith(token)).toMatchObject({ status: 401, code: 'unauthorized' });
+});
+
+test('a token that was accepted earlier is refused once it has expired', async () => {
+  const token = await issueAccessToken(services, await addDriver(db));
+  await callWith(token);
+
+  vi.setSystemTime(Date.now() + HOUR_MS);
+  onTestFinished(() => vi.useRealTimers());
+
+  expect(await callWith(token)).toMatchObject({ status: 401 });
 });
 
 test('a token that names our key but was signed with another is refused', async () => {
@@ -97,6 +107,7 @@ test('junk in the shape of a token is a 401', async () => {
 test('a change of role takes effect on the next call', async () => {
   const manager = await addManager(db);
   const token = await issueAccessToken(services, manager);
+  await callWith(token);
 
   await db.updateTable('users').set({ role: 'driver' }).where('id', '=', manager.id).execute();
 

@@ -1,10 +1,9 @@
-import { type AccountRefusal, tokenClaimsSchema } from '@fleet/domain';
+import type { AccountRefusal } from '@fleet/domain';
 import type { FastifyInstance } from 'fastify';
-import { errors, type JWTHeaderParameters, jwtVerify, type KeyObject } from 'jose';
 import { ApiError } from '../http/ApiError.ts';
 import type { Services } from '../services.ts';
+import { accessTokenReader } from './accessTokens.ts';
 import { type Account, checkAccountById } from './accounts.ts';
-import { SIGNING_ALGORITHM, type SigningKeys } from './signingKeys.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -12,10 +11,6 @@ declare module 'fastify' {
     user: Account;
   }
 }
-
-/** An ID token is signed with the same key, but has another type and audience. */
-export const ACCESS_TOKEN_TYPE = 'at+jwt';
-export const API_AUDIENCE = 'urn:fleet-driving-analysis:api';
 
 const REFUSAL_MESSAGES: Record<AccountRefusal, string> = {
   company_suspended: 'Your company’s access is suspended',
@@ -25,9 +20,11 @@ const REFUSAL_MESSAGES: Record<AccountRefusal, string> = {
 
 /** Lets only active users of active companies reach the routes of `app`. */
 export function requireAccessToken(app: FastifyInstance, services: Services): void {
+  const userIdOf = accessTokenReader(services);
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
-    const userId = await verifiedUserId(services, request.headers.authorization);
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    const userId = token && (await userIdOf(token));
     if (!userId) {
       reply.header('www-authenticate', 'Bearer');
       throw new ApiError('unauthorized', 'The access token is missing, expired or not valid');
@@ -36,32 +33,4 @@ export function requireAccessToken(app: FastifyInstance, services: Services): vo
     if ('refusal' in check) throw new ApiError(check.refusal, REFUSAL_MESSAGES[check.refusal]);
     request.user = check.account;
   });
-}
-
-async function verifiedUserId(
-  { signingKeys, publicUrl, now }: Services,
-  authorization: string | undefined,
-): Promise<string | undefined> {
-  const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  if (!token) return undefined;
-  try {
-    const { payload } = await jwtVerify(token, (header) => publicKeyFor(signingKeys, header), {
-      algorithms: [SIGNING_ALGORITHM],
-      typ: ACCESS_TOKEN_TYPE,
-      issuer: publicUrl,
-      audience: API_AUDIENCE,
-      requiredClaims: ['exp'],
-      currentDate: now(),
-    });
-    return tokenClaimsSchema.parse(payload).sub;
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
-    throw error;
-  }
-}
-
-function publicKeyFor(signingKeys: SigningKeys, header: JWTHeaderParameters): KeyObject {
-  const key = signingKeys.find(({ id }) => id === header.kid);
-  if (!key) throw new errors.JWKSNoMatchingKey();
-  return key.publicKey;
 }

@@ -2,7 +2,7 @@ import { ACCESS_RESERVED } from '@fleet/domain';
 import * as fc from 'fast-check';
 import { decodeJwt } from 'jose';
 import { randomPKCECodeVerifier } from 'openid-client';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../test/createTestDatabase.ts';
 import { httpBrowser } from '../../test/httpBrowser.ts';
 import { addCompany, addDriver, addManager } from '../../test/people.ts';
@@ -100,6 +100,28 @@ test('an attempt cannot be continued in another browser', async () => {
   const page = await httpBrowser().submit(firstPage.url, { email: 'dana@acme.example' });
 
   expect(page.html).toContain('start again from the app');
+});
+
+test('a second tap on “Sign in” works when the answer to the first was lost', async () => {
+  const [browser, { email }] = [httpBrowser(), await addDriver(db)];
+  const attempt = await beginSignIn(api.url, browser);
+  const codePage = await attempt.enterAddress(email);
+  const code = api.mailbox.latestCode(email);
+  await browser.request(codePage.url, { method: 'POST', body: new URLSearchParams({ code }) });
+
+  const tokens = await attempt.exchange(await attempt.enterCode(code));
+
+  expect(decodeJwt(tokens.id_token)).toMatchObject({ email });
+});
+
+test('a network that has opened a thousand attempts is asked to wait', async () => {
+  await beginSignIn(api.url);
+  await db.updateTable('rateLimits').set({ hits: 1000 }).execute();
+  onTestFinished(() => db.deleteFrom('rateLimits').execute());
+
+  const { firstPage } = await beginSignIn(api.url);
+
+  expect(firstPage).toMatchObject({ status: 429, html: expect.stringContaining('Try again in') });
 });
 
 test('an authorisation code is useless without its PKCE verifier', async () => {

@@ -3,8 +3,8 @@ import Provider, { type Configuration, errors, type FindAccount } from 'oidc-pro
 import type { Db } from '../../db/database.ts';
 import { messagePage } from '../../pages/pageTemplate.ts';
 import type { Services } from '../../services.ts';
+import { API_AUDIENCE } from '../accessTokens.ts';
 import { checkAccountById, tokenClaims } from '../accounts.ts';
-import { API_AUDIENCE } from '../requireAccessToken.ts';
 import { deriveSecret, SIGNING_ALGORITHM } from '../signingKeys.ts';
 import { explainErasedAccount } from './explainErasedAccount.ts';
 import { recordStore } from './recordStore.ts';
