@@ -1,4 +1,5 @@
 import {
+  byTime,
   DAY_MS,
   isWithin,
   MINUTE_MS,
@@ -76,7 +77,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     traffic,
     routePolyline: encodeRoute(route),
     events: [...safety.events, ...distraction.events]
-      .sort((first, second) => first.t - second.t)
+      .sort(byTime)
       .map((event) => placeEvent(event, track, route)),
     safetyScore: safety.score,
     distractionScore: distraction.score,

@@ -1,5 +1,4 @@
-import { KMH_PER_MPS, metresBetween, type Traffic } from '@fleet/domain';
-import { LONGEST_BRIDGED_MS } from '../route/pointAt.ts';
+import { isGap, KMH_PER_MPS, metresBetween, type Traffic } from '@fleet/domain';
 import type { PointOnRoad } from './speedLimit.ts';
 
 const LEAST_KNOWN_SHARE = 1 / 2;
@@ -32,12 +31,12 @@ function trafficOn(road: PointOnRoad[]): Traffic {
   let slowMs = 0;
   for (let index = 1; index < road.length; index++) {
     const { point, limit } = road[index];
-    const intervalMs = Math.min(point.t - road[index - 1].point.t, LONGEST_BRIDGED_MS);
+    const previous = road[index - 1].point;
     const kmh = point.speedMps * KMH_PER_MPS;
-    if (limit?.source !== 'road' || kmh < MOVING_KMH) continue;
+    if (limit?.source !== 'road' || kmh < MOVING_KMH || isGap(previous, point)) continue;
     const freeKmh = limit.kmh === Infinity ? OPEN_ROAD_KMH : limit.kmh;
-    movingMs += intervalMs;
-    if (kmh < freeKmh * SLOW_SHARE_OF_LIMIT) slowMs += intervalMs;
+    movingMs += point.t - previous.t;
+    if (kmh < freeKmh * SLOW_SHARE_OF_LIMIT) slowMs += point.t - previous.t;
   }
   if (movingMs === 0) return 'unknown';
   return slowMs / movingMs > DENSE_SHARE_OF_TIME ? 'dense' : 'fluid';

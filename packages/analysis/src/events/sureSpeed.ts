@@ -1,5 +1,11 @@
-import { KMH_PER_MPS, metresBetween, SECOND_MS, type Period, type TrackPoint } from '@fleet/domain';
-import { LONGEST_BRIDGED_MS } from '../route/pointAt.ts';
+import {
+  isGap,
+  KMH_PER_MPS,
+  metresBetween,
+  secondsBetween,
+  type Period,
+  type TrackPoint,
+} from '@fleet/domain';
 import { stepAt, stepCount, unknownSignal, type Signal } from '../signals/signal.ts';
 
 /** A vehicle that crosses a tunnel faster than this on average can hardly have stood in it. */
@@ -17,8 +23,7 @@ export function sureSpeedKmh(track: TrackPoint[], period: Period): Signal {
 }
 
 function kmhBetween(from: TrackPoint, to: TrackPoint): number {
-  if (to.t - from.t <= LONGEST_BRIDGED_MS)
-    return Math.min(from.speedMps, to.speedMps) * KMH_PER_MPS;
-  const meanKmh = (metresBetween(from, to) / ((to.t - from.t) / SECOND_MS)) * KMH_PER_MPS;
+  if (!isGap(from, to)) return Math.min(from.speedMps, to.speedMps) * KMH_PER_MPS;
+  const meanKmh = (metresBetween(from, to) / secondsBetween(from, to)) * KMH_PER_MPS;
   return meanKmh >= SURELY_MOVING_KMH ? meanKmh : NaN;
 }

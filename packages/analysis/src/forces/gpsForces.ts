@@ -3,7 +3,7 @@ import {
   metresBetween,
   MPS2_PER_G,
   RADIANS_PER_DEGREE,
-  SECOND_MS,
+  secondsBetween,
   type Period,
   type TrackPoint,
 } from '@fleet/domain';
@@ -35,7 +35,7 @@ export function gpsForces(track: TrackPoint[], period: Period): Forces {
     const to = track[index];
     const start = stepAt(period, from.t);
     const end = stepAt(period, to.t);
-    const seconds = (to.t - from.t) / SECOND_MS;
+    const seconds = secondsBetween(from, to);
     if (seconds <= LONGEST_INTERVAL_SEC) {
       along.fill((to.speedMps - from.speedMps) / seconds / MPS2_PER_G, start, end);
       across.fill(sidewaysChangeMps(from, to) / seconds / MPS2_PER_G, start, end);

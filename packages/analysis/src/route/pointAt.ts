@@ -1,14 +1,11 @@
-import { degreesBetween, SECOND_MS, type Position, type TrackPoint } from '@fleet/domain';
-
-/** Between fixes further apart than this, as in a tunnel, place and speed are unknown. */
-export const LONGEST_BRIDGED_MS = 10 * SECOND_MS;
+import { degreesBetween, isGap, type Position, type TrackPoint } from '@fleet/domain';
 
 /** Where the vehicle was at a moment, and how fast it went. Null where GPS cannot say. */
 export function pointAt(track: TrackPoint[], t: number): (Position & { speedMps: number }) | null {
   const [from, to] = pointsAround(track, t) ?? [];
   if (!from || !to) return null;
   if (t === from.t) return from;
-  if (to.t - from.t > LONGEST_BRIDGED_MS) return null;
+  if (isGap(from, to)) return null;
 
   const share = (t - from.t) / (to.t - from.t);
   return {

@@ -1,9 +1,12 @@
-import type { AccelSeries } from '../samples/samples.ts';
+import { MPS2_PER_G, type AccelSeries } from '../samples/samples.ts';
 
 /** Events are judged on one-second means, for which ten values a second are enough. */
 export const ACCEL_STEP_MS = 100;
 
-/** One mean for each tenth of a second that has readings, stamped with its middle. */
+/** No phone's accelerometer reads further than this. */
+const SENSOR_RANGE_MPS2 = 16 * MPS2_PER_G;
+
+/** One mean for each tenth of a second that has sound readings, stamped with its middle. */
 export function accelMeans(accel: AccelSeries): AccelSeries {
   const means: AccelSeries = { t: [], x: [], y: [], z: [] };
   let index = 0;
@@ -16,11 +19,15 @@ export function accelMeans(accel: AccelSeries): AccelSeries {
       sum.z += accel.z[index];
       sum.count += 1;
       index += 1;
-    } while (Math.floor(accel.t[index] / ACCEL_STEP_MS) === step);
-    means.t.push((step + 0.5) * ACCEL_STEP_MS);
-    means.x.push(sum.x / sum.count);
-    means.y.push(sum.y / sum.count);
-    means.z.push(sum.z / sum.count);
+    } while (index < accel.t.length && Math.floor(accel.t[index] / ACCEL_STEP_MS) === step);
+
+    const largestMean = Math.max(Math.abs(sum.x), Math.abs(sum.y), Math.abs(sum.z)) / sum.count;
+    if (Number.isFinite(step) && largestMean <= SENSOR_RANGE_MPS2) {
+      means.t.push((step + 0.5) * ACCEL_STEP_MS);
+      means.x.push(sum.x / sum.count);
+      means.y.push(sum.y / sum.count);
+      means.z.push(sum.z / sum.count);
+    }
   }
   return means;
 }

@@ -1,4 +1,5 @@
 import { gzipSync, strToU8 } from 'fflate';
+import { possibleFixes } from '../samples/possibleFixes.ts';
 import { ACTIVITY_TYPES, AUDIO_ROUTES, type Samples } from '../samples/samples.ts';
 import { accelMeans } from './accelMeans.ts';
 import { CHUNK_VERSION, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
@@ -8,7 +9,9 @@ export function packChunk(samples: Samples): Uint8Array {
   return gzipSync(strToU8(JSON.stringify(encodeChunk(samples))), { mtime: 0 });
 }
 
-function encodeChunk({ gps, accel, screen, activity }: Samples): Chunk {
+function encodeChunk({ gps: fixes, accel, screen, activity }: Samples): Chunk {
+  // One impossible value must not make the server refuse the whole chunk.
+  const gps = possibleFixes(fixes);
   const means = accelMeans(accel);
   return {
     version: CHUNK_VERSION,

@@ -1,3 +1,5 @@
+import { SECOND_MS } from '../time/units.ts';
+
 /** What a phone senses during a trip. Every `t` is Unix milliseconds; `null` means unknown. */
 export interface Samples {
   gps: GpsFix[];
@@ -68,4 +70,8 @@ export function isWithin({ startAt, endAt }: Period, t: number): boolean {
 
 export function byTime(first: { t: number }, second: { t: number }): number {
   return first.t - second.t;
+}
+
+export function secondsBetween(from: { t: number }, to: { t: number }): number {
+  return (to.t - from.t) / SECOND_MS;
 }

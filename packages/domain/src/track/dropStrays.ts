@@ -1,7 +1,7 @@
-import type { GpsFix } from '../samples/samples.ts';
-import { MINUTE_MS, SECOND_MS } from '../time/units.ts';
+import { TOP_SPEED_MPS } from '../samples/possibleFixes.ts';
+import { secondsBetween, type GpsFix } from '../samples/samples.ts';
+import { MINUTE_MS } from '../time/units.ts';
 import { offsetMetres, RADIANS_PER_DEGREE } from './position.ts';
-import { TOP_SPEED_MPS } from './trackPoint.ts';
 
 /** How far a good fix can lie from where the one before it points. */
 const POSITION_SLACK_M = 25;
@@ -46,7 +46,7 @@ function continues(run: GpsFix[], fix: GpsFix): boolean {
   const last = run[run.length - 1];
   if (fix.t - last.t > LONGEST_SILENCE_MS) return false;
 
-  const seconds = (fix.t - last.t) / SECOND_MS;
+  const seconds = secondsBetween(last, fix);
   const { east, north } = offsetMetres(last, fix);
   if (Math.hypot(east, north) > POSITION_SLACK_M + TOP_SPEED_MPS * seconds) return false;
 

@@ -1,7 +1,8 @@
-import type { GpsFix } from '../samples/samples.ts';
+import { TOP_SPEED_MPS } from '../samples/possibleFixes.ts';
+import { secondsBetween, type GpsFix } from '../samples/samples.ts';
 import { SECOND_MS } from '../time/units.ts';
 import { metresBetween, offsetMetres, RADIANS_PER_DEGREE } from './position.ts';
-import { TOP_SPEED_MPS, USUAL_ACCURACY_M, type TrackPoint } from './trackPoint.ts';
+import { USUAL_ACCURACY_M, type TrackPoint } from './trackPoint.ts';
 
 /** Two fixes to each side at one a second: enough for a slow vehicle to outrun their error. */
 const REACH_MS = 1.5 * SECOND_MS;
@@ -48,7 +49,7 @@ function hasMoved(from: GpsFix, to: GpsFix): boolean {
 }
 
 function velocityBetween(from: GpsFix, to: GpsFix): Pick<TrackPoint, 'speedMps' | 'headingDeg'> {
-  const speedMps = metresBetween(from, to) / ((to.t - from.t) / SECOND_MS);
+  const speedMps = metresBetween(from, to) / secondsBetween(from, to);
   if (!hasMoved(from, to) || speedMps > TOP_SPEED_MPS) return { speedMps: 0, headingDeg: null };
   const { east, north } = offsetMetres(from, to);
   return { speedMps, headingDeg: (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360 };

@@ -1,20 +1,32 @@
-import { SECOND_MS } from '../time/units.ts';
+import { TOP_SPEED_MPS } from '../samples/possibleFixes.ts';
+import { secondsBetween } from '../samples/samples.ts';
 import { metresBetween } from './position.ts';
-import { TOP_SPEED_MPS, USUAL_ACCURACY_M, type TrackPoint } from './trackPoint.ts';
+import { isGap, USUAL_ACCURACY_M, type TrackPoint } from './trackPoint.ts';
 
-/** A stretch with no fixes, such as a tunnel, counts as the straight line across it. */
+/** A road between two places is seldom more than this much longer than the straight line. */
+const LONGEST_DETOUR = 1.25;
+
+/** Includes the stretches with no fixes, such as tunnels. */
 export function trackDistanceKm(track: TrackPoint[]): number {
   let totalM = 0;
   let lastCounted = track[0];
-  for (const point of track) {
-    const stepM = metresBetween(lastCounted, point);
+  for (let index = 1; index < track.length; index++) {
+    const point = track[index];
+    const straightM = metresBetween(lastCounted, point);
     // The position of a standing vehicle wanders, which would add up over a long wait.
-    const isWander = stepM < 2 * (point.accuracyM ?? USUAL_ACCURACY_M);
-    if (isWander && point !== track[track.length - 1]) continue;
+    const isWander = straightM < 2 * (point.accuracyM ?? USUAL_ACCURACY_M);
+    if (isWander && index < track.length - 1) continue;
 
-    const isDrivable = stepM <= (TOP_SPEED_MPS * (point.t - lastCounted.t)) / SECOND_MS;
-    if (isDrivable) totalM += stepM;
+    const isDrivable = straightM <= TOP_SPEED_MPS * secondsBetween(lastCounted, point);
+    if (isDrivable) totalM += metresByRoad(straightM, track[index - 1], point);
     lastCounted = point;
   }
   return totalM / 1000;
+}
+
+/** The bends in a gap are unseen, so the speeds at its two ends suggest its length. */
+function metresByRoad(straightM: number, from: TrackPoint, to: TrackPoint): number {
+  if (!isGap(from, to)) return straightM;
+  const bySpeedM = ((from.speedMps + to.speedMps) / 2) * secondsBetween(from, to);
+  return Math.max(straightM, Math.min(bySpeedM, straightM * LONGEST_DETOUR));
 }

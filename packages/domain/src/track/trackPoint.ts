@@ -1,3 +1,4 @@
+import { secondsBetween } from '../samples/samples.ts';
 import type { Position } from './position.ts';
 
 /** A GPS fix that has passed `cleanTrack`. A track holds them in time order, no two at one time. */
@@ -10,8 +11,12 @@ export interface TrackPoint extends Position {
   accuracyM: number | null;
 }
 
-/** 360 km/h: above any road vehicle, and a high-speed train. */
-export const TOP_SPEED_MPS = 100;
-
 /** For a fix that does not state its accuracy: what a phone reaches under an open sky. */
 export const USUAL_ACCURACY_M = 5;
+
+const LONGEST_BRIDGED_SEC = 10;
+
+/** Whether place and speed are unknown between two neighbouring points, as in a tunnel. */
+export function isGap(from: TrackPoint, to: TrackPoint): boolean {
+  return secondsBetween(from, to) > LONGEST_BRIDGED_SEC;
+}

@@ -1,1 +1,2 @@
+export { DriveFileError } from './driveFile.ts';
 export * from './readDrive.ts';

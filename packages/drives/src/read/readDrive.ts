@@ -1,45 +1,16 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { ACTIVITY_TYPES, type Samples } from '@fleet/domain';
-import { parse } from 'csv-parse/sync';
+import { stat } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { emptySamples, type Samples } from '@fleet/domain';
+import { DriveFileError } from './driveFile.ts';
+import { readFolder } from './readFolder.ts';
+import { readGpx } from './readGpx.ts';
 
-/** Reads a drive folder, keeping the order of its rows. */
+/** Reads a drive folder or a GPX file, keeping the order of its rows. */
 export async function readDrive(path: string): Promise<Samples> {
-  const [gps, accel, screen, activity] = await Promise.all(
-    ['gps', 'accel', 'screen', 'activity'].map((name) => readRows(join(path, `${name}.csv`))),
-  );
-  const column = (name: string): number[] => accel.map((row) => Number(row[name]));
-  return {
-    gps: gps.map((row) => ({
-      t: Number(row.t),
-      lat: Number(row.lat),
-      lon: Number(row.lon),
-      speedMps: known(row.speed),
-      headingDeg: known(row.heading),
-      accuracyM: known(row.accuracy),
-    })),
-    accel: { t: column('t'), x: column('x'), y: column('y'), z: column('z') },
-    screen: screen.map((row) => ({
-      t: Number(row.t),
-      unlocked: known(row.unlocked) === null ? null : row.unlocked === '1',
-      inCall: row.inCall === '1',
-      audioRoute: 'unknown',
-    })),
-    activity: activity.map((row) => ({
-      t: Number(row.t),
-      type: ACTIVITY_TYPES.find((type) => type === row.type) ?? 'unknown',
-      confidence: Number(row.confidence),
-    })),
-  };
-}
-
-async function readRows(file: string): Promise<Record<string, string>[]> {
-  return existsSync(file)
-    ? parse<Record<string, string>>(await readFile(file), { columns: true })
-    : [];
-}
-
-function known(cell: string): number | null {
-  return cell === '' || Number(cell) < 0 ? null : Number(cell);
+  if (!existsSync(path)) throw new DriveFileError({ file: path }, 'no such file or folder');
+  if ((await stat(path)).isDirectory()) return readFolder(path);
+  if (extname(path).toLowerCase() === '.gpx')
+    return { ...emptySamples(), gps: await readGpx(path) };
+  throw new DriveFileError({ file: path }, 'give the folder that holds gps.csv, or a .gpx file');
 }

@@ -1,0 +1,98 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  ACTIVITY_TYPES,
+  emptySamples,
+  MPS2_PER_G,
+  type AccelSeries,
+  type ActivityReading,
+  type GpsFix,
+  type Samples,
+  type ScreenState,
+} from '@fleet/domain';
+import { DriveFileError } from './driveFile.ts';
+import { readTable } from './readTable.ts';
+import type { Row } from './Row.ts';
+
+/** Six hours at 200 Hz make 4.3 million readings. */
+const MOST_ACCEL_ROWS = 5_000_000;
+/** Six hours at 10 Hz make 216,000 fixes. */
+const MOST_ROWS = 250_000;
+
+export async function readFolder(folder: string): Promise<Samples> {
+  const gpsFile = join(folder, 'gps.csv');
+  if (!existsSync(gpsFile))
+    throw new DriveFileError({ file: gpsFile }, 'no such file, and a drive folder needs one');
+  return {
+    gps: await readRows(gpsFile, ['t', 'lat', 'lon', 'speed', 'heading', 'accuracy'], toFix),
+    accel: await readAccel(join(folder, 'accel.csv')),
+    screen: await readRows(join(folder, 'screen.csv'), ['t', 'unlocked', 'inCall'], toScreenState),
+    activity: await readRows(join(folder, 'activity.csv'), ['t', 'type', 'confidence'], toActivity),
+  };
+}
+
+async function readRows<Sample>(
+  file: string,
+  columns: string[],
+  toSample: (row: Row) => Sample,
+): Promise<Sample[]> {
+  const samples: Sample[] = [];
+  if (!existsSync(file)) return samples;
+  await readTable({ file, columns, mostRows: MOST_ROWS }, (row) => samples.push(toSample(row)));
+  return samples;
+}
+
+function toFix(row: Row): GpsFix {
+  return {
+    t: row.time('t'),
+    lat: row.numberWithin('lat', -90, 90),
+    lon: row.numberWithin('lon', -180, 180),
+    speedMps: row.numberOrUnknown('speed'),
+    headingDeg: row.numberOrUnknown('heading'),
+    accuracyM: row.numberOrUnknown('accuracy'),
+  };
+}
+
+function toScreenState(row: Row): ScreenState {
+  return {
+    t: row.time('t'),
+    unlocked: row.flagOrUnknown('unlocked'),
+    inCall: row.flagOrUnknown('inCall') ?? false,
+    audioRoute: 'unknown',
+  };
+}
+
+function toActivity(row: Row): ActivityReading {
+  return {
+    t: row.time('t'),
+    type: row.choice('type', ACTIVITY_TYPES),
+    confidence: row.numberOrUnknown('confidence') ?? 0,
+  };
+}
+
+async function readAccel(file: string): Promise<AccelSeries> {
+  const { accel } = emptySamples();
+  if (!existsSync(file)) return accel;
+  await readTable({ file, columns: ['t', 'x', 'y', 'z'], mostRows: MOST_ACCEL_ROWS }, (row) => {
+    accel.t.push(row.time('t'));
+    accel.x.push(row.number('x'));
+    accel.y.push(row.number('y'));
+    accel.z.push(row.number('z'));
+  });
+  if (!feelsGravity(accel)) {
+    throw new DriveFileError(
+      { file },
+      'most readings are far from 9.8, but must be in m/s² with gravity included',
+    );
+  }
+  return accel;
+}
+
+/** Many logging apps write g, or take gravity out. */
+function feelsGravity({ t, x, y, z }: AccelSeries): boolean {
+  let nearOneG = 0;
+  for (const row of t.keys()) {
+    if (Math.round(Math.hypot(x[row], y[row], z[row]) / MPS2_PER_G) === 1) nearOneG += 1;
+  }
+  return nearOneG >= t.length / 2;
+}

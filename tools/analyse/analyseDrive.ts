@@ -1,0 +1,65 @@
+import {
+  analyseTrip,
+  LONGEST_ANALYSIS_MS,
+  type SpeedLimit,
+  type TripAnalysis,
+  type TripInput,
+} from '@fleet/analysis';
+import {
+  cleanTrack,
+  HOUR_MS,
+  joinSamples,
+  MAX_TRIP_MS,
+  unpackChunk,
+  type Period,
+  type Samples,
+} from '@fleet/domain';
+import { packDrive } from '@fleet/drives';
+import { DriveFileError, readDrive } from '@fleet/drives/read';
+import type { Options } from './options.ts';
+
+export interface AnalysedDrive {
+  path: string;
+  input: TripInput;
+  analysis: TripAnalysis;
+}
+
+/** The drive is packed and unpacked first, so that the analysis sees just what an upload holds. */
+export async function analyseDrive(
+  path: string,
+  { limitKmh, timeZone }: Pick<Options, 'limitKmh' | 'timeZone'>,
+): Promise<AnalysedDrive> {
+  const recorded = await readDrive(path);
+  const period = periodOf(path, recorded);
+  const samples = joinSamples(packDrive(recorded, period).map(unpackChunk));
+  const track = cleanTrack(samples.gps);
+  const limit: SpeedLimit | null = limitKmh ? { kmh: limitKmh, source: 'road' } : null;
+  const input = { samples, track, speedLimits: track.map(() => limit), period, timeZone };
+  return { path, input, analysis: analyseTrip(input) };
+}
+
+/** From the first sample to the last, leaving out those that are plainly misdated. */
+function periodOf(file: string, { gps, accel }: Samples): Period {
+  const track = cleanTrack(gps);
+  if (track.length < 2) {
+    throw new DriveFileError(
+      { file },
+      `${track.length} of its ${gps.length} GPS fixes can be trusted, and a trip needs two`,
+    );
+  }
+  const [firstFixAt, lastFixAt] = [track[0].t, track[track.length - 1].t];
+  let [firstAt, lastAt] = [firstFixAt, lastFixAt];
+  for (const t of accel.t) {
+    if (t < firstAt && t > lastFixAt - MAX_TRIP_MS) firstAt = t;
+    if (t > lastAt && t < firstFixAt + MAX_TRIP_MS) lastAt = t;
+  }
+
+  const period = { startAt: Math.floor(firstAt), endAt: Math.ceil(lastAt) + 1 };
+  if (period.endAt - period.startAt > LONGEST_ANALYSIS_MS) {
+    throw new DriveFileError(
+      { file },
+      `longer than the limit of ${LONGEST_ANALYSIS_MS / HOUR_MS} hours`,
+    );
+  }
+  return period;
+}

@@ -1,0 +1,60 @@
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { timeZoneSchema } from '@fleet/domain';
+
+export const USAGE = `Usage: npm run -s analyse -- [OPTION...] DRIVE...
+
+Scores each drive as one trip, just as the server would, and explains the result.
+A drive is a GPX file, or a folder with gps.csv and perhaps accel.csv and screen.csv.
+
+  --json            Print one line of JSON a drive
+  --plot FILE.svg   Draw one drive's speed and acceleration, with its events marked
+  --limit KMH       Judge speeding and traffic against this limit on every road
+  --time-zone ZONE  The zone for times and the weekend, such as Europe/London (default UTC)
+
+Limits: 24 hours a drive; 300 MB a CSV file; 5,000,000 rows in accel.csv and 250,000 in
+the others; 30 MB a GPX file.`;
+
+export interface Options {
+  drives: string[];
+  wantsHelp: boolean;
+  wantsJson: boolean;
+  plotFile: string | undefined;
+  limitKmh: number | undefined;
+  timeZone: string;
+}
+
+/** Paths are taken from `folder`. */
+export function readOptions(args: string[], folder: string): Options {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: {
+      help: { type: 'boolean', short: 'h', default: false },
+      json: { type: 'boolean', default: false },
+      plot: { type: 'string' },
+      limit: { type: 'string' },
+      'time-zone': { type: 'string', default: 'UTC' },
+    },
+  });
+  const { help, json, plot, limit, 'time-zone': timeZone } = values;
+
+  if (positionals.length === 0 && !help) throw new Error(USAGE);
+  if (plot !== undefined && !/\.svg$/i.test(plot))
+    throw new Error('--plot needs a file name that ends in .svg');
+  if (plot !== undefined && positionals.length > 1)
+    throw new Error('--plot draws one drive at a time');
+  if (limit !== undefined && !(Number(limit) > 0))
+    throw new Error('--limit needs a speed in km/h, such as 50');
+  if (!timeZoneSchema.safeParse(timeZone).success)
+    throw new Error('--time-zone needs a zone such as Europe/London');
+
+  return {
+    drives: positionals.map((path) => resolve(folder, path)),
+    wantsHelp: help,
+    wantsJson: json,
+    plotFile: plot && resolve(folder, plot),
+    limitKmh: limit === undefined ? undefined : Number(limit),
+    timeZone,
+  };
+}
