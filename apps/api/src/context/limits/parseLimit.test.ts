@@ -29,7 +29,7 @@ test.each(['none', 'DE:motorway'])('%s is no limit', (value) => {
   expect(parseLimit(value, TWO_WAY)).toBe(Infinity);
 });
 
-test.each(['signals', '', '0', '-30', '500', '10 knots', 'US:urban', '50;signals', 'constructor'])(
+test.each(['signals', '', '5', '-30', '500', '10 knots', 'US:urban', '50;signals', 'constructor'])(
   '"%s" is unknown',
   (value) => {
     expect(parseLimit(value, TWO_WAY)).toBeNull();
@@ -61,7 +61,7 @@ test('any text gives a limit that a sign could show, or unknown', () => {
   fc.assert(
     fc.property(fc.array(part, { maxLength: 4 }), (parts) => {
       expect(parseLimit(parts.join(''), TWO_WAY)).toSatisfy(
-        (kmh) => kmh === null || (kmh >= 3 && kmh <= 200),
+        (kmh) => kmh === null || (kmh >= 10 && kmh <= 200),
       );
     }),
   );

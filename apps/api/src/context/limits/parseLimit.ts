@@ -6,8 +6,8 @@ import {
   WALKING_PACE_KMH,
 } from './countryLimits.ts';
 
-/** No sign shows a figure outside these, so such a value is a mapper's slip. */
-const SIGNED_KMH = { min: 3, max: 200 };
+/** A tenth of a lower limit is less than GPS can measure, and a higher one is a mapper's slip. */
+const USABLE_KMH = { min: 10, max: 200 };
 
 const FIGURE = /^(?<figure>\d+(?:\.\d+)?) ?(?<unit>mph|km\/h|kmh|kph)?$/;
 /** `DE:zone30`, `DE:zone:30` and `DE:30`. */
@@ -42,7 +42,7 @@ function parseOneLimit(value: string, { isSignedInMph, isOneWay }: RoadSetting):
   // A bare figure means km/h, but where signs are in mph the mapper has forgotten the unit.
   const isMph = parts.unit ? parts.unit === 'mph' : isSignedInMph;
   const kmh = Number(parts.figure) * (isMph ? KMH_PER_MPH : 1);
-  return kmh >= SIGNED_KMH.min && kmh <= SIGNED_KMH.max ? kmh : null;
+  return kmh >= USABLE_KMH.min && kmh <= USABLE_KMH.max ? kmh : null;
 }
 
 function namedLimits(): Map<string, number> {

@@ -24,6 +24,8 @@ test.each([
   ['with semicolons and decimal commas', CSV.replaceAll(',', ';').replace('47.5', '47,5')],
   ['with spaces after the commas', CSV.replaceAll(',', ', ')],
   ['with empty rows', CSV.replaceAll('\n', '\n\n,,,,,,\n')],
+  ['with an exponent', CSV.replace('47.5', '4.75E+01')],
+  ['with no colon in the zone', CSV.replace('.000Z', '+0000')],
   ['in upper case', CSV.toUpperCase()],
   ['in lower case', CSV.toLowerCase()],
   ['with a time that has no zone', CSV.replace('T11:00:00.000Z', ' 11:00')],
@@ -41,6 +43,7 @@ test('a station with no known place is left out', () => {
 test.each([
   ['a web page', '<html><body>Not found</body></html>', 'not a METAR CSV'],
   ['a file without weather', CSV.replace('wx_string', 'other'), 'no wx_string column'],
+  ['a line without end', CSV + ','.repeat(100_000), 'far too long'],
   ['a header alone', metarCsv([]), 'no usable observation'],
   ['a truncated file', CSV.slice(0, -12), 'cut short or damaged at line 2'],
   ['a latitude off the earth', metarCsv([{ latitude: '475' }]), 'Line 2: latitude is "475"'],

@@ -4,11 +4,16 @@ import { BadCellError, COLUMNS, readObservation, type Observation } from './read
 
 const STATION_HEADING = /station[_ ]?id/i;
 const DELIMITER = /[,;\t|]/;
-const MAX_LINE_LENGTH = 10_000;
+/** The header is looked for in this many characters. */
+const OPENING_LENGTH = 10_000;
+/** Real lines have a few hundred characters. The parser would keep millions of empty cells. */
+const OVERLONG_LINE = /^.{5000}/m;
 
 /** Reads the METAR CSV of NOAA's Aviation Weather Center, also as a spreadsheet saves it again. */
 export function parseMetarCsv(name: string, text: string): Observation[] {
   const { lineNumber, delimiter } = findHeader(name, text);
+  if (OVERLONG_LINE.test(text)) throw new DataFileError(name, 'One of its lines is far too long.');
+
   const observations: Observation[] = [];
   try {
     parse<null, Record<string, string>>(text, {
@@ -39,7 +44,7 @@ export function parseMetarCsv(name: string, text: string): Observation[] {
 
 /** Older copies have a few lines of remarks above the header. */
 function findHeader(name: string, text: string): { lineNumber: number; delimiter: string } {
-  const lines = text.slice(0, MAX_LINE_LENGTH).split(/\r\n|\n|\r/);
+  const lines = text.slice(0, OPENING_LENGTH).split(/\r\n|\n|\r/);
   const index = lines.findIndex((line) => STATION_HEADING.test(line) && DELIMITER.test(line));
   const delimiter = DELIMITER.exec(lines[index] ?? '')?.[0];
   if (!delimiter)

@@ -8,8 +8,9 @@ export const COLUMNS = {
 
 /** NOAA's latitude for a station whose place it does not know. */
 const UNKNOWN_LATITUDE = -99.99;
-const DECIMAL = /^[-+]?\d+([.,]\d+)?$/;
+const DECIMAL = /^[-+]?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
 const ENDS_WITH_ZONE = /(Z|[-+]\d\d:\d\d)$/;
+const ZONE_WITHOUT_COLON = /([-+]\d\d)(\d\d)$/;
 const isoTimeSchema = z.iso.datetime({ local: true, offset: true });
 
 export interface Observation {
@@ -67,7 +68,7 @@ function parseDegrees(cell: string, max: number): number | null {
 
 /** A METAR's time is UTC, also where a spreadsheet has dropped the `Z`. */
 function parseTime(cell: string): number | null {
-  const time = cell.toUpperCase().replace(' ', 'T');
+  const time = cell.toUpperCase().replace(' ', 'T').replace(ZONE_WITHOUT_COLON, '$1:$2');
   if (!isoTimeSchema.safeParse(time).success) return null;
   return Date.parse(ENDS_WITH_ZONE.test(time) ? time : `${time}Z`);
 }

@@ -1,0 +1,113 @@
+import { aDrive } from '@fleet/drives';
+import { beforeEach, expect, test } from 'vitest';
+import { aRoad, extractOf, ORIGIN, type Spot } from '../../test/madeUpRoads.ts';
+import { importMetarFile, metarCsv } from '../../test/madeUpWeather.ts';
+import { scratchFile } from '../../test/scratchFolder.ts';
+import { useTestBackend } from '../../test/useTestBackend.ts';
+import { queueRescoring } from './queueRescoring.ts';
+import { createRealContextSource } from './realContextSource.ts';
+import { importRoads } from './roadImport/importRoads.ts';
+
+const backend = await useTestBackend();
+const { db } = backend;
+const driver = await backend.addDriver();
+
+beforeEach(async () => {
+  backend.setContext(createRealContextSource(db));
+  for (const table of ['trips', 'roadRegions', 'weatherObservations'] as const) {
+    await db.deleteFrom(table).execute();
+  }
+});
+
+function driveEastAt(kmh: number) {
+  const drive = aDrive({ from: ORIGIN, headingDeg: 90, hasBends: false });
+  return backend.addDrive(driver, drive.cruise({ kmh, minutes: 4 }).stop());
+}
+
+async function importRoadEast(maxspeed: string) {
+  const spots: Spot[] = [-100, 10_000].map((eastM) => [eastM, 0]);
+  const extract = extractOf([aRoad('primary', maxspeed, spots)]);
+  await importRoads(db, await scratchFile('city.osm.pbf', extract));
+}
+
+async function rescore() {
+  await queueRescoring(db);
+  await backend.finishJobs();
+}
+
+/** The trips that a phone, which was up to date before the change, gets from its next sync. */
+async function syncedAfter(change: () => Promise<unknown>) {
+  const { cursor } = await backend.as(driver).read('/trips');
+  await change();
+  return (await backend.as(driver).read(`/trips?since=${cursor}`)).trips;
+}
+
+test('with no data at all, a trip is still scored', async () => {
+  expect(await driveEastAt(80)).toMatchObject({ status: 'scored', weather: 'unknown', events: [] });
+});
+
+test('with no data at all, the worst speeding is still caught', async () => {
+  expect((await driveEastAt(160)).events).toMatchObject([{ type: 'speeding', limitKmh: 130 }]);
+});
+
+test("a speeding event carries the road's limit", async () => {
+  await importRoadEast('50');
+
+  expect((await driveEastAt(80)).events).toMatchObject([{ type: 'speeding', limitKmh: 50 }]);
+});
+
+test('crawling along a fast road is dense traffic', async () => {
+  await importRoadEast('90');
+
+  expect((await driveEastAt(25)).traffic).toBe('dense');
+});
+
+test('a trip gets the weather that was observed', async () => {
+  await importMetarFile(db, metarCsv([{ wx_string: 'FG' }]));
+
+  expect((await driveEastAt(50)).weather).toBe('fog');
+});
+
+test("late weather fills in a trip's unknown, and reaches the phone", async () => {
+  await driveEastAt(50);
+
+  const synced = await syncedAfter(() => importMetarFile(db, metarCsv([{ wx_string: 'SN' }])));
+
+  expect(synced).toMatchObject([{ weather: 'snow' }]);
+});
+
+test('late weather from far away changes no trip', async () => {
+  await driveEastAt(50);
+
+  expect(await syncedAfter(() => importMetarFile(db, metarCsv([{ latitude: '48' }])))).toEqual([]);
+});
+
+test('late weather leaves a known weather alone', async () => {
+  await importMetarFile(db, metarCsv([{ wx_string: 'FG' }]));
+  await driveEastAt(50);
+
+  expect(await syncedAfter(() => importMetarFile(db, metarCsv([{ wx_string: 'SN' }])))).toEqual([]);
+});
+
+test('a rescore applies new roads to a past trip, and reaches the phone', async () => {
+  await driveEastAt(80);
+  await importRoadEast('50');
+
+  expect(await syncedAfter(rescore)).toMatchObject([{ events: [{ type: 'speeding' }] }]);
+});
+
+test('a rescore keeps what the driver marked', async () => {
+  await driveEastAt(80);
+  await db.updateTable('trips').set({ excludedReason: 'passenger' }).execute();
+
+  expect(await syncedAfter(rescore)).toMatchObject([
+    { status: 'excluded', excludedReason: 'passenger' },
+  ]);
+});
+
+test('a rescore passes over a trip whose chunks are gone', async () => {
+  await driveEastAt(80);
+  await db.deleteFrom('tripChunks').execute();
+
+  expect(await queueRescoring(db)).toBe(0);
+});
