@@ -9,6 +9,13 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'packages', include: ['{packages,tools}/**/*.test.ts'] } },
       { extends: true, test: { name: 'api', include: ['apps/api/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'app in Chromium',
+          include: ['{acceptance,apps/mobile}/**/*.chromium.test.ts'],
+        },
+      },
     ],
   },
 });

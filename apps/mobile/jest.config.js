@@ -29,6 +29,7 @@ function project(platform, testFiles) {
     rootDir: here('../..'),
     roots: ['<rootDir>/apps/mobile', '<rootDir>/acceptance'],
     testMatch: testFiles.map((pattern) => `<rootDir>/${pattern}`),
+    testPathIgnorePatterns: ['.chromium.test.'],
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',

@@ -4,7 +4,23 @@ import type { Databases } from '../../src/runtime/services';
 
 const AUTOSAVE_MS = 200;
 
-/** WatermelonDB's adapter for browsers. It keeps its data in IndexedDB, unencrypted. */
+const files = await caches.open('databases');
+
+const extraLokiOptions = {
+  autosaveInterval: AUTOSAVE_MS,
+  // Loki's own storage, on IndexedDB, races with itself and logs an error on each first sign-in.
+  adapter: {
+    async loadDatabase(name: string, done: (text?: string) => void) {
+      const file = await files.match(name);
+      done(await file?.text());
+    },
+    saveDatabase: (name: string, text: string, done: () => void) =>
+      files.put(name, new Response(text)).then(done),
+    deleteDatabase: (name: string, done: () => void) => files.delete(name).then(() => done()),
+  },
+};
+
+/** WatermelonDB's adapter for browsers. It does not encrypt. */
 export const lokiDatabases: Databases = {
   open: async (userId) => ({
     adapter: new LokiJSAdapter({
@@ -13,7 +29,7 @@ export const lokiDatabases: Databases = {
       migrations,
       useWebWorker: false,
       useIncrementalIndexedDB: true,
-      extraLokiOptions: { autosaveInterval: AUTOSAVE_MS },
+      extraLokiOptions,
     }),
     sizeInBytes: async () => (await navigator.storage.estimate()).usage ?? 0,
     shrink: async () => undefined,
@@ -22,6 +38,6 @@ export const lokiDatabases: Databases = {
   }),
 
   async erase(userId) {
-    indexedDB.deleteDatabase(userId);
+    await files.delete(userId);
   },
 };

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { AccountContext, useAppSelector, useRuntime } from '../runtime/hooks';
 import type { NotificationTarget } from '../runtime/services';
+import { LoadingScreen } from '../ui/screens/LoadingScreen';
 import { Screen } from '../ui/screens/Screen';
-import { ErrorState, LoadingState } from '../ui/states';
+import { ErrorState } from '../ui/states';
 import { SignedInApp } from './SignedInApp';
 
 /** Picks what to show for each phase of the session. */
@@ -19,17 +20,8 @@ export function SessionGate(): ReactNode {
 
   switch (state.phase) {
     case 'starting':
-      return (
-        <Screen>
-          <LoadingState />
-        </Screen>
-      );
     case 'signing_out':
-      return (
-        <Screen>
-          <LoadingState message={t('signIn.signingOut')} />
-        </Screen>
-      );
+      return <LoadingScreen />;
     case 'unavailable':
       return (
         <Screen>

@@ -8,8 +8,7 @@ import { observeProfile } from '../data/queries';
 import { useLocalQuery } from '../data/useLocalQuery';
 import { FirstSyncScreen } from '../features/signIn/FirstSyncScreen';
 import type { NotificationTarget } from '../runtime/services';
-import { Screen } from '../ui/screens/Screen';
-import { LoadingState } from '../ui/states';
+import { LoadingScreen } from '../ui/screens/LoadingScreen';
 import { useColors } from '../ui/theme';
 import { SignedInStack } from './navigation/SignedInStack';
 
@@ -37,12 +36,7 @@ export function SignedInApp({ target, onOpened }: Props): ReactNode {
     onOpened();
   }, [isReady, target, navigation, onOpened]);
 
-  if (profile === undefined)
-    return (
-      <Screen>
-        <LoadingState />
-      </Screen>
-    );
+  if (profile === undefined) return <LoadingScreen />;
   if (profile === null) return <FirstSyncScreen />;
   return (
     <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>

@@ -63,7 +63,7 @@ export function ListRow({
 
 const useStyles = themedStyles((colors) => ({
   row: {
-    minHeight: TOUCH_TARGET + space.xs,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -36,6 +36,7 @@ export function StackLayer({ routeKey, isTop, isBottom, onBack, children }: Prop
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragged.get() }] }));
 
   const edgeSwipe = usePanGesture({
+    testID: isTop ? 'edge-swipe' : undefined,
     enabled: Platform.OS === 'ios' && isTop && !isBottom,
     hitSlop: { left: 0, width: EDGE_WIDTH },
     activeOffsetX: SWIPE_SLOP,

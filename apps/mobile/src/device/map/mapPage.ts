@@ -72,7 +72,7 @@ export function mapPage(trip: PageTrip, look: PageLook): string {
       showsPointsOfInterest: false,
     });
     map.addEventListener('select', ({ annotation }) => {
-      if (annotation && annotation.data.eventId) tell({ type: 'selected', ...annotation.data });
+      if (annotation?.data?.eventId) tell({ type: 'selected', ...annotation.data });
       // A marker that stayed selected would ignore the next tap.
       setTimeout(() => (map.selectedAnnotation = null));
     });

@@ -54,6 +54,7 @@ const useStyles = themedStyles((colors) => ({
   panel: {
     gap: space.xs,
     paddingHorizontal: space.lg,
+    paddingTop: space.xs,
     paddingBottom: space.md,
     backgroundColor: palettes.dark.surface,
   },

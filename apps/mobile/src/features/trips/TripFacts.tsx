@@ -1,5 +1,5 @@
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,9 +21,9 @@ export function TripFacts({ trip }: { trip: ShownTrip }): ReactNode {
         aria-label={t(trip.isSynced ? 'trips.synced' : 'trips.notSynced')}
       >
         {trip.isSynced ? (
-          <Icon icon={CloudCheck} size={16} />
+          <Icon icon={CheckCheck} size={16} />
         ) : (
-          <Icon icon={CloudOff} size={16} color="fair" />
+          <Icon icon={CloudUpload} size={16} color="fair" />
         )}
       </View>
       <Text variant="detail" color="textSoft">

@@ -1,0 +1,82 @@
+import { aDrive } from '@fleet/drives';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { backend } from '../../../test/backend';
+import { openNewestTrip, showHome } from '../../../test/showHome';
+import { TIMEOUT_MS } from '../../api/http';
+import { MapKitTripMap as AndroidMap } from './MapKitTripMap.android';
+import { MapKitTripMap as IosMap } from './MapKitTripMap.ios';
+
+// Native views have nothing to draw on in Jest, so each becomes a plain element with its props.
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+}));
+
+const MAP_FAILED = 'The map could not be loaded.';
+const mapToken = {
+  token: 'a.signed.token',
+  origin: 'https://fleet.example',
+  expiresAt: '2100-01-01T00:00:00Z',
+};
+
+async function openTripOn(TripMap, { hasKey = true } = {}) {
+  const drive = aDrive()
+    .cruise({ kmh: 60, minutes: 2 })
+    .brake({ g: 0.45 })
+    .cruise({ kmh: 60, minutes: 2 });
+  const { phone } = await showHome((driver) => backend.addDrive(driver, drive), { TripMap });
+  if (hasKey) phone.network.meddle(/maps\/token/, () => Response.json(mapToken));
+  await openNewestTrip();
+  return phone;
+}
+
+function findLastView(type) {
+  return waitFor(() => {
+    const view = screen.container.queryAll((element) => element.type === type).at(-1);
+    expect(view).toBeDefined();
+    return view;
+  });
+}
+
+test('on iOS a marker’s identifier is its event’s type', async () => {
+  await openTripOn(IosMap);
+
+  expect((await findLastView('Marker')).props.identifier).toBe('harsh_brake');
+});
+
+test('on Android the page has the origin that the token was signed for', async () => {
+  await openTripOn(AndroidMap);
+
+  expect((await findLastView('WebView')).props.source.baseUrl).toBe(mapToken.origin);
+});
+
+test('on Android a server with no MapKit key leaves the event list alone', async () => {
+  await openTripOn(AndroidMap, { hasKey: false });
+
+  expect(await screen.findByText(MAP_FAILED)).toBeOnTheScreen();
+  expect(screen.getByText('Harsh braking')).toBeOnTheScreen();
+});
+
+test('on Android a failure in the page fails the map', async () => {
+  await openTripOn(AndroidMap);
+
+  await fireEvent(await findLastView('WebView'), 'message', {
+    nativeEvent: { data: '{"type":"failed"}' },
+  });
+
+  expect(screen.getByText(MAP_FAILED)).toBeOnTheScreen();
+});
+
+test.each([
+  ['iOS', IosMap],
+  ['Android', AndroidMap],
+])('on %s a map that is not ready in time has failed', async (_platform, TripMap) => {
+  const phone = await openTripOn(TripMap);
+
+  await act(() => phone.clock.skip(TIMEOUT_MS));
+
+  expect(screen.getByText(MAP_FAILED)).toBeOnTheScreen();
+});

@@ -1,0 +1,161 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { backend, tripsOnServer } from '../../../test/backend';
+import { aShortDrive } from '../../../test/drives';
+import { FailingMap, goOffline, goOnline, press } from '../../../test/showApp';
+import { openNewestTrip, showHome } from '../../../test/showHome';
+
+const details = {
+  subScores: {
+    harsh_brake: 10,
+    harsh_accel: 10,
+    harsh_turn: 10,
+    speeding: 5,
+    phone_handling: null,
+    call: 10,
+  },
+  weightedEventsPer100Km: 12.5,
+  phoneUseMin: null,
+  unlocks: null,
+  measuredShare: 0.98,
+  knownLimitShare: 0.6,
+};
+
+const speeding = {
+  id: 'speeding',
+  type: 'speeding',
+  at: '2027-01-05T11:05:00.000Z',
+  lat: 52.4,
+  lon: -1.5,
+  speedKmh: 62,
+  limitKmh: 50,
+  intensity: 'medium',
+  durationSec: 14,
+  peakG: null,
+  cost: 5,
+};
+
+const withEvents = (events) => (driver) =>
+  backend.addScoredTrip(driver, { details, events, routePolyline: '_p~iF~ps|U_ulLnnqC' });
+
+async function openTripWith(events, screenServices?) {
+  const app = await showHome(withEvents(events), screenServices);
+  await openNewestTrip();
+  return app;
+}
+
+test('a marker tells its event’s type, time, speed, limit and intensity', async () => {
+  await openTripWith([speeding]);
+
+  await fireEvent.press(screen.getByLabelText('Speeding at 11:05'));
+
+  expect(await screen.findByRole('heading', { name: 'Speeding' })).toBeOnTheScreen();
+  for (const fact of [
+    'Time: 11:05',
+    'Speed: 62 km/h',
+    'Speed limit: 50 km/h',
+    'Intensity: Medium',
+  ]) {
+    expect(screen.getByLabelText(fact)).toBeOnTheScreen();
+  }
+});
+
+test('the list says what each event cost', async () => {
+  await openTripWith([speeding]);
+
+  expect(
+    screen.getByLabelText(/^Speeding.*took 5\.0 points off this trip’s safety/),
+  ).toBeOnTheScreen();
+});
+
+test('an event with no position is listed, and has no marker', async () => {
+  await openTripWith([{ ...speeding, lat: null, lon: null }]);
+
+  expect(screen.getByText('Speeding')).toBeOnTheScreen();
+  expect(screen.queryByTestId('map-marker')).not.toBeOnTheScreen();
+});
+
+test('a long list of events can be shown whole', async () => {
+  await openTripWith([...'abcdefghi'].map((id) => ({ ...speeding, id })));
+
+  await press('Show all 9 events');
+
+  expect(screen.getAllByText('Speeding')).toHaveLength(9);
+});
+
+test('a map that fails leaves the event list', async () => {
+  await openTripWith([speeding], { TripMap: FailingMap });
+
+  expect(await screen.findByText('The map could not be loaded.')).toBeOnTheScreen();
+  expect(screen.getByText('Speeding')).toBeOnTheScreen();
+});
+
+test('a sub-score that was not measured gives the reason, and no number', async () => {
+  await openTripWith([]);
+
+  expect(
+    screen.getByLabelText(/^Phone use, no score\. The phone did not report/),
+  ).toBeOnTheScreen();
+});
+
+test('weighted events are shown past the point where the score stops', async () => {
+  await openTripWith([]);
+
+  expect(screen.getByLabelText('Weighted events per 100 km: 12.5')).toBeOnTheScreen();
+});
+
+test('a trip can be given to another vehicle', async () => {
+  const { driver, phone } = await openTripWith([]);
+  const car = await backend.addVehicle(driver, { name: 'Pool car' });
+  await phone.sync();
+
+  await press(/Change the vehicle/);
+  await press('Pool car', 'radio');
+  await screen.findByRole('button', { name: /^Pool car/ });
+  await phone.sync();
+
+  expect(await tripsOnServer(driver)).toMatchObject([{ vehicleId: car.id }]);
+});
+
+test('"not a driver" can be undone', async () => {
+  await openTripWith([speeding]);
+  await press(/^Not a driver/);
+  await press('Public transport', 'radio');
+  await screen.findByText(/does not count in your scores/);
+
+  await press('I was driving');
+
+  expect(await screen.findByTestId('map-marker')).toBeOnTheScreen();
+});
+
+test('deleting the trip returns to the list', async () => {
+  const { dialogs } = await openTripWith([]);
+
+  await press('Delete trip');
+  await dialogs.answer(true);
+
+  expect(await screen.findByText(/^No trips yet/)).toBeOnTheScreen();
+});
+
+test('a route that was dropped for room comes back once there is a network', async () => {
+  const { phone } = await showHome(withEvents([speeding]));
+  await phone.db.write(async () => [await phone.db.routes.prepareReplace([])]);
+  await goOffline(phone);
+  await openNewestTrip();
+  await screen.findByText(/Go online to see them/);
+
+  await goOnline(phone);
+
+  expect(await screen.findByTestId('map-marker')).toBeOnTheScreen();
+});
+
+test('an open trip gets its map as soon as it is scored', async () => {
+  const { phone } = await showHome();
+  await goOffline(phone);
+  await phone.drive(aShortDrive());
+  await openNewestTrip();
+  await screen.findByText('Waiting to upload');
+
+  await phone.goOnline();
+
+  expect(await screen.findByTestId('trip-map')).toBeOnTheScreen();
+});

@@ -1,0 +1,108 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { aDriverReadyToDrive, backend } from '../../../test/backend';
+import { aShortDrive } from '../../../test/drives';
+import { serverError } from '../../../test/replies';
+import { press, showApp } from '../../../test/showApp';
+import { showHome } from '../../../test/showHome';
+import { TestPhone } from '../../../test/TestPhone';
+import { recordingRow } from '../../recording/recordedRows';
+
+const NO_TRIPS = 'No trips yet — drive at least 5 minutes with the app installed.';
+
+const refusal = () => Response.json({ code: 'invalid_chunk', message: 'No' }, { status: 400 });
+
+test('a driver with no trips is told how to get one', async () => {
+  await showHome();
+
+  expect(await screen.findByText(NO_TRIPS)).toBeOnTheScreen();
+});
+
+test('trips that could not be fetched are not called "no trips"', async () => {
+  const phone = new TestPhone();
+  phone.network.meddle(/GET \/trips/, serverError);
+  await phone.signIn(await aDriverReadyToDrive());
+
+  await showApp(phone);
+
+  expect(await screen.findByText('Your trips are not on this phone yet')).toBeOnTheScreen();
+});
+
+test('a row is one sentence, with its times in the trip’s own zone', async () => {
+  const trip = {
+    startAt: '2026-06-02T06:10:00.000Z',
+    timeZone: 'Europe/Paris',
+    safetyScore: 7.25,
+    distractionScore: null,
+  };
+  await showHome((driver) => backend.addScoredTrip(driver, trip));
+
+  expect(await screen.findByTestId('trip-row')).toHaveAccessibleName(
+    '08:10 – 08:40, 20.0 km, 30 min, Safety 7.3 out of 10, Fair, Distraction, no score, Synced',
+  );
+});
+
+test('pulling the list down brings new trips', async () => {
+  const { driver } = await showHome(backend.addScoredTrip);
+  const list = await screen.findByTestId('trip-list');
+  await backend.addScoredTrip(driver);
+
+  await list.props.refreshControl.props.onRefresh();
+
+  await waitFor(() => expect(screen.getAllByTestId('trip-row')).toHaveLength(2));
+});
+
+test('scrolling down reaches trips beyond those that were read at first', async () => {
+  await showHome(async (driver) => {
+    await backend.addScoredTrip(driver, { startAt: '2026-06-02T06:10:00.000Z', distanceKm: 77 });
+    for (let count = 0; count < 60; count++) await backend.addScoredTrip(driver);
+  });
+  await screen.findAllByTestId('trip-row');
+
+  await fireEvent.scroll(screen.getByTestId('trip-list'), {
+    nativeEvent: { contentOffset: { x: 0, y: 4300 } },
+  });
+
+  expect(await screen.findByLabelText(/77\.0 km/)).toBeOnTheScreen();
+});
+
+test('a long press deletes a trip, once confirmed', async () => {
+  const { dialogs } = await showHome(backend.addScoredTrip);
+
+  await userEvent.longPress(await screen.findByTestId('trip-row'));
+  await dialogs.answer(true);
+
+  expect(await screen.findByText(NO_TRIPS)).toBeOnTheScreen();
+});
+
+test('a deletion that is not confirmed keeps the trip', async () => {
+  const { phone, dialogs } = await showHome(backend.addScoredTrip);
+
+  await userEvent.longPress(await screen.findByTestId('trip-row'));
+  await dialogs.answer(false);
+  await phone.sync();
+
+  expect(await phone.tripStatuses()).toEqual(['scored']);
+});
+
+test('a failed trip can be retried', async () => {
+  const { phone } = await showHome();
+  const stopRefusing = phone.network.meddle(/chunks/, refusal);
+  await phone.drive(aShortDrive());
+  await screen.findByText('Scoring this trip failed.');
+  stopRefusing();
+
+  await press('Retry');
+  await phone.settle();
+
+  expect(await screen.findByRole('button', { name: /Safety 10\.0/ })).toBeOnTheScreen();
+});
+
+test('a trip that is being recorded cannot be opened or deleted', async () => {
+  const { phone } = await showHome();
+  const trip = recordingRow({ tripId: 'in-progress', startAt: Date.now(), timeZone: 'UTC' });
+
+  await phone.db.write(() => [phone.db.trips.prepareSave([trip])]);
+
+  expect(await screen.findByText('Recording this trip')).toBeOnTheScreen();
+  expect(screen.queryByTestId('trip-row')).not.toBeOnTheScreen();
+});

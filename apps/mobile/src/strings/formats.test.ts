@@ -1,0 +1,40 @@
+import { createI18n } from './createI18n';
+import { dateFormats } from './dateFormats';
+import { numberFormats } from './numberFormats';
+
+const { t } = createI18n();
+const numbers = numberFormats('en-GB', t);
+const dates = (settings = {}) =>
+  dateFormats({ locale: 'en-GB', uses24HourClock: true, today: '2027-01-01', ...settings }, t);
+const withPlainSpaces = (text) => text.replace(/\s/g, ' ');
+
+test('numbers follow the phone’s locale', () => {
+  expect(numberFormats('de-DE', t).score(8.44)).toBe('8,4');
+});
+
+test('a missing score is a dash', () => {
+  expect(numbers.score(null)).toBe('—');
+});
+
+test.each([
+  [42.4, '42 min'],
+  [59.7, '1 h'],
+  [65, '1 h 5 min'],
+])('%d minutes read as %s', (minutes, text) => {
+  expect(withPlainSpaces(numbers.duration(minutes))).toBe(text);
+});
+
+test('the phone’s clock setting wins over its locale', () => {
+  const justAfterMidnight = ['2027-01-01T00:05:00Z', 'UTC'];
+
+  expect(dates({ locale: 'en-US' }).time(...justAfterMidnight)).toBe('00:05');
+  expect(dates({ uses24HourClock: false }).time(...justAfterMidnight)).toMatch(/^12:05\sam$/);
+});
+
+test('today and yesterday go by name', () => {
+  expect(['2027-01-01', '2026-12-31'].map(dates().day)).toEqual(['Today', 'Yesterday']);
+});
+
+test('a day in another year says which', () => {
+  expect(dates().day('2026-12-30')).toMatch(/^Wednesday,? 30 Dec 2026$/);
+});
