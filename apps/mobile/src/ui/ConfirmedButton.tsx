@@ -11,8 +11,9 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'icon' | '
 /** A button that asks before it acts, and says so if the action fails. */
 export function ConfirmedButton({ question, onConfirm, ...button }: Props): ReactNode {
   const confirm = useConfirm();
-  const { run, isRunning } = useAction(async () => {
-    if (await confirm(question)) await onConfirm();
+  const action = useAction(onConfirm);
+  const ask = useAction(async () => {
+    if (await confirm(question)) await action.run();
   });
-  return <Button variant="destructive" isBusy={isRunning} onPress={run} {...button} />;
+  return <Button variant="destructive" isBusy={action.isRunning} onPress={ask.run} {...button} />;
 }

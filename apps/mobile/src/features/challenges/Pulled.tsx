@@ -1,7 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../runtime/hooks';
+import { SessionEndedError, UnreachableError } from '../../api/errors';
+import { useAppSelector, useRuntime } from '../../runtime/hooks';
 import { createJob } from '../../runtime/createJob';
 import { Banner } from '../../ui/Banner';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
@@ -20,20 +21,13 @@ interface Props<Value> {
 export function Pulled<Value>({ copy, pull, version, children }: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useAppSelector((state) => state.sync.isOnline);
-  const [hasFailed, setHasFailed] = useState(false);
-  const job = useMemo(() => {
-    async function attempt(): Promise<void> {
-      setHasFailed(false);
-      await pull();
-    }
-    return createJob(attempt, () => setHasFailed(true));
-  }, [pull]);
+  const { run, hasFailed } = useQuietPull(pull);
   useEffect(() => {
-    job.run();
-  }, [job, version, isOnline]);
+    run();
+  }, [run, version, isOnline]);
 
   if (copy) {
-    const retry = isOnline ? { label: t('common.tryAgain'), onPress: job.run } : undefined;
+    const retry = isOnline ? { label: t('common.tryAgain'), onPress: run } : undefined;
     return (
       <>
         {hasFailed && (
@@ -45,9 +39,7 @@ export function Pulled<Value>({ copy, pull, version, children }: Props<Value>): 
   }
   if (copy === undefined || !hasFailed) return <LoadingState />;
   if (isOnline)
-    return (
-      <ErrorState {...t('challenges.pull.failed', { returnObjects: true })} onRetry={job.run} />
-    );
+    return <ErrorState {...t('challenges.pull.failed', { returnObjects: true })} onRetry={run} />;
   return (
     <EmptyState
       icon={CloudOff}
@@ -55,4 +47,23 @@ export function Pulled<Value>({ copy, pull, version, children }: Props<Value>): 
       {...t('challenges.pull.offline', { returnObjects: true })}
     />
   );
+}
+
+/** Pulls never overlap, so a slow reply cannot replace a newer one. A failure raises no alert. */
+function useQuietPull(pull: () => Promise<void>): { run(): Promise<void>; hasFailed: boolean } {
+  const { monitoring } = useRuntime().services;
+  const [hasFailed, setHasFailed] = useState(false);
+  const { run } = useMemo(() => {
+    function attempt(): Promise<void> {
+      setHasFailed(false);
+      return pull();
+    }
+    function fail(error: unknown): void {
+      setHasFailed(true);
+      const isExpected = error instanceof UnreachableError || error instanceof SessionEndedError;
+      if (!isExpected) monitoring.report(error, { area: 'screen' });
+    }
+    return createJob(attempt, fail);
+  }, [pull, monitoring]);
+  return { run, hasFailed };
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@fleet/domain';
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { aFleet, enter, inDays, openChallenges } from '../../../test/aFleet';
 import { backend } from '../../../test/backend';
 import { serverError } from '../../../test/replies';
@@ -40,7 +40,7 @@ describe('the list', () => {
     await group('active');
 
     await goOffline(phone);
-    await act(() => phone.clock.skip(3 * DAY_MS));
+    phone.clock.skip(3 * DAY_MS);
 
     expect(await group('finished')).toHaveTextContent(/Provisional results/);
   });

@@ -57,5 +57,5 @@ function ReadMark({ tip }: { tip: CoachingTip }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  advice: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.ground },
+  advice: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.fill },
 }));

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../strings/useFormat';
 import { ListCard } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { ValueRow } from '../../ui/ValueRow';
 import { sundayOf } from './weeks';
 
 interface Props {
@@ -51,15 +51,14 @@ interface TotalProps {
 
 function Total({ title, value, detail }: TotalProps): ReactNode {
   return (
-    <ListRow
+    <ValueRow
       aria-label={[title, value, detail].filter(Boolean).join(', ')}
       title={title}
       detail={detail}
-      trailing={
-        <Text variant="headline" isTabular>
-          {value}
-        </Text>
-      }
-    />
+    >
+      <Text variant="headline" isTabular>
+        {value}
+      </Text>
+    </ValueRow>
   );
 }

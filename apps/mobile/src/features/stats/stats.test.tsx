@@ -1,5 +1,5 @@
 import { DAY_MS, localDate, mondayOf } from '@fleet/domain';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { serverError } from '../../../test/replies';
 import { openTab, pickDate, press, showApp } from '../../../test/showApp';
@@ -160,7 +160,7 @@ describe('the week picker', () => {
     const { phone } = await openStats([aTrip(0)]);
     await pickedWeek();
 
-    await act(() => phone.clock.skip(7 * DAY_MS));
+    phone.clock.skip(7 * DAY_MS);
 
     expect(await screen.findByLabelText('Scored trips, 0')).toBeOnTheScreen();
   });

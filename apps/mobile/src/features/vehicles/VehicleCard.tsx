@@ -19,14 +19,16 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { edit } = useAccount();
   const { id: vehicleId, name, type, fuel, plate, isDefault } = vehicle;
   const choose = useAction(() => edit({ type: 'chooseDefaultVehicle', vehicleId }));
-  const facts = [t(`vehicles.type.${type}`), t(`vehicles.fuel.${fuel}`), plate].filter(Boolean);
+  const facts = [t(`vehicles.type.${type}`), t(`vehicles.fuel.${fuel}`), plate].filter(
+    (fact) => fact !== null,
+  );
 
   return (
     <ListCard>
       <ListRow
         aria-label={t('vehicles.spokenEdit', { name, description: facts.join(', ') })}
         title={name}
-        detail={facts.join(' · ')}
+        detail={facts.map(keptOnOneLine).join(' · ')}
         leading={<IconDisc icon={VEHICLE_ICONS[type]} tone={isDefault ? 'accent' : 'neutral'} />}
         onPress={() => navigation.navigate('VehicleForm', { vehicleId })}
       />
@@ -50,6 +52,10 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
       />
     </ListCard>
   );
+}
+
+function keptOnOneLine(words: string): string {
+  return words.replaceAll(' ', '\u00A0');
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ export const coaching = {
     title: 'Coaching starts after {{trips}} trips.',
     message: 'Each week you get one tip, drawn from your own driving.',
   },
-  progress: '{{scored}} of {{trips}} scored trips in the last {{weeks}} weeks',
+  progress: '{{scored}} of {{trips}} scored trips in the last\u00A0{{weeks}}\u00A0weeks',
   waiting: {
     title: 'Your first tip is on its way',
     message: 'You have driven enough trips. It arrives the next time the app syncs.',

@@ -1,5 +1,5 @@
 export const forms = {
-  checkFields: 'Not saved yet. See the message under each field.',
+  checkFields: 'Not saved. Check the marked fields.',
   /** By the codes that the domain's schemas give as their messages. */
   problem: {
     too_short_one: 'Fill this in.',

@@ -7,7 +7,7 @@ export const vehicles = {
     message: 'Detection stays off until a vehicle is saved.',
   },
   spokenEdit: 'Edit {{name}}, {{description}}',
-  isDefault: 'Default, used for new trips',
+  isDefault: 'Default for new trips',
   spokenIsDefault: '{{name}} is the default, used for new trips',
   setDefault: 'Set as default',
   spokenSetDefault: 'Set as default: {{name}}',

@@ -1,15 +1,16 @@
 import type { LeaderboardRow } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../../strings/useFormat';
-import { ListRow } from '../../../ui/ListRow';
 import { ScoreBadge } from '../../../ui/score/ScoreBadge';
 import { useSpokenScore } from '../../../ui/score/useSpokenScore';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
+import { ValueRow } from '../../../ui/ValueRow';
 
 const PODIUM_PLACES = 3;
+const RANK_WIDTH = 28;
 
 export function EntrantRow({
   entrant,
@@ -30,7 +31,7 @@ export function EntrantRow({
 
   return (
     <View style={isMe && styles.mine}>
-      <ListRow
+      <ValueRow
         role="listitem"
         aria-label={[place, name, spokenScore(scoreLabel, score), detail]
           .filter(Boolean)
@@ -38,8 +39,9 @@ export function EntrantRow({
         leading={<RankMark rank={rank} />}
         title={name}
         detail={detail}
-        trailing={<ScoreBadge label={scoreLabel} score={score} />}
-      />
+      >
+        <ScoreBadge label={scoreLabel} score={score} />
+      </ValueRow>
     </View>
   );
 }
@@ -47,9 +49,10 @@ export function EntrantRow({
 function RankMark({ rank }: { rank: number | null }): ReactNode {
   const format = useFormat();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isOnPodium = rank !== null && rank <= PODIUM_PLACES;
   return (
-    <View style={[styles.rank, isOnPodium && styles.podium]}>
+    <View style={[styles.rank, { minWidth: RANK_WIDTH * fontScale }, isOnPodium && styles.podium]}>
       <Text variant="label" color={isOnPodium ? 'surface' : 'textSoft'} isTabular>
         {rank === null ? '—' : format.number(rank)}
       </Text>
@@ -59,6 +62,6 @@ function RankMark({ rank }: { rank: number | null }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   mine: { backgroundColor: colors.accentTint },
-  rank: { minWidth: 28, alignItems: 'center', padding: space.xs, borderRadius: radius.round },
+  rank: { alignItems: 'center', padding: space.xs, borderRadius: radius.round },
   podium: { backgroundColor: colors.text },
 }));

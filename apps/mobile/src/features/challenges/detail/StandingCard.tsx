@@ -16,14 +16,14 @@ const MIN_RANK_WIDTH = 112;
 export function StandingCard({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation();
   const standing = useStanding(challenge);
-  const { entry, metric, status, participants } = challenge;
+  const { entry, metric, participants } = challenge;
   if (!entry || !standing) return null;
 
   const { rank, score, distanceKm } = entry;
   return (
     <Section title={t('challenges.standing.title')}>
       <Card testID="standing">
-        {status !== 'upcoming' && (
+        {score !== null && (
           <Row gap="xl" align="flex-start" wraps>
             {rank !== null && (
               <Rank
@@ -33,11 +33,7 @@ export function StandingCard({ challenge }: { challenge: Challenge }): ReactNode
                 sentence={standing.sentence}
               />
             )}
-            <ScoreFigure
-              label={t(`challenges.metric.${metric}`)}
-              score={score}
-              missingWord={t('stats.noTrips')}
-            />
+            <ScoreFigure label={t(`challenges.metric.${metric}`)} score={score} />
           </Row>
         )}
         {rank === null && <StandingLine {...standing} />}

@@ -10,7 +10,7 @@ import { LINE_WIDTH, SERIES } from './chartStyle';
 export function Legend(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row aria-hidden gap="lg" wraps>
+    <Row aria-hidden gap="md" wraps>
       {SCORE_NAMES.map((name) => (
         <Row key={name}>
           <LineSample name={name} />

@@ -14,7 +14,7 @@ import { WeekColumn } from './WeekColumn';
 
 const SCORE_AXIS_WIDTH = 24;
 /** Any larger, and the dates run into each other on a narrow phone. */
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.15;
 
 interface Props {
   weeks: WeekScores[];
