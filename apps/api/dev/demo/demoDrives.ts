@@ -62,6 +62,8 @@ export function drivesOfWeek({ style, tripsAWeek }: DemoDriver, week: DemoWeek):
       startAt: midnight + hour * HOUR_MS + Math.round(random.between(0, 45)) * MINUTE_MS,
       minutes: minutes * random.between(0.75, 1.25),
       seed: Math.round(random.between(0, 1_000_000)),
+      // At the usual rate, readings take most of the time of a first start.
+      accelHz: 2,
       style: calmed(DRIVING_STYLES[style], 1 - IMPROVEMENT * week.progress),
     });
     return withQueues(commute, queues);
