@@ -80,8 +80,9 @@ export function emailedCodePages({ heading, findAttempt, finish }: CodeSignIn): 
     app.post('/code', { schema: codeSchema }, async (request, reply) => {
       const visit = await visitOf(request, reply);
       const outcome = await submitCode(services, visit, request.body.code);
-      if ('email' in outcome)
+      if ('email' in outcome) {
         return reply.redirect(await finish(outcome.email, request, reply), 303);
+      }
       reply.code(400);
       return showCodePage(services, visit, outcome);
     });
