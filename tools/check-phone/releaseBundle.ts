@@ -19,7 +19,9 @@ const HERMES_COMPILERS: Record<string, string | undefined> = {
   'win32-x64': 'win64-bin/hermesc.exe',
 };
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = z.object({
+  sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })),
+});
 
 /** Bundles as a release build does. Gives the bundle's sources, relative to the repository. */
 export function bundleRelease(platform: Platform, bundleFile: string): string[] {
@@ -29,8 +31,10 @@ export function bundleRelease(platform: Platform, bundleFile: string): string[] 
   runTool('react-native/cli.js', ['bundle', '--platform', platform, ...release, ...outputs], {
     FLEET_API_URL: 'https://fleet.example',
   });
-  const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(mapFile, 'utf8')));
-  return sources.map((source) => path.relative(REPOSITORY, source).replaceAll(path.sep, '/'));
+  const { sections } = sourceMapSchema.parse(JSON.parse(readFileSync(mapFile, 'utf8')));
+  return sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => path.relative(REPOSITORY, source).replaceAll(path.sep, '/'));
 }
 
 export function checkBundleSources(sources: string[]): string[] {
