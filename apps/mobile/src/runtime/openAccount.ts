@@ -62,7 +62,7 @@ export async function openAccount(
     dismissRefusedEdit: (id) => db.write(() => [db.refusedEdits.prepareRemove([id])]),
     sync: work.sync,
     steerRecorder: work.steer,
-    challenges: challengeActions(parts),
+    challenges: challengeActions(parts, work.sync),
     pullRoute: (tripId) => pullRoute(parts, tripId),
     getMapToken: () => parts.api.getMapToken(),
     async close() {

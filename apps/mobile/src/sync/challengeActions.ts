@@ -1,4 +1,6 @@
 import type { Challenge, ChallengeForm } from '@fleet/domain';
+import { UnreachableError } from '../api/errors';
+import type { LocalDatabase } from '../data/LocalDatabase';
 import type { AccountParts } from '../runtime/accountParts';
 
 /**
@@ -18,7 +20,10 @@ export interface ChallengeActions {
   pullFleetAverages(): Promise<void>;
 }
 
-export function challengeActions({ db, api }: AccountParts): ChallengeActions {
+export function challengeActions(
+  { db, api }: AccountParts,
+  sync: () => Promise<void>,
+): ChallengeActions {
   async function keep(reply: Promise<Challenge>): Promise<void> {
     const challenge = await reply;
     await db.write(() => [
@@ -32,8 +37,14 @@ export function challengeActions({ db, api }: AccountParts): ChallengeActions {
     update: (id, form) => keep(api.updateChallenge(id, form)),
     end: (id) => keep(api.endChallenge(id)),
     cancel: (id) => keep(api.cancelChallenge(id)),
-    join: (id) => keep(api.joinChallenge(id)),
     leave: (id) => keep(api.leaveChallenge(id)),
+
+    async join(id) {
+      // Joining ahead of a queued opt-out would show the driver's name to colleagues.
+      if (await isOptOutQueued(db)) await sync();
+      if (await isOptOutQueued(db)) throw new UnreachableError('The opt-out could not be sent');
+      await keep(api.joinChallenge(id));
+    },
 
     async deleteDraft(id) {
       await api.deleteDraftChallenge(id);
@@ -50,4 +61,9 @@ export function challengeActions({ db, api }: AccountParts): ChallengeActions {
       await db.write(() => [db.fleetAverages.prepareSave([{ id: 'fleet', ...averages }])]);
     },
   };
+}
+
+async function isOptOutQueued(db: LocalDatabase): Promise<boolean> {
+  const queued = await db.edits.list();
+  return queued.some(({ edit }) => edit.type === 'changeProfile' && edit.changes.leaderboardOptOut);
 }

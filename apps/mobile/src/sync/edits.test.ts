@@ -2,7 +2,7 @@ import { MAX_VEHICLES } from '@fleet/domain';
 import { randomUUID } from 'node:crypto';
 import { aDriverReadyToDrive, backend, tripsOnServer } from '../../test/backend';
 import { aShortDrive } from '../../test/drives';
-import { captivePortal, lostReply } from '../../test/replies';
+import { captivePortal, serverError } from '../../test/replies';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../test/TestPhone';
 import { readProfile } from '../data/overview';
 
@@ -124,4 +124,16 @@ test("a refused change to a trip gives way to the server's version", async () =>
   await phone.sync();
 
   expect((await phone.db.trips.find(trip.id)).vehicleId).toBeNull();
+});
+
+test('a driver does not join a challenge before their opt-out has reached the server', async () => {
+  const manager = await backend.addManager();
+  const { id } = await backend.addChallenge(manager);
+  const phone = await aPhoneSignedInAs(await backend.addDriver({ companyId: manager.companyId }));
+  phone.network.meddle(/PATCH/, serverError);
+  await phone.account.edit({ type: 'changeProfile', changes: { leaderboardOptOut: true } });
+
+  await expect(phone.account.challenges.join(id)).rejects.toThrow('opt-out');
+
+  expect((await backend.as(manager).read(`/challenges/${id}/leaderboard`)).rows).toEqual([]);
 });
