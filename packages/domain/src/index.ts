@@ -17,6 +17,7 @@ export * from './coaching/reviewDriving.ts';
 export * from './people/chosenName.ts';
 export * from './people/profile.ts';
 export * from './recording/tripsInRecording.ts';
+export * from './recording/wholeSecond.ts';
 export * from './samples/joinSamples.ts';
 export * from './samples/pickRows.ts';
 export * from './samples/samples.ts';

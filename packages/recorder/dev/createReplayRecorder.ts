@@ -1,4 +1,4 @@
-import { cleanTrack, SECOND_MS, type Period, type Samples } from '@fleet/domain';
+import { cleanTrack, SECOND_MS, wholeSecond, type Period, type Samples } from '@fleet/domain';
 import { recordedPeriods, type Scenario } from '../scenarios/language/scenario.ts';
 import { scenarioSamples } from '../scenarios/language/scenarioSamples.ts';
 import type { Recorder } from '../src/index.ts';
@@ -61,8 +61,4 @@ function drivePeriod(samples: Samples): Period {
     startAt: wholeSecond(track[0].t),
     endAt: wholeSecond(track[track.length - 1].t) + SECOND_MS,
   };
-}
-
-function wholeSecond(t: number): number {
-  return Math.floor(t / SECOND_MS) * SECOND_MS;
 }

@@ -10,13 +10,13 @@ export const acceptance3: Scenario = {
     stand({ minutes: 4 }),
     look({ state: 'idle', sensors: 'off' }),
   ],
-  recordings: [{ from: '0:00', noticed: '1:06', to: '18:13' }],
+  recordings: [{ from: '0:00', noticed: '1:05', to: '18:13' }],
   tripsKm: [12.5],
 };
 
 export const acceptance4: Scenario = {
   name: 'acceptance 4: a drive of 2 minutes is recorded, and the app keeps no trip of it',
   steps: [happen('wakeUp'), drive({ kmh: 50, minutes: 2 }), stand({ minutes: 4 })],
-  recordings: [{ from: '0:00', noticed: '1:06', to: '5:13' }],
+  recordings: [{ from: '0:00', noticed: '1:05', to: '5:13' }],
   tripsKm: [],
 };

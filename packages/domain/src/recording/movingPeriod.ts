@@ -3,6 +3,7 @@ import { KMH_PER_MPS, SECOND_MS } from '../time/units.ts';
 import { metresBetween } from '../track/position.ts';
 import type { TrackPoint } from '../track/trackPoint.ts';
 import { speedRuns, type Run } from './speedRuns.ts';
+import { wholeSecond } from './wholeSecond.ts';
 
 /** Faster than a walk, for longer than a GPS glitch. */
 const VEHICLE_MOVEMENT = { kmh: 10, forMs: 5 * SECOND_MS };
@@ -45,8 +46,4 @@ function endOfRoll(track: TrackPoint[], from: number, direction: 1 | -1): TrackP
     index += direction;
   }
   return track[index];
-}
-
-function wholeSecond(t: number): number {
-  return Math.floor(t / SECOND_MS) * SECOND_MS;
 }

@@ -1,0 +1,17 @@
+import { acceptance3, acceptance4 } from './acceptance.ts';
+import { ending } from './ending.ts';
+import type { Scenario } from './language/scenario.ts';
+import { permissions } from './permissions.ts';
+import { sensorFaults } from './sensorFaults.ts';
+import { starting } from './starting.ts';
+import { systemFaults } from './systemFaults.ts';
+
+export const scenarios: Scenario[] = [
+  acceptance3,
+  acceptance4,
+  ...starting,
+  ...ending,
+  ...sensorFaults,
+  ...systemFaults,
+  ...permissions,
+];

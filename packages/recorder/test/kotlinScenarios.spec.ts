@@ -1,0 +1,4 @@
+import { kotlinCore } from '../simulator/cores.ts';
+import { testScenarios } from './testScenarios.ts';
+
+testScenarios(kotlinCore);

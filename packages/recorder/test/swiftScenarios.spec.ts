@@ -1,0 +1,4 @@
+import { swiftCore } from '../simulator/cores.ts';
+import { testScenarios } from './testScenarios.ts';
+
+testScenarios(swiftCore);
