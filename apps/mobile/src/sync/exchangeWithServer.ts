@@ -1,3 +1,4 @@
+import { Q } from '@nozbe/watermelondb';
 import { ApiError, SessionEndedError, UnreachableError } from '../api/errors';
 import { readProfile } from '../data/overview';
 import type { AccountParts } from '../runtime/accountParts';
@@ -8,8 +9,8 @@ import { pullTrips } from './pullTrips';
 import { sendAccountEdits, sendTripEdits } from './sendEdits';
 import { tripsReadyToUpload, uploadTrip } from './uploadTrip';
 
-/** About the time that scoring takes, so that one wake-up both sends a trip and gets its score. */
-const SCORING_WAIT_MS = 500;
+/** A score usually takes under a second, and the next wake-up in the background may be hours away. */
+const SCORE_WAITS_MS = [300, 1000, 3000];
 
 /** Sends all that is queued, then pulls all that is new. Resolves with whether every step worked. */
 export async function exchangeWithServer(account: AccountParts): Promise<boolean> {
@@ -43,10 +44,20 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
     await attempt(() => uploadTrip(account, trip), { area: 'upload', tripId: trip.id });
   }
   await attempt(sendTripEdits);
-  if (trips.length > 0) await attempt(() => pause(services.clock, SCORING_WAIT_MS));
   await attempt(pullOverview);
   await attempt(pullTrips);
+  if (trips.length > 0) await attempt(awaitScores);
   return !outcome.hasFailed;
+}
+
+async function awaitScores(account: AccountParts): Promise<void> {
+  for (const waitMs of SCORE_WAITS_MS) {
+    if ((await account.db.trips.count(Q.where('status', 'analysing'))) === 0) break;
+    await pause(account.services.clock, waitMs);
+    await pullTrips(account);
+  }
+  // A new score moves the driver's challenge entries, and may bring a tip.
+  await pullOverview(account);
 }
 
 async function confirmDeletion({ api, onSessionEnded }: AccountParts): Promise<void> {
