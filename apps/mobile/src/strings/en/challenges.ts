@@ -42,7 +42,6 @@ export const challenges = {
     qualifying: '{{driven}} of {{needed}} to qualify',
     needsTrip: 'Your first scored trip gives you a rank',
     missed: 'You did not drive far enough for a rank',
-    notRanked: 'Not ranked',
   },
   detail: {
     title: 'Challenge',
