@@ -10,7 +10,7 @@ import { storeFailure, storeScoring, type Scoring } from './storeScoring.ts';
 import { vehicleTypeOf } from './vehicleTypeOf.ts';
 
 /** The queue waits 3, 7 and 20 seconds after each failed try. */
-const SCORING_TRIES = 3;
+export const SCORING_TRIES = 3;
 
 const payloadSchema = z.object({ userId: z.uuid(), tripId: z.uuid() });
 
