@@ -1,3 +1,4 @@
+import { knownZoneOrUtc } from '@fleet/domain';
 import { AppState } from 'react-native';
 import {
   getManufacturerSync,
@@ -13,7 +14,7 @@ export function thisPhone(): Phone {
     model: `${getManufacturerSync()} ${getModel()}`,
     os: `${getSystemName()} ${getSystemVersion()}`,
     locale: () => getLocales()[0].languageTag,
-    timeZone: getTimeZone,
+    timeZone: () => knownZoneOrUtc(getTimeZone()),
     uses24HourClock,
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {

@@ -47,6 +47,18 @@ test('a trip waits in the journal while the disk is full', async () => {
   expect(await phone.tripStatuses()).toEqual(['scored']);
 });
 
+test.each(['GMT+01:00', 'Etc/Unknown'])(
+  'a trip is scored although the phone calls its time zone "%s"',
+  async (timeZone) => {
+    phone.handset.timeZone = () => timeZone;
+    await phone.drive(aShortDrive());
+
+    await phone.settle();
+
+    expect(await phone.tripStatuses()).toEqual(['scored']);
+  },
+);
+
 test('a trip that cannot be read holds up no other', async () => {
   await phone.relaunch(async () => {
     await phone.drive(aShortDrive());

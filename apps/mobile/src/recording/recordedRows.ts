@@ -1,4 +1,5 @@
 import {
+  knownZoneOrUtc,
   localDate,
   MINUTE_MS,
   mondayOf,
@@ -11,14 +12,9 @@ import { fromByteArray } from 'base64-js';
 import type { ChunkRow, TripRow } from '../data/rows';
 
 /** A trip that has only begun. Its scores and conditions come with the server's analysis. */
-export function recordingRow({
-  tripId,
-  vehicleId,
-  startAt,
-  timeZone,
-  deviceModel,
-  deviceOs,
-}: TripStarted): TripRow {
+export function recordingRow(started: TripStarted): TripRow {
+  const { tripId, vehicleId, startAt, deviceModel, deviceOs } = started;
+  const timeZone = knownZoneOrUtc(started.timeZone);
   return {
     id: tripId,
     vehicleId,

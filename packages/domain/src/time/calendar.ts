@@ -13,6 +13,11 @@ export const instantSchema = z.iso
   .refine(isInSupportedYears, 'year_out_of_range');
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'unknown_time_zone');
 
+/** A phone can name its zone in ways that no calendar knows, such as `GMT+0100` or `Etc/Unknown`. */
+export function knownZoneOrUtc(name: string): string {
+  return isTimeZone(name) ? name : 'UTC';
+}
+
 export function localDate(epochMs: number, timeZone: string): IsoDate {
   return Temporal.Instant.fromEpochMilliseconds(Math.floor(epochMs))
     .toZonedDateTimeISO(timeZone)
