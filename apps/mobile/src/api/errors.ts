@@ -5,6 +5,11 @@ export class UnreachableError extends Error {
   override name = 'UnreachableError';
 }
 
+/** Something answered, such as a proxy or a firewall, which may still let other requests through. */
+export class ForeignReplyError extends UnreachableError {
+  override name = 'ForeignReplyError';
+}
+
 /** The session is over, and the app is already on its way to the sign-in screen. */
 export class SessionEndedError extends Error {
   override name = 'SessionEndedError';

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { Services } from '../runtime/services';
-import { UnreachableError } from './errors';
+import { ForeignReplyError, UnreachableError } from './errors';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -65,7 +65,7 @@ export function readBody<Body>(reply: HttpReply, schema: z.ZodType<Body>): Body 
   try {
     return schema.parse(JSON.parse(reply.text));
   } catch {
-    throw new UnreachableError(`A reply with status ${reply.status} was not the Fleet API's`);
+    throw new ForeignReplyError(`A reply with status ${reply.status} was not the Fleet API's`);
   }
 }
 

@@ -1,5 +1,5 @@
 import { Q } from '@nozbe/watermelondb';
-import { ApiError, SessionEndedError, UnreachableError } from '../api/errors';
+import { ApiError, ForeignReplyError, SessionEndedError, UnreachableError } from '../api/errors';
 import { readProfile } from '../data/overview';
 import type { AccountParts } from '../runtime/accountParts';
 import { pause } from '../runtime/pause';
@@ -66,6 +66,7 @@ async function confirmDeletion({ api, onSessionEnded }: AccountParts): Promise<v
 }
 
 function stopsEveryRequest(error: unknown): boolean {
+  if (error instanceof ForeignReplyError) return false;
   const isRateLimited = error instanceof ApiError && error.status === 429;
   return isRateLimited || error instanceof UnreachableError || error instanceof SessionEndedError;
 }

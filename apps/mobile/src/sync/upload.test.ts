@@ -1,12 +1,12 @@
-import { HOUR_MS, MINUTE_MS } from '@fleet/domain';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@fleet/domain';
 import { waitFor } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend, tripsOnServer } from '../../test/backend';
 import { aShortDrive } from '../../test/drives';
 import { captivePortal, lostReply, noAnswer, serverError } from '../../test/replies';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../test/TestPhone';
-import { TIMEOUT_MS } from '../api/http';
 
 const laterDrive = aShortDrive({ startAt: aShortDrive().period().endAt + HOUR_MS });
+const proxyRefusal = () => new Response('Blocked by policy', { status: 403 });
 const damageBody = (send) => send({ body: new Uint8Array([1, 2, 3]) });
 
 test('a trip reaches the server with the model and system of the phone', async () => {
@@ -27,7 +27,7 @@ describe.each([
   ['a captive portal', captivePortal],
   ['a lost reply', lostReply],
   ['a rate limit', () => Response.json({ code: 'rate_limited', message: 'Wait' }, { status: 429 })],
-  ["a proxy's refusal", () => new Response('Blocked by policy', { status: 403 })],
+  ["a proxy's refusal", proxyRefusal],
 ])('after %s', (_name, fault) => {
   test.each(['chunks', 'end'])('on /%s the trip stays queued', async (route) => {
     const { phone } = await aPhoneWithAnUnsentTrip();
@@ -66,11 +66,14 @@ test('a failed upload is tried again with no one asking', async () => {
 
 test('a request is given up after fifteen seconds', async () => {
   const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
-  phone.network.meddle(/maps/, noAnswer);
-
+  const silence = jest.fn(noAnswer);
+  phone.network.meddle(/maps/, silence);
   const request = phone.account.getMapToken();
-  phone.clock.skip(TIMEOUT_MS);
+  const [, { signal }] = silence.mock.lastCall;
 
+  phone.clock.skip(15 * SECOND_MS);
+
+  expect(signal.aborted).toBe(true);
   await expect(request).rejects.toThrow('did not answer');
 });
 
@@ -111,6 +114,16 @@ test('a trip on which the server keeps failing holds up no other', async () => {
   const { phone, tripId } = await aPhoneWithAnUnsentTrip();
   await phone.drive(laterDrive);
   phone.network.meddle(new RegExp(`${tripId}/chunks`), serverError);
+
+  await phone.goOnline();
+
+  expect(await phone.tripStatuses()).toEqual(['pending_upload', 'scored']);
+});
+
+test('a trip that a proxy keeps blocking holds up no other', async () => {
+  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+  await phone.drive(laterDrive);
+  phone.network.meddle(new RegExp(`${tripId}/chunks`), proxyRefusal);
 
   await phone.goOnline();
 
