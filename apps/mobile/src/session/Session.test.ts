@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { aDriverReadyToDrive, backend, setCompanyStatus, tripsOnServer } from '../../test/backend';
 import { captivePortal, lostReply, serverError } from '../../test/replies';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip, TestPhone } from '../../test/TestPhone';
-import { loadTokens, saveTokens } from './tokens';
+import { forgetTokens, loadTokens, saveTokens } from './tokens';
 
 describe('signing in', () => {
   test('lasts through a relaunch with no network', async () => {
@@ -107,6 +107,16 @@ describe('a launch while the keystore is locked', () => {
 
     expect(await phone.tripStatuses()).toEqual(['scored']);
   });
+});
+
+test('a launch that finds its tokens gone stops detection, and tells the driver once', async () => {
+  const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+
+  await phone.relaunch(() => forgetTokens(phone.secrets));
+  await phone.sync();
+
+  expect((await phone.recorder.getStatus()).state).toBe('off');
+  expect(phone.notifications.shown).toMatchObject([{ title: 'You were signed out' }]);
 });
 
 describe('suspending the company', () => {

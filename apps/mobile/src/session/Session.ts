@@ -25,7 +25,9 @@ export class Session {
       const tokens = await loadTokens(this.app.services.secrets);
       if (tokens) return this.open(tokens);
       const { phase } = this.app.store.getState().session;
-      if (phase !== 'signed_out') this.show({ phase: 'signed_out', reason: null });
+      if (phase === 'signed_out') return;
+      await this.stopStrayDetection();
+      this.show({ phase: 'signed_out', reason: null });
     });
   }
 
@@ -65,7 +67,7 @@ export class Session {
 
   private async close(reason: SessionEnd | null): Promise<void> {
     if (!this.signedIn) return;
-    const { services, t } = this.app;
+    const { services } = this.app;
     const { userId, account } = this.signedIn;
     this.show({ phase: 'signing_out' });
     this.signedIn = null;
@@ -81,12 +83,22 @@ export class Session {
     this.show({ phase: 'signed_out', reason });
 
     if (reason === null) revoke(services, tokens);
-    // Recording has stopped, which the driver must hear of even with notifications switched off.
-    else
-      services.notifications.show({
-        ...t('notifications.signedOut', { returnObjects: true }),
-        target: {},
-      });
+    else this.notifySignedOut();
+  }
+
+  /** The recorder keeps its own settings, so it goes on if the keystore loses the tokens. */
+  private async stopStrayDetection(): Promise<void> {
+    const { recorder } = this.app.services;
+    if ((await recorder.getStatus()).state === 'off') return;
+    await recorder.stopDetection();
+    this.notifySignedOut();
+  }
+
+  /** Recording has stopped, which the driver must hear of even with notifications switched off. */
+  private notifySignedOut(): void {
+    const { services, t } = this.app;
+    const words = t('notifications.signedOut', { returnObjects: true });
+    services.notifications.show({ ...words, target: {} });
   }
 
   private inTurn(stateOnFailure: SessionState, step: () => Promise<void>): Promise<void> {
