@@ -1,6 +1,7 @@
 import type { Challenge, ChallengeForm } from '@fleet/domain';
 import { UnreachableError } from '../api/errors';
 import type { LocalDatabase } from '../data/LocalDatabase';
+import type { Change } from '../data/Table';
 import type { AccountParts } from '../runtime/accountParts';
 
 /**
@@ -21,15 +22,17 @@ export interface ChallengeActions {
 }
 
 export function challengeActions(
-  { db, api }: AccountParts,
+  { db, api, store }: AccountParts,
   sync: () => Promise<void>,
 ): ChallengeActions {
+  async function apply(change: Change): Promise<void> {
+    await db.write(() => [change, db.bookmarks.prepareRemove(['overviewEtag'])]);
+    // A sync under way may be bringing an overview from before this change.
+    if (store.getState().sync.isSyncing) sync();
+  }
+
   async function keep(reply: Promise<Challenge>): Promise<void> {
-    const challenge = await reply;
-    await db.write(() => [
-      db.challenges.prepareSave([challenge]),
-      db.bookmarks.prepareRemove(['overviewEtag']),
-    ]);
+    await apply(db.challenges.prepareSave([await reply]));
   }
 
   return {
@@ -48,7 +51,7 @@ export function challengeActions(
 
     async deleteDraft(id) {
       await api.deleteDraftChallenge(id);
-      await db.write(() => [db.challenges.prepareRemove([id])]);
+      await apply(db.challenges.prepareRemove([id]));
     },
 
     async pullLeaderboard(id) {

@@ -1,4 +1,5 @@
 import { MAX_VEHICLES } from '@fleet/domain';
+import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { aDriverReadyToDrive, backend, tripsOnServer } from '../../test/backend';
 import { aShortDrive } from '../../test/drives';
@@ -136,4 +137,20 @@ test('a driver does not join a challenge before their opt-out has reached the se
   await expect(phone.account.challenges.join(id)).rejects.toThrow('opt-out');
 
   expect((await backend.as(manager).read(`/challenges/${id}/leaderboard`)).rows).toEqual([]);
+});
+
+test('a reply that was on its way does not undo joining a challenge', async () => {
+  const manager = await backend.addManager();
+  const phone = await aPhoneSignedInAs(await backend.addDriver({ companyId: manager.companyId }));
+  const { id } = await backend.addChallenge(manager);
+  const mend = phone.network.meddle(/overview/, async (send) => {
+    mend();
+    const replyBeforeJoining = await send();
+    await phone.account.challenges.join(id);
+    return replyBeforeJoining;
+  });
+
+  await phone.sync();
+
+  await waitFor(async () => expect((await phone.db.challenges.find(id)).entry).not.toBeNull());
 });
