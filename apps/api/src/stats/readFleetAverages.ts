@@ -27,10 +27,14 @@ export async function readFleetAverages(
   return { weeks };
 }
 
-/** Null where so few drivers contributed that a manager could work out one driver's score. */
+/**
+ * Null where so few drivers contributed that a manager could work out one driver's score. It has
+ * one decimal, since more would show the effect of each late upload or excluded trip.
+ */
 function anonymousMean(
   score: Expression<number | null>,
   distanceKm: Expression<number>,
 ): RawBuilder<number | null> {
-  return sql`case when count(${score}) >= ${FLEET_MIN_DRIVERS} then ${meanScore(score, distanceKm)} end`;
+  const mean = sql`round(${meanScore(score, distanceKm)}::numeric, 1)::float8`;
+  return sql`case when count(${score}) >= ${FLEET_MIN_DRIVERS} then ${mean} end`;
 }

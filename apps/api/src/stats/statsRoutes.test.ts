@@ -78,6 +78,12 @@ test('five drivers give a fleet average, weighted by distance', async () => {
   expect(weeks.at(-1)).toEqual({ weekStart: '2026-12-28', safetyScore: 7.5, distractionScore: 10 });
 });
 
+test('a fleet average has one decimal', async () => {
+  const weeks = await fleetWeeksFrom(...FOUR_PLAIN_TRIPS, { safetyScore: 6.1 });
+
+  expect(weeks.at(-1).safetyScore).toBe(9.2);
+});
+
 test('a score that only four drivers have gives no fleet average', async () => {
   const weeks = await fleetWeeksFrom(...FOUR_PLAIN_TRIPS, { distractionScore: null });
 
