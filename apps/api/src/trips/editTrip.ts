@@ -8,7 +8,8 @@ import { readTrip } from './readTrip.ts';
 import { recountTrip } from './recountTrip.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
 import { vehicleTypeOf } from './scoring/vehicleTypeOf.ts';
-import type { TripKey } from './tables.ts';
+import type { TripKey, TripRow } from './tables.ts';
+import { twinsOf } from './twinsOf.ts';
 
 export function assignVehicle(db: Db, key: TripKey, vehicleId: string): Promise<Trip> {
   return withUserLock(db, key.userId, async (trx) => {
@@ -32,6 +33,7 @@ export function setExclusion(
     const trip = await readTrip(trx, key);
     if (trip.excludedReason === excludedReason) return trip;
     await changeTrip(trx, key, { excludedReason });
+    if (excludedReason === null) await setTwinsAside(trx, trip, now);
     await withdrawUnreadTip(trx, key.userId, now);
     await recountTrip(trx, trip, now);
     return readTrip(trx, key);
@@ -47,4 +49,13 @@ export function retryAnalysis(db: Db, key: TripKey): Promise<Trip> {
     await queueScoring(trx, key);
     return readTrip(trx, key);
   });
+}
+
+/** A drive counts once, in the recording that its driver chose last. */
+async function setTwinsAside(trx: Db, trip: TripRow, now: Date): Promise<void> {
+  const { userId } = trip;
+  for (const twin of await twinsOf(trx, { userId, tripId: trip.id }, trip)) {
+    await changeTrip(trx, { userId, tripId: twin.id }, { excludedReason: 'duplicate' });
+    await recountTrip(trx, twin, now);
+  }
 }

@@ -1,11 +1,4 @@
-import type {
-  DrivingEvent,
-  ExcludedReason,
-  IsoDate,
-  ScoreDetails,
-  Traffic,
-  Weather,
-} from '@fleet/domain';
+import type { DrivingEvent, IsoDate, ScoreDetails, Traffic, Trip, Weather } from '@fleet/domain';
 import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Instant, Json } from '../db/columns.ts';
 
@@ -27,7 +20,7 @@ export interface TripTables {
     deviceOs: string;
     /** Kept apart from the driver's mark, so that neither can overwrite the other. */
     analysisStatus: Generated<AnalysisStatus>;
-    excludedReason: ExcludedReason | null;
+    excludedReason: Trip['excludedReason'];
     status: GeneratedAlways<AnalysisStatus | 'excluded'>;
     analysisVersion: number | null;
     distanceKm: number;

@@ -54,7 +54,8 @@ export const tripSchema = z.object({
   distanceKm: z.number(),
   durationMin: z.number(),
   status: z.enum(TRIP_STATUSES),
-  excludedReason: z.enum(EXCLUDED_REASONS).nullable(),
+  /** The driver's own reason, or `duplicate` where another phone's recording of the drive counts. */
+  excludedReason: z.enum([...EXCLUDED_REASONS, 'duplicate']).nullable(),
   safetyScore: scoreSchema,
   distractionScore: scoreSchema,
   /** Null until the trip has been analysed. */

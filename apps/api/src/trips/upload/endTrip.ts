@@ -6,6 +6,7 @@ import { nextRevision } from '../changeTrip.ts';
 import { findTrip, isTripDeleted, tripDeleted } from '../readTrip.ts';
 import { queueScoring } from '../scoring/queueScoring.ts';
 import type { TripKey } from '../tables.ts';
+import { twinsOf } from '../twinsOf.ts';
 
 /** Makes a trip of its chunks and queues its analysis. A repeat only reports the status. */
 export function endTrip(db: Db, key: TripKey, end: TripEnd): Promise<TripStatus> {
@@ -38,6 +39,8 @@ async function missingChunks(trx: Db, key: TripKey, chunkCount: number): Promise
 
 async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): Promise<void> {
   const startAt = Date.parse(end.startAt);
+  const twins = await twinsOf(trx, { userId, tripId }, end);
+  const isDuplicate = twins.some((twin) => twin.excludedReason !== 'duplicate');
   await trx
     .with('next', () => nextRevision(trx, userId))
     .insertInto('trips')
@@ -51,6 +54,7 @@ async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): P
         .select('id')
         .where('userId', '=', userId)
         .where('id', '=', end.vehicleId),
+      excludedReason: isDuplicate ? 'duplicate' : null,
       weekStart: mondayOf(localDate(startAt, end.timeZone)),
       durationMin: (Date.parse(end.endAt) - startAt) / MINUTE_MS,
     }))
