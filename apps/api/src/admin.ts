@@ -4,6 +4,7 @@ import { addContextCommands } from './context/contextCommands.ts';
 import { loadDataFolder } from './context/loadDataFolder.ts';
 import type { Db } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
+import { addOfficeCommands } from './office/officeCommands.ts';
 import { connectDatabase } from './production/connectDatabase.ts';
 import { createLog } from './production/createLog.ts';
 import { readSettings } from './production/readSettings.ts';
@@ -26,6 +27,7 @@ program
   .description('print a new key for SIGNING_KEYS')
   .action(() => console.log(generateSigningKeyText()));
 
+addOfficeCommands(program, withDatabase);
 addContextCommands(program, withDatabase);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -9,6 +9,7 @@ import { fleetRoutes } from './fleetRoutes.ts';
 import { ApiError } from './http/ApiError.ts';
 import { serveOpenApi } from './http/openApi.ts';
 import { replyWithError } from './http/replyWithError.ts';
+import { officeRoutes } from './office/officeRoutes.ts';
 import { PAGE_STYLESHEET, serveStylesheet } from './pages/stylesheets.ts';
 import type { Services } from './services.ts';
 
@@ -42,5 +43,6 @@ export async function buildApp(
   serveStylesheet(app, PAGE_STYLESHEET);
   await app.register(signInRoutes, services);
   await app.register(fleetRoutes, services);
+  await app.register(officeRoutes, services);
   return app;
 }

@@ -2,6 +2,7 @@ import { authMigration } from '../auth/migration.ts';
 import { challengesMigration } from '../challenges/migration.ts';
 import { coachingMigration } from '../coaching/migration.ts';
 import { contextMigration } from '../context/migration.ts';
+import { officeMigration } from '../office/migration.ts';
 import { peopleMigration } from '../people/migration.ts';
 import { retentionMigration } from '../retention/migration.ts';
 import { statsMigration } from '../stats/migration.ts';
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '060-coaching': coachingMigration,
   '070-context': contextMigration,
   '075-retention': retentionMigration,
+  '080-office': officeMigration,
 };

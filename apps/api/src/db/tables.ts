@@ -2,6 +2,7 @@ import type { AuthTables } from '../auth/tables.ts';
 import type { ChallengeTables } from '../challenges/tables.ts';
 import type { CoachingTables } from '../coaching/tables.ts';
 import type { ContextTables } from '../context/tables.ts';
+import type { OfficeTables } from '../office/tables.ts';
 import type { PeopleTables } from '../people/tables.ts';
 import type { StatsTables } from '../stats/tables.ts';
 import type { TripTables } from '../trips/tables.ts';
@@ -15,4 +16,5 @@ export type Tables = PeopleTables &
   StatsTables &
   ChallengeTables &
   CoachingTables &
-  ContextTables;
+  ContextTables &
+  OfficeTables;

@@ -4,6 +4,12 @@ import { dropSpentSignIns } from '../auth/dropSpentSignIns.ts';
 import { freezeResults } from '../challenges/freezeResults.ts';
 import { COACH_ALL_DRIVERS, coachAllDrivers } from '../coaching/coachAllDrivers.ts';
 import { fetchWeather } from '../context/weather/fetchWeather.ts';
+import { SEND_INVITATION, SENDING_JOB } from '../office/invitations/queueInvitations.ts';
+import { sendInvitation } from '../office/invitations/sendInvitation.ts';
+import {
+  WELCOME_ADMINISTRATOR,
+  welcomeAdministrator,
+} from '../office/invitations/welcomeAdministrator.ts';
 import { applyRetention } from '../retention/applyRetention.ts';
 import type { Services } from '../services.ts';
 import { freeStalledScoring } from '../trips/scoring/freeStalledScoring.ts';
@@ -21,6 +27,8 @@ export const TASKS: Record<string, Task> = {
   apply_retention: applyRetention,
   drop_spent_sign_ins: dropSpentSignIns,
   fetch_weather: fetchWeather,
+  [SEND_INVITATION]: sendInvitation,
+  [WELCOME_ADMINISTRATOR]: welcomeAdministrator,
 };
 
 /** Times are in UTC. */
@@ -32,4 +40,6 @@ export const SCHEDULE: CronItem[] = [
   { task: 'drop_spent_sign_ins', match: '40 * * * *' },
   // The key keeps retries from piling up while the feed is down.
   { task: 'fetch_weather', match: '*/10 * * * *', options: { jobKey: 'fetch_weather' } },
+  // Picks up the invitations that an outage, a refusal or a suspension left waiting.
+  { task: SEND_INVITATION, match: '* * * * *', options: SENDING_JOB },
 ];

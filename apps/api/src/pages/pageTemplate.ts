@@ -10,8 +10,13 @@ export interface PageValues {
 }
 
 const eta = new Eta();
-eta.loadTemplate('@layout', readFileSync(new URL('layout.eta', import.meta.url), 'utf8'));
-eta.loadTemplate('@brand', readFileSync(new URL('brand.eta', import.meta.url), 'utf8'));
+definePartial('@layout', new URL('layout.eta', import.meta.url));
+definePartial('@brand', new URL('brand.eta', import.meta.url));
+
+/** Any template can then `include` it by `name`, which begins with "@". It sees the same `it`. */
+export function definePartial(name: string, file: PathLike): void {
+  eta.loadTemplate(name, readFileSync(file, 'utf8'));
+}
 
 /** Compiles the template of a page's body into a function that returns the whole document. */
 export function pageTemplate(

@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { toUpload } from '../../dev/uploadDrive.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
-import { TEST_NOW, useTestBackend } from '../../test/useTestBackend.ts';
+import { TEST_NOW } from '../../test/useTestBackend.ts';
+import { officeBrowser, useTestOffice } from '../../test/useTestOffice.ts';
 import { eraseUser } from './eraseUser.ts';
 
-const backend = await useTestBackend();
+const backend = await useTestOffice();
 const { db } = backend;
 const { chunks } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
 
@@ -33,19 +34,50 @@ async function aUserOfEveryFeature() {
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(user);
   const trip = await backend.addDrive(user, SHORT_DRIVE);
   await phone.delete(`/trips/${randomUUID()}`);
-  return { phone, traces: [user.id, user.email, 'Zenobia', 'Zephyr', 'ZQ70 ZEN', trip.id] };
+  const office = await appearInBackOffice(user);
+  return {
+    phone,
+    ...office,
+    traces: [user.id, user.email, 'Zenobia', 'Zephyr', 'ZQ70 ZEN', trip.id],
+  };
 }
 
-test('a deletion leaves nothing of the person in any table but the dated marker', async () => {
-  const { phone, traces } = await aUserOfEveryFeature();
+/** The user administers their company, is in a previewed file, and has mail waiting. */
+async function appearInBackOffice({ id, companyId, email, displayName }) {
+  const company = `/admin/companies/${companyId}`;
+  const page = `${company}/people/${id}`;
+  const operator = await backend.anOperator();
+  await operator.post(`${company}/administrators`, { email });
+  const ownBrowser = officeBrowser(backend);
+  await ownBrowser.signIn(email);
+  await ownBrowser.upload(`${company}/import`, `Name,Email\n${displayName},${email}`);
+  await ownBrowser.post(`${page}/resend`);
+  await ownBrowser.post(`${page}/role`, { role: 'driver' });
+  return { operator, ownBrowser, page };
+}
+
+test.each([
+  ['from the app', ({ phone }) => phone.post('/me/deletion')],
+  ['by an operator', ({ operator, page }) => operator.post(`${page}/erase`)],
+  ['by the person as administrator', ({ ownBrowser, page }) => ownBrowser.post(`${page}/erase`)],
+])('a deletion %s leaves nothing in any table but the dated marker', async (_way, erase) => {
+  const { traces, ...ways } = await aUserOfEveryFeature();
   const withUserColumn = (await db.introspection.getTables())
     .filter(({ isView, columns }) => !isView && columns.some(({ name }) => name === 'user_id'))
     .map(({ name }) => name);
-  expect(await tablesMentioning(...traces)).toEqual(expect.arrayContaining(withUserColumn));
+  expect(await tablesMentioning(...traces)).toEqual(
+    expect.arrayContaining([...withUserColumn, 'administrators', 'audit_entries']),
+  );
 
-  expect((await phone.post('/me/deletion')).body).toEqual({ deletionRequestedAt: TEST_NOW });
+  await erase(ways);
 
   expect(await tablesMentioning(...traces)).toEqual(['erased_refresh_tokens', 'erased_users']);
+});
+
+test('a deletion is confirmed with its time', async () => {
+  const phone = backend.as(await backend.addDriver());
+
+  expect((await phone.post('/me/deletion')).body).toEqual({ deletionRequestedAt: TEST_NOW });
 });
 
 test('a deletion whose reply was lost is confirmed by the next call', async () => {

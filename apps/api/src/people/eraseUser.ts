@@ -1,4 +1,5 @@
 import type { Db } from '../db/database.ts';
+import { forgetAddress } from '../office/forgetAddress.ts';
 
 /**
  * Erases all that is held on a user. It leaves a dated marker with the hashes of their refresh
@@ -28,5 +29,6 @@ export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise
     .expression(refreshTokens)
     .execute();
   await db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+  await forgetAddress(db, user.email);
   await db.deleteFrom('users').where('id', '=', userId).execute();
 }

@@ -1,0 +1,64 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { ApiError } from '../../http/ApiError.ts';
+import type { CompanyRow } from '../../people/tables.ts';
+import type { Services } from '../../services.ts';
+import { isOperator } from '../administrators/readAdministrators.ts';
+import { officePage } from '../pages/officePage.ts';
+import { SIGN_IN_PATH } from '../paths.ts';
+import type { Administrator } from '../tables.ts';
+import { findSignedIn } from './sessions.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Only routes behind `requireSession` have one. */
+    administrator: Administrator;
+    /** The company in the path. Only routes behind `requireCompany` have one. */
+    company: CompanyRow;
+  }
+}
+
+const showSuspended = officePage(new URL('suspendedPage.eta', import.meta.url));
+
+export const pageNotFound = (): ApiError =>
+  new ApiError('not_found', 'There is no such page. What it showed may have been erased.');
+
+export function requireSession(app: FastifyInstance, services: Services): void {
+  app.decorateRequest('administrator');
+  app.addHook('onRequest', async (request, reply) => {
+    const administrator = await findSignedIn(services, request);
+    if (!administrator) return reply.redirect(SIGN_IN_PATH, 303);
+    request.administrator = administrator;
+  });
+}
+
+/** Lets in operators, and the company's own administrators unless it is suspended. */
+export function requireCompany(app: FastifyInstance, { db }: Services): void {
+  app.decorateRequest('company');
+  app.addHook('onRequest', async (request, reply) => {
+    const { administrator } = request;
+    const company = await db
+      .selectFrom('companies')
+      .selectAll()
+      .where('id', '=', idInPath(request, 'companyId'))
+      .executeTakeFirstOrThrow(pageNotFound);
+    if (!isOperator(administrator)) {
+      // 404 for another company too: 403 would reveal that it exists.
+      if (company.id !== administrator.companyId) throw pageNotFound();
+      if (company.status === 'suspended') {
+        return showSuspended(reply.code(403), { title: `${company.name} is suspended` });
+      }
+    }
+    request.company = company;
+  });
+}
+
+export async function operatorsOnly({ administrator }: FastifyRequest): Promise<void> {
+  if (!isOperator(administrator)) throw new ApiError('forbidden', 'Only an operator can do this.');
+}
+
+export function idInPath({ params }: FastifyRequest, name: string): string {
+  const id = z.record(z.string(), z.uuid()).safeParse(params).data?.[name];
+  if (!id) throw pageNotFound();
+  return id;
+}

@@ -1,0 +1,93 @@
+import { challengePeriod, type CompanyStatus } from '@fleet/domain';
+import { recountEntriesOfChallenge } from '../../challenges/recountEntries.ts';
+import type { Db } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
+import { type Actor, recordChange } from '../audit/recordChange.ts';
+import {
+  type CompanyDetails,
+  type CompanySettings,
+  SETTING_KEYS,
+  SETTING_NAMES,
+} from './companyForms.ts';
+
+/** Sent again with the same id, as by a double click, it does nothing. */
+export function registerCompany(
+  db: Db,
+  actor: Actor,
+  companyId: string,
+  details: CompanyDetails,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const added = await trx
+      .insertInto('companies')
+      .values({ id: companyId, ...details })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (added) await recordChange(trx, actor, { companyId, action: 'company_registered' });
+  });
+}
+
+export function changeSettings(
+  { db, now }: Services,
+  actor: Actor,
+  companyId: string,
+  settings: Partial<CompanySettings>,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const before = await trx
+      .selectFrom('companies')
+      .selectAll()
+      .where('id', '=', companyId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    const after = { ...before, ...settings };
+    await trx.updateTable('companies').set(settings).where('id', '=', companyId).execute();
+    if (after.timeZone !== before.timeZone) await moveComingChallenges(trx, after, now());
+
+    for (const key of SETTING_KEYS.filter((key) => after[key] !== before[key])) {
+      const detail = `${SETTING_NAMES[key]}: ${before[key]} → ${after[key]}`;
+      await recordChange(trx, actor, { companyId, action: 'company_changed', detail });
+    }
+  });
+}
+
+export function setCompanyStatus(
+  db: Db,
+  actor: Actor,
+  companyId: string,
+  status: CompanyStatus,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const changed = await trx
+      .updateTable('companies')
+      .set({ status })
+      .where('id', '=', companyId)
+      .where('status', '<>', status)
+      .returning('id')
+      .executeTakeFirst();
+    const action = status === 'active' ? 'company_reactivated' : 'company_suspended';
+    if (changed) await recordChange(trx, actor, { companyId, action });
+  });
+}
+
+/** A challenge stores the instants that its dates meant in the company's zone. */
+async function moveComingChallenges(
+  trx: Db,
+  company: { id: string; timeZone: string },
+  now: Date,
+): Promise<void> {
+  const coming = await trx
+    .selectFrom('challenges')
+    .selectAll()
+    .where('companyId', '=', company.id)
+    .where('state', '<>', 'cancelled')
+    .where('startsAt', '>', now.toISOString())
+    .forUpdate()
+    .execute();
+  for (const challenge of coming) {
+    const period = challengePeriod(challenge, company.timeZone);
+    await trx.updateTable('challenges').set(period).where('id', '=', challenge.id).execute();
+    await recountEntriesOfChallenge(trx, { ...challenge, ...period });
+  }
+}

@@ -1,0 +1,158 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { FileProblem } from './FileProblem.ts';
+import { inviteeListSchema, writeInviteeList } from './inviteeList.ts';
+import { readStaffFile } from './readStaffFile.ts';
+
+const CLEAN = 'Name,Email,Role\nZoë O’Neil,zoe@acme.example,manager\nSam Roy,sam@acme.example,\n';
+const ZOE = { displayName: 'Zoë O’Neil', email: 'zoe@acme.example', role: 'manager' };
+const SAM = { displayName: 'Sam Roy', email: 'sam@acme.example', role: 'driver' };
+
+const read = (content) => readStaffFile(Buffer.from(content));
+const peopleIn = (content) => read(content).goodRows.map(({ invitee }) => invitee);
+
+test.each([
+  ['commas', CLEAN],
+  ['semicolons', CLEAN.replaceAll(',', ';')],
+  ['tabs', CLEAN.replaceAll(',', '\t')],
+  ['tabs and an empty first column', CLEAN.replace(/^(?=.)|,/gm, '\t')],
+  ['bars', CLEAN.replaceAll(',', '|')],
+  ['a separator hint', `sep=;\n${CLEAN.replaceAll(',', ';')}`],
+  ['padded cells', CLEAN.replaceAll(',', ' ,\u00a0')],
+  ['quoted cells', CLEAN.replace(/[^,\n]+/g, '"$&"')],
+  ['padded, quoted cells', CLEAN.replace(/[^,\n]+/g, ' "$&" ')],
+  ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
+  ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
+  ['a byte-order mark', `\ufeff${CLEAN}`],
+  ['UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
+  ['big-endian UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le').swap16()],
+  ['Windows-1252', Buffer.from(CLEAN.replace('’', '\x92'), 'latin1')],
+  ['decomposed accents', CLEAN.normalize('NFD')],
+  ['title rows', `Driver e-mail list; January\nEmail:,hr@acme.example,,\n\n${CLEAN}`],
+  ['empty rows', CLEAN.replaceAll('\n', '\n\n,,\n')],
+  ['empty columns', CLEAN.replaceAll('\n', ',,\n')],
+  ['the header on each page', CLEAN.replace('Sam', 'Name,Email,Role\nSam')],
+])('a file with %s reads like a clean one', (_form, content) => {
+  expect(peopleIn(content)).toEqual([ZOE, SAM]);
+  expect(read(content).badRows).toEqual([]);
+});
+
+describe('columns', () => {
+  test.each([
+    'EMAIL',
+    'E-Mail',
+    'email_address',
+    'employeeEmail',
+    'Driver’s e-mail',
+    'Work Email *',
+    'Email - Primary Work',
+    'Adresse e-mail',
+    'E-Mail-Adresse',
+  ])('“%s” holds the address', (heading) => {
+    expect(peopleIn(`Name,${heading}\nSam Roy,sam@acme.example`)).toEqual([SAM]);
+  });
+
+  test.each(['Line manager e-mail', 'Manager Work Email', 'Personal email', 'Email'])(
+    '“%s” gives way to “Work email”',
+    (heading) => {
+      const file = `Name,${heading},Work email\nSam Roy,other@acme.example,sam@acme.example`;
+
+      expect(peopleIn(file)).toEqual([SAM]);
+    },
+  );
+
+  test.each([
+    ['Surname,Forename', 'Roy,Sam'],
+    ['Employee name,First Name,Last Name', '"Roy, Sam",Sam,Roy'],
+    ['Nom,Prénom', 'Roy,Sam'],
+    ['Full name,First name', 'Sam Roy,Sam'],
+    ['Manager name,Username,Name', 'Kim Lee,sroy,Sam Roy'],
+  ])('the name is found in %s', (headings, cells) => {
+    expect(peopleIn(`${headings},Email\n${cells},sam@acme.example`)).toEqual([SAM]);
+  });
+
+  test('with no name, the start of the address serves', () => {
+    expect(peopleIn('Email\nsam@acme.example')).toEqual([{ ...SAM, displayName: 'sam' }]);
+  });
+});
+
+describe('rows', () => {
+  test.each([
+    'Sam@ACME.example',
+    'Sam <sam@acme.example>',
+    'mailto:sam@acme.example',
+    "'sam@acme.example",
+    'sam@acme.example\u200b',
+  ])('“%s” is Sam’s address', (cell) => {
+    expect(peopleIn(`Name,Email\nSam Roy,${cell}`)).toEqual([SAM]);
+  });
+
+  test.each([
+    ['Kim Lee,,driver', 'It has no e-mail address.'],
+    ['Kim Lee,kim@acme,', '“kim@acme” is not one e-mail address.'],
+    ['Kim Lee,a@acme.example b@acme.example,', 'is not one e-mail address.'],
+    ['Kim Lee,kim@acme.example,Account manager', 'The role “Account manager” is neither'],
+    ['Lee, Kim,kim@acme.example,driver', 'It has more cells than the header.'],
+    [`${'K'.repeat(81)},kim@acme.example,`, 'The name is longer than 80 characters.'],
+    ['Samuel,SAM@acme.example,manager', 'sam@acme.example is already on line 3.'],
+  ])('the row %s is named with its line and cause', (row, cause) => {
+    expect(read(CLEAN + row).badRows).toEqual([{ line: 4, cause: expect.stringContaining(cause) }]);
+    expect(peopleIn(CLEAN + row)).toEqual([ZOE, SAM]);
+  });
+
+  test.each([
+    ['Delivery driver', 'driver'],
+    ['Ｄｒｉｖｅｒ.', 'driver'],
+    ['FLEET MANAGER', 'manager'],
+  ])('the role “%s” is %s', (cell, role) => {
+    expect(peopleIn(`Email,Role\nsam@acme.example,${cell}`)).toMatchObject([{ role }]);
+  });
+
+  test('line numbers count titles, empty lines and the lines inside a cell', () => {
+    const file = 'Staff\r\n\r\nEmail,Notes\r\nsam@acme.example,"Early\r\nshift"\r\n\r\nkim,';
+
+    expect(read(file).badRows).toMatchObject([{ line: 7 }]);
+  });
+
+  test('a nickname in quotes stays in the name', () => {
+    expect(peopleIn('Name,Email\nSam "Ace" Roy,sam@acme.example')).toMatchObject([
+      { displayName: 'Sam "Ace" Roy' },
+    ]);
+  });
+});
+
+test.each([
+  ['an .xlsx', 'PK\x03\x04\x14\0', 'This is a workbook'],
+  ['a picture', '\x89PNG\r\n\0\0', 'not readable text'],
+  ['an empty file', '\n', 'The file is empty'],
+  ['a header alone', 'Name,Email\n', 'nobody under it'],
+  ['a file with no header', 'Sam,sam@acme.example', 'No column is headed “Email”'],
+  ['a file of managers’ addresses', 'Name,Manager email\nSam,kim@acme.example', 'No column'],
+  ['a file with two address columns', 'Email 1,Email 2\na,b', '“Email 1” and “Email 2”'],
+  ['a quote that never closes', CLEAN.replace('Sam', '"Sam'), 'on line 3 is not closed'],
+  ['a quote that swallows a row', CLEAN.replace('Zoë', '"Zoë').replace('Roy', 'Roy"'), 'line 2'],
+  ['a file of too many people', `Email\n${'a\n'.repeat(20_001)}`, 'more than 20,000 people'],
+  ['a file of too many lines', CLEAN + '\n'.repeat(50_000), 'more than 50,000 lines'],
+  ['an endless line', CLEAN + ','.repeat(10_001), 'Line 4 is longer than 10,000 characters'],
+])('%s is refused with its cause', (_kind, content, cause) => {
+  expect(() => read(content)).toThrow(cause);
+});
+
+test('a damaged file is refused with a cause, or gives people who survive the preview’s form', () => {
+  const junk = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('"', ',', '\n', '\t', '\r'));
+  const damage = fc.array(fc.tuple(fc.nat(CLEAN.length), junk), { maxLength: 4 });
+
+  const holds = fc.property(damage, (insertions) => {
+    const file = insertions.reduce(
+      (text, [at, more]) => text.slice(0, at) + more + text.slice(at),
+      CLEAN,
+    );
+    try {
+      const people = [...peopleIn(file), SAM];
+      expect(inviteeListSchema.parse(writeInviteeList(people))).toEqual(people);
+    } catch (error) {
+      if (!(error instanceof FileProblem)) throw error;
+    }
+  });
+  fc.assert(holds, { numRuns: 500 });
+});

@@ -1,0 +1,37 @@
+import type { FastifyReply } from 'fastify';
+import {
+  definePartial,
+  pageTemplate,
+  type PageValues,
+  sendPage,
+} from '../../pages/pageTemplate.ts';
+import { readStylesheet } from '../../pages/stylesheets.ts';
+import { isOperator } from '../administrators/readAdministrators.ts';
+import { companyPath } from '../paths.ts';
+import { noticeOf } from './notices.ts';
+import * as wording from './wording.ts';
+
+export const OFFICE_STYLESHEET = readStylesheet(new URL('office.css', import.meta.url));
+
+const frame = pageTemplate(new URL('frame.eta', import.meta.url), [OFFICE_STYLESHEET]);
+definePartial('@field', new URL('field.eta', import.meta.url));
+definePartial('@pager', new URL('pager.eta', import.meta.url));
+
+/** Compiles a template into a function that sends it inside the back office's header and tabs. */
+export function officePage(file: URL): (reply: FastifyReply, values: PageValues) => FastifyReply {
+  const content = `@${file.href}`;
+  definePartial(content, file);
+  return (reply, values) => {
+    const { administrator, company, query } = reply.request;
+    const onEveryPage = {
+      content,
+      administrator,
+      isOperator: isOperator(administrator),
+      company,
+      companyPath: company && companyPath(company.id),
+      notice: noticeOf(query),
+      wording,
+    };
+    return sendPage(reply, frame({ ...onEveryPage, ...values }));
+  };
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import type { Administrator } from '../src/office/tables.ts';
+import { httpBrowser, type Page } from './httpBrowser.ts';
+import type { TestBackend } from './startTestBackend.ts';
+import { useTestBackend } from './useTestBackend.ts';
+
+const ENTITIES = { '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'", '&amp;': '&' };
+
+/** A test backend, and people who are signed in to its back office. */
+export async function useTestOffice(overrides = {}) {
+  const backend = await useTestBackend(overrides);
+
+  async function addSignedIn(fields: Partial<Administrator>) {
+    const administrator = await backend.db
+      .insertInto('administrators')
+      .values({ email: newAddress(), ...fields })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const browser = officeBrowser(backend);
+    await browser.signIn(administrator.email);
+    return { ...administrator, ...browser };
+  }
+
+  return {
+    ...backend,
+    anOperator: (fields = {}) => addSignedIn({ companyId: null, ...fields }),
+    anAdministrator: addSignedIn,
+    /** A new company with its administrator. Its pages are under `path`. */
+    async aCompany(fields = {}) {
+      const { id: companyId } = await backend.addCompany(fields);
+      const admin = await addSignedIn({ companyId });
+      return { companyId, admin, path: `/admin/companies/${companyId}` };
+    },
+    /** Runs the queue, and gives what was mailed to an address, other than sign-in codes. */
+    async mailTo(email: string) {
+      await backend.finishJobs();
+      return backend.mailbox.messages.filter(({ to, code }) => to === email && !code);
+    },
+  };
+}
+
+export function newAddress() {
+  return `${randomUUID()}@acme.example`;
+}
+
+export function officeBrowser(
+  { url, mailbox }: Pick<TestBackend, 'url' | 'mailbox'>,
+  headers: Record<string, string> = { origin: url },
+) {
+  const browser = httpBrowser(headers);
+  const get = (path: string) => browser.open(url + path).then(withText);
+  const post = (path: string, fields = {}) => browser.submit(url + path, fields).then(withText);
+
+  function upload(path: string, content: string | Buffer) {
+    const body = new FormData();
+    body.set('file', new Blob([content]), 'staff.csv');
+    return browser.open(url + path, { method: 'POST', body }).then(withText);
+  }
+
+  return {
+    get,
+    post,
+    upload,
+    async signIn(email: string) {
+      await post('/admin/sign-in', { email });
+      return post('/admin/sign-in/code', { code: mailbox.latestCode(email) });
+    },
+    /** Presses the button of an import's preview. */
+    confirm(preview: Page) {
+      const invitees = unescape(preview.html.match(/name="invitees" value="([^"]*)"/)[1]);
+      return post(`${preview.url.pathname}/confirm`, { invitees });
+    },
+  };
+}
+
+/** Adds the words of the page, and of each row of its tables. */
+function withText(page: Page) {
+  const rows = page.html.match(/<tr>\s*<td.*?<\/tr>/gs) ?? [];
+  return { ...page, text: textOf(page.html), rows: rows.map(textOf) };
+}
+
+function textOf(html: string) {
+  return unescape(html.replace(/(<[^>]*>|\s)+/g, ' ').trim());
+}
+
+function unescape(html: string) {
+  return html.replace(/&[#\w]+;/g, (entity) => ENTITIES[entity]);
+}
