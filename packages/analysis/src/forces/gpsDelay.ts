@@ -2,8 +2,6 @@ import { isKnown, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
 
 /** Phones report a speed up to about two seconds after the vehicle had it. */
 const LONGEST_DELAY_STEPS = 3 * STEPS_PER_SECOND;
-/** A larger mismatch is the phone being moved, which says nothing about the delay. */
-const LARGEST_MISMATCH_G = 0.2;
 
 /** By how many steps GPS lags: the delay at which the two sensors' changes match best. */
 export function gpsDelaySteps(phoneChange: Signal, gpsChange: Signal): number {
@@ -21,7 +19,7 @@ function meanMismatchG(phoneChange: Signal, gpsChange: Signal, delay: number): n
   for (let step = LONGEST_DELAY_STEPS; step < gpsChange.length; step += STEPS_PER_SECOND) {
     const mismatchG = Math.abs(phoneChange[step - delay] - gpsChange[step]);
     if (!isKnown(mismatchG)) continue;
-    sum += Math.min(mismatchG, LARGEST_MISMATCH_G);
+    sum += mismatchG;
     count += 1;
   }
   return sum / count;

@@ -1,4 +1,4 @@
-import { accelMeans, MPS2_PER_G, type AccelSeries, type Period } from '@fleet/domain';
+import { forEachAccelMean, MPS2_PER_G, type AccelSeries, type Period } from '@fleet/domain';
 import { movingMean, stepAt, stepCount, type Signal, type Span } from '../signals/signal.ts';
 import {
   eachAxis,
@@ -23,7 +23,7 @@ export interface PhoneReadings {
 
 /** Readings outside `kept` are left unknown. */
 export function phoneReadings(accel: AccelSeries, period: Period, kept: Span): PhoneReadings {
-  const instant = onSteps(accelMeans(accel), period, kept);
+  const instant = onSteps(accel, period, kept);
   trimJolts(instant);
   const smooth = eachAxis((axis) =>
     movingMean(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
@@ -31,15 +31,15 @@ export function phoneReadings(accel: AccelSeries, period: Period, kept: Span): P
   return { instant, smooth };
 }
 
-function onSteps({ t, x, y, z }: AccelSeries, period: Period, kept: Span): Vector<Signal> {
+function onSteps(accel: AccelSeries, period: Period, kept: Span): Vector<Signal> {
   const readings = unknownVectors(stepCount(period));
-  for (let row = 0; row < t.length; row++) {
-    const step = stepAt(period, t[row]);
-    if (step < kept.start || step >= kept.end) continue;
-    readings.x[step] = x[row] / MPS2_PER_G;
-    readings.y[step] = y[row] / MPS2_PER_G;
-    readings.z[step] = z[row] / MPS2_PER_G;
-  }
+  forEachAccelMean(accel, (t, x, y, z) => {
+    const step = stepAt(period, t);
+    if (step < kept.start || step >= kept.end) return;
+    readings.x[step] = x / MPS2_PER_G;
+    readings.y[step] = y / MPS2_PER_G;
+    readings.z[step] = z / MPS2_PER_G;
+  });
   return readings;
 }
 

@@ -1,19 +1,9 @@
-import { isKnown, type Signal, type Span } from '../signals/signal.ts';
-import {
-  cross,
-  directionOf,
-  dot,
-  eachAxis,
-  lengthOf,
-  minus,
-  plus,
-  vectorAt,
-  type Vector,
-} from '../signals/vector.ts';
+import { isKnown, STEPS_PER_SECOND, type Signal, type Span } from '../signals/signal.ts';
+import { cross, directionOf, eachAxis, lengthOf, plus, type Vector } from '../signals/vector.ts';
 import type { Forces } from './forces.ts';
 
-/** A correlation: 1 when the phone follows GPS exactly, 0 when it does not follow it at all. */
-const LEAST_AGREEMENT = 0.5;
+/** What three seconds of gentle driving, at 0.1 g, add to the response. Less could be chance. */
+const LEAST_RESPONSE = 3 * STEPS_PER_SECOND * 0.1 ** 2;
 /** A mean reading further than this from 1 g comes from a faulty sensor, or is in another unit. */
 const GRAVITY_SLACK_G = 0.2;
 
@@ -43,9 +33,8 @@ export function findVehicleAxes(
   // Both kinds of manoeuvre have a say: turning points right, which is a quarter turn from forward.
   const forwards = plus(responseTo(gps.along), cross(up, responseTo(gps.across)));
   const rightwards = cross(forwards, up);
+  if (lengthOf(rightwards) < LEAST_RESPONSE) return null;
 
-  const agreement = lengthOf(rightwards) / perfectResponse(span, readings, gravity, gps);
-  if (!isKnown(agreement) || agreement < LEAST_AGREEMENT) return null;
   const right = directionOf(rightwards);
   return { gravity, forward: cross(up, right), right };
 }
@@ -67,22 +56,4 @@ function sumOfProducts(
     if (isKnown(force[step])) sum += (reading[step] - atRest) * force[step];
   }
   return sum;
-}
-
-/** The response that the phone would show if all that it felt were the forces that GPS saw. */
-function perfectResponse(
-  span: Span,
-  readings: Vector<Signal>,
-  gravity: Vector,
-  gps: Forces,
-): number {
-  let phoneSquares = 0;
-  let gpsSquares = 0;
-  for (let step = span.start; step < span.end; step++) {
-    if (!isKnown(gps.along[step])) continue;
-    const felt = minus(vectorAt(readings, step), gravity);
-    phoneSquares += dot(felt, felt);
-    gpsSquares += gps.along[step] ** 2 + (isKnown(gps.across[step]) ? gps.across[step] ** 2 : 0);
-  }
-  return Math.sqrt(phoneSquares * gpsSquares);
 }

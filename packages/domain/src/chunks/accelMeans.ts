@@ -9,6 +9,20 @@ const SENSOR_RANGE_MPS2 = 16 * MPS2_PER_G;
 /** One mean for each tenth of a second that has sound readings, stamped with its middle. */
 export function accelMeans(accel: AccelSeries): AccelSeries {
   const means: AccelSeries = { t: [], x: [], y: [], z: [] };
+  forEachAccelMean(accel, (t, x, y, z) => {
+    means.t.push(t);
+    means.x.push(x);
+    means.y.push(y);
+    means.z.push(z);
+  });
+  return means;
+}
+
+/** The same means, for a caller that has its own place to put them. */
+export function forEachAccelMean(
+  accel: AccelSeries,
+  onMean: (t: number, x: number, y: number, z: number) => void,
+): void {
   let index = 0;
   while (index < accel.t.length) {
     const step = Math.floor(accel.t[index] / ACCEL_STEP_MS);
@@ -23,11 +37,7 @@ export function accelMeans(accel: AccelSeries): AccelSeries {
 
     const largestMean = Math.max(Math.abs(sum.x), Math.abs(sum.y), Math.abs(sum.z)) / sum.count;
     if (Number.isFinite(step) && largestMean <= SENSOR_RANGE_MPS2) {
-      means.t.push((step + 0.5) * ACCEL_STEP_MS);
-      means.x.push(sum.x / sum.count);
-      means.y.push(sum.y / sum.count);
-      means.z.push(sum.z / sum.count);
+      onMean((step + 0.5) * ACCEL_STEP_MS, sum.x / sum.count, sum.y / sum.count, sum.z / sum.count);
     }
   }
-  return means;
 }

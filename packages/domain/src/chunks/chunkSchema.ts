@@ -20,7 +20,7 @@ export const UNKNOWN = -1;
 
 // Checked as a whole, because one error an element would make a reply of megabytes.
 const column = z.custom<number[]>(
-  (value) => Array.isArray(value) && value.every(Number.isSafeInteger),
+  (value) => Array.isArray(value) && value.every((item) => Number.isSafeInteger(item)),
   'must be a list of integers',
 );
 

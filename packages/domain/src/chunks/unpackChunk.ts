@@ -97,11 +97,13 @@ function decodeActivity(columns: Chunk['activity']): ActivityReading[] {
 }
 
 function fromColumn(differences: number[], stepsPerUnit = 1): number[] {
+  const values = Array<number>(differences.length);
   let steps = 0;
-  return differences.map((difference) => {
-    steps += difference;
-    return steps / stepsPerUnit;
-  });
+  for (let row = 0; row < differences.length; row++) {
+    steps += differences[row];
+    values[row] = steps / stepsPerUnit;
+  }
+  return values;
 }
 
 function knownOrNull(value: number): number | null {

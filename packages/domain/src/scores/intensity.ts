@@ -11,7 +11,7 @@ export const HARSH_THRESHOLDS_G: Record<HarshEventType, number> = {
 };
 
 export function harshIntensity(type: HarshEventType, peakG: number): Intensity {
-  // In thousandths, because 0.45 - 0.35 is not 0.1 in floating point.
+  // In thousandths, as the peak is stored, so that the two never disagree at a boundary.
   const excessMilliG = Math.round((peakG - HARSH_THRESHOLDS_G[type]) * 1000);
   return grade(excessMilliG, { medium: 100, high: 200 });
 }

@@ -14,7 +14,7 @@ export function trackDistanceKm(track: TrackPoint[]): number {
     const point = track[index];
     const straightM = metresBetween(lastCounted, point);
     // The position of a standing vehicle wanders, which would add up over a long wait.
-    const isWander = straightM < 2 * (point.accuracyM ?? USUAL_ACCURACY_M);
+    const isWander = straightM < (point.accuracyM ?? USUAL_ACCURACY_M);
     if (isWander && index < track.length - 1) continue;
 
     const isDrivable = straightM <= TOP_SPEED_MPS * secondsBetween(lastCounted, point);

@@ -1,0 +1,23 @@
+import { expect, test } from 'vitest';
+import { movingMean, spansWhere } from './signal.ts';
+
+const meansOfThree = (...values) => [...movingMean(Float32Array.from(values), 0.3)];
+
+test('a moving mean is centred on each step', () => {
+  expect(meansOfThree(0, 0, 3, 0, 0)).toEqual([0, 1, 1, 1, 0]);
+});
+
+test('a moving mean bridges a short gap', () => {
+  expect(meansOfThree(1, 1, NaN, 3, 3)).toEqual([1, 1, 2, 3, 3]);
+});
+
+test('a moving mean leaves a long gap unknown', () => {
+  expect(meansOfThree(1, 1, NaN, NaN, 3, 3)).toEqual([1, 1, NaN, NaN, 3, 3]);
+});
+
+test('spans run up to the first step at which the condition fails', () => {
+  expect(spansWhere(5, (step) => step !== 2)).toEqual([
+    { start: 0, end: 2 },
+    { start: 3, end: 5 },
+  ]);
+});

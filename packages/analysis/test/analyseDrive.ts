@@ -1,0 +1,42 @@
+import { cleanTrack, emptySamples, type Samples, type TrackPoint } from '@fleet/domain';
+import { aDrive, type Drive, type DriveOptions } from '@fleet/drives';
+import { analyseTrip, type SpeedLimit, type TripAnalysis } from '../src/index.ts';
+
+interface Circumstances extends Partial<Samples> {
+  limitAt?: (point: TrackPoint, index: number) => SpeedLimit | null;
+  timeZone?: string;
+}
+
+export const NO_ACCELEROMETER = { accel: emptySamples().accel };
+
+/** Any samples given take the place of the drive's own. */
+export function analyseDrive(
+  drive: Drive,
+  { limitAt = () => null, timeZone = 'Europe/London', ...replaced }: Circumstances = {},
+): TripAnalysis {
+  const samples = { ...drive.samples(), ...replaced };
+  const track = cleanTrack(samples.gps);
+  return analyseTrip({
+    samples,
+    track,
+    speedLimits: track.map(limitAt),
+    period: drive.period(),
+    timeZone,
+  });
+}
+
+/** As in `['medium harsh_brake']`. */
+export function eventsOf(drive: Drive, circumstances?: Circumstances): string[] {
+  return analyseDrive(drive, circumstances).events.map(
+    ({ intensity, type }) => `${intensity} ${type}`,
+  );
+}
+
+/** These steps, with two minutes at 70 km/h before and after them. */
+export function midDrive(steps: (drive: Drive) => Drive, options?: Partial<DriveOptions>): Drive {
+  return steps(aDrive(options).cruise({ kmh: 70, minutes: 2 })).cruise({ kmh: 70, minutes: 2 });
+}
+
+export function onRoadsOf(kmh: number): Circumstances {
+  return { limitAt: () => ({ kmh, source: 'road' }) };
+}

@@ -1,0 +1,99 @@
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { aDrive } from '@fleet/drives';
+import { expect, test } from 'vitest';
+import { folderWith } from '../../packages/drives/test/folderWith.ts';
+
+const { gps } = aDrive({ startAt: Date.parse('2027-01-05T11:00:00Z'), hasBends: false })
+  .cruise({ kmh: 72, minutes: 2 })
+  .brake({ g: 0.45, seconds: 3 })
+  .cruise({ kmh: 72, minutes: 2 })
+  .tunnel({ minutes: 1 })
+  .cruise({ kmh: 72, minutes: 5 })
+  .samples();
+
+function folderOf(fixes) {
+  const rows = fixes.map((fix) => [
+    fix.t,
+    fix.lat,
+    fix.lon,
+    fix.speedMps,
+    fix.headingDeg,
+    fix.accuracyM,
+  ]);
+  return folderWith({ 'gps.csv': ['t,lat,lon,speed,heading,accuracy', ...rows].join('\n') });
+}
+
+function analyse(...args) {
+  return spawnSync(process.execPath, [join(import.meta.dirname, 'main.ts'), ...args], {
+    encoding: 'utf8',
+  });
+}
+
+test('--json prints one line a drive', () => {
+  const { stdout } = analyse('--json', folderOf(gps), folderOf(gps.slice(0, 100)));
+
+  expect(
+    stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  ).toMatchObject([
+    { distanceKm: expect.closeTo(11.8, 1), events: [{ type: 'harsh_brake', intensity: 'medium' }] },
+    { events: [], safetyScore: 10 },
+  ]);
+});
+
+test('the account gives each event its time, speed, peak and cost', () => {
+  const { stdout } = analyse('--time-zone', 'Europe/Paris', folderOf(gps));
+
+  expect(stdout).toMatch(
+    /12:02:00 +Harsh braking +medium +6\d km\/h +0\.4\d+ g +[\d.]+ s +8\.5 points/,
+  );
+});
+
+test('the account says what was not measured', () => {
+  const { stdout } = analyse(folderOf(gps));
+
+  expect(stdout).toMatch(
+    /Not measured\n +Harsh driving, for 10\.\d%.*\n +11:04:0\d to 11:05:0\d\n +Speeding.*\n +Distraction/,
+  );
+});
+
+test('--limit judges speeding', () => {
+  expect(analyse('--limit', '50', folderOf(gps)).stdout).toMatch(
+    /Speeding +high +72 km\/h +limit 50/,
+  );
+});
+
+test('--plot marks the events', () => {
+  const folder = folderOf(gps);
+  analyse('--plot', join(folder, 'plot.svg'), folder);
+  const svg = readFileSync(join(folder, 'plot.svg'), 'utf8');
+
+  expect(svg).toContain('<title>11:02:00, Harsh braking, medium');
+  expect(svg).not.toContain('NaN');
+});
+
+test("a fix dated 1,024 weeks back does not change the trip's date", () => {
+  const misdated = { ...gps[0], t: gps[0].t - 1024 * 7 * 86_400_000 };
+
+  expect(JSON.parse(analyse('--json', folderOf([misdated, ...gps])).stdout).startAt).toBe(
+    '2027-01-05T11:00:00.000Z',
+  );
+});
+
+test('a drive that cannot be used gets one line, and the next is still explained', () => {
+  const broken = folderOf([{ ...gps[0], lat: 'north' }]);
+
+  expect(analyse(broken, folderOf(gps))).toMatchObject({
+    status: 1,
+    stderr: `${join(broken, 'gps.csv')}, line 2: lat is "north", but must be a number\n`,
+    stdout: expect.stringContaining('Harsh braking'),
+  });
+});
+
+test('with no drive it shows how it is used', () => {
+  expect(analyse()).toMatchObject({ status: 1, stderr: expect.stringContaining('Usage:') });
+});
