@@ -19,7 +19,7 @@ function oneOfEachEvent(): Drive {
     .cruise(leg)
     .turn({ g: 0.42, seconds: 4 })
     .cruise(leg)
-    .cruise({ kmh: 105, minutes: 1 })
+    .cruise({ kmh: 148, minutes: 1 })
     .cruise(leg)
     .unlockPhone({ seconds: 8 })
     .cruise(leg)

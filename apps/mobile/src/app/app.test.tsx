@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { backend } from '../../test/backend';
 import { aShortDrive } from '../../test/drives';
 import { press, typeInto } from '../../test/showApp';
 import { openNewestTrip, showHome } from '../../test/showHome';
-
-const HOME = ['tab', { name: 'Trips' }] as const;
 
 function swipeFromEdge(translationX) {
   fireGestureHandler(getByGestureTestId('edge-swipe'), [
@@ -52,13 +51,24 @@ test('a covered screen stays mounted, and is hidden from screen readers', async 
   expect(screen.getByTestId('trip-row', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+test('Android’s back button goes back', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await showHome(backend.addScoredTrip);
+  await openNewestTrip();
+
+  const [, onBackPress] = listen.mock.lastCall;
+  onBackPress();
+
+  expect(await screen.findByRole('tab', { name: 'Trips' })).toBeOnTheScreen();
+});
+
 test('a swipe from the edge goes back', async () => {
   await showHome(backend.addScoredTrip);
   await openNewestTrip();
 
   swipeFromEdge(600);
 
-  expect(await screen.findByRole(...HOME)).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Trips' })).toBeOnTheScreen();
 });
 
 test('a swipe from the edge asks before typed text is lost', async () => {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -29,10 +29,17 @@ export function Banner({
   isStrip,
 }: Props): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { ink, tint } = TONES[tone];
   return (
     <Row wraps style={[styles.banner, isStrip && styles.strip, { backgroundColor: colors[tint] }]}>
-      <Row accessible aria-live="polite" gap="md" align="flex-start" style={styles.words}>
+      <Row
+        accessible
+        aria-live="polite"
+        gap="md"
+        align="flex-start"
+        style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}
+      >
         <Icon icon={icon} color={ink} />
         <Column fills>
           {title !== undefined && <Text variant="label">{title}</Text>}
@@ -57,8 +64,9 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { gap: 0, justifyContent: 'flex-end', borderRadius: radius.control },
   strip: { paddingHorizontal: space.xs, borderRadius: 0 },
-  words: { flexGrow: 1, flexBasis: MIN_WORDS_WIDTH, padding: space.md },
+  words: { flexGrow: 1, flexShrink: 1, padding: space.md },
   action: {
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',

@@ -11,7 +11,7 @@ export const ROUTE_WIDTH = 5;
 export const MAP_MARGIN = 36;
 
 export function eventColor(type: EventType): ColorName {
-  return scoreLoweredBy(type) === 'safety' ? 'poor' : 'text';
+  return scoreLoweredBy(type) === 'safety' ? 'poorMark' : 'text';
 }
 
 /** An event, drawn the same on the map and in the list below it. */
@@ -33,8 +33,8 @@ export function RouteEnd({ end }: { end: 'start' | 'finish' }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   pin: {
-    width: 32,
-    height: 32,
+    width: 28,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

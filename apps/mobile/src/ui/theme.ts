@@ -20,6 +20,10 @@ const light = {
   fairTint: '#FCF0D6',
   poor: '#B42318',
   poorTint: '#FCE8E6',
+  /** Brighter than text may be, for gauges and shapes. */
+  goodMark: '#149A5B',
+  fairMark: '#D47E00',
+  poorMark: '#DC3A2C',
 };
 
 export type Colors = typeof light;
@@ -43,6 +47,9 @@ const dark: Colors = {
   fairTint: '#362A10',
   poor: '#FF9C92',
   poorTint: '#3E1D1B',
+  goodMark: '#3FCF8E',
+  fairMark: '#F5B531',
+  poorMark: '#FF7568',
 };
 
 export const palettes = { light, dark };

@@ -2,7 +2,7 @@ import { defaultVehicle } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 import { observeVehicles } from '../../data/queries';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { Icon } from '../../ui/Icon';
@@ -18,7 +18,6 @@ export function ActiveVehicle(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
   const vehicles = useLocalQuery(observeVehicles);
   if (!vehicles) return <Row style={styles.target} />;
 
@@ -29,11 +28,7 @@ export function ActiveVehicle(): ReactNode {
       role="button"
       aria-label={t('home.activeVehicle', { name })}
       onPress={() => navigation.navigate('Vehicles')}
-      style={({ pressed }) => [
-        styles.target,
-        { flexBasis: MIN_WIDTH * fontScale },
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <Row style={styles.pill}>
         <Icon icon={VEHICLE_ICONS[vehicle?.type ?? 'car']} size={18} color="accent" />
@@ -48,6 +43,7 @@ export function ActiveVehicle(): ReactNode {
 const useStyles = themedStyles((colors) => ({
   target: {
     flexGrow: 1,
+    flexBasis: MIN_WIDTH,
     minHeight: TOUCH_TARGET,
     alignItems: 'flex-end',
     justifyContent: 'center',

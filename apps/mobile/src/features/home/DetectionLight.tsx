@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -5,13 +6,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { selectDetectionStatus, type DetectionStatus } from '../../recording/detectionSlice';
 import { useAppSelector } from '../../runtime/hooks';
 import { IconDisc } from '../../ui/Icon';
-import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { space, TOUCH_TARGET } from '../../ui/theme';
 import type { Tone } from '../../ui/tones';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 const LIGHTS: Record<DetectionStatus['status'], { icon: LucideIcon; tone: Tone }> = {
   idle: { icon: Check, tone: 'good' },
@@ -20,24 +22,48 @@ const LIGHTS: Record<DetectionStatus['status'], { icon: LucideIcon; tone: Tone }
   permission_missing: { icon: TriangleAlert, tone: 'poor' },
 };
 
+/** Whether detection is working. It leads to where that is changed. */
 export function DetectionLight(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { status } = useAppSelector(selectDetectionStatus);
+
+  function openSettings(): void {
+    if (status === 'permission_missing') navigation.navigate('Permissions');
+    else navigation.navigate('Home', { screen: 'Profile' });
+  }
+
   return (
-    <Row accessible aria-live="polite" style={styles.shrinks}>
+    <Pressable
+      role="button"
+      aria-live="polite"
+      onPress={openSettings}
+      style={({ pressed }) => [styles.light, pressed && styles.pressed]}
+    >
       <IconDisc {...LIGHTS[status]} size={32} />
-      <Column style={styles.shrinks}>
+      <View style={styles.words}>
         <Text variant="label" testID="detection-status">
           {t(`home.detection.${status}.name`)}
         </Text>
-        <Text variant="caption" color="textSoft">
-          {t(`home.detection.${status}.meaning`)}
-        </Text>
-      </Column>
-    </Row>
+        {!hasLargeText && (
+          <Text variant="caption" color="textSoft">
+            {t(`home.detection.${status}.meaning`)}
+          </Text>
+        )}
+      </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  shrinks: { flexShrink: 1 },
+  light: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  words: { flexShrink: 1 },
+  pressed: { opacity: 0.6 },
 });

@@ -6,9 +6,9 @@ import { useLocalQuery } from '../../data/useLocalQuery';
 import { useFormat } from '../../strings/useFormat';
 import { Divider } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
-import { ScoreBadge } from '../../ui/score/ScoreBadge';
 import { ScoreFigure } from '../../ui/score/ScoreFigure';
 import { SCORE_NAMES } from '../../ui/score/scoreNames';
+import { ScorePair } from '../../ui/score/ScorePair';
 import { ScoreTrend } from '../../ui/score/ScoreTrend';
 import { Text } from '../../ui/Text';
 
@@ -28,16 +28,7 @@ export function WeekScores({ isLarge }: { isLarge: boolean }): ReactNode {
     return (
       <Row testID="week-scores" gap="xs" spreads wraps>
         {heading}
-        <Row gap="md" wraps style={{ flexShrink: 1 }}>
-          {SCORE_NAMES.map((name) => (
-            <Row key={name} gap="xs">
-              <Text aria-hidden variant="caption">
-                {t(`scores.${name}`)}
-              </Text>
-              <ScoreBadge label={t(`scores.${name}`)} score={week[`${name}Score`]} />
-            </Row>
-          ))}
-        </Row>
+        <ScorePair scores={week} names="beside" />
       </Row>
     );
   }

@@ -43,6 +43,14 @@ test('detection that was switched off can be turned on from the header', async (
   expect(await screen.findByText('Idle')).toBeOnTheScreen();
 });
 
+test('the detection light leads to its switch', async () => {
+  await showHome();
+
+  await press(/^Idle/);
+
+  expect(await screen.findByRole('tab', { name: 'Profile' })).toBeSelected();
+});
+
 test('Home says when the phone is offline', async () => {
   const { phone } = await showHome();
 

@@ -30,16 +30,20 @@ interface Props {
   name: PermissionName;
   status: PermissionStatus;
   isCurrent: boolean;
+  /** A step that has been passed folds up, so that the current one is in view on a small phone. */
+  isFolded: boolean;
 }
 
-export function PermissionStep({ name, status, isCurrent }: Props): ReactNode {
+export function PermissionStep({ name, status, isCurrent, isFolded }: Props): ReactNode {
   const { t } = useTranslation();
-  const isGranted = status === 'granted';
   const tone = STATUS_TONES[status];
   return (
     <Card accessible testID={`permission-${name}`}>
       <Row gap="md">
-        <IconDisc icon={isGranted ? Check : ICONS[name]} tone={isCurrent ? 'accent' : tone} />
+        <IconDisc
+          icon={status === 'granted' ? Check : ICONS[name]}
+          tone={isCurrent ? 'accent' : tone}
+        />
         <Column fills>
           <Text variant="headline">{t(`permissions.steps.${name}.title`)}</Text>
           <Text variant="detail" color={TONES[tone].ink}>
@@ -47,7 +51,7 @@ export function PermissionStep({ name, status, isCurrent }: Props): ReactNode {
           </Text>
         </Column>
       </Row>
-      {!isGranted && (
+      {!isFolded && (
         <Text variant="detail" color={isCurrent ? 'text' : 'textSoft'}>
           {t(`permissions.steps.${name}.why`)}
         </Text>

@@ -35,9 +35,8 @@ export function PermissionsScreen(): ReactNode {
     pass(name);
   });
 
-  const toAsk = STEPS.filter((name) => statuses[name] === 'not_asked' && !passed.includes(name));
-  const withheld = STEPS.filter((name) => statuses[name] !== 'granted' && !toAsk.includes(name));
-  const current = toAsk.at(0);
+  const current = STEPS.find((name) => statuses[name] === 'not_asked' && !passed.includes(name));
+  const withheld = STEPS.filter((name) => statuses[name] !== 'granted');
 
   const footer = current ? (
     <Column>
@@ -55,14 +54,15 @@ export function PermissionsScreen(): ReactNode {
   const Frame = isOnboarding ? WelcomeScreen : StackScreen;
   return (
     <Frame title={t(isOnboarding ? 'permissions.welcome' : 'permissions.title')} footer={footer}>
-      <SettingsBanner withheld={withheld} hasAskedAll={!current} />
+      {!current && <SettingsBanner withheld={withheld} />}
       <ListCard>
-        {STEPS.map((name) => (
+        {STEPS.map((name, index) => (
           <PermissionStep
             key={name}
             name={name}
             status={statuses[name]}
             isCurrent={name === current}
+            isFolded={current !== undefined && index < STEPS.indexOf(current)}
           />
         ))}
       </ListCard>

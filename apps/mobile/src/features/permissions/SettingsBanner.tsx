@@ -10,11 +10,10 @@ import { useAction } from '../../ui/useAction';
 interface Props {
   /** Refused, put off, or given only in part. */
   withheld: PermissionName[];
-  hasAskedAll: boolean;
 }
 
 /** Says what to change in the system's settings, and links to them. */
-export function SettingsBanner({ withheld, hasAskedAll }: Props): ReactNode {
+export function SettingsBanner({ withheld }: Props): ReactNode {
   const { t } = useTranslation();
   const { permissions } = useRuntime().services;
   const isRecorderBlocked = useAppSelector(
@@ -26,8 +25,7 @@ export function SettingsBanner({ withheld, hasAskedAll }: Props): ReactNode {
   const fixes: string[] = withheld
     .filter((name) => name !== 'notifications')
     .map((name) => t(`permissions.fixes.${name}`));
-  if (fixes.length === 0 && hasAskedAll && isRecorderBlocked)
-    fixes.push(t('permissions.phoneLocationOff'));
+  if (fixes.length === 0 && isRecorderBlocked) fixes.push(t('permissions.phoneLocationOff'));
 
   if (fixes.length > 0) {
     return (

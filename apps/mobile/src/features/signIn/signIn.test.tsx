@@ -26,9 +26,10 @@ test('a driver whose company is suspended is told why they were signed out', asy
 test('a first sync that finds no network carries on when it returns', async () => {
   const phone = new TestPhone();
   phone.network.setAirplaneMode(true);
-  await phone.signIn(await aDriverReadyToDrive());
+  phone.emailToType = (await aDriverReadyToDrive()).email;
   await showApp(phone);
-  await screen.findByText('You are offline');
+  await press('Sign in');
+  await screen.findByText(/^You are offline/);
 
   await goOnline(phone);
 

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
+import { ValueRow } from '../../ui/ValueRow';
 
 export function FactRow({ name, value }: { name: string; value: string }): ReactNode {
   return (
-    <ListRow
-      aria-label={`${name}: ${value}`}
-      title={name}
-      trailing={<Text variant="headline">{value}</Text>}
-    />
+    <ValueRow aria-label={`${name}: ${value}`} title={name}>
+      <Text variant="headline">{value}</Text>
+    </ValueRow>
   );
 }

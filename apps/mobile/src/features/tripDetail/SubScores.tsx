@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { EVENT_ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/ListRow';
 import { ScoreBadge } from '../../ui/score/ScoreBadge';
 import { scoreLoweredBy } from '../../ui/score/scoreNames';
 import { useSpokenScore } from '../../ui/score/useSpokenScore';
 import { Section } from '../../ui/Section';
+import { ValueRow } from '../../ui/ValueRow';
 
 export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
   const { t } = useTranslation();
@@ -24,14 +24,15 @@ export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
               ? t(`tripDetail.notMeasured.${type === 'speeding' ? type : scoreLoweredBy(type)}`)
               : undefined;
           return (
-            <ListRow
+            <ValueRow
               key={type}
               aria-label={[spokenScore(name, score), reason].filter(Boolean).join('. ')}
               leading={<Icon icon={EVENT_ICONS[type]} />}
               title={name}
               detail={reason}
-              trailing={<ScoreBadge label={name} score={score} />}
-            />
+            >
+              <ScoreBadge label={name} score={score} />
+            </ValueRow>
           );
         })}
       </ListCard>

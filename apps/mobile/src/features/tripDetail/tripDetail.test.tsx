@@ -127,6 +127,14 @@ test('"not a driver" can be undone', async () => {
   expect(await screen.findByTestId('map-marker')).toBeOnTheScreen();
 });
 
+test('a drive that two phones recorded is not called "not a driver"', async () => {
+  await showHome((driver) => backend.addScoredTrip(driver, { excludedReason: 'duplicate' }));
+
+  await press(/Recorded twice/);
+
+  expect(await screen.findByRole('button', { name: 'Count this one instead' })).toBeOnTheScreen();
+});
+
 test('deleting the trip returns to the list', async () => {
   const { dialogs } = await openTripWith([]);
 

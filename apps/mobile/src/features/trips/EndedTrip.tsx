@@ -5,24 +5,26 @@ import { Pressable, useWindowDimensions } from 'react-native';
 import type { ShownTrip } from '../../data/queries';
 import { useFormat } from '../../strings/useFormat';
 import { Column, Row } from '../../ui/layout';
-import { ScoreBadge } from '../../ui/score/ScoreBadge';
 import { SCORE_NAMES } from '../../ui/score/scoreNames';
+import { ScorePair } from '../../ui/score/ScorePair';
 import { useSpokenScore } from '../../ui/score/useSpokenScore';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
+import { shownStatus } from './shownStatus';
 import { TripFacts } from './TripFacts';
 import { useDeleteTrip } from './useDeleteTrip';
 
-/** With less room than this for the times, the scores move below them. */
-const MIN_TIMES_WIDTH = 116;
+/** In points at the usual text size. On a narrower screen the scores move below the times. */
+const WIDE_SCREEN_FROM = 360;
 
 export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= WIDE_SCREEN_FROM;
   const deleteTrip = useDeleteTrip(trip.id);
   const sentence = useSpokenTrip(trip);
   return (
@@ -34,33 +36,20 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
       onAccessibilityAction={() => deleteTrip.run()}
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       onLongPress={() => deleteTrip.run()}
-      style={({ pressed }) => pressed && styles.pressed}
+      style={({ pressed }) => [styles.row, isWide && styles.wideRow, pressed && styles.pressed]}
     >
-      <Row wraps style={styles.row}>
-        <Column gap="xs" style={{ flexGrow: 1, flexBasis: MIN_TIMES_WIDTH * fontScale }}>
-          <Text variant="headline">{format.timeRange(trip)}</Text>
-          <TripFacts trip={trip} />
-        </Column>
-        <Outcome trip={trip} />
+      <Column aria-hidden gap="xs" fills={isWide}>
+        <Text variant="headline">{format.timeRange(trip)}</Text>
+        <TripFacts trip={trip} />
+      </Column>
+      <Row aria-hidden>
+        {trip.status === 'scored' ? (
+          <ScorePair scores={trip} names={isWide ? 'below' : 'beside'} />
+        ) : (
+          <Tag label={t(`trips.status.${shownStatus(trip)}`)} />
+        )}
       </Row>
     </Pressable>
-  );
-}
-
-function Outcome({ trip }: { trip: ShownTrip }): ReactNode {
-  const { t } = useTranslation();
-  if (trip.status !== 'scored') return <Tag label={t(`trips.status.${trip.status}`)} />;
-  return (
-    <Row>
-      {SCORE_NAMES.map((name) => (
-        <Column key={name} gap="xs" align="center">
-          <ScoreBadge label={t(`scores.${name}`)} score={trip[`${name}Score`]} />
-          <Text variant="tab" color="textSoft">
-            {t(`scores.${name}`)}
-          </Text>
-        </Column>
-      ))}
-    </Row>
   );
 }
 
@@ -71,7 +60,7 @@ function useSpokenTrip(trip: ShownTrip): string {
   const outcome =
     trip.status === 'scored'
       ? SCORE_NAMES.map((name) => spokenScore(t(`scores.${name}`), trip[`${name}Score`]))
-      : [t(`trips.status.${trip.status}`)];
+      : [t(`trips.status.${shownStatus(trip)}`)];
   return [
     format.timeRange(trip),
     format.distance(trip.distanceKm),
@@ -82,6 +71,7 @@ function useSpokenTrip(trip: ShownTrip): string {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  wideRow: { flexDirection: 'row', alignItems: 'center' },
   pressed: { backgroundColor: colors.fill },
 }));

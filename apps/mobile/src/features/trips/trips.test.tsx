@@ -4,7 +4,7 @@ import { aShortDrive } from '../../../test/drives';
 import { serverError } from '../../../test/replies';
 import { press, showApp } from '../../../test/showApp';
 import { showHome } from '../../../test/showHome';
-import { TestPhone } from '../../../test/TestPhone';
+import { aPhoneSignedInAs, TestPhone } from '../../../test/TestPhone';
 import { recordingRow } from '../../recording/recordedRows';
 
 const NO_TRIPS = 'No trips yet — drive at least 5 minutes with the app installed.';
@@ -63,6 +63,21 @@ test('scrolling down reaches trips beyond those that were read at first', async 
   });
 
   expect(await screen.findByLabelText(/77\.0 km/)).toBeOnTheScreen();
+});
+
+test('opening the list reads few of 5,000 trips', async () => {
+  const driver = await aDriverReadyToDrive();
+  await backend.addScoredTrip(driver, { startAt: '2026-06-02T06:10:00.000Z' });
+  const phone = await aPhoneSignedInAs(driver);
+  const [trip] = await phone.db.trips.list();
+  const trips = Array.from({ length: 5000 }, (_trip, index) => ({ ...trip, id: `trip-${index}` }));
+  await phone.db.write(() => [phone.db.trips.prepareSave(trips)]);
+  phone.storage.disk.rowsRead = 0;
+
+  await showApp(phone);
+  await screen.findAllByTestId('trip-row');
+
+  expect(phone.storage.disk.rowsRead).toBeLessThan(200);
 });
 
 test('a long press deletes a trip, once confirmed', async () => {

@@ -9,6 +9,8 @@ export const common = {
   ok: 'OK',
   save: 'Save',
   tryAgain: 'Try again',
+  awaitingNetwork: 'You are offline. The app carries on as soon as you are online.',
+  awaitingServer: 'The server did not answer. The app keeps trying.',
   discard: {
     title: 'Discard your changes?',
     message: 'They have not been saved.',

@@ -23,11 +23,11 @@ export const home = {
   switchedOff: { message: 'Auto-detection is off.', fix: 'Turn on' },
   needsVehicle: { message: 'Detection starts once you have a vehicle.', fix: 'Add one' },
   storageFull: {
-    message: 'Unsent trips have filled the app’s storage. Recording resumes once they are sent.',
+    message: 'Storage is full. Recording resumes once your trips are sent.',
     fix: 'Send now',
   },
   storageLow: {
-    message: 'Unsent trips have almost filled the app’s storage. Go online soon.',
+    message: 'Storage is almost full of unsent trips.',
     fix: 'Send now',
   },
   deletionRequested: 'Your data will be deleted as soon as the server can be reached.',

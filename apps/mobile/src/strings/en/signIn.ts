@@ -34,15 +34,7 @@ export const signIn = {
     message: 'Nothing is lost. Unlock your phone, check that it has free space, and try again.',
   },
   firstSync: {
-    loading: 'Getting your account ready',
-    offline: {
-      title: 'You are offline',
-      message:
-        'This phone needs the internet once to set up. It carries on as soon as you are online.',
-    },
-    failed: {
-      title: 'Your account could not be loaded',
-      message: 'The server did not answer. The app keeps trying.',
-    },
+    loadingMessage: 'Getting your account ready',
+    failedTitle: 'Your account is not on this phone yet',
   },
 } as const;

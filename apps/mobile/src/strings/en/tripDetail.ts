@@ -11,6 +11,10 @@ export const tripDetail = {
     message: '{{reason}}. This trip does not count in your scores, stats or challenges.',
     undo: 'I was driving',
   },
+  duplicate: {
+    message: 'Another of your phones recorded this drive too, and a drive counts only once.',
+    undo: 'Count this one instead',
+  },
   map: {
     failed: 'The map could not be loaded.',
     noRoute: 'No route is kept for this trip.',

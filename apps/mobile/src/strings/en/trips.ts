@@ -1,15 +1,16 @@
 export const trips = {
   empty: 'No trips yet — drive at least 5 minutes with the app installed.',
-  loading: 'Getting your trips',
-  notLoaded: {
-    title: 'Your trips are not on this phone yet',
-    message: 'They arrive as soon as the server can be reached.',
+  firstPull: {
+    loadingMessage: 'Getting your trips',
+    failedTitle: 'Your trips are not on this phone yet',
   },
   status: {
     recording: 'Recording this trip',
     pending_upload: 'Waiting to upload',
     analysing: 'Being scored',
+    scored: 'Scored',
     excluded: 'Not a driver',
+    duplicate: 'Recorded twice',
     failed: 'Not scored',
   },
   since: 'Since {{time}}',

@@ -2,13 +2,14 @@ import { BEST_SCORE } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useColors } from '../theme';
-import { TONES } from '../tones';
 import { scoreBand } from './scoreBand';
 
 /** Ten dashes, one for each point. */
 export function ScoreGauge({ score }: { score: number | null }): ReactNode {
   const styles = useStyles();
-  const backgroundColor = useColors()[TONES[scoreBand(score)].ink];
+  const colors = useColors();
+  const band = scoreBand(score);
+  const backgroundColor = band === 'neutral' ? undefined : colors[`${band}Mark`];
   return (
     <View style={styles.gauge}>
       {Array.from({ length: BEST_SCORE }, (_dash, index) => {

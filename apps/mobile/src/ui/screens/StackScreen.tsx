@@ -5,10 +5,14 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { IconButton } from '../Button';
+import { Divider } from '../Card';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { space, TOUCH_TARGET } from '../theme';
 import { Screen, type ScreenProps } from './Screen';
+
+/** As in the system's own bars, the title grows less than the text below it. */
+const MAX_TITLE_SCALE = 1.4;
 
 export interface StackScreenProps extends Omit<ScreenProps, 'header'> {
   title: string;
@@ -23,7 +27,7 @@ export function StackScreen({ title, action, ...screen }: StackScreenProps): Rea
   const isIos = Platform.OS === 'ios';
   useFocusEffect(useCallback(() => AccessibilityInfo.announceForAccessibility(title), [title]));
 
-  const header = (
+  const titleBar = (
     <Row gap="xs" style={styles.bar}>
       <IconButton
         icon={isIos ? ChevronLeft : ArrowLeft}
@@ -36,6 +40,7 @@ export function StackScreen({ title, action, ...screen }: StackScreenProps): Rea
         variant={isIos ? 'headline' : 'title'}
         isCentered={isIos}
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={styles.title}
       >
         {title}
@@ -43,7 +48,17 @@ export function StackScreen({ title, action, ...screen }: StackScreenProps): Rea
       <Row style={styles.action}>{action}</Row>
     </Row>
   );
-  return <Screen header={header} {...screen} />;
+  return (
+    <Screen
+      header={
+        <>
+          {titleBar}
+          <Divider />
+        </>
+      }
+      {...screen}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,53 @@
+import type { DrivingEvent } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../strings/useFormat';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { EventPin } from '../../ui/mapMarks';
+import { scoreLoweredBy } from '../../ui/score/scoreNames';
+import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+
+interface Props {
+  event: DrivingEvent;
+  timeZone: string;
+  onSelect(eventId: string): void;
+}
+
+export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hasLargeText = useHasLargeText();
+  const { id, type, at, intensity, speedKmh, limitKmh } = event;
+  const name = t(`driving.event.${type}`);
+  const points = format.number(event.cost, 1);
+
+  const facts = [`${format.time(at, timeZone)} · ${t(`driving.intensity.${intensity}`)}`];
+  if (speedKmh !== null && limitKmh !== null) {
+    const speeds = { speed: format.speed(speedKmh), limit: format.number(limitKmh) };
+    facts.push(t('tripDetail.events.overLimit', speeds));
+  }
+  const cost = t(`tripDetail.events.costSentence.${scoreLoweredBy(type)}`, { points });
+
+  const costFigure = (
+    <Column align="flex-end">
+      <Text variant="headline" isTabular>
+        {t('tripDetail.events.cost', { points })}
+      </Text>
+      <Text variant="tab" color="textSoft">
+        {t(`scores.${scoreLoweredBy(type)}`)}
+      </Text>
+    </Column>
+  );
+  return (
+    <ListRow
+      aria-label={t('tripDetail.events.spoken', { name, facts: facts.join(', '), cost })}
+      leading={<EventPin type={type} />}
+      title={name}
+      detail={(hasLargeText ? [...facts, cost] : facts).join('\n')}
+      trailing={hasLargeText ? null : costFigure}
+      onPress={() => onSelect(id)}
+    />
+  );
+}
