@@ -27,7 +27,19 @@ test('a report may come twice in one file', async () => {
   expect(await source.weather(AT_THE_STATION)).toBe('rain');
 });
 
-test('a file with one bad row changes nothing', async () => {
+test('one faulty row among hundreds is skipped and reported', async () => {
+  const report = await importMetarFile(
+    db,
+    metarCsv([{ latitude: 'north' }, ...Array(200).fill({})]),
+  );
+
+  expect(report).toMatchObject({
+    observationCount: 200,
+    faults: [expect.stringContaining('Line 2')],
+  });
+});
+
+test('a file in which half the rows are faulty changes nothing', async () => {
   await importMetarFile(db, metarCsv([{}, { latitude: 'north' }])).catch(() => {});
 
   expect(await source.weather(AT_THE_STATION)).toBe('unknown');

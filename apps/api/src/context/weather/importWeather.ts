@@ -12,6 +12,8 @@ export interface WeatherImport {
   to: Date;
   /** Trips that were scored before these observations arrived, and now have their weather. */
   filledTripCount: number;
+  /** Why each faulty row was skipped. */
+  faults: string[];
 }
 
 /** Loads a METAR CSV, plain or gzipped. `name` is what an error calls it. */
@@ -20,20 +22,23 @@ export async function importWeather(
   name: string,
   stream: AsyncIterable<Uint8Array>,
 ): Promise<WeatherImport> {
-  const observations = parseMetarCsv(name, await readMetarText(name, stream));
+  const { observations, faults } = parseMetarCsv(name, await readMetarText(name, stream));
   observations.sort((first, second) => first.t - second.t);
   await storeObservations(db, observations);
 
   const from = new Date(observations[0].t);
   const to = new Date(observations[observations.length - 1].t);
   const filledTripCount = await fillInUnknownWeather(db, from, to);
-  return { observationCount: observations.length, from, to, filledTripCount };
+  return { observationCount: observations.length, from, to, filledTripCount, faults };
 }
 
 export function describeWeatherImport(report: WeatherImport): string {
-  const { observationCount, from, to, filledTripCount } = report;
+  const { observationCount, from, to, filledTripCount, faults } = report;
   const period = `${from.toISOString()} to ${to.toISOString()}`;
-  return `Weather from ${period}. Observations: ${observationCount}. Trips filled in: ${filledTripCount}.`;
+  return [
+    ...faults.map((fault) => `Skipped a row. ${fault}`),
+    `Weather from ${period}. Observations: ${observationCount}. Trips filled in: ${filledTripCount}.`,
+  ].join('\n');
 }
 
 /** A report that comes again may be a correction, so the later one wins. */

@@ -13,7 +13,7 @@ const OBSERVATION = {
   weather: 'rain',
 };
 
-const parse = (text: string) => parseMetarCsv('metars.csv', text);
+const parse = (text: string) => parseMetarCsv('metars.csv', text).observations;
 
 test.each([
   ['as NOAA writes it', CSV],

@@ -8,15 +8,40 @@ const DELIMITER = /[,;\t|]/;
 const OPENING_LENGTH = 10_000;
 /** Real lines have a few hundred characters. The parser would keep millions of empty cells. */
 const OVERLONG_LINE = /^.{5000}/m;
+/** One faulty station must not stop the world's weather, but more faults mean a misread file. */
+const MAX_FAULTY_SHARE = 0.01;
+
+type Row = Record<string, string>;
 
 /** Reads the METAR CSV of NOAA's Aviation Weather Center, also as a spreadsheet saves it again. */
-export function parseMetarCsv(name: string, text: string): Observation[] {
+export function parseMetarCsv(
+  name: string,
+  text: string,
+): { observations: Observation[]; faults: string[] } {
+  const observations: Observation[] = [];
+  const faults: string[] = [];
+  forEachRow(name, text, (row, line) => {
+    try {
+      const observation = readObservation(row, line);
+      if (observation) observations.push(observation);
+    } catch (error) {
+      if (!(error instanceof BadCellError)) throw error;
+      faults.push(error.message);
+    }
+  });
+
+  if (faults.length > observations.length * MAX_FAULTY_SHARE)
+    throw new DataFileError(name, faults[0]);
+  if (observations.length === 0) throw new DataFileError(name, 'It holds no usable observation.');
+  return { observations, faults };
+}
+
+function forEachRow(name: string, text: string, visit: (row: Row, line: number) => void): void {
   const { lineNumber, delimiter } = findHeader(name, text);
   if (OVERLONG_LINE.test(text)) throw new DataFileError(name, 'One of its lines is far too long.');
 
-  const observations: Observation[] = [];
   try {
-    parse<null, Record<string, string>>(text, {
+    parse<null, Row>(text, {
       delimiter,
       fromLine: lineNumber,
       recordDelimiter: ['\r\n', '\n', '\r'],
@@ -26,20 +51,15 @@ export function parseMetarCsv(name: string, text: string): Observation[] {
       skipRecordsWithEmptyValues: true,
       trim: true,
       onRecord(row, { lines }) {
-        const observation = readObservation(row, lines);
-        if (observation) observations.push(observation);
+        visit(row, lines);
         return null;
       },
     });
   } catch (cause) {
-    if (cause instanceof BadCellError) throw new DataFileError(name, cause.message, { cause });
     if (!(cause instanceof CsvError)) throw cause;
-    throw new DataFileError(name, `The file is cut short or damaged at line ${cause.lines}.`, {
-      cause,
-    });
+    const fault = `The file is cut short or damaged at line ${cause.lines}.`;
+    throw new DataFileError(name, fault, { cause });
   }
-  if (observations.length === 0) throw new DataFileError(name, 'It holds no usable observation.');
-  return observations;
 }
 
 /** Older copies have a few lines of remarks above the header. */
