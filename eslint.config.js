@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'acceptance/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'acceptance/**', 'faults/**'];
 
 const DEVELOPMENT_CODE = {
   regex: '(^|/)(dev|test|tools)(/|$)|^@fleet/drives',

@@ -19,7 +19,7 @@ export function runEntry(
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => {
       output += text;
-      if (output.includes(' is ready')) ready.resolve(true);
+      if (text.includes(' is ready')) ready.resolve(true);
     });
   }
   const ended = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
@@ -33,6 +33,10 @@ export function runEntry(
     },
     stop() {
       child.kill('SIGTERM');
+      return ended;
+    },
+    kill() {
+      child.kill('SIGKILL');
       return ended;
     },
   };

@@ -1,50 +1,22 @@
-import { createReplayRecorder } from '@fleet/recorder/dev';
 import { Q } from '@nozbe/watermelondb';
-import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { encryptedDatabases } from '../src/data/sqlite/encryptedDatabases';
-import type { Services } from '../src/runtime/services';
 import { startRuntime, type Runtime } from '../src/runtime/startRuntime';
 import { loadTokens, saveTokens } from '../src/session/tokens';
 import { aDriverReadyToDrive, backend } from './backend';
 import { aShortDrive } from './drives';
-import { fileSqlCipher } from './fileSqlCipher';
-import {
-  aClock,
-  aHandset,
-  aKeystore,
-  aNetwork,
-  aNotificationCentre,
-  somePermissions,
-} from './standIns';
+import { deviceServices, TestDevice } from './TestDevice';
 
-const randomKey = () => randomBytes(32).toString('hex');
 const phonesInUse: TestPhone[] = [];
 
 afterEach(() => Promise.all(phonesInUse.splice(0).map((phone) => phone.discard())));
 
 /** The app's real runtime and encrypted database, on stand-ins for the device, against the real API. */
-export class TestPhone {
-  folder = mkdtempSync(join(tmpdir(), 'fleet-phone-'));
-  storage = fileSqlCipher(this.folder);
-  secrets = aKeystore();
-  clock = aClock();
-  network = aNetwork();
-  notifications = aNotificationCentre();
-  handset = aHandset();
-  recorder = createReplayRecorder({ randomUuid: randomUUID, randomKey });
-  /** What was reported to monitoring. */
-  faults = [];
-  /** The address that the driver types on the hosted sign-in page. */
-  emailToType = '';
-  permissions;
+export class TestPhone extends TestDevice {
   runtime: Runtime;
 
-  constructor({ permissions = {} } = {}) {
-    this.permissions = somePermissions(permissions);
-    this.runtime = startRuntime(this.services());
+  constructor(options?) {
+    super(backend, options);
+    jest.spyOn(this.permissions, 'openSettings');
+    this.runtime = startRuntime(deviceServices(this));
     phonesInUse.push(this);
   }
 
@@ -105,33 +77,13 @@ export class TestPhone {
   async relaunch(meanwhile = async () => {}) {
     await this.runtime.stop();
     await meanwhile();
-    this.runtime = startRuntime(this.services());
+    this.runtime = startRuntime(deviceServices(this));
     await this.sync();
   }
 
   async discard() {
     await this.runtime.stop();
-    rmSync(this.folder, { recursive: true });
-  }
-
-  private services(): Services {
-    return {
-      apiUrl: backend.url,
-      network: this.network,
-      authorize: () => authorizeAs(this.emailToType),
-      secrets: this.secrets,
-      databases: encryptedDatabases({
-        sqlCipher: this.storage.sqlCipher,
-        secrets: this.secrets,
-        randomKey,
-      }),
-      recorder: this.recorder,
-      permissions: this.permissions,
-      notifications: this.notifications,
-      monitoring: { report: (error, tags) => this.faults.push({ error, ...tags }) },
-      clock: this.clock,
-      phone: this.handset,
-    };
+    this.erase();
   }
 }
 
@@ -150,16 +102,4 @@ export async function aPhoneWithAnUnsentTrip() {
   await phone.sync();
   const [tripId] = await phone.db.trips.ids();
   return { driver, phone, tripId };
-}
-
-/** Does what the driver and the browser would do on the real sign-in pages. */
-async function authorizeAs(email: string) {
-  const reply = await backend.signIn(email);
-  if (reply.error) return { outcome: 'denied', description: reply.error_description };
-  return {
-    outcome: 'granted',
-    accessToken: reply.access_token,
-    refreshToken: reply.refresh_token,
-    idToken: reply.id_token,
-  };
 }

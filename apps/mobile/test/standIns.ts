@@ -56,7 +56,7 @@ export function aClock() {
 }
 
 /** The real network to the test's API, with an airplane mode and a way to meddle with requests. */
-export function aNetwork() {
+export function aNetwork(deliver = fetch) {
   const changes = createSignal();
   const meddlers = new Map();
   /** Each as `POST /trips/…/end`. */
@@ -70,7 +70,7 @@ export function aNetwork() {
       const { pathname, search } = new URL(url);
       const request = `${init.method} ${pathname}${search}`;
       requests.push(request);
-      const send = (changes = {}) => fetch(url, { ...init, ...changes });
+      const send = (changes = {}) => deliver(url, { ...init, ...changes });
       const meddle = [...meddlers].find(([pattern]) => pattern.test(request))?.[1];
       return meddle ? meddle(send, init) : send();
     },
@@ -100,7 +100,7 @@ export function somePermissions(statuses) {
     async request(name) {
       permissions.statuses[name] = permissions.answers[name];
     },
-    openSettings: jest.fn(async () => {}),
+    openSettings: async () => {},
   };
   return permissions;
 }
