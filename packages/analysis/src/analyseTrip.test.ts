@@ -124,6 +124,16 @@ test('six hours of careful driving give no event', () => {
   });
 });
 
+test('a screen that flickers ten times a second lists no more than 2,000 events', () => {
+  const screen = Array.from({ length: 5000 }, (_state, index) => ({
+    ...samples.screen[0],
+    t: startAt + index * 100,
+    unlocked: index % 2 === 1,
+  }));
+
+  expect(analyseDrive(drive, { screen }).events).toHaveLength(2000);
+});
+
 test('a trip with no samples is not measured', () => {
   expect(analyseDrive(drive, emptySamples())).toMatchObject({
     distanceKm: 0,

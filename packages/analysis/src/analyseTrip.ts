@@ -30,6 +30,9 @@ export const ANALYSIS_VERSION = 1;
 /** Time and memory follow the period, whatever the samples hold, so the period is bounded. */
 export const LONGEST_ANALYSIS_MS = DAY_MS;
 
+/** Far above any real trip. A forged one is scored on all its events, but lists no more. */
+const MOST_LISTED_EVENTS = 2000;
+
 export interface TripInput {
   samples: Samples;
   /** `cleanTrack` of the samples' fixes. */
@@ -78,6 +81,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     routePolyline: encodeRoute(route),
     events: [...safety.events, ...distraction.events]
       .sort(byTime)
+      .slice(0, MOST_LISTED_EVENTS)
       .map((event) => placeEvent(event, track, route)),
     safetyScore: safety.score,
     distractionScore: distraction.score,

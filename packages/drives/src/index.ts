@@ -1,7 +1,7 @@
-export * from './build/aCommute.ts';
-export * from './build/aDrive.ts';
-export * from './build/seededRandom.ts';
-export type { DriveOptions } from './build/story.ts';
-export { turnPhone, type PhoneAngle } from './build/phoneAngle.ts';
+export * from './stories/aCommute.ts';
+export * from './stories/aDrive.ts';
+export * from './stories/seededRandom.ts';
+export type { DriveOptions } from './stories/story.ts';
+export { turnPhone, type PhoneAngle } from './stories/phoneAngle.ts';
 export * from './packDrive.ts';
 export * from './shiftSamples.ts';

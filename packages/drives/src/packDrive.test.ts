@@ -1,7 +1,7 @@
 import { joinSamples, packChunk, unpackChunk } from '@fleet/domain';
 import { expect, test } from 'vitest';
-import { aCommute } from './build/aCommute.ts';
-import { aDrive } from './build/aDrive.ts';
+import { aCommute } from './stories/aCommute.ts';
+import { aDrive } from './stories/aDrive.ts';
 import { packDrive } from './packDrive.ts';
 
 const drive = aDrive().cruise({ kmh: 50, minutes: 12 });

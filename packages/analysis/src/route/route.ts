@@ -9,9 +9,13 @@ import { pointsAround } from './pointAt.ts';
 const TOLERANCE_DEG = 4 / METRES_PER_DEGREE;
 /** Simplifying a zigzag takes time with the square of its length, so it is done in pieces. */
 const PIECE_POINTS = 300;
+/** More than six hours of one fix a second. A denser track is thinned first. */
+const MOST_POINTS = 25_000;
 
 /** The few points of a track that are needed to draw it. */
-export function simplifyRoute(track: TrackPoint[]): TrackPoint[] {
+export function simplifyRoute(wholeTrack: TrackPoint[]): TrackPoint[] {
+  const stride = Math.ceil(wholeTrack.length / MOST_POINTS);
+  const track = wholeTrack.filter((_point, index) => index % stride === 0);
   const route = track.slice(0, 1);
   for (let start = 0; start < track.length - 1; start += PIECE_POINTS) {
     const piece = track

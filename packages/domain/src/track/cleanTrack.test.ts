@@ -47,6 +47,12 @@ test('a jump that the following fixes confirm is believed', () => {
   expect(timesOf(cleanTrack(corrected))).toEqual(timesOf(fixes));
 });
 
+test('a heading that is stuck does not cost the track', () => {
+  const stuck = fixes.slice(0, 60).map((fix) => ({ ...fix, headingDeg: 180 }));
+
+  expect(timesOf(cleanTrack(stuck))).toEqual(timesOf(stuck));
+});
+
 test('fixes after an hour of silence are kept', () => {
   const later = fixes.map((fix) => ({ ...fix, t: fix.t + 60 * MINUTE_MS }));
 

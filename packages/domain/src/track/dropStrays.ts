@@ -22,11 +22,12 @@ export function dropStrays(fixes: GpsFix[]): GpsFix[] {
   const kept: GpsFix[] = [];
   let doubted: GpsFix[] = [];
   for (const fix of opensStale(fixes) ? fixes.slice(1) : fixes) {
-    if (continues(kept, fix)) {
+    if (continues(kept, fix, { trustsHeading: true })) {
       kept.push(fix);
       doubted = [];
     } else {
-      doubted = continues(doubted, fix) ? [...doubted, fix] : [fix];
+      // A heading that is stuck must not cost the whole track.
+      doubted = continues(doubted, fix, { trustsHeading: false }) ? [...doubted, fix] : [fix];
     }
     if (doubted.length === FIXES_TO_CONFIRM) {
       kept.push(...doubted);
@@ -41,7 +42,11 @@ function opensStale(fixes: GpsFix[]): boolean {
   return fixes.length > 2 && second.t - first.t > STALE_WAIT_RATIO * (third.t - second.t);
 }
 
-function continues(run: GpsFix[], fix: GpsFix): boolean {
+function continues(
+  run: GpsFix[],
+  fix: GpsFix,
+  { trustsHeading }: { trustsHeading: boolean },
+): boolean {
   if (run.length === 0) return false;
   const last = run[run.length - 1];
   if (fix.t - last.t > LONGEST_SILENCE_MS) return false;
@@ -54,7 +59,10 @@ function continues(run: GpsFix[], fix: GpsFix): boolean {
   const { speedMps, headingDeg } = last.speedMps ? last : fix;
   if (!speedMps) return true;
   const expectedM = speedMps * seconds;
-  const heading = headingDeg === null ? Math.atan2(east, north) : headingDeg * RADIANS_PER_DEGREE;
+  const heading =
+    trustsHeading && headingDeg !== null
+      ? headingDeg * RADIANS_PER_DEGREE
+      : Math.atan2(east, north);
   const offCourseM = Math.hypot(
     east - expectedM * Math.sin(heading),
     north - expectedM * Math.cos(heading),

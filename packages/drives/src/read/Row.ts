@@ -5,6 +5,7 @@ import { DriveFileError } from './driveFile.ts';
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?$/i;
 /** Eleven to thirteen digits are the years 1970 to 2286. Seconds have ten, microseconds sixteen. */
 const UNIX_MILLISECONDS = /^\d{11,13}([.,]\d+)?$/;
+const GROUPED_MILLISECONDS = /^\d([\s,.']\d{3}){4}$/;
 const LONGEST_QUOTE = 40;
 
 const FLAGS = new Map([
@@ -62,9 +63,11 @@ export class Row {
 
   /** Unix milliseconds. */
   time(name: string): number {
-    if (UNIX_MILLISECONDS.test(this.text(name))) return this.number(name);
+    const text = this.text(name);
+    if (UNIX_MILLISECONDS.test(text)) return this.number(name);
+    if (GROUPED_MILLISECONDS.test(text)) return Number(text.replaceAll(/\D/g, ''));
     try {
-      return Temporal.Instant.from(this.text(name)).epochMilliseconds;
+      return Temporal.Instant.from(text).epochMilliseconds;
     } catch {
       return this.refuse(
         name,

@@ -5,9 +5,16 @@ import { emptySamples, type Samples } from '@fleet/domain';
 import { DriveFileError } from './driveFile.ts';
 import { readFolder } from './readFolder.ts';
 import { readGpx } from './readGpx.ts';
+import { requireSpeedsInMps } from './requireUnits.ts';
 
 /** Reads a drive folder or a GPX file, keeping the order of its rows. */
 export async function readDrive(path: string): Promise<Samples> {
+  const samples = await readSamples(path);
+  requireSpeedsInMps(path, samples.gps);
+  return samples;
+}
+
+async function readSamples(path: string): Promise<Samples> {
   if (!existsSync(path)) throw new DriveFileError({ file: path }, 'no such file or folder');
   if ((await stat(path)).isDirectory()) return readFolder(path);
   if (extname(path).toLowerCase() === '.gpx')

@@ -47,6 +47,7 @@ test.each([
   ['a title', `Van 7, "Tuesday"\n\n${GPS}`],
   ['empty rows', GPS.replaceAll('\n', '\n\n,,,,,\n')],
   ['another column', GPS.replaceAll(/^(?=.)/gm, 'note,')],
+  ['grouped digits', GPS.replace('1799146800000', '"1,799,146,800,000"')],
   ['a time written out', GPS.replace('1799146800000', '2027-01-05 12:00:00+01:00')],
 ])('a file with %s reads the same', async (_form, text) => {
   expect((await read({ 'gps.csv': text })).gps).toEqual(FIXES);
@@ -74,6 +75,21 @@ test('accelerometer readings in g are refused', async () => {
   await expect(read({ 'accel.csv': `t,x,y,z\n${t},0,0,1` })).rejects.toThrow(
     'must be in m/s² with gravity included',
   );
+});
+
+test('speeds in km/h are refused', async () => {
+  const rows = Array.from({ length: 100 }, (_row, second) => [
+    t + second * 1000,
+    52 + second * 0.0001,
+    0,
+    40,
+    0,
+    5,
+  ]);
+
+  await expect(
+    read({ 'gps.csv': ['t,lat,lon,speed,heading,accuracy', ...rows].join('\n') }),
+  ).rejects.toThrow('must be in m/s');
 });
 
 test('a folder with no gps.csv is refused', async () => {

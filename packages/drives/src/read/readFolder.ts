@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import {
   ACTIVITY_TYPES,
   emptySamples,
-  MPS2_PER_G,
   type AccelSeries,
   type ActivityReading,
   type GpsFix,
@@ -12,6 +11,7 @@ import {
 } from '@fleet/domain';
 import { DriveFileError } from './driveFile.ts';
 import { readTable } from './readTable.ts';
+import { requireGravityInMps2 } from './requireUnits.ts';
 import type { Row } from './Row.ts';
 
 /** Six hours at 200 Hz make 4.3 million readings. */
@@ -79,20 +79,6 @@ async function readAccel(file: string): Promise<AccelSeries> {
     accel.y.push(row.number('y'));
     accel.z.push(row.number('z'));
   });
-  if (!feelsGravity(accel)) {
-    throw new DriveFileError(
-      { file },
-      'most readings are far from 9.8, but must be in m/s² with gravity included',
-    );
-  }
+  requireGravityInMps2(file, accel);
   return accel;
-}
-
-/** Many logging apps write g, or take gravity out. */
-function feelsGravity({ t, x, y, z }: AccelSeries): boolean {
-  let nearOneG = 0;
-  for (const row of t.keys()) {
-    if (Math.round(Math.hypot(x[row], y[row], z[row]) / MPS2_PER_G) === 1) nearOneG += 1;
-  }
-  return nearOneG >= t.length / 2;
 }

@@ -1,0 +1,44 @@
+import { spawnSync } from 'node:child_process';
+import { truncate } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { expect, test } from 'vitest';
+import { scratchFile } from '../../apps/api/test/scratchFolder.ts';
+import { CAPPED_MEMORY, MEMORY_CAP_MB, peakMemoryMb } from '../memoryCap.ts';
+
+const HEADER = 't,lat,lon,speed,heading,accuracy\n';
+const ROW = '1799146800000,52.5,-1.5,10,90,5\n';
+
+function analyseWithLittleMemory(file) {
+  const drive = file.endsWith('.gpx') ? file : dirname(file);
+  const args = [join(import.meta.dirname, 'main.ts'), drive];
+  const out = spawnSync(process.execPath, args, {
+    env: CAPPED_MEMORY,
+    encoding: 'utf8',
+    timeout: 50_000,
+  }).stderr;
+  process.stdout.write(out.slice(0, 400));
+  return out;
+}
+
+test.each(['gps.csv', 'drive.gpx'])('a %s of two gigabytes is refused', async (name) => {
+  const file = await scratchFile(name, '');
+  await truncate(file, 2e9);
+
+  const output = analyseWithLittleMemory(file);
+
+  expect(output).toContain('larger than the limit');
+  expect(peakMemoryMb(output)).toBeLessThan(MEMORY_CAP_MB);
+});
+
+test.each([
+  ['gps.csv', 'too many rows', () => HEADER + ROW.repeat(300_000), /more than the limit/],
+  ['gps.csv', 'one endless cell', () => HEADER + '9'.repeat(80e6), /line 2/],
+  ['gps.csv', 'endless empty cells', () => HEADER + ','.repeat(80e6), /line 2/],
+  ['drive.gpx', 'endless nesting', () => '<a>'.repeat(9e6), /not well-formed/],
+  ['drive.gpx', 'one endless value', () => `<gpx creator="${'a'.repeat(29e6)}`, /not well-formed/],
+])('a %s with %s is refused', async (name, _fault, content, cause) => {
+  const output = analyseWithLittleMemory(await scratchFile(name, content()));
+
+  expect(output).toMatch(cause);
+  expect(peakMemoryMb(output)).toBeLessThan(MEMORY_CAP_MB);
+});
