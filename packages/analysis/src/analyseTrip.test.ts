@@ -41,11 +41,11 @@ test('events come in time order', () => {
   expect(eventsOf(drive)).toEqual(EVENTS);
 });
 
-test('turning the phone changes no event', () => {
+test('turning the phone changes no event', async () => {
   const { events } = analyseDrive(drive);
   const degrees = fc.integer({ min: -180, max: 180 });
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.record({ yawDeg: degrees, pitchDeg: degrees, rollDeg: degrees }), (angle) => {
       expect(analyseDrive(drive, { accel: turnPhone(samples.accel, angle) }).events).toEqual(
         events,
@@ -66,10 +66,10 @@ describe('where the chunks are cut', () => {
     );
   }
 
-  test('changes nothing at all between two tenths of a second', () => {
+  test('changes nothing at all between two tenths of a second', async () => {
     const uncut = analyseDrive(drive, uploadedWithCutsAt([]));
 
-    fc.assert(
+    await fc.assert(
       fc.property(cuts, (times) => {
         expect(analyseDrive(drive, uploadedWithCutsAt(times.map((t) => t - (t % 100))))).toEqual(
           uncut,
@@ -79,8 +79,8 @@ describe('where the chunks are cut', () => {
     );
   });
 
-  test('changes no event within a tenth of a second, whose mean it splits in two', () => {
-    fc.assert(
+  test('changes no event within a tenth of a second, whose mean it splits in two', async () => {
+    await fc.assert(
       fc.property(cuts, (times) => {
         expect(eventsOf(drive, uploadedWithCutsAt(times))).toEqual(EVENTS);
       }),
@@ -152,7 +152,7 @@ test.each([-1, DAY_MS + 1, NaN])('a period of %s ms is refused', (durationMs) =>
   ).toThrow(RangeError);
 });
 
-test('no damage to the samples gives NaN or a score outside 0 to 10', () => {
+test('no damage to the samples gives NaN or a score outside 0 to 10', async () => {
   const short = aDrive()
     .cruise({ kmh: 70, seconds: 40 })
     .unlockPhone({ seconds: 5 })
@@ -170,7 +170,7 @@ test('no damage to the samples gives NaN or a score outside 0 to 10', () => {
     ),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(damage, { maxLength: 4 }), (damages) => {
       const { gps, accel, screen } = short.samples();
       for (const { fixField, axis, first, count, value } of damages) {

@@ -45,7 +45,7 @@ test('a driver with no events is told so, and given no fault', () => {
   });
 });
 
-test('advice is never that of the week before', () => {
+test('advice is never that of the week before', async () => {
   const aWeakness = fc.record({
     eventType: fc.constantFrom(...EVENT_TYPES),
     worstContext: fc.option(
@@ -54,7 +54,7 @@ test('advice is never that of the week before', () => {
   });
   const adviceOf = (text) => text?.split('\n\n')[1];
 
-  fc.assert(
+  await fc.assert(
     fc.property(aWeakness, (weakness) => {
       const texts = [];
       for (let week = 0; week < 10; week++) {

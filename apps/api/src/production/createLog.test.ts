@@ -53,10 +53,10 @@ test('an address that a mail server repeats stays out of the log', () => {
   expect(written).toContain('550 <[hidden]>: no such user');
 });
 
-test('no coordinate survives in an error or its cause', () => {
+test('no coordinate survives in an error or its cause', async () => {
   const degrees = fc.double({ min: -180, max: 180, noNaN: true }).map((value) => value.toFixed(5));
 
-  fc.assert(
+  await fc.assert(
     fc.property(degrees, degrees, fc.constantFrom(',', ', ', ' ', '/'), (lat, lon, separator) => {
       const cause = new Error(`No road at ${lat}${separator}${lon}.`);
       log.error({ err: new Error(cause.message, { cause }) });

@@ -117,11 +117,11 @@ test.each([
   expect(read({ SMTP_URL }).smtp).toMatchObject({ requireTls });
 });
 
-test('junk in one setting is never blamed on another', () => {
+test('junk in one setting is never blamed on another', async () => {
   const name = fc.constantFrom(...Object.keys(VALID), 'PORT', 'WEATHER_FEED_URL');
   const junk = fc.oneof(fc.string({ minLength: 1 }), fc.webUrl());
 
-  fc.assert(
+  await fc.assert(
     fc.property(name, junk, (name, junk) => {
       expect([[], [name]]).toContainEqual(wrongSettings({ ...VALID, [name]: junk }));
     }),

@@ -49,7 +49,7 @@ test('packing what was unpacked gives the same bytes', () => {
   expect(packChunk(unpackChunk(packed))).toEqual(packed);
 });
 
-test('whatever a faulty sensor reports, the rest of its chunk is accepted', () => {
+test('whatever a faulty sensor reports, the rest of its chunk is accepted', async () => {
   const value = fc.double();
   const faultyFix = fc.record({
     lat: value,
@@ -59,7 +59,7 @@ test('whatever a faulty sensor reports, the rest of its chunk is accepted', () =
     accuracyM: value,
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(faultyFix, value, (faulty, x) => {
       const { gps } = uploaded({
         gps: [{ ...faulty, t: t - 1000 }, fix],

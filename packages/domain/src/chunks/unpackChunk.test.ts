@@ -36,12 +36,12 @@ test.each([
   expect(() => parseChunk(text)).toThrow(new InvalidChunkError(message));
 });
 
-test('anything but a list of integers in place of a column is refused as an invalid chunk', () => {
+test('anything but a list of integers in place of a column is refused as an invalid chunk', async () => {
   const notAColumn = fc
     .jsonValue()
     .filter((value) => !Array.isArray(value) || !value.every(Number.isSafeInteger));
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(...Object.keys(chunk.gps)), notAColumn, (name, value) => {
       expect(() => parseChunk(withGps({ [name]: value }))).toThrow(InvalidChunkError);
     }),

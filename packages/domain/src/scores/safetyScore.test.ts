@@ -19,10 +19,10 @@ test('the rate does not stop at ten', () => {
   expect(weightedEventsPer100Km([{ intensity: 'high' }], 1)).toBe(200);
 });
 
-test('the score is always from 0 to 10', () => {
+test('the score is always from 0 to 10', async () => {
   const events = fc.array(fc.record({ intensity: fc.constantFrom(...INTENSITIES) }));
 
-  fc.assert(
+  await fc.assert(
     fc.property(events, fc.double({ min: 0.001, max: 2000, noNaN: true }), (some, km) => {
       expect(safetyScore(some, km)).toSatisfy((score) => score >= 0 && score <= 10);
     }),

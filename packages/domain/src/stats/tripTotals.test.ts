@@ -29,10 +29,10 @@ test('a score that was not measured neither raises nor lowers the mean', () => {
   expect(tripTotals(trips)).toMatchObject({ trips: 2, distractionScore: 6 });
 });
 
-test('trips that all have one score have exactly that mean', () => {
+test('trips that all have one score have exactly that mean', async () => {
   const distances = fc.array(fc.double({ min: 1, max: 900, noNaN: true }), { minLength: 1 });
 
-  fc.assert(
+  await fc.assert(
     fc.property(distances, fc.nat(100), (distancesKm, tenths) => {
       const trips = distancesKm.map((distanceKm) =>
         aTrip({ distanceKm, safetyScore: tenths / 10 }),

@@ -21,8 +21,8 @@ test('Sunday belongs to the week that began six days before', () => {
   expect(mondayOf('2027-01-03')).toBe('2026-12-28');
 });
 
-test('every day is at most six days after its Monday', () => {
-  fc.assert(
+test('every day is at most six days after its Monday', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 0, max: 20_000 }), (days) => {
       const date = addDays('2000-01-03', days);
       expect(daysBetween(mondayOf(date), date)).toBe(days % 7);

@@ -89,7 +89,7 @@ test('a speed of 0 is believed while the position only wanders', () => {
   );
 });
 
-test('any fixes give points in time order, each with a possible speed', () => {
+test('any fixes give points in time order, each with a possible speed', async () => {
   const anyOr = (min, max) =>
     fc.oneof(
       { arbitrary: fc.double({ min, max }), weight: 9 },
@@ -104,7 +104,7 @@ test('any fixes give points in time order, each with a possible speed', () => {
     accuracyM: fc.option(anyOr(0, 60)),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(anyFix, { maxLength: 40, size: 'max' }), (anyFixes) => {
       const track = cleanTrack(anyFixes);
 

@@ -56,9 +56,9 @@ test('no implicit value is above the highest limit of its country', () => {
   expect(faulty).toEqual([]);
 });
 
-test('any text gives a limit that a sign could show, or unknown', () => {
+test('any text gives a limit that a sign could show, or unknown', async () => {
   const part = fc.oneof(fc.string(), fc.nat(999), fc.constantFrom(' mph', ';', 'DE:', 'zone', '.'));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(part, { maxLength: 4 }), (parts) => {
       expect(parseLimit(parts.join(''), TWO_WAY)).toSatisfy(
         (kmh) => kmh === null || (kmh >= 10 && kmh <= 200),

@@ -102,9 +102,9 @@ test('a motorway being built is a motorway with an unknown limit', () => {
   );
 });
 
-test('no conditional limit, however it is written, lowers a limit', () => {
+test('no conditional limit, however it is written, lowers a limit', async () => {
   const part = fc.oneof(fc.string(), fc.nat(150), fc.constantFrom(' @ ', '(', ')', ';', 'wet'));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(part), (parts) => {
       const limit = carLimit({ maxspeed: '100', 'maxspeed:conditional': parts.join('') });
 

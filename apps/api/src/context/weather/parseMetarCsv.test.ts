@@ -56,12 +56,12 @@ test.each([
   expect(() => parse(text)).toThrow(message);
 });
 
-test('a damaged file gives sound observations or a clear error', () => {
+test('a damaged file gives sound observations or a clear error', async () => {
   const damage = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.constantFrom('"', ',', '\n', '\0', '9'),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(CSV.length), fc.nat(5), damage, (at, removed, added) => {
       let observations;
       try {

@@ -138,7 +138,7 @@ test.each([
   expect(() => read(content)).toThrow(cause);
 });
 
-test('a damaged file is refused with a cause, or gives people who survive the preview’s form', () => {
+test('a damaged file is refused with a cause, or gives people who survive the preview’s form', async () => {
   const junk = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('"', ',', '\n', '\t', '\r'));
   const damage = fc.array(fc.tuple(fc.nat(CLEAN.length), junk), { maxLength: 4 });
 
@@ -154,5 +154,5 @@ test('a damaged file is refused with a cause, or gives people who survive the pr
       if (!(error instanceof FileProblem)) throw error;
     }
   });
-  fc.assert(holds, { numRuns: 500 });
+  await fc.assert(holds, { numRuns: 500 });
 });

@@ -12,9 +12,9 @@ test.each([
   expect(scoreBand(score)).toBe(band);
 });
 
-test('a score has the band of the figure that is shown for it', () => {
+test('a score has the band of the figure that is shown for it', async () => {
   const scores = fc.nat(1000).map((hundredths) => hundredths / 100);
-  fc.assert(
+  await fc.assert(
     fc.property(scores, (score) => {
       expect(scoreBand(score)).toBe(scoreBand(Number(formatScore(score, 'en'))));
     }),
