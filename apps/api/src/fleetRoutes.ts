@@ -3,6 +3,7 @@ import { requireAccessToken } from './auth/requireAccessToken.ts';
 import { challengeRoutes } from './challenges/challengeRoutes.ts';
 import { managerChallengeRoutes } from './challenges/managerChallengeRoutes.ts';
 import { coachingRoutes } from './coaching/coachingRoutes.ts';
+import { applyEditsOnce } from './edits/applyEditsOnce.ts';
 import type { Routes } from './http/Routes.ts';
 import { mapRoutes } from './maps/mapRoutes.ts';
 import { meRoutes } from './people/meRoutes.ts';
@@ -30,5 +31,6 @@ const FEATURES: Routes[] = [
 export const fleetRoutes: Routes = async (app, services) => {
   requireAccessToken(app, services);
   await app.register(rateLimit, { max: CALLS_A_MINUTE, keyGenerator: ({ user }) => user.id });
+  applyEditsOnce(app, services);
   for (const routes of FEATURES) await app.register(routes, services);
 };

@@ -2,6 +2,7 @@ import { authMigration } from '../auth/migration.ts';
 import { challengesMigration } from '../challenges/migration.ts';
 import { coachingMigration } from '../coaching/migration.ts';
 import { contextMigration } from '../context/migration.ts';
+import { editsMigration } from '../edits/migration.ts';
 import { officeMigration } from '../office/migration.ts';
 import { peopleMigration } from '../people/migration.ts';
 import { retentionMigration } from '../retention/migration.ts';
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '070-context': contextMigration,
   '075-retention': retentionMigration,
   '080-office': officeMigration,
+  '085-edits': editsMigration,
 };

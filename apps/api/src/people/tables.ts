@@ -30,6 +30,8 @@ export interface PeopleTables {
     onboardedAt: Instant | null;
     /** The revision of the latest change to any of this user's trips. */
     tripRevision: Generated<number>;
+    /** The last edits that their phones had carried out, newest first. */
+    recentEditIds: Generated<string[]>;
     createdAt: Generated<string>;
   };
   /** What stays of an erased user, so that their phone can be told to wipe itself. */

@@ -5,6 +5,7 @@ import {
   coachingTipSchema,
   deletedReplySchema,
   deletionReplySchema,
+  EDIT_ID_HEADER,
   fleetAveragesSchema,
   leaderboardSchema,
   mapTokenSchema,
@@ -36,10 +37,18 @@ import type { SignedInClient } from './SignedInClient';
 
 /** The routes of the Fleet API. Every reply is checked, also where its content is not needed. */
 export class FleetApi {
-  private readonly client: SignedInClient;
+  private readonly client: Pick<SignedInClient, 'send'>;
 
-  constructor(client: SignedInClient) {
+  constructor(client: Pick<SignedInClient, 'send'>) {
     this.client = client;
+  }
+
+  /** The same routes for one queued edit, which the server then carries out only once. */
+  forEdit(editId: string): FleetApi {
+    return new FleetApi({
+      send: (request) =>
+        this.client.send({ ...request, headers: { ...request.headers, [EDIT_ID_HEADER]: editId } }),
+    });
   }
 
   /** Null if nothing has changed since the reply that carried `knownEtag`. */

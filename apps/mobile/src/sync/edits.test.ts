@@ -56,6 +56,24 @@ test('a reply that was on its way does not undo a newer edit', async () => {
   });
 });
 
+test('a request that arrives late does not undo a newer edit', async () => {
+  const driver = await aDriverReadyToDrive();
+  const phone = await aPhoneSignedInAs(driver);
+  let sendLate;
+  const mend = phone.network.meddle(/PATCH/, (send) => {
+    mend();
+    sendLate = send;
+    return serverError();
+  });
+  await phone.account.edit({ type: 'changeProfile', changes: { leaderboardOptOut: false } });
+  await phone.account.edit({ type: 'changeProfile', changes: { leaderboardOptOut: true } });
+  await phone.settle();
+
+  await sendLate();
+
+  expect((await backend.as(driver).read('/me')).leaderboardOptOut).toBe(true);
+});
+
 test('a trip in a vehicle that was added offline arrives with that vehicle', async () => {
   const driver = await backend.addDriver();
   const phone = await aPhoneSignedInAs(driver);

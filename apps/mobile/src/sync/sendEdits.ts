@@ -5,8 +5,8 @@ import { isTripEdit, type Edit } from '../data/edits';
 import type { EditRow } from '../data/rows';
 import type { AccountParts } from '../runtime/accountParts';
 
-/** The subject of the edit was deleted on another phone, which the driver need not be told. */
-const GONE_CODES = ['not_found', 'trip_deleted'];
+/** The driver need not be told that an earlier try worked, or that the subject is deleted. */
+const QUIET_CODES = ['already_applied', 'not_found', 'trip_deleted'];
 
 export async function sendAccountEdits(account: AccountParts): Promise<void> {
   for (const row of await readQueuedEdits(account.db)) {
@@ -25,7 +25,7 @@ export async function sendTripEdits(account: AccountParts): Promise<void> {
 
 /** Takes an edit off the queue, once the server has accepted it or refused it for good. */
 async function settle({ db, api }: AccountParts, { id, edit }: EditRow): Promise<void> {
-  const refusal = await refusalOf(send(api, edit));
+  const refusal = await refusalOf(send(api.forEdit(id), edit));
   const changes = [db.edits.prepareRemove([id])];
 
   // Without its bookmark the next pull brings the server's version, whatever came of the edit.
@@ -33,7 +33,7 @@ async function settle({ db, api }: AccountParts, { id, edit }: EditRow): Promise
   if (isTripEdit(edit) && refusal && (await db.trips.find(edit.tripId))) {
     changes.push(db.bookmarks.prepareRemove(['tripsCursor']));
   }
-  if (refusal && !GONE_CODES.includes(refusal.reply.code)) {
+  if (refusal && !QUIET_CODES.includes(refusal.reply.code)) {
     changes.push(db.refusedEdits.prepareSave([{ id, edit, errorCode: refusal.reply.code }]));
   }
   await db.write(() => changes);

@@ -8,6 +8,9 @@ export const ACCOUNT_REFUSALS = [
 ] as const;
 export type AccountRefusal = (typeof ACCOUNT_REFUSALS)[number];
 
+/** Holds a UUID. Once its request has succeeded, a copy is answered with `already_applied`. */
+export const EDIT_ID_HEADER = 'edit-id';
+
 /** Every error code of the Fleet API, with its HTTP status. */
 export const ERROR_STATUS = {
   invalid_request: 400,
@@ -19,6 +22,7 @@ export const ERROR_STATUS = {
   not_found: 404,
   map_unavailable: 404,
   conflict: 409,
+  already_applied: 409,
   missing_chunks: 409,
   vehicle_limit: 409,
   account_deleted: 410,

@@ -1,0 +1,3 @@
+export const editsMigration = `
+  alter table users add recent_edit_ids uuid[] not null default '{}';
+`;
