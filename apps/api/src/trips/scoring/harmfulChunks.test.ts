@@ -1,0 +1,78 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { randomUUID } from 'node:crypto';
+import { aDrive } from '@fleet/drives';
+import * as fc from 'fast-check';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { fixedContextSource } from '../../../dev/fixedContextSource.ts';
+import { toUpload } from '../../../dev/uploadDrive.ts';
+import { useTestBackend } from '../../../test/useTestBackend.ts';
+import { runDueJobs } from '../../jobs/startWorker.ts';
+import { readTrip } from '../readTrip.ts';
+import { freeStalledScoring } from './freeStalledScoring.ts';
+
+const backend = await useTestBackend();
+const { db, services } = backend;
+
+const aDriveAt = (hour, options = {}) =>
+  aDrive({ startAt: Date.UTC(2027, 0, 5, hour), ...options }).cruise({ kmh: 50, minutes: 4 });
+
+/** Uploads one driver's drives, and gives a way to read their statuses. */
+async function upload(drives) {
+  const driver = await backend.addDriver();
+  const tripIds = await Array.fromAsync(drives, (drive) => backend.sendDrive(driver, drive));
+  const statusOf = async (tripId) => (await readTrip(db, { userId: driver.id, tripId })).status;
+  return () => Promise.all(tripIds.map(statusOf));
+}
+
+test('a chunk that crashes the analysis fails only its own trip', async () => {
+  backend.setContext({
+    speedLimits(track, vehicleType) {
+      if (track[0].lat < 0) throw new RangeError('A bug that shows south of the equator');
+      return fixedContextSource.speedLimits(track, vehicleType);
+    },
+  });
+  const southern = aDriveAt(9, { from: { lat: -33, lon: 151 } });
+  const statuses = await upload([aDriveAt(8), southern, aDriveAt(10)]);
+
+  await backend.finishJobs();
+
+  expect(await statuses()).toEqual(['scored', 'failed', 'scored']);
+});
+
+test('trips that a worker held when it died are not tried together again', async () => {
+  const statuses = await upload([aDriveAt(8), aDriveAt(9)]);
+  await sql`
+    update graphile_worker._private_jobs
+    set locked_by = 'killed', locked_at = now() - interval '3 minutes'
+  `.execute(db);
+
+  await freeStalledScoring(services);
+  await runDueJobs(services);
+
+  expect((await statuses()).sort()).toEqual(['analysing', 'scored']);
+});
+
+test('with a wild number anywhere in a chunk, it is refused or its trip is scored', async () => {
+  const drive = aDriveAt(8).unlockPhone({ seconds: 10 });
+  const { chunks, end } = toUpload(drive.samples(), drive.period());
+
+  const holds = fc.asyncProperty(fc.nat(), fc.nat(), fc.maxSafeInteger(), async (at, row, wild) => {
+    const { version, ...sensors } = JSON.parse(gunzipSync(chunks[0]));
+    const columns = Object.values(sensors).flatMap(Object.values);
+    const column = columns[at % columns.length];
+    column[row % column.length] = wild;
+    const phone = backend.as(await backend.addDriver());
+    const path = `/trips/${randomUUID()}`;
+
+    const damaged = gzipSync(JSON.stringify({ version, ...sensors }));
+    const { body: receipt } = await phone.post(`${path}/chunks?seq=0`, damaged);
+    if (receipt.code === 'invalid_chunk') return;
+    await phone.post(`${path}/end`, end);
+    await backend.finishJobs();
+
+    expect((await phone.read(path)).status).toBe('scored');
+  });
+
+  await fc.assert(holds, { numRuns: 40 });
+});
