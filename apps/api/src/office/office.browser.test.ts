@@ -7,6 +7,7 @@ import { SHORT_DRIVE } from '../../test/drives.ts';
 import { refreshOverHttp } from '../../test/signInOverHttp.ts';
 import { startProduction } from '../../test/startProduction.ts';
 import { uploadOverHttp } from '../../test/uploadOverHttp.ts';
+import { MAX_FILE_BYTES } from './import/limits.ts';
 
 const EVENTUALLY = { timeout: 50_000 };
 const NARROW = { width: 320, height: 568 };
@@ -115,6 +116,13 @@ describe('a company’s life on the production entry, step by step, with axe on 
     expect(await administrator.getByRole('alert').textContent()).toContain('CSV UTF-8');
   });
 
+  test('a file that is far too large is refused on the same form', async () => {
+    await chooseFile(administrator, 'huge.csv', Buffer.alloc(2 * MAX_FILE_BYTES, 'a'));
+    await press(administrator, 'Preview', 'Import a CSV');
+
+    expect(await administrator.getByRole('alert').textContent()).toContain('larger than 5 MB');
+  });
+
   test('the preview of HR’s export names its bad line', async () => {
     await chooseFile(administrator, 'staff.csv', Buffer.from(HR_EXPORT, 'latin1'));
     await press(administrator, 'Preview', 'Check the import');
@@ -183,7 +191,7 @@ describe('a company’s life on the production entry, step by step, with axe on 
 
   test('the administrator is told of the suspension, and signs out', async () => {
     await administrator.reload();
-    await arriveAt(administrator, 'Borough Couriers is suspended');
+    await arriveAt(administrator, 'Your company is suspended');
     await press(administrator, 'Sign out', 'Back office');
 
     expect(await administrator.context().cookies()).toMatchObject([

@@ -10,7 +10,8 @@ import { companyAuditRoutes, wholeAuditRoutes } from './audit/auditRoutes.ts';
 import { companyListRoutes } from './companies/companyListRoutes.ts';
 import { settingsRoutes } from './companies/settingsRoutes.ts';
 import { importRoutes } from './import/importRoutes.ts';
-import { OFFICE_STYLESHEET } from './pages/officePage.ts';
+import { OFFICE_STYLESHEETS } from './pages/officePage.ts';
+import { showRefusal } from './pages/showRefusal.ts';
 import { COMPANIES_PATH, OFFICE_PATH, peoplePath } from './paths.ts';
 import { peopleRoutes } from './people/peopleRoutes.ts';
 import { personRoutes } from './people/personRoutes.ts';
@@ -20,13 +21,14 @@ export const officeRoutes: Routes = async (app, services) => {
   await setUpPages(app);
   await app.register(cookie);
   refuseCrossSiteForms(app, services);
-  serveStylesheet(app, OFFICE_STYLESHEET);
+  for (const stylesheet of OFFICE_STYLESHEETS) serveStylesheet(app, stylesheet);
   await app.register(officeSignInRoutes, services);
   await app.register(signedInRoutes, services);
 };
 
 const signedInRoutes: Routes = async (app, services) => {
   requireSession(app, services);
+  app.setErrorHandler(showRefusal);
   app.get(OFFICE_PATH, async ({ administrator: { companyId } }, reply) =>
     reply.redirect(companyId ? peoplePath(companyId) : COMPANIES_PATH, 303),
   );

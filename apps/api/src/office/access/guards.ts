@@ -4,7 +4,6 @@ import { ApiError } from '../../http/ApiError.ts';
 import type { CompanyRow } from '../../people/tables.ts';
 import type { Services } from '../../services.ts';
 import { isOperator } from '../administrators/readAdministrators.ts';
-import { officePage } from '../pages/officePage.ts';
 import { SIGN_IN_PATH } from '../paths.ts';
 import type { Administrator } from '../tables.ts';
 import { findSignedIn } from './sessions.ts';
@@ -18,10 +17,10 @@ declare module 'fastify' {
   }
 }
 
-const showSuspended = officePage(new URL('suspendedPage.eta', import.meta.url));
+const SUSPENDED = 'Nothing has been erased. Ask the operator of this service to reactivate it.';
 
 export const pageNotFound = (): ApiError =>
-  new ApiError('not_found', 'There is no such page. What it showed may have been erased.');
+  new ApiError('not_found', 'The address is wrong, or what it showed has been erased.');
 
 export function requireSession(app: FastifyInstance, services: Services): void {
   app.decorateRequest('administrator');
@@ -35,7 +34,7 @@ export function requireSession(app: FastifyInstance, services: Services): void {
 /** Lets in operators, and the company's own administrators unless it is suspended. */
 export function requireCompany(app: FastifyInstance, { db }: Services): void {
   app.decorateRequest('company');
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('onRequest', async (request) => {
     const { administrator } = request;
     const company = await db
       .selectFrom('companies')
@@ -45,9 +44,7 @@ export function requireCompany(app: FastifyInstance, { db }: Services): void {
     if (!isOperator(administrator)) {
       // 404 for another company too: 403 would reveal that it exists.
       if (company.id !== administrator.companyId) throw pageNotFound();
-      if (company.status === 'suspended') {
-        return showSuspended(reply.code(403), { title: `${company.name} is suspended` });
-      }
+      if (company.status === 'suspended') throw new ApiError('company_suspended', SUSPENDED);
     }
     request.company = company;
   });

@@ -21,7 +21,7 @@ export const officeSignInRoutes: Routes = async (app, services) => {
     async finish(email, _request, reply) {
       attemptCookie.clear(reply);
       const administrator = await findAdministrator(services.db, email);
-      if (!administrator) return NO_ACCESS_PATH;
+      if (!administrator || administrator.isDeactivated) return NO_ACCESS_PATH;
       await startSession(services, reply, administrator);
       return OFFICE_PATH;
     },

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@fleet/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { hashToken } from '../../auth/hashes.ts';
 import type { Services } from '../../services.ts';
+import { isDeactivated } from '../administrators/readAdministrators.ts';
 import type { Administrator } from '../tables.ts';
 import { randomCookie, type RandomCookie } from './randomCookie.ts';
 
@@ -35,6 +36,7 @@ export async function findSignedIn(
     .selectAll('administrators')
     .where('idHash', '=', hashToken(sessionId))
     .where('expiresAt', '>', now().toISOString())
+    .where(isDeactivated, '=', false)
     .executeTakeFirst();
 }
 

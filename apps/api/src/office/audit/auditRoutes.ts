@@ -57,7 +57,7 @@ async function readAuditLog(
   const rows = list.rows.map(({ at, actor, action, subject, detail, companyName }) => ({
     when: clock.format(new Date(at)),
     who: actor ?? 'An erased person',
-    what: AUDIT_ACTIONS[action](subject ?? 'an erased person'),
+    what: AUDIT_ACTIONS[action].replace('{who}', () => subject ?? 'an erased person'),
     detail,
     companyName,
   }));

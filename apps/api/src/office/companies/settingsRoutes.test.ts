@@ -57,7 +57,7 @@ test('a suspension shuts the company’s administrators out', async () => {
 
   expect(await admin.get(`${path}/people`)).toMatchObject({
     status: 403,
-    text: expect.stringContaining('Acme Deliveries is suspended'),
+    text: expect.stringContaining('Your company is suspended'),
   });
 });
 

@@ -114,10 +114,8 @@ describe('rows', () => {
     expect(read(file).badRows).toMatchObject([{ line: 7 }]);
   });
 
-  test('a nickname in quotes stays in the name', () => {
-    expect(peopleIn('Name,Email\nSam "Ace" Roy,sam@acme.example')).toMatchObject([
-      { displayName: 'Sam "Ace" Roy' },
-    ]);
+  test.each(['Sam "Ace" Roy', 'Mª José Ruiz', '李 明'])('the name %s stays as written', (name) => {
+    expect(peopleIn(`Name,Email\n${name},sam@acme.example`)).toMatchObject([{ displayName: name }]);
   });
 });
 

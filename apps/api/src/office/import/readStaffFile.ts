@@ -76,7 +76,7 @@ function readInvitee(
   if (!displayName)
     return { cause: `The name is longer than ${DISPLAY_NAME_LENGTH.max} characters.` };
 
-  const role = readRole(cell('role'));
+  const role = readRole(cell('role').normalize('NFKC'));
   if (!role) return { cause: `The role ${quote(cell('role'))} is neither “driver” nor “manager”.` };
   return { email, displayName, role };
 }
@@ -84,7 +84,7 @@ function readInvitee(
 /** One line, without the zero-width marks that come along when text is pasted into a cell. */
 function tidy(cell: string): string {
   return cell
-    .normalize('NFKC')
+    .normalize()
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();

@@ -1,5 +1,4 @@
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
 
 /** A URL carries only the key, so that no link can put its own words on a page. */
 const NOTICES = {
@@ -18,7 +17,6 @@ const NOTICES = {
 };
 
 const noticesByKey = new Map(Object.entries(NOTICES));
-const querySchema = z.object({ done: z.string().catch('') });
 
 /** Ends a form by going to `path`, which then says what was done. */
 export function redirectWithNotice(
@@ -29,6 +27,7 @@ export function redirectWithNotice(
   return reply.redirect(`${path}?done=${notice}`, 303);
 }
 
-export function noticeOf(query: unknown): string | undefined {
-  return noticesByKey.get(querySchema.parse(query).done);
+export function noticeOf(url: string): string | undefined {
+  const [, query] = url.split('?');
+  return noticesByKey.get(new URLSearchParams(query).get('done') ?? '');
 }

@@ -11,9 +11,11 @@ import { companyPath } from '../paths.ts';
 import { noticeOf } from './notices.ts';
 import * as wording from './wording.ts';
 
-export const OFFICE_STYLESHEET = readStylesheet(new URL('office.css', import.meta.url));
+export const OFFICE_STYLESHEETS = ['frame.css', 'controls.css', 'lists.css'].map((name) =>
+  readStylesheet(new URL(name, import.meta.url)),
+);
 
-const frame = pageTemplate(new URL('frame.eta', import.meta.url), [OFFICE_STYLESHEET]);
+const frame = pageTemplate(new URL('frame.eta', import.meta.url), OFFICE_STYLESHEETS);
 definePartial('@field', new URL('field.eta', import.meta.url));
 definePartial('@pager', new URL('pager.eta', import.meta.url));
 
@@ -22,14 +24,14 @@ export function officePage(file: URL): (reply: FastifyReply, values: PageValues)
   const content = `@${file.href}`;
   definePartial(content, file);
   return (reply, values) => {
-    const { administrator, company, query } = reply.request;
+    const { administrator, company, url } = reply.request;
     const onEveryPage = {
       content,
       administrator,
       isOperator: isOperator(administrator),
       company,
       companyPath: company && companyPath(company.id),
-      notice: noticeOf(query),
+      notice: noticeOf(url),
       wording,
     };
     return sendPage(reply, frame({ ...onEveryPage, ...values }));

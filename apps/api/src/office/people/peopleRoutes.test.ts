@@ -16,6 +16,12 @@ describe('inviting', () => {
     expect(await office.signIn(email)).toHaveProperty('access_token');
   });
 
+  test('the list says that the invitation is on its way', async () => {
+    const page = await invite(await office.aCompany(), { email: newAddress() });
+
+    expect(page.text).toContain('The invitation is on its way.');
+  });
+
   test('a form that is sent twice mails one invitation', async () => {
     const company = await office.aCompany();
     const email = newAddress();

@@ -25,6 +25,16 @@ test('a deactivated person is refused at their next call', async () => {
   expect((await phone.get('/me')).body.code).toBe('account_inactive');
 });
 
+test('a deactivated person who administers the company loses the back office too', async () => {
+  const leaver = await office.anAdministrator({ companyId });
+  const { page } = await aPerson({ email: leaver.email });
+
+  await admin.post(`${page}/deactivate`);
+
+  expect((await leaver.get(page)).url.pathname).toBe('/admin/sign-in');
+  expect((await leaver.signIn(leaver.email)).url.pathname).toBe('/admin/no-access');
+});
+
 test('a reactivated person is let in again', async () => {
   const { page, phone } = await aPerson({ status: 'deactivated' });
 
@@ -70,11 +80,14 @@ test('an erased person’s phone is told to wipe itself', async () => {
   expect((await phone.get('/me')).body.code).toBe('account_deleted');
 });
 
-test('erasing a driver who is also an operator leaves them an operator', async () => {
-  const operator = await office.anOperator();
-  const { page } = await aPerson({ email: operator.email });
+test.each(['deactivate', 'erase'])(
+  'an operator who also drives stays an operator after “%s”',
+  async (action) => {
+    const operator = await office.anOperator();
+    const { page } = await aPerson({ email: operator.email });
 
-  await admin.post(`${page}/erase`);
+    await admin.post(`${page}/${action}`);
 
-  expect((await operator.get('/admin')).url.pathname).toBe('/admin/companies');
-});
+    expect((await operator.get('/admin')).url.pathname).toBe('/admin/companies');
+  },
+);
