@@ -57,6 +57,7 @@ function welcome(
 Fleet Driving Analysis is running. Ctrl-C stops it.
 
   App preview  ${previewUrl}
+  Back office  ${url}/admin
   Mailbox      ${mailboxUrl}
   Fleet API    ${url}/openapi.json
   Metro        port ${metroPort}, for npm run ios and npm run android
@@ -67,6 +68,11 @@ The code arrives in the mailbox beside the phone.
   ${demoEmails.driver}   a driver with twelve weeks of trips
   ${demoEmails.manager}  a fleet manager
   ${demoEmails.newcomer}      a driver on their first day
+
+The back office takes these, with a code from the same mailbox.
+
+  ${demoEmails.administrator}     the demo company’s administrator
+  ${demoEmails.operator}  an operator, who registers companies
 `;
 }
 

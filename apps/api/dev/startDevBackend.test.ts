@@ -53,6 +53,16 @@ test('the demo driver signs in with the code in the mailbox, and sees a replayed
     .toMatchObject({ status: 'scored' });
 });
 
+test.each(['administrator', 'operator'])('the demo %s finds the demo company', async (role) => {
+  const browser = httpBrowser({ origin: backend.url });
+  await browser.submit(`${backend.url}/admin/sign-in`, { email: backend.demoEmails[role] });
+  const { code } = (await (await fetch(backend.mailboxUrl)).json()).find((mail) => mail.code);
+
+  const { html } = await browser.submit(`${backend.url}/admin/sign-in/code`, { code });
+
+  expect(html).toContain('Larkfield Deliveries');
+});
+
 test('a browser gets the mailbox as a page', async () => {
   await signInAsDemoDriver();
 

@@ -18,6 +18,7 @@ import { listen, type ListenAddress } from '../src/production/listen.ts';
 import { DEFAULT_CHUNK_RETENTION_DAYS } from '../src/retention/applyRetention.ts';
 import type { Services } from '../src/services.ts';
 import { createDatabaseIfMissing } from './createDatabaseIfMissing.ts';
+import { addDemoAdministrators } from './demo/addDemoAdministrators.ts';
 import { DEMO_EMAILS } from './demo/demoPeople.ts';
 import { seedDemo } from './demo/seedDemo.ts';
 import { sendDemoDrive } from './demo/sendDemoDrive.ts';
@@ -66,6 +67,7 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
   await listen(app, options, 'choose another port');
 
   await seedDemo(services);
+  await addDemoAdministrators(services.db);
   started.use(await startWorker(services));
 
   const running = started.move();

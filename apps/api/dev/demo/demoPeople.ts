@@ -12,6 +12,8 @@ export const DEMO_EMAILS = {
   driver: 'driver@demo.example',
   manager: 'manager@demo.example',
   newcomer: 'new@demo.example',
+  administrator: 'admin@demo.example',
+  operator: 'operator@demo.example',
 };
 
 export interface DemoDriver {
