@@ -3,7 +3,7 @@ import { measureJobs } from './monitoring/metrics.ts';
 import { startMonitoring } from './monitoring/startMonitoring.ts';
 import { openServices } from './production/openServices.ts';
 import { readSettings } from './production/readSettings.ts';
-import { runService } from './production/runService.ts';
+import { exitWith, runService } from './production/runService.ts';
 import { SERVICE_SETTINGS } from './production/settings.ts';
 
 await runService(async () => {
@@ -16,10 +16,13 @@ await runService(async () => {
 
   const worker = await startWorker(services);
   measureJobs(worker.events);
+  // The runner does not await the query that releases a job, so a lost connection would end the
+  // process. That job is freed later, like those of a worker that was killed.
+  process.on('unhandledRejection', (err) => services.log.error({ err }, 'Unawaited work failed'));
   // A process that outlived its runner would look healthy and score nothing.
   let askedToStop = false;
-  void worker.promise.then(() => {
-    if (!askedToStop) throw new Error('The job runner stopped by itself');
+  void worker.promise.finally(() => {
+    if (!askedToStop) exitWith(new Error('The job runner stopped by itself'));
   });
   services.log.info('The worker is ready');
 

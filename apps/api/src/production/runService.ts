@@ -19,7 +19,7 @@ async function stopSignal(): Promise<void> {
   setTimeout(exitWith, STOP_DEADLINE_MS, new Error('Work in hand did not end in time')).unref();
 }
 
-function exitWith(err: Error): never {
+export function exitWith(err: Error): never {
   if (err instanceof SetupError) console.error(err.message);
   else createLog('fatal').fatal({ err }, 'The process failed');
   process.exit(1);
