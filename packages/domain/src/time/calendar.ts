@@ -9,7 +9,8 @@ const SATURDAY = 6;
 export const isoDateSchema = z.iso.date().refine(isInSupportedYears, 'year_out_of_range');
 export const instantSchema = z.iso
   .datetime()
-  .max(30)
+  // Microseconds at most: PostgreSQL would round a finer time, perhaps into a year that we refuse.
+  .max('2027-01-04T09:00:00.000000Z'.length)
   .refine(isInSupportedYears, 'year_out_of_range');
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'unknown_time_zone');
 
