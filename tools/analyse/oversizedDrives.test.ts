@@ -1,8 +1,7 @@
 import { spawnSync } from 'node:child_process';
-import { truncate } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
-import { scratchFile } from '../../apps/api/test/scratchFolder.ts';
+import { hugeScratchFile, scratchFile } from '../../apps/api/test/scratchFolder.ts';
 import { CAPPED_MEMORY, MEMORY_CAP_MB, peakMemoryMb } from '../memoryCap.ts';
 
 const HEADER = 't,lat,lon,speed,heading,accuracy\n';
@@ -11,7 +10,7 @@ const ROW = '1799146800000,52.5,-1.5,10,90,5\n';
 function analyseWithLittleMemory(file) {
   const drive = file.endsWith('.gpx') ? file : dirname(file);
   const args = [join(import.meta.dirname, 'main.ts'), drive];
-  const out = spawnSync(process.execPath, args, {
+  return spawnSync(process.execPath, args, {
     env: CAPPED_MEMORY,
     encoding: 'utf8',
     timeout: 50_000,
@@ -21,10 +20,7 @@ function analyseWithLittleMemory(file) {
 }
 
 test.each(['gps.csv', 'drive.gpx'])('a %s of two gigabytes is refused', async (name) => {
-  const file = await scratchFile(name, '');
-  await truncate(file, 2e9);
-
-  const output = analyseWithLittleMemory(file);
+  const output = analyseWithLittleMemory(await hugeScratchFile(name));
 
   expect(output).toContain('larger than the limit');
   expect(peakMemoryMb(output)).toBeLessThan(MEMORY_CAP_MB);

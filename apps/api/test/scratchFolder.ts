@@ -1,4 +1,4 @@
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
+import { mkdtempDisposable, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
@@ -13,4 +13,11 @@ export async function scratchFolder(files: Record<string, string | Uint8Array>) 
 
 export async function scratchFile(name: string, content: string | Uint8Array) {
   return join(await scratchFolder({ [name]: content }), name);
+}
+
+/** Two gigabytes of zeros, which take no room on disk. */
+export async function hugeScratchFile(name: string) {
+  const file = await scratchFile(name, '');
+  await truncate(file, 2e9);
+  return file;
 }

@@ -91,6 +91,8 @@ async function readLines(
     record_delimiter: ['\r\n', '\n', '\r'],
     from_line: header.line + 1,
     max_record_size: LONGEST_ROW_BYTES,
+    // That limit counts no separators. Past this many cells they become text, which it does count.
+    ignore_last_delimiters: LONGEST_ROW_BYTES,
     relax_column_count: true,
     relax_quotes: true,
     skip_empty_lines: true,
