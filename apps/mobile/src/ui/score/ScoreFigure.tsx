@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../strings/useFormat';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
@@ -35,7 +35,7 @@ export function ScoreFigure({ label, score, missingWord, children }: Props): Rea
         <Column>
           <Text variant="label">{label}</Text>
           <Row gap="xs" align="baseline">
-            <Text variant="figure" color={score === null ? 'textSoft' : 'text'}>
+            <Text variant="figure" style={score === null && styles.dash}>
               {format.score(score)}
             </Text>
             <Text variant="detail" color="textSoft">
@@ -55,3 +55,7 @@ export function ScoreFigure({ label, score, missingWord, children }: Props): Rea
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  dash: { fontWeight: '200' },
+});
