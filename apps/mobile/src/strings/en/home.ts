@@ -44,6 +44,7 @@ export const home = {
     assignVehicle: 'The vehicle of a trip could not be changed.',
     excludeTrip: 'A trip could not be marked as “not a driver”.',
     includeTrip: 'A trip could not be counted again.',
+    disputeEvent: 'An event could not be disputed.',
     retryTrip: 'A trip can no longer be scored.',
     deleteTrip: 'A trip could not be deleted from the server.',
     dismiss: 'Dismiss',

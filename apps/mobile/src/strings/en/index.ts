@@ -1,4 +1,5 @@
 import { common } from './common';
+import { disputes } from './disputes';
 import { driving } from './driving';
 import { formats } from './formats';
 import { scores } from './scores';
@@ -18,6 +19,7 @@ import { notifications } from './notifications';
 /** Every word that the app shows. */
 export const en = {
   common,
+  disputes,
   driving,
   formats,
   notifications,
