@@ -27,26 +27,34 @@ interface Header {
 
 /** Streams a CSV file, so that its text is never held whole. */
 export async function readTable(table: Table, onRow: (row: Row) => void): Promise<void> {
-  const { file, columns, mostRows } = table;
+  const { file, columns } = table;
   await requireSizeWithin(file, LIMIT_MB);
   const header = await findHeader(table);
+  await requireRowsWithin(table);
   const indexOf = Object.fromEntries(
     columns.map((name) => [name, header.names.indexOf(name.toLowerCase())]),
   );
   const leastCells = Math.max(...Object.values(indexOf)) + 1;
 
-  let rows = 0;
   await readLines(file, header, (cells, line) => {
     if (cells.every(isBlank)) return;
     if (cells.length < leastCells || !cells.slice(header.names.length).every(isBlank)) {
       const cause = `the header has ${header.names.length} cells, but this row has ${cells.length}`;
       throw new DriveFileError({ file, line }, cause);
     }
-    rows += 1;
-    if (rows > mostRows)
-      throw new DriveFileError({ file, line }, `more than the limit of ${mostRows} rows`);
     onRow(new Row({ file, line }, (name) => cells[indexOf[name]]));
   });
+}
+
+/** Counting is far quicker than parsing, and keeps nothing. A line with no digit is no row. */
+async function requireRowsWithin({ file, mostRows }: Table): Promise<void> {
+  let rows = 0;
+  for await (const part of createReadStream(file, 'latin1')) {
+    const linesBegun: string[] = part.split(/[\r\n]/).slice(1);
+    rows += linesBegun.filter((line) => /\d/.test(line)).length;
+    if (rows > mostRows)
+      throw new DriveFileError({ file }, `more than the limit of ${mostRows} rows`);
+  }
 }
 
 /** The first line that names the most columns, whichever separator it takes. */
