@@ -1,0 +1,79 @@
+import { HOUR_MS } from '@fleet/domain';
+import { parseSigningKey } from '../apps/api/src/auth/signingKeys.ts';
+import { apiClient } from '../apps/api/test/apiClient.ts';
+import { addVehicle } from '../apps/api/test/factories.ts';
+import { freePort } from '../apps/api/test/freePort.ts';
+import { addDriver } from '../apps/api/test/people.ts';
+import { issueAccessToken } from '../apps/api/test/signInStandIn.ts';
+import { startProduction } from '../apps/api/test/startProduction.ts';
+import { superviseEntry } from './superviseEntry.ts';
+
+/** Tells the connections of the four processes from those of the run itself. */
+const CONNECTION_NAME = 'fleet-under-faults';
+
+export type Cluster = Awaited<ReturnType<typeof startCluster>>;
+
+/** Two API processes and two workers, from their production entries, on a database of their own. */
+export async function startCluster() {
+  const production = await startProduction({
+    PGAPPNAME: CONNECTION_NAME,
+    METRICS_PORT: '0',
+    WORKER_METRICS_PORT: '0',
+  });
+  const { url, settings, database, db } = production;
+  const secondPort = String(await freePort());
+  const apis = [
+    superviseEntry('main', settings, production.api),
+    superviseEntry('main', { ...settings, PORT: secondPort }),
+  ];
+  const workers = [
+    superviseEntry('worker', settings, production.worker),
+    superviseEntry('worker', settings),
+  ];
+  const processes = [...apis, ...workers];
+
+  const signer = { signingKeys: [parseSigningKey(settings.SIGNING_KEYS)], publicUrl: url };
+  const tokenFor = (driver, ageMs = 0) =>
+    issueAccessToken({ ...signer, now: () => new Date(Date.now() - ageMs) }, driver);
+
+  return {
+    url,
+    apiUrls: [url, `https://127.0.0.1:${secondPort}`],
+    database,
+    apis,
+    workers,
+    signIn: oneAtATime(production.signIn),
+    expiredToken: await tokenFor(await addDriver(db), 2 * HOUR_MS),
+    as: (driver) => apiClient(url, () => tokenFor(driver)),
+    async addDriver() {
+      const driver = await addDriver(db);
+      await addVehicle(database, driver);
+      return driver;
+    },
+    /** Gives the number that were cut. */
+    async cutConnections() {
+      const { rowCount } = await database.pool.query(
+        `select pg_terminate_backend(pid) from pg_stat_activity
+         where datname = current_database() and application_name = $1`,
+        [CONNECTION_NAME],
+      );
+      return rowCount;
+    },
+    crashes: () => processes.flatMap(({ crashes }) => crashes),
+    untilReady: () => Promise.all(processes.map((each) => each.untilReady())),
+    async stop() {
+      await Promise.all(processes.map((each) => each.stop()));
+      await production.stop();
+    },
+  };
+}
+
+/** A person signs in on one phone at a time. Otherwise they could type the other attempt's code. */
+function oneAtATime(signIn: (email: string) => Promise<unknown>) {
+  const lastAttempts = new Map();
+  return (email: string) => {
+    const attempt = Promise.allSettled([lastAttempts.get(email)]).then(() => signIn(email));
+    lastAttempts.set(email, attempt);
+    return attempt;
+  };
+}

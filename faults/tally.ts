@@ -1,0 +1,24 @@
+const FAULTS = [
+  'app killed',
+  'API process killed',
+  'worker killed',
+  'database connection cut',
+  'request dropped',
+  'reply dropped',
+  'request repeated',
+  'request reordered',
+  'answered 500',
+  'answered 429',
+  'captive portal',
+  'token expired',
+  'phone clock moved',
+  'user switched',
+] as const;
+
+export type Fault = (typeof FAULTS)[number];
+export type Tally = Record<Fault, number>;
+
+/** A fault is counted when it takes effect, not when it is planned. */
+export function emptyTally(): Tally {
+  return Object.fromEntries(FAULTS.map((fault) => [fault, 0]));
+}
