@@ -51,7 +51,10 @@ export function anEvent(fields: Partial<DrivingEvent> = {}): DrivingEvent {
     durationSec: null,
     peakG: 0.35,
     limitKmh: null,
+    phoneUse: null,
     cost: 2.5,
+    trace: { speedKmh: [50, 40, 30], forceCentiG: [0, 35, 0] },
+    dispute: null,
     ...fields,
   };
 }

@@ -182,7 +182,7 @@ test('no damage to the samples gives NaN or a score outside 0 to 10', async () =
 
       scoreDetailsSchema.parse(analysis.details);
       scoreSchema.array().parse([analysis.safetyScore, analysis.distractionScore]);
-      drivingEventSchema.omit({ id: true }).array().parse(analysis.events);
+      drivingEventSchema.omit({ id: true, dispute: true }).array().parse(analysis.events);
       expect(analysis.distanceKm).toBeLessThan(10);
     }),
     { numRuns: 500 },

@@ -18,11 +18,13 @@ import { timeOfTrip, type TimeOfTrip } from './context/timeOfTrip.ts';
 import { harshEvents } from './events/harshEvents.ts';
 import { phoneEvents } from './events/phoneEvents.ts';
 import { speedingEvents } from './events/speedingEvents.ts';
+import { traceEvent } from './events/traceEvent.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
 import { placeEvent } from './route/placeEvent.ts';
 import { encodeRoute, simplifyRoute } from './route/route.ts';
-import { rateDistraction } from './scores/rateDistraction.ts';
-import { rateSafety } from './scores/rateSafety.ts';
+import { measuredTypes } from './scores/measuredTypes.ts';
+import { rateTrip } from './scores/rateTrip.ts';
+import { knownShare } from './signals/signal.ts';
 
 /** Stored with each trip. Raise it with any change that can alter a result. */
 export const ANALYSIS_VERSION = 1;
@@ -31,7 +33,10 @@ export const ANALYSIS_VERSION = 1;
 export const LONGEST_ANALYSIS_MS = DAY_MS;
 
 /** Far above any real trip. A forged one is scored on all its events, but lists no more. */
-const MOST_LISTED_EVENTS = 2000;
+export const MOST_LISTED_EVENTS = 2000;
+
+/** Under this, a distance is the wander of a parked phone, and a rate per 100 km means nothing. */
+const LEAST_DISTANCE_KM = 0.05;
 
 export interface TripInput {
   samples: Samples;
@@ -49,7 +54,7 @@ export interface TripAnalysis extends TimeOfTrip {
   durationMin: number;
   routePolyline: string;
   /** In time order. */
-  events: Omit<DrivingEvent, 'id'>[];
+  events: Omit<DrivingEvent, 'id' | 'dispute'>[];
   safetyScore: number | null;
   distractionScore: number | null;
   details: ScoreDetails;
@@ -68,31 +73,27 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const { knownLimitShare, traffic } = roadConditions(road);
   const forces = vehicleForces(samples.accel, track, period);
 
-  const drivingFaults = [...harshEvents(forces, period), ...speedingEvents(road)];
-  const safety = rateSafety(drivingFaults, { distanceKm, forces, knownLimitShare });
-  const phoneFaults = phoneEvents(screen, track, period);
-  const distraction = rateDistraction(phoneFaults, { durationMin, screen, track });
+  const hasDriven = distanceKm >= LEAST_DISTANCE_KM;
+  const drivingFaults = hasDriven ? [...harshEvents(forces, period), ...speedingEvents(road)] : [];
+  const found = [...drivingFaults, ...phoneEvents(screen, track, period)].sort(byTime);
+
+  const forceShares = { along: knownShare(forces.along), across: knownShare(forces.across) };
+  const hasLimits = knownLimitShare > 0 || found.some(({ type }) => type === 'speeding');
+  const measured = measuredTypes({ hasDriven, forceShares, hasLimits, screen, track });
+  const rating = rateTrip(found, { distanceKm, durationMin, isMeasured: (type) => measured[type] });
 
   return {
     ...timeOfTrip(track, period, timeZone),
+    ...rating,
     distanceKm,
     durationMin,
     traffic,
     routePolyline: encodeRoute(route),
-    events: [...safety.events, ...distraction.events]
-      .sort(byTime)
-      .slice(0, MOST_LISTED_EVENTS)
-      .map((event) => placeEvent(event, track, route)),
-    safetyScore: safety.score,
-    distractionScore: distraction.score,
-    details: {
-      subScores: { ...safety.subScores, ...distraction.subScores },
-      weightedEventsPer100Km: safety.weightedEventsPer100Km,
-      phoneUseMin: distraction.use?.phoneUseMin ?? null,
-      unlocks: distraction.use?.unlocks ?? null,
-      measuredShare: safety.measuredShare,
-      knownLimitShare,
-    },
+    events: rating.events.slice(0, MOST_LISTED_EVENTS).map((event) => ({
+      ...placeEvent(event, track, route),
+      trace: traceEvent(event, { track, forces, period }),
+    })),
+    details: { ...rating.details, measuredShare: forceShares.along, knownLimitShare },
   };
 }
 

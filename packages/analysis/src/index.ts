@@ -2,4 +2,5 @@ export * from './analyseTrip.ts';
 export type { SpeedLimit } from './context/speedLimit.ts';
 export type { Forces } from './forces/forces.ts';
 export { vehicleForces } from './forces/vehicleForces.ts';
+export { rateStoredTrip } from './scores/rateStoredTrip.ts';
 export { isKnown, spansWhere, timeOfStep, type Signal } from './signals/signal.ts';

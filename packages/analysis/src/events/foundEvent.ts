@@ -5,10 +5,13 @@ export interface FoundEvent extends Pick<DrivingEvent, 'type' | 'intensity'> {
   /** When it began, in Unix milliseconds. */
   t: number;
   durationSec: number;
+  /** The moment of its peak force or speed. */
+  peakAt?: number;
   peakG?: number;
   limitKmh?: number;
   /** Shown in place of the speed at the event's start. */
   peakKmh?: number;
+  phoneUse?: DrivingEvent['phoneUse'];
 }
 
 export interface CostedEvent extends FoundEvent {

@@ -1,23 +1,9 @@
-import {
-  phoneIntensity,
-  type Period,
-  type PhoneUse,
-  type ScreenState,
-  type TrackPoint,
-} from '@fleet/domain';
+import { phoneIntensity, type Period, type ScreenState, type TrackPoint } from '@fleet/domain';
 import { spansWhere, stepAt, STEPS_PER_SECOND, timeOfStep } from '../signals/signal.ts';
 import type { FoundEvent } from './foundEvent.ts';
 import { sureSpeedKmh } from './sureSpeed.ts';
 
 const MOVING_KMH = 10;
-const STEPS_PER_MINUTE = 60 * STEPS_PER_SECOND;
-
-export interface PhoneEvent extends FoundEvent {
-  /** What it would count for on its own. */
-  use: PhoneUse;
-  /** What it adds to the trip: a call adds nothing while the phone is also unlocked. */
-  addedUse: PhoneUse;
-}
 
 /** A screen state, with the steps of its time at which the vehicle was moving. */
 interface HeldState extends ScreenState {
@@ -33,26 +19,19 @@ export function phoneEvents(
   screen: ScreenState[],
   track: TrackPoint[],
   period: Period,
-): PhoneEvent[] {
+): FoundEvent[] {
   const states = heldStates(screen, track, period);
   const spellsOf = (holds: (state: HeldState) => boolean): HeldState[][] =>
     spansWhere(states.length, (index) => holds(states[index]))
       .map(({ start, end }) => states.slice(start, end))
-      .filter((spell) => movingMinutes(spell) > 0);
+      .filter((spell) => spell.some((state) => state.movingSteps.length > 0));
 
-  const handlings = spellsOf((state) => state.unlocked === true).map((spell) => {
-    const use = {
-      phoneUseMin: movingMinutes(spell),
-      unlocks: spell[0].isUnlockWhileMoving ? 1 : 0,
-    };
-    return { ...describe('phone_handling', spell, period), use, addedUse: use };
-  });
-  const calls = spellsOf((state) => state.inCall).map((spell) => ({
-    ...describe('call', spell, period),
-    use: { phoneUseMin: movingMinutes(spell), unlocks: 0 },
-    addedUse: { phoneUseMin: movingMinutes(spell.filter((state) => !state.unlocked)), unlocks: 0 },
-  }));
-  return [...handlings, ...calls];
+  const handlings = spellsOf((state) => state.unlocked === true);
+  const calls = spellsOf((state) => state.inCall);
+  return [
+    ...handlings.map((spell) => describe('phone_handling', spell, period)),
+    ...calls.map((spell) => describe('call', spell, period)),
+  ];
 }
 
 function heldStates(screen: ScreenState[], track: TrackPoint[], period: Period): HeldState[] {
@@ -71,17 +50,25 @@ function heldStates(screen: ScreenState[], track: TrackPoint[], period: Period):
   });
 }
 
-function movingMinutes(states: HeldState[]): number {
-  return states.reduce((sum, state) => sum + state.movingSteps.length, 0) / STEPS_PER_MINUTE;
-}
-
 function describe(type: FoundEvent['type'], spell: HeldState[], period: Period): FoundEvent {
   const steps = spell.flatMap((state) => state.movingSteps);
   const durationSec = steps.length / STEPS_PER_SECOND;
+  const unlocks = type === 'phone_handling' && spell[0].isUnlockWhileMoving ? 1 : 0;
   return {
     type,
     t: timeOfStep(period, steps[0]),
     durationSec,
     intensity: phoneIntensity(durationSec),
+    phoneUse: { unlocks, spans: spansOf(steps) },
   };
+}
+
+function spansOf(steps: number[]): [start: number, end: number][] {
+  const spans: [number, number][] = [];
+  for (const step of steps) {
+    const last = spans.at(-1);
+    if (last?.[1] === step) last[1] = step + 1;
+    else spans.push([step, step + 1]);
+  }
+  return spans;
 }

@@ -28,12 +28,13 @@ export function speedingEvents(road: PointOnRoad[]): FoundEvent[] {
   }));
   const runs = runsOverLimit(readings).filter((run) => durationMs(run) >= SHORTEST_SPEEDING_MS);
   return groupUntilSlowing(runs, readings).map((spell) => {
-    const { kmh, limitKmh } = heldPeak(spell.flat());
+    const { t, kmh, limitKmh } = heldPeak(spell.flat());
     return {
       type: 'speeding',
       t: spell[0][0].t,
       durationSec: spell.reduce((sum, run) => sum + durationMs(run), 0) / SECOND_MS,
       intensity: speedingIntensity(kmh, limitKmh),
+      peakAt: t,
       peakKmh: kmh,
       limitKmh,
     };

@@ -8,7 +8,7 @@ export function placeEvent(
   event: CostedEvent,
   track: TrackPoint[],
   route: TrackPoint[],
-): Omit<DrivingEvent, 'id'> {
+): Omit<DrivingEvent, 'id' | 'dispute' | 'trace'> {
   const point = pointAt(track, event.t);
   const place = point && snapToRoute(route, event.t, point);
   return {
@@ -21,6 +21,7 @@ export function placeEvent(
     durationSec: event.durationSec,
     peakG: event.peakG ?? null,
     limitKmh: event.limitKmh ?? null,
+    phoneUse: event.phoneUse ?? null,
     cost: event.cost,
   };
 }

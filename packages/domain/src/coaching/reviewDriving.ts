@@ -7,6 +7,7 @@ import {
 } from '../stats/tripContexts.ts';
 import { DAY_MS } from '../time/units.ts';
 import { EVENT_TYPES, type EventType } from '../trips/drivingEvent.ts';
+import { isCounted } from '../trips/eventDispute.ts';
 import type { Trip } from '../trips/trip.ts';
 import { COACHING_MIN_TRIPS, type CoachingFocus } from './coachingTip.ts';
 
@@ -91,7 +92,9 @@ function findImprovement(trips: ReviewedTrip[], type: EventType, now: Date): Eve
 }
 
 function eventRate(trips: ReviewedTrip[], type: EventType): EventRate {
-  const events = trips.flatMap((trip) => trip.events).filter((event) => event.type === type).length;
+  const events = trips
+    .flatMap((trip) => trip.events)
+    .filter((event) => event.type === type && isCounted(event)).length;
   const distanceKm = totalKm(trips);
   return {
     events,

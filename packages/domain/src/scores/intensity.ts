@@ -1,7 +1,11 @@
-import type { Intensity } from '../trips/drivingEvent.ts';
+import type { EventType, Intensity } from '../trips/drivingEvent.ts';
 
 export const HARSH_EVENT_TYPES = ['harsh_brake', 'harsh_accel', 'harsh_turn'] as const;
 export type HarshEventType = (typeof HARSH_EVENT_TYPES)[number];
+
+export function isHarsh(type: EventType): type is HarshEventType {
+  return type in HARSH_THRESHOLDS_G;
+}
 
 /** Reached by the vehicle's own acceleration, averaged over one second. */
 export const HARSH_THRESHOLDS_G: Record<HarshEventType, number> = {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../time/calendar.ts';
+import { eventDisputeSchema } from './eventDispute.ts';
+import { eventTraceSchema } from './eventTrace.ts';
 
 export const SAFETY_EVENT_TYPES = ['harsh_brake', 'harsh_accel', 'harsh_turn', 'speeding'] as const;
 export const PHONE_EVENT_TYPES = ['phone_handling', 'call'] as const;
@@ -8,6 +10,13 @@ export type EventType = (typeof EVENT_TYPES)[number];
 
 export const INTENSITIES = ['low', 'medium', 'high'] as const;
 export type Intensity = (typeof INTENSITIES)[number];
+
+/** What a phone event counts for. The spans tell where it overlaps another. */
+const countedUseSchema = z.object({
+  unlocks: z.int(),
+  /** The start and end of each stretch that counts, in tenths of a second into the trip. */
+  spans: z.array(z.tuple([z.int(), z.int()])),
+});
 
 export const drivingEventSchema = z.object({
   id: z.string(),
@@ -24,7 +33,11 @@ export const drivingEventSchema = z.object({
   peakG: z.number().nullable(),
   /** Speeding only. */
   limitKmh: z.number().nullable(),
+  /** Phone events only. */
+  phoneUse: countedUseSchema.nullable(),
   /** The points that this event took from its score, before the score stops at zero. */
   cost: z.number(),
+  trace: eventTraceSchema,
+  dispute: eventDisputeSchema.nullable(),
 });
 export type DrivingEvent = z.infer<typeof drivingEventSchema>;

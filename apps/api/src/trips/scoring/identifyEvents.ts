@@ -2,22 +2,28 @@ import { randomUUID } from 'node:crypto';
 import { SECOND_MS, type DrivingEvent } from '@fleet/domain';
 
 /** A newer analysis may place the same event a little earlier or later. */
-const SAME_EVENT_MS = 2 * SECOND_MS;
+const SAME_EVENT_MS = 2.5 * SECOND_MS;
 
-/** Gives each event an id: the one that it had before, if an earlier scoring found it too. */
+type Happening = Pick<DrivingEvent, 'type' | 'at' | 'durationSec'>;
+export type KnownEvent = Happening & Pick<DrivingEvent, 'id' | 'dispute'>;
+
+/** Gives each event an id. One that an earlier scoring found too keeps its id and its dispute. */
 export function identifyEvents(
-  found: Omit<DrivingEvent, 'id'>[],
-  earlier: DrivingEvent[],
+  found: Omit<DrivingEvent, 'id' | 'dispute'>[],
+  earlier: KnownEvent[],
 ): DrivingEvent[] {
   const unclaimed = new Set(earlier);
   return found.map((event) => {
-    const same = unclaimed
-      .values()
-      .find(
-        ({ type, at }) =>
-          type === event.type && Math.abs(Date.parse(at) - Date.parse(event.at)) < SAME_EVENT_MS,
-      );
+    const same = unclaimed.values().find((known) => isSameEvent(known, event));
     if (same) unclaimed.delete(same);
-    return { ...event, id: same?.id ?? randomUUID() };
+    return { ...event, id: same?.id ?? randomUUID(), dispute: same?.dispute ?? null };
   });
+}
+
+/** New limits or rules can move the start of a long event far, so an overlap is enough too. */
+function isSameEvent(one: Happening, other: Happening): boolean {
+  if (one.type !== other.type) return false;
+  const [first, second] = one.at <= other.at ? [one, other] : [other, one];
+  const apartMs = Date.parse(second.at) - Date.parse(first.at);
+  return apartMs < Math.max(SAME_EVENT_MS, (first.durationSec ?? 0) * SECOND_MS);
 }

@@ -1,0 +1,21 @@
+import type { ScoreDetails, Trip } from '@fleet/domain';
+import { rateTrip } from './rateTrip.ts';
+
+type Analysed<Field extends keyof Trip> = Pick<Trip, Field> & { details: ScoreDetails };
+
+/** The results of an analysed trip, with its disputes as they now stand. */
+export function rateStoredTrip({
+  events,
+  distanceKm,
+  durationMin,
+  details,
+}: Analysed<'events' | 'distanceKm' | 'durationMin'>): Analysed<
+  'events' | 'safetyScore' | 'distractionScore'
+> {
+  const rating = rateTrip(events, {
+    distanceKm,
+    durationMin,
+    isMeasured: (type) => details.subScores[type] !== null,
+  });
+  return { ...rating, details: { ...details, ...rating.details } };
+}
