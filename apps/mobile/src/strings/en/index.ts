@@ -10,6 +10,9 @@ import { trips } from './trips';
 import { tripDetail } from './tripDetail';
 import { challenges } from './challenges';
 import { coaching } from './coaching';
+import { dataExport } from './dataExport';
+import { fleet } from './fleet';
+import { privacy } from './privacy';
 import { forms } from './forms';
 import { profile } from './profile';
 import { stats } from './stats';
@@ -31,6 +34,9 @@ export const en = {
   tripDetail,
   challenges,
   coaching,
+  dataExport,
+  fleet,
+  privacy,
   forms,
   profile,
   stats,
