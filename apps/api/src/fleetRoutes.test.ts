@@ -5,12 +5,14 @@ import { expect, test } from 'vitest';
 import { toUpload } from '../dev/uploadDrive.ts';
 import { apiClient } from '../test/apiClient.ts';
 import { SHORT_DRIVE } from '../test/drives.ts';
-import { aChallengeForm, aVehicleForm } from '../test/factories.ts';
+import { aChallengeForm, anEvent, aVehicleForm } from '../test/factories.ts';
 import { asText, junk } from '../test/junk.ts';
 import { useTestBackend } from '../test/useTestBackend.ts';
 
 const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
 const challengeForm = aChallengeForm('2027-01-06');
+const event = anEvent();
+const dispute = { eventId: event.id, reason: 'avoided_hazard' };
 
 const CALLERS = ['nobody', 'owner', 'colleague', 'manager', 'otherManager'];
 
@@ -27,6 +29,7 @@ const ACCESS = [
   ['PATCH /me', ANYONE, { alias: 'Fox', onboardedAt: end.startAt }],
   ['GET /me/overview', ANYONE],
   ['POST /me/deletion', ANYONE],
+  ['PUT /me/recording-health', ANYONE, { isHealthy: true }],
   ['GET /vehicles', ANYONE],
   ['PUT /vehicles/VEHICLE', ANYONE, aVehicleForm({ name: 'Renamed' })],
   ['PUT /vehicles/VEHICLE/default', OWNER],
@@ -40,6 +43,9 @@ const ACCESS = [
   ['PUT /trips/TRIP/exclusion', OWNER, { reason: 'passenger' }],
   ['DELETE /trips/TRIP/exclusion', OWNER],
   ['POST /trips/TRIP/retry', OWNER],
+  ['POST /trips/TRIP/disputes', OWNER, dispute],
+  ['GET /disputes', ANY_MANAGER],
+  ['PUT /disputes/DISPUTE/decision', ITS_MANAGERS, { decision: 'accepted' }],
   ['GET /stats/weekly?until=2027-01-04', ANYONE],
   ['GET /fleet/averages', ANY_MANAGER],
   ['GET /challenges', ANYONE],
@@ -91,20 +97,33 @@ async function aFleet() {
     otherManager: backend.as(await backend.addManager()),
   };
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(owner);
+  await addDisputeIn(companyId);
   const ids = {
     TRIP: (
       await backend.addScoredTrip(owner, {
         startAt: '2026-12-01T09:00:00Z',
         distanceKm: Number(SECRET),
+        events: [event],
       })
     ).id,
     VEHICLE: (await backend.addVehicle(owner, { plate: SECRET })).id,
     TIP: (await phones.owner.read('/coaching/tips'))[0].id,
+    DISPUTE: (await phones.manager.read('/disputes'))[0].id,
     CHALLENGE: (await backend.addChallenge(manager)).id,
     DRAFT: (await backend.addChallenge(manager, { state: 'draft' })).id,
   };
   await phones.owner.put(`/challenges/${ids.CHALLENGE}/entry`);
   return { phones, ids };
+}
+
+/** By a third driver, since a dispute shows its driver's name. Their trip must stay hidden. */
+async function addDisputeIn(companyId) {
+  const driver = await backend.addDriver({ companyId });
+  const trip = await backend.addScoredTrip(driver, {
+    distanceKm: Number(SECRET),
+    events: [{ ...event, lat: Number(SECRET) }],
+  });
+  await backend.as(driver).post(`/trips/${trip.id}/disputes`, dispute);
 }
 
 function requestFor({ route, body }, ids) {

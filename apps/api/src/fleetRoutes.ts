@@ -3,10 +3,12 @@ import { requireAccessToken } from './auth/requireAccessToken.ts';
 import { challengeRoutes } from './challenges/challengeRoutes.ts';
 import { managerChallengeRoutes } from './challenges/managerChallengeRoutes.ts';
 import { coachingRoutes } from './coaching/coachingRoutes.ts';
+import { disputeRoutes } from './disputes/disputeRoutes.ts';
 import { applyEditsOnce } from './edits/applyEditsOnce.ts';
 import type { Routes } from './http/Routes.ts';
 import { mapRoutes } from './maps/mapRoutes.ts';
 import { meRoutes } from './people/meRoutes.ts';
+import { recordingHealthRoutes } from './recordingHealth/recordingHealthRoutes.ts';
 import { statsRoutes } from './stats/statsRoutes.ts';
 import { tripRoutes } from './trips/tripRoutes.ts';
 import { uploadRoutes } from './trips/upload/uploadRoutes.ts';
@@ -17,9 +19,11 @@ export const CALLS_A_MINUTE = 3000;
 
 const FEATURES: Routes[] = [
   meRoutes,
+  recordingHealthRoutes,
   vehicleRoutes,
   uploadRoutes,
   tripRoutes,
+  disputeRoutes,
   statsRoutes,
   challengeRoutes,
   managerChallengeRoutes,

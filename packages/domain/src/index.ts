@@ -15,6 +15,7 @@ export * from './chunks/unpackChunk.ts';
 export * from './coaching/coachingTip.ts';
 export * from './coaching/reviewDriving.ts';
 export * from './disputes/dispute.ts';
+export * from './fleet/fleetAverages.ts';
 export * from './people/chosenName.ts';
 export * from './people/profile.ts';
 export * from './recording/tripsInRecording.ts';

@@ -10,8 +10,10 @@ import type { Services } from '../../src/services.ts';
 import { saveVehicle } from '../../src/vehicles/vehicles.ts';
 import { toUpload, uploadDrive } from '../uploadDrive.ts';
 import { addDemoChallenges } from './demoChallenges.ts';
+import { addDemoDisputes } from './demoDisputes.ts';
 import { demoContextSource, drivesOfWeek } from './demoDrives.ts';
 import { DEMO_COMPANY, DEMO_DRIVERS, DEMO_EMAILS, type DemoDriver } from './demoPeople.ts';
+import { reportDemoHealth } from './reportDemoHealth.ts';
 
 /** The company gets its real name last, which tells a whole demo from an interrupted one. */
 export const UNFINISHED_NAME = 'Unfinished demo';
@@ -30,7 +32,7 @@ export async function seedDemo(services: Services): Promise<void> {
     .select('name')
     .where('id', '=', id)
     .executeTakeFirst();
-  if (found && found.name !== UNFINISHED_NAME) return;
+  if (found && found.name !== UNFINISHED_NAME) return reportDemoHealth(services);
 
   const thisMonday = mondayOf(localDate(services.now().getTime(), timeZone));
   const mondays = trendWeeks(thisMonday);
@@ -41,7 +43,9 @@ export async function seedDemo(services: Services): Promise<void> {
   const [manager] = users.filter(({ role }) => role === 'manager');
   await addDemoChallenges(db, { user: manager, now: firstDay }, users, thisMonday);
   await driveWeeks(services, drivers, mondays);
+  await addDemoDisputes(services, manager);
   await freezeResults(services);
+  await reportDemoHealth(services);
   await db.updateTable('companies').set({ name }).where('id', '=', id).execute();
 }
 

@@ -2,9 +2,11 @@ import { authMigration } from '../auth/migration.ts';
 import { challengesMigration } from '../challenges/migration.ts';
 import { coachingMigration } from '../coaching/migration.ts';
 import { contextMigration } from '../context/migration.ts';
+import { disputesMigration } from '../disputes/migration.ts';
 import { editsMigration } from '../edits/migration.ts';
 import { officeMigration } from '../office/migration.ts';
 import { peopleMigration } from '../people/migration.ts';
+import { recordingHealthMigration } from '../recordingHealth/migration.ts';
 import { retentionMigration } from '../retention/migration.ts';
 import { statsMigration } from '../stats/migration.ts';
 import { tripsMigration } from '../trips/migration.ts';
@@ -16,7 +18,9 @@ export const MIGRATIONS: Record<string, string> = {
   '020-auth': authMigration,
   '030-vehicles': vehiclesMigration,
   '040-trips': tripsMigration,
+  '042-disputes': disputesMigration,
   '045-stats': statsMigration,
+  '047-recording-health': recordingHealthMigration,
   '050-challenges': challengesMigration,
   '060-coaching': coachingMigration,
   '070-context': contextMigration,

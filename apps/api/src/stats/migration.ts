@@ -7,6 +7,10 @@ export const statsMigration = `
     safety_km double precision not null,
     distraction_score double precision,
     distraction_km double precision not null,
+    driving_min double precision not null,
+    events_by_type integer[] not null,
+    events_by_context integer[] not null,
+    driving_min_by_context real[] not null,
     primary key (user_id, week_start)
   );
   create index on driver_weeks (company_id, week_start);

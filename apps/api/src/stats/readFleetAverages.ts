@@ -1,13 +1,33 @@
 import { FLEET_MIN_DRIVERS, type FleetAverages, type IsoDate } from '@fleet/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database.ts';
+import { countHealthyDrivers } from '../recordingHealth/countHealthyDrivers.ts';
+import { readEventRates } from './readEventRates.ts';
 import { meanScore } from './scoreAggregates.ts';
 
 export async function readFleetAverages(
   db: Db,
   companyId: string,
   weekStarts: IsoDate[],
+  now: Date,
 ): Promise<FleetAverages> {
+  const weeks = await readWeeks(db, companyId, weekStarts);
+  // A hidden week would show in how the rates moved on the day that it joined them.
+  const shownWeeks = weeks
+    .filter((week) => week.safetyScore !== null || week.distractionScore !== null)
+    .map((week) => week.weekStart);
+  return {
+    weeks,
+    ...(await readEventRates(db, companyId, shownWeeks)),
+    recording: await countHealthyDrivers(db, companyId, now),
+  };
+}
+
+async function readWeeks(
+  db: Db,
+  companyId: string,
+  weekStarts: IsoDate[],
+): Promise<FleetAverages['weeks']> {
   const driven = await db
     .selectFrom('driverWeeks')
     .select(({ ref }) => [
@@ -20,11 +40,10 @@ export async function readFleetAverages(
     .groupBy('weekStart')
     .execute();
 
-  const weeks = weekStarts.map((weekStart) => {
+  return weekStarts.map((weekStart) => {
     const undriven = { weekStart, safetyScore: null, distractionScore: null };
     return driven.find((week) => week.weekStart === weekStart) ?? undriven;
   });
-  return { weeks };
 }
 
 /**

@@ -1,13 +1,14 @@
 import type { IsoDate } from '@fleet/domain';
 import type { Db } from '../db/database.ts';
 import { meanScore, measuredKm } from './scoreAggregates.ts';
+import { tallyEvents } from './tallyEvents.ts';
 
 export async function recountDriverWeek(
   trx: Db,
   userId: string,
   weekStart: IsoDate,
 ): Promise<void> {
-  const figures = await trx
+  const scores = await trx
     .selectFrom('trips')
     .select(({ ref }) => [
       meanScore(ref('safetyScore'), ref('distanceKm')).as('safetyScore'),
@@ -17,6 +18,7 @@ export async function recountDriverWeek(
     ])
     .where((eb) => eb.and({ userId, weekStart, status: 'scored' }))
     .executeTakeFirstOrThrow();
+  const figures = { ...scores, ...(await tallyEvents(trx, userId, weekStart)) };
 
   const companyId = trx.selectFrom('users').select('companyId').where('id', '=', userId);
   await trx

@@ -23,7 +23,7 @@ const schemas = {
     response: replies(weeklyReportSchema),
   },
   fleet: {
-    summary: 'Read the anonymous averages of the last twelve whole weeks (managers)',
+    summary: 'Read twelve whole weeks of anonymous figures, and recording health (managers)',
     response: replies(fleetAveragesSchema),
   },
 };
@@ -44,7 +44,7 @@ export const statsRoutes: Routes = async (app, { db, now }) => {
     async ({ user }) => {
       // Watching the current week change would show a manager each trip as it arrived.
       const lastWeek = addDays(mondayOf(await today(user.companyId)), -7);
-      return readFleetAverages(db, user.companyId, trendWeeks(lastWeek));
+      return readFleetAverages(db, user.companyId, trendWeeks(lastWeek), now());
     },
   );
 };

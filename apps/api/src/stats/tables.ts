@@ -1,8 +1,16 @@
 import type { IsoDate } from '@fleet/domain';
 
+/** The lists are stored in the order of `EVENT_TYPES` and of `TRIP_CONTEXTS`. */
+export interface EventTallies {
+  drivingMin: number;
+  eventsByType: number[];
+  eventsByContext: number[];
+  drivingMinByContext: number[];
+}
+
 export interface StatsTables {
   /** Lets fleet averages read one row a driver and week, however many trips there were. */
-  driverWeeks: {
+  driverWeeks: EventTallies & {
     userId: string;
     weekStart: IsoDate;
     companyId: string;

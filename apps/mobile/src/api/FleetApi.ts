@@ -11,6 +11,7 @@ import {
   mapTokenSchema,
   overviewSchema,
   profileSchema,
+  recordingHealthSchema,
   tripPageSchema,
   tripSchema,
   tripStatusReplySchema,
@@ -61,6 +62,10 @@ export class FleetApi {
 
   changeProfile(changes: ProfileChanges): Promise<Profile> {
     return this.write('PATCH', '/me', profileSchema, changes);
+  }
+
+  async reportRecordingHealth(isHealthy: boolean): Promise<void> {
+    await this.write('PUT', '/me/recording-health', recordingHealthSchema, { isHealthy });
   }
 
   async requestDeletion(): Promise<void> {

@@ -57,6 +57,6 @@ export interface NotificationRow extends LocalNotification {
 
 /** Where sync left off. */
 export interface BookmarkRow {
-  id: 'tripsCursor' | 'overviewEtag' | 'storageWarnedAt';
+  id: 'tripsCursor' | 'overviewEtag' | 'healthReport' | 'storageWarnedAt';
   value: string;
 }

@@ -6,6 +6,7 @@ import { pause } from '../runtime/pause';
 import type { FaultTags } from '../runtime/services';
 import { pullOverview } from './pullOverview';
 import { pullTrips } from './pullTrips';
+import { reportRecordingHealth } from './reportRecordingHealth';
 import { sendAccountEdits, sendTripEdits } from './sendEdits';
 import { tripsReadyToUpload, uploadTrip } from './uploadTrip';
 
@@ -47,6 +48,7 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
   await attempt(pullOverview);
   await attempt(pullTrips);
   if (trips.length > 0) await attempt(awaitScores);
+  await attempt(reportRecordingHealth);
   return !outcome.hasFailed;
 }
 

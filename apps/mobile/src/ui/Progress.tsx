@@ -15,12 +15,19 @@ export function Progress({ share, label, isCentered }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.progress}>
-      <View style={styles.track}>
-        <View style={[styles.done, { width: `${Math.min(1, share) * 100}%` }]} />
-      </View>
+      <Bar share={share} />
       <Text variant="detail" color="textSoft" isCentered={isCentered}>
         {label}
       </Text>
+    </View>
+  );
+}
+
+export function Bar({ share }: Pick<Props, 'share'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View style={[styles.done, { width: `${Math.min(1, share) * 100}%` }]} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { addDays, type IsoDate } from '../time/calendar.ts';
-import { scoreSchema, weekStartSchema } from '../trips/trip.ts';
+import { weekStartSchema } from '../trips/trip.ts';
 import { contextStatSchema } from './contextStats.ts';
 import { tripTotals, tripTotalsSchema, type TripFigures } from './tripTotals.ts';
 
@@ -15,20 +15,6 @@ export const weeklyReportSchema = z.object({
   contexts: z.array(contextStatSchema),
 });
 export type WeeklyReport = z.infer<typeof weeklyReportSchema>;
-
-export const FLEET_MIN_DRIVERS = 5;
-
-/** Whole weeks, oldest first. A score is null where fewer than five drivers contributed to it. */
-export const fleetAveragesSchema = z.object({
-  weeks: z.array(
-    z.object({
-      weekStart: weekStartSchema,
-      safetyScore: scoreSchema,
-      distractionScore: scoreSchema,
-    }),
-  ),
-});
-export type FleetAverages = z.infer<typeof fleetAveragesSchema>;
 
 /** The Mondays of the twelve weeks that end with the given one, oldest first. */
 export function trendWeeks(lastWeekStart: IsoDate): IsoDate[] {

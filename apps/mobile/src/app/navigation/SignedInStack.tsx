@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { ChallengeDetailScreen } from '../../features/challenges/detail/ChallengeDetailScreen';
-import { FleetAveragesScreen } from '../../features/challenges/fleet/FleetAveragesScreen';
 import { ChallengeFormScreen } from '../../features/challenges/form/ChallengeFormScreen';
+import { FleetScreen } from '../../features/fleet/FleetScreen';
 import { PermissionsScreen } from '../../features/permissions/PermissionsScreen';
+import { WhoSeesWhatScreen } from '../../features/privacy/WhoSeesWhatScreen';
 import { ProfileFormScreen } from '../../features/profile/ProfileFormScreen';
 import { TripDetailScreen } from '../../features/tripDetail/TripDetailScreen';
 import { VehicleFormScreen } from '../../features/vehicles/VehicleFormScreen';
@@ -29,7 +30,8 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
         getId={({ params }) => params.challengeId}
       />
       <Stack.Screen name="ChallengeForm" component={ChallengeFormScreen} />
-      <Stack.Screen name="FleetAverages" component={FleetAveragesScreen} />
+      <Stack.Screen name="Fleet" component={FleetScreen} />
+      <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
     </Stack.Navigator>
   );

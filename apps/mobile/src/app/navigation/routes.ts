@@ -17,7 +17,8 @@ export type StackRoutes = {
   VehicleForm: { vehicleId?: string };
   ChallengeDetail: { challengeId: string };
   ChallengeForm: { challengeId?: string };
-  FleetAverages: undefined;
+  Fleet: undefined;
+  WhoSeesWhat: undefined;
   ProfileForm: undefined;
 };
 

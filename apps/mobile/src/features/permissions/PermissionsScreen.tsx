@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screens/Screen';
 import { StackScreen } from '../../ui/screens/StackScreen';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { WhoSeesWhatRow } from '../privacy/WhoSeesWhatRow';
 import { PermissionStep } from './PermissionStep';
 import { SettingsBanner } from './SettingsBanner';
 import { useFinishPermissions } from './useFinishPermissions';
@@ -55,6 +56,11 @@ export function PermissionsScreen(): ReactNode {
   return (
     <Frame title={t(isOnboarding ? 'permissions.welcome' : 'permissions.title')} footer={footer}>
       {!current && <SettingsBanner withheld={withheld} />}
+      {isOnboarding && (
+        <ListCard>
+          <WhoSeesWhatRow />
+        </ListCard>
+      )}
       <ListCard>
         {STEPS.map((name, index) => (
           <PermissionStep

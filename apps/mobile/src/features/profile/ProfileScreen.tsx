@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { observeProfile } from '../../data/queries';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
+import { ListCard } from '../../ui/Card';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
 import { Column } from '../../ui/layout';
 import { TabScreen } from '../../ui/screens/TabScreen';
+import { Section } from '../../ui/Section';
 import { LoadingState } from '../../ui/states';
+import { FleetRow } from '../fleet/FleetRow';
+import { WhoSeesWhatRow } from '../privacy/WhoSeesWhatRow';
 import { DeletionWaiting } from './DeletionWaiting';
 import { IdentityCard } from './IdentityCard';
 import { LeaderboardSettings, RecordingSettings } from './settings';
@@ -21,8 +25,20 @@ export function ProfileScreen(): ReactNode {
   return (
     <TabScreen>
       <IdentityCard profile={profile} />
+      {profile.role === 'manager' && (
+        <Section title={t('fleet.forManagers')}>
+          <ListCard>
+            <FleetRow />
+          </ListCard>
+        </Section>
+      )}
       <RecordingSettings profile={profile} />
       <LeaderboardSettings profile={profile} />
+      <Section title={t('privacy.title')}>
+        <ListCard>
+          <WhoSeesWhatRow />
+        </ListCard>
+      </Section>
       <Column gap="md">
         <SignOutButton />
         <ConfirmedButton

@@ -138,12 +138,4 @@ export const challenges = {
     running: 'This challenge is running. A new metric, date or distance recounts every entry.',
     offline: 'You are offline. A challenge can be saved only online.',
   },
-  fleet: {
-    title: 'Fleet averages',
-    summary: 'Anonymous weekly scores',
-    tooFew: 'Too few drivers',
-    footnote:
-      'Whole weeks only, and only where at least {{drivers}} drivers contributed. Managers never see a driver’s trips or routes.',
-    emptyTitle: 'No averages yet',
-  },
 } as const;

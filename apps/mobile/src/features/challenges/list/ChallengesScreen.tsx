@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeChallenges } from '../../../data/queries';
 import { useLocalQuery } from '../../../data/useLocalQuery';
 import { Button } from '../../../ui/Button';
 import { ListCard } from '../../../ui/Card';
-import { IconDisc } from '../../../ui/Icon';
 import { Column } from '../../../ui/layout';
-import { ListRow } from '../../../ui/ListRow';
 import { TabScreen } from '../../../ui/screens/TabScreen';
 import { Section } from '../../../ui/Section';
 import { EmptyState, LoadingState } from '../../../ui/states';
+import { FleetRow } from '../../fleet/FleetRow';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
 import { asSeenBy, useViewer } from '../useViewer';
 import { ChallengeCard } from './ChallengeCard';
@@ -65,12 +63,7 @@ function ManagerTools(): ReactNode {
         onPress={() => navigation.navigate('ChallengeForm', {})}
       />
       <ListCard>
-        <ListRow
-          title={t('challenges.fleet.title')}
-          detail={t('challenges.fleet.summary')}
-          leading={<IconDisc icon={Users} />}
-          onPress={() => navigation.navigate('FleetAverages')}
-        />
+        <FleetRow />
       </ListCard>
     </Column>
   );

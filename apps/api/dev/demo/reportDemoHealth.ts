@@ -1,0 +1,19 @@
+import { saveRecordingHealth } from '../../src/recordingHealth/saveRecordingHealth.ts';
+import type { Services } from '../../src/services.ts';
+import { DEMO_COMPANY } from './demoPeople.ts';
+
+const DRIVER_WITH_A_FAULT = 'tomasz@demo.example';
+
+/** The demo's drivers have no phones to report for them, and a report is stale within days. */
+export async function reportDemoHealth({ db, now }: Services): Promise<void> {
+  const drivers = await db
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('companyId', '=', DEMO_COMPANY.id)
+    .where('onboardedAt', 'is not', null)
+    .execute();
+  for (const { id, email } of drivers) {
+    const isHealthy = email !== DRIVER_WITH_A_FAULT;
+    await saveRecordingHealth(db, id, { isHealthy, reportedAt: now() });
+  }
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { TRIP_CONTEXTS } from '../stats/tripContexts.ts';
+import { EVENT_TYPES } from '../trips/drivingEvent.ts';
+import { scoreSchema, weekStartSchema } from '../trips/trip.ts';
+
+export const FLEET_MIN_DRIVERS = 5;
+
+/** A phone that lies still may not wake the app at all, so this spans a long weekend. */
+export const SILENT_PHONE_DAYS = 4;
+
+/** All that a phone tells the server of its recorder. The reason stays on the phone. */
+export const recordingHealthSchema = z.object({ isHealthy: z.boolean() });
+
+/** What a manager sees of the fleet. A figure with fewer than five drivers is null or left out. */
+export const fleetAveragesSchema = z.object({
+  /** Whole weeks, oldest first. */
+  weeks: z.array(
+    z.object({
+      weekStart: weekStartSchema,
+      safetyScore: scoreSchema,
+      distractionScore: scoreSchema,
+    }),
+  ),
+  /** Over those weeks, commonest first. */
+  eventTypes: z.array(z.object({ name: z.enum(EVENT_TYPES), eventsPer100Hours: z.number() })),
+  contexts: z.array(z.object({ name: z.enum(TRIP_CONTEXTS), eventsPer100Hours: z.number() })),
+  /** As it is now. */
+  recording: z.object({ drivers: z.int(), healthy: z.int() }).nullable(),
+});
+export type FleetAverages = z.infer<typeof fleetAveragesSchema>;
+
+export interface EventRate<Name> {
+  name: Name;
+  eventsPer100Hours: number;
+}
