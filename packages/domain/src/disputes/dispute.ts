@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { instantSchema } from '../time/calendar.ts';
-import { drivingEventSchema, type EventType } from '../trips/drivingEvent.ts';
+import { drivingEventSchema, type DrivingEvent, type EventType } from '../trips/drivingEvent.ts';
 import {
   DECISIONS,
   DISPUTE_REASONS,
-  eventDisputeSchema,
   type DisputeReason,
+  type EventDispute,
 } from '../trips/eventDispute.ts';
 
 /** A manager is given the oldest ones, and the rest as those are decided. */
@@ -34,9 +34,10 @@ export const sharedEventSchema = drivingEventSchema.pick({
 export type SharedEvent = z.infer<typeof sharedEventSchema>;
 
 /** A dispute as a manager sees it. */
-export const disputeSchema = eventDisputeSchema.extend({
+export const disputeSchema = z.object({
   id: z.uuid(),
   driverName: z.string(),
+  reason: z.enum(DISPUTE_REASONS),
   createdAt: instantSchema,
   event: sharedEventSchema,
 });
@@ -49,3 +50,12 @@ export const newDisputeSchema = z.object({
 export type NewDispute = z.infer<typeof newDisputeSchema>;
 
 export const decisionSchema = z.object({ decision: z.enum(DECISIONS) });
+export const decisionReplySchema = decisionSchema.extend({ id: z.uuid() });
+
+export function withDispute(
+  events: DrivingEvent[],
+  eventId: string,
+  dispute: EventDispute,
+): DrivingEvent[] {
+  return events.map((event) => (event.id === eventId ? { ...event, dispute } : event));
+}

@@ -12,6 +12,14 @@ test('an event found a moment later keeps its id', () => {
   expect(keepsId({ at: '2027-01-05T11:05:00.700Z' })).toEqual([true]);
 });
 
+test('an event found two seconds earlier keeps its id', () => {
+  expect(keepsId({ at: '2027-01-05T11:04:58.000Z' })).toEqual([true]);
+});
+
+test('an event that now begins long before, and runs into the earlier one, keeps its id', () => {
+  expect(keepsId({ at: '2027-01-05T11:04:30.000Z', durationSec: 40 })).toEqual([true]);
+});
+
 test('an event at another time is a new one', () => {
   expect(keepsId({ at: '2027-01-05T11:05:03.000Z' })).toEqual([false]);
 });
