@@ -7,4 +7,10 @@ export const formats = {
   range: '{{from}} – {{to}}',
   today: 'Today',
   yesterday: 'Yesterday',
+  moment: {
+    yesterday: 'yesterday at {{time}}',
+    today: 'today at {{time}}',
+    tomorrow: 'tomorrow at {{time}}',
+    otherDay: 'on {{day}} at {{time}}',
+  },
 } as const;

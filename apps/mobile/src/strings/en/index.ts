@@ -15,8 +15,11 @@ import { fleet } from './fleet';
 import { privacy } from './privacy';
 import { forms } from './forms';
 import { profile } from './profile';
+import { scoringRules } from './scoringRules';
 import { stats } from './stats';
 import { vehicles } from './vehicles';
+import { health } from './health';
+import { workingHours } from './workingHours';
 import { notifications } from './notifications';
 
 /** Every word that the app shows. */
@@ -39,6 +42,9 @@ export const en = {
   privacy,
   forms,
   profile,
+  scoringRules,
   stats,
   vehicles,
+  health,
+  workingHours,
 } as const;
