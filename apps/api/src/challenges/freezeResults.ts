@@ -18,6 +18,7 @@ export async function freezeResults({ db, now }: Services): Promise<void> {
 }
 
 async function freeze(trx: Db, challengeId: string): Promise<void> {
+  await dropLeavers(trx, challengeId);
   const { numUpdatedRows } = await trx
     .updateTable('challengeEntries as entry')
     .from('challengeStandings as standing')
@@ -30,5 +31,15 @@ async function freeze(trx: Db, challengeId: string): Promise<void> {
     .updateTable('challenges')
     .set({ finalParticipants: Number(numUpdatedRows) })
     .where('id', '=', challengeId)
+    .execute();
+}
+
+/** So that a later reactivation cannot bring anyone into results that are final. */
+async function dropLeavers(trx: Db, challengeId: string): Promise<void> {
+  const leavers = trx.selectFrom('users').select('id').where('status', '=', 'deactivated');
+  await trx
+    .deleteFrom('challengeEntries')
+    .where('challengeId', '=', challengeId)
+    .where('userId', 'in', leavers)
     .execute();
 }

@@ -35,6 +35,12 @@ export const challengesMigration = `
       user_id, challenge_id, driver_number, score, distance_km, qualified,
       case when qualified then coalesce(final_rank, rank() over best_first) end as rank
     from challenge_entries
+    -- Until the results are frozen, someone who has left the company takes no place in them.
+    where not exists (
+      select from users, challenges
+      where users.id = user_id and users.status = 'deactivated'
+        and challenges.id = challenge_id and final_participants is null
+    )
     window best_first as (
       partition by challenge_id order by qualified desc, score desc, distance_km desc
     );

@@ -77,7 +77,7 @@ async function challengesWhere(
 
 function participants(): AliasableExpression<number> {
   const count = eb
-    .selectFrom('challengeEntries')
+    .selectFrom('challengeStandings')
     .select(eb.fn.countAll<number>().as('count'))
     .whereRef('challengeId', '=', 'challenges.id');
   return eb.fn.coalesce('finalParticipants', count.$asScalar()).$notNull();

@@ -23,6 +23,21 @@ async function aContest(manager = undefined) {
   };
 }
 
+function setStatus({ id }, status) {
+  return backend.db.updateTable('users').set({ status }).where('id', '=', id).execute();
+}
+
+async function freeze() {
+  backend.setClock('2027-02-01T00:00:00Z');
+  await freezeResults(backend.services);
+}
+
+async function aContestWithALeader() {
+  const contest = await aContest();
+  await contest.enter({ displayName: 'Second' }, { safetyScore: 8 });
+  return { ...contest, leader: await contest.enter({ displayName: 'Leader' }, { safetyScore: 9 }) };
+}
+
 test('entries rank by score, then by distance, and the unqualified come last', async () => {
   const contest = await aContest();
   await contest.enter({ displayName: 'Too short' }, { safetyScore: 10, distanceKm: 5 });
@@ -110,8 +125,7 @@ test('frozen results do not move when the winner erases their account', async ()
   const contest = await aContest();
   const winner = await contest.enter({}, { safetyScore: 9 });
   const runnerUp = await contest.enter({}, { safetyScore: 8 });
-  backend.setClock('2027-02-01T00:00:00Z');
-  await freezeResults(backend.services);
+  await freeze();
 
   await backend.as(winner).post('/me/deletion');
 
@@ -120,4 +134,43 @@ test('frozen results do not move when the winner erases their account', async ()
     participants: 2,
     entry: { rank: 2 },
   });
+});
+
+test('a deactivated person does not count, and the others move up', async () => {
+  const { leader, manager, path } = await aContestWithALeader();
+
+  await setStatus(leader, 'deactivated');
+
+  expect(await backend.as(manager).read(`${path}/leaderboard`)).toMatchObject({
+    participants: 1,
+    rows: [{ name: 'Second', rank: 1 }],
+  });
+});
+
+test('a reactivated person has their place back', async () => {
+  const { leader, rows } = await aContestWithALeader();
+  await setStatus(leader, 'deactivated');
+
+  await setStatus(leader, 'active');
+
+  expect((await rows())[0]).toMatchObject({ name: 'Leader', rank: 1 });
+});
+
+test('frozen results keep a winner who is deactivated afterwards', async () => {
+  const { leader, rows } = await aContestWithALeader();
+  await freeze();
+
+  await setStatus(leader, 'deactivated');
+
+  expect((await rows())[0]).toMatchObject({ name: 'Leader', rank: 1 });
+});
+
+test('frozen results do not take in a person who is reactivated afterwards', async () => {
+  const { leader, rows } = await aContestWithALeader();
+  await setStatus(leader, 'deactivated');
+  await freeze();
+
+  await setStatus(leader, 'active');
+
+  expect(await rows()).toMatchObject([{ name: 'Second', rank: 1 }]);
 });
