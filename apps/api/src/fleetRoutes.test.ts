@@ -28,6 +28,7 @@ const ACCESS = [
   ['GET /me', ANYONE],
   ['PATCH /me', ANYONE, { alias: 'Fox', onboardedAt: end.startAt }],
   ['GET /me/overview', ANYONE],
+  ['GET /me/export?page=trips:00000000-0000-0000-0000-000000000000:0', ANYONE],
   ['POST /me/deletion', ANYONE],
   ['PUT /me/recording-health', ANYONE, { isHealthy: true }],
   ['GET /vehicles', ANYONE],

@@ -5,6 +5,7 @@ import { managerChallengeRoutes } from './challenges/managerChallengeRoutes.ts';
 import { coachingRoutes } from './coaching/coachingRoutes.ts';
 import { disputeRoutes } from './disputes/disputeRoutes.ts';
 import { applyEditsOnce } from './edits/applyEditsOnce.ts';
+import { exportRoutes } from './export/exportRoutes.ts';
 import type { Routes } from './http/Routes.ts';
 import { mapRoutes } from './maps/mapRoutes.ts';
 import { meRoutes } from './people/meRoutes.ts';
@@ -19,6 +20,7 @@ export const CALLS_A_MINUTE = 3000;
 
 const FEATURES: Routes[] = [
   meRoutes,
+  exportRoutes,
   recordingHealthRoutes,
   vehicleRoutes,
   uploadRoutes,

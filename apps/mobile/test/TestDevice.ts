@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { encryptedDatabases } from '../src/data/sqlite/encryptedDatabases';
 import type { Services } from '../src/runtime/services';
+import { anOutbox } from './anOutbox';
 import { fileSqlCipher } from './fileSqlCipher';
 import {
   aClock,
@@ -25,6 +26,7 @@ export class TestDevice {
   clock = aClock();
   network = aNetwork();
   notifications = aNotificationCentre();
+  outbox = anOutbox();
   handset = aHandset();
   recorder = createReplayRecorder({ randomUuid: randomUUID, randomKey });
   /** What was reported to monitoring. */
@@ -67,6 +69,7 @@ export function deviceServices(device: TestDevice): Services {
     recorder: device.recorder,
     permissions: device.permissions,
     notifications: device.notifications,
+    outbox: device.outbox,
     monitoring: { report: (error, tags) => device.faults.push({ error, ...tags }) },
     clock: device.clock,
     phone: device.handset,

@@ -4,6 +4,7 @@ import type { Clock, Network, Phone, Secrets } from '../../src/runtime/services'
 import type { DevServices } from '../replay';
 import { authorizeInPopup } from './authorizeInPopup';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { downloadOutbox } from './downloadOutbox';
 import { lokiDatabases } from './lokiDatabases';
 import { pageDialogs } from './pageDialogs';
 import { pageNotifications } from './pageNotifications';
@@ -30,6 +31,7 @@ export function previewServices(apiUrl: string): DevServices {
     recorder,
     permissions: pagePermissions,
     notifications: pageNotifications,
+    outbox: downloadOutbox,
     monitoring: { report: console.error },
     clock,
     phone,

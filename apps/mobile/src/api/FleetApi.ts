@@ -6,6 +6,7 @@ import {
   deletedReplySchema,
   deletionReplySchema,
   EDIT_ID_HEADER,
+  exportPageSchema,
   fleetAveragesSchema,
   leaderboardSchema,
   mapTokenSchema,
@@ -20,6 +21,7 @@ import {
   type ChallengeForm,
   type CoachingTip,
   type ExcludedReason,
+  type ExportPage,
   type FleetAverages,
   type Leaderboard,
   type MapToken,
@@ -66,6 +68,11 @@ export class FleetApi {
 
   async reportRecordingHealth(isHealthy: boolean): Promise<void> {
     await this.write('PUT', '/me/recording-health', recordingHealthSchema, { isHealthy });
+  }
+
+  getExportPage(cursor?: string): Promise<ExportPage> {
+    const query = cursor ? `?page=${encodeURIComponent(cursor)}` : '';
+    return this.read(`/me/export${query}`, exportPageSchema);
   }
 
   async requestDeletion(): Promise<void> {

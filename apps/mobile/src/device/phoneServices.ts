@@ -3,6 +3,7 @@ import type { AppServices } from '../app/AppServices';
 import { encryptedDatabases } from '../data/sqlite/encryptedDatabases';
 import { authorizeWithAppAuth } from './authorizeWithAppAuth';
 import { buildSettings } from './buildSettings';
+import { cacheOutbox } from './cacheOutbox';
 import { keychainSecrets } from './keychainSecrets';
 import { localNotifications } from './localNotifications';
 import { MapKitTripMap } from './map/MapKitTripMap';
@@ -32,6 +33,7 @@ export function phoneServices(): AppServices {
     recorder,
     permissions: systemPermissions,
     notifications: localNotifications,
+    outbox: cacheOutbox,
     clock: nativeClock(recorder),
     phone: thisPhone(),
     dialogs: platformDialogs,

@@ -5,6 +5,7 @@ import { SignedInClient } from '../api/SignedInClient';
 import { queueEdit } from '../data/editQueue';
 import type { Edit } from '../data/edits';
 import { LocalDatabase } from '../data/LocalDatabase';
+import { DataExports } from '../export/DataExports';
 import type { SessionEnd } from '../session/sessionSlice';
 import type { Tokens } from '../session/tokens';
 import { challengeActions, type ChallengeActions } from '../sync/challengeActions';
@@ -22,6 +23,7 @@ export interface Account {
   sync(): Promise<void>;
   steerRecorder(): Promise<void>;
   challenges: ChallengeActions;
+  dataExports: DataExports;
   pullRoute(tripId: string): Promise<void>;
   getMapToken(): Promise<MapToken>;
   /** Stops all work, and resolves with the last tokens. */
@@ -48,6 +50,7 @@ export async function openAccount(
     onSessionEnded,
   };
   const work = startBackgroundWork(parts);
+  const dataExports = new DataExports(parts);
 
   return {
     db,
@@ -63,10 +66,12 @@ export async function openAccount(
     sync: work.sync,
     steerRecorder: work.steer,
     challenges: challengeActions(parts, work.sync),
+    dataExports,
     pullRoute: (tripId) => pullRoute(parts, tripId),
     getMapToken: () => parts.api.getMapToken(),
     async close() {
       const [lastTokens] = await Promise.all([client.close(), work.stop()]);
+      await dataExports.emptyOutbox();
       await db.close();
       return lastTokens;
     },

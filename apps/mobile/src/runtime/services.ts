@@ -12,6 +12,7 @@ export interface Services {
   recorder: Recorder;
   permissions: Permissions;
   notifications: Notifications;
+  outbox: Outbox;
   monitoring: Monitoring;
   clock: Clock;
   phone: Phone;
@@ -78,6 +79,18 @@ export interface Notifications {
   show(notification: LocalNotification): void;
   /** Also reports the tap that launched the app. */
   onOpened(listener: (target: NotificationTarget) => void): Unsubscribe;
+}
+
+/** Where a file waits, unencrypted, on its way to the share sheet. */
+export interface Outbox {
+  create(name: string): Promise<OutgoingFile>;
+  empty(): Promise<void>;
+}
+
+export interface OutgoingFile {
+  append(bytes: Uint8Array): Promise<void>;
+  /** Resolves when the share sheet has closed, whether or not the driver chose an app. */
+  share(mediaType: string): Promise<{ mayStillBeRead: boolean }>;
 }
 
 export interface FaultTags {

@@ -20,10 +20,20 @@ export function knownZoneOrUtc(name: string): string {
 }
 
 export function localDate(epochMs: number, timeZone: string): IsoDate {
-  return Temporal.Instant.fromEpochMilliseconds(Math.floor(epochMs))
+  return localDateAndTime(epochMs, timeZone).date;
+}
+
+/** The time is on the 24-hour clock, as `09:05`. */
+export function localDateAndTime(
+  epochMs: number,
+  timeZone: string,
+): { date: IsoDate; time: string } {
+  const [date, time] = Temporal.Instant.fromEpochMilliseconds(Math.floor(epochMs))
     .toZonedDateTimeISO(timeZone)
-    .toPlainDate()
-    .toString();
+    .toPlainDateTime()
+    .toString({ smallestUnit: 'minute' })
+    .split('T');
+  return { date, time };
 }
 
 /** The first moment of a day in a zone, in Unix milliseconds. */

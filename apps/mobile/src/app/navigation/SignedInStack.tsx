@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChallengeDetailScreen } from '../../features/challenges/detail/ChallengeDetailScreen';
 import { ChallengeFormScreen } from '../../features/challenges/form/ChallengeFormScreen';
+import { ExportScreen } from '../../features/export/ExportScreen';
 import { FleetScreen } from '../../features/fleet/FleetScreen';
 import { PermissionsScreen } from '../../features/permissions/PermissionsScreen';
 import { WhoSeesWhatScreen } from '../../features/privacy/WhoSeesWhatScreen';
@@ -32,6 +33,7 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
       <Stack.Screen name="ChallengeForm" component={ChallengeFormScreen} />
       <Stack.Screen name="Fleet" component={FleetScreen} />
       <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
     </Stack.Navigator>
   );

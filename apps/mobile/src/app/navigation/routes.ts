@@ -19,6 +19,7 @@ export type StackRoutes = {
   ChallengeForm: { challengeId?: string };
   Fleet: undefined;
   WhoSeesWhat: undefined;
+  Export: undefined;
   ProfileForm: undefined;
 };
 

@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { Section } from '../../ui/Section';
 import { LoadingState } from '../../ui/states';
+import { ExportRow } from '../export/ExportRow';
 import { FleetRow } from '../fleet/FleetRow';
 import { WhoSeesWhatRow } from '../privacy/WhoSeesWhatRow';
 import { DeletionWaiting } from './DeletionWaiting';
@@ -37,6 +38,7 @@ export function ProfileScreen(): ReactNode {
       <Section title={t('privacy.title')}>
         <ListCard>
           <WhoSeesWhatRow />
+          <ExportRow />
         </ListCard>
       </Section>
       <Column gap="md">

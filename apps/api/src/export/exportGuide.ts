@@ -1,0 +1,34 @@
+import { ACTIVITY_TYPES, AUDIO_ROUTES, STEPS_PER_UNIT, UNKNOWN } from '@fleet/domain';
+
+const numbered = (names: readonly string[]): string =>
+  names.map((name, index) => `${index} ${name}`).join(', ');
+
+/** The README of an export, which must make sense with no app at hand. */
+export const EXPORT_GUIDE = `Your Fleet Driving data (format 1)
+
+trip-log.csv   Every trip, for a spreadsheet.
+account.json   Your profile, settings, vehicles, weekly figures, challenges, tips and sign-ins.
+trips/         One file a trip, with its scores, events and route. The route is an
+               encoded polyline of precision 5.
+samples/       The raw sensor data that is still kept, in one folder a trip.
+not-sent-yet/  Trips and sensor data that only your phone had when you made this export.
+
+Times are in UTC, except in the trip log.
+
+A samples file is gzipped JSON. Each list holds its first value, and then the difference
+from each value to the next. Once added up, the values are:
+
+t                     milliseconds since 1970
+gps.lat, gps.lon      degrees x ${STEPS_PER_UNIT.degreeOfPosition}
+gps.speed             metres a second x ${STEPS_PER_UNIT.speedMps}
+gps.heading           degrees x ${STEPS_PER_UNIT.headingDeg}
+gps.accuracy          metres x ${STEPS_PER_UNIT.accuracyM}
+accel.x, .y, .z       metres a second squared x ${STEPS_PER_UNIT.accelMps2}
+screen.unlocked       0 no, 1 yes
+screen.inCall         0 no, 1 yes
+screen.audioRoute     ${numbered(AUDIO_ROUTES)}
+activity.type         ${numbered(ACTIVITY_TYPES)}
+activity.confidence   percent
+
+An unknown speed, heading, accuracy or lock state is ${UNKNOWN}.
+`;

@@ -1,0 +1,66 @@
+import { addDays, type IsoDate } from '@fleet/domain';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useRuntime } from '../../runtime/hooks';
+import { useFormat } from '../../strings/useFormat';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ChoiceChips } from '../../ui/ChoiceChips';
+import { Column } from '../../ui/layout';
+import { useScreenServices } from '../../ui/screenServices';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { useAction, type Action } from '../../ui/useAction';
+import { useConfirm } from '../../ui/useConfirm';
+
+const PERIODS = ['thisMonth', 'lastMonth', 'all'] as const;
+type Period = (typeof PERIODS)[number];
+
+export function TripLogCard(): ReactNode {
+  const words = useTranslation().t('dataExport.tripLog', { returnObjects: true });
+  const { today } = useFormat();
+  const [period, setPeriod] = useState<Period>('thisMonth');
+  const share = useShareTripLog(monthOfPeriod(period, today));
+  return (
+    <Section title={words.title}>
+      <Card>
+        <Column gap="lg">
+          <Text color="textSoft">{words.about}</Text>
+          <ChoiceChips
+            label={words.period}
+            options={PERIODS.map((value) => ({ value, label: words.periods[value] }))}
+            value={period}
+            onChange={setPeriod}
+          />
+          <Button label={words.share} icon={Share} isBusy={share.isRunning} onPress={share.run} />
+        </Column>
+      </Card>
+    </Section>
+  );
+}
+
+function useShareTripLog(month: string | undefined): Action<[]> {
+  const { t } = useTranslation();
+  const words = t('dataExport.tripLog', { returnObjects: true });
+  const { sync, dataExports } = useAccount();
+  const { store } = useRuntime();
+  const { dialogs } = useScreenServices();
+  const confirm = useConfirm();
+
+  return useAction(async () => {
+    await sync();
+    const mayBeIncomplete = store.getState().sync.hasFailed;
+    if (mayBeIncomplete && !(await confirm({ ...words.notSynced, isDestructive: false }))) return;
+
+    const log = await dataExports.readTripLog(month);
+    if (log.tripCount === 0) dialogs.alert({ ...words.empty, closeLabel: t('common.ok') });
+    else await dataExports.shareTripLog(log, month);
+  });
+}
+
+function monthOfPeriod(period: Period, today: IsoDate): string | undefined {
+  const monthOf = (date: IsoDate): string => date.slice(0, 'YYYY-MM'.length);
+  if (period === 'all') return undefined;
+  return period === 'thisMonth' ? monthOf(today) : monthOf(addDays(`${monthOf(today)}-01`, -1));
+}
