@@ -45,6 +45,16 @@ test('there are enough drivers for a fleet average', async () => {
   expect(weeks.at(-1).safetyScore).toBeGreaterThan(5);
 });
 
+test('the manager has disputes of three kinds to decide', async () => {
+  const disputes = await readAs('manager', '/disputes');
+
+  expect(disputes.map(({ event }) => event.type).sort()).toEqual([
+    'harsh_brake',
+    'phone_handling',
+    'speeding',
+  ]);
+});
+
 test('the newcomer has yet to onboard', async () => {
   expect(await readAs('newcomer', '/me/overview')).toMatchObject({
     profile: { onboardedAt: null },

@@ -8,6 +8,7 @@ type RowsByTable = Partial<Record<keyof Tables, object[]>>;
 const OWN_TABLES = [
   'vehicles',
   'deletedTrips',
+  'disputes',
   'driverWeeks',
   'recordingHealth',
   'challengeEntries',

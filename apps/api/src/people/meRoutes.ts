@@ -7,6 +7,7 @@ import {
 } from '@fleet/domain';
 import { listChallenges } from '../challenges/readChallenges.ts';
 import { listTips } from '../coaching/tips.ts';
+import { listWaitingDisputes } from '../disputes/listWaitingDisputes.ts';
 import type { Routes } from '../http/Routes.ts';
 import { replies } from '../http/schemas.ts';
 import { listVehicles } from '../vehicles/vehicles.ts';
@@ -21,7 +22,8 @@ const schemas = {
     response: replies(profileSchema),
   },
   overview: {
-    summary: 'Read my profile, vehicles, challenges and tips, or 304 if the ETag still holds',
+    summary:
+      'Read my profile, vehicles, challenges, tips and disputes to decide, or 304 if the ETag still holds',
     response: replies(overviewSchema),
   },
   erase: { summary: 'Erase my account and all my data', response: replies(deletionReplySchema) },
@@ -41,6 +43,7 @@ export const meRoutes: Routes = async (app, { db, now }) => {
     vehicles: await listVehicles(db, user.id),
     challenges: await listChallenges(db, { user, now: now() }),
     tips: await listTips(db, user.id),
+    disputes: await listWaitingDisputes(db, user),
   }));
 
   app.post('/me/deletion', { schema: schemas.erase }, async ({ user }) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { challengeSchema } from '../challenges/challenge.ts';
 import { coachingTipSchema } from '../coaching/coachingTip.ts';
+import { disputeSchema } from '../disputes/dispute.ts';
 import { profileSchema } from '../people/profile.ts';
 import { vehicleSchema } from '../vehicles/vehicle.ts';
 
@@ -10,5 +11,7 @@ export const overviewSchema = z.object({
   vehicles: z.array(vehicleSchema),
   challenges: z.array(challengeSchema),
   tips: z.array(coachingTipSchema),
+  /** Those of colleagues that wait for this manager. Empty for a driver. */
+  disputes: z.array(disputeSchema),
 });
 export type Overview = z.infer<typeof overviewSchema>;

@@ -2,12 +2,12 @@ import { ANALYSIS_VERSION, type TripAnalysis } from '@fleet/analysis';
 import { tripSchema, type VehicleType, type Weather } from '@fleet/domain';
 import type { Updateable } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { keepDisputes, type IdentifiedAnalysis } from '../../disputes/keepDisputes.ts';
 import { withUserLock } from '../../people/withUserLock.ts';
 import { changeTrip } from '../changeTrip.ts';
 import { findTrip } from '../readTrip.ts';
 import { recountTrip } from '../recountTrip.ts';
 import type { TripKey, TripRow, TripTables } from '../tables.ts';
-import { identifyEvents } from './identifyEvents.ts';
 import { queueScoring } from './queueScoring.ts';
 import { vehicleTypeOf } from './vehicleTypeOf.ts';
 
@@ -24,7 +24,8 @@ export function storeScoring(db: Db, key: TripKey, scoring: Scoring, now: Date):
     const trip = await findTrip(trx, key);
     if (!trip) return;
     if (scoring.vehicleType !== (await vehicleTypeOf(trx, trip))) return queueScoring(trx, key);
-    await changeTrip(trx, key, scoredColumns(trip, scoring));
+    const analysis = await keepDisputes(trx, trip, scoring.analysis);
+    await changeTrip(trx, key, scoredColumns(trip, analysis, scoring.weather));
     await recountTrip(trx, trip, now);
   });
 }
@@ -40,15 +41,15 @@ export function storeFailure(db: Db, key: TripKey): Promise<void> {
 
 function scoredColumns(
   trip: TripRow,
-  { analysis, weather }: Scoring,
+  analysis: IdentifiedAnalysis,
+  weather: Weather,
 ): Updateable<TripTables['trips']> {
   const { midpoint, ...results } = analysis;
-  const events = identifyEvents(results.events, trip.events);
   // A result that no reply can carry, such as NaN, would block the sync of all later trips.
-  tripSchema.parse({ ...trip, ...results, events });
+  tripSchema.parse({ ...trip, ...results });
   return {
     ...results,
-    events: JSON.stringify(events),
+    events: JSON.stringify(results.events),
     details: JSON.stringify(results.details),
     // Observations are dropped sooner than chunks, so a rescore may no longer find the weather.
     weather: weather === 'unknown' ? trip.weather : weather,
