@@ -3,6 +3,7 @@ import {
   CHUNK_CONTENT_TYPE,
   chunkReceiptSchema,
   coachingTipSchema,
+  decisionReplySchema,
   deletedReplySchema,
   deletionReplySchema,
   EDIT_ID_HEADER,
@@ -20,11 +21,13 @@ import {
   type Challenge,
   type ChallengeForm,
   type CoachingTip,
+  type Decision,
   type ExcludedReason,
   type ExportPage,
   type FleetAverages,
   type Leaderboard,
   type MapToken,
+  type NewDispute,
   type Overview,
   type Profile,
   type ProfileChanges,
@@ -134,6 +137,14 @@ export class FleetApi {
 
   async deleteTrip(id: string): Promise<void> {
     await this.write('DELETE', `/trips/${id}`, deletedReplySchema);
+  }
+
+  disputeEvent(tripId: string, dispute: NewDispute): Promise<Trip> {
+    return this.write('POST', `/trips/${tripId}/disputes`, tripSchema, dispute);
+  }
+
+  async decideDispute(id: string, decision: Decision): Promise<void> {
+    await this.write('PUT', `/disputes/${id}/decision`, decisionReplySchema, { decision });
   }
 
   createChallenge(id: string, form: ChallengeForm): Promise<Challenge> {

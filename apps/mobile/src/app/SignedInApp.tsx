@@ -30,9 +30,10 @@ export function SignedInApp({ target, onOpened }: Props): ReactNode {
 
   useEffect(() => {
     if (!isReady || !target) return;
-    const { tripId, challengeId } = target;
+    const { tripId, challengeId, disputeId } = target;
     if (tripId) navigation.navigate('TripDetail', { tripId });
     if (challengeId) navigation.navigate('ChallengeDetail', { challengeId });
+    if (disputeId) navigation.navigate('Disputes');
     onOpened();
   }, [isReady, target, navigation, onOpened]);
 

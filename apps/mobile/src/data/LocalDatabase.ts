@@ -1,4 +1,4 @@
-import type { Challenge, CoachingTip, Profile, Vehicle } from '@fleet/domain';
+import type { Challenge, CoachingTip, Dispute, Profile, Vehicle } from '@fleet/domain';
 import { Database, Model } from '@nozbe/watermelondb';
 import { Subject, switchMap, takeUntil, type Observable } from 'rxjs';
 import type { DatabaseFile } from '../runtime/services';
@@ -36,6 +36,7 @@ export class LocalDatabase {
   readonly leaderboards: Table<LeaderboardRow>;
   readonly fleetAverages: Table<FleetAveragesRow>;
   readonly tips: Table<CoachingTip>;
+  readonly disputes: Table<Dispute>;
   readonly notifications: Table<NotificationRow>;
   readonly refusedEdits: Table<RefusedEditRow>;
   readonly bookmarks: Table<BookmarkRow>;
@@ -58,6 +59,7 @@ export class LocalDatabase {
     this.leaderboards = new Table(database.get('leaderboards'));
     this.fleetAverages = new Table(database.get('fleetAverages'));
     this.tips = new Table(database.get('tips'));
+    this.disputes = new Table(database.get('disputes'));
     this.notifications = new Table(database.get('notifications'));
     this.refusedEdits = new Table(database.get('refusedEdits'));
     this.bookmarks = new Table(database.get('bookmarks'));

@@ -1,5 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 import { editOverview } from './editOverview';
+import { editRoute } from './editRoute';
 import { isTripEdit } from './edits';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';
@@ -22,6 +23,10 @@ export function queueEdit(db: LocalDatabase, made: Omit<EditRow, 'position'>): P
 }
 
 async function prepareLocalEffect(db: LocalDatabase, row: EditRow): Promise<Change[]> {
+  if (row.edit.type === 'disputeEvent') {
+    const route = await db.routes.find(row.edit.tripId);
+    return route ? [db.routes.prepareSave([editRoute(route, row)])] : [];
+  }
   if (isTripEdit(row.edit)) {
     const { tripId } = row.edit;
     const trip = editTrip(await db.trips.find(tripId), row);

@@ -13,6 +13,8 @@ export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | nul
       return withStatus({ ...trip, excludedReason: edit.reason });
     case 'includeTrip':
       return withStatus({ ...trip, excludedReason: null });
+    case 'disputeEvent':
+      return trip;
     case 'retryTrip':
       return withStatus({ ...trip, upload: trip.upload === 'refused' ? 'waiting' : trip.upload });
     case 'deleteTrip':

@@ -1,4 +1,4 @@
-import type { ExcludedReason, ProfileChanges, VehicleForm } from '@fleet/domain';
+import type { DisputeReason, ExcludedReason, ProfileChanges, VehicleForm } from '@fleet/domain';
 
 /** A change that the driver can make offline. */
 export type Edit = AccountEdit | TripEdit;
@@ -15,6 +15,7 @@ export type TripEdit =
   | { type: 'assignVehicle'; tripId: string; vehicleId: string }
   | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason }
   | { type: 'includeTrip'; tripId: string }
+  | { type: 'disputeEvent'; tripId: string; eventId: string; reason: DisputeReason }
   | { type: 'retryTrip'; tripId: string }
   | { type: 'deleteTrip'; tripId: string };
 

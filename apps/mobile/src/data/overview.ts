@@ -16,6 +16,7 @@ export async function readOverview(db: LocalDatabase): Promise<Overview | null> 
     vehicles: await db.vehicles.list(),
     challenges: await db.challenges.list(),
     tips: await db.tips.list(),
+    disputes: await db.disputes.list(),
   };
 }
 
@@ -28,5 +29,6 @@ export async function prepareSaveOverview(
     await db.vehicles.prepareReplace(overview.vehicles),
     await db.challenges.prepareReplace(overview.challenges),
     await db.tips.prepareReplace(overview.tips),
+    await db.disputes.prepareReplace(overview.disputes),
   ];
 }

@@ -1,6 +1,7 @@
 import type {
   Challenge,
   CoachingTip,
+  Dispute,
   FleetAverages,
   IsoDate,
   Leaderboard,
@@ -105,6 +106,11 @@ export function observeFleetAverages(db: LocalDatabase): Observable<FleetAverage
 /** Newest first. */
 export function observeTips(db: LocalDatabase): Observable<CoachingTip[]> {
   return db.observe([db.tips], () => db.tips.list(Q.sortBy('createdAt', Q.desc)));
+}
+
+/** Those that wait for this manager, oldest first. */
+export function observeDisputes(db: LocalDatabase): Observable<Dispute[]> {
+  return db.observe([db.disputes], () => db.disputes.list(Q.sortBy('createdAt')));
 }
 
 export function observeRefusedEdits(db: LocalDatabase): Observable<RefusedEditRow[]> {

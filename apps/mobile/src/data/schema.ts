@@ -29,6 +29,7 @@ export const schema = appSchema({
     table('leaderboards'),
     table('fleetAverages'),
     table('tips', [{ name: 'createdAt', type: 'string' }]),
+    table('disputes', [{ name: 'createdAt', type: 'string' }]),
     table('notifications'),
     table('refusedEdits'),
     table('bookmarks'),

@@ -1,5 +1,6 @@
 import type { Trip } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
+import { editRoute } from './editRoute';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';
 import type { EditRow, RouteRow, TripRow } from './rows';
@@ -21,7 +22,8 @@ export function prepareSaveServerTrips(
     });
     if (!row) continue;
     tripRows.push(row);
-    routeRows.push({ id: row.id, startAt: row.startAt, polyline: routePolyline, events });
+    const route = { id: row.id, startAt: row.startAt, polyline: routePolyline, events };
+    routeRows.push(queuedEdits.reduce(editRoute, route));
   }
   return [db.trips.prepareSave(tripRows), db.routes.prepareSave(routeRows)];
 }

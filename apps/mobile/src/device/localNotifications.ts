@@ -23,5 +23,5 @@ export const localNotifications: Notifications = {
 };
 
 function targetOf({ payload }: Notification): NotificationTarget {
-  return { tripId: payload.tripId, challengeId: payload.challengeId };
+  return { tripId: payload.tripId, challengeId: payload.challengeId, disputeId: payload.disputeId };
 }

@@ -1,4 +1,4 @@
-import type { MapToken } from '@fleet/domain';
+import type { Decision, MapToken } from '@fleet/domain';
 import { FleetApi } from '../api/FleetApi';
 import { createHttp } from '../api/http';
 import { SignedInClient } from '../api/SignedInClient';
@@ -9,6 +9,7 @@ import { DataExports } from '../export/DataExports';
 import type { SessionEnd } from '../session/sessionSlice';
 import type { Tokens } from '../session/tokens';
 import { challengeActions, type ChallengeActions } from '../sync/challengeActions';
+import { decideDispute, type DecisionOutcome } from '../sync/decideDispute';
 import { pullRoute } from '../sync/pullTrips';
 import type { AccountParts, AppParts } from './accountParts';
 import { startBackgroundWork } from './startBackgroundWork';
@@ -24,6 +25,7 @@ export interface Account {
   steerRecorder(): Promise<void>;
   challenges: ChallengeActions;
   dataExports: DataExports;
+  decideDispute(id: string, decision: Decision): Promise<DecisionOutcome>;
   pullRoute(tripId: string): Promise<void>;
   getMapToken(): Promise<MapToken>;
   /** Stops all work, and resolves with the last tokens. */
@@ -67,6 +69,11 @@ export async function openAccount(
     steerRecorder: work.steer,
     challenges: challengeActions(parts, work.sync),
     dataExports,
+    async decideDispute(id, decision) {
+      const outcome = await decideDispute(parts, id, decision);
+      work.sync();
+      return outcome;
+    },
     pullRoute: (tripId) => pullRoute(parts, tripId),
     getMapToken: () => parts.api.getMapToken(),
     async close() {

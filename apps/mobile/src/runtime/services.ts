@@ -67,6 +67,7 @@ export interface Permissions {
 export interface NotificationTarget {
   tripId?: string;
   challengeId?: string;
+  disputeId?: string;
 }
 
 export interface LocalNotification {

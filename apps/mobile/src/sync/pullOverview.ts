@@ -2,9 +2,10 @@ import { editOverview } from '../data/editOverview';
 import { readQueuedEdits } from '../data/editQueue';
 import { prepareSaveOverview, readOverview } from '../data/overview';
 import { challengeNotifications } from '../notifications/challengeNotifications';
+import { newDisputeNotifications } from '../notifications/disputeNotifications';
 import type { AccountParts } from '../runtime/accountParts';
 
-/** Pulls the profile, vehicles, challenges and tips. */
+/** Pulls the profile, vehicles, challenges, tips and disputes to decide. */
 export async function pullOverview({ db, api, t }: AccountParts): Promise<void> {
   const knownEtag = await db.bookmarks.find('overviewEtag');
   const news = await api.getOverview(knownEtag?.value);
@@ -15,7 +16,10 @@ export async function pullOverview({ db, api, t }: AccountParts): Promise<void> 
     // The driver may have changed something while the reply was on its way.
     const overview = (await readQueuedEdits(db)).reduce(editOverview, news.overview);
     const notifications = before
-      ? challengeNotifications(t, before.challenges, overview.challenges)
+      ? [
+          ...challengeNotifications(t, before.challenges, overview.challenges),
+          ...newDisputeNotifications(t, before.disputes, overview.disputes),
+        ]
       : [];
     return [
       ...(await prepareSaveOverview(db, overview)),

@@ -2,6 +2,7 @@ import type { TripPage } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { readQueuedEdits } from '../data/editQueue';
 import { prepareEraseTrips, prepareSaveServerTrips } from '../data/trips';
+import { decisionNotifications } from '../notifications/disputeNotifications';
 import { tripNotifications } from '../notifications/tripNotifications';
 import type { AccountParts } from '../runtime/accountParts';
 
@@ -25,6 +26,7 @@ function storePage(
       ...prepareSaveServerTrips(db, trips, await readQueuedEdits(db)),
       ...(await prepareEraseTrips(db, deletedTripIds)),
       db.notifications.prepareSave(tripNotifications(account, before, trips)),
+      db.notifications.prepareSave(await decisionNotifications(account, trips)),
       db.bookmarks.prepareSave([{ id: 'tripsCursor', value: cursor }]),
     ];
   });

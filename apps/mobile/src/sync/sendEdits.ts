@@ -69,6 +69,8 @@ function send(api: FleetApi, edit: Edit): Promise<unknown> {
       return api.excludeTrip(edit.tripId, edit.reason);
     case 'includeTrip':
       return api.includeTrip(edit.tripId);
+    case 'disputeEvent':
+      return api.disputeEvent(edit.tripId, { eventId: edit.eventId, reason: edit.reason });
     case 'retryTrip':
       return api.retryTrip(edit.tripId);
     case 'deleteTrip':

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChallengeDetailScreen } from '../../features/challenges/detail/ChallengeDetailScreen';
 import { ChallengeFormScreen } from '../../features/challenges/form/ChallengeFormScreen';
+import { DisputesScreen } from '../../features/disputes/DisputesScreen';
 import { ExportScreen } from '../../features/export/ExportScreen';
 import { FleetScreen } from '../../features/fleet/FleetScreen';
 import { PermissionsScreen } from '../../features/permissions/PermissionsScreen';
@@ -34,6 +35,7 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
       <Stack.Screen name="Fleet" component={FleetScreen} />
       <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Disputes" component={DisputesScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
     </Stack.Navigator>
   );

@@ -20,6 +20,7 @@ export type StackRoutes = {
   Fleet: undefined;
   WhoSeesWhat: undefined;
   Export: undefined;
+  Disputes: undefined;
   ProfileForm: undefined;
 };
 

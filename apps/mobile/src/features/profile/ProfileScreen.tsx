@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { Section } from '../../ui/Section';
 import { LoadingState } from '../../ui/states';
+import { DisputesRow } from '../disputes/DisputesRow';
 import { ExportRow } from '../export/ExportRow';
 import { FleetRow } from '../fleet/FleetRow';
 import { WhoSeesWhatRow } from '../privacy/WhoSeesWhatRow';
@@ -30,6 +31,7 @@ export function ProfileScreen(): ReactNode {
         <Section title={t('fleet.forManagers')}>
           <ListCard>
             <FleetRow />
+            <DisputesRow />
           </ListCard>
         </Section>
       )}

@@ -1,4 +1,4 @@
-import type { DrivingEvent } from '@fleet/domain';
+import { isCounted, type DrivingEvent } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../strings/useFormat';
@@ -19,7 +19,7 @@ export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const hasLargeText = useHasLargeText();
-  const { id, type, at, intensity, speedKmh, limitKmh } = event;
+  const { id, type, at, intensity, speedKmh, limitKmh, dispute } = event;
   const name = t(`driving.event.${type}`);
   const points = format.number(event.cost, 1);
 
@@ -28,12 +28,15 @@ export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
     const speeds = { speed: format.speed(speedKmh), limit: format.number(limitKmh) };
     facts.push(t('tripDetail.events.overLimit', speeds));
   }
-  const cost = t(`tripDetail.events.costSentence.${scoreLoweredBy(type)}`, { points });
+  if (dispute) facts.push(t(`disputes.status.${dispute.status}`));
+  const cost = isCounted(event)
+    ? t(`tripDetail.events.costSentence.${scoreLoweredBy(type)}`, { points })
+    : t('disputes.outcome.accepted');
 
   const costFigure = (
     <Column align="flex-end">
       <Text variant="headline" isTabular>
-        {t('tripDetail.events.cost', { points })}
+        {isCounted(event) ? t('tripDetail.events.cost', { points }) : points}
       </Text>
       <Text variant="tab" color="textSoft">
         {t(`scores.${scoreLoweredBy(type)}`)}

@@ -1,4 +1,4 @@
-import type { DrivingEvent } from '@fleet/domain';
+import { isCounted, type DrivingEvent } from '@fleet/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -29,7 +29,7 @@ export function RouteMap({ polyline, events, timeZone, onSelectEvent }: Props): 
 
   const markers = useMemo(
     () =>
-      events.flatMap(({ id, type, at, lat, lon }) => {
+      events.filter(isCounted).flatMap(({ id, type, at, lat, lon }) => {
         if (lat === null || lon === null) return [];
         const label = t('tripDetail.events.marker', {
           type: t(`driving.event.${type}`),

@@ -51,7 +51,12 @@ export function TripAnalysis({ trip, details, route }: Props): ReactNode {
       )}
       <Measurements details={details} />
       {selected && (
-        <EventSheet event={selected} timeZone={trip.timeZone} onClose={() => setSelectedId(null)} />
+        <EventSheet
+          tripId={trip.id}
+          event={selected}
+          timeZone={trip.timeZone}
+          onClose={() => setSelectedId(null)}
+        />
       )}
     </>
   );

@@ -13,9 +13,9 @@ export const disputes = {
     start: 'Start',
     before: '{{time}} before',
     after: '{{time}} after',
-    notMeasured: 'Not measured',
+    upTo: '{{name}}, up to {{highest}}',
     spoken: '{{name}} over ten seconds: from {{first}} to {{last}}, and {{highest}} at most.',
-    spokenNotMeasured: '{{name}}: not measured.',
+    notMeasured: '{{name}}: not measured.',
   },
   reason: {
     avoided_hazard: 'I avoided a hazard',

@@ -1,0 +1,48 @@
+import { REASONS_FOR, type DisputeReason, type DrivingEvent } from '@fleet/domain';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../runtime/hooks';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/layout';
+import { RadioList } from '../../ui/RadioList';
+import { Section } from '../../ui/Section';
+import { useAction } from '../../ui/useAction';
+
+interface Props {
+  tripId: string;
+  event: DrivingEvent;
+  onBack(): void;
+}
+
+export function DisputeForm({ tripId, event, onBack }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { edit } = useAccount();
+  const words = t('disputes.form', { returnObjects: true });
+  const [chosen, setChosen] = useState<DisputeReason | null>(null);
+  const send = useAction((reason: DisputeReason) =>
+    edit({ type: 'disputeEvent', tripId, eventId: event.id, reason }),
+  );
+  const options = REASONS_FOR[event.type].map((reason) => ({
+    value: reason,
+    label: t(`disputes.reason.${reason}`),
+  }));
+  return (
+    <>
+      <Section title={words.why}>
+        <RadioList options={options} value={chosen} onChange={setChosen} />
+      </Section>
+      <Banner icon={Eye} title={words.sharedTitle} message={words.shared} />
+      <Column gap="xs">
+        <Button
+          label={words.send}
+          isDisabled={chosen === null}
+          isBusy={send.isRunning}
+          onPress={() => chosen && send.run(chosen)}
+        />
+        <Button label={words.back} variant="plain" onPress={onBack} />
+      </Column>
+    </>
+  );
+}

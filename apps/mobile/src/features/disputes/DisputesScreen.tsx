@@ -1,0 +1,74 @@
+import { localDate, type Dispute } from '@fleet/domain';
+import Scale from 'lucide-react-native/icons/scale';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { observeDisputes, observeProfile } from '../../data/queries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useAccount } from '../../runtime/hooks';
+import { useFormat } from '../../strings/useFormat';
+import { ListCard } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { EventPin } from '../../ui/mapMarks';
+import { StackScreen } from '../../ui/screens/StackScreen';
+import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
+import { Section } from '../../ui/Section';
+import { EmptyState, LoadingState } from '../../ui/states';
+import { ReviewSheet } from './ReviewSheet';
+
+export function DisputesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const refreshControl = usePullToRefresh(useAccount().sync);
+  return (
+    <StackScreen title={t('disputes.list.title')} refreshControl={refreshControl}>
+      <WaitingDisputes />
+    </StackScreen>
+  );
+}
+
+function WaitingDisputes(): ReactNode {
+  const { t } = useTranslation();
+  const disputes = useLocalQuery(observeDisputes);
+  const profile = useLocalQuery(observeProfile);
+  if (!disputes || !profile) return <LoadingState />;
+  if (disputes.length === 0) {
+    return <EmptyState icon={Scale} {...t('disputes.list.empty', { returnObjects: true })} />;
+  }
+  return (
+    <Section footnote={t('disputes.list.footnote')}>
+      <ListCard>
+        {disputes.map((dispute) => (
+          <WaitingDispute key={dispute.id} dispute={dispute} timeZone={profile.company.timeZone} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+/** Times are in the company's zone, since the trip's own would hint at where it was. */
+function WaitingDispute({ dispute, timeZone }: { dispute: Dispute; timeZone: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { driverName, reason, event } = dispute;
+  const day = useFormat().day(localDate(Date.parse(event.at), timeZone));
+  const byline = `${driverName} · ${day}`;
+  const quote = t('disputes.review.quoted', { reason: t(`disputes.reason.${reason}`) });
+  return (
+    <>
+      <ListRow
+        leading={<EventPin type={event.type} />}
+        title={t(`driving.event.${event.type}`)}
+        detail={`${byline}\n${quote}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ReviewSheet
+          dispute={dispute}
+          byline={byline}
+          quote={quote}
+          timeZone={timeZone}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { SharedEvent } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../strings/useFormat';
+import { ListCard } from '../../ui/Card';
+import { FactRow } from './FactRow';
+
+export function EventFacts({
+  event,
+  timeZone,
+}: {
+  event: SharedEvent;
+  timeZone: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { at, speedKmh, limitKmh, intensity, peakG, durationSec } = event;
+  return (
+    <ListCard>
+      <FactRow name={t('tripDetail.events.time')} value={format.time(at, timeZone)} />
+      <FactRow
+        name={t('tripDetail.events.speed')}
+        value={speedKmh === null ? t('tripDetail.events.unknownSpeed') : format.speed(speedKmh)}
+      />
+      {limitKmh !== null && (
+        <FactRow name={t('tripDetail.events.limit')} value={format.speed(limitKmh)} />
+      )}
+      <FactRow
+        name={t('tripDetail.events.intensity')}
+        value={t(`driving.intensity.${intensity}`)}
+      />
+      {peakG !== null && (
+        <FactRow
+          name={t('tripDetail.events.peak')}
+          value={t('tripDetail.events.peakG', { value: format.number(peakG, 2) })}
+        />
+      )}
+      {durationSec !== null && (
+        <FactRow name={t('tripDetail.events.duration')} value={format.seconds(durationSec)} />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,55 @@
+import { HARSH_THRESHOLDS_G, isHarsh, TRACE_SEC, type SharedEvent } from '@fleet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../strings/useFormat';
+import { Card } from '../../../ui/Card';
+import { Column, Row } from '../../../ui/layout';
+import { scoreLoweredBy } from '../../../ui/score/scoreNames';
+import { Text } from '../../../ui/Text';
+import { TracePanel } from './TracePanel';
+
+export function TraceChart({ event }: { event: SharedEvent }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { type, trace, limitKmh } = event;
+  return (
+    <Card>
+      <TracePanel
+        name={t('disputes.trace.speed')}
+        readings={trace.speedKmh}
+        bound={limitKmh}
+        boundName="limit"
+        withUnit={format.speed}
+      />
+      <TracePanel
+        name={t(`disputes.trace.force.${isHarsh(type) ? type : 'any'}`)}
+        readings={trace.forceCentiG.map((centiG) => (centiG === null ? null : centiG / 100))}
+        bound={isHarsh(type) ? HARSH_THRESHOLDS_G[type] : null}
+        boundName="threshold"
+        withUnit={(g) => t('tripDetail.events.peakG', { value: format.number(g, 2) })}
+      />
+      <TimeAxis middle={scoreLoweredBy(type) === 'safety' ? 'peak' : 'start'} />
+    </Card>
+  );
+}
+
+function TimeAxis({ middle }: { middle: 'peak' | 'start' }): ReactNode {
+  const { t } = useTranslation();
+  const time = useFormat().seconds(TRACE_SEC / 2);
+  const ticks = [
+    { align: 'flex-start', label: t('disputes.trace.before', { time }) },
+    { align: 'center', label: t(`disputes.trace.${middle}`) },
+    { align: 'flex-end', label: t('disputes.trace.after', { time }) },
+  ] as const;
+  return (
+    <Row aria-hidden>
+      {ticks.map(({ align, label }) => (
+        <Column key={align} fills align={align}>
+          <Text variant="caption" color="textSoft">
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
