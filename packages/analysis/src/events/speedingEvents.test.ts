@@ -60,6 +60,13 @@ test('a moment on a faster road does not make two events of one', () => {
   ]);
 });
 
+test('speeding in two villages is two events, however fast the lawful road between them', () => {
+  expect(eventsOf(driveAt(57), limitBetween(30, 150, { inside: 90, outside: 50 }))).toEqual([
+    'low speeding',
+    'low speeding',
+  ]);
+});
+
 test('one fix matched to a slower road does not raise the intensity', () => {
   expect(eventsOf(driveAt(57), limitBetween(60, 60, { inside: 30, outside: 50 }))).toEqual([
     'low speeding',

@@ -1,4 +1,4 @@
-import { KMH_PER_MPS, SECOND_MS, speedingIntensity } from '@fleet/domain';
+import { KMH_PER_MPS, MINUTE_MS, SECOND_MS, speedingIntensity } from '@fleet/domain';
 import type { PointOnRoad } from '../context/speedLimit.ts';
 import type { FoundEvent } from './foundEvent.ts';
 
@@ -6,6 +6,8 @@ const TOLERATED_SHARE_OF_LIMIT = 1.1;
 const SHORTEST_SPEEDING_MS = 10 * SECOND_MS;
 /** Between fixes further apart than this, the driver may have slowed down. */
 const LONGEST_INTERVAL_MS = 5 * SECOND_MS;
+/** A doubtful match is put right within this. A longer stretch of another limit is a real road. */
+const LONGEST_DOUBT_MS = MINUTE_MS;
 /** The peak must hold for this many fixes, so that one matched to the wrong road cannot set it. */
 const PEAK_FIXES = 3;
 
@@ -27,7 +29,7 @@ export function speedingEvents(road: PointOnRoad[]): FoundEvent[] {
     limitKmh: limit?.kmh ?? Infinity,
   }));
   const runs = runsOverLimit(readings).filter((run) => durationMs(run) >= SHORTEST_SPEEDING_MS);
-  return groupUntilSlowing(runs, readings).map((spell) => {
+  return groupIntoSpells(runs, readings).map((spell) => {
     const { t, kmh, limitKmh } = heldPeak(spell.flat());
     return {
       type: 'speeding',
@@ -48,11 +50,13 @@ function runsOverLimit(readings: Reading[]): Run[] {
   );
 }
 
-/** Only slowing down ends a spell, so a tunnel or a doubtful limit does not make it cost twice. */
-function groupUntilSlowing(runs: Run[], readings: Reading[]): Run[][] {
+/** A tunnel or a doubtful limit does not end a spell, and so does not make it cost twice. */
+function groupIntoSpells(runs: Run[], readings: Reading[]): Run[][] {
   return groupNeighbours(runs, (last, next) => {
     const { index, limitKmh } = last[last.length - 1];
-    return readings.slice(index, next[0].index).every(({ kmh }) => isTooFast(kmh, limitKmh));
+    const between = readings.slice(index + 1, next[0].index);
+    const isBrief = between.length === 0 || durationMs(between) <= LONGEST_DOUBT_MS;
+    return isBrief && between.every(({ kmh }) => isTooFast(kmh, limitKmh));
   });
 }
 
@@ -72,8 +76,8 @@ function isTooFast(kmh: number, limitKmh: number): boolean {
   return kmh > limitKmh * TOLERATED_SHARE_OF_LIMIT;
 }
 
-function durationMs(run: Run): number {
-  return run[run.length - 1].t - run[0].t;
+function durationMs(readings: Reading[]): number {
+  return readings[readings.length - 1].t - readings[0].t;
 }
 
 function heldPeak(readings: Reading[]): Reading {
