@@ -2,20 +2,29 @@ import type { Db } from '../db/database.ts';
 import { findAdministrator, isOperator } from './administrators/readAdministrators.ts';
 
 /**
- * Erases an address from the back office. An operator keeps their access, and their name on what
- * they did: otherwise any company could be rid of both by inviting and then erasing them.
+ * Erases an address from its own company's back office. It reaches no further, and an operator
+ * keeps their access and their name on what they did: otherwise a company could be rid of anyone's
+ * by inviting and then erasing them.
  */
-export async function forgetAddress(trx: Db, email: string): Promise<void> {
-  const forgetSubject = trx
-    .updateTable('auditEntries')
-    .set({ subject: null })
-    .where('subject', '=', email);
+export async function forgetAddress(
+  trx: Db,
+  { email, companyId }: { email: string; companyId: string },
+): Promise<void> {
+  await trx
+    .deleteFrom('administrators')
+    .where('email', '=', email)
+    .where('companyId', '=', companyId)
+    .execute();
+
+  const ownLog = trx.updateTable('auditEntries').where('companyId', '=', companyId);
+  await ownLog.set({ subject: null }).where('subject', '=', email).execute();
   const administrator = await findAdministrator(trx, email);
-  if (administrator && isOperator(administrator)) {
-    await forgetSubject.where('companyId', 'is not', null).execute();
-    return;
-  }
-  await trx.deleteFrom('administrators').where('email', '=', email).execute();
-  await trx.updateTable('auditEntries').set({ actor: null }).where('actor', '=', email).execute();
-  await forgetSubject.execute();
+  if (administrator && isOperator(administrator)) return;
+  await ownLog.set({ actor: null }).where('actor', '=', email).execute();
+}
+
+export async function forgetInEveryLog(trx: Db, email: string): Promise<void> {
+  const log = trx.updateTable('auditEntries');
+  await log.set({ subject: null }).where('subject', '=', email).execute();
+  await log.set({ actor: null }).where('actor', '=', email).execute();
 }

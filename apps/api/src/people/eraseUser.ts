@@ -11,7 +11,7 @@ export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise
 
   const user = await db
     .selectFrom('users')
-    .select('email')
+    .select(['email', 'companyId'])
     .where('id', '=', userId)
     .forUpdate()
     .executeTakeFirst();
@@ -29,6 +29,6 @@ export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise
     .expression(refreshTokens)
     .execute();
   await db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
-  await forgetAddress(db, user.email);
+  await forgetAddress(db, user);
   await db.deleteFrom('users').where('id', '=', userId).execute();
 }

@@ -60,6 +60,22 @@ test('an erased person’s entries stay, without their address', async () => {
   ]);
 });
 
+test('erasing a person leaves the log of a company that they once administered', async () => {
+  const former = await office.aCompany();
+  const { admin, companyId, path } = await office.aCompany();
+  const driver = await office.addDriver({ companyId });
+  await office.db
+    .insertInto('auditEntries')
+    .values({ companyId: former.companyId, actor: driver.email, action: 'company_changed' })
+    .execute();
+
+  await admin.post(`${path}/people/${driver.id}/erase`);
+
+  expect(await changesOn(former.admin, `${former.path}/audit`)).toEqual([
+    `Changed a setting ${driver.email}`,
+  ]);
+});
+
 test('the oldest of 51 entries is on the second page, in the company’s time', async () => {
   const { admin, companyId, path } = await office.aCompany({ timeZone: 'Asia/Tokyo' });
   const entry = { companyId, actor: 'kim@acme.example', at: '2027-01-06T20:00:00Z' };
