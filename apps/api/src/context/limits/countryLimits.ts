@@ -51,7 +51,7 @@ export const COUNTRY_LIMITS: Record<string, CountryLimits> = {
     top: 120,
     implicit: { living_street: 20, urban: 50, rural: 80, trunk: 100, motorway: 120 },
   },
-  CY: { top: 100, implicit: { urban: 50, rural: 80, motorway: 100 } },
+  CY: { top: 100, implicit: { urban: 65, rural: 80, motorway: 100 } },
   // Variable signs allow 150 on part of the D3.
   CZ: {
     top: 150,
@@ -69,7 +69,10 @@ export const COUNTRY_LIMITS: Record<string, CountryLimits> = {
   },
   DK: { top: 130, implicit: { urban: 50, rural: 80, motorway: 130 } },
   EE: { top: 120, implicit: { living_street: 20, urban: 50, rural: 90 } },
-  ES: { top: 120, implicit: { living_street: 20, urban: 50, rural: 90, trunk: 90, motorway: 120 } },
+  ES: {
+    top: 120,
+    implicit: { living_street: 20, urban: 50, rural: 90, trunk: 100, motorway: 120 },
+  },
   FI: {
     top: 120,
     implicit: { living_street: 20, urban: 50, rural: 80, trunk: 100, motorway: 120 },
@@ -93,7 +96,7 @@ export const COUNTRY_LIMITS: Record<string, CountryLimits> = {
   },
   GG: { top: mph(35), implicit: {} },
   GI: { top: 50, implicit: {} },
-  GR: { top: 140, implicit: { urban: 50, rural: 90, trunk: 110, motorway: 130 } },
+  GR: { top: 150, implicit: { urban: 50, rural: 90, trunk: 110, motorway: 140 } },
   HR: { top: 130, implicit: { urban: 50, rural: 90, trunk: 110, motorway: 130 } },
   HU: {
     top: 130,
@@ -121,7 +124,7 @@ export const COUNTRY_LIMITS: Record<string, CountryLimits> = {
     top: 130,
     implicit: { living_street: 15, urban: 50, rural: 80, trunk: 100, motorway: 130 },
   },
-  NO: { top: 110, implicit: { urban: 50, rural: 80, motorway: 110 } },
+  NO: { top: 120, implicit: { urban: 50, rural: 80, motorway: 110 } },
   PL: {
     top: 140,
     implicit: {
@@ -161,7 +164,7 @@ export const COUNTRY_LIMITS: Record<string, CountryLimits> = {
 
   // Provinces and states set their own defaults, so few values hold for a whole country.
   CA: { top: 120, implicit: { urban: 50, rural: 100 } },
-  MX: { top: 120, implicit: { motorway: 110 } },
+  MX: { top: 120, implicit: { motorway: 120 } },
   US: { top: mph(85), implicit: {} },
 };
 

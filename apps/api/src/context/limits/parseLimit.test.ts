@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { COUNTRY_LIMITS } from './countryLimits.ts';
 import { parseLimit } from './parseLimit.ts';
 
-const TWO_WAY = { isSignedInMph: false, isOneWay: false };
+const TWO_WAY = { isSignedInMph: false, mayBeDual: false };
 
 test.each([
   ['50', 50],
@@ -45,7 +45,7 @@ test('a stated unit holds where signs are in mph', () => {
 });
 
 test('the rural default is not trusted on what may be a dual carriageway', () => {
-  expect(parseLimit('DE:rural', { ...TWO_WAY, isOneWay: true })).toBeNull();
+  expect(parseLimit('DE:rural', { ...TWO_WAY, mayBeDual: true })).toBeNull();
 });
 
 test('no implicit value is above the highest limit of its country', () => {

@@ -18,7 +18,8 @@ const NAMED_LIMITS = namedLimits();
 /** What a limit's value leaves unsaid. */
 export interface RoadSetting {
   isSignedInMph: boolean;
-  isOneWay: boolean;
+  /** Half of a dual carriageway, perhaps, or a road with two lanes each way. */
+  mayBeDual: boolean;
 }
 
 /** Reads an OpenStreetMap `maxspeed` value, in km/h. A list, or one value a lane, gives its highest. */
@@ -32,9 +33,9 @@ export function highestLimit(limits: (number | null)[]): number | null {
   return limits.every((limit) => limit !== null) ? Math.max(...limits) : null;
 }
 
-function parseOneLimit(value: string, { isSignedInMph, isOneWay }: RoadSetting): number | null {
-  // It may be half of a dual carriageway, whose default is higher in many countries.
-  if (isOneWay && value.endsWith(':rural')) return null;
+function parseOneLimit(value: string, { isSignedInMph, mayBeDual }: RoadSetting): number | null {
+  // Many countries give such roads a higher default, and Germany gives them none.
+  if (mayBeDual && value.endsWith(':rural')) return null;
 
   const parts = FIGURE.exec(value.replace(ZONE_PREFIX, ''))?.groups;
   if (!parts) return NAMED_LIMITS.get(value.replace(/^uk:/, 'gb:')) ?? null;

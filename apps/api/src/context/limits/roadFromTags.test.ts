@@ -89,6 +89,13 @@ test.each(['maxspeed:type', 'source:maxspeed'])('%s stands in for a missing maxs
   expect(carLimit({ [key]: 'DE:urban' })).toBe(50);
 });
 
+test.each([{ oneway: 'yes' }, { lanes: '4' }])(
+  'the rural default is not trusted with %o',
+  (tags) => {
+    expect(carLimit({ maxspeed: 'DE:rural', ...tags })).toBeNull();
+  },
+);
+
 test('a maxspeed that cannot be read is not replaced by the implicit value', () => {
   expect(carLimit({ maxspeed: 'signals', 'maxspeed:type': 'DE:urban' })).toBeNull();
 });

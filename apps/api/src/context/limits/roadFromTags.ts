@@ -9,6 +9,8 @@ const IMPLICIT_LIMIT_KEYS = ['maxspeed:type', 'source:maxspeed', 'zone:maxspeed'
 /** The `@ (Mo-Fr 06:00-19:00; Sa)` or `@ wet` after each value of a conditional limit. */
 const CONDITION = /@(?:\([^)]*\)|[^;])*/g;
 
+/** Two each way. */
+const DUAL_LANES = 4;
 const CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>(
   ROAD_CLASSES.map((roadClass) => [roadClass.highway, roadClass]),
 );
@@ -24,7 +26,8 @@ export function roadFromTags(tags: Tags, isSignedInMph: boolean): Road | null {
   if (!roadClass) return null;
 
   const onlyDirection = oneWayDirection(tags);
-  const setting = { isSignedInMph, isOneWay: onlyDirection !== null };
+  const mayBeDual = onlyDirection !== null || Number(tags.lanes) >= DUAL_LANES;
+  const setting = { isSignedInMph, mayBeDual };
   return {
     roadClass,
     forward: onlyDirection === 'backward' ? null : limitsGoing('forward', tags, setting),
