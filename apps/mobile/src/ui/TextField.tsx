@@ -14,6 +14,8 @@ export function TextField({ label, hint, error, onBlur, ...input }: Props): Reac
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
+        // iOS keeps a field of several lines above the keyboard only if it does not scroll itself.
+        scrollEnabled={false}
         placeholderTextColor={colors.textSoft}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
