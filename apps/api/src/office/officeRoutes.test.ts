@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
+import { STANDARD_RULES } from '@fleet/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { newAddress, officeBrowser, useTestOffice } from '../../test/useTestOffice.ts';
@@ -29,7 +30,11 @@ const ACCESS = [
   ['GET /admin/audit', OPERATORS],
   ['GET /admin/companies', OPERATORS],
   ['GET /admin/companies/new', OPERATORS],
-  [`POST /admin/companies?id=${randomUUID()}`, OPERATORS, () => DETAILS],
+  [
+    `POST /admin/companies?id=${randomUUID()}`,
+    OPERATORS,
+    () => ({ ...DETAILS, ...STANDARD_RULES }),
+  ],
   [`GET ${AT}/people`, COMPANY],
   [`GET ${AT}/people/new`, COMPANY],
   [
@@ -51,6 +56,7 @@ const ACCESS = [
   [`POST ${AT}/administrators`, OPERATORS_IN_COMPANY, () => ({ email: newAddress() })],
   [`POST ${AT}/administrators/:administratorId/remove`, OPERATORS_IN_COMPANY],
   [`GET ${AT}/settings`, COMPANY],
+  [`POST ${AT}/settings/rules`, COMPANY, () => STANDARD_RULES],
   [`POST ${AT}/settings/retention`, COMPANY, () => ({ routeRetentionMonths: '6' })],
   [`POST ${AT}/settings/details`, OPERATORS_IN_COMPANY, () => DETAILS],
   [`GET ${AT}/settings/suspend`, OPERATORS_IN_COMPANY],

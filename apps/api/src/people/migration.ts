@@ -4,6 +4,9 @@ export const peopleMigration = `
     name text not null,
     status text not null default 'active' check (status in ('active', 'suspended')),
     time_zone text not null,
+    distraction_rule text not null default 'any_use'
+      check (distraction_rule in ('any_use', 'hands_only')),
+    speeding_rule text not null default 'scored' check (speeding_rule in ('scored', 'off')),
     created_at timestamptz not null default now()
   );
 
@@ -23,6 +26,7 @@ export const peopleMigration = `
     created_at timestamptz not null default now()
   );
   create index on users (company_id);
+  create index on users (id) where status = 'deactivated';
 
   create table erased_users (
     id uuid primary key,

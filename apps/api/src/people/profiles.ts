@@ -15,6 +15,10 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
         name: ref('companies.name'),
         status: ref('companies.status'),
         timeZone: ref('companies.timeZone'),
+        rules: jsonBuildObject({
+          distractionRule: ref('distractionRule'),
+          speedingRule: ref('speedingRule'),
+        }),
       }).as('company'),
     )
     .where('users.id', '=', userId)

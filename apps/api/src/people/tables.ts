@@ -1,4 +1,4 @@
-import type { CompanyStatus, Role } from '@fleet/domain';
+import type { CompanyStatus, Role, ScoringRules } from '@fleet/domain';
 import type { Generated, Selectable } from 'kysely';
 import type { Instant } from '../db/columns.ts';
 
@@ -10,6 +10,8 @@ export interface PeopleTables {
     name: string;
     status: Generated<CompanyStatus>;
     timeZone: string;
+    distractionRule: Generated<ScoringRules['distractionRule']>;
+    speedingRule: Generated<ScoringRules['speedingRule']>;
     /** How long trips keep their routes and event positions: 1 to 120. */
     routeRetentionMonths: Generated<number>;
     createdAt: Generated<string>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { lineOfText } from '../api/text.ts';
+import { scoringRulesSchema } from '../scores/scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
 
 export const ROLES = ['driver', 'manager'] as const;
@@ -22,6 +23,7 @@ export const profileSchema = z.object({
     name: z.string(),
     status: z.enum(COMPANY_STATUSES),
     timeZone: z.string(),
+    rules: scoringRulesSchema,
   }),
   leaderboardOptOut: z.boolean(),
   autoDetect: z.boolean(),

@@ -4,8 +4,9 @@ import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { type Actor, recordChange } from '../audit/recordChange.ts';
 import {
-  type CompanyDetails,
+  CHOICE_NAMES,
   type CompanySettings,
+  type Registration,
   SETTING_KEYS,
   SETTING_NAMES,
 } from './companyForms.ts';
@@ -15,12 +16,12 @@ export function registerCompany(
   db: Db,
   actor: Actor,
   companyId: string,
-  details: CompanyDetails,
+  registration: Registration,
 ): Promise<void> {
   return db.transaction().execute(async (trx) => {
     const added = await trx
       .insertInto('companies')
-      .values({ id: companyId, ...details })
+      .values({ id: companyId, ...registration })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -46,7 +47,10 @@ export function changeSettings(
     if (after.timeZone !== before.timeZone) await moveComingChallenges(trx, after, now());
 
     for (const key of SETTING_KEYS.filter((key) => after[key] !== before[key])) {
-      const detail = `${SETTING_NAMES[key]}: ${before[key]} → ${after[key]}`;
+      const [from, to] = [before[key], after[key]].map(
+        (value) => CHOICE_NAMES[key]?.[value] ?? value,
+      );
+      const detail = `${SETTING_NAMES[key]}: ${from} → ${to}`;
       await recordChange(trx, actor, { companyId, action: 'company_changed', detail });
     }
   });

@@ -1,4 +1,4 @@
-import { lineOfText } from '@fleet/domain';
+import { lineOfText, scoringRulesSchema } from '@fleet/domain';
 import { z } from 'zod';
 import { definePartial } from '../../pages/pageTemplate.ts';
 import { formCheck } from '../pages/forms.ts';
@@ -17,26 +17,49 @@ const detailsSchema = z.object({
   timeZone: z.enum(TIME_ZONES),
 });
 
-/** What the company's own administrators set. */
+/** The company's own administrators set this, and the scoring rules. */
 const retentionSchema = z.object({
   routeRetentionMonths: z.coerce.number().int().min(RETENTION_MONTHS.min).max(RETENTION_MONTHS.max),
 });
 
-export type CompanyDetails = z.infer<typeof detailsSchema>;
-export type CompanySettings = CompanyDetails & z.infer<typeof retentionSchema>;
+const registrationSchema = detailsSchema.extend(scoringRulesSchema.shape);
+const settingsSchema = registrationSchema.extend(retentionSchema.shape);
 
-export const SETTING_KEYS = detailsSchema.extend(retentionSchema.shape).keyof().options;
+export type Registration = z.infer<typeof registrationSchema>;
+export type CompanySettings = z.infer<typeof settingsSchema>;
+
+export const SETTING_KEYS = settingsSchema.keyof().options;
 
 /** As the audit log calls them. */
 export const SETTING_NAMES: Record<keyof CompanySettings, string> = {
   name: 'name',
   timeZone: 'time zone',
+  distractionRule: 'distraction rule',
+  speedingRule: 'speeding',
   routeRetentionMonths: 'months to keep routes',
 };
 
-export const checkDetails = formCheck(detailsSchema, {
+/** As the forms and the audit log call the values of each rule. */
+export const CHOICE_NAMES: Partial<Record<keyof CompanySettings, Record<string, string>>> = {
+  distractionRule: { any_use: 'Any phone use', hands_only: 'Hands only' },
+  speedingRule: { scored: 'Scored', off: 'Not scored' },
+};
+
+const DETAILS_PROBLEMS = {
   name: `Enter a name of up to ${NAME_LENGTH.max} characters.`,
   timeZone: 'Choose a time zone.',
+};
+
+const RULES_PROBLEMS = {
+  distractionRule: 'Choose a distraction rule.',
+  speedingRule: 'Choose whether speeding is scored.',
+};
+
+export const checkDetails = formCheck(detailsSchema, DETAILS_PROBLEMS);
+export const checkRules = formCheck(scoringRulesSchema, RULES_PROBLEMS);
+export const checkRegistration = formCheck(registrationSchema, {
+  ...DETAILS_PROBLEMS,
+  ...RULES_PROBLEMS,
 });
 
 export const checkRetention = formCheck(retentionSchema, {
@@ -44,3 +67,4 @@ export const checkRetention = formCheck(retentionSchema, {
 });
 
 definePartial('@companyFields', new URL('companyFields.eta', import.meta.url));
+definePartial('@ruleFields', new URL('ruleFields.eta', import.meta.url));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { STANDARD_RULES } from '@fleet/domain';
 import { expect, test } from 'vitest';
 import { useTestOffice } from '../../../test/useTestOffice.ts';
 
@@ -7,7 +8,7 @@ const operator = await office.anOperator();
 
 test('a registration that is sent twice makes one company', async () => {
   const action = `/admin/companies?id=${randomUUID()}`;
-  const details = { name: 'Borough Couriers', timeZone: 'Europe/Paris' };
+  const details = { name: 'Borough Couriers', timeZone: 'Europe/Paris', ...STANDARD_RULES };
 
   await Promise.all([operator.post(action, details), operator.post(action, details)]);
 
@@ -24,4 +25,28 @@ test('an unknown time zone is refused, and the typed name stays', async () => {
   expect(page.status).toBe(400);
   expect(page.text).toContain('Choose a time zone.');
   expect(page.html).toContain('value="Red Planet Freight"');
+});
+
+test('registering preselects the standard scoring rules', async () => {
+  const { html } = await operator.get('/admin/companies/new');
+
+  expect(html.match(/(?<=selected>)[^<]+/g)).toEqual([
+    'Choose a time zone',
+    'Any phone use',
+    'Scored',
+  ]);
+});
+
+test('the rules chosen at registration reach the company’s drivers', async () => {
+  const companyId = randomUUID();
+  const rules = { distractionRule: 'hands_only', speedingRule: 'off' };
+
+  await operator.post(`/admin/companies?id=${companyId}`, {
+    name: 'Vale',
+    timeZone: 'UTC',
+    ...rules,
+  });
+
+  const { company } = await office.as(await office.addDriver({ companyId })).read('/me');
+  expect(company.rules).toEqual(rules);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { STANDARD_RULES } from '@fleet/domain';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
@@ -18,7 +19,7 @@ import { redirectWithNotice } from '../pages/notices.ts';
 import { officePage } from '../pages/officePage.ts';
 import { COMPANIES_PATH, companyPath } from '../paths.ts';
 import { registerCompany } from './changeCompany.ts';
-import { checkDetails, TIME_ZONES } from './companyForms.ts';
+import { checkRegistration, CHOICE_NAMES, TIME_ZONES } from './companyForms.ts';
 
 const showCompanies = officePage(new URL('companiesPage.eta', import.meta.url));
 const showRegisterPage = officePage(new URL('registerPage.eta', import.meta.url));
@@ -37,12 +38,12 @@ export const companyListRoutes: Routes = async (app, { db }) => {
   });
 
   app.get(`${COMPANIES_PATH}/new`, async (_request, reply) =>
-    showRegisterForm(reply, randomUUID(), { typed: {} }),
+    showRegisterForm(reply, randomUUID(), { typed: STANDARD_RULES }),
   );
 
   app.post(COMPANIES_PATH, { schema: schemas.register }, async (request, reply) => {
     const { administrator, query, body } = request;
-    const { values, form } = checkDetails(body);
+    const { values, form } = checkRegistration(body);
     if (!values) return showRegisterForm(reply.code(400), query.id, form);
     await registerCompany(db, administrator, query.id, values);
     return redirectWithNotice(
@@ -55,7 +56,8 @@ export const companyListRoutes: Routes = async (app, { db }) => {
 
 function showRegisterForm(reply: FastifyReply, newId: string, form: FormState): FastifyReply {
   const page = { title: 'Register a company', section: 'companies' };
-  return showRegisterPage(reply, { ...page, timeZones: TIME_ZONES, newId, form });
+  const choices = { timeZones: TIME_ZONES, choiceNames: CHOICE_NAMES };
+  return showRegisterPage(reply, { ...page, ...choices, newId, form });
 }
 
 function listCompanies(

@@ -31,6 +31,33 @@ test.each([
   expect(await stored('challenges', id)).toMatchObject({ startsAt });
 });
 
+test('an administrator’s change of a scoring rule is in the audit log', async () => {
+  const { admin, path } = await office.aCompany();
+
+  await admin.post(`${path}/settings/rules`, {
+    distractionRule: 'hands_only',
+    speedingRule: 'scored',
+  });
+
+  expect((await admin.get(`${path}/audit`)).rows).toEqual([
+    expect.stringContaining('distraction rule: Any phone use → Hands only'),
+  ]);
+});
+
+test('an unknown scoring rule is refused', async () => {
+  const { admin, path } = await office.aCompany();
+
+  const page = await admin.post(`${path}/settings/rules`, {
+    distractionRule: 'none',
+    speedingRule: 'off',
+  });
+
+  expect(page).toMatchObject({
+    status: 400,
+    text: expect.stringContaining('Choose a distraction rule.'),
+  });
+});
+
 test('an administrator sets the retention period, and nothing else with it', async () => {
   const { admin, companyId, path } = await office.aCompany();
 

@@ -7,7 +7,14 @@ import { redirectWithNotice } from '../pages/notices.ts';
 import { officePage } from '../pages/officePage.ts';
 import { companyPath } from '../paths.ts';
 import { changeSettings, setCompanyStatus } from './changeCompany.ts';
-import { checkDetails, checkRetention, type CompanySettings, TIME_ZONES } from './companyForms.ts';
+import {
+  checkDetails,
+  checkRetention,
+  checkRules,
+  CHOICE_NAMES,
+  type CompanySettings,
+  TIME_ZONES,
+} from './companyForms.ts';
 
 const ROUTE = settingsPath(':companyId');
 const FOR_OPERATORS = { onRequest: operatorsOnly };
@@ -17,6 +24,10 @@ const showSuspendPage = officePage(new URL('suspendPage.eta', import.meta.url));
 
 export const settingsRoutes: Routes = async (app, services) => {
   app.get(ROUTE, async (_request, reply) => showSettings(reply, { typed: {} }));
+
+  app.post(`${ROUTE}/rules`, { schema: formSchema }, ({ body }, reply) =>
+    saveSettings(services, reply, checkRules(body)),
+  );
 
   app.post(`${ROUTE}/retention`, { schema: formSchema }, ({ body }, reply) =>
     saveSettings(services, reply, checkRetention(body)),
@@ -62,6 +73,7 @@ function showSettings(reply: FastifyReply, { typed, problems }: FormState): Fast
     title: 'Settings',
     section: 'settings',
     timeZones: TIME_ZONES,
+    choiceNames: CHOICE_NAMES,
     form,
   });
 }

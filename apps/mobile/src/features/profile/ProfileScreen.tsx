@@ -6,6 +6,7 @@ import { useAccount } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
 import { Column } from '../../ui/layout';
+import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { Section } from '../../ui/Section';
 import { LoadingState } from '../../ui/states';
@@ -37,6 +38,7 @@ export function ProfileScreen(): ReactNode {
       )}
       <RecordingSettings profile={profile} />
       <LeaderboardSettings profile={profile} />
+      <ScoringRulesSection of="company" rules={profile.company.rules} />
       <Section title={t('privacy.title')}>
         <ListCard>
           <WhoSeesWhatRow />
