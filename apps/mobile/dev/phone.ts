@@ -9,6 +9,8 @@ const real = phoneServices();
 const recorder = createReplayRecorder({
   randomUuid: () => real.recorder.randomUuid(),
   randomKey: () => real.recorder.randomKey(),
+  now: real.clock.now,
+  timeZone: real.phone.timeZone,
 });
 const services = { ...real, recorder };
 registerApp(services);

@@ -28,7 +28,12 @@ export class TestDevice {
   notifications = aNotificationCentre();
   outbox = anOutbox();
   handset = aHandset();
-  recorder = createReplayRecorder({ randomUuid: randomUUID, randomKey });
+  recorder = createReplayRecorder({
+    randomUuid: randomUUID,
+    randomKey,
+    now: () => this.clock.now(),
+    timeZone: () => this.handset.timeZone(),
+  });
   /** What was reported to monitoring. */
   faults = [];
   /** The address that the driver types on the hosted sign-in page. */

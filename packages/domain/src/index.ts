@@ -19,6 +19,7 @@ export * from './export/exportPage.ts';
 export * from './fleet/fleetAverages.ts';
 export * from './people/chosenName.ts';
 export * from './people/profile.ts';
+export * from './people/workingHours.ts';
 export * from './recording/tripsInRecording.ts';
 export * from './recording/wholeSecond.ts';
 export * from './samples/joinSamples.ts';

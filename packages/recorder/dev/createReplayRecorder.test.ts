@@ -7,13 +7,18 @@ import { acceptance3, acceptance4, createReplayRecorder } from './index.ts';
 
 const startAt = Date.parse('2027-01-05T11:00:00Z');
 const timeZone = 'Europe/London';
-const settings = { userId: 'ada', vehicleId: 'van', journalLimitBytes: 50_000_000 };
+const settings = { userId: 'ada', vehicleId: 'van', journalLimitBytes: 50_000_000, pausedUntil: 0 };
 const nineteenMinutes = scenarioSamples(acceptance3, startAt);
 
 afterEach(() => vi.useRealTimers());
 
 async function startedRecorder(changes = {}) {
-  const recorder = createReplayRecorder({ randomUuid: randomUUID, randomKey: () => '' });
+  const recorder = createReplayRecorder({
+    randomUuid: randomUUID,
+    randomKey: () => '',
+    now: () => startAt,
+    timeZone: () => timeZone,
+  });
   await recorder.startDetection({ ...settings, ...changes });
   return recorder;
 }

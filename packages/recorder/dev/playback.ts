@@ -2,6 +2,7 @@ import { sliceSamples, type Period, type Samples } from '@fleet/domain';
 import type {
   ChunkReady,
   DetectionSettings,
+  Pause,
   RecorderStatus,
   TripEnded,
   TripStarted,
@@ -10,11 +11,17 @@ import { chunkPeriods } from './chunkPeriods.ts';
 import { createEmitter } from './createEmitter.ts';
 import { encodeJournalChunk } from './encodeJournalChunk.ts';
 import { MemoryOutbox } from './memoryOutbox.ts';
+import { firstPartOnDuty, pauseAt } from './privateTime.ts';
 
 export interface PlayOptions {
   timeZone: string;
   /** How many times faster than real time. Left out, the drive is played at once. */
   speed?: number;
+}
+
+export interface LocalClock {
+  now(): number;
+  timeZone(): string;
 }
 
 type OpenTrip = TripEnded & { userId: string };
@@ -31,20 +38,28 @@ export class Playback {
   readonly tripEnded = createEmitter<TripEnded>();
   readonly statusChanged = createEmitter<RecorderStatus>();
 
+  private readonly clock: LocalClock;
   private settings: DetectionSettings | null = null;
   private isPermissionMissing = false;
   private trip: OpenTrip | null = null;
-  private reportedStatus = JSON.stringify(this.status());
+  private reportedStatus: string;
+
+  constructor(clock: LocalClock) {
+    this.clock = clock;
+    this.reportedStatus = JSON.stringify(this.status());
+  }
 
   status(): RecorderStatus {
     const problem = this.problem();
-    const restingState = this.settings && problem === 'none' ? 'idle' : 'off';
+    const pause = this.pause();
+    const restingState = this.settings && problem === 'none' && !pause ? 'idle' : 'off';
     const state = this.trip ? 'recording' : restingState;
-    return { state, problem, journalBytes: this.outbox.bytes() };
+    return { state, problem, pause, journalBytes: this.outbox.bytes() };
   }
 
   setSettings(settings: DetectionSettings | null): void {
     this.settings = settings;
+    if (this.pause()?.reason === 'until_tomorrow') this.endTrip();
     this.refresh();
   }
 
@@ -75,15 +90,22 @@ export class Playback {
   ): Promise<void> {
     if (this.trip) throw new Error('Another drive is still playing');
     if (!this.settings || this.problem() !== 'none') return;
+    const onDuty = firstPartOnDuty(period, this.settings, options.timeZone);
+    if (!onDuty) return;
 
-    const trip = this.startTrip(tripId, this.settings, period.startAt, options.timeZone);
-    for (const chunk of chunkPeriods(period)) {
+    const trip = this.startTrip(tripId, this.settings, onDuty.startAt, options.timeZone);
+    for (const chunk of chunkPeriods(onDuty)) {
       if (options.speed) await delay((chunk.endAt - chunk.startAt) / options.speed);
       if (this.trip !== trip) return;
       this.addChunk(trip, sliceSamples(samples, chunk), chunk);
     }
     this.endTrip();
     this.refresh();
+  }
+
+  private pause(): Pause | undefined {
+    if (!this.settings) return undefined;
+    return pauseAt(this.clock.now(), this.settings, this.clock.timeZone());
   }
 
   private problem(): RecorderStatus['problem'] {

@@ -5,6 +5,7 @@ import { permissions } from './permissions.ts';
 import { sensorFaults } from './sensorFaults.ts';
 import { starting } from './starting.ts';
 import { systemFaults } from './systemFaults.ts';
+import { workingHours } from './workingHours.ts';
 
 export const scenarios: Scenario[] = [
   acceptance3,
@@ -14,4 +15,5 @@ export const scenarios: Scenario[] = [
   ...sensorFaults,
   ...systemFaults,
   ...permissions,
+  ...workingHours,
 ];

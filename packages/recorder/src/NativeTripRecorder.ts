@@ -10,7 +10,20 @@ export type DetectionSettings = {
   journalLimitBytes: number;
   /** Whether a missing permission raises a daily reminder. */
   remindersOn: boolean;
+  /** Left out, trips are recorded at any time. */
+  workingHours?: WorkingHours;
+  /** Nothing is recorded before this moment, in Unix milliseconds. */
+  pausedUntil: number;
   texts: NotificationTexts;
+};
+
+export type WorkingHours = {
+  /** The days on which a shift starts, from 1 for Monday to 7 for Sunday. */
+  days: number[];
+  /** Minutes after midnight, on the phone's local clock. */
+  startMinute: number;
+  /** Unless it is later than the start, the shift ends on the next day. */
+  endMinute: number;
 };
 
 export type NotificationTexts = {
@@ -29,7 +42,25 @@ export type RecorderStatus = {
   state: 'off' | 'idle' | 'probing' | 'recording';
   /** Why detection is not working although it was started. */
   problem: 'none' | 'permission_missing' | 'wake_up_failed' | 'storage_full';
+  /** Present while the driver's working hours or pause keep the state `off`. */
+  pause?: Pause;
   journalBytes: number;
+};
+
+export type Pause = {
+  reason: 'outside_working_hours' | 'until_tomorrow';
+  /** Unix milliseconds. */
+  resumesAt: number;
+};
+
+/** The system's settings that hold an app back while it is closed. */
+export type BatteryRestrictions = {
+  /** Android's battery optimisation applies to the app. iOS has no such setting. */
+  isOptimised: boolean;
+  /** Android restricts the app's background use, or iOS denies it Background App Refresh. */
+  isBackgroundRestricted: boolean;
+  /** Battery Saver or Low Power Mode is on. */
+  isSavingPower: boolean;
 };
 
 export type TripStarted = {
@@ -57,11 +88,12 @@ export type OutboxEntry = {
 };
 
 export interface Spec extends TurboModule {
-  /** Safe to repeat. New settings apply from the next trip; another user ends the current one. */
+  /** Safe to repeat. A trip in progress keeps its stamp. Another user or a pause ends it. */
   startDetection(settings: DetectionSettings): Promise<void>;
   /** Switches every sensor and wake-up off. A trip in progress ends, and is kept. */
   stopDetection(): Promise<void>;
   getStatus(): Promise<RecorderStatus>;
+  getBatteryRestrictions(): Promise<BatteryRestrictions>;
 
   /** One user's events that are not yet acknowledged, oldest first. */
   readOutbox(userId: string): Promise<OutboxEntry[]>;

@@ -1,11 +1,14 @@
 export { decodeJournalChunk, InvalidJournalChunkError } from './decodeJournalChunk.ts';
 export type {
+  BatteryRestrictions,
   ChunkReady,
   DetectionSettings,
   NotificationTexts,
   OutboxEntry,
+  Pause,
   Spec as Recorder,
   RecorderStatus,
   TripEnded,
   TripStarted,
+  WorkingHours,
 } from './NativeTripRecorder.ts';

@@ -16,7 +16,8 @@ import {
 } from '../scenarios/language/verbs.ts';
 import { kotlinCore, swiftCore } from '../simulator/cores.ts';
 import { decodeJournalChunk } from '../src/index.ts';
-import { CORES, runAll, runSteps, START } from './runSteps.ts';
+import { START } from '../scenarios/language/scenario.ts';
+import { CORES, runAll, runSteps } from './runSteps.ts';
 
 const recorded = (...steps) => [
   happen('wakeUp'),

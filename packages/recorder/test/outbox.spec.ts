@@ -10,7 +10,8 @@ import {
   startDetection,
   wait,
 } from '../scenarios/language/verbs.ts';
-import { CORES, outline, runSteps, START } from './runSteps.ts';
+import { START } from '../scenarios/language/scenario.ts';
+import { CORES, outline, runSteps } from './runSteps.ts';
 
 const setOff = [happen('wakeUp'), drive({ kmh: 60, minutes: 4 })];
 const park = stand({ minutes: 4 });
@@ -42,6 +43,18 @@ describe.each(CORES)('$name', (core) => {
     ]);
 
     expect(starts(outcome).map(({ vehicleId }) => vehicleId)).toEqual(['van', 'lorry']);
+  });
+
+  test('a vehicle that is chosen between the wake-up and setting off applies to that trip', () => {
+    const outcome = runSteps(core, [
+      happen('wakeUp'),
+      stand({ seconds: 30 }),
+      startDetection({ vehicleId: 'lorry' }),
+      drive({ kmh: 60, minutes: 4 }),
+      park,
+    ]);
+
+    expect(starts(outcome)).toMatchObject([{ vehicleId: 'lorry' }]);
   });
 
   test("another user ends the trip, and each user's outbox holds only their own", () => {

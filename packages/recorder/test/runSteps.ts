@@ -1,4 +1,5 @@
 import { HOUR_MS, tripsInRecording } from '@fleet/domain';
+import { START } from '../scenarios/language/scenario.ts';
 import { METRES_PER_DEGREE, ROAD_START, timeline } from '../scenarios/language/timeline.ts';
 import { collect, startDetection, wait } from '../scenarios/language/verbs.ts';
 import { collectedRecordings } from '../simulator/collectedRecordings.ts';
@@ -6,7 +7,6 @@ import { kotlinCore, swiftCore } from '../simulator/cores.ts';
 import { simulate } from '../simulator/simulate.ts';
 
 export const CORES = [kotlinCore, swiftCore];
-export const START = Date.parse('2027-01-05T11:00:00Z');
 
 /** Detection has been on for an hour before the steps, and both users collect after them. */
 export function inputsOf(steps) {

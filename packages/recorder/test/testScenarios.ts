@@ -2,9 +2,9 @@ import { MINUTE_MS, SECOND_MS } from '@fleet/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { chunkPeriods } from '../dev/chunkPeriods.ts';
 import { scenarios } from '../scenarios/index.ts';
-import { momentMs, recordedPeriods } from '../scenarios/language/scenario.ts';
+import { momentMs, recordedPeriods, START } from '../scenarios/language/scenario.ts';
 import { ROAD_START } from '../scenarios/language/timeline.ts';
-import { inputsOf, outline, runAll, START } from './runSteps.ts';
+import { inputsOf, outline, runAll } from './runSteps.ts';
 
 export function testScenarios(core) {
   let calm, killed, torn;

@@ -17,6 +17,8 @@ export function previewServices(apiUrl: string): DevServices {
   const recorder = createReplayRecorder({
     randomUuid: () => crypto.randomUUID(),
     randomKey: () => crypto.getRandomValues(new Uint8Array(32)).toHex(),
+    now: clock.now,
+    timeZone: phone.timeZone,
   });
   permissionStatuses.subscribe(({ location, motion }) => {
     recorder.setPermissionMissing(location !== 'granted' || motion !== 'granted');

@@ -55,8 +55,14 @@ export interface NotificationRow extends LocalNotification {
   id: string;
 }
 
-/** Where sync left off. */
+/** Where sync left off, and what else only this phone needs to remember. */
 export interface BookmarkRow {
-  id: 'tripsCursor' | 'overviewEtag' | 'healthReport' | 'storageWarnedAt';
+  id:
+    | 'tripsCursor'
+    | 'overviewEtag'
+    | 'healthReport'
+    | 'storageWarnedAt'
+    | 'syncedAt'
+    | 'pausedUntil';
   value: string;
 }

@@ -3,6 +3,7 @@ import { readProfile } from '../data/overview';
 import type { AccountParts } from '../runtime/accountParts';
 import { STORAGE_LIMIT_BYTES } from '../sync/makeRoom';
 import { detectionChanged, type OffReason } from './detectionSlice';
+import { readPausedUntil } from './pausedUntil';
 
 /** Starts or stops detection to match the driver's settings. */
 export async function steerRecorder(account: AccountParts): Promise<void> {
@@ -38,6 +39,7 @@ async function start(
     deviceOs: phone.os,
     journalLimitBytes: Math.max(0, STORAGE_LIMIT_BYTES - (await db.sizeInBytes())),
     remindersOn: profile.notificationsOn,
+    pausedUntil: await readPausedUntil(db),
     texts: t('notifications.recorder', { returnObjects: true }),
   });
   store.dispatch(detectionChanged({ offReason: null, recorder: await recorder.getStatus() }));

@@ -1,6 +1,9 @@
 import { MINUTE_MS, SECOND_MS, type Period } from '@fleet/domain';
 import type { Step } from './step.ts';
 
+/** A Tuesday, in London. */
+export const START = Date.parse('2027-01-05T11:00:00Z');
+
 /** Minutes and seconds since the scenario began. */
 export type Moment = `${number}:${number}`;
 

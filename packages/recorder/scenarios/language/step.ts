@@ -1,5 +1,5 @@
 import type { ActivityType, ScreenState } from '@fleet/domain';
-import type { RecorderStatus } from '../../src/index.ts';
+import type { RecorderStatus, WorkingHours } from '../../src/index.ts';
 
 export interface Duration {
   hours?: number;
@@ -48,11 +48,12 @@ export interface PhoneState extends RecorderStatus {
   files: number;
 }
 
-export interface Settings {
+export interface Settings extends Partial<WorkingHours> {
   userId: 'ada' | 'ben';
   vehicleId: string;
   journalLimitBytes: number;
   remindersOn: boolean;
+  pausedUntil: number;
 }
 
 export interface Travel extends SensorFaults {
@@ -78,6 +79,7 @@ export type Instant =
   | { kind: 'dieAfter'; diskChanges: number | null }
   | { kind: 'damageJournal'; how: 'cut' | 'zero' | 'flip'; bytesFromEnd: number }
   | { kind: 'shiftClock'; byMs: number }
+  | { kind: 'changeZone'; zone: string }
   | { kind: 'happen'; what: Happening }
   | { kind: 'look'; expected: Partial<PhoneState> };
 

@@ -44,6 +44,7 @@ export function startDetection(settings: Partial<Settings> = {}): Instant {
     vehicleId: 'van',
     journalLimitBytes: 50_000_000,
     remindersOn: true,
+    pausedUntil: 0,
   };
   return { kind: 'startDetection', ...usual, ...settings };
 }
@@ -59,6 +60,10 @@ export function eraseUser(userId: Settings['userId']): Instant {
 
 export function shiftClock(by: Duration): Instant {
   return { kind: 'shiftClock', byMs: toMs(by) };
+}
+
+export function changeZone(zone: string): Instant {
+  return { kind: 'changeZone', zone };
 }
 
 export function happen(what: Happening): Instant {
