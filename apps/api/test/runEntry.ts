@@ -10,7 +10,12 @@ export function runEntry(
   settings: NodeJS.ProcessEnv,
   args: string[] = [],
 ) {
-  const child = spawn(process.execPath, [`${entry}.ts`, ...args], {
+  return runScript(`${entry}.ts`, settings, args);
+}
+
+/** The script says that it "is ready" once it has started. */
+export function runScript(script: string, settings: NodeJS.ProcessEnv, args: string[] = []) {
+  const child = spawn(process.execPath, [script, ...args], {
     cwd: SOURCE_FOLDER,
     env: settings,
   });
@@ -25,11 +30,12 @@ export function runEntry(
   const ended = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
 
   return {
+    child,
     ended,
     output: () => output,
     async untilReady() {
       const isReady = await Promise.race([ready.promise, ended.then(() => false)]);
-      if (!isReady) throw new Error(`${entry}.ts did not start:\n${output}`);
+      if (!isReady) throw new Error(`${script} did not start:\n${output}`);
     },
     stop() {
       child.kill('SIGTERM');
@@ -38,6 +44,9 @@ export function runEntry(
     kill() {
       child.kill('SIGKILL');
       return ended;
+    },
+    async [Symbol.asyncDispose]() {
+      await this.kill();
     },
   };
 }
