@@ -10,7 +10,7 @@ export class AppProcess {
   readonly runtime: Runtime;
   isDead = false;
 
-  private readonly death = Promise.withResolvers<void>();
+  private readonly death = Promise.withResolvers();
   /** What the system does for a dead process: it closes files, and drops timers and listeners. */
   private readonly releases: (() => void)[] = [];
   private stepsLeft = Infinity;

@@ -3,17 +3,7 @@ import { TIMEOUT_MS } from '../apps/mobile/src/api/http';
 import { captivePortal, lostReply, noAnswer, serverError } from '../apps/mobile/test/replies';
 import { pick } from './chance.ts';
 import type { Cluster } from './startCluster.ts';
-import type { Fault, Tally } from './tally.ts';
-
-const REQUEST_FAULTS: Fault[] = [
-  'request dropped',
-  'reply dropped',
-  'request repeated',
-  'request reordered',
-  'answered 500',
-  'answered 429',
-  'captive portal',
-];
+import { REQUEST_FAULTS, type Fault, type Tally } from './tally.ts';
 
 const tooManyRequests = () =>
   Response.json({ code: 'rate_limited', message: 'Too many requests' }, { status: 429 });

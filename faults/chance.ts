@@ -1,6 +1,6 @@
 import { seededRandom, type Random } from '@fleet/drives';
 
-export function pick<Item>(random: Random, items: Item[]): Item {
+export function pick<Item>(random: Random, items: readonly Item[]): Item {
   return items[Math.floor(random.between(0, items.length))];
 }
 

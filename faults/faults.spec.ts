@@ -43,8 +43,11 @@ test('every kind of fault was injected', () => {
   expect(Object.keys(tally).filter((fault) => tally[fault] === 0)).toEqual([]);
 });
 
-test('the calm run scored every drive', () => {
-  expect(new Set(calmResults.values().map(({ status }) => status))).toEqual(new Set(['scored']));
+test('the calm run scored every drive, and found events to compare', () => {
+  const results = [...calmResults.values()];
+
+  expect(results.filter(({ status }) => status !== 'scored')).toEqual([]);
+  expect(results.flatMap(({ events }) => events).length).toBeGreaterThan(DRIVES);
 });
 
 test('the server has every trip once, under the driver who made it', () => {

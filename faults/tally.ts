@@ -1,8 +1,4 @@
-const FAULTS = [
-  'app killed',
-  'API process killed',
-  'worker killed',
-  'database connection cut',
+export const REQUEST_FAULTS = [
   'request dropped',
   'reply dropped',
   'request repeated',
@@ -10,6 +6,14 @@ const FAULTS = [
   'answered 500',
   'answered 429',
   'captive portal',
+] as const;
+
+const FAULTS = [
+  'app killed',
+  'API process killed',
+  'worker killed',
+  'database connection cut',
+  ...REQUEST_FAULTS,
   'token expired',
   'phone clock moved',
   'user switched',
