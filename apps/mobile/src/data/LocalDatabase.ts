@@ -1,6 +1,8 @@
 import type { Challenge, CoachingTip, Dispute, Profile, Vehicle } from '@fleet/domain';
 import { Database, Model } from '@nozbe/watermelondb';
-import { Subject, switchMap, takeUntil, type Observable } from 'rxjs';
+// Importing it from rxjs would bundle its ES build beside the CommonJS one that WatermelonDB uses.
+import { switchMap } from '@nozbe/watermelondb/utils/rx';
+import type { Observable } from 'rxjs';
 import type { DatabaseFile } from '../runtime/services';
 import type {
   BookmarkRow,
@@ -43,7 +45,7 @@ export class LocalDatabase {
 
   private readonly file: DatabaseFile;
   private readonly database: Database;
-  private readonly closing = new Subject<void>();
+  private isClosing = false;
 
   constructor(file: DatabaseFile) {
     const database = new Database({ adapter: file.adapter, modelClasses });
@@ -80,7 +82,7 @@ export class LocalDatabase {
   observe<Value>(tables: { name: string }[], read: () => Promise<Value>): Observable<Value> {
     return this.database
       .withChangesForTables(tables.map((table) => table.name))
-      .pipe(switchMap(read), takeUntil(this.closing));
+      .pipe(switchMap(() => (this.isClosing ? [] : read())));
   }
 
   sizeInBytes(): Promise<number> {
@@ -93,7 +95,7 @@ export class LocalDatabase {
 
   /** Waits for the writes that were asked for before it. */
   close(): Promise<void> {
-    this.closing.next();
+    this.isClosing = true;
     return this.database.write(() => this.file.close());
   }
 }
