@@ -7,7 +7,9 @@ import type { TestPhone } from './TestPhone';
 /** Renders the whole app on a phone, and gives the system alerts that it raises. */
 export async function showApp(phone: TestPhone, { TripMap = MarkerList } = {}) {
   const dialogs = someDialogs();
-  await render(<App runtime={phone.runtime} screenServices={{ dialogs, DatePicker, TripMap }} />);
+  await render(
+    <App runtime={phone.runtime} screenServices={{ dialogs, DatePicker, TimePicker, TripMap }} />,
+  );
   return dialogs;
 }
 
@@ -37,6 +39,11 @@ export async function pickDate(date: string) {
   await fireEvent.changeText(await screen.findByTestId('date-picker'), date);
 }
 
+/** Answers the time picker that is open. */
+export async function pickTime(hours: number, minutes = 0) {
+  await fireEvent(await screen.findByTestId('time-picker'), 'pick', hours * 60 + minutes);
+}
+
 export function FailingMap({ onFail }) {
   useEffect(() => onFail(), [onFail]);
   return null;
@@ -59,6 +66,10 @@ function MarkerList({ events, onSelectEvent }) {
 
 function DatePicker({ onPick }) {
   return <TextInput testID="date-picker" onChangeText={onPick} />;
+}
+
+function TimePicker({ onPick }) {
+  return <View testID="time-picker" onPick={onPick} />;
 }
 
 function someDialogs() {

@@ -49,6 +49,7 @@ export const DEMO_DRIVERS: DemoDriver[] = [
     displayName: 'Hugo Marchand',
     leaderboardOptOut: true,
     alias: 'Night Owl',
+    workingHours: { days: [1, 2, 3, 4, 5], startMinute: 6 * 60, endMinute: 22 * 60 },
   }),
   colleague('brisk', {
     email: 'ines@demo.example',

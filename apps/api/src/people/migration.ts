@@ -20,6 +20,7 @@ export const peopleMigration = `
     status text not null default 'active' check (status in ('active', 'deactivated')),
     leaderboard_opt_out boolean not null default false,
     auto_detect boolean not null default true,
+    working_hours jsonb,
     notifications_on boolean not null default true,
     onboarded_at timestamptz,
     trip_revision bigint not null default 0,

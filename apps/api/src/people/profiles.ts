@@ -8,7 +8,7 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
     .select(['users.id', 'email', 'displayName', 'alias', 'role'])
-    .select(['leaderboardOptOut', 'autoDetect', 'notificationsOn', 'onboardedAt'])
+    .select(['leaderboardOptOut', 'autoDetect', 'workingHours', 'notificationsOn', 'onboardedAt'])
     .select(({ ref }) =>
       jsonBuildObject({
         id: ref('companies.id'),

@@ -1,4 +1,4 @@
-import type { CompanyStatus, Role, ScoringRules } from '@fleet/domain';
+import type { CompanyStatus, Role, ScoringRules, WorkingHours } from '@fleet/domain';
 import type { Generated, Selectable } from 'kysely';
 import type { Instant } from '../db/columns.ts';
 
@@ -28,6 +28,7 @@ export interface PeopleTables {
     status: Generated<UserStatus>;
     leaderboardOptOut: Generated<boolean>;
     autoDetect: Generated<boolean>;
+    workingHours: WorkingHours | null;
     notificationsOn: Generated<boolean>;
     onboardedAt: Instant | null;
     /** The revision of the latest change to any of this user's trips. */

@@ -23,7 +23,8 @@ body {
   height: 100dvh;
 }
 
-input[type='date'] {
+input[type='date'],
+input[type='time'] {
   padding: 12px;
   border: 1px solid var(--line);
   border-radius: 12px;

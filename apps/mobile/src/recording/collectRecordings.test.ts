@@ -76,6 +76,44 @@ test('a trip that cannot be read holds up no other', async () => {
   expect(await phone.tripStatuses()).toEqual(['recording', 'scored']);
 });
 
+test('a trip goes on without a chunk that cannot be decoded', async () => {
+  const { readChunk } = phone.recorder;
+  phone.recorder.readChunk = async (tripId, seq) => (seq === 1 ? 'AQID' : readChunk(tripId, seq));
+  await phone.drive(aShortDrive());
+
+  await phone.settle();
+
+  expect(await tripsOnServer(driver)).toMatchObject([{ distanceKm: expect.closeTo(5, 0) }]);
+});
+
+describe('a recording whose journal is lost after its first chunk', () => {
+  async function loseJournal() {
+    await phone.drive(aShortDrive());
+    const lostEntries = (await phone.recorder.readOutbox(driver.id)).slice(2);
+    for (const { id } of lostEntries) await phone.recorder.acknowledge(id);
+  }
+
+  test('is closed with what was stored', async () => {
+    await phone.relaunch(loseJournal);
+
+    await phone.settle();
+
+    expect(await tripsOnServer(driver)).toMatchObject([{ distanceKm: expect.closeTo(5, 0) }]);
+  });
+
+  test.each([
+    { state: 'recording', problem: 'none' },
+    { state: 'off', problem: 'storage_full' },
+    { state: 'off', problem: 'wake_up_failed' },
+  ])('stays open while a recorder that says %j may yet go on with it', async (status) => {
+    phone.recorder.getStatus = async () => ({ ...status, journalBytes: 0 });
+
+    await phone.relaunch(loseJournal);
+
+    expect(await phone.tripStatuses()).toEqual(['recording']);
+  });
+});
+
 test('the system is asked for another wake-up while the journal cannot be read', async () => {
   phone.recorder.readChunk = () => Promise.reject(new Error('The key is locked'));
   phone.recorder.reportSyncFinished = jest.fn();

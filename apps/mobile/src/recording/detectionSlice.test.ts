@@ -43,3 +43,13 @@ test('a full store pauses detection', () => {
 test('detection is not idle while its wake-up could not be registered', () => {
   expect(statusWith({ recorder: { problem: 'wake_up_failed' } }).status).toBe('paused');
 });
+
+test('a missing permission shows outside working hours too', () => {
+  const pause = { reason: 'outside_working_hours', resumesAt: 0 };
+  const status = statusWith({
+    recorder: { state: 'off', pause },
+    permissions: { motion: 'refused' },
+  });
+
+  expect(status).toEqual({ status: 'permission_missing' });
+});

@@ -1,4 +1,4 @@
-import type { RecorderStatus } from '@fleet/recorder';
+import type { Pause, RecorderStatus } from '@fleet/recorder';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PermissionName, PermissionStatus } from '../runtime/services';
 
@@ -7,7 +7,8 @@ export type OffReason = 'not_set_up' | 'deletion_requested' | 'switched_off' | '
 
 export type DetectionStatus =
   | { status: 'idle' | 'recording' | 'permission_missing' }
-  | { status: 'paused'; reason: OffReason | 'storage_full' | 'starting' };
+  | { status: 'paused'; reason: OffReason | 'storage_full' | 'starting' }
+  | ({ status: 'paused' } & Pause);
 
 export interface DetectionState {
   offReason: OffReason | null;
@@ -54,7 +55,9 @@ export function detectionStatus({
   if (!isPermitted || recorder.problem === 'permission_missing')
     return { status: 'permission_missing' };
   if (recorder.problem === 'storage_full') return { status: 'paused', reason: 'storage_full' };
-  if (recorder.state === 'off' || recorder.problem !== 'none')
-    return { status: 'paused', reason: 'starting' };
+  if (recorder.problem !== 'none') return { status: 'paused', reason: 'starting' };
+  // After the faults, which the driver should see before their next shift.
+  if (recorder.pause) return { status: 'paused', ...recorder.pause };
+  if (recorder.state === 'off') return { status: 'paused', reason: 'starting' };
   return { status: 'idle' };
 }

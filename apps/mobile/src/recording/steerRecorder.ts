@@ -39,6 +39,7 @@ async function start(
     deviceOs: phone.os,
     journalLimitBytes: Math.max(0, STORAGE_LIMIT_BYTES - (await db.sizeInBytes())),
     remindersOn: profile.notificationsOn,
+    workingHours: profile.workingHours ?? undefined,
     pausedUntil: await readPausedUntil(db),
     texts: t('notifications.recorder', { returnObjects: true }),
   });

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '@fleet/domain';
+import { addDays, localDate, MINUTE_MS, type IsoDate } from '@fleet/domain';
 import type { TFunction } from 'i18next';
 import { dateFormatter } from './formatters';
 
@@ -22,7 +22,14 @@ export interface DateFormats {
   dateRange(from: IsoDate, to: IsoDate): string;
   /** "Today", "Yesterday" or "Tuesday 5 Jan", with the year if it is another one. */
   day(date: IsoDate): string;
+  /** "tomorrow at 09:00" or "on Tuesday 5 Jan at 09:00", for the middle of a sentence. */
+  moment(epochMs: number, timeZone: string): string;
+  timeOfDay(minutesAfterMidnight: number): string;
+  /** From 1 for Monday to 7 for Sunday. */
+  weekday(day: number, length: 'long' | 'short'): string;
 }
+
+const A_MONDAY = '2024-01-01';
 
 /** Hermes has neither `formatRange` nor `Intl.RelativeTimeFormat`, so those words are our own. */
 export function dateFormats(
@@ -53,9 +60,25 @@ export function dateFormats(
     }).format(new Date(date));
   }
 
+  function moment(epochMs: number, timeZone: string): string {
+    const date = localDate(epochMs, timeZone);
+    const at = { time: time(new Date(epochMs).toISOString(), timeZone) };
+    if (date === yesterday) return t('formats.moment.yesterday', at);
+    if (date === today) return t('formats.moment.today', at);
+    if (date === addDays(today, 1)) return t('formats.moment.tomorrow', at);
+    const day = dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) });
+    return t('formats.moment.otherDay', { ...at, day });
+  }
+
   return {
     today,
     time,
+    moment,
+    timeOfDay: (minutes) => time(new Date(minutes * MINUTE_MS).toISOString(), 'UTC'),
+    weekday: (day, weekday) =>
+      dateFormatter(locale, { weekday, timeZone: 'UTC' }).format(
+        new Date(addDays(A_MONDAY, day - 1)),
+      ),
     timeRange: ({ startAt, endAt, timeZone }) =>
       range(time(startAt, timeZone), time(endAt, timeZone)),
     date: (date) => dayAndMonth(date, { year: 'numeric' }),

@@ -26,12 +26,18 @@ export function createSyncJob(
     let isWorkLeft = true;
     try {
       hasWorked = await round();
+      if (hasWorked) await noteSync();
       isWorkLeft = !hasWorked || (await isTripOnItsWay());
     } finally {
       planNextRound({ hasWorked, isWorkLeft });
       store.dispatch(syncStatusChanged({ isSyncing: false, hasFailed: !hasWorked }));
       recorder.reportSyncFinished(isWorkLeft);
     }
+  }
+
+  function noteSync(): Promise<void> {
+    const now = new Date(clock.now()).toISOString();
+    return db.write(() => [db.bookmarks.prepareSave([{ id: 'syncedAt', value: now }])]);
   }
 
   async function isTripOnItsWay(): Promise<boolean> {

@@ -20,34 +20,49 @@ export function ChoiceChips<Value extends string>({
   onChange,
   ...field
 }: Props<Value>): ReactNode {
-  const styles = useStyles();
   return (
     <Field {...field}>
       <Row role="radiogroup" aria-label={field.label} wraps>
-        {options.map((option) => {
-          const isChosen = option.value === value;
-          const ink = isChosen ? 'onAccent' : 'text';
-          return (
-            <Pressable
-              key={option.value}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => onChange(option.value)}
-              style={({ pressed }) => [
-                styles.chip,
-                pressed && styles.pressed,
-                isChosen && styles.chosen,
-              ]}
-            >
-              {option.icon && <Icon icon={option.icon} color={ink} />}
-              <Text variant="label" color={ink}>
-                {option.label}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            isChosen={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </Row>
     </Field>
+  );
+}
+
+interface ChipProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  spokenLabel?: string;
+  icon?: LucideIcon;
+  isChosen: boolean;
+  onPress(): void;
+}
+
+export function Chip({ role, label, spokenLabel, icon, isChosen, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const ink = isChosen ? 'onAccent' : 'text';
+  return (
+    <Pressable
+      role={role}
+      aria-label={spokenLabel}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={({ pressed }) => [styles.chip, pressed && styles.pressed, isChosen && styles.chosen]}
+    >
+      {icon && <Icon icon={icon} color={ink} />}
+      <Text variant="label" color={ink}>
+        {label}
+      </Text>
+    </Pressable>
   );
 }
 

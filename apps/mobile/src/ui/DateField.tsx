@@ -1,13 +1,10 @@
 import type { IsoDate } from '@fleet/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Pressable } from 'react-native';
 import { useFormat } from '../strings/useFormat';
-import { Field, useFieldStyles, type FieldProps } from './Field';
-import { Icon } from './Icon';
-import { Row } from './layout';
+import { Field, type FieldProps } from './Field';
+import { PickerButton } from './PickerButton';
 import { useScreenServices } from './screenServices';
-import { Text } from './Text';
 
 interface Props extends FieldProps {
   value: IsoDate;
@@ -17,14 +14,8 @@ interface Props extends FieldProps {
 
 export function DateField({ value, earliest, onChange, ...field }: Props): ReactNode {
   const { DatePicker } = useScreenServices();
-  const styles = useFieldStyles();
   const shownDate = useFormat().date(value);
   const [isPicking, setIsPicking] = useState(false);
-
-  function open(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
 
   function pick(date: IsoDate): void {
     setIsPicking(false);
@@ -33,21 +24,12 @@ export function DateField({ value, earliest, onChange, ...field }: Props): React
 
   return (
     <Field {...field}>
-      <Pressable
-        role="button"
-        aria-label={`${field.label}, ${shownDate}`}
-        onPress={open}
-        style={({ pressed }) => [
-          styles.box,
-          field.error !== undefined && styles.invalid,
-          pressed && styles.active,
-        ]}
-      >
-        <Row spreads>
-          <Text>{shownDate}</Text>
-          <Icon icon={Calendar} />
-        </Row>
-      </Pressable>
+      <PickerButton
+        field={field}
+        shownValue={shownDate}
+        icon={Calendar}
+        onPress={() => setIsPicking(true)}
+      />
       {isPicking && (
         <DatePicker
           title={field.label}

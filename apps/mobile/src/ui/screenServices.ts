@@ -5,6 +5,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 export interface ScreenServices {
   dialogs: Dialogs;
   DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
   TripMap: ComponentType<TripMapProps>;
 }
 
@@ -34,6 +35,14 @@ export interface DatePickerProps {
   value: IsoDate;
   earliest?: IsoDate;
   onPick(date: IsoDate): void;
+  onDismiss(): void;
+}
+
+/** The same for a time of day, in minutes after midnight. */
+export interface TimePickerProps {
+  title: string;
+  value: number;
+  onPick(value: number): void;
   onDismiss(): void;
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { lineOfText } from '../api/text.ts';
 import { scoringRulesSchema } from '../scores/scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
+import { workingHoursSchema } from './workingHours.ts';
 
 export const ROLES = ['driver', 'manager'] as const;
 export type Role = (typeof ROLES)[number];
@@ -27,6 +28,8 @@ export const profileSchema = z.object({
   }),
   leaderboardOptOut: z.boolean(),
   autoDetect: z.boolean(),
+  /** While null, trips are recorded at any time. */
+  workingHours: workingHoursSchema.nullable(),
   notificationsOn: z.boolean(),
   onboardedAt: instantSchema.nullable(),
   deletionRequestedAt: instantSchema.nullable(),
@@ -42,6 +45,7 @@ export const profileChangesSchema = z
     alias: aliasSchema.nullable(),
     leaderboardOptOut: z.boolean(),
     autoDetect: z.boolean(),
+    workingHours: workingHoursSchema.nullable(),
     notificationsOn: z.boolean(),
     onboardedAt: instantSchema,
   })

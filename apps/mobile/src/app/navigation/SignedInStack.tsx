@@ -4,12 +4,14 @@ import { ChallengeFormScreen } from '../../features/challenges/form/ChallengeFor
 import { DisputesScreen } from '../../features/disputes/DisputesScreen';
 import { ExportScreen } from '../../features/export/ExportScreen';
 import { FleetScreen } from '../../features/fleet/FleetScreen';
+import { RecordingHealthScreen } from '../../features/health/RecordingHealthScreen';
 import { PermissionsScreen } from '../../features/permissions/PermissionsScreen';
 import { WhoSeesWhatScreen } from '../../features/privacy/WhoSeesWhatScreen';
 import { ProfileFormScreen } from '../../features/profile/ProfileFormScreen';
 import { TripDetailScreen } from '../../features/tripDetail/TripDetailScreen';
 import { VehicleFormScreen } from '../../features/vehicles/VehicleFormScreen';
 import { VehiclesScreen } from '../../features/vehicles/VehiclesScreen';
+import { WorkingHoursScreen } from '../../features/workingHours/WorkingHoursScreen';
 import { HomeScreen } from './HomeScreen';
 import { Stack } from './Stack';
 
@@ -37,6 +39,8 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Disputes" component={DisputesScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+      <Stack.Screen name="WorkingHours" component={WorkingHoursScreen} />
+      <Stack.Screen name="RecordingHealth" component={RecordingHealthScreen} />
     </Stack.Navigator>
   );
 }

@@ -22,6 +22,8 @@ export type StackRoutes = {
   Export: undefined;
   Disputes: undefined;
   ProfileForm: undefined;
+  WorkingHours: undefined;
+  RecordingHealth: undefined;
 };
 
 export interface RouteProps<Name extends keyof StackRoutes> {

@@ -8,11 +8,12 @@ import { selectDetectionStatus } from '../../recording/detectionSlice';
 import { useAccount, useAppSelector } from '../../runtime/hooks';
 import { Banner } from '../../ui/Banner';
 import { useAction } from '../../ui/useAction';
+import { PauseBanner } from '../workingHours/PauseBanner';
 
-const PAUSED = { isStrip: true, icon: CirclePause, tone: 'fair' } as const;
+const PAUSED = { icon: CirclePause, tone: 'fair' } as const;
 
 /** Why trips are not being recorded, or soon will not be, with the way to fix it. */
-export function DetectionBanner(): ReactNode {
+export function DetectionBanner({ isStrip = false }: { isStrip?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
@@ -27,16 +28,17 @@ export function DetectionBanner(): ReactNode {
     onPress: () => void,
   ) {
     return {
+      isStrip,
       message: t(`home.${problem}.message`),
       action: { label: t(`home.${problem}.fix`), onPress },
     };
   }
 
+  if ('resumesAt' in detection) return <PauseBanner pause={detection} isStrip={isStrip} />;
   switch (detection.status === 'paused' ? detection.reason : detection.status) {
     case 'permission_missing':
       return (
         <Banner
-          isStrip
           icon={TriangleAlert}
           tone="poor"
           {...withFix('permissionMissing', () => navigation.navigate('Permissions'))}
@@ -52,15 +54,13 @@ export function DetectionBanner(): ReactNode {
         />
       );
     case 'deletion_requested':
-      return <Banner {...PAUSED} message={t('home.deletionRequested')} />;
+      return <Banner {...PAUSED} isStrip={isStrip} message={t('home.deletionRequested')} />;
     case 'storage_full':
-      return (
-        <Banner isStrip icon={HardDrive} tone="poor" {...withFix('storageFull', account.sync)} />
-      );
+      return <Banner icon={HardDrive} tone="poor" {...withFix('storageFull', account.sync)} />;
     default:
       return (
         isStorageLow && (
-          <Banner isStrip icon={HardDrive} tone="fair" {...withFix('storageLow', account.sync)} />
+          <Banner icon={HardDrive} tone="fair" {...withFix('storageLow', account.sync)} />
         )
       );
   }

@@ -22,23 +22,18 @@ const LIGHTS: Record<DetectionStatus['status'], { icon: LucideIcon; tone: Tone }
   permission_missing: { icon: TriangleAlert, tone: 'poor' },
 };
 
-/** Whether detection is working. It leads to where that is changed. */
+/** Whether detection is working. */
 export function DetectionLight(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
   const { status } = useAppSelector(selectDetectionStatus);
 
-  function openSettings(): void {
-    if (status === 'permission_missing') navigation.navigate('Permissions');
-    else navigation.navigate('Home', { screen: 'Profile' });
-  }
-
   return (
     <Pressable
       role="button"
       aria-live="polite"
-      onPress={openSettings}
+      onPress={() => navigation.navigate('RecordingHealth')}
       style={({ pressed }) => [styles.light, pressed && styles.pressed]}
     >
       <IconDisc {...LIGHTS[status]} size={32} />

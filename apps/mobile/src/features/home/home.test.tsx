@@ -43,12 +43,12 @@ test('detection that was switched off can be turned on from the header', async (
   expect(await screen.findByText('Idle')).toBeOnTheScreen();
 });
 
-test('the detection light leads to its switch', async () => {
+test('the detection light leads to the recording’s health', async () => {
   await showHome();
 
   await press(/^Idle/);
 
-  expect(await screen.findByRole('tab', { name: 'Profile' })).toBeSelected();
+  expect(await screen.findByRole('heading', { name: 'Recording health' })).toBeOnTheScreen();
 });
 
 test('Home says when the phone is offline', async () => {

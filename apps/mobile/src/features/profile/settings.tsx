@@ -10,6 +10,8 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useAction } from '../../ui/useAction';
+import { PauseSwitch } from '../workingHours/PauseSwitch';
+import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { leaderboardNameNote } from './leaderboardNameNote';
 
 interface Props {
@@ -32,6 +34,8 @@ export function RecordingSettings({ profile }: Props): ReactNode {
           title={words.autoDetect}
           detail={profile.autoDetect ? words.autoDetectOn : words.autoDetectOff}
         />
+        <PauseSwitch />
+        <WorkingHoursRow hours={profile.workingHours} />
         <SettingSwitch
           profile={profile}
           setting="notificationsOn"
@@ -47,6 +51,11 @@ export function RecordingSettings({ profile }: Props): ReactNode {
           title={words.permissions}
           detail={words.permissionsHint}
           onPress={() => navigation.navigate('Permissions')}
+        />
+        <ListRow
+          title={t('health.title')}
+          detail={t('health.hint')}
+          onPress={() => navigation.navigate('RecordingHealth')}
         />
       </ListCard>
     </Section>

@@ -10,7 +10,6 @@ export const health = {
   phoneLocation: 'The phone’s location',
   battery: {
     title: 'Battery',
-    unknown: 'The battery settings could not be read.',
     optimisation: {
       title: 'Battery optimisation',
       fine: 'Off for this app',
@@ -50,7 +49,11 @@ export const health = {
     },
   },
   trips: 'Trips and sync',
-  storage: { title: 'Storage', used: '{{used}} of {{limit}}\u00A0MB used' },
+  storage: {
+    title: 'Storage',
+    used: '{{used}} of {{limit}}\u00A0MB used',
+    full: 'Send your trips, and check that the phone itself has free space.',
+  },
   lastTrip: {
     title: 'Last trip',
     ended: 'Ended {{when}}',

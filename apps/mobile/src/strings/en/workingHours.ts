@@ -13,16 +13,13 @@ export const workingHours = {
   pause: {
     button: 'Pause until tomorrow',
     hint: 'Nobody is told. Recording comes back by itself.',
-    resume: 'Resume now',
   },
   paused: {
     outside_working_hours: {
-      why: 'Outside working hours',
       message: 'Outside working hours. Recording resumes {{when}}.',
       fix: 'Change',
     },
     until_tomorrow: {
-      why: 'Paused by you',
       message: 'You paused recording. It resumes {{when}}.',
       fix: 'Resume',
     },

@@ -1,0 +1,17 @@
+import { endOfPause } from '@fleet/domain';
+import { readProfile } from '../../data/overview';
+import { NOT_PAUSED, savePausedUntil } from '../../recording/pausedUntil';
+import { useAccount, useRuntime } from '../../runtime/hooks';
+import { useAction, type Action } from '../../ui/useAction';
+
+/** Pauses recording until tomorrow, or resumes it. */
+export function useSetPaused(): Action<[isPaused: boolean]> {
+  const { clock, phone } = useRuntime().services;
+  const { db, steerRecorder } = useAccount();
+  return useAction(async (isPaused) => {
+    const hours = (await readProfile(db))?.workingHours ?? null;
+    const until = isPaused ? endOfPause(clock.now(), hours, phone.timeZone()) : NOT_PAUSED;
+    await savePausedUntil(db, until);
+    await steerRecorder();
+  });
+}
