@@ -58,6 +58,13 @@ describe('the phone', () => {
     ).toEqual([]);
   });
 
+  test('is not used until some driving has shown which way is forward', () => {
+    const drive = midDrive((cruising) => cruising.tunnel({ minutes: 4 }), { hasBends: false });
+    const atSteadySpeed = drive.samples().gps.slice(30);
+
+    expect(analyseDrive(drive, { gps: atSteadySpeed }).details.measuredShare).toBeLessThan(0.5);
+  });
+
   test('with a stuck accelerometer leaves the judging to GPS', () => {
     const drive = midDrive(brake);
     const { t } = drive.samples().accel;

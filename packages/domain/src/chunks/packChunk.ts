@@ -1,6 +1,6 @@
 import { gzipSync, strToU8 } from 'fflate';
 import { possibleFixes } from '../samples/possibleFixes.ts';
-import { ACTIVITY_TYPES, AUDIO_ROUTES, type Samples } from '../samples/samples.ts';
+import { ACTIVITY_TYPES, AUDIO_ROUTES, type GpsFix, type Samples } from '../samples/samples.ts';
 import { accelMeans } from './accelMeans.ts';
 import { CHUNK_VERSION, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
 
@@ -13,30 +13,20 @@ function encodeChunk({ gps: fixes, accel, screen, activity }: Samples): Chunk {
   // One impossible value must not make the server refuse the whole chunk.
   const gps = possibleFixes(fixes);
   const means = accelMeans(accel);
+  const gpsColumn = (field: keyof GpsFix, stepsPerUnit?: number): number[] =>
+    toColumn(
+      gps.map((fix) => fix[field]),
+      stepsPerUnit,
+    );
   return {
     version: CHUNK_VERSION,
     gps: {
-      t: toColumn(gps.map((fix) => fix.t)),
-      lat: toColumn(
-        gps.map((fix) => fix.lat),
-        STEPS_PER_UNIT.degreeOfPosition,
-      ),
-      lon: toColumn(
-        gps.map((fix) => fix.lon),
-        STEPS_PER_UNIT.degreeOfPosition,
-      ),
-      speed: toColumn(
-        gps.map((fix) => fix.speedMps),
-        STEPS_PER_UNIT.speedMps,
-      ),
-      heading: toColumn(
-        gps.map((fix) => fix.headingDeg),
-        STEPS_PER_UNIT.headingDeg,
-      ),
-      accuracy: toColumn(
-        gps.map((fix) => fix.accuracyM),
-        STEPS_PER_UNIT.accuracyM,
-      ),
+      t: gpsColumn('t'),
+      lat: gpsColumn('lat', STEPS_PER_UNIT.degreeOfPosition),
+      lon: gpsColumn('lon', STEPS_PER_UNIT.degreeOfPosition),
+      speed: gpsColumn('speedMps', STEPS_PER_UNIT.speedMps),
+      heading: gpsColumn('headingDeg', STEPS_PER_UNIT.headingDeg),
+      accuracy: gpsColumn('accuracyM', STEPS_PER_UNIT.accuracyM),
     },
     accel: {
       t: toColumn(means.t),
