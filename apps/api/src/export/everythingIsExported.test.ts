@@ -46,7 +46,9 @@ async function aPersonWithEverything() {
 
   await backend.signIn(email);
   await backend.addVehicle(user);
-  await backend.addDrive(user, SHORT_DRIVE);
+  const trip = await backend.addDrive(user, SHORT_DRIVE);
+  const dispute = { eventId: trip.events[0].id, reason: 'avoided_hazard' };
+  await phone.post(`/trips/${trip.id}/disputes`, dispute);
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(user);
   await phone.delete(`/trips/${crypto.randomUUID()}`);
   await phone.put(`/challenges/${(await backend.addChallenge(user)).id}/entry`);

@@ -33,6 +33,8 @@ async function aUserOfEveryFeature() {
   await phone.put(`/challenges/${(await backend.addChallenge(user)).id}/entry`);
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(user);
   const trip = await backend.addDrive(user, SHORT_DRIVE);
+  const dispute = { eventId: trip.events[0].id, reason: 'avoided_hazard' };
+  await phone.post(`/trips/${trip.id}/disputes`, dispute);
   await phone.delete(`/trips/${randomUUID()}`);
   const office = await appearInBackOffice(user);
   return {
