@@ -1,7 +1,7 @@
 import etag from '@fastify/etag';
 import {
   deletionReplySchema,
-  overviewSchema,
+  overviewReplySchema,
   profileChangesSchema,
   profileSchema,
 } from '@fleet/domain';
@@ -10,6 +10,7 @@ import { listTips } from '../coaching/tips.ts';
 import { listWaitingDisputes } from '../disputes/listWaitingDisputes.ts';
 import type { Routes } from '../http/Routes.ts';
 import { replies } from '../http/schemas.ts';
+import { readLatestRevision } from '../trips/readTripPage.ts';
 import { listVehicles } from '../vehicles/vehicles.ts';
 import { eraseUser } from './eraseUser.ts';
 import { changeProfile, readProfile } from './profiles.ts';
@@ -24,7 +25,7 @@ const schemas = {
   overview: {
     summary:
       'Read my profile, vehicles, challenges, tips and disputes to decide, or 304 if the ETag still holds',
-    response: replies(overviewSchema),
+    response: replies(overviewReplySchema),
   },
   erase: { summary: 'Erase my account and all my data', response: replies(deletionReplySchema) },
 };
@@ -44,6 +45,7 @@ export const meRoutes: Routes = async (app, { db, now }) => {
     challenges: await listChallenges(db, { user, now: now() }),
     tips: await listTips(db, user.id),
     disputes: await listWaitingDisputes(db, user),
+    latestTripsCursor: String(await readLatestRevision(db, user.id)),
   }));
 
   app.post('/me/deletion', { schema: schemas.erase }, async ({ user }) => {

@@ -7,11 +7,7 @@ export const CHANGES_PER_PAGE = 50;
 
 /** The changes to a user's trips after revision `since`, oldest first. */
 export async function readTripPage(db: Db, userId: string, since: number): Promise<TripPage> {
-  const { tripRevision: latest } = await db
-    .selectFrom('users')
-    .select('tripRevision')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(accountDeleted);
+  const latest = await readLatestRevision(db, userId);
 
   // Both lists stop at `latest`, so a change that commits between them waits for the next page.
   const trips = await db
@@ -43,4 +39,13 @@ export async function readTripPage(db: Db, userId: string, since: number): Promi
     cursor: String(cursor),
     hasMore,
   };
+}
+
+export async function readLatestRevision(db: Db, userId: string): Promise<number> {
+  const { tripRevision } = await db
+    .selectFrom('users')
+    .select('tripRevision')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(accountDeleted);
+  return tripRevision;
 }

@@ -11,7 +11,7 @@ import {
   fleetAveragesSchema,
   leaderboardSchema,
   mapTokenSchema,
-  overviewSchema,
+  overviewReplySchema,
   profileSchema,
   recordingHealthSchema,
   tripPageSchema,
@@ -28,7 +28,7 @@ import {
   type Leaderboard,
   type MapToken,
   type NewDispute,
-  type Overview,
+  type OverviewReply,
   type Profile,
   type ProfileChanges,
   type Trip,
@@ -58,11 +58,11 @@ export class FleetApi {
   }
 
   /** Null if nothing has changed since the reply that carried `knownEtag`. */
-  async getOverview(knownEtag?: string): Promise<{ overview: Overview; etag: string } | null> {
+  async getOverview(knownEtag?: string): Promise<{ overview: OverviewReply; etag: string } | null> {
     const headers = knownEtag ? { 'if-none-match': knownEtag } : undefined;
     const reply = await this.client.send({ method: 'GET', path: '/me/overview', headers });
     if (reply.status === 304) return null;
-    return { overview: readBody(reply, overviewSchema), etag: reply.etag ?? '' };
+    return { overview: readBody(reply, overviewReplySchema), etag: reply.etag ?? '' };
   }
 
   changeProfile(changes: ProfileChanges): Promise<Profile> {

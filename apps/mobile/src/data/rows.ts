@@ -59,6 +59,7 @@ export interface NotificationRow extends LocalNotification {
 export interface BookmarkRow {
   id:
     | 'tripsCursor'
+    | 'latestTripsCursor'
     | 'overviewEtag'
     | 'healthReport'
     | 'storageWarnedAt'

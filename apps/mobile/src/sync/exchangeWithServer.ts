@@ -5,7 +5,7 @@ import type { AccountParts } from '../runtime/accountParts';
 import { pause } from '../runtime/pause';
 import type { FaultTags } from '../runtime/services';
 import { pullOverview } from './pullOverview';
-import { pullTrips } from './pullTrips';
+import { hasTripNews, pullTrips } from './pullTrips';
 import { reportRecordingHealth } from './reportRecordingHealth';
 import { sendAccountEdits, sendTripEdits } from './sendEdits';
 import { tripsReadyToUpload, uploadTrip } from './uploadTrip';
@@ -46,7 +46,7 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
   }
   await attempt(sendTripEdits);
   await attempt(pullOverview);
-  await attempt(pullTrips);
+  if (outcome.hasFailed || (await hasTripNews(db))) await attempt(pullTrips);
   if (trips.length > 0) await attempt(awaitScores);
   await attempt(reportRecordingHealth);
   return !outcome.hasFailed;

@@ -35,18 +35,18 @@ test('a page that a full disk could not store is pulled again', async () => {
   expect(await phone.tripStatuses()).toEqual(['scored']);
 });
 
-test('a sync with nothing new brings hardly any bytes', async () => {
+test('a sync with nothing new is one request, answered with no body', async () => {
   const driver = await aDriverReadyToDrive();
   await backend.addScoredTrip(driver);
   const phone = await aPhoneSignedInAs(driver);
-  let bodies = '';
-  phone.network.meddle(/GET/, async (send) => {
+  const statuses = [];
+  phone.network.meddle(/./, async (send) => {
     const reply = await send();
-    bodies += await reply.clone().text();
+    statuses.push(reply.status);
     return reply;
   });
 
   await phone.sync();
 
-  expect(bodies.length).toBeLessThan(100);
+  expect(statuses).toEqual([304]);
 });

@@ -1,3 +1,4 @@
+import type { Overview } from '@fleet/domain';
 import { editOverview } from '../data/editOverview';
 import { readQueuedEdits } from '../data/editQueue';
 import { prepareSaveOverview, readOverview } from '../data/overview';
@@ -14,7 +15,7 @@ export async function pullOverview({ db, api, t }: AccountParts): Promise<void> 
   await db.write(async () => {
     const before = await readOverview(db);
     // The driver may have changed something while the reply was on its way.
-    const overview = (await readQueuedEdits(db)).reduce(editOverview, news.overview);
+    const overview = (await readQueuedEdits(db)).reduce<Overview>(editOverview, news.overview);
     const notifications = before
       ? [
           ...challengeNotifications(t, before.challenges, overview.challenges),
@@ -24,7 +25,10 @@ export async function pullOverview({ db, api, t }: AccountParts): Promise<void> 
     return [
       ...(await prepareSaveOverview(db, overview)),
       db.notifications.prepareSave(notifications),
-      db.bookmarks.prepareSave([{ id: 'overviewEtag', value: news.etag }]),
+      db.bookmarks.prepareSave([
+        { id: 'overviewEtag', value: news.etag },
+        { id: 'latestTripsCursor', value: news.overview.latestTripsCursor },
+      ]),
     ];
   });
 }

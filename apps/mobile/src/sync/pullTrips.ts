@@ -1,10 +1,18 @@
 import type { TripPage } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { readQueuedEdits } from '../data/editQueue';
+import type { LocalDatabase } from '../data/LocalDatabase';
 import { prepareEraseTrips, prepareSaveServerTrips } from '../data/trips';
 import { decisionNotifications } from '../notifications/disputeNotifications';
 import { tripNotifications } from '../notifications/tripNotifications';
 import type { AccountParts } from '../runtime/accountParts';
+
+/** Going by the last overview, so that a sync with nothing new is a single request. */
+export async function hasTripNews(db: LocalDatabase): Promise<boolean> {
+  const ours = await db.bookmarks.find('tripsCursor');
+  const latest = await db.bookmarks.find('latestTripsCursor');
+  return ours === null || ours.value !== latest?.value;
+}
 
 export async function pullTrips(account: AccountParts): Promise<void> {
   let page: TripPage;
