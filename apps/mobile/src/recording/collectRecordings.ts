@@ -7,6 +7,7 @@ import {
 } from '@fleet/recorder';
 import { Q } from '@nozbe/watermelondb';
 import type { AccountParts } from '../runtime/accountParts';
+import { pause } from '../runtime/pause';
 import { finishRecording } from './finishRecording';
 import { chunkRow, recordingRow } from './recordedRows';
 
@@ -77,5 +78,7 @@ async function storeChunk(
   const trip = await db.trips.find(tripId);
   if (trip?.upload !== 'recording') return;
   const samples = decodeJournalChunk(await services.recorder.readChunk(tripId, seq));
+  // Lets the screen draw between two steps that each take a few frames.
+  await pause(services.clock, 0);
   await db.write(() => [db.chunks.prepareSave([chunkRow(trip, seq, samples)])]);
 }
