@@ -118,10 +118,13 @@ export function aNotificationCentre() {
 
 export function aHandset() {
   const foreground = createSignal();
+  const settings = { locale: 'en-GB', region: 'IE' };
   return {
+    settings,
     model: 'Test Phone',
     os: 'TestOS 1',
-    locale: () => 'en-GB',
+    locale: () => settings.locale,
+    region: () => settings.region,
     timeZone: () => 'Europe/London',
     uses24HourClock: () => true,
     onForeground: foreground.listen,

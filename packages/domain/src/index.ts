@@ -17,6 +17,8 @@ export * from './coaching/reviewDriving.ts';
 export * from './disputes/dispute.ts';
 export * from './export/exportPage.ts';
 export * from './fleet/fleetAverages.ts';
+export * from './locale/distanceUnits.ts';
+export * from './locale/language.ts';
 export * from './people/chosenName.ts';
 export * from './people/profile.ts';
 export * from './people/workingHours.ts';

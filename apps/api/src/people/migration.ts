@@ -22,6 +22,7 @@ export const peopleMigration = `
     auto_detect boolean not null default true,
     working_hours jsonb,
     notifications_on boolean not null default true,
+    units text not null default 'automatic' check (units in ('automatic', 'km', 'miles')),
     onboarded_at timestamptz,
     trip_revision bigint not null default 0,
     created_at timestamptz not null default now()

@@ -7,7 +7,7 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
   const profile = await db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select(['users.id', 'email', 'displayName', 'alias', 'role'])
+    .select(['users.id', 'email', 'displayName', 'alias', 'role', 'units'])
     .select(['leaderboardOptOut', 'autoDetect', 'workingHours', 'notificationsOn', 'onboardedAt'])
     .select(({ ref }) =>
       jsonBuildObject({

@@ -1,4 +1,4 @@
-import type { CompanyStatus, Role, ScoringRules, WorkingHours } from '@fleet/domain';
+import type { CompanyStatus, Role, ScoringRules, UnitSetting, WorkingHours } from '@fleet/domain';
 import type { Generated, Selectable } from 'kysely';
 import type { Instant } from '../db/columns.ts';
 
@@ -30,6 +30,7 @@ export interface PeopleTables {
     autoDetect: Generated<boolean>;
     workingHours: WorkingHours | null;
     notificationsOn: Generated<boolean>;
+    units: Generated<UnitSetting>;
     onboardedAt: Instant | null;
     /** The revision of the latest change to any of this user's trips. */
     tripRevision: Generated<number>;

@@ -75,6 +75,7 @@ const phone: Phone = {
   model: 'Preview',
   os: 'Browser',
   locale: () => timeSettings.locale,
+  region: () => new Intl.Locale(navigator.language).region ?? '',
   timeZone: () => timeSettings.timeZone,
   uses24HourClock: () => !timeSettings.hour12,
   // Changing a permission in the panel is like coming back from the system's settings.

@@ -5,7 +5,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 import { RuntimeContext } from '../runtime/hooks';
 import type { Runtime } from '../runtime/startRuntime';
-import { FormatProvider } from '../strings/FormatProvider';
 import { ScreenServicesContext, type ScreenServices } from '../ui/screenServices';
 import { ThemedStatusBar } from '../ui/ThemedStatusBar';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -26,9 +25,7 @@ export function App({ runtime, screenServices }: Props): ReactNode {
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <ThemedStatusBar />
                 <ScreenBoundary>
-                  <FormatProvider>
-                    <SessionGate />
-                  </FormatProvider>
+                  <SessionGate />
                 </ScreenBoundary>
               </SafeAreaProvider>
             </GestureHandlerRootView>

@@ -8,6 +8,7 @@ import { observeProfile } from '../data/queries';
 import { useLocalQuery } from '../data/useLocalQuery';
 import { FirstSyncScreen } from '../features/signIn/FirstSyncScreen';
 import type { NotificationTarget } from '../runtime/services';
+import { FormatProvider } from '../strings/FormatProvider';
 import { LoadingScreen } from '../ui/screens/LoadingScreen';
 import { useColors } from '../ui/theme';
 import { SignedInStack } from './navigation/SignedInStack';
@@ -40,8 +41,10 @@ export function SignedInApp({ target, onOpened }: Props): ReactNode {
   if (profile === undefined) return <LoadingScreen />;
   if (profile === null) return <FirstSyncScreen />;
   return (
-    <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
-      <SignedInStack firstScreen={profile.onboardedAt ? 'Home' : 'Permissions'} />
-    </NavigationContainer>
+    <FormatProvider units={profile.units}>
+      <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
+        <SignedInStack firstScreen={profile.onboardedAt ? 'Home' : 'Permissions'} />
+      </NavigationContainer>
+    </FormatProvider>
   );
 }

@@ -6,7 +6,7 @@ import {
   getSystemName,
   getSystemVersion,
 } from 'react-native-device-info';
-import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
+import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { Phone } from '../runtime/services';
 
 export function thisPhone(): Phone {
@@ -14,6 +14,7 @@ export function thisPhone(): Phone {
     model: `${getManufacturerSync()} ${getModel()}`,
     os: `${getSystemName()} ${getSystemVersion()}`,
     locale: () => getLocales()[0].languageTag,
+    region: getCountry,
     timeZone: () => knownZoneOrUtc(getTimeZone()),
     uses24HourClock,
     onForeground(listener) {

@@ -1,9 +1,7 @@
-import { localDateAndTime, type Vehicle } from '@fleet/domain';
+import { KM_PER_MILE, localDateAndTime, type Vehicle } from '@fleet/domain';
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 import type { TripRow } from '../data/rows';
-
-const KM_PER_MILE = 1.609344;
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';

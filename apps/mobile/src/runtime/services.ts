@@ -115,6 +115,8 @@ export interface Phone {
   os: string;
   /** A language tag such as `en-GB`. */
   locale(): string;
+  /** A country code such as `GB`. On iOS it is set apart from the language. */
+  region(): string;
   timeZone(): string;
   uses24HourClock(): boolean;
   onForeground(listener: () => void): Unsubscribe;

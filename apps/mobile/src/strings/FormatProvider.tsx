@@ -1,4 +1,4 @@
-import { addDays, localDate, startOfDay } from '@fleet/domain';
+import { addDays, distanceUnitFor, localDate, startOfDay, type UnitSetting } from '@fleet/domain';
 import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../runtime/hooks';
@@ -7,8 +7,13 @@ import { dateFormats } from './dateFormats';
 import { numberFormats } from './numberFormats';
 import { FormatContext } from './useFormat';
 
+interface Props {
+  units: UnitSetting;
+  children: ReactNode;
+}
+
 /** The app stays alive for days, so the date and the phone's settings can change under it. */
-export function FormatProvider({ children }: { children: ReactNode }): ReactNode {
+export function FormatProvider({ units, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { services } = useRuntime();
   const { phone, clock } = services;
@@ -18,12 +23,16 @@ export function FormatProvider({ children }: { children: ReactNode }): ReactNode
   );
 
   const locale = useSyncExternalStore(watch, phone.locale);
+  const unit = distanceUnitFor(units, useSyncExternalStore(watch, phone.region));
   const uses24HourClock = useSyncExternalStore(watch, phone.uses24HourClock);
   const today = useSyncExternalStore(watch, () => localDate(clock.now(), phone.timeZone()));
 
   const format = useMemo(
-    () => ({ ...numberFormats(locale, t), ...dateFormats({ locale, uses24HourClock, today }, t) }),
-    [locale, uses24HourClock, today, t],
+    () => ({
+      ...numberFormats({ locale, unit }, t),
+      ...dateFormats({ locale, uses24HourClock, today }, t),
+    }),
+    [locale, unit, uses24HourClock, today, t],
   );
   return <FormatContext value={format}>{children}</FormatContext>;
 }

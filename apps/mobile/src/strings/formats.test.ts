@@ -1,15 +1,17 @@
+import { KM_PER_MILE } from '@fleet/domain';
 import { createI18n } from './createI18n';
 import { dateFormats } from './dateFormats';
 import { numberFormats } from './numberFormats';
 
 const { t } = createI18n();
-const numbers = numberFormats('en-GB', t);
+const numbers = numberFormats({ locale: 'en-GB', unit: 'km' }, t);
+const inMiles = numberFormats({ locale: 'en-GB', unit: 'miles' }, t);
 const dates = (settings = {}) =>
   dateFormats({ locale: 'en-GB', uses24HourClock: true, today: '2027-01-01', ...settings }, t);
 const withPlainSpaces = (text) => text.replace(/\s/g, ' ');
 
 test('numbers follow the phone’s locale', () => {
-  expect(numberFormats('de-DE', t).score(8.44)).toBe('8,4');
+  expect(numberFormats({ locale: 'de-DE', unit: 'km' }, t).score(8.44)).toBe('8,4');
 });
 
 test('a missing score is a dash', () => {
@@ -22,6 +24,25 @@ test.each([
   [65, '1 h 5 min'],
 ])('%d minutes read as %s', (minutes, text) => {
   expect(withPlainSpaces(numbers.duration(minutes))).toBe(text);
+});
+
+test('a limit signed in mph reads as signed, even if it was kept in whole km/h', () => {
+  const signs = Array.from({ length: 17 }, (_, index) => 5 * (index + 1));
+
+  const shown = signs.map((mph) => inMiles.speedFigure(Math.round(mph * KM_PER_MILE)));
+
+  expect(shown).toEqual(signs.map(String));
+});
+
+test.each([
+  [120, '74.6 mi'],
+  [160.93, '100 mi'],
+])('%d km read as %s', (km, text) => {
+  expect(withPlainSpaces(inMiles.distance(km))).toBe(text);
+});
+
+test('a rate per 100 miles is higher than the same rate per 100 km', () => {
+  expect([numbers.rate(10), inMiles.rate(10)]).toEqual(['10.0', '16.1']);
 });
 
 test('the phone’s clock setting wins over its locale', () => {

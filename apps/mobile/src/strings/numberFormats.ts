@@ -1,27 +1,47 @@
+import { KM_PER_UNIT, type DistanceUnit } from '@fleet/domain';
 import type { TFunction } from 'i18next';
 import { formatScore } from './formatScore';
 import { numberFormatter } from './formatters';
 
-/** From here on, a tenth of a kilometre is noise. */
-const WHOLE_KM_FROM = 100;
+/** Once a distance rounds to 100, its tenths are noise. */
+const WHOLE_DISTANCE_FROM = 99.95;
+
+export interface NumberSettings {
+  locale: string;
+  unit: DistanceUnit;
+}
 
 export interface NumberFormats {
+  unit: DistanceUnit;
   score(score: number | null): string;
   number(value: number, decimals?: number): string;
   /** Takes a share from 0 to 1. */
   percent(share: number): string;
   distance(km: number): string;
   speed(kmh: number): string;
+  /** Without its unit, as on a road sign. */
+  speedFigure(kmh: number): string;
+  /** A rate per 100 km or per 100 miles, without its unit. A missing one is a dash. */
+  rate(per100Km: number | null): string;
   /** "42 min", "1 h 5 min". */
   duration(minutes: number): string;
   /** "8 s", "2 min 5 s". */
   seconds(seconds: number): string;
 }
 
-export function numberFormats(locale: string, t: TFunction): NumberFormats {
+export function numberFormats({ locale, unit }: NumberSettings, t: TFunction): NumberFormats {
+  const kmPerUnit = KM_PER_UNIT[unit];
+  const speedFigure = (kmh: number): string => number(kmh / kmPerUnit);
+
   function number(value: number, decimals = 0): string {
     const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
     return numberFormatter(locale, digits).format(value);
+  }
+
+  function distance(km: number): string {
+    const length = km / kmPerUnit;
+    const value = number(length, length < WHOLE_DISTANCE_FROM ? 1 : 0);
+    return t(`formats.distance.${unit}`, { value });
   }
 
   function inSixties(
@@ -36,11 +56,14 @@ export function numberFormats(locale: string, t: TFunction): NumberFormats {
   }
 
   return {
+    unit,
     number,
+    distance,
+    speedFigure,
     score: (score) => formatScore(score, locale),
     percent: (share) => numberFormatter(locale, { style: 'percent' }).format(share),
-    distance: (km) => t('formats.km', { value: number(km, km < WHOLE_KM_FROM ? 1 : 0) }),
-    speed: (kmh) => t('formats.kmh', { value: number(kmh) }),
+    speed: (kmh) => t(`formats.speed.${unit}`, { value: speedFigure(kmh) }),
+    rate: (per100Km) => (per100Km === null ? '—' : number(per100Km * kmPerUnit, 1)),
     duration: (minutes) => inSixties(Math.round(minutes), 'hours', 'minutes'),
     seconds: (seconds) => inSixties(Math.round(seconds), 'minutes', 'seconds'),
   };

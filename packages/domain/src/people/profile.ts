@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { lineOfText } from '../api/text.ts';
+import { UNIT_SETTINGS } from '../locale/distanceUnits.ts';
 import { scoringRulesSchema } from '../scores/scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
 import { workingHoursSchema } from './workingHours.ts';
@@ -31,6 +32,7 @@ export const profileSchema = z.object({
   /** While null, trips are recorded at any time. */
   workingHours: workingHoursSchema.nullable(),
   notificationsOn: z.boolean(),
+  units: z.enum(UNIT_SETTINGS),
   onboardedAt: instantSchema.nullable(),
   deletionRequestedAt: instantSchema.nullable(),
 });
@@ -47,6 +49,7 @@ export const profileChangesSchema = z
     autoDetect: z.boolean(),
     workingHours: workingHoursSchema.nullable(),
     notificationsOn: z.boolean(),
+    units: z.enum(UNIT_SETTINGS),
     onboardedAt: instantSchema,
   })
   .partial();

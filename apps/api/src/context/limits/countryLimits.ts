@@ -1,9 +1,10 @@
-export const KMH_PER_MPH = 1.609344;
+import { KM_PER_MILE } from '@fleet/domain';
+
 export const NO_LIMIT = Infinity;
 /** No law puts a figure on "walking pace". This is the top of the range that courts have allowed. */
 export const WALKING_PACE_KMH = 15;
 
-const mph = (miles: number): number => miles * KMH_PER_MPH;
+const mph = (miles: number): number => miles * KM_PER_MILE;
 
 interface CountryLimits {
   /** The highest limit for any vehicle on any public road. */

@@ -1,6 +1,6 @@
+import { KM_PER_MILE } from '@fleet/domain';
 import {
   COUNTRY_LIMITS,
-  KMH_PER_MPH,
   NO_LIMIT,
   REGIONAL_IMPLICIT_LIMITS,
   WALKING_PACE_KMH,
@@ -42,7 +42,7 @@ function parseOneLimit(value: string, { isSignedInMph, mayBeDual }: RoadSetting)
 
   // A bare figure means km/h, but where signs are in mph the mapper has forgotten the unit.
   const isMph = parts.unit ? parts.unit === 'mph' : isSignedInMph;
-  const kmh = Number(parts.figure) * (isMph ? KMH_PER_MPH : 1);
+  const kmh = Number(parts.figure) * (isMph ? KM_PER_MILE : 1);
   return kmh >= USABLE_KMH.min && kmh <= USABLE_KMH.max ? kmh : null;
 }
 

@@ -1,4 +1,4 @@
-import type { Challenge } from '@fleet/domain';
+import { KM_PER_UNIT, type Challenge } from '@fleet/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../strings/useFormat';
 
@@ -32,7 +32,7 @@ export function useStanding(challenge: Challenge): Standing | null {
   return {
     // Rounded down, so that 99.97 km never reads as all of 100.
     sentence: t('challenges.standing.qualifying', {
-      driven: format.number(Math.floor(entry.distanceKm)),
+      driven: format.number(Math.floor(entry.distanceKm / KM_PER_UNIT[format.unit])),
       needed: format.distance(minDistanceKm),
     }),
     qualifyingShare: entry.distanceKm / minDistanceKm,

@@ -18,6 +18,7 @@ import { DeletionWaiting } from './DeletionWaiting';
 import { IdentityCard } from './IdentityCard';
 import { LeaderboardSettings, RecordingSettings } from './settings';
 import { SignOutButton } from './SignOutButton';
+import { UnitSettings } from './UnitSettings';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function ProfileScreen(): ReactNode {
       )}
       <RecordingSettings profile={profile} />
       <LeaderboardSettings profile={profile} />
+      <UnitSettings units={profile.units} />
       <ScoringRulesSection of="company" rules={profile.company.rules} />
       <Section title={t('privacy.title')}>
         <ListCard>

@@ -20,7 +20,7 @@ export function WeekTotals({ week, weekBefore }: Props): ReactNode {
   const eventsDetail =
     weekBefore.weightedEventsPer100Km === null
       ? t('stats.totals.eventsHint')
-      : t('stats.totals.eventsBefore', { before: format.score(weekBefore.weightedEventsPer100Km) });
+      : t('stats.totals.eventsBefore', { before: format.rate(weekBefore.weightedEventsPer100Km) });
   const footnote = t('stats.totals.footnote', {
     low: format.number(EVENT_WEIGHTS.low, 1),
     medium: format.number(EVENT_WEIGHTS.medium),
@@ -34,8 +34,8 @@ export function WeekTotals({ week, weekBefore }: Props): ReactNode {
         <Total title={t('stats.totals.trips')} value={format.number(week.trips)} />
         <Total title={t('stats.totals.drivingTime')} value={format.duration(week.drivingMin)} />
         <Total
-          title={t('scores.weightedEvents')}
-          value={format.score(week.weightedEventsPer100Km)}
+          title={t(`scores.weightedEvents.${format.unit}`)}
+          value={format.rate(week.weightedEventsPer100Km)}
           detail={eventsDetail}
         />
       </ListCard>

@@ -25,7 +25,7 @@ export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
 
   const facts = [`${format.time(at, timeZone)} · ${t(`driving.intensity.${intensity}`)}`];
   if (speedKmh !== null && limitKmh !== null) {
-    const speeds = { speed: format.speed(speedKmh), limit: format.number(limitKmh) };
+    const speeds = { speed: format.speed(speedKmh), limit: format.speedFigure(limitKmh) };
     facts.push(t('tripDetail.events.overLimit', speeds));
   }
   if (dispute) facts.push(t(`disputes.status.${dispute.status}`));

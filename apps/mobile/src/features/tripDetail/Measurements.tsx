@@ -18,8 +18,8 @@ export function Measurements({ details }: { details: ScoreDetails }): ReactNode 
       <ListCard>
         {weightedEventsPer100Km !== null && (
           <FactRow
-            name={t('scores.weightedEvents')}
-            value={format.number(weightedEventsPer100Km, 1)}
+            name={t(`scores.weightedEvents.${format.unit}`)}
+            value={format.rate(weightedEventsPer100Km)}
           />
         )}
         {phoneUseMin !== null && (

@@ -125,8 +125,8 @@ export const challenges = {
       metric: { label: 'Metric', hint: 'Combined is the mean of the two scores.' },
       startDate: { label: 'Start date' },
       endDate: { label: 'End date' },
-      minDistanceKm: {
-        label: 'Minimum distance (km)',
+      minDistance: {
+        label: { km: 'Minimum distance (km)', miles: 'Minimum distance (miles)' },
         hint: 'Drivers are ranked once they have driven this far.',
       },
       rewardText: { label: 'Reward', hint: 'Optional. What the winner gets.' },

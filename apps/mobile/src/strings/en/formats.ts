@@ -1,6 +1,6 @@
 export const formats = {
-  km: '{{value}}\u00A0km',
-  kmh: '{{value}}\u00A0km/h',
+  distance: { km: '{{value}}\u00A0km', miles: '{{value}}\u00A0mi' },
+  speed: { km: '{{value}}\u00A0km/h', miles: '{{value}}\u00A0mph' },
   seconds: '{{value}}\u00A0s',
   minutes: '{{value}}\u00A0min',
   hours: '{{value}}\u00A0h',

@@ -23,6 +23,13 @@ export const profile = {
     seenAsNumber:
       'On leaderboards, others see you as “Driver #” and a number that differs in each challenge.',
   },
+  units: {
+    section: 'Units and language',
+    title: 'Distance and speed',
+    setting: { automatic: 'Automatic', km: 'Kilometres, km/h', miles: 'Miles, mph' },
+    byRegion: '{{unit}}, as in your phone’s region',
+    language: 'The app is in English or French, as set in your phone’s settings.',
+  },
   form: {
     title: 'Name and alias',
     name: 'Name',

@@ -2,6 +2,7 @@ import {
   CHALLENGE_METRICS,
   CHALLENGE_TITLE_LENGTH,
   earliestChallengeStart,
+  KM_PER_UNIT,
   MAX_CHALLENGE_DAYS,
   MAX_CHALLENGE_DISTANCE_KM,
   REWARD_TEXT_LENGTH,
@@ -11,6 +12,7 @@ import {
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../strings/useFormat';
 import { DateField } from '../../../ui/DateField';
 import { FormChoice } from '../../../ui/form/FormChoice';
 import { FormTextField } from '../../../ui/form/FormTextField';
@@ -26,6 +28,7 @@ interface Props {
 
 export function FormFields({ control, viewer, saved }: Props): ReactNode {
   const { t } = useTranslation();
+  const { unit } = useFormat();
   const words = t('challenges.form.fields', { returnObjects: true });
   const metrics = CHALLENGE_METRICS.map((value) => ({
     value,
@@ -47,10 +50,11 @@ export function FormFields({ control, viewer, saved }: Props): ReactNode {
       <FormDate control={control} name="endDate" earliest={viewer.today} hint={datesHint} />
       <FormTextField
         control={control}
-        name="minDistanceKm"
-        limits={{ max: MAX_CHALLENGE_DISTANCE_KM }}
+        name="minDistance"
+        limits={{ max: Math.floor(MAX_CHALLENGE_DISTANCE_KM / KM_PER_UNIT[unit]) }}
         inputMode="decimal"
-        {...words.minDistanceKm}
+        label={words.minDistance.label[unit]}
+        hint={words.minDistance.hint}
       />
       <FormTextField
         control={control}

@@ -2,8 +2,10 @@ import {
   addDays,
   challengeDateProblems,
   challengeFormSchema,
+  KM_PER_UNIT,
   type Challenge,
   type ChallengeForm,
+  type DistanceUnit,
   type IsoDate,
 } from '@fleet/domain';
 import { z } from 'zod';
@@ -11,11 +13,11 @@ import { z } from 'zod';
 /** The button that is pressed decides whether it is a draft. */
 export type ChallengeFields = Omit<ChallengeForm, 'isDraft'>;
 
-/** The fields as the form holds them. */
-export type TypedChallenge = Omit<ChallengeFields, 'minDistanceKm'> & { minDistanceKm: string };
+/** The fields as the form holds them. The distance is in the manager's own unit. */
+export type TypedChallenge = Omit<ChallengeFields, 'minDistanceKm'> & { minDistance: string };
 
 const SUGGESTED_DAYS = 28;
-const SUGGESTED_DISTANCE_KM = 100;
+const SUGGESTED_DISTANCE = 100;
 
 /** Keypads offer a point or a comma. Three digits after one could be thousands, so that is refused. */
 const PLAIN_NUMBER = /^\d+([.,]\d{0,2})?$/;
@@ -28,11 +30,15 @@ const typedNumber = z
 
 export function typedChallengeSchema(
   today: IsoDate,
+  unit: DistanceUnit,
   saved?: Challenge,
 ): z.ZodType<ChallengeFields, TypedChallenge> {
+  const minDistance = typedNumber
+    .transform((typed) => minimumInKm(typed, unit, saved))
+    .pipe(challengeFormSchema.shape.minDistanceKm);
   return challengeFormSchema
-    .omit({ isDraft: true })
-    .extend({ minDistanceKm: typedNumber.pipe(challengeFormSchema.shape.minDistanceKm) })
+    .omit({ isDraft: true, minDistanceKm: true })
+    .extend({ minDistance })
     .superRefine(
       (fields, context) => {
         for (const { field, code } of challengeDateProblems(fields, today, saved)) {
@@ -41,16 +47,31 @@ export function typedChallengeSchema(
       },
       // The dates come from a picker, so they can be checked whatever is wrong with the rest.
       { when: () => true },
-    );
+    )
+    .transform(({ minDistance: minDistanceKm, ...fields }) => ({ ...fields, minDistanceKm }));
 }
 
-export function typedChallenge(today: IsoDate, saved?: Challenge): TypedChallenge {
+export function typedChallenge(
+  today: IsoDate,
+  unit: DistanceUnit,
+  saved?: Challenge,
+): TypedChallenge {
   return {
     title: saved?.title ?? '',
     metric: saved?.metric ?? 'combined',
     startDate: saved?.startDate ?? today,
     endDate: saved?.endDate ?? addDays(today, SUGGESTED_DAYS - 1),
-    minDistanceKm: String(saved?.minDistanceKm ?? SUGGESTED_DISTANCE_KM),
+    minDistance: String(saved ? shownMinimum(saved, unit) : SUGGESTED_DISTANCE),
     rewardText: saved?.rewardText ?? '',
   };
+}
+
+function shownMinimum({ minDistanceKm }: Challenge, unit: DistanceUnit): number {
+  return Number((minDistanceKm / KM_PER_UNIT[unit]).toFixed(2));
+}
+
+/** The form shows a rounded figure, so a minimum that was left alone is not converted back. */
+function minimumInKm(typed: number, unit: DistanceUnit, saved?: Challenge): number {
+  if (saved && typed === shownMinimum(saved, unit)) return saved.minDistanceKm;
+  return typed * KM_PER_UNIT[unit];
 }

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useAccount, useRuntime } from '../../../runtime/hooks';
+import { useFormat } from '../../../strings/useFormat';
 import { useAction, type Action } from '../../../ui/useAction';
 import {
   typedChallenge,
@@ -27,11 +28,12 @@ export interface ChallengeEditor {
 export function useChallengeEditor(today: IsoDate, saved?: Challenge): ChallengeEditor {
   const { challenges } = useAccount();
   const { recorder } = useRuntime().services;
+  const { unit } = useFormat();
   const [id] = useState(() => saved?.id ?? recorder.randomUuid());
   const [isDone, setIsDone] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(typedChallengeSchema(today, saved)),
-    defaultValues: typedChallenge(today, saved),
+    resolver: zodResolver(typedChallengeSchema(today, unit, saved)),
+    defaultValues: typedChallenge(today, unit, saved),
   });
 
   const finish = (): void => setIsDone(true);
