@@ -68,16 +68,22 @@ function unmeasuredDriving({ input, analysis }: AnalysedDrive): string[] {
   ];
 }
 
-function unmeasuredScores({ analysis }: AnalysedDrive): string[] {
-  const { subScores } = analysis.details;
+function unmeasuredScores({ input, analysis }: AnalysedDrive): string[] {
+  const { subScores, rules } = analysis.details;
+  const whyNoSpeeding =
+    rules.speedingRule === 'off'
+      ? 'switched off'
+      : 'no speed limit is known (give one with --limit)';
+  const whyNoDistraction = input.samples.screen.some(({ unlocked }) => unlocked !== null)
+    ? 'only an accelerometer tells a hand from a mount (it comes from accel.csv)'
+    : 'the lock state is unknown (it comes from screen.csv)';
   const reasons = [
     analysis.safetyScore === null && 'Safety: too little driving was measured',
     analysis.safetyScore !== null &&
       subScores.harsh_turn === null &&
       'Cornering: the fixes have no heading',
-    subScores.speeding === null && 'Speeding: no speed limit is known (give one with --limit)',
-    analysis.distractionScore === null &&
-      'Distraction: the lock state is unknown (it comes from screen.csv)',
+    subScores.speeding === null && `Speeding: ${whyNoSpeeding}`,
+    analysis.distractionScore === null && `Distraction: ${whyNoDistraction}`,
   ];
   return reasons.filter((reason) => reason !== false);
 }

@@ -27,14 +27,14 @@ export interface AnalysedDrive {
 /** The drive is packed and unpacked first, so that the analysis sees just what an upload holds. */
 export async function analyseDrive(
   path: string,
-  { limitKmh, timeZone }: Pick<Options, 'limitKmh' | 'timeZone'>,
+  { limitKmh, timeZone, rules }: Pick<Options, 'limitKmh' | 'timeZone' | 'rules'>,
 ): Promise<AnalysedDrive> {
   const recorded = await readDrive(path);
   const period = periodOf(path, recorded);
   const samples = joinSamples(packDrive(recorded, period).map(unpackChunk));
   const track = cleanTrack(samples.gps);
   const limit: SpeedLimit | null = limitKmh ? { kmh: limitKmh, source: 'road' } : null;
-  const input = { samples, track, speedLimits: track.map(() => limit), period, timeZone };
+  const input = { samples, track, speedLimits: track.map(() => limit), period, timeZone, rules };
   return { path, input, analysis: analyseTrip(input) };
 }
 

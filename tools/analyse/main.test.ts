@@ -13,7 +13,7 @@ const { gps } = aDrive({ startAt: Date.parse('2027-01-05T11:00:00Z'), hasBends: 
   .cruise({ kmh: 72, minutes: 5 })
   .samples();
 
-function folderOf(fixes) {
+function folderOf(fixes, otherFiles = {}) {
   const rows = fixes.map((fix) => [
     fix.t,
     fix.lat,
@@ -22,7 +22,10 @@ function folderOf(fixes) {
     fix.headingDeg,
     fix.accuracyM,
   ]);
-  return folderWith({ 'gps.csv': ['t,lat,lon,speed,heading,accuracy', ...rows].join('\n') });
+  return folderWith({
+    'gps.csv': ['t,lat,lon,speed,heading,accuracy', ...rows].join('\n'),
+    ...otherFiles,
+  });
 }
 
 function analyse(...args) {
@@ -96,4 +99,16 @@ test('a drive that cannot be used gets one line, and the next is still explained
 
 test('with no drive it shows how it is used', () => {
   expect(analyse()).toMatchObject({ status: 1, stderr: expect.stringContaining('Usage:') });
+});
+
+test('--no-speeding says why speeding has no score', () => {
+  const { stdout } = analyse('--limit', '50', '--no-speeding', folderOf(gps));
+
+  expect(stdout).toContain('Speeding: switched off');
+});
+
+test('--hands-only says that it needs an accelerometer', () => {
+  const folder = folderOf(gps, { 'screen.csv': `t,unlocked,inCall\n${gps[0].t},true,false` });
+
+  expect(analyse('--hands-only', folder).stdout).toContain('Distraction: only an accelerometer');
 });

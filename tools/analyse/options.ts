@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { timeZoneSchema } from '@fleet/domain';
+import { timeZoneSchema, type ScoringRules } from '@fleet/domain';
 
 export const USAGE = `Usage: npm run -s analyse -- [OPTION...] DRIVE...
 
@@ -10,6 +10,8 @@ A drive is a GPX file, or a folder with gps.csv and perhaps accel.csv and screen
   --json            Print one line of JSON a drive
   --plot FILE.svg   Draw one drive's speed and acceleration, with its events marked
   --limit KMH       Judge speeding and traffic against this limit on every road
+  --hands-only      A phone resting in its mount and a hands-free call cost nothing
+  --no-speeding     Leave speeding out of the safety score
   --time-zone ZONE  The zone for times and the weekend, such as Europe/London (default UTC)
 
 Limits: 24 hours a drive; 300 MB a CSV file; 5,000,000 rows in accel.csv and 250,000 in
@@ -22,6 +24,7 @@ export interface Options {
   plotFile: string | undefined;
   limitKmh: number | undefined;
   timeZone: string;
+  rules: ScoringRules;
 }
 
 /** Paths are taken from `folder`. */
@@ -34,6 +37,8 @@ export function readOptions(args: string[], folder: string): Options {
       json: { type: 'boolean', default: false },
       plot: { type: 'string' },
       limit: { type: 'string' },
+      'hands-only': { type: 'boolean' },
+      'no-speeding': { type: 'boolean' },
       'time-zone': { type: 'string', default: 'UTC' },
     },
   });
@@ -56,5 +61,9 @@ export function readOptions(args: string[], folder: string): Options {
     plotFile: plot && resolve(folder, plot),
     limitKmh: limit === undefined ? undefined : Number(limit),
     timeZone,
+    rules: {
+      distractionRule: values['hands-only'] ? 'hands_only' : 'any_use',
+      speedingRule: values['no-speeding'] ? 'off' : 'scored',
+    },
   };
 }

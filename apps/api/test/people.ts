@@ -10,6 +10,10 @@ export function addCompany(db: Db, fields: Partial<CompanyRow> = {}) {
     .executeTakeFirstOrThrow();
 }
 
+export function changeCompany(db: Db, { companyId }: UserRow, changes: Partial<CompanyRow>) {
+  return db.updateTable('companies').set(changes).where('id', '=', companyId).execute();
+}
+
 /** An onboarded driver, in a company of their own unless `companyId` is given. */
 export async function addDriver(db: Db, fields: Partial<UserRow> = {}) {
   return db

@@ -10,7 +10,7 @@ import { readTrip } from '../src/trips/readTrip.ts';
 import { apiClient } from './apiClient.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
 import { addChallenge, addScoredTrip, addVehicle } from './factories.ts';
-import { addCompany, addDriver, addManager } from './people.ts';
+import { addCompany, addDriver, addManager, changeCompany } from './people.ts';
 import { issueAccessToken } from './signInStandIn.ts';
 import { startHttpApi } from './startHttpApi.ts';
 
@@ -40,6 +40,7 @@ export async function startTestBackend({
     accessToken: (user: UserRow) => issueAccessToken(services, user),
     as: (user: UserRow) => apiClient(url, () => issueAccessToken(services, user)),
     addCompany: (fields = {}) => addCompany(db, fields),
+    changeCompany: (user: UserRow, changes = {}) => changeCompany(db, user, changes),
     addDriver: (fields = {}) => addDriver(db, fields),
     addManager: (fields = {}) => addManager(db, fields),
     addVehicle: (user: UserRow, fields = {}) => addVehicle(services, user, fields),

@@ -8,6 +8,7 @@ import {
   scoreSchema,
   sliceSamples,
   unpackChunk,
+  STANDARD_RULES,
 } from '@fleet/domain';
 import { aCommute, aDrive, shiftSamples, turnPhone } from '@fleet/drives';
 import * as fc from 'fast-check';
@@ -148,7 +149,14 @@ test.each([-1, DAY_MS + 1, NaN])('a period of %s ms is refused', (durationMs) =>
   const period = { startAt, endAt: startAt + durationMs };
 
   expect(() =>
-    analyseTrip({ samples, track: [], speedLimits: [], period, timeZone: 'UTC' }),
+    analyseTrip({
+      samples,
+      track: [],
+      speedLimits: [],
+      period,
+      timeZone: 'UTC',
+      rules: STANDARD_RULES,
+    }),
   ).toThrow(RangeError);
 });
 

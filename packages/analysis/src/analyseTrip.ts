@@ -9,6 +9,7 @@ import {
   type Period,
   type Samples,
   type ScoreDetails,
+  type ScoringRules,
   type TrackPoint,
   type Traffic,
 } from '@fleet/domain';
@@ -17,8 +18,10 @@ import type { PointOnRoad, SpeedLimit } from './context/speedLimit.ts';
 import { timeOfTrip, type TimeOfTrip } from './context/timeOfTrip.ts';
 import { harshEvents } from './events/harshEvents.ts';
 import { phoneEvents } from './events/phoneEvents.ts';
+import { ANY_USE, handsOnly } from './events/phoneRules.ts';
 import { speedingEvents } from './events/speedingEvents.ts';
 import { traceEvent } from './events/traceEvent.ts';
+import { handSensor } from './forces/handSensor.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
 import { placeEvent } from './route/placeEvent.ts';
 import { encodeRoute, simplifyRoute } from './route/route.ts';
@@ -47,6 +50,7 @@ export interface TripInput {
   /** Samples outside it are ignored. */
   period: Period;
   timeZone: string;
+  rules: ScoringRules;
 }
 
 export interface TripAnalysis extends TimeOfTrip {
@@ -62,7 +66,7 @@ export interface TripAnalysis extends TimeOfTrip {
 }
 
 export function analyseTrip(input: TripInput): TripAnalysis {
-  const { samples, period, timeZone } = input;
+  const { samples, period, timeZone, rules } = input;
   const durationMin = checkedDurationMin(period);
   const road = roadDuringPeriod(input);
   const track = road.map(({ point }) => point);
@@ -74,12 +78,17 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const forces = vehicleForces(samples.accel, track, period);
 
   const hasDriven = distanceKm >= LEAST_DISTANCE_KM;
-  const drivingFaults = hasDriven ? [...harshEvents(forces, period), ...speedingEvents(road)] : [];
-  const found = [...drivingFaults, ...phoneEvents(screen, track, period)].sort(byTime);
+  const judgesSpeed = hasDriven && rules.speedingRule === 'scored';
+  const harsh = hasDriven ? harshEvents(forces, period) : [];
+  const speeding = judgesSpeed ? speedingEvents(road) : [];
+  const phoneRule =
+    rules.distractionRule === 'any_use' ? ANY_USE : handsOnly(handSensor(forces.phone));
+  const { events: phoneUse, unjudged } = phoneEvents(screen, track, period, phoneRule);
+  const found = [...harsh, ...speeding, ...phoneUse].sort(byTime);
 
   const forceShares = { along: knownShare(forces.along), across: knownShare(forces.across) };
-  const hasLimits = knownLimitShare > 0 || found.some(({ type }) => type === 'speeding');
-  const measured = measuredTypes({ hasDriven, forceShares, hasLimits, screen, track });
+  const hasLimits = judgesSpeed && (knownLimitShare > 0 || speeding.length > 0);
+  const measured = measuredTypes({ hasDriven, forceShares, hasLimits, unjudged, screen, track });
   const rating = rateTrip(found, { distanceKm, durationMin, isMeasured: (type) => measured[type] });
 
   return {
@@ -93,7 +102,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
       ...placeEvent(event, track, route),
       trace: traceEvent(event, { track, forces, period }),
     })),
-    details: { ...rating.details, measuredShare: forceShares.along, knownLimitShare },
+    details: { ...rating.details, measuredShare: forceShares.along, knownLimitShare, rules },
   };
 }
 

@@ -1,10 +1,18 @@
-import { cleanTrack, emptySamples, type Samples, type TrackPoint } from '@fleet/domain';
+import {
+  cleanTrack,
+  emptySamples,
+  STANDARD_RULES,
+  type Samples,
+  type ScoringRules,
+  type TrackPoint,
+} from '@fleet/domain';
 import { aDrive, type Drive, type DriveOptions } from '@fleet/drives';
 import { analyseTrip, type SpeedLimit, type TripAnalysis } from '../src/index.ts';
 
 interface Circumstances extends Partial<Samples> {
   limitAt?: (point: TrackPoint, index: number) => SpeedLimit | null;
   timeZone?: string;
+  rules?: Partial<ScoringRules>;
 }
 
 export const NO_ACCELEROMETER = { accel: emptySamples().accel };
@@ -12,7 +20,7 @@ export const NO_ACCELEROMETER = { accel: emptySamples().accel };
 /** Any samples given take the place of the drive's own. */
 export function analyseDrive(
   drive: Drive,
-  { limitAt = () => null, timeZone = 'Europe/London', ...replaced }: Circumstances = {},
+  { limitAt = () => null, timeZone = 'Europe/London', rules, ...replaced }: Circumstances = {},
 ): TripAnalysis {
   const samples = { ...drive.samples(), ...replaced };
   const track = cleanTrack(samples.gps);
@@ -22,6 +30,7 @@ export function analyseDrive(
     speedLimits: track.map(limitAt),
     period: drive.period(),
     timeZone,
+    rules: { ...STANDARD_RULES, ...rules },
   });
 }
 

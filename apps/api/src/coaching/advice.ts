@@ -24,12 +24,12 @@ export const GENERAL_ADVICE: Record<EventType, string[]> = {
     'Leave five minutes earlier for your tightest appointment. Driving 10 km at 90 km/h instead of 80 saves less than a minute.',
   ],
   phone_handling: [
-    'Set the route and the music before you move, then lock the screen and follow the spoken directions.',
+    'Set the route and the music before you move, then leave the phone alone and follow the spoken directions.',
     'Switch on the driving mode of your phone, so that messages wait in silence until you have parked.',
     'Put the phone out of reach before you set off. At 50 km/h, a two-second glance is 28 metres driven blind.',
   ],
   call: [
-    'Let calls go to voicemail and return them at your next stop. A call takes your mind off the road even when it is hands-free.',
+    'Let calls go to voicemail and return them at your next stop. Few calls are so urgent that they cannot wait until you have parked.',
     'Ring ahead with your arrival time before you set off, so that nobody needs to call you on the way.',
     'Set an automatic reply that says you are driving and will call back. Regular callers soon learn to wait.',
   ],

@@ -4,9 +4,14 @@ import {
   localDate,
   mondayOf,
   reviewDriving,
+  standsUnder,
+  type DrivingEvent,
   type IsoDate,
+  type ScoringRules,
+  type Trip,
 } from '@fleet/domain';
 import type { Db } from '../db/database.ts';
+import { companyRulesOf } from '../people/companyRulesOf.ts';
 import { listTips } from './tips.ts';
 import { writeTip } from './writeTip.ts';
 
@@ -21,13 +26,15 @@ export async function coachDriver(trx: Db, userId: string, now: Date): Promise<v
     new Date(now.getTime() + days * DAY_MS).toISOString();
   const trips = await trx
     .selectFrom('trips')
-    .select(['status', 'startAt', 'distanceKm', 'events'])
+    .select(['status', 'startAt', 'distanceKm', 'events', 'details'])
     .select(['isNight', 'isWeekend', 'weather', 'traffic'])
     .where('userId', '=', userId)
     // Up to tomorrow, because a phone's clock may run fast.
     .where((eb) => eb.between('startAt', daysFromNow(-COACHING_WINDOW_DAYS), daysFromNow(1)))
     .execute();
-  const review = reviewDriving(trips, now);
+  const rules = await companyRulesOf(trx, userId);
+  const coached = trips.map((trip) => ({ ...trip, events: eventsUnder(rules, trip) }));
+  const review = reviewDriving(coached, now);
   if (!review) return;
 
   const tip = writeTip(
@@ -47,6 +54,14 @@ export async function withdrawUnreadTip(trx: Db, userId: string, now: Date): Pro
     .where((eb) => eb.and({ userId, weekStart: weekOf(now) }))
     .where('readAt', 'is', null)
     .execute();
+}
+
+/** So that no tip is about something that the company has since stopped counting. */
+function eventsUnder(
+  rules: ScoringRules,
+  { events, details }: Pick<Trip, 'events' | 'details'>,
+): DrivingEvent[] {
+  return events.filter(({ type }) => standsUnder(rules, type, details?.rules ?? rules));
 }
 
 function weekOf(now: Date): IsoDate {

@@ -1,66 +1,91 @@
-import { phoneIntensity, type Period, type ScreenState, type TrackPoint } from '@fleet/domain';
-import { spansWhere, stepAt, STEPS_PER_SECOND, timeOfStep } from '../signals/signal.ts';
+import {
+  PHONE_EVENT_TYPES,
+  phoneIntensity,
+  type Period,
+  type ScreenState,
+  type TrackPoint,
+} from '@fleet/domain';
+import { spansWhere, stepAt, STEPS_PER_SECOND, timeOfStep, type Span } from '../signals/signal.ts';
 import type { FoundEvent } from './foundEvent.ts';
+import type { PhoneEventType, PhoneRule } from './phoneRules.ts';
 import { sureSpeedKmh } from './sureSpeed.ts';
 
 const MOVING_KMH = 10;
 
-/** A screen state, with the steps of its time at which the vehicle was moving. */
-interface HeldState extends ScreenState {
-  movingSteps: number[];
-  isUnlockWhileMoving: boolean;
+export interface PhoneFindings {
+  events: FoundEvent[];
+  /** The types of use that the rule could not judge, at some time on the move. */
+  unjudged: Set<PhoneEventType>;
 }
 
 /**
- * One event for each time unlocked and for each call, however many red lights it spans. Only its
- * time on the move counts. Takes the states of the period, in time order.
+ * One event for each unbroken spell of use, however many red lights it spans. Only its time on the
+ * move counts. Takes the states of the period, in time order.
  */
 export function phoneEvents(
   screen: ScreenState[],
   track: TrackPoint[],
   period: Period,
-): FoundEvent[] {
-  const states = heldStates(screen, track, period);
-  const spellsOf = (holds: (state: HeldState) => boolean): HeldState[][] =>
-    spansWhere(states.length, (index) => holds(states[index]))
-      .map(({ start, end }) => states.slice(start, end))
-      .filter((spell) => spell.some((state) => state.movingSteps.length > 0));
-
-  const handlings = spellsOf((state) => state.unlocked === true);
-  const calls = spellsOf((state) => state.inCall);
-  return [
-    ...handlings.map((spell) => describe('phone_handling', spell, period)),
-    ...calls.map((spell) => describe('call', spell, period)),
-  ];
-}
-
-function heldStates(screen: ScreenState[], track: TrackPoint[], period: Period): HeldState[] {
+  rule: PhoneRule,
+): PhoneFindings {
   const speedKmh = sureSpeedKmh(track, period);
-  return screen.map((state, index) => {
-    const start = stepAt(period, state.t);
-    const end = stepAt(period, screen[index + 1]?.t ?? period.endAt);
-    const movingSteps: number[] = [];
-    if (state.unlocked || state.inCall) {
-      for (let step = start; step < end; step++) {
-        if (speedKmh[step] > MOVING_KMH) movingSteps.push(step);
+  const isMoving = (step: number): boolean => speedKmh[step] > MOVING_KMH;
+  const states = statesInUse(screen, period);
+  const unjudged = new Set<PhoneEventType>();
+
+  const events = PHONE_EVENT_TYPES.flatMap((type) => {
+    const unlocks = new Set(type === 'phone_handling' ? unlockSteps(screen, period) : []);
+    const isUse = new Uint8Array(speedKmh.length);
+    for (const step of unlocks) isUse[step] = 1;
+    for (const state of states) {
+      for (let step = state.start; step < state.end; step++) {
+        const verdict = rule[type](state, step);
+        if (verdict) isUse[step] = 1;
+        if (verdict === null && isMoving(step)) unjudged.add(type);
       }
     }
-    const isUnlock = state.unlocked === true && screen[index - 1]?.unlocked === false;
-    return { ...state, movingSteps, isUnlockWhileMoving: isUnlock && speedKmh[start] > MOVING_KMH };
+    return spansWhere(isUse.length, (step) => isUse[step] === 1)
+      .map((spell) => stepsOf(spell).filter(isMoving))
+      .filter((steps) => steps.length > 0)
+      .map((steps) => describe(type, steps, unlocks, period));
   });
+  return { events, unjudged };
 }
 
-function describe(type: FoundEvent['type'], spell: HeldState[], period: Period): FoundEvent {
-  const steps = spell.flatMap((state) => state.movingSteps);
+function statesInUse(screen: ScreenState[], period: Period): (ScreenState & Span)[] {
+  return screen
+    .map((state, index) => ({
+      ...state,
+      start: stepAt(period, state.t),
+      end: stepAt(period, screen[index + 1]?.t ?? period.endAt),
+    }))
+    .filter(({ unlocked, inCall }) => unlocked || inCall);
+}
+
+function unlockSteps(screen: ScreenState[], period: Period): number[] {
+  return screen
+    .filter(({ unlocked }, index) => unlocked === true && screen[index - 1]?.unlocked === false)
+    .map(({ t }) => stepAt(period, t));
+}
+
+function describe(
+  type: PhoneEventType,
+  steps: number[],
+  unlocks: Set<number>,
+  period: Period,
+): FoundEvent {
   const durationSec = steps.length / STEPS_PER_SECOND;
-  const unlocks = type === 'phone_handling' && spell[0].isUnlockWhileMoving ? 1 : 0;
   return {
     type,
     t: timeOfStep(period, steps[0]),
     durationSec,
     intensity: phoneIntensity(durationSec),
-    phoneUse: { unlocks, spans: spansOf(steps) },
+    phoneUse: { unlocks: steps.filter((step) => unlocks.has(step)).length, spans: spansOf(steps) },
   };
+}
+
+function stepsOf({ start, end }: Span): number[] {
+  return Array.from({ length: end - start }, (_unused, index) => start + index);
 }
 
 function spansOf(steps: number[]): [start: number, end: number][] {

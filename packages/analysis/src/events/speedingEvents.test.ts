@@ -94,3 +94,17 @@ test("keeping under the country's highest limit earns no speeding score", () => 
 
   expect(details).toMatchObject({ knownLimitShare: 0, subScores: { speeding: null } });
 });
+
+const SPEEDING_OFF = { ...onRoadsOf(50), rules: { speedingRule: 'off' } };
+
+test('speeding that is switched off has no event, no cost and no sub-score', () => {
+  expect(analyseDrive(driveAt(90), SPEEDING_OFF)).toMatchObject({
+    events: [],
+    safetyScore: 10,
+    details: { subScores: { speeding: null } },
+  });
+});
+
+test('with speeding switched off, the limits still tell the traffic', () => {
+  expect(analyseDrive(driveAt(15), SPEEDING_OFF).traffic).toBe('dense');
+});

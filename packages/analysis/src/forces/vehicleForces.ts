@@ -1,5 +1,6 @@
 import type { AccelSeries, Period, TrackPoint } from '@fleet/domain';
-import { shiftEarlier, stepAt, type Span } from '../signals/signal.ts';
+import { shiftEarlier, stepAt, type Signal, type Span } from '../signals/signal.ts';
+import type { Vector } from '../signals/vector.ts';
 import { combineSensors } from './combineSensors.ts';
 import type { Forces } from './forces.ts';
 import { gpsDelaySteps } from './gpsDelay.ts';
@@ -9,11 +10,20 @@ import { phoneReadings } from './phoneReadings.ts';
 import { restingSpans } from './restingSpans.ts';
 import { sizeOfChange } from './sizeOfChange.ts';
 
+export interface SensedForces extends Forces {
+  /** What was learnt of the phone on the way: its smoothed readings, and when it lay still. */
+  phone: { readings: Vector<Signal>; resting: Span[] };
+}
+
 /**
  * The vehicle's own acceleration. The accelerometer is quick, but also feels hills, potholes and
  * hands. GPS feels none of these, but is slow, late and sometimes absent. Each checks the other.
  */
-export function vehicleForces(accel: AccelSeries, track: TrackPoint[], period: Period): Forces {
+export function vehicleForces(
+  accel: AccelSeries,
+  track: TrackPoint[],
+  period: Period,
+): SensedForces {
   const measuredTrack = track.filter((point) => point.isSpeedMeasured);
   const lateGps = gpsForces(measuredTrack, period);
   const readings = phoneReadings(accel, period, onTheRoad(track, period));
@@ -29,7 +39,8 @@ export function vehicleForces(accel: AccelSeries, track: TrackPoint[], period: P
   const resting = restingSpans(readings.smooth, phoneChange, shiftEarlier(lateGpsChange, delay));
   // Bare positions are too rough to judge a driver by, but they do show which way is forward.
   const guide = measuredTrack.length < track.length / 2 ? gpsForces(track, period) : gps;
-  return combineSensors(phoneForces(readings, resting, guide), gps);
+  const forces = combineSensors(phoneForces(readings, resting, guide), gps);
+  return { ...forces, phone: { readings: readings.smooth, resting } };
 }
 
 /** Before the first fix and after the last, nothing shows that the phone was in a vehicle. */

@@ -2,29 +2,32 @@ import type { EventType, ScreenState, TrackPoint } from '@fleet/domain';
 import type { Forces } from '../forces/forces.ts';
 
 /** A score from less of the trip than this would mostly reward driving that nobody saw. */
-const LEAST_MEASURED_SHARE = 0.25;
+export const LEAST_MEASURED_SHARE = 0.25;
 
 interface Coverage {
   hasDriven: boolean;
   /** The share of the trip's time in which each force is known. */
   forceShares: Forces<number>;
   hasLimits: boolean;
+  /** The types of phone use that the company's rule could not judge with these sensors. */
+  unjudged: Set<EventType>;
   screen: ScreenState[];
   track: TrackPoint[];
 }
 
 /** For each type of event, whether the trip would have shown one. */
 export function measuredTypes(coverage: Coverage): Record<EventType, boolean> {
-  const { hasDriven, forceShares, hasLimits, screen, track } = coverage;
+  const { hasDriven, forceShares, hasLimits, unjudged, screen, track } = coverage;
   const seesAlong = hasDriven && forceShares.along >= LEAST_MEASURED_SHARE;
   // Without a speed, nothing tells use on the move from use when parked.
   const isSpeedKnown = track.length > 1;
+  const seesLock = screen.some((state) => state.unlocked !== null);
   return {
     harsh_brake: seesAlong,
     harsh_accel: seesAlong,
     harsh_turn: hasDriven && forceShares.across >= LEAST_MEASURED_SHARE,
     speeding: hasDriven && hasLimits,
-    phone_handling: isSpeedKnown && screen.some((state) => state.unlocked !== null),
-    call: isSpeedKnown && screen.length > 0,
+    phone_handling: isSpeedKnown && seesLock && !unjudged.has('phone_handling'),
+    call: isSpeedKnown && screen.length > 0 && !unjudged.has('call'),
   };
 }

@@ -25,7 +25,7 @@ interface RatedTrip {
 export interface Rating<Event> {
   safetyScore: number | null;
   distractionScore: number | null;
-  details: Omit<ScoreDetails, 'measuredShare' | 'knownLimitShare'>;
+  details: Omit<ScoreDetails, 'measuredShare' | 'knownLimitShare' | 'rules'>;
   events: (Event & { cost: number })[];
 }
 

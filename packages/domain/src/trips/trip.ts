@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { scoringRulesSchema } from '../scores/scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
 import { drivingEventSchema, EVENT_TYPES } from './drivingEvent.ts';
 
@@ -40,6 +41,8 @@ export const scoreDetailsSchema = z.object({
   measuredShare: shareSchema,
   /** The share of the trip's distance on roads with a known limit. */
   knownLimitShare: shareSchema,
+  /** The company's rules when the trip was first scored. A rescore keeps to them. */
+  rules: scoringRulesSchema,
 });
 export type ScoreDetails = z.infer<typeof scoreDetailsSchema>;
 

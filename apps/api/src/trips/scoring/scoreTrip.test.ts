@@ -150,3 +150,14 @@ test('a trip that has lost a chunk to retention is not rescored on the rest', as
 
   expect(await trip.rescored()).toEqual(before);
 });
+
+test('a rescore keeps to the rules under which the trip was first scored', async () => {
+  const trip = await anEndedTrip();
+  await backend.changeCompany(trip.driver, { distractionRule: 'hands_only' });
+  await trip.scored();
+
+  await backend.changeCompany(trip.driver, { distractionRule: 'any_use', speedingRule: 'off' });
+
+  const { details } = await trip.rescored();
+  expect(details.rules).toEqual({ distractionRule: 'hands_only', speedingRule: 'scored' });
+});

@@ -2,6 +2,7 @@ import { analyseTrip } from '@fleet/analysis';
 import { cleanTrack, sliceSamples, type Samples } from '@fleet/domain';
 import { z } from 'zod';
 import type { Task } from '../../jobs/tasks.ts';
+import { companyRulesOf } from '../../people/companyRulesOf.ts';
 import type { Services } from '../../services.ts';
 import { findTrip } from '../readTrip.ts';
 import type { TripRow } from '../tables.ts';
@@ -37,7 +38,9 @@ async function analyse(
   const track = cleanTrack(samples.gps);
   const vehicleType = await vehicleTypeOf(db, trip);
   const speedLimits = await contextSource.speedLimits(track, vehicleType);
-  const analysis = analyseTrip({ samples, track, speedLimits, period, timeZone: trip.timeZone });
+  const rules = trip.details?.rules ?? (await companyRulesOf(db, trip.userId));
+  const { timeZone } = trip;
+  const analysis = analyseTrip({ samples, track, speedLimits, period, timeZone, rules });
   const weather = analysis.midpoint ? await contextSource.weather(analysis.midpoint) : 'unknown';
   return { analysis, weather, vehicleType };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, localDate, mondayOf } from '@fleet/domain';
+import { DAY_MS, localDate, mondayOf, STANDARD_RULES } from '@fleet/domain';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { serverError } from '../../../test/replies';
@@ -110,7 +110,14 @@ test('weighted events show progress while the score stays at zero', async () => 
     phone_handling: 10,
     call: 10,
   };
-  const details = { subScores, phoneUseMin: 0, unlocks: 0, measuredShare: 1, knownLimitShare: 1 };
+  const details = {
+    subScores,
+    phoneUseMin: 0,
+    unlocks: 0,
+    measuredShare: 1,
+    knownLimitShare: 1,
+    rules: STANDARD_RULES,
+  };
   await openStats([
     aTrip(1, { safetyScore: 0, details: { ...details, weightedEventsPer100Km: 31 } }),
     aTrip(0, { safetyScore: 0, details: { ...details, weightedEventsPer100Km: 14.5 } }),

@@ -9,6 +9,7 @@ import { scoreLoweredBy } from '../../ui/score/scoreNames';
 import { useSpokenScore } from '../../ui/score/useSpokenScore';
 import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
+import { whyNoScore } from './whyNoScore';
 
 export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
           const score = details.subScores[type];
           const reason =
             score === null
-              ? t(`tripDetail.notMeasured.${type === 'speeding' ? type : scoreLoweredBy(type)}`)
+              ? whyNoScore(t, type === 'speeding' ? type : scoreLoweredBy(type), details.rules)
               : undefined;
           return (
             <ValueRow

@@ -2,6 +2,7 @@ import type { DrivingEvent, ScoreDetails } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import type { RouteRow, TripRow } from '../../data/rows';
 import { Column } from '../../ui/layout';
+import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { ContextTags } from './ContextTags';
 import { EventList } from './EventList';
 import { EventSheet } from './EventSheet';
@@ -42,7 +43,7 @@ export function TripAnalysis({ trip, details, route }: Props): ReactNode {
     <>
       <Column gap="md">
         {map}
-        <TripScores trip={trip} />
+        <TripScores trip={trip} rules={details.rules} />
         <ContextTags trip={trip} />
       </Column>
       <SubScores details={details} />
@@ -50,6 +51,7 @@ export function TripAnalysis({ trip, details, route }: Props): ReactNode {
         <EventList events={route.events} timeZone={trip.timeZone} onSelect={setSelectedId} />
       )}
       <Measurements details={details} />
+      <ScoringRulesSection of="trip" rules={details.rules} />
       {selected && (
         <EventSheet
           tripId={trip.id}

@@ -1,3 +1,4 @@
+import type { ScoringRules } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripRow } from '../../data/rows';
@@ -6,8 +7,9 @@ import { Row } from '../../ui/layout';
 import { ScoreFigure } from '../../ui/score/ScoreFigure';
 import { SCORE_NAMES } from '../../ui/score/scoreNames';
 import { Text } from '../../ui/Text';
+import { whyNoScore } from './whyNoScore';
 
-export function TripScores({ trip }: { trip: TripRow }): ReactNode {
+export function TripScores({ trip, rules }: { trip: TripRow; rules: ScoringRules }): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
@@ -18,7 +20,7 @@ export function TripScores({ trip }: { trip: TripRow }): ReactNode {
             <ScoreFigure key={name} label={t(`scores.${name}`)} score={score}>
               {score === null && (
                 <Text variant="caption" color="textSoft">
-                  {t(`tripDetail.notMeasured.${name}`)}
+                  {whyNoScore(t, name, rules)}
                 </Text>
               )}
             </ScoreFigure>

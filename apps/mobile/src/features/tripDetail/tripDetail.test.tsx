@@ -1,3 +1,4 @@
+import { STANDARD_RULES } from '@fleet/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, tripsOnServer } from '../../../test/backend';
 import { aShortDrive } from '../../../test/drives';
@@ -18,6 +19,7 @@ const details = {
   unlocks: null,
   measuredShare: 0.98,
   knownLimitShare: 0.6,
+  rules: STANDARD_RULES,
 };
 
 const speeding = {

@@ -1,0 +1,15 @@
+import type { ScoringRules } from '@fleet/domain';
+import type { TFunction } from 'i18next';
+import type { ScoreName } from '../../ui/score/scoreNames';
+
+export function whyNoScore(
+  t: TFunction,
+  score: ScoreName | 'speeding',
+  rules: ScoringRules,
+): string {
+  if (score === 'speeding' && rules.speedingRule === 'off') return t('scoringRules.speedingOff');
+  if (score === 'distraction' && rules.distractionRule === 'hands_only') {
+    return t('scoringRules.handUnknown');
+  }
+  return t(`tripDetail.notMeasured.${score}`);
+}

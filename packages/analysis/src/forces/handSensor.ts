@@ -1,0 +1,64 @@
+import { RADIANS_PER_DEGREE } from '@fleet/domain';
+import { LEAST_MEASURED_SHARE } from '../scores/measuredTypes.ts';
+import {
+  isKnown,
+  knownShare,
+  spansWhere,
+  STEPS_PER_SECOND,
+  type Signal,
+  type Span,
+} from '../signals/signal.ts';
+import { directionOf, dot, vectorAt, type Vector } from '../signals/vector.ts';
+import type { SensedForces } from './vehicleForces.ts';
+
+/** A hand pauses between its movements. */
+const LONGEST_PAUSE_STEPS = 3 * STEPS_PER_SECOND;
+/** The means that find a movement also smear it over this much rest on either side. */
+const BLUR_STEPS = 2 * STEPS_PER_SECOND;
+/** A phone that slips, or falls and tumbles, has settled sooner than this. */
+const SHORTEST_HOLD_STEPS = 8 * STEPS_PER_SECOND;
+/** To mimic this tilt, the vehicle would have to push with 0.58 g. */
+const LEAST_TILT_DEG = 30;
+
+/** Whether the phone was surely in a hand at a step. Null if there is no accelerometer to tell. */
+export type HandSensor = (step: number) => boolean | null;
+
+/** A phone is in a hand while it keeps moving in ways that driving does not explain, and tilts far. */
+export function handSensor({ readings, resting }: SensedForces['phone']): HandSensor {
+  if (knownShare(readings.x) < LEAST_MEASURED_SHARE) return () => null;
+
+  const { length } = readings.x;
+  const isResting = isInAny(resting, length);
+  const movements = spansWhere(length, (step) => isKnown(readings.x[step]) && !isResting(step));
+  const holds = joinAcrossPauses(movements)
+    .filter((span) => tiltsFar(readings, span))
+    .map(({ start, end }) => ({ start: start + BLUR_STEPS, end: end - BLUR_STEPS }))
+    .filter(({ start, end }) => end - start >= SHORTEST_HOLD_STEPS);
+  return isInAny(holds, length);
+}
+
+function isInAny(spans: Span[], length: number): (step: number) => boolean {
+  const covered = new Uint8Array(length);
+  for (const { start, end } of spans) covered.fill(1, start, end);
+  return (step) => covered[step] === 1;
+}
+
+function joinAcrossPauses(spans: Span[]): Span[] {
+  const joined: Span[] = [];
+  for (const { start, end } of spans) {
+    const last = joined.at(-1);
+    if (last && start - last.end <= LONGEST_PAUSE_STEPS) last.end = end;
+    else joined.push({ start, end });
+  }
+  return joined;
+}
+
+function tiltsFar(readings: Vector<Signal>, { start, end }: Span): boolean {
+  const upAt = (step: number): Vector => directionOf(vectorAt(readings, step));
+  const upAtRest = upAt(start);
+  for (let step = start; step < end; step++) {
+    const tiltDeg = Math.acos(dot(upAtRest, upAt(step))) / RADIANS_PER_DEGREE;
+    if (tiltDeg >= LEAST_TILT_DEG) return true;
+  }
+  return false;
+}
