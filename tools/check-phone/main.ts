@@ -7,6 +7,7 @@ import { checkAutolinking, readLinkedLibraries } from './autolinking.ts';
 import { checkAndroidModule, checkIosModule, generateSpecs } from './codegen.ts';
 import { checkGradleProject } from './gradleProject.ts';
 import { checkIosDeclarations } from './iosDeclarations.ts';
+import { checkLanguages } from './languages.ts';
 import { PLATFORMS, type Platform } from './projectFiles.ts';
 import { REPOSITORY } from './reactNativeTools.ts';
 import { bundleRelease, checkBundleSources, compileToBytecode } from './releaseBundle.ts';
@@ -18,6 +19,7 @@ run('Xcode project', () => checkXcodeProject(REPOSITORY));
 run('Gradle project', () => checkGradleProject(REPOSITORY));
 run('iOS declarations', () => checkIosDeclarations(REPOSITORY));
 run('Android declarations', () => checkAndroidDeclarations(REPOSITORY));
+run('Languages', () => checkLanguages(REPOSITORY));
 run('Autolinking', () => checkAutolinking(REPOSITORY, readLinkedLibraries()));
 run('Codegen', checkCodegen);
 for (const platform of PLATFORMS)

@@ -19,6 +19,7 @@ const projectSchema = z.object({
   objects: z.record(
     z.string(),
     z.object({
+      name: z.string().default(''),
       path: z.string().default(''),
       fileRef: z.string().default(''),
       files: z.array(z.string()).default([]),
@@ -60,8 +61,13 @@ export function checkXcodeProject(root: string): string[] {
 function checkAllIsBuilt(root: string, objects: ProjectObjects): string[] {
   const built = Object.values(objects)
     .flatMap((phase) => phase.files)
-    .map((id) => path.basename(objects[objects[id].fileRef].path));
-  const onDisk = findFiles(path.join(root, IOS_APP), '*.{swift,xcassets,xcprivacy}');
+    .map((id) => objects[objects[id].fileRef])
+    .map((file) => file.name || path.basename(file.path));
+  const onDisk = findFiles(
+    path.join(root, IOS_APP),
+    '*.{swift,xcassets,xcprivacy}',
+    '*.lproj/*',
+  ).map((file) => path.basename(file));
   return missingFrom(built, onDisk).map((file) => `${file} is in no build phase`);
 }
 
