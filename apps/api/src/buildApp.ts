@@ -9,6 +9,7 @@ import { fleetRoutes } from './fleetRoutes.ts';
 import { ApiError } from './http/ApiError.ts';
 import { serveOpenApi } from './http/openApi.ts';
 import { replyWithError } from './http/replyWithError.ts';
+import { serveMapLibre } from './maps/serveMapLibre.ts';
 import { officeRoutes } from './office/officeRoutes.ts';
 import { PAGE_STYLESHEET, serveStylesheet } from './pages/stylesheets.ts';
 import type { Services } from './services.ts';
@@ -41,6 +42,7 @@ export async function buildApp(
 
   await serveOpenApi(app);
   serveStylesheet(app, PAGE_STYLESHEET);
+  if (services.mapStyleUrl) serveMapLibre(app);
   await app.register(signInRoutes, services);
   await app.register(fleetRoutes, services);
   await app.register(officeRoutes, services);

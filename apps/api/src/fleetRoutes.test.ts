@@ -61,6 +61,7 @@ const ACCESS = [
   ['DELETE /challenges/DRAFT', ITS_MANAGERS],
   ['GET /coaching/tips', ANYONE],
   ['PUT /coaching/tips/TIP/read', OWNER],
+  ['GET /maps/source', ANYONE],
   ['GET /maps/token', ANYONE],
 ].map(([route, statuses, body]) => ({ route, statuses, body }));
 

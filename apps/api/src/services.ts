@@ -12,8 +12,10 @@ export interface Services extends Database {
   contextSource: TripContextSource;
   /** The address of a METAR CSV, which the worker fetches on a schedule. */
   weatherFeedUrl?: string;
-  /** Without one, the Android app lists a trip's events with no map. */
+  /** Without this or a style, the Android app lists a trip's events with no map. */
   mapKey: MapKey | null;
+  /** The address of a MapLibre style, which the Android app then draws in place of MapKit. */
+  mapStyleUrl?: string;
   sendMail: SendMail;
   /** The origin at which phones reach the API, which is also the issuer of its tokens. */
   publicUrl: string;

@@ -24,5 +24,5 @@ export async function signMapToken(
     .setIssuedAt(now)
     .setExpirationTime(expiresAt)
     .sign(privateKey);
-  return { token, origin, expiresAt: expiresAt.toISOString() };
+  return { token, expiresAt: expiresAt.toISOString() };
 }

@@ -24,6 +24,7 @@ export async function openServices(settings: ServiceSettings): Promise<Services>
     contextSource: createRealContextSource(database.db),
     weatherFeedUrl: general.WEATHER_FEED_URL,
     mapKey: mapKit && { ...mapKit, origin: general.PUBLIC_URL },
+    mapStyleUrl: general.MAP_STYLE_URL,
     sendMail: countingMailFailures(smtpSender(smtp)),
     publicUrl: general.PUBLIC_URL,
     signingKeys: general.SIGNING_KEYS,

@@ -57,6 +57,7 @@ test.each([
   ['TRUSTED_PROXIES', '0.0.0.0/0'],
   ['TLS_CERT_FILE', 'absent.pem'],
   ['MAPKIT_KEY_FILE', 'absent.p8'],
+  ['MAP_STYLE_URL', 'http://tiles.example/style.json'],
   ['CHUNK_RETENTION_DAYS', '0'],
   ['LOG_LEVEL', 'loud'],
 ])('%s cannot be %j', (name, value) => {

@@ -83,6 +83,9 @@ const general = z.object({
   ),
   CHUNK_RETENTION_DAYS: wholeNumber(1, 365).default(DEFAULT_CHUNK_RETENTION_DAYS),
   WEATHER_FEED_URL: z.url({ protocol: /^https?$/, error: 'must be a web address' }).optional(),
+  MAP_STYLE_URL: z
+    .url({ protocol: /^https$/, error: 'must be the https address of a MapLibre style' })
+    .optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.default(9464),
   WORKER_METRICS_PORT: port.default(9465),

@@ -10,6 +10,7 @@ import {
   exportPageSchema,
   fleetAveragesSchema,
   leaderboardSchema,
+  mapSourceSchema,
   mapTokenSchema,
   overviewReplySchema,
   profileSchema,
@@ -26,6 +27,7 @@ import {
   type ExportPage,
   type FleetAverages,
   type Leaderboard,
+  type MapSource,
   type MapToken,
   type NewDispute,
   type OverviewReply,
@@ -185,6 +187,10 @@ export class FleetApi {
 
   markTipRead(id: string): Promise<CoachingTip> {
     return this.write('PUT', `/coaching/tips/${id}/read`, coachingTipSchema);
+  }
+
+  getMapSource(): Promise<MapSource> {
+    return this.read('/maps/source', mapSourceSchema);
   }
 
   getMapToken(): Promise<MapToken> {

@@ -1,4 +1,4 @@
-import type { Decision, MapToken } from '@fleet/domain';
+import type { Decision, MapSource, MapToken } from '@fleet/domain';
 import { FleetApi } from '../api/FleetApi';
 import { createHttp } from '../api/http';
 import { SignedInClient } from '../api/SignedInClient';
@@ -27,6 +27,7 @@ export interface Account {
   dataExports: DataExports;
   decideDispute(id: string, decision: Decision): Promise<DecisionOutcome>;
   pullRoute(tripId: string): Promise<void>;
+  getMapSource(): Promise<MapSource>;
   getMapToken(): Promise<MapToken>;
   /** Stops all work, and resolves with the last tokens. */
   close(): Promise<Tokens>;
@@ -75,6 +76,7 @@ export async function openAccount(
       return outcome;
     },
     pullRoute: (tripId) => pullRoute(parts, tripId),
+    getMapSource: () => parts.api.getMapSource(),
     getMapToken: () => parts.api.getMapToken(),
     async close() {
       const [lastTokens] = await Promise.all([client.close(), work.stop()]);

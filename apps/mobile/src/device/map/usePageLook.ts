@@ -2,7 +2,7 @@ import { EVENT_TYPES, type EventType } from '@fleet/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventColor, MAP_MARGIN, ROUTE_WIDTH } from '../../ui/mapMarks';
-import { palettes, useScheme } from '../../ui/theme';
+import { palettes } from '../../ui/theme';
 import type { PageLook } from './mapPage';
 
 const GLYPHS: Record<EventType, string> = {
@@ -14,9 +14,8 @@ const GLYPHS: Record<EventType, string> = {
   call: '✆',
 };
 
-export function usePageLook(): PageLook {
+export function usePageLook(scheme: keyof typeof palettes): PageLook {
   const { t } = useTranslation();
-  const scheme = useScheme();
   return useMemo(() => {
     const colors = palettes[scheme];
     const glyphColor = colors.surface;

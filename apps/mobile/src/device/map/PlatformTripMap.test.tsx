@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../../../test/backend';
 import { openNewestTrip, showHome } from '../../../test/showHome';
 import { TIMEOUT_MS } from '../../api/http';
-import { MapKitTripMap as AndroidMap } from './MapKitTripMap.android';
-import { MapKitTripMap as IosMap } from './MapKitTripMap.ios';
+import { PlatformTripMap as AndroidMap } from './PlatformTripMap.android';
+import { PlatformTripMap as IosMap } from './PlatformTripMap.ios';
 
 // Native views have nothing to draw on in Jest, so each becomes a plain element with its props.
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
@@ -16,11 +16,7 @@ jest.mock('react-native-maps', () => ({
 }));
 
 const MAP_FAILED = 'The map could not be loaded.';
-const mapToken = {
-  token: 'a.signed.token',
-  origin: 'https://fleet.example',
-  expiresAt: '2100-01-01T00:00:00Z',
-};
+const mapKit = { provider: 'mapkit', origin: 'https://fleet.example' };
 
 async function openTripOn(TripMap, { hasKey = true } = {}) {
   const drive = aDrive()
@@ -28,7 +24,7 @@ async function openTripOn(TripMap, { hasKey = true } = {}) {
     .brake({ g: 0.45 })
     .cruise({ kmh: 60, minutes: 2 });
   const { phone } = await showHome((driver) => backend.addDrive(driver, drive), { TripMap });
-  if (hasKey) phone.network.meddle(/maps\/token/, () => Response.json(mapToken));
+  if (hasKey) phone.network.meddle(/maps\/source/, () => Response.json(mapKit));
   await openNewestTrip();
   return phone;
 }
@@ -50,7 +46,7 @@ test('on iOS a marker’s identifier is its event’s type', async () => {
 test('on Android the page has the origin that the token was signed for', async () => {
   await openTripOn(AndroidMap);
 
-  expect((await findLastView('WebView')).props.source.baseUrl).toBe(mapToken.origin);
+  expect((await findLastView('WebView')).props.source.baseUrl).toBe(mapKit.origin);
 });
 
 test('on Android a server with no MapKit key leaves the event list alone', async () => {

@@ -1,4 +1,4 @@
-import type { MapToken } from '@fleet/domain';
+import type { MapSource } from '@fleet/domain';
 import { decode } from '@mapbox/polyline';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,19 +6,22 @@ import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 import { useAccount } from '../../runtime/hooks';
 import type { TripMapProps } from '../../ui/screenServices';
 import { LoadingState } from '../../ui/states';
-import { giveTokenScript, mapPage, pageMessageSchema } from './mapPage';
+import { useScheme } from '../../ui/theme';
+import { giveTokenScript, MAPKIT_SCRIPT } from './mapKitScript';
+import { mapLibreScript } from './mapLibreScript';
+import { mapPage, pageMessageSchema } from './mapPage';
 import { useMapDeadline } from './useMapDeadline';
 import { usePageLook } from './usePageLook';
 
-/** MapKit JS in a WebView. A server with no MapKit key refuses the token, and so the map fails. */
-export function MapKitTripMap(props: TripMapProps): ReactNode {
+/** MapKit JS or MapLibre in a WebView, as the server says. With neither set up, the map fails. */
+export function PlatformTripMap(props: TripMapProps): ReactNode {
   const { onFail } = props;
   const account = useAccount();
   const { isReady, markReady } = useMapDeadline(onFail);
-  const [firstToken, setFirstToken] = useState<MapToken | null>(null);
+  const [source, setSource] = useState<MapSource | null>(null);
 
   useEffect(() => {
-    account.getMapToken().then(setFirstToken, onFail);
+    account.getMapSource().then(setSource, onFail);
   }, [account, onFail]);
 
   return (
@@ -28,18 +31,18 @@ export function MapKitTripMap(props: TripMapProps): ReactNode {
           <LoadingState />
         </View>
       )}
-      {firstToken && <MapPage firstToken={firstToken} onReady={markReady} {...props} />}
+      {source && <MapPage source={source} onReady={markReady} {...props} />}
     </>
   );
 }
 
 interface PageProps extends TripMapProps {
-  firstToken: MapToken;
+  source: MapSource;
   onReady(): void;
 }
 
 function MapPage({
-  firstToken,
+  source,
   polyline,
   events,
   onReady,
@@ -47,17 +50,18 @@ function MapPage({
   onFail,
 }: PageProps): ReactNode {
   const account = useAccount();
-  const look = usePageLook();
+  const scheme = useScheme();
+  // The operator's one style does not follow the phone into dark mode, so nor do the marks on it.
+  const look = usePageLook(source.provider === 'mapkit' ? scheme : 'light');
   const webView = useRef<WebView>(null);
-  const hasUsedFirstToken = useRef(false);
+  const script = source.provider === 'mapkit' ? MAPKIT_SCRIPT : mapLibreScript(source);
   const html = useMemo(
-    () => mapPage({ polyline: decode(polyline), events }, look),
-    [polyline, events, look],
+    () => mapPage({ polyline: decode(polyline), events }, look, script),
+    [polyline, events, look, script],
   );
 
   async function giveToken(): Promise<void> {
-    const { token } = hasUsedFirstToken.current ? await account.getMapToken() : firstToken;
-    hasUsedFirstToken.current = true;
+    const { token } = await account.getMapToken();
     webView.current?.injectJavaScript(giveTokenScript(token));
   }
 
@@ -72,9 +76,9 @@ function MapPage({
   return (
     <WebView
       ref={webView}
-      source={{ html, baseUrl: firstToken.origin }}
-      // Any other address, such as Apple's legal notice, opens in the browser.
-      originWhitelist={[firstToken.origin]}
+      source={{ html, baseUrl: source.origin }}
+      // Any other address, such as a link in the map's credits, opens in the browser.
+      originWhitelist={[source.origin]}
       nestedScrollEnabled
       onMessage={hear}
       onError={onFail}

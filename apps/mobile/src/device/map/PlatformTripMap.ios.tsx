@@ -9,7 +9,7 @@ import { useMapDeadline } from './useMapDeadline';
 
 const edgePadding = { top: MAP_MARGIN, right: MAP_MARGIN, bottom: MAP_MARGIN, left: MAP_MARGIN };
 
-export function MapKitTripMap({
+export function PlatformTripMap({
   polyline,
   events,
   onSelectEvent,

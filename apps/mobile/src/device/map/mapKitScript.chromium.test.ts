@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { launchChromium } from '../../../../../tools/chromium.ts';
-import { giveTokenScript, MAPKIT_URL, mapPage } from './mapPage.ts';
+import { giveTokenScript, MAPKIT_SCRIPT, MAPKIT_URL } from './mapKitScript.ts';
+import { mapPage } from './mapPage.ts';
 
 /** Served in place of Apple's script. It takes any call, and keeps the arguments under its name. */
 const CALL_RECORDER = `
@@ -61,6 +62,7 @@ async function openMap({ script = CALL_RECORDER, events = [brake] } = {}) {
         events,
       },
       look,
+      MAPKIT_SCRIPT,
     ),
   );
   return page;
