@@ -25,6 +25,7 @@ const NOT_EXPORTED = {
   'challenges.endsAt': NOBODYS,
   'challenges.state': NOBODYS,
   'challenges.finalParticipants': NOBODYS,
+  'challenges.createdBy': 'Exported as isMadeByYou, since it may name someone else',
   'challenges.numberSeed': 'Would help to unmask “Driver #n”',
   'oauthRecords.idHash': SECRET,
   'oauthRecords.grantId': SECRET,

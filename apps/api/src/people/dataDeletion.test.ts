@@ -36,6 +36,7 @@ async function aUserOfEveryFeature() {
   const dispute = { eventId: trip.events[0].id, reason: 'avoided_hazard' };
   await phone.post(`/trips/${trip.id}/disputes`, dispute);
   await phone.delete(`/trips/${randomUUID()}`);
+  await phone.put('/me/recording-health', { isHealthy: true });
   const office = await appearInBackOffice(user);
   return {
     phone,

@@ -1,4 +1,4 @@
-import { localDate, MINUTE_MS } from '@fleet/domain';
+import { localDate, MINUTE_MS, type IsoDate } from '@fleet/domain';
 import type { AccountParts } from '../runtime/accountParts';
 import type { OutgoingFile, Unsubscribe } from '../runtime/services';
 import { readTripLog, type TripLog } from './readTripLog';
@@ -44,6 +44,11 @@ export class DataExports {
     const { outbox, monitoring } = this.account.services;
     this.cancelEmptying?.();
     await outbox.empty().catch((error: unknown) => monitoring.report(error, { area: 'screen' }));
+  }
+
+  private today(): IsoDate {
+    const { clock, phone } = this.account.services;
+    return localDate(clock.now(), phone.timeZone());
   }
 
   /** Exports take turns, or the end of one would remove the file of the next. */
