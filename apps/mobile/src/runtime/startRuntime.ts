@@ -1,3 +1,4 @@
+import { languageOf } from '@fleet/domain';
 import type { i18n } from 'i18next';
 import { checkPermissions } from '../recording/checkPermissions';
 import { Session } from '../session/Session';
@@ -14,7 +15,7 @@ export interface Runtime {
   i18n: i18n;
   session: Session;
   requestPermission(name: PermissionName): Promise<void>;
-  /** Catches up on the sign-in, the permissions and sync. Never rejects. */
+  /** Catches up on the language, the sign-in, the permissions and sync. Never rejects. */
   wake(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -22,7 +23,7 @@ export interface Runtime {
 export function startRuntime(services: Services): Runtime {
   const { recorder, phone, permissions, monitoring } = services;
   const store = createStore();
-  const i18n = createI18n();
+  const i18n = createI18n(languageOf(phone.locale()));
   const app: AppParts = { services, store, t: i18n.t };
   const session = new Session(app);
   const permissionCheck = createJob(
@@ -31,6 +32,8 @@ export function startRuntime(services: Services): Runtime {
   );
 
   async function wake(): Promise<void> {
+    const language = languageOf(phone.locale());
+    if (language !== i18n.language) await i18n.changeLanguage(language);
     await Promise.all([session.restore(), permissionCheck.run()]);
     const { account } = session;
     if (account) await Promise.all([account.steerRecorder(), account.sync()]);

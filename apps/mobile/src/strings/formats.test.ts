@@ -3,7 +3,7 @@ import { createI18n } from './createI18n';
 import { dateFormats } from './dateFormats';
 import { numberFormats } from './numberFormats';
 
-const { t } = createI18n();
+const { t } = createI18n('en');
 const numbers = numberFormats({ locale: 'en-GB', unit: 'km' }, t);
 const inMiles = numberFormats({ locale: 'en-GB', unit: 'miles' }, t);
 const dates = (settings = {}) =>

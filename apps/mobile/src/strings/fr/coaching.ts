@@ -1,0 +1,45 @@
+import type { Catalogue } from '../Catalogue';
+
+export const coaching: Catalogue['coaching'] = {
+  empty: {
+    title: 'Les conseils commencent après {{trips}}\u00A0trajets.',
+    message: 'Chaque semaine, vous recevez un conseil tiré de votre propre conduite.',
+  },
+  progress:
+    'Trajets notés ces {{weeks}}\u00A0dernières semaines\u00A0: {{scored}}\u00A0sur\u00A0{{trips}}',
+  waiting: {
+    title: 'Votre premier conseil arrive',
+    message: 'Vous avez fait assez de trajets. Il apparaîtra à la prochaine synchronisation.',
+    check: 'Vérifier maintenant',
+  },
+  resting: 'Les conseils reprendront quand vous aurez roulé davantage',
+  latest: 'Dernier conseil',
+  earlier: 'Conseils précédents',
+  earlierTip: 'Conseil précédent',
+  footnote:
+    'Un nouveau conseil arrive chaque semaine, d’après vos {{weeks}}\u00A0dernières semaines de conduite. Personne d’autre ne le voit.',
+  focus: {
+    braking: 'Freinage',
+    acceleration: 'Accélération',
+    cornering: 'Virages',
+    speeding: 'Vitesse',
+    phone: 'Téléphone',
+    none: 'Conduite sans faute',
+  },
+  inContext: {
+    day: '{{subject}} de jour',
+    night: '{{subject}} de nuit',
+    weekday: '{{subject}} en semaine',
+    weekend: '{{subject}} le week-end',
+    clear: '{{subject}} par temps clair',
+    rain: '{{subject}} sous la pluie',
+    snow: '{{subject}} par temps de neige',
+    fog: '{{subject}} dans le brouillard',
+    fluid: '{{subject}} en trafic fluide',
+    dense: '{{subject}} en trafic dense',
+  },
+  tryThis: 'À essayer',
+  unread: 'Nouveau',
+  markRead: 'Marquer comme lu',
+  read: 'Lu',
+};

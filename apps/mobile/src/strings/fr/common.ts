@@ -1,0 +1,45 @@
+import type { Catalogue } from '../Catalogue';
+
+export const common: Catalogue['common'] = {
+  appName: 'Fleet Driving',
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  delete: 'Supprimer',
+  done: 'Terminé',
+  loading: 'Chargement',
+  ok: 'OK',
+  save: 'Enregistrer',
+  tryAgain: 'Réessayer',
+  awaitingNetwork: 'Vous êtes hors ligne. L’application reprendra dès le retour du réseau.',
+  awaitingServer: 'Le serveur n’a pas répondu. L’application continue d’essayer.',
+  discard: {
+    title: 'Abandonner vos modifications\u00A0?',
+    message: 'Elles n’ont pas été enregistrées.',
+    confirmLabel: 'Abandonner',
+    cancelLabel: 'Continuer à modifier',
+  },
+  failure: {
+    unreachable: {
+      title: 'Pas de connexion',
+      message: 'Une connexion à Internet est nécessaire. Réessayez une fois en ligne.',
+    },
+    refused: {
+      title: 'Ce n’est plus possible',
+      message: 'Quelque chose a changé entre-temps. Actualisez, puis vérifiez.',
+    },
+    serverBusy: {
+      title: 'Le serveur rencontre un problème',
+      message: 'Réessayez dans quelques minutes.',
+    },
+    unexpected: {
+      title: 'Cela n’a pas fonctionné',
+      message:
+        'Réessayez. Si le problème persiste, vérifiez qu’il reste de l’espace sur votre téléphone.',
+    },
+  },
+  crash: {
+    title: 'Cet écran n’a pas pu s’afficher',
+    message: 'Vos trajets sont intacts et l’enregistrement n’est pas affecté.',
+  },
+};

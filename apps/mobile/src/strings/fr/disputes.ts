@@ -1,0 +1,94 @@
+import type { Catalogue } from '../Catalogue';
+
+export const disputes: Catalogue['disputes'] = {
+  trace: {
+    speed: 'Vitesse',
+    force: {
+      harsh_brake: 'Force de freinage',
+      harsh_accel: 'Force d’accélération',
+      harsh_turn: 'Force latérale',
+      any: 'Force',
+    },
+    limit: 'Limite {{value}}',
+    threshold: 'Brusque dès {{value}}',
+    peak: 'Pic',
+    start: 'Début',
+    before: '{{time}} avant',
+    after: '{{time}} après',
+    upTo: '{{name}}, jusqu’à {{highest}}',
+    spoken:
+      '{{name}} sur dix secondes\u00A0: de {{first}} à {{last}}, avec un maximum de {{highest}}.',
+    notMeasured: '{{name}}\u00A0: non mesurée.',
+  },
+  reason: {
+    avoided_hazard: 'J’ai évité un danger',
+    wrong_limit: 'La limite de vitesse est erronée',
+    passenger_had_phone: 'Un passager avait le téléphone',
+    did_not_happen: 'Cela ne s’est pas produit',
+  },
+  form: {
+    open: 'Contester cet événement',
+    why: 'Pourquoi ne devrait-il pas compter\u00A0?',
+    sharedTitle: 'Ce que verront vos responsables',
+    shared:
+      'Votre nom, votre motif et ce seul événement\u00A0: type, date, heure, durée, intensité, vitesse, force et limite, avec son graphique de dix secondes. Ils ne voient jamais le lieu, votre itinéraire ni le reste du trajet.',
+    send: 'Envoyer aux responsables',
+    back: 'Revenir à l’événement',
+  },
+  status: {
+    waiting: 'Contesté',
+    accepted: 'Contestation acceptée',
+    declined: 'Contestation refusée',
+  },
+  outcome: {
+    waiting: 'L’événement compte tant qu’un responsable n’a pas accepté votre contestation.',
+    accepted: 'L’événement ne compte plus et les notes du trajet ont été recalculées.',
+    declined: 'Un responsable a examiné l’événement, qui compte toujours.',
+  },
+  reasonAndOutcome: '«\u00A0{{reason}}.\u00A0» {{outcome}}',
+  notification: {
+    decided: '{{event}}. {{outcome}}',
+    waiting: {
+      title: 'Un conducteur conteste un événement',
+      body: 'Ouvrez sa contestation pour l’accepter ou la refuser.',
+    },
+  },
+  list: {
+    title: 'Contestations',
+    noneWaiting: 'Aucune en attente',
+    waiting: '{{total}} en attente',
+    manyWaiting: 'Au moins {{total}} en attente',
+    footnote: 'Les plus anciennes d’abord. Vos propres contestations vont aux autres responsables.',
+    empty: {
+      title: 'Aucune contestation en attente',
+      message:
+        'Quand un conducteur conteste un événement, sa demande apparaît ici pour que vous l’acceptiez ou la refusiez.',
+    },
+  },
+  review: {
+    quoted: '«\u00A0{{reason}}.\u00A0»',
+    accepted: {
+      button: 'Accepter',
+      question: {
+        title: 'Accepter cette contestation\u00A0?',
+        message:
+          'L’événement ne comptera plus dans le trajet, la semaine ni les défis en cours. Cette action est définitive.',
+        confirmLabel: 'Accepter',
+      },
+    },
+    declined: {
+      button: 'Refuser',
+      question: {
+        title: 'Refuser cette contestation\u00A0?',
+        message:
+          'L’événement continuera de compter et le conducteur sera prévenu. Cette action est définitive.',
+        confirmLabel: 'Refuser',
+      },
+    },
+    tooLate: {
+      title: 'Cette contestation n’est plus en attente',
+      message:
+        'Un autre responsable a tranché, ou l’événement n’existe plus. Rien n’a été modifié.',
+    },
+  },
+};

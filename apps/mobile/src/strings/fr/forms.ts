@@ -1,0 +1,18 @@
+import type { Catalogue } from '../Catalogue';
+
+export const forms: Catalogue['forms'] = {
+  checkFields: 'Rien n’a été enregistré. Vérifiez les champs signalés.',
+  problem: {
+    too_short_one: 'Remplissez ce champ.',
+    too_short_other: 'Saisissez au moins {{count}}\u00A0caractères.',
+    too_long: 'Saisissez au plus {{max}}\u00A0caractères.',
+    not_printable: 'Retirez les sauts de ligne et les caractères invisibles.',
+    not_a_number: 'Saisissez un nombre simple, comme 1500.',
+    too_big: 'Saisissez {{max}} au maximum.',
+    start_in_past: 'La date de début ne peut pas être dans le passé.',
+    end_in_past: 'La date de fin ne peut pas être dans le passé.',
+    end_not_after_start: 'La date de fin doit être postérieure à la date de début.',
+    too_many_days: 'Un défi dure {{max}}\u00A0jours au plus.',
+    other: 'Cette valeur n’est pas acceptée. Vérifiez-la et réessayez.',
+  },
+};

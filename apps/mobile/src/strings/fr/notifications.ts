@@ -1,0 +1,36 @@
+import type { Catalogue } from '../Catalogue';
+
+export const notifications: Catalogue['notifications'] = {
+  recorder: {
+    recordingChannel: 'Enregistrement des trajets',
+    probingTitle: 'Détection d’un éventuel trajet',
+    recordingTitle: 'Enregistrement de votre trajet',
+    recordingBody: 'Il s’arrête tout seul quelques minutes après votre arrivée.',
+    reminderChannel: 'Problèmes d’enregistrement',
+    reminderTitle: 'Impossible de détecter les trajets',
+    reminderBody:
+      'Fleet Driving a besoin de l’accès aux mouvements et de la position exacte, réglée sur «\u00A0Toujours\u00A0».',
+    storageFullTitle: 'L’enregistrement est en pause',
+    storageFullBody:
+      'Les trajets non envoyés occupent tout le stockage. Connectez-vous à Internet et ouvrez l’application pour les envoyer.',
+  },
+  tripScored: {
+    title: 'Votre trajet est noté',
+    body: 'Sécurité {{safety}} et distraction {{distraction}}, sur 10.',
+  },
+  storageLow: {
+    title: 'Des trajets attendent d’être envoyés',
+    body: 'Connectez-vous bientôt à Internet. L’enregistrement s’interrompt quand le stockage est plein.',
+  },
+  signedOut: {
+    title: 'Votre session a été fermée',
+    body: 'Les trajets ne sont plus enregistrés. Ouvrez l’application pour savoir pourquoi.',
+  },
+  challenge: {
+    opened: 'Un nouveau défi est ouvert',
+    started: 'Votre défi a commencé',
+    finished: 'Votre défi est terminé',
+    resultsFinal: 'Les résultats définitifs sont arrivés',
+    cancelled: 'Votre défi a été annulé',
+  },
+};

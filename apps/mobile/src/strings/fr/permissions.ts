@@ -1,0 +1,42 @@
+import type { Catalogue } from '../Catalogue';
+
+export const permissions: Catalogue['permissions'] = {
+  title: 'Autorisations',
+  welcome: 'Laissez vos trajets s’enregistrer tout seuls',
+  steps: {
+    location: {
+      title: 'Position, «\u00A0Toujours\u00A0»',
+      why: 'Fleet Driving collecte votre position exacte pour détecter, enregistrer et noter vos trajets, même quand l’application est fermée ou inutilisée. Les trajets sont envoyés au serveur Fleet Driving de votre entreprise. Votre responsable ne voit jamais vos itinéraires.',
+      allow: 'Autoriser la position',
+    },
+    motion: {
+      title: 'Mouvements et activité',
+      why: 'Distingue la conduite de la marche, pour laisser le GPS au repos entre les trajets et ménager votre batterie.',
+      allow: 'Autoriser les mouvements',
+    },
+    notifications: {
+      title: 'Notifications',
+      why: 'Elles vous préviennent quand un trajet est noté, qu’un défi change ou que la détection s’arrête. Elles attendent la fin de votre trajet.',
+      allow: 'Autoriser les notifications',
+    },
+  },
+  status: {
+    not_asked: 'À autoriser',
+    granted: 'Accès autorisé',
+    while_using: 'Si l’app est active',
+    approximate: 'Approximative',
+    refused: 'Accès refusé',
+  },
+  cannotDetect: 'Impossible de détecter les trajets',
+  fixes: {
+    location:
+      'Réglez la position sur «\u00A0Toujours\u00A0» («\u00A0Toujours autoriser\u00A0») et activez la position exacte.',
+    motion: 'Autorisez l’accès aux mouvements et à l’activité.',
+    notifications:
+      'Sans notifications, rien ne vous avertira si les trajets ne sont plus détectés.',
+  },
+  phoneLocationOff: 'Vérifiez que la localisation est activée pour tout le téléphone.',
+  openSettings: 'Ouvrir les réglages',
+  notNow: 'Plus tard',
+  continue: 'Continuer',
+};

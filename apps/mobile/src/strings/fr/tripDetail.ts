@@ -1,0 +1,94 @@
+import type { Catalogue } from '../Catalogue';
+
+export const tripDetail: Catalogue['tripDetail'] = {
+  title: 'Trajet',
+  gone: { title: 'Ce trajet n’existe plus', message: 'Il a été supprimé.' },
+  waiting: {
+    recording: 'Il s’arrête tout seul quelques minutes après votre arrivée.',
+    pending_upload:
+      'Le trajet est bien conservé sur ce téléphone. Sa carte et ses notes suivront après son envoi.',
+    analysing: 'Sa carte et ses notes arrivent dans un instant.',
+  },
+  excluded: {
+    message: '{{reason}}. Ce trajet ne compte pas dans vos notes, vos statistiques ni vos défis.',
+    undo: 'J’étais au volant',
+  },
+  duplicate: {
+    message: 'Un autre de vos téléphones a aussi enregistré ce trajet, qui ne compte qu’une fois.',
+    undo: 'Compter plutôt celui-ci',
+  },
+  map: {
+    failed: 'La carte n’a pas pu être chargée.',
+    noRoute: 'Aucun itinéraire n’est conservé pour ce trajet.',
+    notOnPhone:
+      'L’itinéraire et les événements de cet ancien trajet sont sur le serveur. Connectez-vous à Internet pour les voir.',
+    loading: 'Récupération de l’itinéraire',
+  },
+  notMeasured: {
+    safety: 'Aucune mesure de mouvement ou de GPS exploitable',
+    distraction: 'Le téléphone n’a pas indiqué quand il était déverrouillé',
+    speeding: 'Aucune limite de vitesse connue sur cet itinéraire',
+  },
+  unknownWeather: 'Météo inconnue',
+  unknownTraffic: 'Trafic inconnu',
+  subScores: {
+    title: 'Détail des notes',
+    footnote: 'Chacune est la note qu’aurait eue le trajet avec ce seul type d’événement.',
+    name: {
+      harsh_brake: 'Freinage',
+      harsh_accel: 'Accélération',
+      harsh_turn: 'Virages',
+      speeding: 'Vitesse',
+      phone_handling: 'Téléphone',
+      call: 'Appels',
+    },
+  },
+  events: {
+    title: 'Événements',
+    none: 'Aucun événement sur ce trajet',
+    noneDetail: 'Aucun point ne vous a été retiré.',
+    footnote:
+      'Chaque note part de 10, perd les points indiqués et s’arrête à 0. Un même événement coûte plus cher sur un trajet court.',
+    showAll: 'Voir les {{total}}\u00A0événements',
+    marker: '{{type}} à {{time}}',
+    overLimit: '{{speed}} au lieu de {{limit}}',
+    cost: '−{{points}}',
+    spoken: '{{name}}, {{facts}}. {{cost}}',
+    costSentence: {
+      safety: 'Il a fait baisser de {{points}} la note de sécurité de ce trajet.',
+      distraction: 'Il a fait baisser de {{points}} la note de distraction de ce trajet.',
+    },
+    time: 'Heure',
+    speed: 'Vitesse',
+    unknownSpeed: 'Pas de signal GPS',
+    limit: 'Limite de vitesse',
+    intensity: 'Intensité',
+    peak: 'Force maximale',
+    peakG: '{{value}}\u00A0g',
+    duration: 'Durée',
+  },
+  vehicle: {
+    change: 'Changer de véhicule',
+    deleted: 'Véhicule supprimé',
+    none: 'Aucun véhicule',
+    choose: 'Avec quel véhicule\u00A0?',
+  },
+  notADriver: {
+    title: 'Pas au volant',
+    detail: 'Exclure ce trajet de vos notes',
+    choose: 'Comment avez-vous voyagé\u00A0?',
+    reason: {
+      passenger: 'Comme passager',
+      transit: 'En transports en commun',
+      other: 'Par un autre moyen',
+    },
+  },
+  measurement: {
+    title: 'Derrière les notes',
+    phoneUse: 'Téléphone utilisé en roulant',
+    unlocks: 'Déverrouillages en roulant',
+    measuredShare: 'Part du trajet mesurée',
+    knownLimitShare: 'Part avec des limites de vitesse connues',
+    credit: 'Limites de vitesse © les contributeurs d’OpenStreetMap (ODbL).',
+  },
+};

@@ -1,0 +1,30 @@
+import type { Catalogue } from '../Catalogue';
+
+export const trips: Catalogue['trips'] = {
+  empty: 'Pas encore de trajet\u00A0: roulez au moins 5\u00A0minutes avec l’application installée.',
+  firstPull: {
+    loadingMessage: 'Récupération de vos trajets',
+    failedTitle: 'Vos trajets ne sont pas encore sur ce téléphone',
+  },
+  status: {
+    recording: 'Enregistrement en cours',
+    pending_upload: 'En attente d’envoi',
+    analysing: 'Notation en cours',
+    scored: 'Noté',
+    excluded: 'Pas au volant',
+    duplicate: 'Enregistré deux fois',
+    failed: 'Non noté',
+  },
+  since: 'Depuis {{time}}',
+  synced: 'Synchronisé',
+  notSynced: 'Pas encore synchronisé',
+  failed: 'Ce trajet n’a pas pu être noté.',
+  retry: 'Réessayer',
+  delete: 'Supprimer le trajet',
+  confirmDelete: {
+    title: 'Supprimer ce trajet\u00A0?',
+    message:
+      'Son itinéraire, ses événements et ses notes seront effacés de ce téléphone et du serveur. Cette action est définitive.',
+    confirmLabel: 'Supprimer',
+  },
+};
