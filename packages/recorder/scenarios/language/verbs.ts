@@ -1,5 +1,13 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type ActivityType, type ScreenState } from '@fleet/domain';
-import type { Duration, Happening, Instant, SensorFaults, Settings, Step } from './step.ts';
+import type {
+  Duration,
+  Happening,
+  Instant,
+  PhoneState,
+  SensorFaults,
+  Settings,
+  Step,
+} from './step.ts';
 
 /** Speed changes gently to `kmh`, within the step's time. */
 export function drive({
