@@ -31,7 +31,7 @@ export function DisputeForm({ tripId, event, onBack }: Props): ReactNode {
   return (
     <>
       <Section title={words.why}>
-        <RadioList options={options} value={chosen} onChange={setChosen} />
+        <RadioList<DisputeReason> options={options} value={chosen} onChange={setChosen} />
       </Section>
       <Banner icon={Eye} title={words.sharedTitle} message={words.shared} />
       <Column gap="xs">

@@ -1,9 +1,11 @@
 import { MOST_LISTED_DISPUTES } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeDisputes } from '../../data/queries';
 import { useLocalQuery } from '../../data/useLocalQuery';
+import { IconDisc } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 
 /** A manager's way to the Disputes screen. */
@@ -14,6 +16,7 @@ export function DisputesRow(): ReactNode {
   const waiting = total < MOST_LISTED_DISPUTES ? 'waiting' : 'manyWaiting';
   return (
     <ListRow
+      leading={<IconDisc icon={Scale} tone="accent" />}
       title={t('disputes.list.title')}
       detail={
         total === 0 ? t('disputes.list.noneWaiting') : t(`disputes.list.${waiting}`, { total })

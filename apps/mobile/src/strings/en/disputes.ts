@@ -48,7 +48,7 @@ export const disputes = {
     noneWaiting: 'None waiting',
     waiting: '{{total}} waiting',
     manyWaiting: '{{total}} or more waiting',
-    footnote: 'Oldest first. Your own disputes go to the other managers.',
+    footnote: 'Longest waiting first. Your own disputes go to the other managers.',
     empty: {
       title: 'No disputes are waiting',
       message: 'When a driver disputes an event, it appears here for you to accept or decline.',

@@ -8,6 +8,8 @@ import { scoreLoweredBy } from '../../../ui/score/scoreNames';
 import { Text } from '../../../ui/Text';
 import { TracePanel } from './TracePanel';
 
+const LEAST_TOP = { kmh: 50, g: 0.4 };
+
 export function TraceChart({ event }: { event: SharedEvent }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -19,6 +21,7 @@ export function TraceChart({ event }: { event: SharedEvent }): ReactNode {
         readings={trace.speedKmh}
         bound={limitKmh}
         boundName="limit"
+        leastTop={LEAST_TOP.kmh}
         withUnit={format.speed}
       />
       <TracePanel
@@ -26,6 +29,7 @@ export function TraceChart({ event }: { event: SharedEvent }): ReactNode {
         readings={trace.forceCentiG.map((centiG) => (centiG === null ? null : centiG / 100))}
         bound={isHarsh(type) ? HARSH_THRESHOLDS_G[type] : null}
         boundName="threshold"
+        leastTop={LEAST_TOP.g}
         withUnit={(g) => t('tripDetail.events.peakG', { value: format.number(g, 2) })}
       />
       <TimeAxis middle={scoreLoweredBy(type) === 'safety' ? 'peak' : 'start'} />

@@ -8,16 +8,18 @@ const INSET = 5;
 
 export const BOUND_LINE = { strokeWidth: 1.5, strokeDasharray: [4, 3] };
 
-interface Props {
+export interface TraceLineProps {
   readings: (number | null)[];
   /** The limit or threshold. */
   bound: number | null;
+  /** The scale reaches at least this, so that small values look small. */
+  leastTop: number;
 }
 
 /** The drawing alone, from zero up. A missing reading leaves a gap. */
-export function TraceLine({ readings, bound }: Props): ReactNode {
+export function TraceLine({ readings, bound, leastTop }: TraceLineProps): ReactNode {
   const colors = useColors();
-  const top = Math.max(...[...readings, bound].map((value) => value ?? 0)) || 1;
+  const top = Math.max(leastTop, ...[...readings, bound].map((value) => value ?? 0));
   const x = (index: number): string => `${(index * 100) / (readings.length - 1)}%`;
   const y = (value: number): number => HEIGHT - INSET - (value / top) * (HEIGHT - 2 * INSET);
   const middle = readings[Math.floor(readings.length / 2)];

@@ -4,19 +4,18 @@ import { Line, Svg } from 'react-native-svg';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
-import { BOUND_LINE, TraceLine } from './TraceLine';
+import { BOUND_LINE, TraceLine, type TraceLineProps } from './TraceLine';
 
-interface Props {
+interface Props extends TraceLineProps {
   name: string;
-  readings: (number | null)[];
-  bound: number | null;
   boundName: 'limit' | 'threshold';
   withUnit(value: number): string;
 }
 
 /** One quantity of a trace. A screen reader gets it as a sentence. */
-export function TracePanel({ name, readings, bound, boundName, withUnit }: Props): ReactNode {
+export function TracePanel({ name, boundName, withUnit, ...line }: Props): ReactNode {
   const { t } = useTranslation();
+  const { readings, bound } = line;
   const known = readings.filter((reading) => reading !== null);
   if (known.length === 0) {
     return (
@@ -38,7 +37,7 @@ export function TracePanel({ name, readings, bound, boundName, withUnit }: Props
         <Text variant="captionStrong">{t('disputes.trace.upTo', { name, highest })}</Text>
         {legend !== null && <BoundLegend label={legend} />}
       </Row>
-      <TraceLine readings={readings} bound={bound} />
+      <TraceLine {...line} />
     </Column>
   );
 }
