@@ -109,6 +109,12 @@ test('with no accelerometer, a phone unlocked on the move is not measured', () =
   expect(analyseDrive(withSatNav(), WITHOUT_ACCELEROMETER).distractionScore).toBeNull();
 });
 
+test('an unlock takes no points from a score that is not measured', () => {
+  const drive = midDrive((cruising) => cruising.unlockPhone({ seconds: 30 }));
+
+  expect(analyseDrive(drive, WITHOUT_ACCELEROMETER).events).toMatchObject([{ cost: 0 }]);
+});
+
 test('with no accelerometer, a phone unlocked only at a red light still scores 10', () => {
   const drive = midDrive((cruising) => cruising.stop().unlockPhone({ seconds: 30 }));
 

@@ -2,7 +2,6 @@ import {
   distractionCost,
   distractionScore,
   isCounted,
-  PHONE_EVENT_TYPES,
   SAFETY_EVENT_TYPES,
   safetyScore,
   weightedEventsPer100Km,
@@ -41,10 +40,12 @@ export function rateTrip<Event extends RatedEvent>(
     isMeasured(type) ? distractionScore(totalPhoneUse(counted(events, [type])), durationMin) : null;
 
   const faults = isMeasured('harsh_brake') ? counted(events, SAFETY_EVENT_TYPES) : null;
-  const use = isMeasured('phone_handling')
-    ? totalPhoneUse(counted(events, PHONE_EVENT_TYPES))
+  // Calls come last, so a call costs nothing while the phone is also being handled.
+  const phoneEvents = isMeasured('phone_handling')
+    ? counted(events, ['phone_handling', 'call'])
     : null;
-  const costs = costsOf(events, trip);
+  const use = phoneEvents && totalPhoneUse(phoneEvents);
+  const costs = costsOf(faults ?? [], phoneEvents ?? [], trip);
 
   return {
     safetyScore: faults && safetyScore(faults, distanceKm),
@@ -67,15 +68,14 @@ export function rateTrip<Event extends RatedEvent>(
 }
 
 function costsOf(
-  events: RatedEvent[],
+  faults: RatedEvent[],
+  phoneEvents: RatedEvent[],
   { distanceKm, durationMin }: RatedTrip,
 ): Map<RatedEvent, number> {
   const costs = new Map<RatedEvent, number>();
-  for (const event of counted(events, SAFETY_EVENT_TYPES)) {
+  for (const event of faults) {
     costs.set(event, weightedEventsPer100Km([event], distanceKm));
   }
-  // Calls come last, so a call costs nothing while the phone is also being handled.
-  const phoneEvents = counted(events, ['phone_handling', 'call']);
   addedPhoneUse(phoneEvents).forEach((use, index) => {
     costs.set(phoneEvents[index], distractionCost(use, durationMin));
   });
