@@ -1,6 +1,7 @@
 import { aDrive } from '@fleet/drives';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '../../../test/backend';
+import { findLastView } from '../../../test/findLastView';
 import { openNewestTrip, showHome } from '../../../test/showHome';
 import { TIMEOUT_MS } from '../../api/http';
 import { PlatformTripMap as AndroidMap } from './PlatformTripMap.android';
@@ -27,14 +28,6 @@ async function openTripOn(TripMap, { hasKey = true } = {}) {
   if (hasKey) phone.network.meddle(/maps\/source/, () => Response.json(mapKit));
   await openNewestTrip();
   return phone;
-}
-
-function findLastView(type) {
-  return waitFor(() => {
-    const view = screen.container.queryAll((element) => element.type === type).at(-1);
-    expect(view).toBeDefined();
-    return view;
-  });
 }
 
 test('on iOS a marker’s identifier is its event’s type', async () => {
