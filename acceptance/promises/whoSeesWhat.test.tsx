@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+import { backend } from '../../apps/mobile/test/backend';
+import { openTab, press, showApp } from '../../apps/mobile/test/showApp';
+import { showHome } from '../../apps/mobile/test/showHome';
+import { aPhoneSignedInAs } from '../../apps/mobile/test/TestPhone';
+
+async function readItWhileOnboarding() {
+  const newcomer = await backend.addDriver({ onboardedAt: null });
+  await showApp(await aPhoneSignedInAs(newcomer, { permissions: { location: 'not_asked' } }));
+  await press(/^Who sees what/);
+}
+
+describe('promise: a driver is told who sees what', () => {
+  test('a newcomer can read it before allowing their location', async () => {
+    await readItWhileOnboarding();
+
+    expect(await screen.findByText(/at least 5 drivers and names nobody/)).toBeOnTheScreen();
+  });
+
+  test('onboarding then goes on where it was', async () => {
+    await readItWhileOnboarding();
+
+    await press('Back');
+
+    expect(await screen.findByRole('button', { name: 'Allow location' })).toBeOnTheScreen();
+  });
+
+  test('it is in Profile, and says what a dispute shares', async () => {
+    await showHome();
+    await openTab('Profile');
+
+    await press(/^Who sees what/);
+
+    expect(await screen.findByText(/that one event.*Never the route/)).toBeOnTheScreen();
+  });
+});
