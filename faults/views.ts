@@ -1,9 +1,9 @@
-import { tripSchema } from '@fleet/domain';
+import { overviewSchema, tripSchema } from '@fleet/domain';
 import { readOverview } from '../apps/mobile/src/data/overview';
 import type { FleetPhone } from './FleetPhone.ts';
 import type { Cluster } from './startCluster.ts';
 
-export const byId = (first, second) => first.id.localeCompare(second.id);
+const byId = (first, second) => first.id.localeCompare(second.id);
 
 /** What the server holds for a driver. */
 export async function serverView(cluster: Cluster, driver) {
@@ -14,7 +14,7 @@ export async function serverView(cluster: Cluster, driver) {
     page = await read(`/trips?since=${page.cursor}`);
     trips.push(...page.trips);
   }
-  return { trips: trips.sort(byId), overview: await read('/me/overview') };
+  return { trips: trips.sort(byId), overview: overviewSchema.parse(await read('/me/overview')) };
 }
 
 /** What a phone holds for its signed-in driver, in the server's terms. */
