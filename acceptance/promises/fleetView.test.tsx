@@ -1,5 +1,6 @@
 import { DAY_MS, mondayOf } from '@fleet/domain';
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { selectDetectionStatus } from '../../apps/mobile/src/recording/detectionSlice';
 import { aFleet, inDays, openChallenges } from '../../apps/mobile/test/aFleet';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
 import { lostReply } from '../../apps/mobile/test/replies';
@@ -121,6 +122,34 @@ describe('promise: managers see how many drivers’ recording is healthy', () =>
     await changeProfile(phone, { autoDetect: false });
 
     expect(await countHealthy()).toBe(4);
+  });
+
+  test('a phone outside working hours stays healthy', async () => {
+    const { phone, countHealthy } = await aPhoneInAFleetOfFive();
+    const notToday = ((new Date().getUTCDay() + 2) % 7) + 1;
+
+    await changeProfile(phone, {
+      workingHours: { days: [notToday], startMinute: 540, endMinute: 600 },
+    });
+
+    expect(selectDetectionStatus(phone.state)).toMatchObject({ reason: 'outside_working_hours' });
+    expect(await countHealthy()).toBe(5);
+  });
+
+  test('a phone that is paused until tomorrow stays healthy', async () => {
+    const { phone, countHealthy } = await aPhoneInAFleetOfFive();
+    await showApp(phone);
+    await openTab('Profile');
+
+    await fireEvent(
+      await screen.findByRole('switch', { name: 'Pause until tomorrow' }),
+      'valueChange',
+      true,
+    );
+    await screen.findByText(/^You paused recording/);
+    await act(() => phone.sync());
+
+    expect(await countHealthy()).toBe(5);
   });
 
   test('a phone that is put right counts again, even after a lost reply', async () => {

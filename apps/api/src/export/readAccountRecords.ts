@@ -1,3 +1,4 @@
+import { wordTips } from '../coaching/tips.ts';
 import type { Db } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 import { accountDeleted } from '../http/ApiError.ts';
@@ -12,7 +13,6 @@ const OWN_TABLES = [
   'driverWeeks',
   'recordingHealth',
   'challengeEntries',
-  'coachingTips',
   'invitations',
 ] as const;
 
@@ -30,8 +30,14 @@ export async function readAccountRecords(db: Db, userId: string): Promise<RowsBy
   for (const table of OWN_TABLES) {
     records[table] = await db.selectFrom(table).selectAll().where('userId', '=', userId).execute();
   }
+  const tips = await db
+    .selectFrom('coachingTips')
+    .selectAll()
+    .where('userId', '=', userId)
+    .execute();
   return {
     ...records,
+    coachingTips: wordTips(tips, user.units, { locale: 'en', region: '' }),
     tripChunks: await db
       .selectFrom('tripChunks')
       .select(['userId', 'tripId', 'seq', 'receivedAt'])

@@ -2,7 +2,7 @@ import {
   EVENT_TYPES,
   FLEET_MIN_DRIVERS,
   TRIP_CONTEXTS,
-  type EventRate,
+  type FleetRate,
   type FleetAverages,
   type IsoDate,
 } from '@fleet/domain';
@@ -21,8 +21,8 @@ interface Part {
 }
 
 /**
- * Rates, and no counts or totals: from those, a manager could get a hidden figure by subtracting
- * the shown ones.
+ * Rates, and no counts or totals: from those, a manager could get the figures of the one driver who
+ * works nights by subtracting the day's.
  */
 export async function readEventRates(
   db: Db,
@@ -72,7 +72,7 @@ function sumEach(column: keyof EventTallies, names: readonly string[]): RawBuild
 function commonestFirst<Name>(
   names: readonly Name[],
   partsAt: (index: number) => Part[],
-): EventRate<Name>[] {
+): FleetRate<Name>[] {
   return names
     .map((name, index) => ({ name, parts: partsAt(index) }))
     .filter(({ parts }) => parts.filter((part) => part.contributes).length >= FLEET_MIN_DRIVERS)

@@ -1,6 +1,6 @@
 import type { ExportedFile } from '@fleet/domain';
 import { toByteArray } from 'base64-js';
-import { Zip, ZipPassThrough, type ZipInputFile } from 'fflate';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 const DEFLATE = 8;
 /** A ZIP archive counts its files in 16 bits. */
@@ -16,7 +16,8 @@ export class ZipWriter {
   });
 
   add(name: string, bytes: Uint8Array): void {
-    const file = new ZipPassThrough(name);
+    // Some readers refuse an uncompressed file whose size is written only after it.
+    const file = new ZipDeflate(name, { level: 1 });
     this.begin(file);
     file.push(bytes, true);
   }

@@ -29,7 +29,7 @@ export const fleetAveragesSchema = z.object({
 });
 export type FleetAverages = z.infer<typeof fleetAveragesSchema>;
 
-export interface EventRate<Name> {
+export interface FleetRate<Name> {
   name: Name;
   eventsPer100Hours: number;
 }

@@ -27,7 +27,7 @@ export function TripLogCard(): ReactNode {
       <Card>
         <Column gap="lg">
           <Text color="textSoft">{words.about}</Text>
-          <ChoiceChips
+          <ChoiceChips<Period>
             label={words.period}
             options={PERIODS.map((value) => ({ value, label: words.periods[value] }))}
             value={period}

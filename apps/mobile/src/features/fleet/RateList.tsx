@@ -1,4 +1,4 @@
-import { FLEET_MIN_DRIVERS, TREND_WEEKS, type EventRate } from '@fleet/domain';
+import { FLEET_MIN_DRIVERS, TREND_WEEKS, type FleetRate } from '@fleet/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 
 interface Props<Name extends string> {
   list: 'eventTypes' | 'contexts';
-  rates: EventRate<Name>[];
+  rates: FleetRate<Name>[];
   labels: Record<Name, string>;
   icons: Record<Name, LucideIcon>;
 }

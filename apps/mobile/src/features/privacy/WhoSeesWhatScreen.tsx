@@ -1,8 +1,8 @@
 import { FLEET_MIN_DRIVERS } from '@fleet/domain';
 import Building from 'lucide-react-native/icons/building';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
+import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ import { Section } from '../../ui/Section';
 const AUDIENCES = [
   { name: 'you', icon: Lock },
   { name: 'managers', icon: Users },
-  { name: 'disputes', icon: Flag },
+  { name: 'disputes', icon: Scale },
   { name: 'colleagues', icon: Trophy },
   { name: 'administrators', icon: Building },
   { name: 'nobody', icon: EyeOff },
