@@ -41,7 +41,8 @@ export class TestDevice {
   permissions;
   server;
 
-  constructor(server, { permissions = {} } = {}) {
+  constructor(server, { permissions = {}, settings = {} } = {}) {
+    Object.assign(this.handset.settings, settings);
     this.server = server;
     this.permissions = somePermissions(permissions);
   }

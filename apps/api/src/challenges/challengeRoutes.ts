@@ -1,6 +1,6 @@
-import { challengeSchema, leaderboardSchema } from '@fleet/domain';
+import { challengeSchema, languageOf, leaderboardSchema } from '@fleet/domain';
 import type { Routes } from '../http/Routes.ts';
-import { idParams, replies } from '../http/schemas.ts';
+import { idParams, localeQuery, replies } from '../http/schemas.ts';
 import { joinChallenge, leaveChallenge } from './joinChallenge.ts';
 import { listChallenges, readChallenge } from './readChallenges.ts';
 import { readLeaderboard } from './readLeaderboard.ts';
@@ -17,6 +17,7 @@ const schemas = {
   leaderboard: {
     summary: 'Read a leaderboard',
     params: idParams,
+    querystring: localeQuery,
     response: replies(leaderboardSchema),
   },
 };
@@ -30,8 +31,11 @@ export const challengeRoutes: Routes = async (app, { db, now }) => {
     readChallenge(db, { user, now: now() }, params.id),
   );
 
-  app.get('/challenges/:id/leaderboard', { schema: schemas.leaderboard }, ({ user, params }) =>
-    readLeaderboard(db, { user, now: now() }, params.id),
+  app.get(
+    '/challenges/:id/leaderboard',
+    { schema: schemas.leaderboard },
+    ({ user, params, query }) =>
+      readLeaderboard(db, { user, now: now() }, params.id, languageOf(query.locale)),
   );
 
   app.put('/challenges/:id/entry', { schema: schemas.join }, async ({ user, params }) => {

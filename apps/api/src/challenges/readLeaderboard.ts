@@ -1,4 +1,4 @@
-import { LEADERBOARD_ROWS, leaderboardName, type Leaderboard } from '@fleet/domain';
+import { LEADERBOARD_ROWS, leaderboardName, type Language, type Leaderboard } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database.ts';
 import { readChallenge, type Caller } from './readChallenges.ts';
@@ -10,6 +10,7 @@ export async function readLeaderboard(
   db: Db,
   caller: Caller,
   challengeId: string,
+  language: Language,
 ): Promise<Leaderboard> {
   const { participants } = await readChallenge(db, caller, challengeId);
   const standings = db
@@ -31,7 +32,7 @@ export async function readLeaderboard(
     distanceKm,
     rank,
     qualified,
-    name: leaderboardName(driver),
+    name: leaderboardName(driver, language),
     isMe: driver.userId === caller.user.id,
   }));
   return { rows, participants };

@@ -12,8 +12,8 @@ import {
 } from '@fleet/domain';
 import type { Db } from '../db/database.ts';
 import { companyRulesOf } from '../people/companyRulesOf.ts';
+import { chooseTip } from './chooseTip.ts';
 import { listTips } from './tips.ts';
-import { writeTip } from './writeTip.ts';
 
 /** Writes this week's tip, unless the driver has it already or has driven too little. */
 export async function coachDriver(trx: Db, userId: string, now: Date): Promise<void> {
@@ -37,13 +37,9 @@ export async function coachDriver(trx: Db, userId: string, now: Date): Promise<v
   const review = reviewDriving(coached, now);
   if (!review) return;
 
-  const tip = writeTip(
-    review,
-    earlierTips.map(({ text }) => text),
-  );
   await trx
     .insertInto('coachingTips')
-    .values({ ...tip, userId, weekStart, createdAt: now })
+    .values({ ...chooseTip(review, earlierTips), userId, weekStart, createdAt: now })
     .execute();
 }
 

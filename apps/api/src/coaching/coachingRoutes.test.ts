@@ -31,6 +31,18 @@ test('the first tip comes with the fifth scored trip', async () => {
   expect(await tips()).toMatchObject([{ focus: 'braking', readAt: null }]);
 });
 
+test.each([
+  ['locale=fr-CA&region=CA', /freinages brusques sur 100\skm/],
+  ['locale=en-US&region=US', /harsh brakes in 62\smiles/],
+  ['locale=not_a_tag&region=nowhere', /harsh brakes in 100\skm/],
+])('a tip that is read with %s is worded for it', async (query, words) => {
+  const { phone } = await aDriverWithTrips(5);
+
+  const [tip] = await phone.read(`/coaching/tips?${query}`);
+
+  expect(tip.text).toMatch(words);
+});
+
 test('neither more trips nor the job bring a second tip in one week', async () => {
   const { tips } = await aDriverWithTrips(7);
 

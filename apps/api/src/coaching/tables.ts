@@ -1,9 +1,10 @@
-import type { CoachingTip, IsoDate } from '@fleet/domain';
-import type { Generated } from 'kysely';
+import type { IsoDate } from '@fleet/domain';
+import type { Generated, Selectable } from 'kysely';
 import type { Instant } from '../db/columns.ts';
+import type { TipFacts } from './chooseTip.ts';
 
 export interface CoachingTables {
-  coachingTips: Pick<CoachingTip, 'focus' | 'context' | 'text'> & {
+  coachingTips: TipFacts & {
     userId: string;
     id: Generated<string>;
     /** The Monday, in UTC, of the week in which it was written. */
@@ -12,3 +13,5 @@ export interface CoachingTables {
     readAt: Instant | null;
   };
 }
+
+export type TipRow = Selectable<CoachingTables['coachingTips']>;

@@ -1,12 +1,15 @@
-import type { CoachingTip } from '@fleet/domain';
+import { distanceUnitFor, type CoachingTip, type UnitSetting } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
+import type { LocaleQuery } from '../http/schemas.ts';
+import type { TipRow } from './tables.ts';
+import { tipWriter } from './tipWriter.ts';
 
 const TIPS_LISTED = 12;
 
 /** Newest first. */
-export function listTips(db: Db, userId: string): Promise<CoachingTip[]> {
+export function listTips(db: Db, userId: string): Promise<TipRow[]> {
   return db
     .selectFrom('coachingTips')
     .selectAll()
@@ -16,11 +19,17 @@ export function listTips(db: Db, userId: string): Promise<CoachingTip[]> {
     .execute();
 }
 
+/** Tips are worded when they are read, so that old ones too follow a new language or unit. */
+export function wordTips(tips: TipRow[], units: UnitSetting, phone: LocaleQuery): CoachingTip[] {
+  const write = tipWriter({ locale: phone.locale, unit: distanceUnitFor(units, phone.region) });
+  return tips.map((tip) => ({ ...tip, text: write(tip) }));
+}
+
 export function markTipRead(
   db: Db,
   key: { userId: string; id: string },
   now: Date,
-): Promise<CoachingTip> {
+): Promise<TipRow> {
   return db
     .updateTable('coachingTips')
     .set('readAt', sql`coalesce(read_at, ${now})`)

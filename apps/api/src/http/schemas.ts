@@ -3,6 +3,15 @@ import { z } from 'zod';
 
 export const idParams = z.object({ id: z.uuid() });
 
+const LANGUAGE_SCRIPT_REGION = /^[a-z]{2,3}(-[a-z]{4})?(-([a-z]{2}|\d{3}))?$/i;
+
+/** A setting that cannot be read gives English and kilometres, because it must not stop a sync. */
+export const localeQuery = z.object({
+  locale: z.string().regex(LANGUAGE_SCRIPT_REGION).catch('en'),
+  region: z.string().catch(''),
+});
+export type LocaleQuery = z.infer<typeof localeQuery>;
+
 /** The replies of a route: this body with a 200, or an error. */
 export function replies<Body extends z.ZodType>(
   body: Body,

@@ -6,10 +6,10 @@ import {
   profileSchema,
 } from '@fleet/domain';
 import { listChallenges } from '../challenges/readChallenges.ts';
-import { listTips } from '../coaching/tips.ts';
+import { listTips, wordTips } from '../coaching/tips.ts';
 import { listWaitingDisputes } from '../disputes/listWaitingDisputes.ts';
 import type { Routes } from '../http/Routes.ts';
-import { replies } from '../http/schemas.ts';
+import { localeQuery, replies } from '../http/schemas.ts';
 import { readLatestRevision } from '../trips/readTripPage.ts';
 import { listVehicles } from '../vehicles/vehicles.ts';
 import { eraseUser } from './eraseUser.ts';
@@ -25,6 +25,7 @@ const schemas = {
   overview: {
     summary:
       'Read my profile, vehicles, challenges, tips and disputes to decide, or 304 if the ETag still holds',
+    querystring: localeQuery,
     response: replies(overviewReplySchema),
   },
   erase: { summary: 'Erase my account and all my data', response: replies(deletionReplySchema) },
@@ -39,14 +40,17 @@ export const meRoutes: Routes = async (app, { db, now }) => {
     changeProfile(db, user.id, body),
   );
 
-  app.get('/me/overview', { schema: schemas.overview }, async ({ user }) => ({
-    profile: await readProfile(db, user.id),
-    vehicles: await listVehicles(db, user.id),
-    challenges: await listChallenges(db, { user, now: now() }),
-    tips: await listTips(db, user.id),
-    disputes: await listWaitingDisputes(db, user),
-    latestTripsCursor: String(await readLatestRevision(db, user.id)),
-  }));
+  app.get('/me/overview', { schema: schemas.overview }, async ({ user, query }) => {
+    const profile = await readProfile(db, user.id);
+    return {
+      profile,
+      vehicles: await listVehicles(db, user.id),
+      challenges: await listChallenges(db, { user, now: now() }),
+      tips: wordTips(await listTips(db, user.id), profile.units, query),
+      disputes: await listWaitingDisputes(db, user),
+      latestTripsCursor: String(await readLatestRevision(db, user.id)),
+    };
+  });
 
   app.post('/me/deletion', { schema: schemas.erase }, async ({ user }) => {
     const requestedAt = now();

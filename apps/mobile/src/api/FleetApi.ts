@@ -40,6 +40,7 @@ import {
   type VehicleForm,
 } from '@fleet/domain';
 import type { z } from 'zod';
+import type { Phone } from '../runtime/services';
 import { readBody, type HttpRequest } from './http';
 import type { SignedInClient } from './SignedInClient';
 
@@ -60,9 +61,13 @@ export class FleetApi {
   }
 
   /** Null if nothing has changed since the reply that carried `knownEtag`. */
-  async getOverview(knownEtag?: string): Promise<{ overview: OverviewReply; etag: string } | null> {
+  async getOverview(
+    phone: Phone,
+    knownEtag?: string,
+  ): Promise<{ overview: OverviewReply; etag: string } | null> {
     const headers = knownEtag ? { 'if-none-match': knownEtag } : undefined;
-    const reply = await this.client.send({ method: 'GET', path: '/me/overview', headers });
+    const path = `/me/overview?${localeQuery(phone)}`;
+    const reply = await this.client.send({ method: 'GET', path, headers });
     if (reply.status === 304) return null;
     return { overview: readBody(reply, overviewReplySchema), etag: reply.etag ?? '' };
   }
@@ -177,8 +182,11 @@ export class FleetApi {
     return this.write('DELETE', `/challenges/${id}/entry`, challengeSchema);
   }
 
-  getLeaderboard(challengeId: string): Promise<Leaderboard> {
-    return this.read(`/challenges/${challengeId}/leaderboard`, leaderboardSchema);
+  getLeaderboard(phone: Phone, challengeId: string): Promise<Leaderboard> {
+    return this.read(
+      `/challenges/${challengeId}/leaderboard?${localeQuery(phone)}`,
+      leaderboardSchema,
+    );
   }
 
   getFleetAverages(): Promise<FleetAverages> {
@@ -213,4 +221,9 @@ export class FleetApi {
     };
     return readBody(await this.client.send({ method, path, ...json }), schema);
   }
+}
+
+/** The server words tips and "Driver #n" by these. */
+function localeQuery(phone: Phone): string {
+  return new URLSearchParams({ locale: phone.locale(), region: phone.region() }).toString();
 }

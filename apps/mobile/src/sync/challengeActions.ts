@@ -22,7 +22,7 @@ export interface ChallengeActions {
 }
 
 export function challengeActions(
-  { db, api, store }: AccountParts,
+  { db, api, store, services }: AccountParts,
   sync: () => Promise<void>,
 ): ChallengeActions {
   async function apply(change: Change): Promise<void> {
@@ -55,7 +55,7 @@ export function challengeActions(
     },
 
     async pullLeaderboard(id) {
-      const leaderboard = await api.getLeaderboard(id);
+      const leaderboard = await api.getLeaderboard(services.phone, id);
       await db.write(() => [db.leaderboards.prepareSave([{ id, ...leaderboard }])]);
     },
 

@@ -7,9 +7,9 @@ import { newDisputeNotifications } from '../notifications/disputeNotifications';
 import type { AccountParts } from '../runtime/accountParts';
 
 /** Pulls the profile, vehicles, challenges, tips and disputes to decide. */
-export async function pullOverview({ db, api, t }: AccountParts): Promise<void> {
+export async function pullOverview({ db, api, t, services }: AccountParts): Promise<void> {
   const knownEtag = await db.bookmarks.find('overviewEtag');
-  const news = await api.getOverview(knownEtag?.value);
+  const news = await api.getOverview(services.phone, knownEtag?.value);
   if (!news) return;
 
   await db.write(async () => {

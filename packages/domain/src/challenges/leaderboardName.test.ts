@@ -6,5 +6,5 @@ test.each([
   [{ leaderboardOptOut: true, alias: 'Fox' }, 'Fox'],
   [{ leaderboardOptOut: true, alias: null }, 'Driver #42'],
 ])('a driver with %j appears as %s', (choices, name) => {
-  expect(leaderboardName({ displayName: 'Dana', driverNumber: 42, ...choices })).toBe(name);
+  expect(leaderboardName({ displayName: 'Dana', driverNumber: 42, ...choices }, 'en')).toBe(name);
 });

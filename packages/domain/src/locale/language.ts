@@ -7,9 +7,3 @@ export function languageOf(locale: string): Language {
   const [spoken] = locale.split('-');
   return LANGUAGES.find((language) => language === spoken) ?? LANGUAGES[0];
 }
-
-/** The phone's settings, by which the server words what it writes for a driver. */
-export interface PhoneLocale {
-  locale: string;
-  region: string;
-}

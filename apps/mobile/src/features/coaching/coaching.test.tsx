@@ -1,5 +1,6 @@
 import { DAY_MS } from '@fleet/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { aReview } from '../../../../api/test/drivingReviews';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { serverError } from '../../../test/replies';
 import { goOffline, openTab, press, showApp } from '../../../test/showApp';
@@ -13,7 +14,7 @@ function addTip({ id: userId }, weekStart, fields = {}) {
   const tip = {
     focus: 'braking',
     context: 'rain',
-    text: 'You braked hard 9 times.\n\nLeave a gap.',
+    review: aReview(),
   };
   return backend.db
     .insertInto('coachingTips')
@@ -68,8 +69,8 @@ test('a driver with no events gets no made-up fault', async () => {
 test('a tip sets the thing to try apart from the figures', async () => {
   await openCoaching((driver) => addTip(driver, '2026-06-01'));
 
-  expect(await screen.findByText('You braked hard 9 times.')).toBeOnTheScreen();
-  expect(screen.getByText('Leave a gap.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^In the last four weeks .* per 100 km\.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^A wet road/)).toBeOnTheScreen();
 });
 
 test('marking a tip read reaches the server', async () => {
@@ -94,13 +95,13 @@ test('a tip can be marked read offline', async () => {
 
 test('an earlier tip opens in full', async () => {
   await openCoaching(async (driver) => {
-    await addTip(driver, '2026-06-01', { focus: 'phone', text: 'Six unlocks.\n\nStow the phone.' });
+    await addTip(driver, '2026-06-01', { focus: 'phone', review: aReview({ eventType: 'call' }) });
     await addTip(driver, '2026-06-08');
   });
 
   await press(/^Phone use/);
 
-  expect(await screen.findByText('Stow the phone.')).toBeOnTheScreen();
+  expect(await screen.findByText(/6 calls on the move/)).toBeOnTheScreen();
 });
 
 test('a driver back from a long break is told why there is no new tip', async () => {
