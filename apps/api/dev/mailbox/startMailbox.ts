@@ -34,7 +34,7 @@ export async function startMailbox(
     disableReverseLookup: true,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
-        const code = text.match(/code is (\d+)/)?.[1] ?? null;
+        const code = text.match(/ code .* (\d{6})$/m)?.[1] ?? null;
         const receivedAt = new Date().toISOString();
         for (const { address } of envelope.rcptTo) {
           messages.unshift({ to: address, subject, text, receivedAt, code });

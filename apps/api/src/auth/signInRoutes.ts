@@ -6,20 +6,16 @@ import type { Db } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { Routes } from '../http/Routes.ts';
 import { setUpPages } from '../pages/setUpPages.ts';
+import { wordsForBrowser } from '../pages/words/wordsForBrowser.ts';
 import { checkAccountByEmail } from './accounts.ts';
 import { emailedCodePages } from './codes/emailedCodePages.ts';
-import {
-  ATTEMPT_IS_OVER,
-  ATTEMPTS_PATH,
-  createProvider,
-  redirectUrls,
-} from './oauth/createProvider.ts';
+import { ATTEMPTS_PATH, createProvider, redirectUrls } from './oauth/createProvider.ts';
 import { providerRoutes } from './oauth/providerRoutes.ts';
 
 /** The phone app's hosted sign-in. */
 export const signInRoutes: Routes = async (app, services) => {
   const provider = createProvider(services);
-  await setUpPages(app, redirectUrls(services));
+  await setUpPages(app, redirectUrls(services), wordsForBrowser);
   await app.register(providerRoutes(provider), services);
   await app.register(attemptPages(provider), services);
 };
@@ -34,7 +30,7 @@ function attemptPages(provider: Provider): Routes {
     });
 
     const pages = emailedCodePages({
-      heading: 'Sign in',
+      wordsFor: wordsForBrowser,
       async findAttempt(request, reply) {
         const { uid } = await findInteraction(provider, request, reply);
         return { attemptId: uid, path: `${ATTEMPTS_PATH}/${uid}` };
@@ -57,7 +53,7 @@ async function findInteraction(
     return await provider.interactionDetails(request.raw, reply.raw);
   } catch (error) {
     if (error instanceof errors.SessionNotFound)
-      throw new ApiError('invalid_request', ATTEMPT_IS_OVER);
+      throw new ApiError('invalid_request', wordsForBrowser(request.raw).failure.attemptIsOver);
     throw error;
   }
 }

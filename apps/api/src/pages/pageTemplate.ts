@@ -2,10 +2,13 @@ import { type PathLike, readFileSync } from 'node:fs';
 import { Eta } from 'eta';
 import type { FastifyReply } from 'fastify';
 import { PAGE_STYLESHEET, type Stylesheet } from './stylesheets.ts';
+import type { PageWords } from './words/en.ts';
 
 /** A template reads these as `it`. `<%= %>` escapes what it prints. */
 export interface PageValues {
   title: string;
+  /** English unless given. */
+  language?: string;
   [name: string]: unknown;
 }
 
@@ -25,15 +28,18 @@ export function pageTemplate(
 ): (values: PageValues) => string {
   const body = eta.compile(readFileSync(file, 'utf8'));
   const stylesheets = [PAGE_STYLESHEET, ...extraStylesheets];
-  return (values) =>
-    eta.render('@layout', { title: values.title, stylesheets, body: eta.render(body, values) });
+  return (values) => {
+    const { title, language = 'en' } = values;
+    return eta.render('@layout', { title, language, stylesheets, body: eta.render(body, values) });
+  };
 }
 
 export function sendPage(reply: FastifyReply, html: string): FastifyReply {
   return reply.type('text/html; charset=utf-8').send(html);
 }
 
-/** A page that says one thing. */
-export const messagePage: (values: { title: string; message: string }) => string = pageTemplate(
-  new URL('messagePage.eta', import.meta.url),
-);
+const messagePage = pageTemplate(new URL('messagePage.eta', import.meta.url));
+
+export function failurePage({ language, failure }: PageWords, message: string): string {
+  return messagePage({ language, title: failure.title, message });
+}

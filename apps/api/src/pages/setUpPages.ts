@@ -1,9 +1,11 @@
+import type { IncomingMessage } from 'node:http';
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
 import { ERROR_STATUS } from '@fleet/domain';
-import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError } from '../http/ApiError.ts';
-import { messagePage, sendPage } from './pageTemplate.ts';
+import { failurePage, sendPage } from './pageTemplate.ts';
+import { en, type PageWords } from './words/en.ts';
 
 /**
  * Prepares a plugin to serve HTML: security headers, form bodies, and errors as pages.
@@ -12,6 +14,7 @@ import { messagePage, sendPage } from './pageTemplate.ts';
 export async function setUpPages(
   app: FastifyInstance,
   formRedirectUrls: string[] = [],
+  wordsFor: (request: IncomingMessage) => PageWords = () => en,
 ): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -30,7 +33,9 @@ export async function setUpPages(
     referrerPolicy: { policy: 'same-origin' },
   });
   await app.register(formBody);
-  app.setErrorHandler(showError);
+  app.setErrorHandler((error: FastifyError, request, reply) =>
+    showError(error, reply, wordsFor(request.raw)),
+  );
   app.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, hide: true };
   });
@@ -42,17 +47,16 @@ function policySource(url: string): string {
   return origin === 'null' ? protocol : origin;
 }
 
-function showError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, message } = explain(error);
-  if (status >= 500) request.log.error({ err: error }, 'Page failed');
-  sendPage(reply.code(status), messagePage({ title: 'That did not work', message }));
+function showError(error: FastifyError, reply: FastifyReply, words: PageWords): void {
+  const { status, message } = explain(error, words);
+  if (status >= 500) reply.log.error({ err: error }, 'Page failed');
+  sendPage(reply.code(status), failurePage(words, message));
 }
 
-function explain(error: FastifyError): { status: number; message: string } {
+function explain(error: FastifyError, { failure }: PageWords): { status: number; message: string } {
   const status = error.statusCode ?? 500;
   if (error instanceof ApiError)
     return { status: ERROR_STATUS[error.code], message: error.message };
-  if (status < 500)
-    return { status, message: 'The form could not be read. Go back and try again.' };
-  return { status, message: 'Something failed on our side. Try again in a moment.' };
+  if (status < 500) return { status, message: failure.badForm };
+  return { status, message: failure.ourFault };
 }

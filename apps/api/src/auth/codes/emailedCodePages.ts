@@ -1,8 +1,10 @@
+import type { IncomingMessage } from 'node:http';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../http/Routes.ts';
 import { emailSchema } from '../../mail/emailSchema.ts';
 import { pageTemplate, sendPage } from '../../pages/pageTemplate.ts';
+import type { PageWords } from '../../pages/words/en.ts';
 import type { Services } from '../../services.ts';
 import { askToWait } from '../askToWait.ts';
 import { clientNetwork } from '../clientNetwork.ts';
@@ -10,7 +12,6 @@ import {
   CODE_DIGITS,
   CODE_LIFE_MIN,
   type CodeAttempt,
-  type CodeRefusal,
   findSentCode,
   sendCode,
   type SendRefusal,
@@ -19,7 +20,7 @@ import {
 
 /** What differs between the places where people sign in with an e-mailed code. */
 export interface CodeSignIn {
-  heading: string;
+  wordsFor: (request: IncomingMessage) => PageWords;
   /** This browser's attempt, and the path of its first page. It throws if there is none. */
   findAttempt: (
     request: FastifyRequest,
@@ -31,7 +32,6 @@ export interface CodeSignIn {
 
 interface Visit extends CodeAttempt {
   path: string;
-  heading: string;
   reply: FastifyReply;
 }
 
@@ -44,22 +44,15 @@ interface Form {
 const addressPage = pageTemplate(new URL('addressPage.eta', import.meta.url));
 const codePage = pageTemplate(new URL('codePage.eta', import.meta.url));
 
-const CODE_PROBLEMS: Record<CodeRefusal, string> = {
-  wrong: 'That code is not right. Check the newest e-mail and try again.',
-  no_tries_left: 'Too many wrong tries. Ask for a new code.',
-  expired: 'That code has expired. Ask for a new one.',
-  used: 'That code has already been used. Ask for a new one.',
-};
-
 const addressSchema = { body: z.object({ email: z.string() }) };
 const codeSchema = { body: z.object({ code: z.string() }) };
 const codePageSchema = { querystring: z.object({ resent: z.stringbool().optional() }) };
 
 /** The address page and the code page. Register them with a prefix, after `setUpPages`. */
-export function emailedCodePages({ heading, findAttempt, finish }: CodeSignIn): Routes {
+export function emailedCodePages({ wordsFor, findAttempt, finish }: CodeSignIn): Routes {
   async function visitOf(request: FastifyRequest, reply: FastifyReply): Promise<Visit> {
     const attempt = await findAttempt(request, reply);
-    return { ...attempt, client: clientNetwork(request.ip), heading, reply };
+    return { ...attempt, client: clientNetwork(request.ip), words: wordsFor(request.raw), reply };
   }
 
   return async (app, services) => {
@@ -97,8 +90,7 @@ async function submitAddress(
   const { data: email } = emailSchema.safeParse(typed);
   if (!email) {
     visit.reply.code(400);
-    const problem = 'Enter an e-mail address, such as name@company.com.';
-    return showAddressPage(visit, { email: typed, problem });
+    return showAddressPage(visit, { email: typed, problem: visit.words.address.malformed });
   }
 
   const isResend = (await findSentCode(services.db, visit.attemptId))?.email === email;
@@ -107,7 +99,7 @@ async function submitAddress(
     return visit.reply.redirect(`${visit.path}/code${isResend ? '?resent=true' : ''}`, 303);
   }
   // After a refused resend the earlier code still works, so its page stays.
-  const problem = refuseSending(visit.reply, refusal);
+  const problem = refuseSending(visit, refusal);
   return isResend
     ? showCodePage(services, visit, { problem })
     : showAddressPage(visit, { email, problem });
@@ -120,28 +112,34 @@ async function submitCode(
 ): Promise<{ email: string } | { problem: string }> {
   const digits = typed.replace(/\D/g, '');
   if (digits.length !== CODE_DIGITS) {
-    return { problem: `Enter the ${CODE_DIGITS} digits from the e-mail.` };
+    return { problem: visit.words.code.malformed(CODE_DIGITS) };
   }
   const outcome = await tryCode(services, visit, digits);
-  return 'refusal' in outcome ? { problem: CODE_PROBLEMS[outcome.refusal] } : outcome;
+  return 'refusal' in outcome ? { problem: visit.words.code.refusals[outcome.refusal] } : outcome;
 }
 
-function refuseSending(reply: FastifyReply, refusal: SendRefusal): string {
+function refuseSending({ reply, words }: Visit, refusal: SendRefusal): string {
   if (refusal.reason === 'rate_limited') {
-    return `Too many codes were requested. ${askToWait(reply, refusal.waitMs)}`;
+    return words.address.tooMany(askToWait(reply, refusal.waitMs, words.language));
   }
   reply.code(503);
-  return 'The e-mail could not be sent. Check the address, then try again in a moment.';
+  return words.address.mailFailed;
 }
 
-function showAddressPage({ reply, path, heading }: Visit, form: Form): FastifyReply {
-  return sendPage(reply, addressPage({ title: heading, path, ...form }));
+function showAddressPage({ reply, path, words }: Visit, form: Form): FastifyReply {
+  return sendPage(
+    reply,
+    addressPage({ language: words.language, ...words.address, path, ...form }),
+  );
 }
 
 async function showCodePage({ db }: Services, visit: Visit, form: Form): Promise<FastifyReply> {
-  const { reply, path, attemptId } = visit;
+  const { reply, path, attemptId, words } = visit;
   const sent = await findSentCode(db, attemptId);
   if (!sent) return reply.redirect(path, 303);
   const code = { email: sent.email, digits: CODE_DIGITS, lifeMin: CODE_LIFE_MIN };
-  return sendPage(reply, codePage({ title: 'Check your inbox', path, ...code, ...form }));
+  return sendPage(
+    reply,
+    codePage({ language: words.language, ...words.code, path, ...code, ...form }),
+  );
 }

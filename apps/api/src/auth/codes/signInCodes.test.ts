@@ -4,6 +4,7 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { createTestDatabase } from '../../../test/createTestDatabase.ts';
 import { aSigningKey, FIXED_CODE } from '../../../test/signInStandIn.ts';
 import { testServices } from '../../../test/testServices.ts';
+import { en } from '../../pages/words/en.ts';
 import { findSentCode, randomSignInCode, sendCode, tryCode } from './signInCodes.ts';
 
 const database = await createTestDatabase();
@@ -13,7 +14,11 @@ const { db } = database;
 const services = await testServices(database);
 
 const anAddress = () => `${randomUUID()}@acme.example`;
-const anAttempt = (client: string = randomUUID()) => ({ attemptId: randomUUID(), client });
+const anAttempt = (client: string = randomUUID()) => ({
+  attemptId: randomUUID(),
+  client,
+  words: en,
+});
 
 function atOnce(count: number, action) {
   return Promise.all(Array.from({ length: count }, action));

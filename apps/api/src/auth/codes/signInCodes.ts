@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Mail } from '../../mail/smtpSender.ts';
+import type { PageWords } from '../../pages/words/en.ts';
 import type { Services } from '../../services.ts';
 import { hashGuessable, hashToken } from '../hashes.ts';
 import { countRequest, type RateLimit, uncountRequest } from '../rateLimits.ts';
@@ -18,6 +19,7 @@ export interface CodeAttempt {
   attemptId: string;
   /** From `clientNetwork`. */
   client: string;
+  words: PageWords;
 }
 
 export type SendRefusal = { reason: 'rate_limited'; waitMs: number } | { reason: 'mail_failed' };
@@ -33,7 +35,7 @@ export function randomSignInCode(): string {
  */
 export async function sendCode(
   services: Services,
-  { attemptId, client }: CodeAttempt,
+  { attemptId, client, words }: CodeAttempt,
   email: string,
 ): Promise<SendRefusal | undefined> {
   const limits = [...clientLimits(client), ...addressLimits(email, client)];
@@ -42,7 +44,7 @@ export async function sendCode(
 
   const code = services.newSignInCode();
   try {
-    await services.sendMail(codeMail(email, code));
+    await services.sendMail(codeMail(words, email, code));
   } catch (err) {
     services.log.error({ err }, 'A sign-in code could not be mailed');
     await uncountRequest(services, addressLimits(email, client));
@@ -131,14 +133,7 @@ function hashCode(key: SigningKey, attemptId: string, code: string): string {
 }
 
 /** The code stays out of the subject, which mail servers write to their logs. */
-function codeMail(to: string, code: string): Mail {
-  return {
-    to,
-    subject: 'Your Fleet Driving Analysis sign-in code',
-    text: [
-      `Your sign-in code is ${code}`,
-      `It works once, for ${CODE_LIFE_MIN} minutes, on the page where you asked for it. Never give it to anyone.`,
-      'If you did not ask for it, you can ignore this e-mail.',
-    ].join('\n\n'),
-  };
+function codeMail({ mail }: PageWords, to: string, code: string): Mail {
+  const text = [mail.code(code), mail.life(CODE_LIFE_MIN), mail.unasked].join('\n\n');
+  return { to, subject: mail.subject, text };
 }

@@ -1,7 +1,8 @@
 import { SIGN_IN_CLIENT, SIGN_IN_PATHS, tokenClaimsSchema } from '@fleet/domain';
 import Provider, { type Configuration, errors, type FindAccount } from 'oidc-provider';
 import type { Db } from '../../db/database.ts';
-import { messagePage } from '../../pages/pageTemplate.ts';
+import { failurePage } from '../../pages/pageTemplate.ts';
+import { wordsForBrowser } from '../../pages/words/wordsForBrowser.ts';
 import type { Services } from '../../services.ts';
 import { API_AUDIENCE } from '../accessTokens.ts';
 import { checkAccountById, tokenClaims } from '../accounts.ts';
@@ -11,8 +12,6 @@ import { recordStore } from './recordStore.ts';
 
 export const KEYS_PATH = '/auth/keys';
 export const ATTEMPTS_PATH = '/auth/sign-in';
-export const ATTEMPT_IS_OVER =
-  'This sign-in is no longer open. Close this page and start again from the app.';
 
 const MINUTE_SEC = 60;
 const HOUR_SEC = 60 * MINUTE_SEC;
@@ -47,8 +46,9 @@ export function createProvider(services: Services): Provider {
     cookies: { keys: signingKeys.map((key) => deriveSecret(key, 'sign-in cookies')) },
     interactions: { url: (_context, { uid }) => `${ATTEMPTS_PATH}/${uid}` },
     renderError(context) {
+      const words = wordsForBrowser(context.req);
       context.type = 'html';
-      context.body = messagePage({ title: 'That did not work', message: ATTEMPT_IS_OVER });
+      context.body = failurePage(words, words.failure.attemptIsOver);
     },
   });
   provider.use(explainErasedAccount(db));

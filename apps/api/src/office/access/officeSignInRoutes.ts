@@ -1,6 +1,7 @@
 import { emailedCodePages } from '../../auth/codes/emailedCodePages.ts';
 import type { Routes } from '../../http/Routes.ts';
 import { pageTemplate, sendPage } from '../../pages/pageTemplate.ts';
+import { en } from '../../pages/words/en.ts';
 import { findAdministrator } from '../administrators/readAdministrators.ts';
 import { OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { randomCookie } from './randomCookie.ts';
@@ -13,7 +14,7 @@ const noAccessPage = pageTemplate(new URL('noAccessPage.eta', import.meta.url));
 export const officeSignInRoutes: Routes = async (app, services) => {
   const attemptCookie = randomCookie('office-attempt', services.publicUrl);
   const codePages = emailedCodePages({
-    heading: 'Back office',
+    wordsFor: () => ({ ...en, address: { ...en.address, title: 'Back office' } }),
     async findAttempt(request, reply) {
       const attemptId = attemptCookie.read(request) || attemptCookie.renew(reply);
       return { attemptId, path: SIGN_IN_PATH };
