@@ -49,9 +49,11 @@ export async function readTable(table: Table, onRow: (row: Row) => void): Promis
 /** Counting is far quicker than parsing, and keeps nothing. A line with no digit is no row. */
 async function requireRowsWithin({ file, mostRows }: Table): Promise<void> {
   let rows = 0;
+  let unfinishedLine = '';
   for await (const part of createReadStream(file, 'latin1')) {
-    const linesBegun: string[] = part.split(/[\r\n]/).slice(1);
-    rows += linesBegun.filter((line) => /\d/.test(line)).length;
+    const lines = (unfinishedLine + part).split(/[\r\n]/);
+    unfinishedLine = lines.pop()?.slice(0, LONGEST_ROW_BYTES) ?? '';
+    rows += lines.filter((line) => /\d/.test(line)).length;
     if (rows > mostRows)
       throw new DriveFileError({ file }, `more than the limit of ${mostRows} rows`);
   }
