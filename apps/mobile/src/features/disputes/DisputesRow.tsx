@@ -16,7 +16,7 @@ export function DisputesRow(): ReactNode {
   const waiting = total < MOST_LISTED_DISPUTES ? 'waiting' : 'manyWaiting';
   return (
     <ListRow
-      leading={<IconDisc icon={Scale} tone="accent" />}
+      leading={<IconDisc icon={Scale} />}
       title={t('disputes.list.title')}
       detail={
         total === 0 ? t('disputes.list.noneWaiting') : t(`disputes.list.${waiting}`, { total })

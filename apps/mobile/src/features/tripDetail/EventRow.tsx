@@ -36,7 +36,7 @@ export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
   const costFigure = (
     <Column align="flex-end">
       <Text variant="headline" isTabular>
-        {isCounted(event) ? t('tripDetail.events.cost', { points }) : points}
+        {t('tripDetail.events.cost', { points })}
       </Text>
       <Text variant="tab" color="textSoft">
         {t(`scores.${scoreLoweredBy(type)}`)}
@@ -49,7 +49,7 @@ export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
       leading={<EventPin type={type} />}
       title={name}
       detail={(hasLargeText ? [...facts, cost] : facts).join('\n')}
-      trailing={hasLargeText ? null : costFigure}
+      trailing={hasLargeText || !isCounted(event) ? null : costFigure}
       onPress={() => onSelect(id)}
     />
   );

@@ -58,7 +58,7 @@ export const disputes: Catalogue['disputes'] = {
     noneWaiting: 'Aucune en attente',
     waiting: '{{total}} en attente',
     manyWaiting: 'Au moins {{total}} en attente',
-    footnote: 'Les plus anciennes d’abord. Vos propres contestations vont aux autres responsables.',
+    footnote: 'Par ordre d’arrivée. Vos propres contestations vont aux autres responsables.',
     empty: {
       title: 'Aucune contestation en attente',
       message:
