@@ -7,7 +7,7 @@ import { backend, tripsOnServer } from '../../apps/mobile/test/backend';
 import { findLastView } from '../../apps/mobile/test/findLastView';
 import { openNewestTrip, showHome } from '../../apps/mobile/test/showHome';
 
-// Jest cannot run the page itself: mapLibreScript.chromium.test.ts does.
+// Jest cannot run the page itself: mapLibre.chromium.test.ts does.
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const drive = aDrive().cruise({ kmh: 70, minutes: 4 }).brake({ g: 0.45 }).stop({ seconds: 10 });

@@ -1,8 +1,8 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { launchChromium } from '../../../../../tools/chromium.ts';
-import { startTestBackend } from '../../../../api/test/startTestBackend.ts';
-import { mapLibreScript } from './mapLibreScript.ts';
-import { mapPage } from './mapPage.ts';
+import { launchChromium } from '../../tools/chromium.ts';
+import { startTestBackend } from '../../apps/api/test/startTestBackend.ts';
+import { mapLibreScript } from '../../apps/mobile/src/device/map/mapLibreScript.ts';
+import { mapPage } from '../../apps/mobile/src/device/map/mapPage.ts';
 
 const STYLE_URL = 'https://tiles.example/style.json';
 const street = {
