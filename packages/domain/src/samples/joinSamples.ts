@@ -15,9 +15,16 @@ function joinAccel(parts: AccelSeries[]): AccelSeries {
   const column = (name: keyof AccelSeries): number[] => concat(parts.map((part) => part[name]));
   const times = column('t');
   const joined = { t: times, x: column('x'), y: column('y'), z: column('z') };
-  if (times.every((t, row) => row === 0 || t >= times[row - 1])) return joined;
+  if (isInOrder(times)) return joined;
   const rows = [...times.keys()].sort((first, second) => times[first] - times[second]);
   return pickRows(joined, rows);
+}
+
+function isInOrder(times: number[]): boolean {
+  for (let row = 1; row < times.length; row++) {
+    if (times[row] < times[row - 1]) return false;
+  }
+  return true;
 }
 
 /** Many times faster than `flat` on long lists. */

@@ -30,8 +30,9 @@ export async function governingEdges(
 
   const edges = matchRoute(fixes, network);
   const limitsKmh = edges.map((edge) => edge?.limits[vehicle] ?? Infinity);
+  const alongside = { radiusM: DOUBT_RADIUS_M, leastAlignment: LEAST_ALIGNMENT };
   for (const index of suspectedOfSpeeding(fixes, limitsKmh)) {
-    const places = placesNear(fixes[index], DOUBT_RADIUS_M, network);
+    const places = placesNear(fixes[index], alongside, network);
     edges[index] = fasterEdge(places, limitsKmh[index], vehicle) ?? edges[index];
   }
   return edges;
@@ -53,8 +54,7 @@ function suspectedOfSpeeding(fixes: Fix[], limitsKmh: number[]): number[] {
 function fasterEdge(places: Place[], thanKmh: number, vehicle: LimitedVehicle): Edge | null {
   let fastest: Edge | null = null;
   let fastestKmh = thanKmh;
-  for (const { edge, alignment } of places) {
-    if (alignment < LEAST_ALIGNMENT) continue;
+  for (const { edge } of places) {
     const kmh = edge.limits[vehicle];
     if (kmh === null && edge.roadClass.usualKmh > thanKmh) return edge;
     if (kmh !== null && kmh > fastestKmh) [fastest, fastestKmh] = [edge, kmh];

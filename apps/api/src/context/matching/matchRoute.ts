@@ -22,6 +22,10 @@ const DETOUR_COST_PER_M = 0.25;
 const COMMON_SPEED_RATIO = 1.3;
 /** Kept under the off-road cost, so that wild speeding squarely on a road stays on it. */
 const MAX_SPEED_COST = 4.5;
+/** A place that costs this much is no candidate. */
+const MAX_PLACE_COST = OFF_ROAD_COST + LEAVE_COST;
+/** Below this, the heading alone costs too much. */
+const LEAST_ALIGNMENT = 1 - MAX_PLACE_COST / CROSSWISE_COST;
 
 export const MAX_SEARCH_RADIUS_M = 60;
 /** A longer detour between two fixes is not looked for. */
@@ -54,6 +58,7 @@ export function matchRoute(fixes: Fix[], network: RoadNetwork): (Edge | null)[] 
   return edges.reverse();
 }
 
+/** Takes and gives routes with the cheapest first. */
 function extendRoutes(routes: Route[], fix: Fix, stepM: number, network: RoadNetwork): Route[] {
   function cheapestRouteTo(place: Place | null, ownCost: number): Route {
     if (stepM > MAX_FOLLOWED_GAP_M) return { place, cost: ownCost, before: routes.at(0) ?? null };
@@ -70,18 +75,26 @@ function extendRoutes(routes: Route[], fix: Fix, stepM: number, network: RoadNet
 
   const radiusM = Math.min(fix.errorM * Math.sqrt(2 * OFF_ROAD_COST), MAX_SEARCH_RADIUS_M);
   const extended = [cheapestRouteTo(null, OFF_ROAD_COST)];
-  for (const place of placesNear(fix, radiusM, network)) {
+  for (const place of placesNear(fix, { radiusM, leastAlignment: LEAST_ALIGNMENT }, network)) {
     // If that road goes on, its next edge is the better place.
     if (place.beyondM > fix.errorM) continue;
     const cost = placeCost(place, fix);
-    if (cost < OFF_ROAD_COST + LEAVE_COST) extended.push(cheapestRouteTo(place, cost));
+    if (cost < MAX_PLACE_COST) insertByCost(extended, cheapestRouteTo(place, cost));
   }
   return extended;
 }
 
-/** Cheapest first, without those that the cheapest could overtake by jumping. */
+/** For a handful of routes this is far quicker than `sort`. */
+function insertByCost(routes: Route[], route: Route): void {
+  let index = routes.length;
+  for (; index > 0 && routes[index - 1].cost > route.cost; index--) {
+    routes[index] = routes[index - 1];
+  }
+  routes[index] = route;
+}
+
+/** Leaves out those that the cheapest could overtake by jumping. */
 function dropHopeless(routes: Route[]): Route[] {
-  routes.sort((first, second) => first.cost - second.cost);
   return routes.filter((route) => route.cost < routes[0].cost + JUMP_COST);
 }
 

@@ -16,7 +16,11 @@ export interface Place {
   alignment: number;
 }
 
-export function placesNear(fix: Fix, radiusM: number, network: RoadNetwork): Place[] {
+export function placesNear(
+  fix: Fix,
+  { radiusM, leastAlignment }: { radiusM: number; leastAlignment: number },
+  network: RoadNetwork,
+): Place[] {
   const { point, direction } = fix;
   const xScale = metresPerX(point.y);
   const places: Place[] = [];
@@ -24,15 +28,16 @@ export function placesNear(fix: Fix, radiusM: number, network: RoadNetwork): Pla
     const { from, to, lengthM } = edge;
     const east = ((to.x - from.x) * xScale) / lengthM;
     const north = ((to.y - from.y) * METRES_PER_Y) / lengthM;
+    const alignment = direction ? direction.east * east + direction.north * north : 1;
+    if (alignment < leastAlignment) continue;
+
     const fixEastM = (point.x - from.x) * xScale;
     const fixNorthM = (point.y - from.y) * METRES_PER_Y;
-
     const aheadM = fixEastM * east + fixNorthM * north;
     const asideM = fixEastM * north - fixNorthM * east;
     const alongM = Math.min(Math.max(aheadM, 0), lengthM);
     const beyondM = Math.abs(aheadM - alongM);
     const awayM = Math.sqrt(asideM * asideM + beyondM * beyondM);
-    const alignment = direction ? direction.east * east + direction.north * north : 1;
     if (awayM <= radiusM) places.push({ edge, alongM, awayM, beyondM, alignment });
   }
   return places;
