@@ -141,11 +141,7 @@ describe('promise: managers see how many drivers’ recording is healthy', () =>
     await showApp(phone);
     await openTab('Profile');
 
-    await fireEvent(
-      await screen.findByRole('switch', { name: 'Pause until tomorrow' }),
-      'valueChange',
-      true,
-    );
+    await fireEvent(await screen.findByLabelText('Pause until tomorrow'), 'valueChange', true);
     await screen.findByText(/^You paused recording/);
     await act(() => phone.sync());
 
