@@ -40,13 +40,13 @@ export function toUpload(samples: Samples, period: Period, end: Partial<TripEnd>
 
 /** Does what the upload routes do, in the default vehicle unless one is named. Gives the trip's id. */
 export async function uploadDrive(
-  { db, now }: Pick<Services, 'db' | 'now'>,
+  { db, pool, now }: Pick<Services, 'db' | 'pool' | 'now'>,
   userId: string,
   { chunks, end }: Upload,
 ): Promise<string> {
   const key = { userId, tripId: randomUUID() };
   for (const [seq, packed] of chunks.entries()) {
-    await storeChunk(db, key, { seq, packed, receivedAt: now() });
+    await storeChunk(pool, key, { seq, packed, receivedAt: now() });
   }
   const vehicleId = end.vehicleId ?? defaultVehicle(await listVehicles(db, userId))?.id ?? null;
   await endTrip(db, key, { ...end, vehicleId });

@@ -9,6 +9,7 @@ import { fleetRoutes } from './fleetRoutes.ts';
 import { ApiError } from './http/ApiError.ts';
 import { serveOpenApi } from './http/openApi.ts';
 import { replyWithError } from './http/replyWithError.ts';
+import { RequestLog } from './http/RequestLog.ts';
 import { serveMapLibre } from './maps/serveMapLibre.ts';
 import { officeRoutes } from './office/officeRoutes.ts';
 import { PAGE_STYLESHEET, serveStylesheet } from './pages/stylesheets.ts';
@@ -25,6 +26,7 @@ export async function buildApp(
   const loggerInstance: FastifyBaseLogger = services.log;
   const app = Fastify({
     loggerInstance,
+    logController: new RequestLog(),
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: replyWithError,
     ...serverOptions,

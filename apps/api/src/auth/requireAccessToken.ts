@@ -29,7 +29,7 @@ export function requireAccessToken(app: FastifyInstance, services: Services): vo
       reply.header('www-authenticate', 'Bearer');
       throw new ApiError('unauthorized', 'The access token is missing, expired or not valid');
     }
-    const check = await checkAccountById(services.db, userId);
+    const check = await checkAccountById(services, userId);
     if ('refusal' in check) throw new ApiError(check.refusal, REFUSAL_MESSAGES[check.refusal]);
     request.user = check.account;
   });

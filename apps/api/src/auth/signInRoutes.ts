@@ -2,7 +2,7 @@ import { ACCESS_RESERVED, SIGN_IN_CLIENT } from '@fleet/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type Provider from 'oidc-provider';
 import { errors, type Interaction, type InteractionResults } from 'oidc-provider';
-import type { Db } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { Routes } from '../http/Routes.ts';
 import { setUpPages } from '../pages/setUpPages.ts';
@@ -36,7 +36,7 @@ function attemptPages(provider: Provider): Routes {
         return { attemptId: uid, path: `${ATTEMPTS_PATH}/${uid}` };
       },
       async finish(email, request, reply) {
-        const result = await admit(provider, services.db, email);
+        const result = await admit(provider, services, email);
         return provider.interactionResult(request.raw, reply.raw, result);
       },
     });
@@ -58,8 +58,12 @@ async function findInteraction(
   }
 }
 
-async function admit(provider: Provider, db: Db, email: string): Promise<InteractionResults> {
-  const check = await checkAccountByEmail(db, email);
+async function admit(
+  provider: Provider,
+  database: Database,
+  email: string,
+): Promise<InteractionResults> {
+  const check = await checkAccountByEmail(database, email);
   if (!check) return { error: 'access_denied', error_description: ACCESS_RESERVED };
   if ('refusal' in check) return { error: 'access_denied', error_description: check.refusal };
 

@@ -54,4 +54,20 @@ export const tripsMigration = `
     revision bigint not null,
     primary key (user_id, trip_id)
   );
+
+  -- False if the trip was deleted. It is a function so that a chunk takes one round trip.
+  create function store_chunk(driver uuid, trip uuid, number integer, at timestamptz, bytes bytea)
+  returns boolean language plpgsql as $$
+  begin
+    insert into trip_chunks (user_id, trip_id, seq, received_at, packed)
+    values (driver, trip, number, at, bytes)
+    on conflict (user_id, trip_id, seq) do update set packed = excluded.packed;
+
+    -- Checked last: the insert's foreign key waits for a deletion that holds the user's lock.
+    if not exists (select from deleted_trips where user_id = driver and trip_id = trip) then
+      return true;
+    end if;
+    delete from trip_chunks where user_id = driver and trip_id = trip;
+    return false;
+  end $$;
 `;

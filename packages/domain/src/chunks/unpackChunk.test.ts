@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { InvalidChunkError, parseChunk } from './unpackChunk.ts';
+import { decodeChunk, InvalidChunkError, parseChunk } from './unpackChunk.ts';
 
 const chunk = {
   version: 1,
@@ -20,7 +20,7 @@ const json = JSON.stringify(chunk);
 const withGps = (columns) => JSON.stringify({ ...chunk, gps: { ...chunk.gps, ...columns } });
 
 test('a column holds its first value and then the differences', () => {
-  expect(parseChunk(json).gps).toEqual([
+  expect(decodeChunk(parseChunk(json)).gps).toEqual([
     { t: 5000, lat: 52, lon: -1.5, speedMps: 11, headingDeg: null, accuracyM: 5 },
     { t: 6000, lat: 52.0001, lon: -1.5, speedMps: 11.5, headingDeg: 0, accuracyM: 5 },
   ]);

@@ -15,23 +15,36 @@ export class InvalidChunkError extends Error {
   override name = 'InvalidChunkError';
 }
 
-/** For bytes that we packed ourselves. Inflate an upload under a size limit, then use `parseChunk`. */
+/** For bytes that we packed ourselves. An upload must be inflated under a size limit. */
 export function unpackChunk(packed: Uint8Array): Samples {
-  return parseChunk(strFromU8(gunzipSync(packed)));
+  return decodeChunk(parseChunk(strFromU8(gunzipSync(packed))));
 }
 
-export function parseChunk(json: string): Samples {
+/** Makes every check, so what it returns is sure to decode. */
+export function parseChunk(json: string): Chunk {
   const { data: chunk, error } = chunkSchema.safeParse(parseJson(json));
   if (error) {
     const [{ path, message }] = error.issues;
     throw new InvalidChunkError(`${path.join('.') || 'chunk'}: ${message}`);
   }
+  if (exceedsDegrees(chunk.gps.lat, 90) || exceedsDegrees(chunk.gps.lon, 180)) {
+    throw new InvalidChunkError('gps: a position is not on Earth');
+  }
+  return chunk;
+}
+
+export function decodeChunk(chunk: Chunk): Samples {
   return {
     gps: decodeGps(chunk.gps),
     accel: decodeAccel(chunk.accel),
     screen: decodeScreen(chunk.screen),
     activity: decodeActivity(chunk.activity),
   };
+}
+
+function exceedsDegrees(column: number[], most: number): boolean {
+  const positions = fromColumn(column, STEPS_PER_UNIT.degreeOfPosition);
+  return positions.some((degrees) => Math.abs(degrees) > most);
 }
 
 function parseJson(json: string): unknown {
@@ -49,12 +62,6 @@ function decodeGps(columns: Chunk['gps']): GpsFix[] {
   const speed = fromColumn(columns.speed, STEPS_PER_UNIT.speedMps);
   const heading = fromColumn(columns.heading, STEPS_PER_UNIT.headingDeg);
   const accuracy = fromColumn(columns.accuracy, STEPS_PER_UNIT.accuracyM);
-  if (
-    lat.some((degrees) => Math.abs(degrees) > 90) ||
-    lon.some((degrees) => Math.abs(degrees) > 180)
-  ) {
-    throw new InvalidChunkError('gps: a position is not on Earth');
-  }
   return fromColumn(columns.t).map((t, row) => ({
     t,
     lat: lat[row],

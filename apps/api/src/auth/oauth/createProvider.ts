@@ -1,6 +1,5 @@
 import { SIGN_IN_CLIENT, SIGN_IN_PATHS, tokenClaimsSchema } from '@fleet/domain';
 import Provider, { type Configuration, errors, type FindAccount } from 'oidc-provider';
-import type { Db } from '../../db/database.ts';
 import { failurePage } from '../../pages/pageTemplate.ts';
 import { wordsForBrowser } from '../../pages/words/wordsForBrowser.ts';
 import type { Services } from '../../services.ts';
@@ -80,15 +79,15 @@ function appRegistration(services: Services): Configuration {
   };
 }
 
-function tokenRules({ db, signingKeys }: Services): Configuration {
-  const keys = signingKeys.map(({ id, privateKey }) => ({
+function tokenRules(services: Services): Configuration {
+  const keys = services.signingKeys.map(({ id, privateKey }) => ({
     ...privateKey.export({ format: 'jwk' }),
     kid: id,
   }));
   return {
     jwks: { keys },
     ttl: LIFETIMES_SEC,
-    findAccount: activeAccountFinder(db),
+    findAccount: activeAccountFinder(services),
     claims: { openid: Object.keys(tokenClaimsSchema.shape) },
     extraTokenClaims: (context) => context.oidc.account?.claims('access_token', 'openid', {}, []),
     issueRefreshToken: () => true,
@@ -117,9 +116,9 @@ function features(): Configuration['features'] {
   };
 }
 
-function activeAccountFinder(db: Db): FindAccount {
+function activeAccountFinder(services: Services): FindAccount {
   return async (_context, accountId) => {
-    const check = await checkAccountById(db, accountId);
+    const check = await checkAccountById(services, accountId);
     if ('refusal' in check)
       throw new errors.CustomOIDCProviderError('invalid_grant', check.refusal);
     return { accountId, claims: () => tokenClaims(check.account) };

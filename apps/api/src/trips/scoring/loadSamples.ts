@@ -1,4 +1,4 @@
-import { joinSamples, type Samples } from '@fleet/domain';
+import { decodeChunk, joinSamples, type Samples } from '@fleet/domain';
 import type { Db } from '../../db/database.ts';
 import type { TripRow } from '../tables.ts';
 import { openChunk } from '../upload/openChunk.ts';
@@ -21,7 +21,7 @@ export async function loadSamples(db: Db, trip: TripRow): Promise<Samples | unde
   const parts: Samples[] = [];
   let readings = 0;
   for (const { packed } of chunks) {
-    const part = openChunk(packed);
+    const part = decodeChunk(openChunk(packed));
     readings += part.gps.length + part.accel.t.length + part.screen.length + part.activity.length;
     if (readings > MAX_READINGS) throw new Error(`The trip has over ${MAX_READINGS} readings`);
     parts.push(part);

@@ -1,14 +1,12 @@
 import { gunzipSync } from 'node:zlib';
-import {
-  InvalidChunkError,
-  MAX_UNPACKED_CHUNK_BYTES,
-  parseChunk,
-  type Samples,
-} from '@fleet/domain';
+import { InvalidChunkError, MAX_UNPACKED_CHUNK_BYTES, parseChunk, type Chunk } from '@fleet/domain';
 import { ApiError } from '../../http/ApiError.ts';
 
-/** The samples in bytes that came from outside. */
-export function openChunk(packed: Uint8Array): Samples {
+/** A real chunk fits, so zlib has no pieces to join. */
+const BUFFER_BYTES = 64 * 1024;
+
+/** The chunk in bytes that came from outside. */
+export function openChunk(packed: Uint8Array): Chunk {
   try {
     return parseChunk(inflate(packed));
   } catch (error) {
@@ -18,7 +16,8 @@ export function openChunk(packed: Uint8Array): Samples {
 
 function inflate(packed: Uint8Array): string {
   try {
-    return gunzipSync(packed, { maxOutputLength: MAX_UNPACKED_CHUNK_BYTES }).toString();
+    const sizes = { chunkSize: BUFFER_BYTES, maxOutputLength: MAX_UNPACKED_CHUNK_BYTES };
+    return gunzipSync(packed, sizes).toString();
   } catch (error) {
     throw error instanceof RangeError
       ? new ApiError('too_large', `chunk: over ${MAX_UNPACKED_CHUNK_BYTES} bytes when unpacked`)

@@ -1,29 +1,20 @@
-import type { Db } from '../../db/database.ts';
-import { deleteChunks } from '../deleteTrip.ts';
-import { isTripDeleted, tripDeleted } from '../readTrip.ts';
+import type pg from 'pg';
+import { tripDeleted } from '../readTrip.ts';
 import type { TripKey } from '../tables.ts';
 import { openChunk } from './openChunk.ts';
 
 /** Stores the bytes as they came, once they are known to open. A `seq` sent again is replaced. */
 export async function storeChunk(
-  db: Db,
-  key: TripKey,
-  chunk: { seq: number; packed: Uint8Array; receivedAt: Date },
+  pool: pg.Pool,
+  { userId, tripId }: TripKey,
+  { seq, packed, receivedAt }: { seq: number; packed: Uint8Array; receivedAt: Date },
 ): Promise<void> {
-  openChunk(chunk.packed);
-  await db
-    .insertInto('tripChunks')
-    .values({ ...key, ...chunk })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'tripId', 'seq'])
-        .doUpdateSet(({ ref }) => ({ packed: ref('excluded.packed') })),
-    )
-    .execute();
-
-  // Checked last: the insert's foreign key waits for a deletion that holds the user's lock.
-  if (await isTripDeleted(db, key)) {
-    await deleteChunks(db, key);
-    throw tripDeleted();
-  }
+  openChunk(packed);
+  // Most calls are chunks, so this is a prepared statement, which Kysely cannot send.
+  const { rows } = await pool.query<{ isStored: boolean }>({
+    name: 'store chunk',
+    text: 'select store_chunk($1, $2, $3, $4, $5) as "isStored"',
+    values: [userId, tripId, seq, receivedAt, packed],
+  });
+  if (!rows[0].isStored) throw tripDeleted();
 }

@@ -38,7 +38,7 @@ const schemas = {
   },
 };
 
-export const uploadRoutes: Routes = async (app, { db, now }) => {
+export const uploadRoutes: Routes = async (app, { db, pool, now }) => {
   app.addContentTypeParser(
     CHUNK_CONTENT_TYPE,
     { parseAs: 'buffer', bodyLimit: MAX_PACKED_CHUNK_BYTES },
@@ -48,7 +48,7 @@ export const uploadRoutes: Routes = async (app, { db, now }) => {
   app.post('/trips/:id/chunks', { schema: schemas.chunk }, async (request, reply) => {
     const key = { userId: request.user.id, tripId: request.params.id };
     const { seq } = request.query;
-    await storeChunk(db, key, { seq, packed: request.body, receivedAt: now() });
+    await storeChunk(pool, key, { seq, packed: request.body, receivedAt: now() });
     return reply.code(202).send({ tripId: key.tripId, seq });
   });
 
