@@ -33,7 +33,10 @@ const speeding = {
   intensity: 'medium',
   durationSec: 14,
   peakG: null,
+  phoneUse: null,
   cost: 5,
+  trace: { speedKmh: [58, 62, 60], forceCentiG: [null, null, null] },
+  dispute: null,
 };
 
 const withEvents = (events) => (driver) =>
@@ -59,6 +62,15 @@ test('a marker tells its event’s type, time, speed, limit and intensity', asyn
   ]) {
     expect(screen.getByLabelText(fact)).toBeOnTheScreen();
   }
+});
+
+test('a trace tells the limit, and what was not measured', async () => {
+  await openTripWith([speeding]);
+
+  await press(/^Speeding,/);
+
+  expect(await screen.findByLabelText(/^Speed over ten seconds: .* Limit 50/)).toBeOnTheScreen();
+  expect(screen.getByText('Force: not measured.')).toBeOnTheScreen();
 });
 
 test('the list says what each event cost', async () => {
