@@ -87,7 +87,9 @@ export function dateFormats(
     day(date) {
       if (date === today) return t('formats.today');
       if (date === yesterday) return t('formats.yesterday');
-      return dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) });
+      const name = dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) });
+      // It heads lists and screens, and French weekdays come with no capital.
+      return name[0].toUpperCase() + name.slice(1);
     },
   };
 }

@@ -13,7 +13,7 @@ export const fr: PageWords = {
     tooMany: (when) => `Trop de codes ont été demandés. Réessayez ${when}.`,
   },
   code: {
-    title: 'Consultez vos e-mails',
+    title: 'Consultez votre messagerie',
     sentTo: (digits) => `Nous avons envoyé un code à ${digits}\u00A0chiffres à`,
     life: (minutes) => `Il est valable ${minutes}\u00A0minutes.`,
     resentNotice: 'Un nouveau code est en route. Les précédents ne sont plus valables.',

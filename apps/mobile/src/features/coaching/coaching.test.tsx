@@ -1,6 +1,5 @@
 import { DAY_MS } from '@fleet/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { aReview } from '../../../../api/test/drivingReviews';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { serverError } from '../../../test/replies';
 import { goOffline, openTab, press, showApp } from '../../../test/showApp';
@@ -10,11 +9,16 @@ async function addTrips(driver, count, fields = {}) {
   for (let trip = 0; trip < count; trip += 1) await backend.addScoredTrip(driver, fields);
 }
 
+function aReviewWithSix(eventType) {
+  const overall = { events: 6, per100Km: 2, trips: 10 };
+  return { trips: 10, distanceKm: 300, weakness: { eventType, overall } };
+}
+
 function addTip({ id: userId }, weekStart, fields = {}) {
   const tip = {
     focus: 'braking',
     context: 'rain',
-    review: aReview(),
+    review: aReviewWithSix('harsh_brake'),
   };
   return backend.db
     .insertInto('coachingTips')
@@ -95,7 +99,7 @@ test('a tip can be marked read offline', async () => {
 
 test('an earlier tip opens in full', async () => {
   await openCoaching(async (driver) => {
-    await addTip(driver, '2026-06-01', { focus: 'phone', review: aReview({ eventType: 'call' }) });
+    await addTip(driver, '2026-06-01', { focus: 'phone', review: aReviewWithSix('call') });
     await addTip(driver, '2026-06-08');
   });
 

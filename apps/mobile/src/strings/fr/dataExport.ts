@@ -1,14 +1,14 @@
 import type { Catalogue } from '../Catalogue';
 
 export const dataExport: Catalogue['dataExport'] = {
-  title: 'Exporter mes données',
+  title: 'Export des données',
   summary: 'Un relevé de trajets, ou toutes vos données',
   tripLog: {
     title: 'Relevé de trajets',
     about:
       'Un tableau (CSV) pour vos frais de déplacement\u00A0: dates, heures, véhicule, distance et si vous étiez au volant. Il ne contient ni itinéraires ni notes.',
     period: 'Période',
-    periods: { thisMonth: 'Ce mois-ci', lastMonth: 'Le mois dernier', all: 'Tous les trajets' },
+    periods: { thisMonth: 'Ce mois', lastMonth: 'Mois dernier', all: 'Tous les trajets' },
     share: 'Partager le relevé',
     empty: { title: 'Aucun trajet sur cette période', message: 'Choisissez une autre période.' },
     notSynced: {

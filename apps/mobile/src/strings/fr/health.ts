@@ -1,7 +1,7 @@
 import type { Catalogue } from '../Catalogue';
 
 export const health: Catalogue['health'] = {
-  title: 'État de l’enregistrement',
+  title: 'Diagnostic',
   hint: 'Autorisations, batterie, stockage et synchronisation',
   ready: 'Votre prochain trajet sera enregistré.',
   recording: 'Ce trajet est en cours d’enregistrement.',

@@ -16,10 +16,10 @@ export const home: Catalogue['home'] = {
     idle: { name: 'En veille', meaning: 'Prêt à enregistrer' },
     recording: { name: 'Enregistrement', meaning: 'Trajet en cours' },
     paused: { name: 'En pause', meaning: 'Détection arrêtée' },
-    permission_missing: { name: 'Autorisation requise', meaning: 'Détection arrêtée' },
+    permission_missing: { name: 'Accès requis', meaning: 'Détection arrêtée' },
   },
   permissionMissing: {
-    message: 'Sans accès à la position et aux mouvements, les trajets ne sont pas détectés.',
+    message: 'Autorisez la position et les mouvements pour détecter vos trajets.',
     fix: 'Corriger',
   },
   switchedOff: { message: 'La détection automatique est désactivée.', fix: 'Activer' },

@@ -21,10 +21,10 @@ export const permissions: Catalogue['permissions'] = {
     },
   },
   status: {
-    not_asked: 'À autoriser',
+    not_asked: 'Pas encore d’accès',
     granted: 'Accès autorisé',
-    while_using: 'Si l’app est active',
-    approximate: 'Approximative',
+    while_using: 'Seulement si l’app est active',
+    approximate: 'Seulement approximative',
     refused: 'Accès refusé',
   },
   cannotDetect: 'Impossible de détecter les trajets',

@@ -9,8 +9,8 @@ export const scores: Catalogue['scores'] = {
   spoken: '{{label}} {{score}} sur 10, {{word}}',
   spokenMissing: '{{label}}, pas de note',
   trend: {
-    up: 'En hausse ({{before}} avant)',
-    down: 'En baisse ({{before}} avant)',
+    up: 'En hausse ({{before}}\u00A0avant)',
+    down: 'En baisse ({{before}}\u00A0avant)',
     level: 'Stable',
     spoken: 'Par rapport à la semaine précédente\u00A0: {{trend}}',
   },

@@ -17,7 +17,7 @@ export function ScorePair({ scores, names }: Props): ReactNode {
   const { t } = useTranslation();
   const isBeside = names === 'beside';
   return (
-    <Row gap={isBeside ? 'md' : 'sm'} wraps style={styles.pair}>
+    <Row gap="sm" wraps style={styles.pair}>
       {SCORE_NAMES.map((name) => (
         <View key={name} style={[styles.score, styles[names]]}>
           <Text aria-hidden variant={isBeside ? 'caption' : 'tab'} color="textSoft">
