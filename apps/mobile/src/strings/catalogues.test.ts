@@ -1,4 +1,5 @@
 import { createI18n } from './createI18n';
+import { dateFormats } from './dateFormats';
 import { en } from './en';
 import { fr } from './fr';
 
@@ -35,6 +36,12 @@ test('French ranks have French endings', () => {
   const place = (count) => t('challenges.standing.place', { count, ordinal: true });
 
   expect([1, 2, 3, 21].map(place)).toEqual(['1re', '2e', '3e', '21e']);
+});
+
+test('a French day begins with a capital, as “Aujourd’hui” does', () => {
+  const { day } = dateFormats({ locale: 'fr-FR', uses24HourClock: true, today: '2027-01-07' }, t);
+
+  expect(day('2027-01-05')).toBe('Mardi 5 janv.');
 });
 
 test('in French the plural starts at two', () => {
