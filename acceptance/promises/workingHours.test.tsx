@@ -38,8 +38,9 @@ function driveAndSync(phone, drive) {
   });
 }
 
+/** By its label, because Testing Library finds only iOS's switch by role. */
 async function setSwitch(name, isOn) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
 }
 
 async function openWorkingHours() {

@@ -59,3 +59,16 @@ test('today and yesterday go by name', () => {
 test('a day in another year says which', () => {
   expect(dates().day('2026-12-30')).toMatch(/^Wednesday,? 30 Dec 2026$/);
 });
+
+test.each([
+  ['2027-01-01T23:30Z', 'tomorrow at 00:30'],
+  ['2027-01-04T08:00Z', 'on Monday 4 Jan at 09:00'],
+])('the moment %s reads in Paris as %s', (instant, text) => {
+  expect(dates().moment(Date.parse(instant), 'Europe/Paris')).toBe(text);
+});
+
+test('a time of day follows the phone’s 12-hour clock', () => {
+  const twelveHours = dates({ uses24HourClock: false });
+
+  expect(withPlainSpaces(twelveHours.timeOfDay(17 * 60 + 30))).toBe('5:30 pm');
+});
