@@ -61,7 +61,7 @@ test('Home says when the phone is offline', async () => {
 
 test('Home says when a sync has failed', async () => {
   const { phone } = await showHome();
-  phone.network.meddle(/GET \/trips/, serverError);
+  phone.network.meddle(/GET \/me\/overview/, serverError);
 
   await phone.sync();
 
