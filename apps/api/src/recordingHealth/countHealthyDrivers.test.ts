@@ -44,10 +44,20 @@ test.each([{ onboardedAt: null }, { status: 'deactivated' }])(
   },
 );
 
-test('a manager counts once they have a vehicle', async () => {
+test('another manager counts once they have a vehicle', async () => {
+  const { addDriver, read } = await fiveHealthyDrivers();
+  const colleague = await addDriver({ role: 'manager' });
+  expect((await read()).drivers).toBe(5);
+
+  await backend.addVehicle(colleague);
+
+  expect((await read()).drivers).toBe(6);
+});
+
+test('the manager who looks is not counted', async () => {
   const { manager, read } = await fiveHealthyDrivers();
 
   await backend.addVehicle(manager);
 
-  expect((await read()).drivers).toBe(6);
+  expect((await read()).drivers).toBe(5);
 });

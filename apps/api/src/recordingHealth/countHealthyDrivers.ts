@@ -1,13 +1,14 @@
 import { DAY_MS, FLEET_MIN_DRIVERS, SILENT_PHONE_DAYS, type FleetAverages } from '@fleet/domain';
+import type { Account } from '../auth/accounts.ts';
 import type { Db } from '../db/database.ts';
 
 /**
- * People who never set the app up, and managers with no vehicle, are left out. They are known not
- * to record, so they would make up the five while hiding nobody.
+ * The manager who asks is left out, as are people who never set the app up and managers with no
+ * vehicle. Whether they record is known, so they would make up the five while hiding nobody.
  */
 export async function countHealthyDrivers(
   db: Db,
-  companyId: string,
+  manager: Account,
   now: Date,
 ): Promise<FleetAverages['recording']> {
   const heardSince = new Date(now.getTime() - SILENT_PHONE_DAYS * DAY_MS).toISOString();
@@ -22,7 +23,8 @@ export async function countHealthyDrivers(
         .filterWhere('reportedAt', '>', heardSince)
         .as('healthy'),
     ])
-    .where('companyId', '=', companyId)
+    .where('companyId', '=', manager.companyId)
+    .where('users.id', '<>', manager.id)
     .where('status', '=', 'active')
     .where('onboardedAt', 'is not', null)
     .where((eb) => {

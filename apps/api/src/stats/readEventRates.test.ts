@@ -20,7 +20,7 @@ async function aFleetThatDrove(...trips) {
     const trip = await backend.addScoredTrip(user, { ...AN_HOUR_LAST_WEEK, ...fields });
     drivers.push({ user, trip });
   }
-  return { drivers, read: () => backend.as(manager).read('/fleet/averages') };
+  return { manager, drivers, read: () => backend.as(manager).read('/fleet/averages') };
 }
 
 test('event types are rated over everyone’s driving time, commonest first', async () => {
@@ -64,6 +64,44 @@ test('a week in which only four drove moves no rate', async () => {
   }
 
   expect(await fleet.read()).toEqual(before);
+});
+
+test('the manager who looks does not make up the five of a week', async () => {
+  const fleet = await aFleetThatDrove(...times(4, { events: [BRAKE] }));
+  const before = await fleet.read();
+
+  await backend.addScoredTrip(fleet.manager, { ...AN_HOUR_LAST_WEEK, events: [BRAKE] });
+
+  expect(await fleet.read()).toEqual(before);
+});
+
+test('the manager who looks does not make up the five of an event type or a context', async () => {
+  const wetCall = { events: [CALL], weather: 'rain' };
+  const fleet = await aFleetThatDrove(...times(4, wetCall), ...times(5, {}));
+
+  await backend.addScoredTrip(fleet.manager, { ...AN_HOUR_LAST_WEEK, ...wetCall });
+
+  expect(await fleet.read()).toMatchObject({
+    eventTypes: [],
+    contexts: [{ name: 'day' }, { name: 'weekday' }],
+  });
+});
+
+test('the day is hidden where comparing it with all driving would show the one night driver', async () => {
+  const fleet = await aFleetThatDrove(...times(5, {}), { isNight: true, events: times(6, CALL) });
+
+  expect((await fleet.read()).contexts).toEqual([{ name: 'weekday', eventsPer100Hours: 100 }]);
+});
+
+test('a week in which one driver met rain does not move the rate of rain', async () => {
+  const fleet = await aFleetThatDrove(...times(6, { weather: 'rain', events: [BRAKE] }));
+  const startAt = '2026-12-23T10:00:00Z';
+  const [wet, ...dry] = fleet.drivers;
+
+  await backend.addScoredTrip(wet.user, { startAt, weather: 'rain', events: times(9, BRAKE) });
+  for (const { user } of dry) await backend.addScoredTrip(user, { startAt });
+
+  expect((await fleet.read()).contexts).toContainEqual({ name: 'rain', eventsPer100Hours: 100 });
 });
 
 test('the unfinished week moves no rate', async () => {

@@ -7,17 +7,16 @@ import {
   type IsoDate,
 } from '@fleet/domain';
 import { sql, type RawBuilder } from 'kysely';
+import type { Account } from '../auth/accounts.ts';
 import type { Db } from '../db/database.ts';
 import type { EventTallies } from './tables.ts';
 
 const MINUTES_IN_100_HOURS = 100 * 60;
 
-/** One driver's part in a rate. */
+/** One driver's or one week's part in a rate. */
 interface Part {
   events: number;
   drivingMin: number;
-  /** Whether this driver is one of the five that the rate needs. */
-  contributes: boolean;
 }
 
 /**
@@ -26,56 +25,92 @@ interface Part {
  */
 export async function readEventRates(
   db: Db,
-  companyId: string,
+  manager: Account,
   weekStarts: IsoDate[],
 ): Promise<Pick<FleetAverages, 'eventTypes' | 'contexts'>> {
-  const drivers = weekStarts.length > 0 ? await sumByDriver(db, companyId, weekStarts) : [];
+  if (weekStarts.length === 0) return { eventTypes: [], contexts: [] };
   return {
-    eventTypes: commonestFirst(EVENT_TYPES, (index) =>
-      drivers.map(({ eventsByType, drivingMin }) => ({
-        events: eventsByType[index],
-        drivingMin,
-        contributes: eventsByType[index] > 0,
-      })),
-    ),
-    contexts: commonestFirst(TRIP_CONTEXTS, (index) =>
-      drivers.map(({ eventsByContext, drivingMinByContext }) => ({
-        events: eventsByContext[index],
-        drivingMin: drivingMinByContext[index],
-        contributes: drivingMinByContext[index] > 0,
-      })),
-    ),
+    eventTypes: await rateEventTypes(db, manager, weekStarts),
+    contexts: await rateContexts(db, manager, weekStarts),
   };
 }
 
-function sumByDriver(db: Db, companyId: string, weekStarts: IsoDate[]): Promise<EventTallies[]> {
-  return db
+async function rateEventTypes(
+  db: Db,
+  manager: Account,
+  weekStarts: IsoDate[],
+): Promise<FleetAverages['eventTypes']> {
+  const sums = EVENT_TYPES.map((_type, index) => sql`sum(${tally('eventsByType', index)})`);
+  const drivers = await db
     .selectFrom('driverWeeks')
     .select(({ fn }) => [
+      'userId',
       fn.sum<number>('drivingMin').as('drivingMin'),
-      sumEach('eventsByType', EVENT_TYPES).as('eventsByType'),
-      sumEach('eventsByContext', TRIP_CONTEXTS).as('eventsByContext'),
-      sumEach('drivingMinByContext', TRIP_CONTEXTS).as('drivingMinByContext'),
+      sql<number[]>`json_build_array(${sql.join(sums)})`.as('eventsByType'),
     ])
-    .where('companyId', '=', companyId)
+    .where('companyId', '=', manager.companyId)
     .where('weekStart', 'in', weekStarts)
     .groupBy('userId')
     .execute();
+
+  const colleagues = drivers.filter(({ userId }) => userId !== manager.id);
+  return commonestFirst(EVENT_TYPES, (index) => {
+    const whoHadIt = colleagues.filter(({ eventsByType }) => eventsByType[index] > 0);
+    if (whoHadIt.length < FLEET_MIN_DRIVERS) return [];
+    return drivers.map(({ eventsByType, drivingMin }) => ({
+      events: eventsByType[index],
+      drivingMin,
+    }));
+  });
 }
 
-/** Adds lists up place by place. PostgreSQL counts places from 1. */
-function sumEach(column: keyof EventTallies, names: readonly string[]): RawBuilder<number[]> {
-  const sums = names.map((_name, index) => sql`sum(${sql.ref(column)}[${sql.lit(index + 1)}])`);
-  return sql`json_build_array(${sql.join(sums)})`;
+/** Each week is judged alone, since its part shows in how a rate moves on the day that it joins. */
+async function rateContexts(
+  db: Db,
+  manager: Account,
+  weekStarts: IsoDate[],
+): Promise<FleetAverages['contexts']> {
+  const parts = TRIP_CONTEXTS.map((_context, index) => anonymousPart(index, manager.id));
+  const weeks = await db
+    .selectFrom('driverWeeks')
+    .select(sql<(Part | null)[]>`json_build_array(${sql.join(parts)})`.as('parts'))
+    .where('companyId', '=', manager.companyId)
+    .where('weekStart', 'in', weekStarts)
+    .groupBy('weekStart')
+    .execute();
+  return commonestFirst(TRIP_CONTEXTS, (index) => weeks.flatMap((week) => week.parts[index] ?? []));
 }
 
+/**
+ * Null where too few drove in the context. Null too where just a few drove outside it, since its
+ * difference from the rate of all driving would be theirs alone.
+ */
+function anonymousPart(index: number, managerId: string): RawBuilder<Part | null> {
+  const events = tally('eventsByContext', index);
+  const minutes = tally('drivingMinByContext', index);
+  const countColleagues = (condition: RawBuilder<unknown>): RawBuilder<number> =>
+    sql`count(*) filter (where user_id <> ${managerId} and ${condition})`;
+  const inside = countColleagues(sql`${minutes} > 0`);
+  // Less than a minute is only how the two columns were rounded.
+  const outside = countColleagues(sql`driving_min - ${minutes} >= 1`);
+  return sql`
+    case when ${inside} >= ${FLEET_MIN_DRIVERS} and ${outside} not between 1 and ${FLEET_MIN_DRIVERS - 1}
+    then json_build_object('events', sum(${events}), 'drivingMin', sum(${minutes})) end`;
+}
+
+/** PostgreSQL counts the places of a list from 1. */
+function tally(column: keyof EventTallies, index: number): RawBuilder<number> {
+  return sql`${sql.ref(column)}[${sql.lit(index + 1)}]`;
+}
+
+/** A name with no parts is left out. */
 function commonestFirst<Name>(
   names: readonly Name[],
   partsAt: (index: number) => Part[],
 ): FleetRate<Name>[] {
   return names
     .map((name, index) => ({ name, parts: partsAt(index) }))
-    .filter(({ parts }) => parts.filter((part) => part.contributes).length >= FLEET_MIN_DRIVERS)
+    .filter(({ parts }) => parts.length > 0)
     .map(({ name, parts }) => ({ name, eventsPer100Hours: eventsPer100Hours(parts) }))
     .sort((first, second) => second.eventsPer100Hours - first.eventsPer100Hours);
 }

@@ -98,8 +98,9 @@ test('a passenger does not make up the five', async () => {
 
 test('five trips by one driver give no fleet average', async () => {
   const manager = await backend.addManager();
+  const driver = await backend.addDriver({ companyId: manager.companyId });
   for (let count = 0; count < 5; count++)
-    await backend.addScoredTrip(manager, { startAt: LAST_WEEK });
+    await backend.addScoredTrip(driver, { startAt: LAST_WEEK });
 
   const { weeks } = await backend.as(manager).read('/fleet/averages');
 

@@ -44,7 +44,7 @@ export const statsRoutes: Routes = async (app, { db, now }) => {
     async ({ user }) => {
       // Watching the current week change would show a manager each trip as it arrived.
       const lastWeek = addDays(mondayOf(await today(user.companyId)), -7);
-      return readFleetAverages(db, user.companyId, trendWeeks(lastWeek), now());
+      return readFleetAverages(db, user, trendWeeks(lastWeek), now());
     },
   );
 };

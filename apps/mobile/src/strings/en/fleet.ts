@@ -4,7 +4,7 @@ export const fleet = {
   forManagers: 'For managers',
   tooFew: 'Too few drivers',
   footnote:
-    'Whole weeks only, and only where at least {{drivers}} drivers contributed. Managers never see a driver’s trips or routes.',
+    'Whole weeks only, and only where at least {{drivers}} drivers besides you contributed. Managers never see a driver’s trips or routes.',
   emptyTitle: 'No averages yet',
   rates: {
     unit: 'Events per 100 hours of driving',
@@ -19,7 +19,7 @@ export const fleet = {
     title: 'When events happen most',
     none: 'No condition is shared by enough drivers.',
     footnote:
-      'Over these {{weeks}} weeks. A condition appears once {{drivers}} drivers have driven in it.',
+      'Over these {{weeks}} weeks, leaving out each week in which a condition would single out fewer than {{drivers}} drivers.',
   },
   recording: {
     title: 'Recording',

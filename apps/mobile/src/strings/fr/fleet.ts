@@ -6,7 +6,7 @@ export const fleet: Catalogue['fleet'] = {
   forManagers: 'Pour les responsables',
   tooFew: 'Trop peu de conducteurs',
   footnote:
-    'Seules figurent les semaines complètes où au moins {{drivers}}\u00A0conducteurs ont roulé. Les responsables ne voient jamais les trajets ni les itinéraires d’un conducteur.',
+    'Seules figurent les semaines complètes où au moins {{drivers}}\u00A0conducteurs autres que vous ont roulé. Les responsables ne voient jamais les trajets ni les itinéraires d’un conducteur.',
   emptyTitle: 'Pas encore de moyennes',
   rates: {
     unit: 'Événements pour 100\u00A0heures de conduite',
@@ -22,7 +22,7 @@ export const fleet: Catalogue['fleet'] = {
     title: 'Quand ils surviennent le plus',
     none: 'Aucune condition ne concerne assez de conducteurs.',
     footnote:
-      'Sur ces {{weeks}}\u00A0semaines. Une condition apparaît dès que {{drivers}}\u00A0conducteurs l’ont rencontrée.',
+      'Sur ces {{weeks}}\u00A0semaines, hormis celles où une condition isolerait moins de {{drivers}}\u00A0conducteurs.',
   },
   recording: {
     title: 'Enregistrement',
