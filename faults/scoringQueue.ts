@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../apps/api/src/db/database.ts';
 import { addJob } from '../apps/api/src/jobs/addJob.ts';
+import { FREE_STALLED_JOBS } from '../apps/api/src/jobs/freeStalledJobs.ts';
 import { SCORE_TRIP } from '../apps/api/src/trips/scoring/queueScoring.ts';
 
 export async function scoringJobs({ pool }: Database) {
@@ -31,5 +32,5 @@ export async function skipWaits({ db, pool }: Database) {
        for update skip locked
      )`,
   );
-  await addJob(db, 'free_stalled_scoring', {});
+  await addJob(db, FREE_STALLED_JOBS, {});
 }

@@ -10,21 +10,21 @@ import {
   WELCOME_ADMINISTRATOR,
   welcomeAdministrator,
 } from '../office/invitations/welcomeAdministrator.ts';
-import { applyRetention } from '../retention/applyRetention.ts';
+import { APPLY_RETENTION, applyRetention } from '../retention/applyRetention.ts';
 import type { Services } from '../services.ts';
-import { freeStalledScoring } from '../trips/scoring/freeStalledScoring.ts';
 import { SCORE_TRIP } from '../trips/scoring/queueScoring.ts';
 import { scoreTrip } from '../trips/scoring/scoreTrip.ts';
+import { FREE_STALLED_JOBS, freeStalledJobs } from './freeStalledJobs.ts';
 
 /** A task parses its own payload. If it throws, its job is tried again later. */
 export type Task = (services: Services, payload: unknown, helpers: JobHelpers) => Promise<void>;
 
 export const TASKS: Record<string, Task> = {
   [SCORE_TRIP]: scoreTrip,
-  free_stalled_scoring: freeStalledScoring,
+  [FREE_STALLED_JOBS]: freeStalledJobs,
   freeze_results: freezeResults,
   [COACH_ALL_DRIVERS]: coachAllDrivers,
-  apply_retention: applyRetention,
+  [APPLY_RETENTION]: applyRetention,
   drop_spent_sign_ins: dropSpentSignIns,
   fetch_weather: fetchWeather,
   [SEND_INVITATION]: sendInvitation,
@@ -33,10 +33,10 @@ export const TASKS: Record<string, Task> = {
 
 /** Times are in UTC. */
 export const SCHEDULE: CronItem[] = [
-  { task: 'free_stalled_scoring', match: '* * * * *' },
+  { task: FREE_STALLED_JOBS, match: '* * * * *' },
   { task: 'freeze_results', match: '*/15 * * * *' },
   { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
-  { task: 'apply_retention', match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
+  { task: APPLY_RETENTION, match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
   { task: 'drop_spent_sign_ins', match: '40 * * * *' },
   // The key keeps retries from piling up while the feed is down.
   { task: 'fetch_weather', match: '*/10 * * * *', options: { jobKey: 'fetch_weather' } },

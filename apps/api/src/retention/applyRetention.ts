@@ -5,6 +5,8 @@ import type { Task } from '../jobs/tasks.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import { changeTrip } from '../trips/changeTrip.ts';
 
+export const APPLY_RETENTION = 'apply_retention';
+
 export const DEFAULT_CHUNK_RETENTION_DAYS = 30;
 /** A phone keeps its chunks until the trip's end is acknowledged, so it can send them again. */
 const UNFINISHED_UPLOAD_DAYS = 7;

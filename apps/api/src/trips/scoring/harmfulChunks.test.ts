@@ -2,14 +2,14 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { randomUUID } from 'node:crypto';
 import { aDrive } from '@fleet/drives';
 import * as fc from 'fast-check';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { fixedContextSource } from '../../../dev/fixedContextSource.ts';
 import { toUpload } from '../../../dev/uploadDrive.ts';
+import { holdJobs } from '../../../test/holdJobs.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
+import { freeStalledJobs } from '../../jobs/freeStalledJobs.ts';
 import { runDueJobs } from '../../jobs/startWorker.ts';
 import { readTrip } from '../readTrip.ts';
-import { freeStalledScoring } from './freeStalledScoring.ts';
 
 const backend = await useTestBackend();
 const { db, services } = backend;
@@ -42,12 +42,9 @@ test('a chunk that crashes the analysis fails only its own trip', async () => {
 
 test('trips that a worker held when it died are not tried together again', async () => {
   const statuses = await upload([aDriveAt(8), aDriveAt(9)]);
-  await sql`
-    update graphile_worker._private_jobs
-    set locked_by = 'killed', locked_at = now() - interval '3 minutes'
-  `.execute(db);
+  await holdJobs(db, { minutes: 3 });
 
-  await freeStalledScoring(services);
+  await freeStalledJobs(services);
   await runDueJobs(services);
 
   expect((await statuses()).sort()).toEqual(['analysing', 'scored']);

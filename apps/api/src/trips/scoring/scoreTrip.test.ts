@@ -1,13 +1,13 @@
 import { gzipSync, gunzipSync } from 'node:zlib';
 import { ANALYSIS_VERSION } from '@fleet/analysis';
-import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { toUpload, uploadDrive } from '../../../dev/uploadDrive.ts';
 import { SHORT_DRIVE } from '../../../test/drives.ts';
+import { holdJobs } from '../../../test/holdJobs.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
+import { freeStalledJobs } from '../../jobs/freeStalledJobs.ts';
 import { runDueJobs } from '../../jobs/startWorker.ts';
 import { readTrip } from '../readTrip.ts';
-import { freeStalledScoring } from './freeStalledScoring.ts';
 import { queueScoring } from './queueScoring.ts';
 
 const backend = await useTestBackend();
@@ -75,12 +75,9 @@ test('the driver can retry a failed trip', async () => {
 
 test('a trip held by a worker that was killed goes to another', async () => {
   const { key } = await anEndedTrip();
-  await sql`
-    update graphile_worker._private_jobs
-    set locked_by = 'killed', locked_at = now() - interval '3 minutes'
-  `.execute(db);
+  await holdJobs(db, { minutes: 3 });
 
-  await freeStalledScoring(services);
+  await freeStalledJobs(services);
   await runDueJobs(services);
 
   expect((await readTrip(db, key)).status).toBe('scored');
