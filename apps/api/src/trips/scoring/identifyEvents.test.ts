@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { anEvent } from '../../../test/factories.ts';
 import { identifyEvents } from './identifyEvents.ts';
 
@@ -33,4 +33,23 @@ test('two events never share an id', () => {
     true,
     false,
   ]);
+});
+
+describe('when lower limits join an accepted event to one that counts', () => {
+  const speeding = (time, durationSec, fields) =>
+    anEvent({ type: 'speeding', at: `2027-01-05T${time}.000Z`, durationSec, ...fields });
+  const accepted = speeding('11:05:00', 10, { dispute: { status: 'accepted' } });
+  const counted = speeding('11:06:00', 60);
+  const joined = speeding('11:05:00', 120);
+
+  test('the joined event counts', () => {
+    expect(identifyEvents([joined], [accepted, counted])).toMatchObject([{ dispute: null }]);
+  });
+
+  test('the acceptance returns once they are apart again', () => {
+    expect(identifyEvents([accepted, counted], [joined, accepted])).toMatchObject([
+      { dispute: { status: 'accepted' } },
+      { dispute: null },
+    ]);
+  });
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND_MS, type DrivingEvent } from '@fleet/domain';
+import { isCounted, SECOND_MS, type DrivingEvent } from '@fleet/domain';
 
 /** A newer analysis may place the same event a little earlier or later. */
 const SAME_EVENT_MS = 2.5 * SECOND_MS;
@@ -14,10 +14,23 @@ export function identifyEvents(
 ): DrivingEvent[] {
   const unclaimed = new Set(earlier);
   return found.map((event) => {
-    const same = unclaimed.values().find((known) => isSameEvent(known, event));
+    const same = predecessorOf(event, unclaimed);
     if (same) unclaimed.delete(same);
     return { ...event, id: same?.id ?? randomUUID(), dispute: same?.dispute ?? null };
   });
+}
+
+/** Where several events have become one, the acceptance of one must not let the others off too. */
+function predecessorOf(event: Happening, earlier: Set<KnownEvent>): KnownEvent | undefined {
+  const candidates = (): IteratorObject<KnownEvent> =>
+    earlier.values().filter((known) => isSameEvent(known, event));
+  return (
+    candidates().find(
+      ({ at, durationSec }) => at === event.at && durationSec === event.durationSec,
+    ) ??
+    candidates().find(isCounted) ??
+    candidates().toArray().at(0)
+  );
 }
 
 /** New limits or rules can move the start of a long event far, so an overlap is enough too. */
