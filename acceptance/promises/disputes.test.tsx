@@ -69,6 +69,14 @@ test('promise: a driver is told what a dispute shares before anything is sent', 
   expect(await readWaiting()).toHaveLength(0);
 });
 
+test('promise: a driver is warned that a dispute can give away their alias', async () => {
+  await openEvent();
+
+  await press('Dispute this event');
+
+  expect(screen.getByText(/even if you hide your name/)).toBeOnTheScreen();
+});
+
 test('promise: a driver can dispute phone use, because a passenger had the phone', async () => {
   const drive = aDriveWith((cruising) => cruising.unlockPhone({ seconds: 20 }));
   const { phone, readWaiting } = await openEvent(/^Phone handling,/, drive);

@@ -31,7 +31,7 @@ export function decideDispute(
       throw new ApiError('conflict', `This dispute has already been ${dispute.status}`);
     }
 
-    const outcome = { status: decision, decidedAt: now.toISOString() };
+    const outcome = { status: decision, decidedAt: now.toISOString(), decidedBy: manager.id };
     await trx.updateTable('disputes').set(outcome).where('id', '=', id).execute();
     await applyToTrip(trx, { ...dispute, ...outcome }, now);
   });
@@ -45,7 +45,8 @@ async function readUnderDriversLock(trx: Db, companyId: string, id: string): Pro
     .select('id')
     .where('id', '=', dispute.select('userId'))
     .where('companyId', '=', companyId)
-    .forUpdate()
+    // Under a full lock, two managers who decide each other's disputes would deadlock on `decidedBy`.
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(disputeNotFound);
   return dispute.selectAll().executeTakeFirstOrThrow(disputeNotFound);
 }

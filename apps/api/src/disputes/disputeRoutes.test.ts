@@ -13,6 +13,9 @@ async function disputeFirstOf(user, events, fields = {}) {
   return backend.as(user).post(`/trips/${trip.id}/disputes`, body);
 }
 
+const storedDispute = ({ id }) =>
+  backend.db.selectFrom('disputes').selectAll().where('id', '=', id).executeTakeFirst();
+
 test('a manager is given the driver’s name, the reason and the event, and nothing else', async () => {
   const { dispute, trip } = await aDisputedDrive(backend);
 
@@ -110,6 +113,24 @@ test('accepting rewrites an unread tip that blamed the event', async () => {
   await decide('accepted');
 
   expect(await readTips()).toMatchObject([{ focus: null }]);
+});
+
+test('the manager who decided first is recorded', async () => {
+  const { manager, dispute, decide } = await aDisputedDrive(backend);
+  await decide('accepted');
+
+  await decide('accepted', await backend.addManager({ companyId: manager.companyId }));
+
+  expect(await storedDispute(dispute)).toMatchObject({ decidedBy: manager.id });
+});
+
+test('a decision outlives the data of its manager', async () => {
+  const { manager, dispute, decide } = await aDisputedDrive(backend);
+  await decide('accepted');
+
+  await backend.as(manager).post('/me/deletion');
+
+  expect(await storedDispute(dispute)).toMatchObject({ status: 'accepted', decidedBy: null });
 });
 
 test('a decision can be repeated', async () => {

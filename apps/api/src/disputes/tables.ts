@@ -14,5 +14,7 @@ export interface DisputeTables {
     status: Generated<EventDispute['status']>;
     createdAt: Instant;
     decidedAt: Instant | null;
+    /** Null again once that manager is erased. */
+    decidedBy: string | null;
   };
 }

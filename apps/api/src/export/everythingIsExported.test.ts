@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { aDisputedDrive } from '../../test/disputedDrive.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
 import { exportedFiles } from '../../test/exportedFiles.ts';
 import { TEST_NOW, useTestBackend } from '../../test/useTestBackend.ts';
@@ -39,12 +40,13 @@ const backend = await useTestBackend();
 
 /** Has a row in each table that is exported. */
 async function aPersonWithEverything() {
-  const user = await backend.addManager();
+  const { manager: user, decide } = await aDisputedDrive(backend);
   const { id: userId, email, companyId } = user;
   const phone = backend.as(user);
   const insert = (table, row) =>
     backend.db.insertInto(table).values(row).returningAll().executeTakeFirst();
 
+  await decide('declined');
   await backend.signIn(email);
   await backend.addVehicle(user);
   const trip = await backend.addDrive(user, SHORT_DRIVE);

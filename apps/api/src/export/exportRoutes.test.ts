@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { aDisputedDrive } from '../../test/disputedDrive.ts';
 import { exportedFiles } from '../../test/exportedFiles.ts';
 import { TEST_NOW, useTestBackend } from '../../test/useTestBackend.ts';
 import { FILES_PER_PAGE } from './readExportPage.ts';
@@ -84,3 +85,15 @@ test.each(['trips', 'trips:1:0', `samples:${crypto.randomUUID()}:99999999999`])(
     expect((await phone.get(`/me/export?page=${cursor}`)).status).toBe(400);
   },
 );
+
+test('a manager’s export holds their decision, and nothing of the driver', async () => {
+  const { manager, dispute, decide } = await aDisputedDrive(backend);
+  await decide('accepted');
+
+  const files = await exportedFiles(backend.as(manager));
+
+  const account = JSON.parse(files.find(({ name }) => name === 'account.json').bytes);
+  expect(account.disputes).toEqual([
+    { id: dispute.id, status: 'accepted', decidedAt: TEST_NOW, decidedBy: manager.id },
+  ]);
+});

@@ -9,7 +9,6 @@ type RowsByTable = Partial<Record<keyof Tables, object[]>>;
 const OWN_TABLES = [
   'vehicles',
   'deletedTrips',
-  'disputes',
   'driverWeeks',
   'recordingHealth',
   'challengeEntries',
@@ -43,10 +42,21 @@ export async function readAccountRecords(db: Db, userId: string): Promise<RowsBy
       .select(['userId', 'tripId', 'seq', 'receivedAt'])
       .where('userId', '=', userId)
       .execute(),
+    disputes: await readDisputesMadeOrDecided(db, userId),
     challenges: await readChallengesMadeOrEntered(db, userId),
     ...(await readSignIns(db, userId, user.email)),
     ...(await readBackOfficeRecords(db, user.email)),
   };
+}
+
+/** Each side of a dispute leaves out the other person. */
+async function readDisputesMadeOrDecided(db: Db, userId: string): Promise<object[]> {
+  const disputes = db.selectFrom('disputes').select(['id', 'status', 'decidedAt']);
+  const made = disputes
+    .select(['userId', 'tripId', 'eventId', 'event', 'reason', 'createdAt'])
+    .where('userId', '=', userId);
+  const decided = disputes.select('decidedBy').where('decidedBy', '=', userId);
+  return [...(await made.execute()), ...(await decided.execute())];
 }
 
 function readChallengesMadeOrEntered(db: Db, userId: string): Promise<object[]> {

@@ -28,7 +28,7 @@ export const disputes = {
     why: 'Why should it not count?',
     sharedTitle: 'What your managers will see',
     shared:
-      'Your name, your reason and this one event: its type, date, time, duration, intensity, speed, force and limit, with its ten-second chart. They never see where it was, your route or the rest of the trip.',
+      'Your name, your reason and this one event: its type, date, time, duration, intensity, speed, force and limit, with its ten-second chart. They never see where it was, your route or the rest of the trip. An accepted dispute moves your score in open challenges, so they could spot you on a leaderboard even if you hide your name.',
     send: 'Send to my managers',
     back: 'Back to the event',
   },

@@ -31,7 +31,7 @@ export const disputes: Catalogue['disputes'] = {
     why: 'Pourquoi ne devrait-il pas compter\u00A0?',
     sharedTitle: 'Ce que verront vos responsables',
     shared:
-      'Votre nom, votre motif et ce seul événement\u00A0: type, date, heure, durée, intensité, vitesse, force et limite, avec son graphique de dix secondes. Ils ne voient jamais le lieu, votre itinéraire ni le reste du trajet.',
+      'Votre nom, votre motif et ce seul événement\u00A0: type, date, heure, durée, intensité, vitesse, force et limite, avec son graphique de dix secondes. Ils ne voient jamais le lieu, votre itinéraire ni le reste du trajet. Une contestation acceptée modifie votre note dans les défis en cours\u00A0: ils pourraient donc vous repérer dans un classement, même si vous masquez votre nom.',
     send: 'Envoyer aux responsables',
     back: 'Revenir à l’événement',
   },
