@@ -12,9 +12,10 @@ export function superviseEntry(
   const crashes: string[] = [];
   let isStopped = false;
 
-  function restart({ exitCode, output }) {
+  function restart({ output }) {
     if (isStopped) return;
-    if (exitCode !== null) crashes.push(output.slice(-LAST_WORDS_LENGTH));
+    // Running out of memory ends Node by a signal too, but by another one.
+    if (child.child.signalCode !== 'SIGKILL') crashes.push(output.slice(-LAST_WORDS_LENGTH));
     child = runEntry(entry, settings);
     child.ended.then(restart);
   }
