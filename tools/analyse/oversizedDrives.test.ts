@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
-import { hugeScratchFile, scratchFile } from '../../apps/api/test/scratchFolder.ts';
+import { hugeScratchFile, scratchFile } from '../../apps/api/test/scratchFile.ts';
 import { CAPPED_MEMORY, MEMORY_CAP_MB, peakMemoryMb } from '../memoryCap.ts';
 
 const HEADER = 't,lat,lon,speed,heading,accuracy\n';
@@ -31,7 +31,7 @@ test.each([
   ['drive.gpx', 'endless nesting', () => '<a>'.repeat(9e6), /not well-formed/],
   ['drive.gpx', 'one endless value', () => `<gpx creator="${'a'.repeat(29e6)}`, /not well-formed/],
 ])('a %s with %s is refused', async (name, _fault, content, cause) => {
-  const output = analyseWithLittleMemory(await scratchFile(name, content()));
+  const output = analyseWithLittleMemory(scratchFile(name, content()));
 
   expect(output).toMatch(cause);
   expect(peakMemoryMb(output)).toBeLessThan(MEMORY_CAP_MB);

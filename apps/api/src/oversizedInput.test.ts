@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { CAPPED_MEMORY, MEMORY_CAP_MB, peakMemoryMb } from '../../../tools/memoryCap.ts';
 import { addDriver } from '../test/people.ts';
-import { hugeScratchFile, scratchFile } from '../test/scratchFolder.ts';
+import { hugeScratchFile, scratchFile } from '../test/scratchFile.ts';
 import { startProduction } from '../test/startProduction.ts';
 import { newAddress, officeBrowser } from '../test/useTestOffice.ts';
 

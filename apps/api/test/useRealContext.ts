@@ -4,7 +4,7 @@ import { createRealContextSource } from '../src/context/realContextSource.ts';
 import { importRoads } from '../src/context/roadImport/importRoads.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
 import { extractOf, ORIGIN, type MadeUpRoad } from './madeUpRoads.ts';
-import { scratchFile } from './scratchFolder.ts';
+import { scratchFile } from './scratchFile.ts';
 
 /** One real context source for a test file. Each test begins with no roads and no weather. */
 export async function useRealContext() {
@@ -22,7 +22,7 @@ export async function useRealContext() {
     url,
     source,
     async addRoads(roads: MadeUpRoad[], { file = 'test.osm.pbf', origin = ORIGIN } = {}) {
-      return importRoads(db, await scratchFile(file, extractOf(roads, origin)));
+      return importRoads(db, scratchFile(file, extractOf(roads, origin)));
     },
     /** The roads' limits that a track meets, in order and without repeats. */
     async limitsAlong(track: TrackPoint[], vehicleType: VehicleType = 'car') {

@@ -5,7 +5,7 @@ import { listeningPort } from '../listeningPort.ts';
 
 const LOOPBACK = '127.0.0.1';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;

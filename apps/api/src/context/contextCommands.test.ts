@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { aRoad, eastward, extractOf } from '../../test/madeUpRoads.ts';
 import { metarCsv } from '../../test/madeUpWeather.ts';
 import { runEntry } from '../../test/runEntry.ts';
-import { scratchFile } from '../../test/scratchFolder.ts';
+import { scratchFile } from '../../test/scratchFile.ts';
 import { useRealContext } from '../../test/useRealContext.ts';
 
 const { url, addRoads } = await useRealContext();
@@ -12,7 +12,7 @@ const ROADS = [aRoad('primary', '50', eastward()), aRoad('primary', null, eastwa
 const admin = (...args: string[]) => runEntry('admin', { DATABASE_URL: url }, args).ended;
 
 test('import-roads shows its progress, then the share of road with a limit', async () => {
-  const file = await scratchFile('city.osm.pbf', extractOf(ROADS));
+  const file = scratchFile('city.osm.pbf', extractOf(ROADS));
 
   const { output } = await admin('import-roads', file, '--region', 'home');
 
@@ -21,13 +21,13 @@ test('import-roads shows its progress, then the share of road with a limit', asy
 });
 
 test('import-weather reports what it loaded', async () => {
-  const { output } = await admin('import-weather', await scratchFile('metars.csv', metarCsv([{}])));
+  const { output } = await admin('import-weather', scratchFile('metars.csv', metarCsv([{}])));
 
   expect(output).toContain('Observations: 1.');
 });
 
 test('a wrong file fails the command with one line', async () => {
-  const file = await scratchFile('metars.csv', metarCsv([{}]));
+  const file = scratchFile('metars.csv', metarCsv([{}]));
 
   expect(await admin('import-roads', file)).toEqual({
     exitCode: 1,

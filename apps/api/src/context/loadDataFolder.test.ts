@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { aRoad, eastward, extractOf, ORIGIN, trackAlong } from '../../test/madeUpRoads.ts';
 import { A_REPORT, metarCsv } from '../../test/madeUpWeather.ts';
-import { scratchFolder } from '../../test/scratchFolder.ts';
+import { folderWith } from '../../../../packages/drives/test/folderWith.ts';
 import { useRealContext } from '../../test/useRealContext.ts';
 import { loadDataFolder } from './loadDataFolder.ts';
 
@@ -14,7 +14,7 @@ const cityWith = (maxspeed: string) => extractOf([aRoad('primary', maxspeed, eas
 /** Each deployment has a new folder. Gives what was logged. */
 async function deploy(files: Record<string, string | Buffer>) {
   const lines: string[] = [];
-  await loadDataFolder(db, { folder: await scratchFolder(files), log: (line) => lines.push(line) });
+  await loadDataFolder(db, { folder: folderWith(files), log: (line) => lines.push(line) });
   return lines;
 }
 

@@ -2,7 +2,7 @@ import { aDrive } from '@fleet/drives';
 import { beforeEach, expect, test } from 'vitest';
 import { aRoad, extractOf, ORIGIN, type Spot } from '../../test/madeUpRoads.ts';
 import { importMetarFile, metarCsv } from '../../test/madeUpWeather.ts';
-import { scratchFile } from '../../test/scratchFolder.ts';
+import { scratchFile } from '../../test/scratchFile.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
 import { queueRescoring } from './queueRescoring.ts';
 import { createRealContextSource } from './realContextSource.ts';
@@ -27,7 +27,7 @@ function driveEastAt(kmh: number) {
 async function importRoadEast(maxspeed: string) {
   const spots: Spot[] = [-100, 10_000].map((eastM) => [eastM, 0]);
   const extract = extractOf([aRoad('primary', maxspeed, spots)]);
-  await importRoads(db, await scratchFile('city.osm.pbf', extract));
+  await importRoads(db, scratchFile('city.osm.pbf', extract));
 }
 
 async function rescore() {

@@ -2,7 +2,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { Instant } from '../db/columns.ts';
 import type { AuditAction } from './audit/auditActions.ts';
 
-export type InvitationState = 'sending' | 'sent' | 'refused';
+type InvitationState = 'sending' | 'sent' | 'refused';
 
 export interface OfficeTables {
   administrators: {

@@ -27,7 +27,7 @@ export function deleteTrip(db: Db, key: TripKey, now: Date): Promise<void> {
   });
 }
 
-export async function deleteChunks(db: Db, key: TripKey): Promise<void> {
+async function deleteChunks(db: Db, key: TripKey): Promise<void> {
   await db
     .deleteFrom('tripChunks')
     .where((eb) => eb.and(key))

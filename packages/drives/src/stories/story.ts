@@ -31,7 +31,7 @@ export type Incident =
   | { kind: 'slope'; percent: number }
   | { kind: 'call'; audioRoute: AudioRoute };
 
-export type Spell = Incident & Period;
+type Spell = Incident & Period;
 
 export interface Story {
   options: DriveOptions;

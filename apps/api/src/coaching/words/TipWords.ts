@@ -4,7 +4,7 @@ import type { CoachingFocus, DistanceUnit, EventType, TripContext } from '@fleet
 export type Advice = string | Record<DistanceUnit, string>;
 
 /** Several, so that no two weeks in a row read alike. Stored tips rely on their order. */
-export type AdviceList = [Advice, Advice, Advice];
+type AdviceList = [Advice, Advice, Advice];
 
 export interface AdviceBook {
   general: Record<EventType, AdviceList>;

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { aRoad, eastward, extractOf, positionOf, trackAlong } from '../../../test/madeUpRoads.ts';
 import { headerBlock, nodeBlock, wayBlock } from '../../../test/osmExtract.ts';
-import { scratchFile } from '../../../test/scratchFolder.ts';
+import { scratchFile } from '../../../test/scratchFile.ts';
 import { useRealContext } from '../../../test/useRealContext.ts';
 import { DataFileError } from '../DataFileError.ts';
 import { importRoads } from './importRoads.ts';
@@ -22,7 +22,7 @@ const WAY = {
 };
 
 async function importFile(...parts: Uint8Array[]) {
-  return importRoads(db, await scratchFile('test.osm.pbf', Buffer.concat(parts)));
+  return importRoads(db, scratchFile('test.osm.pbf', Buffer.concat(parts)));
 }
 
 test('the report gives the length of road, and how much of it has a limit', async () => {

@@ -6,7 +6,7 @@ import { readTable } from './readTable.ts';
 
 const LONGEST_QUOTE = 60;
 
-export interface GoodRow {
+interface GoodRow {
   line: number;
   invitee: Invitee;
 }
