@@ -2,7 +2,12 @@ import { DAY_MS } from '@fleet/domain';
 import type { CronItem, JobHelpers } from 'graphile-worker';
 import { dropSpentSignIns } from '../auth/dropSpentSignIns.ts';
 import { freezeResults } from '../challenges/freezeResults.ts';
-import { COACH_ALL_DRIVERS, coachAllDrivers } from '../coaching/coachAllDrivers.ts';
+import {
+  COACH_ALL_DRIVERS,
+  COACH_BATCH,
+  coachAllDrivers,
+  coachBatch,
+} from '../coaching/coachAllDrivers.ts';
 import { fetchWeather } from '../context/weather/fetchWeather.ts';
 import { SEND_INVITATION, SENDING_JOB } from '../office/invitations/queueInvitations.ts';
 import { sendInvitation } from '../office/invitations/sendInvitation.ts';
@@ -24,6 +29,7 @@ export const TASKS: Record<string, Task> = {
   [FREE_STALLED_JOBS]: freeStalledJobs,
   freeze_results: freezeResults,
   [COACH_ALL_DRIVERS]: coachAllDrivers,
+  [COACH_BATCH]: coachBatch,
   [APPLY_RETENTION]: applyRetention,
   drop_spent_sign_ins: dropSpentSignIns,
   fetch_weather: fetchWeather,
