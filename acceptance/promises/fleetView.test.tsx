@@ -1,10 +1,10 @@
 import { DAY_MS, mondayOf } from '@fleet/domain';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { selectDetectionStatus } from '../../apps/mobile/src/recording/detectionSlice';
 import { aFleet, inDays, openChallenges } from '../../apps/mobile/test/aFleet';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
 import { lostReply } from '../../apps/mobile/test/replies';
-import { openTab, press, showApp } from '../../apps/mobile/test/showApp';
+import { openTab, press, setSwitch, showApp } from '../../apps/mobile/test/showApp';
 import { showHome } from '../../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../../apps/mobile/test/TestPhone';
 
@@ -46,6 +46,13 @@ async function aPhoneInAFleetOfFive() {
 async function changeProfile(phone, changes) {
   await phone.account.edit({ type: 'changeProfile', changes });
   await phone.sync();
+}
+
+function goOffDuty(phone) {
+  const notToday = ((new Date().getUTCDay() + 2) % 7) + 1;
+  return changeProfile(phone, {
+    workingHours: { days: [notToday], startMinute: 540, endMinute: 600 },
+  });
 }
 
 describe('promise: managers get a Fleet view that keeps the five-driver rule', () => {
@@ -126,14 +133,32 @@ describe('promise: managers see how many drivers’ recording is healthy', () =>
 
   test('a phone outside working hours stays healthy', async () => {
     const { phone, countHealthy } = await aPhoneInAFleetOfFive();
-    const notToday = ((new Date().getUTCDay() + 2) % 7) + 1;
 
-    await changeProfile(phone, {
-      workingHours: { days: [notToday], startMinute: 540, endMinute: 600 },
-    });
+    await goOffDuty(phone);
 
     expect(selectDetectionStatus(phone.state)).toMatchObject({ reason: 'outside_working_hours' });
     expect(await countHealthy()).toBe(5);
+  });
+
+  test('location that is switched off after work is not reported', async () => {
+    const { phone, countHealthy } = await aPhoneInAFleetOfFive();
+    await goOffDuty(phone);
+
+    phone.recorder.setPermissionMissing(true);
+    await phone.sync();
+
+    expect(await countHealthy()).toBe(5);
+  });
+
+  test('location that is still off at work is reported', async () => {
+    const { phone, countHealthy } = await aPhoneInAFleetOfFive();
+    await goOffDuty(phone);
+    phone.recorder.setPermissionMissing(true);
+    await phone.sync();
+
+    await changeProfile(phone, { workingHours: null });
+
+    expect(await countHealthy()).toBe(4);
   });
 
   test('a phone that is paused until tomorrow stays healthy', async () => {
@@ -141,7 +166,7 @@ describe('promise: managers see how many drivers’ recording is healthy', () =>
     await showApp(phone);
     await openTab('Profile');
 
-    await fireEvent(await screen.findByLabelText('Pause until tomorrow'), 'valueChange', true);
+    await setSwitch('Pause until tomorrow', true);
     await screen.findByText(/^You paused recording/);
     await act(() => phone.sync());
 

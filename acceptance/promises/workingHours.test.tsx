@@ -1,9 +1,16 @@
 import { addDays, HOUR_MS, localDate, MINUTE_MS, mondayOf, startOfDay } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend, tripsOnServer } from '../../apps/mobile/test/backend';
 import { aShortDrive } from '../../apps/mobile/test/drives';
-import { goOffline, openTab, pickTime, press, showApp } from '../../apps/mobile/test/showApp';
+import {
+  goOffline,
+  openTab,
+  pickTime,
+  press,
+  setSwitch,
+  showApp,
+} from '../../apps/mobile/test/showApp';
 import { TestPhone } from '../../apps/mobile/test/TestPhone';
 
 const ZONE = 'Europe/London';
@@ -36,11 +43,6 @@ function driveAndSync(phone, drive) {
     await phone.drive(drive);
     await phone.settle();
   });
-}
-
-/** By its label, because Testing Library finds only iOS's switch by role. */
-async function setSwitch(name, isOn) {
-  await fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
 }
 
 async function openWorkingHours() {

@@ -26,6 +26,11 @@ export async function typeInto(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** By its label, because Testing Library finds only iOS's switch by role. */
+export async function setSwitch(name: string, isOn: boolean) {
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
+}
+
 export function goOffline(phone: TestPhone) {
   return act(() => phone.network.setAirplaneMode(true));
 }

@@ -8,11 +8,14 @@ const UNHEALTHY_PAUSES = ['switched_off', 'no_vehicle', 'storage_full', 'startin
 /** Tells the server whether recording works: when that changes, and otherwise once a day. */
 export async function reportRecordingHealth(account: AccountParts): Promise<void> {
   const { db, api, store, services } = account;
-  const { permissions, offReason } = store.getState().detection;
+  const { permissions, offReason, recorder } = store.getState().detection;
   const isTooEarlyToTell = permissions === null || offReason === 'not_set_up';
   if (isTooEarlyToTell) return;
 
   const isHealthy = isHealthyStatus(selectDetectionStatus(store.getState()));
+  // A driver may switch location off in their own time. It is a fault only if it lasts into work.
+  if (recorder.pause && !isHealthy) return;
+
   const report = JSON.stringify({ isHealthy, day: Math.floor(services.clock.now() / DAY_MS) });
   const lastReport = await db.bookmarks.find('healthReport');
   if (report === lastReport?.value) return;

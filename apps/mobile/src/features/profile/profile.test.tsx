@@ -1,6 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
-import { goOffline, goOnline, openTab, press, showApp, typeInto } from '../../../test/showApp';
+import {
+  goOffline,
+  goOnline,
+  openTab,
+  press,
+  setSwitch,
+  showApp,
+  typeInto,
+} from '../../../test/showApp';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
 
 async function openProfile(fields = {}, phoneOptions = {}) {
@@ -13,10 +21,6 @@ async function openProfile(fields = {}, phoneOptions = {}) {
       expect(await backend.as(driver).read('/me/overview')).toMatchObject({ profile }),
     );
   return { phone, dialogs, expectOnServer };
-}
-
-async function setSwitch(name, isOn) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
 }
 
 test('the profile shows the driver’s name and company', async () => {
