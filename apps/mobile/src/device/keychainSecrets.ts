@@ -7,10 +7,21 @@ const PROTECTION = {
   storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
 };
 
+/**
+ * Android's Keystore has lost the secret's key, so it can never be read again. The library gives
+ * this the same code as failures that pass.
+ */
+const KEY_LOST = 'Authentication tag verification failed';
+
 export const keychainSecrets: Secrets = {
   async get(name) {
-    const item = await Keychain.getGenericPassword({ service: name });
-    return item ? item.password : null;
+    try {
+      const item = await Keychain.getGenericPassword({ service: name });
+      return item ? item.password : null;
+    } catch (error) {
+      if (error instanceof Error && error.message.includes(KEY_LOST)) return null;
+      throw error;
+    }
   },
   async set(name, value) {
     await Keychain.setGenericPassword(name, value, { service: name, ...PROTECTION });

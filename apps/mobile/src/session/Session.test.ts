@@ -230,3 +230,15 @@ describe('a data deletion', () => {
     expect(readdirSync(phone.folder)).toEqual([]);
   });
 });
+
+test('a sign-in that is lost outside working hours stops the next shift’s detection', async () => {
+  const notToday = ((new Date().getUTCDay() + 2) % 7) + 1;
+  const workingHours = { days: [notToday], startMinute: 540, endMinute: 600 };
+  const phone = await aPhoneSignedInAs(await aDriverReadyToDrive({ workingHours }));
+  await forgetTokens(phone.secrets);
+
+  await phone.relaunch();
+
+  expect((await phone.recorder.getStatus()).pause).toBeUndefined();
+  expect(phone.notifications.shown).toHaveLength(1);
+});

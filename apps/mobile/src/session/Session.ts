@@ -89,7 +89,9 @@ export class Session {
   /** The recorder keeps its own settings, so it goes on if the keystore loses the tokens. */
   private async stopStrayDetection(): Promise<void> {
     const { recorder } = this.app.services;
-    if ((await recorder.getStatus()).state === 'off') return;
+    const { state, problem, pause } = await recorder.getStatus();
+    const isStopped = state === 'off' && problem === 'none' && !pause;
+    if (isStopped) return;
     await recorder.stopDetection();
     this.notifySignedOut();
   }
