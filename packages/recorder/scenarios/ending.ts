@@ -1,7 +1,6 @@
+import { setOff } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import { activity, drive, happen, look, stand, wait } from './language/verbs.ts';
-
-const setOff = [happen('wakeUp'), drive({ kmh: 60, minutes: 4 })];
 
 export const ending: Scenario[] = [
   {

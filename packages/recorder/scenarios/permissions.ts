@@ -1,9 +1,9 @@
+import { nothingRecorded } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import { drive, happen, look, stand, startDetection, wait } from './language/verbs.ts';
 
 const revoke = [happen('revokePermission'), happen('check')];
 const grant = [happen('grantPermission'), happen('check')];
-const nothingRecorded = { recordings: [], tripsKm: [] };
 
 export const permissions: Scenario[] = [
   {

@@ -1,10 +1,9 @@
+import { park, setOff } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import { collect, drive, happen, look, stand, startDetection, wait } from './language/verbs.ts';
 
-const setOff = [happen('wakeUp'), drive({ kmh: 60, minutes: 4 })];
 const halfKm = drive({ kmh: 60, seconds: 30 });
 const oneKm = drive({ kmh: 60, minutes: 1 });
-const park = stand({ minutes: 4 });
 
 export const systemFaults: Scenario[] = [
   {

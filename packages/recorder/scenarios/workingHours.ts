@@ -1,15 +1,13 @@
 import type { Pause } from '../src/index.ts';
+import { nothingRecorded, park, setOff } from './language/phrases.ts';
 import { START, type Scenario } from './language/scenario.ts';
 import type { Step } from './language/step.ts';
-import { changeZone, drive, happen, look, stand, startDetection, wait } from './language/verbs.ts';
+import { changeZone, drive, happen, look, startDetection, wait } from './language/verbs.ts';
 
 const [MONDAY, TUESDAY, SATURDAY, SUNDAY] = [1, 2, 6, 7];
 const WEEKDAYS = [1, 2, 3, 4, 5];
 
-const setOff = [happen('wakeUp'), drive({ kmh: 60, minutes: 4 })];
-const park = stand({ minutes: 4 });
 const pauseUntilMidnight = startDetection({ pausedUntil: Date.parse('2027-01-06T00:00Z') });
-const nothingRecorded = { recordings: [], tripsKm: [] };
 
 export const workingHours: Scenario[] = [
   {
@@ -124,8 +122,50 @@ export const workingHours: Scenario[] = [
     tripsKm: [3.9],
   },
   {
-    name: 'days off bring no reminder',
-    steps: [work([SUNDAY], '9:00', '17:00'), wait({ hours: 72 }), look({ reminders: 0 })],
+    name: 'location that is off on days off brings no reminder',
+    steps: [
+      work([SUNDAY], '9:00', '17:00'),
+      happen('revokePermission'),
+      wait({ hours: 72 }),
+      look({ problem: 'permission_missing', reminders: 0 }),
+    ],
+    ...nothingRecorded,
+  },
+  {
+    name: 'location that is still off brings its reminder five minutes into the shift',
+    steps: [
+      work(WEEKDAYS, '14:00', '22:00'),
+      happen('revokePermission'),
+      wait({ hours: 3, minutes: 4 }),
+      look({ reminders: 0 }),
+      wait({ minutes: 1 }),
+      look({ reminders: 1 }),
+    ],
+    ...nothingRecorded,
+  },
+  {
+    name: 'the reminder at the start of a shift needs no check to run on time',
+    steps: [
+      happen('revokePermission'),
+      work(WEEKDAYS, '14:00', '22:00'),
+      happen('reboot'),
+      wait({ hours: 3, minutes: 5 }),
+      happen('launch'),
+      look({ reminders: 1 }),
+    ],
+    ...nothingRecorded,
+  },
+  {
+    name: 'a pause until tomorrow puts off a reminder that was due today',
+    steps: [
+      happen('revokePermission'),
+      startDetection(),
+      pauseUntilMidnight,
+      wait({ hours: 13 }),
+      look({ reminders: 0 }),
+      wait({ minutes: 5 }),
+      look({ reminders: 1 }),
+    ],
     ...nothingRecorded,
   },
   {

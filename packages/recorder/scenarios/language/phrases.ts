@@ -1,0 +1,5 @@
+import { drive, happen, stand } from './verbs.ts';
+
+export const setOff = [happen('wakeUp'), drive({ kmh: 60, minutes: 4 })];
+export const park = stand({ minutes: 4 });
+export const nothingRecorded = { recordings: [], tripsKm: [] };
