@@ -64,7 +64,11 @@ test('a phone that is ahead of a restored backup still gets new trips', async ()
   const { driver, page } = await aDriverWithTrips(3);
   const { cursor } = await page();
   await backend.db.deleteFrom('trips').where('userId', '=', driver.id).execute();
-  await backend.db.updateTable('users').set(driver).where('id', '=', driver.id).execute();
+  await backend.db
+    .updateTable('users')
+    .set({ tripRevision: driver.tripRevision })
+    .where('id', '=', driver.id)
+    .execute();
 
   const { id } = await backend.addScoredTrip(driver);
 
