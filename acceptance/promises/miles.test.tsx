@@ -95,7 +95,7 @@ describe('promise: a trip in detail is in miles', () => {
 });
 
 test('promise: the week’s distance is in miles', async () => {
-  await backend.addScoredTrip(user, { distanceKm: 20, durationMin: 0 });
+  await backend.addScoredTrip(user, { distanceKm: 20, durationMin: 0, timeZone: 'Europe/London' });
   await showAppIn('US');
 
   await openTab('Stats');

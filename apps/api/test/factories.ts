@@ -90,7 +90,7 @@ export async function addChallenge(
 
 /** A trip with the given results, for tests of what is worked out from trips. It has no chunks. */
 export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Partial<TripRow> = {}) {
-  const { durationMin = 30, events = [] } = fields;
+  const { durationMin = 30, timeZone = 'UTC', events = [] } = fields;
   const startAt = fields.startAt
     ? Date.parse(fields.startAt)
     : now().getTime() - durationMin * MINUTE_MS;
@@ -103,8 +103,8 @@ export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Part
         ...(await nextRevision(trx, user.id).executeTakeFirstOrThrow()),
         startAt: new Date(startAt),
         endAt: new Date(startAt + durationMin * MINUTE_MS),
-        timeZone: 'UTC',
-        weekStart: mondayOf(localDate(startAt, 'UTC')),
+        timeZone,
+        weekStart: mondayOf(localDate(startAt, timeZone)),
         chunkCount: 1,
         deviceModel: 'Test phone',
         deviceOs: 'None',
