@@ -59,5 +59,5 @@ export const DEMO_DRIVERS: DemoDriver[] = [
 ];
 
 function colleague(style: DrivingStyle, user: DemoDriver['user']): DemoDriver {
-  return { user, vehicles: [VAN], tripsAWeek: 1, style };
+  return { user, vehicles: [VAN], tripsAWeek: 2, style };
 }

@@ -45,6 +45,12 @@ test('there are enough drivers for a fleet average', async () => {
   expect(weeks.at(-1).safetyScore).toBeGreaterThan(5);
 });
 
+test('enough drivers share each kind of light for the Fleet view to compare them', async () => {
+  const { contexts } = await readAs('manager', '/fleet/averages');
+
+  expect(contexts.map(({ name }) => name)).toEqual(expect.arrayContaining(['day', 'night']));
+});
+
 test('the manager has disputes of three kinds to decide', async () => {
   const disputes = await readAs('manager', '/disputes');
 
