@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,8 @@ export default defineConfig({
     // Long enough for a busy two-core machine. No test measures time.
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    // More would use up the 100 connections that PostgreSQL allows by default.
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       { extends: true, test: { name: 'packages', include: ['{packages,tools}/**/*.test.ts'] } },
       { extends: true, test: { name: 'api', include: ['apps/api/**/*.test.ts'] } },
