@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { aDriverReadyToDrive, backend, tripsOnServer } from '../../test/backend';
 import { aShortDrive } from '../../test/drives';
-import { captivePortal, serverError } from '../../test/replies';
+import { captivePortal, lostReply, serverError } from '../../test/replies';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../test/TestPhone';
 import { readProfile } from '../data/overview';
 
@@ -171,4 +171,19 @@ test('a reply that was on its way does not undo joining a challenge', async () =
   await phone.sync();
 
   await waitFor(async () => expect((await phone.db.challenges.find(id)).entry).not.toBeNull());
+});
+
+test('a change to a trip whose reply was lost does not fetch every trip again', async () => {
+  const driver = await aDriverReadyToDrive();
+  const trip = await backend.addScoredTrip(driver);
+  const phone = await aPhoneSignedInAs(driver);
+  phone.network.requests.length = 0;
+  const mend = phone.network.meddle(/exclusion/, lostReply);
+  await phone.account.edit({ type: 'excludeTrip', tripId: trip.id, reason: 'passenger' });
+  await phone.sync();
+
+  mend();
+  await phone.sync();
+
+  expect(phone.network.requests).not.toContain('GET /trips');
 });

@@ -5,8 +5,8 @@ import { isTripEdit, type Edit } from '../data/edits';
 import type { EditRow } from '../data/rows';
 import type { AccountParts } from '../runtime/accountParts';
 
-/** The driver need not be told that an earlier try worked, or that the subject is deleted. */
-const QUIET_CODES = ['already_applied', 'not_found', 'trip_deleted'];
+/** The driver need not be told that the subject of their edit is deleted. */
+const QUIET_CODES = ['not_found', 'trip_deleted'];
 
 export async function sendAccountEdits(account: AccountParts): Promise<void> {
   for (const row of await readQueuedEdits(account.db)) {
@@ -44,8 +44,9 @@ async function refusalOf(request: Promise<unknown>): Promise<ApiError | null> {
     await request;
     return null;
   } catch (error) {
-    if (isLastingRefusal(error)) return error;
-    throw error;
+    if (!isLastingRefusal(error)) throw error;
+    const hasEarlierTryWorked = error.reply.code === 'already_applied';
+    return hasEarlierTryWorked ? null : error;
   }
 }
 
