@@ -1,11 +1,10 @@
 import {
-  ACCOUNT_REFUSALS,
+  accountRefusal,
   errorReplySchema,
   SIGN_IN_CLIENT,
   SIGN_IN_PATHS,
   tokenErrorSchema,
   tokenReplySchema,
-  type AccountRefusal,
 } from '@fleet/domain';
 import type { Secrets } from '../runtime/services';
 import type { SessionEnd } from '../session/sessionSlice';
@@ -91,8 +90,4 @@ export class SignedInClient {
     this.parts.onSessionEnded(reason);
     return new SessionEndedError(reason);
   }
-}
-
-function accountRefusal(code: string | undefined): AccountRefusal | undefined {
-  return ACCOUNT_REFUSALS.find((refusal) => refusal === code);
 }

@@ -1,6 +1,6 @@
 import {
   ACCESS_RESERVED,
-  ACCOUNT_REFUSALS,
+  accountRefusal,
   SIGN_IN_CLIENT,
   SIGN_IN_PATHS,
   tokenClaimsSchema,
@@ -34,8 +34,7 @@ export async function revoke(services: Services, { refreshToken }: Tokens): Prom
   await Promise.allSettled([createHttp(services).send(request)]);
 }
 
-// iOS puts the error's code in front of the server's description.
 function reasonOfDenial(description: string): SignedOutReason {
-  if (description.includes(ACCESS_RESERVED)) return 'access_reserved';
-  return ACCOUNT_REFUSALS.find((refusal) => description.includes(refusal)) ?? 'sign_in_failed';
+  if (description === ACCESS_RESERVED) return 'access_reserved';
+  return accountRefusal(description) ?? 'sign_in_failed';
 }

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
 /** Answers that end the session, from any call or from a refresh. */
-export const ACCOUNT_REFUSALS = [
-  'company_suspended',
-  'account_inactive',
-  'account_deleted',
-] as const;
+const ACCOUNT_REFUSALS = ['company_suspended', 'account_inactive', 'account_deleted'] as const;
 export type AccountRefusal = (typeof ACCOUNT_REFUSALS)[number];
 
 /** Holds a UUID. Once its request has succeeded, a copy is answered with `already_applied`. */
 export const EDIT_ID_HEADER = 'edit-id';
+
+export function accountRefusal(code: string | undefined): AccountRefusal | undefined {
+  return ACCOUNT_REFUSALS.find((refusal) => refusal === code);
+}
 
 /** Every error code of the Fleet API, with its HTTP status. */
 export const ERROR_STATUS = {
