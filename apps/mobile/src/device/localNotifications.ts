@@ -4,23 +4,30 @@ import type { Notifications, NotificationTarget } from '../runtime/services';
 /** Above the recorder's own ids, and within Android's 32 bits. */
 const ID_RANGE = { from: 10_000, size: 2 ** 30 };
 
-export const localNotifications: Notifications = {
-  show({ title, body, target }) {
-    // The library would count ids from zero at each launch, and so replace an unread notification.
-    const id = ID_RANGE.from + Math.floor(Math.random() * ID_RANGE.size);
-    // @ts-expect-error Its type is the class of a received notification; the native side reads a plain payload.
-    System.postLocalNotification({ title, body, ...target }, id);
-  },
+export function localNotifications(): Notifications {
+  // While the app is open, iOS drops a notification unless it is told to show it.
+  System.events().registerNotificationReceivedForeground((_notification, complete) =>
+    complete({ alert: true }),
+  );
 
-  onOpened(listener) {
-    System.getInitialNotification().then((opened) => opened && listener(targetOf(opened)));
-    const subscription = System.events().registerNotificationOpened((opened, complete) => {
-      listener(targetOf(opened));
-      complete();
-    });
-    return () => subscription.remove();
-  },
-};
+  return {
+    show({ title, body, target }) {
+      // The library would count ids from zero at each launch, and so replace an unread notification.
+      const id = ID_RANGE.from + Math.floor(Math.random() * ID_RANGE.size);
+      // @ts-expect-error Its type is the class of a received notification; the native side reads a plain payload.
+      System.postLocalNotification({ title, body, ...target }, id);
+    },
+
+    onOpened(listener) {
+      System.getInitialNotification().then((opened) => opened && listener(targetOf(opened)));
+      const subscription = System.events().registerNotificationOpened((opened, complete) => {
+        listener(targetOf(opened));
+        complete();
+      });
+      return () => subscription.remove();
+    },
+  };
+}
 
 function targetOf({ payload }: Notification): NotificationTarget {
   return { tripId: payload.tripId, challengeId: payload.challengeId, disputeId: payload.disputeId };

@@ -33,7 +33,7 @@ export function phoneServices(): AppServices {
     }),
     recorder,
     permissions: systemPermissions,
-    notifications: localNotifications,
+    notifications: localNotifications(),
     outbox: cacheOutbox,
     clock: nativeClock(recorder),
     phone: thisPhone(),
