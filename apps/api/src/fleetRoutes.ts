@@ -4,7 +4,6 @@ import { challengeRoutes } from './challenges/challengeRoutes.ts';
 import { managerChallengeRoutes } from './challenges/managerChallengeRoutes.ts';
 import { coachingRoutes } from './coaching/coachingRoutes.ts';
 import { disputeRoutes } from './disputes/disputeRoutes.ts';
-import { applyEditsOnce } from './edits/applyEditsOnce.ts';
 import { exportRoutes } from './export/exportRoutes.ts';
 import type { Routes } from './http/Routes.ts';
 import { mapRoutes } from './maps/mapRoutes.ts';
@@ -37,6 +36,5 @@ const FEATURES: Routes[] = [
 export const fleetRoutes: Routes = async (app, services) => {
   requireAccessToken(app, services);
   await app.register(rateLimit, { max: CALLS_A_MINUTE, keyGenerator: ({ user }) => user.id });
-  applyEditsOnce(app, services);
   for (const routes of FEATURES) await app.register(routes, services);
 };

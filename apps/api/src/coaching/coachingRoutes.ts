@@ -1,4 +1,5 @@
 import { coachingTipSchema } from '@fleet/domain';
+import { editOnce } from '../edits/editOnce.ts';
 import type { Routes } from '../http/Routes.ts';
 import { idParams, localeQuery, replies } from '../http/schemas.ts';
 import { readProfile } from '../people/profiles.ts';
@@ -27,7 +28,9 @@ export const coachingRoutes: Routes = async (app, { db, now }) => {
   app.put('/coaching/tips/:id/read', { schema: schemas.markRead }, async (request) => {
     const { user, params, query } = request;
     const { units } = await readProfile(db, user.id);
-    const tip = await markTipRead(db, { userId: user.id, id: params.id }, now());
+    const tip = await editOnce(db, request, (trx) =>
+      markTipRead(trx, { userId: user.id, id: params.id }, now()),
+    );
     return wordTips([tip], units, query)[0];
   });
 };

@@ -6,6 +6,7 @@ import {
   tripSchema,
 } from '@fleet/domain';
 import { z } from 'zod';
+import { editOnce } from '../edits/editOnce.ts';
 import { managersOnly } from '../http/managersOnly.ts';
 import type { Routes } from '../http/Routes.ts';
 import { idParams, replies } from '../http/schemas.ts';
@@ -33,9 +34,10 @@ const schemas = {
 };
 
 export const disputeRoutes: Routes = async (app, { db, now }) => {
-  app.post('/trips/:id/disputes', { schema: schemas.dispute }, ({ user, params, body }) =>
-    disputeEvent(db, { userId: user.id, tripId: params.id }, body, now()),
-  );
+  app.post('/trips/:id/disputes', { schema: schemas.dispute }, (request) => {
+    const key = { userId: request.user.id, tripId: request.params.id };
+    return editOnce(db, request, (trx) => disputeEvent(trx, key, request.body, now()));
+  });
 
   app.get('/disputes', { schema: schemas.list, onRequest: managersOnly }, ({ user }) =>
     listWaitingDisputes(db, user),

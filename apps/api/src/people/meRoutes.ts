@@ -8,6 +8,7 @@ import {
 import { listChallenges } from '../challenges/readChallenges.ts';
 import { listTips, wordTips } from '../coaching/tips.ts';
 import { listWaitingDisputes } from '../disputes/listWaitingDisputes.ts';
+import { editOnce } from '../edits/editOnce.ts';
 import type { Routes } from '../http/Routes.ts';
 import { localeQuery, replies } from '../http/schemas.ts';
 import { readLatestRevision } from '../trips/readTripPage.ts';
@@ -36,8 +37,8 @@ export const meRoutes: Routes = async (app, { db, now }) => {
 
   app.get('/me', { schema: schemas.read }, ({ user }) => readProfile(db, user.id));
 
-  app.patch('/me', { schema: schemas.change }, ({ user, body }) =>
-    changeProfile(db, user.id, body),
+  app.patch('/me', { schema: schemas.change }, (request) =>
+    editOnce(db, request, (trx) => changeProfile(trx, request.user.id, request.body)),
   );
 
   app.get('/me/overview', { schema: schemas.overview }, async ({ user, query }) => {

@@ -6,12 +6,15 @@ import {
   tripVehicleSchema,
 } from '@fleet/domain';
 import { z } from 'zod';
+import type { Account } from '../auth/accounts.ts';
+import { editOnce } from '../edits/editOnce.ts';
 import type { Routes } from '../http/Routes.ts';
 import { idParams, replies } from '../http/schemas.ts';
 import { deleteTrip } from './deleteTrip.ts';
 import { assignVehicle, retryAnalysis, setExclusion } from './editTrip.ts';
 import { readTrip } from './readTrip.ts';
 import { readTripPage } from './readTripPage.ts';
+import type { TripKey } from './tables.ts';
 
 const cursorSchema = z.string().regex(/^\d{0,15}$/, 'must be the cursor of an earlier page');
 
@@ -35,28 +38,30 @@ export const tripRoutes: Routes = async (app, { db, now }) => {
     readTripPage(db, user.id, Number(query.since)),
   );
 
-  app.get('/trips/:id', { schema: schemas.read }, ({ user, params }) =>
-    readTrip(db, { userId: user.id, tripId: params.id }),
-  );
+  app.get('/trips/:id', { schema: schemas.read }, (request) => readTrip(db, keyOf(request)));
 
-  app.delete('/trips/:id', { schema: schemas.delete }, async ({ user, params }) => {
-    await deleteTrip(db, { userId: user.id, tripId: params.id }, now());
-    return { deletedId: params.id };
+  app.delete('/trips/:id', { schema: schemas.delete }, async (request) => {
+    await editOnce(db, request, (trx) => deleteTrip(trx, keyOf(request), now()));
+    return { deletedId: request.params.id };
   });
 
-  app.put('/trips/:id/vehicle', { schema: schemas.assignVehicle }, ({ user, params, body }) =>
-    assignVehicle(db, { userId: user.id, tripId: params.id }, body.vehicleId),
+  app.put('/trips/:id/vehicle', { schema: schemas.assignVehicle }, (request) =>
+    editOnce(db, request, (trx) => assignVehicle(trx, keyOf(request), request.body.vehicleId)),
   );
 
-  app.put('/trips/:id/exclusion', { schema: schemas.exclude }, ({ user, params, body }) =>
-    setExclusion(db, { userId: user.id, tripId: params.id }, body.reason, now()),
+  app.put('/trips/:id/exclusion', { schema: schemas.exclude }, (request) =>
+    editOnce(db, request, (trx) => setExclusion(trx, keyOf(request), request.body.reason, now())),
   );
 
-  app.delete('/trips/:id/exclusion', { schema: schemas.include }, ({ user, params }) =>
-    setExclusion(db, { userId: user.id, tripId: params.id }, null, now()),
+  app.delete('/trips/:id/exclusion', { schema: schemas.include }, (request) =>
+    editOnce(db, request, (trx) => setExclusion(trx, keyOf(request), null, now())),
   );
 
-  app.post('/trips/:id/retry', { schema: schemas.retry }, ({ user, params }) =>
-    retryAnalysis(db, { userId: user.id, tripId: params.id }),
+  app.post('/trips/:id/retry', { schema: schemas.retry }, (request) =>
+    editOnce(db, request, (trx) => retryAnalysis(trx, keyOf(request))),
   );
 };
+
+function keyOf({ user, params }: { user: Account; params: { id: string } }): TripKey {
+  return { userId: user.id, tripId: params.id };
+}

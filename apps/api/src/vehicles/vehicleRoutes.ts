@@ -1,7 +1,15 @@
 import { deletedReplySchema, vehicleFormSchema, vehicleSchema } from '@fleet/domain';
+import type { Account } from '../auth/accounts.ts';
+import { editOnce } from '../edits/editOnce.ts';
 import type { Routes } from '../http/Routes.ts';
 import { idParams, replies } from '../http/schemas.ts';
-import { deleteVehicle, listVehicles, makeDefaultVehicle, saveVehicle } from './vehicles.ts';
+import {
+  deleteVehicle,
+  listVehicles,
+  makeDefaultVehicle,
+  saveVehicle,
+  type VehicleKey,
+} from './vehicles.ts';
 
 const oneVehicle = { params: idParams, response: replies(vehicleSchema) };
 const schemas = {
@@ -14,16 +22,20 @@ const schemas = {
 export const vehicleRoutes: Routes = async (app, { db, now }) => {
   app.get('/vehicles', { schema: schemas.list }, ({ user }) => listVehicles(db, user.id));
 
-  app.put('/vehicles/:id', { schema: schemas.save }, ({ user, params, body }) =>
-    saveVehicle(db, { userId: user.id, id: params.id }, body),
+  app.put('/vehicles/:id', { schema: schemas.save }, (request) =>
+    editOnce(db, request, (trx) => saveVehicle(trx, keyOf(request), request.body)),
   );
 
-  app.put('/vehicles/:id/default', { schema: schemas.makeDefault }, ({ user, params }) =>
-    makeDefaultVehicle(db, { userId: user.id, id: params.id }),
+  app.put('/vehicles/:id/default', { schema: schemas.makeDefault }, (request) =>
+    editOnce(db, request, (trx) => makeDefaultVehicle(trx, keyOf(request))),
   );
 
-  app.delete('/vehicles/:id', { schema: schemas.delete }, async ({ user, params }) => {
-    await deleteVehicle(db, { userId: user.id, id: params.id }, now());
-    return { deletedId: params.id };
+  app.delete('/vehicles/:id', { schema: schemas.delete }, async (request) => {
+    await editOnce(db, request, (trx) => deleteVehicle(trx, keyOf(request), now()));
+    return { deletedId: request.params.id };
   });
 };
+
+function keyOf({ user, params }: { user: Account; params: { id: string } }): VehicleKey {
+  return { userId: user.id, id: params.id };
+}
