@@ -10,6 +10,7 @@ export * from './challenges/challengeSteps.ts';
 export * from './challenges/leaderboardName.ts';
 export * from './chunks/accelMeans.ts';
 export * from './chunks/chunkSchema.ts';
+export * from './chunks/column.ts';
 export * from './chunks/packChunk.ts';
 export * from './chunks/unpackChunk.ts';
 export * from './coaching/coachingTip.ts';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { checkColumn, type Column } from './column.ts';
 
-export const CHUNK_VERSION = 1;
+export const CHUNK_VERSION = 2;
 
-/** A real five-minute chunk is about 7 KB packed, 50 KB unpacked, and 3,000 rows. */
+/** A real five-minute chunk is about 7 KB packed, 20 KB unpacked, and 3,000 rows. */
 export const MAX_PACKED_CHUNK_BYTES = 256 * 1024;
 export const MAX_UNPACKED_CHUNK_BYTES = 1024 * 1024;
 
@@ -18,25 +19,20 @@ export const STEPS_PER_UNIT = {
 /** Stands for `null` in the columns that cannot be negative. */
 export const UNKNOWN = -1;
 
-// Checked as a whole, because one error an element would make a reply of megabytes.
-const column = z.custom<number[]>(isListOfIntegers, 'must be a list of integers');
+const NOT_A_COLUMN = 'must be a column of encoded integers';
 
-/** The loop is five times as fast as `every`. */
-function isListOfIntegers(value: unknown): boolean {
-  if (!Array.isArray(value)) return false;
-  for (let index = 0; index < value.length; index++) {
-    if (!Number.isSafeInteger(value[index])) return false;
-  }
-  return true;
-}
+const column = z.string(NOT_A_COLUMN).transform((text, context) => {
+  const checked = checkColumn(text);
+  if (!checked) context.addIssue(NOT_A_COLUMN);
+  return checked ?? z.NEVER;
+});
 
-function haveOneLength(columns: Record<string, number[]>): boolean {
-  return Object.values(columns).every((values) => values.length === columns.t.length);
+function haveOneLength(columns: Record<string, Column>): boolean {
+  return Object.values(columns).every(({ rows }) => rows === columns.t.rows);
 }
 
 const UNEVEN = 'columns differ in length';
 
-/** Each column holds its first value, then the difference from one value to the next. */
 export const chunkSchema = z.object({
   version: z.literal(CHUNK_VERSION),
   gps: z
@@ -56,3 +52,4 @@ export const chunkSchema = z.object({
   activity: z.object({ t: column, type: column, confidence: column }).refine(haveOneLength, UNEVEN),
 });
 export type Chunk = z.infer<typeof chunkSchema>;
+export type ChunkJson = z.input<typeof chunkSchema>;

@@ -2,21 +2,22 @@ import { gzipSync, strToU8 } from 'fflate';
 import { possibleFixes } from '../samples/possibleFixes.ts';
 import { ACTIVITY_TYPES, AUDIO_ROUTES, type GpsFix, type Samples } from '../samples/samples.ts';
 import { accelMeans } from './accelMeans.ts';
-import { CHUNK_VERSION, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
+import { CHUNK_VERSION, STEPS_PER_UNIT, UNKNOWN, type ChunkJson } from './chunkSchema.ts';
+import { encodeColumn } from './column.ts';
 
-/** The default of 6 saves 1% of the bytes, and holds the phone's thread half as long again. */
-const GZIP_LEVEL = 4;
+/** The default of 6 saves under 1% of the bytes, and holds the phone's thread longer. */
+const GZIP_LEVEL = 1;
 
 /** The bytes that the phone stores and uploads. The same samples always give the same bytes. */
 export function packChunk(samples: Samples): Uint8Array {
   return gzipSync(strToU8(JSON.stringify(encodeChunk(samples))), { level: GZIP_LEVEL, mtime: 0 });
 }
 
-function encodeChunk({ gps: fixes, accel, screen, activity }: Samples): Chunk {
+function encodeChunk({ gps: fixes, accel, screen, activity }: Samples): ChunkJson {
   // One impossible value must not make the server refuse the whole chunk.
   const gps = possibleFixes(fixes);
   const means = accelMeans(accel);
-  const gpsColumn = (field: keyof GpsFix, stepsPerUnit?: number): number[] =>
+  const gpsColumn = (field: keyof GpsFix, stepsPerUnit?: number): string =>
     toColumn(
       gps.map((fix) => fix[field]),
       stepsPerUnit,
@@ -51,9 +52,8 @@ function encodeChunk({ gps: fixes, accel, screen, activity }: Samples): Chunk {
   };
 }
 
-function toColumn(values: (number | boolean | null)[], stepsPerUnit = 1): number[] {
-  const steps = values.map((value) =>
-    value === null ? UNKNOWN : Math.round(Number(value) * stepsPerUnit),
+function toColumn(values: (number | boolean | null)[], stepsPerUnit = 1): string {
+  return encodeColumn(
+    values.map((value) => (value === null ? UNKNOWN : Math.round(Number(value) * stepsPerUnit))),
   );
-  return steps.map((step, index) => (index === 0 ? step : step - steps[index - 1]));
 }

@@ -9,6 +9,7 @@ import {
   type ScreenState,
 } from '../samples/samples.ts';
 import { chunkSchema, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
+import { decodeColumn, type Column } from './column.ts';
 
 /** Its message names the cause and never quotes a sample, so it is safe to log and to send. */
 export class InvalidChunkError extends Error {
@@ -42,8 +43,8 @@ export function decodeChunk(chunk: Chunk): Samples {
   };
 }
 
-function exceedsDegrees(column: number[], most: number): boolean {
-  const positions = fromColumn(column, STEPS_PER_UNIT.degreeOfPosition);
+function exceedsDegrees(column: Column, most: number): boolean {
+  const positions = decodeColumn(column, STEPS_PER_UNIT.degreeOfPosition);
   return positions.some((degrees) => Math.abs(degrees) > most);
 }
 
@@ -57,12 +58,12 @@ function parseJson(json: string): unknown {
 }
 
 function decodeGps(columns: Chunk['gps']): GpsFix[] {
-  const lat = fromColumn(columns.lat, STEPS_PER_UNIT.degreeOfPosition);
-  const lon = fromColumn(columns.lon, STEPS_PER_UNIT.degreeOfPosition);
-  const speed = fromColumn(columns.speed, STEPS_PER_UNIT.speedMps);
-  const heading = fromColumn(columns.heading, STEPS_PER_UNIT.headingDeg);
-  const accuracy = fromColumn(columns.accuracy, STEPS_PER_UNIT.accuracyM);
-  return fromColumn(columns.t).map((t, row) => ({
+  const lat = decodeColumn(columns.lat, STEPS_PER_UNIT.degreeOfPosition);
+  const lon = decodeColumn(columns.lon, STEPS_PER_UNIT.degreeOfPosition);
+  const speed = decodeColumn(columns.speed, STEPS_PER_UNIT.speedMps);
+  const heading = decodeColumn(columns.heading, STEPS_PER_UNIT.headingDeg);
+  const accuracy = decodeColumn(columns.accuracy, STEPS_PER_UNIT.accuracyM);
+  return decodeColumn(columns.t).map((t, row) => ({
     t,
     lat: lat[row],
     lon: lon[row],
@@ -74,18 +75,18 @@ function decodeGps(columns: Chunk['gps']): GpsFix[] {
 
 function decodeAccel(columns: Chunk['accel']): AccelSeries {
   return {
-    t: fromColumn(columns.t),
-    x: fromColumn(columns.x, STEPS_PER_UNIT.accelMps2),
-    y: fromColumn(columns.y, STEPS_PER_UNIT.accelMps2),
-    z: fromColumn(columns.z, STEPS_PER_UNIT.accelMps2),
+    t: decodeColumn(columns.t),
+    x: decodeColumn(columns.x, STEPS_PER_UNIT.accelMps2),
+    y: decodeColumn(columns.y, STEPS_PER_UNIT.accelMps2),
+    z: decodeColumn(columns.z, STEPS_PER_UNIT.accelMps2),
   };
 }
 
 function decodeScreen(columns: Chunk['screen']): ScreenState[] {
-  const unlocked = fromColumn(columns.unlocked);
-  const inCall = fromColumn(columns.inCall);
-  const audioRoute = fromColumn(columns.audioRoute);
-  return fromColumn(columns.t).map((t, row) => ({
+  const unlocked = decodeColumn(columns.unlocked);
+  const inCall = decodeColumn(columns.inCall);
+  const audioRoute = decodeColumn(columns.audioRoute);
+  return decodeColumn(columns.t).map((t, row) => ({
     t,
     unlocked: unlocked[row] === UNKNOWN ? null : unlocked[row] === 1,
     inCall: inCall[row] === 1,
@@ -94,23 +95,13 @@ function decodeScreen(columns: Chunk['screen']): ScreenState[] {
 }
 
 function decodeActivity(columns: Chunk['activity']): ActivityReading[] {
-  const type = fromColumn(columns.type);
-  const confidence = fromColumn(columns.confidence);
-  return fromColumn(columns.t).map((t, row) => ({
+  const type = decodeColumn(columns.type);
+  const confidence = decodeColumn(columns.confidence);
+  return decodeColumn(columns.t).map((t, row) => ({
     t,
     type: ACTIVITY_TYPES[type[row]] ?? 'unknown',
     confidence: confidence[row],
   }));
-}
-
-function fromColumn(differences: number[], stepsPerUnit = 1): number[] {
-  const values = Array<number>(differences.length);
-  let steps = 0;
-  for (let row = 0; row < differences.length; row++) {
-    steps += differences[row];
-    values[row] = steps / stepsPerUnit;
-  }
-  return values;
 }
 
 function knownOrNull(value: number): number | null {

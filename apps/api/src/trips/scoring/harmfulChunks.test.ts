@@ -1,5 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { randomUUID } from 'node:crypto';
+import { checkColumn, decodeColumn, encodeColumn } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -50,15 +51,24 @@ test('trips that a worker held when it died are not tried together again', async
   expect((await statuses()).sort()).toEqual(['analysing', 'scored']);
 });
 
+function withJump(column, fromRow, jump) {
+  const values = decodeColumn(checkColumn(column));
+  return encodeColumn(
+    values.map((value, row) => value + (row < fromRow % values.length ? 0 : jump)),
+  );
+}
+
 test('with a wild number anywhere in a chunk, it is refused or its trip is scored', async () => {
   const drive = aDriveAt(8).unlockPhone({ seconds: 10 });
   const { chunks, end } = toUpload(drive.samples(), drive.period());
 
   const holds = fc.asyncProperty(fc.nat(), fc.nat(), fc.maxSafeInteger(), async (at, row, wild) => {
     const { version, ...sensors } = JSON.parse(gunzipSync(chunks[0]));
-    const columns = Object.values(sensors).flatMap(Object.values);
-    const column = columns[at % columns.length];
-    column[row % column.length] = wild;
+    const columns = Object.values(sensors).flatMap((sensor) =>
+      Object.keys(sensor).map((name) => ({ sensor, name })),
+    );
+    const { sensor, name } = columns[at % columns.length];
+    sensor[name] = withJump(sensor[name], row, wild);
     const phone = backend.as(await backend.addDriver());
     const path = `/trips/${randomUUID()}`;
 

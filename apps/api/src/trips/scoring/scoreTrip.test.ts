@@ -1,4 +1,5 @@
 import { gzipSync, gunzipSync } from 'node:zlib';
+import { encodeColumn } from '@fleet/domain';
 import { ANALYSIS_VERSION } from '@fleet/analysis';
 import { expect, test, vi } from 'vitest';
 import { toUpload, uploadDrive } from '../../../dev/uploadDrive.ts';
@@ -85,7 +86,7 @@ test('a trip held by a worker that was killed goes to another', async () => {
 
 test('a trip with more readings than any phone records fails', async () => {
   const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period(), { chunkCount: 11 });
-  const zeros = Array(100_000).fill(0);
+  const zeros = encodeColumn(Array(100_000).fill(0));
   const accel = { t: zeros, x: zeros, y: zeros, z: zeros };
   const crowded = gzipSync(JSON.stringify({ ...JSON.parse(gunzipSync(chunks[0])), accel }));
   const { id: userId } = await backend.addDriver();
