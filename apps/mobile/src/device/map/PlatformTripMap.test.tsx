@@ -2,6 +2,7 @@ import { aDrive } from '@fleet/drives';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '../../../test/backend';
 import { findLastView } from '../../../test/findLastView';
+import { goOffline } from '../../../test/showApp';
 import { openNewestTrip, showHome } from '../../../test/showHome';
 import { TIMEOUT_MS } from '../../api/http';
 import { PlatformTripMap as AndroidMap } from './PlatformTripMap.android';
@@ -19,13 +20,14 @@ jest.mock('react-native-maps', () => ({
 const MAP_FAILED = 'The map could not be loaded.';
 const mapKit = { provider: 'mapkit', origin: 'https://fleet.example' };
 
-async function openTripOn(TripMap, { hasKey = true } = {}) {
+async function openTripOn(TripMap, { hasKey = true, isOnline = true } = {}) {
   const drive = aDrive()
     .cruise({ kmh: 60, minutes: 2 })
     .brake({ g: 0.45 })
     .cruise({ kmh: 60, minutes: 2 });
   const { phone } = await showHome((driver) => backend.addDrive(driver, drive), { TripMap });
   if (hasKey) phone.network.meddle(/maps\/source/, () => Response.json(mapKit));
+  if (!isOnline) await goOffline(phone);
   await openNewestTrip();
   return phone;
 }
@@ -57,6 +59,23 @@ test('on Android a failure in the page fails the map', async () => {
   });
 
   expect(screen.getByText(MAP_FAILED)).toBeOnTheScreen();
+});
+
+test('on iOS a trip that is opened offline has no map', async () => {
+  await openTripOn(IosMap, { isOnline: false });
+
+  expect(screen.getByText(MAP_FAILED)).toBeOnTheScreen();
+});
+
+test('a map that is ready stays when the network goes', async () => {
+  const phone = await openTripOn(AndroidMap);
+  await fireEvent(await findLastView('WebView'), 'message', {
+    nativeEvent: { data: '{"type":"ready"}' },
+  });
+
+  await goOffline(phone);
+
+  expect(screen.queryByText(MAP_FAILED)).not.toBeOnTheScreen();
 });
 
 test.each([
