@@ -13,6 +13,12 @@ export function readQueuedEdits(db: LocalDatabase): Promise<EditRow[]> {
   return db.edits.list(Q.sortBy('position'));
 }
 
+export function isVehicleQueued(queuedEdits: EditRow[], vehicleId: string | null): boolean {
+  return queuedEdits.some(
+    ({ edit }) => edit.type === 'saveVehicle' && edit.vehicleId === vehicleId,
+  );
+}
+
 /** Shows the edit at once, and queues it for the server in the same transaction. */
 export function queueEdit(db: LocalDatabase, made: Omit<EditRow, 'position'>): Promise<void> {
   return db.write(async () => {

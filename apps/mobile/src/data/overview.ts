@@ -1,4 +1,5 @@
-import type { Overview, Profile } from '@fleet/domain';
+import { knownZoneOrUtc, type Overview, type Profile } from '@fleet/domain';
+import { Q } from '@nozbe/watermelondb';
 import type { LocalDatabase } from './LocalDatabase';
 import type { Change } from './Table';
 
@@ -24,11 +25,18 @@ export async function prepareSaveOverview(
   db: LocalDatabase,
   overview: Overview,
 ): Promise<Change[]> {
+  const isUnlisted = Q.where('id', Q.notIn(overview.challenges.map(({ id }) => id)));
   return [
-    db.profiles.prepareSave([overview.profile]),
+    db.profiles.prepareSave([withKnownZone(overview.profile)]),
     await db.vehicles.prepareReplace(overview.vehicles),
     await db.challenges.prepareReplace(overview.challenges),
+    db.leaderboards.prepareRemove(await db.leaderboards.ids(isUnlisted)),
     await db.tips.prepareReplace(overview.tips),
     await db.disputes.prepareReplace(overview.disputes),
   ];
+}
+
+/** The server's list of zones may be newer than this phone's. */
+function withKnownZone({ company, ...profile }: Profile): Profile {
+  return { ...profile, company: { ...company, timeZone: knownZoneOrUtc(company.timeZone) } };
 }

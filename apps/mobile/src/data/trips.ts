@@ -1,4 +1,4 @@
-import type { Trip } from '@fleet/domain';
+import { knownZoneOrUtc, type Trip } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { editRoute } from './editRoute';
 import { editTrip } from './editTrip';
@@ -17,15 +17,23 @@ export function prepareSaveServerTrips(
   for (const { routePolyline, events, ...summary } of trips) {
     const row = queuedEdits.reduce<TripRow | null>(editTrip, {
       ...summary,
+      // It may come from a phone with a newer list of zones than this one's.
+      timeZone: knownZoneOrUtc(summary.timeZone),
       upload: 'done',
       recordedWith: null,
     });
     if (!row) continue;
     tripRows.push(row);
-    const route = { id: row.id, startAt: row.startAt, polyline: routePolyline, events };
-    routeRows.push(queuedEdits.reduce(editRoute, route));
+    routeRows.push(routeRow({ ...row, routePolyline, events }, queuedEdits));
   }
   return [db.trips.prepareSave(tripRows), db.routes.prepareSave(routeRows)];
+}
+
+export function routeRow(
+  { id, startAt, routePolyline, events }: Trip,
+  queuedEdits: EditRow[],
+): RouteRow {
+  return queuedEdits.reduce(editRoute, { id, startAt, polyline: routePolyline, events });
 }
 
 export async function prepareEraseTrips(db: LocalDatabase, tripIds: string[]): Promise<Change[]> {

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { aDriverReadyToDrive, backend, tripsOnServer } from '../../test/backend';
 import { aShortDrive } from '../../test/drives';
 import { captivePortal, lostReply, serverError } from '../../test/replies';
+import { SPEEDING } from '../../test/scoredTrips';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../test/TestPhone';
 import { readProfile } from '../data/overview';
 
@@ -86,6 +87,37 @@ test('a trip in a vehicle that was added offline arrives with that vehicle', asy
   await phone.goOnline();
 
   expect(await tripsOnServer(driver)).toMatchObject([{ vehicleId }]);
+});
+
+test('a trip is given to a new vehicle only once the server has that vehicle', async () => {
+  const driver = await aDriverReadyToDrive();
+  const trip = await backend.addScoredTrip(driver);
+  const phone = await aPhoneSignedInAs(driver);
+  const mend = phone.network.meddle(/PUT \/vehicles/, serverError);
+  const vehicleId = randomUUID();
+  await phone.account.edit(addVehicle('New car', vehicleId));
+  await phone.account.edit({ type: 'assignVehicle', tripId: trip.id, vehicleId });
+  await phone.sync();
+
+  mend();
+  await phone.sync();
+
+  expect(await tripsOnServer(driver)).toMatchObject([{ vehicleId }]);
+});
+
+test('a route that is fetched again keeps a dispute that is still queued', async () => {
+  const driver = await aDriverReadyToDrive();
+  const { id: tripId } = await backend.addScoredTrip(driver, { events: [SPEEDING] });
+  const phone = await aPhoneSignedInAs(driver);
+  phone.network.meddle(/disputes/, serverError);
+  const dispute = { eventId: SPEEDING.id, reason: 'wrong_limit' };
+  await phone.account.edit({ type: 'disputeEvent', tripId, ...dispute });
+  await phone.sync();
+
+  await phone.account.pullRoute(tripId);
+
+  const { events } = await phone.db.routes.find(tripId);
+  expect(events).toMatchObject([{ dispute: { status: 'waiting' } }]);
 });
 
 test('a trip marked "passenger" before its upload is excluded on the server', async () => {

@@ -22,6 +22,18 @@ test('a trip deleted elsewhere goes, with its route and chunks', async () => {
   expect(await Promise.all([trips.count(), routes.count(), chunks.count()])).toEqual([0, 0, 0]);
 });
 
+test('a challenge that is no longer listed takes its leaderboard with it', async () => {
+  const manager = await backend.addManager();
+  const { id } = await backend.addChallenge(manager);
+  const phone = await aPhoneSignedInAs(await backend.addDriver({ companyId: manager.companyId }));
+  await phone.account.challenges.pullLeaderboard(id);
+  await backend.as(manager).post(`/challenges/${id}/cancel`);
+
+  await phone.sync();
+
+  expect(await phone.db.leaderboards.count()).toBe(0);
+});
+
 test('a page that a full disk could not store is pulled again', async () => {
   const driver = await aDriverReadyToDrive();
   const phone = await aPhoneSignedInAs(driver);

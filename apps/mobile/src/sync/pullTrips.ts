@@ -2,7 +2,7 @@ import type { TripPage } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { readQueuedEdits } from '../data/editQueue';
 import type { LocalDatabase } from '../data/LocalDatabase';
-import { prepareEraseTrips, prepareSaveServerTrips } from '../data/trips';
+import { prepareEraseTrips, prepareSaveServerTrips, routeRow } from '../data/trips';
 import { decisionNotifications } from '../notifications/disputeNotifications';
 import { tripNotifications } from '../notifications/tripNotifications';
 import type { AccountParts } from '../runtime/accountParts';
@@ -42,10 +42,10 @@ function storePage(
 
 /** Brings back a route that was dropped for room. */
 export async function pullRoute({ db, api }: AccountParts, tripId: string): Promise<void> {
-  const { startAt, routePolyline, events } = await api.getTrip(tripId);
+  const trip = await api.getTrip(tripId);
   await db.write(async () => {
     const isDeletedMeanwhile = (await db.trips.find(tripId)) === null;
     if (isDeletedMeanwhile) return [];
-    return [db.routes.prepareSave([{ id: tripId, startAt, polyline: routePolyline, events }])];
+    return [db.routes.prepareSave([routeRow(trip, await readQueuedEdits(db))])];
   });
 }

@@ -1,6 +1,6 @@
 import { isLastingRefusal, type ApiError } from '../api/errors';
 import type { FleetApi } from '../api/FleetApi';
-import { readQueuedEdits } from '../data/editQueue';
+import { isVehicleQueued, readQueuedEdits } from '../data/editQueue';
 import { isTripEdit, type Edit } from '../data/edits';
 import type { EditRow } from '../data/rows';
 import type { AccountParts } from '../runtime/accountParts';
@@ -15,9 +15,13 @@ export async function sendAccountEdits(account: AccountParts): Promise<void> {
 }
 
 export async function sendTripEdits(account: AccountParts): Promise<void> {
-  for (const row of await readQueuedEdits(account.db)) {
-    if (!isTripEdit(row.edit)) continue;
-    const trip = await account.db.trips.find(row.edit.tripId);
+  const queuedEdits = await readQueuedEdits(account.db);
+  for (const row of queuedEdits) {
+    const { edit } = row;
+    if (!isTripEdit(edit)) continue;
+    // The server would refuse a vehicle that it lacks. Later edits wait too, to keep their order.
+    if (edit.type === 'assignVehicle' && isVehicleQueued(queuedEdits, edit.vehicleId)) return;
+    const trip = await account.db.trips.find(edit.tripId);
     const awaitsUpload = trip !== null && trip.upload !== 'done';
     if (!awaitsUpload) await settle(account, row);
   }

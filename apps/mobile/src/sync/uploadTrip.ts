@@ -2,6 +2,7 @@ import type { TripEnd } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
 import { ApiError, isLastingRefusal } from '../api/errors';
+import { isVehicleQueued, readQueuedEdits } from '../data/editQueue';
 import { withStatus } from '../data/editTrip';
 import type { LocalDatabase } from '../data/LocalDatabase';
 import type { TripRow } from '../data/rows';
@@ -10,11 +11,9 @@ import type { AccountParts } from '../runtime/accountParts';
 
 /** Oldest first. A trip waits for its vehicle to reach the server, or it would arrive without one. */
 export async function tripsReadyToUpload(db: LocalDatabase): Promise<TripRow[]> {
-  const edits = (await db.edits.list()).map((row) => row.edit);
-  const awaitsVehicle = (trip: TripRow): boolean =>
-    edits.some((edit) => edit.type === 'saveVehicle' && edit.vehicleId === trip.vehicleId);
+  const queuedEdits = await readQueuedEdits(db);
   const waiting = await db.trips.list(Q.where('upload', 'waiting'), Q.sortBy('startAt'));
-  return waiting.filter((trip) => !awaitsVehicle(trip));
+  return waiting.filter((trip) => !isVehicleQueued(queuedEdits, trip.vehicleId));
 }
 
 /** Rejects if the trip should be tried again. One that is refused for good keeps its data. */

@@ -17,6 +17,15 @@ describe('the list', () => {
     expect(await screen.findByText(/When your fleet manager starts one/)).toBeOnTheScreen();
   });
 
+  test('opens although this phone does not know the company’s time zone', async () => {
+    const { driver } = await aFleet();
+    await backend.changeCompany(driver, { timeZone: 'Europe/Newtown' });
+
+    await openChallenges(driver);
+
+    expect(await screen.findByText('No challenges yet')).toBeOnTheScreen();
+  });
+
   test('puts those open to join above the driver’s own', async () => {
     const { driver, addChallenge } = await aFleet();
     await enter(driver, await addChallenge({ startDate: inDays(3) }));

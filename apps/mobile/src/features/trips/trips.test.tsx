@@ -41,6 +41,19 @@ test('a row is one sentence, with its times in the trip’s own zone', async () 
   );
 });
 
+test('a trip in a zone that this phone does not know is shown in UTC', async () => {
+  await showHome(async (driver) => {
+    const { id } = await backend.addScoredTrip(driver, { startAt: '2026-06-02T06:10:00.000Z' });
+    await backend.db
+      .updateTable('trips')
+      .set('timeZone', 'Europe/Newtown')
+      .where('id', '=', id)
+      .execute();
+  });
+
+  expect(await screen.findByTestId('trip-row')).toHaveAccessibleName(/^06:10/);
+});
+
 test('pulling the list down brings new trips', async () => {
   const { driver } = await showHome(backend.addScoredTrip);
   const list = await screen.findByTestId('trip-list');
