@@ -2,11 +2,10 @@ import type { Db } from '../db/database.ts';
 import { findAdministrator, isOperator } from './administrators/readAdministrators.ts';
 
 /**
- * Erases an address from its own company's back office. It reaches no further, and an operator
- * keeps their access and their name on what they did: otherwise a company could be rid of anyone's
- * by inviting and then erasing them.
+ * Erases an address from one company's back office. An operator keeps their access and their name
+ * on what they did: otherwise a company could be rid of anyone's by inviting and then erasing them.
  */
-export async function forgetAddress(
+export async function forgetInCompany(
   trx: Db,
   { email, companyId }: { email: string; companyId: string },
 ): Promise<void> {
@@ -23,7 +22,9 @@ export async function forgetAddress(
   await ownLog.set({ actor: null }).where('actor', '=', email).execute();
 }
 
-export async function forgetInEveryLog(trx: Db, email: string): Promise<void> {
+/** Erases an address from the whole back office, an operator's access included. */
+export async function forgetEverywhere(trx: Db, email: string): Promise<void> {
+  await trx.deleteFrom('administrators').where('email', '=', email).execute();
   const log = trx.updateTable('auditEntries');
   await log.set({ subject: null }).where('subject', '=', email).execute();
   await log.set({ actor: null }).where('actor', '=', email).execute();

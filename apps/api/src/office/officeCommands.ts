@@ -4,7 +4,7 @@ import { emailSchema } from '../mail/emailSchema.ts';
 import { addOperator, removeAdministrator } from './administrators/changeAdministrators.ts';
 import { findAdministrator, listAdministrators } from './administrators/readAdministrators.ts';
 import { COMMAND_LINE } from './audit/recordChange.ts';
-import { forgetInEveryLog } from './forgetAddress.ts';
+import { forgetEverywhere } from './forgetAddress.ts';
 import { OFFICE_PATH } from './paths.ts';
 
 export function addOfficeCommands(
@@ -51,6 +51,6 @@ async function remove(db: Db, email: string, { erase }: { erase: boolean }): Pro
   const administrator = await findAdministrator(db, email);
   if (!administrator && !erase) throw new Error(`${email} is no operator or administrator.`);
   if (administrator) await removeAdministrator(db, COMMAND_LINE, administrator);
-  if (erase) await db.transaction().execute((trx) => forgetInEveryLog(trx, email));
+  if (erase) await db.transaction().execute((trx) => forgetEverywhere(trx, email));
   console.log(`${email} has no access to the back office.`);
 }

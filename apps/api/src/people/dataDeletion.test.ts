@@ -77,6 +77,27 @@ test.each([
   expect(await tablesMentioning(...traces)).toEqual(['erased_refresh_tokens', 'erased_users']);
 });
 
+test('an operator who asks for deletion is erased as an operator too', async () => {
+  const operator = await backend.anOperator();
+  await operator.post(`${(await backend.aCompany()).path}/settings/suspend`);
+  const driver = await backend.addDriver({ email: operator.email });
+
+  await backend.as(driver).post('/me/deletion');
+
+  expect(await tablesMentioning(driver.email)).toEqual([]);
+});
+
+test('someone who asks for deletion is erased from a company that they once administered', async () => {
+  const { admin, path } = await backend.aCompany();
+  await admin.post(`${path}/settings/retention`, { routeRetentionMonths: '6' });
+  await (await backend.anOperator()).post(`${path}/administrators/${admin.id}/remove`);
+  const driver = await backend.addDriver({ email: admin.email });
+
+  await backend.as(driver).post('/me/deletion');
+
+  expect(await tablesMentioning(driver.email)).toEqual([]);
+});
+
 test('a deletion is confirmed with its time', async () => {
   const phone = backend.as(await backend.addDriver());
 
@@ -96,6 +117,7 @@ test('a deletion whose reply was lost is confirmed by the next call', async () =
 test.each([
   ['POST', `/trips/${randomUUID()}/chunks?seq=0`, chunks[0]],
   ['DELETE', `/trips/${randomUUID()}`, undefined],
+  ['PUT', '/me/recording-health', { isHealthy: true }],
 ])(
   'a %s that was let in just before the deletion brings nothing back',
   async (method, path, body) => {

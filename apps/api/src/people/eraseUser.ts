@@ -1,10 +1,11 @@
+import type { Account } from '../auth/accounts.ts';
 import type { Db } from '../db/database.ts';
-import { forgetAddress } from '../office/forgetAddress.ts';
+import { forgetEverywhere, forgetInCompany } from '../office/forgetAddress.ts';
 
 /**
- * Erases all that is held on a user. It leaves a dated marker with the hashes of their refresh
- * tokens, by which their phones learn of it. The foreign keys settle a race: a write that got in
- * first is erased too, and a later one is refused.
+ * Erases all that their company holds on a user. It leaves a dated marker with the hashes of their
+ * refresh tokens, by which their phones learn of it. The foreign keys settle a race: a write that
+ * got in first is erased too, and a later one is refused.
  */
 export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise<void> {
   if (!db.isTransaction) return db.transaction().execute((trx) => eraseUser(trx, userId, erasedAt));
@@ -29,6 +30,14 @@ export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise
     .expression(refreshTokens)
     .execute();
   await db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
-  await forgetAddress(db, user);
+  await forgetInCompany(db, user);
   await db.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+/** The person's own request. It reaches further than their company's, since the address is theirs. */
+export function eraseOwnAccount(db: Db, user: Account, erasedAt: Date): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    await eraseUser(trx, user.id, erasedAt);
+    await forgetEverywhere(trx, user.email);
+  });
 }

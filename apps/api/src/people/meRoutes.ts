@@ -13,7 +13,7 @@ import type { Routes } from '../http/Routes.ts';
 import { localeQuery, replies } from '../http/schemas.ts';
 import { readLatestRevision } from '../trips/readTripPage.ts';
 import { listVehicles } from '../vehicles/vehicles.ts';
-import { eraseUser } from './eraseUser.ts';
+import { eraseOwnAccount } from './eraseUser.ts';
 import { changeProfile, readProfile } from './profiles.ts';
 
 const schemas = {
@@ -55,7 +55,7 @@ export const meRoutes: Routes = async (app, { db, now }) => {
 
   app.post('/me/deletion', { schema: schemas.erase }, async ({ user }) => {
     const requestedAt = now();
-    await eraseUser(db, user.id, requestedAt);
+    await eraseOwnAccount(db, user, requestedAt);
     return { deletionRequestedAt: requestedAt.toISOString() };
   });
 };

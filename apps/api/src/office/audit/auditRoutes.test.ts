@@ -60,7 +60,7 @@ test('an erased person’s entries stay, without their address', async () => {
   ]);
 });
 
-test('erasing a person leaves the log of a company that they once administered', async () => {
+test('a company that erases a person cannot take them out of another company’s log', async () => {
   const former = await office.aCompany();
   const { admin, companyId, path } = await office.aCompany();
   const driver = await office.addDriver({ companyId });
