@@ -104,9 +104,10 @@ function fullName(cell: (field: Field) => string): string {
   return name || lastName;
 }
 
-/** A job title such as "Account manager" must not make someone a fleet manager. */
+/** "Account manager" must not make someone a fleet manager, nor "Non-driver" a driver. */
 function readRole(text: string): Role | undefined {
   if (/^(fleet )?manager\.?$/i.test(text)) return 'manager';
+  if (/\b(non|not|ex|former|ancien(ne)?)\b/i.test(text)) return undefined;
   if (text === '' || /\b(driver|chauffeur|conducteur|conductrice)\.?$/i.test(text)) return 'driver';
   return undefined;
 }
