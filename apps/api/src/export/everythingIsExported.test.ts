@@ -57,7 +57,12 @@ async function aPersonWithEverything() {
   await phone.put(`/challenges/${(await backend.addChallenge(user)).id}/entry`);
   await phone.put('/me/recording-health', { isHealthy: true });
   await insert('invitations', { userId, state: 'sent', requestedAt: TEST_NOW });
-  await insert('auditEntries', { companyId, actor: email, action: 'invited', subject: email });
+  await insert('auditEntries', {
+    companyId,
+    actor: email,
+    action: 'person_invited',
+    subject: email,
+  });
   const { id: administratorId } = await insert('administrators', { email, companyId });
   await insert('officeSessions', { idHash: userId, administratorId, expiresAt: TEST_NOW });
   return phone;

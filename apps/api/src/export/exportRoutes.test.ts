@@ -68,7 +68,7 @@ test.each([
   ['subject', 'actor'],
 ])('the %s of an audit entry does not get its %s’s address', async (mine, theirs) => {
   const driver = await backend.addDriver();
-  const entry = { action: 'invited', [mine]: driver.email, [theirs]: 'other@fleet.example' };
+  const entry = { action: 'person_invited', [mine]: driver.email, [theirs]: 'other@fleet.example' };
   await backend.db.insertInto('auditEntries').values(entry).execute();
 
   const [, account] = await exportedFiles(backend.as(driver));
