@@ -1,5 +1,4 @@
-import { challengePeriod, type CompanyStatus } from '@fleet/domain';
-import { recountEntriesOfChallenge } from '../../challenges/recountEntries.ts';
+import type { CompanyStatus } from '@fleet/domain';
 import type { Db } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import { type Actor, recordChange } from '../audit/recordChange.ts';
@@ -10,6 +9,7 @@ import {
   SETTING_KEYS,
   SETTING_NAMES,
 } from './companyForms.ts';
+import { moveComingChallenges } from './moveComingChallenges.ts';
 
 /** Sent again with the same id, as by a double click, it does nothing. */
 export function registerCompany(
@@ -73,25 +73,4 @@ export function setCompanyStatus(
     const action = status === 'active' ? 'company_reactivated' : 'company_suspended';
     if (changed) await recordChange(trx, actor, { companyId, action });
   });
-}
-
-/** A challenge stores the instants that its dates meant in the company's zone. */
-async function moveComingChallenges(
-  trx: Db,
-  company: { id: string; timeZone: string },
-  now: Date,
-): Promise<void> {
-  const coming = await trx
-    .selectFrom('challenges')
-    .selectAll()
-    .where('companyId', '=', company.id)
-    .where('state', '<>', 'cancelled')
-    .where('startsAt', '>', now.toISOString())
-    .forUpdate()
-    .execute();
-  for (const challenge of coming) {
-    const period = challengePeriod(challenge, company.timeZone);
-    await trx.updateTable('challenges').set(period).where('id', '=', challenge.id).execute();
-    await recountEntriesOfChallenge(trx, { ...challenge, ...period });
-  }
 }
