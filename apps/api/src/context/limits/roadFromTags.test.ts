@@ -59,8 +59,31 @@ test.each([
   ['80 @ (Mo-Fr 07:00-09:00; Sa 10:00-12:00); 120 @ (22:00-06:00)', 120],
   ['none @ (22:00-06:00)', Infinity],
   ['signals @ (22:00-06:00)', null],
+  ['80 @ wet, 120 @ (22:00-06:00)', null],
+  ['80 @ (06:00-22:00; 120 @ (22:00-06:00)', null],
 ])('100 with the conditional limit %s counts as %s', (conditional, kmh) => {
   expect(carLimit({ maxspeed: '100', 'maxspeed:conditional': conditional })).toBe(kmh);
+});
+
+test("one direction's conditional limit does not hide the one for both", () => {
+  const tags = {
+    maxspeed: '100',
+    'maxspeed:conditional': '130 @ (19:00-06:00)',
+    'maxspeed:forward:conditional': '80 @ wet',
+  };
+
+  expect(carLimit(tags)).toBe(130);
+});
+
+test.each(['maxspeed:lanes:conditional', 'maxspeed:lanes:forward:conditional'])(
+  '%s can raise the limit',
+  (key) => {
+    expect(carLimit({ maxspeed: '100', [key]: '130|100 @ (19:00-06:00)' })).toBe(130);
+  },
+);
+
+test("the other direction's conditional limit does not count", () => {
+  expect(carLimit({ maxspeed: '100', 'maxspeed:backward:conditional': '130 @ dry' })).toBe(100);
 });
 
 test('a conditional limit alone leaves the limit unknown', () => {
@@ -89,12 +112,27 @@ test.each(['maxspeed:type', 'source:maxspeed'])('%s stands in for a missing maxs
   expect(carLimit({ [key]: 'DE:urban' })).toBe(50);
 });
 
+test("a direction's own implicit value can raise the one for both", () => {
+  expect(road({ 'maxspeed:type': 'DE:urban', 'maxspeed:type:forward': 'DE:rural' })).toMatchObject({
+    forward: { car: 100 },
+    backward: { car: 50 },
+  });
+});
+
 test.each([{ oneway: 'yes' }, { lanes: '4' }])(
   'the rural default is not trusted with %o',
   (tags) => {
     expect(carLimit({ maxspeed: 'DE:rural', ...tags })).toBeNull();
   },
 );
+
+test('an unknown implicit value is not replaced by a known one beside it', () => {
+  expect(carLimit({ 'maxspeed:type': 'NO:trunk', 'source:maxspeed': 'NO:urban' })).toBeNull();
+});
+
+test('a note on where the limit was seen does not hide an implicit value', () => {
+  expect(carLimit({ 'maxspeed:type': 'DE:urban', 'source:maxspeed': 'survey:2019' })).toBe(50);
+});
 
 test('a maxspeed that cannot be read is not replaced by the implicit value', () => {
   expect(carLimit({ maxspeed: 'signals', 'maxspeed:type': 'DE:urban' })).toBeNull();

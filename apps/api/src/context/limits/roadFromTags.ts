@@ -6,8 +6,13 @@ type Direction = 'forward' | 'backward';
 
 /** Where mappers put an implicit value such as `DE:urban` when they give no `maxspeed`. */
 const IMPLICIT_LIMIT_KEYS = ['maxspeed:type', 'source:maxspeed', 'zone:maxspeed'];
-/** The `@ (Mo-Fr 06:00-19:00; Sa)` or `@ wet` after each value of a conditional limit. */
-const CONDITION = /@(?:\([^)]*\)|[^;])*/g;
+/** Those keys also hold words such as "sign" and "survey", which say nothing of the figure. */
+const IMPLICIT_VALUE = /^[a-z]{2}(?:-[a-z]+)?:/i;
+/**
+ * The `@ (Mo-Fr 06:00-19:00; Sa)` or `@ wet` after each value of a conditional limit. A malformed
+ * one could hide another value, so it is left in, which makes the limit unknown.
+ */
+const CONDITION = /@(?:\([^)@]*\)|[^;@(])*(?=;|$)/g;
 
 /** Two each way. */
 const DUAL_LANES = 4;
@@ -39,6 +44,10 @@ function isBeingBuilt(tags: Tags): boolean {
   return tags.highway === 'construction';
 }
 
+function mentionsLimit(tags: Tags): boolean {
+  return Object.keys(tags).some((key) => key.includes('maxspeed'));
+}
+
 function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null {
   if (oneway === '-1') return 'backward';
   if (oneway !== undefined) return ['yes', 'true', '1'].includes(oneway) ? 'forward' : null;
@@ -46,32 +55,38 @@ function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null 
 }
 
 function limitsGoing(direction: Direction, tags: Tags, setting: RoadSetting): Limits {
-  // Its tags give the limit of the old road or of the works.
-  if (isBeingBuilt(tags)) return { car: null, truck: null };
+  // The tags of a road being built give the limit of the old road or of the works.
+  if (!mentionsLimit(tags) || isBeingBuilt(tags)) return { car: null, truck: null };
 
   /** The limit under `key` at its highest: at any time, in any weather, in any lane. */
   function limitUnder(key: string, otherwise: number | null): number | null {
-    const valueOf = (kind: string, suffix = ''): string | undefined =>
-      tags[`${kind}:${direction}${suffix}`] ?? tags[`${kind}${suffix}`];
+    const valueOf = (kind: string): string | undefined =>
+      tags[`${kind}:${direction}`] ?? tags[kind];
     const read = (value: string | undefined, absent: number | null): number | null =>
       value ? parseLimit(value, setting) : absent;
 
     const usual = read(valueOf(key), otherwise);
     const byLane = (valueOf(`${key}:lanes`) ?? '').split('|').map((lane) => read(lane, usual));
-    const standing = highestLimit(usual === null ? byLane : [usual, ...byLane]);
-    const conditional = read(valueOf(key, ':conditional')?.replace(CONDITION, ''), standing);
-    return highestLimit([standing, conditional]);
+    const standing = usual === null ? byLane : [usual, ...byLane];
+    const conditional = withDirection([key, `${key}:lanes`], direction)
+      .flatMap((kind) => tags[`${kind}:conditional`] ?? [])
+      .map((value) => parseLimit(value.replace(CONDITION, ''), setting));
+    return highestLimit([...standing, ...conditional]);
   }
 
-  const car = limitUnder('maxspeed', implicitLimit(tags, setting));
+  const car = limitUnder('maxspeed', implicitLimit(direction, tags, setting));
   return { car, truck: limitUnder('maxspeed:hgv', car) };
 }
 
-function implicitLimit(tags: Tags, setting: RoadSetting): number | null {
-  // These keys also hold words such as "sign" and "survey", which say nothing of the figure.
-  const limits = IMPLICIT_LIMIT_KEYS.flatMap((key) => {
-    const value = tags[key];
-    return value?.includes(':') ? (parseLimit(value, setting) ?? []) : [];
-  });
-  return limits.length > 0 ? Math.max(...limits) : null;
+function implicitLimit(direction: Direction, tags: Tags, setting: RoadSetting): number | null {
+  const limits = withDirection(IMPLICIT_LIMIT_KEYS, direction)
+    .flatMap((key) => tags[key] ?? [])
+    .filter((value) => IMPLICIT_VALUE.test(value))
+    .map((value) => parseLimit(value, setting));
+  return limits.length > 0 ? highestLimit(limits) : null;
+}
+
+/** Each key as it is written for both directions, and for this one alone. */
+function withDirection(keys: string[], direction: Direction): string[] {
+  return [...keys, ...keys.map((key) => `${key}:${direction}`)];
 }
