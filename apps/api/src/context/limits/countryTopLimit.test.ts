@@ -1,7 +1,10 @@
-import { featuresIn } from '@rapideditor/country-coder';
+import { featuresContaining, featuresIn, type RegionFeature } from '@rapideditor/country-coder';
 import { expect, test } from 'vitest';
-import { COUNTRY_LIMITS } from './countryLimits.ts';
+import { mph } from './countryLimits.ts';
 import { countryTopLimit } from './countryTopLimit.ts';
+
+const EUROPE_M49 = '150';
+const NORTH_AMERICA_M49 = '003';
 
 test.each([
   ['Paris', 130, { lat: 48.86, lon: 2.35 }],
@@ -10,8 +13,31 @@ test.each([
   ['Denver', 136.79, { lat: 39.74, lon: -104.99 }],
   ['Edmonton', 120, { lat: 53.55, lon: -113.49 }],
   ['Bern', 120, { lat: 46.95, lon: 7.45 }],
+  ['Tbilisi', 120, { lat: 41.72, lon: 44.79 }],
+  ['Astana', 140, { lat: 51.17, lon: 71.45 }],
+  ['Nicosia', 100, { lat: 35.17, lon: 33.36 }],
+  ['Kyrenia', 100, { lat: 35.33, lon: 33.32 }],
+  ['Guatemala City', 120, { lat: 14.63, lon: -90.51 }],
+  ['Kingston', 110, { lat: 18.01, lon: -76.79 }],
 ])('the highest limit in %s is %d km/h', (_place, kmh, position) => {
   expect(countryTopLimit(position)).toBeCloseTo(kmh, 1);
+});
+
+test.each([
+  ['Puerto Rico', mph(70), { lat: 18.4, lon: -66.06 }],
+  ['the Cayman Islands', mph(50), { lat: 19.29, lon: -81.37 }],
+  ['Guadeloupe', 110, { lat: 16.24, lon: -61.53 }],
+  ['Aruba', 100, { lat: 12.57, lon: -70.03 }],
+  ['Bonaire', 80, { lat: 12.15, lon: -68.27 }],
+  ['Bermuda', 50, { lat: 32.29, lon: -64.78 }],
+  ['Greenland', 80, { lat: 64.18, lon: -51.72 }],
+  ['Svalbard', 80, { lat: 78.22, lon: 15.63 }],
+])('a territory with its own law has its own highest limit: %s', (_place, kmh, position) => {
+  expect(countryTopLimit(position)).toBe(kmh);
+});
+
+test("a territory that the table lacks has its country's: Tenerife has that of Spain", () => {
+  expect(countryTopLimit({ lat: 28.46, lon: -16.25 })).toBe(120);
 });
 
 test('near a border the higher limit holds: Geneva has that of France', () => {
@@ -32,10 +58,25 @@ test.each([
   expect(countryTopLimit(position)).toBeNull();
 });
 
-test('the table has every country of Europe', () => {
-  const countries = featuresIn('Europe')
-    .filter((feature) => feature.geometry)
-    .map(({ properties }) => properties.country ?? properties.id);
+test('in Europe and North America, only three lands have no highest limit', () => {
+  const lands = [...featuresIn(EUROPE_M49), ...featuresIn(NORTH_AMERICA_M49)];
 
-  expect(Object.keys(COUNTRY_LIMITS)).toEqual(expect.arrayContaining(countries));
+  const withoutLimit = lands
+    .filter((land) => land.geometry && !positionsIn(land).some(countryTopLimit))
+    .map((land) => land.properties.nameEn);
+
+  expect(withoutLimit.sort()).toEqual(['Dominica', 'Germany', 'Isle of Man']);
 });
+
+/** The middle of each three neighbouring corners of the land's outline, where that lies inside it. */
+function positionsIn(land: RegionFeature) {
+  const corners: number[][] = land.geometry.coordinates.flat(2);
+  return corners
+    .slice(2)
+    .map((_corner, index) => corners.slice(index, index + 3))
+    .map(([first, second, third]) => ({
+      lon: (first[0] + second[0] + third[0]) / 3,
+      lat: (first[1] + second[1] + third[1]) / 3,
+    }))
+    .filter(({ lat, lon }) => featuresContaining([lon, lat]).includes(land));
+}

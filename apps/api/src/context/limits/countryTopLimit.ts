@@ -1,7 +1,8 @@
 import type { Position } from '@fleet/domain';
 import { featuresContaining, type RegionFeature } from '@rapideditor/country-coder';
 import { LRUCache } from 'lru-cache';
-import { COUNTRY_LIMITS, NO_LIMIT } from './countryLimits.ts';
+import { NO_LIMIT } from './countryLimits.ts';
+import { COUNTRY_TABLE } from './countryTable.ts';
 
 /** Countries are looked up for a square at a time, some 10 km high. */
 const SQUARE_DEG = 0.1;
@@ -40,6 +41,6 @@ function topLimitAround(south: number, west: number): number {
 
 /** `groups` runs from the smallest up, so a territory with no entry takes its country's. */
 function topLimitOf({ properties: { id, groups } }: RegionFeature): number {
-  const listed = [id, ...groups].find((code) => code in COUNTRY_LIMITS);
-  return listed ? COUNTRY_LIMITS[listed].top : NO_LIMIT;
+  const listed = [id, ...groups].find((code) => code in COUNTRY_TABLE);
+  return listed ? COUNTRY_TABLE[listed].top : NO_LIMIT;
 }

@@ -1,10 +1,5 @@
-import { KM_PER_MILE } from '@fleet/domain';
-import {
-  COUNTRY_LIMITS,
-  NO_LIMIT,
-  REGIONAL_IMPLICIT_LIMITS,
-  WALKING_PACE_KMH,
-} from './countryLimits.ts';
+import { mph, NO_LIMIT, WALKING_PACE_KMH } from './countryLimits.ts';
+import { COUNTRY_TABLE, implicitValuesOf } from './countryTable.ts';
 
 /** A tenth of a lower limit is less than GPS can measure, and a higher one is a mapper's slip. */
 const USABLE_KMH = { min: 10, max: 200 };
@@ -12,8 +7,16 @@ const USABLE_KMH = { min: 10, max: 200 };
 const FIGURE = /^(?<figure>\d+(?:\.\d+)?) ?(?<unit>mph|km\/h|kmh|kph)?$/;
 /** `DE:zone30`, `DE:zone:30` and `DE:30`. */
 const ZONE_PREFIX = /^[a-z]{2}(?:-[a-z]+)?:(?:zone:?)?(?=\d)/;
+/** Many countries give a dual carriageway a higher default than these, and Germany gives it none. */
+const SINGLE_CARRIAGEWAY_DEFAULT = /:(?:rural|nsl_single)$/;
 
-const NAMED_LIMITS = namedLimits();
+const NAMED_LIMITS = new Map<string, number>([
+  ['none', NO_LIMIT],
+  ['walk', WALKING_PACE_KMH],
+  ...Object.keys(COUNTRY_TABLE)
+    .flatMap(implicitValuesOf)
+    .map(([name, kmh]): [string, number] => [name.toLowerCase(), kmh]),
+]);
 
 /** What a limit's value leaves unsaid. */
 export interface RoadSetting {
@@ -34,26 +37,13 @@ export function highestLimit(limits: (number | null)[]): number | null {
 }
 
 function parseOneLimit(value: string, { isSignedInMph, mayBeDual }: RoadSetting): number | null {
-  // Many countries give such roads a higher default, and Germany gives them none.
-  if (mayBeDual && value.endsWith(':rural')) return null;
+  if (mayBeDual && SINGLE_CARRIAGEWAY_DEFAULT.test(value)) return null;
 
   const parts = FIGURE.exec(value.replace(ZONE_PREFIX, ''))?.groups;
   if (!parts) return NAMED_LIMITS.get(value.replace(/^uk:/, 'gb:')) ?? null;
 
   // A bare figure means km/h, but where signs are in mph the mapper has forgotten the unit.
   const isMph = parts.unit ? parts.unit === 'mph' : isSignedInMph;
-  const kmh = Number(parts.figure) * (isMph ? KM_PER_MILE : 1);
+  const kmh = isMph ? mph(Number(parts.figure)) : Number(parts.figure);
   return kmh >= USABLE_KMH.min && kmh <= USABLE_KMH.max ? kmh : null;
-}
-
-function namedLimits(): Map<string, number> {
-  const named: Record<string, number> = {
-    none: NO_LIMIT,
-    walk: WALKING_PACE_KMH,
-    ...REGIONAL_IMPLICIT_LIMITS,
-  };
-  for (const [country, { implicit }] of Object.entries(COUNTRY_LIMITS)) {
-    for (const [kind, kmh] of Object.entries(implicit)) named[`${country}:${kind}`] = kmh;
-  }
-  return new Map(Object.entries(named).map(([name, kmh]) => [name.toLowerCase(), kmh]));
 }

@@ -39,11 +39,17 @@ test('the report gives the length of road, and how much of it has a limit', asyn
   });
 });
 
-test('a bare figure in Britain is in mph', async () => {
-  const origin = { lat: 52.4, lon: -1.5 };
+test.each([
+  ['Britain', 48, { lat: 52.4, lon: -1.5 }],
+  ['Puerto Rico', 48, { lat: 18.4, lon: -66.06 }],
+  ['the Cayman Islands', 48, { lat: 19.29, lon: -81.37 }],
+  ['Belize', 48, { lat: 17.25, lon: -88.77 }],
+  ['Bermuda', 30, { lat: 32.29, lon: -64.78 }],
+  ['Canada', 30, { lat: 53.55, lon: -113.49 }],
+])('a bare 30 is in the unit of the signs: in %s, %d km/h', async (_place, kmh, origin) => {
   await addRoads([aRoad('primary', '30', eastward())], { origin });
 
-  expect(await limitsAlong(trackAlong(eastward(), 45, origin))).toEqual([48]);
+  expect(await limitsAlong(trackAlong(eastward(), 45, origin))).toEqual([kmh]);
 });
 
 test('the order of the file does not matter', async () => {
