@@ -10,8 +10,8 @@ import {
 } from '@fleet/domain';
 import { packDrive } from '@fleet/drives';
 import type { Services } from '../src/services.ts';
+import { chunkStorer } from '../src/trips/upload/chunkStorer.ts';
 import { endTrip } from '../src/trips/upload/endTrip.ts';
-import { storeChunk } from '../src/trips/upload/storeChunk.ts';
 import { listVehicles } from '../src/vehicles/vehicles.ts';
 
 export interface Upload {
@@ -45,8 +45,9 @@ export async function uploadDrive(
   { chunks, end }: Upload,
 ): Promise<string> {
   const key = { userId, tripId: randomUUID() };
+  const storeChunk = chunkStorer(pool);
   for (const [seq, packed] of chunks.entries()) {
-    await storeChunk(pool, key, { seq, packed, receivedAt: now() });
+    await storeChunk({ ...key, seq, packed, receivedAt: now() });
   }
   const vehicleId = end.vehicleId ?? defaultVehicle(await listVehicles(db, userId))?.id ?? null;
   await endTrip(db, key, { ...end, vehicleId });

@@ -1,5 +1,6 @@
 import type { AccountRefusal, Role, TokenClaims } from '@fleet/domain';
 import type pg from 'pg';
+import { batched } from '../db/batched.ts';
 import type { Database } from '../db/database.ts';
 
 export interface Account {
@@ -11,22 +12,34 @@ export interface Account {
 
 export type AccountCheck = { account: Account } | { refusal: AccountRefusal };
 
-/** Whether the user that a token names may still use the service. */
-export async function checkAccountById({ db, pool }: Database, id: string): Promise<AccountCheck> {
-  const check = await checkAccount(pool, 'users.id', id);
-  if (check) return check;
-  const marker = await db.selectFrom('erasedUsers').select('id').where('id', '=', id).execute();
-  // A phone wipes itself on `account_deleted`. A user who is merely absent, as after restoring an
-  // old backup, must keep their unsent trips.
-  return { refusal: marker.length > 0 ? 'account_deleted' : 'account_inactive' };
+type AccountRow = Account & { status: string; companyStatus: string };
+
+const SELECT_ACCOUNTS = `
+  select users.id, email, company_id as "companyId", role, users.status,
+    companies.status as "companyStatus"
+  from users join companies on companies.id = company_id`;
+
+/** Returns a function that tells whether the user whom a token names may still use the service. */
+export function accountChecker({ db, pool }: Database): (id: string) => Promise<AccountCheck> {
+  const findAccount = batched((ids: readonly string[]) => findAccounts(pool, ids));
+
+  return async function checkAccount(id) {
+    const row = await findAccount(id);
+    if (row) return toCheck(row);
+    const marker = await db.selectFrom('erasedUsers').select('id').where('id', '=', id).execute();
+    // A phone wipes itself on `account_deleted`. A user who is merely absent, as after restoring an
+    // old backup, must keep their unsent trips.
+    return { refusal: marker.length > 0 ? 'account_deleted' : 'account_inactive' };
+  };
 }
 
 /** Undefined for an address that no company has registered. */
-export function checkAccountByEmail(
+export async function checkAccountByEmail(
   { pool }: Database,
   email: string,
 ): Promise<AccountCheck | undefined> {
-  return checkAccount(pool, 'users.email', email);
+  const { rows } = await pool.query<AccountRow>(`${SELECT_ACCOUNTS} where email = $1`, [email]);
+  return rows.map(toCheck).at(0);
 }
 
 export function tokenClaims({ id, email, companyId, role }: Account): TokenClaims {
@@ -34,23 +47,19 @@ export function tokenClaims({ id, email, companyId, role }: Account): TokenClaim
 }
 
 /** Every call runs this, so it is a prepared statement, which Kysely cannot send. */
-async function checkAccount(
+async function findAccounts(
   pool: pg.Pool,
-  column: 'users.id' | 'users.email',
-  value: string,
-): Promise<AccountCheck | undefined> {
-  const { rows } = await pool.query<Account & { status: string; companyStatus: string }>({
-    name: `account by ${column}`,
-    text: `
-      select users.id, email, company_id as "companyId", role, users.status,
-        companies.status as "companyStatus"
-      from users join companies on companies.id = company_id
-      where ${column} = $1`,
-    values: [value],
+  ids: readonly string[],
+): Promise<(AccountRow | undefined)[]> {
+  const { rows } = await pool.query<AccountRow>({
+    name: `find ${ids.length} accounts`,
+    text: `${SELECT_ACCOUNTS} where users.id in (${ids.map((_id, index) => `$${index + 1}`)})`,
+    values: [...ids],
   });
-  const row = rows.at(0);
-  if (!row) return undefined;
-  const { status, companyStatus, ...account } = row;
+  return ids.map((id) => rows.find((row) => row.id === id));
+}
+
+function toCheck({ status, companyStatus, ...account }: AccountRow): AccountCheck {
   if (companyStatus !== 'active') return { refusal: 'company_suspended' };
   if (status !== 'active') return { refusal: 'account_inactive' };
   return { account };

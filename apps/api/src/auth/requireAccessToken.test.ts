@@ -34,6 +34,15 @@ test('a route learns who is calling', async () => {
   expect(caller).toMatchObject({ id: driver.id, companyId: driver.companyId, role: 'driver' });
 });
 
+test('of many callers at once, each gets their own account', async () => {
+  const drivers = await Array.fromAsync({ length: 20 }, () => addDriver(db));
+  const tokens = await Promise.all(drivers.map((driver) => issueAccessToken(services, driver)));
+
+  const callers = await Promise.all(tokens.map(callWith));
+
+  expect(callers.map(({ id }) => id)).toEqual(drivers.map(({ id }) => id));
+});
+
 test('a call with no token is asked for one', async () => {
   const reply = await app.inject({ url: '/caller' });
 

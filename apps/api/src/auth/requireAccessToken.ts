@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../http/ApiError.ts';
 import type { Services } from '../services.ts';
 import { accessTokenReader } from './accessTokens.ts';
-import { type Account, checkAccountById } from './accounts.ts';
+import { type Account, accountChecker } from './accounts.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -21,6 +21,7 @@ const REFUSAL_MESSAGES: Record<AccountRefusal, string> = {
 /** Lets only active users of active companies reach the routes of `app`. */
 export function requireAccessToken(app: FastifyInstance, services: Services): void {
   const userIdOf = accessTokenReader(services);
+  const checkAccount = accountChecker(services);
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -29,7 +30,7 @@ export function requireAccessToken(app: FastifyInstance, services: Services): vo
       reply.header('www-authenticate', 'Bearer');
       throw new ApiError('unauthorized', 'The access token is missing, expired or not valid');
     }
-    const check = await checkAccountById(services, userId);
+    const check = await checkAccount(userId);
     if ('refusal' in check) throw new ApiError(check.refusal, REFUSAL_MESSAGES[check.refusal]);
     request.user = check.account;
   });

@@ -4,7 +4,7 @@ import { failurePage } from '../../pages/pageTemplate.ts';
 import { wordsForBrowser } from '../../pages/words/wordsForBrowser.ts';
 import type { Services } from '../../services.ts';
 import { API_AUDIENCE } from '../accessTokens.ts';
-import { checkAccountById, tokenClaims } from '../accounts.ts';
+import { accountChecker, tokenClaims } from '../accounts.ts';
 import { deriveSecret, SIGNING_ALGORITHM } from '../signingKeys.ts';
 import { explainErasedAccount } from './explainErasedAccount.ts';
 import { recordStore } from './recordStore.ts';
@@ -117,8 +117,9 @@ function features(): Configuration['features'] {
 }
 
 function activeAccountFinder(services: Services): FindAccount {
+  const checkAccount = accountChecker(services);
   return async (_context, accountId) => {
-    const check = await checkAccountById(services, accountId);
+    const check = await checkAccount(accountId);
     if ('refusal' in check)
       throw new errors.CustomOIDCProviderError('invalid_grant', check.refusal);
     return { accountId, claims: () => tokenClaims(check.account) };

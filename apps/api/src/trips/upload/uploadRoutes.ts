@@ -10,8 +10,8 @@ import {
 import { z } from 'zod';
 import type { Routes } from '../../http/Routes.ts';
 import { idParams, replies } from '../../http/schemas.ts';
+import { chunkStorer } from './chunkStorer.ts';
 import { endTrip } from './endTrip.ts';
-import { storeChunk } from './storeChunk.ts';
 
 const seqSchema = z
   .string()
@@ -39,6 +39,8 @@ const schemas = {
 };
 
 export const uploadRoutes: Routes = async (app, { db, pool, now }) => {
+  const storeChunk = chunkStorer(pool);
+
   app.addContentTypeParser(
     CHUNK_CONTENT_TYPE,
     { parseAs: 'buffer', bodyLimit: MAX_PACKED_CHUNK_BYTES },
@@ -48,7 +50,7 @@ export const uploadRoutes: Routes = async (app, { db, pool, now }) => {
   app.post('/trips/:id/chunks', { schema: schemas.chunk }, async (request, reply) => {
     const key = { userId: request.user.id, tripId: request.params.id };
     const { seq } = request.query;
-    await storeChunk(pool, key, { seq, packed: request.body, receivedAt: now() });
+    await storeChunk({ ...key, seq, packed: request.body, receivedAt: now() });
     return reply.code(202).send({ tripId: key.tripId, seq });
   });
 
