@@ -7,7 +7,7 @@ import { ROAD_CLASSES, type Limits, type Road } from './road.ts';
  * Raise it when these bytes, the road classes or the reading of tags change. Regions of another
  * version go unused until they are imported again.
  */
-export const TILE_FORMAT_VERSION = 1;
+export const TILE_FORMAT_VERSION = 2;
 
 /** A segment is stored only in the tile of its first point, so it reaches at most this far out. */
 export const MAX_SEGMENT_M = 100;
