@@ -1,4 +1,4 @@
-import { isKnown, movingMean, type Signal } from '../signals/signal.ts';
+import { isKnown, movingMean, square, type Signal } from '../signals/signal.ts';
 import type { Forces } from './forces.ts';
 import type { FeltForce } from './phoneForces.ts';
 
@@ -49,7 +49,7 @@ function fromPhoneAlone(phoneG: number, errorG: number): number {
 function fromBoth(phoneG: number, errorG: number, gpsG: number, correctionG: number): number {
   if (Math.abs(phoneG - gpsG) > CONFLICT_G) return gentler(phoneG, gpsG);
   // The more the phone shakes, the more GPS is believed.
-  const gpsShare = errorG ** 2 / (errorG ** 2 + GPS_ERROR_G ** 2);
+  const gpsShare = square(errorG) / (square(errorG) + square(GPS_ERROR_G));
   return phoneG + gpsShare * correctionG;
 }
 

@@ -1,4 +1,4 @@
-import { movingMean, unknownSignal, type Signal, type Span } from '../signals/signal.ts';
+import { movingMean, square, unknownSignal, type Signal, type Span } from '../signals/signal.ts';
 import { dot, minus, vectorAt } from '../signals/vector.ts';
 import type { Forces } from './forces.ts';
 import type { PhoneReadings } from './phoneReadings.ts';
@@ -46,7 +46,7 @@ function feltTowards(
     for (let step = start; step < end; step++) {
       const reading = vectorAt(smooth, step);
       forceG[step] = dot(minus(reading, gravity), direction);
-      vibrationSquared[step] = dot(minus(vectorAt(instant, step), reading), direction) ** 2;
+      vibrationSquared[step] = square(dot(minus(vectorAt(instant, step), reading), direction));
     }
   }
   return { forceG, errorG: likelyError(vibrationSquared) };
@@ -56,7 +56,7 @@ function feltTowards(
 function likelyError(vibrationSquared: Signal): Signal {
   const errorG = movingMean(vibrationSquared, VIBRATION_SEC);
   for (let step = 0; step < errorG.length; step++) {
-    errorG[step] = Math.sqrt(STEADY_ERROR_G ** 2 + VIBRATION_KEPT ** 2 * errorG[step]);
+    errorG[step] = Math.sqrt(square(STEADY_ERROR_G) + square(VIBRATION_KEPT) * errorG[step]);
   }
   return errorG;
 }

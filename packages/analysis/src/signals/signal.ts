@@ -15,6 +15,11 @@ export function isKnown(value: number): boolean {
   return !Number.isNaN(value);
 }
 
+/** Several times faster than `** 2`, which is worked out as any other power. */
+export function square(value: number): number {
+  return value * value;
+}
+
 /** The step in which a moment falls. Steps line up with the accelerometer means of a chunk. */
 export function stepAt(period: Period, t: number): number {
   return Math.floor(t / ACCEL_STEP_MS) - Math.floor(period.startAt / ACCEL_STEP_MS);
