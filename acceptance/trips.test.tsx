@@ -1,8 +1,9 @@
 import { aDrive } from '@fleet/drives';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../apps/mobile/test/backend';
 import { aShortDrive } from '../apps/mobile/test/drives';
 import { openTab, press, showApp } from '../apps/mobile/test/showApp';
+import { openNewestTrip } from '../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../apps/mobile/test/TestPhone';
 
 function twentyKmWithTwoMediumBrakes(startAt = Date.now()) {
@@ -12,11 +13,6 @@ function twentyKmWithTwoMediumBrakes(startAt = Date.now()) {
     .cruise({ kmh: 80, km: 7 })
     .brake({ g: 0.45 })
     .cruise({ kmh: 80, km: 5.9 });
-}
-
-async function openNewestTrip() {
-  const [newest] = await screen.findAllByTestId('trip-row');
-  await fireEvent.press(newest);
 }
 
 test('acceptance 6: two medium harsh brakes over 20 km show two markers and a safety score of 0.0', async () => {

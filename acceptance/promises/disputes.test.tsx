@@ -3,7 +3,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { aDisputedDrive } from '../../apps/api/test/disputedDrive.ts';
 import { aFleet } from '../../apps/mobile/test/aFleet';
 import { backend } from '../../apps/mobile/test/backend';
-import { openTab, press, showApp } from '../../apps/mobile/test/showApp';
+import { goOffline, goOnline, openTab, press, showApp } from '../../apps/mobile/test/showApp';
 import { openNewestTrip } from '../../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../../apps/mobile/test/TestPhone';
 
@@ -89,11 +89,11 @@ test('promise: a driver can dispute phone use, because a passenger had the phone
 
 test('promise: a dispute made offline shows at once, and is sent when the network returns', async () => {
   const { phone, readWaiting } = await openEvent();
-  await act(() => phone.network.setAirplaneMode(true));
+  await goOffline(phone);
 
   await dispute('I avoided a hazard');
   expect(await screen.findByText(/counts until a manager accepts/)).toBeOnTheScreen();
-  await act(() => phone.network.setAirplaneMode(false));
+  await goOnline(phone);
   await phone.settle();
 
   expect(await readWaiting()).toMatchObject([{ reason: 'avoided_hazard' }]);

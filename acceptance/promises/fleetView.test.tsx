@@ -2,6 +2,7 @@ import { DAY_MS, mondayOf } from '@fleet/domain';
 import { act, screen, within } from '@testing-library/react-native';
 import { selectDetectionStatus } from '../../apps/mobile/src/recording/detectionSlice';
 import { aFleet, inDays, openChallenges } from '../../apps/mobile/test/aFleet';
+import { aShiftOnAnotherDay } from '../../apps/mobile/test/aShiftOnAnotherDay';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
 import { lostReply } from '../../apps/mobile/test/replies';
 import { openTab, press, setSwitch, showApp } from '../../apps/mobile/test/showApp';
@@ -49,10 +50,7 @@ async function changeProfile(phone, changes) {
 }
 
 function goOffDuty(phone) {
-  const notToday = ((new Date().getUTCDay() + 2) % 7) + 1;
-  return changeProfile(phone, {
-    workingHours: { days: [notToday], startMinute: 540, endMinute: 600 },
-  });
+  return changeProfile(phone, { workingHours: aShiftOnAnotherDay() });
 }
 
 describe('promise: managers get a Fleet view that keeps the five-driver rule', () => {

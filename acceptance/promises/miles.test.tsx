@@ -1,7 +1,8 @@
-import { EVENT_TYPES, KM_PER_MILE, STANDARD_RULES } from '@fleet/domain';
+import { KM_PER_MILE } from '@fleet/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { enter } from '../../apps/mobile/test/aFleet';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
+import { detailsWith, SPEEDING } from '../../apps/mobile/test/scoredTrips';
 import { goOffline, openTab, press, showApp, typeInto } from '../../apps/mobile/test/showApp';
 import { openNewestTrip } from '../../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../../apps/mobile/test/TestPhone';
@@ -53,31 +54,8 @@ test('promise: the setting wins over the region, at once and offline', async () 
 });
 
 describe('promise: a trip in detail is in miles', () => {
-  const speeding = {
-    id: 'speeding',
-    type: 'speeding',
-    at: '2027-01-05T11:05:00.000Z',
-    lat: 52.4,
-    lon: -1.5,
-    speedKmh: 61,
-    limitKmh: 30 * KM_PER_MILE,
-    intensity: 'medium',
-    durationSec: 12,
-    peakG: null,
-    phoneUse: null,
-    cost: 5,
-    trace: { speedKmh: [58, 61, 59], forceCentiG: [0, 0, 0] },
-    dispute: null,
-  };
-  const details = {
-    subScores: Object.fromEntries(EVENT_TYPES.map((type) => [type, null])),
-    weightedEventsPer100Km: 5,
-    phoneUseMin: null,
-    unlocks: null,
-    measuredShare: 1,
-    knownLimitShare: 1,
-    rules: STANDARD_RULES,
-  };
+  const speeding = { ...SPEEDING, speedKmh: 61, limitKmh: 30 * KM_PER_MILE };
+  const details = detailsWith({ weightedEventsPer100Km: 5 });
 
   beforeEach(async () => {
     await backend.addScoredTrip(user, { events: [speeding], details });
@@ -90,7 +68,7 @@ describe('promise: a trip in detail is in miles', () => {
   });
 
   test('the rate of events is per 100 miles', async () => {
-    expect(await screen.findByLabelText('Weighted events per 100 miles: 8.0')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Weighted events per 100 miles, 8.0')).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,7 @@ module.exports = {
     // WatermelonDB's own SQLite cannot encrypt. The app gives it an adapter over op-sqlite.
     '@nozbe/watermelondb': { platforms: { ios: null, android: null } },
 
-    // The map is Apple's on both: native on iOS, MapKit JS in a WebView on Android.
+    // The map is a native view on iOS, and a page in a WebView on Android.
     'react-native-maps': { platforms: { android: null } },
     'react-native-webview': { platforms: { ios: null } },
 

@@ -1,6 +1,6 @@
-import type { TripStatus } from '@fleet/domain';
 import { isTripEdit } from './edits';
 import type { EditRow, TripRow } from './rows';
+import { withStatus } from './withStatus';
 
 /** The trip as it will be once the server has this edit. Null stands for a deleted trip. */
 export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | null {
@@ -20,17 +20,4 @@ export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | nul
     case 'deleteTrip':
       return null;
   }
-}
-
-/** Gives a trip the status that follows from its other fields, until the server says otherwise. */
-export function withStatus(trip: TripRow): TripRow {
-  return { ...trip, status: statusOf(trip) };
-}
-
-function statusOf({ excludedReason, upload, details }: TripRow): TripStatus {
-  if (excludedReason) return 'excluded';
-  if (upload === 'recording') return 'recording';
-  if (upload === 'waiting') return 'pending_upload';
-  if (upload === 'refused') return 'failed';
-  return details ? 'scored' : 'analysing';
 }

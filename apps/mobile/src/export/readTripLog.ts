@@ -1,6 +1,6 @@
-import { localDate } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { strToU8 } from 'fflate';
+import { tripDate } from '../data/tripDate';
 import type { AccountParts } from '../runtime/accountParts';
 import { tripLogCsv } from './tripLogCsv';
 
@@ -20,9 +20,7 @@ export async function readTripLog(
   const ended = await db.trips.list(Q.where('status', Q.notEq('recording')), Q.sortBy('startAt'));
   const trips = ended
     .filter((trip) => trip.excludedReason !== 'duplicate')
-    .filter(
-      (trip) => !month || localDate(Date.parse(trip.startAt), trip.timeZone).startsWith(month),
-    );
+    .filter((trip) => !month || tripDate(trip).startsWith(month));
   const csv = tripLogCsv(trips, await db.vehicles.list(), { t, locale: services.phone.locale() });
   return { tripCount: trips.length, csv: strToU8(csv) };
 }

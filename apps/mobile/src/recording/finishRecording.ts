@@ -1,8 +1,8 @@
 import { tripsInRecording, unpackChunk, type Samples } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
-import { withStatus } from '../data/editTrip';
 import type { ChunkRow, TripRow } from '../data/rows';
+import { withStatus } from '../data/withStatus';
 import type { AccountParts } from '../runtime/accountParts';
 import { pause } from '../runtime/pause';
 import type { Clock } from '../runtime/services';

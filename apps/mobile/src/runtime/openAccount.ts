@@ -10,6 +10,7 @@ import type { SessionEnd } from '../session/sessionSlice';
 import type { Tokens } from '../session/tokens';
 import { challengeActions, type ChallengeActions } from '../sync/challengeActions';
 import { decideDispute, type DecisionOutcome } from '../sync/decideDispute';
+import { pullFleetAverages } from '../sync/pullFleetAverages';
 import { pullRoute } from '../sync/pullTrips';
 import type { AccountParts, AppParts } from './accountParts';
 import { startBackgroundWork } from './startBackgroundWork';
@@ -27,6 +28,7 @@ export interface Account {
   dataExports: DataExports;
   decideDispute(id: string, decision: Decision): Promise<DecisionOutcome>;
   pullRoute(tripId: string): Promise<void>;
+  pullFleetAverages(): Promise<void>;
   getMapSource(): Promise<MapSource>;
   getMapToken(): Promise<MapToken>;
   /** Stops all work, and resolves with the last tokens. */
@@ -76,6 +78,7 @@ export async function openAccount(
       return outcome;
     },
     pullRoute: (tripId) => pullRoute(parts, tripId),
+    pullFleetAverages: () => pullFleetAverages(parts),
     getMapSource: () => parts.api.getMapSource(),
     getMapToken: () => parts.api.getMapToken(),
     async close() {

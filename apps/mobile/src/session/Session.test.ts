@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
+import { aShiftOnAnotherDay } from '../../test/aShiftOnAnotherDay';
 import { aDriverReadyToDrive, backend, setCompanyStatus, tripsOnServer } from '../../test/backend';
 import { captivePortal, lostReply, serverError } from '../../test/replies';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip, TestPhone } from '../../test/TestPhone';
@@ -39,7 +40,7 @@ describe('an expired access token', () => {
     await phone.stayOfflineUntilTokenExpires();
 
     phone.network.setAirplaneMode(false);
-    const { pullFleetAverages } = phone.account.challenges;
+    const { pullFleetAverages } = phone.account;
     await Promise.all([pullFleetAverages(), pullFleetAverages(), phone.sync()]);
 
     expect(phone.network.requests.filter((request) => request.includes('token'))).toHaveLength(1);
@@ -232,8 +233,7 @@ describe('a data deletion', () => {
 });
 
 test('a sign-in that is lost outside working hours stops the next shift’s detection', async () => {
-  const notToday = ((new Date().getUTCDay() + 2) % 7) + 1;
-  const workingHours = { days: [notToday], startMinute: 540, endMinute: 600 };
+  const workingHours = aShiftOnAnotherDay();
   const phone = await aPhoneSignedInAs(await aDriverReadyToDrive({ workingHours }));
   await forgetTokens(phone.secrets);
 

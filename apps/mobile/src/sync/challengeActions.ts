@@ -18,7 +18,6 @@ export interface ChallengeActions {
   join(id: string): Promise<void>;
   leave(id: string): Promise<void>;
   pullLeaderboard(id: string): Promise<void>;
-  pullFleetAverages(): Promise<void>;
 }
 
 export function challengeActions(
@@ -57,11 +56,6 @@ export function challengeActions(
     async pullLeaderboard(id) {
       const leaderboard = await api.getLeaderboard(services.phone, id);
       await db.write(() => [db.leaderboards.prepareSave([{ id, ...leaderboard }])]);
-    },
-
-    async pullFleetAverages() {
-      const averages = await api.getFleetAverages();
-      await db.write(() => [db.fleetAverages.prepareSave([{ id: 'fleet', ...averages }])]);
     },
   };
 }

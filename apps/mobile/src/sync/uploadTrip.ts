@@ -3,10 +3,10 @@ import { Q } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
 import { ApiError, isLastingRefusal } from '../api/errors';
 import { isVehicleQueued, readQueuedEdits } from '../data/editQueue';
-import { withStatus } from '../data/editTrip';
 import type { LocalDatabase } from '../data/LocalDatabase';
 import type { TripRow } from '../data/rows';
 import { prepareEraseTrips } from '../data/trips';
+import { withStatus } from '../data/withStatus';
 import type { AccountParts } from '../runtime/accountParts';
 
 /** Oldest first. A trip waits for its vehicle to reach the server, or it would arrive without one. */

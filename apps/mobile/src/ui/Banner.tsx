@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { radius, space, TOUCH_TARGET, useColors } from './theme';
+import { PRESSED_OPACITY, radius, space, TOUCH_TARGET, useColors } from './theme';
 import { TONES, type Tone } from './tones';
 
 /** With less room than this for the words, the action moves to a line of its own. */
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.md,
   },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

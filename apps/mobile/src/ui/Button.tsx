@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
+import { PRESSED_OPACITY, radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
 
 const VARIANTS = {
   primary: { ink: 'onAccent', ground: 'accent' },
@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.4 },
 });

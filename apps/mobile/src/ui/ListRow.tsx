@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon } from './Icon';
 import { Column } from './layout';
-import { Text } from './Text';
+import { RowWords } from './RowWords';
 import { space, themedStyles, TOUCH_TARGET, type ColorName } from './theme';
 
 interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -31,12 +31,7 @@ export function ListRow({
     <>
       {leading}
       <Column fills>
-        <Text color={titleColor}>{title}</Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="textSoft">
-            {detail}
-          </Text>
-        )}
+        <RowWords title={title} titleColor={titleColor} detail={detail} />
       </Column>
       {trailing}
     </>

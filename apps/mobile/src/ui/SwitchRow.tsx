@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Row } from './layout';
-import { Text } from './Text';
+import { RowWords } from './RowWords';
 import { space, useColors } from './theme';
 
 interface Props {
@@ -24,12 +24,7 @@ export function SwitchRow({ title, detail, value, onChange, isDisabled }: Props)
         onPress={() => onChange(!value)}
         style={styles.words}
       >
-        <Text>{title}</Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="textSoft">
-            {detail}
-          </Text>
-        )}
+        <RowWords title={title} detail={detail} />
       </Pressable>
       <Switch
         aria-label={title}

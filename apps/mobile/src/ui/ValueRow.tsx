@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { RowWords } from './RowWords';
 import { space } from './theme';
 
 /** At the normal text size. */
@@ -25,12 +25,7 @@ export function ValueRow({ title, detail, leading, children, ...accessibility }:
       {leading}
       <Row fills wraps>
         <Column style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
-          <Text>{title}</Text>
-          {detail !== undefined && (
-            <Text variant="detail" color="textSoft">
-              {detail}
-            </Text>
-          )}
+          <RowWords title={title} detail={detail} />
         </Column>
         {children}
       </Row>

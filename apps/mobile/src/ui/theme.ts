@@ -55,9 +55,10 @@ const dark: Colors = {
 export const palettes = { light, dark };
 export type Scheme = keyof typeof palettes;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { small: 8, control: 12, card: 14, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 48;
+export const PRESSED_OPACITY = 0.6;
 
 export const typography = {
   figure: { fontSize: 40, lineHeight: 44, fontWeight: '700', letterSpacing: -1 },

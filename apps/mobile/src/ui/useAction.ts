@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, isLastingRefusal, SessionEndedError, UnreachableError } from '../api/errors';
 import { useRuntime } from '../runtime/hooks';
-import { useScreenServices } from './screenServices';
+import { useAlert } from './useAlert';
 
 export interface Action<Args extends unknown[]> {
   /** Never rejects, and does nothing while an earlier run is still going. */
@@ -16,7 +16,7 @@ export function useAction<Args extends unknown[]>(
 ): Action<Args> {
   const { t } = useTranslation();
   const { monitoring } = useRuntime().services;
-  const { dialogs } = useScreenServices();
+  const alert = useAlert();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the render that disables the button.
   const hasStarted = useRef(false);
@@ -24,10 +24,7 @@ export function useAction<Args extends unknown[]>(
   function showFailure(error: unknown): void {
     const cause = causeOf(error);
     if (cause === 'unexpected') monitoring.report(error, { area: 'screen' });
-    dialogs.alert({
-      ...t(`common.failure.${cause}`, { returnObjects: true }),
-      closeLabel: t('common.ok'),
-    });
+    alert(t(`common.failure.${cause}`, { returnObjects: true }));
   }
 
   async function run(...args: Args): Promise<void> {

@@ -11,7 +11,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { radius, space, themedStyles } from '../../ui/theme';
+import { PRESSED_OPACITY, radius, space, themedStyles } from '../../ui/theme';
 import type { HomeTabs } from './routes';
 
 const TABS: { name: keyof HomeTabs; icon: LucideIcon }[] = [
@@ -87,5 +87,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedPill: { backgroundColor: colors.accentTint },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -1,13 +1,9 @@
-import { challengeAllows, type Challenge } from '@fleet/domain';
+import type { Challenge } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { useAction } from '../../ui/useAction';
-
-export function isOpenToJoin(challenge: Challenge): boolean {
-  return !challenge.entry && challengeAllows(challenge, 'join');
-}
 
 interface Props {
   challenge: Challenge;

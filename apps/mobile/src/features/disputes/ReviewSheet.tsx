@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../runtime/hooks';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
 import { Column } from '../../ui/layout';
-import { useScreenServices } from '../../ui/screenServices';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useAlert } from '../../ui/useAlert';
 import { EventFacts } from '../tripDetail/EventFacts';
 import { TraceChart } from '../tripDetail/trace/TraceChart';
 
@@ -23,12 +23,11 @@ interface Props {
 export function ReviewSheet({ dispute, byline, quote, timeZone, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { decideDispute } = useAccount();
-  const { dialogs } = useScreenServices();
+  const alert = useAlert();
 
   async function decide(decision: Decision): Promise<void> {
     if ((await decideDispute(dispute.id, decision)) === 'decided') return;
-    const notice = t('disputes.review.tooLate', { returnObjects: true });
-    dialogs.alert({ ...notice, closeLabel: t('common.ok') });
+    alert(t('disputes.review.tooLate', { returnObjects: true }));
   }
 
   return (

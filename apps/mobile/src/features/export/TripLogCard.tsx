@@ -8,10 +8,10 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChoiceChips } from '../../ui/ChoiceChips';
 import { Column } from '../../ui/layout';
-import { useScreenServices } from '../../ui/screenServices';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useAction, type Action } from '../../ui/useAction';
+import { useAlert } from '../../ui/useAlert';
 import { useConfirm } from '../../ui/useConfirm';
 
 const PERIODS = ['thisMonth', 'lastMonth', 'all'] as const;
@@ -45,7 +45,7 @@ function useShareTripLog(month: string | undefined): Action<[]> {
   const words = t('dataExport.tripLog', { returnObjects: true });
   const { sync, dataExports } = useAccount();
   const { store } = useRuntime();
-  const { dialogs } = useScreenServices();
+  const alert = useAlert();
   const confirm = useConfirm();
 
   return useAction(async () => {
@@ -54,7 +54,7 @@ function useShareTripLog(month: string | undefined): Action<[]> {
     if (mayBeIncomplete && !(await confirm({ ...words.notSynced, isDestructive: false }))) return;
 
     const log = await dataExports.readTripLog(month);
-    if (log.tripCount === 0) dialogs.alert({ ...words.empty, closeLabel: t('common.ok') });
+    if (log.tripCount === 0) alert(words.empty);
     else await dataExports.shareTripLog(log, month);
   });
 }

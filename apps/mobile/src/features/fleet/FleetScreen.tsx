@@ -6,19 +6,19 @@ import { observeFleetAverages } from '../../data/queries';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
 import { CONTEXT_ICONS, EVENT_ICONS } from '../../ui/icons';
+import { Pulled } from '../../ui/Pulled';
 import { StackScreen } from '../../ui/screens/StackScreen';
 import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
 import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { TrendChart } from '../stats/chart/TrendChart';
 import { WeekCard } from '../stats/WeekCard';
-import { Pulled } from '../challenges/Pulled';
 import { FleetRecording } from './FleetRecording';
 import { RateList } from './RateList';
 
 export function FleetScreen(): ReactNode {
   const { t } = useTranslation();
-  const { pullFleetAverages } = useAccount().challenges;
+  const { pullFleetAverages } = useAccount();
   const copy = useLocalQuery(observeFleetAverages);
   return (
     <StackScreen title={t('fleet.title')} refreshControl={usePullToRefresh(pullFleetAverages)}>

@@ -9,7 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { VEHICLE_ICONS } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { radius, space, themedStyles, TOUCH_TARGET } from '../../ui/theme';
+import { PRESSED_OPACITY, radius, space, themedStyles, TOUCH_TARGET } from '../../ui/theme';
 
 /** A long name is cut short down to this width. Below it, the button takes a line of its own. */
 const MIN_WIDTH = 96;
@@ -55,5 +55,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.fill,
   },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -11,7 +11,7 @@ import { selectDetectionStatus, type DetectionStatus } from '../../recording/det
 import { useAppSelector } from '../../runtime/hooks';
 import { IconDisc } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { space, TOUCH_TARGET } from '../../ui/theme';
+import { PRESSED_OPACITY, space, TOUCH_TARGET } from '../../ui/theme';
 import type { Tone } from '../../ui/tones';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   words: { flexShrink: 1 },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

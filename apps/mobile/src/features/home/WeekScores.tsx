@@ -6,11 +6,9 @@ import { useLocalQuery } from '../../data/useLocalQuery';
 import { useFormat } from '../../strings/useFormat';
 import { Divider } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
-import { ScoreFigure } from '../../ui/score/ScoreFigure';
-import { SCORE_NAMES } from '../../ui/score/scoreNames';
 import { ScorePair } from '../../ui/score/ScorePair';
-import { ScoreTrend } from '../../ui/score/ScoreTrend';
 import { Text } from '../../ui/Text';
+import { WeekFigures } from '../stats/WeekFigures';
 
 export function WeekScores({ isLarge }: { isLarge: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -42,18 +40,11 @@ export function WeekScores({ isLarge }: { isLarge: boolean }): ReactNode {
           {t('scores.higherIsBetter')}
         </Text>
       </Row>
-      <Row gap="xl" align="flex-start" wraps>
-        {SCORE_NAMES.map((name) => (
-          <ScoreFigure
-            key={name}
-            label={t(`scores.${name}`)}
-            score={week[`${name}Score`]}
-            missingWord={week.trips === 0 ? t('home.noScoreYet') : undefined}
-          >
-            <ScoreTrend score={week[`${name}Score`]} weekBefore={weekBefore[`${name}Score`]} />
-          </ScoreFigure>
-        ))}
-      </Row>
+      <WeekFigures
+        week={week}
+        weekBefore={weekBefore}
+        missingWord={week.trips === 0 ? t('home.noScoreYet') : undefined}
+      />
     </Column>
   );
 }

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { useScreenServices } from '../../ui/screenServices';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { PRESSED_OPACITY, space } from '../../ui/theme';
 import { addWeeks, sundayOf, weeksBetween } from './weeks';
 
 export interface WeekChoice {
@@ -89,5 +89,5 @@ function WeekName({ weekStart, onPress }: { weekStart: IsoDate; onPress(): void 
 const styles = StyleSheet.create({
   picker: { paddingHorizontal: space.xs },
   name: { flex: 1, paddingVertical: space.sm },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

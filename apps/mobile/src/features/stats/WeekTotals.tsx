@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../strings/useFormat';
 import { ListCard } from '../../ui/Card';
+import { FactRow } from '../../ui/FactRow';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
-import { ValueRow } from '../../ui/ValueRow';
 import { sundayOf } from './weeks';
 
 interface Props {
@@ -30,35 +29,15 @@ export function WeekTotals({ week, weekBefore }: Props): ReactNode {
   return (
     <Section title={t('stats.totals.title', { dates })} footnote={footnote}>
       <ListCard>
-        <Total title={t('stats.totals.distance')} value={format.distance(week.distanceKm)} />
-        <Total title={t('stats.totals.trips')} value={format.number(week.trips)} />
-        <Total title={t('stats.totals.drivingTime')} value={format.duration(week.drivingMin)} />
-        <Total
+        <FactRow title={t('stats.totals.distance')} value={format.distance(week.distanceKm)} />
+        <FactRow title={t('stats.totals.trips')} value={format.number(week.trips)} />
+        <FactRow title={t('stats.totals.drivingTime')} value={format.duration(week.drivingMin)} />
+        <FactRow
           title={t(`scores.weightedEvents.${format.unit}`)}
           value={format.rate(week.weightedEventsPer100Km)}
           detail={eventsDetail}
         />
       </ListCard>
     </Section>
-  );
-}
-
-interface TotalProps {
-  title: string;
-  value: string;
-  detail?: string;
-}
-
-function Total({ title, value, detail }: TotalProps): ReactNode {
-  return (
-    <ValueRow
-      aria-label={[title, value, detail].filter(Boolean).join(', ')}
-      title={title}
-      detail={detail}
-    >
-      <Text variant="headline" isTabular>
-        {value}
-      </Text>
-    </ValueRow>
   );
 }

@@ -1,7 +1,8 @@
-import { DAY_MS, localDate, mondayOf, STANDARD_RULES } from '@fleet/domain';
+import { DAY_MS, localDate, mondayOf } from '@fleet/domain';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { serverError } from '../../../test/replies';
+import { detailsWith } from '../../../test/scoredTrips';
 import { openTab, pickDate, press, showApp } from '../../../test/showApp';
 import { aPhoneSignedInAs, TestPhone } from '../../../test/TestPhone';
 import { addWeeks } from './weeks';
@@ -102,25 +103,9 @@ test('the first week of the chart is compared too', async () => {
 });
 
 test('weighted events show progress while the score stays at zero', async () => {
-  const subScores = {
-    harsh_brake: 0,
-    harsh_accel: 10,
-    harsh_turn: 10,
-    speeding: 10,
-    phone_handling: 10,
-    call: 10,
-  };
-  const details = {
-    subScores,
-    phoneUseMin: 0,
-    unlocks: 0,
-    measuredShare: 1,
-    knownLimitShare: 1,
-    rules: STANDARD_RULES,
-  };
   await openStats([
-    aTrip(1, { safetyScore: 0, details: { ...details, weightedEventsPer100Km: 31 } }),
-    aTrip(0, { safetyScore: 0, details: { ...details, weightedEventsPer100Km: 14.5 } }),
+    aTrip(1, { safetyScore: 0, details: detailsWith({ weightedEventsPer100Km: 31 }) }),
+    aTrip(0, { safetyScore: 0, details: detailsWith({ weightedEventsPer100Km: 14.5 }) }),
   ]);
 
   expect(await screen.findByLabelText(/^Weighted events/)).toHaveAccessibleName(

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../strings/useFormat';
 import { ListCard } from '../../ui/Card';
-import { FactRow } from './FactRow';
+import { FactRow } from '../../ui/FactRow';
 
 export function EventFacts({
   event,
@@ -17,26 +17,26 @@ export function EventFacts({
   const { at, speedKmh, limitKmh, intensity, peakG, durationSec } = event;
   return (
     <ListCard>
-      <FactRow name={t('tripDetail.events.time')} value={format.time(at, timeZone)} />
+      <FactRow title={t('tripDetail.events.time')} value={format.time(at, timeZone)} />
       <FactRow
-        name={t('tripDetail.events.speed')}
+        title={t('tripDetail.events.speed')}
         value={speedKmh === null ? t('tripDetail.events.unknownSpeed') : format.speed(speedKmh)}
       />
       {limitKmh !== null && (
-        <FactRow name={t('tripDetail.events.limit')} value={format.speed(limitKmh)} />
+        <FactRow title={t('tripDetail.events.limit')} value={format.speed(limitKmh)} />
       )}
       <FactRow
-        name={t('tripDetail.events.intensity')}
+        title={t('tripDetail.events.intensity')}
         value={t(`driving.intensity.${intensity}`)}
       />
       {peakG !== null && (
         <FactRow
-          name={t('tripDetail.events.peak')}
+          title={t('tripDetail.events.peak')}
           value={t('tripDetail.events.peakG', { value: format.number(peakG, 2) })}
         />
       )}
       {durationSec !== null && (
-        <FactRow name={t('tripDetail.events.duration')} value={format.seconds(durationSec)} />
+        <FactRow title={t('tripDetail.events.duration')} value={format.seconds(durationSec)} />
       )}
     </ListCard>
   );

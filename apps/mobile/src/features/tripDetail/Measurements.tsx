@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../strings/useFormat';
 import { ListCard } from '../../ui/Card';
+import { FactRow } from '../../ui/FactRow';
 import { Section } from '../../ui/Section';
-import { FactRow } from './FactRow';
 
 export function Measurements({ details }: { details: ScoreDetails }): ReactNode {
   const { t } = useTranslation();
@@ -18,25 +18,25 @@ export function Measurements({ details }: { details: ScoreDetails }): ReactNode 
       <ListCard>
         {weightedEventsPer100Km !== null && (
           <FactRow
-            name={t(`scores.weightedEvents.${format.unit}`)}
+            title={t(`scores.weightedEvents.${format.unit}`)}
             value={format.rate(weightedEventsPer100Km)}
           />
         )}
         {phoneUseMin !== null && (
           <FactRow
-            name={t('tripDetail.measurement.phoneUse')}
+            title={t('tripDetail.measurement.phoneUse')}
             value={format.seconds(phoneUseMin * 60)}
           />
         )}
         {unlocks !== null && (
-          <FactRow name={t('tripDetail.measurement.unlocks')} value={format.number(unlocks)} />
+          <FactRow title={t('tripDetail.measurement.unlocks')} value={format.number(unlocks)} />
         )}
         <FactRow
-          name={t('tripDetail.measurement.measuredShare')}
+          title={t('tripDetail.measurement.measuredShare')}
           value={format.percent(measuredShare)}
         />
         <FactRow
-          name={t('tripDetail.measurement.knownLimitShare')}
+          title={t('tripDetail.measurement.knownLimitShare')}
           value={format.percent(knownLimitShare)}
         />
       </ListCard>

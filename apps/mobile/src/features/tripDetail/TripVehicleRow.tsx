@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeVehicles } from '../../data/queries';
 import type { TripRow } from '../../data/rows';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
 import { Icon } from '../../ui/Icon';
 import { VEHICLE_ICONS } from '../../ui/icons';
@@ -11,12 +9,13 @@ import { ListRow } from '../../ui/ListRow';
 import { RadioList } from '../../ui/RadioList';
 import { Sheet } from '../../ui/Sheet';
 import { useAction } from '../../ui/useAction';
+import { useKeptVehicles } from '../vehicles/useKeptVehicles';
 
 export function TripVehicleRow({ trip }: { trip: TripRow }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
-  const vehicles = useLocalQuery(observeVehicles)?.filter(({ deletedAt }) => deletedAt === null);
+  const vehicles = useKeptVehicles();
   const [isChoosing, setIsChoosing] = useState(false);
   const assign = useAction(async (vehicleId: string) => {
     await account.edit({ type: 'assignVehicle', tripId: trip.id, vehicleId });

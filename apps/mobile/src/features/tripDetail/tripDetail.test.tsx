@@ -1,43 +1,11 @@
-import { STANDARD_RULES } from '@fleet/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, tripsOnServer } from '../../../test/backend';
 import { aShortDrive } from '../../../test/drives';
+import { detailsWith, SPEEDING } from '../../../test/scoredTrips';
 import { FailingMap, goOffline, goOnline, press } from '../../../test/showApp';
 import { openNewestTrip, showHome } from '../../../test/showHome';
 
-const details = {
-  subScores: {
-    harsh_brake: 10,
-    harsh_accel: 10,
-    harsh_turn: 10,
-    speeding: 5,
-    phone_handling: null,
-    call: 10,
-  },
-  weightedEventsPer100Km: 12.5,
-  phoneUseMin: null,
-  unlocks: null,
-  measuredShare: 0.98,
-  knownLimitShare: 0.6,
-  rules: STANDARD_RULES,
-};
-
-const speeding = {
-  id: 'speeding',
-  type: 'speeding',
-  at: '2027-01-05T11:05:00.000Z',
-  lat: 52.4,
-  lon: -1.5,
-  speedKmh: 62,
-  limitKmh: 50,
-  intensity: 'medium',
-  durationSec: 14,
-  peakG: null,
-  phoneUse: null,
-  cost: 5,
-  trace: { speedKmh: [58, 62, 60], forceCentiG: [null, null, null] },
-  dispute: null,
-};
+const details = detailsWith({ weightedEventsPer100Km: 12.5 });
 
 const withEvents = (events) => (driver) =>
   backend.addScoredTrip(driver, { details, events, routePolyline: '_p~iF~ps|U_ulLnnqC' });
@@ -49,23 +17,23 @@ async function openTripWith(events, screenServices?) {
 }
 
 test('a marker tells its event’s type, time, speed, limit and intensity', async () => {
-  await openTripWith([speeding]);
+  await openTripWith([SPEEDING]);
 
   await fireEvent.press(screen.getByLabelText('Speeding at 11:05'));
 
   expect(await screen.findByRole('heading', { name: 'Speeding' })).toBeOnTheScreen();
   for (const fact of [
-    'Time: 11:05',
-    'Speed: 62 km/h',
-    'Speed limit: 50 km/h',
-    'Intensity: Medium',
+    'Time, 11:05',
+    'Speed, 62 km/h',
+    'Speed limit, 50 km/h',
+    'Intensity, Medium',
   ]) {
     expect(screen.getByLabelText(fact)).toBeOnTheScreen();
   }
 });
 
 test('a trace tells the limit, and what was not measured', async () => {
-  await openTripWith([speeding]);
+  await openTripWith([SPEEDING]);
 
   await press(/^Speeding,/);
 
@@ -74,7 +42,7 @@ test('a trace tells the limit, and what was not measured', async () => {
 });
 
 test('the list says what each event cost', async () => {
-  await openTripWith([speeding]);
+  await openTripWith([SPEEDING]);
 
   expect(
     screen.getByLabelText(/^Speeding.*took 5\.0 points off this trip’s safety/),
@@ -82,14 +50,14 @@ test('the list says what each event cost', async () => {
 });
 
 test('an event with no position is listed, and has no marker', async () => {
-  await openTripWith([{ ...speeding, lat: null, lon: null }]);
+  await openTripWith([{ ...SPEEDING, lat: null, lon: null }]);
 
   expect(screen.getByText('Speeding')).toBeOnTheScreen();
   expect(screen.queryByTestId('map-marker')).not.toBeOnTheScreen();
 });
 
 test('a long list of events can be shown whole', async () => {
-  await openTripWith([...'abcdefghi'].map((id) => ({ ...speeding, id })));
+  await openTripWith([...'abcdefghi'].map((id) => ({ ...SPEEDING, id })));
 
   await press('Show all 9 events');
 
@@ -97,7 +65,7 @@ test('a long list of events can be shown whole', async () => {
 });
 
 test('a map that fails leaves the event list', async () => {
-  await openTripWith([speeding], { TripMap: FailingMap });
+  await openTripWith([SPEEDING], { TripMap: FailingMap });
 
   expect(await screen.findByText('The map could not be loaded.')).toBeOnTheScreen();
   expect(screen.getByText('Speeding')).toBeOnTheScreen();
@@ -114,7 +82,7 @@ test('a sub-score that was not measured gives the reason, and no number', async 
 test('weighted events are shown past the point where the score stops', async () => {
   await openTripWith([]);
 
-  expect(screen.getByLabelText('Weighted events per 100 km: 12.5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Weighted events per 100 km, 12.5')).toBeOnTheScreen();
 });
 
 test('a trip can be given to another vehicle', async () => {
@@ -131,7 +99,7 @@ test('a trip can be given to another vehicle', async () => {
 });
 
 test('"not a driver" can be undone', async () => {
-  await openTripWith([speeding]);
+  await openTripWith([SPEEDING]);
   await press(/^Not a driver/);
   await press('Public transport', 'radio');
   await screen.findByText(/does not count in your scores/);
@@ -159,7 +127,7 @@ test('deleting the trip returns to the list', async () => {
 });
 
 test('a route that was dropped for room comes back once there is a network', async () => {
-  const { phone } = await showHome(withEvents([speeding]));
+  const { phone } = await showHome(withEvents([SPEEDING]));
   await phone.db.write(async () => [await phone.db.routes.prepareReplace([])]);
   await goOffline(phone);
   await openNewestTrip();

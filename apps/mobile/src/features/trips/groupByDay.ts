@@ -1,14 +1,10 @@
-import { localDate, type IsoDate } from '@fleet/domain';
+import type { IsoDate } from '@fleet/domain';
 import type { ShownTrip } from '../../data/queries';
+import { tripDate } from '../../data/tripDate';
 
 export type TripListItem =
   | { type: 'day'; key: string; date: IsoDate }
   | { type: 'trip'; key: string; trip: ShownTrip; isFirst: boolean; isLast: boolean };
-
-/** The day on which a trip began, where it began. */
-export function tripDate({ startAt, timeZone }: Pick<ShownTrip, 'startAt' | 'timeZone'>): IsoDate {
-  return localDate(Date.parse(startAt), timeZone);
-}
 
 /** One flat list, in the order given, with a heading before each day's trips. */
 export function groupByDay(trips: ShownTrip[]): TripListItem[] {

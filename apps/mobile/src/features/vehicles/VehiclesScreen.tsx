@@ -35,7 +35,7 @@ function Vehicles({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
         isDisabled={isAtLimit}
         onPress={() => navigation.navigate('VehicleForm', {})}
       />
-      {hasFinishedSetUp && <Button label={t('vehicles.done')} onPress={navigation.goBack} />}
+      {hasFinishedSetUp && <Button label={t('common.done')} onPress={navigation.goBack} />}
     </>
   );
 

@@ -76,11 +76,6 @@ export const challenges = {
     joined_one: '1 driver has joined. Ranks appear once the challenge starts.',
     joined_other: '{{count}} drivers have joined. Ranks appear once the challenge starts.',
   },
-  pull: {
-    offline: { title: 'You are offline', message: 'This loads when you are back online.' },
-    failed: { title: 'This could not be loaded', message: 'The server did not answer.' },
-    stale: 'This could not be updated, so it is the last copy on this phone.',
-  },
   step: {
     leave: {
       button: 'Leave challenge',

@@ -11,6 +11,11 @@ export const common = {
   tryAgain: 'Try again',
   awaitingNetwork: 'You are offline. The app carries on as soon as you are online.',
   awaitingServer: 'The server did not answer. The app keeps trying.',
+  pull: {
+    offline: { title: 'You are offline', message: 'This loads when you are back online.' },
+    failed: { title: 'This could not be loaded', message: 'The server did not answer.' },
+    stale: 'This could not be updated, so it is the last copy on this phone.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'They have not been saved.',

@@ -1,22 +1,4 @@
 export const disputes = {
-  trace: {
-    speed: 'Speed',
-    force: {
-      harsh_brake: 'Braking force',
-      harsh_accel: 'Acceleration force',
-      harsh_turn: 'Cornering force',
-      any: 'Force',
-    },
-    limit: 'Limit {{value}}',
-    threshold: 'Harsh from {{value}}',
-    peak: 'Peak',
-    start: 'Start',
-    before: '{{time}} before',
-    after: '{{time}} after',
-    upTo: '{{name}}, up to {{highest}}',
-    spoken: '{{name}} over ten seconds: from {{first}} to {{last}}, and {{highest}} at most.',
-    notMeasured: '{{name}}: not measured.',
-  },
   reason: {
     avoided_hazard: 'I avoided a hazard',
     wrong_limit: 'The speed limit is wrong',

@@ -1,50 +1,50 @@
-import { common } from './common';
-import { disputes } from './disputes';
-import { driving } from './driving';
-import { formats } from './formats';
-import { scores } from './scores';
-import { home } from './home';
-import { permissions } from './permissions';
-import { signIn } from './signIn';
-import { trips } from './trips';
-import { tripDetail } from './tripDetail';
 import { challenges } from './challenges';
 import { coaching } from './coaching';
+import { common } from './common';
 import { dataExport } from './dataExport';
+import { disputes } from './disputes';
+import { driving } from './driving';
 import { fleet } from './fleet';
-import { privacy } from './privacy';
+import { formats } from './formats';
 import { forms } from './forms';
-import { profile } from './profile';
-import { scoringRules } from './scoringRules';
-import { stats } from './stats';
-import { vehicles } from './vehicles';
 import { health } from './health';
-import { workingHours } from './workingHours';
+import { home } from './home';
 import { notifications } from './notifications';
+import { permissions } from './permissions';
+import { privacy } from './privacy';
+import { profile } from './profile';
+import { scores } from './scores';
+import { scoringRules } from './scoringRules';
+import { signIn } from './signIn';
+import { stats } from './stats';
+import { tripDetail } from './tripDetail';
+import { trips } from './trips';
+import { vehicles } from './vehicles';
+import { workingHours } from './workingHours';
 
 /** Every word that the app shows. */
 export const en = {
-  common,
-  disputes,
-  driving,
-  formats,
-  notifications,
-  scores,
-  home,
-  permissions,
-  signIn,
-  trips,
-  tripDetail,
   challenges,
   coaching,
+  common,
   dataExport,
+  disputes,
+  driving,
   fleet,
-  privacy,
+  formats,
   forms,
-  profile,
-  scoringRules,
-  stats,
-  vehicles,
   health,
+  home,
+  notifications,
+  permissions,
+  privacy,
+  profile,
+  scores,
+  scoringRules,
+  signIn,
+  stats,
+  tripDetail,
+  trips,
+  vehicles,
   workingHours,
 } as const;

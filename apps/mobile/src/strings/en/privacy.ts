@@ -21,7 +21,7 @@ export const privacy = {
     },
     administrators: {
       title: 'Administrators',
-      sees: 'Your name, email address and role, and whether you have set the app up.',
+      sees: 'Your name, e-mail address and role, and whether you have set the app up.',
     },
     nobody: {
       title: 'Never recorded',

@@ -1,7 +1,6 @@
 export const vehicles = {
   title: 'Vehicles',
   add: 'Add vehicle',
-  done: 'Done',
   empty: {
     title: 'What do you drive?',
     message: 'Detection stays off until a vehicle is saved.',

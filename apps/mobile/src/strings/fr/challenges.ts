@@ -80,14 +80,6 @@ export const challenges: Catalogue['challenges'] = {
     joined_other:
       '{{count}}\u00A0personnes participent. Le classement apparaîtra au début du défi.',
   },
-  pull: {
-    offline: {
-      title: 'Vous êtes hors ligne',
-      message: 'Le chargement reprendra au retour du réseau.',
-    },
-    failed: { title: 'Chargement impossible', message: 'Le serveur n’a pas répondu.' },
-    stale: 'La mise à jour a échoué. Voici la dernière copie gardée sur ce téléphone.',
-  },
   step: {
     leave: {
       button: 'Quitter le défi',

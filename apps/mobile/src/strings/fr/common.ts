@@ -13,6 +13,14 @@ export const common: Catalogue['common'] = {
   tryAgain: 'Réessayer',
   awaitingNetwork: 'Vous êtes hors ligne. L’application reprendra dès le retour du réseau.',
   awaitingServer: 'Le serveur n’a pas répondu. L’application continue d’essayer.',
+  pull: {
+    offline: {
+      title: 'Vous êtes hors ligne',
+      message: 'Le chargement reprendra au retour du réseau.',
+    },
+    failed: { title: 'Chargement impossible', message: 'Le serveur n’a pas répondu.' },
+    stale: 'La mise à jour a échoué. Voici la dernière copie gardée sur ce téléphone.',
+  },
   discard: {
     title: 'Abandonner vos modifications\u00A0?',
     message: 'Elles n’ont pas été enregistrées.',

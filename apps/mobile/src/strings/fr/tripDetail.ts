@@ -67,6 +67,25 @@ export const tripDetail: Catalogue['tripDetail'] = {
     peakG: '{{value}}\u00A0g',
     duration: 'Durée',
   },
+  trace: {
+    speed: 'Vitesse',
+    force: {
+      harsh_brake: 'Force de freinage',
+      harsh_accel: 'Force d’accélération',
+      harsh_turn: 'Force latérale',
+      any: 'Force',
+    },
+    limit: 'Limite {{value}}',
+    threshold: 'Brusque dès {{value}}',
+    peak: 'Pic',
+    start: 'Début',
+    before: '{{time}} avant',
+    after: '{{time}} après',
+    upTo: '{{name}}, jusqu’à {{highest}}',
+    spoken:
+      '{{name}} sur dix secondes\u00A0: de {{first}} à {{last}}, avec un maximum de {{highest}}.',
+    notMeasured: '{{name}}\u00A0: non mesurée.',
+  },
   vehicle: {
     change: 'Changer de véhicule',
     deleted: 'Véhicule supprimé',

@@ -3,7 +3,6 @@ import type { Catalogue } from '../Catalogue';
 export const vehicles: Catalogue['vehicles'] = {
   title: 'Véhicules',
   add: 'Ajouter un véhicule',
-  done: 'Terminé',
   empty: {
     title: 'Que conduisez-vous\u00A0?',
     message: 'La détection reste arrêtée tant qu’aucun véhicule n’est enregistré.',

@@ -11,10 +11,10 @@ import { useLocalQuery } from '../../../data/useLocalQuery';
 import { useAccount } from '../../../runtime/hooks';
 import { Button } from '../../../ui/Button';
 import { Card, ListCard } from '../../../ui/Card';
+import { Pulled } from '../../../ui/Pulled';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
-import { Pulled } from '../Pulled';
 import { EntrantRow } from './EntrantRow';
 
 /** So that the rules below a long leaderboard stay within reach. */

@@ -14,7 +14,8 @@ import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { space, themedStyles } from '../../../ui/theme';
 import { challengeTiming } from '../challengeTiming';
-import { isOpenToJoin, JoinButton } from '../JoinButton';
+import { isOpenToJoin } from '../isOpenToJoin';
+import { JoinButton } from '../JoinButton';
 import { StandingLine } from '../StandingLine';
 import { useStanding, type Standing } from '../useStanding';
 

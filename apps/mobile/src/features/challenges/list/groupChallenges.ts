@@ -1,5 +1,5 @@
 import type { Challenge } from '@fleet/domain';
-import { isOpenToJoin } from '../JoinButton';
+import { isOpenToJoin } from '../isOpenToJoin';
 
 const GROUP_NAMES = ['drafts', 'open', 'active', 'upcoming', 'finished'] as const;
 type GroupName = (typeof GROUP_NAMES)[number];

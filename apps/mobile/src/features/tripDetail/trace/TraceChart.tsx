@@ -17,7 +17,7 @@ export function TraceChart({ event }: { event: SharedEvent }): ReactNode {
   return (
     <Card>
       <TracePanel
-        name={t('disputes.trace.speed')}
+        name={t('tripDetail.trace.speed')}
         readings={trace.speedKmh}
         bound={limitKmh}
         boundName="limit"
@@ -25,7 +25,7 @@ export function TraceChart({ event }: { event: SharedEvent }): ReactNode {
         withUnit={format.speed}
       />
       <TracePanel
-        name={t(`disputes.trace.force.${isHarsh(type) ? type : 'any'}`)}
+        name={t(`tripDetail.trace.force.${isHarsh(type) ? type : 'any'}`)}
         readings={trace.forceCentiG.map((centiG) => (centiG === null ? null : centiG / 100))}
         bound={isHarsh(type) ? HARSH_THRESHOLDS_G[type] : null}
         boundName="threshold"
@@ -41,9 +41,9 @@ function TimeAxis({ middle }: { middle: 'peak' | 'start' }): ReactNode {
   const { t } = useTranslation();
   const time = useFormat().seconds(TRACE_SEC / 2);
   const ticks = [
-    { align: 'flex-start', label: t('disputes.trace.before', { time }) },
-    { align: 'center', label: t(`disputes.trace.${middle}`) },
-    { align: 'flex-end', label: t('disputes.trace.after', { time }) },
+    { align: 'flex-start', label: t('tripDetail.trace.before', { time }) },
+    { align: 'center', label: t(`tripDetail.trace.${middle}`) },
+    { align: 'flex-end', label: t('tripDetail.trace.after', { time }) },
   ] as const;
   return (
     <Row aria-hidden>

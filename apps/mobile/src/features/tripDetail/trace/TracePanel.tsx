@@ -20,7 +20,7 @@ export function TracePanel({ name, boundName, withUnit, ...line }: Props): React
   if (known.length === 0) {
     return (
       <Text variant="detail" color="textSoft">
-        {t('disputes.trace.notMeasured', { name })}
+        {t('tripDetail.trace.notMeasured', { name })}
       </Text>
     );
   }
@@ -28,13 +28,13 @@ export function TracePanel({ name, boundName, withUnit, ...line }: Props): React
   const first = withUnit(known[0]);
   const last = withUnit(known[known.length - 1]);
   const highest = withUnit(Math.max(...known));
-  const spoken = t('disputes.trace.spoken', { name, first, last, highest });
+  const spoken = t('tripDetail.trace.spoken', { name, first, last, highest });
   const legend =
-    bound === null ? null : t(`disputes.trace.${boundName}`, { value: withUnit(bound) });
+    bound === null ? null : t(`tripDetail.trace.${boundName}`, { value: withUnit(bound) });
   return (
     <Column accessible role="img" aria-label={legend ? `${spoken} ${legend}.` : spoken} gap="xs">
       <Row spreads wraps gap="xs">
-        <Text variant="captionStrong">{t('disputes.trace.upTo', { name, highest })}</Text>
+        <Text variant="captionStrong">{t('tripDetail.trace.upTo', { name, highest })}</Text>
         {legend !== null && <BoundLegend label={legend} />}
       </Row>
       <TraceLine {...line} />

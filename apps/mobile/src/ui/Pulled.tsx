@@ -1,11 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SessionEndedError, UnreachableError } from '../../api/errors';
-import { useAppSelector, useRuntime } from '../../runtime/hooks';
-import { createJob } from '../../runtime/createJob';
-import { Banner } from '../../ui/Banner';
-import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
+import { SessionEndedError, UnreachableError } from '../api/errors';
+import { useAppSelector, useRuntime } from '../runtime/hooks';
+import { createJob } from '../runtime/createJob';
+import { Banner } from './Banner';
+import { EmptyState, ErrorState, LoadingState } from './states';
 
 interface Props<Value> {
   /** The phone's copy: undefined while it is being read, and null if there is none. */
@@ -30,21 +30,19 @@ export function Pulled<Value>({ copy, pull, version, children }: Props<Value>): 
     const retry = isOnline ? { label: t('common.tryAgain'), onPress: run } : undefined;
     return (
       <>
-        {hasFailed && (
-          <Banner icon={CloudOff} message={t('challenges.pull.stale')} action={retry} />
-        )}
+        {hasFailed && <Banner icon={CloudOff} message={t('common.pull.stale')} action={retry} />}
         {children(copy)}
       </>
     );
   }
   if (copy === undefined || !hasFailed) return <LoadingState />;
   if (isOnline)
-    return <ErrorState {...t('challenges.pull.failed', { returnObjects: true })} onRetry={run} />;
+    return <ErrorState {...t('common.pull.failed', { returnObjects: true })} onRetry={run} />;
   return (
     <EmptyState
       icon={CloudOff}
       tone="neutral"
-      {...t('challenges.pull.offline', { returnObjects: true })}
+      {...t('common.pull.offline', { returnObjects: true })}
     />
   );
 }
