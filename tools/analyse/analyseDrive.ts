@@ -1,10 +1,4 @@
-import {
-  analyseTrip,
-  LONGEST_ANALYSIS_MS,
-  type SpeedLimit,
-  type TripAnalysis,
-  type TripInput,
-} from '@fleet/analysis';
+import { analyseTrip, type SpeedLimit, type TripAnalysis, type TripInput } from '@fleet/analysis';
 import {
   cleanTrack,
   HOUR_MS,
@@ -18,24 +12,31 @@ import { packDrive } from '@fleet/drives';
 import { DriveFileError, readDrive } from '@fleet/drives/read';
 import type { Options } from './options.ts';
 
+/** The longest trip is six hours, and a logger may have run before and after it. */
+const LIMIT_HOURS = 8;
+
 export interface AnalysedDrive {
   path: string;
   input: TripInput;
   analysis: TripAnalysis;
 }
 
-/** The drive is packed and unpacked first, so that the analysis sees just what an upload holds. */
 export async function analyseDrive(
   path: string,
   { limitKmh, timeZone, rules }: Pick<Options, 'limitKmh' | 'timeZone' | 'rules'>,
 ): Promise<AnalysedDrive> {
-  const recorded = await readDrive(path);
-  const period = periodOf(path, recorded);
-  const samples = joinSamples(packDrive(recorded, period).map(unpackChunk));
+  const { samples, period } = await readAsUploaded(path);
   const track = cleanTrack(samples.gps);
   const limit: SpeedLimit | null = limitKmh ? { kmh: limitKmh, source: 'road' } : null;
   const input = { samples, track, speedLimits: track.map(() => limit), period, timeZone, rules };
   return { path, input, analysis: analyseTrip(input) };
+}
+
+/** The drive is packed and unpacked, so that the analysis sees just what an upload holds. */
+async function readAsUploaded(path: string): Promise<{ samples: Samples; period: Period }> {
+  const recorded = await readDrive(path, { accelMeansOnly: true });
+  const period = periodOf(path, recorded);
+  return { samples: joinSamples(packDrive(recorded, period).map(unpackChunk)), period };
 }
 
 /** From the first sample to the last, leaving out those that are plainly misdated. */
@@ -55,11 +56,8 @@ function periodOf(file: string, { gps, accel }: Samples): Period {
   }
 
   const period = { startAt: Math.floor(firstAt), endAt: Math.ceil(lastAt) + 1 };
-  if (period.endAt - period.startAt > LONGEST_ANALYSIS_MS) {
-    throw new DriveFileError(
-      { file },
-      `longer than the limit of ${LONGEST_ANALYSIS_MS / HOUR_MS} hours`,
-    );
+  if (period.endAt - period.startAt > LIMIT_HOURS * HOUR_MS) {
+    throw new DriveFileError({ file }, `longer than the limit of ${LIMIT_HOURS} hours`);
   }
   return period;
 }

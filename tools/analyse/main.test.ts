@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { HOUR_MS } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
 import { expect, test } from 'vitest';
 import { folderWith } from '../../packages/drives/test/folderWith.ts';
@@ -95,6 +96,12 @@ test('a drive that cannot be used gets one line, and the next is still explained
     stderr: `${join(broken, 'gps.csv')}, line 2: lat is "north", but must be a number\n`,
     stdout: expect.stringContaining('Harsh braking'),
   });
+});
+
+test('a drive of more than eight hours is refused', () => {
+  const evening = gps.map((fix) => ({ ...fix, t: fix.t + 9 * HOUR_MS }));
+
+  expect(analyse(folderOf([...gps, ...evening])).stderr).toContain('the limit of 8 hours');
 });
 
 test('with no drive it shows how it is used', () => {

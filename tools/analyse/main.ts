@@ -5,8 +5,7 @@ import { readOptions, USAGE, type Options } from './options.ts';
 import { plot } from './plot.ts';
 
 try {
-  // npm runs a script in the project's root, and names the user's own folder in INIT_CWD.
-  const options = readOptions(process.argv.slice(2), process.env.INIT_CWD ?? process.cwd());
+  const options = readOptions(process.argv.slice(2));
   if (options.wantsHelp) console.log(USAGE);
   else for (const path of options.drives) await explain(path, options).catch(fail);
 } catch (error) {

@@ -1,6 +1,6 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { timeZoneSchema, type ScoringRules } from '@fleet/domain';
+import { userPath } from '../userPath.ts';
 
 export const USAGE = `Usage: npm run -s analyse -- [OPTION...] DRIVE...
 
@@ -14,8 +14,8 @@ A drive is a GPX file, or a folder with gps.csv and perhaps accel.csv and screen
   --no-speeding     Leave speeding out of the safety score
   --time-zone ZONE  The zone for times and the weekend, such as Europe/London (default UTC)
 
-Limits: 24 hours a drive; 300 MB a CSV file; 5,000,000 rows in accel.csv and 250,000 in
-the others; 30 MB a GPX file.`;
+Limits: 8 hours a drive; 300 MB a CSV file and 30 MB a GPX file; 5,000,000 rows in accel.csv,
+and 100,000 rows or points in any other file.`;
 
 export interface Options {
   drives: string[];
@@ -27,8 +27,7 @@ export interface Options {
   rules: ScoringRules;
 }
 
-/** Paths are taken from `folder`. */
-export function readOptions(args: string[], folder: string): Options {
+export function readOptions(args: string[]): Options {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
@@ -55,10 +54,10 @@ export function readOptions(args: string[], folder: string): Options {
     throw new Error('--time-zone needs a zone such as Europe/London');
 
   return {
-    drives: positionals.map((path) => resolve(folder, path)),
+    drives: positionals.map(userPath),
     wantsHelp: help,
     wantsJson: json,
-    plotFile: plot && resolve(folder, plot),
+    plotFile: plot && userPath(plot),
     limitKmh: limit === undefined ? undefined : Number(limit),
     timeZone,
     rules: {

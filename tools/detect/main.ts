@@ -1,6 +1,7 @@
 import { tripsInRecording, type Samples } from '@fleet/domain';
 import { readDrive } from '@fleet/drives/read';
 import { collectedRecordings, kotlinCore, simulate } from '@fleet/recorder/simulator';
+import { userPath } from '../userPath.ts';
 import { dayInputs } from './dayInputs.ts';
 
 const USAGE = `Usage: npm run -s detect -- DAY...
@@ -11,7 +12,7 @@ const days = process.argv.slice(2);
 try {
   if (days.length === 0 || days.some((day) => day.startsWith('-'))) throw new Error(USAGE);
   const runs = await Array.fromAsync(days, async (day) => ({
-    inputs: dayInputs(await readDrive(day)),
+    inputs: dayInputs(await readDrive(userPath(day), { accelMeansOnly: true })),
   }));
   kotlinCore.build();
   for (const reports of simulate(kotlinCore, runs)) printTrips(collectedRecordings(reports));

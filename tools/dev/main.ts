@@ -2,6 +2,7 @@ import { readDrive } from '@fleet/drives/read';
 import { devDatabaseUrl } from '../../apps/api/dev/databaseUrl.ts';
 import { startDevBackend, type DevBackend } from '../../apps/api/dev/startDevBackend.ts';
 import { startPreview } from '../../apps/mobile/dev/startPreview.mts';
+import { userPath } from '../userPath.ts';
 import { readOptions, type DevOptions } from './options.ts';
 import { requireFreePort } from './requireFreePort.ts';
 import { startMetro } from './startMetro.ts';
@@ -26,7 +27,7 @@ async function start({
   await requireFreePort(host, apiPort, '--api-port');
   await requireFreePort(host, previewPort, '--preview-port');
   await requireFreePort(host, metroPort, '--metro-port');
-  const samples = drive === undefined ? null : await readDrive(drive);
+  const samples = drive === undefined ? null : await readDrive(userPath(drive));
 
   console.log('Starting. The first time, the demo company’s trips are uploaded and scored.');
   const previewUrl = `http://localhost:${previewPort}/`;

@@ -1,4 +1,5 @@
 import {
+  emptySamples,
   MINUTE_MS,
   packChunk,
   pickRows,
@@ -11,17 +12,36 @@ const CHUNK_MS = 5 * MINUTE_MS;
 
 /** The chunks that a phone would upload for this period, in `seq` order. */
 export function packDrive(samples: Samples, period: Period): Uint8Array[] {
-  const chunkCount = Math.ceil((period.endAt - period.startAt) / CHUNK_MS);
-  // Sorted out in one pass: searching a million readings again for each chunk would be slow.
-  const rowsBySeq = Array.from({ length: chunkCount }, (): number[] => []);
-  samples.accel.t.forEach((t, row) => {
-    rowsBySeq[Math.floor((t - period.startAt) / CHUNK_MS)]?.push(row);
-  });
+  const within = sliceSamples(samples, period);
+  const gps = byChunk(within.gps, ({ t }) => t, period);
+  const accelRows = byChunk(within.accel.t.keys(), (row) => within.accel.t[row], period);
+  const screen = byChunk(within.screen, ({ t }) => t, period);
+  const activity = byChunk(within.activity, ({ t }) => t, period);
 
-  return rowsBySeq.map((rows, seq) => {
+  const packed: Uint8Array[] = [];
+  let chunk = emptySamples();
+  for (const seq of gps.keys()) {
     const startAt = period.startAt + seq * CHUNK_MS;
-    const endAt = Math.min(startAt + CHUNK_MS, period.endAt);
-    const accel = pickRows(samples.accel, rows);
-    return packChunk(sliceSamples({ ...samples, accel }, { startAt, endAt }));
-  });
+    const candidates = {
+      gps: gps[seq],
+      accel: pickRows(within.accel, accelRows[seq]),
+      // The last chunk holds the states that are in force as this one starts.
+      screen: [...chunk.screen, ...screen[seq]],
+      activity: [...chunk.activity, ...activity[seq]],
+    };
+    chunk = sliceSamples(candidates, { startAt, endAt: startAt + CHUNK_MS });
+    packed.push(packChunk(chunk));
+  }
+  return packed;
+}
+
+/** One pass, because searching a long drive again for each chunk would be slow. */
+function byChunk<Item>(
+  items: Iterable<Item>,
+  timeOf: (item: Item) => number,
+  { startAt, endAt }: Period,
+): Item[][] {
+  const chunks = Array.from({ length: Math.ceil((endAt - startAt) / CHUNK_MS) }, (): Item[] => []);
+  for (const item of items) chunks[Math.floor((timeOf(item) - startAt) / CHUNK_MS)]?.push(item);
+  return chunks;
 }

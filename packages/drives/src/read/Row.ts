@@ -5,6 +5,8 @@ import { DriveFileError } from './driveFile.ts';
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?$/i;
 /** Eleven to thirteen digits are the years 1970 to 2286. Seconds have ten, microseconds sixteen. */
 const UNIX_MILLISECONDS = /^\d{11,13}([.,]\d+)?$/;
+/** With fewer than thirteen digits, a spreadsheet has rounded the time away. */
+const EXPONENT_MILLISECONDS = /^\d[.,]\d{12,}e\+?12$/i;
 const GROUPED_MILLISECONDS = /^\d([\s,.']\d{3}){4}$/;
 const LONGEST_QUOTE = 40;
 
@@ -64,7 +66,7 @@ export class Row {
   /** Unix milliseconds. */
   time(name: string): number {
     const text = this.text(name);
-    if (UNIX_MILLISECONDS.test(text)) return this.number(name);
+    if (UNIX_MILLISECONDS.test(text) || EXPONENT_MILLISECONDS.test(text)) return this.number(name);
     if (GROUPED_MILLISECONDS.test(text)) return Number(text.replaceAll(/\D/g, ''));
     try {
       return Temporal.Instant.from(text).epochMilliseconds;

@@ -2,6 +2,9 @@ import { stat } from 'node:fs/promises';
 
 const BYTES_PER_MB = 1_000_000;
 
+/** Of any kind but the accelerometer's. A fix a second makes 86,400 in 24 hours. */
+export const MOST_ROWS = 100_000;
+
 /** Its message names the file, the line where there is one, and the cause. */
 export class DriveFileError extends Error {
   override name = 'DriveFileError';

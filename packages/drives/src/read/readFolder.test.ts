@@ -1,7 +1,7 @@
 import { truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { damaged } from '../../test/damaged.ts';
 import { folderWith } from '../../test/folderWith.ts';
 import { readDrive } from './readDrive.ts';
@@ -15,7 +15,7 @@ const FIXES = [
   { t: t + 1000, lat: 52.5, lon: -1.5, speedMps: 13.5, headingDeg: 90, accuracyM: 4 },
   { t, lat: 52.25, lon: -1.25, speedMps: null, headingDeg: null, accuracyM: 5 },
 ];
-const read = (files) => readDrive(folderWith({ 'gps.csv': GPS, ...files }));
+const read = (files, options) => readDrive(folderWith({ 'gps.csv': GPS, ...files }), options);
 
 test('fixes keep the order of their rows, and an empty cell or -1 is unknown', async () => {
   expect((await read()).gps).toEqual(FIXES);
@@ -48,6 +48,7 @@ test.each([
   ['empty rows', GPS.replaceAll('\n', '\n\n,,,,,\n')],
   ['another column', GPS.replaceAll(/^(?=.)/gm, 'note,')],
   ['grouped digits', GPS.replace('1799146800000', '"1,799,146,800,000"')],
+  ['a whole time in exponent form', GPS.replace('1799146800000', '1.799146800000E+12')],
   ['a time written out', GPS.replace('1799146800000', '2027-01-05 12:00:00+01:00')],
 ])('a file with %s reads the same', async (_form, text) => {
   expect((await read({ 'gps.csv': text })).gps).toEqual(FIXES);
@@ -75,6 +76,28 @@ test('accelerometer readings in g are refused', async () => {
   await expect(read({ 'accel.csv': `t,x,y,z\n${t},0,0,1` })).rejects.toThrow(
     'must be in m/s² with gravity included',
   );
+});
+
+describe('an accelerometer faster than 10 Hz', () => {
+  const ACCEL = `t,x,y,z\n${t},1,0,9\n${t + 40},2,0,10\n${t + 80},6,3,11\n${t + 120},5,0,9`;
+
+  test('keeps every reading', async () => {
+    expect((await read({ 'accel.csv': ACCEL })).accel.x).toEqual([1, 2, 6, 5]);
+  });
+
+  test('can be read as one mean for each tenth of a second', async () => {
+    const { accel } = await read({ 'accel.csv': ACCEL }, { accelMeansOnly: true });
+
+    expect(accel).toEqual({ t: [t, t + 120], x: [3, 5], y: [1, 0], z: [10, 9] });
+  });
+
+  test('is refused when its rows are too jumbled for means to save memory', async () => {
+    const jumbled = `t,x,y,z\n${`${t},0,0,9\n${t + 100},0,0,9\n`.repeat(450_001)}`;
+
+    await expect(read({ 'accel.csv': jumbled }, { accelMeansOnly: true })).rejects.toThrow(
+      'not in time order',
+    );
+  });
 });
 
 test('speeds in km/h are refused', async () => {

@@ -2,30 +2,23 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   ACTIVITY_TYPES,
-  emptySamples,
-  type AccelSeries,
   type ActivityReading,
   type GpsFix,
   type Samples,
   type ScreenState,
 } from '@fleet/domain';
-import { DriveFileError } from './driveFile.ts';
+import { DriveFileError, MOST_ROWS } from './driveFile.ts';
+import { readAccel, type ReadOptions } from './readAccel.ts';
 import { readTable } from './readTable.ts';
-import { requireGravityInMps2 } from './requireUnits.ts';
 import type { Row } from './Row.ts';
 
-/** Six hours at 200 Hz make 4.3 million readings. */
-const MOST_ACCEL_ROWS = 5_000_000;
-/** Six hours at 10 Hz make 216,000 fixes. */
-const MOST_ROWS = 250_000;
-
-export async function readFolder(folder: string): Promise<Samples> {
+export async function readFolder(folder: string, options: ReadOptions): Promise<Samples> {
   const gpsFile = join(folder, 'gps.csv');
   if (!existsSync(gpsFile))
     throw new DriveFileError({ file: gpsFile }, 'no such file, and a drive folder needs one');
   return {
     gps: await readRows(gpsFile, ['t', 'lat', 'lon', 'speed', 'heading', 'accuracy'], toFix),
-    accel: await readAccel(join(folder, 'accel.csv')),
+    accel: await readAccel(join(folder, 'accel.csv'), options),
     screen: await readRows(join(folder, 'screen.csv'), ['t', 'unlocked', 'inCall'], toScreenState),
     activity: await readRows(join(folder, 'activity.csv'), ['t', 'type', 'confidence'], toActivity),
   };
@@ -68,17 +61,4 @@ function toActivity(row: Row): ActivityReading {
     type: row.choice('type', ACTIVITY_TYPES),
     confidence: row.numberOrUnknown('confidence') ?? 0,
   };
-}
-
-async function readAccel(file: string): Promise<AccelSeries> {
-  const { accel } = emptySamples();
-  if (!existsSync(file)) return accel;
-  await readTable({ file, columns: ['t', 'x', 'y', 'z'], mostRows: MOST_ACCEL_ROWS }, (row) => {
-    accel.t.push(row.time('t'));
-    accel.x.push(row.number('x'));
-    accel.y.push(row.number('y'));
-    accel.z.push(row.number('z'));
-  });
-  requireGravityInMps2(file, accel);
-  return accel;
 }

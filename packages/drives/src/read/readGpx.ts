@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import type { GpsFix } from '@fleet/domain';
 import { SAXParser } from 'sax';
-import { DriveFileError, requireSizeWithin } from './driveFile.ts';
+import { DriveFileError, MOST_ROWS, requireSizeWithin } from './driveFile.ts';
 import { Row } from './Row.ts';
 
 /** Six hours at one point a second come to about 8 MB. */
@@ -13,7 +13,11 @@ const NO_ZONE = /T[\d:.]+$/;
 export async function readGpx(file: string): Promise<GpsFix[]> {
   await requireSizeWithin(file, LIMIT_MB);
   const fixes: GpsFix[] = [];
-  const parser = trackPointParser(file, (point) => fixes.push(toFix(point)));
+  const parser = trackPointParser(file, (point) => {
+    if (fixes.length === MOST_ROWS)
+      throw new DriveFileError({ file }, `more than the limit of ${MOST_ROWS} track points`);
+    fixes.push(toFix(point));
+  });
   for await (const text of createReadStream(file, 'utf8')) parser.write(text);
   parser.close();
   if (fixes.length === 0) throw new DriveFileError({ file }, 'no track points (trkpt) found');
