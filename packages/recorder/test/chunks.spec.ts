@@ -120,18 +120,15 @@ test('an iPhone with no passcode records the lock state as unknown', () => {
   expect(runSteps(swiftCore, steps).recordings[0].screen).toMatchObject([{ unlocked: null }]);
 });
 
-test("Android's wake lock is held through a long trip, and neither before nor after", () => {
-  const steps = [
-    happen('wakeUp'),
-    look({}),
-    drive({ kmh: 60, minutes: 30 }),
-    look({}),
-    stand({ minutes: 4 }),
-    look({}),
-  ];
-  const { looks } = runSteps(kotlinCore, steps);
+test.each([
+  ["is held from a probe's first moment", [], true],
+  ['is let go when a probe gives up', [stand({ minutes: 2 })], false],
+  ['is held through a long trip', [drive({ kmh: 60, minutes: 30 })], true],
+  ['is let go when a trip ends', [drive({ kmh: 60, minutes: 2 }), stand({ minutes: 4 })], false],
+])("Android's wake lock %s", (_name, steps, hasWakeLock) => {
+  const { looks } = runSteps(kotlinCore, [happen('wakeUp'), ...steps, look({})]);
 
-  expect(looks.map(({ hasWakeLock }) => hasWakeLock)).toEqual([false, true, false]);
+  expect(looks).toMatchObject([{ hasWakeLock }]);
 });
 
 test.each(CORES)('no file of the $name journal shows a position or a setting', (core) => {
