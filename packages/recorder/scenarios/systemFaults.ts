@@ -1,9 +1,10 @@
-import { park, setOff } from './language/phrases.ts';
+import { nothingRecorded, park, setOff } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import { collect, drive, happen, look, stand, startDetection, wait } from './language/verbs.ts';
 
 const halfKm = drive({ kmh: 60, seconds: 30 });
 const oneKm = drive({ kmh: 60, minutes: 1 });
+const loseKey = [happen('kill'), happen('replaceKey')];
 
 export const systemFaults: Scenario[] = [
   {
@@ -61,8 +62,7 @@ export const systemFaults: Scenario[] = [
       wait({ minutes: 1 }),
       look({ state: 'idle', problem: 'none', hasWakeUps: true }),
     ],
-    recordings: [],
-    tripsKm: [],
+    ...nothingRecorded,
   },
   {
     name: 'a geofence that the system drops is put back in its place',
@@ -72,8 +72,7 @@ export const systemFaults: Scenario[] = [
       happen('loseWakeUps'),
       look({ fenceKm: 0.2 }),
     ],
-    recordings: [],
-    tripsKm: [],
+    ...nothingRecorded,
   },
   {
     name: 'a key that is locked at launch is tried again, and settings, wake-ups and trip survive',
@@ -106,6 +105,30 @@ export const systemFaults: Scenario[] = [
     ],
     recordings: [{ from: '1:00', noticed: '2:05', to: '8:16' }],
     tripsKm: [4],
+  },
+  {
+    name: 'a lost key is noticed with the app closed, and the app is started to deal with it',
+    steps: [
+      ...loseKey,
+      wait({ hours: 1 }),
+      look({ state: 'off', problem: 'wake_up_failed', syncDelayMs: 0 }),
+    ],
+    ...nothingRecorded,
+  },
+  {
+    name: 'after a lost key, an app that is still signed in gets the rest of the drive',
+    steps: [...loseKey, ...setOff, startDetection(), drive({ kmh: 60, minutes: 4 }), park],
+    recordings: [{ from: '4:00', noticed: '5:01', to: '11:16' }],
+    tripsKm: [4.1],
+  },
+  {
+    name: 'after a lost key, switching detection off leaves no problem and no file',
+    steps: [
+      ...loseKey,
+      happen('stopDetection'),
+      look({ state: 'off', problem: 'none', hasWakeUps: false, files: 0 }),
+    ],
+    ...nothingRecorded,
   },
   {
     name: 'a full disk pauses the trip, and room resumes it',
