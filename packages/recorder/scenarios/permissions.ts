@@ -1,6 +1,6 @@
-import { nothingRecorded } from './language/phrases.ts';
+import { nothingRecorded, park, setOff } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
-import { drive, happen, look, stand, startDetection, wait } from './language/verbs.ts';
+import { happen, look, startDetection, wait } from './language/verbs.ts';
 
 const revoke = [happen('revokePermission'), happen('check')];
 const grant = [happen('grantPermission'), happen('check')];
@@ -9,8 +9,7 @@ export const permissions: Scenario[] = [
   {
     name: 'losing a permission ends the trip and keeps it',
     steps: [
-      happen('wakeUp'),
-      drive({ kmh: 60, minutes: 4 }),
+      ...setOff,
       ...revoke,
       look({ state: 'off', problem: 'permission_missing', sensors: 'off' }),
     ],
@@ -19,14 +18,7 @@ export const permissions: Scenario[] = [
   },
   {
     name: 'a permission that comes back unnoticed costs no trip',
-    steps: [
-      ...revoke,
-      happen('kill'),
-      happen('grantPermission'),
-      happen('wakeUp'),
-      drive({ kmh: 60, minutes: 4 }),
-      stand({ minutes: 4 }),
-    ],
+    steps: [...revoke, happen('kill'), happen('grantPermission'), ...setOff, park],
     recordings: [{ from: '0:00', noticed: '1:05', to: '7:16' }],
     tripsKm: [4],
   },

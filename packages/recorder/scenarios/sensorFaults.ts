@@ -1,3 +1,4 @@
+import { park, setOff } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import type { Step } from './language/step.ts';
 import { drive, happen, look, shiftClock, stand, strayFix } from './language/verbs.ts';
@@ -9,7 +10,7 @@ function harmless(name: string, fault: Step): Scenario {
   const half = drive({ kmh: 60, minutes: 2 });
   return {
     name,
-    steps: [happen('wakeUp'), half, fault, half, stand({ minutes: 4 })],
+    steps: [happen('wakeUp'), half, fault, half, park],
     recordings: [{ from: '0:00', noticed: '1:05', to: '7:16' }],
     tripsKm: [4],
   };
@@ -37,7 +38,7 @@ export const sensorFaults: Scenario[] = [
       happen('wakeUp'),
       strayFix({ kmAway: 20, accuracyM: 5, age: { minutes: 40 } }),
       drive({ kmh: 60, minutes: 4 }),
-      stand({ minutes: 4 }),
+      park,
     ],
     recordings: [{ from: '0:00', noticed: '1:05', to: '7:16' }],
     tripsKm: [4],
@@ -49,7 +50,7 @@ export const sensorFaults: Scenario[] = [
       drive({ kmh: 60, minutes: 2 }),
       drive({ kmh: 60, minutes: 5, gps: 'missing' }),
       drive({ kmh: 60, minutes: 1 }),
-      stand({ minutes: 4 }),
+      park,
     ],
     recordings: [{ from: '0:00', noticed: '1:05', to: '11:16' }],
     tripsKm: [8],
@@ -64,7 +65,7 @@ export const sensorFaults: Scenario[] = [
       drive({ kmh: 3, seconds: 30, gps: 'missing' }),
       drive({ kmh: 3, seconds: 30 }),
       drive({ kmh: 60, minutes: 1 }),
-      stand({ minutes: 4 }),
+      park,
     ],
     recordings: [{ from: '0:00', noticed: '1:05', to: '12:16' }],
     tripsKm: [7.1],
@@ -85,36 +86,27 @@ export const sensorFaults: Scenario[] = [
       happen('wakeUp'),
       drive({ kmh: 60, minutes: 2 }),
       drive({ kmh: 60, minutes: 4, gps: 'zero speed' }),
-      stand({ minutes: 4 }),
+      park,
     ],
     recordings: [{ from: '0:00', noticed: '1:05', to: '9:16' }],
     tripsKm: [6],
   },
   {
     name: 'the same fix again and again is stored once, and the trip still ends',
-    steps: [
-      happen('wakeUp'),
-      drive({ kmh: 60, minutes: 4 }),
-      stand({ minutes: 11, gps: 'repeated' }),
-    ],
+    steps: [...setOff, stand({ minutes: 11, gps: 'repeated' })],
     recordings: [{ from: '0:00', noticed: '1:05', to: '14:00' }],
     tripsKm: [3.9],
   },
   {
     name: 'the same fast fix with ever newer times does not keep the trip alive',
-    steps: [
-      happen('wakeUp'),
-      drive({ kmh: 60, minutes: 4 }),
-      stand({ minutes: 11, gps: 'restamped' }),
-    ],
+    steps: [...setOff, stand({ minutes: 11, gps: 'restamped' })],
     recordings: [{ from: '0:00', noticed: '1:05', to: '14:00' }],
     tripsKm: [3.9],
   },
   {
     name: 'accelerometer readings that arrive after the end leave the sensors off',
     steps: [
-      happen('wakeUp'),
-      drive({ kmh: 60, minutes: 4 }),
+      ...setOff,
       stand({ minutes: 3 }),
       stand({ minutes: 1, accel: 'late' }),
       look({ state: 'idle', sensors: 'off' }),

@@ -1,3 +1,4 @@
+import { nothingRecorded } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import { activity, drive, happen, look, stand, startDetection, wait } from './language/verbs.ts';
 
@@ -22,8 +23,7 @@ export const starting: Scenario[] = [
   {
     name: 'driving at low confidence starts no trip',
     steps: [happen('wakeUp'), activity('driving', 30), drive({ kmh: 15, minutes: 4 })],
-    recordings: [],
-    tripsKm: [],
+    ...nothingRecorded,
   },
   {
     name: 'the minute above 20 km/h may be broken by junctions',
@@ -48,8 +48,7 @@ export const starting: Scenario[] = [
       ...rareBurst,
       look({ state: 'idle', sensors: 'off' }),
     ],
-    recordings: [],
-    tripsKm: [],
+    ...nothingRecorded,
   },
   {
     name: 'a probe on foot ends after two minutes, moves the geofence and leaves only the settings',
@@ -58,8 +57,7 @@ export const starting: Scenario[] = [
       drive({ kmh: 6, minutes: 2 }),
       look({ state: 'idle', sensors: 'off', fenceKm: 0.2, files: 1 }),
     ],
-    recordings: [],
-    tripsKm: [],
+    ...nothingRecorded,
   },
   {
     name: "a car that sets off in a probe's last seconds is recorded from its first metre",
@@ -83,8 +81,7 @@ export const starting: Scenario[] = [
       stand({ minutes: 2 }),
       look({ state: 'idle', fenceKm: 5 }),
     ],
-    recordings: [],
-    tripsKm: [],
+    ...nothingRecorded,
   },
   {
     name: 'detection that is switched on in a moving car records the rest of the drive',

@@ -10,11 +10,10 @@ import {
   startDetection,
   wait,
 } from '../scenarios/language/verbs.ts';
+import { park, setOff } from '../scenarios/language/phrases.ts';
 import { START } from '../scenarios/language/scenario.ts';
 import { CORES, outline, runSteps } from './runSteps.ts';
 
-const setOff = [happen('wakeUp'), drive({ kmh: 60, minutes: 4 })];
-const park = stand({ minutes: 4 });
 const trip = [...setOff, park];
 
 const starts = ({ entries }) => entries.flatMap((entry) => entry.tripStarted ?? []);

@@ -1,6 +1,6 @@
-import { HOUR_MS, tripsInRecording } from '@fleet/domain';
+import { HOUR_MS, METRES_PER_DEGREE, tripsInRecording } from '@fleet/domain';
 import { START } from '../scenarios/language/scenario.ts';
-import { METRES_PER_DEGREE, ROAD_START, timeline } from '../scenarios/language/timeline.ts';
+import { ROAD_START, timeline } from '../scenarios/language/timeline.ts';
 import { collect, startDetection, wait } from '../scenarios/language/verbs.ts';
 import { collectedRecordings } from '../simulator/collectedRecordings.ts';
 import { kotlinCore, swiftCore } from '../simulator/cores.ts';

@@ -1,7 +1,7 @@
-import { MPS2_PER_G, SECOND_MS, type AccelSeries, type Period } from '@fleet/domain';
+import { isWithin, MPS2_PER_G, SECOND_MS, type AccelSeries, type Period } from '@fleet/domain';
 import { turnBy, type PhoneAngle, type Reading } from './phoneAngle.ts';
 import { seededRandom } from './seededRandom.ts';
-import { isDuring, type Story } from './story.ts';
+import type { Story } from './story.ts';
 import type { VehicleState } from './vehicleStates.ts';
 
 const POTHOLE_G = 0.9;
@@ -19,11 +19,11 @@ export function senseAccel(states: VehicleState[], { options, spells }: Story): 
   let turn = turnBy(options.phoneAngle);
 
   for (const { t, alongMps2, acrossMps2 } of states) {
-    const handling = handlings.findIndex((spell) => isDuring(spell, t));
+    const handling = handlings.findIndex((spell) => isWithin(spell, t));
     if (handling >= 0)
       turn = turnBy(angleInHand(options.phoneAngle, handling, handlings[handling], t));
 
-    const shakeG = potholes.some((spell) => isDuring(spell, t)) ? POTHOLE_G : options.vibrationG;
+    const shakeG = potholes.some((spell) => isWithin(spell, t)) ? POTHOLE_G : options.vibrationG;
     const climb = climbRadians(slopes, t);
     const lyingFlat: Reading = [
       acrossMps2 + random.noise(shakeG) * MPS2_PER_G,
@@ -57,7 +57,7 @@ function angleInHand(
 }
 
 function climbRadians(slopes: (Period & { percent: number })[], t: number): number {
-  const slope = slopes.find((spell) => isDuring(spell, t));
+  const slope = slopes.find((spell) => isWithin(spell, t));
   if (!slope) return 0;
   const built = Math.min(1, Math.min(t - slope.startAt, slope.endAt - t) / SLOPE_BUILDS_MS);
   return Math.atan((slope.percent / 100) * built);

@@ -1,7 +1,7 @@
-import type { GpsFix, Samples, ScreenState } from '@fleet/domain';
+import { isWithin, type GpsFix, type Samples, type ScreenState } from '@fleet/domain';
 import { seededRandom } from './seededRandom.ts';
 import { senseAccel } from './senseAccel.ts';
-import { isDuring, type Story } from './story.ts';
+import type { Story } from './story.ts';
 import { vehicleStates, type VehicleState } from './vehicleStates.ts';
 
 /** A phone's receiver under an open sky. */
@@ -37,7 +37,7 @@ function senseGps(states: VehicleState[], { options, spells }: Story): GpsFix[] 
         accuracyM: GPS_ACCURACY_M,
       };
     })
-    .filter((fix) => !tunnels.some((tunnel) => isDuring(tunnel, fix.t)));
+    .filter((fix) => !tunnels.some((tunnel) => isWithin(tunnel, fix.t)));
 }
 
 function onCircle(degrees: number): number {
@@ -52,10 +52,10 @@ function senseScreen({ options, spells, endAt }: Story): ScreenState[] {
     .filter((t) => t < endAt)
     .sort((first, second) => first - second)
     .map((t) => {
-      const call = calls.find((spell) => isDuring(spell, t));
+      const call = calls.find((spell) => isWithin(spell, t));
       return {
         t,
-        unlocked: unlocks.some((spell) => isDuring(spell, t)),
+        unlocked: unlocks.some((spell) => isWithin(spell, t)),
         inCall: call !== undefined,
         audioRoute: call?.audioRoute ?? 'unknown',
       };

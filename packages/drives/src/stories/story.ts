@@ -41,7 +41,3 @@ export interface Story {
   endAt: number;
   endSpeedMps: number;
 }
-
-export function isDuring({ startAt, endAt }: Period, t: number): boolean {
-  return t >= startAt && t < endAt;
-}

@@ -1,9 +1,15 @@
-import { KMH_PER_MPS, MPS2_PER_G, SECOND_MS, type GpsFix } from '@fleet/domain';
+import {
+  KMH_PER_MPS,
+  METRES_PER_DEGREE,
+  MPS2_PER_G,
+  RADIANS_PER_DEGREE,
+  SECOND_MS,
+  type GpsFix,
+} from '@fleet/domain';
 import type { Instant, Step, StrayFix, Travel } from './step.ts';
 
 /** Every scenario follows one straight road, due north from here. */
 export const ROAD_START = { lat: 52.4, lon: -1.5 };
-export const METRES_PER_DEGREE = 111_195;
 
 const GENTLE_MPS2 = 1;
 
@@ -104,7 +110,7 @@ function spoil(fix: GpsFix, fixBefore: GpsFix, fault: Travel['gps']): GpsFix | n
 function stray(car: Car, { kmAway, accuracyM, ageMs }: StrayFix): TimedInput {
   // Halfway to the next true fix, so that it is not dropped merely for sharing a time with one.
   const at = car.now + SECOND_MS / 2;
-  const metresPerDegreeEast = METRES_PER_DEGREE * Math.cos((ROAD_START.lat * Math.PI) / 180);
+  const metresPerDegreeEast = METRES_PER_DEGREE * Math.cos(ROAD_START.lat * RADIANS_PER_DEGREE);
   const lon = ROAD_START.lon + (kmAway * 1000) / metresPerDegreeEast;
   return { at, input: { kind: 'fix', ...fixOf(car), t: at - ageMs, lon, accuracyM } };
 }
