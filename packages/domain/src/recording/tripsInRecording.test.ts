@@ -62,6 +62,16 @@ describe('trimming', () => {
     expect(trips.map(minutesOf)).toEqual([[0, 10]]);
   });
 
+  test('a slow last street is kept, though the system calls it cycling', () => {
+    const trips = tripsIn(
+      { kmh: 50, minutes: 10, seen: 'driving' },
+      { kmh: 0, minutes: 1, seen: 'walking' },
+      { kmh: 24, minutes: 4, seen: 'cycling' },
+    );
+
+    expect(trips.map(minutesOf)).toEqual([[0, 15]]);
+  });
+
   test('a last stretch without GPS is kept when the next fix shows that it was driven', () => {
     const trips = tripsIn(
       { kmh: 30, minutes: 6 },
