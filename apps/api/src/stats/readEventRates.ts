@@ -9,7 +9,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Account } from '../auth/accounts.ts';
 import type { Db } from '../db/database.ts';
-import type { EventTallies } from './tables.ts';
+import type { WeekFigures } from './tables.ts';
 
 const MINUTES_IN_100_HOURS = 100 * 60;
 
@@ -99,7 +99,7 @@ function anonymousPart(index: number, managerId: string): RawBuilder<Part | null
 }
 
 /** PostgreSQL counts the places of a list from 1. */
-function tally(column: keyof EventTallies, index: number): RawBuilder<number> {
+function tally(column: keyof WeekFigures, index: number): RawBuilder<number> {
   return sql`${sql.ref(column)}[${sql.lit(index + 1)}]`;
 }
 

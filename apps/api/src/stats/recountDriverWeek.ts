@@ -1,24 +1,25 @@
-import type { IsoDate } from '@fleet/domain';
+import type { EventType, IsoDate } from '@fleet/domain';
+import { sql } from 'kysely';
 import type { Db } from '../db/database.ts';
-import { meanScore, measuredKm } from './scoreAggregates.ts';
-import { tallyEvents } from './tallyEvents.ts';
+import { weekFigures } from './weekFigures.ts';
+
+/** The SQL form of `isCounted`, which spares fetching each event's trace. */
+const countedEventTypes = sql<EventType[]>`
+  jsonb_path_query_array(events, '$[*] ? (!(@.dispute.status == "accepted")).type')`;
 
 export async function recountDriverWeek(
   trx: Db,
   userId: string,
   weekStart: IsoDate,
 ): Promise<void> {
-  const scores = await trx
+  const trips = await trx
     .selectFrom('trips')
-    .select(({ ref }) => [
-      meanScore(ref('safetyScore'), ref('distanceKm')).as('safetyScore'),
-      measuredKm(ref('safetyScore'), ref('distanceKm')).as('safetyKm'),
-      meanScore(ref('distractionScore'), ref('distanceKm')).as('distractionScore'),
-      measuredKm(ref('distractionScore'), ref('distanceKm')).as('distractionKm'),
-    ])
+    .select(['distanceKm', 'durationMin', 'safetyScore', 'distractionScore'])
+    .select(['isNight', 'isWeekend', 'weather', 'traffic'])
+    .select(countedEventTypes.as('eventTypes'))
     .where((eb) => eb.and({ userId, weekStart, status: 'scored' }))
-    .executeTakeFirstOrThrow();
-  const figures = { ...scores, ...(await tallyEvents(trx, userId, weekStart)) };
+    .execute();
+  const figures = weekFigures(trips);
 
   const companyId = trx.selectFrom('users').select('companyId').where('id', '=', userId);
   await trx
