@@ -9,6 +9,7 @@ export * from './challenges/challengeStatus.ts';
 export * from './challenges/challengeSteps.ts';
 export * from './challenges/leaderboardName.ts';
 export * from './chunks/accelMeans.ts';
+export * from './chunks/chunkPeriods.ts';
 export * from './chunks/chunkSchema.ts';
 export * from './chunks/column.ts';
 export * from './chunks/packChunk.ts';

@@ -1,14 +1,12 @@
 import {
+  CHUNK_MS,
   emptySamples,
-  MINUTE_MS,
   packChunk,
   pickRows,
   sliceSamples,
   type Period,
   type Samples,
 } from '@fleet/domain';
-
-const CHUNK_MS = 5 * MINUTE_MS;
 
 /** The chunks that a phone would upload for this period, in `seq` order. */
 export function packDrive(samples: Samples, period: Period): Uint8Array[] {

@@ -1,4 +1,4 @@
-import { sliceSamples, type Period, type Samples } from '@fleet/domain';
+import { chunkPeriods, sliceSamples, type Period, type Samples } from '@fleet/domain';
 import type {
   ChunkReady,
   DetectionSettings,
@@ -7,7 +7,6 @@ import type {
   TripEnded,
   TripStarted,
 } from '../src/index.ts';
-import { chunkPeriods } from './chunkPeriods.ts';
 import { createEmitter } from './createEmitter.ts';
 import { encodeJournalChunk } from './encodeJournalChunk.ts';
 import { MemoryOutbox } from './memoryOutbox.ts';

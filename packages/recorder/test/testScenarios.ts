@@ -1,6 +1,5 @@
-import { MINUTE_MS, SECOND_MS } from '@fleet/domain';
+import { chunkPeriods, MINUTE_MS, SECOND_MS } from '@fleet/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { chunkPeriods } from '../dev/chunkPeriods.ts';
 import { scenarios } from '../scenarios/index.ts';
 import { momentMs, recordedPeriods, START } from '../scenarios/language/scenario.ts';
 import { ROAD_START } from '../scenarios/language/timeline.ts';

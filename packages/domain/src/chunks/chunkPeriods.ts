@@ -1,6 +1,7 @@
-import { MINUTE_MS, type Period } from '@fleet/domain';
+import type { Period } from '../samples/samples.ts';
+import { MINUTE_MS } from '../time/units.ts';
 
-const CHUNK_MS = 5 * MINUTE_MS;
+export const CHUNK_MS = 5 * MINUTE_MS;
 
 /** The chunks into which a recording is cut. */
 export function chunkPeriods({ startAt, endAt }: Period): Period[] {
