@@ -16,8 +16,9 @@ not-sent-yet/  Trips and sensor data that only your phone had when you made this
 
 Times are in UTC, except in the trip log.
 
-A samples file is gzipped JSON. Each list holds its first value, and then the difference
-from each value to the next. Once added up, the values are:
+A samples file is gzipped JSON. Each text in it is a list of whole numbers in Google's
+encoded polyline format, with one number for each reading in place of a pair. Times need
+more than 32 bits. Once decoded, the numbers are:
 
 t                     milliseconds since 1970
 gps.lat, gps.lon      degrees x ${STEPS_PER_UNIT.degreeOfPosition}
