@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { httpBrowser } from '../../test/httpBrowser.ts';
 import { beginSignIn } from '../../test/signInOverHttp.ts';
@@ -15,11 +16,13 @@ const innerUrl = `http://127.0.0.1:${production.settings.PORT}`;
 /** One client may ask for five codes for an address. This is how a sixth request is answered. */
 async function statusOfSixthRequest(trustProxy: string[] | undefined, forwardedFor) {
   const api = await startHttpApi(production.database, {}, { trustProxy });
+  // An address has an allowance of its own, which an earlier test would have used up.
+  const email = `${randomUUID()}@acme.example`;
   const statuses = [];
   for (let request = 1; request <= 6; request++) {
     const browser = httpBrowser({ 'x-forwarded-for': forwardedFor(request) });
     const attempt = await beginSignIn(api.url, browser);
-    statuses.push((await attempt.enterAddress('dana@acme.example')).status);
+    statuses.push((await attempt.enterAddress(email)).status);
   }
   await api.stop();
   return statuses.at(-1);
