@@ -52,6 +52,10 @@ function monitoring(port: string, path: string) {
   return fetch(`http://127.0.0.1:${port}${path}`);
 }
 
+async function metricsAt(port: string) {
+  return (await monitoring(port, '/metrics')).text();
+}
+
 async function duringDatabaseOutage(work) {
   const name = new URL(settings.DATABASE_URL).pathname.slice(1);
   const server = new pg.Client(siblingDatabaseUrl(settings.DATABASE_URL, 'postgres'));
@@ -92,11 +96,15 @@ test.each(['/metrics', '/dev/mailbox'])('the public port has no %s', async (path
   expect((await fetch(url + path)).status).toBe(404);
 });
 
-test('the metrics show requests and the time to score', async () => {
+test('the API’s metrics show requests by route and status', async () => {
   await uploadAndAwaitScores((await signedInDriver()).client);
-  const metricsAt = async (port: string) => (await monitoring(port, '/metrics')).text();
 
   expect(await metricsAt(settings.METRICS_PORT)).toContain('route="/trips/:id/end",status="200"');
+});
+
+test('the worker’s metrics show the time to score', async () => {
+  await uploadAndAwaitScores((await signedInDriver()).client);
+
   await expect
     .poll(() => metricsAt(settings.WORKER_METRICS_PORT), PATIENTLY)
     .toMatch(/^fleet_time_to_score_seconds_count [1-9]/m);
@@ -113,18 +121,23 @@ test('the logs hold no token, code, address or coordinate', async () => {
   expect(logs).not.toMatch(new RegExp(`\\b${production.mailbox.latestCode(email)}\\b`));
 });
 
-test('without its database a process is live but not ready, and a refresh is a 500', async () => {
-  const { tokens } = await signedInDriver();
-
+test('without its database a process is live but not ready', async () => {
   const statuses = await duringDatabaseOutage(async () => ({
     live: (await fetch(`${url}/health/live`)).status,
     ready: (await fetch(`${url}/health/ready`)).status,
     workerReady: (await monitoring(settings.WORKER_METRICS_PORT, '/health/ready')).status,
     metrics: (await monitoring(settings.METRICS_PORT, '/metrics')).status,
-    refresh: (await refreshOverHttp(url, tokens.refresh_token)).status,
   }));
 
-  expect(statuses).toEqual({ live: 200, ready: 503, workerReady: 503, metrics: 200, refresh: 500 });
+  expect(statuses).toEqual({ live: 200, ready: 503, workerReady: 503, metrics: 200 });
+});
+
+test('without its database a refresh is a 500, which signs nobody out', async () => {
+  const { tokens } = await signedInDriver();
+
+  const reply = await duringDatabaseOutage(() => refreshOverHttp(url, tokens.refresh_token));
+
+  expect(reply.status).toBe(500);
 });
 
 test('API and worker carry on after a database outage', async () => {

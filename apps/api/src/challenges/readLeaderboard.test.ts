@@ -85,16 +85,25 @@ test('even a manager gets no name or id of a driver who opted out', async () => 
   ]);
 });
 
-test('"Driver #n" stays the same through a change of rank, and through leaving', async () => {
+test('"Driver #n" stays the same through a change of rank', async () => {
   const contest = await aContest();
-  const shy = await contest.enter({ leaderboardOptOut: true }, { safetyScore: 5 });
+  await contest.enter({ leaderboardOptOut: true }, { safetyScore: 5 });
   const [{ name }] = await contest.rows();
 
   await contest.enter({}, { safetyScore: 9 });
+
+  expect((await contest.rows())[1]).toMatchObject({ name, rank: 2 });
+});
+
+test('"Driver #n" stays the same through leaving and joining again', async () => {
+  const contest = await aContest();
+  const shy = await contest.enter({ leaderboardOptOut: true });
+  const [{ name }] = await contest.rows();
+
   await backend.as(shy).delete(`${contest.path}/entry`);
   await contest.join(shy);
 
-  expect((await contest.rows())[1]).toMatchObject({ name, rank: 2 });
+  expect(await contest.rows()).toMatchObject([{ name }]);
 });
 
 test('"Driver #n" differs between challenges', async () => {

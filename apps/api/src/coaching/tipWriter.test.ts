@@ -27,10 +27,12 @@ test('a tip gives the figures of the driver, then its advice', () => {
   );
 });
 
-test('one event is named in the singular, and a tiny rate is not called zero', () => {
-  expect(textOf(aReview({ overall: aRate(1, 0.03) }))).toContain(
-    '1 harsh brake in 300 km, or under 0.1 per',
-  );
+test('one event is named in the singular', () => {
+  expect(textOf(aReview({ overall: aRate(1, 0.3) }))).toContain('1 harsh brake in');
+});
+
+test('a tiny rate is not called zero', () => {
+  expect(textOf(aReview({ overall: aRate(1, 0.03) }))).toContain('or under 0.1 per');
 });
 
 test('a better week is acknowledged', () => {

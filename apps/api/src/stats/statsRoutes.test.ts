@@ -22,7 +22,16 @@ async function fleetWeeksFrom(...trips) {
   return (await backend.as(manager).read('/fleet/averages')).weeks;
 }
 
-test('weekly stats end with this week, weighted by distance', async () => {
+test('weekly stats are twelve weeks that end with this one', async () => {
+  const { phone } = await aDriverWith();
+
+  const { weeks } = await phone.read('/stats/weekly');
+
+  expect(weeks).toHaveLength(12);
+  expect(weeks.at(-1).weekStart).toBe('2027-01-04');
+});
+
+test('a week totals its trips, with scores weighted by distance', async () => {
   const { phone } = await aDriverWith(
     { distanceKm: 30, safetyScore: 10 },
     { distanceKm: 10, safetyScore: 2 },
@@ -30,9 +39,7 @@ test('weekly stats end with this week, weighted by distance', async () => {
 
   const { weeks } = await phone.read('/stats/weekly');
 
-  expect(weeks).toHaveLength(12);
   expect(weeks.at(-1)).toMatchObject({
-    weekStart: '2027-01-04',
     trips: 2,
     distanceKm: 40,
     drivingMin: 60,

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { challengeDateProblems } from './challengeForm.ts';
 
 const TODAY = '2027-01-01';
+const RUNNING = { status: 'active', startDate: '2026-12-01' };
 
 test.each([
   ['starting today', TODAY, '2027-01-02', []],
@@ -16,10 +17,12 @@ test.each([
   );
 });
 
-test('a running challenge may keep its start, but may not end in the past', () => {
-  const running = { status: 'active', startDate: '2026-12-01' };
+test('a running challenge may keep a start that has passed', () => {
+  expect(challengeDateProblems({ ...RUNNING, endDate: '2027-01-02' }, TODAY, RUNNING)).toEqual([]);
+});
 
-  expect(challengeDateProblems({ ...running, endDate: '2026-12-31' }, TODAY, running)).toEqual([
+test('a running challenge may not end in the past', () => {
+  expect(challengeDateProblems({ ...RUNNING, endDate: '2026-12-31' }, TODAY, RUNNING)).toEqual([
     { field: 'endDate', code: 'end_in_past' },
   ]);
 });

@@ -10,7 +10,7 @@ test('the chosen vehicle is the default', () => {
   expect(defaultVehicle([oldest, chosen])).toBe(chosen);
 });
 
-test('once that is deleted, the oldest remaining one is', () => {
+test('once the chosen vehicle is deleted, the oldest remaining one is the default', () => {
   expect(defaultVehicle([deleted, newer, oldest])).toBe(oldest);
 });
 
