@@ -21,7 +21,7 @@ const NAMED_LIMITS = new Map<string, number>([
 /** What a limit's value leaves unsaid. */
 export interface RoadSetting {
   isSignedInMph: boolean;
-  /** Half of a dual carriageway, perhaps, or a road with two lanes each way. */
+  /** Half of a dual carriageway, perhaps, or a road that the law may treat as one. */
   mayBeDual: boolean;
 }
 

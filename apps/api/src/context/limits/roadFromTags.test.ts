@@ -119,12 +119,30 @@ test("a direction's own implicit value can raise the one for both", () => {
   });
 });
 
-test.each([{ oneway: 'yes' }, { lanes: '4' }])(
-  'the rural default is not trusted with %o',
-  (tags) => {
-    expect(carLimit({ maxspeed: 'DE:rural', ...tags })).toBeNull();
+test.each([
+  { oneway: 'yes' },
+  { lanes: '4' },
+  { lanes: '4;5' },
+  { 'lanes:forward': '2' },
+  { motorroad: 'yes' },
+])('the rural default is not trusted with %o', (tags) => {
+  expect(carLimit({ maxspeed: 'DE:rural', ...tags })).toBeNull();
+});
+
+test('the rural default holds with one lane each way', () => {
+  expect(carLimit({ maxspeed: 'DE:rural', lanes: '2' })).toBe(100);
+});
+
+test.each(['maxspeed:motorcar', 'maxspeed:motor_vehicle:forward', 'maxspeed:variable:max'])(
+  'a higher %s counts',
+  (key) => {
+    expect(carLimit({ maxspeed: '80', [key]: '120' })).toBe(120);
   },
 );
+
+test('a sign with no figure is not replaced by the implicit value', () => {
+  expect(carLimit({ 'maxspeed:type': 'sign', 'source:maxspeed': 'DE:urban' })).toBeNull();
+});
 
 test('an unknown implicit value is not replaced by a known one beside it', () => {
   expect(carLimit({ 'maxspeed:type': 'NO:trunk', 'source:maxspeed': 'NO:urban' })).toBeNull();

@@ -6,7 +6,7 @@ type Direction = 'forward' | 'backward';
 
 /** Where mappers put an implicit value such as `DE:urban` when they give no `maxspeed`. */
 const IMPLICIT_LIMIT_KEYS = ['maxspeed:type', 'source:maxspeed', 'zone:maxspeed'];
-/** Those keys also hold words such as "sign" and "survey", which say nothing of the figure. */
+/** Those keys also hold words such as "survey", which say nothing of the figure. */
 const IMPLICIT_VALUE = /^[a-z]{2}(?:-[a-z]+)?:/i;
 /**
  * The `@ (Mo-Fr 06:00-19:00; Sa)` or `@ wet` after each value of a conditional limit. A malformed
@@ -14,8 +14,9 @@ const IMPLICIT_VALUE = /^[a-z]{2}(?:-[a-z]+)?:/i;
  */
 const CONDITION = /@(?:\([^)@]*\)|[^;@(])*(?=;|$)/g;
 
-/** Two each way. */
-const DUAL_LANES = 4;
+/** These can give a car a higher limit than `maxspeed` does. */
+const CAR_LIMIT_KEYS = ['maxspeed:motorcar', 'maxspeed:motor_vehicle', 'maxspeed:variable:max'];
+
 const CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>(
   ROAD_CLASSES.map((roadClass) => [roadClass.highway, roadClass]),
 );
@@ -31,8 +32,7 @@ export function roadFromTags(tags: Tags, isSignedInMph: boolean): Road | null {
   if (!roadClass) return null;
 
   const onlyDirection = oneWayDirection(tags);
-  const mayBeDual = onlyDirection !== null || Number(tags.lanes) >= DUAL_LANES;
-  const setting = { isSignedInMph, mayBeDual };
+  const setting = { isSignedInMph, mayBeDual: onlyDirection !== null || isBuiltForSpeed(tags) };
   return {
     roadClass,
     forward: onlyDirection === 'backward' ? null : limitsGoing('forward', tags, setting),
@@ -44,8 +44,18 @@ function isBeingBuilt(tags: Tags): boolean {
   return tags.highway === 'construction';
 }
 
-function mentionsLimit(tags: Tags): boolean {
-  return Object.keys(tags).some((key) => key.includes('maxspeed'));
+/** An expressway, or a road with two lanes in one direction. */
+function isBuiltForSpeed(tags: Tags): boolean {
+  const most = (key: string): number =>
+    Math.max(0, ...(tags[key]?.match(/\d+/g) ?? []).map(Number));
+  const lanesOneWay = Math.max(most('lanes') / 2, most('lanes:forward'), most('lanes:backward'));
+  return (
+    lanesOneWay >= 2 || [tags.motorroad, tags.expressway, tags.dual_carriageway].includes('yes')
+  );
+}
+
+function mentions(part: string, tags: Tags): boolean {
+  return Object.keys(tags).some((key) => key.includes(part));
 }
 
 function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null {
@@ -56,7 +66,7 @@ function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null 
 
 function limitsGoing(direction: Direction, tags: Tags, setting: RoadSetting): Limits {
   // The tags of a road being built give the limit of the old road or of the works.
-  if (!mentionsLimit(tags) || isBeingBuilt(tags)) return { car: null, truck: null };
+  if (!mentions('maxspeed', tags) || isBeingBuilt(tags)) return { car: null, truck: null };
 
   /** The limit under `key` at its highest: at any time, in any weather, in any lane. */
   function limitUnder(key: string, otherwise: number | null): number | null {
@@ -74,13 +84,17 @@ function limitsGoing(direction: Direction, tags: Tags, setting: RoadSetting): Li
     return highestLimit([...standing, ...conditional]);
   }
 
-  const car = limitUnder('maxspeed', implicitLimit(direction, tags, setting));
+  const general = limitUnder('maxspeed', implicitLimit(direction, tags, setting));
+  const forCars = CAR_LIMIT_KEYS.filter((key) => mentions(key, tags));
+  const car = highestLimit([general, ...forCars.map((key) => limitUnder(key, general))]);
   return { car, truck: limitUnder('maxspeed:hgv', car) };
 }
 
 function implicitLimit(direction: Direction, tags: Tags, setting: RoadSetting): number | null {
-  const limits = withDirection(IMPLICIT_LIMIT_KEYS, direction)
-    .flatMap((key) => tags[key] ?? [])
+  const values = withDirection(IMPLICIT_LIMIT_KEYS, direction).flatMap((key) => tags[key] ?? []);
+  // A sign overrides the default, and we are not told its figure.
+  if (values.includes('sign')) return null;
+  const limits = values
     .filter((value) => IMPLICIT_VALUE.test(value))
     .map((value) => parseLimit(value, setting));
   return limits.length > 0 ? highestLimit(limits) : null;

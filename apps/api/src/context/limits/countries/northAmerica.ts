@@ -61,7 +61,7 @@ export const NORTH_AMERICA: Record<string, CountryLimits> = {
   SV: { top: 120 },
   SX: { top: 80 },
   TC: { top: mph(50) },
-  TT: { top: 110, implicit: { urban: 50, rural: 80 } },
+  TT: { top: 110, implicit: { urban: 50, rural: 100 } },
   US: {
     top: mph(85),
     implicit: { urban: mph(55), rural: mph(75) },
@@ -96,7 +96,7 @@ export const NORTH_AMERICA: Record<string, CountryLimits> = {
       NC: { urban: mph(35), rural: mph(55) },
       ND: { urban: mph(25), rural: mph(65) },
       NE: { urban: mph(25), rural: mph(65) },
-      NH: { urban: mph(30), rural: mph(55) },
+      NH: { urban: mph(35), rural: mph(55) },
       NJ: { urban: mph(35), rural: mph(50) },
       NM: { urban: mph(30), rural: mph(75) },
       NY: { urban: mph(55), rural: mph(55) },
