@@ -95,6 +95,8 @@ describe('rows', () => {
     ['Kim Lee,kim@acme.example,Non-driver', 'The role “Non-driver” is neither'],
     ['Kim Lee,kim@acme.example,Not a driver', 'The role “Not a driver” is neither'],
     ['Kim Lee,kim@acme.example,Former van driver', 'The role “Former van driver” is neither'],
+    ['Kim Lee,kim@acme.example,Retired driver', 'The role “Retired driver” is neither'],
+    ['Kim Lee,kim@acme.example,Pas conducteur', 'The role “Pas conducteur” is neither'],
     ['Lee, Kim,kim@acme.example,driver', 'It has more cells than the header.'],
     [`${'K'.repeat(81)},kim@acme.example,`, 'The name is longer than 80 characters.'],
     ['Samuel,SAM@acme.example,manager', 'sam@acme.example is already on line 3.'],

@@ -107,7 +107,7 @@ function fullName(cell: (field: Field) => string): string {
 /** "Account manager" must not make someone a fleet manager, nor "Non-driver" a driver. */
 function readRole(text: string): Role | undefined {
   if (/^(fleet )?manager\.?$/i.test(text)) return 'manager';
-  if (/\b(non|not|ex|former|ancien(ne)?)\b/i.test(text)) return undefined;
+  if (/\b(no|non|not|pas|ex|former|retired|ancien(ne)?)\b/i.test(text)) return undefined;
   if (text === '' || /\b(driver|chauffeur|conducteur|conductrice)\.?$/i.test(text)) return 'driver';
   return undefined;
 }
