@@ -5,8 +5,8 @@ import { DriveFileError } from './driveFile.ts';
 const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?$/i;
 /** Eleven to thirteen digits are the years 1970 to 2286. Seconds have ten, microseconds sixteen. */
 const UNIX_MILLISECONDS = /^\d{11,13}([.,]\d+)?$/;
-/** With fewer than thirteen digits, a spreadsheet has rounded the time away. */
-const EXPONENT_MILLISECONDS = /^\d[.,]\d{12,}e\+?12$/i;
+/** A spreadsheet writes `E+12`, and has rounded a short time away. Java's `E12` drops only zeros. */
+const EXPONENT_MILLISECONDS = /^\d[.,](\d{12,}e\+12|\d+e12)$/i;
 const GROUPED_MILLISECONDS = /^\d([\s,.']\d{3}){4}$/;
 const LONGEST_QUOTE = 40;
 

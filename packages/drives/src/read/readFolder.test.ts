@@ -49,6 +49,7 @@ test.each([
   ['another column', GPS.replaceAll(/^(?=.)/gm, 'note,')],
   ['grouped digits', GPS.replace('1799146800000', '"1,799,146,800,000"')],
   ['a whole time in exponent form', GPS.replace('1799146800000', '1.799146800000E+12')],
+  ['a time as Java prints it', GPS.replace('1799146800000', '1.7991468E12')],
   ['a time written out', GPS.replace('1799146800000', '2027-01-05 12:00:00+01:00')],
 ])('a file with %s reads the same', async (_form, text) => {
   expect((await read({ 'gps.csv': text })).gps).toEqual(FIXES);
