@@ -53,7 +53,7 @@ export const profile: Catalogue['profile'] = {
     question: {
       title: 'Supprimer toutes vos données\u00A0?',
       message:
-        'La détection s’arrête immédiatement. Votre compte, vos trajets, notes, véhicules, participations aux défis et conseils seront effacés du serveur et de ce téléphone, et votre session sera fermée. Cette action est définitive.',
+        'La détection s’arrête immédiatement. Votre compte, vos trajets, notes, véhicules, participations aux défis et conseils seront effacés du serveur et de ce téléphone, et votre session sera fermée. Tout accès au back-office prendra fin. Cette action est définitive.',
       confirmLabel: 'Tout supprimer',
     },
     waitingTitle: 'Suppression des données demandée',
