@@ -1,19 +1,19 @@
 import { isKnown, movingMean, square, type Signal } from '../signals/signal.ts';
-import type { Forces } from './forces.ts';
+import { MANOEUVRE_SEC, type Forces } from './forces.ts';
 import type { FeltForce } from './phoneForces.ts';
 
 /** A hill or a cambered road tilts gravity for longer than any manoeuvre lasts. */
 const SLOPE_SEC = 30;
 /** GPS cannot follow anything quicker than this. It smooths speed more than heading. */
-const GPS_FOLLOWS_SEC: Forces<number> = { along: 2.1, across: 0.7 };
-/** How far off a force from GPS usually is during a manoeuvre. */
-const GPS_ERROR_G = 0.03;
+const GPS_FOLLOWS_SEC: Forces<number> = { along: 2.5, across: 0.9 };
+/** A one-second mean keeps a third of this vibration, and so is as far off as GPS: about 0.03 g. */
+const EVEN_TRUST_VIBRATION_G = 0.1;
 /** No ordinary error puts the two sensors this far apart: one of them is plainly wrong. */
 const CONFLICT_G = 0.2;
 /** A manoeuvre builds and fades. A peak that stands further above its surroundings is a bad fix. */
-const GPS_SPIKE = { ratio: 1.6, aroundSec: 3.1 };
-/** With nothing to check the phone against, this share of its likely error goes to the driver. */
-const BENEFIT_OF_DOUBT = 0.7;
+const GPS_SPIKE_RATIO = 1.5;
+/** With nothing to check the phone against, this share of its vibration goes to the driver. */
+const BENEFIT_OF_DOUBT = 0.2;
 
 /** One best figure from both sensors, or from the one that there is. Unknown with neither. */
 export function combineSensors(phone: Forces<FeltForce>, gps: Forces): Forces {
@@ -23,33 +23,34 @@ export function combineSensors(phone: Forces<FeltForce>, gps: Forces): Forces {
   };
 }
 
-function combine({ forceG, errorG }: FeltForce, gps: Signal, gpsFollowsSec: number): Signal {
+function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsFollowsSec: number): Signal {
   const phone = withoutSlope(forceG, gps);
   const correction = movingMean(subtract(gps, phone), gpsFollowsSec);
-  const gpsAround = movingMean(gps, GPS_SPIKE.aroundSec);
+  const gpsAround = movingMean(gps, MANOEUVRE_SEC);
   const combined = new Float32Array(gps.length);
   for (let step = 0; step < combined.length; step++) {
-    const hasPhone = isKnown(phone[step]) && isKnown(errorG[step]);
+    const hasPhone = isKnown(phone[step]) && isKnown(vibrationG2[step]);
     const hasGps = isKnown(gps[step]) && isKnown(correction[step]);
     if (!hasPhone) combined[step] = fromGpsAlone(gps[step], gpsAround[step]);
-    else if (!hasGps) combined[step] = fromPhoneAlone(phone[step], errorG[step]);
-    else combined[step] = fromBoth(phone[step], errorG[step], gps[step], correction[step]);
+    else if (!hasGps) combined[step] = fromPhoneAlone(phone[step], vibrationG2[step]);
+    else combined[step] = fromBoth(phone[step], vibrationG2[step], gps[step], correction[step]);
   }
   return combined;
 }
 
 function fromGpsAlone(gpsG: number, aroundG: number): number {
-  return gentler(gpsG, aroundG * GPS_SPIKE.ratio);
+  return gentler(gpsG, aroundG * GPS_SPIKE_RATIO);
 }
 
-function fromPhoneAlone(phoneG: number, errorG: number): number {
-  return Math.sign(phoneG) * Math.max(0, Math.abs(phoneG) - BENEFIT_OF_DOUBT * errorG);
+function fromPhoneAlone(phoneG: number, vibrationG2: number): number {
+  const doubtG = BENEFIT_OF_DOUBT * Math.sqrt(vibrationG2);
+  return Math.sign(phoneG) * Math.max(0, Math.abs(phoneG) - doubtG);
 }
 
-function fromBoth(phoneG: number, errorG: number, gpsG: number, correctionG: number): number {
+function fromBoth(phoneG: number, vibrationG2: number, gpsG: number, correctionG: number): number {
   if (Math.abs(phoneG - gpsG) > CONFLICT_G) return gentler(phoneG, gpsG);
   // The more the phone shakes, the more GPS is believed.
-  const gpsShare = square(errorG) / (square(errorG) + square(GPS_ERROR_G));
+  const gpsShare = vibrationG2 / (vibrationG2 + square(EVEN_TRUST_VIBRATION_G));
   return phoneG + gpsShare * correctionG;
 }
 

@@ -9,3 +9,6 @@ export interface Forces<Value = Signal> {
 }
 
 export const FORCE_MEAN_SEC = 1;
+
+/** About how long braking or a turn takes to build and fade. A moment is compared with this much. */
+export const MANOEUVRE_SEC = 3;

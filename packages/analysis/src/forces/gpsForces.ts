@@ -22,8 +22,6 @@ import { FORCE_MEAN_SEC, type Forces } from './forces.ts';
 const LONGEST_INTERVAL_SEC = 2.5;
 /** At a walking pace a heading is noise, and nothing is harsh. */
 const WALKING_MPS = 1.5;
-/** A receiver smooths its speed and heading, which flattens short peaks by about this much. */
-const RECEIVER_BLUR = { seconds: 1.5, share: 0.3 };
 
 /** The forces that follow from the change of speed and heading between fixes. */
 export function gpsForces(track: TrackPoint[], period: Period): Forces {
@@ -47,8 +45,7 @@ export function gpsForces(track: TrackPoint[], period: Period): Forces {
       gaps.push({ start, end });
     }
   }
-  const finish = (force: Signal): Signal =>
-    restorePeaks(movingMean(forgetBeside(gaps, force), FORCE_MEAN_SEC));
+  const finish = (force: Signal): Signal => movingMean(forgetBeside(gaps, force), FORCE_MEAN_SEC);
   return { along: finish(along), across: finish(across) };
 }
 
@@ -63,14 +60,6 @@ function sidewaysChangeMps(from: TrackPoint, to: TrackPoint): number {
 function forgetBeside(gaps: Span[], force: Signal): Signal {
   for (const { start, end } of gaps) {
     force.fill(NaN, Math.max(0, start - STEPS_PER_SECOND), end + STEPS_PER_SECOND);
-  }
-  return force;
-}
-
-function restorePeaks(force: Signal): Signal {
-  const blurred = movingMean(force, RECEIVER_BLUR.seconds);
-  for (let step = 0; step < force.length; step++) {
-    force[step] += RECEIVER_BLUR.share * (force[step] - blurred[step]);
   }
   return force;
 }

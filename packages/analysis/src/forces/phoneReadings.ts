@@ -1,17 +1,18 @@
-import { forEachAccelMean, MPS2_PER_G, type AccelSeries, type Period } from '@fleet/domain';
-import { movingMean, stepAt, stepCount, type Signal, type Span } from '../signals/signal.ts';
+import { forEachAccelMean, type AccelSeries, type Period } from '@fleet/domain';
 import {
-  eachAxis,
-  lengthOf,
-  minus,
-  unknownVectors,
-  vectorAt,
-  type Vector,
-} from '../signals/vector.ts';
-import { FORCE_MEAN_SEC } from './forces.ts';
+  isKnown,
+  movingMean,
+  stepAt,
+  stepCount,
+  STEPS_PER_SECOND,
+  unknownSignal,
+  type Signal,
+} from '../signals/signal.ts';
+import { eachAxis, lengthOf, meanOver, minus, vectorAt, type Vector } from '../signals/vector.ts';
+import { FORCE_MEAN_SEC, MANOEUVRE_SEC } from './forces.ts';
 
 /** Tyres cannot take a reading this far from those around it. A pothole or a knock can. */
-const JOLT = { g: 0.6, aroundSec: 2 };
+const JOLT_G = 0.6;
 /** A rattling mount leaves a ripple on a one-second mean. A second, short mean evens it out. */
 const RIPPLE_SEC = 0.5;
 
@@ -21,9 +22,9 @@ export interface PhoneReadings {
   smooth: Vector<Signal>;
 }
 
-/** Readings outside `kept` are left unknown. */
-export function phoneReadings(accel: AccelSeries, period: Period, kept: Span): PhoneReadings {
-  const instant = onSteps(accel, period, kept);
+export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings {
+  const instant = onSteps(accel, period);
+  scaleToGravity(instant);
   trimJolts(instant);
   const smooth = eachAxis((axis) =>
     movingMean(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
@@ -31,24 +32,43 @@ export function phoneReadings(accel: AccelSeries, period: Period, kept: Span): P
   return { instant, smooth };
 }
 
-function onSteps(accel: AccelSeries, period: Period, kept: Span): Vector<Signal> {
-  const readings = unknownVectors(stepCount(period));
+function onSteps(accel: AccelSeries, period: Period): Vector<Signal> {
+  const length = stepCount(period);
+  const readings = eachAxis(() => unknownSignal(length));
   forEachAccelMean(accel, (t, x, y, z) => {
     const step = stepAt(period, t);
-    if (step < kept.start || step >= kept.end) return;
-    readings.x[step] = x / MPS2_PER_G;
-    readings.y[step] = y / MPS2_PER_G;
-    readings.z[step] = z / MPS2_PER_G;
+    if (step < 0 || step >= length) return;
+    readings.x[step] = x;
+    readings.y[step] = y;
+    readings.z[step] = z;
   });
   return readings;
 }
 
+/**
+ * A sensor reads a percent or two high or low, which is as much as a push of 0.2 g adds to the
+ * length of a reading. So 1 g is what this one reads in the median second, when little else acts.
+ */
+function scaleToGravity(readings: Vector<Signal>): void {
+  const lengths = new Float32Array(Math.floor(readings.x.length / STEPS_PER_SECOND));
+  for (let second = 0; second < lengths.length; second++) {
+    const start = second * STEPS_PER_SECOND;
+    lengths[second] = lengthOf(meanOver(readings, { start, end: start + STEPS_PER_SECOND }));
+  }
+  const inOrder = lengths.filter(isKnown).sort();
+  const gravity = inOrder[Math.floor(inOrder.length / 2)];
+  for (const signal of [readings.x, readings.y, readings.z]) {
+    for (let step = 0; step < signal.length; step++) signal[step] /= gravity;
+  }
+}
+
 function trimJolts(readings: Vector<Signal>): void {
-  const around = eachAxis((axis) => movingMean(readings[axis], JOLT.aroundSec));
+  const around = eachAxis((axis) => movingMean(readings[axis], MANOEUVRE_SEC));
   for (let step = 0; step < readings.x.length; step++) {
     const jolt = minus(vectorAt(readings, step), vectorAt(around, step));
-    const excessShare = 1 - JOLT.g / lengthOf(jolt);
-    if (excessShare > 0) {
+    const joltG = lengthOf(jolt);
+    if (joltG > JOLT_G) {
+      const excessShare = 1 - JOLT_G / joltG;
       readings.x[step] -= jolt.x * excessShare;
       readings.y[step] -= jolt.y * excessShare;
       readings.z[step] -= jolt.z * excessShare;

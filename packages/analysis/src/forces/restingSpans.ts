@@ -7,12 +7,13 @@ import {
   type Span,
 } from '../signals/signal.ts';
 import { dot, vectorAt, type Vector } from '../signals/vector.ts';
+import { MANOEUVRE_SEC } from './forces.ts';
 import { CHANGE_REACH } from './sizeOfChange.ts';
 
-/** GPS sees as little as two thirds of a quick change. */
-const GPS_ALLOWANCE = 1.5;
-/** A tilt of about ten degrees. The mean forgives GPS for being a little early or late. */
-const MOVED = { unexplainedG: 0.1, meanSec: 3 };
+/** GPS sees as little as three fifths of a quick change. */
+const GPS_ALLOWANCE = 1.7;
+/** What a quick tilt of about ten degrees leaves unexplained, as a mean over a manoeuvre. */
+const MOVED_G = 0.08;
 
 /** The spans in which the phone lay still: its reading changed no more than driving explains. */
 export function restingSpans(
@@ -27,11 +28,9 @@ export function restingSpans(
       : pushG(readings, step - CHANGE_REACH) + pushG(readings, step + CHANGE_REACH);
     unexplained[step] = phoneChange[step] - explainedG;
   }
-  const mean = movingMean(unexplained, MOVED.meanSec);
-  return spansWhere(
-    mean.length,
-    (step) => isKnown(readings.x[step]) && mean[step] < MOVED.unexplainedG,
-  )
+  // The mean forgives GPS for being a little early or late.
+  const mean = movingMean(unexplained, MANOEUVRE_SEC);
+  return spansWhere(mean.length, (step) => isKnown(readings.x[step]) && mean[step] < MOVED_G)
     .map(({ start, end }) => ({ start: start + CHANGE_REACH, end: end - CHANGE_REACH }))
     .filter(({ start, end }) => end > start);
 }

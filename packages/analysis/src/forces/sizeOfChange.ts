@@ -1,7 +1,10 @@
 import { STEPS_PER_SECOND, unknownSignal, type Signal } from '../signals/signal.ts';
 
-/** A change runs from this many steps before a moment to as many after it. */
-export const CHANGE_REACH = STEPS_PER_SECOND;
+/**
+ * A change runs from this many steps before a moment to as many after it: just long enough for a
+ * sudden one to pass through the means that smooth a reading.
+ */
+export const CHANGE_REACH = 0.8 * STEPS_PER_SECOND;
 
 /**
  * How much a force changes around each step, in whatever direction. It is the same at any angle

@@ -1,5 +1,5 @@
 import type { AccelSeries, Period, TrackPoint } from '@fleet/domain';
-import { shiftEarlier, stepAt, type Signal, type Span } from '../signals/signal.ts';
+import { shiftEarlier, type Signal, type Span } from '../signals/signal.ts';
 import type { Vector } from '../signals/vector.ts';
 import { combineSensors } from './combineSensors.ts';
 import type { Forces } from './forces.ts';
@@ -9,6 +9,7 @@ import { phoneForces } from './phoneForces.ts';
 import { phoneReadings } from './phoneReadings.ts';
 import { restingSpans } from './restingSpans.ts';
 import { sizeOfChange } from './sizeOfChange.ts';
+import { vehicleAxes } from './vehicleAxes.ts';
 
 export interface SensedForces extends Forces {
   /** What was learnt of the phone on the way: its smoothed readings, and when it lay still. */
@@ -26,7 +27,7 @@ export function vehicleForces(
 ): SensedForces {
   const measuredTrack = track.filter((point) => point.isSpeedMeasured);
   const lateGps = gpsForces(measuredTrack, period);
-  const readings = phoneReadings(accel, period, onTheRoad(track, period));
+  const readings = phoneReadings(accel, period);
 
   const phoneChange = sizeOfChange([readings.smooth.x, readings.smooth.y, readings.smooth.z]);
   const lateGpsChange = sizeOfChange([lateGps.along, lateGps.across]);
@@ -39,12 +40,7 @@ export function vehicleForces(
   const resting = restingSpans(readings.smooth, phoneChange, shiftEarlier(lateGpsChange, delay));
   // Bare positions are too rough to judge a driver by, but they do show which way is forward.
   const guide = measuredTrack.length < track.length / 2 ? gpsForces(track, period) : gps;
-  const forces = combineSensors(phoneForces(readings, resting, guide), gps);
+  const rests = resting.map((span) => ({ ...span, ...vehicleAxes(readings.smooth, guide, span) }));
+  const forces = combineSensors(phoneForces(readings, rests, gps), gps);
   return { ...forces, phone: { readings: readings.smooth, resting } };
-}
-
-/** Before the first fix and after the last, nothing shows that the phone was in a vehicle. */
-function onTheRoad(track: TrackPoint[], period: Period): Span {
-  if (track.length === 0) return { start: 0, end: 0 };
-  return { start: stepAt(period, track[0].t), end: stepAt(period, track[track.length - 1].t) };
 }

@@ -1,4 +1,4 @@
-import { unknownSignal, type Signal } from './signal.ts';
+import type { Signal, Span } from './signal.ts';
 
 /** A direction or a reading on the phone's three axes. */
 export interface Vector<Value = number> {
@@ -11,12 +11,26 @@ export function eachAxis<Value>(valueOn: (axis: keyof Vector) => Value): Vector<
   return { x: valueOn('x'), y: valueOn('y'), z: valueOn('z') };
 }
 
-export function unknownVectors(length: number): Vector<Signal> {
-  return eachAxis(() => unknownSignal(length));
-}
-
 export function vectorAt({ x, y, z }: Vector<Signal>, step: number): Vector {
   return { x: x[step], y: y[step], z: z[step] };
+}
+
+/** How far the reading at a step reaches in a direction. */
+export function readingTowards(
+  direction: Vector,
+  { x, y, z }: Vector<Signal>,
+  step: number,
+): number {
+  return x[step] * direction.x + y[step] * direction.y + z[step] * direction.z;
+}
+
+export function meanOver({ x, y, z }: Vector<Signal>, { start, end }: Span): Vector {
+  const meanOf = (signal: Signal): number => {
+    let sum = 0;
+    for (let step = start; step < end; step++) sum += signal[step];
+    return sum / (end - start);
+  };
+  return { x: meanOf(x), y: meanOf(y), z: meanOf(z) };
 }
 
 export function plus(first: Vector, second: Vector): Vector {
