@@ -28,11 +28,12 @@ export function phoneEvents(
   period: Period,
   rule: PhoneRule,
 ): PhoneFindings {
-  const speedKmh = sureSpeedKmh(track, period);
-  const isMoving = (step: number): boolean => speedKmh[step] > MOVING_KMH;
   const states = statesInUse(screen, period);
   const unjudged = new Set<PhoneEventType>();
+  if (states.length === 0) return { events: [], unjudged };
 
+  const speedKmh = sureSpeedKmh(track, period);
+  const isMoving = (step: number): boolean => speedKmh[step] > MOVING_KMH;
   const events = PHONE_EVENT_TYPES.flatMap((type) => {
     const unlocks = new Set(type === 'phone_handling' ? unlockSteps(screen, period) : []);
     const isUse = new Uint8Array(speedKmh.length);

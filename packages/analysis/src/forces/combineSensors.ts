@@ -1,4 +1,4 @@
-import { isKnown, movingMean, square, type Signal } from '../signals/signal.ts';
+import { isKnown, movingMean, smoothInPlace, type Signal } from '../signals/signal.ts';
 import { MANOEUVRE_SEC, type Forces } from './forces.ts';
 import type { FeltForce } from './phoneForces.ts';
 
@@ -25,7 +25,7 @@ export function combineSensors(phone: Forces<FeltForce>, gps: Forces): Forces {
 
 function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsFollowsSec: number): Signal {
   const phone = withoutSlope(forceG, gps);
-  const correction = movingMean(subtract(gps, phone), gpsFollowsSec);
+  const correction = smoothInPlace(subtract(gps, phone), gpsFollowsSec);
   const gpsAround = movingMean(gps, MANOEUVRE_SEC);
   const combined = new Float32Array(gps.length);
   for (let step = 0; step < combined.length; step++) {
@@ -50,7 +50,7 @@ function fromPhoneAlone(phoneG: number, vibrationG2: number): number {
 function fromBoth(phoneG: number, vibrationG2: number, gpsG: number, correctionG: number): number {
   if (Math.abs(phoneG - gpsG) > CONFLICT_G) return gentler(phoneG, gpsG);
   // The more the phone shakes, the more GPS is believed.
-  const gpsShare = vibrationG2 / (vibrationG2 + square(EVEN_TRUST_VIBRATION_G));
+  const gpsShare = vibrationG2 / (vibrationG2 + EVEN_TRUST_VIBRATION_G ** 2);
   return phoneG + gpsShare * correctionG;
 }
 
@@ -60,11 +60,12 @@ function gentler(firstG: number, secondG: number): number {
 
 /** What the phone feels for a long time and GPS does not see is the tilt of the road. */
 function withoutSlope(phone: Signal, gps: Signal): Signal {
-  const unseen = subtract(phone, gps);
+  const unseen = new Float32Array(phone.length);
   for (let step = 0; step < unseen.length; step++) {
-    if (!isKnown(unseen[step])) unseen[step] = 0;
+    const differenceG = phone[step] - gps[step];
+    unseen[step] = isKnown(differenceG) ? differenceG : 0;
   }
-  return subtract(phone, movingMean(unseen, SLOPE_SEC));
+  return subtract(phone, smoothInPlace(unseen, SLOPE_SEC));
 }
 
 function subtract(first: Signal, second: Signal): Signal {

@@ -8,7 +8,7 @@ import {
   type TrackPoint,
 } from '@fleet/domain';
 import {
-  movingMean,
+  smoothInPlace,
   stepAt,
   stepCount,
   STEPS_PER_SECOND,
@@ -45,7 +45,8 @@ export function gpsForces(track: TrackPoint[], period: Period): Forces {
       gaps.push({ start, end });
     }
   }
-  const finish = (force: Signal): Signal => movingMean(forgetBeside(gaps, force), FORCE_MEAN_SEC);
+  const finish = (force: Signal): Signal =>
+    smoothInPlace(forgetBeside(gaps, force), FORCE_MEAN_SEC);
   return { along: finish(along), across: finish(across) };
 }
 

@@ -1,12 +1,11 @@
 import {
   isKnown,
-  movingMean,
-  square,
+  smoothInPlace,
   unknownSignal,
   type Signal,
   type Span,
 } from '../signals/signal.ts';
-import { readingTowards } from '../signals/vector.ts';
+import { dot, minus, vectorAt } from '../signals/vector.ts';
 import { MANOEUVRE_SEC, type Forces } from './forces.ts';
 import type { PhoneReadings } from './phoneReadings.ts';
 import type { VehicleAxes } from './vehicleAxes.ts';
@@ -25,31 +24,30 @@ export interface FeltForce {
 
 /** Turns the phone's readings onto the vehicle's axes. Unknown where the phone was not at rest. */
 export function phoneForces(
-  readings: PhoneReadings,
+  { instant, smooth }: PhoneReadings,
   rests: (Span & VehicleAxes)[],
   gps: Forces,
 ): Forces<FeltForce> {
-  return {
-    along: feltTowards('forward', readings, rests, gps.along),
-    across: feltTowards('right', readings, rests, gps.across),
-  };
-}
-
-function feltTowards(
-  side: 'forward' | 'right',
-  { instant, smooth }: PhoneReadings,
-  rests: (Span & VehicleAxes)[],
-  gps: Signal,
-): FeltForce {
-  const forceG = unknownSignal(gps.length);
-  const shakeG2 = unknownSignal(gps.length);
-  for (const { start, end, up, [side]: direction } of rests) {
+  const along = unknownFeltForce(gps.along.length);
+  const across = unknownFeltForce(gps.along.length);
+  for (const { start, end, up, forward, right } of rests) {
     for (let step = start; step < end; step++) {
+      const reading = vectorAt(smooth, step);
       // With no GPS to compare with, a slow tilt can pass for rest.
-      if (!isKnown(gps[step]) && readingTowards(up, smooth, step) < 1 - TILT_LOSS_G) continue;
-      forceG[step] = readingTowards(direction, smooth, step);
-      shakeG2[step] = square(readingTowards(direction, instant, step) - forceG[step]);
+      if (!isKnown(gps.along[step]) && dot(reading, up) < 1 - TILT_LOSS_G) continue;
+
+      const shake = minus(vectorAt(instant, step), reading);
+      along.forceG[step] = dot(reading, forward);
+      along.vibrationG2[step] = dot(shake, forward) ** 2;
+      across.forceG[step] = dot(reading, right);
+      across.vibrationG2[step] = dot(shake, right) ** 2;
     }
   }
-  return { forceG, vibrationG2: movingMean(shakeG2, MANOEUVRE_SEC) };
+  smoothInPlace(along.vibrationG2, MANOEUVRE_SEC);
+  smoothInPlace(across.vibrationG2, MANOEUVRE_SEC);
+  return { along, across };
+}
+
+function unknownFeltForce(length: number): FeltForce {
+  return { forceG: unknownSignal(length), vibrationG2: unknownSignal(length) };
 }

@@ -2,6 +2,7 @@ import { forEachAccelMean, type AccelSeries, type Period } from '@fleet/domain';
 import {
   isKnown,
   movingMean,
+  smoothInPlace,
   stepAt,
   stepCount,
   STEPS_PER_SECOND,
@@ -15,6 +16,8 @@ import { FORCE_MEAN_SEC, MANOEUVRE_SEC } from './forces.ts';
 const JOLT_G = 0.6;
 /** A rattling mount leaves a ripple on a one-second mean. A second, short mean evens it out. */
 const RIPPLE_SEC = 0.5;
+/** Seconds nearer together than this would only repeat each other. */
+const GRAVITY_SAMPLE_STEPS = MANOEUVRE_SEC * STEPS_PER_SECOND;
 
 /** The accelerometer in g, gravity included, on the phone's own axes. */
 export interface PhoneReadings {
@@ -24,10 +27,11 @@ export interface PhoneReadings {
 
 export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings {
   const instant = onSteps(accel, period);
-  scaleToGravity(instant);
+  const gravity = sensedGravity(instant);
+  eachAxis((axis) => divideInPlace(instant[axis], gravity));
   trimJolts(instant);
   const smooth = eachAxis((axis) =>
-    movingMean(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
+    smoothInPlace(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
   );
   return { instant, smooth };
 }
@@ -49,17 +53,18 @@ function onSteps(accel: AccelSeries, period: Period): Vector<Signal> {
  * A sensor reads a percent or two high or low, which is as much as a push of 0.2 g adds to the
  * length of a reading. So 1 g is what this one reads in the median second, when little else acts.
  */
-function scaleToGravity(readings: Vector<Signal>): void {
-  const lengths = new Float32Array(Math.floor(readings.x.length / STEPS_PER_SECOND));
-  for (let second = 0; second < lengths.length; second++) {
-    const start = second * STEPS_PER_SECOND;
-    lengths[second] = lengthOf(meanOver(readings, { start, end: start + STEPS_PER_SECOND }));
+function sensedGravity(readings: Vector<Signal>): number {
+  const lengths = unknownSignal(Math.floor(readings.x.length / GRAVITY_SAMPLE_STEPS));
+  for (let index = 0; index < lengths.length; index++) {
+    const start = index * GRAVITY_SAMPLE_STEPS;
+    lengths[index] = lengthOf(meanOver(readings, { start, end: start + STEPS_PER_SECOND }));
   }
   const inOrder = lengths.filter(isKnown).sort();
-  const gravity = inOrder[Math.floor(inOrder.length / 2)];
-  for (const signal of [readings.x, readings.y, readings.z]) {
-    for (let step = 0; step < signal.length; step++) signal[step] /= gravity;
-  }
+  return inOrder.length > 0 ? inOrder[Math.floor(inOrder.length / 2)] : NaN;
+}
+
+function divideInPlace(signal: Signal, divisor: number): void {
+  for (let step = 0; step < signal.length; step++) signal[step] /= divisor;
 }
 
 function trimJolts(readings: Vector<Signal>): void {

@@ -1,6 +1,6 @@
 import {
   isKnown,
-  movingMean,
+  smoothInPlace,
   spansWhere,
   unknownSignal,
   type Signal,
@@ -29,7 +29,7 @@ export function restingSpans(
     unexplained[step] = phoneChange[step] - explainedG;
   }
   // The mean forgives GPS for being a little early or late.
-  const mean = movingMean(unexplained, MANOEUVRE_SEC);
+  const mean = smoothInPlace(unexplained, MANOEUVRE_SEC);
   return spansWhere(mean.length, (step) => isKnown(readings.x[step]) && mean[step] < MOVED_G)
     .map(({ start, end }) => ({ start: start + CHANGE_REACH, end: end - CHANGE_REACH }))
     .filter(({ start, end }) => end > start);

@@ -4,21 +4,21 @@ import { STEPS_PER_SECOND, unknownSignal, type Signal } from '../signals/signal.
  * A change runs from this many steps before a moment to as many after it: just long enough for a
  * sudden one to pass through the means that smooth a reading.
  */
-export const CHANGE_REACH = 0.8 * STEPS_PER_SECOND;
+export const CHANGE_REACH = Math.round(0.8 * STEPS_PER_SECOND);
 
 /**
  * How much a force changes around each step, in whatever direction. It is the same at any angle
  * of the phone, so the two sensors can be compared before that angle is known.
  */
-export function sizeOfChange(axes: Signal[]): Signal {
-  const sizes = unknownSignal(axes[0].length);
+export function sizeOfChange(x: Signal, y: Signal, z?: Signal): Signal {
+  const sizes = unknownSignal(x.length);
   for (let step = CHANGE_REACH; step < sizes.length - CHANGE_REACH; step++) {
-    let squares = 0;
-    for (let axis = 0; axis < axes.length; axis++) {
-      const change = axes[axis][step + CHANGE_REACH] - axes[axis][step - CHANGE_REACH];
-      squares += change * change;
-    }
-    sizes[step] = Math.sqrt(squares);
+    const changeZ = z ? changeAt(z, step) : 0;
+    sizes[step] = Math.sqrt(changeAt(x, step) ** 2 + changeAt(y, step) ** 2 + changeZ ** 2);
   }
   return sizes;
+}
+
+function changeAt(signal: Signal, step: number): number {
+  return signal[step + CHANGE_REACH] - signal[step - CHANGE_REACH];
 }

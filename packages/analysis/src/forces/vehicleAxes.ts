@@ -1,6 +1,9 @@
-import { isKnown, type Signal, type Span } from '../signals/signal.ts';
+import { isKnown, STEPS_PER_SECOND, type Signal, type Span } from '../signals/signal.ts';
 import { cross, directionOf, eachAxis, meanOver, plus, type Vector } from '../signals/vector.ts';
 import type { Forces } from './forces.ts';
+
+/** Both sensors give one-second means, so two a second hold all that they can tell. */
+const SAMPLE_STEPS = STEPS_PER_SECOND / 2;
 
 /** How a resting phone lies in the vehicle: three directions on the phone's own axes. */
 export interface VehicleAxes {
@@ -31,7 +34,7 @@ function sumOfProducts(
   force: Signal,
 ): number {
   let sum = 0;
-  for (let step = start; step < end; step++) {
+  for (let step = start; step < end; step += SAMPLE_STEPS) {
     if (isKnown(force[step])) sum += (reading[step] - atRest) * force[step];
   }
   return sum;

@@ -1,5 +1,5 @@
 import type { AccelSeries, Period, TrackPoint } from '@fleet/domain';
-import { shiftEarlier, type Signal, type Span } from '../signals/signal.ts';
+import { shiftEarlierInPlace, type Signal, type Span } from '../signals/signal.ts';
 import type { Vector } from '../signals/vector.ts';
 import { combineSensors } from './combineSensors.ts';
 import type { Forces } from './forces.ts';
@@ -26,18 +26,15 @@ export function vehicleForces(
   period: Period,
 ): SensedForces {
   const measuredTrack = track.filter((point) => point.isSpeedMeasured);
-  const lateGps = gpsForces(measuredTrack, period);
+  const gps = gpsForces(measuredTrack, period);
   const readings = phoneReadings(accel, period);
 
-  const phoneChange = sizeOfChange([readings.smooth.x, readings.smooth.y, readings.smooth.z]);
-  const lateGpsChange = sizeOfChange([lateGps.along, lateGps.across]);
-  const delay = gpsDelaySteps(phoneChange, lateGpsChange);
-  const gps = {
-    along: shiftEarlier(lateGps.along, delay),
-    across: shiftEarlier(lateGps.across, delay),
-  };
+  const phoneChange = sizeOfChange(readings.smooth.x, readings.smooth.y, readings.smooth.z);
+  const gpsChange = sizeOfChange(gps.along, gps.across);
+  const delay = gpsDelaySteps(phoneChange, gpsChange);
+  for (const late of [gps.along, gps.across, gpsChange]) shiftEarlierInPlace(late, delay);
 
-  const resting = restingSpans(readings.smooth, phoneChange, shiftEarlier(lateGpsChange, delay));
+  const resting = restingSpans(readings.smooth, phoneChange, gpsChange);
   // Bare positions are too rough to judge a driver by, but they do show which way is forward.
   const guide = measuredTrack.length < track.length / 2 ? gpsForces(track, period) : gps;
   const rests = resting.map((span) => ({ ...span, ...vehicleAxes(readings.smooth, guide, span) }));

@@ -15,14 +15,9 @@ export function isKnown(value: number): boolean {
   return !Number.isNaN(value);
 }
 
-/** Several times faster than `** 2`, which is worked out as any other power. */
-export function square(value: number): number {
-  return value * value;
-}
-
 /** The step in which a moment falls. Steps line up with the accelerometer means of a chunk. */
 export function stepAt(period: Period, t: number): number {
-  return Math.floor(t / ACCEL_STEP_MS) - Math.floor(period.startAt / ACCEL_STEP_MS);
+  return Math.floor((t - timeOfStep(period, 0)) / ACCEL_STEP_MS);
 }
 
 export function timeOfStep(period: Period, step: number): number {
@@ -37,37 +32,44 @@ export function unknownSignal(length: number): Signal {
   return new Float32Array(length).fill(NaN);
 }
 
-/** The mean of the known values around each step. Unknown unless most of them are known. */
-export function movingMean(signal: Signal, seconds: number): Signal {
+/**
+ * Puts the mean of the known values around each step in its place, or unknown unless most of them
+ * are known. It overwrites the signal, since each copy adds to the garbage collector's work.
+ */
+export function smoothInPlace(signal: Signal, seconds: number): Signal {
   const width = Math.round(seconds * STEPS_PER_SECOND);
   const ahead = Math.floor((width - 1) / 2);
-  const end = signal.length + ahead;
-  // With unknowns on both sides the loop needs no check for the ends, and runs twice as fast.
-  const values = unknownSignal(width + end);
-  values.set(signal, width);
+  const { length } = signal;
+  const recent = unknownSignal(width);
+  let oldest = 0;
   let sum = 0;
   let count = 0;
-  for (let index = 0; index < end; index++) {
-    const entering = values[index + width];
-    const leaving = values[index];
-    if (isKnown(entering)) {
+  for (let front = 0; front < length + ahead; front++) {
+    const entering = front < length ? signal[front] : NaN;
+    const leaving = recent[oldest];
+    recent[oldest] = entering;
+    oldest = oldest + 1 < width ? oldest + 1 : 0;
+    if (isKnown(entering - leaving)) {
+      sum += entering - leaving;
+    } else if (isKnown(entering)) {
       sum += entering;
       count += 1;
-    }
-    if (isKnown(leaving)) {
+    } else if (isKnown(leaving)) {
       sum -= leaving;
       count -= 1;
     }
-    // The value that left is not needed again, so the mean takes its place.
-    values[index] = 2 * count > width ? sum / count : NaN;
+    if (front >= ahead) signal[front - ahead] = 2 * count > width ? sum / count : NaN;
   }
-  return values.subarray(ahead, end);
+  return signal;
 }
 
-export function shiftEarlier(signal: Signal, steps: number): Signal {
-  const shifted = unknownSignal(signal.length);
-  shifted.set(signal.subarray(steps));
-  return shifted;
+/** The same means as a new signal. */
+export function movingMean(signal: Signal, seconds: number): Signal {
+  return smoothInPlace(signal.slice(), seconds);
+}
+
+export function shiftEarlierInPlace(signal: Signal, steps: number): void {
+  signal.copyWithin(0, steps).fill(NaN, signal.length - steps);
 }
 
 /** The unbroken runs of steps at which something holds. */

@@ -15,15 +15,6 @@ export function vectorAt({ x, y, z }: Vector<Signal>, step: number): Vector {
   return { x: x[step], y: y[step], z: z[step] };
 }
 
-/** How far the reading at a step reaches in a direction. */
-export function readingTowards(
-  direction: Vector,
-  { x, y, z }: Vector<Signal>,
-  step: number,
-): number {
-  return x[step] * direction.x + y[step] * direction.y + z[step] * direction.z;
-}
-
 export function meanOver({ x, y, z }: Vector<Signal>, { start, end }: Span): Vector {
   const meanOf = (signal: Signal): number => {
     let sum = 0;
