@@ -3,4 +3,5 @@ export type { SpeedLimit } from './context/speedLimit.ts';
 export type { Forces } from './forces/forces.ts';
 export { vehicleForces } from './forces/vehicleForces.ts';
 export { rateStoredTrip } from './scores/rateStoredTrip.ts';
-export { isKnown, spansWhere, timeOfStep, type Signal } from './signals/signal.ts';
+export { isKnown, timeOfStep, type Signal } from './signals/signal.ts';
+export { spansWhere } from './signals/spans.ts';

@@ -1,55 +1,47 @@
 import {
+  HARSH_EVENT_TYPES,
   HARSH_THRESHOLDS_G,
   harshIntensity,
   type HarshEventType,
   type Period,
 } from '@fleet/domain';
 import type { Forces } from '../forces/forces.ts';
-import { STEPS_PER_SECOND, timeOfStep, type Signal, type Span } from '../signals/signal.ts';
+import { STEPS_PER_SECOND, timeOfStep, type Signal } from '../signals/signal.ts';
+import { joinSpans, spanOfStep, stepsOf, type Span } from '../signals/spans.ts';
 import type { FoundEvent } from './foundEvent.ts';
 
-/** Runs over the threshold that are less than this apart are one manoeuvre. */
-const SAME_EVENT_STEPS = 2 * STEPS_PER_SECOND;
+/** Runs over the threshold that are less than two seconds apart are one manoeuvre. */
+const LONGEST_PAUSE_STEPS = 2 * STEPS_PER_SECOND - 1;
 
-interface Run extends Span {
-  peakG: number;
-  peakStep: number;
+export function harshEvents(forces: Forces, period: Period): FoundEvent[] {
+  return HARSH_EVENT_TYPES.flatMap((type) => {
+    const force = forceOf(type, forces);
+    const gAt = (step: number): number => strength(type, force[step]);
+    return runsOverThreshold(type, force).map((run) => {
+      const peak = stepsOf(run).reduce((most, step) => (gAt(step) > gAt(most) ? step : most));
+      return {
+        type,
+        t: timeOfStep(period, run.start),
+        durationSec: (run.end - run.start) / STEPS_PER_SECOND,
+        intensity: harshIntensity(type, gAt(peak)),
+        peakAt: timeOfStep(period, peak),
+        peakG: Number(gAt(peak).toFixed(3)),
+      };
+    });
+  });
 }
 
-export function harshEvents({ along, across }: Forces, period: Period): FoundEvent[] {
-  const find = (type: HarshEventType, force: Signal): FoundEvent[] =>
-    runsOverThreshold(type, force).map(({ start, end, peakG, peakStep }) => ({
-      type,
-      t: timeOfStep(period, start),
-      durationSec: (end - start) / STEPS_PER_SECOND,
-      intensity: harshIntensity(type, peakG),
-      peakAt: timeOfStep(period, peakStep),
-      peakG: Number(peakG.toFixed(3)),
-    }));
-  return [
-    ...find('harsh_brake', along),
-    ...find('harsh_accel', along),
-    ...find('harsh_turn', across),
-  ];
-}
-
-function runsOverThreshold(type: HarshEventType, force: Signal): Run[] {
+function runsOverThreshold(type: HarshEventType, force: Signal): Span[] {
   const thresholdG = HARSH_THRESHOLDS_G[type];
-  const runs: Run[] = [];
+  const over: Span[] = [];
   for (let step = 0; step < force.length; step++) {
-    const g = strength(type, force[step]);
-    if (g >= thresholdG) {
-      const last = runs.at(-1);
-      if (last && step - last.end < SAME_EVENT_STEPS) {
-        last.end = step + 1;
-        if (g > last.peakG) last.peakStep = step;
-        last.peakG = Math.max(last.peakG, g);
-      } else {
-        runs.push({ start: step, end: step + 1, peakG: g, peakStep: step });
-      }
-    }
+    if (strength(type, force[step]) >= thresholdG) over.push(spanOfStep(step));
   }
-  return runs;
+  return joinSpans(over, LONGEST_PAUSE_STEPS);
+}
+
+export function forceOf(type: HarshEventType, { along, across }: Forces): Signal {
+  return type === 'harsh_turn' ? across : along;
 }
 
 /** How far a force goes in the direction of this type of event. */

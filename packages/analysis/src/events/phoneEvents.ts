@@ -5,7 +5,8 @@ import {
   type ScreenState,
   type TrackPoint,
 } from '@fleet/domain';
-import { spansWhere, stepAt, STEPS_PER_SECOND, timeOfStep, type Span } from '../signals/signal.ts';
+import { stepAt, STEPS_PER_SECOND, timeOfStep } from '../signals/signal.ts';
+import { joinSpans, spanOfStep, spansWhere, stepsOf, type Span } from '../signals/spans.ts';
 import type { FoundEvent } from './foundEvent.ts';
 import type { PhoneEventType, PhoneRule } from './phoneRules.ts';
 import { sureSpeedKmh } from './sureSpeed.ts';
@@ -81,20 +82,9 @@ function describe(
     t: timeOfStep(period, steps[0]),
     durationSec,
     intensity: phoneIntensity(durationSec),
-    phoneUse: { unlocks: steps.filter((step) => unlocks.has(step)).length, spans: spansOf(steps) },
+    phoneUse: {
+      unlocks: steps.filter((step) => unlocks.has(step)).length,
+      spans: joinSpans(steps.map(spanOfStep), 0).map(({ start, end }) => [start, end]),
+    },
   };
-}
-
-function stepsOf({ start, end }: Span): number[] {
-  return Array.from({ length: end - start }, (_unused, index) => start + index);
-}
-
-function spansOf(steps: number[]): [start: number, end: number][] {
-  const spans: [number, number][] = [];
-  for (const step of steps) {
-    const last = spans.at(-1);
-    if (last?.[1] === step) last[1] = step + 1;
-    else spans.push([step, step + 1]);
-  }
-  return spans;
 }

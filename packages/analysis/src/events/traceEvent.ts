@@ -12,7 +12,7 @@ import type { Forces } from '../forces/forces.ts';
 import { pointAt } from '../route/pointAt.ts';
 import { isKnown, stepAt } from '../signals/signal.ts';
 import type { FoundEvent } from './foundEvent.ts';
-import { strength } from './harshEvents.ts';
+import { forceOf, strength } from './harshEvents.ts';
 
 /** As often as GPS measures it. */
 const SPEED_HZ = 1;
@@ -50,8 +50,7 @@ function readAround(middle: number, hz: number, read: (t: number) => number): (n
 
 function forceG(type: EventType, forces: Forces, step: number): number {
   if (step < 0 || step >= forces.along.length) return NaN;
-  const along = forces.along[step];
+  if (isHarsh(type)) return Math.max(0, strength(type, forceOf(type, forces)[step]));
   const across = forces.across[step];
-  if (isHarsh(type)) return Math.max(0, strength(type, type === 'harsh_turn' ? across : along));
-  return Math.hypot(along, isKnown(across) ? across : 0);
+  return Math.hypot(forces.along[step], isKnown(across) ? across : 0);
 }

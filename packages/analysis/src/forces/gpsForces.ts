@@ -14,8 +14,8 @@ import {
   STEPS_PER_SECOND,
   unknownSignal,
   type Signal,
-  type Span,
 } from '../signals/signal.ts';
+import type { Span } from '../signals/spans.ts';
 import { FORCE_MEAN_SEC, type Forces } from './forces.ts';
 
 /** One missed fix can be bridged. A longer gap could hide a whole manoeuvre. */

@@ -1,13 +1,7 @@
 import { RADIANS_PER_DEGREE } from '@fleet/domain';
 import { LEAST_MEASURED_SHARE } from '../scores/measuredTypes.ts';
-import {
-  isKnown,
-  knownShare,
-  spansWhere,
-  STEPS_PER_SECOND,
-  type Signal,
-  type Span,
-} from '../signals/signal.ts';
+import { isKnown, knownShare, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
+import { joinSpans, spansWhere, type Span } from '../signals/spans.ts';
 import { directionOf, dot, vectorAt, type Vector } from '../signals/vector.ts';
 import type { SensedForces } from './vehicleForces.ts';
 
@@ -30,7 +24,7 @@ export function handSensor({ readings, resting }: SensedForces['phone']): HandSe
   const { length } = readings.x;
   const isResting = isInAny(resting, length);
   const movements = spansWhere(length, (step) => isKnown(readings.x[step]) && !isResting(step));
-  const holds = joinAcrossPauses(movements)
+  const holds = joinSpans(movements, LONGEST_PAUSE_STEPS)
     .filter((span) => tiltsFar(readings, span))
     .map(({ start, end }) => ({ start: start + BLUR_STEPS, end: end - BLUR_STEPS }))
     .filter(({ start, end }) => end - start >= SHORTEST_HOLD_STEPS);
@@ -41,16 +35,6 @@ function isInAny(spans: Span[], length: number): (step: number) => boolean {
   const covered = new Uint8Array(length);
   for (const { start, end } of spans) covered.fill(1, start, end);
   return (step) => covered[step] === 1;
-}
-
-function joinAcrossPauses(spans: Span[]): Span[] {
-  const joined: Span[] = [];
-  for (const { start, end } of spans) {
-    const last = joined.at(-1);
-    if (last && start - last.end <= LONGEST_PAUSE_STEPS) last.end = end;
-    else joined.push({ start, end });
-  }
-  return joined;
 }
 
 function tiltsFar(readings: Vector<Signal>, { start, end }: Span): boolean {

@@ -1,10 +1,5 @@
-import {
-  isKnown,
-  smoothInPlace,
-  unknownSignal,
-  type Signal,
-  type Span,
-} from '../signals/signal.ts';
+import { isKnown, smoothInPlace, unknownSignal, type Signal } from '../signals/signal.ts';
+import type { Span } from '../signals/spans.ts';
 import { dot, minus, vectorAt } from '../signals/vector.ts';
 import { MANOEUVRE_SEC, type Forces } from './forces.ts';
 import type { PhoneReadings } from './phoneReadings.ts';

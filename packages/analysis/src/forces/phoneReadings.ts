@@ -28,7 +28,7 @@ export interface PhoneReadings {
 export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings {
   const instant = onSteps(accel, period);
   const gravity = sensedGravity(instant);
-  eachAxis((axis) => divideInPlace(instant[axis], gravity));
+  for (const signal of [instant.x, instant.y, instant.z]) divideInPlace(signal, gravity);
   trimJolts(instant);
   const smooth = eachAxis((axis) =>
     smoothInPlace(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),

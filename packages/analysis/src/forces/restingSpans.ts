@@ -1,11 +1,5 @@
-import {
-  isKnown,
-  smoothInPlace,
-  spansWhere,
-  unknownSignal,
-  type Signal,
-  type Span,
-} from '../signals/signal.ts';
+import { isKnown, smoothInPlace, unknownSignal, type Signal } from '../signals/signal.ts';
+import { spansWhere, type Span } from '../signals/spans.ts';
 import { dot, vectorAt, type Vector } from '../signals/vector.ts';
 import { MANOEUVRE_SEC } from './forces.ts';
 import { CHANGE_REACH } from './sizeOfChange.ts';
@@ -30,7 +24,10 @@ export function restingSpans(
   }
   // The mean forgives GPS for being a little early or late.
   const mean = smoothInPlace(unexplained, MANOEUVRE_SEC);
-  return spansWhere(mean.length, (step) => isKnown(readings.x[step]) && mean[step] < MOVED_G)
+  const isStill = (step: number): boolean => isKnown(readings.x[step]) && mean[step] < MOVED_G;
+  const spans = spansWhere(mean.length, isStill);
+  // A movement starts and ends gently, so the ends of a span are in doubt.
+  return spans
     .map(({ start, end }) => ({ start: start + CHANGE_REACH, end: end - CHANGE_REACH }))
     .filter(({ start, end }) => end > start);
 }

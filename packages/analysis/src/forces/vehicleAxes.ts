@@ -1,4 +1,5 @@
-import { isKnown, STEPS_PER_SECOND, type Signal, type Span } from '../signals/signal.ts';
+import { isKnown, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
+import type { Span } from '../signals/spans.ts';
 import { cross, directionOf, eachAxis, meanOver, plus, type Vector } from '../signals/vector.ts';
 import type { Forces } from './forces.ts';
 

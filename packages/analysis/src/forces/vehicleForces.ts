@@ -1,5 +1,6 @@
 import type { AccelSeries, Period, TrackPoint } from '@fleet/domain';
-import { shiftEarlierInPlace, type Signal, type Span } from '../signals/signal.ts';
+import { shiftEarlierInPlace, type Signal } from '../signals/signal.ts';
+import type { Span } from '../signals/spans.ts';
 import type { Vector } from '../signals/vector.ts';
 import { combineSensors } from './combineSensors.ts';
 import type { Forces } from './forces.ts';

@@ -26,7 +26,7 @@ export function measuredTypes(coverage: Coverage): Record<EventType, boolean> {
     harsh_brake: seesAlong,
     harsh_accel: seesAlong,
     harsh_turn: hasDriven && forceShares.across >= LEAST_MEASURED_SHARE,
-    speeding: hasDriven && hasLimits,
+    speeding: hasLimits,
     phone_handling: isSpeedKnown && seesLock && !unjudged.has('phone_handling'),
     call: isSpeedKnown && screen.length > 0 && !unjudged.has('call'),
   };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { movingMean, spansWhere } from './signal.ts';
+import { movingMean, shiftEarlierInPlace } from './signal.ts';
 
 const meansOfThree = (...values) => [...movingMean(Float32Array.from(values), 0.3)];
 
@@ -15,9 +15,10 @@ test('a moving mean leaves a long gap unknown', () => {
   expect(meansOfThree(1, 1, NaN, NaN, 3, 3)).toEqual([1, 1, NaN, NaN, 3, 3]);
 });
 
-test('spans run up to the first step at which the condition fails', () => {
-  expect(spansWhere(5, (step) => step !== 2)).toEqual([
-    { start: 0, end: 2 },
-    { start: 3, end: 5 },
-  ]);
+test('a signal that is shifted earlier ends unknown', () => {
+  const signal = Float32Array.of(1, 2, 3);
+
+  shiftEarlierInPlace(signal, 1);
+
+  expect([...signal]).toEqual([2, 3, NaN]);
 });

@@ -3,12 +3,6 @@ import { ACCEL_STEP_MS, SECOND_MS, type Period } from '@fleet/domain';
 /** One value for each tenth of a second of a trip. NaN means unknown, and spreads through sums. */
 export type Signal = Float32Array;
 
-/** The steps of a signal from `start` up to, but not including, `end`. */
-export interface Span {
-  start: number;
-  end: number;
-}
-
 export const STEPS_PER_SECOND = SECOND_MS / ACCEL_STEP_MS;
 
 export function isKnown(value: number): boolean {
@@ -70,17 +64,6 @@ export function movingMean(signal: Signal, seconds: number): Signal {
 
 export function shiftEarlierInPlace(signal: Signal, steps: number): void {
   signal.copyWithin(0, steps).fill(NaN, signal.length - steps);
-}
-
-/** The unbroken runs of steps at which something holds. */
-export function spansWhere(length: number, holds: (step: number) => boolean): Span[] {
-  const spans: Span[] = [];
-  for (let step = 0; step < length; step++) {
-    const start = step;
-    while (step < length && holds(step)) step++;
-    if (step > start) spans.push({ start, end: step });
-  }
-  return spans;
 }
 
 export function knownShare(signal: Signal): number {

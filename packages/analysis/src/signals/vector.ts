@@ -1,4 +1,5 @@
-import type { Signal, Span } from './signal.ts';
+import type { Signal } from './signal.ts';
+import type { Span } from './spans.ts';
 
 /** A direction or a reading on the phone's three axes. */
 export interface Vector<Value = number> {
