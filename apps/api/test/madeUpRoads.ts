@@ -1,7 +1,13 @@
-import { KMH_PER_MPS, SECOND_MS, type Position, type TrackPoint } from '@fleet/domain';
+import {
+  KMH_PER_MPS,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  SECOND_MS,
+  type Position,
+  type TrackPoint,
+} from '@fleet/domain';
 import type { Tags } from '../src/context/limits/roadFromTags.ts';
 import type { OsmNode } from '../src/context/roadImport/OsmFile.ts';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../src/context/roads/grid.ts';
 import { headerBlock, nodeBlock, wayBlock } from './osmExtract.ts';
 
 /** In the middle of France, where four tiles meet. */

@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.ts';
 import { MAX_TRIP_MS } from '../trips/tripRequests.ts';
+import { METRES_PER_DEGREE } from '../track/position.ts';
 import { tripsInRecording } from './tripsInRecording.ts';
 
 const START = Date.parse('2027-01-05T11:00:00Z');
-const METRES_PER_DEGREE = 111_195;
 
 /** Legs at steady speeds along a straight road. */
 function recording(...legs) {

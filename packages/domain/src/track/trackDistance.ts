@@ -1,6 +1,6 @@
+import { distance } from '@turf/distance';
 import { TOP_SPEED_MPS } from '../samples/possibleFixes.ts';
 import { secondsBetween } from '../samples/samples.ts';
-import { metresBetween } from './position.ts';
 import { isGap, USUAL_ACCURACY_M, type TrackPoint } from './trackPoint.ts';
 
 /** A road between two places is seldom more than this much longer than the straight line. */
@@ -12,7 +12,7 @@ export function trackDistanceKm(track: TrackPoint[]): number {
   let lastCounted = track[0];
   for (let index = 1; index < track.length; index++) {
     const point = track[index];
-    const straightM = metresBetween(lastCounted, point);
+    const straightM = distance([lastCounted.lon, lastCounted.lat], [point.lon, point.lat]) * 1000;
     // The position of a standing vehicle wanders, which would add up over a long wait.
     const isWander = straightM < (point.accuracyM ?? USUAL_ACCURACY_M);
     if (isWander && index < track.length - 1) continue;

@@ -1,11 +1,5 @@
-import { SECOND_MS, type TrackPoint } from '@fleet/domain';
-import {
-  METRES_PER_Y,
-  metresPerX,
-  RADIANS_PER_DEGREE,
-  toGridPoint,
-  type GridPoint,
-} from '../roads/grid.ts';
+import { RADIANS_PER_DEGREE, SECOND_MS, type TrackPoint } from '@fleet/domain';
+import { METRES_PER_Y, metresPerX, toGridPoint, type GridPoint } from '../roads/grid.ts';
 
 /** However good a fix claims to be, lanes and the map's own error put it this far off a centre line. */
 const LEAST_ERROR_M = 6;

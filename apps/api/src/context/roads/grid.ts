@@ -1,4 +1,4 @@
-import type { Position } from '@fleet/domain';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Position } from '@fleet/domain';
 
 /** Longitude and latitude in millionths of a degree. A road's points are whole numbers. */
 export interface GridPoint {
@@ -20,8 +20,6 @@ const TILES_A_ROW = (360 * UNITS_PER_DEGREE) / TILE_UNITS;
 /** Keeps a fix at a pole, where a degree of longitude has no width, from spanning every tile. */
 const NARROWEST = 0.1;
 
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-export const METRES_PER_DEGREE = 111_195;
 export const METRES_PER_Y = METRES_PER_DEGREE / UNITS_PER_DEGREE;
 
 /** Over the few hundred metres that matching looks at, the earth is flat. */

@@ -1,5 +1,5 @@
+import { METRES_PER_DEGREE } from '@fleet/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { METRES_PER_DEGREE } from '../roads/grid.ts';
 import type { ObservedWeather } from './metarWeather.ts';
 
 const MAX_DISTANCE_DEG = 50_000 / METRES_PER_DEGREE;
