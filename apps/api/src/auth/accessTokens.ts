@@ -22,9 +22,10 @@ export function accessTokenReader(
   const verified = new LRUCache<string, Claims>({ max: REMEMBERED_TOKENS });
 
   return async function userIdOf(token) {
-    const claims = verified.get(token) ?? (await verify(services, token));
+    const remembered = verified.get(token);
+    const claims = remembered ?? (await verify(services, token));
     if (!claims || claims.exp * SECOND_MS <= services.now().getTime()) return undefined;
-    verified.set(token, claims);
+    if (!remembered) verified.set(token, claims);
     return claims.sub;
   };
 }

@@ -1,7 +1,7 @@
 import type { AccountRefusal, Role, TokenClaims } from '@fleet/domain';
 import type pg from 'pg';
-import { batched } from '../db/batched.ts';
 import type { Database } from '../db/database.ts';
+import { batched } from '../http/batched.ts';
 
 export interface Account {
   id: string;

@@ -1,9 +1,8 @@
 // Most calls are chunks, so these are prepared statements, which Kysely cannot send.
 import type pg from 'pg';
-import { batched } from '../../db/batched.ts';
+import { batched } from '../../http/batched.ts';
 import { tripDeleted } from '../readTrip.ts';
 import type { TripKey } from '../tables.ts';
-import { openChunk } from './openChunk.ts';
 
 interface ReceivedChunk extends TripKey {
   seq: number;
@@ -13,15 +12,11 @@ interface ReceivedChunk extends TripKey {
 
 const ARGUMENT_TYPES = ['uuid', 'uuid', 'integer', 'timestamptz', 'bytea'];
 
-/**
- * Returns a function that stores a chunk's bytes as they came, once they are known to open. A `seq`
- * sent again is replaced.
- */
+/** Returns a function that stores a chunk's bytes as they came. A `seq` sent again is replaced. */
 export function chunkStorer(pool: pg.Pool): (chunk: ReceivedChunk) => Promise<void> {
   const storeWithOthers = batched((chunks: readonly ReceivedChunk[]) => storeBatch(pool, chunks));
 
   return async function storeChunk(chunk) {
-    openChunk(chunk.packed);
     const isStored = (await storeWithOthers(chunk)) ?? (await storeAlone(pool, chunk));
     if (!isStored) throw tripDeleted();
   };

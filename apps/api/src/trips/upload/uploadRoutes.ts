@@ -10,6 +10,7 @@ import {
 import { z } from 'zod';
 import type { Routes } from '../../http/Routes.ts';
 import { idParams, replies } from '../../http/schemas.ts';
+import { checkChunk } from './checkChunk.ts';
 import { chunkStorer } from './chunkStorer.ts';
 import { endTrip } from './endTrip.ts';
 
@@ -50,6 +51,7 @@ export const uploadRoutes: Routes = async (app, { db, pool, now }) => {
   app.post('/trips/:id/chunks', { schema: schemas.chunk }, async (request, reply) => {
     const key = { userId: request.user.id, tripId: request.params.id };
     const { seq } = request.query;
+    await checkChunk(request.body);
     await storeChunk({ ...key, seq, packed: request.body, receivedAt: now() });
     return reply.code(202).send({ tripId: key.tripId, seq });
   });

@@ -1,0 +1,19 @@
+import { gzipSync } from 'node:zlib';
+import { emptySamples, packChunk } from '@fleet/domain';
+import { expect, test } from 'vitest';
+import { ApiError } from '../../http/ApiError.ts';
+import { checkChunk } from './checkChunk.ts';
+
+test('of several chunks at once, only the bad ones are refused, each with its own cause', async () => {
+  const chunks = [Buffer.from('hello'), packChunk(emptySamples()), gzipSync('{')];
+
+  const refusals = await Promise.all(
+    chunks.map((chunk) => checkChunk(chunk).catch((error) => error)),
+  );
+
+  expect(refusals).toEqual([
+    new ApiError('invalid_chunk', 'chunk: not gzip data, or damaged'),
+    undefined,
+    new ApiError('invalid_chunk', 'chunk: not valid JSON'),
+  ]);
+});
