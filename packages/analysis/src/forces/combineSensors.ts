@@ -1,5 +1,5 @@
-import { isKnown, movingMean, smoothInPlace, type Signal } from '../signals/signal.ts';
-import { MANOEUVRE_SEC, type Forces } from './forces.ts';
+import { isKnown, smoothInPlace, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
+import type { Forces } from './forces.ts';
 import type { FeltForce } from './phoneForces.ts';
 
 /** A hill or a cambered road tilts gravity for longer than any manoeuvre lasts. */
@@ -10,8 +10,8 @@ const GPS_FOLLOWS_SEC: Forces<number> = { along: 2.5, across: 0.9 };
 const EVEN_TRUST_VIBRATION_G = 0.1;
 /** No ordinary error puts the two sensors this far apart: one of them is plainly wrong. */
 const CONFLICT_G = 0.2;
-/** A manoeuvre builds and fades. A peak that stands further above its surroundings is a bad fix. */
-const GPS_SPIKE_RATIO = 1.5;
+/** A force that lasts from one fix to the next but one is half as strong a second from its middle. */
+const GPS_SPIKE_RATIO = 2;
 /** With nothing to check the phone against, this share of its vibration goes to the driver. */
 const BENEFIT_OF_DOUBT = 0.2;
 
@@ -26,20 +26,29 @@ export function combineSensors(phone: Forces<FeltForce>, gps: Forces): Forces {
 function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsFollowsSec: number): Signal {
   const phone = withoutSlope(forceG, gps);
   const correction = smoothInPlace(subtract(gps, phone), gpsFollowsSec);
-  const gpsAround = movingMean(gps, MANOEUVRE_SEC);
   const combined = new Float32Array(gps.length);
   for (let step = 0; step < combined.length; step++) {
     const hasPhone = isKnown(phone[step]) && isKnown(vibrationG2[step]);
     const hasGps = isKnown(gps[step]) && isKnown(correction[step]);
-    if (!hasPhone) combined[step] = fromGpsAlone(gps[step], gpsAround[step]);
+    if (!hasPhone) combined[step] = fromGpsAlone(gps, step);
     else if (!hasGps) combined[step] = fromPhoneAlone(phone[step], vibrationG2[step]);
     else combined[step] = fromBoth(phone[step], vibrationG2[step], gps[step], correction[step]);
   }
   return combined;
 }
 
-function fromGpsAlone(gpsG: number, aroundG: number): number {
-  return gentler(gpsG, aroundG * GPS_SPIKE_RATIO);
+/**
+ * A manoeuvre builds and fades. A receiver that catches up, or snaps its heading to the next street,
+ * jumps between two fixes. So a force counts only as far as the seconds before and after bear it out.
+ */
+function fromGpsAlone(gps: Signal, step: number): number {
+  const asBefore = borneOut(gps[step], gps[step - STEPS_PER_SECOND]);
+  return borneOut(asBefore, gps[step + STEPS_PER_SECOND]);
+}
+
+function borneOut(forceG: number, neighbourG: number): number {
+  if (!Number.isFinite(neighbourG)) return forceG;
+  return gentler(forceG, forceG * neighbourG > 0 ? neighbourG * GPS_SPIKE_RATIO : 0);
 }
 
 function fromPhoneAlone(phoneG: number, vibrationG2: number): number {

@@ -158,11 +158,24 @@ describe('GPS', () => {
     expect(eventsOf(midDrive(brake), NO_ACCELEROMETER)).toEqual(['medium harsh_brake']);
   });
 
-  test('alone does not take one jump of the heading for a turn', () => {
+  test.each([14, 60])('alone does not take a heading that jumps by %s° for a turn', (degrees) => {
     const drive = aDrive({ hasBends: false }).cruise({ kmh: 70, minutes: 4 });
     const gps = drive
       .samples()
-      .gps.map((fix, index) => (index < 100 ? fix : { ...fix, headingDeg: fix.headingDeg + 14 }));
+      .gps.map((fix, index) =>
+        index < 100 ? fix : { ...fix, headingDeg: fix.headingDeg + degrees },
+      );
+
+    expect(eventsOf(drive, { gps, ...NO_ACCELEROMETER })).toEqual([]);
+  });
+
+  test('alone does not take a speed that catches up at once for a harsh acceleration', () => {
+    const drive = aDrive({ hasBends: false }).cruise({ kmh: 50, minutes: 4 });
+    const gps = drive
+      .samples()
+      .gps.map((fix, index) =>
+        index < 30 ? { ...fix, speedMps: Math.min(fix.speedMps, 2) } : fix,
+      );
 
     expect(eventsOf(drive, { gps, ...NO_ACCELEROMETER })).toEqual([]);
   });
