@@ -61,7 +61,8 @@ export function decodeColumn({ text, rows }: Column, stepsPerUnit = 1): number[]
       code = text.charCodeAt(index++);
     }
     unsigned += (code - LAST_ZERO) * place;
-    integer += unsigned & 1 ? -(unsigned + 1) / 2 : unsigned / 2;
+    const signBit = unsigned & 1;
+    integer += ((unsigned + signBit) / 2) * (1 - 2 * signBit);
     values[row] = integer / stepsPerUnit;
   }
   return values;

@@ -12,12 +12,11 @@ export function sliceSamples(samples: Samples, period: Period): Samples {
 }
 
 function sliceAccel(accel: AccelSeries, period: Period): AccelSeries {
-  if (accel.t.every((t) => isWithin(period, t))) return accel;
   const rows: number[] = [];
   for (let row = 0; row < accel.t.length; row++) {
     if (isWithin(period, accel.t[row])) rows.push(row);
   }
-  return pickRows(accel, rows);
+  return rows.length === accel.t.length ? accel : pickRows(accel, rows);
 }
 
 /** The state in force at the period's start, then its changes, in time order. */
