@@ -46,7 +46,7 @@ export function tokenClaims({ id, email, companyId, role }: Account): TokenClaim
   return { sub: id, email, companyId, roles: [role] };
 }
 
-/** Every call runs this, so it is a prepared statement, which Kysely cannot send. */
+/** Every call runs this, so it goes straight to pg, without the work of a query builder. */
 async function findAccounts(
   pool: pg.Pool,
   ids: readonly string[],

@@ -1,4 +1,4 @@
-// Most calls are chunks, so these are prepared statements, which Kysely cannot send.
+// Most calls are chunks, so these statements go straight to pg, without the work of a query builder.
 import type pg from 'pg';
 import { batched } from '../../http/batched.ts';
 import { tripDeleted } from '../readTrip.ts';
