@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { createTestDatabase } from '../../test/createTestDatabase.ts';
 import { addCompany } from '../../test/people.ts';
+import { preparingPool } from './preparingPool.ts';
 
-const { db, drop } = await createTestDatabase();
+const { db, pool, drop } = await createTestDatabase();
 afterAll(drop);
 
 const onOneConnection = (work) => db.connection().execute(work);
@@ -32,6 +33,15 @@ test('a running process reads whole rows after a migration adds a column', () =>
 
     expect(await company.execute()).toMatchObject([{ motto: null }]);
   }));
+
+test('a connection that Kysely gives up on is not used again', async () => {
+  const client = await preparingPool(pool).connect();
+  const connections = pool.totalCount;
+
+  client.release(true);
+
+  expect(pool.totalCount).toBe(connections - 1);
+});
 
 test('ever new statements do not pile up on a connection', () =>
   onOneConnection(async (connection) => {

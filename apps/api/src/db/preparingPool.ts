@@ -26,7 +26,7 @@ function preparingClient(client: pg.PoolClient): PostgresPoolClient {
     if (typeof text !== 'string') throw new Error('This pool does not stream');
     return client.query({ name: nameFor(text, values.length), text, values: [...values] });
   }
-  return { query, release: () => client.release() };
+  return { query, release: (destroy) => client.release(destroy) };
 }
 
 function nameFor(text: string, valueCount: number): string | undefined {

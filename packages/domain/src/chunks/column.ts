@@ -6,7 +6,7 @@ const BASE = 32;
 /** A number's last digit counts up from this character, and its other digits from the next. */
 const LAST_ZERO = '?'.charCodeAt(0);
 const INNER_ZERO = LAST_ZERO + BASE;
-/** Enough for any safe integer. */
+/** More than any reading needs: a time takes nine. */
 const MAX_DIGITS = 11;
 
 /** Text that is known to be a column. */
