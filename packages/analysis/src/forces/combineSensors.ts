@@ -46,8 +46,8 @@ function fromGpsAlone(gps: Signal, step: number): number {
   return borneOut(asBefore, gps[step + STEPS_PER_SECOND]);
 }
 
+/** A neighbour that is unknown, or goes the other way, bears nothing out. */
 function borneOut(forceG: number, neighbourG: number): number {
-  if (!Number.isFinite(neighbourG)) return forceG;
   return gentler(forceG, forceG * neighbourG > 0 ? neighbourG * GPS_SPIKE_RATIO : 0);
 }
 

@@ -169,12 +169,12 @@ describe('GPS', () => {
     expect(eventsOf(drive, { gps, ...NO_ACCELEROMETER })).toEqual([]);
   });
 
-  test('alone does not take a speed that catches up at once for a harsh acceleration', () => {
+  test.each([1, 30])('alone does not count a speed that catches up after %s s', (seconds) => {
     const drive = aDrive({ hasBends: false }).cruise({ kmh: 50, minutes: 4 });
     const gps = drive
       .samples()
       .gps.map((fix, index) =>
-        index < 30 ? { ...fix, speedMps: Math.min(fix.speedMps, 2) } : fix,
+        index < seconds ? { ...fix, speedMps: Math.min(fix.speedMps, 2) } : fix,
       );
 
     expect(eventsOf(drive, { gps, ...NO_ACCELEROMETER })).toEqual([]);
