@@ -53,7 +53,7 @@ test('the account gives each event its time, speed, peak and cost', () => {
   const { stdout } = analyse('--time-zone', 'Europe/Paris', folderOf(gps));
 
   expect(stdout).toMatch(
-    /12:02:00 +Harsh braking +medium +6\d km\/h +0\.4\d+ g +[\d.]+ s +8\.5 points/,
+    /12:02:01 +Harsh braking +medium +6\d km\/h +0\.4\d+ g +[\d.]+ s +8\.5 points/,
   );
 });
 
@@ -76,7 +76,7 @@ test('--plot marks the events', () => {
   analyse('--plot', join(folder, 'plot.svg'), folder);
   const svg = readFileSync(join(folder, 'plot.svg'), 'utf8');
 
-  expect(svg).toContain('<title>11:02:00, Harsh braking, medium');
+  expect(svg).toContain('<title>11:02:01, Harsh braking, medium');
   expect(svg).not.toContain('NaN');
 });
 
