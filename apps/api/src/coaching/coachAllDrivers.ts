@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addJob } from '../jobs/addJob.ts';
 import type { Task } from '../jobs/tasks.ts';
-import { withUserLock } from '../people/withUserLock.ts';
+import { withUserLockUnlessErased } from '../people/withUserLock.ts';
 import { coachDriver } from './coachDriver.ts';
 
 export const COACH_ALL_DRIVERS = 'coach_all_drivers';
@@ -28,5 +28,7 @@ export const coachBatch: Task = async ({ db, now }, payload) => {
     .where('id', 'in', batchSchema.parse(payload).userIds)
     .where('status', '=', 'active')
     .execute();
-  for (const { id } of drivers) await withUserLock(db, id, (trx) => coachDriver(trx, id, now()));
+  for (const { id } of drivers) {
+    await withUserLockUnlessErased(db, id, (trx) => coachDriver(trx, id, now()));
+  }
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EDIT_ID_HEADER } from '@fleet/domain';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { countStalledQueries } from '../../test/countStalledQueries.ts';
 import { anEvent, aVehicleForm } from '../../test/factories.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
 import { withUserLock } from '../people/withUserLock.ts';
@@ -11,13 +11,6 @@ const { db } = backend;
 
 function setAlias(driver, alias, editId) {
   return backend.as(driver).call('PATCH', '/me', { alias }, { [EDIT_ID_HEADER]: editId });
-}
-
-async function countStalledQueries() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(db);
-  return rows.length;
 }
 
 async function recordsToEdit(driver) {
@@ -44,7 +37,7 @@ test('of two copies that stall inside the server, only one is carried out', asyn
 
   const copies = await withUserLock(db, driver.id, async () => {
     const sent = [setAlias(driver, 'Fox', editId), setAlias(driver, 'Fox', editId)];
-    await expect.poll(countStalledQueries, { timeout: 30_000 }).toBe(2);
+    await expect.poll(() => countStalledQueries(db), { timeout: 30_000 }).toBe(2);
     return sent;
   });
 

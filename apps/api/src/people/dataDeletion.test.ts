@@ -2,14 +2,27 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { toUpload } from '../../dev/uploadDrive.ts';
+import { countStalledQueries } from '../../test/countStalledQueries.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
 import { TEST_NOW } from '../../test/useTestBackend.ts';
 import { officeBrowser, useTestOffice } from '../../test/useTestOffice.ts';
+import { coachBatch } from '../coaching/coachAllDrivers.ts';
+import { applyRetention } from '../retention/applyRetention.ts';
 import { eraseUser } from './eraseUser.ts';
 
 const backend = await useTestOffice();
 const { db } = backend;
 const { chunks } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
+
+/** Starts `work` before the erasure is committed, and commits once `work` is waiting for it. */
+async function whileErasing(user, work) {
+  const deletion = await db.startTransaction().execute();
+  await eraseUser(deletion, user.id, new Date());
+  const result = work();
+  await expect.poll(() => countStalledQueries(db), { timeout: 30_000 }).toBe(1);
+  await deletion.commit().execute();
+  return result;
+}
 
 /** Searches the text of every row of every table, the job queue's included. */
 async function tablesMentioning(...traces: string[]) {
@@ -122,22 +135,25 @@ test.each([
   'a %s that was let in just before the deletion brings nothing back',
   async (method, path, body) => {
     const driver = await backend.addDriver();
-    const deletion = await db.startTransaction().execute();
-    await eraseUser(deletion, driver.id, new Date());
-    const reply = backend.as(driver).call(method, path, body);
-    const waiting = sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `;
-    await expect
-      .poll(async () => (await waiting.execute(db)).rows, { timeout: 30_000 })
-      .toHaveLength(1);
 
-    await deletion.commit().execute();
+    const reply = await whileErasing(driver, () => backend.as(driver).call(method, path, body));
 
-    expect((await reply).body.code).toBe('account_deleted');
+    expect(reply.body.code).toBe('account_deleted');
     expect(await tablesMentioning(driver.id)).toEqual(['erased_users']);
   },
 );
+
+test.each([
+  ['retention', applyRetention],
+  ['coaching', coachBatch],
+])('the %s job passes over a driver who is erased while it runs', async (_name, task) => {
+  const driver = await backend.addDriver();
+  const helpers = { abortSignal: new AbortController().signal };
+
+  const run = whileErasing(driver, () => task(backend.services, { userIds: [driver.id] }, helpers));
+
+  await expect(run).resolves.toBeUndefined();
+});
 
 test('an analysis that is under way during the deletion brings nothing back', async () => {
   const driver = await backend.addDriver();

@@ -13,11 +13,23 @@ export async function withUserLock<Result>(
 ): Promise<Result> {
   if (!db.isTransaction) return db.transaction().execute((trx) => withUserLock(trx, userId, work));
 
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forUpdate()
-    .executeTakeFirstOrThrow(accountDeleted);
+  if (!(await lockUser(db, userId))) throw accountDeleted();
   return work(db);
+}
+
+/** For a job that goes through many users, and must go on if one is erased before their turn. */
+export function withUserLockUnlessErased(
+  db: Db,
+  userId: string,
+  work: (trx: Db) => Promise<void>,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    if (await lockUser(trx, userId)) await work(trx);
+  });
+}
+
+/** False if there is no such user. */
+async function lockUser(trx: Db, userId: string): Promise<boolean> {
+  const user = trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate();
+  return (await user.executeTakeFirst()) !== undefined;
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { Temporal } from 'temporal-polyfill';
 import type { Db } from '../db/database.ts';
 import type { Task } from '../jobs/tasks.ts';
-import { withUserLock } from '../people/withUserLock.ts';
+import { withUserLockUnlessErased } from '../people/withUserLock.ts';
 import { changeTrip } from '../trips/changeTrip.ts';
 
 export const APPLY_RETENTION = 'apply_retention';
@@ -40,7 +40,7 @@ export const applyRetention: Task = async (services, _payload, { abortSignal }) 
     for (const { id: userId } of await users.execute()) {
       abortSignal.throwIfAborted();
       // The lock keeps a trip from being ended just as its chunks are dropped.
-      await withUserLock(db, userId, async (trx) => {
+      await withUserLockUnlessErased(db, userId, async (trx) => {
         await dropChunks(trx, userId, cutoffs);
         await erasePlaces(trx, userId, cutoffs);
       });
