@@ -1,3 +1,4 @@
+import { FLEET_MIN_DRIVERS } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
 import { beforeEach, expect, test } from 'vitest';
 import { aRoad, extractOf, ORIGIN, type Spot } from '../../test/madeUpRoads.ts';
@@ -74,6 +75,25 @@ test("late weather fills in a trip's unknown, and reaches the phone", async () =
   const synced = await syncedAfter(() => importMetarFile(db, metarCsv([{ wx_string: 'SN' }])));
 
   expect(synced).toMatchObject([{ weather: 'snow' }]);
+});
+
+test("late weather reaches the fleet's rate of events in that weather", async () => {
+  const lastWeek = '2026-12-30T10:00:00.000Z';
+  const manager = await backend.addManager();
+  for (let count = 0; count < FLEET_MIN_DRIVERS; count++) {
+    await backend.addScoredTrip(await backend.addDriver({ companyId: manager.companyId }), {
+      startAt: lastWeek,
+      weather: 'unknown',
+      midpointAt: lastWeek,
+      midpointLat: ORIGIN.lat,
+      midpointLon: ORIGIN.lon,
+    });
+  }
+
+  await importMetarFile(db, metarCsv([{ observation_time: lastWeek, wx_string: 'SN' }]));
+
+  const { contexts } = await backend.as(manager).read('/fleet/averages');
+  expect(contexts).toContainEqual({ name: 'snow', eventsPer100Hours: 0 });
 });
 
 test('late weather from far away changes no trip', async () => {

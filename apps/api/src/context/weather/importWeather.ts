@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { changeTrip } from '../../trips/changeTrip.ts';
-import { MAX_AGE, nearestWeather } from './nearestWeather.ts';
+import { fillInUnknownWeather } from './fillInUnknownWeather.ts';
 import { parseMetarCsv } from './parseMetarCsv.ts';
 import { readMetarText } from './readMetarText.ts';
 import type { Observation } from './readObservation.ts';
@@ -67,30 +66,4 @@ async function storeObservations(db: Db, oldestFirst: Observation[]): Promise<vo
     on conflict (station_id, observed_at) do update set weather = excluded.weather
     where old.weather <> excluded.weather
   `.execute(db);
-}
-
-async function fillInUnknownWeather(db: Db, from: Date, to: Date): Promise<number> {
-  const trips = await db
-    .selectFrom('trips')
-    .select(({ ref }) => [
-      'userId',
-      'id as tripId',
-      nearestWeather({
-        at: ref('midpointAt'),
-        lat: ref('midpointLat'),
-        lon: ref('midpointLon'),
-      }).as('found'),
-    ])
-    .where('weather', '=', 'unknown')
-    .where('midpointAt', '>=', sql<string>`${from}::timestamptz - ${MAX_AGE}`)
-    .where('midpointAt', '<=', sql<string>`${to}::timestamptz + ${MAX_AGE}`)
-    .execute();
-
-  let filledCount = 0;
-  for (const { userId, tripId, found } of trips) {
-    if (!found) continue;
-    await changeTrip(db, { userId, tripId }, { weather: found });
-    filledCount++;
-  }
-  return filledCount;
 }

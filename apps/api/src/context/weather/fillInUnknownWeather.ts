@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { withUserLockUnlessErased } from '../../people/withUserLock.ts';
+import { recountDriverWeek } from '../../stats/recountDriverWeek.ts';
+import { changeTrip } from '../../trips/changeTrip.ts';
+import { findTrip } from '../../trips/readTrip.ts';
+import { MAX_AGE, nearestWeather } from './nearestWeather.ts';
+
+/** For trips that were scored before the observations of this period arrived. Gives their number. */
+export async function fillInUnknownWeather(db: Db, from: Date, to: Date): Promise<number> {
+  const trips = await db
+    .selectFrom('trips')
+    .select(({ ref }) => [
+      'userId',
+      'id as tripId',
+      nearestWeather({
+        at: ref('midpointAt'),
+        lat: ref('midpointLat'),
+        lon: ref('midpointLon'),
+      }).as('weather'),
+    ])
+    .where('weather', '=', 'unknown')
+    .where('midpointAt', '>=', sql<string>`${from}::timestamptz - ${MAX_AGE}`)
+    .where('midpointAt', '<=', sql<string>`${to}::timestamptz + ${MAX_AGE}`)
+    .execute();
+
+  let filledCount = 0;
+  for (const { weather, ...key } of trips) {
+    if (!weather) continue;
+    await withUserLockUnlessErased(db, key.userId, async (trx) => {
+      // It may have been deleted or scored again since it was listed.
+      const trip = await findTrip(trx, key);
+      if (trip?.weather !== 'unknown') return;
+      await changeTrip(trx, key, { weather });
+      await recountDriverWeek(trx, key.userId, trip.weekStart);
+      filledCount++;
+    });
+  }
+  return filledCount;
+}
