@@ -6,7 +6,7 @@ import type { CountryLimits, ImplicitLimits } from './countryLimits.ts';
 export const COUNTRY_TABLE: Record<string, CountryLimits> = { ...EUROPE, ...NORTH_AMERICA };
 
 /** A country's implicit values in km/h, under names such as `BE:urban` and `BE-VLG:rural`. */
-export function implicitValuesOf(country: string): [string, number][] {
+export function implicitValuesOf(country: string): [string, number | null][] {
   const { implicit = {}, regions = {} } = COUNTRY_TABLE[country];
   return [
     ...named(country, implicit),
@@ -14,6 +14,6 @@ export function implicitValuesOf(country: string): [string, number][] {
   ];
 }
 
-function named(place: string, limits: ImplicitLimits): [string, number][] {
+function named(place: string, limits: ImplicitLimits): [string, number | null][] {
   return Object.entries(limits).map(([kind, kmh]) => [`${place}:${kind}`, kmh]);
 }

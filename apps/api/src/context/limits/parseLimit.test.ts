@@ -17,6 +17,8 @@ test.each([
   ['BE-VLG:rural', 70],
   ['CA-QC:rural', 90],
   ['US-CA:urban', 40.23],
+  ['MX:rural', 110],
+  ['JE:rural', 64.37],
   ['DE:zone30', 30],
   ['DE:zone:20', 20],
   ['FR:30', 30],
@@ -30,18 +32,15 @@ test.each(['none', 'DE:motorway'])('%s is no limit', (value) => {
   expect(parseLimit(value, TWO_WAY)).toBe(Infinity);
 });
 
-test.each([
-  'signals',
-  '',
-  '5',
-  '-30',
-  '500',
-  '10 knots',
-  'US-NV:urban',
-  '50;signals',
-  'constructor',
-])('"%s" is unknown', (value) => {
-  expect(parseLimit(value, TWO_WAY)).toBeNull();
+test.each(['signals', '', '5', '-30', '500', '10 knots', 'AU:urban', '50;signals', 'constructor'])(
+  '"%s" is unknown',
+  (value) => {
+    expect(parseLimit(value, TWO_WAY)).toBeNull();
+  },
+);
+
+test("a state with no default does not take its country's", () => {
+  expect(parseLimit('US-NV:urban', TWO_WAY)).toBeNull();
 });
 
 test.each(['20', 'GB:zone20'])('where signs are in mph, %s is in mph', (value) => {

@@ -10,12 +10,12 @@ const ZONE_PREFIX = /^[a-z]{2}(?:-[a-z]+)?:(?:zone:?)?(?=\d)/;
 /** Many countries give a dual carriageway a higher default than these, and Germany gives it none. */
 const SINGLE_CARRIAGEWAY_DEFAULT = /:(?:rural|nsl_single)$/;
 
-const NAMED_LIMITS = new Map<string, number>([
+const NAMED_LIMITS = new Map<string, number | null>([
   ['none', NO_LIMIT],
   ['walk', WALKING_PACE_KMH],
   ...Object.keys(COUNTRY_TABLE)
     .flatMap(implicitValuesOf)
-    .map(([name, kmh]): [string, number] => [name.toLowerCase(), kmh]),
+    .map(([name, kmh]): [string, number | null] => [name.toLowerCase(), kmh]),
 ]);
 
 /** What a limit's value leaves unsaid. */

@@ -16,7 +16,7 @@ export const EUROPE: Record<string, CountryLimits> = {
       motorway: 130,
     },
   },
-  AX: { top: 90 },
+  AX: { top: 90, implicit: { urban: 50, rural: 70 } },
   AZ: { top: 130, implicit: { living_street: 20, urban: 60, rural: 90, motorway: 130 } },
   BA: { top: 130, implicit: { urban: 50, rural: 80, trunk: 100, motorway: 130 } },
   BE: {
@@ -99,8 +99,8 @@ export const EUROPE: Record<string, CountryLimits> = {
     regions: { WLS: { nsl_restricted: mph(20) } },
   },
   GE: { top: 120, implicit: { living_street: 20, urban: 60, rural: 90, motorway: 110 } },
-  GG: { top: mph(35) },
-  GI: { top: 50 },
+  GG: { top: mph(35), implicit: { urban: mph(35), rural: mph(35) } },
+  GI: { top: 50, implicit: { urban: 50, rural: 50 } },
   GR: { top: 150, implicit: { urban: 50, rural: 90, trunk: 110, motorway: 140 } },
   HR: { top: 130, implicit: { urban: 50, rural: 90, trunk: 110, motorway: 130 } },
   HU: {
@@ -109,12 +109,12 @@ export const EUROPE: Record<string, CountryLimits> = {
   },
   // Rural roads have 60, 80 or 100, by their class.
   IE: { top: 120, implicit: { urban: 50, rural: 100, motorway: 120 } },
-  IM: { top: NO_LIMIT },
+  IM: { top: NO_LIMIT, implicit: { urban: mph(30), rural: NO_LIMIT } },
   // The law allows signs of 110, though 90 is the usual highest.
   IS: { top: 110, implicit: { urban: 50, rural: 90 } },
   // The law allows signs of 150 on motorways with three lanes each way.
   IT: { top: 150, implicit: { urban: 50, rural: 90, trunk: 110, motorway: 130 } },
-  JE: { top: mph(40) },
+  JE: { top: mph(40), implicit: { urban: mph(40), rural: mph(40) } },
   KZ: { top: 140, implicit: { living_street: 20, urban: 60, rural: 100, motorway: 140 } },
   LI: { top: 80, implicit: { urban: 50, rural: 80 } },
   LT: {
@@ -123,7 +123,7 @@ export const EUROPE: Record<string, CountryLimits> = {
   },
   LU: { top: 130, implicit: { living_street: 20, urban: 50, rural: 90, motorway: 130 } },
   LV: { top: 120, implicit: { living_street: 20, urban: 50, rural: 90 } },
-  MC: { top: 70, implicit: { urban: 50 } },
+  MC: { top: 70, implicit: { urban: 50, rural: 50 } },
   MD: { top: 110, implicit: { urban: 50, rural: 90 } },
   ME: { top: 130, implicit: { urban: 50, rural: 80, trunk: 100, motorway: 130 } },
   MK: { top: 130, implicit: { urban: 50, rural: 90, trunk: 110, motorway: 130 } },
@@ -148,7 +148,7 @@ export const EUROPE: Record<string, CountryLimits> = {
     top: 120,
     implicit: { living_street: 20, urban: 50, rural: 90, trunk: 100, motorway: 120 },
   },
-  // Northern Cyprus has no ISO code. This is its id in Wikidata and in our borders.
+  // Northern Cyprus, by its id in Wikidata and in our borders. With no ISO code, it has no implicit values.
   Q23681: { top: 100 },
   // Rural roads that are European routes have 100, and the others 90.
   RO: {
@@ -162,7 +162,7 @@ export const EUROPE: Record<string, CountryLimits> = {
   RU: { top: 130, implicit: { living_street: 20, urban: 60, rural: 90, motorway: 110 } },
   SE: { top: 120, implicit: { urban: 50, rural: 70, motorway: 110 } },
   SI: { top: 130, implicit: { urban: 50, rural: 90, trunk: 110, motorway: 130 } },
-  SJ: { top: 80 },
+  SJ: { top: 80, implicit: { urban: 50, rural: 80 } },
   SK: {
     top: 130,
     implicit: {
@@ -174,7 +174,7 @@ export const EUROPE: Record<string, CountryLimits> = {
       motorway: 130,
     },
   },
-  SM: { top: 110, implicit: { urban: 50 } },
+  SM: { top: 110, implicit: { urban: 50, rural: 90 } },
   TR: {
     top: 140,
     implicit: { living_street: 20, urban: 50, rural: 90, trunk: 110, motorway: 140 },
@@ -183,6 +183,6 @@ export const EUROPE: Record<string, CountryLimits> = {
     top: 130,
     implicit: { living_street: 20, urban: 50, rural: 90, trunk: 110, motorway: 130 },
   },
-  VA: { top: 30 },
+  VA: { top: 30, implicit: { urban: 30, rural: 30 } },
   XK: { top: 130, implicit: { urban: 50, rural: 80, trunk: 110, motorway: 130 } },
 };
