@@ -1,9 +1,15 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { mph, NO_LIMIT } from './countryLimits.ts';
 import { roadFromTags, type Tags } from './roadFromTags.ts';
 
-const road = (tags: Tags) => roadFromTags({ highway: 'primary', ...tags }, false);
-const carLimit = (tags: Tags) => road(tags)?.forward?.car;
+const PARIS = { lat: 48.86, lon: 2.35 };
+const COVENTRY = { lat: 52.41, lon: -1.51 };
+const FRANKFURT = { lat: 50.11, lon: 8.68 };
+
+const road = (tags: Tags, position = PARIS) =>
+  roadFromTags({ highway: 'primary', ...tags }, position);
+const carLimit = (tags: Tags, position = PARIS) => road(tags, position)?.forward?.car;
 
 test.each([{ highway: 'footway' }, { highway: undefined }, { area: 'yes' }])(
   '%o is not a road',
@@ -133,12 +139,46 @@ test('the rural default holds with one lane each way', () => {
   expect(carLimit({ maxspeed: 'DE:rural', lanes: '2' })).toBe(100);
 });
 
-test.each(['maxspeed:motorcar', 'maxspeed:motor_vehicle:forward', 'maxspeed:variable:max'])(
-  'a higher %s counts',
-  (key) => {
-    expect(carLimit({ maxspeed: '80', [key]: '120' })).toBe(120);
+test.each([
+  'maxspeed:motorcar',
+  'maxspeed:motor_vehicle:forward',
+  'maxspeed:variable:max',
+  'maxspeed:seasonal:summer',
+  'maxspeed:night',
+])('a higher %s counts', (key) => {
+  expect(carLimit({ maxspeed: '80', [key]: '120' })).toBe(120);
+});
+
+test.each([
+  { 'maxspeed:variable': 'yes' },
+  { 'maxspeed:variable': 'peak_traffic;weather' },
+  { 'maxspeed:variable:forward': 'yes' },
+])('with %o, the signs may show more than the mapped limit, so it is unknown', (tags) => {
+  expect(carLimit({ maxspeed: '110', ...tags })).toBeNull();
+});
+
+test.each([
+  { 'maxspeed:variable': 'no' },
+  { 'maxspeed:variable': 'school_zone' },
+  { 'maxspeed:variable': 'yes', 'maxspeed:variable:max': '110' },
+  { 'maxspeed:variable:backward': 'yes' },
+])('with %o, the mapped limit holds', (tags) => {
+  expect(carLimit({ maxspeed: '110', ...tags })).toBe(110);
+});
+
+test.each([
+  ['70 mph', mph(70), COVENTRY],
+  ['none', NO_LIMIT, FRANKFURT],
+])(
+  "under variable signs, %s holds where it is the country's highest",
+  (maxspeed, kmh, position) => {
+    expect(carLimit({ maxspeed, 'maxspeed:variable': 'yes' }, position)).toBe(kmh);
   },
 );
+
+test('in Germany, variable signs may lift any limit', () => {
+  expect(carLimit({ maxspeed: '130', 'maxspeed:variable': 'yes' }, FRANKFURT)).toBeNull();
+});
 
 test('a sign with no figure is not replaced by the implicit value', () => {
   expect(carLimit({ 'maxspeed:type': 'sign', 'source:maxspeed': 'DE:urban' })).toBeNull();

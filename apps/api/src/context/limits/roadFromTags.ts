@@ -1,8 +1,13 @@
+import type { Position } from '@fleet/domain';
+import { roadSpeedUnit } from '@rapideditor/country-coder';
 import { ROAD_CLASSES, type Limits, type Road, type RoadClass } from '../roads/road.ts';
+import { NO_LIMIT } from './countryLimits.ts';
+import { countryTopLimit } from './countryTopLimit.ts';
 import { highestLimit, parseLimit, type RoadSetting } from './parseLimit.ts';
 
 export type Tags = Partial<Record<string, string>>;
 type Direction = 'forward' | 'backward';
+type Setting = RoadSetting & { countryTopKmh: number };
 
 /** Where mappers put an implicit value such as `DE:urban` when they give no `maxspeed`. */
 const IMPLICIT_LIMIT_KEYS = ['maxspeed:type', 'source:maxspeed', 'zone:maxspeed'];
@@ -15,7 +20,17 @@ const IMPLICIT_VALUE = /^[a-z]{2}(?:-[a-z]+)?:/i;
 const CONDITION = /@(?:\([^)@]*\)|[^;@(])*(?=;|$)/g;
 
 /** These can give a car a higher limit than `maxspeed` does. */
-const CAR_LIMIT_KEYS = ['maxspeed:motorcar', 'maxspeed:motor_vehicle', 'maxspeed:variable:max'];
+const CAR_LIMIT_KEYS = [
+  'maxspeed:motorcar',
+  'maxspeed:motor_vehicle',
+  'maxspeed:variable:max',
+  'maxspeed:seasonal:summer',
+  'maxspeed:summer',
+  'maxspeed:day',
+  'maxspeed:night',
+];
+/** The values of `maxspeed:variable` with which no sign shows more than `maxspeed`. */
+const NEVER_RAISED = [undefined, 'no', 'school_zone'];
 
 const CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>(
   ROAD_CLASSES.map((roadClass) => [roadClass.highway, roadClass]),
@@ -27,12 +42,16 @@ export function roadClassOf(tags: Tags): RoadClass | undefined {
   return CLASS_BY_HIGHWAY.get(isBeingBuilt(tags) ? (tags.construction ?? 'road') : tags.highway);
 }
 
-export function roadFromTags(tags: Tags, isSignedInMph: boolean): Road | null {
+export function roadFromTags(tags: Tags, position: Position): Road | null {
   const roadClass = roadClassOf(tags);
   if (!roadClass) return null;
 
   const onlyDirection = oneWayDirection(tags);
-  const setting = { isSignedInMph, mayBeDual: onlyDirection !== null || isBuiltForSpeed(tags) };
+  const setting = {
+    isSignedInMph: roadSpeedUnit([position.lon, position.lat]) === 'mph',
+    mayBeDual: onlyDirection !== null || isBuiltForSpeed(tags),
+    countryTopKmh: countryTopLimit(position) ?? NO_LIMIT,
+  };
   return {
     roadClass,
     forward: onlyDirection === 'backward' ? null : limitsGoing('forward', tags, setting),
@@ -64,7 +83,7 @@ function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null 
   return highway === 'motorway' || junction === 'roundabout' ? 'forward' : null;
 }
 
-function limitsGoing(direction: Direction, tags: Tags, setting: RoadSetting): Limits {
+function limitsGoing(direction: Direction, tags: Tags, setting: Setting): Limits {
   // The tags of a road being built give the limit of the old road or of the works.
   if (!mentions('maxspeed', tags) || isBeingBuilt(tags)) return { car: null, truck: null };
 
@@ -86,8 +105,16 @@ function limitsGoing(direction: Direction, tags: Tags, setting: RoadSetting): Li
 
   const general = limitUnder('maxspeed', implicitLimit(direction, tags, setting));
   const forCars = CAR_LIMIT_KEYS.filter((key) => mentions(key, tags));
-  const car = highestLimit([general, ...forCars.map((key) => limitUnder(key, general))]);
+  const mapped = highestLimit([general, ...forCars.map((key) => limitUnder(key, general))]);
+  const isBelowTop = mapped !== null && mapped < setting.countryTopKmh;
+  const car = isBelowTop && signsMayShowMore(direction, tags) ? null : mapped;
   return { car, truck: limitUnder('maxspeed:hgv', car) };
+}
+
+/** Under variable signs, `maxspeed` may be just the figure that the mapper saw that day. */
+function signsMayShowMore(direction: Direction, tags: Tags): boolean {
+  const variable = tags[`maxspeed:variable:${direction}`] ?? tags['maxspeed:variable'];
+  return !NEVER_RAISED.includes(variable) && !mentions('maxspeed:variable:max', tags);
 }
 
 function implicitLimit(direction: Direction, tags: Tags, setting: RoadSetting): number | null {

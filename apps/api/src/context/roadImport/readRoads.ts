@@ -1,6 +1,5 @@
-import { roadSpeedUnit } from '@rapideditor/country-coder';
 import { roadClassOf, roadFromTags } from '../limits/roadFromTags.ts';
-import { gridDistanceM, toLonLat, type GridPoint } from '../roads/grid.ts';
+import { gridDistanceM, toPosition, type GridPoint } from '../roads/grid.ts';
 import type { RoadPiece } from '../roads/tileFormat.ts';
 import { NodeIdList } from './NodeIdList.ts';
 import { NodePositions } from './NodePositions.ts';
@@ -55,7 +54,7 @@ async function survey(
 function piecesOf({ refs, tags }: OsmWay, positions: NodePositions): RoadPiece[] {
   if (!tags || !roadClassOf(tags)) return [];
   return unbrokenRuns(refs.map((id) => positions.get(id))).flatMap((points) => {
-    const road = roadFromTags(tags, roadSpeedUnit(toLonLat(points[0])) === 'mph');
+    const road = roadFromTags(tags, toPosition(points[0]));
     return road ? [{ road, points }] : [];
   });
 }

@@ -45,8 +45,8 @@ export function toGridPoint({ lat, lon }: Position): GridPoint {
   return { x: Math.round(lon * UNITS_PER_DEGREE), y: Math.round(lat * UNITS_PER_DEGREE) };
 }
 
-export function toLonLat({ x, y }: GridPoint): [number, number] {
-  return [x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE];
+export function toPosition({ x, y }: GridPoint): Position {
+  return { lat: y / UNITS_PER_DEGREE, lon: x / UNITS_PER_DEGREE };
 }
 
 export function boxAround({ x, y }: GridPoint, radiusM: number): GridBox {

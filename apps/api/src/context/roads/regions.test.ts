@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { aRoad, eastward, positionOf, trackAlong } from '../../../test/madeUpRoads.ts';
+import { aRoad, eastward, ORIGIN, positionOf, trackAlong } from '../../../test/madeUpRoads.ts';
 import { useRealContext } from '../../../test/useRealContext.ts';
 import { roadFromTags } from '../limits/roadFromTags.ts';
 import { cutIntoTiles } from '../roadImport/cutIntoTiles.ts';
@@ -17,7 +17,7 @@ function addRegion(file: string, maxspeed: string, northM = 0) {
 
 /** An import of a road with a limit of 90, during which something happens. */
 function importInterruptedBy(name: string, happening: () => Promise<unknown>) {
-  const road = roadFromTags({ highway: 'primary', maxspeed: '90' }, false);
+  const road = roadFromTags({ highway: 'primary', maxspeed: '90' }, ORIGIN);
   const points = eastward().map((spot) => toGridPoint(positionOf(spot)));
   async function* parts() {
     yield cutIntoTiles([{ road, points }]);
