@@ -1,9 +1,11 @@
 import { gzipSync } from 'node:zlib';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { aRoad, eastward, extractOf, ORIGIN, trackAlong } from '../../test/madeUpRoads.ts';
 import { A_REPORT, metarCsv } from '../../test/madeUpWeather.ts';
 import { folderWith } from '../../../../packages/drives/test/folderWith.ts';
 import { useRealContext } from '../../test/useRealContext.ts';
+import { LIMIT_RULES_FINGERPRINT } from './limits/limitRules.ts';
 import { loadDataFolder } from './loadDataFolder.ts';
 
 const { db, limitsAlong, source } = await useRealContext();
@@ -47,6 +49,14 @@ test('a changed file is loaded again', async () => {
   await deploy({ 'city.osm.pbf': cityWith('50') });
 
   expect(await limitsAlong(TRACK)).toEqual([50]);
+});
+
+test('an unchanged file is loaded again once the rules for limits have changed', async () => {
+  await deploy({ 'city.osm.pbf': cityWith('50') });
+  const underOlderRules = sql<string>`replace(fingerprint, ${LIMIT_RULES_FINGERPRINT}, 'older')`;
+  await db.updateTable('loadedDataFiles').set({ fingerprint: underOlderRules }).execute();
+
+  expect(await deploy({ 'city.osm.pbf': cityWith('50') })).toContain('Loading city.osm.pbf');
 });
 
 test('a bad file is not remembered as loaded', async () => {

@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { glob } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Db } from '../db/database.ts';
+import { LIMIT_RULES_FINGERPRINT } from './limits/limitRules.ts';
 import { describeRoadImport, importRoads } from './roadImport/importRoads.ts';
 import { TILE_FORMAT_VERSION } from './roads/tileFormat.ts';
 import { describeWeatherImport, importWeather } from './weather/importWeather.ts';
@@ -36,11 +37,14 @@ async function load(db: Db, path: string): Promise<string> {
     : describeWeatherImport(await importWeather(db, path, createReadStream(path)));
 }
 
-/** By content, since a deployment gives every file a new date. A new tile format counts as a change. */
+/**
+ * By content, since a deployment gives every file a new date. A new tile format counts as a change,
+ * and so do new rules for limits.
+ */
 async function fingerprintOf(path: string): Promise<string> {
   const hash = createHash('sha256');
   for await (const part of createReadStream(path)) hash.update(part);
-  return `${TILE_FORMAT_VERSION}:${hash.digest('hex')}`;
+  return `${TILE_FORMAT_VERSION}:${LIMIT_RULES_FINGERPRINT}:${hash.digest('hex')}`;
 }
 
 async function isLoaded(db: Db, file: { name: string; fingerprint: string }): Promise<boolean> {

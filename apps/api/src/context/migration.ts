@@ -33,3 +33,7 @@ export const contextMigration = `
     fingerprint text not null
   );
 `;
+
+export const limitRulesMigration = `
+  alter table road_regions add column limit_rules text not null default '';
+`;

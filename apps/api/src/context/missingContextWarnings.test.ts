@@ -26,3 +26,10 @@ test('a region stored in another format is named', async () => {
 
   expect(await missingContextWarnings(db)).toContainEqual(expect.stringContaining('"city"'));
 });
+
+test('a region whose limits were worked out by other rules is named', async () => {
+  await addRoads([aRoad('primary', '50', eastward())], { file: 'city.osm.pbf' });
+  await db.updateTable('roadRegions').set({ limitRules: 'older' }).execute();
+
+  expect(await missingContextWarnings(db)).toContainEqual(expect.stringContaining('"city"'));
+});

@@ -1,4 +1,5 @@
 import type { Db } from '../db/database.ts';
+import { LIMIT_RULES_FINGERPRINT } from './limits/limitRules.ts';
 import { regionsInUse } from './roads/regions.ts';
 import { TILE_FORMAT_VERSION } from './roads/tileFormat.ts';
 
@@ -14,7 +15,13 @@ export async function missingContextWarnings(db: Db): Promise<string[]> {
   const outdated = await db
     .selectFrom('roadRegions')
     .select('name')
-    .where('formatVersion', '!=', TILE_FORMAT_VERSION)
+    .where((eb) =>
+      eb('formatVersion', '!=', TILE_FORMAT_VERSION).or(
+        'limitRules',
+        '!=',
+        LIMIT_RULES_FINGERPRINT,
+      ),
+    )
     .execute();
   const warnings = outdated.map(
     ({ name }) => `The road region "${name}" was stored by another version: import it again.`,

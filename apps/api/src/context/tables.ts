@@ -7,6 +7,8 @@ export interface ContextTables {
     id: Generated<number>;
     name: string;
     formatVersion: number;
+    /** `LIMIT_RULES_FINGERPRINT` as it was at the import. */
+    limitRules: string;
   };
   /** These never change: importing a region again gives it a new id. */
   roadTiles: {

@@ -1,7 +1,7 @@
 import { authMigration } from '../auth/migration.ts';
 import { challengesMigration } from '../challenges/migration.ts';
 import { coachingMigration } from '../coaching/migration.ts';
-import { contextMigration } from '../context/migration.ts';
+import { contextMigration, limitRulesMigration } from '../context/migration.ts';
 import { disputesMigration } from '../disputes/migration.ts';
 import { editsMigration } from '../edits/migration.ts';
 import { officeMigration } from '../office/migration.ts';
@@ -27,4 +27,5 @@ export const MIGRATIONS: Record<string, string> = {
   '075-retention': retentionMigration,
   '080-office': officeMigration,
   '085-edits': editsMigration,
+  '090-limit-rules': limitRulesMigration,
 };

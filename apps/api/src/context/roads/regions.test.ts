@@ -108,3 +108,10 @@ test('a region stored in another format is not used', async () => {
 
   expect(await limitsAlong(TRACK)).toEqual(['unknown']);
 });
+
+test('a region whose limits were worked out by other rules stays in use', async () => {
+  await addRegion('city.osm.pbf', '50');
+  await db.updateTable('roadRegions').set({ limitRules: 'older' }).execute();
+
+  expect(await limitsAlong(TRACK)).toEqual([50]);
+});

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { LIMIT_RULES_FINGERPRINT } from '../limits/limitRules.ts';
 import { TILE_FORMAT_VERSION } from './tileFormat.ts';
 
 /** Some of one tile's roads. An extract is in no order of place, so a tile comes in many parts. */
@@ -57,7 +58,7 @@ async function publishParts(transaction: Db, name: string): Promise<void> {
   await removeRegion(transaction, name);
   const { id } = await transaction
     .insertInto('roadRegions')
-    .values({ name, formatVersion: TILE_FORMAT_VERSION })
+    .values({ name, formatVersion: TILE_FORMAT_VERSION, limitRules: LIMIT_RULES_FINGERPRINT })
     .returning('id')
     .executeTakeFirstOrThrow();
   await sql`

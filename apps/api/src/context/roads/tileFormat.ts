@@ -4,8 +4,8 @@ import type { GridPoint } from './grid.ts';
 import { ROAD_CLASSES, type Limits, type Road } from './road.ts';
 
 /**
- * Raise it when these bytes, the road classes or the reading of tags change. Regions of another
- * version go unused until they are imported again.
+ * Raise it when these bytes or the road classes change. Regions of another version go unused, so
+ * such a change comes with a migration of the stored tiles.
  */
 export const TILE_FORMAT_VERSION = 2;
 

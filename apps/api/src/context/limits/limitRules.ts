@@ -1,0 +1,12 @@
+import { hash } from 'node:crypto';
+import { COUNTRY_TABLE, implicitValuesOf } from './countryTable.ts';
+
+/** Raise it when a change to the code gives the same tags another limit. */
+const TAG_READING_VERSION = 1;
+
+const figures = Object.entries(COUNTRY_TABLE).map(
+  ([country, { top }]) => `${country} ${top} ${implicitValuesOf(country).join(' ')}`,
+);
+
+/** A road's limits are worked out as it is imported. This tells the rules of one import from another's. */
+export const LIMIT_RULES_FINGERPRINT = hash('sha256', [TAG_READING_VERSION, ...figures].join('\n'));
