@@ -69,6 +69,7 @@ export const NORTH_AMERICA: Record<string, CountryLimits> = {
   TT: { top: 110, implicit: { urban: 50, rural: 100, motorway: 100 } },
   US: {
     top: mph(85),
+    // Where a town sets no limit, its state's general one holds, most often 55.
     implicit: { urban: mph(55), rural: mph(75) },
     // `urban` is the highest of a state's defaults for built-up districts. Freeways always have signs.
     regions: {
