@@ -52,7 +52,10 @@ test('a reversible motorway can be driven both ways', () => {
 });
 
 test('maxspeed:hgv is for trucks only', () => {
-  expect(road({ maxspeed: '100', 'maxspeed:hgv': '60' })?.forward).toEqual({ car: 100, truck: 60 });
+  expect(road({ maxspeed: '100', 'maxspeed:hgv': '60' })?.forward).toMatchObject({
+    car: 100,
+    truck: 60,
+  });
 });
 
 test('with no limit of its own, a truck has the general one', () => {
@@ -106,6 +109,12 @@ test("a truck's conditional limit can raise its own", () => {
   expect(road(tags)?.forward?.truck).toBe(80);
 });
 
+test("a truck's limit at night can raise its own", () => {
+  const tags = { maxspeed: '100', 'maxspeed:hgv': '60', 'maxspeed:hgv:night': '80' };
+
+  expect(road(tags)?.forward?.truck).toBe(80);
+});
+
 test('the fastest lane counts', () => {
   expect(carLimit({ maxspeed: '80', 'maxspeed:lanes': '100||60' })).toBe(100);
 });
@@ -153,6 +162,8 @@ test.each([
   { 'maxspeed:variable': 'yes' },
   { 'maxspeed:variable': 'peak_traffic;weather' },
   { 'maxspeed:variable:forward': 'yes' },
+  { 'maxspeed:variable:lanes': 'no|yes' },
+  { 'maxspeed:variable': 'yes', 'maxspeed:variable:max:backward': '110' },
 ])('with %o, the signs may show more than the mapped limit, so it is unknown', (tags) => {
   expect(carLimit({ maxspeed: '110', ...tags })).toBeNull();
 });
@@ -175,6 +186,12 @@ test.each([
     expect(carLimit({ maxspeed, 'maxspeed:variable': 'yes' }, position)).toBe(kmh);
   },
 );
+
+test("variable signs put a truck's own limit in doubt too", () => {
+  const tags = { maxspeed: '60', 'maxspeed:hgv': '60', 'maxspeed:variable': 'yes' };
+
+  expect(road(tags)?.forward?.truck).toBeNull();
+});
 
 test('in Germany, variable signs may lift any limit', () => {
   expect(carLimit({ maxspeed: '130', 'maxspeed:variable': 'yes' }, FRANKFURT)).toBeNull();

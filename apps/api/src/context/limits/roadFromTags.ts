@@ -20,17 +20,20 @@ const IMPLICIT_VALUE = /^[a-z]{2}(?:-[a-z]+)?:/i;
 const CONDITION = /@(?:\([^)@]*\)|[^;@(])*(?=;|$)/g;
 
 /** These can give a car a higher limit than `maxspeed` does. */
-const CAR_LIMIT_KEYS = [
-  'maxspeed:motorcar',
-  'maxspeed:motor_vehicle',
-  'maxspeed:variable:max',
-  'maxspeed:seasonal:summer',
-  'maxspeed:summer',
-  'maxspeed:day',
-  'maxspeed:night',
+const CAR_LIMIT_KEYS = ['maxspeed:motorcar', 'maxspeed:motor_vehicle', 'maxspeed:variable:max'];
+/** The endings of keys whose limit holds only at times. */
+const AT_TIMES = ['conditional', 'seasonal:summer', 'summer', 'day', 'night'];
+
+const VARIABLE_SIGN_KEYS = [
+  'maxspeed:variable',
+  'maxspeed:variable:lanes',
+  'maxspeed:lanes:variable',
 ];
-/** The values of `maxspeed:variable` with which no sign shows more than `maxspeed`. */
-const NEVER_RAISED = [undefined, 'no', 'school_zone'];
+/** With these values of those keys, no sign shows more than `maxspeed`. */
+const NEVER_RAISED = ['no', 'school_zone'];
+
+const UNMAPPED: Limits = { isMapped: false, car: null, truck: null };
+const IN_DOUBT: Limits = { isMapped: true, car: null, truck: null };
 
 const CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>(
   ROAD_CLASSES.map((roadClass) => [roadClass.highway, roadClass]),
@@ -85,7 +88,7 @@ function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null 
 
 function limitsGoing(direction: Direction, tags: Tags, setting: Setting): Limits {
   // The tags of a road being built give the limit of the old road or of the works.
-  if (!mentions('maxspeed', tags) || isBeingBuilt(tags)) return { car: null, truck: null };
+  if (!mentions('maxspeed', tags) || isBeingBuilt(tags)) return UNMAPPED;
 
   /** The limit under `key` at its highest: at any time, in any weather, in any lane. */
   function limitUnder(key: string, otherwise: number | null): number | null {
@@ -98,33 +101,39 @@ function limitsGoing(direction: Direction, tags: Tags, setting: Setting): Limits
     const byLane = (valueOf(`${key}:lanes`) ?? '').split('|').map((lane) => read(lane, usual));
     const standing = usual === null ? byLane : [usual, ...byLane];
     const conditional = withDirection([key, `${key}:lanes`], direction)
-      .flatMap((kind) => tags[`${kind}:conditional`] ?? [])
+      .flatMap((kind) => AT_TIMES.flatMap((ending) => tags[`${kind}:${ending}`] ?? []))
       .map((value) => parseLimit(value.replace(CONDITION, ''), setting));
     return highestLimit([...standing, ...conditional]);
   }
 
   const general = limitUnder('maxspeed', implicitLimit(direction, tags, setting));
   const forCars = CAR_LIMIT_KEYS.filter((key) => mentions(key, tags));
-  const mapped = highestLimit([general, ...forCars.map((key) => limitUnder(key, general))]);
-  const isBelowTop = mapped !== null && mapped < setting.countryTopKmh;
-  const car = isBelowTop && signsMayShowMore(direction, tags) ? null : mapped;
-  return { car, truck: limitUnder('maxspeed:hgv', car) };
+  const car = highestLimit([general, ...forCars.map((key) => limitUnder(key, general))]);
+  const isCountryTop = car !== null && car >= setting.countryTopKmh;
+  if (signsMayShowMore(direction, tags) && !isCountryTop) return IN_DOUBT;
+  return { isMapped: true, car, truck: limitUnder('maxspeed:hgv', car) };
 }
 
 /** Under variable signs, `maxspeed` may be just the figure that the mapper saw that day. */
 function signsMayShowMore(direction: Direction, tags: Tags): boolean {
-  const variable = tags[`maxspeed:variable:${direction}`] ?? tags['maxspeed:variable'];
-  return !NEVER_RAISED.includes(variable) && !mentions('maxspeed:variable:max', tags);
+  if (valuesOf(['maxspeed:variable:max'], direction, tags).length > 0) return false;
+  return valuesOf(VARIABLE_SIGN_KEYS, direction, tags)
+    .flatMap((value) => value.split(/[;|]/))
+    .some((reason) => !NEVER_RAISED.includes(reason));
 }
 
 function implicitLimit(direction: Direction, tags: Tags, setting: RoadSetting): number | null {
-  const values = withDirection(IMPLICIT_LIMIT_KEYS, direction).flatMap((key) => tags[key] ?? []);
+  const values = valuesOf(IMPLICIT_LIMIT_KEYS, direction, tags);
   // A sign overrides the default, and we are not told its figure.
   if (values.includes('sign')) return null;
   const limits = values
     .filter((value) => IMPLICIT_VALUE.test(value))
     .map((value) => parseLimit(value, setting));
   return limits.length > 0 ? highestLimit(limits) : null;
+}
+
+function valuesOf(keys: string[], direction: Direction, tags: Tags): string[] {
+  return withDirection(keys, direction).flatMap((key) => tags[key] ?? []);
 }
 
 /** Each key as it is written for both directions, and for this one alone. */

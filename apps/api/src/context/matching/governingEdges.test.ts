@@ -27,6 +27,19 @@ test('beside a motorway with no known limit, the limit is unknown', async () => 
   expect(await limitsAlong(trackAlong(STREET.spots, 120))).toEqual(['unknown']);
 });
 
+test.each([
+  { maxspeed: '120', 'maxspeed:variable': 'yes' },
+  { maxspeed: 'signals' },
+  { maxspeed: 'DE:rural', lanes: '4' },
+])('beside a lesser road whose limit is in doubt, the limit is unknown: %o', async (tags) => {
+  await addRoads([
+    aRoad('primary', '100', eastward(0)),
+    aRoad('secondary', null, eastward(20), tags),
+  ]);
+
+  expect(await limitsAlong(trackAlong(eastward(0), 118))).toEqual(['unknown']);
+});
+
 test('a motorway that the map lacks does not take the limit of the street beside it', async () => {
   await addRoads([STREET]);
 
@@ -52,11 +65,14 @@ test('a motorway that crosses overhead does not excuse speeding', async () => {
   expect(await limitsAlong(trackAlong(STREET.spots, 60))).toEqual([30]);
 });
 
-test('a service road alongside does not excuse speeding', async () => {
-  await addRoads([aRoad('primary', '50', eastward(0)), aRoad('service', null, eastward(15))]);
+test.each([null, '5'])(
+  'a service road alongside, with maxspeed %s, does not excuse speeding',
+  async (maxspeed) => {
+    await addRoads([aRoad('primary', '50', eastward(0)), aRoad('service', maxspeed, eastward(15))]);
 
-  expect(await limitsAlong(trackAlong(eastward(0), 80))).toEqual([50]);
-});
+    expect(await limitsAlong(trackAlong(eastward(0), 80))).toEqual([50]);
+  },
+);
 
 test('a truck is held to the higher of the limits for trucks', async () => {
   await addRoads([

@@ -13,6 +13,8 @@ const LEAST_ALIGNMENT = 0.866;
 /** Both are well short of a speeding event, which takes a tenth over the limit for ten seconds. */
 const SUSPECT_SPEED_RATIO = 1.03;
 const SUSPECT_MS = 4 * SECOND_MS;
+/** Classes below this are streets, car parks and tracks, which no tag makes fast. */
+const THROUGH_ROAD_KMH = 60;
 
 /**
  * The edge whose limit each point is held to, or null off the mapped roads. That is the matched
@@ -50,14 +52,19 @@ function suspectedOfSpeeding(fixes: Fix[], limitsKmh: number[]): number[] {
   return runs.filter((run) => fixes[run[run.length - 1]].t - fixes[run[0]].t >= SUSPECT_MS).flat();
 }
 
-/** A road of a faster class with no known limit beats all others, as its limit could be anything. */
+/** A road whose unknown limit may be higher beats all others, as that limit could be anything. */
 function fasterEdge(places: Place[], thanKmh: number, vehicle: LimitedVehicle): Edge | null {
   let fastest: Edge | null = null;
   let fastestKmh = thanKmh;
   for (const { edge } of places) {
     const kmh = edge.limits[vehicle];
-    if (kmh === null && edge.roadClass.usualKmh > thanKmh) return edge;
+    if (kmh === null && mayAllowMore(edge, thanKmh)) return edge;
     if (kmh !== null && kmh > fastestKmh) [fastest, fastestKmh] = [edge, kmh];
   }
   return fastest;
+}
+
+/** A limit that is mapped and still unknown, as under variable signs, may be far above the usual. */
+function mayAllowMore({ roadClass: { usualKmh }, limits }: Edge, thanKmh: number): boolean {
+  return usualKmh > thanKmh || (limits.isMapped && usualKmh >= THROUGH_ROAD_KMH);
 }

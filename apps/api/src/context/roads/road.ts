@@ -28,7 +28,10 @@ export type RoadClass = (typeof ROAD_CLASSES)[number];
 export type LimitedVehicle = 'car' | 'truck';
 
 /** In km/h. Null is unknown, and Infinity is no limit. */
-export type Limits = Record<LimitedVehicle, number | null>;
+export interface Limits extends Record<LimitedVehicle, number | null> {
+  /** The map says something of the limit, even if that leaves it unknown, as `signals` does. */
+  isMapped: boolean;
+}
 
 export interface Road {
   roadClass: RoadClass;

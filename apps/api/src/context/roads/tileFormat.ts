@@ -4,8 +4,8 @@ import type { GridPoint } from './grid.ts';
 import { ROAD_CLASSES, type Limits, type Road } from './road.ts';
 
 /**
- * Raise it when these bytes or the road classes change. Regions of another version go unused, so
- * such a change comes with a migration of the stored tiles.
+ * Raise it when these bytes or the road classes change. Regions of another version go unused until
+ * they are imported again.
  */
 export const TILE_FORMAT_VERSION = 2;
 
@@ -22,6 +22,9 @@ export interface RoadPiece {
 const STEPS_PER_KMH = 100;
 const UNKNOWN_CODE = 0;
 const NO_LIMIT_CODE = 1;
+
+/** What comes before the limits of each direction. */
+const DIRECTION_CODES = { closed: 0, limitUnmapped: 1, limitMapped: 2 };
 
 export function writePieces(pieces: RoadPiece[]): Uint8Array {
   const writer = new PbfWriter();
@@ -67,15 +70,20 @@ function readPoints(reader: PbfReader): GridPoint[] {
 }
 
 function writeLimits(writer: PbfWriter, limits: Limits | null): void {
-  writer.writeBoolean(limits !== null);
-  if (!limits) return;
+  if (!limits) return writer.writeVarint(DIRECTION_CODES.closed);
+  writer.writeVarint(limits.isMapped ? DIRECTION_CODES.limitMapped : DIRECTION_CODES.limitUnmapped);
   writer.writeVarint(encodeLimit(limits.car));
   writer.writeVarint(encodeLimit(limits.truck));
 }
 
 function readLimits(reader: PbfReader): Limits | null {
-  if (!reader.readBoolean()) return null;
-  return { car: decodeLimit(reader.readVarint()), truck: decodeLimit(reader.readVarint()) };
+  const code = reader.readVarint();
+  if (code === DIRECTION_CODES.closed) return null;
+  return {
+    isMapped: code === DIRECTION_CODES.limitMapped,
+    car: decodeLimit(reader.readVarint()),
+    truck: decodeLimit(reader.readVarint()),
+  };
 }
 
 function encodeLimit(kmh: number | null): number {
