@@ -96,6 +96,20 @@ test("late weather reaches the fleet's rate of events in that weather", async ()
   expect(contexts).toContainEqual({ name: 'snow', eventsPer100Hours: 0 });
 });
 
+test('weather that arrives while a trip is being scored is not missed', async () => {
+  const source = createRealContextSource(db);
+  backend.setContext({
+    async weather(place) {
+      const answer = await source.weather(place);
+      await importMetarFile(db, metarCsv([{ wx_string: 'SN' }]));
+      backend.setContext(source);
+      return answer;
+    },
+  });
+
+  expect((await driveEastAt(50)).weather).toBe('snow');
+});
+
 test('late weather from far away changes no trip', async () => {
   await driveEastAt(50);
 

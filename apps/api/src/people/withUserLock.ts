@@ -18,13 +18,14 @@ export async function withUserLock<Result>(
 }
 
 /** For a job that goes through many users, and must go on if one is erased before their turn. */
-export function withUserLockUnlessErased(
+export function withUserLockUnlessErased<Result>(
   db: Db,
   userId: string,
-  work: (trx: Db) => Promise<void>,
-): Promise<void> {
+  work: (trx: Db) => Promise<Result>,
+): Promise<Result | undefined> {
   return db.transaction().execute(async (trx) => {
-    if (await lockUser(trx, userId)) await work(trx);
+    const exists = await lockUser(trx, userId);
+    return exists ? work(trx) : undefined;
   });
 }
 

@@ -1,9 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { withUserLockUnlessErased } from '../../people/withUserLock.ts';
-import { recountDriverWeek } from '../../stats/recountDriverWeek.ts';
-import { changeTrip } from '../../trips/changeTrip.ts';
-import { findTrip } from '../../trips/readTrip.ts';
+import { fillInWeather } from '../../trips/fillInWeather.ts';
 import { MAX_AGE, nearestWeather } from './nearestWeather.ts';
 
 /** For trips that were scored before the observations of this period arrived. Gives their number. */
@@ -26,15 +23,7 @@ export async function fillInUnknownWeather(db: Db, from: Date, to: Date): Promis
 
   let filledCount = 0;
   for (const { weather, ...key } of trips) {
-    if (!weather) continue;
-    await withUserLockUnlessErased(db, key.userId, async (trx) => {
-      // It may have been deleted or scored again since it was listed.
-      const trip = await findTrip(trx, key);
-      if (trip?.weather !== 'unknown') return;
-      await changeTrip(trx, key, { weather });
-      await recountDriverWeek(trx, key.userId, trip.weekStart);
-      filledCount++;
-    });
+    if (weather && (await fillInWeather(db, key, weather))) filledCount++;
   }
   return filledCount;
 }

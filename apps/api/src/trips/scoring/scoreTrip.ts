@@ -4,8 +4,9 @@ import { z } from 'zod';
 import type { Task } from '../../jobs/tasks.ts';
 import { companyRulesOf } from '../../people/companyRulesOf.ts';
 import type { Services } from '../../services.ts';
+import { fillInWeather } from '../fillInWeather.ts';
 import { findTrip } from '../readTrip.ts';
-import type { TripRow } from '../tables.ts';
+import type { TripKey, TripRow } from '../tables.ts';
 import { loadSamples } from './loadSamples.ts';
 import { storeFailure, storeScoring, type Scoring } from './storeScoring.ts';
 import { vehicleTypeOf } from './vehicleTypeOf.ts';
@@ -25,8 +26,21 @@ export const scoreTrip: Task = async (services, payload, { job }) => {
 
   const samples = await loadSamples(db, trip);
   if (!samples) return storeFailure(db, key);
-  await storeScoring(db, key, await analyse(services, trip, samples), now());
+  const scoring = await analyse(services, trip, samples);
+  await storeScoring(db, key, scoring, now());
+  if (scoring.weather === 'unknown') await askWeatherAgain(services, key, scoring);
 };
+
+/** An import that ran just before the scores were stored did not find this trip to fill in. */
+async function askWeatherAgain(
+  { db, contextSource }: Services,
+  key: TripKey,
+  { analysis: { midpoint } }: Scoring,
+): Promise<void> {
+  if (!midpoint) return;
+  const weather = await contextSource.weather(midpoint);
+  if (weather !== 'unknown') await fillInWeather(db, key, weather);
+}
 
 async function analyse(
   { db, contextSource }: Services,
