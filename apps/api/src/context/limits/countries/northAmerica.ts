@@ -47,7 +47,7 @@ export const NORTH_AMERICA: Record<string, CountryLimits> = {
   GD: { top: mph(50), implicit: { urban: mph(20), rural: mph(40) } },
   GL: { top: 80, implicit: { urban: 50, rural: 80 } },
   GP: { top: 110, implicit: { urban: 50, rural: 90, trunk: 110 } },
-  GT: { top: 120, implicit: { urban: 80, rural: 80, trunk: 90, motorway: 100 } },
+  GT: { top: 120, implicit: { urban: 90, rural: 90, trunk: 90, motorway: 100 } },
   HN: { top: 120, implicit: { urban: 60, rural: 100 } },
   HT: { top: 130, implicit: { urban: 50, rural: 90 } },
   JM: { top: 110, implicit: { urban: 50, rural: 80 } },
@@ -69,8 +69,7 @@ export const NORTH_AMERICA: Record<string, CountryLimits> = {
   TT: { top: 110, implicit: { urban: 50, rural: 100, motorway: 100 } },
   US: {
     top: mph(85),
-    // Where a town sets no limit, its state's general one holds, most often 55.
-    implicit: { urban: mph(55), rural: mph(75) },
+    implicit: { urban: NO_DEFAULT, rural: mph(75) },
     // `urban` is the highest of a state's defaults for built-up districts. Freeways always have signs.
     regions: {
       AK: { urban: mph(25), rural: mph(55) },
@@ -95,7 +94,7 @@ export const NORTH_AMERICA: Record<string, CountryLimits> = {
       MA: { urban: mph(30), rural: mph(50) },
       MD: { urban: mph(35), rural: mph(55) },
       ME: { urban: mph(25), rural: mph(45) },
-      MI: { urban: mph(45), rural: mph(55) },
+      MI: { urban: mph(55), rural: mph(55) },
       MN: { urban: mph(30), rural: mph(55) },
       MO: { urban: NO_DEFAULT, rural: mph(60) },
       MS: { urban: NO_DEFAULT, rural: mph(65) },
