@@ -1,14 +1,13 @@
 import { gzipSync } from 'node:zlib';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { aRoad, eastward, extractOf, ORIGIN, trackAlong } from '../../test/madeUpRoads.ts';
 import { A_REPORT, metarCsv } from '../../test/madeUpWeather.ts';
 import { folderWith } from '../../../../packages/drives/test/folderWith.ts';
 import { useRealContext } from '../../test/useRealContext.ts';
-import { LIMIT_RULES_FINGERPRINT } from './limits/limitRules.ts';
 import { loadDataFolder } from './loadDataFolder.ts';
+import { removeRegion } from './roads/regions.ts';
 
-const { db, limitsAlong, source } = await useRealContext();
+const { db, addRoads, limitsAlong, source } = await useRealContext();
 
 const TRACK = trackAlong(eastward(), 45);
 const cityWith = (maxspeed: string) => extractOf([aRoad('primary', maxspeed, eastward())]);
@@ -18,6 +17,10 @@ async function deploy(files: Record<string, string | Buffer>) {
   const lines: string[] = [];
   await loadDataFolder(db, { folder: folderWith(files), log: (line) => lines.push(line) });
   return lines;
+}
+
+function changeRulesForLimits() {
+  return db.updateTable('roadRegions').set({ limitRules: 'older' }).execute();
 }
 
 test('bundled roads are loaded', async () => {
@@ -53,10 +56,27 @@ test('a changed file is loaded again', async () => {
 
 test('an unchanged file is loaded again once the rules for limits have changed', async () => {
   await deploy({ 'city.osm.pbf': cityWith('50') });
-  const underOlderRules = sql<string>`replace(fingerprint, ${LIMIT_RULES_FINGERPRINT}, 'older')`;
-  await db.updateTable('loadedDataFiles').set({ fingerprint: underOlderRules }).execute();
+  await changeRulesForLimits();
 
   expect(await deploy({ 'city.osm.pbf': cityWith('50') })).toContain('Loading city.osm.pbf');
+});
+
+test("new rules do not put a bundled file in place of an operator's newer roads", async () => {
+  await deploy({ 'city.osm.pbf': cityWith('50') });
+  await addRoads([aRoad('primary', '90', eastward())], { file: 'city-latest.osm.pbf' });
+  await changeRulesForLimits();
+
+  await deploy({ 'city.osm.pbf': cityWith('50') });
+
+  expect(await limitsAlong(TRACK)).toEqual([90]);
+});
+
+test('a region that an operator removed does not come back', async () => {
+  await deploy({ 'city.osm.pbf': cityWith('50') });
+  await changeRulesForLimits();
+  await removeRegion(db, 'city');
+
+  expect(await deploy({ 'city.osm.pbf': cityWith('50') })).toEqual([]);
 });
 
 test('a bad file is not remembered as loaded', async () => {

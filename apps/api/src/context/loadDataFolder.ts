@@ -3,9 +3,8 @@ import { createReadStream } from 'node:fs';
 import { glob } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Db } from '../db/database.ts';
-import { LIMIT_RULES_FINGERPRINT } from './limits/limitRules.ts';
 import { describeRoadImport, importRoads } from './roadImport/importRoads.ts';
-import { TILE_FORMAT_VERSION } from './roads/tileFormat.ts';
+import { outdatedRegions } from './roads/regions.ts';
 import { describeWeatherImport, importWeather } from './weather/importWeather.ts';
 
 const DATA_FOLDER = join(import.meta.dirname, '../../data');
@@ -18,11 +17,13 @@ export async function loadDataFolder(
   const names = await Array.fromAsync(glob('*.{pbf,csv,csv.gz}', { cwd: folder }));
   for (const name of names.sort()) {
     const path = join(folder, name);
-    const file = { name, fingerprint: await fingerprintOf(path) };
-    if (await isLoaded(db, file)) continue;
+    const fingerprint = await fingerprintOf(path);
+    if (!(await needsLoading(db, name, fingerprint))) continue;
 
     log(`Loading ${name}`);
-    log(await load(db, path));
+    const { summary, regionId } = await load(db, path);
+    log(summary);
+    const file = { name, fingerprint, regionId };
     await db
       .insertInto('loadedDataFiles')
       .values(file)
@@ -31,27 +32,29 @@ export async function loadDataFolder(
   }
 }
 
-async function load(db: Db, path: string): Promise<string> {
-  return path.endsWith('.pbf')
-    ? describeRoadImport(await importRoads(db, path))
-    : describeWeatherImport(await importWeather(db, path, createReadStream(path)));
+async function load(db: Db, path: string): Promise<{ summary: string; regionId: number | null }> {
+  if (path.endsWith('.pbf')) {
+    const roads = await importRoads(db, path);
+    return { summary: describeRoadImport(roads), regionId: roads.regionId };
+  }
+  const weather = await importWeather(db, path, createReadStream(path));
+  return { summary: describeWeatherImport(weather), regionId: null };
 }
 
-/**
- * By content, since a deployment gives every file a new date. A new tile format counts as a change,
- * and so do new rules for limits.
- */
+/** By content, since a deployment gives every file a new date. */
 async function fingerprintOf(path: string): Promise<string> {
   const hash = createHash('sha256');
   for await (const part of createReadStream(path)) hash.update(part);
-  return `${TILE_FORMAT_VERSION}:${LIMIT_RULES_FINGERPRINT}:${hash.digest('hex')}`;
+  return hash.digest('hex');
 }
 
-async function isLoaded(db: Db, file: { name: string; fingerprint: string }): Promise<boolean> {
+/** An unchanged file renews only its own region: never one that an operator replaced or removed. */
+async function needsLoading(db: Db, name: string, fingerprint: string): Promise<boolean> {
   const loaded = await db
     .selectFrom('loadedDataFiles')
-    .select('fingerprint')
-    .where('name', '=', file.name)
+    .select(['fingerprint', 'regionId'])
+    .where('name', '=', name)
     .executeTakeFirst();
-  return loaded?.fingerprint === file.fingerprint;
+  if (loaded?.fingerprint !== fingerprint) return true;
+  return (await outdatedRegions(db)).some(({ id }) => id === loaded.regionId);
 }

@@ -24,12 +24,16 @@ test('a region stored in another format is named', async () => {
   await addRoads([aRoad('primary', '50', eastward())], { file: 'city.osm.pbf' });
   await db.updateTable('roadRegions').set({ formatVersion: 0 }).execute();
 
-  expect(await missingContextWarnings(db)).toContainEqual(expect.stringContaining('"city"'));
+  expect(await missingContextWarnings(db)).toContainEqual(
+    expect.stringMatching(/"city".*not in use/),
+  );
 });
 
 test('a region whose limits were worked out by other rules is named', async () => {
   await addRoads([aRoad('primary', '50', eastward())], { file: 'city.osm.pbf' });
   await db.updateTable('roadRegions').set({ limitRules: 'older' }).execute();
 
-  expect(await missingContextWarnings(db)).toContainEqual(expect.stringContaining('"city"'));
+  expect(await missingContextWarnings(db)).toContainEqual(
+    expect.stringMatching(/"city".*old limits/),
+  );
 });

@@ -30,5 +30,7 @@ export interface ContextTables {
   loadedDataFiles: {
     name: string;
     fingerprint: string;
+    /** The region that it gave, until that is replaced or removed. */
+    regionId: number | null;
   };
 }

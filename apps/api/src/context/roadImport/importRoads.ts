@@ -11,6 +11,7 @@ const NO_ROADS = 'It holds no roads, or not their nodes.';
 
 export interface RoadImport {
   region: string;
+  regionId: number;
   roadKm: number;
   /** With a limit for cars in at least one direction. */
   limitedKm: number;
@@ -37,8 +38,8 @@ export async function importRoads(
     if (report.roadKm === 0) throw new DataFileError(path, NO_ROADS);
   }
 
-  await replaceRegion(db, region, tileParts());
-  return report;
+  const regionId = await replaceRegion(db, region, tileParts());
+  return { ...report, regionId };
 }
 
 export function describeRoadImport({ region, roadKm, limitedKm }: RoadImport): string {

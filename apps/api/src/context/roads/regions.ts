@@ -9,6 +9,8 @@ export interface TilePart {
   bytes: Uint8Array;
 }
 
+const THIS_VERSION = { formatVersion: TILE_FORMAT_VERSION, limitRules: LIMIT_RULES_FINGERPRINT };
+
 export function regionsInUse(db: Db): Promise<{ id: number; name: string }[]> {
   return db
     .selectFrom('roadRegions')
@@ -18,20 +20,32 @@ export function regionsInUse(db: Db): Promise<{ id: number; name: string }[]> {
     .execute();
 }
 
+/** Those that another version stored. One that differs only in its rules for limits is still in use. */
+export function outdatedRegions(db: Db): Promise<{ id: number; name: string }[]> {
+  return db
+    .selectFrom('roadRegions')
+    .select(['id', 'name'])
+    .where((eb) => eb.not(eb.and(THIS_VERSION)))
+    .orderBy('id')
+    .execute();
+}
+
 /**
- * Stores a region in place of any of that name. The parts wait in a temporary table, which goes
- * with its connection, so an import that fails or is killed leaves nothing behind.
+ * Stores a region in place of any of that name, and gives its id. The parts wait in a temporary table,
+ * which goes with its connection, so an import that fails or is killed leaves nothing behind.
  */
 export function replaceRegion(
   db: Db,
   name: string,
   batches: AsyncIterable<TilePart[]>,
-): Promise<void> {
+): Promise<number> {
   return db.connection().execute(async (connection) => {
     await sql`create temporary table tile_parts (tile integer, bytes bytea)`.execute(connection);
     try {
       for await (const parts of batches) await addParts(connection, parts);
-      await connection.transaction().execute((transaction) => publishParts(transaction, name));
+      return await connection
+        .transaction()
+        .execute((transaction) => publishParts(transaction, name));
     } finally {
       await sql`drop table tile_parts`.execute(connection);
     }
@@ -52,17 +66,18 @@ async function addParts(connection: Db, parts: TilePart[]): Promise<void> {
   `.execute(connection);
 }
 
-async function publishParts(transaction: Db, name: string): Promise<void> {
+async function publishParts(transaction: Db, name: string): Promise<number> {
   // Makes a second import wait its turn. Readers are not held up.
   await sql`lock table road_regions in exclusive mode`.execute(transaction);
   await removeRegion(transaction, name);
   const { id } = await transaction
     .insertInto('roadRegions')
-    .values({ name, formatVersion: TILE_FORMAT_VERSION, limitRules: LIMIT_RULES_FINGERPRINT })
+    .values({ name, ...THIS_VERSION })
     .returning('id')
     .executeTakeFirstOrThrow();
   await sql`
     insert into road_tiles (region_id, tile, pieces)
     select ${id}, tile, string_agg(bytes, '') from tile_parts group by tile order by tile
   `.execute(transaction);
+  return id;
 }
