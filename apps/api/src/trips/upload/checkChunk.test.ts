@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { emptySamples, packChunk } from '@fleet/domain';
-import { expect, test } from 'vitest';
+import { Piscina } from 'piscina';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { ApiError } from '../../http/ApiError.ts';
 import { checkChunk } from './checkChunk.ts';
 
@@ -16,4 +17,15 @@ test('of several chunks at once, only the bad ones are refused, each with its ow
     undefined,
     new ApiError('invalid_chunk', 'chunk: not valid JSON'),
   ]);
+});
+
+test('chunks are still checked when no thread can start', async () => {
+  const run = vi.spyOn(Piscina.prototype, 'run').mockRejectedValue(new Error('Cannot find module'));
+  onTestFinished(() => run.mockRestore());
+  const chunks = [Buffer.from('hello'), packChunk(emptySamples())];
+
+  const outcomes = await Promise.allSettled(chunks.map(checkChunk));
+
+  expect(run).toHaveBeenCalled();
+  expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
 });
