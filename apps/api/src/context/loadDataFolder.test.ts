@@ -79,6 +79,14 @@ test('a region that an operator removed does not come back', async () => {
   expect(await deploy({ 'city.osm.pbf': cityWith('50') })).toEqual([]);
 });
 
+test('two deployments at once load a file once', async () => {
+  const files = { 'city.osm.pbf': cityWith('50') };
+
+  const logs = await Promise.all([deploy(files), deploy(files)]);
+
+  expect(logs.flat().filter((line) => line.startsWith('Loading'))).toHaveLength(1);
+});
+
 test('a bad file is not remembered as loaded', async () => {
   await deploy({ 'city.osm.pbf': 'rubbish' }).catch(() => {});
 

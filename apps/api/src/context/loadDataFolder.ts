@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { glob } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Db } from '../db/database.ts';
+import { withAdvisoryLock } from '../db/withAdvisoryLock.ts';
 import { describeRoadImport, importRoads } from './roadImport/importRoads.ts';
 import { outdatedRegions } from './roads/regions.ts';
 import { describeWeatherImport, importWeather } from './weather/importWeather.ts';
@@ -10,10 +11,15 @@ import { describeWeatherImport, importWeather } from './weather/importWeather.ts
 const DATA_FOLDER = join(import.meta.dirname, '../../data');
 
 /** Loads the road and weather files bundled with the backend, but for those already loaded. */
-export async function loadDataFolder(
+export function loadDataFolder(
   db: Db,
   { folder = DATA_FOLDER, log }: { folder?: string; log: (line: string) => void },
 ): Promise<void> {
+  // Several servers may be deployed at once.
+  return withAdvisoryLock(db, 'load data folder', () => loadFiles(db, folder, log));
+}
+
+async function loadFiles(db: Db, folder: string, log: (line: string) => void): Promise<void> {
   const names = await Array.fromAsync(glob('*.{pbf,csv,csv.gz}', { cwd: folder }));
   for (const name of names.sort()) {
     const path = join(folder, name);
