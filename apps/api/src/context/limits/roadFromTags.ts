@@ -13,6 +13,8 @@ type Setting = RoadSetting & { countryTopKmh: number };
 const IMPLICIT_LIMIT_KEYS = ['maxspeed:type', 'source:maxspeed', 'zone:maxspeed'];
 /** Those keys also hold words such as "survey", which say nothing of the figure. */
 const IMPLICIT_VALUE = /^[a-z]{2}(?:-[a-z]+)?:/i;
+/** A figure of one digit, such as the `5 mph` of a car park. */
+const CRAWL = /^\d(?!\d)/;
 /**
  * The `@ (Mo-Fr 06:00-19:00; Sa)` or `@ wet` after each value of a conditional limit. A malformed
  * one could hide another value, so it is left in, which makes the limit unknown.
@@ -111,7 +113,14 @@ function limitsGoing(direction: Direction, tags: Tags, setting: Setting): Limits
   const car = highestLimit([general, ...forCars.map((key) => limitUnder(key, general))]);
   const isCountryTop = car !== null && car >= setting.countryTopKmh;
   if (signsMayShowMore(direction, tags) && !isCountryTop) return IN_DOUBT;
-  return { isMapped: true, car, truck: limitUnder('maxspeed:hgv', car) };
+  return { isMapped: hasMappedLimit(direction, tags), car, truck: limitUnder('maxspeed:hgv', car) };
+}
+
+function hasMappedLimit(direction: Direction, tags: Tags): boolean {
+  return (
+    valuesOf(['maxspeed'], direction, tags).some((value) => !CRAWL.test(value)) ||
+    valuesOf(IMPLICIT_LIMIT_KEYS, direction, tags).some((value) => IMPLICIT_VALUE.test(value))
+  );
 }
 
 /** Under variable signs, `maxspeed` may be just the figure that the mapper saw that day. */

@@ -34,7 +34,7 @@ test.each([
 ])('beside a lesser road whose limit is in doubt, the limit is unknown: %o', async (tags) => {
   await addRoads([
     aRoad('primary', '100', eastward(0)),
-    aRoad('secondary', null, eastward(20), tags),
+    aRoad('residential', null, eastward(20), tags),
   ]);
 
   expect(await limitsAlong(trackAlong(eastward(0), 118))).toEqual(['unknown']);
@@ -65,14 +65,26 @@ test('a motorway that crosses overhead does not excuse speeding', async () => {
   expect(await limitsAlong(trackAlong(STREET.spots, 60))).toEqual([30]);
 });
 
-test.each([null, '5'])(
-  'a service road alongside, with maxspeed %s, does not excuse speeding',
-  async (maxspeed) => {
-    await addRoads([aRoad('primary', '50', eastward(0)), aRoad('service', maxspeed, eastward(15))]);
+test.each([
+  {},
+  { maxspeed: '5 mph' },
+  { 'maxspeed:hgv': '20' },
+  { 'maxspeed:advisory': '20' },
+  { 'source:maxspeed': 'survey' },
+])('a service road alongside does not excuse speeding: %o', async (tags) => {
+  await addRoads([aRoad('primary', '50', eastward(0)), aRoad('service', null, eastward(15), tags)]);
 
-    expect(await limitsAlong(trackAlong(eastward(0), 80))).toEqual([50]);
-  },
-);
+  expect(await limitsAlong(trackAlong(eastward(0), 80))).toEqual([50]);
+});
+
+test("an unknown limit alongside does not bring a limit down to the country's highest", async () => {
+  await addRoads([
+    aRoad('motorway', '150', eastward(0)),
+    aRoad('tertiary', 'signals', eastward(40)),
+  ]);
+
+  expect(await limitsAlong(trackAlong(eastward(0), 157))).toEqual([150]);
+});
 
 test('a truck is held to the higher of the limits for trucks', async () => {
   await addRoads([

@@ -1,4 +1,6 @@
 import { KMH_PER_MPS, SECOND_MS, type TrackPoint } from '@fleet/domain';
+import { NO_LIMIT } from '../limits/countryLimits.ts';
+import { countryTopLimit } from '../limits/countryTopLimit.ts';
 import type { LimitedVehicle } from '../roads/road.ts';
 import type { RoadCache } from '../roads/RoadCache.ts';
 import type { Edge } from '../roads/RoadTile.ts';
@@ -13,8 +15,6 @@ const LEAST_ALIGNMENT = 0.866;
 /** Both are well short of a speeding event, which takes a tenth over the limit for ten seconds. */
 const SUSPECT_SPEED_RATIO = 1.03;
 const SUSPECT_MS = 4 * SECOND_MS;
-/** Classes below this are streets, car parks and tracks, which no tag makes fast. */
-const THROUGH_ROAD_KMH = 60;
 
 /**
  * The edge whose limit each point is held to, or null off the mapped roads. That is the matched
@@ -35,7 +35,8 @@ export async function governingEdges(
   const alongside = { radiusM: DOUBT_RADIUS_M, leastAlignment: LEAST_ALIGNMENT };
   for (const index of suspectedOfSpeeding(fixes, limitsKmh)) {
     const places = placesNear(fixes[index], alongside, network);
-    edges[index] = fasterEdge(places, limitsKmh[index], vehicle) ?? edges[index];
+    const topKmh = countryTopLimit(track[index]) ?? NO_LIMIT;
+    edges[index] = fasterEdge(places, limitsKmh[index], topKmh, vehicle) ?? edges[index];
   }
   return edges;
 }
@@ -52,19 +53,24 @@ function suspectedOfSpeeding(fixes: Fix[], limitsKmh: number[]): number[] {
   return runs.filter((run) => fixes[run[run.length - 1]].t - fixes[run[0]].t >= SUSPECT_MS).flat();
 }
 
-/** A road whose unknown limit may be higher beats all others, as that limit could be anything. */
-function fasterEdge(places: Place[], thanKmh: number, vehicle: LimitedVehicle): Edge | null {
+/** A road whose unknown limit may be higher beats all others: it could be the country's highest. */
+function fasterEdge(
+  places: Place[],
+  thanKmh: number,
+  countryTopKmh: number,
+  vehicle: LimitedVehicle,
+): Edge | null {
   let fastest: Edge | null = null;
   let fastestKmh = thanKmh;
   for (const { edge } of places) {
     const kmh = edge.limits[vehicle];
-    if (kmh === null && mayAllowMore(edge, thanKmh)) return edge;
+    if (kmh === null && countryTopKmh > thanKmh && mayAllowMore(edge, thanKmh)) return edge;
     if (kmh !== null && kmh > fastestKmh) [fastest, fastestKmh] = [edge, kmh];
   }
   return fastest;
 }
 
 /** A limit that is mapped and still unknown, as under variable signs, may be far above the usual. */
-function mayAllowMore({ roadClass: { usualKmh }, limits }: Edge, thanKmh: number): boolean {
-  return usualKmh > thanKmh || (limits.isMapped && usualKmh >= THROUGH_ROAD_KMH);
+function mayAllowMore({ roadClass, limits }: Edge, thanKmh: number): boolean {
+  return limits.isMapped || roadClass.usualKmh > thanKmh;
 }

@@ -29,7 +29,7 @@ export type LimitedVehicle = 'car' | 'truck';
 
 /** In km/h. Null is unknown, and Infinity is no limit. */
 export interface Limits extends Record<LimitedVehicle, number | null> {
-  /** The map says something of the limit, even if that leaves it unknown, as `signals` does. */
+  /** The map gives a limit above a crawl, even if its figure is unknown, as that of `signals` is. */
   isMapped: boolean;
 }
 
