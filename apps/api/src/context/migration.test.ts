@@ -15,7 +15,7 @@ async function migratedAfter(insert: string) {
   return db;
 }
 
-test('a region stored without its rules stays in use, and the operator is told', async () => {
+test('the operator is told of a region that was stored without its rules', async () => {
   const db = await migratedAfter(
     `insert into road_regions (name, format_version) values ('city', 2)`,
   );

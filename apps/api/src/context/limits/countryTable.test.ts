@@ -29,7 +29,7 @@ test('every code is that of a country or territory', () => {
   expect(COUNTRIES.filter((code) => feature(code)?.properties.id !== code)).toEqual([]);
 });
 
-test('every country and territory of Europe and North America is in the table', () => {
+test('of Europe and North America, the table lacks only four territories', () => {
   const lands = [EUROPE_M49, NORTH_AMERICA_M49].flatMap((continent) => featuresIn(continent));
 
   const missing = lands
@@ -53,7 +53,7 @@ test.each([
   expect(Object.keys(COUNTRY_TABLE[country].regions)).toHaveLength(count);
 });
 
-test.each(['urban', 'rural'])('every country, state and province has its %s value', (kind) => {
+test.each(['urban', 'rural'])('every country, state and province has an entry for %s', (kind) => {
   const places = [
     ...COUNTRIES.filter((code) => feature(code).properties.iso1A2),
     ...['US', 'CA'].flatMap((country) =>

@@ -52,7 +52,8 @@ test('a reversible motorway can be driven both ways', () => {
 });
 
 test('maxspeed:hgv is for trucks only', () => {
-  expect(road({ maxspeed: '100', 'maxspeed:hgv': '60' })?.forward).toMatchObject({
+  expect(road({ maxspeed: '100', 'maxspeed:hgv': '60' })?.forward).toEqual({
+    isMapped: true,
     car: 100,
     truck: 60,
   });

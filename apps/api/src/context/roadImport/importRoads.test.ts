@@ -32,8 +32,9 @@ test('the report gives the length of road, and how much of it has a limit', asyn
     aRoad('footway', null, eastward(400)),
   ]);
 
-  expect(report).toMatchObject({
+  expect(report).toEqual({
     region: 'test',
+    regionId: expect.any(Number),
     roadKm: expect.closeTo(4),
     limitedKm: expect.closeTo(2),
   });
