@@ -2,6 +2,7 @@ import type { SpeedLimit } from '@fleet/analysis';
 import type { Position, TrackPoint, VehicleType, Weather } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database.ts';
+import { NO_LIMIT } from './limits/countryLimits.ts';
 import { countryTopLimit } from './limits/countryTopLimit.ts';
 import { governingEdges } from './matching/governingEdges.ts';
 import { RoadCache } from './roads/RoadCache.ts';
@@ -28,7 +29,7 @@ async function speedLimits(
     const roadKmh = edge?.limits[vehicle];
     if (roadKmh) return { kmh: roadKmh, source: 'road' };
     const countryKmh = countryTopLimit(track[index]);
-    return countryKmh ? { kmh: countryKmh, source: 'country' } : null;
+    return countryKmh === NO_LIMIT ? null : { kmh: countryKmh, source: 'country' };
   });
 }
 

@@ -1,6 +1,6 @@
 import { featuresContaining, featuresIn, type RegionFeature } from '@rapideditor/country-coder';
 import { expect, test } from 'vitest';
-import { mph } from './countryLimits.ts';
+import { mph, NO_LIMIT } from './countryLimits.ts';
 import { countryTopLimit } from './countryTopLimit.ts';
 
 const EUROPE_M49 = '150';
@@ -55,14 +55,18 @@ test.each([
   ['in a country that the table lacks', { lat: -23.7, lon: 133.88 }],
   ['at sea', { lat: 45, lon: -40 }],
 ])('no speed is sure to be illegal %s', (_place, position) => {
-  expect(countryTopLimit(position)).toBeNull();
+  expect(countryTopLimit(position)).toBe(NO_LIMIT);
 });
 
 test('in Europe and North America, only three lands have no highest limit', () => {
   const lands = [...featuresIn(EUROPE_M49), ...featuresIn(NORTH_AMERICA_M49)];
 
   const withoutLimit = lands
-    .filter((land) => land.geometry && !positionsIn(land).some(countryTopLimit))
+    .filter(
+      (land) =>
+        land.geometry &&
+        positionsIn(land).every((position) => countryTopLimit(position) === NO_LIMIT),
+    )
     .map((land) => land.properties.nameEn);
 
   expect(withoutLimit.sort()).toEqual(['Dominica', 'Germany', 'Isle of Man']);

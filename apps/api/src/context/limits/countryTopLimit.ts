@@ -14,9 +14,9 @@ const topLimitBySquare = new LRUCache<number, number>({ max: 50_000 });
 
 /**
  * The highest limit on any road of the country, in km/h, and near a border that of either side.
- * Null where no speed is sure to be illegal: in Germany, at sea, in a country that the table lacks.
+ * `NO_LIMIT` where no speed is sure to be illegal: in Germany, at sea, in a country the table lacks.
  */
-export function countryTopLimit({ lat, lon }: Position): number | null {
+export function countryTopLimit({ lat, lon }: Position): number {
   const row = Math.floor(lat / SQUARE_DEG);
   const column = Math.floor(lon / SQUARE_DEG);
   const square = row * SQUARES_A_ROW + column;
@@ -26,7 +26,7 @@ export function countryTopLimit({ lat, lon }: Position): number | null {
     kmh = topLimitAround(row * SQUARE_DEG, column * SQUARE_DEG);
     topLimitBySquare.set(square, kmh);
   }
-  return kmh === NO_LIMIT ? null : kmh;
+  return kmh;
 }
 
 function topLimitAround(south: number, west: number): number {

@@ -1,7 +1,6 @@
 import type { Position } from '@fleet/domain';
 import { roadSpeedUnit } from '@rapideditor/country-coder';
 import { ROAD_CLASSES, type Limits, type Road, type RoadClass } from '../roads/road.ts';
-import { NO_LIMIT } from './countryLimits.ts';
 import { countryTopLimit } from './countryTopLimit.ts';
 import { highestLimit, parseLimit, type RoadSetting } from './parseLimit.ts';
 
@@ -55,7 +54,7 @@ export function roadFromTags(tags: Tags, position: Position): Road | null {
   const setting = {
     isSignedInMph: roadSpeedUnit([position.lon, position.lat]) === 'mph',
     mayBeDual: onlyDirection !== null || isBuiltForSpeed(tags),
-    countryTopKmh: countryTopLimit(position) ?? NO_LIMIT,
+    countryTopKmh: countryTopLimit(position),
   };
   return {
     roadClass,

@@ -1,5 +1,4 @@
 import { KMH_PER_MPS, SECOND_MS, type TrackPoint } from '@fleet/domain';
-import { NO_LIMIT } from '../limits/countryLimits.ts';
 import { countryTopLimit } from '../limits/countryTopLimit.ts';
 import type { LimitedVehicle } from '../roads/road.ts';
 import type { RoadCache } from '../roads/RoadCache.ts';
@@ -35,7 +34,7 @@ export async function governingEdges(
   const alongside = { radiusM: DOUBT_RADIUS_M, leastAlignment: LEAST_ALIGNMENT };
   for (const index of suspectedOfSpeeding(fixes, limitsKmh)) {
     const places = placesNear(fixes[index], alongside, network);
-    const topKmh = countryTopLimit(track[index]) ?? NO_LIMIT;
+    const topKmh = countryTopLimit(track[index]);
     edges[index] = fasterEdge(places, limitsKmh[index], topKmh, vehicle) ?? edges[index];
   }
   return edges;
@@ -53,7 +52,7 @@ function suspectedOfSpeeding(fixes: Fix[], limitsKmh: number[]): number[] {
   return runs.filter((run) => fixes[run[run.length - 1]].t - fixes[run[0]].t >= SUSPECT_MS).flat();
 }
 
-/** A road whose unknown limit may be higher beats all others: it could be the country's highest. */
+/** A road whose unknown limit may be higher is taken to allow the country's highest. */
 function fasterEdge(
   places: Place[],
   thanKmh: number,
@@ -63,9 +62,8 @@ function fasterEdge(
   let fastest: Edge | null = null;
   let fastestKmh = thanKmh;
   for (const { edge } of places) {
-    const kmh = edge.limits[vehicle];
-    if (kmh === null && countryTopKmh > thanKmh && mayAllowMore(edge, thanKmh)) return edge;
-    if (kmh !== null && kmh > fastestKmh) [fastest, fastestKmh] = [edge, kmh];
+    const kmh = edge.limits[vehicle] ?? (mayAllowMore(edge, thanKmh) ? countryTopKmh : thanKmh);
+    if (kmh > fastestKmh) [fastest, fastestKmh] = [edge, kmh];
   }
   return fastest;
 }
