@@ -6,7 +6,7 @@ import {
   type Position,
   type TrackPoint,
 } from '@fleet/domain';
-import type { Tags } from '../src/context/limits/roadFromTags.ts';
+import type { Tags } from '../src/context/limits/tags.ts';
 import type { OsmNode } from '../src/context/roadImport/OsmFile.ts';
 import { headerBlock, nodeBlock, wayBlock } from './osmExtract.ts';
 

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mph, NO_LIMIT } from './countryLimits.ts';
-import { roadFromTags, type Tags } from './roadFromTags.ts';
+import { roadFromTags } from './roadFromTags.ts';
+import type { Tags } from './tags.ts';
 
 const PARIS = { lat: 48.86, lon: 2.35 };
 const COVENTRY = { lat: 52.41, lon: -1.51 };

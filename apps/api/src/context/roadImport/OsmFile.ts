@@ -1,7 +1,7 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import { OSMTransform, parse } from 'osm-pbf-parser-node';
 import { DataFileError } from '../DataFileError.ts';
-import type { Tags } from '../limits/roadFromTags.ts';
+import type { Tags } from '../limits/tags.ts';
 import { DAMAGED, listBlocks, OsmFormatError, readBlock, type BlockPlace } from './osmBlocks.ts';
 
 export interface OsmNode {
