@@ -4,8 +4,8 @@ import type { GridPoint } from './grid.ts';
 import { ROAD_CLASSES, type Limits, type Road } from './road.ts';
 
 /**
- * Raise it when these bytes or the road classes change. Regions of another version go unused until
- * they are imported again.
+ * Raise it when a change to these bytes or the road classes would have one version misread another's
+ * tiles. Regions of another version go unused until they are imported again.
  */
 export const TILE_FORMAT_VERSION = 2;
 
