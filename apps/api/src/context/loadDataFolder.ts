@@ -28,13 +28,13 @@ async function loadFiles(db: Db, folder: string, log: (line: string) => void): P
 
     log(`Loading ${name}`);
     const { summary, regionId } = await load(db, path);
-    log(summary);
     const file = { name, fingerprint, regionId };
     await db
       .insertInto('loadedDataFiles')
       .values(file)
       .onConflict((conflict) => conflict.column('name').doUpdateSet(file))
       .execute();
+    log(summary);
   }
 }
 
