@@ -1,5 +1,5 @@
 import type { Limits } from '../roads/road.ts';
-import { highestLimit, parseLimit, type RoadSetting } from './parseLimit.ts';
+import { highestLimit, parseLimit, partsOfLimit, type RoadSetting } from './parseLimit.ts';
 import {
   isBeingBuilt,
   mentions,
@@ -53,10 +53,8 @@ export function limitsGoing(direction: Direction, tags: Tags, setting: Setting):
     const usual = read(valueOf(key), otherwise);
     const byLane = (valueOf(`${key}:lanes`) ?? '').split('|').map((lane) => read(lane, usual));
     const standing = usual === null ? byLane : [usual, ...byLane];
-    const conditional = withDirection([key, `${key}:lanes`], direction)
-      .flatMap((kind) => AT_TIMES.flatMap((ending) => tags[`${kind}:${ending}`] ?? []))
-      .map((value) => parseLimit(value.replace(CONDITION, ''), setting));
-    return highestLimit([...standing, ...conditional]);
+    const atTimes = valuesAtTimes(key, direction, tags).map((value) => parseLimit(value, setting));
+    return highestLimit([...standing, ...atTimes]);
   }
 
   const general = limitUnder('maxspeed', implicitLimit(direction, tags, setting));
@@ -64,12 +62,24 @@ export function limitsGoing(direction: Direction, tags: Tags, setting: Setting):
   const car = highestLimit([general, ...forCars.map((key) => limitUnder(key, general))]);
   const isCountryTop = car !== null && car >= setting.countryTopKmh;
   if (signsMayShowMore(direction, tags) && !isCountryTop) return IN_DOUBT;
-  return { isMapped: hasMappedLimit(direction, tags), car, truck: limitUnder('maxspeed:hgv', car) };
+  const isMapped = car !== null || hasMappedLimit(direction, tags);
+  return { isMapped, car, truck: limitUnder('maxspeed:hgv', car) };
+}
+
+/** The values under `key` that hold only at times, without their conditions. */
+function valuesAtTimes(key: string, direction: Direction, tags: Tags): string[] {
+  return withDirection([key, `${key}:lanes`], direction)
+    .flatMap((kind) => AT_TIMES.flatMap((ending) => tags[`${kind}:${ending}`] ?? []))
+    .map((value) => value.replace(CONDITION, ''));
 }
 
 function hasMappedLimit(direction: Direction, tags: Tags): boolean {
+  const values = ['maxspeed', ...CAR_LIMIT_KEYS].flatMap((key) => [
+    ...valuesOf([key, `${key}:lanes`], direction, tags),
+    ...valuesAtTimes(key, direction, tags),
+  ]);
   return (
-    valuesOf(['maxspeed'], direction, tags).some((value) => !CRAWL.test(value)) ||
+    values.flatMap(partsOfLimit).some((part) => !CRAWL.test(part)) ||
     valuesOf(IMPLICIT_LIMIT_KEYS, direction, tags).some((value) => IMPLICIT_VALUE.test(value))
   );
 }

@@ -27,8 +27,11 @@ export interface RoadSetting {
 
 /** Reads an OpenStreetMap `maxspeed` value, in km/h. A list, or one value a lane, gives its highest. */
 export function parseLimit(value: string, setting: RoadSetting): number | null {
-  const parts = value.toLowerCase().split(/[;|]/);
-  return highestLimit(parts.map((part) => parseOneLimit(part.trim(), setting)));
+  return highestLimit(partsOfLimit(value).map((part) => parseOneLimit(part, setting)));
+}
+
+export function partsOfLimit(value: string): string[] {
+  return value.split(/[;|]/).map((part) => part.trim().toLowerCase());
 }
 
 /** An unknown limit could be the highest, so it makes the answer unknown. */

@@ -234,3 +234,17 @@ test('no conditional limit, however it is written, lowers a limit', async () => 
     }),
   );
 });
+
+test('a figure for cars counts as mapped, whatever lane, direction or time it is for', async () => {
+  const keyParts = fc.tuple(
+    fc.constantFrom('maxspeed', 'maxspeed:motorcar', 'maxspeed:motor_vehicle'),
+    fc.constantFrom('', ':lanes'),
+    fc.constantFrom('', ':forward'),
+    fc.constantFrom('', ':conditional', ':summer', ':night'),
+  );
+  await fc.assert(
+    fc.property(keyParts, (parts) => {
+      expect(road({ [parts.join('')]: '120' })?.forward?.isMapped).toBe(true);
+    }),
+  );
+});

@@ -31,6 +31,12 @@ test.each([
   { maxspeed: '120', 'maxspeed:variable': 'yes' },
   { maxspeed: 'signals' },
   { maxspeed: 'DE:rural', lanes: '4' },
+  { maxspeed: '5;120' },
+  { 'maxspeed:conditional': '120 @ (19:00-06:00)' },
+  { 'maxspeed:night': '120' },
+  { 'maxspeed:lanes': '120|120|' },
+  { 'maxspeed:motorcar': '120' },
+  { 'maxspeed:variable': 'yes', 'maxspeed:variable:max': '120' },
 ])('beside a lesser road whose limit is in doubt, the limit is unknown: %o', async (tags) => {
   await addRoads([
     aRoad('primary', '100', eastward(0)),
@@ -68,6 +74,8 @@ test('a motorway that crosses overhead does not excuse speeding', async () => {
 test.each([
   {},
   { maxspeed: '5 mph' },
+  { maxspeed: '5 mph', 'maxspeed:type': 'sign' },
+  { 'maxspeed:conditional': '5 @ (Mo-Fr; Sa); 8 @ Su' },
   { 'maxspeed:hgv': '20' },
   { 'maxspeed:advisory': '20' },
   { 'source:maxspeed': 'survey' },
