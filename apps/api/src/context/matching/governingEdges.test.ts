@@ -94,6 +94,12 @@ test("an unknown limit alongside does not bring a limit down to the country's hi
   expect(await limitsAlong(trackAlong(eastward(0), 157))).toEqual([150]);
 });
 
+test("a road with no known limit takes that of a motorway signed above the country's highest", async () => {
+  await addRoads([aRoad('secondary', null, eastward(0)), aRoad('motorway', '150', eastward(20))]);
+
+  expect(await limitsAlong(trackAlong(eastward(0), 148))).toEqual([150]);
+});
+
 test('a truck is held to the higher of the limits for trucks', async () => {
   await addRoads([
     aRoad('primary', '110', eastward(0), { 'maxspeed:hgv': '60' }),

@@ -30,12 +30,12 @@ export async function governingEdges(
   const network = await roads.networkAround(points, Math.max(MAX_SEARCH_RADIUS_M, DOUBT_RADIUS_M));
 
   const edges = matchRoute(fixes, network);
-  const limitsKmh = edges.map((edge) => edge?.limits[vehicle] ?? Infinity);
+  const topsKmh = track.map(countryTopLimit);
+  const limitsKmh = edges.map((edge, index) => edge?.limits[vehicle] ?? topsKmh[index]);
   const alongside = { radiusM: DOUBT_RADIUS_M, leastAlignment: LEAST_ALIGNMENT };
   for (const index of suspectedOfSpeeding(fixes, limitsKmh)) {
     const places = placesNear(fixes[index], alongside, network);
-    const topKmh = countryTopLimit(track[index]);
-    edges[index] = fasterEdge(places, limitsKmh[index], topKmh, vehicle) ?? edges[index];
+    edges[index] = fasterEdge(places, limitsKmh[index], topsKmh[index], vehicle) ?? edges[index];
   }
   return edges;
 }
