@@ -1,8 +1,8 @@
 import { RADIANS_PER_DEGREE } from '@fleet/domain';
-import { LEAST_MEASURED_SHARE } from '../scores/measuredTypes.ts';
 import { isKnown, knownShare, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
 import { joinSpans, spansWhere, type Span } from '../signals/spans.ts';
 import { directionOf, dot, vectorAt, type Vector } from '../signals/vector.ts';
+import { LEAST_MEASURED_SHARE } from './forces.ts';
 import type { SensedForces } from './vehicleForces.ts';
 
 /** A hand pauses between its movements. */

@@ -1,8 +1,5 @@
 import type { EventType, ScreenState, TrackPoint } from '@fleet/domain';
-import type { Forces } from '../forces/forces.ts';
-
-/** A score from less of the trip than this would mostly reward driving that nobody saw. */
-export const LEAST_MEASURED_SHARE = 0.25;
+import { LEAST_MEASURED_SHARE, type Forces } from '../forces/forces.ts';
 
 interface Coverage {
   hasDriven: boolean;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lineOfText } from '../api/text.ts';
+import { lineOfText } from '../text/lineOfText.ts';
 import { daysBetween, isoDateSchema, type IsoDate } from '../time/calendar.ts';
 import { CHALLENGE_METRICS, type Challenge } from './challenge.ts';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { lineOfText } from '../api/text.ts';
+import { lineOfText } from '../text/lineOfText.ts';
 import { UNIT_SETTINGS } from '../locale/distanceUnits.ts';
-import { scoringRulesSchema } from '../scores/scoringRules.ts';
+import { scoringRulesSchema } from '../trips/scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
 import { workingHoursSchema } from './workingHours.ts';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { scoringRulesSchema } from '../scores/scoringRules.ts';
+import { scoringRulesSchema } from './scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
 import { drivingEventSchema, EVENT_TYPES } from './drivingEvent.ts';
 

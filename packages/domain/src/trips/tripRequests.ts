@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lineOfText } from '../api/text.ts';
+import { lineOfText } from '../text/lineOfText.ts';
 import { instantSchema, timeZoneSchema } from '../time/calendar.ts';
 import { HOUR_MS } from '../time/units.ts';
 import { EXCLUDED_REASONS, TRIP_STATUSES } from './trip.ts';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lineOfText } from '../api/text.ts';
+import { lineOfText } from '../text/lineOfText.ts';
 import { instantSchema } from '../time/calendar.ts';
 
 export const VEHICLE_TYPES = ['car', 'van', 'truck', 'motorcycle'] as const;

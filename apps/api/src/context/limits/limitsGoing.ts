@@ -1,4 +1,4 @@
-import type { Limits } from '../roads/road.ts';
+import type { Limits } from './road.ts';
 import { highestLimit, parseLimit, partsOfLimit, type RoadSetting } from './parseLimit.ts';
 import {
   isBeingBuilt,

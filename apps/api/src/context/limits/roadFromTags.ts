@@ -1,6 +1,6 @@
 import type { Position } from '@fleet/domain';
 import { roadSpeedUnit } from '@rapideditor/country-coder';
-import { ROAD_CLASSES, type Road, type RoadClass } from '../roads/road.ts';
+import { ROAD_CLASSES, type Road, type RoadClass } from './road.ts';
 import { countryTopLimit } from './countryTopLimit.ts';
 import { limitsGoing } from './limitsGoing.ts';
 import { isBeingBuilt, type Direction, type Tags } from './tags.ts';

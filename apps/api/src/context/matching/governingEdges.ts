@@ -1,6 +1,6 @@
 import { KMH_PER_MPS, SECOND_MS, type TrackPoint } from '@fleet/domain';
 import { countryTopLimit } from '../limits/countryTopLimit.ts';
-import type { LimitedVehicle } from '../roads/road.ts';
+import type { LimitedVehicle } from '../limits/road.ts';
 import type { RoadCache } from '../roads/RoadCache.ts';
 import type { Edge } from '../roads/RoadTile.ts';
 import { matchRoute, MAX_SEARCH_RADIUS_M } from './matchRoute.ts';

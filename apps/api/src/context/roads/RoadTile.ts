@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { gridDistanceM, numberInTile, type GridBox, type GridPoint } from './grid.ts';
-import type { Limits, RoadClass } from './road.ts';
+import type { Limits, RoadClass } from '../limits/road.ts';
 import { readPieces } from './tileFormat.ts';
 
 /** Half of Flatbush's default, which suits searches that find only a few edges. */

@@ -1,7 +1,7 @@
 import { PbfReader, PbfWriter } from 'pbf';
 import { NO_LIMIT } from '../limits/countryLimits.ts';
 import type { GridPoint } from './grid.ts';
-import { ROAD_CLASSES, type Limits, type Road } from './road.ts';
+import { ROAD_CLASSES, type Limits, type Road } from '../limits/road.ts';
 
 /**
  * Raise it when a change to these bytes or the road classes would have one version misread another's

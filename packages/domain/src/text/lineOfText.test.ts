@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lineOfText } from './text.ts';
+import { lineOfText } from './lineOfText.ts';
 
 const label = lineOfText({ min: 1, max: 10 });
 

@@ -1,7 +1,7 @@
 import { KMH_PER_MPS, type DrivingEvent, type TrackPoint } from '@fleet/domain';
-import type { CostedEvent } from '../events/foundEvent.ts';
-import { pointAt } from './pointAt.ts';
-import { snapToRoute } from './route.ts';
+import type { CostedEvent } from './foundEvent.ts';
+import { pointAt } from '../route/pointAt.ts';
+import { snapToRoute } from '../route/route.ts';
 
 /** An event as it is stored and synced, with no more digits than mean something. */
 export function placeEvent(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { EventType } from '../trips/drivingEvent.ts';
+import type { EventType } from './drivingEvent.ts';
 
 /** What a company chooses about how its trips are scored. */
 export const scoringRulesSchema = z.object({
