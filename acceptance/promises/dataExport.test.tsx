@@ -2,7 +2,7 @@ import { addDays, unpackChunk } from '@fleet/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { READING_TIME_MS } from '../../apps/mobile/src/export/DataExports';
+import { READING_TIME_MS } from '../../apps/mobile/src/runtime/export/DataExports';
 import { inDays } from '../../apps/mobile/test/aFleet';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
 import { aShortDrive } from '../../apps/mobile/test/drives';

@@ -1,6 +1,6 @@
 import { DAY_MS, mondayOf } from '@fleet/domain';
 import { act, screen, within } from '@testing-library/react-native';
-import { selectDetectionStatus } from '../../apps/mobile/src/recording/detectionSlice';
+import { selectDetectionStatus } from '../../apps/mobile/src/runtime/state/detectionSlice';
 import { aFleet, inDays, openChallenges } from '../../apps/mobile/test/aFleet';
 import { aShiftOnAnotherDay } from '../../apps/mobile/test/aShiftOnAnotherDay';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';

@@ -4,7 +4,7 @@ import { checkBundleSources } from './releaseBundle.ts';
 test.each([
   'apps/mobile/dev/phone.ts',
   'apps/mobile/test/fakeClock.ts',
-  'apps/mobile/src/sync/upload.test.ts',
+  'apps/mobile/src/runtime/sync/upload.test.ts',
   'packages/recorder/dev/index.ts',
   'packages/drives/src/index.ts',
   'node_modules/react-native-web/dist/index.js',

@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { encryptedDatabases } from '../src/data/sqlite/encryptedDatabases';
-import type { Services } from '../src/runtime/services';
+import type { Services } from '../src/services';
 import { anOutbox } from './anOutbox';
 import { fileSqlCipher } from './fileSqlCipher';
 import {

@@ -1,6 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
+import { loadTokens, saveTokens } from '../src/api/tokens';
 import { startRuntime, type Runtime } from '../src/runtime/startRuntime';
-import { loadTokens, saveTokens } from '../src/session/tokens';
 import { aDriverReadyToDrive, backend } from './backend';
 import { aShortDrive } from './drives';
 import { deviceServices, TestDevice } from './TestDevice';

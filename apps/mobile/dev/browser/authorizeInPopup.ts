@@ -1,7 +1,7 @@
 import { SIGN_IN_CLIENT, tokenReplySchema } from '@fleet/domain';
 import * as oauth from 'openid-client';
 import { filter, firstValueFrom, fromEvent, interval, map, merge } from 'rxjs';
-import type { Authorization } from '../../src/runtime/services';
+import type { Authorization } from '../../src/services';
 
 const CLOSED_CHECK_MS = 300;
 

@@ -1,4 +1,4 @@
-import type { Outbox } from '../../src/runtime/services';
+import type { Outbox } from '../../src/services';
 
 /** Downloads a file in place of sharing it. */
 export const downloadOutbox: Outbox = {

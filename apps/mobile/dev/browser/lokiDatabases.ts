@@ -1,6 +1,6 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import { migrations, schema } from '../../src/data/schema';
-import type { Databases } from '../../src/runtime/services';
+import type { Databases } from '../../src/services';
 
 const AUTOSAVE_MS = 200;
 

@@ -1,5 +1,5 @@
 import { Subject } from 'rxjs';
-import type { Notifications, NotificationTarget } from '../../src/runtime/services';
+import type { Notifications, NotificationTarget } from '../../src/services';
 import { listenTo, permissionStatuses } from './phoneSettings';
 import { showOverApp } from './showOverApp';
 

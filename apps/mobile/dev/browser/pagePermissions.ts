@@ -1,4 +1,4 @@
-import type { PermissionName, Permissions, PermissionStatus } from '../../src/runtime/services';
+import type { PermissionName, Permissions, PermissionStatus } from '../../src/services';
 import { pageDialogs, showAlert } from './pageDialogs';
 import { permissionStatuses, setPermission } from './phoneSettings';
 

@@ -1,5 +1,5 @@
 import { BehaviorSubject, type Observable } from 'rxjs';
-import type { PermissionName, PermissionStatus, Unsubscribe } from '../../src/runtime/services';
+import type { PermissionName, PermissionStatus, Unsubscribe } from '../../src/services';
 
 // What a phone keeps in its system settings. The dev panel changes them, and the stand-ins follow.
 

@@ -1,6 +1,6 @@
 import { createReplayRecorder } from '@fleet/recorder/dev';
 import { skip } from 'rxjs';
-import type { Clock, Network, Phone, Secrets } from '../../src/runtime/services';
+import type { Clock, Network, Phone, Secrets } from '../../src/services';
 import type { DevServices } from '../replay';
 import { authorizeInPopup } from './authorizeInPopup';
 import { BrowserDatePicker } from './BrowserDatePicker';

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
 import type { BehaviorSubject } from 'rxjs';
-import type { PermissionName } from '../../src/runtime/services';
+import type { PermissionName } from '../../src/services';
 import { PERMISSION_CHOICES } from '../browser/pagePermissions';
 import {
   airplaneMode,

@@ -40,7 +40,7 @@ import {
   type VehicleForm,
 } from '@fleet/domain';
 import type { z } from 'zod';
-import type { Phone } from '../runtime/services';
+import type { Phone } from '../services';
 import { readBody, type HttpRequest } from './http';
 import type { SignedInClient } from './SignedInClient';
 

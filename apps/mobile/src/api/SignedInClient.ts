@@ -6,11 +6,10 @@ import {
   tokenErrorSchema,
   tokenReplySchema,
 } from '@fleet/domain';
-import type { Secrets } from '../runtime/services';
-import type { SessionEnd } from '../session/sessionSlice';
-import { saveTokens, type Tokens } from '../session/tokens';
-import { ApiError, SessionEndedError, UnreachableError } from './errors';
+import type { Secrets } from '../services';
+import { ApiError, SessionEndedError, UnreachableError, type SessionEnd } from './errors';
 import { formPost, readBody, type Http, type HttpReply, type HttpRequest } from './http';
+import { saveTokens, type Tokens } from './tokens';
 
 interface Parts {
   http: Http;

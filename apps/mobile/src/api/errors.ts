@@ -1,4 +1,4 @@
-import type { ErrorReply } from '@fleet/domain';
+import type { AccountRefusal, ErrorReply } from '@fleet/domain';
 
 /** No reply of ours came: no network, a timeout, or something else answered, like a captive portal. */
 export class UnreachableError extends Error {
@@ -9,6 +9,9 @@ export class UnreachableError extends Error {
 export class ForeignReplyError extends UnreachableError {
   override name = 'ForeignReplyError';
 }
+
+/** Why the server ended a session. */
+export type SessionEnd = AccountRefusal | 'session_expired';
 
 /** The session is over, and the app is already on its way to the sign-in screen. */
 export class SessionEndedError extends Error {

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Services } from '../runtime/services';
+import type { Services } from '../services';
 import { ForeignReplyError, UnreachableError } from './errors';
 
 export const TIMEOUT_MS = 15_000;

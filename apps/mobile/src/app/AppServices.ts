@@ -1,4 +1,4 @@
-import type { Services } from '../runtime/services';
+import type { Services } from '../services';
 import type { ScreenServices } from '../ui/screenServices';
 
 /** All that an entry point hands in. */

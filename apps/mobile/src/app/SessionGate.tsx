@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { AccountContext, useAppSelector, useRuntime } from '../runtime/hooks';
-import type { NotificationTarget } from '../runtime/services';
+import type { NotificationTarget } from '../services';
 import { LoadingScreen } from '../ui/screens/LoadingScreen';
 import { Screen } from '../ui/screens/Screen';
 import { ErrorState } from '../ui/states';

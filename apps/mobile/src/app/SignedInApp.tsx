@@ -5,12 +5,12 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { observeProfile } from '../data/queries';
-import { useLocalQuery } from '../data/useLocalQuery';
 import { FirstSyncScreen } from '../features/signIn/FirstSyncScreen';
-import type { NotificationTarget } from '../runtime/services';
-import { FormatProvider } from '../strings/FormatProvider';
+import type { NotificationTarget } from '../services';
+import { FormatProvider } from '../ui/FormatProvider';
 import { LoadingScreen } from '../ui/screens/LoadingScreen';
 import { useColors } from '../ui/theme';
+import { useLocalQuery } from '../ui/useLocalQuery';
 import { SignedInStack } from './navigation/SignedInStack';
 
 interface Props {

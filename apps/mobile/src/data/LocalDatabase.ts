@@ -3,7 +3,7 @@ import { Database, Model } from '@nozbe/watermelondb';
 // Importing it from rxjs would bundle its ES build beside the CommonJS one that WatermelonDB uses.
 import { switchMap } from '@nozbe/watermelondb/utils/rx';
 import type { Observable } from 'rxjs';
-import type { DatabaseFile } from '../runtime/services';
+import type { DatabaseFile } from '../services';
 import type {
   BookmarkRow,
   ChunkRow,

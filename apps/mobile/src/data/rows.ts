@@ -1,5 +1,5 @@
 import type { DrivingEvent, FleetAverages, Leaderboard, Trip } from '@fleet/domain';
-import type { LocalNotification } from '../runtime/services';
+import type { LocalNotification } from '../services';
 import type { Edit } from './edits';
 
 export interface TripRow extends Omit<Trip, 'routePolyline' | 'events'> {

@@ -1,7 +1,7 @@
 import { SIGN_IN_CLIENT, SIGN_IN_PATHS } from '@fleet/domain';
 import { authorize } from 'react-native-app-auth';
 import { z } from 'zod';
-import type { Authorization } from '../runtime/services';
+import type { Authorization } from '../services';
 
 /** AppAuth has no code for a closed browser, only Android's words and iOS's error number. */
 const CANCELLED = /User cancelled flow|org\.openid\.appauth\.general\D*-3\b/;

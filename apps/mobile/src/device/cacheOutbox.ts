@@ -2,7 +2,7 @@ import { fromByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
-import type { Outbox } from '../runtime/services';
+import type { Outbox } from '../services';
 
 /** The cache is private to the app, is never backed up, and is served by the share library. */
 const FOLDER = `${Dirs.CacheDir}/outbox`;

@@ -1,5 +1,5 @@
 import * as Keychain from 'react-native-keychain';
-import type { Secrets } from '../runtime/services';
+import type { Secrets } from '../services';
 
 /** Readable on a locked phone, which is where most trips end, and never copied to another one. */
 const PROTECTION = {

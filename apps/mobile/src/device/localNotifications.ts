@@ -1,5 +1,5 @@
 import { Notifications as System, type Notification } from 'react-native-notifications';
-import type { Notifications, NotificationTarget } from '../runtime/services';
+import type { Notifications, NotificationTarget } from '../services';
 
 /** Above the recorder's own ids, and within Android's 32 bits. */
 const ID_RANGE = { from: 10_000, size: 2 ** 30 };

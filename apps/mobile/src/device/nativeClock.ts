@@ -1,5 +1,5 @@
 import type { Recorder } from '@fleet/recorder';
-import type { Clock } from '../runtime/services';
+import type { Clock } from '../services';
 
 /** JavaScript's own timers can stall in the background, which is when most trips are sent. */
 export function nativeClock(recorder: Recorder): Clock {

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { Network } from '../runtime/services';
+import type { Network } from '../services';
 
 export function phoneNetwork(): Network {
   // NetInfo would otherwise poll a Google address. Our own requests show what can be reached.

@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/react-native';
-import type { Monitoring } from '../runtime/services';
+import type { Monitoring } from '../services';
 
 /** Degrees with their decimals, or the same as a chunk stores them: scaled to a long integer. */
 const COULD_BE_A_COORDINATE = /-?\d+[.,]\d{2,}|-?\d{4,}/g;

@@ -8,7 +8,7 @@ import {
   requestNotifications,
   type Permission,
 } from 'react-native-permissions';
-import type { PermissionName, Permissions, PermissionStatus } from '../runtime/services';
+import type { PermissionName, Permissions, PermissionStatus } from '../services';
 
 const {
   ACCESS_BACKGROUND_LOCATION,

@@ -8,7 +8,7 @@ import {
   requestNotifications,
   type PermissionStatus as SystemStatus,
 } from 'react-native-permissions';
-import type { Permissions, PermissionStatus } from '../runtime/services';
+import type { Permissions, PermissionStatus } from '../services';
 
 const { LOCATION_ALWAYS, LOCATION_WHEN_IN_USE, MOTION } = PERMISSIONS.IOS;
 

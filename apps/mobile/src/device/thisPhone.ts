@@ -7,7 +7,7 @@ import {
   getSystemVersion,
 } from 'react-native-device-info';
 import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
-import type { Phone } from '../runtime/services';
+import type { Phone } from '../services';
 
 export function thisPhone(): Phone {
   return {

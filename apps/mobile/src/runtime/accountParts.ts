@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
+import type { SessionEnd } from '../api/errors';
 import type { FleetApi } from '../api/FleetApi';
 import type { LocalDatabase } from '../data/LocalDatabase';
-import type { SessionEnd } from '../session/sessionSlice';
-import type { Services } from './services';
-import type { AppStore } from './store';
+import type { Services } from '../services';
+import type { AppStore } from './state/store';
 
 export interface AppParts {
   services: Services;

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useSelector } from 'react-redux';
 import type { Account } from './openAccount';
 import type { Runtime } from './startRuntime';
-import type { AppState } from './store';
+import type { AppState } from './state/store';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 export const AccountContext = createContext<Account | null>(null);

@@ -1,19 +1,19 @@
 import type { Decision, MapSource, MapToken } from '@fleet/domain';
+import type { SessionEnd } from '../api/errors';
 import { FleetApi } from '../api/FleetApi';
 import { createHttp } from '../api/http';
 import { SignedInClient } from '../api/SignedInClient';
+import type { Tokens } from '../api/tokens';
 import { queueEdit } from '../data/editQueue';
 import type { Edit } from '../data/edits';
 import { LocalDatabase } from '../data/LocalDatabase';
-import { DataExports } from '../export/DataExports';
-import type { SessionEnd } from '../session/sessionSlice';
-import type { Tokens } from '../session/tokens';
-import { challengeActions, type ChallengeActions } from '../sync/challengeActions';
-import { decideDispute, type DecisionOutcome } from '../sync/decideDispute';
-import { pullFleetAverages } from '../sync/pullFleetAverages';
-import { pullRoute } from '../sync/pullTrips';
 import type { AccountParts, AppParts } from './accountParts';
+import { DataExports } from './export/DataExports';
 import { startBackgroundWork } from './startBackgroundWork';
+import { challengeActions, type ChallengeActions } from './sync/challengeActions';
+import { decideDispute, type DecisionOutcome } from './sync/decideDispute';
+import { pullFleetAverages } from './sync/pullFleetAverages';
+import { pullRoute } from './sync/pullTrips';
 
 /** The signed-in driver's data, and all that the screens can do with it. */
 export interface Account {

@@ -1,4 +1,4 @@
-import type { Clock } from './services';
+import type { Clock } from '../services';
 
 export function pause(clock: Clock, milliseconds: number): Promise<void> {
   return new Promise((resolve) => clock.after(milliseconds, resolve));

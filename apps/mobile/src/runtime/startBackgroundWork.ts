@@ -1,13 +1,13 @@
-import { showWaitingNotifications } from '../notifications/showWaitingNotifications';
-import { collectRecordings, isEndedTripInJournal } from '../recording/collectRecordings';
-import { detectionChanged } from '../recording/detectionSlice';
-import { steerRecorder } from '../recording/steerRecorder';
-import { createSyncJob } from '../sync/createSyncJob';
-import { exchangeWithServer } from '../sync/exchangeWithServer';
-import { makeRoom } from '../sync/makeRoom';
-import { syncStatusChanged } from '../sync/syncSlice';
 import type { AccountParts } from './accountParts';
 import { createJob } from './createJob';
+import { showWaitingNotifications } from './notifications/showWaitingNotifications';
+import { collectRecordings, isEndedTripInJournal } from './recording/collectRecordings';
+import { makeRoom } from './recording/makeRoom';
+import { steerRecorder } from './recording/steerRecorder';
+import { detectionChanged } from './state/detectionSlice';
+import { syncStatusChanged } from './state/syncSlice';
+import { createSyncJob } from './sync/createSyncJob';
+import { exchangeWithServer } from './sync/exchangeWithServer';
 
 export interface BackgroundWork {
   sync(): Promise<void>;

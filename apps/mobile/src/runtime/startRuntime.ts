@@ -1,12 +1,12 @@
 import { languageOf } from '@fleet/domain';
 import type { i18n } from 'i18next';
-import { checkPermissions } from '../recording/checkPermissions';
-import { Session } from '../session/Session';
+import type { PermissionName, Services } from '../services';
 import { createI18n } from '../strings/createI18n';
 import type { AppParts } from './accountParts';
 import { createJob } from './createJob';
-import type { PermissionName, Services } from './services';
-import { createStore, type AppStore } from './store';
+import { checkPermissions } from './recording/checkPermissions';
+import { Session } from './Session';
+import { createStore, type AppStore } from './state/store';
 
 /** The app without its screens. It also runs when the system wakes the app in the background. */
 export interface Runtime {

@@ -1,10 +1,10 @@
 import type { IsoDate } from '@fleet/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { useFormat } from '../strings/useFormat';
 import { Field, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 import { useScreenServices } from './screenServices';
+import { useFormat } from './useFormat';
 
 interface Props extends FieldProps {
   value: IsoDate;

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { useFormat } from '../strings/useFormat';
 import { Field, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 import { useScreenServices } from './screenServices';
+import { useFormat } from './useFormat';
 
 interface Props extends FieldProps {
   /** Minutes after midnight. */

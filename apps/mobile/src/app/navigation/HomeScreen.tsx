@@ -4,10 +4,10 @@ import { ChallengesScreen } from '../../features/challenges/list/ChallengesScree
 import { CoachingScreen } from '../../features/coaching/CoachingScreen';
 import { HomeHeader } from '../../features/home/HomeHeader';
 import { ProfileScreen } from '../../features/profile/ProfileScreen';
+import type { HomeTabs } from '../../features/routes';
 import { StatsScreen } from '../../features/stats/StatsScreen';
 import { TripsScreen } from '../../features/trips/TripsScreen';
 import { HomeTabBar } from './HomeTabBar';
-import type { HomeTabs } from './routes';
 
 const Tabs = createMaterialTopTabNavigator<HomeTabs>();
 

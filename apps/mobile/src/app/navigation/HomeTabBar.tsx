@@ -9,10 +9,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { HomeTabs } from '../../features/routes';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { PRESSED_OPACITY, radius, space, themedStyles } from '../../ui/theme';
-import type { HomeTabs } from './routes';
 
 const TABS: { name: keyof HomeTabs; icon: LucideIcon }[] = [
   { name: 'Trips', icon: Route },

@@ -10,7 +10,7 @@ import {
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '../../features/routes';
 import { StackLayer } from './StackLayer';
 
 interface Props {

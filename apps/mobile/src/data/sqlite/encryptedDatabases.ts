@@ -1,4 +1,4 @@
-import type { Databases, Secrets } from '../../runtime/services';
+import type { Databases, Secrets } from '../../services';
 import { migrations, schema } from '../schema';
 import { migrate } from './migrate';
 import type { SqlCipher } from './sqlCipher';

@@ -1,6 +1,6 @@
 import { KM_PER_UNIT, type Challenge } from '@fleet/domain';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
+import { useFormat } from '../../ui/useFormat';
 
 export interface Standing {
   sentence: string;

@@ -7,9 +7,9 @@ import {
   type Profile,
 } from '@fleet/domain';
 import { observeProfile } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useRuntime } from '../../runtime/hooks';
-import { useFormat } from '../../strings/useFormat';
+import { useFormat } from '../../ui/useFormat';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 
 /** Who is looking at the challenges, and when. */
 export interface Viewer {

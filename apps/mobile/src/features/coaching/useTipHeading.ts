@@ -3,8 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../runtime/hooks';
-import { useFormat } from '../../strings/useFormat';
 import { EVENT_ICONS } from '../../ui/icons';
+import { useFormat } from '../../ui/useFormat';
 
 const FOCUS_ICONS: Record<CoachingFocus, LucideIcon> = {
   braking: EVENT_ICONS.harsh_brake,

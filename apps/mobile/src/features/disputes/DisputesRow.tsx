@@ -4,9 +4,9 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeDisputes } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { IconDisc } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 
 /** A manager's way to the Disputes screen. */
 export function DisputesRow(): ReactNode {

@@ -3,9 +3,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeDisputes, observeProfile } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
-import { useFormat } from '../../strings/useFormat';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { EventPin } from '../../ui/mapMarks';
@@ -13,6 +11,8 @@ import { StackScreen } from '../../ui/screens/StackScreen';
 import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
 import { Section } from '../../ui/Section';
 import { EmptyState, LoadingState } from '../../ui/states';
+import { useFormat } from '../../ui/useFormat';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 import { ReviewSheet } from './ReviewSheet';
 
 export function DisputesScreen(): ReactNode {

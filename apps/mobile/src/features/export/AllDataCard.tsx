@@ -2,7 +2,6 @@ import Share from 'lucide-react-native/icons/share';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../runtime/hooks';
-import { useFormat } from '../../strings/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
@@ -10,6 +9,7 @@ import { Progress } from '../../ui/Progress';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { useFormat } from '../../ui/useFormat';
 
 /** Leaving the screen calls the export off, so that no share sheet opens over another screen. */
 export function AllDataCard(): ReactNode {

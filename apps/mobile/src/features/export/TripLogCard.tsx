@@ -3,7 +3,6 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useRuntime } from '../../runtime/hooks';
-import { useFormat } from '../../strings/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChoiceChips } from '../../ui/ChoiceChips';
@@ -13,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { useAction, type Action } from '../../ui/useAction';
 import { useAlert } from '../../ui/useAlert';
 import { useConfirm } from '../../ui/useConfirm';
+import { useFormat } from '../../ui/useFormat';
 
 const PERIODS = ['thisMonth', 'lastMonth', 'all'] as const;
 type Period = (typeof PERIODS)[number];

@@ -1,11 +1,11 @@
 import { FLEET_MIN_DRIVERS, SILENT_PHONE_DAYS, type FleetAverages } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
 import { Card } from '../../ui/Card';
 import { Progress } from '../../ui/Progress';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
 
 export function FleetRecording({ recording }: Pick<FleetAverages, 'recording'>): ReactNode {
   const { t } = useTranslation();

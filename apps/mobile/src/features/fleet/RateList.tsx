@@ -2,13 +2,13 @@ import { FLEET_MIN_DRIVERS, TREND_WEEKS, type FleetRate } from '@fleet/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Bar } from '../../ui/Progress';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
 
 interface Props<Name extends string> {
   list: 'eventTypes' | 'contexts';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../runtime/hooks';
-import type { PermissionName, PermissionStatus } from '../../runtime/services';
+import type { PermissionName, PermissionStatus } from '../../services';
 import { ListCard } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { CheckRow } from './CheckRow';

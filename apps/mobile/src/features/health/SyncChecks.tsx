@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount, useAppSelector } from '../../runtime/hooks';
-import { useFormat } from '../../strings/useFormat';
-import { useMoment } from '../../strings/useMoment';
-import { STORAGE_LIMIT_BYTES } from '../../sync/makeRoom';
+import { STORAGE_LIMIT_BYTES } from '../../runtime/recording/makeRoom';
 import { ListCard } from '../../ui/Card';
 import { Section } from '../../ui/Section';
+import { useFormat } from '../../ui/useFormat';
+import { useLocalQuery } from '../../ui/useLocalQuery';
+import { useMoment } from '../../ui/useMoment';
 import { CheckRow } from './CheckRow';
 import { observeSyncHealth, type SyncHealth } from './observeSyncHealth';
 

@@ -4,8 +4,8 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectDetectionStatus } from '../../recording/detectionSlice';
 import { useAppSelector } from '../../runtime/hooks';
+import { selectDetectionStatus } from '../../runtime/state/detectionSlice';
 import { Banner } from '../../ui/Banner';
 
 /** Speaks in the states for which Home has no banner. */

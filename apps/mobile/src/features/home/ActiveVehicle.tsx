@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { observeVehicles } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { Icon } from '../../ui/Icon';
 import { VEHICLE_ICONS } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { PRESSED_OPACITY, radius, space, themedStyles, TOUCH_TARGET } from '../../ui/theme';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 
 /** A long name is cut short down to this width. Below it, the button takes a line of its own. */
 const MIN_WIDTH = 96;

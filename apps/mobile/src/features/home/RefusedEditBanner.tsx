@@ -3,10 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeRefusedEdits } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
 import { Banner } from '../../ui/Banner';
 import { useAction } from '../../ui/useAction';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 
 /** Tells of the changes that the server turned down, one at a time. */
 export function RefusedEditBanner(): ReactNode {

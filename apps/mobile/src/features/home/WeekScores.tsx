@@ -2,12 +2,12 @@ import { addDays, mondayOf, weeklyStats } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeTripsOfWeeks } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
-import { useFormat } from '../../strings/useFormat';
 import { Divider } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { ScorePair } from '../../ui/score/ScorePair';
 import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 import { WeekFigures } from '../stats/WeekFigures';
 
 export function WeekScores({ isLarge }: { isLarge: boolean }): ReactNode {

@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PermissionName, PermissionStatus } from '../../runtime/services';
+import type { PermissionName, PermissionStatus } from '../../services';
 import { Card } from '../../ui/Card';
 import { IconDisc } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';

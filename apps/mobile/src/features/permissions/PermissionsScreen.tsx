@@ -2,7 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRuntime } from '../../runtime/hooks';
-import type { PermissionName } from '../../runtime/services';
+import type { PermissionName } from '../../services';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { Column } from '../../ui/layout';

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRuntime } from '../../runtime/hooks';
-import type { PermissionName } from '../../runtime/services';
+import type { PermissionName } from '../../services';
 import { Banner } from '../../ui/Banner';
 import { useAction } from '../../ui/useAction';
 

@@ -11,7 +11,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { observeProfile } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { blankAsNull } from '../../ui/form/blankAsNull';
@@ -19,6 +18,7 @@ import { FormTextField } from '../../ui/form/FormTextField';
 import { FormScreen } from '../../ui/screens/FormScreen';
 import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { useAction } from '../../ui/useAction';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 
 const namesSchema = z.object({
   displayName: displayNameSchema,

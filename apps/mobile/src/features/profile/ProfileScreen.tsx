@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeProfile } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
@@ -10,6 +9,7 @@ import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { Section } from '../../ui/Section';
 import { LoadingState } from '../../ui/states';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 import { DisputesRow } from '../disputes/DisputesRow';
 import { ExportRow } from '../export/ExportRow';
 import { FleetRow } from '../fleet/FleetRow';

@@ -2,9 +2,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeUnsentTripCount } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useRuntime } from '../../runtime/hooks';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 
 interface Props {
   /** Said in place of what happens to recording and to unsent trips. */

@@ -2,17 +2,17 @@ import { CONTEXT_MIN_TRIPS, type ContextStat, type IsoDate } from '@fleet/domain
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
-import { useFormat } from '../../strings/useFormat';
 import { Card, ListCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { CONTEXT_ICONS } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
 import { ScoreBadge } from '../../ui/score/ScoreBadge';
+import { SCORE_NAMES, type ScoreName } from '../../ui/score/scoreNames';
 import { useSpokenScore } from '../../ui/score/useSpokenScore';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { SCORE_NAMES, type ScoreName } from '../../ui/score/scoreNames';
 import { space } from '../../ui/theme';
+import { useFormat } from '../../ui/useFormat';
 
 /** At the normal text size. The scores move under the name when all three no longer fit. */
 const COLUMN_WIDTHS = { name: 96, safety: 60, distraction: 72 };

@@ -4,12 +4,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { useFormat } from '../../strings/useFormat';
 import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { useScreenServices } from '../../ui/screenServices';
 import { Text } from '../../ui/Text';
 import { PRESSED_OPACITY, space } from '../../ui/theme';
+import { useFormat } from '../../ui/useFormat';
 import { addWeeks, sundayOf, weeksBetween } from './weeks';
 
 export interface WeekChoice {

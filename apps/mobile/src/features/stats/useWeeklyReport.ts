@@ -9,7 +9,7 @@ import {
 } from '@fleet/domain';
 import { useMemo } from 'react';
 import { observeTripsOfWeeks } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 import { addWeeks } from './weeks';
 
 interface LocalReport extends WeeklyReport {

@@ -1,9 +1,9 @@
 import type { SharedEvent } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
 import { ListCard } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
+import { useFormat } from '../../ui/useFormat';
 
 export function EventFacts({
   event,

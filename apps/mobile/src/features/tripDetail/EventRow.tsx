@@ -1,12 +1,12 @@
 import { isCounted, type DrivingEvent } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { EventPin } from '../../ui/mapMarks';
 import { scoreLoweredBy } from '../../ui/score/scoreNames';
 import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 
 interface Props {

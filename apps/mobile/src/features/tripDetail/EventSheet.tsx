@@ -1,13 +1,13 @@
 import { isCounted, type DrivingEvent } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
 import { Button } from '../../ui/Button';
 import { scoreLoweredBy } from '../../ui/score/scoreNames';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { DisputeBanner } from '../disputes/DisputeBanner';
-import { DisputeForm } from '../disputes/DisputeForm';
+import { useFormat } from '../../ui/useFormat';
+import { DisputeBanner } from './DisputeBanner';
+import { DisputeForm } from './DisputeForm';
 import { EventFacts } from './EventFacts';
 import { TraceChart } from './trace/TraceChart';
 

@@ -1,10 +1,10 @@
 import type { ScoreDetails } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
 import { ListCard } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
 import { Section } from '../../ui/Section';
+import { useFormat } from '../../ui/useFormat';
 
 export function Measurements({ details }: { details: ScoreDetails }): ReactNode {
   const { t } = useTranslation();

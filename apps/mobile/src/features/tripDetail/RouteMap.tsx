@@ -5,10 +5,10 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRuntime } from '../../runtime/hooks';
-import { useFormat } from '../../strings/useFormat';
 import { Banner } from '../../ui/Banner';
 import { useScreenServices } from '../../ui/screenServices';
 import { radius, themedStyles } from '../../ui/theme';
+import { useFormat } from '../../ui/useFormat';
 
 interface Props {
   polyline: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeHasPulledTrips } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { AwaitingSync } from '../../ui/AwaitingSync';
 import { LoadingState } from '../../ui/states';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 
 /** Holds back an empty state on a new phone, where the trips may simply not have arrived yet. */
 export function AfterFirstPull({ children }: { children: ReactNode }): ReactNode {

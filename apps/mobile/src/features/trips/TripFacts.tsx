@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ShownTrip } from '../../data/queries';
-import { useFormat } from '../../strings/useFormat';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
 
 /** A trip's distance, duration and sync icon. */
 export function TripFacts({ trip }: { trip: ShownTrip }): ReactNode {

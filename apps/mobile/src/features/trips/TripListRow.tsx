@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ShownTrip } from '../../data/queries';
-import { useFormat } from '../../strings/useFormat';
 import { IconDisc } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { radius, themedStyles } from '../../ui/theme';
+import { useFormat } from '../../ui/useFormat';
 import { EndedTrip } from './EndedTrip';
 import { FailedTripBanner } from './FailedTripBanner';
 

@@ -5,14 +5,14 @@ import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 're
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { observeNewestTrips } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
-import { useFormat } from '../../strings/useFormat';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
 import { EmptyState, LoadingState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { useFormat } from '../../ui/useFormat';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 import { AfterFirstPull } from './AfterFirstPull';
 import { groupByDay, type TripListItem } from './groupByDay';
 import { TripListRow } from './TripListRow';

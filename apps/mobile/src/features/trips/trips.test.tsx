@@ -5,7 +5,7 @@ import { serverError } from '../../../test/replies';
 import { press, showApp } from '../../../test/showApp';
 import { showHome } from '../../../test/showHome';
 import { aPhoneSignedInAs, TestPhone } from '../../../test/TestPhone';
-import { recordingRow } from '../../recording/recordedRows';
+import { recordingRow } from '../../runtime/recording/recordedRows';
 
 const NO_TRIPS = 'No trips yet — drive at least 5 minutes with the app installed.';
 

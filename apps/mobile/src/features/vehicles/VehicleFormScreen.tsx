@@ -3,14 +3,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { RouteProps } from '../../app/navigation/routes';
 import { observeVehicles } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount, useRuntime } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/screens/FormScreen';
 import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { useAction } from '../../ui/useAction';
+import { useLocalQuery } from '../../ui/useLocalQuery';
+import type { RouteProps } from '../routes';
 import { DeleteVehicleButton } from './DeleteVehicleButton';
 import { typedVehicle, typedVehicleSchema, VehicleFields } from './VehicleFields';
 

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMoment } from '../../strings/useMoment';
 import { Banner } from '../../ui/Banner';
+import { useMoment } from '../../ui/useMoment';
 import { useSetPaused } from './useSetPaused';
 
 export function PauseBanner({ pause, isStrip }: { pause: Pause; isStrip: boolean }): ReactNode {

@@ -1,11 +1,11 @@
 import { isOvernight, WEEKDAYS, type WorkingHours } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
 import { Chip } from '../../ui/ChoiceChips';
 import { Field } from '../../ui/Field';
 import { Row } from '../../ui/layout';
 import { TimeField } from '../../ui/TimeField';
+import { useFormat } from '../../ui/useFormat';
 
 interface Props {
   hours: WorkingHours;

@@ -2,8 +2,8 @@ import type { WorkingHours } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
 import { ListRow } from '../../ui/ListRow';
+import { useFormat } from '../../ui/useFormat';
 
 export function WorkingHoursRow({ hours }: { hours: WorkingHours | null }): ReactNode {
   const { t } = useTranslation();

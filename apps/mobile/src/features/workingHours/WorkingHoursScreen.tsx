@@ -2,7 +2,6 @@ import { workingHoursSchema, type WorkingHours } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeProfile } from '../../data/queries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
@@ -11,6 +10,7 @@ import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { useLocalQuery } from '../../ui/useLocalQuery';
 import { ShiftFields } from './ShiftFields';
 
 const SUGGESTED_HOURS: WorkingHours = {

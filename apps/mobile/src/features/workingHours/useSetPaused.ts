@@ -1,7 +1,7 @@
 import { endOfPause } from '@fleet/domain';
 import { readProfile } from '../../data/overview';
-import { NOT_PAUSED, savePausedUntil } from '../../recording/pausedUntil';
 import { useAccount, useRuntime } from '../../runtime/hooks';
+import { NOT_PAUSED, savePausedUntil } from '../../runtime/recording/pausedUntil';
 import { useAction, type Action } from '../../ui/useAction';
 
 /** Pauses recording until tomorrow, or resumes it. */

@@ -1,6 +1,6 @@
 import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
+import { useFormat } from '../useFormat';
 
 /** The bounds that a field's schema holds, for its messages to quote. */
 export interface Limits {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../strings/useFormat';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { radius, space, useColors } from '../theme';
 import { TONES } from '../tones';
+import { useFormat } from '../useFormat';
 import { scoreBand } from './scoreBand';
 import { ScoreShape } from './ScoreShape';
 import { useSpokenScore } from './useSpokenScore';

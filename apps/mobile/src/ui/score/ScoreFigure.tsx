@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useFormat } from '../../strings/useFormat';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 import { TONES } from '../tones';
+import { useFormat } from '../useFormat';
 import { scoreBand } from './scoreBand';
 import { ScoreGauge } from './ScoreGauge';
 import { ScoreShape } from './ScoreShape';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roundScore } from '../../strings/formatScore';
-import { useFormat } from '../../strings/useFormat';
 import { Text } from '../Text';
+import { useFormat } from '../useFormat';
 
 interface Props {
   score: number | null;

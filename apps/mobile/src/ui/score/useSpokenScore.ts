@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../strings/useFormat';
+import { useFormat } from '../useFormat';
 import { scoreBand } from './scoreBand';
 
 /** A score as a screen reader says it: "Safety 8.4 out of 10, Good". */

@@ -2,13 +2,13 @@ import type { Challenge, IsoDate } from '@fleet/domain';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../strings/useFormat';
 import { ListCard } from '../../../ui/Card';
 import { IconDisc } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
 import { challengeTiming } from '../challengeTiming';
 
 export function ChallengeHeading({

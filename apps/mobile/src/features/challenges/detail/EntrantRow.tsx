@@ -2,11 +2,11 @@ import type { LeaderboardRow } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useFormat } from '../../../strings/useFormat';
 import { ScoreBadge } from '../../../ui/score/ScoreBadge';
 import { useSpokenScore } from '../../../ui/score/useSpokenScore';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
+import { useFormat } from '../../../ui/useFormat';
 import { ValueRow } from '../../../ui/ValueRow';
 
 const PODIUM_PLACES = 3;

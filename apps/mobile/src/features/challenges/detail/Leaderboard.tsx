@@ -7,13 +7,13 @@ import {
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeLeaderboard } from '../../../data/queries';
-import { useLocalQuery } from '../../../data/useLocalQuery';
 import { useAccount } from '../../../runtime/hooks';
 import { Button } from '../../../ui/Button';
 import { Card, ListCard } from '../../../ui/Card';
 import { Pulled } from '../../../ui/Pulled';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { useLocalQuery } from '../../../ui/useLocalQuery';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
 import { EntrantRow } from './EntrantRow';
 

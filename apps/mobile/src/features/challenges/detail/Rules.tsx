@@ -4,11 +4,11 @@ import Route from 'lucide-react-native/icons/route';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../strings/useFormat';
 import { ListCard } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
+import { useFormat } from '../../../ui/useFormat';
 
 export function Rules({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation();

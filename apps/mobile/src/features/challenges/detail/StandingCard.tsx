@@ -2,12 +2,12 @@ import type { Challenge } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useFormat } from '../../../strings/useFormat';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { ScoreFigure } from '../../../ui/score/ScoreFigure';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
 import { StandingLine } from '../StandingLine';
 import { useStanding } from '../useStanding';
 

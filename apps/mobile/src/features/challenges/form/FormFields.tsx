@@ -12,11 +12,11 @@ import {
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../strings/useFormat';
 import { DateField } from '../../../ui/DateField';
 import { FormChoice } from '../../../ui/form/FormChoice';
 import { FormTextField } from '../../../ui/form/FormTextField';
 import { useProblemText } from '../../../ui/form/useProblemText';
+import { useFormat } from '../../../ui/useFormat';
 import type { Viewer } from '../useViewer';
 import type { ChallengeControl } from './useChallengeEditor';
 

@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useAccount, useRuntime } from '../../../runtime/hooks';
-import { useFormat } from '../../../strings/useFormat';
 import { useAction, type Action } from '../../../ui/useAction';
+import { useFormat } from '../../../ui/useFormat';
 import {
   typedChallenge,
   typedChallengeSchema,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { useFormat } from '../../../strings/useFormat';
 import { useSpokenScore } from '../../../ui/score/useSpokenScore';
 import { radius, themedStyles } from '../../../ui/theme';
+import { useFormat } from '../../../ui/useFormat';
 import { sundayOf } from '../weeks';
 import type { WeekScores } from '../weekScores';
 

@@ -1,11 +1,11 @@
 import { HARSH_THRESHOLDS_G, isHarsh, TRACE_SEC, type SharedEvent } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../strings/useFormat';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { scoreLoweredBy } from '../../../ui/score/scoreNames';
 import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
 import { TracePanel } from './TracePanel';
 
 const LEAST_TOP = { kmh: 50, g: 0.4 };

@@ -1,0 +1,43 @@
+import {
+  ACCESS_RESERVED,
+  accountRefusal,
+  SIGN_IN_CLIENT,
+  SIGN_IN_PATHS,
+  tokenClaimsSchema,
+} from '@fleet/domain';
+import { jwtDecode } from 'jwt-decode';
+import type { Services } from '../services';
+import type { SessionEnd } from './errors';
+import { createHttp, formPost } from './http';
+import type { Tokens } from './tokens';
+
+/** What the sign-in screen has to explain. */
+export type SignedOutReason = SessionEnd | 'access_reserved' | 'sign_in_failed';
+
+export type SignInResult = { tokens: Tokens } | { reason: SignedOutReason | null };
+
+/** Takes the driver through the hosted sign-in. */
+export async function authorize(services: Services): Promise<SignInResult> {
+  const authorization = await services.authorize();
+  if (authorization.outcome === 'cancelled') return { reason: null };
+  if (authorization.outcome === 'denied')
+    return { reason: reasonOfDenial(authorization.description) };
+
+  const { accessToken, refreshToken, idToken } = authorization;
+  const claims = tokenClaimsSchema.parse(jwtDecode(idToken));
+  return { tokens: { userId: claims.sub, accessToken, refreshToken } };
+}
+
+/** Never rejects: signing out must work offline, and the phone forgets the token either way. */
+export async function revoke(services: Services, { refreshToken }: Tokens): Promise<void> {
+  const request = formPost(SIGN_IN_PATHS.logout, {
+    token: refreshToken,
+    client_id: SIGN_IN_CLIENT.clientId,
+  });
+  await Promise.allSettled([createHttp(services).send(request)]);
+}
+
+function reasonOfDenial(description: string): SignedOutReason {
+  if (description === ACCESS_RESERVED) return 'access_reserved';
+  return accountRefusal(description) ?? 'sign_in_failed';
+}

@@ -1,0 +1,96 @@
+import { aDriverReadyToDrive, backend } from '../../../test/backend';
+import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
+
+describe('a scored trip', () => {
+  test('is announced once, with its scores', async () => {
+    const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+
+    await phone.goOnline();
+    await phone.relaunch();
+
+    expect(phone.notifications.shown).toEqual([
+      {
+        title: 'Your trip is scored',
+        body: 'Safety 10.0, distraction 10.0, out of 10.',
+        target: { tripId },
+      },
+    ]);
+  });
+
+  test('is not announced until the next drive is over', async () => {
+    const { phone } = await aPhoneWithAnUnsentTrip();
+    const driving = jest.spyOn(phone.recorder, 'getStatus');
+    driving.mockResolvedValue({ state: 'recording', problem: 'none', journalBytes: 0 });
+    await phone.goOnline();
+    expect(phone.notifications.shown).toEqual([]);
+
+    driving.mockRestore();
+    await phone.sync();
+
+    expect(phone.notifications.shown).toHaveLength(1);
+  });
+
+  test('is not announced to a driver who switched notifications off', async () => {
+    const { phone } = await aPhoneWithAnUnsentTrip();
+    await phone.account.edit({ type: 'changeProfile', changes: { notificationsOn: false } });
+
+    await phone.goOnline();
+
+    expect(phone.notifications.shown).toEqual([]);
+  });
+});
+
+describe('a challenge', () => {
+  let manager;
+  let driver;
+
+  beforeEach(async () => {
+    manager = await backend.addManager();
+    driver = await aDriverReadyToDrive({ companyId: manager.companyId });
+  });
+
+  test('is announced when it opens', async () => {
+    const phone = await aPhoneSignedInAs(driver);
+    await backend.addChallenge(manager, { title: 'Gentle January' });
+
+    await phone.sync();
+
+    expect(phone.notifications.shown).toMatchObject([
+      { title: 'A new challenge is open', body: 'Gentle January' },
+    ]);
+  });
+
+  test.each([
+    ['end', 'Your challenge has finished'],
+    ['cancel', 'Your challenge was cancelled'],
+  ])('tells those who joined it when a manager chooses to %s it', async (action, title) => {
+    const { id } = await backend.addChallenge(manager);
+    const phone = await aPhoneSignedInAs(driver);
+    await phone.account.challenges.join(id);
+    await backend.as(manager).post(`/challenges/${id}/${action}`);
+
+    await phone.sync();
+
+    expect(phone.notifications.shown).toMatchObject([{ title }]);
+  });
+
+  test('ends quietly for a driver who did not join it', async () => {
+    const { id } = await backend.addChallenge(manager);
+    const phone = await aPhoneSignedInAs(driver);
+    await backend.as(manager).post(`/challenges/${id}/end`);
+
+    await phone.sync();
+
+    expect(phone.notifications.shown).toEqual([]);
+  });
+});
+
+test('the first sync of a new phone announces nothing', async () => {
+  const manager = await backend.addManager();
+  await backend.addChallenge(manager);
+  await backend.addScoredTrip(manager);
+
+  const phone = await aPhoneSignedInAs(manager);
+
+  expect(phone.notifications.shown).toEqual([]);
+});

@@ -1,0 +1,18 @@
+import { readProfile } from '../../data/overview';
+import type { AccountParts } from '../accountParts';
+
+/** A notification would tempt the driver to touch the phone, so none is shown during a drive. */
+export async function showWaitingNotifications({ db, services }: AccountParts): Promise<void> {
+  const { state } = await services.recorder.getStatus();
+  if (state === 'recording' || state === 'probing') return;
+
+  const waiting = await db.notifications.list();
+  if (waiting.length === 0) return;
+  await db.write(() => [db.notifications.prepareRemove(waiting.map(({ id }) => id))]);
+
+  const profile = await readProfile(db);
+  if (!profile?.notificationsOn) return;
+  waiting.forEach(({ title, body, target }) =>
+    services.notifications.show({ title, body, target }),
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  knownZoneOrUtc,
+  localDate,
+  MINUTE_MS,
+  mondayOf,
+  packChunk,
+  type Period,
+  type Samples,
+} from '@fleet/domain';
+import type { TripStarted } from '@fleet/recorder';
+import { fromByteArray } from 'base64-js';
+import type { ChunkRow, TripRow } from '../../data/rows';
+
+/** A trip that has only begun. Its scores and conditions come with the server's analysis. */
+export function recordingRow(started: TripStarted): TripRow {
+  const { tripId, vehicleId, startAt, deviceModel, deviceOs } = started;
+  const timeZone = knownZoneOrUtc(started.timeZone);
+  return {
+    id: tripId,
+    vehicleId,
+    timeZone,
+    ...tripTimes({ startAt, endAt: startAt }, timeZone),
+    distanceKm: 0,
+    status: 'recording',
+    upload: 'recording',
+    recordedWith: { deviceModel, deviceOs },
+    excludedReason: null,
+    safetyScore: null,
+    distractionScore: null,
+    details: null,
+    isNight: false,
+    isWeekend: false,
+    weather: 'unknown',
+    traffic: 'unknown',
+  };
+}
+
+export function tripTimes(
+  { startAt, endAt }: Period,
+  timeZone: string,
+): Pick<TripRow, 'startAt' | 'endAt' | 'weekStart' | 'durationMin'> {
+  return {
+    startAt: new Date(startAt).toISOString(),
+    endAt: new Date(endAt).toISOString(),
+    weekStart: mondayOf(localDate(startAt, timeZone)),
+    durationMin: (endAt - startAt) / MINUTE_MS,
+  };
+}
+
+export function chunkRow(trip: TripRow, seq: number, samples: Samples): ChunkRow {
+  return {
+    id: `${trip.id}.${seq}`,
+    tripId: trip.id,
+    tripStartAt: trip.startAt,
+    seq,
+    packedBase64: fromByteArray(packChunk(samples)),
+    uploaded: false,
+  };
+}

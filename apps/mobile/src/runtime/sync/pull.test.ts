@@ -1,0 +1,64 @@
+import { aDriverReadyToDrive, backend } from '../../../test/backend';
+import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
+
+test('a new phone gets every page of trips', async () => {
+  const driver = await aDriverReadyToDrive();
+  for (let count = 0; count < 250; count += 1) await backend.addScoredTrip(driver);
+
+  const phone = await aPhoneSignedInAs(driver);
+
+  expect((await backend.as(driver).read('/trips')).hasMore).toBe(true);
+  expect(await phone.db.trips.count()).toBe(250);
+});
+
+test('a trip deleted elsewhere goes, with its route and chunks', async () => {
+  const { driver, phone, tripId } = await aPhoneWithAnUnsentTrip();
+  await phone.goOnline();
+  await backend.as(driver).delete(`/trips/${tripId}`);
+
+  await phone.sync();
+
+  const { trips, routes, chunks } = phone.db;
+  expect(await Promise.all([trips.count(), routes.count(), chunks.count()])).toEqual([0, 0, 0]);
+});
+
+test('a challenge that is no longer listed takes its leaderboard with it', async () => {
+  const manager = await backend.addManager();
+  const { id } = await backend.addChallenge(manager);
+  const phone = await aPhoneSignedInAs(await backend.addDriver({ companyId: manager.companyId }));
+  await phone.account.challenges.pullLeaderboard(id);
+  await backend.as(manager).post(`/challenges/${id}/cancel`);
+
+  await phone.sync();
+
+  expect(await phone.db.leaderboards.count()).toBe(0);
+});
+
+test('a page that a full disk could not store is pulled again', async () => {
+  const driver = await aDriverReadyToDrive();
+  const phone = await aPhoneSignedInAs(driver);
+  phone.storage.disk.isFull = true;
+  await backend.addScoredTrip(driver);
+  await phone.sync();
+
+  phone.storage.disk.isFull = false;
+  await phone.sync();
+
+  expect(await phone.tripStatuses()).toEqual(['scored']);
+});
+
+test('a sync with nothing new is one request, answered with no body', async () => {
+  const driver = await aDriverReadyToDrive();
+  await backend.addScoredTrip(driver);
+  const phone = await aPhoneSignedInAs(driver);
+  const statuses = [];
+  phone.network.meddle(/./, async (send) => {
+    const reply = await send();
+    statuses.push(reply.status);
+    return reply;
+  });
+
+  await phone.sync();
+
+  expect(statuses).toEqual([304]);
+});

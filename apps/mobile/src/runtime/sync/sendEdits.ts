@@ -1,0 +1,84 @@
+import { isLastingRefusal, type ApiError } from '../../api/errors';
+import type { FleetApi } from '../../api/FleetApi';
+import { isVehicleQueued, readQueuedEdits } from '../../data/editQueue';
+import { isTripEdit, type Edit } from '../../data/edits';
+import type { EditRow } from '../../data/rows';
+import type { AccountParts } from '../accountParts';
+
+/** The driver need not be told that the subject of their edit is deleted. */
+const QUIET_CODES = ['not_found', 'trip_deleted'];
+
+export async function sendAccountEdits(account: AccountParts): Promise<void> {
+  for (const row of await readQueuedEdits(account.db)) {
+    if (!isTripEdit(row.edit)) await settle(account, row);
+  }
+}
+
+export async function sendTripEdits(account: AccountParts): Promise<void> {
+  const queuedEdits = await readQueuedEdits(account.db);
+  for (const row of queuedEdits) {
+    const { edit } = row;
+    if (!isTripEdit(edit)) continue;
+    // The server would refuse a vehicle that it lacks. Later edits wait too, to keep their order.
+    if (edit.type === 'assignVehicle' && isVehicleQueued(queuedEdits, edit.vehicleId)) return;
+    const trip = await account.db.trips.find(edit.tripId);
+    const awaitsUpload = trip !== null && trip.upload !== 'done';
+    if (!awaitsUpload) await settle(account, row);
+  }
+}
+
+/** Takes an edit off the queue, once the server has accepted it or refused it for good. */
+async function settle({ db, api }: AccountParts, { id, edit }: EditRow): Promise<void> {
+  const refusal = await refusalOf(send(api.forEdit(id), edit));
+  const changes = [db.edits.prepareRemove([id])];
+
+  // Without its bookmark the next pull brings the server's version, whatever came of the edit.
+  if (!isTripEdit(edit)) changes.push(db.bookmarks.prepareRemove(['overviewEtag']));
+  if (isTripEdit(edit) && refusal && (await db.trips.find(edit.tripId))) {
+    changes.push(db.bookmarks.prepareRemove(['tripsCursor']));
+  }
+  if (refusal && !QUIET_CODES.includes(refusal.reply.code)) {
+    changes.push(db.refusedEdits.prepareSave([{ id, edit, errorCode: refusal.reply.code }]));
+  }
+  await db.write(() => changes);
+}
+
+async function refusalOf(request: Promise<unknown>): Promise<ApiError | null> {
+  try {
+    await request;
+    return null;
+  } catch (error) {
+    if (!isLastingRefusal(error)) throw error;
+    const hasEarlierTryWorked = error.reply.code === 'already_applied';
+    return hasEarlierTryWorked ? null : error;
+  }
+}
+
+function send(api: FleetApi, edit: Edit): Promise<unknown> {
+  switch (edit.type) {
+    case 'changeProfile':
+      return api.changeProfile(edit.changes);
+    case 'requestDeletion':
+      return api.requestDeletion();
+    case 'saveVehicle':
+      return api.saveVehicle(edit.vehicleId, edit.form);
+    case 'chooseDefaultVehicle':
+      return api.chooseDefaultVehicle(edit.vehicleId);
+    case 'deleteVehicle':
+      return api.deleteVehicle(edit.vehicleId);
+    case 'markTipRead':
+      return api.markTipRead(edit.tipId);
+    case 'assignVehicle':
+      return api.assignVehicle(edit.tripId, edit.vehicleId);
+    case 'excludeTrip':
+      return api.excludeTrip(edit.tripId, edit.reason);
+    case 'includeTrip':
+      return api.includeTrip(edit.tripId);
+    case 'disputeEvent':
+      return api.disputeEvent(edit.tripId, { eventId: edit.eventId, reason: edit.reason });
+    case 'retryTrip':
+      return api.retryTrip(edit.tripId);
+    case 'deleteTrip':
+      return api.deleteTrip(edit.tripId);
+  }
+}
