@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Database } from '../apps/api/src/db/database.ts';
-import { addJob } from '../apps/api/src/jobs/addJob.ts';
-import { FREE_STALLED_JOBS } from '../apps/api/src/jobs/freeStalledJobs.ts';
+import { FREE_STALLED_JOBS } from '../apps/api/src/app/jobs/freeStalledJobs.ts';
+import type { Database } from '../apps/api/src/platform/db/database.ts';
+import { addJob } from '../apps/api/src/platform/jobs/addJob.ts';
 import { SCORE_TRIP } from '../apps/api/src/trips/scoring/queueScoring.ts';
 
 export async function scoringJobs({ pool }: Database) {

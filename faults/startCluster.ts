@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@fleet/domain';
-import { parseSigningKey } from '../apps/api/src/auth/signingKeys.ts';
+import { parseSigningKey } from '../apps/api/src/platform/signingKeys.ts';
 import { apiClient } from '../apps/api/test/apiClient.ts';
 import { addVehicle } from '../apps/api/test/factories.ts';
 import { freePort } from '../apps/api/test/freePort.ts';

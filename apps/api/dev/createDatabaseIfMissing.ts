@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { connectDatabase } from '../src/production/connectDatabase.ts';
+import { connectDatabase } from '../src/app/production/connectDatabase.ts';
 import { siblingDatabaseUrl } from './databaseUrl.ts';
 
 export async function createDatabaseIfMissing(url: string, log: Logger): Promise<void> {

@@ -3,7 +3,7 @@ import {
   generateSigningKeyText,
   parseSigningKey,
   type SigningKey,
-} from '../src/auth/signingKeys.ts';
+} from '../src/platform/signingKeys.ts';
 
 const KEY_FILE = new URL('.signing-key', import.meta.url);
 

@@ -1,5 +1,5 @@
 import type { SpeedLimit } from '@fleet/analysis';
-import type { TripContextSource } from '../src/context/TripContextSource.ts';
+import type { TripContextSource } from '../src/platform/TripContextSource.ts';
 
 /** No road's own limit is claimed, since that would invent speeding and traffic on a real drive. */
 const HIGHEST_LIMIT: SpeedLimit = { kmh: 130, source: 'country' };

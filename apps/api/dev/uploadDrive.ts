@@ -9,10 +9,10 @@ import {
   type TripEnd,
 } from '@fleet/domain';
 import { packDrive } from '@fleet/drives';
-import type { Services } from '../src/services.ts';
+import { listVehicles } from '../src/people/vehicles/vehicles.ts';
+import type { Services } from '../src/platform/services.ts';
 import { chunkStorer } from '../src/trips/upload/chunkStorer.ts';
 import { endTrip } from '../src/trips/upload/endTrip.ts';
-import { listVehicles } from '../src/vehicles/vehicles.ts';
 
 export interface Upload {
   chunks: Uint8Array[];

@@ -1,14 +1,14 @@
 import { program } from 'commander';
-import { generateSigningKeyText } from './auth/signingKeys.ts';
-import { addContextCommands } from './context/contextCommands.ts';
-import { loadDataFolder } from './context/loadDataFolder.ts';
-import type { Db } from './db/database.ts';
-import { migrate } from './db/migrate.ts';
-import { addOfficeCommands } from './office/officeCommands.ts';
-import { connectDatabase } from './production/connectDatabase.ts';
-import { createLog } from './production/createLog.ts';
-import { readSettings } from './production/readSettings.ts';
-import { DATABASE_SETTINGS } from './production/settings.ts';
+import { addContextCommands } from './app/commands/contextCommands.ts';
+import { loadDataFolder } from './app/commands/loadDataFolder.ts';
+import { addOfficeCommands } from './app/commands/officeCommands.ts';
+import { connectDatabase } from './app/production/connectDatabase.ts';
+import { readSettings } from './app/production/readSettings.ts';
+import { DATABASE_SETTINGS } from './app/production/settings.ts';
+import { createLog } from './platform/createLog.ts';
+import type { Db } from './platform/db/database.ts';
+import { migrate } from './platform/db/migrate.ts';
+import { generateSigningKeyText } from './platform/signingKeys.ts';
 
 program.name('npm run admin --').description('The operator’s tool. It works on DATABASE_URL.');
 

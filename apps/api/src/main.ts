@@ -1,15 +1,15 @@
 import { MINUTE_MS } from '@fleet/domain';
-import { buildApp } from './buildApp.ts';
-import { healthRoutes } from './monitoring/healthRoutes.ts';
-import { measureRequest } from './monitoring/metrics.ts';
-import { startMonitoring } from './monitoring/startMonitoring.ts';
-import { drain } from './production/drain.ts';
-import { listen } from './production/listen.ts';
-import { openServices } from './production/openServices.ts';
-import { readSettings } from './production/readSettings.ts';
-import { requireHttps } from './production/requireHttps.ts';
-import { runService } from './production/runService.ts';
-import { API_SETTINGS } from './production/settings.ts';
+import { buildApp } from './app/buildApp.ts';
+import { healthRoutes } from './app/monitoring/healthRoutes.ts';
+import { measureRequest } from './app/monitoring/metrics.ts';
+import { startMonitoring } from './app/monitoring/startMonitoring.ts';
+import { drain } from './app/production/drain.ts';
+import { openServices } from './app/production/openServices.ts';
+import { readSettings } from './app/production/readSettings.ts';
+import { requireHttps } from './app/production/requireHttps.ts';
+import { runService } from './app/production/runService.ts';
+import { API_SETTINGS } from './app/production/settings.ts';
+import { listen } from './platform/http/listen.ts';
 
 await runService(async () => {
   const settings = readSettings(API_SETTINGS);

@@ -1,10 +1,10 @@
-import { startWorker } from './jobs/startWorker.ts';
-import { measureJobs } from './monitoring/metrics.ts';
-import { startMonitoring } from './monitoring/startMonitoring.ts';
-import { openServices } from './production/openServices.ts';
-import { readSettings } from './production/readSettings.ts';
-import { exitWith, runService } from './production/runService.ts';
-import { SERVICE_SETTINGS } from './production/settings.ts';
+import { startWorker } from './app/jobs/startWorker.ts';
+import { measureJobs } from './app/monitoring/metrics.ts';
+import { startMonitoring } from './app/monitoring/startMonitoring.ts';
+import { openServices } from './app/production/openServices.ts';
+import { readSettings } from './app/production/readSettings.ts';
+import { exitWith, runService } from './app/production/runService.ts';
+import { SERVICE_SETTINGS } from './app/production/settings.ts';
 
 await runService(async () => {
   const settings = readSettings(SERVICE_SETTINGS);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../src/db/database.ts';
+import type { Db } from '../src/platform/db/database.ts';
 
 /** The queries on this database that are waiting for a lock. */
 export async function countStalledQueries(db: Db) {

@@ -1,10 +1,9 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { pino } from 'pino';
 import { devDatabaseUrl, siblingDatabaseUrl } from '../dev/databaseUrl.ts';
-import { openDatabase } from '../src/db/database.ts';
-import { migrate } from '../src/db/migrate.ts';
-import { MIGRATIONS } from '../src/db/migrations.ts';
+import { openDatabase } from '../src/platform/db/database.ts';
+import { migrate, readMigrations } from '../src/platform/db/migrate.ts';
 
 const MAX_CONNECTIONS = 6;
 
@@ -27,7 +26,7 @@ export async function createTestDatabase({ migrated = true } = {}) {
 
 /** Named after the migrations, so that checkouts with different ones can share a server. */
 async function migratedTemplate(server: pg.Client) {
-  const digest = createHash('sha256').update(JSON.stringify(MIGRATIONS)).digest('hex');
+  const digest = hash('sha256', JSON.stringify(await readMigrations()));
   const template = `fleet_template_${digest.slice(0, 16)}`;
   await server.query('select pg_advisory_lock(hashtext($1))', [template]);
   const found = await server.query('select from pg_database where datname = $1', [template]);

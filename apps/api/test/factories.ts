@@ -9,15 +9,15 @@ import {
   type DrivingEvent,
   type VehicleForm,
 } from '@fleet/domain';
-import type { ChallengeRow } from '../src/challenges/tables.ts';
 import { companyTimeZone } from '../src/people/companyTimeZone.ts';
-import type { UserRow } from '../src/people/tables.ts';
+import { saveVehicle } from '../src/people/vehicles/vehicles.ts';
 import { withUserLock } from '../src/people/withUserLock.ts';
-import type { Services } from '../src/services.ts';
+import type { ChallengeRow } from '../src/platform/db/tables/challenges.ts';
+import type { UserRow } from '../src/platform/db/tables/people.ts';
+import type { TripRow } from '../src/platform/db/tables/trips.ts';
+import type { Services } from '../src/platform/services.ts';
 import { nextRevision } from '../src/trips/changeTrip.ts';
 import { recountTrip } from '../src/trips/recountTrip.ts';
-import type { TripRow } from '../src/trips/tables.ts';
-import { saveVehicle } from '../src/vehicles/vehicles.ts';
 
 export function aVehicleForm(fields: Partial<VehicleForm> = {}): VehicleForm {
   return { name: 'White van', type: 'van', fuel: 'diesel', plate: null, ...fields };

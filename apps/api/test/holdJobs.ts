@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../src/db/database.ts';
+import type { Db } from '../src/platform/db/database.ts';
 
 /** As if one worker had taken every queued job so long ago, and had not been heard from since. */
 export async function holdJobs(db: Db, { minutes }: { minutes: number }) {

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
-import { importWeather } from '../src/context/weather/importWeather.ts';
-import type { Db } from '../src/db/database.ts';
+import type { Db } from '../src/platform/db/database.ts';
+import { importWeather } from '../src/trips/weather/importWeather.ts';
 
 export const A_REPORT = {
   raw_text: 'METAR TEST 051100Z 9999 OVC020',

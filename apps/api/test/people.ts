@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Db } from '../src/db/database.ts';
-import type { CompanyRow, UserRow } from '../src/people/tables.ts';
+import type { Db } from '../src/platform/db/database.ts';
+import type { CompanyRow, UserRow } from '../src/platform/db/tables/people.ts';
 
 export function addCompany(db: Db, fields: Partial<CompanyRow> = {}) {
   return db

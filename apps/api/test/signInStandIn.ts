@@ -1,13 +1,13 @@
 import { HOUR_MS } from '@fleet/domain';
 import { SignJWT } from 'jose';
-import { type Account, tokenClaims } from '../src/auth/accounts.ts';
-import { ACCESS_TOKEN_TYPE, API_AUDIENCE } from '../src/auth/accessTokens.ts';
+import { type Account, tokenClaims } from '../src/people/accounts.ts';
+import { ACCESS_TOKEN_TYPE, API_AUDIENCE } from '../src/people/signIn/accessTokens.ts';
+import type { Services } from '../src/platform/services.ts';
 import {
   generateSigningKeyText,
   parseSigningKey,
   SIGNING_ALGORITHM,
-} from '../src/auth/signingKeys.ts';
-import type { Services } from '../src/services.ts';
+} from '../src/platform/signingKeys.ts';
 
 export const FIXED_CODE = '246810';
 

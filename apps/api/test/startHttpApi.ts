@@ -3,11 +3,11 @@ import { createServer } from 'node:http';
 import type { FastifyServerOptions } from 'fastify';
 import { listeningPort } from '../dev/listeningPort.ts';
 import { startMailbox } from '../dev/mailbox/startMailbox.ts';
-import { randomSignInCode } from '../src/auth/codes/signInCodes.ts';
-import { buildApp } from '../src/buildApp.ts';
-import type { Database } from '../src/db/database.ts';
-import { smtpSender } from '../src/mail/smtpSender.ts';
-import type { Services } from '../src/services.ts';
+import { buildApp } from '../src/app/buildApp.ts';
+import { randomSignInCode } from '../src/people/signIn/codes/signInCodes.ts';
+import type { Database } from '../src/platform/db/database.ts';
+import { smtpSender } from '../src/platform/mail/smtpSender.ts';
+import type { Services } from '../src/platform/services.ts';
 import { signInOverHttp } from './signInOverHttp.ts';
 import { testServices } from './testServices.ts';
 

@@ -1,6 +1,6 @@
 import { getCACertificates, setDefaultCACertificates } from 'node:tls';
 import { startMailbox } from '../dev/mailbox/startMailbox.ts';
-import { generateSigningKeyText } from '../src/auth/signingKeys.ts';
+import { generateSigningKeyText } from '../src/platform/signingKeys.ts';
 import { apiClient } from './apiClient.ts';
 import { makeCertificate } from './certificate.ts';
 import { createTestDatabase } from './createTestDatabase.ts';

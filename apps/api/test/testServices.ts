@@ -1,7 +1,7 @@
 import { fixedContextSource } from '../dev/fixedContextSource.ts';
-import type { Database } from '../src/db/database.ts';
-import { DEFAULT_CHUNK_RETENTION_DAYS } from '../src/retention/applyRetention.ts';
-import type { Services } from '../src/services.ts';
+import { DEFAULT_CHUNK_RETENTION_DAYS } from '../src/account/applyRetention.ts';
+import type { Database } from '../src/platform/db/database.ts';
+import type { Services } from '../src/platform/services.ts';
 import { testLog } from './createTestDatabase.ts';
 import { signInStandIn } from './signInStandIn.ts';
 

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach } from 'vitest';
 import { fixedContextSource } from '../dev/fixedContextSource.ts';
-import type { Services } from '../src/services.ts';
+import type { Services } from '../src/platform/services.ts';
 import { startTestBackend } from './startTestBackend.ts';
 
 /** A Wednesday, the day after the made-up drives take place. */

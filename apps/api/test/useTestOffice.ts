@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Administrator } from '../src/office/tables.ts';
+import type { Administrator } from '../src/platform/db/tables/office.ts';
 import { httpBrowser, type Page } from './httpBrowser.ts';
 import type { TestBackend } from './startTestBackend.ts';
 import { useTestBackend } from './useTestBackend.ts';

@@ -1,4 +1,4 @@
-import type { Db } from '../../src/db/database.ts';
+import type { Db } from '../../src/platform/db/database.ts';
 import { DEMO_COMPANY, DEMO_EMAILS } from './demoPeople.ts';
 
 /** Adds whichever of the two is missing. */

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, type ChallengeForm, type IsoDate } from '@fleet/domain';
-import { cancelChallenge } from '../../src/challenges/closeChallenge.ts';
-import { joinChallenge } from '../../src/challenges/joinChallenge.ts';
-import type { Caller } from '../../src/challenges/readChallenges.ts';
-import { createChallenge } from '../../src/challenges/saveChallenge.ts';
-import type { Db } from '../../src/db/database.ts';
-import type { UserRow } from '../../src/people/tables.ts';
+import type { Db } from '../../src/platform/db/database.ts';
+import type { UserRow } from '../../src/platform/db/tables/people.ts';
+import { cancelChallenge } from '../../src/progress/challenges/closeChallenge.ts';
+import { joinChallenge } from '../../src/progress/challenges/joinChallenge.ts';
+import type { Caller } from '../../src/progress/challenges/readChallenges.ts';
+import { createChallenge } from '../../src/progress/challenges/saveChallenge.ts';
 import { DEMO_EMAILS } from './demoPeople.ts';
 
 type DemoChallenge = Pick<ChallengeForm, 'title' | 'metric' | 'minDistanceKm' | 'rewardText'> & {

@@ -1,8 +1,8 @@
 import { REASONS_FOR, type Decision, type EventType } from '@fleet/domain';
-import { decideDispute } from '../../src/disputes/decideDispute.ts';
-import { disputeEvent } from '../../src/disputes/disputeEvent.ts';
-import type { UserRow } from '../../src/people/tables.ts';
-import type { Services } from '../../src/services.ts';
+import type { UserRow } from '../../src/platform/db/tables/people.ts';
+import type { Services } from '../../src/platform/services.ts';
+import { decideDispute } from '../../src/trips/disputes/decideDispute.ts';
+import { disputeEvent } from '../../src/trips/disputes/disputeEvent.ts';
 import { DEMO_EMAILS } from './demoPeople.ts';
 
 /** Each is about that driver's latest event of the type. */

@@ -8,7 +8,7 @@ import {
   type Weather,
 } from '@fleet/domain';
 import { aCommute, DRIVING_STYLES, seededRandom, type Drive, type Habits } from '@fleet/drives';
-import type { TripContextSource } from '../../src/context/TripContextSource.ts';
+import type { TripContextSource } from '../../src/platform/TripContextSource.ts';
 import { DEMO_COMPANY, type DemoDriver } from './demoPeople.ts';
 
 /** A driver makes the first `tripsAWeek` of these. Day 0 is Monday. */

@@ -1,6 +1,6 @@
 import type { VehicleForm } from '@fleet/domain';
 import type { DrivingStyle } from '@fleet/drives';
-import type { UserRow } from '../../src/people/tables.ts';
+import type { UserRow } from '../../src/platform/db/tables/people.ts';
 
 export const DEMO_COMPANY = {
   id: '0de30de3-0000-4000-8000-000000000001',

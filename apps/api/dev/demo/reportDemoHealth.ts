@@ -1,5 +1,5 @@
-import { saveRecordingHealth } from '../../src/recordingHealth/saveRecordingHealth.ts';
-import type { Services } from '../../src/services.ts';
+import type { Services } from '../../src/platform/services.ts';
+import { saveRecordingHealth } from '../../src/progress/recordingHealth/saveRecordingHealth.ts';
 import { DEMO_COMPANY } from './demoPeople.ts';
 
 const DRIVER_WITH_A_FAULT = 'tomasz@demo.example';

@@ -1,6 +1,6 @@
 import { cleanTrack, MAX_TRIP_MS, SECOND_MS, type Samples } from '@fleet/domain';
 import { shiftSamples } from '@fleet/drives';
-import type { Services } from '../../src/services.ts';
+import type { Services } from '../../src/platform/services.ts';
 import { toUpload, uploadDrive } from '../uploadDrive.ts';
 import { DEMO_EMAILS } from './demoPeople.ts';
 

@@ -1,7 +1,7 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { pageTemplate, sendPage } from '../../src/pages/pageTemplate.ts';
-import { setUpPages } from '../../src/pages/setUpPages.ts';
-import { readStylesheet, serveStylesheet } from '../../src/pages/stylesheets.ts';
+import { pageTemplate, sendPage } from '../../src/platform/pages/pageTemplate.ts';
+import { setUpPages } from '../../src/platform/pages/setUpPages.ts';
+import { readStylesheet, serveStylesheet } from '../../src/platform/pages/stylesheets.ts';
 import type { Mailbox } from './startMailbox.ts';
 
 export const MAILBOX_PATH = '/dev/mailbox';

@@ -1,4 +1,4 @@
-import type { Db } from '../db/database.ts';
+import type { Db } from '../platform/db/database.ts';
 import { outdatedRegions, regionsInUse } from './roads/regions.ts';
 
 const NO_ROADS =

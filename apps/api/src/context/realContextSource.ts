@@ -1,12 +1,12 @@
 import type { SpeedLimit } from '@fleet/analysis';
 import type { Position, TrackPoint, VehicleType, Weather } from '@fleet/domain';
 import { sql } from 'kysely';
-import type { Db } from '../db/database.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { TripContextSource } from '../platform/TripContextSource.ts';
 import { NO_LIMIT } from './limits/countryLimits.ts';
 import { countryTopLimit } from './limits/countryTopLimit.ts';
 import { governingEdges } from './matching/governingEdges.ts';
 import { RoadCache } from './roads/RoadCache.ts';
-import type { TripContextSource } from './TripContextSource.ts';
 import { nearestWeather } from './weather/nearestWeather.ts';
 
 /** Answers from our own database, so no position goes to a third party. Make one a process. */

@@ -5,7 +5,7 @@ import { aRoad, extractOf, ORIGIN, type Spot } from '../../test/madeUpRoads.ts';
 import { importMetarFile, metarCsv } from '../../test/madeUpWeather.ts';
 import { scratchFile } from '../../test/scratchFile.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
-import { queueRescoring } from './queueRescoring.ts';
+import { queueRescoring } from '../trips/scoring/queueRescoring.ts';
 import { createRealContextSource } from './realContextSource.ts';
 import { importRoads } from './roadImport/importRoads.ts';
 

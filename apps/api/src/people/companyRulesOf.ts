@@ -1,6 +1,6 @@
 import type { ScoringRules } from '@fleet/domain';
-import type { Db } from '../db/database.ts';
-import { accountDeleted } from '../http/ApiError.ts';
+import type { Db } from '../platform/db/database.ts';
+import { accountDeleted } from '../platform/http/ApiError.ts';
 
 export function companyRulesOf(db: Db, userId: string): Promise<ScoringRules> {
   return db

@@ -1,4 +1,4 @@
-import type { Db } from '../db/database.ts';
+import type { Db } from '../platform/db/database.ts';
 
 export async function companyTimeZone(db: Db, companyId: string): Promise<string> {
   const { timeZone } = await db

@@ -1,7 +1,7 @@
 import type { Profile, ProfileChanges } from '@fleet/domain';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
-import type { Db } from '../db/database.ts';
-import { accountDeleted } from '../http/ApiError.ts';
+import type { Db } from '../platform/db/database.ts';
+import { accountDeleted } from '../platform/http/ApiError.ts';
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
   const profile = await db

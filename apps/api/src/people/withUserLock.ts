@@ -1,5 +1,5 @@
-import type { Db } from '../db/database.ts';
-import { accountDeleted } from '../http/ApiError.ts';
+import type { Db } from '../platform/db/database.ts';
+import { accountDeleted } from '../platform/http/ApiError.ts';
 
 /**
  * Runs `work` in a transaction, after any other change to this user's data has ended. Rules that

@@ -1,7 +1,7 @@
 import { sql, type Updateable, type UpdateQueryBuilder } from 'kysely';
-import type { Db } from '../db/database.ts';
-import type { Tables } from '../db/tables.ts';
-import type { TripKey, TripTables } from './tables.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { Tables } from '../platform/db/tables/Tables.ts';
+import type { TripKey, TripTables } from '../platform/db/tables/trips.ts';
 
 /** Changes a trip so that the user's phones fetch it again. */
 export async function changeTrip(

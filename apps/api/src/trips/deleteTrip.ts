@@ -1,9 +1,9 @@
-import { withdrawUnreadTip } from '../coaching/coachDriver.ts';
-import type { Db } from '../db/database.ts';
 import { withUserLock } from '../people/withUserLock.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { TripKey } from '../platform/db/tables/trips.ts';
+import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
 import { nextRevision } from './changeTrip.ts';
 import { recountTrip } from './recountTrip.ts';
-import type { TripKey } from './tables.ts';
 
 /** An id that the server has not seen is marked too, since its chunks may be on their way. */
 export function deleteTrip(db: Db, key: TripKey, now: Date): Promise<void> {

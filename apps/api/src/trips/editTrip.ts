@@ -1,14 +1,14 @@
 import type { ExcludedReason, Trip } from '@fleet/domain';
-import { withdrawUnreadTip } from '../coaching/coachDriver.ts';
-import type { Db } from '../db/database.ts';
+import { readVehicle } from '../people/vehicles/vehicles.ts';
 import { withUserLock } from '../people/withUserLock.ts';
-import { readVehicle } from '../vehicles/vehicles.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
+import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
 import { changeTrip } from './changeTrip.ts';
 import { readTrip } from './readTrip.ts';
 import { recountTrip } from './recountTrip.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
 import { vehicleTypeOf } from './scoring/vehicleTypeOf.ts';
-import type { TripKey, TripRow } from './tables.ts';
 import { twinsOf } from './twinsOf.ts';
 
 export function assignVehicle(db: Db, key: TripKey, vehicleId: string): Promise<Trip> {

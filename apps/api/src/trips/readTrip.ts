@@ -1,6 +1,6 @@
-import type { Db } from '../db/database.ts';
-import { ApiError } from '../http/ApiError.ts';
-import type { TripKey, TripRow } from './tables.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
+import { ApiError } from '../platform/http/ApiError.ts';
 
 export const tripDeleted = (): ApiError => new ApiError('trip_deleted', 'This trip was deleted');
 

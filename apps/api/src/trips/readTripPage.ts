@@ -1,6 +1,6 @@
 import type { TripPage } from '@fleet/domain';
-import type { Db } from '../db/database.ts';
-import { accountDeleted } from '../http/ApiError.ts';
+import type { Db } from '../platform/db/database.ts';
+import { accountDeleted } from '../platform/http/ApiError.ts';
 
 /** Few enough to cross a slow network within the app's time-out. */
 export const CHANGES_PER_PAGE = 50;

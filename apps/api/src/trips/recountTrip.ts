@@ -1,8 +1,8 @@
-import { recountEntriesOfUser } from '../challenges/recountEntries.ts';
-import { coachDriver } from '../coaching/coachDriver.ts';
-import type { Db } from '../db/database.ts';
-import { recountDriverWeek } from '../stats/recountDriverWeek.ts';
-import type { TripRow } from './tables.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { TripRow } from '../platform/db/tables/trips.ts';
+import { recountEntriesOfUser } from '../progress/challenges/recountEntries.ts';
+import { coachDriver } from '../progress/coaching/coachDriver.ts';
+import { recountDriverWeek } from '../progress/weeks/recountDriverWeek.ts';
 
 /**
  * Updates all that is worked out from a trip, once it has been scored, marked or deleted. It runs

@@ -6,15 +6,15 @@ import {
   tripVehicleSchema,
 } from '@fleet/domain';
 import { z } from 'zod';
-import type { Account } from '../auth/accounts.ts';
-import { editOnce } from '../edits/editOnce.ts';
-import type { Routes } from '../http/Routes.ts';
-import { idParams, replies } from '../http/schemas.ts';
+import type { Account } from '../people/accounts.ts';
+import { editOnce } from '../people/editOnce.ts';
+import type { TripKey } from '../platform/db/tables/trips.ts';
+import type { Routes } from '../platform/http/Routes.ts';
+import { idParams, replies } from '../platform/http/schemas.ts';
 import { deleteTrip } from './deleteTrip.ts';
 import { assignVehicle, retryAnalysis, setExclusion } from './editTrip.ts';
 import { readTrip } from './readTrip.ts';
 import { readTripPage } from './readTripPage.ts';
-import type { TripKey } from './tables.ts';
 
 const cursorSchema = z.string().regex(/^\d{0,15}$/, 'must be the cursor of an earlier page');
 

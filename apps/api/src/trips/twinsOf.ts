@@ -1,6 +1,6 @@
 import { MAX_TRIP_MS, type Trip } from '@fleet/domain';
-import type { Db } from '../db/database.ts';
-import type { TripKey, TripRow } from './tables.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
 
 type Extent = Pick<Trip, 'startAt' | 'endAt' | 'distanceKm'>;
 

@@ -1,5 +1,5 @@
 import { basename } from 'node:path';
-import type { Db } from '../../db/database.ts';
+import type { Db } from '../../platform/db/database.ts';
 import { DataFileError } from '../DataFileError.ts';
 import { gridDistanceM } from '../roads/grid.ts';
 import { replaceRegion, type TilePart } from '../roads/regions.ts';

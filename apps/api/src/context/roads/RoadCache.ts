@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Db } from '../../db/database.ts';
+import type { Db } from '../../platform/db/database.ts';
 import type { GridPoint } from './grid.ts';
 import { regionsInUse } from './regions.ts';
 import { RoadNetwork, tilesNear } from './RoadNetwork.ts';

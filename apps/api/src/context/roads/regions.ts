@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../../db/database.ts';
+import type { Db } from '../../platform/db/database.ts';
 import { LIMIT_RULES_FINGERPRINT } from '../limits/limitRules.ts';
 import { TILE_FORMAT_VERSION } from './tileFormat.ts';
 

@@ -8,8 +8,8 @@ import { fixedContextSource } from '../../../dev/fixedContextSource.ts';
 import { toUpload } from '../../../dev/uploadDrive.ts';
 import { holdJobs } from '../../../test/holdJobs.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
-import { freeStalledJobs } from '../../jobs/freeStalledJobs.ts';
-import { runDueJobs } from '../../jobs/startWorker.ts';
+import { freeStalledJobs } from '../../app/jobs/freeStalledJobs.ts';
+import { runDueJobs } from '../../app/jobs/startWorker.ts';
 import { readTrip } from '../readTrip.ts';
 
 const backend = await useTestBackend();

@@ -1,7 +1,7 @@
 import { decodeChunk, joinSamples, type Samples } from '@fleet/domain';
-import type { Db } from '../../db/database.ts';
-import type { TripRow } from '../tables.ts';
-import { openChunk } from '../upload/openChunk.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { TripRow } from '../../platform/db/tables/trips.ts';
+import { openChunk } from '../openChunk.ts';
 
 /** Six real hours hold about 250,000. Chunks that are each within their limit could hold far more. */
 const MAX_READINGS = 1_000_000;

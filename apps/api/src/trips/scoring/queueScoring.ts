@@ -1,6 +1,6 @@
-import type { Db } from '../../db/database.ts';
-import { addJob } from '../../jobs/addJob.ts';
-import type { TripKey } from '../tables.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { TripKey } from '../../platform/db/tables/trips.ts';
+import { addJob } from '../../platform/jobs/addJob.ts';
 
 export const SCORE_TRIP = 'score_trip';
 

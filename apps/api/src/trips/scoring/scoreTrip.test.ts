@@ -6,8 +6,8 @@ import { toUpload, uploadDrive } from '../../../dev/uploadDrive.ts';
 import { SHORT_DRIVE } from '../../../test/drives.ts';
 import { holdJobs } from '../../../test/holdJobs.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
-import { freeStalledJobs } from '../../jobs/freeStalledJobs.ts';
-import { runDueJobs } from '../../jobs/startWorker.ts';
+import { freeStalledJobs } from '../../app/jobs/freeStalledJobs.ts';
+import { runDueJobs } from '../../app/jobs/startWorker.ts';
 import { readTrip } from '../readTrip.ts';
 import { queueScoring } from './queueScoring.ts';
 

@@ -1,12 +1,12 @@
 import { analyseTrip } from '@fleet/analysis';
 import { cleanTrack, sliceSamples, type Samples } from '@fleet/domain';
 import { z } from 'zod';
-import type { Task } from '../../jobs/tasks.ts';
 import { companyRulesOf } from '../../people/companyRulesOf.ts';
-import type { Services } from '../../services.ts';
-import { fillInWeather } from '../fillInWeather.ts';
+import type { TripKey, TripRow } from '../../platform/db/tables/trips.ts';
+import type { Task } from '../../platform/jobs/Task.ts';
+import type { Services } from '../../platform/services.ts';
 import { findTrip } from '../readTrip.ts';
-import type { TripKey, TripRow } from '../tables.ts';
+import { fillInWeather } from '../weather/fillInWeather.ts';
 import { loadSamples } from './loadSamples.ts';
 import { storeFailure, storeScoring, type Scoring } from './storeScoring.ts';
 import { vehicleTypeOf } from './vehicleTypeOf.ts';

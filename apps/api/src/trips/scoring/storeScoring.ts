@@ -1,13 +1,13 @@
 import { ANALYSIS_VERSION, type TripAnalysis } from '@fleet/analysis';
 import { tripSchema, type VehicleType, type Weather } from '@fleet/domain';
 import type { Updateable } from 'kysely';
-import type { Db } from '../../db/database.ts';
-import { keepDisputes, type IdentifiedAnalysis } from '../../disputes/keepDisputes.ts';
 import { withUserLock } from '../../people/withUserLock.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { TripKey, TripRow, TripTables } from '../../platform/db/tables/trips.ts';
 import { changeTrip } from '../changeTrip.ts';
 import { findTrip } from '../readTrip.ts';
 import { recountTrip } from '../recountTrip.ts';
-import type { TripKey, TripRow, TripTables } from '../tables.ts';
+import { keepDisputes, type IdentifiedAnalysis } from './keepDisputes.ts';
 import { queueScoring } from './queueScoring.ts';
 import { vehicleTypeOf } from './vehicleTypeOf.ts';
 

@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { emptySamples, packChunk } from '@fleet/domain';
 import { Piscina } from 'piscina';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { ApiError } from '../../http/ApiError.ts';
+import { ApiError } from '../../platform/http/ApiError.ts';
 import { checkChunk } from './checkChunk.ts';
 
 test('of several chunks at once, only the bad ones are refused, each with its own cause', async () => {

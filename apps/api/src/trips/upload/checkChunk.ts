@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@fleet/domain';
 import { Piscina } from 'piscina';
-import { batched } from '../../http/batched.ts';
-import { ApiError } from '../../http/ApiError.ts';
+import { ApiError } from '../../platform/http/ApiError.ts';
+import { batched } from '../../platform/http/batched.ts';
 import { findRefusals, type Refusal } from './findRefusals.ts';
 
 const THREAD_DEADLINE_MS = 5 * SECOND_MS;

@@ -1,8 +1,8 @@
 // Most calls are chunks, so these statements go straight to pg, without the work of a query builder.
 import type pg from 'pg';
-import { batched } from '../../http/batched.ts';
+import type { TripKey } from '../../platform/db/tables/trips.ts';
+import { batched } from '../../platform/http/batched.ts';
 import { tripDeleted } from '../readTrip.ts';
-import type { TripKey } from '../tables.ts';
 
 interface ReceivedChunk extends TripKey {
   seq: number;

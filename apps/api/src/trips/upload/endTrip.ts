@@ -1,11 +1,11 @@
 import { localDate, MINUTE_MS, mondayOf, type TripEnd, type TripStatus } from '@fleet/domain';
-import type { Db } from '../../db/database.ts';
-import { ApiError } from '../../http/ApiError.ts';
 import { withUserLock } from '../../people/withUserLock.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { TripKey } from '../../platform/db/tables/trips.ts';
+import { ApiError } from '../../platform/http/ApiError.ts';
 import { nextRevision } from '../changeTrip.ts';
 import { findTrip, isTripDeleted, tripDeleted } from '../readTrip.ts';
 import { queueScoring } from '../scoring/queueScoring.ts';
-import type { TripKey } from '../tables.ts';
 import { twinsOf } from '../twinsOf.ts';
 
 /** Makes a trip of its chunks and queues its analysis. A repeat only reports the status. */

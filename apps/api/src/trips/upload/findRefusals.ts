@@ -1,5 +1,5 @@
-import { ApiError } from '../../http/ApiError.ts';
-import { openChunk } from './openChunk.ts';
+import { ApiError } from '../../platform/http/ApiError.ts';
+import { openChunk } from '../openChunk.ts';
 
 /** An `ApiError` as plain data, which can pass between threads. */
 export type Refusal = Pick<ApiError, 'code' | 'message'>;

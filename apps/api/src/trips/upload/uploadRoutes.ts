@@ -8,8 +8,8 @@ import {
   tripStatusReplySchema,
 } from '@fleet/domain';
 import { z } from 'zod';
-import type { Routes } from '../../http/Routes.ts';
-import { idParams, replies } from '../../http/schemas.ts';
+import type { Routes } from '../../platform/http/Routes.ts';
+import { idParams, replies } from '../../platform/http/schemas.ts';
 import { checkChunk } from './checkChunk.ts';
 import { chunkStorer } from './chunkStorer.ts';
 import { endTrip } from './endTrip.ts';

@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import { Temporal } from 'temporal-polyfill';
+import { withUserLockUnlessErased } from '../people/withUserLock.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { Task } from '../platform/jobs/Task.ts';
+import { changeTrip } from '../trips/changeTrip.ts';
+
+export const APPLY_RETENTION = 'apply_retention';
+
+export const DEFAULT_CHUNK_RETENTION_DAYS = 30;
+/** A phone keeps its chunks until the trip's end is acknowledged, so it can send them again. */
+const UNFINISHED_UPLOAD_DAYS = 7;
+
+/** The condition of the index `trips_with_places`. */
+const holdsPlaces = sql<boolean>`(
+  route_polyline <> '' or midpoint_lat is not null or events @? '$[*].lat ? (@ != null)'
+)`;
+
+/** What is older than these instants goes. */
+interface Cutoffs {
+  places: string;
+  chunks: string;
+  unfinishedUploads: string;
+}
+
+/** Erases driving data that has passed its period. Scores stay. */
+export const applyRetention: Task = async (services, _payload, { abortSignal }) => {
+  const { db, chunkRetentionDays } = services;
+  const now = Temporal.Instant.from(services.now().toISOString()).toZonedDateTimeISO('UTC');
+  const ago = (period: Temporal.DurationLike): string =>
+    now.subtract(period).toInstant().toString();
+
+  for (const company of await db.selectFrom('companies').selectAll().execute()) {
+    const cutoffs = {
+      places: ago({ months: company.routeRetentionMonths }),
+      chunks: ago({ days: chunkRetentionDays }),
+      unfinishedUploads: ago({ days: Math.min(UNFINISHED_UPLOAD_DAYS, chunkRetentionDays) }),
+    };
+    const users = db.selectFrom('users').select('id').where('companyId', '=', company.id);
+    for (const { id: userId } of await users.execute()) {
+      abortSignal.throwIfAborted();
+      // The lock keeps a trip from being ended just as its chunks are dropped.
+      await withUserLockUnlessErased(db, userId, async (trx) => {
+        await dropChunks(trx, userId, cutoffs);
+        await erasePlaces(trx, userId, cutoffs);
+      });
+    }
+  }
+};
+
+/** Chunks hold places too, so they never outlive the route. A trip awaiting scores keeps them. */
+async function dropChunks(trx: Db, userId: string, cutoffs: Cutoffs): Promise<void> {
+  await sql`
+    delete from trip_chunks as chunk
+    where user_id = ${userId} and coalesce(
+      (
+        select analysis_status <> 'analysing'
+          and (chunk.received_at < ${cutoffs.chunks} or start_at < ${cutoffs.places})
+        from trips where user_id = chunk.user_id and id = chunk.trip_id
+      ),
+      -- There is no trip: the upload was never finished.
+      chunk.received_at < ${cutoffs.unfinishedUploads}
+    )
+  `.execute(trx);
+}
+
+async function erasePlaces(trx: Db, userId: string, cutoffs: Cutoffs): Promise<void> {
+  const trips = await trx
+    .selectFrom('trips')
+    .select(['userId', 'id as tripId', 'events'])
+    .where('userId', '=', userId)
+    .where('startAt', '<', cutoffs.places)
+    .where(holdsPlaces)
+    .execute();
+  for (const { events, ...key } of trips) {
+    await changeTrip(trx, key, {
+      routePolyline: '',
+      midpointLat: null,
+      midpointLon: null,
+      events: JSON.stringify(events.map((event) => ({ ...event, lat: null, lon: null }))),
+    });
+  }
+}

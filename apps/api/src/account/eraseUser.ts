@@ -1,0 +1,43 @@
+import type { Account } from '../people/accounts.ts';
+import type { Db } from '../platform/db/database.ts';
+import { forgetEverywhere, forgetInCompany } from './forgetAddress.ts';
+
+/**
+ * Erases all that their company holds on a user. It leaves a dated marker with the hashes of their
+ * refresh tokens, by which their phones learn of it. The foreign keys settle a race: a write that
+ * got in first is erased too, and a later one is refused.
+ */
+export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise<void> {
+  if (!db.isTransaction) return db.transaction().execute((trx) => eraseUser(trx, userId, erasedAt));
+
+  const user = await db
+    .selectFrom('users')
+    .select(['email', 'companyId'])
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!user) return;
+
+  const refreshTokens = db
+    .selectFrom('oauthRecords')
+    .select(['idHash', 'userId'])
+    .where('userId', '=', userId)
+    .where('kind', '=', 'RefreshToken');
+  await db.insertInto('erasedUsers').values({ id: userId, erasedAt }).execute();
+  await db
+    .insertInto('erasedRefreshTokens')
+    .columns(['idHash', 'erasedUser'])
+    .expression(refreshTokens)
+    .execute();
+  await db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+  await forgetInCompany(db, user);
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+/** The person's own request. It reaches further than their company's, since the address is theirs. */
+export function eraseOwnAccount(db: Db, user: Account, erasedAt: Date): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    await eraseUser(trx, user.id, erasedAt);
+    await forgetEverywhere(trx, user.email);
+  });
+}

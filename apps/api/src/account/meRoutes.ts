@@ -1,0 +1,61 @@
+import etag from '@fastify/etag';
+import {
+  deletionReplySchema,
+  overviewReplySchema,
+  profileChangesSchema,
+  profileSchema,
+} from '@fleet/domain';
+import { editOnce } from '../people/editOnce.ts';
+import { changeProfile, readProfile } from '../people/profiles.ts';
+import { listVehicles } from '../people/vehicles/vehicles.ts';
+import type { Routes } from '../platform/http/Routes.ts';
+import { localeQuery, replies } from '../platform/http/schemas.ts';
+import { listChallenges } from '../progress/challenges/readChallenges.ts';
+import { listTips, wordTips } from '../progress/coaching/tips.ts';
+import { listWaitingDisputes } from '../trips/disputes/listWaitingDisputes.ts';
+import { readLatestRevision } from '../trips/readTripPage.ts';
+import { eraseOwnAccount } from './eraseUser.ts';
+
+const schemas = {
+  read: { summary: 'Read my profile', response: replies(profileSchema) },
+  change: {
+    summary: 'Change my profile',
+    body: profileChangesSchema,
+    response: replies(profileSchema),
+  },
+  overview: {
+    summary:
+      'Read my profile, vehicles, challenges, tips and disputes to decide, or 304 if the ETag still holds',
+    querystring: localeQuery,
+    response: replies(overviewReplySchema),
+  },
+  erase: { summary: 'Erase my account and all my data', response: replies(deletionReplySchema) },
+};
+
+export const meRoutes: Routes = async (app, { db, now }) => {
+  await app.register(etag);
+
+  app.get('/me', { schema: schemas.read }, ({ user }) => readProfile(db, user.id));
+
+  app.patch('/me', { schema: schemas.change }, (request) =>
+    editOnce(db, request, (trx) => changeProfile(trx, request.user.id, request.body)),
+  );
+
+  app.get('/me/overview', { schema: schemas.overview }, async ({ user, query }) => {
+    const profile = await readProfile(db, user.id);
+    return {
+      profile,
+      vehicles: await listVehicles(db, user.id),
+      challenges: await listChallenges(db, { user, now: now() }),
+      tips: wordTips(await listTips(db, user.id), profile.units, query),
+      disputes: await listWaitingDisputes(db, user),
+      latestTripsCursor: String(await readLatestRevision(db, user.id)),
+    };
+  });
+
+  app.post('/me/deletion', { schema: schemas.erase }, async ({ user }) => {
+    const requestedAt = now();
+    await eraseOwnAccount(db, user, requestedAt);
+    return { deletionRequestedAt: requestedAt.toISOString() };
+  });
+};

@@ -1,0 +1,52 @@
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyServerOptions,
+} from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { signInRoutes } from '../people/signIn/signInRoutes.ts';
+import { ApiError } from '../platform/http/ApiError.ts';
+import { serveOpenApi } from '../platform/http/openApi.ts';
+import { replyWithError } from '../platform/http/replyWithError.ts';
+import { RequestLog } from '../platform/http/RequestLog.ts';
+import { PAGE_STYLESHEET, serveStylesheet } from '../platform/pages/stylesheets.ts';
+import type { Services } from '../platform/services.ts';
+import { serveMapLibre } from '../trips/maps/serveMapLibre.ts';
+import { officeRoutes } from '../web/office/officeRoutes.ts';
+import { fleetRoutes } from './fleetRoutes.ts';
+
+/** Routes that take a file set their own limit. */
+const MAX_BODY_BYTES = 16 * 1024;
+
+/** The whole HTTP service, not yet listening. */
+export async function buildApp(
+  services: Services,
+  serverOptions: FastifyServerOptions = {},
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = services.log;
+  const app = Fastify({
+    loggerInstance,
+    logController: new RequestLog(),
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: replyWithError,
+    ...serverOptions,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No such route');
+  });
+  // A phone's HTTP cache is not encrypted, and replies say where people have been.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  await serveOpenApi(app);
+  serveStylesheet(app, PAGE_STYLESHEET);
+  if (services.mapStyleUrl) serveMapLibre(app);
+  await app.register(signInRoutes, services);
+  await app.register(fleetRoutes, services);
+  await app.register(officeRoutes, services);
+  return app;
+}

@@ -1,0 +1,40 @@
+import rateLimit from '@fastify/rate-limit';
+import { exportRoutes } from '../account/export/exportRoutes.ts';
+import { meRoutes } from '../account/meRoutes.ts';
+import { requireAccessToken } from '../people/signIn/requireAccessToken.ts';
+import { vehicleRoutes } from '../people/vehicles/vehicleRoutes.ts';
+import type { Routes } from '../platform/http/Routes.ts';
+import { challengeRoutes } from '../progress/challenges/challengeRoutes.ts';
+import { managerChallengeRoutes } from '../progress/challenges/managerChallengeRoutes.ts';
+import { coachingRoutes } from '../progress/coaching/coachingRoutes.ts';
+import { recordingHealthRoutes } from '../progress/recordingHealth/recordingHealthRoutes.ts';
+import { statsRoutes } from '../progress/statsRoutes.ts';
+import { disputeRoutes } from '../trips/disputes/disputeRoutes.ts';
+import { mapRoutes } from '../trips/maps/mapRoutes.ts';
+import { tripRoutes } from '../trips/tripRoutes.ts';
+import { uploadRoutes } from '../trips/upload/uploadRoutes.ts';
+
+/** For one user at one process. A phone that uploads a long backlog stays well below it. */
+export const CALLS_A_MINUTE = 3000;
+
+const FEATURES: Routes[] = [
+  meRoutes,
+  exportRoutes,
+  recordingHealthRoutes,
+  vehicleRoutes,
+  uploadRoutes,
+  tripRoutes,
+  disputeRoutes,
+  statsRoutes,
+  challengeRoutes,
+  managerChallengeRoutes,
+  coachingRoutes,
+  mapRoutes,
+];
+
+/** The routes that the app calls with an access token. */
+export const fleetRoutes: Routes = async (app, services) => {
+  requireAccessToken(app, services);
+  await app.register(rateLimit, { max: CALLS_A_MINUTE, keyGenerator: ({ user }) => user.id });
+  for (const routes of FEATURES) await app.register(routes, services);
+};

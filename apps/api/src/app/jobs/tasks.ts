@@ -1,0 +1,48 @@
+import { DAY_MS } from '@fleet/domain';
+import type { CronItem } from 'graphile-worker';
+import { APPLY_RETENTION, applyRetention } from '../../account/applyRetention.ts';
+import { dropSpentSignIns } from '../../people/signIn/dropSpentSignIns.ts';
+import type { Task } from '../../platform/jobs/Task.ts';
+import { freezeResults } from '../../progress/challenges/freezeResults.ts';
+import {
+  COACH_ALL_DRIVERS,
+  COACH_BATCH,
+  coachAllDrivers,
+  coachBatch,
+} from '../../progress/coaching/coachAllDrivers.ts';
+import { SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
+import { scoreTrip } from '../../trips/scoring/scoreTrip.ts';
+import { fetchWeather } from '../../trips/weather/fetchWeather.ts';
+import { SEND_INVITATION, SENDING_JOB } from '../../web/office/invitations/queueInvitations.ts';
+import { sendInvitation } from '../../web/office/invitations/sendInvitation.ts';
+import {
+  WELCOME_ADMINISTRATOR,
+  welcomeAdministrator,
+} from '../../web/office/invitations/welcomeAdministrator.ts';
+import { FREE_STALLED_JOBS, freeStalledJobs } from './freeStalledJobs.ts';
+
+export const TASKS: Record<string, Task> = {
+  [SCORE_TRIP]: scoreTrip,
+  [FREE_STALLED_JOBS]: freeStalledJobs,
+  freeze_results: freezeResults,
+  [COACH_ALL_DRIVERS]: coachAllDrivers,
+  [COACH_BATCH]: coachBatch,
+  [APPLY_RETENTION]: applyRetention,
+  drop_spent_sign_ins: dropSpentSignIns,
+  fetch_weather: fetchWeather,
+  [SEND_INVITATION]: sendInvitation,
+  [WELCOME_ADMINISTRATOR]: welcomeAdministrator,
+};
+
+/** Times are in UTC. */
+export const SCHEDULE: CronItem[] = [
+  { task: FREE_STALLED_JOBS, match: '* * * * *' },
+  { task: 'freeze_results', match: '*/15 * * * *' },
+  { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
+  { task: APPLY_RETENTION, match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
+  { task: 'drop_spent_sign_ins', match: '40 * * * *' },
+  // The key keeps retries from piling up while the feed is down.
+  { task: 'fetch_weather', match: '*/10 * * * *', options: { jobKey: 'fetch_weather' } },
+  // Picks up the invitations that an outage, a refusal or a suspension left waiting.
+  { task: SEND_INVITATION, match: '* * * * *', options: SENDING_JOB },
+];

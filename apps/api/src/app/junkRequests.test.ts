@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { toUpload } from '../../dev/uploadDrive.ts';
+import { apiClient } from '../../test/apiClient.ts';
+import { SHORT_DRIVE } from '../../test/drives.ts';
+import { allowedBy, asText, junk } from '../../test/junk.ts';
+import { aSigningKey } from '../../test/signInStandIn.ts';
+import { useTestBackend } from '../../test/useTestBackend.ts';
+
+const LAST_MOMENTS = ['2199-12-31T23:59:59.999999Z', '2199-12-31T23:59:59.999999999Z'];
+
+const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
+const { privateKey } = aSigningKey();
+const backend = await useTestBackend({
+  mapKey: { teamId: 'T', keyId: 'K', privateKey, origin: 'https://fleet.example' },
+});
+
+const { paths } = await apiClient(backend.url).read('/openapi.json');
+const operations = Object.entries(paths).flatMap(([path, methods]) =>
+  Object.entries(methods).map(([method, rest]) => ({
+    method: method.toUpperCase(),
+    path,
+    ...rest,
+  })),
+);
+
+/** A manager, who may call every route, with one record of each kind. */
+async function aCallerWithRecords() {
+  const manager = await backend.addManager();
+  const phone = backend.as(manager);
+  const trips = await Array.fromAsync({ length: 5 }, () => backend.addScoredTrip(manager));
+  const upload = { id: randomUUID() };
+  await phone.post(`/trips/${upload.id}/chunks?seq=0`, chunks[0]);
+  const records = [
+    trips[0],
+    upload,
+    await backend.addVehicle(manager),
+    await backend.addChallenge(manager),
+    await backend.addChallenge(manager, { state: 'draft' }),
+    ...(await phone.read('/coaching/tips')),
+  ];
+  const known = {
+    uuid: records.map(({ id }) => id),
+    date: ['1970-01-01', '2027-01-06', '2027-01-20', '2199-12-30', '2199-12-31'],
+    'date-time': ['1970-01-01T00:00:00Z', end.startAt, ...LAST_MOMENTS],
+    binary: chunks,
+    startAt: [end.startAt, '2199-12-31T23:00:00Z'],
+    endAt: [end.endAt, ...LAST_MOMENTS],
+    timeZone: ['UTC', 'Pacific/Kiritimati', 'europe/london'],
+    chunkCount: [1, 2],
+  };
+  return { phone, known };
+}
+
+/** Requests that fit the operation's schemas, in all but one place at most. */
+function requestsFor({ method, path, parameters = [], requestBody }, known) {
+  const bodySchema = Object.values(requestBody?.content ?? {})[0]?.schema;
+  const places = [
+    ...parameters.map(({ name }) => ['parameters', name]),
+    ...Object.keys(bodySchema?.properties ?? {}).map((field) => ['body', field]),
+    method === 'GET' ? ['parameters', 'unknown'] : ['body'],
+  ];
+  const values = parameters.map(({ name, schema }) => [name, allowedBy(schema, known, name)]);
+  const fitting = fc.record({
+    parameters: fc.record(Object.fromEntries(values)),
+    body: bodySchema ? allowedBy(bodySchema, known) : fc.constant(undefined),
+  });
+  const spoilt = fc
+    .tuple(fitting, fc.constantFrom(...places), junk)
+    .map(([request, [part, name], value]) => ({
+      ...request,
+      [part]: name ? { ...request[part], [name]: value } : value,
+    }));
+  return fc
+    .oneof(fitting, spoilt)
+    .map(({ parameters, body }) => [method, addressOf(path, parameters), body]);
+}
+
+function addressOf(path, parameters) {
+  const spelt = (name) => encodeURIComponent(asText(parameters[name]));
+  const query = Object.keys(parameters)
+    .filter((name) => !path.includes(`{${name}}`))
+    .map((name) => `${name}=${spelt(name)}`);
+  return `${path.replace(/{(\w+)}/g, (_match, name) => spelt(name))}?${query.join('&')}`;
+}
+
+test.each(operations)('$method $path answers junk without a server error', async (operation) => {
+  const { phone, known } = await aCallerWithRecords();
+
+  const holds = fc.asyncProperty(requestsFor(operation, known), async (request) => {
+    expect((await phone.call(...request)).status).toBeLessThan(500);
+  });
+
+  await fc.assert(holds, { numRuns: operation.requestBody ? 200 : 40 });
+  // What was accepted must not break the caller's next sync either.
+  await backend.finishJobs();
+  expect((await phone.get('/me/overview')).status).toBeLessThan(500);
+  expect((await phone.get('/trips')).status).toBeLessThan(500);
+});

@@ -1,3 +1,0 @@
-export const editsMigration = `
-  alter table users add recent_edit_ids uuid[] not null default '{}';
-`;

@@ -1,0 +1,37 @@
+import type { AccountRefusal } from '@fleet/domain';
+import type { FastifyInstance } from 'fastify';
+import { ApiError } from '../../platform/http/ApiError.ts';
+import type { Services } from '../../platform/services.ts';
+import { type Account, accountChecker } from '../accounts.ts';
+import { accessTokenReader } from './accessTokens.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The caller, as the database has them now. Only routes behind the access token have one. */
+    user: Account;
+  }
+}
+
+const REFUSAL_MESSAGES: Record<AccountRefusal, string> = {
+  company_suspended: 'Your company’s access is suspended',
+  account_inactive: 'This account is no longer active',
+  account_deleted: 'This account was deleted',
+};
+
+/** Lets only active users of active companies reach the routes of `app`. */
+export function requireAccessToken(app: FastifyInstance, services: Services): void {
+  const userIdOf = accessTokenReader(services);
+  const checkAccount = accountChecker(services);
+  app.decorateRequest('user');
+  app.addHook('onRequest', async (request, reply) => {
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    const userId = token && (await userIdOf(token));
+    if (!userId) {
+      reply.header('www-authenticate', 'Bearer');
+      throw new ApiError('unauthorized', 'The access token is missing, expired or not valid');
+    }
+    const check = await checkAccount(userId);
+    if ('refusal' in check) throw new ApiError(check.refusal, REFUSAL_MESSAGES[check.refusal]);
+    request.user = check.account;
+  });
+}

@@ -1,0 +1,100 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { SIGN_IN_CLIENT } from '@fleet/domain';
+import { decodeJwt } from 'jose';
+import type { Page } from 'playwright-core';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { launchChromium } from '../../../../../tools/chromium.ts';
+import { createTestDatabase } from '../../../test/createTestDatabase.ts';
+import { addDriver } from '../../../test/people.ts';
+import { prepareSignIn } from '../../../test/signInOverHttp.ts';
+import { startHttpApi } from '../../../test/startHttpApi.ts';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+
+const browser = await launchChromium();
+const database = await createTestDatabase();
+const api = await startHttpApi(database);
+afterAll(() => browser.close().then(api.stop).then(database.drop));
+
+async function openSignIn(colorScheme = 'light') {
+  const context = await browser.newContext({ viewport: SMALL_PHONE, colorScheme });
+  onTestFinished(() => context.close());
+  const page = await context.newPage();
+  const { authorizeUrl, exchange } = await prepareSignIn(api.url);
+  await page.goto(authorizeUrl.href);
+  return { page, exchange };
+}
+
+async function enterAddress(page: Page, email: string) {
+  await page.getByLabel('Work e-mail').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.waitForURL('**/code');
+}
+
+async function enterCode(page: Page, code: string) {
+  await page.getByLabel('Code').fill(code);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+async function redirectToApp(page: Page) {
+  const request = await page.waitForRequest((sent) =>
+    sent.url().startsWith(SIGN_IN_CLIENT.redirectUrl),
+  );
+  return { url: new URL(request.url()) };
+}
+
+async function accessibilityFaults(page: Page) {
+  await page.waitForLoadState();
+  return (await new AxeBuilder({ page }).analyze()).violations;
+}
+
+test('the e-mailed code takes a driver back to the app, signed in', async () => {
+  const driver = await addDriver(database.db);
+  const { page, exchange } = await openSignIn();
+  await enterAddress(page, driver.email);
+
+  const redirect = redirectToApp(page);
+  await enterCode(page, api.mailbox.latestCode(driver.email));
+
+  const tokens = await exchange(await redirect);
+  expect(decodeJwt(tokens.id_token).sub).toBe(driver.id);
+  // Chromium reports here whatever the content security policy blocked.
+  expect((await page.consoleMessages()).map((message) => message.text())).toEqual([]);
+});
+
+test('“Change address” offers the mistyped address for correction', async () => {
+  const { page } = await openSignIn();
+  await enterAddress(page, 'dana@acne.example');
+
+  await page.getByRole('link', { name: 'Change address' }).click();
+
+  expect(await page.getByLabel('Work e-mail').inputValue()).toBe('dana@acne.example');
+});
+
+test('“Send a new code” mails another and says so', async () => {
+  const { page } = await openSignIn();
+  await enterAddress(page, 'sam@acme.example');
+
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+
+  expect(await page.getByRole('status').textContent()).toContain('A new code is on its way');
+  expect(api.mailbox.messages.filter(({ to }) => to === 'sam@acme.example')).toHaveLength(2);
+});
+
+test('a long address does not widen the page of a small phone', async () => {
+  const { page } = await openSignIn();
+
+  await enterAddress(page, `${'maximiliana'.repeat(5)}@acme.example`);
+
+  expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(SMALL_PHONE.width);
+});
+
+test.each(['light', 'dark'])('both pages pass axe in %s mode', async (colorScheme) => {
+  const { page } = await openSignIn(colorScheme);
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await enterAddress(page, 'alex@acme.example');
+  await enterCode(page, '12');
+  await page.getByRole('alert').waitFor();
+  expect(await accessibilityFaults(page)).toEqual([]);
+});

@@ -1,0 +1,24 @@
+import type { ChallengeTables } from './challenges.ts';
+import type { CoachingTables } from './coaching.ts';
+import type { ContextTables } from './context.ts';
+import type { DisputeTables } from './disputes.ts';
+import type { OfficeTables } from './office.ts';
+import type { PeopleTables } from './people.ts';
+import type { RecordingHealthTables } from './recordingHealth.ts';
+import type { AuthTables } from './signIn.ts';
+import type { TripTables } from './trips.ts';
+import type { VehicleTables } from './vehicles.ts';
+import type { StatsTables } from './weeks.ts';
+
+/** Names are camelCase here and snake_case in PostgreSQL. */
+export type Tables = PeopleTables &
+  AuthTables &
+  VehicleTables &
+  TripTables &
+  DisputeTables &
+  StatsTables &
+  RecordingHealthTables &
+  ChallengeTables &
+  CoachingTables &
+  ContextTables &
+  OfficeTables;

@@ -1,0 +1,23 @@
+import type { CoachingTip, DrivingReview, IsoDate } from '@fleet/domain';
+import type { Generated, Selectable } from 'kysely';
+import type { Instant } from './columns.ts';
+
+/** What a tip says, in no language or unit. */
+export interface TipFacts extends Pick<CoachingTip, 'focus' | 'context'> {
+  review: DrivingReview;
+  /** A place in the list of general advice. Null asks for the advice that best fits the context. */
+  generalAdvice: number | null;
+}
+
+export interface CoachingTables {
+  coachingTips: TipFacts & {
+    userId: string;
+    id: Generated<string>;
+    /** The Monday, in UTC, of the week in which it was written. */
+    weekStart: IsoDate;
+    createdAt: Instant;
+    readAt: Instant | null;
+  };
+}
+
+export type TipRow = Selectable<CoachingTables['coachingTips']>;

@@ -1,0 +1,56 @@
+import type { Generated, Selectable } from 'kysely';
+import type { Instant } from './columns.ts';
+
+type InvitationState = 'sending' | 'sent' | 'refused';
+
+export type AuditAction =
+  | 'company_registered'
+  | 'company_changed'
+  | 'company_suspended'
+  | 'company_reactivated'
+  | 'operator_added'
+  | 'operator_removed'
+  | 'administrator_added'
+  | 'administrator_removed'
+  | 'person_invited'
+  | 'people_imported'
+  | 'invitation_resent'
+  | 'role_changed'
+  | 'person_deactivated'
+  | 'person_reactivated'
+  | 'person_erased';
+
+export interface OfficeTables {
+  administrators: {
+    id: Generated<string>;
+    /** In lower case. */
+    email: string;
+    /** Null for an operator, who administers every company. */
+    companyId: string | null;
+  };
+  officeSessions: {
+    idHash: string;
+    administratorId: string;
+    expiresAt: Instant;
+  };
+  /** Each person's latest invitation. */
+  invitations: {
+    userId: string;
+    state: InvitationState;
+    requestedAt: Instant;
+    /** When to mail it. Null once it was sent or given up. */
+    dueAt: Instant | null;
+  };
+  /** Only `actor` and `subject` may name a person, by address. An erasure makes them null. */
+  auditEntries: {
+    id: Generated<number>;
+    at: Generated<string>;
+    companyId: string | null;
+    actor: string | null;
+    action: AuditAction;
+    subject: string | null;
+    detail: string | null;
+  };
+}
+
+export type Administrator = Selectable<OfficeTables['administrators']>;

@@ -1,0 +1,49 @@
+import type { CompanyStatus, Role, ScoringRules, UnitSetting, WorkingHours } from '@fleet/domain';
+import type { Generated, Selectable } from 'kysely';
+import type { Instant } from './columns.ts';
+
+export type UserStatus = 'active' | 'deactivated';
+
+export interface PeopleTables {
+  companies: {
+    id: Generated<string>;
+    name: string;
+    status: Generated<CompanyStatus>;
+    timeZone: string;
+    distractionRule: Generated<ScoringRules['distractionRule']>;
+    speedingRule: Generated<ScoringRules['speedingRule']>;
+    /** How long trips keep their routes and event positions: 1 to 120. */
+    routeRetentionMonths: Generated<number>;
+    createdAt: Generated<string>;
+  };
+  /** All that is held on a person references this row `on delete cascade`. */
+  users: {
+    id: Generated<string>;
+    companyId: string;
+    /** In lower case. */
+    email: string;
+    displayName: string;
+    alias: string | null;
+    role: Role;
+    status: Generated<UserStatus>;
+    leaderboardOptOut: Generated<boolean>;
+    autoDetect: Generated<boolean>;
+    workingHours: WorkingHours | null;
+    notificationsOn: Generated<boolean>;
+    units: Generated<UnitSetting>;
+    onboardedAt: Instant | null;
+    /** The revision of the latest change to any of this user's trips. */
+    tripRevision: Generated<number>;
+    /** The last edits that their phones had carried out, newest first. */
+    recentEditIds: Generated<string[]>;
+    createdAt: Generated<string>;
+  };
+  /** What stays of an erased user, so that their phone can be told to wipe itself. */
+  erasedUsers: {
+    id: string;
+    erasedAt: Instant;
+  };
+}
+
+export type CompanyRow = Selectable<PeopleTables['companies']>;
+export type UserRow = Selectable<PeopleTables['users']>;

@@ -1,0 +1,51 @@
+import { createHmac } from 'node:crypto';
+import { STATUSES_ALLOWING } from '@fleet/domain';
+import { withUserLock } from '../../people/withUserLock.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { ChallengeRow } from '../../platform/db/tables/challenges.ts';
+import { lockChallenge, requireStatus } from './lockChallenge.ts';
+import type { Caller } from './readChallenges.ts';
+import { recountEntry } from './recountEntries.ts';
+
+/** The driver's trips since the start count, whenever they join. */
+export function joinChallenge(db: Db, caller: Caller, challengeId: string): Promise<void> {
+  const userId = caller.user.id;
+  return withUserLock(db, userId, async (trx) => {
+    const challenge = await lockChallenge(trx, caller, challengeId);
+    requireStatus(challenge, STATUSES_ALLOWING.join, 'joined');
+    await trx
+      .insertInto('challengeEntries')
+      .values({ userId, challengeId, driverNumber: await freeDriverNumber(trx, challenge, userId) })
+      .onConflict((conflict) => conflict.columns(['userId', 'challengeId']).doNothing())
+      .execute();
+    await recountEntry(trx, challenge, userId);
+  });
+}
+
+export function leaveChallenge(db: Db, caller: Caller, challengeId: string): Promise<void> {
+  const userId = caller.user.id;
+  return withUserLock(db, userId, async (trx) => {
+    requireStatus(await lockChallenge(trx, caller, challengeId), STATUSES_ALLOWING.leave, 'left');
+    await trx
+      .deleteFrom('challengeEntries')
+      .where((eb) => eb.and({ userId, challengeId }))
+      .execute();
+  });
+}
+
+/**
+ * The n of "Driver #n". It tells nothing of who joined when, and is the same for a driver who
+ * leaves and returns. It has up to three digits, and gains one for as long as it is taken.
+ */
+async function freeDriverNumber(trx: Db, challenge: ChallengeRow, userId: string): Promise<number> {
+  for (let range = 1000; ; range *= 10) {
+    const digest = createHmac('sha256', challenge.numberSeed).update(`${userId}/${range}`).digest();
+    const driverNumber = 1 + (digest.readUInt32BE() % (range - 1));
+    const holder = await trx
+      .selectFrom('challengeEntries')
+      .select('userId')
+      .where((eb) => eb.and({ challengeId: challenge.id, driverNumber }))
+      .executeTakeFirst();
+    if (!holder) return driverNumber;
+  }
+}

@@ -1,0 +1,61 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { isOperator } from '../../../people/administrators.ts';
+import type { Administrator } from '../../../platform/db/tables/office.ts';
+import type { CompanyRow } from '../../../platform/db/tables/people.ts';
+import { ApiError } from '../../../platform/http/ApiError.ts';
+import type { Services } from '../../../platform/services.ts';
+import { SIGN_IN_PATH } from '../paths.ts';
+import { findSignedIn } from './sessions.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Only routes behind `requireSession` have one. */
+    administrator: Administrator;
+    /** The company in the path. Only routes behind `requireCompany` have one. */
+    company: CompanyRow;
+  }
+}
+
+const SUSPENDED = 'Nothing has been erased. Ask the operator of this service to reactivate it.';
+
+export const pageNotFound = (): ApiError =>
+  new ApiError('not_found', 'The address is wrong, or what it showed has been erased.');
+
+export function requireSession(app: FastifyInstance, services: Services): void {
+  app.decorateRequest('administrator');
+  app.addHook('onRequest', async (request, reply) => {
+    const administrator = await findSignedIn(services, request);
+    if (!administrator) return reply.redirect(SIGN_IN_PATH, 303);
+    request.administrator = administrator;
+  });
+}
+
+/** Lets in operators, and the company's own administrators unless it is suspended. */
+export function requireCompany(app: FastifyInstance, { db }: Services): void {
+  app.decorateRequest('company');
+  app.addHook('onRequest', async (request) => {
+    const { administrator } = request;
+    const company = await db
+      .selectFrom('companies')
+      .selectAll()
+      .where('id', '=', idInPath(request, 'companyId'))
+      .executeTakeFirstOrThrow(pageNotFound);
+    if (!isOperator(administrator)) {
+      // 404 for another company too: 403 would reveal that it exists.
+      if (company.id !== administrator.companyId) throw pageNotFound();
+      if (company.status === 'suspended') throw new ApiError('company_suspended', SUSPENDED);
+    }
+    request.company = company;
+  });
+}
+
+export async function operatorsOnly({ administrator }: FastifyRequest): Promise<void> {
+  if (!isOperator(administrator)) throw new ApiError('forbidden', 'Only an operator can do this.');
+}
+
+export function idInPath({ params }: FastifyRequest, name: string): string {
+  const id = z.record(z.string(), z.uuid()).safeParse(params).data?.[name];
+  if (!id) throw pageNotFound();
+  return id;
+}

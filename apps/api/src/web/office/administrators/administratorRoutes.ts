@@ -1,0 +1,64 @@
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { listAdministrators } from '../../../people/administrators.ts';
+import type { Db } from '../../../platform/db/database.ts';
+import type { Routes } from '../../../platform/http/Routes.ts';
+import { emailSchema } from '../../../platform/mail/emailSchema.ts';
+import { idInPath, operatorsOnly } from '../access/guards.ts';
+import { EMAIL_PROBLEM, formCheck, formSchema, type FormState } from '../pages/forms.ts';
+import { redirectWithNotice } from '../pages/notices.ts';
+import { officePage } from '../pages/officePage.ts';
+import { companyPath } from '../paths.ts';
+import { addAdministrator, removeAdministrator } from './changeAdministrators.ts';
+
+const ROUTE = listPath(':companyId');
+
+const showList = officePage(new URL('administratorsPage.eta', import.meta.url));
+const checkAddress = formCheck(z.object({ email: emailSchema }), { email: EMAIL_PROBLEM });
+
+export const administratorRoutes: Routes = async (app, { db }) => {
+  app.get(ROUTE, (_request, reply) => showAdministrators(db, reply, { typed: {} }));
+
+  app.post(ROUTE, { schema: formSchema, onRequest: operatorsOnly }, async (request, reply) => {
+    const { administrator, company, body } = request;
+    const { values, form } = checkAddress(body);
+    if (!values) return showAdministrators(db, reply.code(400), form);
+
+    const { refusal } = await addAdministrator(db, administrator, {
+      companyId: company.id,
+      ...values,
+    });
+    if (refusal)
+      return showAdministrators(db, reply.code(409), { ...form, problems: { email: refusal } });
+    return redirectWithNotice(reply, listPath(company.id), 'administrator_added');
+  });
+
+  app.post(
+    `${ROUTE}/:administratorId/remove`,
+    { onRequest: operatorsOnly },
+    async (request, reply) => {
+      const { administrator, company } = request;
+      const id = idInPath(request, 'administratorId');
+      await removeAdministrator(db, administrator, { id, companyId: company.id });
+      return redirectWithNotice(reply, listPath(company.id), 'administrator_removed');
+    },
+  );
+};
+
+function listPath(companyId: string): string {
+  return `${companyPath(companyId)}/administrators`;
+}
+
+async function showAdministrators(
+  db: Db,
+  reply: FastifyReply,
+  form: FormState,
+): Promise<FastifyReply> {
+  const administrators = await listAdministrators(db, reply.request.company.id);
+  return showList(reply, {
+    title: 'Administrators',
+    section: 'administrators',
+    administrators,
+    form,
+  });
+}

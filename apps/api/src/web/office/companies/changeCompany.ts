@@ -1,0 +1,76 @@
+import type { CompanyStatus } from '@fleet/domain';
+import type { Db } from '../../../platform/db/database.ts';
+import type { Services } from '../../../platform/services.ts';
+import { type Actor, recordChange } from '../audit/recordChange.ts';
+import {
+  CHOICE_NAMES,
+  type CompanySettings,
+  type Registration,
+  SETTING_KEYS,
+  SETTING_NAMES,
+} from './companyForms.ts';
+import { moveComingChallenges } from './moveComingChallenges.ts';
+
+/** Sent again with the same id, as by a double click, it does nothing. */
+export function registerCompany(
+  db: Db,
+  actor: Actor,
+  companyId: string,
+  registration: Registration,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const added = await trx
+      .insertInto('companies')
+      .values({ id: companyId, ...registration })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (added) await recordChange(trx, actor, { companyId, action: 'company_registered' });
+  });
+}
+
+export function changeSettings(
+  { db, now }: Services,
+  actor: Actor,
+  companyId: string,
+  settings: Partial<CompanySettings>,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const before = await trx
+      .selectFrom('companies')
+      .selectAll()
+      .where('id', '=', companyId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    const after = { ...before, ...settings };
+    await trx.updateTable('companies').set(settings).where('id', '=', companyId).execute();
+    if (after.timeZone !== before.timeZone) await moveComingChallenges(trx, after, now());
+
+    for (const key of SETTING_KEYS.filter((key) => after[key] !== before[key])) {
+      const [from, to] = [before[key], after[key]].map(
+        (value) => CHOICE_NAMES[key]?.[value] ?? value,
+      );
+      const detail = `${SETTING_NAMES[key]}: ${from} → ${to}`;
+      await recordChange(trx, actor, { companyId, action: 'company_changed', detail });
+    }
+  });
+}
+
+export function setCompanyStatus(
+  db: Db,
+  actor: Actor,
+  companyId: string,
+  status: CompanyStatus,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const changed = await trx
+      .updateTable('companies')
+      .set({ status })
+      .where('id', '=', companyId)
+      .where('status', '<>', status)
+      .returning('id')
+      .executeTakeFirst();
+    const action = status === 'active' ? 'company_reactivated' : 'company_suspended';
+    if (changed) await recordChange(trx, actor, { companyId, action });
+  });
+}

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { STANDARD_RULES } from '@fleet/domain';
+import type { FastifyReply } from 'fastify';
+import { sql } from 'kysely';
+import type { Db } from '../../../platform/db/database.ts';
+import type { CompanyRow } from '../../../platform/db/tables/people.ts';
+import type { Routes } from '../../../platform/http/Routes.ts';
+import { idParams } from '../../../platform/http/schemas.ts';
+import { operatorsOnly } from '../access/guards.ts';
+import { formSchema, type FormState } from '../pages/forms.ts';
+import {
+  holdsEveryWord,
+  type ListPage,
+  type ListQuery,
+  listQuerySchema,
+  readPage,
+} from '../pages/lists.ts';
+import { redirectWithNotice } from '../pages/notices.ts';
+import { officePage } from '../pages/officePage.ts';
+import { COMPANIES_PATH, companyPath } from '../paths.ts';
+import { registerCompany } from './changeCompany.ts';
+import { checkRegistration, CHOICE_NAMES, TIME_ZONES } from './companyForms.ts';
+
+const showCompanies = officePage(new URL('companiesPage.eta', import.meta.url));
+const showRegisterPage = officePage(new URL('registerPage.eta', import.meta.url));
+
+const schemas = {
+  list: { querystring: listQuerySchema },
+  register: { ...formSchema, querystring: idParams },
+};
+
+export const companyListRoutes: Routes = async (app, { db }) => {
+  app.addHook('onRequest', operatorsOnly);
+
+  app.get(COMPANIES_PATH, { schema: schemas.list }, async ({ query }, reply) => {
+    const list = await listCompanies(db, query);
+    return showCompanies(reply, { title: 'Companies', section: 'companies', list, query });
+  });
+
+  app.get(`${COMPANIES_PATH}/new`, async (_request, reply) =>
+    showRegisterForm(reply, randomUUID(), { typed: STANDARD_RULES }),
+  );
+
+  app.post(COMPANIES_PATH, { schema: schemas.register }, async (request, reply) => {
+    const { administrator, query, body } = request;
+    const { values, form } = checkRegistration(body);
+    if (!values) return showRegisterForm(reply.code(400), query.id, form);
+    await registerCompany(db, administrator, query.id, values);
+    return redirectWithNotice(
+      reply,
+      `${companyPath(query.id)}/administrators`,
+      'company_registered',
+    );
+  });
+};
+
+function showRegisterForm(reply: FastifyReply, newId: string, form: FormState): FastifyReply {
+  const page = { title: 'Register a company', section: 'companies' };
+  const choices = { timeZones: TIME_ZONES, choiceNames: CHOICE_NAMES };
+  return showRegisterPage(reply, { ...page, ...choices, newId, form });
+}
+
+function listCompanies(
+  db: Db,
+  { search, page }: ListQuery,
+): Promise<ListPage<CompanyRow & { people: number }>> {
+  const searchText = sql<string>`without_case_or_accents(name)`;
+  const companies = db
+    .selectFrom('companies')
+    .selectAll()
+    .select(sql<number>`(select count(*) from users where company_id = companies.id)`.as('people'))
+    .where(holdsEveryWord(searchText, search))
+    .orderBy(searchText)
+    .orderBy('id');
+  return readPage(db, companies, page);
+}

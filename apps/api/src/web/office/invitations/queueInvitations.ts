@@ -1,0 +1,27 @@
+import { MINUTE_MS } from '@fleet/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../../platform/db/database.ts';
+import { addJob } from '../../../platform/jobs/addJob.ts';
+
+export const SEND_INVITATION = 'send_invitation';
+/** One job stands for all waiting invitations, and gives way to every new trip. */
+export const SENDING_JOB = { jobKey: SEND_INVITATION, priority: 1 };
+
+/** A second request within this time is a double click, or impatience. */
+const RESEND_PAUSE_MS = 5 * MINUTE_MS;
+
+/** Gives the number queued, which leaves out whoever was invited moments ago. */
+export async function queueInvitations(trx: Db, userIds: string[], now: Date): Promise<number> {
+  const { numAffectedRows } = await sql`
+    insert into invitations (user_id, state, requested_at, due_at)
+    select unnest(${userIds}::uuid[]), 'sending', ${now}, ${now}
+    on conflict (user_id) do update set state = 'sending', requested_at = ${now}, due_at = ${now}
+    where invitations.requested_at <= ${new Date(now.getTime() - RESEND_PAUSE_MS)}
+  `.execute(trx);
+  await queueSending(trx);
+  return Number(numAffectedRows);
+}
+
+export function queueSending(db: Db): Promise<void> {
+  return addJob(db, SEND_INVITATION, {}, SENDING_JOB);
+}

@@ -1,0 +1,206 @@
+import { randomUUID } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
+import { STANDARD_RULES } from '@fleet/domain';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { newAddress, officeBrowser, useTestOffice } from '../../../test/useTestOffice.ts';
+
+const CALLERS = ['nobody', 'driver', 'otherAdministrator', 'administrator', 'operator'];
+
+// Where each caller ends up: on the sign-in page, or on a page with this status.
+const OUT = 'sign-in';
+const SIGNED_IN = [OUT, OUT, 200, 200, 200];
+const COMPANY = [OUT, OUT, 404, 200, 200];
+const OPERATORS = [OUT, OUT, 403, 403, 200];
+const OPERATORS_IN_COMPANY = [OUT, OUT, 404, 403, 200];
+
+const DETAILS = { name: 'Borough Couriers', timeZone: 'Europe/Paris' };
+const AT = '/admin/companies/:companyId';
+
+const ACCESS = [
+  ['GET /admin', SIGNED_IN],
+  ['GET /admin/', SIGNED_IN],
+  ['GET /admin/*', [OUT, OUT, 404, 404, 404]],
+  ['GET /admin/sign-in', [OUT, OUT, OUT, OUT, OUT]],
+  ['POST /admin/sign-in', [200, 200, 200, 200, 200], () => ({ email: newAddress() })],
+  ['GET /admin/sign-in/code', [OUT, OUT, OUT, OUT, OUT]],
+  ['POST /admin/sign-in/code', [OUT, OUT, OUT, OUT, OUT], () => ({ code: '123456' })],
+  ['GET /admin/no-access', [200, 200, 200, 200, 200]],
+  ['POST /admin/sign-out', [OUT, OUT, OUT, OUT, OUT]],
+  ['GET /admin/audit', OPERATORS],
+  ['GET /admin/companies', OPERATORS],
+  ['GET /admin/companies/new', OPERATORS],
+  [
+    `POST /admin/companies?id=${randomUUID()}`,
+    OPERATORS,
+    () => ({ ...DETAILS, ...STANDARD_RULES }),
+  ],
+  [`GET ${AT}/people`, COMPANY],
+  [`GET ${AT}/people/new`, COMPANY],
+  [
+    `POST ${AT}/people`,
+    COMPANY,
+    () => ({ email: newAddress(), displayName: 'Sam', role: 'driver' }),
+  ],
+  [`GET ${AT}/people/:personId`, COMPANY],
+  [`POST ${AT}/people/:personId/role`, COMPANY, () => ({ role: 'manager' })],
+  [`POST ${AT}/people/:personId/resend`, COMPANY],
+  [`POST ${AT}/people/:personId/deactivate`, COMPANY],
+  [`POST ${AT}/people/:personId/reactivate`, COMPANY],
+  [`GET ${AT}/people/:personId/erase`, COMPANY],
+  [`POST ${AT}/people/:personId/erase`, COMPANY],
+  [`GET ${AT}/import`, COMPANY],
+  [`POST ${AT}/import`, COMPANY, () => ({ file: 'Email\nsam@acme.example' })],
+  [`POST ${AT}/import/confirm`, COMPANY, () => ({ invitees: `${newAddress()}\tSam\tdriver` })],
+  [`GET ${AT}/administrators`, COMPANY],
+  [`POST ${AT}/administrators`, OPERATORS_IN_COMPANY, () => ({ email: newAddress() })],
+  [`POST ${AT}/administrators/:administratorId/remove`, OPERATORS_IN_COMPANY],
+  [`GET ${AT}/settings`, COMPANY],
+  [`POST ${AT}/settings/rules`, COMPANY, () => STANDARD_RULES],
+  [`POST ${AT}/settings/retention`, COMPANY, () => ({ routeRetentionMonths: '6' })],
+  [`POST ${AT}/settings/details`, OPERATORS_IN_COMPANY, () => DETAILS],
+  [`GET ${AT}/settings/suspend`, OPERATORS_IN_COMPANY],
+  [`POST ${AT}/settings/suspend`, OPERATORS_IN_COMPANY],
+  [`POST ${AT}/settings/reactivate`, OPERATORS_IN_COMPANY],
+  [`GET ${AT}/audit`, COMPANY],
+].map(([route, outcomes, fields = () => ({})]) => ({ route, outcomes, fields }));
+
+const servedRoutes = [];
+subscribe('fastify.initialization', ({ fastify }) => {
+  fastify.addHook('onRoute', ({ method, url }) => {
+    if (method !== 'HEAD' && url.startsWith('/admin')) servedRoutes.push(`${method} ${url}`);
+  });
+});
+
+const office = await useTestOffice();
+
+function visit(browser, route, ids, fields) {
+  const [method, pattern] = route.split(' ');
+  const path = pattern.replace(/(?<=\/):(\w+)/g, (_match, name) => ids[name]);
+  if (method === 'GET') return browser.get(path);
+  return 'file' in fields ? browser.upload(path, fields.file) : browser.post(path, fields);
+}
+
+async function idsIn({ companyId, admin }) {
+  const { id: personId } = await office.addDriver({ companyId });
+  return { companyId, personId, administratorId: admin.id };
+}
+
+test('the table lists every route of the back office', () => {
+  const listed = ACCESS.map(({ route }) => route.split('?')[0]);
+
+  expect(listed.toSorted()).toEqual(servedRoutes.toSorted());
+});
+
+test.each(ACCESS)(
+  '$route lets in only those who may use it',
+  async ({ route, outcomes, fields }) => {
+    const company = await office.aCompany();
+    const manager = await office.addManager({ companyId: company.companyId });
+    const authorization = `Bearer ${await office.accessToken(manager)}`;
+    const browsers = {
+      nobody: officeBrowser(office),
+      driver: officeBrowser(office, { origin: office.url, authorization }),
+      otherAdministrator: (await office.aCompany()).admin,
+      administrator: company.admin,
+      operator: await office.anOperator(),
+    };
+    await browsers.driver.signIn(manager.email);
+
+    const seen = [];
+    for (const caller of CALLERS) {
+      const page = await visit(browsers[caller], route, await idsIn(company), fields());
+      seen.push(page.url.pathname === '/admin/sign-in' ? OUT : page.status);
+    }
+
+    expect(seen).toEqual(outcomes);
+  },
+);
+
+test('another company’s person is not found under one’s own company', async () => {
+  const { admin, companyId } = await office.aCompany();
+  const { id: personId } = await office.addDriver();
+
+  for (const { route, fields } of ACCESS.filter(({ route }) => route.includes(':personId'))) {
+    expect((await visit(admin, route, { companyId, personId }, fields())).status, route).toBe(404);
+  }
+});
+
+test.each([
+  ['another site', { origin: 'https://elsewhere.example', 'sec-fetch-site': 'cross-site' }],
+  ['a sibling subdomain', { origin: 'null', 'sec-fetch-site': 'same-site' }],
+  ['a browser that does not say where', {}],
+])('every form is refused when it comes from %s', async (_source, foreignHeaders) => {
+  const headers = { origin: office.url };
+  const browser = officeBrowser(office, headers);
+  await browser.signIn((await office.anOperator()).email);
+  const ids = await idsIn(await office.aCompany());
+
+  delete headers.origin;
+  Object.assign(headers, foreignHeaders);
+
+  for (const { route, fields } of ACCESS.filter(({ route }) => route.startsWith('POST'))) {
+    expect((await visit(browser, route, ids, fields())).status, route).toBe(403);
+  }
+});
+
+async function everyPageAbout(company, person) {
+  const operator = await office.anOperator();
+  const ids = { companyId: company.id, personId: person.id };
+  const routes = ACCESS.map(({ route }) => route).filter((route) => route.startsWith('GET'));
+  return Promise.all(routes.map((route) => visit(operator, route, ids)));
+}
+
+test('every page forbids scripts and framing', async () => {
+  const company = await office.addCompany();
+  const pages = await everyPageAbout(company, await office.addDriver({ companyId: company.id }));
+
+  for (const { headers } of pages) {
+    expect(headers.get('content-security-policy')).toMatch(
+      /default-src 'none'.*frame-ancestors 'none'/,
+    );
+  }
+});
+
+test('markup in a name stays text on every page', async () => {
+  const name = '"><marquee>';
+  const company = await office.addCompany({ name });
+  const person = await office.addDriver({ companyId: company.id, displayName: name });
+
+  const html = (await everyPageAbout(company, person)).map((page) => page.html).join();
+
+  expect(html).toContain('&quot;&gt;&lt;marquee&gt;');
+  expect(html).not.toContain('<marquee');
+});
+
+test('no page shows a trip, a vehicle or an alias', async () => {
+  const company = await office.addCompany();
+  const driver = await office.addDriver({ companyId: company.id, alias: 'Night Owl' });
+  await office.addVehicle(driver, { plate: 'ZQ70 ZEN' });
+  const trip = await office.addScoredTrip(driver, { distanceKm: 737.3 });
+
+  const html = (await everyPageAbout(company, driver)).map((page) => page.html).join();
+
+  expect(html).not.toMatch(new RegExp(`Night Owl|ZQ70|737\\.3|${trip.id}`));
+});
+
+test('junk in a field, a query or an id never causes a server error', async () => {
+  const operator = await office.anOperator();
+  const company = await office.aCompany();
+  const junk = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('\0', '1e99', '-1', '%', "'"),
+  );
+
+  for (const { route, fields } of ACCESS.filter(({ route }) => !route.includes('/sign-'))) {
+    const ids = await idsIn(company);
+    const target = fc.constantFrom('search', 'page', 'done', 'personId', ...Object.keys(fields()));
+    const survives = fc.asyncProperty(target, junk, async (name, value) => {
+      const query = route.startsWith('GET') ? `?${new URLSearchParams({ [name]: value })}` : '';
+      const spoiltIds = { ...ids, [name]: `x${encodeURIComponent(value)}` };
+      const page = await visit(operator, route + query, spoiltIds, { ...fields(), [name]: value });
+      expect(page.status, route).toBeLessThan(500);
+    });
+    await fc.assert(survives, { numRuns: 15 });
+  }
+});

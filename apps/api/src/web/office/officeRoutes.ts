@@ -1,0 +1,50 @@
+import cookie from '@fastify/cookie';
+import type { Routes } from '../../platform/http/Routes.ts';
+import { setUpPages } from '../../platform/pages/setUpPages.ts';
+import { serveStylesheet } from '../../platform/pages/stylesheets.ts';
+import { pageNotFound, requireCompany, requireSession } from './access/guards.ts';
+import { officeSignInRoutes } from './access/officeSignInRoutes.ts';
+import { refuseCrossSiteForms } from './access/refuseCrossSiteForms.ts';
+import { administratorRoutes } from './administrators/administratorRoutes.ts';
+import { companyAuditRoutes, wholeAuditRoutes } from './audit/auditRoutes.ts';
+import { companyListRoutes } from './companies/companyListRoutes.ts';
+import { settingsRoutes } from './companies/settingsRoutes.ts';
+import { importRoutes } from './import/importRoutes.ts';
+import { OFFICE_STYLESHEETS } from './pages/officePage.ts';
+import { showRefusal } from './pages/showRefusal.ts';
+import { COMPANIES_PATH, OFFICE_PATH, peoplePath } from './paths.ts';
+import { peopleRoutes } from './people/peopleRoutes.ts';
+import { personRoutes } from './people/personRoutes.ts';
+
+/** The back office. Each level below adds a guard to those of the level above. */
+export const officeRoutes: Routes = async (app, services) => {
+  await setUpPages(app);
+  await app.register(cookie);
+  refuseCrossSiteForms(app, services);
+  for (const stylesheet of OFFICE_STYLESHEETS) serveStylesheet(app, stylesheet);
+  await app.register(officeSignInRoutes, services);
+  await app.register(signedInRoutes, services);
+};
+
+const signedInRoutes: Routes = async (app, services) => {
+  requireSession(app, services);
+  app.setErrorHandler(showRefusal);
+  app.get(OFFICE_PATH, async ({ administrator: { companyId } }, reply) =>
+    reply.redirect(companyId ? peoplePath(companyId) : COMPANIES_PATH, 303),
+  );
+  app.get(`${OFFICE_PATH}/`, async (_request, reply) => reply.redirect(OFFICE_PATH, 303));
+  app.get(`${OFFICE_PATH}/*`, () => Promise.reject(pageNotFound()));
+  await app.register(companyListRoutes, services);
+  await app.register(wholeAuditRoutes, services);
+  await app.register(companyRoutes, services);
+};
+
+const companyRoutes: Routes = async (app, services) => {
+  requireCompany(app, services);
+  await app.register(peopleRoutes, services);
+  await app.register(personRoutes, services);
+  await app.register(importRoutes, services);
+  await app.register(administratorRoutes, services);
+  await app.register(settingsRoutes, services);
+  await app.register(companyAuditRoutes, services);
+};

@@ -1,0 +1,65 @@
+import type { Role } from '@fleet/domain';
+import { eraseUser } from '../../../account/eraseUser.ts';
+import type { Db } from '../../../platform/db/database.ts';
+import type { UserRow, UserStatus } from '../../../platform/db/tables/people.ts';
+import type { Services } from '../../../platform/services.ts';
+import { pageNotFound } from '../access/guards.ts';
+import { type Actor, recordChange } from '../audit/recordChange.ts';
+import { queueInvitations } from '../invitations/queueInvitations.ts';
+import type { PersonKey } from './readPeople.ts';
+
+export function setRole(db: Db, actor: Actor, key: PersonKey, role: Role): Promise<void> {
+  return withPerson(db, key, async (trx, { id, companyId, email, role: oldRole }) => {
+    if (role === oldRole) return;
+    await trx.updateTable('users').set({ role }).where('id', '=', id).execute();
+    const detail = `${oldRole} → ${role}`;
+    await recordChange(trx, actor, { companyId, action: 'role_changed', subject: email, detail });
+  });
+}
+
+export function setStatus(db: Db, actor: Actor, key: PersonKey, status: UserStatus): Promise<void> {
+  return withPerson(db, key, async (trx, { id, companyId, email, status: oldStatus }) => {
+    if (status === oldStatus) return;
+    await trx.updateTable('users').set({ status }).where('id', '=', id).execute();
+    const action = status === 'active' ? 'person_reactivated' : 'person_deactivated';
+    await recordChange(trx, actor, { companyId, action, subject: email });
+  });
+}
+
+/** False if they were invited moments ago. */
+export function resendInvitation(
+  { db, now }: Services,
+  actor: Actor,
+  key: PersonKey,
+): Promise<boolean> {
+  return withPerson(db, key, async (trx, { id, companyId, email }) => {
+    if ((await queueInvitations(trx, [id], now())) === 0) return false;
+    await recordChange(trx, actor, { companyId, action: 'invitation_resent', subject: email });
+    return true;
+  });
+}
+
+export function erasePerson({ db, now }: Services, actor: Actor, key: PersonKey): Promise<void> {
+  return withPerson(db, key, async (trx, { id, companyId }) => {
+    await eraseUser(trx, id, now());
+    await recordChange(trx, actor, { companyId, action: 'person_erased' });
+  });
+}
+
+/** The lock keeps a change from writing the address to the audit log behind an erasure. */
+function withPerson<Result>(
+  db: Db,
+  { companyId, personId }: PersonKey,
+  work: (trx: Db, person: UserRow) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    const person = await trx
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', personId)
+      .where('companyId', '=', companyId)
+      .forUpdate()
+      .executeTakeFirstOrThrow(pageNotFound);
+    return work(trx, person);
+  });
+}

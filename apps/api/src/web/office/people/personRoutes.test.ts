@@ -1,0 +1,93 @@
+import { expect, test } from 'vitest';
+import { useTestOffice } from '../../../../test/useTestOffice.ts';
+
+const office = await useTestOffice();
+const { admin, companyId, path } = await office.aCompany();
+
+async function aPerson(fields = {}) {
+  const user = await office.addDriver({ companyId, ...fields });
+  return { email: user.email, phone: office.as(user), page: `${path}/people/${user.id}` };
+}
+
+test('a manager who is made a driver loses a manager’s rights at their next call', async () => {
+  const { page, phone } = await aPerson({ role: 'manager' });
+
+  await admin.post(`${page}/role`, { role: 'driver' });
+
+  expect((await phone.get('/fleet/averages')).status).toBe(403);
+});
+
+test('a deactivated person is refused at their next call', async () => {
+  const { page, phone } = await aPerson();
+
+  await admin.post(`${page}/deactivate`);
+
+  expect((await phone.get('/me')).body.code).toBe('account_inactive');
+});
+
+test('a deactivated person who administers the company loses the back office too', async () => {
+  const leaver = await office.anAdministrator({ companyId });
+  const { page } = await aPerson({ email: leaver.email });
+
+  await admin.post(`${page}/deactivate`);
+
+  expect((await leaver.get(page)).url.pathname).toBe('/admin/sign-in');
+  expect((await leaver.signIn(leaver.email)).url.pathname).toBe('/admin/no-access');
+});
+
+test('a reactivated person is let in again', async () => {
+  const { page, phone } = await aPerson({ status: 'deactivated' });
+
+  await admin.post(`${page}/reactivate`);
+
+  expect((await phone.get('/me')).status).toBe(200);
+});
+
+test('pressing “Resend” twice mails once, and says so', async () => {
+  const { email, page } = await aPerson();
+  await admin.post(`${page}/resend`);
+  await office.finishJobs();
+
+  const { text } = await admin.post(`${page}/resend`);
+
+  expect(text).toContain('no second one was sent');
+  expect(await office.mailTo(email)).toHaveLength(1);
+});
+
+test('an invitation can be resent after five minutes', async () => {
+  const { email, page } = await aPerson();
+  await admin.post(`${page}/resend`);
+  await office.finishJobs();
+  office.setClock('2027-01-06T12:05:00Z');
+
+  await admin.post(`${page}/resend`);
+
+  expect(await office.mailTo(email)).toHaveLength(2);
+});
+
+test('the page that asks about an erasure erases nothing', async () => {
+  const { page, phone } = await aPerson();
+
+  expect((await admin.get(`${page}/erase`)).text).toContain('This cannot be undone');
+  expect((await phone.get('/me')).status).toBe(200);
+});
+
+test('an erased person’s phone is told to wipe itself', async () => {
+  const { page, phone } = await aPerson();
+
+  await admin.post(`${page}/erase`);
+
+  expect((await phone.get('/me')).body.code).toBe('account_deleted');
+});
+
+test.each(['deactivate', 'erase'])(
+  'an operator who also drives stays an operator after “%s”',
+  async (action) => {
+    const operator = await office.anOperator();
+    const { page } = await aPerson({ email: operator.email });
+
+    await admin.post(`${page}/${action}`);
+
+    expect((await operator.get('/admin')).url.pathname).toBe('/admin/companies');
+  },
+);

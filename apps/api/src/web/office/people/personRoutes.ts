@@ -1,0 +1,66 @@
+import type { FastifyRequest } from 'fastify';
+import type { Routes } from '../../../platform/http/Routes.ts';
+import { idInPath } from '../access/guards.ts';
+import { inviteeSchema } from '../invitations/invitePeople.ts';
+import { redirectWithNotice } from '../pages/notices.ts';
+import { officePage } from '../pages/officePage.ts';
+import { peoplePath } from '../paths.ts';
+import { erasePerson, resendInvitation, setRole, setStatus } from './changePerson.ts';
+import { type PersonKey, readPerson } from './readPeople.ts';
+
+const ROUTE = `${peoplePath(':companyId')}/:personId`;
+
+const showPerson = officePage(new URL('personPage.eta', import.meta.url));
+const showErasePage = officePage(new URL('erasePage.eta', import.meta.url));
+
+const roleSchema = { body: inviteeSchema.pick({ role: true }) };
+
+export const personRoutes: Routes = async (app, services) => {
+  const { db } = services;
+
+  app.get(ROUTE, async (request, reply) => {
+    const person = await readPerson(db, keyOf(request));
+    const form = { typed: person };
+    return showPerson(reply, { title: person.displayName, section: 'people', person, form });
+  });
+
+  app.post(`${ROUTE}/role`, { schema: roleSchema }, async (request, reply) => {
+    await setRole(db, request.administrator, keyOf(request), request.body.role);
+    return redirectWithNotice(reply, pageOf(request), 'saved');
+  });
+
+  app.post(`${ROUTE}/resend`, async (request, reply) => {
+    const isQueued = await resendInvitation(services, request.administrator, keyOf(request));
+    return redirectWithNotice(reply, pageOf(request), isQueued ? 'invited' : 'invited_just_now');
+  });
+
+  app.post(`${ROUTE}/deactivate`, async (request, reply) => {
+    await setStatus(db, request.administrator, keyOf(request), 'deactivated');
+    return redirectWithNotice(reply, pageOf(request), 'person_deactivated');
+  });
+
+  app.post(`${ROUTE}/reactivate`, async (request, reply) => {
+    await setStatus(db, request.administrator, keyOf(request), 'active');
+    return redirectWithNotice(reply, pageOf(request), 'person_reactivated');
+  });
+
+  app.get(`${ROUTE}/erase`, async (request, reply) => {
+    const person = await readPerson(db, keyOf(request));
+    const title = `Erase ${person.displayName}?`;
+    return showErasePage(reply, { title, section: 'people', person });
+  });
+
+  app.post(`${ROUTE}/erase`, async (request, reply) => {
+    await erasePerson(services, request.administrator, keyOf(request));
+    return redirectWithNotice(reply, peoplePath(request.company.id), 'person_erased');
+  });
+};
+
+function keyOf(request: FastifyRequest): PersonKey {
+  return { companyId: request.company.id, personId: idInPath(request, 'personId') };
+}
+
+function pageOf(request: FastifyRequest): string {
+  const { companyId, personId } = keyOf(request);
+  return `${peoplePath(companyId)}/${personId}`;
+}

@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import type { Db } from '../../../platform/db/database.ts';
+import type { UserRow } from '../../../platform/db/tables/people.ts';
+import { pageNotFound } from '../access/guards.ts';
+import { holdsEveryWord, type ListPage, type ListQuery, readPage } from '../pages/lists.ts';
+import type { Standing } from '../standings.ts';
+
+/** All that the back office may see of someone. */
+export type Person = Pick<UserRow, 'id' | 'email' | 'displayName' | 'role'> & {
+  standing: Standing;
+};
+
+export interface PersonKey {
+  companyId: string;
+  personId: string;
+}
+
+const searchText = sql<string>`users.search_text`;
+const standing = sql<Standing>`case
+  when users.status = 'deactivated' then 'deactivated'
+  when users.onboarded_at is not null then 'active'
+  else coalesce(invitations.state, 'sent')
+end`;
+
+export function listPeople(
+  db: Db,
+  companyId: string,
+  { search, status, page }: ListQuery & { status: Standing | 'any' },
+): Promise<ListPage<Person>> {
+  const found = peopleOf(db, companyId)
+    .where(holdsEveryWord(searchText, search))
+    .orderBy(searchText);
+  return readPage(db, status === 'any' ? found : found.where(standing, '=', status), page);
+}
+
+export function readPerson(db: Db, { companyId, personId }: PersonKey): Promise<Person> {
+  return peopleOf(db, companyId).where('id', '=', personId).executeTakeFirstOrThrow(pageNotFound);
+}
+
+function peopleOf(db: Db, companyId: string) {
+  return db
+    .selectFrom('users')
+    .leftJoin('invitations', 'invitations.userId', 'users.id')
+    .select(['id', 'email', 'displayName', 'role', standing.as('standing')])
+    .where('companyId', '=', companyId);
+}
