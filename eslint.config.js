@@ -45,7 +45,7 @@ function forbidImports(...patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/build/', '**/.build/', 'apps/mobile/{ios,android,vendor}/']),
+  globalIgnores(['**/build/', 'fixtures/', '**/.build/', 'apps/mobile/{ios,android,vendor}/']),
   js.configs.recommended,
   tseslint.configs.strict,
   { rules: { eqeqeq: 'error' } },

@@ -11,6 +11,7 @@ import { apiClient } from './apiClient.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
 import { addChallenge, addScoredTrip, addVehicle } from './factories.ts';
 import { addCompany, addDriver, addManager, changeCompany } from './people.ts';
+import { restoreReleasedDatabase } from './restoreReleasedDatabase.ts';
 import { issueAccessToken } from './signInStandIn.ts';
 import { startHttpApi } from './startHttpApi.ts';
 
@@ -18,13 +19,14 @@ export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 
 /**
  * The real API and worker on a fresh database. With `hasWorker: false`, jobs wait until
- * `finishJobs()` is called.
+ * `finishJobs()` is called. With `release`, the database is the one kept from that release.
  */
 export async function startTestBackend({
   hasWorker = true,
+  release,
   ...overrides
-}: Partial<Services> & { hasWorker?: boolean } = {}) {
-  const database = await createTestDatabase();
+}: Partial<Services> & { hasWorker?: boolean; release?: string } = {}) {
+  const database = await (release ? restoreReleasedDatabase(release) : createTestDatabase());
   const api = await startHttpApi(database, overrides);
   const { services, url } = api;
   const { db } = services;

@@ -1,0 +1,176 @@
+import { beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import answers from '../../../fixtures/release-1/server/answers.json' with { type: 'json' };
+import names from '../../../fixtures/release-1/server/names.json' with { type: 'json' };
+import { queueRescoring } from '../src/trips/scoring/queueRescoring.ts';
+import { createRealContextSource } from '../src/context/realContextSource.ts';
+import { apiClient } from './apiClient.ts';
+import { trackAlong } from './madeUpRoads.ts';
+import { refreshOverHttp } from './signInOverHttp.ts';
+import { startTestBackend } from './startTestBackend.ts';
+import { officeBrowser } from './useTestOffice.ts';
+
+const { people, trips, refreshTokens } = names;
+const { afterwards } = answers;
+
+let backend, context, driver, manager;
+
+async function startOnReleasedDatabase() {
+  // oidc-provider reads the system's clock, by which the stored tokens would one day expire.
+  vi.setSystemTime(names.now);
+  backend = await startTestBackend({
+    release: 'release-1',
+    hasWorker: false,
+    contextSource: {
+      speedLimits: (...args) => context.speedLimits(...args),
+      weather: (...args) => context.weather(...args),
+    },
+  });
+  context = createRealContextSource(backend.db);
+  driver = backend.as(people.zoe);
+  manager = backend.as(people.morgan);
+  return () => backend.stop().finally(vi.useRealTimers);
+}
+
+const releasedReply = (path) => answers.replies.find((reply) => reply.path === path).body;
+
+/** The last digit of a sum depends on the order in which PostgreSQL reads the rows. */
+function toNineDecimals(reply) {
+  return JSON.parse(JSON.stringify(reply), (_key, value) =>
+    typeof value === 'number' ? expect.closeTo(value, 9) : value,
+  );
+}
+
+/** What a better analysis of the same chunks would still find. */
+function outline({ status, weather, distanceKm, events }) {
+  return {
+    status,
+    weather,
+    distanceKm: expect.closeTo(distanceKm, 1),
+    events: events.map(({ type, limitKmh }) => ({ type, limitKmh })),
+  };
+}
+
+describe('reading what the first release stored', () => {
+  beforeAll(startOnReleasedDatabase);
+
+  test.each(answers.replies)('$who gets every value of $path', async ({ who, path, body }) => {
+    expect(await backend.as(people[who]).read(path)).toMatchObject(toNineDecimals(body));
+  });
+
+  test('the back office lists every row', async () => {
+    const operator = officeBrowser(backend);
+    await operator.signIn(names.operator);
+
+    for (const { path, rows } of answers.pages) {
+      const page = await operator.get(path);
+      expect(page.rows, path).toEqual(rows.map((row) => expect.stringContaining(row)));
+    }
+  });
+
+  test("the administrator finds the company's settings", async () => {
+    const administrator = officeBrowser(backend);
+    await administrator.signIn(names.administrator);
+
+    const page = await administrator.get(`/admin/companies/${people.zoe.companyId}/settings`);
+
+    expect(page.html).toMatch(/name="routeRetentionMonths"[^>]*value="18"/);
+  });
+
+  test.each(answers.limits)(
+    '$road has the same limit for a $vehicleType going $going',
+    async ({ spots, vehicleType, limit }) => {
+      const track = trackAlong(spots, 50);
+
+      expect(await context.speedLimits(track, vehicleType)).toMatchObject(track.map(() => limit));
+    },
+  );
+
+  test.each(answers.weather)(
+    'the weather at $at is $weather',
+    async ({ at, lat, lon, weather }) => {
+      expect(await context.weather({ t: Date.parse(at), lat, lon })).toBe(weather);
+    },
+  );
+});
+
+describe('going on from what the first release stored', () => {
+  beforeEach(startOnReleasedDatabase);
+
+  async function rescore() {
+    await queueRescoring(backend.db);
+    await backend.finishJobs();
+  }
+
+  test('a phone stays signed in', async () => {
+    const { access_token } = await refreshOverHttp(backend.url, refreshTokens.zoe);
+
+    const phone = apiClient(backend.url, async () => access_token);
+    expect(await phone.read('/me')).toMatchObject({ id: people.zoe.id });
+  });
+
+  test("an erased user's phone is told of the erasure", async () => {
+    expect(await refreshOverHttp(backend.url, refreshTokens.erased)).toMatchObject({
+      error_description: 'account_deleted',
+    });
+  });
+
+  test('an edit is not applied a second time', async () => {
+    const reply = await driver.call('PATCH', '/me', { alias: 'Late' }, { 'edit-id': names.editId });
+
+    expect(reply.body.code).toBe('already_applied');
+  });
+
+  test('a deleted trip stays deleted', async () => {
+    const reply = await driver.post(`/trips/${trips.deleted}/end`, names.unfinishedTripEnd);
+
+    expect(reply.body.code).toBe('trip_deleted');
+  });
+
+  test('the trip that waited in the queue is scored', async () => {
+    await backend.finishJobs();
+
+    const trip = await driver.read(`/trips/${trips.queued}`);
+    expect(trip).toMatchObject(outline(afterwards.queuedTrip));
+  });
+
+  test('an unfinished upload needs only its end', async () => {
+    await driver.post(`/trips/${trips.unfinished}/end`, names.unfinishedTripEnd);
+    await backend.finishJobs();
+
+    const trip = await driver.read(`/trips/${trips.unfinished}`);
+    expect(trip).toMatchObject(outline(afterwards.unfinishedTrip));
+  });
+
+  test('a rescore from the stored chunks keeps each event with its dispute', async () => {
+    const released = releasedReply(`/trips/${trips.disputed}`);
+    // The changed weather shows that the trip really was scored again.
+    context = { ...context, weather: async () => 'snow' };
+
+    await rescore();
+
+    expect(await driver.read(`/trips/${trips.disputed}`)).toMatchObject({
+      ...outline(released),
+      weather: 'snow',
+      events: released.events.map(({ id, type, dispute }) => ({ id, type, dispute })),
+    });
+  });
+
+  test('a week that is counted again still leaves out the accepted disputes', async () => {
+    await driver.put(`/trips/${trips.disputed}/exclusion`, { reason: 'passenger' });
+    const withoutTheTrip = await manager.read('/fleet/averages');
+    await driver.delete(`/trips/${trips.disputed}/exclusion`);
+
+    expect(withoutTheTrip).not.toMatchObject(releasedReply('/fleet/averages'));
+    expect(await manager.read('/fleet/averages')).toMatchObject(releasedReply('/fleet/averages'));
+  });
+
+  test('accepting the waiting dispute does what it did in that release', async () => {
+    const [waiting] = releasedReply('/disputes');
+
+    await manager.put(`/disputes/${waiting.id}/decision`, { decision: 'accepted' });
+
+    const trip = await driver.read(`/trips/${trips.disputed}`);
+    expect(trip).toMatchObject(toNineDecimals(afterwards.tripOnceAccepted));
+    expect(await manager.read('/fleet/averages')).toMatchObject(afterwards.fleetOnceAccepted);
+  });
+});
