@@ -11,8 +11,8 @@ import {
 import { packDrive } from '@fleet/drives';
 import { listVehicles } from '../src/people/vehicles/vehicles.ts';
 import type { Services } from '../src/platform/services.ts';
-import { chunkStorer } from '../src/trips/upload/chunkStorer.ts';
 import { endTrip } from '../src/trips/upload/endTrip.ts';
+import { storeChunk } from '../src/trips/upload/storeChunk.ts';
 
 export interface Upload {
   chunks: Uint8Array[];
@@ -40,14 +40,13 @@ export function toUpload(samples: Samples, period: Period, end: Partial<TripEnd>
 
 /** Does what the upload routes do, in the default vehicle unless one is named. Gives the trip's id. */
 export async function uploadDrive(
-  { db, pool, now }: Pick<Services, 'db' | 'pool' | 'now'>,
+  { db, now }: Pick<Services, 'db' | 'now'>,
   userId: string,
   { chunks, end }: Upload,
 ): Promise<string> {
   const key = { userId, tripId: randomUUID() };
-  const storeChunk = chunkStorer(pool);
   for (const [seq, packed] of chunks.entries()) {
-    await storeChunk({ ...key, seq, packed, receivedAt: now() });
+    await storeChunk(db, { ...key, seq, packed, receivedAt: now() });
   }
   const vehicleId = end.vehicleId ?? defaultVehicle(await listVehicles(db, userId))?.id ?? null;
   await endTrip(db, key, { ...end, vehicleId });

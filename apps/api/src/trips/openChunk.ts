@@ -2,9 +2,6 @@ import { gunzipSync } from 'node:zlib';
 import { InvalidChunkError, MAX_UNPACKED_CHUNK_BYTES, parseChunk, type Chunk } from '@fleet/domain';
 import { ApiError } from '../platform/http/ApiError.ts';
 
-/** A real chunk fits, so zlib has no pieces to join. */
-const BUFFER_BYTES = 64 * 1024;
-
 /** The chunk in bytes that came from outside. */
 export function openChunk(packed: Uint8Array): Chunk {
   try {
@@ -16,8 +13,7 @@ export function openChunk(packed: Uint8Array): Chunk {
 
 function inflate(packed: Uint8Array): string {
   try {
-    const sizes = { chunkSize: BUFFER_BYTES, maxOutputLength: MAX_UNPACKED_CHUNK_BYTES };
-    return gunzipSync(packed, sizes).toString();
+    return gunzipSync(packed, { maxOutputLength: MAX_UNPACKED_CHUNK_BYTES }).toString();
   } catch (error) {
     throw error instanceof RangeError
       ? new ApiError('too_large', `chunk: over ${MAX_UNPACKED_CHUNK_BYTES} bytes when unpacked`)

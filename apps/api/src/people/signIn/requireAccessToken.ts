@@ -2,8 +2,8 @@ import type { AccountRefusal } from '@fleet/domain';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../../platform/http/ApiError.ts';
 import type { Services } from '../../platform/services.ts';
-import { type Account, accountChecker } from '../accounts.ts';
-import { accessTokenReader } from './accessTokens.ts';
+import { type Account, checkAccount } from '../accounts.ts';
+import { userIdInAccessToken } from './accessTokens.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,17 +20,15 @@ const REFUSAL_MESSAGES: Record<AccountRefusal, string> = {
 
 /** Lets only active users of active companies reach the routes of `app`. */
 export function requireAccessToken(app: FastifyInstance, services: Services): void {
-  const userIdOf = accessTokenReader(services);
-  const checkAccount = accountChecker(services);
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const userId = token && (await userIdOf(token));
+    const userId = token && (await userIdInAccessToken(services, token));
     if (!userId) {
       reply.header('www-authenticate', 'Bearer');
       throw new ApiError('unauthorized', 'The access token is missing, expired or not valid');
     }
-    const check = await checkAccount(userId);
+    const check = await checkAccount(services.db, userId);
     if ('refusal' in check) throw new ApiError(check.refusal, REFUSAL_MESSAGES[check.refusal]);
     request.user = check.account;
   });

@@ -2,12 +2,12 @@ import { ACCESS_RESERVED, SIGN_IN_CLIENT } from '@fleet/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type Provider from 'oidc-provider';
 import { errors, type Interaction, type InteractionResults } from 'oidc-provider';
-import type { Database } from '../../platform/db/database.ts';
+import type { Db } from '../../platform/db/database.ts';
 import { ApiError } from '../../platform/http/ApiError.ts';
 import type { Routes } from '../../platform/http/Routes.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
 import { wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
-import { checkAccountByEmail } from '../accounts.ts';
+import { checkAccountBy } from '../accounts.ts';
 import { emailedCodePages } from './codes/emailedCodePages.ts';
 import { ATTEMPTS_PATH, createProvider, redirectUrls } from './oauth/createProvider.ts';
 import { providerRoutes } from './oauth/providerRoutes.ts';
@@ -36,7 +36,7 @@ function attemptPages(provider: Provider): Routes {
         return { attemptId: uid, path: `${ATTEMPTS_PATH}/${uid}` };
       },
       async finish(email, request, reply) {
-        const result = await admit(provider, services, email);
+        const result = await admit(provider, services.db, email);
         return provider.interactionResult(request.raw, reply.raw, result);
       },
     });
@@ -58,12 +58,8 @@ async function findInteraction(
   }
 }
 
-async function admit(
-  provider: Provider,
-  database: Database,
-  email: string,
-): Promise<InteractionResults> {
-  const check = await checkAccountByEmail(database, email);
+async function admit(provider: Provider, db: Db, email: string): Promise<InteractionResults> {
+  const check = await checkAccountBy(db, 'email', email);
   if (!check) return { error: 'access_denied', error_description: ACCESS_RESERVED };
   if ('refusal' in check) return { error: 'access_denied', error_description: check.refusal };
 

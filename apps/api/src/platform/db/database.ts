@@ -1,7 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { preparingPool } from './preparingPool.ts';
 import type { Tables } from './tables/Tables.ts';
 
 /** The database, or a transaction on it. */
@@ -21,7 +20,7 @@ export function openDatabase(config: pg.PoolConfig, log: Logger): Database {
   pool.on('connect', (client) => client.on('error', logLoss));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: preparingPool(pool) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

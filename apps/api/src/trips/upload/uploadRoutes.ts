@@ -10,9 +10,8 @@ import {
 import { z } from 'zod';
 import type { Routes } from '../../platform/http/Routes.ts';
 import { idParams, replies } from '../../platform/http/schemas.ts';
-import { checkChunk } from './checkChunk.ts';
-import { chunkStorer } from './chunkStorer.ts';
 import { endTrip } from './endTrip.ts';
+import { storeChunk } from './storeChunk.ts';
 
 const seqSchema = z
   .string()
@@ -39,9 +38,7 @@ const schemas = {
   },
 };
 
-export const uploadRoutes: Routes = async (app, { db, pool, now }) => {
-  const storeChunk = chunkStorer(pool);
-
+export const uploadRoutes: Routes = async (app, { db, now }) => {
   app.addContentTypeParser(
     CHUNK_CONTENT_TYPE,
     { parseAs: 'buffer', bodyLimit: MAX_PACKED_CHUNK_BYTES },
@@ -51,8 +48,7 @@ export const uploadRoutes: Routes = async (app, { db, pool, now }) => {
   app.post('/trips/:id/chunks', { schema: schemas.chunk }, async (request, reply) => {
     const key = { userId: request.user.id, tripId: request.params.id };
     const { seq } = request.query;
-    await checkChunk(request.body);
-    await storeChunk({ ...key, seq, packed: request.body, receivedAt: now() });
+    await storeChunk(db, { ...key, seq, packed: request.body, receivedAt: now() });
     return reply.code(202).send({ tripId: key.tripId, seq });
   });
 

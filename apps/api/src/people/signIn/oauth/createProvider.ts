@@ -4,7 +4,7 @@ import { failurePage } from '../../../platform/pages/pageTemplate.ts';
 import { wordsForBrowser } from '../../../platform/pages/words/wordsForBrowser.ts';
 import type { Services } from '../../../platform/services.ts';
 import { deriveSecret, SIGNING_ALGORITHM } from '../../../platform/signingKeys.ts';
-import { accountChecker, tokenClaims } from '../../accounts.ts';
+import { checkAccount, tokenClaims } from '../../accounts.ts';
 import { API_AUDIENCE } from '../accessTokens.ts';
 import { explainErasedAccount } from './explainErasedAccount.ts';
 import { recordStore } from './recordStore.ts';
@@ -116,10 +116,9 @@ function features(): Configuration['features'] {
   };
 }
 
-function activeAccountFinder(services: Services): FindAccount {
-  const checkAccount = accountChecker(services);
+function activeAccountFinder({ db }: Services): FindAccount {
   return async (_context, accountId) => {
-    const check = await checkAccount(accountId);
+    const check = await checkAccount(db, accountId);
     if ('refusal' in check)
       throw new errors.CustomOIDCProviderError('invalid_grant', check.refusal);
     return { accountId, claims: () => tokenClaims(check.account) };
