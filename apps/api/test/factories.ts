@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import {
   addDays,
   challengePeriod,
+  EVENT_TYPES,
   localDate,
   MINUTE_MS,
   mondayOf,
+  STANDARD_RULES,
   type ChallengeForm,
   type DrivingEvent,
   type VehicleForm,
@@ -15,6 +17,7 @@ import { withUserLock } from '../src/people/withUserLock.ts';
 import type { ChallengeRow } from '../src/platform/db/tables/challenges.ts';
 import type { UserRow } from '../src/platform/db/tables/people.ts';
 import type { TripRow } from '../src/platform/db/tables/trips.ts';
+import { eventsColumn } from '../src/platform/db/withDisputes.ts';
 import type { Services } from '../src/platform/services.ts';
 import { nextRevision } from '../src/trips/changeTrip.ts';
 import { recountTrip } from '../src/trips/recountTrip.ts';
@@ -88,6 +91,16 @@ export async function addChallenge(
     .executeTakeFirstOrThrow();
 }
 
+const ALL_MEASURED = {
+  subScores: Object.fromEntries(EVENT_TYPES.map((type) => [type, 10])),
+  weightedEventsPer100Km: 0,
+  phoneUseMin: 0,
+  unlocks: 0,
+  measuredShare: 1,
+  knownLimitShare: 1,
+  rules: STANDARD_RULES,
+};
+
 /** A trip with the given results, for tests of what is worked out from trips. It has no chunks. */
 export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Partial<TripRow> = {}) {
   const { durationMin = 30, timeZone = 'UTC', events = [] } = fields;
@@ -113,8 +126,9 @@ export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Part
         durationMin,
         safetyScore: 10,
         distractionScore: 10,
+        details: JSON.stringify(ALL_MEASURED),
         ...fields,
-        events: JSON.stringify(events),
+        events: eventsColumn(events),
       })
       .returningAll()
       .executeTakeFirstOrThrow();

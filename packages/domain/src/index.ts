@@ -14,6 +14,7 @@ export * from './chunks/column.ts';
 export * from './chunks/packChunk.ts';
 export * from './chunks/unpackChunk.ts';
 export * from './coaching/coachingTip.ts';
+export * from './coaching/generalAdvice.ts';
 export * from './coaching/reviewDriving.ts';
 export * from './disputes/dispute.ts';
 export * from './export/exportPage.ts';

@@ -3,11 +3,11 @@ import type { Db } from '../platform/db/database.ts';
 import type { Tables } from '../platform/db/tables/Tables.ts';
 import type { TripKey, TripTables } from '../platform/db/tables/trips.ts';
 
-/** Changes a trip so that the user's phones fetch it again. */
+/** Makes any changes to a trip's row, and has the user's phones fetch the trip again. */
 export async function changeTrip(
   db: Db,
   { userId, tripId }: TripKey,
-  changes: Updateable<TripTables['trips']>,
+  changes: Updateable<TripTables['trips']> = {},
 ): Promise<void> {
   await db
     .with('next', () => nextRevision(db, userId))

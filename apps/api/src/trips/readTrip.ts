@@ -1,10 +1,11 @@
 import type { Db } from '../platform/db/database.ts';
 import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
+import { disputesOfTrip, withDisputes, type WithDisputes } from '../platform/db/withDisputes.ts';
 import { ApiError } from '../platform/http/ApiError.ts';
 
 export const tripDeleted = (): ApiError => new ApiError('trip_deleted', 'This trip was deleted');
 
-export async function readTrip(db: Db, key: TripKey): Promise<TripRow> {
+export async function readTrip(db: Db, key: TripKey): Promise<WithDisputes<TripRow>> {
   const trip = await findTrip(db, key);
   if (trip) return trip;
   if (await isTripDeleted(db, key)) throw tripDeleted();
@@ -12,13 +13,18 @@ export async function readTrip(db: Db, key: TripKey): Promise<TripRow> {
   throw new ApiError('not_found', 'Trip not found');
 }
 
-export function findTrip(db: Db, { userId, tripId }: TripKey): Promise<TripRow | undefined> {
-  return db
+export async function findTrip(
+  db: Db,
+  { userId, tripId }: TripKey,
+): Promise<WithDisputes<TripRow> | undefined> {
+  const trip = await db
     .selectFrom('trips')
     .selectAll()
+    .select(disputesOfTrip)
     .where('userId', '=', userId)
     .where('id', '=', tripId)
     .executeTakeFirst();
+  return trip && withDisputes(trip);
 }
 
 export async function isTripDeleted(db: Db, key: TripKey): Promise<boolean> {

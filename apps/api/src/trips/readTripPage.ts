@@ -1,5 +1,6 @@
 import type { TripPage } from '@fleet/domain';
 import type { Db } from '../platform/db/database.ts';
+import { disputesOfTrip, withDisputes } from '../platform/db/withDisputes.ts';
 import { accountDeleted } from '../platform/http/ApiError.ts';
 
 /** Few enough to cross a slow network within the app's time-out. */
@@ -13,6 +14,7 @@ export async function readTripPage(db: Db, userId: string, since: number): Promi
   const trips = await db
     .selectFrom('trips')
     .selectAll()
+    .select(disputesOfTrip)
     .where('userId', '=', userId)
     .where((eb) => eb.between('revision', since + 1, latest))
     .orderBy('revision')
@@ -34,7 +36,7 @@ export async function readTripPage(db: Db, userId: string, since: number): Promi
   const cursor = hasMore ? revisions[CHANGES_PER_PAGE - 1] : latest;
   const isOnPage = ({ revision }: { revision: number }): boolean => revision <= cursor;
   return {
-    trips: trips.filter(isOnPage),
+    trips: trips.filter(isOnPage).map(withDisputes),
     deletedTripIds: deletions.filter(isOnPage).map(({ tripId }) => tripId),
     cursor: String(cursor),
     hasMore,

@@ -2,6 +2,7 @@ import { crc32, deflateRawSync } from 'node:zlib';
 import type { ExportedFile, ExportPage } from '@fleet/domain';
 import { z } from 'zod';
 import type { Db } from '../../platform/db/database.ts';
+import { disputesOfTrip, withDisputes } from '../../platform/db/withDisputes.ts';
 import { EXPORT_GUIDE } from './exportGuide.ts';
 import { readAccountRecords } from './readAccountRecords.ts';
 
@@ -41,6 +42,7 @@ async function tripsPage(db: Db, userId: string, firstId: string): Promise<Expor
   const trips = await db
     .selectFrom('trips')
     .selectAll()
+    .select(disputesOfTrip)
     .where('userId', '=', userId)
     .where('id', '>=', firstId)
     .orderBy('id')
@@ -50,7 +52,7 @@ async function tripsPage(db: Db, userId: string, firstId: string): Promise<Expor
   return {
     files: trips.slice(0, FILES_PER_PAGE).map((trip) => {
       const [date] = trip.startAt.split('T');
-      return toJsonFile(`trips/${date}_${trip.id}.json`, trip);
+      return toJsonFile(`trips/${date}_${trip.id}.json`, withDisputes(trip));
     }),
     next: following ? `trips:${following.id}:0` : `samples:${LOWEST_ID}:0`,
   };

@@ -1,9 +1,12 @@
-import { FOCUS_OF_EVENT, type DrivingReview } from '@fleet/domain';
+import {
+  FOCUS_OF_EVENT,
+  GENERAL_ADVICE,
+  type DrivingReview,
+  type GeneralAdvice,
+} from '@fleet/domain';
 import type { TipFacts } from '../../platform/db/tables/coaching.ts';
 import { enAdvice } from './words/enAdvice.ts';
 import type { Advice, AdviceBook } from './words/TipWords.ts';
-
-const MOST_SPECIFIC_FIRST = [null, 0, 1, 2];
 
 /**
  * Picks the first advice that the driver has not had, or else the one that they had longest ago.
@@ -11,7 +14,8 @@ const MOST_SPECIFIC_FIRST = [null, 0, 1, 2];
  */
 export function chooseTip(review: DrivingReview, earlierTips: TipFacts[]): TipFacts {
   const { weakness } = review;
-  const choices = MOST_SPECIFIC_FIRST.map((generalAdvice) => ({
+  const mostSpecificFirst = [null, ...generalAdviceFor(review)];
+  const choices = mostSpecificFirst.map((generalAdvice) => ({
     focus: weakness && FOCUS_OF_EVENT[weakness.eventType],
     context: weakness?.worstContext?.context ?? null,
     review,
@@ -27,8 +31,11 @@ export function chooseTip(review: DrivingReview, earlierTips: TipFacts[]): TipFa
 
 export function adviceOf(tip: TipFacts, book: AdviceBook): Advice {
   const { focus, context, review, generalAdvice } = tip;
-  const general = review.weakness ? book.general[review.weakness.eventType] : book.cleanDriving;
-  if (generalAdvice !== null) return general[generalAdvice];
+  if (generalAdvice !== null) return book.general[generalAdvice];
   const inContext = focus && context && book.inContext[focus][context];
-  return inContext ?? general[0];
+  return inContext ?? book.general[generalAdviceFor(review)[0]];
+}
+
+function generalAdviceFor({ weakness }: DrivingReview): readonly GeneralAdvice[] {
+  return GENERAL_ADVICE[weakness?.eventType ?? 'clean'];
 }

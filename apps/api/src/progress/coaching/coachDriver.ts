@@ -12,6 +12,7 @@ import {
 } from '@fleet/domain';
 import { companyRulesOf } from '../../people/companyRulesOf.ts';
 import type { Db } from '../../platform/db/database.ts';
+import { disputesOfTrip, withDisputes } from '../../platform/db/withDisputes.ts';
 import { chooseTip } from './chooseTip.ts';
 import { listTips } from './tips.ts';
 
@@ -27,13 +28,15 @@ export async function coachDriver(trx: Db, userId: string, now: Date): Promise<v
   const trips = await trx
     .selectFrom('trips')
     .select(['status', 'startAt', 'distanceKm', 'events', 'details'])
-    .select(['isNight', 'isWeekend', 'weather', 'traffic'])
+    .select(['isNight', 'isWeekend', 'weather', 'traffic', disputesOfTrip])
     .where('userId', '=', userId)
     // Up to tomorrow, because a phone's clock may run fast.
     .where((eb) => eb.between('startAt', daysFromNow(-COACHING_WINDOW_DAYS), daysFromNow(1)))
     .execute();
   const rules = await companyRulesOf(trx, userId);
-  const coached = trips.map((trip) => ({ ...trip, events: eventsUnder(rules, trip) }));
+  const coached = trips
+    .map(withDisputes)
+    .map((trip) => ({ ...trip, events: eventsUnder(rules, trip) }));
   const review = reviewDriving(coached, now);
   if (!review) return;
 

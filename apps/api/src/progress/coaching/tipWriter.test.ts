@@ -15,7 +15,10 @@ function textOf(review, style = {}) {
 
 function everyText(style) {
   const tips = REVIEW_OF_EACH_KIND.flatMap((review) =>
-    [null, 0, 1, 2].map((generalAdvice) => ({ ...chooseTip(review, []), generalAdvice })),
+    [null, ...Object.keys(enAdvice.general)].map((generalAdvice) => ({
+      ...chooseTip(review, []),
+      generalAdvice,
+    })),
   );
   return tips.map(tipWriter(style));
 }

@@ -1,4 +1,3 @@
-import { EVENT_TYPES, TRIP_CONTEXTS } from '@fleet/domain';
 import { expect, test } from 'vitest';
 import { anEvent } from '../../../test/factories.ts';
 import { TEST_NOW, useTestBackend } from '../../../test/useTestBackend.ts';
@@ -127,19 +126,35 @@ test('a trip marked as a passenger’s stops counting', async () => {
   ]);
 });
 
-test('an event whose dispute was accepted is not counted', async () => {
-  const disputed = (status) => ({ ...BRAKE, dispute: { status } });
-  const events = [BRAKE, disputed('accepted'), disputed('waiting'), disputed('declined')];
-  const fleet = await aFleetThatDrove(...times(5, { events }));
+test.each([
+  ['accepted', 100],
+  ['declined', 200],
+])('with one of two brakes disputed and %s, the rate is %i', async (decision, rate) => {
+  const disputed = anEvent({ type: 'harsh_brake' });
+  const fleet = await aFleetThatDrove(...times(5, { events: [BRAKE, disputed] }));
+  const manager = backend.as(fleet.manager);
+
+  for (const { user, trip } of fleet.drivers) {
+    const dispute = { eventId: disputed.id, reason: 'did_not_happen' };
+    await backend.as(user).post(`/trips/${trip.id}/disputes`, dispute);
+    const [{ id }] = await manager.read('/disputes');
+    await manager.put(`/disputes/${id}/decision`, { decision });
+  }
 
   expect((await fleet.read()).eventTypes).toEqual([
-    { name: 'harsh_brake', eventsPer100Hours: 300 },
+    { name: 'harsh_brake', eventsPer100Hours: rate },
   ]);
 });
 
-test('the order of the stored tallies does not change without a migration', () => {
-  expect(EVENT_TYPES.join()).toBe(
-    'harsh_brake,harsh_accel,harsh_turn,speeding,phone_handling,call',
-  );
-  expect(TRIP_CONTEXTS.join()).toBe('day,night,weekday,weekend,clear,rain,snow,fog,fluid,dense');
+test('a week that was stored before a kind existed counts as having none of it', async () => {
+  const fleet = await aFleetThatDrove(...times(5, { events: [CALL] }), ...times(5, {}));
+  const earlier = fleet.drivers.slice(5).map(({ user }) => user.id);
+
+  await backend.db
+    .updateTable('driverWeeks')
+    .set({ eventsByType: { harsh_brake: 0 } })
+    .where('userId', 'in', earlier)
+    .execute();
+
+  expect((await fleet.read()).eventTypes).toEqual([{ name: 'call', eventsPer100Hours: 50 }]);
 });

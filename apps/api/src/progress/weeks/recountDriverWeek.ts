@@ -1,11 +1,7 @@
-import type { EventType, IsoDate } from '@fleet/domain';
-import { sql } from 'kysely';
+import type { IsoDate } from '@fleet/domain';
 import type { Db } from '../../platform/db/database.ts';
+import { disputesOfTrip, withDisputes } from '../../platform/db/withDisputes.ts';
 import { weekFigures } from './weekFigures.ts';
-
-/** The SQL form of `isCounted`, which spares fetching each event's trace. */
-const countedEventTypes = sql<EventType[]>`
-  jsonb_path_query_array(events, '$[*] ? (!(@.dispute.status == "accepted")).type')`;
 
 export async function recountDriverWeek(
   trx: Db,
@@ -16,10 +12,10 @@ export async function recountDriverWeek(
     .selectFrom('trips')
     .select(['distanceKm', 'durationMin', 'safetyScore', 'distractionScore'])
     .select(['isNight', 'isWeekend', 'weather', 'traffic'])
-    .select(countedEventTypes.as('eventTypes'))
+    .select(['events', disputesOfTrip])
     .where((eb) => eb.and({ userId, weekStart, status: 'scored' }))
     .execute();
-  const figures = weekFigures(trips);
+  const figures = weekFigures(trips.map(withDisputes));
 
   const companyId = trx.selectFrom('users').select('companyId').where('id', '=', userId);
   await trx

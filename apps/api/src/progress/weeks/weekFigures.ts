@@ -1,33 +1,43 @@
 import {
   distanceWeightedMean,
   EVENT_TYPES,
+  isCounted,
   TRIP_CONTEXTS,
   tripContexts,
   type EventType,
   type Trip,
   type TripConditions,
+  type TripContext,
 } from '@fleet/domain';
 import type { WeekFigures } from '../../platform/db/tables/weeks.ts';
 
 type Score = 'safetyScore' | 'distractionScore';
-type ScoredTrip = TripConditions &
-  Pick<Trip, 'distanceKm' | 'durationMin' | Score> & { eventTypes: EventType[] };
+type ScoredTrip = TripConditions & Pick<Trip, 'distanceKm' | 'durationMin' | 'events' | Score>;
 
 /** What fleet averages need to know of one driver's scored trips in a week. */
 export function weekFigures(trips: ScoredTrip[]): WeekFigures {
-  const tripsByContext = TRIP_CONTEXTS.map((context) =>
-    trips.filter((trip) => tripContexts(trip).includes(context)),
-  );
+  const tripsIn = (context: TripContext): ScoredTrip[] =>
+    trips.filter((trip) => tripContexts(trip).includes(context));
   return {
     safetyScore: distanceWeightedMean(trips, (trip) => trip.safetyScore),
     safetyKm: kmWith('safetyScore', trips),
     distractionScore: distanceWeightedMean(trips, (trip) => trip.distractionScore),
     distractionKm: kmWith('distractionScore', trips),
     drivingMin: minutesOf(trips),
-    eventsByType: EVENT_TYPES.map((type) => eventsOf(trips).filter((one) => one === type).length),
-    eventsByContext: tripsByContext.map((some) => eventsOf(some).length),
-    drivingMinByContext: tripsByContext.map(minutesOf),
+    eventsByType: tally(
+      EVENT_TYPES,
+      (type) => eventsOf(trips).filter((one) => one === type).length,
+    ),
+    eventsByContext: tally(TRIP_CONTEXTS, (context) => eventsOf(tripsIn(context)).length),
+    drivingMinByContext: tally(TRIP_CONTEXTS, (context) => minutesOf(tripsIn(context))),
   };
+}
+
+function tally<Kind extends string>(
+  kinds: readonly Kind[],
+  figureOf: (kind: Kind) => number,
+): Record<string, number> {
+  return Object.fromEntries(kinds.map((kind) => [kind, figureOf(kind)]));
 }
 
 function kmWith(score: Score, trips: ScoredTrip[]): number {
@@ -39,5 +49,5 @@ function minutesOf(trips: ScoredTrip[]): number {
 }
 
 function eventsOf(trips: ScoredTrip[]): EventType[] {
-  return trips.flatMap((trip) => trip.eventTypes);
+  return trips.flatMap((trip) => trip.events.filter(isCounted).map(({ type }) => type));
 }

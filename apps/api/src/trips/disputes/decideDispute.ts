@@ -1,9 +1,11 @@
 import { rateStoredTrip } from '@fleet/analysis';
-import { withDispute, type Decision } from '@fleet/domain';
+import type { Decision } from '@fleet/domain';
 import type { Selectable } from 'kysely';
 import type { Account } from '../../people/accounts.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { DisputeTables } from '../../platform/db/tables/disputes.ts';
+import type { TripKey } from '../../platform/db/tables/trips.ts';
+import { eventsColumn } from '../../platform/db/withDisputes.ts';
 import { ApiError } from '../../platform/http/ApiError.ts';
 import { withdrawUnreadTip } from '../../progress/coaching/coachDriver.ts';
 import { changeTrip } from '../changeTrip.ts';
@@ -33,7 +35,9 @@ export function decideDispute(
 
     const outcome = { status: decision, decidedAt: now.toISOString(), decidedBy: manager.id };
     await trx.updateTable('disputes').set(outcome).where('id', '=', id).execute();
-    await applyToTrip(trx, { ...dispute, ...outcome }, now);
+    const key = { userId: dispute.userId, tripId: dispute.tripId };
+    if (decision === 'accepted') await rateAgain(trx, key, now);
+    else await changeTrip(trx, key);
   });
 }
 
@@ -51,21 +55,16 @@ async function readUnderDriversLock(trx: Db, companyId: string, id: string): Pro
   return dispute.selectAll().executeTakeFirstOrThrow(disputeNotFound);
 }
 
-async function applyToTrip(trx: Db, dispute: DisputeRow, now: Date): Promise<void> {
-  const { userId, tripId, eventId, reason, status } = dispute;
-  const key = { userId, tripId };
+async function rateAgain(trx: Db, key: TripKey, now: Date): Promise<void> {
   const trip = await readTrip(trx, key);
-  const events = withDispute(trip.events, eventId, { reason, status });
-  if (status !== 'accepted' || !trip.details) {
-    return changeTrip(trx, key, { events: JSON.stringify(events) });
-  }
+  if (!trip.details) throw new Error('A trip with events has no score details');
 
-  const rating = rateStoredTrip({ ...trip, details: trip.details, events });
+  const rating = rateStoredTrip({ ...trip, details: trip.details });
   await changeTrip(trx, key, {
     ...rating,
-    events: JSON.stringify(rating.events),
+    events: eventsColumn(rating.events),
     details: JSON.stringify(rating.details),
   });
-  await withdrawUnreadTip(trx, userId, now);
+  await withdrawUnreadTip(trx, key.userId, now);
   await recountTrip(trx, trip, now);
 }

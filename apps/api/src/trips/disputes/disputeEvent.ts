@@ -1,11 +1,5 @@
 import { MOST_LISTED_EVENTS } from '@fleet/analysis';
-import {
-  REASONS_FOR,
-  sharedEventSchema,
-  withDispute,
-  type NewDispute,
-  type Trip,
-} from '@fleet/domain';
+import { REASONS_FOR, sharedEventSchema, type NewDispute, type Trip } from '@fleet/domain';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
@@ -40,8 +34,7 @@ export function disputeEvent(
       .insertInto('disputes')
       .values({ ...key, eventId, reason, event: shared, createdAt: now })
       .execute();
-    const events = withDispute(trip.events, eventId, { reason, status: 'waiting' });
-    await changeTrip(trx, key, { events: JSON.stringify(events) });
-    return { ...trip, events };
+    await changeTrip(trx, key);
+    return readTrip(trx, key);
   });
 }

@@ -2,6 +2,7 @@ import { rateStoredTrip, type TripAnalysis } from '@fleet/analysis';
 import { isCounted, type DrivingEvent } from '@fleet/domain';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripRow } from '../../platform/db/tables/trips.ts';
+import type { WithDisputes } from '../../platform/db/withDisputes.ts';
 import { identifyEvents, type KnownEvent } from './identifyEvents.ts';
 
 export type IdentifiedAnalysis = Omit<TripAnalysis, 'events'> & { events: DrivingEvent[] };
@@ -12,7 +13,7 @@ export type IdentifiedAnalysis = Omit<TripAnalysis, 'events'> & { events: Drivin
  */
 export async function keepDisputes(
   trx: Db,
-  trip: TripRow,
+  trip: WithDisputes<TripRow>,
   analysis: TripAnalysis,
 ): Promise<IdentifiedAnalysis> {
   const disputed = await disputedEvents(trx, trip);
@@ -31,8 +32,6 @@ export async function keepDisputes(
 }
 
 async function disputedEvents(trx: Db, trip: TripRow): Promise<KnownEvent[]> {
-  // A first scoring, which nearly all are, need not ask.
-  if (trip.details === null) return [];
   const disputes = await trx
     .selectFrom('disputes')
     .select(['eventId', 'event', 'reason', 'status'])

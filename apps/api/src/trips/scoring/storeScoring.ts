@@ -4,6 +4,7 @@ import type { Updateable } from 'kysely';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey, TripRow, TripTables } from '../../platform/db/tables/trips.ts';
+import { eventsColumn } from '../../platform/db/withDisputes.ts';
 import { changeTrip } from '../changeTrip.ts';
 import { findTrip } from '../readTrip.ts';
 import { recountTrip } from '../recountTrip.ts';
@@ -49,7 +50,7 @@ function scoredColumns(
   tripSchema.parse({ ...trip, ...results });
   return {
     ...results,
-    events: JSON.stringify(results.events),
+    events: eventsColumn(results.events),
     details: JSON.stringify(results.details),
     // Observations are dropped sooner than chunks, so a rescore may no longer find the weather.
     weather: weather === 'unknown' ? trip.weather : weather,

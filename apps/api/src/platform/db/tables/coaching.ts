@@ -1,12 +1,12 @@
-import type { CoachingTip, DrivingReview, IsoDate } from '@fleet/domain';
+import type { CoachingTip, DrivingReview, GeneralAdvice, IsoDate } from '@fleet/domain';
 import type { Generated, Selectable } from 'kysely';
 import type { Instant } from './columns.ts';
 
 /** What a tip says, in no language or unit. */
 export interface TipFacts extends Pick<CoachingTip, 'focus' | 'context'> {
   review: DrivingReview;
-  /** A place in the list of general advice. Null asks for the advice that best fits the context. */
-  generalAdvice: number | null;
+  /** Null asks for the advice that best fits the context. */
+  generalAdvice: GeneralAdvice | null;
 }
 
 export interface CoachingTables {

@@ -4,7 +4,7 @@ import type { Instant, Json } from './columns.ts';
 import type { TripKey } from './trips.ts';
 
 export interface DisputeTables {
-  /** The reason and status are also written on the trip's event, which is what phones sync. */
+  /** Phones get a dispute with its trip, so follow each change with `changeTrip`. */
   disputes: TripKey & {
     id: Generated<string>;
     eventId: string;

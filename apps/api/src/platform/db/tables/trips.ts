@@ -4,6 +4,8 @@ import type { Instant, Json } from './columns.ts';
 
 type AnalysisStatus = 'analysing' | 'scored' | 'failed';
 
+export type StoredEvent = Omit<DrivingEvent, 'dispute'>;
+
 export interface TripTables {
   /** A row exists from the trip's `end`. Update it through `changeTrip`, or no phone will know. */
   trips: {
@@ -37,7 +39,7 @@ export interface TripTables {
     midpointLon: number | null;
     details: Json<ScoreDetails> | null;
     /** Held in the trip's row, because they are always read and written with it. */
-    events: ColumnType<DrivingEvent[], string | undefined, string>;
+    events: ColumnType<StoredEvent[], string | undefined, string>;
     routePolyline: Generated<string>;
   };
   tripChunks: TripKey & { seq: number; receivedAt: Instant; packed: Uint8Array };

@@ -1,6 +1,8 @@
-import type { IsoDate } from '@fleet/domain';
+import type { EventType, IsoDate, TripContext } from '@fleet/domain';
 
-/** The lists are stored in the order of `EVENT_TYPES` and of `TRIP_CONTEXTS`. */
+/** A kind that is absent counts as zero. */
+type Tally<Kind extends string> = Partial<Record<Kind, number>>;
+
 export interface WeekFigures {
   safetyScore: number | null;
   /** The distance of the trips that have that score. */
@@ -8,9 +10,9 @@ export interface WeekFigures {
   distractionScore: number | null;
   distractionKm: number;
   drivingMin: number;
-  eventsByType: number[];
-  eventsByContext: number[];
-  drivingMinByContext: number[];
+  eventsByType: Tally<EventType>;
+  eventsByContext: Tally<TripContext>;
+  drivingMinByContext: Tally<TripContext>;
 }
 
 export interface StatsTables {

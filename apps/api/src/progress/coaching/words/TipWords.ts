@@ -1,15 +1,17 @@
-import type { CoachingFocus, DistanceUnit, EventType, TripContext } from '@fleet/domain';
+import type {
+  CoachingFocus,
+  DistanceUnit,
+  EventType,
+  GeneralAdvice,
+  TripContext,
+} from '@fleet/domain';
 
 /** One thing to try. If it has figures, it is written in round ones for each unit. */
 export type Advice = string | Record<DistanceUnit, string>;
 
-/** Several, so that no two weeks in a row read alike. Stored tips rely on their order. */
-type AdviceList = [Advice, Advice, Advice];
-
 export interface AdviceBook {
-  general: Record<EventType, AdviceList>;
+  general: Record<GeneralAdvice, Advice>;
   inContext: Record<CoachingFocus, Partial<Record<TripContext, Advice>>>;
-  cleanDriving: AdviceList;
 }
 
 /** Figures are handed in already written. */

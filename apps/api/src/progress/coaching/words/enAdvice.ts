@@ -2,52 +2,60 @@ import type { AdviceBook } from './TipWords.ts';
 
 export const enAdvice: AdviceBook = {
   general: {
-    harsh_brake: [
+    three_second_gap:
       'When the vehicle ahead passes a sign, count to three before you pass it too. That gap turns most hard stops into a lift off the pedal.',
+    look_far_ahead:
       'Look past the vehicle in front, to the third or fourth ahead. When its brake lights come on, ease off straight away.',
+    stale_green_light:
       'Treat a light that has been green for a while as about to change. Ease off as you approach, so that amber is no surprise.',
-    ],
-    harsh_accel: [
-      {
-        km: 'Pull away as if a full cup stood on the dashboard. Take a slow count of five to reach 25 km/h.',
-        miles:
-          'Pull away as if a full cup stood on the dashboard. Take a slow count of five to reach 15 mph.',
-      },
+    full_cup: {
+      km: 'Pull away as if a full cup stood on the dashboard. Take a slow count of five to reach 25 km/h.',
+      miles:
+        'Pull away as if a full cup stood on the dashboard. Take a slow count of five to reach 15 mph.',
+    },
+    wait_for_gap:
       'At junctions, wait for a gap that you can join at an easy pace. If it needs full throttle, let it go and take the next.',
+    next_reason_to_slow:
       'Before you speed up, look for the next reason to slow down. If you can see one, build only the speed that rolls you up to it.',
-    ],
-    harsh_turn: [
+    brake_before_bend:
       'Finish braking while the wheels are still straight, and speed up only once you can see the way out of the bend.',
-      {
-        km: 'Enter every roundabout 5 km/h slower than usual this week. Sideways force falls with the square of speed, so a little makes a large difference.',
-        miles:
-          'Enter every roundabout 3 mph slower than usual this week. Sideways force falls with the square of speed, so a little makes a large difference.',
-      },
+    slower_roundabouts: {
+      km: 'Enter every roundabout 5 km/h slower than usual this week. Sideways force falls with the square of speed, so a little makes a large difference.',
+      miles:
+        'Enter every roundabout 3 mph slower than usual this week. Sideways force falls with the square of speed, so a little makes a large difference.',
+    },
+    look_through_bend:
       'Look through the bend to where you want to go, and steer once, smoothly. If you have to add steering halfway, go in slower next time.',
-    ],
-    speeding: [
+    check_at_signs:
       'Check your speed at every limit sign, and be down to the new limit as you pass it, not after.',
+    set_limiter:
       'Set the speed limiter or cruise control as soon as you reach an open road. Speed creeps up when nothing is in the way.',
-      {
-        km: 'Leave five minutes earlier for your tightest appointment. Driving 10 km at 90 km/h instead of 80 saves less than a minute.',
-        miles:
-          'Leave five minutes earlier for your tightest appointment. Driving 5 miles at 55 mph instead of 50 saves less than a minute.',
-      },
-    ],
-    phone_handling: [
+    leave_earlier: {
+      km: 'Leave five minutes earlier for your tightest appointment. Driving 10 km at 90 km/h instead of 80 saves less than a minute.',
+      miles:
+        'Leave five minutes earlier for your tightest appointment. Driving 5 miles at 55 mph instead of 50 saves less than a minute.',
+    },
+    set_up_first:
       'Set the route and the music before you move, then leave the phone alone and follow the spoken directions.',
+    driving_mode:
       'Switch on the driving mode of your phone, so that messages wait in silence until you have parked.',
-      {
-        km: 'Put the phone out of reach before you set off. At 50 km/h, a two-second glance is 28 metres driven blind.',
-        miles:
-          'Put the phone out of reach before you set off. At 30 mph, a two-second glance is 88 feet driven blind.',
-      },
-    ],
-    call: [
+    out_of_reach: {
+      km: 'Put the phone out of reach before you set off. At 50 km/h, a two-second glance is 28 metres driven blind.',
+      miles:
+        'Put the phone out of reach before you set off. At 30 mph, a two-second glance is 88 feet driven blind.',
+    },
+    voicemail:
       'Let calls go to voicemail and return them at your next stop. Few calls are so urgent that they cannot wait until you have parked.',
+    ring_ahead:
       'Ring ahead with your arrival time before you set off, so that nobody needs to call you on the way.',
+    automatic_reply:
       'Set an automatic reply that says you are driving and will call back. Regular callers soon learn to wait.',
-    ],
+    name_hazards:
+      'To stay sharp, try naming each hazard aloud for five minutes of one drive this week. It keeps a familiar road from becoming a blur.',
+    take_breaks:
+      'Tiredness undoes good habits first. On long days, take a fifteen-minute break every two hours, before you feel the need.',
+    check_tyres:
+      'Smooth driving relies on good tyres. Take two minutes this week to check their pressure and tread.',
   },
   inContext: {
     braking: {
@@ -141,9 +149,4 @@ export const enAdvice: AdviceBook = {
         'A slow queue feels like a safe moment for the phone, and it is where many rear-end knocks happen. Leave it until you have parked.',
     },
   },
-  cleanDriving: [
-    'To stay sharp, try naming each hazard aloud for five minutes of one drive this week. It keeps a familiar road from becoming a blur.',
-    'Tiredness undoes good habits first. On long days, take a fifteen-minute break every two hours, before you feel the need.',
-    'Smooth driving relies on good tyres. Take two minutes this week to check their pressure and tread.',
-  ],
 };

@@ -2,52 +2,60 @@ import type { AdviceBook } from './TipWords.ts';
 
 export const frAdvice: AdviceBook = {
   general: {
-    harsh_brake: [
+    three_second_gap:
       'Quand le véhicule qui vous précède passe un panneau, comptez jusqu’à trois avant de le passer à votre tour. Avec cet écart, lever le pied suffit le plus souvent.',
+    look_far_ahead:
       'Regardez loin, jusqu’au troisième ou quatrième véhicule devant vous. Dès que ses feux stop s’allument, levez le pied.',
+    stale_green_light:
       'Un feu vert depuis un moment va bientôt changer. Levez le pied en approchant, pour que l’orange ne vous surprenne pas.',
-    ],
-    harsh_accel: [
-      {
-        km: 'Démarrez comme si une tasse pleine était posée sur le tableau de bord. Comptez lentement jusqu’à cinq pour atteindre 25\u00A0km/h.',
-        miles:
-          'Démarrez comme si une tasse pleine était posée sur le tableau de bord. Comptez lentement jusqu’à cinq pour atteindre 15\u00A0mph.',
-      },
+    full_cup: {
+      km: 'Démarrez comme si une tasse pleine était posée sur le tableau de bord. Comptez lentement jusqu’à cinq pour atteindre 25\u00A0km/h.',
+      miles:
+        'Démarrez comme si une tasse pleine était posée sur le tableau de bord. Comptez lentement jusqu’à cinq pour atteindre 15\u00A0mph.',
+    },
+    wait_for_gap:
       'Aux intersections, attendez de pouvoir vous insérer tranquillement. S’il faut accélérer à fond, laissez passer et prenez l’occasion suivante.',
+    next_reason_to_slow:
       'Avant d’accélérer, cherchez la prochaine raison de ralentir. Si vous en voyez une, prenez juste l’élan nécessaire pour y arriver.',
-    ],
-    harsh_turn: [
+    brake_before_bend:
       'Finissez de freiner tant que les roues sont droites, et ne réaccélérez qu’en voyant la sortie du virage.',
-      {
-        km: 'Cette semaine, abordez chaque rond-point 5\u00A0km/h moins vite que d’habitude. La force latérale varie avec le carré de la vitesse\u00A0: un petit écart change beaucoup.',
-        miles:
-          'Cette semaine, abordez chaque rond-point 3\u00A0mph moins vite que d’habitude. La force latérale varie avec le carré de la vitesse\u00A0: un petit écart change beaucoup.',
-      },
+    slower_roundabouts: {
+      km: 'Cette semaine, abordez chaque rond-point 5\u00A0km/h moins vite que d’habitude. La force latérale varie avec le carré de la vitesse\u00A0: un petit écart change beaucoup.',
+      miles:
+        'Cette semaine, abordez chaque rond-point 3\u00A0mph moins vite que d’habitude. La force latérale varie avec le carré de la vitesse\u00A0: un petit écart change beaucoup.',
+    },
+    look_through_bend:
       'Portez le regard vers la sortie du virage et tournez le volant d’un seul geste souple. Si vous devez corriger en cours de route, entrez moins vite la prochaine fois.',
-    ],
-    speeding: [
+    check_at_signs:
       'Vérifiez votre vitesse à chaque panneau, et soyez à la nouvelle limite en le passant, pas après.',
+    set_limiter:
       'Activez le limiteur ou le régulateur dès que la route se dégage. Sans obstacle devant soi, la vitesse monte toute seule.',
-      {
-        km: 'Partez cinq minutes plus tôt pour votre rendez-vous le plus serré. Rouler 10\u00A0km à 90\u00A0km/h au lieu de 80 fait gagner moins d’une minute.',
-        miles:
-          'Partez cinq minutes plus tôt pour votre rendez-vous le plus serré. Rouler 5\u00A0miles à 55\u00A0mph au lieu de 50 fait gagner moins d’une minute.',
-      },
-    ],
-    phone_handling: [
+    leave_earlier: {
+      km: 'Partez cinq minutes plus tôt pour votre rendez-vous le plus serré. Rouler 10\u00A0km à 90\u00A0km/h au lieu de 80 fait gagner moins d’une minute.',
+      miles:
+        'Partez cinq minutes plus tôt pour votre rendez-vous le plus serré. Rouler 5\u00A0miles à 55\u00A0mph au lieu de 50 fait gagner moins d’une minute.',
+    },
+    set_up_first:
       'Réglez l’itinéraire et la musique avant de partir, puis laissez le téléphone et suivez le guidage vocal.',
+    driving_mode:
       'Activez le mode conduite de votre téléphone\u00A0: les messages attendront en silence votre prochain arrêt.',
-      {
-        km: 'Mettez le téléphone hors de portée avant de partir. À 50\u00A0km/h, un coup d’œil de deux secondes, c’est 28\u00A0mètres à l’aveugle.',
-        miles:
-          'Mettez le téléphone hors de portée avant de partir. À 30\u00A0mph, un coup d’œil de deux secondes, c’est 88\u00A0pieds à l’aveugle.',
-      },
-    ],
-    call: [
+    out_of_reach: {
+      km: 'Mettez le téléphone hors de portée avant de partir. À 50\u00A0km/h, un coup d’œil de deux secondes, c’est 28\u00A0mètres à l’aveugle.',
+      miles:
+        'Mettez le téléphone hors de portée avant de partir. À 30\u00A0mph, un coup d’œil de deux secondes, c’est 88\u00A0pieds à l’aveugle.',
+    },
+    voicemail:
       'Laissez la messagerie répondre et rappelez à votre prochain arrêt. Peu d’appels sont urgents au point de ne pas pouvoir attendre.',
+    ring_ahead:
       'Annoncez votre heure d’arrivée avant de partir\u00A0: personne n’aura besoin de vous appeler en route.',
+    automatic_reply:
       'Programmez une réponse automatique indiquant que vous conduisez et que vous rappellerez. Vos interlocuteurs s’y feront vite.',
-    ],
+    name_hazards:
+      'Pour garder l’œil, nommez à voix haute chaque danger pendant cinq minutes d’un trajet cette semaine. Une route familière retrouve ainsi tous ses détails.',
+    take_breaks:
+      'La fatigue s’attaque d’abord aux bonnes habitudes. Les longues journées, faites une pause d’un quart d’heure toutes les deux heures, avant d’en ressentir le besoin.',
+    check_tyres:
+      'Une conduite souple repose sur de bons pneus. Prenez deux minutes cette semaine pour vérifier leur pression et leur usure.',
   },
   inContext: {
     braking: {
@@ -141,9 +149,4 @@ export const frAdvice: AdviceBook = {
         'Un bouchon semble un moment sans risque pour le téléphone, or beaucoup de chocs arrière s’y produisent. Attendez d’avoir stationné.',
     },
   },
-  cleanDriving: [
-    'Pour garder l’œil, nommez à voix haute chaque danger pendant cinq minutes d’un trajet cette semaine. Une route familière retrouve ainsi tous ses détails.',
-    'La fatigue s’attaque d’abord aux bonnes habitudes. Les longues journées, faites une pause d’un quart d’heure toutes les deux heures, avant d’en ressentir le besoin.',
-    'Une conduite souple repose sur de bons pneus. Prenez deux minutes cette semaine pour vérifier leur pression et leur usure.',
-  ],
 };
