@@ -7,7 +7,7 @@ import {
 } from '@fleet/domain';
 import type { Forces } from '../forces/forces.ts';
 import { STEPS_PER_SECOND, timeOfStep, type Signal } from '../signals/signal.ts';
-import { joinSpans, spanOfStep, stepsOf, type Span } from '../signals/spans.ts';
+import { joinSpans, spansWhere, stepsOf } from '../signals/spans.ts';
 import type { FoundEvent } from './foundEvent.ts';
 
 /** Runs over the threshold that are less than two seconds apart are one manoeuvre. */
@@ -17,7 +17,8 @@ export function harshEvents(forces: Forces, period: Period): FoundEvent[] {
   return HARSH_EVENT_TYPES.flatMap((type) => {
     const force = forceOf(type, forces);
     const gAt = (step: number): number => strength(type, force[step]);
-    return runsOverThreshold(type, force).map((run) => {
+    const runs = spansWhere(force.length, (step) => gAt(step) >= HARSH_THRESHOLDS_G[type]);
+    return joinSpans(runs, LONGEST_PAUSE_STEPS).map((run) => {
       const peak = stepsOf(run).reduce((most, step) => (gAt(step) > gAt(most) ? step : most));
       return {
         type,
@@ -29,15 +30,6 @@ export function harshEvents(forces: Forces, period: Period): FoundEvent[] {
       };
     });
   });
-}
-
-function runsOverThreshold(type: HarshEventType, force: Signal): Span[] {
-  const thresholdG = HARSH_THRESHOLDS_G[type];
-  const over: Span[] = [];
-  for (let step = 0; step < force.length; step++) {
-    if (strength(type, force[step]) >= thresholdG) over.push(spanOfStep(step));
-  }
-  return joinSpans(over, LONGEST_PAUSE_STEPS);
 }
 
 export function forceOf(type: HarshEventType, { along, across }: Forces): Signal {

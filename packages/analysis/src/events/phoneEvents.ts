@@ -31,22 +31,19 @@ export function phoneEvents(
 ): PhoneFindings {
   const states = statesInUse(screen, period);
   const unjudged = new Set<PhoneEventType>();
-  if (states.length === 0) return { events: [], unjudged };
-
   const speedKmh = sureSpeedKmh(track, period);
   const isMoving = (step: number): boolean => speedKmh[step] > MOVING_KMH;
   const events = PHONE_EVENT_TYPES.flatMap((type) => {
     const unlocks = new Set(type === 'phone_handling' ? unlockSteps(screen, period) : []);
-    const isUse = new Uint8Array(speedKmh.length);
-    for (const step of unlocks) isUse[step] = 1;
+    const stepsInUse = new Set(unlocks);
     for (const state of states) {
-      for (let step = state.start; step < state.end; step++) {
+      for (const step of stepsOf(state)) {
         const verdict = rule[type](state, step);
-        if (verdict) isUse[step] = 1;
+        if (verdict) stepsInUse.add(step);
         if (verdict === null && isMoving(step)) unjudged.add(type);
       }
     }
-    return spansWhere(isUse.length, (step) => isUse[step] === 1)
+    return spansWhere(speedKmh.length, (step) => stepsInUse.has(step))
       .map((spell) => stepsOf(spell).filter(isMoving))
       .filter((steps) => steps.length > 0)
       .map((steps) => describe(type, steps, unlocks, period));

@@ -10,7 +10,7 @@ import {
 } from '@fleet/domain';
 import type { Forces } from '../forces/forces.ts';
 import { pointAt } from '../route/pointAt.ts';
-import { isKnown, stepAt } from '../signals/signal.ts';
+import { isKnown, knownOrZero, stepAt } from '../signals/signal.ts';
 import type { FoundEvent } from './foundEvent.ts';
 import { forceOf, strength } from './harshEvents.ts';
 
@@ -51,6 +51,5 @@ function readAround(middle: number, hz: number, read: (t: number) => number): (n
 function forceG(type: EventType, forces: Forces, step: number): number {
   if (step < 0 || step >= forces.along.length) return NaN;
   if (isHarsh(type)) return Math.max(0, strength(type, forceOf(type, forces)[step]));
-  const across = forces.across[step];
-  return Math.hypot(forces.along[step], isKnown(across) ? across : 0);
+  return Math.hypot(forces.along[step], knownOrZero(forces.across[step]));
 }

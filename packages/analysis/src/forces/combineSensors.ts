@@ -1,4 +1,11 @@
-import { isKnown, smoothInPlace, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
+import {
+  isKnown,
+  knownOrZero,
+  movingMean,
+  STEPS_PER_SECOND,
+  valueAt,
+  type Signal,
+} from '../signals/signal.ts';
 import type { Forces } from './forces.ts';
 import type { FeltForce } from './phoneForces.ts';
 
@@ -25,16 +32,14 @@ export function combineSensors(phone: Forces<FeltForce>, gps: Forces): Forces {
 
 function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsFollowsSec: number): Signal {
   const phone = withoutSlope(forceG, gps);
-  const correction = smoothInPlace(subtract(gps, phone), gpsFollowsSec);
-  const combined = new Float32Array(gps.length);
-  for (let step = 0; step < combined.length; step++) {
-    const hasPhone = isKnown(phone[step]) && isKnown(vibrationG2[step]);
+  const correction = movingMean(subtract(gps, phone), gpsFollowsSec);
+  return phone.map((phoneG, step) => {
+    const hasPhone = isKnown(phoneG) && isKnown(vibrationG2[step]);
     const hasGps = isKnown(gps[step]) && isKnown(correction[step]);
-    if (!hasPhone) combined[step] = fromGpsAlone(gps, step);
-    else if (!hasGps) combined[step] = fromPhoneAlone(phone[step], vibrationG2[step]);
-    else combined[step] = fromBoth(phone[step], vibrationG2[step], gps[step], correction[step]);
-  }
-  return combined;
+    if (!hasPhone) return fromGpsAlone(gps, step);
+    if (!hasGps) return fromPhoneAlone(phoneG, vibrationG2[step]);
+    return fromBoth(phoneG, vibrationG2[step], gps[step], correction[step]);
+  });
 }
 
 /**
@@ -42,8 +47,8 @@ function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsFollowsSec:
  * jumps between two fixes. So a force counts only as far as the seconds before and after bear it out.
  */
 function fromGpsAlone(gps: Signal, step: number): number {
-  const asBefore = borneOut(gps[step], gps[step - STEPS_PER_SECOND]);
-  return borneOut(asBefore, gps[step + STEPS_PER_SECOND]);
+  const asBefore = borneOut(gps[step], valueAt(gps, step - STEPS_PER_SECOND));
+  return borneOut(asBefore, valueAt(gps, step + STEPS_PER_SECOND));
 }
 
 /** A neighbour that is unknown, or goes the other way, bears nothing out. */
@@ -69,16 +74,10 @@ function gentler(firstG: number, secondG: number): number {
 
 /** What the phone feels for a long time and GPS does not see is the tilt of the road. */
 function withoutSlope(phone: Signal, gps: Signal): Signal {
-  const unseen = new Float32Array(phone.length);
-  for (let step = 0; step < unseen.length; step++) {
-    const differenceG = phone[step] - gps[step];
-    unseen[step] = isKnown(differenceG) ? differenceG : 0;
-  }
-  return subtract(phone, smoothInPlace(unseen, SLOPE_SEC));
+  const unseen = subtract(phone, gps).map(knownOrZero);
+  return subtract(phone, movingMean(unseen, SLOPE_SEC));
 }
 
 function subtract(first: Signal, second: Signal): Signal {
-  const difference = new Float32Array(first.length);
-  for (let step = 0; step < first.length; step++) difference[step] = first[step] - second[step];
-  return difference;
+  return first.map((value, step) => value - second[step]);
 }

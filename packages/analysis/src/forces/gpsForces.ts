@@ -8,7 +8,7 @@ import {
   type TrackPoint,
 } from '@fleet/domain';
 import {
-  smoothInPlace,
+  movingMean,
   stepAt,
   stepCount,
   STEPS_PER_SECOND,
@@ -45,9 +45,14 @@ export function gpsForces(track: TrackPoint[], period: Period): Forces {
       gaps.push({ start, end });
     }
   }
-  const finish = (force: Signal): Signal =>
-    smoothInPlace(forgetBeside(gaps, force), FORCE_MEAN_SEC);
-  return { along: finish(along), across: finish(across) };
+  // A receiver is at its worst in the second in which it loses the sky, or finds it again.
+  for (const gap of gaps) {
+    const start = Math.max(0, gap.start - STEPS_PER_SECOND);
+    const end = gap.end + STEPS_PER_SECOND;
+    along.fill(NaN, start, end);
+    across.fill(NaN, start, end);
+  }
+  return { along: movingMean(along, FORCE_MEAN_SEC), across: movingMean(across, FORCE_MEAN_SEC) };
 }
 
 function sidewaysChangeMps(from: TrackPoint, to: TrackPoint): number {
@@ -55,12 +60,4 @@ function sidewaysChangeMps(from: TrackPoint, to: TrackPoint): number {
   if (from.headingDeg === null || to.headingDeg === null) return NaN;
   const turnRadians = degreesBetween(from.headingDeg, to.headingDeg) * RADIANS_PER_DEGREE;
   return (turnRadians * (from.speedMps + to.speedMps)) / 2;
-}
-
-/** A receiver is at its worst in the second in which it loses the sky, or finds it again. */
-function forgetBeside(gaps: Span[], force: Signal): Signal {
-  for (const { start, end } of gaps) {
-    force.fill(NaN, Math.max(0, start - STEPS_PER_SECOND), end + STEPS_PER_SECOND);
-  }
-  return force;
 }

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@fleet/domain';
 import { isKnown, knownShare, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
-import { joinSpans, spansWhere, type Span } from '../signals/spans.ts';
+import { joinSpans, spansWhere, stepsOf, type Span } from '../signals/spans.ts';
 import { directionOf, dot, vectorAt, type Vector } from '../signals/vector.ts';
 import { LEAST_MEASURED_SHARE } from './forces.ts';
 import type { SensedForces } from './vehicleForces.ts';
@@ -22,27 +22,23 @@ export function handSensor({ readings, resting }: SensedForces['phone']): HandSe
   if (knownShare(readings.x) < LEAST_MEASURED_SHARE) return () => null;
 
   const { length } = readings.x;
-  const isResting = isInAny(resting, length);
+  const isResting = isInAny(resting);
   const movements = spansWhere(length, (step) => isKnown(readings.x[step]) && !isResting(step));
   const holds = joinSpans(movements, LONGEST_PAUSE_STEPS)
     .filter((span) => tiltsFar(readings, span))
     .map(({ start, end }) => ({ start: start + BLUR_STEPS, end: end - BLUR_STEPS }))
     .filter(({ start, end }) => end - start >= SHORTEST_HOLD_STEPS);
-  return isInAny(holds, length);
+  return isInAny(holds);
 }
 
-function isInAny(spans: Span[], length: number): (step: number) => boolean {
-  const covered = new Uint8Array(length);
-  for (const { start, end } of spans) covered.fill(1, start, end);
-  return (step) => covered[step] === 1;
+function isInAny(spans: Span[]): (step: number) => boolean {
+  const steps = new Set(spans.flatMap(stepsOf));
+  return (step) => steps.has(step);
 }
 
-function tiltsFar(readings: Vector<Signal>, { start, end }: Span): boolean {
+function tiltsFar(readings: Vector<Signal>, span: Span): boolean {
   const upAt = (step: number): Vector => directionOf(vectorAt(readings, step));
-  const upAtRest = upAt(start);
-  for (let step = start; step < end; step++) {
-    const tiltDeg = Math.acos(dot(upAtRest, upAt(step))) / RADIANS_PER_DEGREE;
-    if (tiltDeg >= LEAST_TILT_DEG) return true;
-  }
-  return false;
+  const tiltDeg = (step: number): number =>
+    Math.acos(dot(upAt(span.start), upAt(step))) / RADIANS_PER_DEGREE;
+  return stepsOf(span).some((step) => tiltDeg(step) >= LEAST_TILT_DEG);
 }

@@ -1,4 +1,4 @@
-import { isKnown, smoothInPlace, unknownSignal, type Signal } from '../signals/signal.ts';
+import { isKnown, movingMean, unknownSignal, type Signal } from '../signals/signal.ts';
 import type { Span } from '../signals/spans.ts';
 import { dot, minus, vectorAt } from '../signals/vector.ts';
 import { MANOEUVRE_SEC, type Forces } from './forces.ts';
@@ -38,9 +38,11 @@ export function phoneForces(
       across.vibrationG2[step] = dot(shake, right) ** 2;
     }
   }
-  smoothInPlace(along.vibrationG2, MANOEUVRE_SEC);
-  smoothInPlace(across.vibrationG2, MANOEUVRE_SEC);
-  return { along, across };
+  return { along: withMeanVibration(along), across: withMeanVibration(across) };
+}
+
+function withMeanVibration({ forceG, vibrationG2 }: FeltForce): FeltForce {
+  return { forceG, vibrationG2: movingMean(vibrationG2, MANOEUVRE_SEC) };
 }
 
 function unknownFeltForce(length: number): FeltForce {

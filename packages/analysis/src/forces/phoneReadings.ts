@@ -1,15 +1,22 @@
-import { forEachAccelMean, type AccelSeries, type Period } from '@fleet/domain';
+import { accelMeans, type AccelSeries, type Period } from '@fleet/domain';
 import {
   isKnown,
   movingMean,
-  smoothInPlace,
   stepAt,
   stepCount,
   STEPS_PER_SECOND,
   unknownSignal,
   type Signal,
 } from '../signals/signal.ts';
-import { eachAxis, lengthOf, meanOver, minus, vectorAt, type Vector } from '../signals/vector.ts';
+import {
+  eachAxis,
+  lengthOf,
+  meanOver,
+  minus,
+  times,
+  vectorAt,
+  type Vector,
+} from '../signals/vector.ts';
 import { FORCE_MEAN_SEC, MANOEUVRE_SEC } from './forces.ts';
 
 /** Tyres cannot take a reading this far from those around it. A pothole or a knock can. */
@@ -26,27 +33,24 @@ export interface PhoneReadings {
 }
 
 export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings {
-  const instant = onSteps(accel, period);
-  const gravity = sensedGravity(instant);
-  for (const signal of [instant.x, instant.y, instant.z]) divideInPlace(signal, gravity);
-  trimJolts(instant);
+  const raw = onSteps(accelMeans(accel), period);
+  const gravity = sensedGravity(raw);
+  const instant = trimJolts(eachAxis((axis) => raw[axis].map((mps2) => mps2 / gravity)));
   const smooth = eachAxis((axis) =>
-    smoothInPlace(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
+    movingMean(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
   );
   return { instant, smooth };
 }
 
-function onSteps(accel: AccelSeries, period: Period): Vector<Signal> {
-  const length = stepCount(period);
-  const readings = eachAxis(() => unknownSignal(length));
-  forEachAccelMean(accel, (t, x, y, z) => {
-    const step = stepAt(period, t);
-    if (step < 0 || step >= length) return;
-    readings.x[step] = x;
-    readings.y[step] = y;
-    readings.z[step] = z;
+function onSteps(means: AccelSeries, period: Period): Vector<Signal> {
+  return eachAxis((axis) => {
+    const signal = unknownSignal(stepCount(period));
+    means.t.forEach((t, row) => {
+      const step = stepAt(period, t);
+      if (step >= 0 && step < signal.length) signal[step] = means[axis][row];
+    });
+    return signal;
   });
-  return readings;
 }
 
 /**
@@ -59,24 +63,17 @@ function sensedGravity(readings: Vector<Signal>): number {
     const start = index * GRAVITY_SAMPLE_STEPS;
     lengths[index] = lengthOf(meanOver(readings, { start, end: start + STEPS_PER_SECOND }));
   }
-  const inOrder = lengths.filter(isKnown).sort();
+  const inOrder = lengths.filter(isKnown).sort((first, second) => first - second);
   return inOrder.length > 0 ? inOrder[Math.floor(inOrder.length / 2)] : NaN;
 }
 
-function divideInPlace(signal: Signal, divisor: number): void {
-  for (let step = 0; step < signal.length; step++) signal[step] /= divisor;
-}
-
-function trimJolts(readings: Vector<Signal>): void {
+function trimJolts(readings: Vector<Signal>): Vector<Signal> {
   const around = eachAxis((axis) => movingMean(readings[axis], MANOEUVRE_SEC));
-  for (let step = 0; step < readings.x.length; step++) {
-    const jolt = minus(vectorAt(readings, step), vectorAt(around, step));
+  const trimmed = readings.x.map((_value, step) => {
+    const reading = vectorAt(readings, step);
+    const jolt = minus(reading, vectorAt(around, step));
     const joltG = lengthOf(jolt);
-    if (joltG > JOLT_G) {
-      const excessShare = 1 - JOLT_G / joltG;
-      readings.x[step] -= jolt.x * excessShare;
-      readings.y[step] -= jolt.y * excessShare;
-      readings.z[step] -= jolt.z * excessShare;
-    }
-  }
+    return joltG > JOLT_G ? minus(reading, times(jolt, 1 - JOLT_G / joltG)) : reading;
+  });
+  return eachAxis((axis) => trimmed.map((reading) => reading[axis]));
 }

@@ -1,4 +1,4 @@
-import { isKnown, smoothInPlace, unknownSignal, type Signal } from '../signals/signal.ts';
+import { isKnown, movingMean, unknownSignal, type Signal } from '../signals/signal.ts';
 import { spansWhere, type Span } from '../signals/spans.ts';
 import { dot, vectorAt, type Vector } from '../signals/vector.ts';
 import { MANOEUVRE_SEC } from './forces.ts';
@@ -23,7 +23,7 @@ export function restingSpans(
     unexplained[step] = phoneChange[step] - explainedG;
   }
   // The mean forgives GPS for being a little early or late.
-  const mean = smoothInPlace(unexplained, MANOEUVRE_SEC);
+  const mean = movingMean(unexplained, MANOEUVRE_SEC);
   const isStill = (step: number): boolean => isKnown(readings.x[step]) && mean[step] < MOVED_G;
   const spans = spansWhere(mean.length, isStill);
   // A movement starts and ends gently, so the ends of a span are in doubt.

@@ -1,4 +1,4 @@
-import { STEPS_PER_SECOND, unknownSignal, type Signal } from '../signals/signal.ts';
+import { STEPS_PER_SECOND, valueAt, type Signal } from '../signals/signal.ts';
 
 /**
  * A change runs from this many steps before a moment to as many after it: just long enough for a
@@ -10,15 +10,10 @@ export const CHANGE_REACH = Math.round(0.8 * STEPS_PER_SECOND);
  * How much a force changes around each step, in whatever direction. It is the same at any angle
  * of the phone, so the two sensors can be compared before that angle is known.
  */
-export function sizeOfChange(x: Signal, y: Signal, z?: Signal): Signal {
-  const sizes = unknownSignal(x.length);
-  for (let step = CHANGE_REACH; step < sizes.length - CHANGE_REACH; step++) {
-    const changeZ = z ? changeAt(z, step) : 0;
-    sizes[step] = Math.sqrt(changeAt(x, step) ** 2 + changeAt(y, step) ** 2 + changeZ ** 2);
-  }
-  return sizes;
+export function sizeOfChange(...axes: Signal[]): Signal {
+  return axes[0].map((_value, step) => Math.hypot(...axes.map((axis) => changeAt(axis, step))));
 }
 
 function changeAt(signal: Signal, step: number): number {
-  return signal[step + CHANGE_REACH] - signal[step - CHANGE_REACH];
+  return valueAt(signal, step + CHANGE_REACH) - valueAt(signal, step - CHANGE_REACH);
 }

@@ -1,5 +1,5 @@
 import type { AccelSeries, Period, TrackPoint } from '@fleet/domain';
-import { shiftEarlierInPlace, type Signal } from '../signals/signal.ts';
+import { shiftEarlier, type Signal } from '../signals/signal.ts';
 import type { Span } from '../signals/spans.ts';
 import type { Vector } from '../signals/vector.ts';
 import { combineSensors } from './combineSensors.ts';
@@ -27,15 +27,18 @@ export function vehicleForces(
   period: Period,
 ): SensedForces {
   const measuredTrack = track.filter((point) => point.isSpeedMeasured);
-  const gps = gpsForces(measuredTrack, period);
+  const lateGps = gpsForces(measuredTrack, period);
   const readings = phoneReadings(accel, period);
 
   const phoneChange = sizeOfChange(readings.smooth.x, readings.smooth.y, readings.smooth.z);
-  const gpsChange = sizeOfChange(gps.along, gps.across);
-  const delay = gpsDelaySteps(phoneChange, gpsChange);
-  for (const late of [gps.along, gps.across, gpsChange]) shiftEarlierInPlace(late, delay);
+  const lateGpsChange = sizeOfChange(lateGps.along, lateGps.across);
+  const delay = gpsDelaySteps(phoneChange, lateGpsChange);
+  const gps = {
+    along: shiftEarlier(lateGps.along, delay),
+    across: shiftEarlier(lateGps.across, delay),
+  };
 
-  const resting = restingSpans(readings.smooth, phoneChange, gpsChange);
+  const resting = restingSpans(readings.smooth, phoneChange, shiftEarlier(lateGpsChange, delay));
   // Bare positions are too rough to judge a driver by, but they do show which way is forward.
   const guide = measuredTrack.length < track.length / 2 ? gpsForces(track, period) : gps;
   const rests = resting.map((span) => ({ ...span, ...vehicleAxes(readings.smooth, guide, span) }));

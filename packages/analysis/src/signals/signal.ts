@@ -1,12 +1,16 @@
 import { ACCEL_STEP_MS, SECOND_MS, type Period } from '@fleet/domain';
 
 /** One value for each tenth of a second of a trip. NaN means unknown, and spreads through sums. */
-export type Signal = Float32Array;
+export type Signal = number[];
 
 export const STEPS_PER_SECOND = SECOND_MS / ACCEL_STEP_MS;
 
 export function isKnown(value: number): boolean {
   return !Number.isNaN(value);
+}
+
+export function knownOrZero(value: number): number {
+  return isKnown(value) ? value : 0;
 }
 
 /** The step in which a moment falls. Steps line up with the accelerometer means of a chunk. */
@@ -23,53 +27,37 @@ export function stepCount(period: Period): number {
 }
 
 export function unknownSignal(length: number): Signal {
-  return new Float32Array(length).fill(NaN);
+  return Array<number>(length).fill(NaN);
 }
 
-/**
- * Puts the mean of the known values around each step in its place, or unknown unless most of them
- * are known. It overwrites the signal, since each copy adds to the garbage collector's work.
- */
-export function smoothInPlace(signal: Signal, seconds: number): Signal {
-  const width = Math.round(seconds * STEPS_PER_SECOND);
-  const ahead = Math.floor((width - 1) / 2);
-  const { length } = signal;
-  const recent = unknownSignal(width);
-  let oldest = 0;
-  let sum = 0;
-  let count = 0;
-  for (let front = 0; front < length + ahead; front++) {
-    const entering = front < length ? signal[front] : NaN;
-    const leaving = recent[oldest];
-    recent[oldest] = entering;
-    oldest = oldest + 1 < width ? oldest + 1 : 0;
-    if (isKnown(entering - leaving)) {
-      sum += entering - leaving;
-    } else if (isKnown(entering)) {
-      sum += entering;
-      count += 1;
-    } else if (isKnown(leaving)) {
-      sum -= leaving;
-      count -= 1;
-    }
-    if (front >= ahead) signal[front - ahead] = 2 * count > width ? sum / count : NaN;
-  }
-  return signal;
+/** Unknown before the signal's start and after its end. */
+export function valueAt(signal: Signal, step: number): number {
+  return signal[step] ?? NaN;
 }
 
-/** The same means as a new signal. */
+/** The mean of the known values around each step, or unknown unless most of them are known. */
 export function movingMean(signal: Signal, seconds: number): Signal {
-  return smoothInPlace(signal.slice(), seconds);
+  const width = Math.round(seconds * STEPS_PER_SECOND);
+  const sumBefore = runningTotals(signal.map(knownOrZero));
+  const countBefore = runningTotals(signal.map((value) => (isKnown(value) ? 1 : 0)));
+  return signal.map((_value, step) => {
+    const start = Math.max(step - Math.floor(width / 2), 0);
+    const end = Math.min(step + Math.ceil(width / 2), signal.length);
+    const count = countBefore[end] - countBefore[start];
+    return count > width / 2 ? (sumBefore[end] - sumBefore[start]) / count : NaN;
+  });
 }
 
-export function shiftEarlierInPlace(signal: Signal, steps: number): void {
-  signal.copyWithin(0, steps).fill(NaN, signal.length - steps);
+function runningTotals(values: number[]): number[] {
+  const totals = [0];
+  values.forEach((value, index) => totals.push(totals[index] + value));
+  return totals;
+}
+
+export function shiftEarlier(signal: Signal, steps: number): Signal {
+  return signal.map((_value, step) => valueAt(signal, step + steps));
 }
 
 export function knownShare(signal: Signal): number {
-  let known = 0;
-  for (let step = 0; step < signal.length; step++) {
-    if (isKnown(signal[step])) known += 1;
-  }
-  return known === 0 ? 0 : known / signal.length;
+  return signal.length === 0 ? 0 : signal.filter(isKnown).length / signal.length;
 }

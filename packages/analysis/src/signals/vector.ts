@@ -1,6 +1,9 @@
 import type { Signal } from './signal.ts';
 import type { Span } from './spans.ts';
 
+/** More than rounding leaves of a sum over a whole trip that should be zero. */
+const ROUNDING_ERROR = 1e-7;
+
 /** A direction or a reading on the phone's three axes. */
 export interface Vector<Value = number> {
   x: Value;
@@ -16,13 +19,11 @@ export function vectorAt({ x, y, z }: Vector<Signal>, step: number): Vector {
   return { x: x[step], y: y[step], z: z[step] };
 }
 
-export function meanOver({ x, y, z }: Vector<Signal>, { start, end }: Span): Vector {
-  const meanOf = (signal: Signal): number => {
-    let sum = 0;
-    for (let step = start; step < end; step++) sum += signal[step];
-    return sum / (end - start);
-  };
-  return { x: meanOf(x), y: meanOf(y), z: meanOf(z) };
+export function meanOver(readings: Vector<Signal>, { start, end }: Span): Vector {
+  return eachAxis(
+    (axis) =>
+      readings[axis].slice(start, end).reduce((sum, value) => sum + value, 0) / (end - start),
+  );
 }
 
 export function plus(first: Vector, second: Vector): Vector {
@@ -33,7 +34,7 @@ export function minus(first: Vector, second: Vector): Vector {
   return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
 }
 
-function times({ x, y, z }: Vector, factor: number): Vector {
+export function times({ x, y, z }: Vector, factor: number): Vector {
   return { x: x * factor, y: y * factor, z: z * factor };
 }
 
@@ -55,6 +56,8 @@ export function lengthOf(vector: Vector): number {
   return Math.sqrt(dot(vector, vector));
 }
 
+/** Unknown for a vector of no length, such as the response of a sensor that is stuck. */
 export function directionOf(vector: Vector): Vector {
-  return times(vector, 1 / lengthOf(vector));
+  const length = lengthOf(vector);
+  return times(vector, length > ROUNDING_ERROR ? 1 / length : NaN);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkColumn, type Column } from './column.ts';
+import { decodeColumn, isColumn } from './column.ts';
 
 export const CHUNK_VERSION = 2;
 
@@ -21,14 +21,10 @@ export const UNKNOWN = -1;
 
 const NOT_A_COLUMN = 'must be a column of encoded integers';
 
-const column = z.string(NOT_A_COLUMN).transform((text, context) => {
-  const checked = checkColumn(text);
-  if (!checked) context.addIssue(NOT_A_COLUMN);
-  return checked ?? z.NEVER;
-});
+const column = z.string(NOT_A_COLUMN).refine(isColumn, NOT_A_COLUMN).transform(decodeColumn);
 
-function haveOneLength(columns: Record<string, Column>): boolean {
-  return Object.values(columns).every(({ rows }) => rows === columns.t.rows);
+function haveOneLength(columns: Record<string, number[]>): boolean {
+  return Object.values(columns).every(({ length }) => length === columns.t.length);
 }
 
 const UNEVEN = 'columns differ in length';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checkColumn, decodeColumn, encodeColumn } from './column.ts';
+import { decodeColumn, encodeColumn, isColumn } from './column.ts';
 
 test('small differences take one character each', () => {
   expect(encodeColumn([0, 1, 0, 15, -1])).toBe('?A@]^');
@@ -15,7 +15,7 @@ test('integers far beyond 32 bits come back as they went in', async () => {
 
   await fc.assert(
     fc.property(integers, (values) => {
-      expect(decodeColumn(checkColumn(encodeColumn(values)))).toEqual(values);
+      expect(decodeColumn(encodeColumn(values))).toEqual(values);
     }),
   );
 });
@@ -28,16 +28,15 @@ test.each([
   ['infinity', encodeColumn([Infinity])],
   ['NaN', encodeColumn([NaN])],
 ])('text with %s is not a column', (_name, text) => {
-  expect(checkColumn(text)).toBeUndefined();
+  expect(isColumn(text)).toBe(false);
 });
 
 test('whatever passes the check decodes to integers', async () => {
   await fc.assert(
     fc.property(fc.stringMatching(/^[?-~]*[?-^]$/), (text) => {
-      const column = checkColumn(text);
-      fc.pre(column !== undefined);
+      fc.pre(isColumn(text));
 
-      expect(decodeColumn(column).every(Number.isInteger)).toBe(true);
+      expect(decodeColumn(text).every(Number.isInteger)).toBe(true);
     }),
   );
 });

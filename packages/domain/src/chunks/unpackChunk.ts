@@ -9,7 +9,6 @@ import {
   type ScreenState,
 } from '../samples/samples.ts';
 import { chunkSchema, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
-import { decodeColumn, type Column } from './column.ts';
 
 /** Its message names the cause and never quotes a sample, so it is safe to log and to send. */
 export class InvalidChunkError extends Error {
@@ -43,9 +42,8 @@ export function decodeChunk(chunk: Chunk): Samples {
   };
 }
 
-function exceedsDegrees(column: Column, most: number): boolean {
-  const positions = decodeColumn(column, STEPS_PER_UNIT.degreeOfPosition);
-  return positions.some((degrees) => Math.abs(degrees) > most);
+function exceedsDegrees(column: number[], most: number): boolean {
+  return column.some((steps) => Math.abs(steps) > most * STEPS_PER_UNIT.degreeOfPosition);
 }
 
 function parseJson(json: string): unknown {
@@ -57,50 +55,36 @@ function parseJson(json: string): unknown {
   }
 }
 
-function decodeGps(columns: Chunk['gps']): GpsFix[] {
-  const lat = decodeColumn(columns.lat, STEPS_PER_UNIT.degreeOfPosition);
-  const lon = decodeColumn(columns.lon, STEPS_PER_UNIT.degreeOfPosition);
-  const speed = decodeColumn(columns.speed, STEPS_PER_UNIT.speedMps);
-  const heading = decodeColumn(columns.heading, STEPS_PER_UNIT.headingDeg);
-  const accuracy = decodeColumn(columns.accuracy, STEPS_PER_UNIT.accuracyM);
-  return decodeColumn(columns.t).map((t, row) => ({
+function decodeGps(gps: Chunk['gps']): GpsFix[] {
+  return gps.t.map((t, row) => ({
     t,
-    lat: lat[row],
-    lon: lon[row],
-    speedMps: knownOrNull(speed[row]),
-    headingDeg: knownOrNull(heading[row]),
-    accuracyM: knownOrNull(accuracy[row]),
+    lat: gps.lat[row] / STEPS_PER_UNIT.degreeOfPosition,
+    lon: gps.lon[row] / STEPS_PER_UNIT.degreeOfPosition,
+    speedMps: knownOrNull(gps.speed[row] / STEPS_PER_UNIT.speedMps),
+    headingDeg: knownOrNull(gps.heading[row] / STEPS_PER_UNIT.headingDeg),
+    accuracyM: knownOrNull(gps.accuracy[row] / STEPS_PER_UNIT.accuracyM),
   }));
 }
 
-function decodeAccel(columns: Chunk['accel']): AccelSeries {
-  return {
-    t: decodeColumn(columns.t),
-    x: decodeColumn(columns.x, STEPS_PER_UNIT.accelMps2),
-    y: decodeColumn(columns.y, STEPS_PER_UNIT.accelMps2),
-    z: decodeColumn(columns.z, STEPS_PER_UNIT.accelMps2),
-  };
+function decodeAccel({ t, x, y, z }: Chunk['accel']): AccelSeries {
+  const toMps2 = (steps: number): number => steps / STEPS_PER_UNIT.accelMps2;
+  return { t, x: x.map(toMps2), y: y.map(toMps2), z: z.map(toMps2) };
 }
 
-function decodeScreen(columns: Chunk['screen']): ScreenState[] {
-  const unlocked = decodeColumn(columns.unlocked);
-  const inCall = decodeColumn(columns.inCall);
-  const audioRoute = decodeColumn(columns.audioRoute);
-  return decodeColumn(columns.t).map((t, row) => ({
+function decodeScreen(screen: Chunk['screen']): ScreenState[] {
+  return screen.t.map((t, row) => ({
     t,
-    unlocked: unlocked[row] === UNKNOWN ? null : unlocked[row] === 1,
-    inCall: inCall[row] === 1,
-    audioRoute: AUDIO_ROUTES[audioRoute[row]] ?? 'unknown',
+    unlocked: screen.unlocked[row] === UNKNOWN ? null : screen.unlocked[row] === 1,
+    inCall: screen.inCall[row] === 1,
+    audioRoute: AUDIO_ROUTES[screen.audioRoute[row]] ?? 'unknown',
   }));
 }
 
-function decodeActivity(columns: Chunk['activity']): ActivityReading[] {
-  const type = decodeColumn(columns.type);
-  const confidence = decodeColumn(columns.confidence);
-  return decodeColumn(columns.t).map((t, row) => ({
+function decodeActivity(activity: Chunk['activity']): ActivityReading[] {
+  return activity.t.map((t, row) => ({
     t,
-    type: ACTIVITY_TYPES[type[row]] ?? 'unknown',
-    confidence: confidence[row],
+    type: ACTIVITY_TYPES[activity.type[row]] ?? 'unknown',
+    confidence: activity.confidence[row],
   }));
 }
 

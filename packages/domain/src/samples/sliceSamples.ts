@@ -12,11 +12,8 @@ export function sliceSamples(samples: Samples, period: Period): Samples {
 }
 
 function sliceAccel(accel: AccelSeries, period: Period): AccelSeries {
-  const rows: number[] = [];
-  for (let row = 0; row < accel.t.length; row++) {
-    if (isWithin(period, accel.t[row])) rows.push(row);
-  }
-  return rows.length === accel.t.length ? accel : pickRows(accel, rows);
+  const rows = [...accel.t.keys()].filter((row) => isWithin(period, accel.t[row]));
+  return pickRows(accel, rows);
 }
 
 /** The state in force at the period's start, then its changes, in time order. */

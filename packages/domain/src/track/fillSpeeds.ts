@@ -12,16 +12,7 @@ const REACH_FIXES = 50;
 /** Takes speed and heading from the positions where the receiver gave none, or a false zero. */
 export function fillSpeeds(fixes: GpsFix[]): TrackPoint[] {
   return fixes.map((fix, index) => {
-    const { t, lat, lon, speedMps, headingDeg, accuracyM } = fix;
-    const reported = {
-      t,
-      lat,
-      lon,
-      speedMps: speedMps ?? 0,
-      isSpeedMeasured: true,
-      headingDeg,
-      accuracyM,
-    };
+    const reported = { ...fix, speedMps: fix.speedMps ?? 0, isSpeedMeasured: true };
     if (reported.speedMps > 0) return reported;
 
     const before = neighbour(fixes, index, -1);
@@ -29,7 +20,7 @@ export function fillSpeeds(fixes: GpsFix[]): TrackPoint[] {
     const isPassingThrough = [before, after].every(
       (other) => other === fix || hasMoved(fix, other),
     );
-    if (speedMps === 0 && !isPassingThrough) return reported;
+    if (fix.speedMps === 0 && !isPassingThrough) return reported;
     return { ...reported, ...velocityBetween(before, after), isSpeedMeasured: false };
   });
 }

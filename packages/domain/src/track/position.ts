@@ -8,7 +8,7 @@ export const METRES_PER_DEGREE = 111_195;
 
 export function metresBetween(from: Position, to: Position): number {
   const { east, north } = offsetMetres(from, to);
-  return Math.sqrt(east * east + north * north);
+  return Math.hypot(east, north);
 }
 
 /** Takes the Earth between the two as flat, which is right to 0.1% over 300 km of any road. */

@@ -66,6 +66,7 @@ function extendRoutes(routes: Route[], fix: Fix, stepM: number, network: RoadNet
     let before = routes[0];
     let leastCost = Infinity;
     for (const route of routes) {
+      // No step costs less than nothing, so the routes that are left cannot win.
       if (route.cost >= leastCost) break;
       const cost = route.cost + stepCost(route.place, place, stepM, network);
       if (cost < leastCost) [before, leastCost] = [route, cost];
@@ -79,18 +80,9 @@ function extendRoutes(routes: Route[], fix: Fix, stepM: number, network: RoadNet
     // If that road goes on, its next edge is the better place.
     if (place.beyondM > fix.errorM) continue;
     const cost = placeCost(place, fix);
-    if (cost < MAX_PLACE_COST) insertByCost(extended, cheapestRouteTo(place, cost));
+    if (cost < MAX_PLACE_COST) extended.push(cheapestRouteTo(place, cost));
   }
-  return extended;
-}
-
-/** For a handful of routes this is far quicker than `sort`. */
-function insertByCost(routes: Route[], route: Route): void {
-  let index = routes.length;
-  for (; index > 0 && routes[index - 1].cost > route.cost; index--) {
-    routes[index] = routes[index - 1];
-  }
-  routes[index] = route;
+  return extended.sort((first, second) => first.cost - second.cost);
 }
 
 /** Leaves out those that the cheapest could overtake by jumping. */

@@ -37,7 +37,7 @@ export function placesNear(
     const asideM = fixEastM * north - fixNorthM * east;
     const alongM = Math.min(Math.max(aheadM, 0), lengthM);
     const beyondM = Math.abs(aheadM - alongM);
-    const awayM = Math.sqrt(asideM * asideM + beyondM * beyondM);
+    const awayM = Math.hypot(asideM, beyondM);
     if (awayM <= radiusM) places.push({ edge, alongM, awayM, beyondM, alignment });
   }
   return places;

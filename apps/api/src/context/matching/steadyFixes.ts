@@ -80,7 +80,7 @@ function reckon(start: Estimate, from: Fix, to: Fix): Estimate | null {
   const after = scaled(to.direction, to.speedMps);
   const eastM = ((before.east + after.east) / 2) * seconds;
   const northM = ((before.north + after.north) / 2) * seconds;
-  const changeMps = Math.sqrt((after.east - before.east) ** 2 + (after.north - before.north) ** 2);
+  const changeMps = Math.hypot(after.east - before.east, after.north - before.north);
   const errorM = (VELOCITY_ERROR_MPS + changeMps / 2) * seconds;
   const { x, y } = start.point;
   return {

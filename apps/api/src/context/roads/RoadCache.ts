@@ -28,7 +28,7 @@ export class RoadCache {
     const edition = regionIds.join();
     const tiles = new Map<number, RoadTile>();
     const missing: number[] = [];
-    for (const number of tilesAround(points, radiusM)) {
+    for (const number of new Set(points.flatMap((point) => tilesNear(point, radiusM)))) {
       const cached = this.#tiles.get(`${number} ${edition}`);
       if (!cached) missing.push(number);
       else if (cached.tile) tiles.set(number, cached.tile);
@@ -48,14 +48,6 @@ export class RoadCache {
   async #regionIds(): Promise<number[]> {
     return (await regionsInUse(this.#db)).map((region) => region.id);
   }
-}
-
-function tilesAround(points: GridPoint[], radiusM: number): Set<number> {
-  const numbers = new Set<number>();
-  for (const point of points) {
-    for (const number of tilesNear(point, radiusM)) numbers.add(number);
-  }
-  return numbers;
 }
 
 /** Where regions overlap, a tile holds the roads of each. */

@@ -24,16 +24,11 @@ export class RoadNetwork {
   /** Every edge that passes within `radiusM`, and some that pass a little further off. */
   edgesNear(point: GridPoint, radiusM: number): Edge[] {
     const box = boxAround(point, radiusM);
-    const edges: Edge[] = [];
-    for (const tileNumber of tilesNear(point, radiusM)) {
-      this.#tiles.get(tileNumber)?.collectEdges(box, edges);
-    }
-    return edges;
+    return tilesNear(point, radiusM).flatMap((tile) => this.#tiles.get(tile)?.edgesIn(box) ?? []);
   }
 
   /** The length of the shortest way by road, found by A*. Infinity if it is over `withinM`. */
   metresBetween(start: GridPoint, goal: GridPoint, withinM: number): number {
-    // Nearly every question is settled by one of these two, with no search.
     if (isSamePoint(start, goal)) return 0;
     if (gridDistanceM(start, goal) > withinM) return Infinity;
 

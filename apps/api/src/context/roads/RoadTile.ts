@@ -41,8 +41,8 @@ export class RoadTile {
     return this.#edgesByStart.get(numberInTile(point)) ?? [];
   }
 
-  collectEdges({ minX, minY, maxX, maxY }: GridBox, found: Edge[]): void {
-    for (const index of this.#index.search(minX, minY, maxX, maxY)) found.push(this.edges[index]);
+  edgesIn({ minX, minY, maxX, maxY }: GridBox): Edge[] {
+    return this.#index.search(minX, minY, maxX, maxY).map((index) => this.edges[index]);
   }
 }
 
