@@ -1,12 +1,8 @@
-import {
-  ACTIVITY_TYPES,
-  AUDIO_ROUTES,
-  type AccelSeries,
-  type GpsFix,
-  type Samples,
-} from '@fleet/domain';
+import type { AccelSeries, GpsFix, Samples } from '@fleet/domain';
 import { fromByteArray } from 'base64-js';
 import {
+  ACTIVITY_CODES,
+  AUDIO_ROUTE_CODES,
   JOURNAL_VERSION,
   RECORD_KINDS,
   STEPS_PER_UNIT,
@@ -27,10 +23,10 @@ export function encodeJournalChunk(samples: Samples, startAt: number): string {
   }
   for (const { t, unlocked, inCall, audioRoute } of samples.screen) {
     bytes.push(...head(RECORD_KINDS.screen, t));
-    bytes.push(UNLOCKED_VALUES.indexOf(unlocked), Number(inCall), AUDIO_ROUTES.indexOf(audioRoute));
+    bytes.push(UNLOCKED_VALUES.indexOf(unlocked), Number(inCall), AUDIO_ROUTE_CODES[audioRoute]);
   }
   for (const { t, type, confidence } of samples.activity) {
-    bytes.push(...head(RECORD_KINDS.activity, t), ACTIVITY_TYPES.indexOf(type), confidence);
+    bytes.push(...head(RECORD_KINDS.activity, t), ACTIVITY_CODES[type], confidence);
   }
   return fromByteArray(Uint8Array.from(bytes));
 }

@@ -1,7 +1,6 @@
 import {
-  ACTIVITY_TYPES,
-  AUDIO_ROUTES,
   emptySamples,
+  kindOfCode,
   type AccelSeries,
   type ActivityReading,
   type GpsFix,
@@ -10,6 +9,8 @@ import {
 } from '@fleet/domain';
 import { toByteArray } from 'base64-js';
 import {
+  ACTIVITY_CODES,
+  AUDIO_ROUTE_CODES,
   JOURNAL_VERSION,
   RECORD_KINDS,
   SIZE_BYTES,
@@ -106,14 +107,14 @@ function readScreen(view: DataView, offset: number, t: number): ScreenState {
     t,
     unlocked: UNLOCKED_VALUES[view.getUint8(offset)] ?? null,
     inCall: view.getUint8(offset + 1) === 1,
-    audioRoute: AUDIO_ROUTES[view.getUint8(offset + 2)] ?? 'unknown',
+    audioRoute: kindOfCode(AUDIO_ROUTE_CODES, view.getUint8(offset + 2)),
   };
 }
 
 function readActivity(view: DataView, offset: number, t: number): ActivityReading {
   return {
     t,
-    type: ACTIVITY_TYPES[view.getUint8(offset)] ?? 'unknown',
+    type: kindOfCode(ACTIVITY_CODES, view.getUint8(offset)),
     confidence: view.getUint8(offset + 1),
   };
 }

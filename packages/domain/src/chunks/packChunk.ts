@@ -1,7 +1,8 @@
 import { gzipSync, strToU8 } from 'fflate';
 import { possibleFixes } from '../samples/possibleFixes.ts';
-import { ACTIVITY_TYPES, AUDIO_ROUTES, type GpsFix, type Samples } from '../samples/samples.ts';
+import type { GpsFix, Samples } from '../samples/samples.ts';
 import { accelMeans } from './accelMeans.ts';
+import { ACTIVITY_CODES, AUDIO_ROUTE_CODES } from './chunkCodes.ts';
 import { CHUNK_VERSION, STEPS_PER_UNIT, UNKNOWN, type ChunkJson } from './chunkSchema.ts';
 import { encodeColumn } from './column.ts';
 
@@ -42,11 +43,11 @@ function encodeChunk({ gps: fixes, accel, screen, activity }: Samples): ChunkJso
       t: toColumn(screen.map((state) => state.t)),
       unlocked: toColumn(screen.map((state) => state.unlocked)),
       inCall: toColumn(screen.map((state) => state.inCall)),
-      audioRoute: toColumn(screen.map((state) => AUDIO_ROUTES.indexOf(state.audioRoute))),
+      audioRoute: toColumn(screen.map((state) => AUDIO_ROUTE_CODES[state.audioRoute])),
     },
     activity: {
       t: toColumn(activity.map((reading) => reading.t)),
-      type: toColumn(activity.map((reading) => ACTIVITY_TYPES.indexOf(reading.type))),
+      type: toColumn(activity.map((reading) => ACTIVITY_CODES[reading.type])),
       confidence: toColumn(activity.map((reading) => reading.confidence)),
     },
   };

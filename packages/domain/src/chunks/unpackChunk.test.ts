@@ -46,3 +46,18 @@ test('anything but text in place of a column is refused as an invalid chunk', as
     }),
   );
 });
+
+test('each kind keeps its code, and a code that no kind has is unknown', () => {
+  const codes = encodeColumn([0, 1, 2, 3, 4]);
+  const screen = { t: codes, unlocked: codes, inCall: codes, audioRoute: codes };
+  const activity = { t: codes, type: codes, confidence: codes };
+
+  const samples = decodeChunk(parseChunk(JSON.stringify({ ...chunk, screen, activity })));
+
+  expect(samples.screen.map((state) => state.audioRoute).join(' ')).toBe(
+    'unknown earpiece speaker hands_free unknown',
+  );
+  expect(samples.activity.map((reading) => reading.type).join(' ')).toBe(
+    'unknown still walking cycling driving',
+  );
+});

@@ -1,13 +1,13 @@
 import { gunzipSync, strFromU8 } from 'fflate';
-import {
-  ACTIVITY_TYPES,
-  AUDIO_ROUTES,
-  type AccelSeries,
-  type ActivityReading,
-  type GpsFix,
-  type Samples,
-  type ScreenState,
+import { kindOfCode } from '../samples/kindOfCode.ts';
+import type {
+  AccelSeries,
+  ActivityReading,
+  GpsFix,
+  Samples,
+  ScreenState,
 } from '../samples/samples.ts';
+import { ACTIVITY_CODES, AUDIO_ROUTE_CODES } from './chunkCodes.ts';
 import { chunkSchema, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
 
 /** Its message names the cause and never quotes a sample, so it is safe to log and to send. */
@@ -76,14 +76,14 @@ function decodeScreen(screen: Chunk['screen']): ScreenState[] {
     t,
     unlocked: screen.unlocked[row] === UNKNOWN ? null : screen.unlocked[row] === 1,
     inCall: screen.inCall[row] === 1,
-    audioRoute: AUDIO_ROUTES[screen.audioRoute[row]] ?? 'unknown',
+    audioRoute: kindOfCode(AUDIO_ROUTE_CODES, screen.audioRoute[row]),
   }));
 }
 
 function decodeActivity(activity: Chunk['activity']): ActivityReading[] {
   return activity.t.map((t, row) => ({
     t,
-    type: ACTIVITY_TYPES[activity.type[row]] ?? 'unknown',
+    type: kindOfCode(ACTIVITY_CODES, activity.type[row]),
     confidence: activity.confidence[row],
   }));
 }

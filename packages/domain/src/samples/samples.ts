@@ -31,11 +31,9 @@ export interface AccelSeries {
 /** Standard gravity. */
 export const MPS2_PER_G = 9.80665;
 
-// Chunks store positions in these two lists: add values at the end only.
-export const AUDIO_ROUTES = ['unknown', 'earpiece', 'speaker', 'hands_free'] as const;
-export const ACTIVITY_TYPES = ['unknown', 'still', 'walking', 'cycling', 'driving'] as const;
+export type AudioRoute = 'unknown' | 'earpiece' | 'speaker' | 'hands_free';
 
-export type AudioRoute = (typeof AUDIO_ROUTES)[number];
+export const ACTIVITY_TYPES = ['unknown', 'still', 'walking', 'cycling', 'driving'] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
 /** Holds from `t` until the next state. */

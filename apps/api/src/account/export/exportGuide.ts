@@ -1,7 +1,9 @@
-import { ACTIVITY_TYPES, AUDIO_ROUTES, STEPS_PER_UNIT, UNKNOWN } from '@fleet/domain';
+import { ACTIVITY_CODES, AUDIO_ROUTE_CODES, STEPS_PER_UNIT, UNKNOWN } from '@fleet/domain';
 
-const numbered = (names: readonly string[]): string =>
-  names.map((name, index) => `${index} ${name}`).join(', ');
+const numbered = (codes: Record<string, number>): string =>
+  Object.entries(codes)
+    .map(([name, code]) => `${code} ${name}`)
+    .join(', ');
 
 /** The README of an export, which must make sense with no app at hand. */
 export const EXPORT_GUIDE = `Your Fleet Driving data (format 1)
@@ -28,8 +30,8 @@ gps.accuracy          metres x ${STEPS_PER_UNIT.accuracyM}
 accel.x, .y, .z       metres a second squared x ${STEPS_PER_UNIT.accelMps2}
 screen.unlocked       0 no, 1 yes
 screen.inCall         0 no, 1 yes
-screen.audioRoute     ${numbered(AUDIO_ROUTES)}
-activity.type         ${numbered(ACTIVITY_TYPES)}
+screen.audioRoute     ${numbered(AUDIO_ROUTE_CODES)}
+activity.type         ${numbered(ACTIVITY_CODES)}
 activity.confidence   percent
 
 An unknown speed, heading, accuracy or lock state is ${UNKNOWN}.

@@ -1,7 +1,7 @@
 /**
  * OpenStreetMap's `highway` values that a motor vehicle can be on, each with the speed that its
  * traffic commonly reaches, in km/h. That speed weighs one road against another and is never used
- * as a limit. Tiles store a class as its place in this list.
+ * as a limit.
  */
 export const ROAD_CLASSES = [
   { highway: 'motorway', usualKmh: 140 },
@@ -22,7 +22,7 @@ export const ROAD_CLASSES = [
   { highway: 'track', usualKmh: 30 },
   { highway: 'living_street', usualKmh: 20 },
   { highway: 'raceway', usualKmh: 200 },
-];
+] as const;
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
 export type LimitedVehicle = 'car' | 'truck';

@@ -19,3 +19,12 @@ test.each([
     },
   ]);
 });
+
+test('each class of road keeps the code that version 2 gave it', () => {
+  const highways = `motorway motorway_link trunk trunk_link primary primary_link
+    secondary secondary_link tertiary tertiary_link unclassified road
+    busway residential service track living_street raceway`.split(/\s+/);
+  const emptyPieces = Uint8Array.from(highways.flatMap((_highway, code) => [code, 0, 0, 0]));
+
+  expect(readPieces(emptyPieces).map(({ road }) => road.roadClass.highway)).toEqual(highways);
+});

@@ -1,11 +1,11 @@
 import { PbfReader, PbfWriter } from 'pbf';
 import { NO_LIMIT } from '../limits/countryLimits.ts';
+import { ROAD_CLASSES, type Limits, type Road, type RoadClass } from '../limits/road.ts';
 import type { GridPoint } from './grid.ts';
-import { ROAD_CLASSES, type Limits, type Road } from '../limits/road.ts';
 
 /**
- * Raise it when a change to these bytes or the road classes would have one version misread another's
- * tiles. Regions of another version go unused until they are imported again.
+ * Raise it when a change to these bytes would have one version misread another's tiles.
+ * Regions of another version go unused until they are imported again.
  */
 export const TILE_FORMAT_VERSION = 2;
 
@@ -26,10 +26,33 @@ const NO_LIMIT_CODE = 1;
 /** What comes before the limits of each direction. */
 const DIRECTION_CODES = { closed: 0, limitUnmapped: 1, limitMapped: 2 };
 
+/** A code is never changed or used again. */
+const CLASS_CODES: Record<RoadClass['highway'], number> = {
+  motorway: 0,
+  motorway_link: 1,
+  trunk: 2,
+  trunk_link: 3,
+  primary: 4,
+  primary_link: 5,
+  secondary: 6,
+  secondary_link: 7,
+  tertiary: 8,
+  tertiary_link: 9,
+  unclassified: 10,
+  road: 11,
+  busway: 12,
+  residential: 13,
+  service: 14,
+  track: 15,
+  living_street: 16,
+  raceway: 17,
+};
+const CLASS_BY_CODE = new Map(ROAD_CLASSES.map((each) => [CLASS_CODES[each.highway], each]));
+
 export function writePieces(pieces: RoadPiece[]): Uint8Array {
   const writer = new PbfWriter();
   for (const { road, points } of pieces) {
-    writer.writeVarint(ROAD_CLASSES.indexOf(road.roadClass));
+    writer.writeVarint(CLASS_CODES[road.roadClass.highway]);
     writeLimits(writer, road.forward);
     writeLimits(writer, road.backward);
     writePoints(writer, points);
@@ -41,7 +64,8 @@ export function readPieces(bytes: Uint8Array): RoadPiece[] {
   const reader = new PbfReader(bytes);
   const pieces: RoadPiece[] = [];
   while (reader.pos < reader.length) {
-    const roadClass = ROAD_CLASSES[reader.readVarint()];
+    const roadClass = CLASS_BY_CODE.get(reader.readVarint());
+    if (!roadClass) throw new Error('A road tile holds an unknown class of road');
     const road = { roadClass, forward: readLimits(reader), backward: readLimits(reader) };
     pieces.push({ road, points: readPoints(reader) });
   }
