@@ -1,4 +1,4 @@
-import { isKnown, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
+import { isKnown, ROUNDING_ERROR, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
 
 /** Phones report a speed up to about two seconds after the vehicle had it. */
 const LONGEST_DELAY_STEPS = 3 * STEPS_PER_SECOND;
@@ -8,7 +8,7 @@ export function gpsDelaySteps(phoneChange: Signal, gpsChange: Signal): number {
   let best = { delay: 0, mismatchG: Infinity };
   for (let delay = 0; delay <= LONGEST_DELAY_STEPS; delay++) {
     const mismatchG = meanMismatchG(phoneChange, gpsChange, delay);
-    if (mismatchG < best.mismatchG) best = { delay, mismatchG };
+    if (mismatchG < best.mismatchG - ROUNDING_ERROR) best = { delay, mismatchG };
   }
   return best.delay;
 }

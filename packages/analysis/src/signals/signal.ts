@@ -5,6 +5,9 @@ export type Signal = number[];
 
 export const STEPS_PER_SECOND = SECOND_MS / ACCEL_STEP_MS;
 
+/** More than rounding leaves of a sum over a whole trip that should be zero. */
+export const ROUNDING_ERROR = 1e-7;
+
 export function isKnown(value: number): boolean {
   return !Number.isNaN(value);
 }
@@ -32,26 +35,25 @@ export function unknownSignal(length: number): Signal {
 
 /** Unknown before the signal's start and after its end. */
 export function valueAt(signal: Signal, step: number): number {
-  return signal[step] ?? NaN;
+  return step >= 0 && step < signal.length ? signal[step] : NaN;
 }
 
 /** The mean of the known values around each step, or unknown unless most of them are known. */
 export function movingMean(signal: Signal, seconds: number): Signal {
   const width = Math.round(seconds * STEPS_PER_SECOND);
-  const sumBefore = runningTotals(signal.map(knownOrZero));
-  const countBefore = runningTotals(signal.map((value) => (isKnown(value) ? 1 : 0)));
-  return signal.map((_value, step) => {
-    const start = Math.max(step - Math.floor(width / 2), 0);
-    const end = Math.min(step + Math.ceil(width / 2), signal.length);
-    const count = countBefore[end] - countBefore[start];
-    return count > width / 2 ? (sumBefore[end] - sumBefore[start]) / count : NaN;
-  });
-}
-
-function runningTotals(values: number[]): number[] {
-  const totals = [0];
-  values.forEach((value, index) => totals.push(totals[index] + value));
-  return totals;
+  const ahead = Math.floor((width - 1) / 2);
+  const means = unknownSignal(signal.length);
+  let sum = 0;
+  let count = 0;
+  for (let step = -ahead; step < signal.length; step++) {
+    const entering = valueAt(signal, step + ahead);
+    const leaving = valueAt(signal, step + ahead - width);
+    sum += knownOrZero(entering) - knownOrZero(leaving);
+    if (isKnown(entering)) count += 1;
+    if (isKnown(leaving)) count -= 1;
+    if (step >= 0 && count > width / 2) means[step] = sum / count;
+  }
+  return means;
 }
 
 export function shiftEarlier(signal: Signal, steps: number): Signal {

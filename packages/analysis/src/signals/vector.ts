@@ -1,8 +1,5 @@
-import type { Signal } from './signal.ts';
+import { ROUNDING_ERROR, type Signal } from './signal.ts';
 import type { Span } from './spans.ts';
-
-/** More than rounding leaves of a sum over a whole trip that should be zero. */
-const ROUNDING_ERROR = 1e-7;
 
 /** A direction or a reading on the phone's three axes. */
 export interface Vector<Value = number> {

@@ -8,8 +8,8 @@ const LAST_ZERO = '?'.charCodeAt(0);
 const INNER_ZERO = LAST_ZERO + BASE;
 /** More than any reading needs: a time takes nine. */
 const MAX_DIGITS = 11;
-/** Any inner digits, then a last one. */
-const NUMBER = new RegExp(`[_-~]{0,${MAX_DIGITS - 1}}[?-^]`, 'g');
+/** A character that is no digit, a number that is too long, or one that is cut short. */
+const FLAW = new RegExp(`[^?-~]|[_-~]{${MAX_DIGITS}}|[_-~]$`);
 
 export function encodeColumn(integers: number[]): string {
   const differences = integers.map((value, row) => (row === 0 ? value : value - integers[row - 1]));
@@ -27,20 +27,23 @@ function encodeNumber(integer: number): string {
 }
 
 export function isColumn(text: string): boolean {
-  return text.replace(NUMBER, '') === '';
+  return !FLAW.test(text);
 }
 
 export function decodeColumn(column: string): number[] {
   const integers: number[] = [];
-  for (const digits of column.match(NUMBER) ?? []) {
-    integers.push((integers.at(-1) ?? 0) + decodeNumber(digits));
+  let unsigned = 0;
+  let place = 1;
+  for (const character of column) {
+    const code = character.charCodeAt(0);
+    unsigned += ((code - LAST_ZERO) % BASE) * place;
+    place *= BASE;
+    if (code >= INNER_ZERO) continue;
+
+    const difference = unsigned % 2 === 0 ? unsigned / 2 : -(unsigned + 1) / 2;
+    integers.push((integers.at(-1) ?? 0) + difference);
+    unsigned = 0;
+    place = 1;
   }
   return integers;
-}
-
-function decodeNumber(digits: string): number {
-  const unsigned = [...digits]
-    .map((digit) => (digit.charCodeAt(0) - LAST_ZERO) % BASE)
-    .reduceRight((higher, digit) => higher * BASE + digit);
-  return unsigned % 2 === 0 ? unsigned / 2 : -(unsigned + 1) / 2;
 }
