@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { COUNTRY_TABLE, implicitValuesOf } from './countryTable.ts';
 
 /** Raise it when a change to the code gives the same tags another limit. */
-const TAG_READING_VERSION = 1;
+export const TAG_READING_VERSION = 1;
 
 const figures = Object.entries(COUNTRY_TABLE).map(
   ([country, { top }]) => `${country} ${top} ${implicitValuesOf(country).join(' ')}`,
