@@ -33,7 +33,7 @@ import { knownShare } from './signals/signal.ts';
 export const ANALYSIS_VERSION = 1;
 
 /** Time and memory follow the period, whatever the samples hold, so the period is bounded. */
-export const LONGEST_ANALYSIS_MS = DAY_MS;
+const LONGEST_ANALYSIS_MS = DAY_MS;
 
 /** Far above any real trip. A forged one is scored on all its events, but lists no more. */
 export const MOST_LISTED_EVENTS = 2000;

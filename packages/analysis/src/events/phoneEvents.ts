@@ -13,7 +13,7 @@ import { sureSpeedKmh } from './sureSpeed.ts';
 
 const MOVING_KMH = 10;
 
-export interface PhoneFindings {
+interface PhoneFindings {
   events: FoundEvent[];
   /** The types of use that the rule could not judge, at some time on the move. */
   unjudged: Set<PhoneEventType>;

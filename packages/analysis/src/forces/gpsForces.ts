@@ -13,7 +13,6 @@ import {
   stepCount,
   STEPS_PER_SECOND,
   unknownSignal,
-  type Signal,
 } from '../signals/signal.ts';
 import type { Span } from '../signals/spans.ts';
 import { FORCE_MEAN_SEC, type Forces } from './forces.ts';

@@ -21,7 +21,7 @@ interface RatedTrip {
 }
 
 /** Null stands for "not measured". */
-export interface Rating<Event> {
+interface Rating<Event> {
   safetyScore: number | null;
   distractionScore: number | null;
   details: Omit<ScoreDetails, 'measuredShare' | 'knownLimitShare' | 'rules'>;

@@ -8,7 +8,7 @@ export type ChallengeMetric = (typeof CHALLENGE_METRICS)[number];
 export const CHALLENGE_STATUSES = ['draft', 'upcoming', 'active', 'finished', 'cancelled'] as const;
 export type ChallengeStatus = (typeof CHALLENGE_STATUSES)[number];
 
-export const challengeEntrySchema = z.object({
+const challengeEntrySchema = z.object({
   score: scoreSchema,
   distanceKm: z.number(),
   /** Null until the entry qualifies. */
@@ -36,7 +36,7 @@ export const challengeSchema = z.object({
 export type Challenge = z.infer<typeof challengeSchema>;
 
 /** A row names nobody by id, so that an alias cannot be traced to its driver. */
-export const leaderboardRowSchema = challengeEntrySchema.extend({
+const leaderboardRowSchema = challengeEntrySchema.extend({
   /** The display name, an alias, or "Driver #n". */
   name: z.string(),
   isMe: z.boolean(),

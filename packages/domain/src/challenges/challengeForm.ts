@@ -25,7 +25,7 @@ export type ChallengeForm = z.infer<typeof challengeFormSchema>;
 /** The phone makes the id, so that a repeated request makes no second challenge. */
 export const newChallengeSchema = challengeFormSchema.extend({ id: z.uuid() });
 
-export type ChallengeDateProblem =
+type ChallengeDateProblem =
   | { field: 'startDate'; code: 'start_in_past' }
   | { field: 'endDate'; code: 'end_not_after_start' | 'too_many_days' | 'end_in_past' };
 

@@ -9,7 +9,7 @@ export const LATE_UPLOAD_HOURS = 72;
 export type ChallengeState = 'draft' | 'published' | 'cancelled';
 
 /** A trip counts if it starts from `startsAt` up to, but not including, `endsAt`. */
-export interface ChallengePeriod {
+interface ChallengePeriod {
   startsAt: string;
   endsAt: string;
 }

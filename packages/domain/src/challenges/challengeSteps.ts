@@ -1,6 +1,6 @@
 import type { ChallengeStatus } from './challenge.ts';
 
-export type ChallengeStep = 'join' | 'leave' | 'edit' | 'end' | 'cancel';
+type ChallengeStep = 'join' | 'leave' | 'edit' | 'end' | 'cancel';
 
 /** The server refuses a step in any other status, and the app does not offer it. */
 export const STATUSES_ALLOWING: Record<ChallengeStep, ChallengeStatus[]> = {

@@ -25,7 +25,7 @@ const IMPROVED_RATE_SHARE = 0.75;
 
 type ReviewedTrip = TripConditions & Pick<Trip, 'status' | 'startAt' | 'distanceKm' | 'events'>;
 
-export interface EventRate {
+interface EventRate {
   events: number;
   trips: number;
   per100Km: number;

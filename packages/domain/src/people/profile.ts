@@ -8,7 +8,7 @@ import { workingHoursSchema } from './workingHours.ts';
 export const ROLES = ['driver', 'manager'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const COMPANY_STATUSES = ['active', 'suspended'] as const;
+const COMPANY_STATUSES = ['active', 'suspended'] as const;
 export type CompanyStatus = (typeof COMPANY_STATUSES)[number];
 
 export const DISPLAY_NAME_LENGTH = { min: 1, max: 80 };

@@ -10,7 +10,7 @@ import { movingPeriod } from './movingPeriod.ts';
 const MIN_TRIP_KM = 1;
 const MIN_TRIP_MS = 3 * MINUTE_MS;
 
-export interface RecordedTrip extends Period {
+interface RecordedTrip extends Period {
   distanceKm: number;
 }
 

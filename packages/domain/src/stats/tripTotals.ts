@@ -9,7 +9,7 @@ export const tripTotalsSchema = z.object({
   distractionScore: scoreSchema,
   weightedEventsPer100Km: z.number().nullable(),
 });
-export type TripTotals = z.infer<typeof tripTotalsSchema>;
+type TripTotals = z.infer<typeof tripTotalsSchema>;
 
 export type TripFigures = Pick<
   Trip,

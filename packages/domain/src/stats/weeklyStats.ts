@@ -6,7 +6,7 @@ import { tripTotals, tripTotalsSchema, type TripFigures } from './tripTotals.ts'
 
 export const TREND_WEEKS = 12;
 
-export const weeklyStatSchema = tripTotalsSchema.extend({ weekStart: weekStartSchema });
+const weeklyStatSchema = tripTotalsSchema.extend({ weekStart: weekStartSchema });
 export type WeeklyStat = z.infer<typeof weeklyStatSchema>;
 
 /** Twelve weeks, oldest first, and the contexts of the trips in all twelve. */

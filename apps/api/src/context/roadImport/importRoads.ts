@@ -9,7 +9,7 @@ import { readRoads, type OnProgress } from './readRoads.ts';
 
 const NO_ROADS = 'It holds no roads, or not their nodes.';
 
-export interface RoadImport {
+interface RoadImport {
   region: string;
   regionId: number;
   roadKm: number;
