@@ -8,15 +8,7 @@ import {
   unknownSignal,
   type Signal,
 } from '../signals/signal.ts';
-import {
-  eachAxis,
-  lengthOf,
-  meanOver,
-  minus,
-  times,
-  vectorAt,
-  type Vector,
-} from '../signals/vector.ts';
+import { eachAxis, lengthOf, meanOver, minus, vectorAt, type Vector } from '../signals/vector.ts';
 import { FORCE_MEAN_SEC, MANOEUVRE_SEC } from './forces.ts';
 
 /** Tyres cannot take a reading this far from those around it. A pothole or a knock can. */
@@ -69,11 +61,13 @@ function sensedGravity(readings: Vector<Signal>): number {
 
 function trimJolts(readings: Vector<Signal>): Vector<Signal> {
   const around = eachAxis((axis) => movingMean(readings[axis], MANOEUVRE_SEC));
-  const trimmed = readings.x.map((_value, step) => {
-    const reading = vectorAt(readings, step);
-    const jolt = minus(reading, vectorAt(around, step));
-    const joltG = lengthOf(jolt);
-    return joltG > JOLT_G ? minus(reading, times(jolt, 1 - JOLT_G / joltG)) : reading;
+  const excessShare = readings.x.map((_value, step) => {
+    const joltG = lengthOf(minus(vectorAt(readings, step), vectorAt(around, step)));
+    return 1 - JOLT_G / joltG;
   });
-  return eachAxis((axis) => trimmed.map((reading) => reading[axis]));
+  return eachAxis((axis) =>
+    readings[axis].map((g, step) =>
+      excessShare[step] > 0 ? g - (g - around[axis][step]) * excessShare[step] : g,
+    ),
+  );
 }

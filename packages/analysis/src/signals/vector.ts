@@ -31,7 +31,7 @@ export function minus(first: Vector, second: Vector): Vector {
   return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
 }
 
-export function times({ x, y, z }: Vector, factor: number): Vector {
+function times({ x, y, z }: Vector, factor: number): Vector {
   return { x: x * factor, y: y * factor, z: z * factor };
 }
 

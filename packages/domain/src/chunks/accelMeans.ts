@@ -6,18 +6,18 @@ export const ACCEL_STEP_MS = 100;
 /** No phone's accelerometer reads further than this. */
 const SENSOR_RANGE_MPS2 = 16 * MPS2_PER_G;
 
-interface Run {
-  step: number;
-  rows: number[];
-}
-
 /** One mean for each tenth of a second that has sound readings, stamped with its middle. */
 export function accelMeans(accel: AccelSeries): AccelSeries {
   const means: AccelSeries = { t: [], x: [], y: [], z: [] };
-  for (const { step, rows } of runsInOneStep(accel.t)) {
-    const [x, y, z] = [accel.x, accel.y, accel.z].map(
-      (column) => rows.reduce((sum, row) => sum + column[row], 0) / rows.length,
+  const steps = accel.t.map((t) => Math.floor(t / ACCEL_STEP_MS));
+  let firstRow = 0;
+  for (const [row, step] of steps.entries()) {
+    if (steps[row + 1] === step) continue;
+    const [x, y, z] = [accel.x, accel.y, accel.z].map((axis) =>
+      mean(axis.slice(firstRow, row + 1)),
     );
+    firstRow = row + 1;
+
     const isInRange = [x, y, z].every((mps2) => Math.abs(mps2) <= SENSOR_RANGE_MPS2);
     if (!isInRange || !Number.isFinite(step)) continue;
     means.t.push((step + 0.5) * ACCEL_STEP_MS);
@@ -28,13 +28,6 @@ export function accelMeans(accel: AccelSeries): AccelSeries {
   return means;
 }
 
-function runsInOneStep(times: number[]): Run[] {
-  const runs: Run[] = [];
-  times.forEach((t, row) => {
-    const step = Math.floor(t / ACCEL_STEP_MS);
-    const run = runs.at(-1);
-    if (run?.step === step) run.rows.push(row);
-    else runs.push({ step, rows: [row] });
-  });
-  return runs;
+function mean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
