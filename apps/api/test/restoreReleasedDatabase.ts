@@ -3,12 +3,15 @@ import pg from 'pg';
 import { migrate } from '../src/platform/db/migrate.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
 
-/** A database of the caller's own, as a release in `fixtures/` left it, and then migrated. */
-export async function restoreReleasedDatabase(release: string) {
+/**
+ * A database of the caller's own, as a release in `fixtures/` left it, with any `changes` in
+ * SQL, and then migrated.
+ */
+export async function restoreReleasedDatabase(release: string, changes = '') {
   const dump = new URL(`../../../fixtures/${release}/server/dump.sql`, import.meta.url);
   const database = await createTestDatabase({ migrated: false });
   try {
-    await restore(database.url, await readFile(dump, 'utf8'));
+    await restore(database.url, (await readFile(dump, 'utf8')) + changes);
     await migrate(database);
     return database;
   } catch (error) {

@@ -1,0 +1,48 @@
+import { hash } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { restoreReleasedDatabase } from '../../../test/restoreReleasedDatabase.ts';
+import { tipWriter } from '../../progress/coaching/tipWriter.ts';
+import { readMigrations } from './migrate.ts';
+
+async function migratedFromRelease1(changes) {
+  const { db, drop } = await restoreReleasedDatabase('release-1', changes);
+  onTestFinished(drop);
+  return db;
+}
+
+test('no migration of the first release has been edited', async () => {
+  const released = (await readMigrations()).filter(({ name }) => name <= '090-limit-rules');
+
+  const words = released.flatMap(({ name, script }) => [name, ...script.split(/\s+/)]);
+
+  expect(hash('sha256', words.join(' '))).toBe(
+    'd584b511408ae7d2138fc3a8cfc6f676fcde1ac4c38865d3cb997d20ae759911',
+  );
+});
+
+test.each([
+  [{ eventType: 'harsh_brake' }, 0, 'count to three before you pass it too'],
+  [{ eventType: 'speeding' }, 1, 'Set the speed limiter'],
+  [{ eventType: 'call' }, 2, 'Set an automatic reply'],
+  [null, 1, 'take a fifteen-minute break'],
+])('a tip about %j with advice number %i keeps its words', async (weakness, number, words) => {
+  const overall = { events: 2, trips: 5, per100Km: 2 };
+  const review = { trips: 5, distanceKm: 100, weakness: weakness && { ...weakness, overall } };
+  const db = await migratedFromRelease1(
+    `update public.coaching_tips set review = '${JSON.stringify(review)}', general_advice = ${number}`,
+  );
+
+  const tip = await db.selectFrom('coachingTips').selectAll().executeTakeFirstOrThrow();
+
+  expect(tipWriter({ locale: 'en', unit: 'km' })(tip)).toContain(words);
+});
+
+test('no stored event keeps a copy of its dispute', async () => {
+  const db = await migratedFromRelease1();
+
+  const trips = await db.selectFrom('trips').select('events').execute();
+
+  const fields = trips.flatMap(({ events }) => events.flatMap(Object.keys));
+  expect(fields).toContain('trace');
+  expect(fields).not.toContain('dispute');
+});
