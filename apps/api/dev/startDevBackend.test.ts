@@ -1,20 +1,18 @@
-import { randomBytes } from 'node:crypto';
-import pg from 'pg';
 import { afterAll, expect, test } from 'vitest';
 import { apiClient } from '../test/apiClient.ts';
+import { createTestDatabase } from '../test/createTestDatabase.ts';
 import { SHORT_DRIVE } from '../test/drives.ts';
 import { freePort } from '../test/freePort.ts';
 import { httpBrowser } from '../test/httpBrowser.ts';
 import { beginSignIn, prepareSignIn } from '../test/signInOverHttp.ts';
-import { devDatabaseUrl, siblingDatabaseUrl } from './databaseUrl.ts';
 import { startDevBackend } from './startDevBackend.ts';
 
 const PREVIEW_URL = 'http://localhost:5173';
 
-const databaseName = `fleet_test_${randomBytes(8).toString('hex')}`;
+const database = await createTestDatabase({ migrated: false });
 const port = await freePort();
 const options = {
-  databaseUrl: siblingDatabaseUrl(devDatabaseUrl(), databaseName),
+  databaseUrl: database.url,
   host: '127.0.0.1',
   port,
   publicUrl: `http://127.0.0.1:${port}`,
@@ -25,9 +23,7 @@ const options = {
 let backend = await startDevBackend(options);
 afterAll(async () => {
   await backend.stop();
-  const server = new pg.Client(siblingDatabaseUrl(options.databaseUrl, 'postgres'));
-  await server.connect();
-  await server.query(`drop database ${databaseName} with (force)`).finally(() => server.end());
+  await database.drop();
 });
 
 async function signInAsDemoDriver() {

@@ -17,11 +17,11 @@ import { listen, type ListenAddress } from '../src/platform/http/listen.ts';
 import { smtpSender } from '../src/platform/mail/smtpSender.ts';
 import type { Services } from '../src/platform/services.ts';
 import type { TripContextSource } from '../src/platform/TripContextSource.ts';
-import { createDatabaseIfMissing } from './createDatabaseIfMissing.ts';
 import { addDemoAdministrators } from './demo/addDemoAdministrators.ts';
 import { DEMO_EMAILS } from './demo/demoPeople.ts';
 import { seedDemo } from './demo/seedDemo.ts';
 import { sendDemoDrive } from './demo/sendDemoDrive.ts';
+import { createDatabaseIfMissing } from './devDatabases.ts';
 import { devSigningKey } from './devSigningKey.ts';
 import { fixedContextSource } from './fixedContextSource.ts';
 import { MAILBOX_PATH, mailboxRoutes } from './mailbox/mailboxRoutes.ts';
@@ -52,7 +52,7 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
   await using started = new AsyncDisposableStack();
   const log = createLog('warn');
 
-  await createDatabaseIfMissing(options.databaseUrl, log);
+  await createDatabaseIfMissing(options.databaseUrl);
   const database = openDatabase({ connectionString: options.databaseUrl }, log);
   started.defer(() => database.pool.end());
   await migrate(database);

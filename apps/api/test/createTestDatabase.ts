@@ -1,7 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
-import pg from 'pg';
+import type pg from 'pg';
 import { pino } from 'pino';
 import { devDatabaseUrl, siblingDatabaseUrl } from '../dev/databaseUrl.ts';
+import { createMarkedDatabase, findDatabase, onDevServer } from '../dev/devDatabases.ts';
 import { openDatabase } from '../src/platform/db/database.ts';
 import { migrate, readMigrations } from '../src/platform/db/migrate.ts';
 
@@ -14,7 +15,7 @@ export async function createTestDatabase({ migrated = true } = {}) {
   const name = `fleet_test_${randomBytes(8).toString('hex')}`;
   await onServer(async (server) => {
     const template = migrated ? await migratedTemplate(server) : 'template0';
-    await server.query(`create database ${name} template ${template}`);
+    await createMarkedDatabase(server, name, template);
   });
   const database = open(name);
   async function drop() {
@@ -29,8 +30,7 @@ async function migratedTemplate(server: pg.Client) {
   const digest = hash('sha256', JSON.stringify(await readMigrations()));
   const template = `fleet_template_${digest.slice(0, 16)}`;
   await server.query('select pg_advisory_lock(hashtext($1))', [template]);
-  const found = await server.query('select from pg_database where datname = $1', [template]);
-  if (found.rowCount === 0) await buildTemplate(server, template);
+  if (!(await findDatabase(server, template))) await buildTemplate(server, template);
   await server.query('select pg_advisory_unlock_all()');
   return template;
 }
@@ -39,21 +39,14 @@ async function migratedTemplate(server: pg.Client) {
 async function buildTemplate(server: pg.Client, template: string) {
   const draft = `${template}_draft`;
   await server.query(`drop database if exists ${draft} with (force)`);
-  await server.query(`create database ${draft} template template0`);
+  await createMarkedDatabase(server, draft);
   const database = open(draft);
   await migrate(database).finally(() => database.pool.end());
   await server.query(`alter database ${draft} rename to ${template}`);
 }
 
-async function onServer(work: (server: pg.Client) => Promise<unknown>) {
-  const server = new pg.Client(urlOf('postgres'));
-  await server.connect().catch((cause) => {
-    const address = `${server.host}:${server.port}`;
-    throw new Error(`Cannot use PostgreSQL at ${address}: start it, or set DATABASE_URL.`, {
-      cause,
-    });
-  });
-  await work(server).finally(() => server.end());
+function onServer(work: (server: pg.Client) => Promise<unknown>) {
+  return onDevServer(devDatabaseUrl(), work);
 }
 
 function open(name: string) {
