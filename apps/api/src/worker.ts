@@ -16,9 +16,6 @@ await runService(async () => {
 
   const worker = await startWorker(services);
   measureJobs(worker.events);
-  // The runner does not await the query that releases a job, so a lost connection would end the
-  // process. That job is freed later, like those of a worker that was killed.
-  process.on('unhandledRejection', (err) => services.log.error({ err }, 'Unawaited work failed'));
   // A process that outlived its runner would look healthy and score nothing.
   let askedToStop = false;
   void worker.promise.finally(() => {

@@ -8,6 +8,7 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import type { Services } from '../../platform/services.ts';
+import { runnerPool } from './runnerPool.ts';
 import { SCHEDULE, TASKS } from './tasks.ts';
 
 /** Scoring keeps the thread busy, so more jobs at once would only wait. Add processes instead. */
@@ -35,5 +36,5 @@ function runnerOptions(services: Services): RunnerOptions {
   const logger = new Logger((scope) => (level, message) => {
     services.log[level === 'warning' ? 'warn' : level](scope, message);
   });
-  return { pgPool: services.pool, taskList, logger, noHandleSignals: true };
+  return { pgPool: runnerPool(services.pool), taskList, logger, noHandleSignals: true };
 }
