@@ -4,6 +4,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     setupFiles: [import.meta.dirname + '/tools/seedPropertyTests.js'],
+    // No test may depend on another. Try a different order with `-- --sequence.seed=N`.
+    sequence: { shuffle: true, seed: 1 },
     // Long enough for a busy two-core machine. No test measures time.
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
 
+/** What a route says of junk that it has read. Any other status is a fault, or a closed door. */
+export const ANSWERS_TO_JUNK = [200, 202, 400, 404, 409, 410, 413, 415];
+
 const AWKWARD = [
   ...['', ' ', '\0', '\ud800', '%', "'", '__proto__', 'x'.repeat(5000)],
   ...['0000-01-01', '2027-02-30', '9999-12-31T23:59:60Z', '1e99', '9'.repeat(30)],

@@ -6,7 +6,7 @@ import { toUpload } from '../../dev/uploadDrive.ts';
 import { apiClient } from '../../test/apiClient.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
 import { aChallengeForm, anEvent, aVehicleForm } from '../../test/factories.ts';
-import { asText, junk } from '../../test/junk.ts';
+import { ANSWERS_TO_JUNK, asText, junk } from '../../test/junk.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
 
 const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
@@ -180,7 +180,7 @@ test.each(ACCESS.filter(({ route, body }) => body || route.includes('?')))(
             body,
           )
         : await phone.call(method, path, { ...body, [fields[choice % fields.length]]: value });
-      expect(reply.status).toBeLessThan(500);
+      expect(reply.status).toBeOneOf(ANSWERS_TO_JUNK);
     });
 
     await fc.assert(holds);

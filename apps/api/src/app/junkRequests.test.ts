@@ -4,19 +4,23 @@ import { expect, test } from 'vitest';
 import { toUpload } from '../../dev/uploadDrive.ts';
 import { apiClient } from '../../test/apiClient.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
-import { allowedBy, asText, junk } from '../../test/junk.ts';
+import { anEvent } from '../../test/factories.ts';
+import { allowedBy, ANSWERS_TO_JUNK, asText, junk } from '../../test/junk.ts';
 import { aSigningKey } from '../../test/signInStandIn.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
 
 const LAST_MOMENTS = ['2199-12-31T23:59:59.999999Z', '2199-12-31T23:59:59.999999999Z'];
 
 const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
+const event = anEvent();
 const { privateKey } = aSigningKey();
 const backend = await useTestBackend({
   mapKey: { teamId: 'T', keyId: 'K', privateKey, origin: 'https://fleet.example' },
 });
 
 const { paths } = await apiClient(backend.url).read('/openapi.json');
+// A deletion takes no input, and its caller can ask nothing afterwards.
+delete paths['/me/deletion'];
 const operations = Object.entries(paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, rest]) => ({
     method: method.toUpperCase(),
@@ -26,22 +30,30 @@ const operations = Object.entries(paths).flatMap(([path, methods]) =>
 );
 
 /** A manager, who may call every route, with one record of each kind. */
-async function aCallerWithRecords() {
+async function aCallerWithRecords({ path }) {
   const manager = await backend.addManager();
   const phone = backend.as(manager);
-  const trips = await Array.fromAsync({ length: 5 }, () => backend.addScoredTrip(manager));
+  const trips = await Array.fromAsync({ length: 5 }, () =>
+    backend.addScoredTrip(manager, { events: [event] }),
+  );
   const upload = { id: randomUUID() };
   await phone.post(`/trips/${upload.id}/chunks?seq=0`, chunks[0]);
-  const records = [
-    trips[0],
-    upload,
-    await backend.addVehicle(manager),
-    await backend.addChallenge(manager),
-    await backend.addChallenge(manager, { state: 'draft' }),
-    ...(await phone.read('/coaching/tips')),
-  ];
+  const vehicle = await backend.addVehicle(manager);
+  const recordsByPath = {
+    trips: [trips[0], upload],
+    vehicles: [vehicle],
+    disputes: await disputesBefore(manager),
+    challenges: [
+      await backend.addChallenge(manager),
+      await backend.addChallenge(manager, { state: 'draft' }),
+    ],
+    coaching: await phone.read('/coaching/tips'),
+  };
+  const records = recordsByPath[path.split('/')[1]] ?? [];
   const known = {
-    uuid: records.map(({ id }) => id),
+    uuid: [...records.map(({ id }) => id), randomUUID()],
+    vehicleId: [vehicle.id, randomUUID()],
+    eventId: [event.id],
     date: ['1970-01-01', '2027-01-06', '2027-01-20', '2199-12-30', '2199-12-31'],
     'date-time': ['1970-01-01T00:00:00Z', end.startAt, ...LAST_MOMENTS],
     binary: chunks,
@@ -49,8 +61,17 @@ async function aCallerWithRecords() {
     endAt: [end.endAt, ...LAST_MOMENTS],
     timeZone: ['UTC', 'Pacific/Kiritimati', 'europe/london'],
     chunkCount: [1, 2],
+    page: [`trips:${trips[0].id}:0`],
   };
   return { phone, known };
+}
+
+async function disputesBefore(manager) {
+  const driver = await backend.addDriver({ companyId: manager.companyId });
+  const trip = await backend.addScoredTrip(driver, { events: [event] });
+  const dispute = { eventId: event.id, reason: 'avoided_hazard' };
+  await backend.as(driver).post(`/trips/${trip.id}/disputes`, dispute);
+  return backend.as(manager).read('/disputes');
 }
 
 /** Requests that fit the operation's schemas, in all but one place at most. */
@@ -86,15 +107,19 @@ function addressOf(path, parameters) {
 }
 
 test.each(operations)('$method $path answers junk without a server error', async (operation) => {
-  const { phone, known } = await aCallerWithRecords();
+  const { phone, known } = await aCallerWithRecords(operation);
+  const statuses = [];
 
   const holds = fc.asyncProperty(requestsFor(operation, known), async (request) => {
-    expect((await phone.call(...request)).status).toBeLessThan(500);
+    const { status } = await phone.call(...request);
+    statuses.push(status);
+    expect(status).toBeOneOf(ANSWERS_TO_JUNK);
   });
 
   await fc.assert(holds, { numRuns: operation.requestBody ? 200 : 40 });
+  expect(Math.min(...statuses), 'Some request must get past every check').toBeLessThan(300);
   // What was accepted must not break the caller's next sync either.
   await backend.finishJobs();
-  expect((await phone.get('/me/overview')).status).toBeLessThan(500);
-  expect((await phone.get('/trips')).status).toBeLessThan(500);
+  expect((await phone.get('/me/overview')).status).toBe(200);
+  expect((await phone.get('/trips')).status).toBe(200);
 });

@@ -169,7 +169,7 @@ test('junk in any parameter is never a server error', async () => {
     fc.asyncProperty(name, junk, async (name, junk) => {
       const page = await openAuthorizeWith({ [name]: junk });
 
-      expect(page.status).toBeLessThan(500);
+      expect(page.status).toBeOneOf([200, 303, 400]);
       expect(page.url.searchParams.get('error')).not.toBe('server_error');
     }),
     { numRuns: 40 },

@@ -3,6 +3,7 @@ import { subscribe } from 'node:diagnostics_channel';
 import { STANDARD_RULES } from '@fleet/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { ANSWERS_TO_JUNK } from '../../../test/junk.ts';
 import { newAddress, officeBrowser, useTestOffice } from '../../../test/useTestOffice.ts';
 
 const CALLERS = ['nobody', 'driver', 'otherAdministrator', 'administrator', 'operator'];
@@ -199,7 +200,8 @@ test('junk in a field, a query or an id never causes a server error', async () =
       const query = route.startsWith('GET') ? `?${new URLSearchParams({ [name]: value })}` : '';
       const spoiltIds = { ...ids, [name]: `x${encodeURIComponent(value)}` };
       const page = await visit(operator, route + query, spoiltIds, { ...fields(), [name]: value });
-      expect(page.status, route).toBeLessThan(500);
+      expect(page.status, route).toBeOneOf(ANSWERS_TO_JUNK);
+      expect(page.url.pathname, route).not.toBe('/admin/sign-in');
     });
     await fc.assert(survives, { numRuns: 15 });
   }
