@@ -9,9 +9,9 @@ import { ApiError } from '../platform/http/ApiError.ts';
 import { serveOpenApi } from '../platform/http/openApi.ts';
 import { replyWithError } from '../platform/http/replyWithError.ts';
 import { RequestLog } from '../platform/http/RequestLog.ts';
-import { PAGE_STYLESHEET, serveStylesheet } from '../platform/pages/stylesheets.ts';
+import { serveAssets } from '../platform/pages/serveAssets.ts';
 import type { Services } from '../platform/services.ts';
-import { serveMapLibre } from '../trips/maps/serveMapLibre.ts';
+import { mapLibreFiles } from '../trips/maps/mapLibreFiles.ts';
 import { officeRoutes } from '../web/office/officeRoutes.ts';
 import { fleetRoutes } from './fleetRoutes.ts';
 
@@ -43,8 +43,8 @@ export async function buildApp(
   });
 
   await serveOpenApi(app);
-  serveStylesheet(app, PAGE_STYLESHEET);
-  if (services.mapStyleUrl) serveMapLibre(app);
+  await serveAssets(app, '/assets', new URL('../platform/pages/assets', import.meta.url));
+  if (services.mapStyleUrl) await app.register(mapLibreFiles);
   await app.register(signInRoutes, services);
   await app.register(fleetRoutes, services);
   await app.register(officeRoutes, services);

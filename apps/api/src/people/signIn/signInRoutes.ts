@@ -14,8 +14,8 @@ import { providerRoutes } from './oauth/providerRoutes.ts';
 
 /** The phone app's hosted sign-in. */
 export const signInRoutes: Routes = async (app, services) => {
-  const provider = createProvider(services);
   await setUpPages(app, redirectUrls(services), wordsForBrowser);
+  const provider = createProvider(app, services);
   await app.register(providerRoutes(provider), services);
   await app.register(attemptPages(provider), services);
 };

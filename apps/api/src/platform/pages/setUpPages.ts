@@ -1,14 +1,20 @@
 import type { IncomingMessage } from 'node:http';
+import { join } from 'node:path';
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
+import view from '@fastify/view';
 import { ERROR_STATUS } from '@fleet/domain';
+import { Eta } from 'eta';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError } from '../http/ApiError.ts';
-import { failurePage, sendPage } from './pageTemplate.ts';
+import { failurePage } from './failurePage.ts';
 import { en, type PageWords } from './words/en.ts';
 
+/** A template is named by its path from here. It reads its values as `it`, and `<%= %>` escapes. */
+const API_FOLDER = join(import.meta.dirname, '../../..');
+
 /**
- * Prepares a plugin to serve HTML: security headers, form bodies, and errors as pages.
+ * Prepares a plugin to serve HTML: templates, security headers, form bodies, and errors as pages.
  * `formRedirectUrls` are the places outside this site to which a form's answer may redirect.
  */
 export async function setUpPages(
@@ -16,6 +22,13 @@ export async function setUpPages(
   formRedirectUrls: string[] = [],
   wordsFor: (request: IncomingMessage) => PageWords = () => en,
 ): Promise<void> {
+  await app.register(view, {
+    engine: { eta: new Eta() },
+    root: API_FOLDER,
+    layout: 'src/platform/pages/layout.eta',
+    defaultContext: { language: 'en', stylesheets: [] },
+    production: true,
+  });
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -47,10 +60,11 @@ function policySource(url: string): string {
   return origin === 'null' ? protocol : origin;
 }
 
-function showError(error: FastifyError, reply: FastifyReply, words: PageWords): void {
+function showError(error: FastifyError, reply: FastifyReply, words: PageWords): Promise<string> {
   const { status, message } = explain(error, words);
   if (status >= 500) reply.log.error({ err: error }, 'Page failed');
-  sendPage(reply.code(status), failurePage(words, message));
+  reply.code(status).type('text/html; charset=utf-8');
+  return failurePage(reply.server, words, message);
 }
 
 function explain(error: FastifyError, { failure }: PageWords): { status: number; message: string } {

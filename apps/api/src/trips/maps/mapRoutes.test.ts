@@ -14,6 +14,28 @@ async function ask(path, settings) {
   return backend.as(await backend.addDriver()).get(path);
 }
 
+async function fetchLibraryFile(name) {
+  const { body } = await ask('/maps/source', { mapStyleUrl });
+  const reply = await fetch(`${body.origin}${body.libraryPath}/${name}`);
+  await reply.arrayBuffer();
+  return { status: reply.status, ...Object.fromEntries(reply.headers) };
+}
+
+test.each(['maplibre-gl.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.css'])(
+  '%s comes compressed, to be kept for good',
+  async (name) => {
+    expect(await fetchLibraryFile(name)).toMatchObject({
+      status: 200,
+      'content-encoding': 'gzip',
+      'cache-control': 'public, max-age=31536000, immutable',
+    });
+  },
+);
+
+test('the rest of MapLibre’s package is not served', async () => {
+  expect(await fetchLibraryFile('maplibre-gl.d.ts')).toMatchObject({ status: 404 });
+});
+
 test('the map token has the claims that MapKit JS asks for, and lasts half an hour', async () => {
   const { body } = await ask('/maps/token', { mapKey });
 

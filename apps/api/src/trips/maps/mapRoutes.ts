@@ -3,7 +3,7 @@ import { ApiError } from '../../platform/http/ApiError.ts';
 import type { Routes } from '../../platform/http/Routes.ts';
 import { replies } from '../../platform/http/schemas.ts';
 import { signMapToken } from './mapToken.ts';
-import { MAPLIBRE_PATH } from './serveMapLibre.ts';
+import { MAPLIBRE_PATH } from './mapLibreFiles.ts';
 
 const schemas = {
   source: { summary: 'Ask which map Android draws', response: replies(mapSourceSchema) },

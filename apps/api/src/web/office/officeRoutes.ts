@@ -1,7 +1,7 @@
 import cookie from '@fastify/cookie';
 import type { Routes } from '../../platform/http/Routes.ts';
+import { serveAssets } from '../../platform/pages/serveAssets.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
-import { serveStylesheet } from '../../platform/pages/stylesheets.ts';
 import { pageNotFound, requireCompany, requireSession } from './access/guards.ts';
 import { officeSignInRoutes } from './access/officeSignInRoutes.ts';
 import { refuseCrossSiteForms } from './access/refuseCrossSiteForms.ts';
@@ -10,7 +10,6 @@ import { companyAuditRoutes, wholeAuditRoutes } from './audit/auditRoutes.ts';
 import { companyListRoutes } from './companies/companyListRoutes.ts';
 import { settingsRoutes } from './companies/settingsRoutes.ts';
 import { importRoutes } from './import/importRoutes.ts';
-import { OFFICE_STYLESHEETS } from './pages/officePage.ts';
 import { showRefusal } from './pages/showRefusal.ts';
 import { COMPANIES_PATH, OFFICE_PATH, peoplePath } from './paths.ts';
 import { peopleRoutes } from './people/peopleRoutes.ts';
@@ -21,7 +20,7 @@ export const officeRoutes: Routes = async (app, services) => {
   await setUpPages(app);
   await app.register(cookie);
   refuseCrossSiteForms(app, services);
-  for (const stylesheet of OFFICE_STYLESHEETS) serveStylesheet(app, stylesheet);
+  await serveAssets(app, '/assets/office', new URL('pages/assets', import.meta.url));
   await app.register(officeSignInRoutes, services);
   await app.register(signedInRoutes, services);
 };

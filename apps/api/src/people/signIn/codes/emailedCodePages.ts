@@ -3,7 +3,6 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { emailSchema } from '../../../platform/mail/emailSchema.ts';
-import { pageTemplate, sendPage } from '../../../platform/pages/pageTemplate.ts';
 import type { PageWords } from '../../../platform/pages/words/en.ts';
 import type { Services } from '../../../platform/services.ts';
 import { askToWait } from '../askToWait.ts';
@@ -41,8 +40,8 @@ interface Form {
   resent?: boolean;
 }
 
-const addressPage = pageTemplate(new URL('addressPage.eta', import.meta.url));
-const codePage = pageTemplate(new URL('codePage.eta', import.meta.url));
+const ADDRESS_PAGE = 'src/people/signIn/codes/addressPage';
+const CODE_PAGE = 'src/people/signIn/codes/codePage';
 
 const addressSchema = { body: z.object({ email: z.string() }) };
 const codeSchema = { body: z.object({ code: z.string() }) };
@@ -86,7 +85,7 @@ async function submitAddress(
   services: Services,
   visit: Visit,
   typed: string,
-): Promise<FastifyReply> {
+): Promise<FastifyReply | string> {
   const { data: email } = emailSchema.safeParse(typed);
   if (!email) {
     visit.reply.code(400);
@@ -126,20 +125,29 @@ function refuseSending({ reply, words }: Visit, refusal: SendRefusal): string {
   return words.address.mailFailed;
 }
 
-function showAddressPage({ reply, path, words }: Visit, form: Form): FastifyReply {
-  return sendPage(
-    reply,
-    addressPage({ language: words.language, ...words.address, path, ...form }),
-  );
+function showAddressPage({ reply, path, words }: Visit, form: Form): Promise<string> {
+  return reply.viewAsync(ADDRESS_PAGE, {
+    language: words.language,
+    ...words.address,
+    path,
+    ...form,
+  });
 }
 
-async function showCodePage({ db }: Services, visit: Visit, form: Form): Promise<FastifyReply> {
+async function showCodePage(
+  { db }: Services,
+  visit: Visit,
+  form: Form,
+): Promise<FastifyReply | string> {
   const { reply, path, attemptId, words } = visit;
   const sent = await findSentCode(db, attemptId);
   if (!sent) return reply.redirect(path, 303);
   const code = { email: sent.email, digits: CODE_DIGITS, lifeMin: CODE_LIFE_MIN };
-  return sendPage(
-    reply,
-    codePage({ language: words.language, ...words.code, path, ...code, ...form }),
-  );
+  return reply.viewAsync(CODE_PAGE, {
+    language: words.language,
+    ...words.code,
+    path,
+    ...code,
+    ...form,
+  });
 }

@@ -1,6 +1,7 @@
 import { SIGN_IN_CLIENT, SIGN_IN_PATHS, tokenClaimsSchema } from '@fleet/domain';
+import type { FastifyInstance } from 'fastify';
 import Provider, { type Configuration, errors, type FindAccount } from 'oidc-provider';
-import { failurePage } from '../../../platform/pages/pageTemplate.ts';
+import { failurePage } from '../../../platform/pages/failurePage.ts';
 import { wordsForBrowser } from '../../../platform/pages/words/wordsForBrowser.ts';
 import type { Services } from '../../../platform/services.ts';
 import { deriveSecret, SIGNING_ALGORITHM } from '../../../platform/signingKeys.ts';
@@ -28,7 +29,7 @@ const LIFETIMES_SEC = {
 };
 
 /** The OpenID Connect service for the phone app: authorisation code with PKCE, and refresh. */
-export function createProvider(services: Services): Provider {
+export function createProvider(app: FastifyInstance, services: Services): Provider {
   const { db, log, publicUrl, signingKeys } = services;
   const provider = new Provider(publicUrl, {
     ...appRegistration(services),
@@ -44,10 +45,10 @@ export function createProvider(services: Services): Provider {
     },
     cookies: { keys: signingKeys.map((key) => deriveSecret(key, 'sign-in cookies')) },
     interactions: { url: (_context, { uid }) => `${ATTEMPTS_PATH}/${uid}` },
-    renderError(context) {
+    async renderError(context) {
       const words = wordsForBrowser(context.req);
       context.type = 'html';
-      context.body = failurePage(words, words.failure.attemptIsOver);
+      context.body = await failurePage(app, words, words.failure.attemptIsOver);
     },
   });
   provider.use(explainErasedAccount(db));

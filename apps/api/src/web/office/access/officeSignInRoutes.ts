@@ -1,15 +1,12 @@
 import { findAdministrator } from '../../../people/administrators.ts';
 import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { pageTemplate, sendPage } from '../../../platform/pages/pageTemplate.ts';
 import { en } from '../../../platform/pages/words/en.ts';
 import { OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { randomCookie } from './randomCookie.ts';
 import { endSession, startSession } from './sessions.ts';
 
 const NO_ACCESS_PATH = `${OFFICE_PATH}/no-access`;
-
-const noAccessPage = pageTemplate(new URL('noAccessPage.eta', import.meta.url));
 
 export const officeSignInRoutes: Routes = async (app, services) => {
   const attemptCookie = randomCookie('office-attempt', services.publicUrl);
@@ -30,7 +27,7 @@ export const officeSignInRoutes: Routes = async (app, services) => {
   await app.register(codePages, { ...services, prefix: SIGN_IN_PATH });
 
   app.get(NO_ACCESS_PATH, async (_request, reply) =>
-    sendPage(reply, noAccessPage({ title: 'This address has no access' })),
+    reply.viewAsync('src/web/office/access/noAccessPage', { title: 'This address has no access' }),
   );
 
   app.post(`${OFFICE_PATH}/sign-out`, async (_request, reply) => {

@@ -7,13 +7,12 @@ import { emailSchema } from '../../../platform/mail/emailSchema.ts';
 import { idInPath, operatorsOnly } from '../access/guards.ts';
 import { EMAIL_PROBLEM, formCheck, formSchema, type FormState } from '../pages/forms.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
-import { officePage } from '../pages/officePage.ts';
+import { showOfficePage } from '../pages/showOfficePage.ts';
 import { companyPath } from '../paths.ts';
 import { addAdministrator, removeAdministrator } from './changeAdministrators.ts';
 
 const ROUTE = listPath(':companyId');
 
-const showList = officePage(new URL('administratorsPage.eta', import.meta.url));
 const checkAddress = formCheck(z.object({ email: emailSchema }), { email: EMAIL_PROBLEM });
 
 export const administratorRoutes: Routes = async (app, { db }) => {
@@ -49,13 +48,9 @@ function listPath(companyId: string): string {
   return `${companyPath(companyId)}/administrators`;
 }
 
-async function showAdministrators(
-  db: Db,
-  reply: FastifyReply,
-  form: FormState,
-): Promise<FastifyReply> {
+async function showAdministrators(db: Db, reply: FastifyReply, form: FormState): Promise<string> {
   const administrators = await listAdministrators(db, reply.request.company.id);
-  return showList(reply, {
+  return showOfficePage(reply, 'administrators/administratorsPage', {
     title: 'Administrators',
     section: 'administrators',
     administrators,

@@ -3,7 +3,7 @@ import type { CompanyRow } from '../../../platform/db/tables/people.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { operatorsOnly } from '../access/guards.ts';
 import { type ListPage, listQuerySchema, readPage } from '../pages/lists.ts';
-import { officePage } from '../pages/officePage.ts';
+import { showOfficePage } from '../pages/showOfficePage.ts';
 import { COMPANY_ROUTE, OFFICE_PATH } from '../paths.ts';
 import { AUDIT_ACTIONS } from './auditActions.ts';
 
@@ -15,7 +15,6 @@ interface AuditLine {
   companyName: string | null;
 }
 
-const showAudit = officePage(new URL('auditPage.eta', import.meta.url));
 const schema = { querystring: listQuerySchema.pick({ page: true }) };
 
 export const wholeAuditRoutes: Routes = async (app, { db }) => {
@@ -24,7 +23,11 @@ export const wholeAuditRoutes: Routes = async (app, { db }) => {
     { schema, onRequest: operatorsOnly },
     async ({ query }, reply) => {
       const list = await readAuditLog(db, query.page);
-      return showAudit(reply, { title: 'All changes', section: 'all-changes', list });
+      return showOfficePage(reply, 'audit/auditPage', {
+        title: 'All changes',
+        section: 'all-changes',
+        list,
+      });
     },
   );
 };
@@ -32,7 +35,7 @@ export const wholeAuditRoutes: Routes = async (app, { db }) => {
 export const companyAuditRoutes: Routes = async (app, { db }) => {
   app.get(`${COMPANY_ROUTE}/audit`, { schema }, async ({ company, query }, reply) => {
     const list = await readAuditLog(db, query.page, company);
-    return showAudit(reply, { title: 'Audit log', section: 'audit', list });
+    return showOfficePage(reply, 'audit/auditPage', { title: 'Audit log', section: 'audit', list });
   });
 };
 

@@ -1,6 +1,5 @@
 import { lineOfText, scoringRulesSchema } from '@fleet/domain';
 import { z } from 'zod';
-import { definePartial } from '../../../platform/pages/pageTemplate.ts';
 import { formCheck } from '../pages/forms.ts';
 
 const NAME_LENGTH = { min: 1, max: 80 };
@@ -65,6 +64,3 @@ export const checkRegistration = formCheck(registrationSchema, {
 export const checkRetention = formCheck(retentionSchema, {
   routeRetentionMonths: `Enter a whole number from ${RETENTION_MONTHS.min} to ${RETENTION_MONTHS.max}.`,
 });
-
-definePartial('@companyFields', new URL('companyFields.eta', import.meta.url));
-definePartial('@ruleFields', new URL('ruleFields.eta', import.meta.url));

@@ -16,13 +16,10 @@ import {
   readPage,
 } from '../pages/lists.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
-import { officePage } from '../pages/officePage.ts';
+import { showOfficePage } from '../pages/showOfficePage.ts';
 import { COMPANIES_PATH, companyPath } from '../paths.ts';
 import { registerCompany } from './changeCompany.ts';
 import { checkRegistration, CHOICE_NAMES, TIME_ZONES } from './companyForms.ts';
-
-const showCompanies = officePage(new URL('companiesPage.eta', import.meta.url));
-const showRegisterPage = officePage(new URL('registerPage.eta', import.meta.url));
 
 const schemas = {
   list: { querystring: listQuerySchema },
@@ -34,7 +31,12 @@ export const companyListRoutes: Routes = async (app, { db }) => {
 
   app.get(COMPANIES_PATH, { schema: schemas.list }, async ({ query }, reply) => {
     const list = await listCompanies(db, query);
-    return showCompanies(reply, { title: 'Companies', section: 'companies', list, query });
+    return showOfficePage(reply, 'companies/companiesPage', {
+      title: 'Companies',
+      section: 'companies',
+      list,
+      query,
+    });
   });
 
   app.get(`${COMPANIES_PATH}/new`, async (_request, reply) =>
@@ -54,10 +56,10 @@ export const companyListRoutes: Routes = async (app, { db }) => {
   });
 };
 
-function showRegisterForm(reply: FastifyReply, newId: string, form: FormState): FastifyReply {
+function showRegisterForm(reply: FastifyReply, newId: string, form: FormState): Promise<string> {
   const page = { title: 'Register a company', section: 'companies' };
   const choices = { timeZones: TIME_ZONES, choiceNames: CHOICE_NAMES };
-  return showRegisterPage(reply, { ...page, ...choices, newId, form });
+  return showOfficePage(reply, 'companies/registerPage', { ...page, ...choices, newId, form });
 }
 
 function listCompanies(

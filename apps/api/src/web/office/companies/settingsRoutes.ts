@@ -4,7 +4,7 @@ import type { Services } from '../../../platform/services.ts';
 import { operatorsOnly } from '../access/guards.ts';
 import { formSchema, type FormState } from '../pages/forms.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
-import { officePage } from '../pages/officePage.ts';
+import { showOfficePage } from '../pages/showOfficePage.ts';
 import { companyPath } from '../paths.ts';
 import { changeSettings, setCompanyStatus } from './changeCompany.ts';
 import {
@@ -18,9 +18,6 @@ import {
 
 const ROUTE = settingsPath(':companyId');
 const FOR_OPERATORS = { onRequest: operatorsOnly };
-
-const showSettingsPage = officePage(new URL('settingsPage.eta', import.meta.url));
-const showSuspendPage = officePage(new URL('suspendPage.eta', import.meta.url));
 
 export const settingsRoutes: Routes = async (app, services) => {
   app.get(ROUTE, async (_request, reply) => showSettings(reply, { typed: {} }));
@@ -38,7 +35,10 @@ export const settingsRoutes: Routes = async (app, services) => {
   );
 
   app.get(`${ROUTE}/suspend`, FOR_OPERATORS, async ({ company }, reply) =>
-    showSuspendPage(reply, { title: `Suspend ${company.name}?`, section: 'settings' }),
+    showOfficePage(reply, 'companies/suspendPage', {
+      title: `Suspend ${company.name}?`,
+      section: 'settings',
+    }),
   );
 
   app.post(`${ROUTE}/suspend`, FOR_OPERATORS, async ({ administrator, company }, reply) => {
@@ -60,16 +60,16 @@ async function saveSettings(
   services: Services,
   reply: FastifyReply,
   { values, form }: { values?: Partial<CompanySettings>; form: FormState },
-): Promise<FastifyReply> {
+): Promise<FastifyReply | string> {
   const { administrator, company } = reply.request;
   if (!values) return showSettings(reply.code(400), form);
   await changeSettings(services, administrator, company.id, values);
   return redirectWithNotice(reply, settingsPath(company.id), 'saved');
 }
 
-function showSettings(reply: FastifyReply, { typed, problems }: FormState): FastifyReply {
+function showSettings(reply: FastifyReply, { typed, problems }: FormState): Promise<string> {
   const form = { typed: { ...reply.request.company, ...typed }, problems };
-  return showSettingsPage(reply, {
+  return showOfficePage(reply, 'companies/settingsPage', {
     title: 'Settings',
     section: 'settings',
     timeZones: TIME_ZONES,

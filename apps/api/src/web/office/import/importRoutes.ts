@@ -5,7 +5,7 @@ import type { Routes } from '../../../platform/http/Routes.ts';
 import { inviteAll } from '../invitations/invitePeople.ts';
 import { PAGE_SIZE } from '../pages/lists.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
-import { officePage } from '../pages/officePage.ts';
+import { showOfficePage } from '../pages/showOfficePage.ts';
 import { COMPANY_ROUTE, peoplePath } from '../paths.ts';
 import { FileProblem } from './FileProblem.ts';
 import { inviteeListSchema, writeInviteeList } from './inviteeList.ts';
@@ -17,9 +17,6 @@ const ROUTE = `${COMPANY_ROUTE}/import`;
 /** Room for the form's own lines around the file. */
 const MAX_UPLOAD_BYTES = MAX_FILE_BYTES + 4096;
 const TOO_LARGE = `The file is larger than ${MAX_FILE_MB} MB. Remove other columns, or send it in parts.`;
-
-const showUploadPage = officePage(new URL('uploadPage.eta', import.meta.url));
-const showPreview = officePage(new URL('previewPage.eta', import.meta.url));
 
 const confirmOptions = {
   schema: { body: z.object({ invitees: inviteeListSchema }) },
@@ -36,7 +33,7 @@ export const importRoutes: Routes = async (app, services) => {
     try {
       const file = readStaffFile(await receiveFile(request));
       const plan = await planImport(services.db, request.company.id, file);
-      return showPreview(reply, {
+      return showOfficePage(reply, 'import/previewPage', {
         title: 'Check the import',
         section: 'people',
         file,
@@ -68,8 +65,8 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   }
 }
 
-function showUploadForm(reply: FastifyReply, problems?: { file: string }): FastifyReply {
-  return showUploadPage(reply, {
+function showUploadForm(reply: FastifyReply, problems?: { file: string }): Promise<string> {
+  return showOfficePage(reply, 'import/uploadPage', {
     title: 'Import a CSV',
     section: 'people',
     form: { typed: {}, problems },

@@ -6,15 +6,12 @@ import { inviteeSchema, invitePerson } from '../invitations/invitePeople.ts';
 import { EMAIL_PROBLEM, formCheck, formSchema, type FormState } from '../pages/forms.ts';
 import { listQuerySchema } from '../pages/lists.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
-import { officePage } from '../pages/officePage.ts';
+import { showOfficePage } from '../pages/showOfficePage.ts';
 import { peoplePath } from '../paths.ts';
 import { STANDINGS } from '../standings.ts';
 import { listPeople } from './readPeople.ts';
 
 const ROUTE = peoplePath(':companyId');
-
-const showPeople = officePage(new URL('peoplePage.eta', import.meta.url));
-const showInvitePage = officePage(new URL('invitePage.eta', import.meta.url));
 
 const listSchema = {
   querystring: listQuerySchema.extend({ status: z.enum(['any', ...STANDINGS]).catch('any') }),
@@ -29,7 +26,12 @@ const checkInvitee = formCheck(inviteeSchema, {
 export const peopleRoutes: Routes = async (app, services) => {
   app.get(ROUTE, { schema: listSchema }, async ({ company, query }, reply) => {
     const list = await listPeople(services.db, company.id, query);
-    return showPeople(reply, { title: 'People', section: 'people', list, query });
+    return showOfficePage(reply, 'people/peoplePage', {
+      title: 'People',
+      section: 'people',
+      list,
+      query,
+    });
   });
 
   app.get(`${ROUTE}/new`, async (_request, reply) => showInviteForm(reply, { typed: {} }));
@@ -44,6 +46,10 @@ export const peopleRoutes: Routes = async (app, services) => {
   });
 };
 
-function showInviteForm(reply: FastifyReply, form: FormState): FastifyReply {
-  return showInvitePage(reply, { title: 'Invite a person', section: 'people', form });
+function showInviteForm(reply: FastifyReply, form: FormState): Promise<string> {
+  return showOfficePage(reply, 'people/invitePage', {
+    title: 'Invite a person',
+    section: 'people',
+    form,
+  });
 }

@@ -3,15 +3,12 @@ import type { Routes } from '../../../platform/http/Routes.ts';
 import { idInPath } from '../access/guards.ts';
 import { inviteeSchema } from '../invitations/invitePeople.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
-import { officePage } from '../pages/officePage.ts';
+import { showOfficePage } from '../pages/showOfficePage.ts';
 import { peoplePath } from '../paths.ts';
 import { erasePerson, resendInvitation, setRole, setStatus } from './changePerson.ts';
 import { type PersonKey, readPerson } from './readPeople.ts';
 
 const ROUTE = `${peoplePath(':companyId')}/:personId`;
-
-const showPerson = officePage(new URL('personPage.eta', import.meta.url));
-const showErasePage = officePage(new URL('erasePage.eta', import.meta.url));
 
 const roleSchema = { body: inviteeSchema.pick({ role: true }) };
 
@@ -21,7 +18,12 @@ export const personRoutes: Routes = async (app, services) => {
   app.get(ROUTE, async (request, reply) => {
     const person = await readPerson(db, keyOf(request));
     const form = { typed: person };
-    return showPerson(reply, { title: person.displayName, section: 'people', person, form });
+    return showOfficePage(reply, 'people/personPage', {
+      title: person.displayName,
+      section: 'people',
+      person,
+      form,
+    });
   });
 
   app.post(`${ROUTE}/role`, { schema: roleSchema }, async (request, reply) => {
@@ -47,7 +49,7 @@ export const personRoutes: Routes = async (app, services) => {
   app.get(`${ROUTE}/erase`, async (request, reply) => {
     const person = await readPerson(db, keyOf(request));
     const title = `Erase ${person.displayName}?`;
-    return showErasePage(reply, { title, section: 'people', person });
+    return showOfficePage(reply, 'people/erasePage', { title, section: 'people', person });
   });
 
   app.post(`${ROUTE}/erase`, async (request, reply) => {

@@ -1,0 +1,27 @@
+import type { FastifyReply } from 'fastify';
+import { isOperator } from '../../../people/administrators.ts';
+import { companyPath } from '../paths.ts';
+import { noticeOf } from './notices.ts';
+import * as wording from './wording.ts';
+
+const STYLESHEETS = ['frame', 'controls', 'lists'].map((name) => `/assets/office/${name}.css`);
+
+/** Draws a template, named from the back office's folder, inside the header and tabs. */
+export function showOfficePage(
+  reply: FastifyReply,
+  template: string,
+  values: { title: string; [name: string]: unknown },
+): Promise<string> {
+  const { administrator, company, url } = reply.request;
+  return reply.viewAsync('src/web/office/pages/frame', {
+    content: `/src/web/office/${template}`,
+    stylesheets: STYLESHEETS,
+    administrator,
+    isOperator: isOperator(administrator),
+    company,
+    companyPath: company && companyPath(company.id),
+    notice: noticeOf(url),
+    wording,
+    ...values,
+  });
+}
