@@ -1,6 +1,6 @@
 import { literal } from './mapPage';
 
-export const MAPKIT_URL = 'https://cdn.apple-mapkit.com/mk/5.x.x/mapkit.js';
+const MAPKIT_URL = 'https://cdn.apple-mapkit.com/mk/5.x.x/mapkit.js';
 
 /** The script with which the app answers `tokenNeeded`. */
 export function giveTokenScript(token: string): string {
