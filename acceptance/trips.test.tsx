@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
 import { screen, within } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../apps/mobile/test/backend';
@@ -6,8 +7,8 @@ import { openTab, press, showApp } from '../apps/mobile/test/showApp';
 import { openNewestTrip } from '../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../apps/mobile/test/TestPhone';
 
-function twentyKmWithTwoMediumBrakes(startAt = Date.now()) {
-  return aDrive({ startAt })
+function twentyKmWithTwoMediumBrakes() {
+  return aDrive({ startAt: Date.now() - HOUR_MS })
     .cruise({ kmh: 80, km: 7 })
     .brake({ g: 0.45 })
     .cruise({ kmh: 80, km: 7 })
@@ -34,8 +35,8 @@ test('acceptance 6: two medium harsh brakes over 20 km show two markers and a sa
 test('acceptance 7: a trip marked "passenger" is excluded, and the week is worked out without it', async () => {
   const driver = await aDriverReadyToDrive();
   const phone = await aPhoneSignedInAs(driver);
-  await phone.drive(aShortDrive({ startAt: Date.now() }));
-  await phone.drive(twentyKmWithTwoMediumBrakes(Date.now() + 10_000));
+  await phone.drive(aShortDrive({ startAt: Date.now() - 2 * HOUR_MS }));
+  await phone.drive(twentyKmWithTwoMediumBrakes());
   await phone.settle();
   await showApp(phone);
   await within(await screen.findByTestId('week-scores')).findByLabelText(/^Safety 2\.6 out of 10/);

@@ -46,6 +46,8 @@ module.exports = {
   testTimeout: 120_000,
   // Each worker runs an API and a worker of its own, with their connections to PostgreSQL.
   maxWorkers: Math.min(4, require('node:os').availableParallelism()),
+  // No test may depend on another. A run prints its seed, and `--seed` repeats its order.
+  randomize: true,
   projects: [
     project('ios', ['acceptance/**/*.test.tsx', 'apps/mobile/src/**/*.test.ts?(x)']),
     project('android', ['acceptance/**/*.test.tsx']),

@@ -27,7 +27,7 @@ export function aKeystore() {
   return keystore;
 }
 
-/** Real time, which a test can also move forward. */
+/** Follows `Date`, and a test can also move it. */
 export function aClock() {
   const timers = new Set<{ dueAt: number; fire(): void }>();
   let skippedMs = 0;
