@@ -1,8 +1,6 @@
 import type { Challenge, CoachingTip, Dispute, Profile, Vehicle } from '@fleet/domain';
 import { Database, Model } from '@nozbe/watermelondb';
-// Importing it from rxjs would bundle its ES build beside the CommonJS one that WatermelonDB uses.
-import { switchMap } from '@nozbe/watermelondb/utils/rx';
-import type { Observable } from 'rxjs';
+import { switchMap, type Observable } from 'rxjs';
 import type { DatabaseFile } from '../services';
 import type {
   BookmarkRow,
