@@ -85,19 +85,17 @@ function readMeasure(view: DataView, offset: number, stepsPerUnit: number): numb
   return steps === UNKNOWN_MEASURE ? null : steps / stepsPerUnit;
 }
 
-// A chunk has 15,000 readings and Hermes has no JIT, so this loop makes no object and no closure.
 function readAccelRun(view: DataView, offset: number, firstAt: number, accel: AccelSeries): number {
-  const { t, x, y, z } = accel;
   const steps = STEPS_PER_UNIT.accelMps2;
   const size = SIZE_BYTES.accelReading;
   const end = offset + 1 + view.getUint8(offset) * size;
   let at = firstAt;
   for (let reading = offset + 1; reading < end; reading += size) {
     at += view.getUint8(reading);
-    t.push(at);
-    x.push(view.getInt16(reading + 1) / steps);
-    y.push(view.getInt16(reading + 3) / steps);
-    z.push(view.getInt16(reading + 5) / steps);
+    accel.t.push(at);
+    accel.x.push(view.getInt16(reading + 1) / steps);
+    accel.y.push(view.getInt16(reading + 3) / steps);
+    accel.z.push(view.getInt16(reading + 5) / steps);
   }
   return end;
 }

@@ -14,7 +14,7 @@ import type { Tokens } from './tokens';
 /** What the sign-in screen has to explain. */
 export type SignedOutReason = SessionEnd | 'access_reserved' | 'sign_in_failed';
 
-export type SignInResult = { tokens: Tokens } | { reason: SignedOutReason | null };
+type SignInResult = { tokens: Tokens } | { reason: SignedOutReason | null };
 
 /** Takes the driver through the hosted sign-in. */
 export async function authorize(services: Services): Promise<SignInResult> {

@@ -3,7 +3,7 @@ import type { DisputeReason, ExcludedReason, ProfileChanges, VehicleForm } from 
 /** A change that the driver can make offline. */
 export type Edit = AccountEdit | TripEdit;
 
-export type AccountEdit =
+type AccountEdit =
   | { type: 'changeProfile'; changes: ProfileChanges }
   | { type: 'requestDeletion' }
   | { type: 'saveVehicle'; vehicleId: string; form: VehicleForm }
@@ -11,7 +11,7 @@ export type AccountEdit =
   | { type: 'deleteVehicle'; vehicleId: string }
   | { type: 'markTipRead'; tipId: string };
 
-export type TripEdit =
+type TripEdit =
   | { type: 'assignVehicle'; tripId: string; vehicleId: string }
   | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason }
   | { type: 'includeTrip'; tripId: string }

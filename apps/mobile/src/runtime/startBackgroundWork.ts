@@ -9,7 +9,7 @@ import { syncStatusChanged } from './state/syncSlice';
 import { createSyncJob } from './sync/createSyncJob';
 import { exchangeWithServer } from './sync/exchangeWithServer';
 
-export interface BackgroundWork {
+interface BackgroundWork {
   sync(): Promise<void>;
   /** Has the recorder look at its settings and permissions again. */
   steer(): Promise<void>;

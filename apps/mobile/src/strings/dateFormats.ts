@@ -2,7 +2,7 @@ import { addDays, localDate, MINUTE_MS, type IsoDate } from '@fleet/domain';
 import type { TFunction } from 'i18next';
 import { dateFormatter } from './formatters';
 
-export interface DateSettings {
+interface DateSettings {
   locale: string;
   uses24HourClock: boolean;
   /** In the phone's own zone. */

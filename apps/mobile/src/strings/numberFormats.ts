@@ -6,7 +6,7 @@ import { numberFormatter } from './formatters';
 /** Once a distance rounds to 100, its tenths are noise. */
 const WHOLE_DISTANCE_FROM = 99.95;
 
-export interface NumberSettings {
+interface NumberSettings {
   locale: string;
   unit: DistanceUnit;
 }

@@ -46,7 +46,7 @@ export interface TimePickerProps {
   onDismiss(): void;
 }
 
-export interface MapEvent {
+interface MapEvent {
   id: string;
   type: EventType;
   lat: number;

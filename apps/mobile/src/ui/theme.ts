@@ -26,7 +26,7 @@ const light = {
   poorMark: '#DC3A2C',
 };
 
-export type Colors = typeof light;
+type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {
@@ -53,7 +53,7 @@ const dark: Colors = {
 };
 
 export const palettes = { light, dark };
-export type Scheme = keyof typeof palettes;
+type Scheme = keyof typeof palettes;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { small: 8, control: 12, card: 14, sheet: 24, round: 999 };

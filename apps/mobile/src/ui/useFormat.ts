@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import type { DateFormats } from '../strings/dateFormats';
 import type { NumberFormats } from '../strings/numberFormats';
 
-export type Format = DateFormats & NumberFormats;
+type Format = DateFormats & NumberFormats;
 
 export const FormatContext = createContext<Format | null>(null);
 

@@ -1,4 +1,4 @@
-export type SqlValue = string | number | boolean | null;
+type SqlValue = string | number | boolean | null;
 export type Statement = [sql: string, values: SqlValue[]];
 export type SqlRow = Record<string, unknown>;
 

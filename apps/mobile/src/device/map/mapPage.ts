@@ -1,7 +1,7 @@
 import type { EventType } from '@fleet/domain';
 import { z } from 'zod';
 
-export interface PageTrip {
+interface PageTrip {
   /** Pairs of latitude and longitude. */
   polyline: [number, number][];
   events: { id: string; type: EventType; lat: number; lon: number; label: string }[];

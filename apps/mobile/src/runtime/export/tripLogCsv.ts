@@ -26,7 +26,7 @@ const NOT_READ_AS_TEXT = [
   /^[\d\s./-]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[\d\s./-]*$/i,
 ];
 
-export interface TripLogStyle {
+interface TripLogStyle {
   t: TFunction;
   locale: string;
 }

@@ -10,7 +10,7 @@ export type DetectionStatus =
   | { status: 'paused'; reason: OffReason | 'storage_full' | 'starting' }
   | ({ status: 'paused' } & Pause);
 
-export interface DetectionState {
+interface DetectionState {
   offReason: OffReason | null;
   recorder: RecorderStatus;
   /** Null until first checked. */

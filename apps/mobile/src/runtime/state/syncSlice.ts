@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface SyncStatus {
+interface SyncStatus {
   isOnline: boolean;
   isSyncing: boolean;
   /** The last sync left something undone. It is tried again by itself. */
