@@ -1,3 +1,4 @@
+export * from './api/appVersion.ts';
 export * from './api/errors.ts';
 export * from './api/overview.ts';
 export * from './api/replies.ts';

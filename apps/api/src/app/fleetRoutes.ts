@@ -3,6 +3,7 @@ import { exportRoutes } from '../account/export/exportRoutes.ts';
 import { meRoutes } from '../account/meRoutes.ts';
 import { requireAccessToken } from '../people/signIn/requireAccessToken.ts';
 import { vehicleRoutes } from '../people/vehicles/vehicleRoutes.ts';
+import { requireServedApp } from '../platform/http/requireServedApp.ts';
 import type { Routes } from '../platform/http/Routes.ts';
 import { challengeRoutes } from '../progress/challenges/challengeRoutes.ts';
 import { managerChallengeRoutes } from '../progress/challenges/managerChallengeRoutes.ts';
@@ -35,6 +36,8 @@ const FEATURES: Routes[] = [
 /** The routes that the app calls with an access token. */
 export const fleetRoutes: Routes = async (app, services) => {
   requireAccessToken(app, services);
+  // Second, so that an old app still stops recording when its account is closed.
+  app.addHook('onRequest', requireServedApp);
   await app.register(rateLimit, { max: CALLS_A_MINUTE, keyGenerator: ({ user }) => user.id });
   for (const routes of FEATURES) await app.register(routes, services);
 };

@@ -1,5 +1,11 @@
 import { gunzipSync } from 'node:zlib';
-import { InvalidChunkError, MAX_UNPACKED_CHUNK_BYTES, parseChunk, type Chunk } from '@fleet/domain';
+import {
+  InvalidChunkError,
+  MAX_UNPACKED_CHUNK_BYTES,
+  NewerChunkError,
+  parseChunk,
+  type Chunk,
+} from '@fleet/domain';
 import { ApiError } from '../platform/http/ApiError.ts';
 
 /** The chunk in bytes that came from outside. */
@@ -7,6 +13,7 @@ export function openChunk(packed: Uint8Array): Chunk {
   try {
     return parseChunk(inflate(packed));
   } catch (error) {
+    if (error instanceof NewerChunkError) throw new ApiError('chunk_too_new', error.message);
     throw error instanceof InvalidChunkError ? new ApiError('invalid_chunk', error.message) : error;
   }
 }

@@ -1,63 +1,62 @@
 import {
-  challengeSchema,
   CHUNK_CONTENT_TYPE,
   chunkReceiptSchema,
-  coachingTipSchema,
-  decisionReplySchema,
   deletedReplySchema,
   deletionReplySchema,
   EDIT_ID_HEADER,
   exportPageSchema,
-  fleetAveragesSchema,
   leaderboardSchema,
   mapSourceSchema,
   mapTokenSchema,
-  overviewReplySchema,
-  profileSchema,
   recordingHealthSchema,
-  tripPageSchema,
-  tripSchema,
-  tripStatusReplySchema,
-  vehicleSchema,
-  type Challenge,
-  type ChallengeForm,
-  type CoachingTip,
   type Decision,
   type ExcludedReason,
   type ExportPage,
-  type FleetAverages,
   type Leaderboard,
   type MapSource,
   type MapToken,
   type NewDispute,
-  type OverviewReply,
-  type Profile,
   type ProfileChanges,
-  type Trip,
   type TripEnd,
-  type TripPage,
-  type Vehicle,
-  type VehicleForm,
 } from '@fleet/domain';
-import type { z } from 'zod';
-import type { Phone } from '../services';
+import { z } from 'zod';
+import {
+  challengeSchema,
+  fleetAveragesSchema,
+  overviewReplySchema,
+  tripPageSchema,
+  tripSchema,
+  type Challenge,
+  type ChallengeForm,
+  type FleetAverages,
+  type OverviewReply,
+  type Trip,
+  type TripPage,
+  type VehicleForm,
+} from '../replies';
+import type { Monitoring, Phone } from '../services';
 import { readBody, type HttpRequest } from './http';
+import { readItems } from './readItems';
 import type { SignedInClient } from './SignedInClient';
+
+/** Enough to tell that the Fleet API took a change. What came of it arrives with the next pull. */
+const receiptSchema = z.object({ id: z.uuid() });
 
 /** The routes of the Fleet API. Every reply is checked, also where its content is not needed. */
 export class FleetApi {
   private readonly client: Pick<SignedInClient, 'send'>;
+  private readonly monitoring: Monitoring;
 
-  constructor(client: Pick<SignedInClient, 'send'>) {
+  constructor(client: Pick<SignedInClient, 'send'>, monitoring: Monitoring) {
     this.client = client;
+    this.monitoring = monitoring;
   }
 
   /** The same routes for one queued edit, which the server then carries out only once. */
   forEdit(editId: string): FleetApi {
-    return new FleetApi({
-      send: (request) =>
-        this.client.send({ ...request, headers: { ...request.headers, [EDIT_ID_HEADER]: editId } }),
-    });
+    const send: SignedInClient['send'] = (request) =>
+      this.client.send({ ...request, headers: { ...request.headers, [EDIT_ID_HEADER]: editId } });
+    return new FleetApi({ send }, this.monitoring);
   }
 
   /** Null if nothing has changed since the reply that carried `knownEtag`. */
@@ -69,11 +68,12 @@ export class FleetApi {
     const path = `/me/overview?${localeQuery(phone)}`;
     const reply = await this.client.send({ method: 'GET', path, headers });
     if (reply.status === 304) return null;
-    return { overview: readBody(reply, overviewReplySchema), etag: reply.etag ?? '' };
+    const overview = readItems(reply, overviewReplySchema, this.monitoring);
+    return { overview, etag: reply.etag ?? '' };
   }
 
-  changeProfile(changes: ProfileChanges): Promise<Profile> {
-    return this.write('PATCH', '/me', profileSchema, changes);
+  async changeProfile(changes: ProfileChanges): Promise<void> {
+    await this.write('PATCH', '/me', receiptSchema, changes);
   }
 
   async reportRecordingHealth(isHealthy: boolean): Promise<void> {
@@ -89,12 +89,12 @@ export class FleetApi {
     await this.write('POST', '/me/deletion', deletionReplySchema);
   }
 
-  saveVehicle(id: string, form: VehicleForm): Promise<Vehicle> {
-    return this.write('PUT', `/vehicles/${id}`, vehicleSchema, form);
+  async saveVehicle(id: string, form: VehicleForm): Promise<void> {
+    await this.write('PUT', `/vehicles/${id}`, receiptSchema, form);
   }
 
-  chooseDefaultVehicle(id: string): Promise<Vehicle> {
-    return this.write('PUT', `/vehicles/${id}/default`, vehicleSchema);
+  async chooseDefaultVehicle(id: string): Promise<void> {
+    await this.write('PUT', `/vehicles/${id}/default`, receiptSchema);
   }
 
   async deleteVehicle(id: string): Promise<void> {
@@ -112,7 +112,7 @@ export class FleetApi {
   }
 
   async endTrip(id: string, end: TripEnd): Promise<void> {
-    await this.write('POST', `/trips/${id}/end`, tripStatusReplySchema, end);
+    await this.write('POST', `/trips/${id}/end`, receiptSchema, end);
   }
 
   getTrips(since?: string): Promise<TripPage> {
@@ -126,32 +126,32 @@ export class FleetApi {
     return this.read(`/trips/${id}`, tripSchema);
   }
 
-  assignVehicle(tripId: string, vehicleId: string): Promise<Trip> {
-    return this.write('PUT', `/trips/${tripId}/vehicle`, tripSchema, { vehicleId });
+  async assignVehicle(tripId: string, vehicleId: string): Promise<void> {
+    await this.write('PUT', `/trips/${tripId}/vehicle`, receiptSchema, { vehicleId });
   }
 
-  excludeTrip(id: string, reason: ExcludedReason): Promise<Trip> {
-    return this.write('PUT', `/trips/${id}/exclusion`, tripSchema, { reason });
+  async excludeTrip(id: string, reason: ExcludedReason): Promise<void> {
+    await this.write('PUT', `/trips/${id}/exclusion`, receiptSchema, { reason });
   }
 
-  includeTrip(id: string): Promise<Trip> {
-    return this.write('DELETE', `/trips/${id}/exclusion`, tripSchema);
+  async includeTrip(id: string): Promise<void> {
+    await this.write('DELETE', `/trips/${id}/exclusion`, receiptSchema);
   }
 
-  retryTrip(id: string): Promise<Trip> {
-    return this.write('POST', `/trips/${id}/retry`, tripSchema);
+  async retryTrip(id: string): Promise<void> {
+    await this.write('POST', `/trips/${id}/retry`, receiptSchema);
   }
 
   async deleteTrip(id: string): Promise<void> {
     await this.write('DELETE', `/trips/${id}`, deletedReplySchema);
   }
 
-  disputeEvent(tripId: string, dispute: NewDispute): Promise<Trip> {
-    return this.write('POST', `/trips/${tripId}/disputes`, tripSchema, dispute);
+  async disputeEvent(tripId: string, dispute: NewDispute): Promise<void> {
+    await this.write('POST', `/trips/${tripId}/disputes`, receiptSchema, dispute);
   }
 
   async decideDispute(id: string, decision: Decision): Promise<void> {
-    await this.write('PUT', `/disputes/${id}/decision`, decisionReplySchema, { decision });
+    await this.write('PUT', `/disputes/${id}/decision`, receiptSchema, { decision });
   }
 
   createChallenge(id: string, form: ChallengeForm): Promise<Challenge> {
@@ -193,8 +193,8 @@ export class FleetApi {
     return this.read('/fleet/averages', fleetAveragesSchema);
   }
 
-  markTipRead(id: string): Promise<CoachingTip> {
-    return this.write('PUT', `/coaching/tips/${id}/read`, coachingTipSchema);
+  async markTipRead(id: string): Promise<void> {
+    await this.write('PUT', `/coaching/tips/${id}/read`, receiptSchema);
   }
 
   getMapSource(): Promise<MapSource> {
@@ -206,7 +206,7 @@ export class FleetApi {
   }
 
   private async read<Reply>(path: string, schema: z.ZodType<Reply>): Promise<Reply> {
-    return readBody(await this.client.send({ method: 'GET', path }), schema);
+    return readItems(await this.client.send({ method: 'GET', path }), schema, this.monitoring);
   }
 
   private async write<Reply>(

@@ -33,6 +33,10 @@ export class ApiError extends Error {
   }
 }
 
+export function isUpdateRequired(error: unknown): boolean {
+  return error instanceof ApiError && error.reply.code === 'update_required';
+}
+
 /** Whether sending the same request again would get the same answer. */
 export function isLastingRefusal(error: unknown): error is ApiError {
   return (

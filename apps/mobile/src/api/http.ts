@@ -1,3 +1,4 @@
+import { APP_VERSION, APP_VERSION_HEADER } from '@fleet/domain';
 import type { z } from 'zod';
 import type { Services } from '../services';
 import { ForeignReplyError, UnreachableError } from './errors';
@@ -39,7 +40,11 @@ export function createHttp({
       const cancelTimeout = clock.after(TIMEOUT_MS, () => controller.abort());
       inFlight.add(controller);
       try {
-        const response = await network.fetch(apiUrl + path, { ...init, signal: controller.signal });
+        const response = await network.fetch(apiUrl + path, {
+          ...init,
+          headers: { ...init.headers, [APP_VERSION_HEADER]: String(APP_VERSION) },
+          signal: controller.signal,
+        });
         return {
           status: response.status,
           etag: response.headers.get('etag'),

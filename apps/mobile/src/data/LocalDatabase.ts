@@ -1,6 +1,6 @@
-import type { Challenge, CoachingTip, Dispute, Profile, Vehicle } from '@fleet/domain';
 import { Database, Model } from '@nozbe/watermelondb';
 import { switchMap, type Observable } from 'rxjs';
+import type { Challenge, CoachingTip, Dispute, Profile, Vehicle } from '../replies';
 import type { DatabaseFile } from '../services';
 import type {
   BookmarkRow,

@@ -1,4 +1,5 @@
-import { defaultVehicle, type Overview, type Vehicle, type VehicleForm } from '@fleet/domain';
+import { defaultVehicle } from '@fleet/domain';
+import type { Overview, Vehicle, VehicleForm } from '../replies';
 import { isTripEdit } from './edits';
 import type { EditRow } from './rows';
 

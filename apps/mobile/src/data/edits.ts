@@ -1,4 +1,5 @@
-import type { DisputeReason, ExcludedReason, ProfileChanges, VehicleForm } from '@fleet/domain';
+import type { DisputeReason, ExcludedReason, ProfileChanges } from '@fleet/domain';
+import type { VehicleForm } from '../replies';
 
 /** A change that the driver can make offline. */
 export type Edit = AccountEdit | TripEdit;

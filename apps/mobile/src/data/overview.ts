@@ -1,5 +1,6 @@
-import { knownZoneOrUtc, type Overview, type Profile } from '@fleet/domain';
+import { knownZoneOrUtc } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
+import type { Overview, Profile } from '../replies';
 import type { LocalDatabase } from './LocalDatabase';
 import type { Change } from './Table';
 

@@ -1,15 +1,7 @@
-import type {
-  Challenge,
-  CoachingTip,
-  Dispute,
-  FleetAverages,
-  IsoDate,
-  Leaderboard,
-  Profile,
-  Vehicle,
-} from '@fleet/domain';
+import type { IsoDate, Leaderboard } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
+import type { Challenge, CoachingTip, Dispute, FleetAverages, Profile, Vehicle } from '../replies';
 import { isTripEdit } from './edits';
 import type { LocalDatabase } from './LocalDatabase';
 import { readProfile } from './overview';

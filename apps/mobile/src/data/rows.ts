@@ -1,4 +1,5 @@
-import type { DrivingEvent, FleetAverages, Leaderboard, Trip } from '@fleet/domain';
+import type { Leaderboard } from '@fleet/domain';
+import type { DrivingEvent, FleetAverages, Trip } from '../replies';
 import type { LocalNotification } from '../services';
 import type { Edit } from './edits';
 
@@ -61,6 +62,8 @@ export interface BookmarkRow {
     | 'tripsCursor'
     | 'latestTripsCursor'
     | 'overviewEtag'
+    | 'pulledByVersion'
+    | 'refusedVersion'
     | 'healthReport'
     | 'storageWarnedAt'
     | 'syncedAt'

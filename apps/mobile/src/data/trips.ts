@@ -1,5 +1,6 @@
-import { knownZoneOrUtc, type Trip } from '@fleet/domain';
+import { knownZoneOrUtc } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
+import type { Trip } from '../replies';
 import { editRoute } from './editRoute';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';

@@ -40,7 +40,7 @@ export async function openAccount(
   tokens: Tokens,
   onSessionEnded: (reason: SessionEnd) => void,
 ): Promise<Account> {
-  const { databases, secrets, recorder, clock } = app.services;
+  const { databases, secrets, recorder, clock, monitoring } = app.services;
   const db = new LocalDatabase(await databases.open(tokens.userId));
   const client = new SignedInClient(tokens, {
     http: createHttp(app.services),
@@ -51,7 +51,7 @@ export async function openAccount(
     ...app,
     userId: tokens.userId,
     db,
-    api: new FleetApi(client),
+    api: new FleetApi(client, monitoring),
     onSessionEnded,
   };
   const work = startBackgroundWork(parts);

@@ -16,10 +16,11 @@ interface Props {
 export function AwaitingSync({ loadingMessage, failedTitle, children }: Props): ReactNode {
   const { t } = useTranslation();
   const retry = useAction(useAccount().sync);
-  const { isOnline, hasFailed } = useAppSelector((state) => state.sync);
+  const { isOnline, hasFailed, needsUpdate } = useAppSelector((state) => state.sync);
 
   if (retry.isRunning || (isOnline && !hasFailed)) return <LoadingState message={loadingMessage} />;
-  const message = t(isOnline ? 'common.awaitingServer' : 'common.awaitingNetwork');
+  const failure = needsUpdate ? 'common.failure.needsUpdate.message' : 'common.awaitingServer';
+  const message = t(isOnline ? failure : 'common.awaitingNetwork');
   return (
     <ErrorState icon={CloudOff} title={failedTitle} message={message} onRetry={retry.run}>
       {children}

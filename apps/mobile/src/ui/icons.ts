@@ -1,10 +1,11 @@
-import type { EventType, TripContext, VehicleType } from '@fleet/domain';
+import { VEHICLE_TYPES, type TripContext, type VehicleType } from '@fleet/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Car from 'lucide-react-native/icons/car';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
@@ -20,13 +21,19 @@ import Sun from 'lucide-react-native/icons/sun';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import Truck from 'lucide-react-native/icons/truck';
 import Van from 'lucide-react-native/icons/van';
+import { knownKind, type EventType } from '../replies';
 
-export const VEHICLE_ICONS: Record<VehicleType, LucideIcon> = {
+const VEHICLE_ICONS: Record<VehicleType | 'unknown', LucideIcon> = {
   car: Car,
   van: Van,
   truck: Truck,
   motorcycle: Motorbike,
+  unknown: Car,
 };
+
+export function vehicleIcon(type = 'car'): LucideIcon {
+  return VEHICLE_ICONS[knownKind(VEHICLE_TYPES, type)];
+}
 
 export const EVENT_ICONS: Record<EventType, LucideIcon> = {
   harsh_brake: ChevronsDown,
@@ -35,9 +42,10 @@ export const EVENT_ICONS: Record<EventType, LucideIcon> = {
   speeding: Gauge,
   phone_handling: Smartphone,
   call: Phone,
+  unknown: CircleDot,
 };
 
-export const CONTEXT_ICONS: Record<TripContext, LucideIcon> = {
+export const CONTEXT_ICONS: Record<TripContext | 'unknown', LucideIcon> = {
   day: Sun,
   night: Moon,
   weekday: Briefcase,
@@ -48,4 +56,5 @@ export const CONTEXT_ICONS: Record<TripContext, LucideIcon> = {
   fog: CloudFog,
   fluid: ChevronsRight,
   dense: TrafficCone,
+  unknown: CircleDot,
 };

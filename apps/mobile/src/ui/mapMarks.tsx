@@ -1,6 +1,6 @@
-import type { EventType } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { EventType } from '../replies';
 import { Icon } from './Icon';
 import { EVENT_ICONS } from './icons';
 import { scoreLoweredBy } from './score/scoreNames';

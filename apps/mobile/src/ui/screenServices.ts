@@ -1,5 +1,6 @@
-import type { EventType, IsoDate } from '@fleet/domain';
+import type { IsoDate } from '@fleet/domain';
 import { createContext, useContext, type ComponentType } from 'react';
+import type { EventType } from '../replies';
 
 /** What only the screens need of a device. An entry point hands it all in. */
 export interface ScreenServices {

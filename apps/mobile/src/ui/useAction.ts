@@ -1,6 +1,12 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError, isLastingRefusal, SessionEndedError, UnreachableError } from '../api/errors';
+import {
+  ApiError,
+  isLastingRefusal,
+  isUpdateRequired,
+  SessionEndedError,
+  UnreachableError,
+} from '../api/errors';
 import { useRuntime } from '../runtime/hooks';
 import { useAlert } from './useAlert';
 
@@ -44,8 +50,11 @@ export function useAction<Args extends unknown[]>(
   return { run, isRunning };
 }
 
-function causeOf(error: unknown): 'unreachable' | 'refused' | 'serverBusy' | 'unexpected' {
+function causeOf(
+  error: unknown,
+): 'unreachable' | 'needsUpdate' | 'refused' | 'serverBusy' | 'unexpected' {
   if (error instanceof UnreachableError) return 'unreachable';
+  if (isUpdateRequired(error)) return 'needsUpdate';
   if (isLastingRefusal(error)) return 'refused';
   return error instanceof ApiError ? 'serverBusy' : 'unexpected';
 }

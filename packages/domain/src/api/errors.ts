@@ -31,6 +31,9 @@ export const ERROR_STATUS = {
   unsupported_media_type: 415,
   rate_limited: 429,
   server_error: 500,
+  // Not 4xx, after which an app marks its trip failed or drops its edit.
+  update_required: 501,
+  chunk_too_new: 501,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

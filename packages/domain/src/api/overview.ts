@@ -14,10 +14,8 @@ export const overviewSchema = z.object({
   /** Those of colleagues that wait for this manager. Empty for a driver. */
   disputes: z.array(disputeSchema),
 });
-export type Overview = z.infer<typeof overviewSchema>;
 
 export const overviewReplySchema = overviewSchema.extend({
   /** Where `GET /trips` ends now. A phone that has this cursor need not ask for trips. */
   latestTripsCursor: z.string(),
 });
-export type OverviewReply = z.infer<typeof overviewReplySchema>;

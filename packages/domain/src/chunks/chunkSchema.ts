@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { decodeColumn, isColumn } from './column.ts';
 
+/** The format that phones write now. */
 export const CHUNK_VERSION = 2;
+/** Never raised: installed phones still write this format, and stored chunks are in it. */
+const FIRST_RELEASED_CHUNK_VERSION = 2;
 
 /** A real five-minute chunk is about 7 KB packed, 20 KB unpacked, and 3,000 rows. */
 export const MAX_PACKED_CHUNK_BYTES = 256 * 1024;
@@ -30,7 +33,7 @@ function haveOneLength(columns: Record<string, number[]>): boolean {
 const UNEVEN = 'columns differ in length';
 
 export const chunkSchema = z.object({
-  version: z.literal(CHUNK_VERSION),
+  version: z.int().min(FIRST_RELEASED_CHUNK_VERSION).max(CHUNK_VERSION),
   gps: z
     .object({
       t: column,

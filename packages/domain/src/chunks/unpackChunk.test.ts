@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { CHUNK_VERSION } from './chunkSchema.ts';
 import { encodeColumn } from './column.ts';
-import { decodeChunk, InvalidChunkError, parseChunk } from './unpackChunk.ts';
+import { decodeChunk, InvalidChunkError, NewerChunkError, parseChunk } from './unpackChunk.ts';
 
 const chunk = {
   version: 2,
@@ -29,12 +30,18 @@ test('stored steps become degrees and metres a second, and -1 becomes unknown', 
 
 test.each([
   ['chunk: not valid JSON', json.slice(0, 60)],
-  ['version: Invalid input: expected 2', JSON.stringify({ ...chunk, version: 99 })],
+  ['version: Too small: expected number to be >=2', JSON.stringify({ ...chunk, version: 1 })],
   ['gps.lat: must be a column of encoded integers', withGps({ lat: '52.1' })],
   ['gps: columns differ in length', withGps({ lat: encodeColumn([5_200_000]) })],
   ['gps: a position is not on Earth', withGps({ lat: encodeColumn([9_000_000, 9_000_001]) })],
 ])('a refusal names its cause and quotes no sample: %s', (message, text) => {
   expect(() => parseChunk(text)).toThrow(new InvalidChunkError(message));
+});
+
+test('a chunk in a later format is too new, not invalid, whatever else it holds', () => {
+  const later = JSON.stringify({ version: CHUNK_VERSION + 1, gps: [] });
+
+  expect(() => parseChunk(later)).toThrow(NewerChunkError);
 });
 
 test('anything but text in place of a column is refused as an invalid chunk', async () => {

@@ -15,6 +15,11 @@ export class InvalidChunkError extends Error {
   override name = 'InvalidChunkError';
 }
 
+/** The chunk may be sound, but only a later release can read it. */
+export class NewerChunkError extends Error {
+  override name = 'NewerChunkError';
+}
+
 /** For bytes that we packed ourselves. An upload must be inflated under a size limit. */
 export function unpackChunk(packed: Uint8Array): Samples {
   return decodeChunk(parseChunk(strFromU8(gunzipSync(packed))));
@@ -24,7 +29,10 @@ export function unpackChunk(packed: Uint8Array): Samples {
 export function parseChunk(json: string): Chunk {
   const { data: chunk, error } = chunkSchema.safeParse(parseJson(json));
   if (error) {
-    const [{ path, message }] = error.issues;
+    const [{ path, code, message }] = error.issues;
+    if (path[0] === 'version' && code === 'too_big') {
+      throw new NewerChunkError('version: newer than this release can read');
+    }
     throw new InvalidChunkError(`${path.join('.') || 'chunk'}: ${message}`);
   }
   if (exceedsDegrees(chunk.gps.lat, 90) || exceedsDegrees(chunk.gps.lon, 180)) {

@@ -1,12 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../time/calendar.ts';
-import { drivingEventSchema, type DrivingEvent, type EventType } from '../trips/drivingEvent.ts';
-import {
-  DECISIONS,
-  DISPUTE_REASONS,
-  type DisputeReason,
-  type EventDispute,
-} from '../trips/eventDispute.ts';
+import { drivingEventSchema, type EventType } from '../trips/drivingEvent.ts';
+import { DECISIONS, DISPUTE_REASONS, type DisputeReason } from '../trips/eventDispute.ts';
 
 /** A manager is given the oldest ones, and the rest as those are decided. */
 export const MOST_LISTED_DISPUTES = 50;
@@ -51,11 +46,3 @@ export type NewDispute = z.infer<typeof newDisputeSchema>;
 
 export const decisionSchema = z.object({ decision: z.enum(DECISIONS) });
 export const decisionReplySchema = decisionSchema.extend({ id: z.uuid() });
-
-export function withDispute(
-  events: DrivingEvent[],
-  eventId: string,
-  dispute: EventDispute,
-): DrivingEvent[] {
-  return events.map((event) => (event.id === eventId ? { ...event, dispute } : event));
-}

@@ -1,9 +1,9 @@
-import type { EventType, Intensity } from '../trips/drivingEvent.ts';
+import type { Intensity } from '../trips/drivingEvent.ts';
 
 export const HARSH_EVENT_TYPES = ['harsh_brake', 'harsh_accel', 'harsh_turn'] as const;
 export type HarshEventType = (typeof HARSH_EVENT_TYPES)[number];
 
-export function isHarsh(type: EventType): type is HarshEventType {
+export function isHarsh(type: string): type is HarshEventType {
   return type in HARSH_THRESHOLDS_G;
 }
 

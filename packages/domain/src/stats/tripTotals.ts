@@ -13,8 +13,8 @@ type TripTotals = z.infer<typeof tripTotalsSchema>;
 
 export type TripFigures = Pick<
   Trip,
-  'status' | 'distanceKm' | 'durationMin' | 'safetyScore' | 'distractionScore' | 'details'
->;
+  'distanceKm' | 'durationMin' | 'safetyScore' | 'distractionScore'
+> & { status: string; details: { weightedEventsPer100Km: number | null } | null };
 
 /** Sums and distance-weighted means over the scored trips among those given. */
 export function tripTotals(trips: TripFigures[]): TripTotals {

@@ -19,6 +19,6 @@ export const eventDisputeSchema = z.object({
 export type EventDispute = z.infer<typeof eventDisputeSchema>;
 
 /** An event whose dispute was accepted stays on its trip, but counts for nothing. */
-export function isCounted(event: { dispute?: EventDispute | null }): boolean {
+export function isCounted(event: { dispute?: { status: string } | null }): boolean {
   return event.dispute?.status !== 'accepted';
 }

@@ -29,7 +29,9 @@ export const vehicleSchema = vehicleFormSchema.extend({
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
 /** The default vehicle while it remains, and otherwise the oldest remaining one. */
-export function defaultVehicle(vehicles: Vehicle[]): Vehicle | undefined {
+export function defaultVehicle<Item extends Pick<Vehicle, 'isDefault' | 'createdAt' | 'deletedAt'>>(
+  vehicles: Item[],
+): Item | undefined {
   const oldestFirst = vehicles
     .filter((vehicle) => vehicle.deletedAt === null)
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));

@@ -59,7 +59,7 @@ test.each([
   ['a cut-off chunk', chunks[0].subarray(0, 500), 400, /damaged/],
   ['broken JSON', gzipSync('{"version":'), 400, /not valid JSON/],
   ['deep JSON', gzipSync('['.repeat(400_000) + ']'.repeat(400_000)), 400, /chunk/],
-  ['a version from the future', gzipSync('{"version":99}'), 400, /version/],
+  ['a version from the future', gzipSync('{"version":99}'), 501, /version: newer/],
   ['a gzip bomb', gzipSync(Buffer.alloc(50_000_000)), 413, /when unpacked/],
   ['too many bytes', randomBytes(MAX_PACKED_CHUNK_BYTES + 1), 413, /too large/],
 ])('%s is refused with the cause, and not stored', async (_name, bytes, status, cause) => {

@@ -1,5 +1,5 @@
-import type { EventType } from '@fleet/domain';
 import { z } from 'zod';
+import type { EventType } from '../../replies';
 
 interface PageTrip {
   /** Pairs of latitude and longitude. */

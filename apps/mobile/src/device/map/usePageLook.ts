@@ -1,6 +1,7 @@
-import { EVENT_TYPES, type EventType } from '@fleet/domain';
+import { EVENT_TYPES } from '@fleet/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { EventType } from '../../replies';
 import { eventColor, MAP_MARGIN, ROUTE_WIDTH } from '../../ui/mapMarks';
 import { palettes } from '../../ui/theme';
 import type { PageLook } from './mapPage';
@@ -12,6 +13,7 @@ const GLYPHS: Record<EventType, string> = {
   speeding: '»',
   phone_handling: '▯',
   call: '✆',
+  unknown: '•',
 };
 
 export function usePageLook(scheme: keyof typeof palettes): PageLook {
@@ -19,7 +21,7 @@ export function usePageLook(scheme: keyof typeof palettes): PageLook {
   return useMemo(() => {
     const colors = palettes[scheme];
     const glyphColor = colors.surface;
-    const eventMarkers = EVENT_TYPES.map((type) => [
+    const eventMarkers = [...EVENT_TYPES, 'unknown' as const].map((type) => [
       type,
       {
         title: t(`driving.event.${type}`),

@@ -1,6 +1,6 @@
-import type { Challenge } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Challenge } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { useAction } from '../../ui/useAction';

@@ -1,5 +1,6 @@
-import { daysBetween, type Challenge, type IsoDate } from '@fleet/domain';
+import { daysBetween, type IsoDate } from '@fleet/domain';
 import type { TFunction } from 'i18next';
+import type { Challenge } from '../../replies';
 import type { Tone } from '../../ui/tones';
 
 /** The tag that says where a challenge stands in time. */

@@ -1,5 +1,6 @@
-import { KM_PER_UNIT, type Challenge } from '@fleet/domain';
+import { KM_PER_UNIT } from '@fleet/domain';
 import { useTranslation } from 'react-i18next';
+import type { Challenge } from '../../replies';
 import { useFormat } from '../../ui/useFormat';
 
 export interface Standing {

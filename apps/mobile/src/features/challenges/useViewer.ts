@@ -1,12 +1,6 @@
-import {
-  challengePeriod,
-  challengeStatus,
-  localDate,
-  type Challenge,
-  type IsoDate,
-  type Profile,
-} from '@fleet/domain';
+import { challengePeriod, challengeStatus, localDate, type IsoDate } from '@fleet/domain';
 import { observeProfile } from '../../data/queries';
+import type { Challenge, Profile } from '../../replies';
 import { useRuntime } from '../../runtime/hooks';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';

@@ -1,15 +1,10 @@
-import {
-  addDays,
-  COACHING_MIN_TRIPS,
-  COACHING_WINDOW_DAYS,
-  startOfDay,
-  type CoachingTip,
-} from '@fleet/domain';
+import { addDays, COACHING_MIN_TRIPS, COACHING_WINDOW_DAYS, startOfDay } from '@fleet/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeScoredTripCount, observeTips } from '../../data/queries';
+import type { CoachingTip } from '../../replies';
 import { useAccount, useRuntime } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

@@ -1,6 +1,6 @@
-import type { CoachingTip } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CoachingTip } from '../../replies';
 import { ListCard } from '../../ui/Card';
 import { IconDisc } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';

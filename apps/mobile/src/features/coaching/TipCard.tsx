@@ -1,8 +1,8 @@
-import type { CoachingTip } from '@fleet/domain';
 import Check from 'lucide-react-native/icons/check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CoachingTip } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

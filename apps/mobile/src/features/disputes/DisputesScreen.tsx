@@ -1,8 +1,9 @@
-import { localDate, type Dispute } from '@fleet/domain';
+import { localDate } from '@fleet/domain';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeDisputes, observeProfile } from '../../data/queries';
+import type { Dispute } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';

@@ -1,6 +1,7 @@
-import { DECISIONS, type Decision, type Dispute } from '@fleet/domain';
+import { DECISIONS, type Decision } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Dispute } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
 import { Column } from '../../ui/layout';

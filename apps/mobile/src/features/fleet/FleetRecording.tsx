@@ -1,6 +1,7 @@
-import { FLEET_MIN_DRIVERS, SILENT_PHONE_DAYS, type FleetAverages } from '@fleet/domain';
+import { FLEET_MIN_DRIVERS, SILENT_PHONE_DAYS } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FleetAverages } from '../../replies';
 import { Card } from '../../ui/Card';
 import { Progress } from '../../ui/Progress';
 import { Section } from '../../ui/Section';

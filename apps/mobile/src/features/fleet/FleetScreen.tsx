@@ -1,8 +1,9 @@
-import { FLEET_MIN_DRIVERS, type FleetAverages, type IsoDate } from '@fleet/domain';
+import { FLEET_MIN_DRIVERS, type IsoDate } from '@fleet/domain';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeFleetAverages } from '../../data/queries';
+import type { FleetAverages } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { CONTEXT_ICONS, EVENT_ICONS } from '../../ui/icons';
 import { Pulled } from '../../ui/Pulled';

@@ -35,9 +35,9 @@ export function RateList<Name extends string>({
           <Text variant="detail" color="textSoft">
             {rates.length === 0 ? t(`fleet.${list}.none`) : t('fleet.rates.unit')}
           </Text>
-          {rates.map(({ name, eventsPer100Hours }) => (
+          {rates.map(({ name, eventsPer100Hours }, place) => (
             <RateRow
-              key={name}
+              key={place}
               name={labels[name]}
               icon={icons[name]}
               rate={eventsPer100Hours}

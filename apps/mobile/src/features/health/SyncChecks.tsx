@@ -43,12 +43,13 @@ function LastSync({ syncedAt }: SyncHealth): ReactNode {
   const { t } = useTranslation();
   const moment = useMoment();
   const { sync } = useAccount();
-  const { isOnline, hasFailed } = useAppSelector((state) => state.sync);
+  const { isOnline, hasFailed, needsUpdate } = useAppSelector((state) => state.sync);
   const isFailing = hasFailed || !isOnline;
   const lastTime = syncedAt
     ? t('health.lastSync.done', { when: moment(Date.parse(syncedAt)) })
     : t('health.lastSync.never');
-  const cause = t(isOnline ? 'home.syncFailed' : 'home.offline');
+  const failure = needsUpdate ? 'home.needsUpdate' : 'home.syncFailed';
+  const cause = t(isOnline ? failure : 'home.offline');
   return (
     <CheckRow
       title={t('health.lastSync.title')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { observeVehicles } from '../../data/queries';
 import { Icon } from '../../ui/Icon';
-import { VEHICLE_ICONS } from '../../ui/icons';
+import { vehicleIcon } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { PRESSED_OPACITY, radius, space, themedStyles, TOUCH_TARGET } from '../../ui/theme';
@@ -31,7 +31,7 @@ export function ActiveVehicle(): ReactNode {
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <Row style={styles.pill}>
-        <Icon icon={VEHICLE_ICONS[vehicle?.type ?? 'car']} size={18} color="accent" />
+        <Icon icon={vehicleIcon(vehicle?.type)} size={18} color="accent" />
         <Text variant="label" numberOfLines={1}>
           {name}
         </Text>

@@ -7,7 +7,9 @@ import { Banner } from '../../ui/Banner';
 
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
-  const { isOnline, hasFailed } = useAppSelector((state) => state.sync);
+  const { isOnline, hasFailed, needsUpdate } = useAppSelector((state) => state.sync);
+  if (needsUpdate)
+    return <Banner isStrip icon={CloudAlert} tone="fair" message={t('home.needsUpdate')} />;
   if (!isOnline) return <Banner isStrip icon={WifiOff} message={t('home.offline')} />;
   return hasFailed && <Banner isStrip icon={CloudAlert} message={t('home.syncFailed')} />;
 }

@@ -1,9 +1,9 @@
-import type { Profile } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Profile } from '../../replies';
 import { ListCard } from '../../ui/Card';
 import { IconDisc } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';

@@ -1,16 +1,11 @@
-import {
-  ALIAS_LENGTH,
-  aliasSchema,
-  DISPLAY_NAME_LENGTH,
-  displayNameSchema,
-  type Profile,
-} from '@fleet/domain';
+import { ALIAS_LENGTH, aliasSchema, DISPLAY_NAME_LENGTH, displayNameSchema } from '@fleet/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { observeProfile } from '../../data/queries';
+import type { Profile } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { blankAsNull } from '../../ui/form/blankAsNull';

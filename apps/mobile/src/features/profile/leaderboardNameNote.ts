@@ -1,5 +1,6 @@
-import { chosenName, type Profile } from '@fleet/domain';
+import { chosenName } from '@fleet/domain';
 import type { TFunction } from 'i18next';
+import type { Profile } from '../../replies';
 
 /** Tells drivers what colleagues and managers see in place of them. */
 export function leaderboardNameNote(t: TFunction, profile: Profile): string {

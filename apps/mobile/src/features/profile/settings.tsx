@@ -1,8 +1,9 @@
-import { defaultVehicle, type Profile } from '@fleet/domain';
+import { defaultVehicle } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeVehicles } from '../../data/queries';
+import type { Profile } from '../../replies';
 import { useAccount, useAppSelector } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';

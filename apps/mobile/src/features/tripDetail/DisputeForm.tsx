@@ -1,7 +1,8 @@
-import { REASONS_FOR, type DisputeReason, type DrivingEvent } from '@fleet/domain';
+import { REASONS_FOR, type DisputeReason } from '@fleet/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DrivingEvent } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -24,7 +25,9 @@ export function DisputeForm({ tripId, event, onBack }: Props): ReactNode {
   const send = useAction((reason: DisputeReason) =>
     edit({ type: 'disputeEvent', tripId, eventId: event.id, reason }),
   );
-  const options = REASONS_FOR[event.type].map((reason) => ({
+  const reasons: DisputeReason[] =
+    event.type === 'unknown' ? ['did_not_happen'] : REASONS_FOR[event.type];
+  const options = reasons.map((reason) => ({
     value: reason,
     label: t(`disputes.reason.${reason}`),
   }));

@@ -1,6 +1,6 @@
-import type { SharedEvent } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SharedEvent } from '../../replies';
 import { ListCard } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
 import { useFormat } from '../../ui/useFormat';

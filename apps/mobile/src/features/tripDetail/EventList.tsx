@@ -1,7 +1,7 @@
-import type { DrivingEvent } from '@fleet/domain';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DrivingEvent } from '../../replies';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { IconDisc } from '../../ui/Icon';

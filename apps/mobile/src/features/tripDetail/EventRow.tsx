@@ -1,6 +1,7 @@
-import { isCounted, type DrivingEvent } from '@fleet/domain';
+import { isCounted } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DrivingEvent } from '../../replies';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { EventPin } from '../../ui/mapMarks';

@@ -1,6 +1,7 @@
-import { isCounted, type DrivingEvent } from '@fleet/domain';
+import { isCounted } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DrivingEvent } from '../../replies';
 import { Button } from '../../ui/Button';
 import { scoreLoweredBy } from '../../ui/score/scoreNames';
 import { Sheet } from '../../ui/Sheet';

@@ -1,6 +1,6 @@
-import type { ScoreDetails } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScoreDetails } from '../../replies';
 import { ListCard } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
 import { Section } from '../../ui/Section';

@@ -1,9 +1,10 @@
-import { isCounted, type DrivingEvent } from '@fleet/domain';
+import { isCounted } from '@fleet/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { DrivingEvent } from '../../replies';
 import { useRuntime } from '../../runtime/hooks';
 import { Banner } from '../../ui/Banner';
 import { useScreenServices } from '../../ui/screenServices';

@@ -1,6 +1,7 @@
-import { EVENT_TYPES, type ScoreDetails } from '@fleet/domain';
+import { EVENT_TYPES } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { knownKind, type ScoreDetails } from '../../replies';
 import { ListCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { EVENT_ICONS } from '../../ui/icons';
@@ -14,19 +15,21 @@ import { whyNoScore } from './whyNoScore';
 export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
   const { t } = useTranslation();
   const spokenScore = useSpokenScore();
+  const keys = [...new Set([...EVENT_TYPES, ...Object.keys(details.subScores)])];
   return (
     <Section title={t('tripDetail.subScores.title')} footnote={t('tripDetail.subScores.footnote')}>
       <ListCard>
-        {EVENT_TYPES.map((type) => {
+        {keys.map((key) => {
+          const type = knownKind(EVENT_TYPES, key);
           const name = t(`tripDetail.subScores.name.${type}`);
-          const score = details.subScores[type];
+          const score = details.subScores[key] ?? null;
           const reason =
             score === null
               ? whyNoScore(t, type === 'speeding' ? type : scoreLoweredBy(type), details.rules)
               : undefined;
           return (
             <ValueRow
-              key={type}
+              key={key}
               aria-label={[spokenScore(name, score), reason].filter(Boolean).join('. ')}
               leading={<Icon icon={EVENT_ICONS[type]} />}
               title={name}

@@ -1,6 +1,6 @@
-import type { DrivingEvent, ScoreDetails } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import type { RouteRow, TripRow } from '../../data/rows';
+import type { DrivingEvent, ScoreDetails } from '../../replies';
 import { Column } from '../../ui/layout';
 import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { ContextTags } from './ContextTags';

@@ -1,7 +1,7 @@
-import type { ScoringRules } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripRow } from '../../data/rows';
+import type { ScoringRules } from '../../replies';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
 import { ScoreFigure } from '../../ui/score/ScoreFigure';

@@ -1,6 +1,7 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import Copy from 'lucide-react-native/icons/copy';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripRow } from '../../data/rows';
@@ -21,6 +22,11 @@ export function TripStatusBanner({ trip }: { trip: TripRow }): ReactNode {
   if (status === 'failed') return <FailedTripBanner tripId={tripId} />;
 
   const title = t(`trips.status.${shownStatus(trip)}`);
+  if (status === 'unknown' || excludedReason === 'unknown') {
+    return (
+      <Banner icon={Info} tone="accent" title={title} message={t('tripDetail.unknownStatus')} />
+    );
+  }
   if (status !== 'excluded') {
     const message = t(`tripDetail.waiting.${status}`);
     return <Banner icon={Hourglass} tone="accent" title={title} message={message} />;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TripRow } from '../../data/rows';
 import { useAccount } from '../../runtime/hooks';
 import { Icon } from '../../ui/Icon';
-import { VEHICLE_ICONS } from '../../ui/icons';
+import { vehicleIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { RadioList } from '../../ui/RadioList';
 import { Sheet } from '../../ui/Sheet';
@@ -29,12 +29,12 @@ export function TripVehicleRow({ trip }: { trip: TripRow }): ReactNode {
     value: id,
     label: name,
     detail: plate ?? undefined,
-    icon: VEHICLE_ICONS[type],
+    icon: vehicleIcon(type),
   }));
   return (
     <>
       <ListRow
-        leading={<Icon icon={VEHICLE_ICONS[vehicle?.type ?? 'car']} color="accent" />}
+        leading={<Icon icon={vehicleIcon(vehicle?.type)} color="accent" />}
         title={vehicle?.name ?? missingName}
         detail={t('tripDetail.vehicle.change')}
         onPress={() =>

@@ -1,7 +1,8 @@
-import { defaultVehicle, type Vehicle } from '@fleet/domain';
+import { defaultVehicle } from '@fleet/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Vehicle } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
 import { useKeptVehicles } from './useKeptVehicles';

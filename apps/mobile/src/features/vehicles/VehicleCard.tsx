@@ -1,14 +1,15 @@
-import type { Vehicle } from '@fleet/domain';
+import { FUELS, VEHICLE_TYPES } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { knownKind, type Vehicle } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
 import { Icon, IconDisc } from '../../ui/Icon';
-import { VEHICLE_ICONS } from '../../ui/icons';
+import { vehicleIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { space } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
@@ -19,9 +20,11 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { edit } = useAccount();
   const { id: vehicleId, name, type, fuel, plate, isDefault } = vehicle;
   const choose = useAction(() => edit({ type: 'chooseDefaultVehicle', vehicleId }));
-  const facts = [t(`vehicles.type.${type}`), t(`vehicles.fuel.${fuel}`), plate].filter(
-    (fact) => fact !== null,
-  );
+  const facts = [
+    t(`vehicles.type.${knownKind(VEHICLE_TYPES, type)}`),
+    t(`vehicles.fuel.${knownKind(FUELS, fuel)}`),
+    plate,
+  ].filter((fact) => fact !== null);
 
   return (
     <ListCard>
@@ -29,7 +32,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
         aria-label={t('vehicles.spokenEdit', { name, description: facts.join(', ') })}
         title={name}
         detail={facts.map(keptOnOneLine).join(' · ')}
-        leading={<IconDisc icon={VEHICLE_ICONS[type]} tone={isDefault ? 'accent' : 'neutral'} />}
+        leading={<IconDisc icon={vehicleIcon(type)} tone={isDefault ? 'accent' : 'neutral'} />}
         onPress={() => navigation.navigate('VehicleForm', { vehicleId })}
       />
       <ListRow

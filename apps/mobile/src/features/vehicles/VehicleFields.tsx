@@ -1,19 +1,13 @@
-import {
-  FUELS,
-  PLATE_LENGTH,
-  VEHICLE_NAME_LENGTH,
-  VEHICLE_TYPES,
-  vehicleFormSchema,
-  type VehicleForm,
-} from '@fleet/domain';
+import { FUELS, PLATE_LENGTH, VEHICLE_NAME_LENGTH, VEHICLE_TYPES } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { vehicleFormSchema, type VehicleForm } from '../../replies';
 import { blankAsNull } from '../../ui/form/blankAsNull';
 import { FormChoice } from '../../ui/form/FormChoice';
 import { FormTextField } from '../../ui/form/FormTextField';
-import { VEHICLE_ICONS } from '../../ui/icons';
+import { vehicleIcon } from '../../ui/icons';
 
 const NEW_VEHICLE: VehicleForm = { name: '', type: 'car', fuel: 'petrol', plate: null };
 
@@ -35,7 +29,7 @@ export function VehicleFields({ control }: Props): ReactNode {
   const types = VEHICLE_TYPES.map((value) => ({
     value,
     label: t(`vehicles.type.${value}`),
-    icon: VEHICLE_ICONS[value],
+    icon: vehicleIcon(value),
   }));
   const fuels = FUELS.map((value) => ({ value, label: t(`vehicles.fuel.${value}`) }));
   return (

@@ -1,9 +1,9 @@
-import type { Vehicle } from '@fleet/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { observeVehicles } from '../../data/queries';
+import type { Vehicle } from '../../replies';
 import { useAccount, useRuntime } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/screens/FormScreen';

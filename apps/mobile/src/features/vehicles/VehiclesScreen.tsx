@@ -1,12 +1,13 @@
-import { MAX_VEHICLES, type Vehicle } from '@fleet/domain';
+import { MAX_VEHICLES } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Vehicle } from '../../replies';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { VEHICLE_ICONS } from '../../ui/icons';
+import { vehicleIcon } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { StackScreen } from '../../ui/screens/StackScreen';
 import { EmptyState } from '../../ui/states';
@@ -43,7 +44,7 @@ function Vehicles({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
     <StackScreen title={t('vehicles.title')} footer={footer}>
       {isAtLimit && <Banner icon={Info} message={t('vehicles.atLimit', { max: MAX_VEHICLES })} />}
       {vehicles.length === 0 ? (
-        <EmptyState icon={VEHICLE_ICONS.van} {...t('vehicles.empty', { returnObjects: true })} />
+        <EmptyState icon={vehicleIcon('van')} {...t('vehicles.empty', { returnObjects: true })} />
       ) : (
         <Column gap="md">
           {vehicles.map((vehicle) => (

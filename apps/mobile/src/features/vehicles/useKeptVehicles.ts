@@ -1,5 +1,5 @@
-import type { Vehicle } from '@fleet/domain';
 import { observeVehicles } from '../../data/queries';
+import type { Vehicle } from '../../replies';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 
 /** The vehicles that have not been deleted, oldest first. */

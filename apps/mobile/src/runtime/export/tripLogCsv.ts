@@ -1,7 +1,8 @@
-import { KM_PER_MILE, localDateAndTime, type Vehicle } from '@fleet/domain';
+import { KM_PER_MILE, localDateAndTime, type ExcludedReason } from '@fleet/domain';
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 import type { TripRow } from '../../data/rows';
+import type { Vehicle } from '../../replies';
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -66,7 +67,7 @@ export function tripLogCsv(
   return BYTE_ORDER_MARK + csv;
 }
 
-function droveAnswer({ excludedReason }: TripRow): 'yes' | 'passenger' | 'transit' | 'other' {
+function droveAnswer({ excludedReason }: TripRow): 'yes' | ExcludedReason | 'unknown' {
   return excludedReason === null || excludedReason === 'duplicate' ? 'yes' : excludedReason;
 }
 

@@ -1,6 +1,6 @@
-import type { Challenge } from '@fleet/domain';
 import type { TFunction } from 'i18next';
 import type { NotificationRow } from '../../data/rows';
+import type { Challenge } from '../../replies';
 
 type News = 'opened' | 'started' | 'finished' | 'resultsFinal' | 'cancelled';
 

@@ -1,7 +1,7 @@
-import type { Dispute, DrivingEvent, Trip } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import type { TFunction } from 'i18next';
 import type { NotificationRow } from '../../data/rows';
+import type { Dispute, DrivingEvent, Trip } from '../../replies';
 import type { AccountParts } from '../accountParts';
 
 const isWaiting = (event: DrivingEvent): boolean => event.dispute?.status === 'waiting';

@@ -1,5 +1,5 @@
-import type { Trip } from '@fleet/domain';
 import type { NotificationRow, TripRow } from '../../data/rows';
+import type { Trip } from '../../replies';
 import { formatScore } from '../../strings/formatScore';
 import type { AccountParts } from '../accountParts';
 

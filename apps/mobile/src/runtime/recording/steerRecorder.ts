@@ -1,5 +1,6 @@
-import { defaultVehicle, type Profile, type Vehicle } from '@fleet/domain';
+import { defaultVehicle } from '@fleet/domain';
 import { readProfile } from '../../data/overview';
+import type { Profile, Vehicle } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { detectionChanged, type OffReason } from '../state/detectionSlice';
 import { STORAGE_LIMIT_BYTES } from './makeRoom';

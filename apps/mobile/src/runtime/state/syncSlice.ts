@@ -5,6 +5,8 @@ interface SyncStatus {
   isSyncing: boolean;
   /** The last sync left something undone. It is tried again by itself. */
   hasFailed: boolean;
+  /** The server no longer serves this version of the app. */
+  needsUpdate: boolean;
   /** Unsent trips are close to filling the phone's store. */
   isStorageLow: boolean;
 }
@@ -13,6 +15,7 @@ const initialState: SyncStatus = {
   isOnline: true,
   isSyncing: false,
   hasFailed: false,
+  needsUpdate: false,
   isStorageLow: false,
 };
 

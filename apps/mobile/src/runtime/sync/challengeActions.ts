@@ -1,7 +1,7 @@
-import type { Challenge, ChallengeForm } from '@fleet/domain';
 import { UnreachableError } from '../../api/errors';
 import type { LocalDatabase } from '../../data/LocalDatabase';
 import type { Change } from '../../data/Table';
+import type { Challenge, ChallengeForm } from '../../replies';
 import type { AccountParts } from '../accountParts';
 
 /**

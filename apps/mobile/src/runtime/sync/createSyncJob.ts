@@ -36,6 +36,7 @@ export function createSyncJob(
   }
 
   function noteSync(): Promise<void> {
+    store.dispatch(syncStatusChanged({ needsUpdate: false }));
     const now = new Date(clock.now()).toISOString();
     return db.write(() => [db.bookmarks.prepareSave([{ id: 'syncedAt', value: now }])]);
   }

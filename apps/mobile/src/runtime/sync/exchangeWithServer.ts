@@ -1,9 +1,16 @@
 import { Q } from '@nozbe/watermelondb';
-import { ApiError, ForeignReplyError, SessionEndedError, UnreachableError } from '../../api/errors';
+import {
+  ApiError,
+  ForeignReplyError,
+  isUpdateRequired,
+  SessionEndedError,
+  UnreachableError,
+} from '../../api/errors';
 import { readProfile } from '../../data/overview';
 import type { FaultTags } from '../../services';
 import type { AccountParts } from '../accountParts';
 import { pause } from '../pause';
+import { askForUpdate, pullAgainAfterUpdate } from './appUpdates';
 import { pullOverview } from './pullOverview';
 import { hasTripNews, pullTrips } from './pullTrips';
 import { reportRecordingHealth } from './reportRecordingHealth';
@@ -29,7 +36,8 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
     } catch (error) {
       outcome.hasFailed = true;
       outcome.hasGivenUp = stopsEveryRequest(error);
-      if (isWorthReporting(account, error, tags)) services.monitoring.report(error, tags);
+      if (isUpdateRequired(error)) await askForUpdate(account);
+      else if (isWorthReporting(account, error, tags)) services.monitoring.report(error, tags);
     }
   }
 
@@ -45,6 +53,7 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
     await attempt(() => uploadTrip(account, trip), { area: 'upload', tripId: trip.id });
   }
   await attempt(sendTripEdits);
+  await attempt(pullAgainAfterUpdate);
   await attempt(pullOverview);
   if (outcome.hasFailed || (await hasTripNews(db))) await attempt(pullTrips);
   if (trips.length > 0) await attempt(awaitScores);
@@ -69,6 +78,7 @@ async function confirmDeletion({ api, onSessionEnded }: AccountParts): Promise<v
 
 function stopsEveryRequest(error: unknown): boolean {
   if (error instanceof ForeignReplyError) return false;
+  if (isUpdateRequired(error)) return true;
   const isRateLimited = error instanceof ApiError && error.status === 429;
   return isRateLimited || error instanceof UnreachableError || error instanceof SessionEndedError;
 }

@@ -1,7 +1,7 @@
-import type { Overview } from '@fleet/domain';
 import { editOverview } from '../../data/editOverview';
 import { readQueuedEdits } from '../../data/editQueue';
 import { prepareSaveOverview, readOverview } from '../../data/overview';
+import type { Overview } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { challengeNotifications } from '../notifications/challengeNotifications';
 import { newDisputeNotifications } from '../notifications/disputeNotifications';

@@ -1,8 +1,8 @@
-import type { TripPage } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { readQueuedEdits } from '../../data/editQueue';
 import type { LocalDatabase } from '../../data/LocalDatabase';
 import { prepareEraseTrips, prepareSaveServerTrips, routeRow } from '../../data/trips';
+import type { TripPage } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { decisionNotifications } from '../notifications/disputeNotifications';
 import { tripNotifications } from '../notifications/tripNotifications';

@@ -1,5 +1,6 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@fleet/domain';
+import { CHUNK_VERSION, HOUR_MS, MINUTE_MS, SECOND_MS } from '@fleet/domain';
 import { waitFor } from '@testing-library/react-native';
+import { gzipSync } from 'node:zlib';
 import { aDriverReadyToDrive, backend, tripsOnServer } from '../../../test/backend';
 import { aShortDrive } from '../../../test/drives';
 import { captivePortal, lostReply, noAnswer, serverError } from '../../../test/replies';
@@ -166,4 +167,17 @@ test('the system is asked for another wake-up only while a trip is unsent', asyn
 
   await phone.goOnline();
   expect(phone.recorder.reportSyncFinished).toHaveBeenLastCalledWith(false);
+});
+
+test('a trip in a format that the server cannot read yet waits, and is sent once it can', async () => {
+  const { phone } = await aPhoneWithAnUnsentTrip();
+  const body = gzipSync(JSON.stringify({ version: CHUNK_VERSION + 1 }));
+  const upgradeServer = phone.network.meddle(/chunks/, (send) => send({ body }));
+
+  await phone.goOnline();
+  expect(await phone.tripStatuses()).toEqual(['pending_upload']);
+
+  upgradeServer();
+  await phone.settle();
+  expect(await phone.tripStatuses()).toEqual(['scored']);
 });

@@ -12,7 +12,12 @@ export const challenges = {
     upcoming: 'Upcoming',
     finished: 'Finished',
   },
-  metric: { safety: 'Safety', distraction: 'Distraction', combined: 'Combined' },
+  metric: {
+    safety: 'Safety',
+    distraction: 'Distraction',
+    combined: 'Combined',
+    unknown: 'Other score',
+  },
   timing: {
     draft: 'Draft',
     startsIn_one: 'Starts tomorrow',
@@ -57,6 +62,7 @@ export const challenges = {
       safety: 'The best safety score wins',
       distraction: 'The best distraction score wins',
       combined: 'The best mean of safety and distraction wins',
+      unknown: 'Update the app to see which score wins',
     },
     weighting: 'Longer trips weigh more. A tie goes to the greater distance.',
     minDistance: 'Drive at least {{distance}}',

@@ -22,6 +22,7 @@ export const coaching = {
     speeding: 'Speed',
     phone: 'Phone use',
     none: 'Clean driving',
+    unknown: 'Other topic',
   },
   inContext: {
     day: '{{subject}} by day',

@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  keepAsIs: 'Keep as is',
   loading: 'Loading',
   ok: 'OK',
   save: 'Save',
@@ -35,6 +36,10 @@ export const common = {
     unexpected: {
       title: 'That did not work',
       message: 'Try again. If it keeps happening, check that your phone has free space.',
+    },
+    needsUpdate: {
+      title: 'Please update the app',
+      message: 'This version is too old for your company’s server. Update the app to carry on.',
     },
   },
   crash: {

@@ -32,6 +32,7 @@ export const dataExport = {
       passenger: 'No (passenger)',
       transit: 'No (public transport)',
       other: 'No',
+      unknown: 'Unknown',
     },
   },
   allData: {

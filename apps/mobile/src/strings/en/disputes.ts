@@ -4,6 +4,7 @@ export const disputes = {
     wrong_limit: 'The speed limit is wrong',
     passenger_had_phone: 'A passenger had the phone',
     did_not_happen: 'It did not happen',
+    unknown: 'Another reason',
   },
   form: {
     open: 'Dispute this event',
@@ -14,11 +15,17 @@ export const disputes = {
     send: 'Send to my managers',
     back: 'Back to the event',
   },
-  status: { waiting: 'Disputed', accepted: 'Dispute accepted', declined: 'Dispute declined' },
+  status: {
+    waiting: 'Disputed',
+    accepted: 'Dispute accepted',
+    declined: 'Dispute declined',
+    unknown: 'Disputed',
+  },
   outcome: {
     waiting: 'The event counts until a manager accepts your dispute.',
     accepted: 'The event no longer counts, and the trip has been rescored.',
     declined: 'A manager looked at the event, and it still counts.',
+    unknown: 'Update the app to see where your dispute stands.',
   },
   reasonAndOutcome: '“{{reason}}.” {{outcome}}',
   notification: {

@@ -6,8 +6,9 @@ export const driving = {
     speeding: 'Speeding',
     phone_handling: 'Phone handling',
     call: 'Call',
+    unknown: 'Other event',
   },
-  intensity: { low: 'Low', medium: 'Medium', high: 'High' },
+  intensity: { low: 'Low', medium: 'Medium', high: 'High', unknown: 'Other' },
   context: {
     day: 'Day',
     night: 'Night',
@@ -19,5 +20,6 @@ export const driving = {
     fog: 'Fog',
     fluid: 'Fluid traffic',
     dense: 'Dense traffic',
+    unknown: 'Other conditions',
   },
 } as const;

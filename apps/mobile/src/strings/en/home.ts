@@ -33,6 +33,7 @@ export const home = {
   deletionRequested: 'Your data will be deleted as soon as the server can be reached.',
   offline: 'Offline. Everything syncs later.',
   syncFailed: 'Could not sync. Trying again soon.',
+  needsUpdate: 'Update the app to sync again. Your trips are kept on this phone until then.',
   refused: {
     vehicleLimit: 'A vehicle was not saved, because you already have {{max}}.',
     changeProfile: 'A change to your profile was refused, and has been undone.',

@@ -1,6 +1,7 @@
 export const scores = {
   safety: 'Safety',
   distraction: 'Distraction',
+  unknown: 'Points',
   scale: '/\u00A010',
   higherIsBetter: 'Higher is better for both',
   band: { good: 'Good', fair: 'Fair', poor: 'Needs work', neutral: 'Not measured' },

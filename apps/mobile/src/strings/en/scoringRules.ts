@@ -18,6 +18,7 @@ export const scoringRules = {
       detail:
         'On the move, an unlock or a phone in your hand costs points. A phone resting in its mount and hands-free calls cost nothing.',
     },
+    unknown: { title: 'Another rule for phone use', detail: 'Update the app to read it.' },
   },
   speedingRule: {
     scored: {
@@ -28,6 +29,7 @@ export const scoringRules = {
       title: 'Speeding does not count',
       detail: 'Safety comes from braking, acceleration and cornering alone.',
     },
+    unknown: { title: 'Another rule for speeding', detail: 'Update the app to read it.' },
   },
   speedingOff: 'Switched off by your company',
   handUnknown: 'The phone could not tell whether it was in use in your hand',

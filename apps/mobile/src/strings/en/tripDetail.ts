@@ -38,6 +38,7 @@ export const tripDetail = {
       speeding: 'Speed',
       phone_handling: 'Phone use',
       call: 'Calls',
+      unknown: 'Other',
     },
   },
   events: {
@@ -54,6 +55,7 @@ export const tripDetail = {
     costSentence: {
       safety: 'It took {{points}} points off this trip’s safety score.',
       distraction: 'It took {{points}} points off this trip’s distraction score.',
+      unknown: 'It cost this trip {{points}} points.',
     },
     time: 'Time',
     speed: 'Speed',
@@ -102,4 +104,5 @@ export const tripDetail = {
     knownLimitShare: 'Share with known speed limits',
     credit: 'Speed limits © OpenStreetMap contributors (ODbL).',
   },
+  unknownStatus: 'Update the app to see where this trip stands.',
 } as const;

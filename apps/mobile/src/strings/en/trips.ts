@@ -12,6 +12,7 @@ export const trips = {
     excluded: 'Not a driver',
     duplicate: 'Recorded twice',
     failed: 'Not scored',
+    unknown: 'Other status',
   },
   since: 'Since {{time}}',
   synced: 'Synced',

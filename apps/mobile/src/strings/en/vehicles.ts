@@ -11,13 +11,20 @@ export const vehicles = {
   setDefault: 'Set as default',
   spokenSetDefault: 'Set as default: {{name}}',
   atLimit: 'You can keep up to {{max}} vehicles. Delete one to add another.',
-  type: { car: 'Car', van: 'Van', truck: 'Truck', motorcycle: 'Motorcycle' },
+  type: {
+    car: 'Car',
+    van: 'Van',
+    truck: 'Truck',
+    motorcycle: 'Motorcycle',
+    unknown: 'Other vehicle',
+  },
   fuel: {
     petrol: 'Petrol',
     diesel: 'Diesel',
     hybrid: 'Hybrid',
     electric: 'Electric',
     other: 'Other fuel',
+    unknown: 'Other fuel',
   },
   form: {
     newTitle: 'New vehicle',

@@ -15,7 +15,12 @@ export const challenges: Catalogue['challenges'] = {
     upcoming: 'À venir',
     finished: 'Terminés',
   },
-  metric: { safety: 'Sécurité', distraction: 'Distraction', combined: 'Combiné' },
+  metric: {
+    safety: 'Sécurité',
+    distraction: 'Distraction',
+    combined: 'Combiné',
+    unknown: 'Autre note',
+  },
   timing: {
     draft: 'Brouillon',
     startsIn_one: 'Commence demain',
@@ -59,6 +64,7 @@ export const challenges: Catalogue['challenges'] = {
       safety: 'La meilleure note de sécurité l’emporte',
       distraction: 'La meilleure note de distraction l’emporte',
       combined: 'La meilleure moyenne des deux notes l’emporte',
+      unknown: 'Mettez l’application à jour pour savoir quelle note l’emporte',
     },
     weighting:
       'Les longs trajets pèsent davantage. En cas d’égalité, la plus grande distance l’emporte.',

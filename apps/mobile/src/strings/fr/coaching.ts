@@ -25,6 +25,7 @@ export const coaching: Catalogue['coaching'] = {
     speeding: 'Vitesse',
     phone: 'Téléphone',
     none: 'Conduite sans faute',
+    unknown: 'Autre sujet',
   },
   inContext: {
     day: '{{subject}} de jour',

@@ -7,6 +7,7 @@ export const common: Catalogue['common'] = {
   close: 'Fermer',
   delete: 'Supprimer',
   done: 'Terminé',
+  keepAsIs: 'Ne pas changer',
   loading: 'Chargement',
   ok: 'OK',
   save: 'Enregistrer',
@@ -44,6 +45,11 @@ export const common: Catalogue['common'] = {
       title: 'Cela n’a pas fonctionné',
       message:
         'Réessayez. Si le problème persiste, vérifiez qu’il reste de l’espace sur votre téléphone.',
+    },
+    needsUpdate: {
+      title: 'Mettez l’application à jour',
+      message:
+        'Cette version est trop ancienne pour le serveur de votre entreprise. Mettez l’application à jour pour continuer.',
     },
   },
   crash: {

@@ -34,6 +34,7 @@ export const dataExport: Catalogue['dataExport'] = {
       passenger: 'Non (passager)',
       transit: 'Non (transports en commun)',
       other: 'Non',
+      unknown: 'Inconnu',
     },
   },
   allData: {

@@ -6,6 +6,7 @@ export const disputes: Catalogue['disputes'] = {
     wrong_limit: 'La limite de vitesse est erronée',
     passenger_had_phone: 'Un passager avait le téléphone',
     did_not_happen: 'Cela ne s’est pas produit',
+    unknown: 'Un autre motif',
   },
   form: {
     open: 'Contester cet événement',
@@ -20,11 +21,13 @@ export const disputes: Catalogue['disputes'] = {
     waiting: 'Contesté',
     accepted: 'Contestation acceptée',
     declined: 'Contestation refusée',
+    unknown: 'Contesté',
   },
   outcome: {
     waiting: 'L’événement compte tant qu’un responsable n’a pas accepté votre contestation.',
     accepted: 'L’événement ne compte plus et les notes du trajet ont été recalculées.',
     declined: 'Un responsable a examiné l’événement, qui compte toujours.',
+    unknown: 'Mettez l’application à jour pour savoir où en est votre contestation.',
   },
   reasonAndOutcome: '«\u00A0{{reason}}.\u00A0» {{outcome}}',
   notification: {

@@ -8,8 +8,9 @@ export const driving: Catalogue['driving'] = {
     speeding: 'Excès de vitesse',
     phone_handling: 'Usage du téléphone',
     call: 'Appel',
+    unknown: 'Autre événement',
   },
-  intensity: { low: 'Faible', medium: 'Moyenne', high: 'Forte' },
+  intensity: { low: 'Faible', medium: 'Moyenne', high: 'Forte', unknown: 'Autre' },
   context: {
     day: 'Jour',
     night: 'Nuit',
@@ -21,5 +22,6 @@ export const driving: Catalogue['driving'] = {
     fog: 'Brouillard',
     fluid: 'Trafic fluide',
     dense: 'Trafic dense',
+    unknown: 'Autres conditions',
   },
 };

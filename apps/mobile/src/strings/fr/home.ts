@@ -35,6 +35,8 @@ export const home: Catalogue['home'] = {
   deletionRequested: 'Vos données seront supprimées dès que le serveur sera joignable.',
   offline: 'Hors ligne. Tout sera synchronisé plus tard.',
   syncFailed: 'La synchronisation a échoué. Nouvel essai sous peu.',
+  needsUpdate:
+    'Mettez l’application à jour pour synchroniser. D’ici là, vos trajets restent sur ce téléphone.',
   refused: {
     vehicleLimit: 'Un véhicule n’a pas été enregistré, car vous en avez déjà {{max}}.',
     changeProfile: 'Une modification de votre profil a été refusée, puis annulée.',

@@ -3,6 +3,7 @@ import type { Catalogue } from '../Catalogue';
 export const scores: Catalogue['scores'] = {
   safety: 'Sécurité',
   distraction: 'Distraction',
+  unknown: 'Points',
   scale: '/\u00A010',
   higherIsBetter: '10 est la meilleure note',
   band: { good: 'Bien', fair: 'Moyen', poor: 'À améliorer', neutral: 'Non mesuré' },

@@ -20,6 +20,10 @@ export const scoringRules: Catalogue['scoringRules'] = {
       detail:
         'En roulant, déverrouiller le téléphone ou le tenir en main coûte des points. Un téléphone laissé sur son support et les appels en mains libres ne coûtent rien.',
     },
+    unknown: {
+      title: 'Autre règle pour le téléphone',
+      detail: 'Mettez l’application à jour pour la lire.',
+    },
   },
   speedingRule: {
     scored: {
@@ -30,6 +34,10 @@ export const scoringRules: Catalogue['scoringRules'] = {
     off: {
       title: 'Les excès de vitesse ne comptent pas',
       detail: 'La note de sécurité ne dépend que des freinages, des accélérations et des virages.',
+    },
+    unknown: {
+      title: 'Autre règle pour la vitesse',
+      detail: 'Mettez l’application à jour pour la lire.',
     },
   },
   speedingOff: 'Désactivé par votre entreprise',

@@ -41,6 +41,7 @@ export const tripDetail: Catalogue['tripDetail'] = {
       speeding: 'Vitesse',
       phone_handling: 'Téléphone',
       call: 'Appels',
+      unknown: 'Autre',
     },
   },
   events: {
@@ -57,6 +58,7 @@ export const tripDetail: Catalogue['tripDetail'] = {
     costSentence: {
       safety: 'Il a fait baisser de {{points}} la note de sécurité de ce trajet.',
       distraction: 'Il a fait baisser de {{points}} la note de distraction de ce trajet.',
+      unknown: 'Il a fait baisser de {{points}} une note de ce trajet.',
     },
     time: 'Heure',
     speed: 'Vitesse',
@@ -110,4 +112,5 @@ export const tripDetail: Catalogue['tripDetail'] = {
     knownLimitShare: 'Part avec des limites de vitesse connues',
     credit: 'Limites de vitesse © les contributeurs d’OpenStreetMap (ODbL).',
   },
+  unknownStatus: 'Mettez l’application à jour pour savoir où en est ce trajet.',
 };

@@ -14,6 +14,7 @@ export const trips: Catalogue['trips'] = {
     excluded: 'Pas au volant',
     duplicate: 'Enregistré deux fois',
     failed: 'Non noté',
+    unknown: 'Autre état',
   },
   since: 'Depuis {{time}}',
   synced: 'Synchronisé',

@@ -14,13 +14,20 @@ export const vehicles: Catalogue['vehicles'] = {
   spokenSetDefault: 'Utiliser par défaut\u00A0: {{name}}',
   atLimit:
     'Vous pouvez garder jusqu’à {{max}}\u00A0véhicules. Supprimez-en un pour en ajouter un autre.',
-  type: { car: 'Voiture', van: 'Utilitaire', truck: 'Camion', motorcycle: 'Moto' },
+  type: {
+    car: 'Voiture',
+    van: 'Utilitaire',
+    truck: 'Camion',
+    motorcycle: 'Moto',
+    unknown: 'Autre véhicule',
+  },
   fuel: {
     petrol: 'Essence',
     diesel: 'Diesel',
     hybrid: 'Hybride',
     electric: 'Électrique',
     other: 'Autre énergie',
+    unknown: 'Autre énergie',
   },
   form: {
     newTitle: 'Nouveau véhicule',

@@ -1,6 +1,6 @@
-import type { ScoringRules } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScoringRules } from '../../replies';
 import { ListCard } from '../Card';
 import { Icon } from '../Icon';
 import { EVENT_ICONS } from '../icons';

@@ -1,10 +1,11 @@
-import { challengeAllows, type Challenge } from '@fleet/domain';
+import { challengeAllows } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeChallenge } from '../../../data/queries';
+import type { Challenge } from '../../../replies';
 import { useAccount } from '../../../runtime/hooks';
 import { IconButton } from '../../../ui/Button';
 import { LoadingScreen } from '../../../ui/screens/LoadingScreen';

@@ -1,7 +1,8 @@
-import type { Challenge, IsoDate } from '@fleet/domain';
+import type { IsoDate } from '@fleet/domain';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Challenge } from '../../../replies';
 import { ListCard } from '../../../ui/Card';
 import { IconDisc } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';

@@ -1,8 +1,9 @@
-import { challengeAllows, type Challenge } from '@fleet/domain';
+import { challengeAllows } from '@fleet/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Challenge } from '../../../replies';
 import { useAccount } from '../../../runtime/hooks';
 import { ConfirmedButton } from '../../../ui/ConfirmedButton';
 import { Column } from '../../../ui/layout';

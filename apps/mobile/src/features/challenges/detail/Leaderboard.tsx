@@ -1,12 +1,8 @@
-import {
-  LEADERBOARD_ROWS,
-  type Challenge,
-  type Leaderboard as Board,
-  type Profile,
-} from '@fleet/domain';
+import { LEADERBOARD_ROWS, type Leaderboard as Board } from '@fleet/domain';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeLeaderboard } from '../../../data/queries';
+import type { Challenge, Profile } from '../../../replies';
 import { useAccount } from '../../../runtime/hooks';
 import { Button } from '../../../ui/Button';
 import { Card, ListCard } from '../../../ui/Card';
@@ -15,6 +11,7 @@ import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../ui/useLocalQuery';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
+import { metricName } from '../metricName';
 import { EntrantRow } from './EntrantRow';
 
 /** So that the rules below a long leaderboard stay within reach. */
@@ -49,7 +46,7 @@ function PulledBoard({ challenge }: { challenge: Challenge }): ReactNode {
   const pull = useCallback(() => challenges.pullLeaderboard(id), [challenges, id]);
   return (
     <Pulled copy={copy} pull={pull} version={JSON.stringify(challenge)}>
-      {(board) => <Entrants board={board} scoreLabel={t(`challenges.metric.${metric}`)} />}
+      {(board) => <Entrants board={board} scoreLabel={metricName(t, metric)} />}
     </Pulled>
   );
 }

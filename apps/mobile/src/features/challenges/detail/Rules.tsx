@@ -1,9 +1,10 @@
-import { LATE_UPLOAD_HOURS, type Challenge } from '@fleet/domain';
+import { CHALLENGE_METRICS, LATE_UPLOAD_HOURS } from '@fleet/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Route from 'lucide-react-native/icons/route';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { knownKind, type Challenge } from '../../../replies';
 import { ListCard } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
@@ -23,7 +24,7 @@ export function Rules({ challenge }: { challenge: Challenge }): ReactNode {
       <ListCard>
         <ListRow
           leading={<Icon icon={Trophy} size={24} />}
-          title={t(`challenges.rules.winner.${metric}`)}
+          title={t(`challenges.rules.winner.${knownKind(CHALLENGE_METRICS, metric)}`)}
           detail={t('challenges.rules.weighting')}
         />
         <ListRow

@@ -1,13 +1,14 @@
-import type { Challenge } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import type { Challenge } from '../../../replies';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { ScoreFigure } from '../../../ui/score/ScoreFigure';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { metricName } from '../metricName';
 import { StandingLine } from '../StandingLine';
 import { useStanding } from '../useStanding';
 
@@ -33,7 +34,7 @@ export function StandingCard({ challenge }: { challenge: Challenge }): ReactNode
                 sentence={standing.sentence}
               />
             )}
-            <ScoreFigure label={t(`challenges.metric.${metric}`)} score={score} />
+            <ScoreFigure label={metricName(t, metric)} score={score} />
           </Row>
         )}
         {rank === null && <StandingLine {...standing} />}

@@ -1,9 +1,9 @@
-import type { Challenge } from '@fleet/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeChallenges } from '../../../data/queries';
+import type { Challenge } from '../../../replies';
 import { useAppSelector } from '../../../runtime/hooks';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';

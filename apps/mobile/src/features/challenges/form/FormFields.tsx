@@ -6,12 +6,12 @@ import {
   MAX_CHALLENGE_DAYS,
   MAX_CHALLENGE_DISTANCE_KM,
   REWARD_TEXT_LENGTH,
-  type Challenge,
   type IsoDate,
 } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Challenge } from '../../../replies';
 import { DateField } from '../../../ui/DateField';
 import { FormChoice } from '../../../ui/form/FormChoice';
 import { FormTextField } from '../../../ui/form/FormTextField';

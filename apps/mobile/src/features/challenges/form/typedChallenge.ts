@@ -1,14 +1,12 @@
 import {
   addDays,
   challengeDateProblems,
-  challengeFormSchema,
   KM_PER_UNIT,
-  type Challenge,
-  type ChallengeForm,
   type DistanceUnit,
   type IsoDate,
 } from '@fleet/domain';
 import { z } from 'zod';
+import { challengeFormSchema, type Challenge, type ChallengeForm } from '../../../replies';
 
 /** The button that is pressed decides whether it is a draft. */
 export type ChallengeFields = Omit<ChallengeForm, 'isDraft'>;

@@ -1,7 +1,8 @@
-import type { Challenge, IsoDate } from '@fleet/domain';
+import type { IsoDate } from '@fleet/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+import type { Challenge } from '../../../replies';
 import { useAccount, useRuntime } from '../../../runtime/hooks';
 import { useAction, type Action } from '../../../ui/useAction';
 import { useFormat } from '../../../ui/useFormat';

@@ -1,10 +1,11 @@
-import type { Challenge, IsoDate } from '@fleet/domain';
+import type { IsoDate } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import type { Challenge } from '../../../replies';
 import { Card, Divider } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
@@ -16,6 +17,7 @@ import { useFormat } from '../../../ui/useFormat';
 import { challengeTiming } from '../challengeTiming';
 import { isOpenToJoin } from '../isOpenToJoin';
 import { JoinButton } from '../JoinButton';
+import { metricName } from '../metricName';
 import { StandingLine } from '../StandingLine';
 import { useStanding, type Standing } from '../useStanding';
 
@@ -46,7 +48,7 @@ function Summary({ challenge, today }: Props): ReactNode {
   const standing = useStanding(challenge);
   const timing = challengeTiming(t, challenge, today);
   const facts = [
-    t(`challenges.metric.${challenge.metric}`),
+    metricName(t, challenge.metric),
     useFormat().dateRange(challenge.startDate, challenge.endDate),
   ];
   const reward = status === 'finished' || status === 'cancelled' ? '' : rewardText;
@@ -111,9 +113,7 @@ function StandingRow({
         <Column fills>
           <StandingLine {...standing} />
         </Column>
-        {entry?.qualified && (
-          <ScoreBadge label={t(`challenges.metric.${metric}`)} score={entry.score} />
-        )}
+        {entry?.qualified && <ScoreBadge label={metricName(t, metric)} score={entry.score} />}
       </Row>
     </>
   );

@@ -1,4 +1,4 @@
-import type { Challenge } from '@fleet/domain';
+import type { Challenge } from '../../../replies';
 import { isOpenToJoin } from '../isOpenToJoin';
 
 const GROUP_NAMES = ['drafts', 'open', 'active', 'upcoming', 'finished'] as const;

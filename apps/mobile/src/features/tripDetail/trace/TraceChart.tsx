@@ -1,6 +1,7 @@
-import { HARSH_THRESHOLDS_G, isHarsh, TRACE_SEC, type SharedEvent } from '@fleet/domain';
+import { HARSH_THRESHOLDS_G, isHarsh, TRACE_SEC } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SharedEvent } from '../../../replies';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { scoreLoweredBy } from '../../../ui/score/scoreNames';

@@ -1,0 +1,16 @@
+import { APP_VERSION_HEADER, FIRST_APP_VERSION } from '@fleet/domain';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from './ApiError.ts';
+
+/** Raising it stops the sync of every older phone until its driver updates the app. */
+const OLDEST_SERVED_APP_VERSION = FIRST_APP_VERSION;
+
+export async function requireServedApp({ headers }: FastifyRequest): Promise<void> {
+  const version = Number(headers[APP_VERSION_HEADER] ?? FIRST_APP_VERSION);
+  if (!Number.isInteger(version)) {
+    throw new ApiError('invalid_request', `${APP_VERSION_HEADER} must be a whole number`);
+  }
+  if (version < OLDEST_SERVED_APP_VERSION) {
+    throw new ApiError('update_required', 'This version of the app is no longer served');
+  }
+}

@@ -1,0 +1,118 @@
+import * as strict from '@fleet/domain';
+import { z } from 'zod';
+
+// The server's replies as this app reads them. A newer server may name kinds that this app lacks,
+// so each schema here is the server's own, opened at the fields that name a kind.
+
+/** The screens word `unknown` as "other". */
+export function knownKind<Kind extends string>(
+  kinds: readonly Kind[],
+  name: string,
+): Kind | 'unknown' {
+  return kinds.find((kind) => kind === name) ?? 'unknown';
+}
+
+function orUnknown<Kind extends string>(kinds: readonly Kind[]): z.ZodType<Kind | 'unknown'> {
+  return z.string().transform((name) => knownKind(kinds, name));
+}
+
+const eventType = orUnknown(strict.EVENT_TYPES);
+export type EventType = z.infer<typeof eventType>;
+
+const eventKinds = { type: eventType, intensity: orUnknown(strict.INTENSITIES) };
+
+const eventDisputeSchema = strict.eventDisputeSchema.extend({
+  reason: orUnknown(strict.DISPUTE_REASONS),
+  status: orUnknown(strict.eventDisputeSchema.shape.status.options),
+});
+export type EventDispute = z.infer<typeof eventDisputeSchema>;
+
+const eventSchema = strict.drivingEventSchema.extend({
+  ...eventKinds,
+  dispute: eventDisputeSchema.nullable(),
+});
+export type DrivingEvent = z.infer<typeof eventSchema>;
+
+const disputeSchema = strict.disputeSchema.extend({
+  reason: orUnknown(strict.DISPUTE_REASONS),
+  event: strict.sharedEventSchema.extend(eventKinds),
+});
+export type Dispute = z.infer<typeof disputeSchema>;
+export type SharedEvent = Dispute['event'];
+
+const rulesSchema = strict.scoringRulesSchema.extend({
+  distractionRule: orUnknown(strict.scoringRulesSchema.shape.distractionRule.options),
+  speedingRule: orUnknown(strict.scoringRulesSchema.shape.speedingRule.options),
+});
+export type ScoringRules = z.infer<typeof rulesSchema>;
+
+const detailsSchema = strict.scoreDetailsSchema.extend({
+  subScores: z.record(z.string(), strict.scoreSchema),
+  rules: rulesSchema,
+});
+export type ScoreDetails = z.infer<typeof detailsSchema>;
+
+export const tripSchema = strict.tripSchema.extend({
+  status: orUnknown(strict.TRIP_STATUSES),
+  excludedReason: orUnknown(strict.tripSchema.shape.excludedReason.unwrap().options).nullable(),
+  details: detailsSchema.nullable(),
+  weather: orUnknown(strict.WEATHERS),
+  traffic: orUnknown(strict.TRAFFICS),
+  events: z.array(eventSchema),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+export const tripPageSchema = strict.tripPageSchema.extend({ trips: z.array(tripSchema) });
+export type TripPage = z.infer<typeof tripPageSchema>;
+
+// A form sends these kinds back, so they keep the server's word. Show them through `knownKind`.
+export const vehicleFormSchema = strict.vehicleFormSchema.extend({
+  type: z.string(),
+  fuel: z.string(),
+});
+export type VehicleForm = z.infer<typeof vehicleFormSchema>;
+
+const vehicleSchema = strict.vehicleSchema.extend({
+  ...vehicleFormSchema.shape,
+  // A newer server may allow longer ones.
+  name: z.string(),
+  plate: z.string().nullable(),
+});
+export type Vehicle = z.infer<typeof vehicleSchema>;
+
+export const challengeFormSchema = strict.challengeFormSchema.extend({ metric: z.string() });
+export type ChallengeForm = z.infer<typeof challengeFormSchema>;
+
+export const challengeSchema = strict.challengeSchema.extend({ metric: z.string() });
+export type Challenge = z.infer<typeof challengeSchema>;
+
+const tipSchema = strict.coachingTipSchema.extend({
+  focus: orUnknown(strict.COACHING_FOCUSES).nullable(),
+  context: strict.coachingTipSchema.shape.context.catch(null),
+});
+export type CoachingTip = z.infer<typeof tipSchema>;
+
+const { role, units, company } = strict.profileSchema.shape;
+const profileSchema = strict.profileSchema.extend({
+  role: role.catch('driver'),
+  units: units.catch('automatic'),
+  company: company.extend({ status: z.string(), rules: rulesSchema }),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const overviewReplySchema = strict.overviewReplySchema.extend({
+  profile: profileSchema,
+  vehicles: z.array(vehicleSchema),
+  challenges: z.array(challengeSchema),
+  tips: z.array(tipSchema),
+  disputes: z.array(disputeSchema),
+});
+export type OverviewReply = z.infer<typeof overviewReplySchema>;
+export type Overview = Omit<OverviewReply, 'latestTripsCursor'>;
+
+const { eventTypes, contexts } = strict.fleetAveragesSchema.shape;
+export const fleetAveragesSchema = strict.fleetAveragesSchema.extend({
+  eventTypes: z.array(eventTypes.element.extend({ name: eventType })),
+  contexts: z.array(contexts.element.extend({ name: orUnknown(strict.TRIP_CONTEXTS) })),
+});
+export type FleetAverages = z.infer<typeof fleetAveragesSchema>;
