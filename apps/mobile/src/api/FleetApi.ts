@@ -10,16 +10,14 @@ import {
   mapTokenSchema,
   recordingHealthSchema,
   type Decision,
-  type ExcludedReason,
   type ExportPage,
   type Leaderboard,
   type MapSource,
   type MapToken,
-  type NewDispute,
-  type ProfileChanges,
   type TripEnd,
 } from '@fleet/domain';
 import { z } from 'zod';
+import type { Edit } from '../data/edits';
 import {
   challengeSchema,
   fleetAveragesSchema,
@@ -32,9 +30,9 @@ import {
   type OverviewReply,
   type Trip,
   type TripPage,
-  type VehicleForm,
 } from '../replies';
 import type { Monitoring, Phone } from '../services';
+import { editCall } from './editCall';
 import { readBody, type HttpRequest } from './http';
 import { readItems } from './readItems';
 import type { SignedInClient } from './SignedInClient';
@@ -44,19 +42,18 @@ const receiptSchema = z.object({ id: z.uuid() });
 
 /** The routes of the Fleet API. Every reply is checked, also where its content is not needed. */
 export class FleetApi {
-  private readonly client: Pick<SignedInClient, 'send'>;
+  private readonly client: SignedInClient;
   private readonly monitoring: Monitoring;
 
-  constructor(client: Pick<SignedInClient, 'send'>, monitoring: Monitoring) {
+  constructor(client: SignedInClient, monitoring: Monitoring) {
     this.client = client;
     this.monitoring = monitoring;
   }
 
-  /** The same routes for one queued edit, which the server then carries out only once. */
-  forEdit(editId: string): FleetApi {
-    const send: SignedInClient['send'] = (request) =>
-      this.client.send({ ...request, headers: { ...request.headers, [EDIT_ID_HEADER]: editId } });
-    return new FleetApi({ send }, this.monitoring);
+  /** By its id, the server carries an edit out only once. */
+  async sendEdit(id: string, edit: Edit): Promise<void> {
+    const { method, path, body, replySchema = receiptSchema } = editCall(edit);
+    await this.write(method, path, replySchema, body, { [EDIT_ID_HEADER]: id });
   }
 
   /** Null if nothing has changed since the reply that carried `knownEtag`. */
@@ -72,10 +69,6 @@ export class FleetApi {
     return { overview, etag: reply.etag ?? '' };
   }
 
-  async changeProfile(changes: ProfileChanges): Promise<void> {
-    await this.write('PATCH', '/me', receiptSchema, changes);
-  }
-
   async reportRecordingHealth(isHealthy: boolean): Promise<void> {
     await this.write('PUT', '/me/recording-health', recordingHealthSchema, { isHealthy });
   }
@@ -87,18 +80,6 @@ export class FleetApi {
 
   async requestDeletion(): Promise<void> {
     await this.write('POST', '/me/deletion', deletionReplySchema);
-  }
-
-  async saveVehicle(id: string, form: VehicleForm): Promise<void> {
-    await this.write('PUT', `/vehicles/${id}`, receiptSchema, form);
-  }
-
-  async chooseDefaultVehicle(id: string): Promise<void> {
-    await this.write('PUT', `/vehicles/${id}/default`, receiptSchema);
-  }
-
-  async deleteVehicle(id: string): Promise<void> {
-    await this.write('DELETE', `/vehicles/${id}`, deletedReplySchema);
   }
 
   async sendChunk(tripId: string, seq: number, packed: Uint8Array): Promise<void> {
@@ -124,30 +105,6 @@ export class FleetApi {
 
   getTrip(id: string): Promise<Trip> {
     return this.read(`/trips/${id}`, tripSchema);
-  }
-
-  async assignVehicle(tripId: string, vehicleId: string): Promise<void> {
-    await this.write('PUT', `/trips/${tripId}/vehicle`, receiptSchema, { vehicleId });
-  }
-
-  async excludeTrip(id: string, reason: ExcludedReason): Promise<void> {
-    await this.write('PUT', `/trips/${id}/exclusion`, receiptSchema, { reason });
-  }
-
-  async includeTrip(id: string): Promise<void> {
-    await this.write('DELETE', `/trips/${id}/exclusion`, receiptSchema);
-  }
-
-  async retryTrip(id: string): Promise<void> {
-    await this.write('POST', `/trips/${id}/retry`, receiptSchema);
-  }
-
-  async deleteTrip(id: string): Promise<void> {
-    await this.write('DELETE', `/trips/${id}`, deletedReplySchema);
-  }
-
-  async disputeEvent(tripId: string, dispute: NewDispute): Promise<void> {
-    await this.write('POST', `/trips/${tripId}/disputes`, receiptSchema, dispute);
   }
 
   async decideDispute(id: string, decision: Decision): Promise<void> {
@@ -193,10 +150,6 @@ export class FleetApi {
     return this.read('/fleet/averages', fleetAveragesSchema);
   }
 
-  async markTipRead(id: string): Promise<void> {
-    await this.write('PUT', `/coaching/tips/${id}/read`, receiptSchema);
-  }
-
   getMapSource(): Promise<MapSource> {
     return this.read('/maps/source', mapSourceSchema);
   }
@@ -214,12 +167,13 @@ export class FleetApi {
     path: string,
     schema: z.ZodType<Reply>,
     body?: object,
+    headers?: HttpRequest['headers'],
   ): Promise<Reply> {
     const json = body && {
-      headers: { 'content-type': 'application/json' },
+      headers: { ...headers, 'content-type': 'application/json' },
       body: JSON.stringify(body),
     };
-    return readBody(await this.client.send({ method, path, ...json }), schema);
+    return readBody(await this.client.send({ method, path, headers, ...json }), schema);
   }
 }
 

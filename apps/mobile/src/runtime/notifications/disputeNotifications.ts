@@ -9,10 +9,8 @@ const isWaiting = (event: DrivingEvent): boolean => event.dispute?.status === 'w
 /** For a driver. Only of disputes that this phone saw waiting, so that a first sync stays quiet. */
 export async function decisionNotifications(
   { db, t }: AccountParts,
-  pulled: Trip[],
+  trips: Trip[],
 ): Promise<NotificationRow[]> {
-  const trips = pulled.filter(({ events }) => events.some((event) => event.dispute));
-  if (trips.length === 0) return [];
   const before = await db.routes.list(Q.where('id', Q.oneOf(trips.map(({ id }) => id))));
   const awaited = before.flatMap(({ events }) => events.filter(isWaiting));
   const awaitedIds = new Set(awaited.map(({ id }) => id));

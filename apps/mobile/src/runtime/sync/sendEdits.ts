@@ -1,7 +1,6 @@
 import { isLastingRefusal, type ApiError } from '../../api/errors';
-import type { FleetApi } from '../../api/FleetApi';
 import { isVehicleQueued, readQueuedEdits } from '../../data/editQueue';
-import { isTripEdit, type Edit } from '../../data/edits';
+import { isTripEdit } from '../../data/edits';
 import type { EditRow } from '../../data/rows';
 import type { AccountParts } from '../accountParts';
 
@@ -29,7 +28,7 @@ export async function sendTripEdits(account: AccountParts): Promise<void> {
 
 /** Takes an edit off the queue, once the server has accepted it or refused it for good. */
 async function settle({ db, api }: AccountParts, { id, edit }: EditRow): Promise<void> {
-  const refusal = await refusalOf(send(api.forEdit(id), edit));
+  const refusal = await refusalOf(api.sendEdit(id, edit));
   const changes = [db.edits.prepareRemove([id])];
 
   // Without its bookmark the next pull brings the server's version, whatever came of the edit.
@@ -51,34 +50,5 @@ async function refusalOf(request: Promise<unknown>): Promise<ApiError | null> {
     if (!isLastingRefusal(error)) throw error;
     const hasEarlierTryWorked = error.reply.code === 'already_applied';
     return hasEarlierTryWorked ? null : error;
-  }
-}
-
-function send(api: FleetApi, edit: Edit): Promise<unknown> {
-  switch (edit.type) {
-    case 'changeProfile':
-      return api.changeProfile(edit.changes);
-    case 'requestDeletion':
-      return api.requestDeletion();
-    case 'saveVehicle':
-      return api.saveVehicle(edit.vehicleId, edit.form);
-    case 'chooseDefaultVehicle':
-      return api.chooseDefaultVehicle(edit.vehicleId);
-    case 'deleteVehicle':
-      return api.deleteVehicle(edit.vehicleId);
-    case 'markTipRead':
-      return api.markTipRead(edit.tipId);
-    case 'assignVehicle':
-      return api.assignVehicle(edit.tripId, edit.vehicleId);
-    case 'excludeTrip':
-      return api.excludeTrip(edit.tripId, edit.reason);
-    case 'includeTrip':
-      return api.includeTrip(edit.tripId);
-    case 'disputeEvent':
-      return api.disputeEvent(edit.tripId, { eventId: edit.eventId, reason: edit.reason });
-    case 'retryTrip':
-      return api.retryTrip(edit.tripId);
-    case 'deleteTrip':
-      return api.deleteTrip(edit.tripId);
   }
 }

@@ -1,0 +1,55 @@
+import { deletedReplySchema, deletionReplySchema } from '@fleet/domain';
+import type { z } from 'zod';
+import type { Edit } from '../data/edits';
+import type { HttpRequest } from './http';
+
+interface EditCall extends Pick<HttpRequest, 'method' | 'path'> {
+  body?: object;
+  /** For a reply that is not the changed item. */
+  replySchema?: z.ZodType;
+}
+
+export function editCall(edit: Edit): EditCall {
+  switch (edit.type) {
+    case 'changeProfile':
+      return { method: 'PATCH', path: '/me', body: edit.changes };
+    case 'requestDeletion':
+      return { method: 'POST', path: '/me/deletion', replySchema: deletionReplySchema };
+    case 'saveVehicle':
+      return { method: 'PUT', path: `/vehicles/${edit.vehicleId}`, body: edit.form };
+    case 'chooseDefaultVehicle':
+      return { method: 'PUT', path: `/vehicles/${edit.vehicleId}/default` };
+    case 'deleteVehicle':
+      return {
+        method: 'DELETE',
+        path: `/vehicles/${edit.vehicleId}`,
+        replySchema: deletedReplySchema,
+      };
+    case 'markTipRead':
+      return { method: 'PUT', path: `/coaching/tips/${edit.tipId}/read` };
+    case 'assignVehicle':
+      return {
+        method: 'PUT',
+        path: `/trips/${edit.tripId}/vehicle`,
+        body: { vehicleId: edit.vehicleId },
+      };
+    case 'excludeTrip':
+      return {
+        method: 'PUT',
+        path: `/trips/${edit.tripId}/exclusion`,
+        body: { reason: edit.reason },
+      };
+    case 'includeTrip':
+      return { method: 'DELETE', path: `/trips/${edit.tripId}/exclusion` };
+    case 'disputeEvent':
+      return {
+        method: 'POST',
+        path: `/trips/${edit.tripId}/disputes`,
+        body: { eventId: edit.eventId, reason: edit.reason },
+      };
+    case 'retryTrip':
+      return { method: 'POST', path: `/trips/${edit.tripId}/retry` };
+    case 'deleteTrip':
+      return { method: 'DELETE', path: `/trips/${edit.tripId}`, replySchema: deletedReplySchema };
+  }
+}
