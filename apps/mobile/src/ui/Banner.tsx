@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { PRESSED_OPACITY, radius, space, TOUCH_TARGET, useColors } from './theme';
+import { PRESSED_STYLE, radius, space, TOUCH_TARGET, useColors } from './theme';
 import { TONES, type Tone } from './tones';
 
 /** With less room than this for the words, the action moves to a line of its own. */
@@ -50,7 +50,7 @@ export function Banner({
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
         >
           <Text variant="label" color="accent">
             {action.label}
@@ -72,5 +72,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.md,
   },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { PRESSED_OPACITY, radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
+import { PRESSED_STYLE, radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
 
 const VARIANTS = {
   primary: { ink: 'onAccent', ground: 'accent' },
@@ -44,7 +44,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         ground && { backgroundColor: colors[ground] },
-        pressed && styles.pressed,
+        pressed && PRESSED_STYLE,
         isDisabled && styles.disabled,
       ]}
     >
@@ -84,7 +84,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.iconButton,
-        pressed && styles.pressed,
+        pressed && PRESSED_STYLE,
         isDisabled && styles.disabled,
       ]}
     >
@@ -110,6 +110,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.4 },
 });

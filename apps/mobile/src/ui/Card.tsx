@@ -8,11 +8,11 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
 }
 
 /** A card of rows, with a line between each two. */
-export function ListCard({ children, style, ...props }: ViewProps): ReactNode {
+export function ListCard({ children, ...props }: Omit<ViewProps, 'style'>): ReactNode {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={[styles.card, style]} {...props}>
+    <View style={styles.card} {...props}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

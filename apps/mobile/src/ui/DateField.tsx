@@ -1,8 +1,8 @@
 import type { IsoDate } from '@fleet/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState, type ReactNode } from 'react';
-import { Field, type FieldProps } from './Field';
-import { PickerButton } from './PickerButton';
+import type { ReactNode } from 'react';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
 import { useScreenServices } from './screenServices';
 import { useFormat } from './useFormat';
 
@@ -12,33 +12,12 @@ interface Props extends FieldProps {
   onChange(date: IsoDate): void;
 }
 
-export function DateField({ value, earliest, onChange, ...field }: Props): ReactNode {
+export function DateField({ earliest, ...field }: Props): ReactNode {
   const { DatePicker } = useScreenServices();
-  const shownDate = useFormat().date(value);
-  const [isPicking, setIsPicking] = useState(false);
-
-  function pick(date: IsoDate): void {
-    setIsPicking(false);
-    onChange(date);
-  }
-
+  const format = useFormat();
   return (
-    <Field {...field}>
-      <PickerButton
-        field={field}
-        shownValue={shownDate}
-        icon={Calendar}
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <DatePicker
-          title={field.label}
-          value={value}
-          earliest={earliest}
-          onPick={pick}
-          onDismiss={() => setIsPicking(false)}
-        />
-      )}
-    </Field>
+    <PickerField {...field} shownValue={format.date(field.value)} icon={Calendar}>
+      {(picker) => <DatePicker {...picker} earliest={earliest} />}
+    </PickerField>
   );
 }

@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon } from './Icon';
 import { Column } from './layout';
-import { RowWords } from './RowWords';
-import { space, themedStyles, TOUCH_TARGET, type ColorName } from './theme';
+import { RowWords, type RowWordsProps } from './RowWords';
+import { space, themedStyles, TOUCH_TARGET } from './theme';
 
-interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
-  title: string;
-  titleColor?: ColorName;
-  detail?: string;
+interface Props
+  extends RowWordsProps, Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron, unless this is given. Null gives nothing. */
   trailing?: ReactNode;

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactNode } from 'react';
-import { Field, type FieldProps } from './Field';
-import { PickerButton } from './PickerButton';
+import type { ReactNode } from 'react';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
 import { useScreenServices } from './screenServices';
 import { useFormat } from './useFormat';
 
@@ -11,32 +11,12 @@ interface Props extends FieldProps {
   onChange(value: number): void;
 }
 
-export function TimeField({ value, onChange, ...field }: Props): ReactNode {
+export function TimeField(field: Props): ReactNode {
   const { TimePicker } = useScreenServices();
-  const shownTime = useFormat().timeOfDay(value);
-  const [isPicking, setIsPicking] = useState(false);
-
-  function pick(picked: number): void {
-    setIsPicking(false);
-    onChange(picked);
-  }
-
+  const format = useFormat();
   return (
-    <Field {...field}>
-      <PickerButton
-        field={field}
-        shownValue={shownTime}
-        icon={Clock}
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <TimePicker
-          title={field.label}
-          value={value}
-          onPick={pick}
-          onDismiss={() => setIsPicking(false)}
-        />
-      )}
-    </Field>
+    <PickerField {...field} shownValue={format.timeOfDay(field.value)} icon={Clock}>
+      {(picker) => <TimePicker {...picker} />}
+    </PickerField>
   );
 }

@@ -31,21 +31,16 @@ export interface Notice {
 }
 
 /** The picker is open for as long as it is mounted. */
-export interface DatePickerProps {
+export interface PickerProps<Value> {
   title: string;
-  value: IsoDate;
-  earliest?: IsoDate;
-  onPick(date: IsoDate): void;
+  value: Value;
+  onPick(value: Value): void;
   onDismiss(): void;
 }
 
-/** The same for a time of day, in minutes after midnight. */
-export interface TimePickerProps {
-  title: string;
-  value: number;
-  onPick(value: number): void;
-  onDismiss(): void;
-}
+export type DatePickerProps = PickerProps<IsoDate> & { earliest?: IsoDate };
+/** In minutes after midnight. */
+export type TimePickerProps = PickerProps<number>;
 
 interface MapEvent {
   id: string;

@@ -58,7 +58,7 @@ type Scheme = keyof typeof palettes;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { small: 8, control: 12, card: 14, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 48;
-export const PRESSED_OPACITY = 0.6;
+export const PRESSED_STYLE: ViewStyle = { opacity: 0.6 };
 
 export const typography = {
   figure: { fontSize: 40, lineHeight: 44, fontWeight: '700', letterSpacing: -1 },

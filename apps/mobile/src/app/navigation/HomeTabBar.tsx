@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HomeTabs } from '../../features/routes';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { PRESSED_OPACITY, radius, space, themedStyles } from '../../ui/theme';
+import { PRESSED_STYLE, radius, space, themedStyles } from '../../ui/theme';
 
 const TABS: { name: keyof HomeTabs; icon: LucideIcon }[] = [
   { name: 'Trips', icon: Route },
@@ -52,7 +52,7 @@ export function HomeTabBar({ state, navigation }: MaterialTopTabBarProps): React
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={() => press(name)}
-            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.tab, pressed && PRESSED_STYLE]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon icon={icon} size={22} color={color} />
@@ -87,5 +87,4 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedPill: { backgroundColor: colors.accentTint },
-  pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -8,7 +8,7 @@ import { Icon } from '../../ui/Icon';
 import { vehicleIcon } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { PRESSED_OPACITY, radius, space, themedStyles, TOUCH_TARGET } from '../../ui/theme';
+import { PRESSED_STYLE, radius, space, themedStyles, TOUCH_TARGET } from '../../ui/theme';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 
 /** A long name is cut short down to this width. Below it, the button takes a line of its own. */
@@ -28,7 +28,7 @@ export function ActiveVehicle(): ReactNode {
       role="button"
       aria-label={t('home.activeVehicle', { name })}
       onPress={() => navigation.navigate('Vehicles')}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, pressed && PRESSED_STYLE]}
     >
       <Row style={styles.pill}>
         <Icon icon={vehicleIcon(vehicle?.type)} size={18} color="accent" />
@@ -55,5 +55,4 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.fill,
   },
-  pressed: { opacity: PRESSED_OPACITY },
 }));

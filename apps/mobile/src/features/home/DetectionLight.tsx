@@ -11,7 +11,7 @@ import { useAppSelector } from '../../runtime/hooks';
 import { selectDetectionStatus, type DetectionStatus } from '../../runtime/state/detectionSlice';
 import { IconDisc } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { PRESSED_OPACITY, space, TOUCH_TARGET } from '../../ui/theme';
+import { PRESSED_STYLE, space, TOUCH_TARGET } from '../../ui/theme';
 import type { Tone } from '../../ui/tones';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 
@@ -34,7 +34,7 @@ export function DetectionLight(): ReactNode {
       role="button"
       aria-live="polite"
       onPress={() => navigation.navigate('RecordingHealth')}
-      style={({ pressed }) => [styles.light, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.light, pressed && PRESSED_STYLE]}
     >
       <IconDisc {...LIGHTS[status]} size={32} />
       <View style={styles.words}>
@@ -60,5 +60,4 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   words: { flexShrink: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -7,10 +7,10 @@ import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screens/Screen';
-import { StackScreen } from '../../ui/screens/StackScreen';
+import { StackScreen, type StackScreenProps } from '../../ui/screens/StackScreen';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
-import { WhoSeesWhatRow } from '../privacy/WhoSeesWhatRow';
+import { ScreenRow } from '../ScreenRow';
 import { PermissionStep } from './PermissionStep';
 import { SettingsBanner } from './SettingsBanner';
 import { useFinishPermissions } from './useFinishPermissions';
@@ -58,7 +58,7 @@ export function PermissionsScreen(): ReactNode {
       {!current && <SettingsBanner withheld={withheld} />}
       {isOnboarding && (
         <ListCard>
-          <WhoSeesWhatRow />
+          <ScreenRow to="WhoSeesWhat" />
         </ListCard>
       )}
       <ListCard>
@@ -76,13 +76,7 @@ export function PermissionsScreen(): ReactNode {
   );
 }
 
-interface WelcomeProps {
-  title: string;
-  footer: ReactNode;
-  children: ReactNode;
-}
-
-function WelcomeScreen({ title, footer, children }: WelcomeProps): ReactNode {
+function WelcomeScreen({ title, footer, children }: StackScreenProps): ReactNode {
   return (
     <Screen footer={footer}>
       <Text role="heading" variant="largeTitle">

@@ -11,9 +11,7 @@ import { Section } from '../../ui/Section';
 import { LoadingState } from '../../ui/states';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import { DisputesRow } from '../disputes/DisputesRow';
-import { ExportRow } from '../export/ExportRow';
-import { FleetRow } from '../fleet/FleetRow';
-import { WhoSeesWhatRow } from '../privacy/WhoSeesWhatRow';
+import { ScreenRow } from '../ScreenRow';
 import { DeletionWaiting } from './DeletionWaiting';
 import { IdentityCard } from './IdentityCard';
 import { LeaderboardSettings, RecordingSettings } from './settings';
@@ -32,7 +30,7 @@ export function ProfileScreen(): ReactNode {
       {profile.role === 'manager' && (
         <Section title={t('fleet.forManagers')}>
           <ListCard>
-            <FleetRow />
+            <ScreenRow to="Fleet" />
             <DisputesRow />
           </ListCard>
         </Section>
@@ -43,8 +41,8 @@ export function ProfileScreen(): ReactNode {
       <ScoringRulesSection of="company" rules={profile.company.rules} />
       <Section title={t('privacy.title')}>
         <ListCard>
-          <WhoSeesWhatRow />
-          <ExportRow />
+          <ScreenRow to="WhoSeesWhat" />
+          <ScreenRow to="Export" />
         </ListCard>
       </Section>
       <Column gap="md">

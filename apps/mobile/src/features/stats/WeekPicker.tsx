@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { useScreenServices } from '../../ui/screenServices';
 import { Text } from '../../ui/Text';
-import { PRESSED_OPACITY, space } from '../../ui/theme';
+import { PRESSED_STYLE, space } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import { addWeeks, sundayOf, weeksBetween } from './weeks';
 
@@ -74,7 +74,7 @@ function WeekName({ weekStart, onPress }: { weekStart: IsoDate; onPress(): void 
       aria-label={t('stats.week.spoken', { name, dates })}
       aria-live="polite"
       onPress={onPress}
-      style={({ pressed }) => [styles.name, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.name, pressed && PRESSED_STYLE]}
     >
       <Text variant="headline" isCentered>
         {name}
@@ -89,5 +89,4 @@ function WeekName({ weekStart, onPress }: { weekStart: IsoDate; onPress(): void 
 const styles = StyleSheet.create({
   picker: { paddingHorizontal: space.xs },
   name: { flex: 1, paddingVertical: space.sm },
-  pressed: { opacity: PRESSED_OPACITY },
 });

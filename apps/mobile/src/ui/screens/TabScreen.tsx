@@ -4,16 +4,9 @@ import { useAccount } from '../../runtime/hooks';
 import { space } from '../theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
-interface Props {
-  /** What a pull does, in place of a sync. */
-  onRefresh?(): Promise<unknown>;
-  children: ReactNode;
-}
-
 /** The scrolling body of one of Home's tabs. Home's header and tab bar take the safe areas. */
-export function TabScreen({ onRefresh, children }: Props): ReactNode {
-  const { sync } = useAccount();
-  const refreshControl = usePullToRefresh(onRefresh ?? sync);
+export function TabScreen({ children }: { children: ReactNode }): ReactNode {
+  const refreshControl = usePullToRefresh(useAccount().sync);
   return (
     <ScrollView
       refreshControl={refreshControl}

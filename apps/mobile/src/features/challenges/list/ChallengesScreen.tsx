@@ -11,8 +11,8 @@ import { TabScreen } from '../../../ui/screens/TabScreen';
 import { Section } from '../../../ui/Section';
 import { EmptyState, LoadingState } from '../../../ui/states';
 import { useLocalQuery } from '../../../ui/useLocalQuery';
-import { FleetRow } from '../../fleet/FleetRow';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
+import { ScreenRow } from '../../ScreenRow';
 import { asSeenBy, useViewer } from '../useViewer';
 import { ChallengeCard } from './ChallengeCard';
 import { groupChallenges } from './groupChallenges';
@@ -63,7 +63,7 @@ function ManagerTools(): ReactNode {
         onPress={() => navigation.navigate('ChallengeForm', {})}
       />
       <ListCard>
-        <FleetRow />
+        <ScreenRow to="Fleet" />
       </ListCard>
     </Column>
   );

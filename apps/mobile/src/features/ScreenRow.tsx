@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import Eye from 'lucide-react-native/icons/eye';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconDisc } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+const SCREENS = {
+  Fleet: { icon: Users, title: 'fleet.title', summary: 'fleet.summary' },
+  Export: { icon: Download, title: 'dataExport.title', summary: 'dataExport.summary' },
+  WhoSeesWhat: { icon: Eye, title: 'privacy.whoSeesWhat', summary: 'privacy.summary' },
+} as const;
+
+/** A row that names a screen and opens it. */
+export function ScreenRow({ to }: { to: keyof typeof SCREENS }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, title, summary } = SCREENS[to];
+  return (
+    <ListRow
+      title={t(title)}
+      detail={t(summary)}
+      leading={<IconDisc icon={icon} />}
+      onPress={() => navigation.navigate(to)}
+    />
+  );
+}
