@@ -6,6 +6,7 @@ import {
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { observeProfile } from '../data/queries';
 import { FirstSyncScreen } from '../features/signIn/FirstSyncScreen';
+import { ProfileContext } from '../features/useProfile';
 import type { NotificationTarget } from '../services';
 import { FormatProvider } from '../ui/FormatProvider';
 import { LoadingScreen } from '../ui/screens/LoadingScreen';
@@ -41,10 +42,12 @@ export function SignedInApp({ target, onOpened }: Props): ReactNode {
   if (profile === undefined) return <LoadingScreen />;
   if (profile === null) return <FirstSyncScreen />;
   return (
-    <FormatProvider units={profile.units}>
-      <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
-        <SignedInStack firstScreen={profile.onboardedAt ? 'Home' : 'Permissions'} />
-      </NavigationContainer>
-    </FormatProvider>
+    <ProfileContext value={profile}>
+      <FormatProvider units={profile.units}>
+        <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
+          <SignedInStack firstScreen={profile.onboardedAt ? 'Home' : 'Permissions'} />
+        </NavigationContainer>
+      </FormatProvider>
+    </ProfileContext>
   );
 }

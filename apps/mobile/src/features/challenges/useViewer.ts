@@ -1,9 +1,8 @@
 import { challengePeriod, challengeStatus, localDate, type IsoDate } from '@fleet/domain';
-import { observeProfile } from '../../data/queries';
 import type { Challenge, Profile } from '../../replies';
 import { useRuntime } from '../../runtime/hooks';
 import { useFormat } from '../../ui/useFormat';
-import { useLocalQuery } from '../../ui/useLocalQuery';
+import { useProfile } from '../useProfile';
 
 /** Who is looking at the challenges, and when. */
 export interface Viewer {
@@ -13,12 +12,11 @@ export interface Viewer {
   today: IsoDate;
 }
 
-export function useViewer(): Viewer | undefined {
-  const profile = useLocalQuery(observeProfile);
+export function useViewer(): Viewer {
+  const profile = useProfile();
   const nowMs = useRuntime().services.clock.now();
   // Renders again on each new day.
   useFormat();
-  if (!profile) return undefined;
   return { profile, now: new Date(nowMs), today: localDate(nowMs, profile.company.timeZone) };
 }
 

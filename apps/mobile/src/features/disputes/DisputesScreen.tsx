@@ -2,7 +2,7 @@ import { localDate } from '@fleet/domain';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeDisputes, observeProfile } from '../../data/queries';
+import { observeDisputes } from '../../data/queries';
 import type { Dispute } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
@@ -14,6 +14,7 @@ import { Section } from '../../ui/Section';
 import { EmptyState, LoadingState } from '../../ui/states';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
+import { useProfile } from '../useProfile';
 import { ReviewSheet } from './ReviewSheet';
 
 export function DisputesScreen(): ReactNode {
@@ -29,8 +30,7 @@ export function DisputesScreen(): ReactNode {
 function WaitingDisputes(): ReactNode {
   const { t } = useTranslation();
   const disputes = useLocalQuery(observeDisputes);
-  const profile = useLocalQuery(observeProfile);
-  if (!disputes || !profile) return <LoadingState />;
+  if (!disputes) return <LoadingState />;
   if (disputes.length === 0) {
     return <EmptyState icon={Scale} {...t('disputes.list.empty', { returnObjects: true })} />;
   }
@@ -38,7 +38,7 @@ function WaitingDisputes(): ReactNode {
     <Section footnote={t('disputes.list.footnote')}>
       <ListCard>
         {disputes.map((dispute) => (
-          <WaitingDispute key={dispute.id} dispute={dispute} timeZone={profile.company.timeZone} />
+          <WaitingDispute key={dispute.id} dispute={dispute} />
         ))}
       </ListCard>
     </Section>
@@ -46,7 +46,8 @@ function WaitingDisputes(): ReactNode {
 }
 
 /** Times are in the company's zone, since the trip's own would hint at where it was. */
-function WaitingDispute({ dispute, timeZone }: { dispute: Dispute; timeZone: string }): ReactNode {
+function WaitingDispute({ dispute }: { dispute: Dispute }): ReactNode {
+  const { timeZone } = useProfile().company;
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { driverName, reason, event } = dispute;

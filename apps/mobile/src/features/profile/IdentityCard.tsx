@@ -3,15 +3,15 @@ import Building from 'lucide-react-native/icons/building';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Profile } from '../../replies';
 import { ListCard } from '../../ui/Card';
 import { IconDisc } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { useProfile } from '../useProfile';
 
-export function IdentityCard({ profile }: { profile: Profile }): ReactNode {
+export function IdentityCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { displayName, email, company, role } = profile;
+  const { displayName, email, company, role } = useProfile();
   return (
     <ListCard>
       <ListRow

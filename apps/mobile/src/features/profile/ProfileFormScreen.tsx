@@ -4,16 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { observeProfile } from '../../data/queries';
-import type { Profile } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { blankAsNull } from '../../ui/form/blankAsNull';
 import { FormTextField } from '../../ui/form/FormTextField';
 import { FormScreen } from '../../ui/screens/FormScreen';
-import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { useAction } from '../../ui/useAction';
-import { useLocalQuery } from '../../ui/useLocalQuery';
+import { useProfile } from '../useProfile';
 
 const namesSchema = z.object({
   displayName: displayNameSchema,
@@ -21,11 +18,7 @@ const namesSchema = z.object({
 });
 
 export function ProfileFormScreen(): ReactNode {
-  const profile = useLocalQuery(observeProfile);
-  return profile ? <Form profile={profile} /> : <LoadingScreen />;
-}
-
-function Form({ profile: { displayName, alias } }: { profile: Profile }): ReactNode {
+  const { displayName, alias } = useProfile();
   const { t } = useTranslation();
   const { edit } = useAccount();
   const [isDone, setIsDone] = useState(false);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeProfile } from '../../data/queries';
 import { useAccount } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
@@ -8,10 +7,9 @@ import { Column } from '../../ui/layout';
 import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { Section } from '../../ui/Section';
-import { LoadingState } from '../../ui/states';
-import { useLocalQuery } from '../../ui/useLocalQuery';
 import { DisputesRow } from '../disputes/DisputesRow';
 import { ScreenRow } from '../ScreenRow';
+import { useProfile } from '../useProfile';
 import { DeletionWaiting } from './DeletionWaiting';
 import { IdentityCard } from './IdentityCard';
 import { LeaderboardSettings, RecordingSettings } from './settings';
@@ -21,12 +19,11 @@ import { UnitSettings } from './UnitSettings';
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { edit } = useAccount();
-  const profile = useLocalQuery(observeProfile);
-  if (!profile) return <LoadingState />;
+  const profile = useProfile();
   if (profile.deletionRequestedAt) return <DeletionWaiting />;
   return (
     <TabScreen>
-      <IdentityCard profile={profile} />
+      <IdentityCard />
       {profile.role === 'manager' && (
         <Section title={t('fleet.forManagers')}>
           <ListCard>
@@ -35,8 +32,8 @@ export function ProfileScreen(): ReactNode {
           </ListCard>
         </Section>
       )}
-      <RecordingSettings profile={profile} />
-      <LeaderboardSettings profile={profile} />
+      <RecordingSettings />
+      <LeaderboardSettings />
       <UnitSettings units={profile.units} />
       <ScoringRulesSection of="company" rules={profile.company.rules} />
       <Section title={t('privacy.title')}>

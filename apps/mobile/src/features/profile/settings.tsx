@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeVehicles } from '../../data/queries';
-import type { Profile } from '../../replies';
 import { useAccount, useAppSelector } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -11,15 +10,13 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useAction } from '../../ui/useAction';
 import { useLocalQuery } from '../../ui/useLocalQuery';
+import { useProfile } from '../useProfile';
 import { PauseSwitch } from '../workingHours/PauseSwitch';
 import { WorkingHoursRow } from '../workingHours/WorkingHoursRow';
 import { leaderboardNameNote } from './leaderboardNameNote';
 
-interface Props {
-  profile: Profile;
-}
-
-export function RecordingSettings({ profile }: Props): ReactNode {
+export function RecordingSettings(): ReactNode {
+  const profile = useProfile();
   const { t } = useTranslation();
   const words = t('profile.recording', { returnObjects: true });
   const navigation = useNavigation();
@@ -30,7 +27,6 @@ export function RecordingSettings({ profile }: Props): ReactNode {
     <Section title={words.title}>
       <ListCard>
         <SettingSwitch
-          profile={profile}
           setting="autoDetect"
           title={words.autoDetect}
           detail={profile.autoDetect ? words.autoDetectOn : words.autoDetectOff}
@@ -38,7 +34,6 @@ export function RecordingSettings({ profile }: Props): ReactNode {
         <PauseSwitch />
         <WorkingHoursRow hours={profile.workingHours} />
         <SettingSwitch
-          profile={profile}
           setting="notificationsOn"
           title={words.notifications}
           detail={isBlocked ? words.notificationsBlocked : words.notificationsHint}
@@ -63,14 +58,14 @@ export function RecordingSettings({ profile }: Props): ReactNode {
   );
 }
 
-export function LeaderboardSettings({ profile }: Props): ReactNode {
+export function LeaderboardSettings(): ReactNode {
+  const profile = useProfile();
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Section title={t('profile.leaderboards.title')} footnote={leaderboardNameNote(t, profile)}>
       <ListCard>
         <SettingSwitch
-          profile={profile}
           setting="leaderboardOptOut"
           title={t('profile.leaderboards.optOut')}
           detail={t('profile.leaderboards.optOutHint')}
@@ -85,13 +80,14 @@ export function LeaderboardSettings({ profile }: Props): ReactNode {
   );
 }
 
-interface SettingSwitchProps extends Props {
+interface SettingSwitchProps {
   setting: 'autoDetect' | 'notificationsOn' | 'leaderboardOptOut';
   title: string;
   detail: string;
 }
 
-function SettingSwitch({ profile, setting, ...words }: SettingSwitchProps): ReactNode {
+function SettingSwitch({ setting, ...words }: SettingSwitchProps): ReactNode {
+  const profile = useProfile();
   const { edit } = useAccount();
   const change = useAction((isOn: boolean) =>
     edit({ type: 'changeProfile', changes: { [setting]: isOn } }),

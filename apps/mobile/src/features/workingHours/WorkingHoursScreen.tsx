@@ -1,16 +1,14 @@
 import { workingHoursSchema, type WorkingHours } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeProfile } from '../../data/queries';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { FormScreen } from '../../ui/screens/FormScreen';
-import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
-import { useLocalQuery } from '../../ui/useLocalQuery';
+import { useProfile } from '../useProfile';
 import { ShiftFields } from './ShiftFields';
 
 const SUGGESTED_HOURS: WorkingHours = {
@@ -20,11 +18,7 @@ const SUGGESTED_HOURS: WorkingHours = {
 };
 
 export function WorkingHoursScreen(): ReactNode {
-  const profile = useLocalQuery(observeProfile);
-  return profile ? <Form saved={profile.workingHours} /> : <LoadingScreen />;
-}
-
-function Form({ saved }: { saved: WorkingHours | null }): ReactNode {
+  const saved = useProfile().workingHours;
   const { t } = useTranslation();
   const { edit } = useAccount();
   const [isLimited, setIsLimited] = useState(saved !== null);

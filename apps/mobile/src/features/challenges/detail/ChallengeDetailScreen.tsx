@@ -14,9 +14,10 @@ import { usePullToRefresh } from '../../../ui/screens/usePullToRefresh';
 import { EmptyState } from '../../../ui/states';
 import { useLocalQuery } from '../../../ui/useLocalQuery';
 import type { RouteProps } from '../../routes';
+import { useProfile } from '../../useProfile';
 import { isOpenToJoin } from '../isOpenToJoin';
 import { JoinButton } from '../JoinButton';
-import { asSeenBy, useViewer, type Viewer } from '../useViewer';
+import { asSeenBy, useViewer } from '../useViewer';
 import { ChallengeHeading } from './ChallengeHeading';
 import { ClosingActions } from './ClosingActions';
 import { Leaderboard } from './Leaderboard';
@@ -33,8 +34,8 @@ export function ChallengeDetailScreen({ route }: RouteProps<'ChallengeDetail'>):
     sync();
   }, [sync]);
 
-  if (!viewer || stored === undefined) return <LoadingScreen />;
-  if (stored) return <Detail challenge={asSeenBy(viewer, stored)} viewer={viewer} />;
+  if (stored === undefined) return <LoadingScreen />;
+  if (stored) return <Detail challenge={asSeenBy(viewer, stored)} />;
   return (
     <StackScreen title={t('challenges.detail.title')}>
       <EmptyState
@@ -46,14 +47,14 @@ export function ChallengeDetailScreen({ route }: RouteProps<'ChallengeDetail'>):
   );
 }
 
-function Detail({ challenge, viewer }: { challenge: Challenge; viewer: Viewer }): ReactNode {
+function Detail({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync, challenges } = useAccount();
   const refreshControl = usePullToRefresh(() =>
     Promise.all([sync(), challenges.pullLeaderboard(challenge.id)]),
   );
-  const isManager = viewer.profile.role === 'manager';
+  const isManager = useProfile().role === 'manager';
   const isOpen = isOpenToJoin(challenge);
   const editButton = (
     <IconButton
@@ -70,11 +71,11 @@ function Detail({ challenge, viewer }: { challenge: Challenge; viewer: Viewer })
       footer={isOpen && <JoinButton challenge={challenge} variant="primary" />}
       refreshControl={refreshControl}
     >
-      <ChallengeHeading challenge={challenge} today={viewer.today} />
+      <ChallengeHeading challenge={challenge} />
       {isOpen ? <Rules challenge={challenge} /> : <StandingCard challenge={challenge} />}
-      <Leaderboard challenge={challenge} profile={viewer.profile} />
+      <Leaderboard challenge={challenge} />
       {!isOpen && <Rules challenge={challenge} />}
-      <ClosingActions challenge={challenge} isManager={isManager} />
+      <ClosingActions challenge={challenge} />
     </StackScreen>
   );
 }

@@ -1,4 +1,3 @@
-import type { IsoDate } from '@fleet/domain';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +10,10 @@ import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { challengeTiming } from '../challengeTiming';
+import { useViewer } from '../useViewer';
 
-export function ChallengeHeading({
-  challenge,
-  today,
-}: {
-  challenge: Challenge;
-  today: IsoDate;
-}): ReactNode {
+export function ChallengeHeading({ challenge }: { challenge: Challenge }): ReactNode {
+  const { today } = useViewer();
   const { t } = useTranslation();
   const format = useFormat();
   const { title, startDate, endDate, rewardText, status } = challenge;

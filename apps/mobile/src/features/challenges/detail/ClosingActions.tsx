@@ -7,15 +7,11 @@ import type { Challenge } from '../../../replies';
 import { useAccount } from '../../../runtime/hooks';
 import { ConfirmedButton } from '../../../ui/ConfirmedButton';
 import { Column } from '../../../ui/layout';
+import { useProfile } from '../../useProfile';
 
 /** The ways out of a challenge: a driver leaves it, and a manager ends or cancels it. */
-export function ClosingActions({
-  challenge,
-  isManager,
-}: {
-  challenge: Challenge;
-  isManager: boolean;
-}): ReactNode {
+export function ClosingActions({ challenge }: { challenge: Challenge }): ReactNode {
+  const isManager = useProfile().role === 'manager';
   const { t } = useTranslation();
   const { challenges } = useAccount();
   const offers = [

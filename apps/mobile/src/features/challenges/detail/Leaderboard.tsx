@@ -2,7 +2,7 @@ import { LEADERBOARD_ROWS, type Leaderboard as Board } from '@fleet/domain';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeLeaderboard } from '../../../data/queries';
-import type { Challenge, Profile } from '../../../replies';
+import type { Challenge } from '../../../replies';
 import { useAccount } from '../../../runtime/hooks';
 import { Button } from '../../../ui/Button';
 import { Card, ListCard } from '../../../ui/Card';
@@ -11,19 +11,15 @@ import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../ui/useLocalQuery';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
+import { useProfile } from '../../useProfile';
 import { metricName } from '../metricName';
 import { EntrantRow } from './EntrantRow';
 
 /** So that the rules below a long leaderboard stay within reach. */
 const ROWS_AT_FIRST = 10;
 
-export function Leaderboard({
-  challenge,
-  profile,
-}: {
-  challenge: Challenge;
-  profile: Profile;
-}): ReactNode {
+export function Leaderboard({ challenge }: { challenge: Challenge }): ReactNode {
+  const profile = useProfile();
   const { t } = useTranslation();
   const { status, participants } = challenge;
   if (status === 'cancelled') return <Note text={t('challenges.detail.cancelled')} />;

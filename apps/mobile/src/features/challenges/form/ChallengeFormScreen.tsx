@@ -21,7 +21,7 @@ import { useChallengeEditor, type ChallengeEditor } from './useChallengeEditor';
 export function ChallengeFormScreen({ route }: RouteProps<'ChallengeForm'>): ReactNode {
   const viewer = useViewer();
   const challenges = useLocalQuery(observeChallenges);
-  if (!viewer || !challenges) return <LoadingScreen />;
+  if (!challenges) return <LoadingScreen />;
   const stored = challenges.find(({ id }) => id === route.params.challengeId);
   return <Form viewer={viewer} saved={stored && asSeenBy(viewer, stored)} />;
 }

@@ -21,7 +21,7 @@ export function ChallengesScreen(): ReactNode {
   const { t } = useTranslation();
   const viewer = useViewer();
   const stored = useLocalQuery(observeChallenges);
-  if (!viewer || !stored) return <LoadingState />;
+  if (!stored) return <LoadingState />;
 
   const { profile, today } = viewer;
   const groups = groupChallenges(stored.map((challenge) => asSeenBy(viewer, challenge)));
