@@ -76,13 +76,6 @@ export function observeChallenges(db: LocalDatabase): Observable<Challenge[]> {
   return db.observe([db.challenges], () => db.challenges.list(Q.sortBy('startDate', Q.desc)));
 }
 
-export function observeChallenge(
-  db: LocalDatabase,
-  challengeId: string,
-): Observable<Challenge | null> {
-  return db.observe([db.challenges], () => db.challenges.find(challengeId));
-}
-
 /** Null until it has been fetched once. */
 export function observeLeaderboard(
   db: LocalDatabase,

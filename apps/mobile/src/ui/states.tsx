@@ -38,12 +38,10 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
   );
 }
 
-interface ErrorStateProps {
+interface ErrorStateProps extends Pick<EmptyStateProps, 'title' | 'children'> {
   icon?: LucideIcon;
-  title: string;
   message: string;
   onRetry(): void;
-  children?: ReactNode;
 }
 
 export function ErrorState({

@@ -4,7 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeChallenge } from '../../../data/queries';
 import type { Challenge } from '../../../replies';
 import { useAccount } from '../../../runtime/hooks';
 import { IconButton } from '../../../ui/Button';
@@ -12,12 +11,11 @@ import { LoadingScreen } from '../../../ui/screens/LoadingScreen';
 import { StackScreen } from '../../../ui/screens/StackScreen';
 import { usePullToRefresh } from '../../../ui/screens/usePullToRefresh';
 import { EmptyState } from '../../../ui/states';
-import { useLocalQuery } from '../../../ui/useLocalQuery';
 import type { RouteProps } from '../../routes';
 import { useProfile } from '../../useProfile';
 import { isOpenToJoin } from '../isOpenToJoin';
 import { JoinButton } from '../JoinButton';
-import { asSeenBy, useViewer } from '../useViewer';
+import { useChallenges } from '../useChallenges';
 import { ChallengeHeading } from './ChallengeHeading';
 import { ClosingActions } from './ClosingActions';
 import { Leaderboard } from './Leaderboard';
@@ -27,15 +25,15 @@ import { StandingCard } from './StandingCard';
 export function ChallengeDetailScreen({ route }: RouteProps<'ChallengeDetail'>): ReactNode {
   const { t } = useTranslation();
   const { sync } = useAccount();
-  const viewer = useViewer();
-  const stored = useLocalQuery(observeChallenge, route.params.challengeId);
+  const challenges = useChallenges();
   // The driver's rank comes by sync, and must not lag behind the leaderboard below it.
   useEffect(() => {
     sync();
   }, [sync]);
 
-  if (stored === undefined) return <LoadingScreen />;
-  if (stored) return <Detail challenge={asSeenBy(viewer, stored)} />;
+  if (!challenges) return <LoadingScreen />;
+  const challenge = challenges.find(({ id }) => id === route.params.challengeId);
+  if (challenge) return <Detail challenge={challenge} />;
   return (
     <StackScreen title={t('challenges.detail.title')}>
       <EmptyState

@@ -10,10 +10,10 @@ import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { challengeTiming } from '../challengeTiming';
-import { useViewer } from '../useViewer';
+import { useCompanyTime } from '../useChallenges';
 
 export function ChallengeHeading({ challenge }: { challenge: Challenge }): ReactNode {
-  const { today } = useViewer();
+  const { today } = useCompanyTime();
   const { t } = useTranslation();
   const format = useFormat();
   const { title, startDate, endDate, rewardText, status } = challenge;

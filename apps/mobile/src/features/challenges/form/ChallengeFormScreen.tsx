@@ -2,7 +2,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeChallenges } from '../../../data/queries';
 import type { Challenge } from '../../../replies';
 import { useAppSelector } from '../../../runtime/hooks';
 import { Banner } from '../../../ui/Banner';
@@ -12,24 +11,21 @@ import { FormScreen } from '../../../ui/screens/FormScreen';
 import { LoadingScreen } from '../../../ui/screens/LoadingScreen';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { useLocalQuery } from '../../../ui/useLocalQuery';
 import type { RouteProps } from '../../routes';
-import { asSeenBy, useViewer, type Viewer } from '../useViewer';
+import { useChallenges } from '../useChallenges';
 import { FormFields } from './FormFields';
 import { useChallengeEditor, type ChallengeEditor } from './useChallengeEditor';
 
 export function ChallengeFormScreen({ route }: RouteProps<'ChallengeForm'>): ReactNode {
-  const viewer = useViewer();
-  const challenges = useLocalQuery(observeChallenges);
+  const challenges = useChallenges();
   if (!challenges) return <LoadingScreen />;
-  const stored = challenges.find(({ id }) => id === route.params.challengeId);
-  return <Form viewer={viewer} saved={stored && asSeenBy(viewer, stored)} />;
+  return <Form saved={challenges.find(({ id }) => id === route.params.challengeId)} />;
 }
 
-function Form({ viewer, saved }: { viewer: Viewer; saved: Challenge | undefined }): ReactNode {
+function Form({ saved }: { saved: Challenge | undefined }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useAppSelector((state) => state.sync.isOnline);
-  const editor = useChallengeEditor(viewer.today, saved);
+  const editor = useChallengeEditor(saved);
   const isPublished = saved !== undefined && saved.status !== 'draft';
 
   const footer = (
@@ -57,7 +53,7 @@ function Form({ viewer, saved }: { viewer: Viewer; saved: Challenge | undefined 
     >
       {!isOnline && <Banner icon={CloudOff} message={t('challenges.form.offline')} />}
       {saved?.status === 'active' && <Banner icon={Info} message={t('challenges.form.running')} />}
-      <FormFields control={editor.control} viewer={viewer} saved={saved} />
+      <FormFields control={editor.control} saved={saved} />
       {!isPublished && <DraftActions editor={editor} canDelete={saved !== undefined} />}
     </FormScreen>
   );

@@ -17,25 +17,24 @@ import { FormChoice } from '../../../ui/form/FormChoice';
 import { FormTextField } from '../../../ui/form/FormTextField';
 import { useProblemText } from '../../../ui/form/useProblemText';
 import { useFormat } from '../../../ui/useFormat';
-import type { Viewer } from '../useViewer';
+import { useCompanyTime } from '../useChallenges';
 import type { ChallengeControl } from './useChallengeEditor';
 
 interface Props {
   control: ChallengeControl;
-  viewer: Viewer;
   saved: Challenge | undefined;
 }
 
-export function FormFields({ control, viewer, saved }: Props): ReactNode {
+export function FormFields({ control, saved }: Props): ReactNode {
   const { t } = useTranslation();
   const { unit } = useFormat();
+  const { today, timeZone } = useCompanyTime();
   const words = t('challenges.form.fields', { returnObjects: true });
   const metrics = CHALLENGE_METRICS.map((value) => ({
     value,
     label: t(`challenges.metric.${value}`),
   }));
-  const earliest = earliestChallengeStart(viewer.today, saved);
-  const { timeZone } = viewer.profile.company;
+  const earliest = earliestChallengeStart(today, saved);
   const datesHint = t('challenges.form.datesHint', { timeZone, days: MAX_CHALLENGE_DAYS });
   return (
     <>
@@ -47,7 +46,7 @@ export function FormFields({ control, viewer, saved }: Props): ReactNode {
       />
       <FormChoice control={control} name="metric" options={metrics} {...words.metric} />
       <FormDate control={control} name="startDate" earliest={earliest} />
-      <FormDate control={control} name="endDate" earliest={viewer.today} hint={datesHint} />
+      <FormDate control={control} name="endDate" earliest={today} hint={datesHint} />
       <FormTextField
         control={control}
         name="minDistance"

@@ -1,4 +1,3 @@
-import type { IsoDate } from '@fleet/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
@@ -6,6 +5,7 @@ import type { Challenge } from '../../../replies';
 import { useAccount, useRuntime } from '../../../runtime/hooks';
 import { useAction, type Action } from '../../../ui/useAction';
 import { useFormat } from '../../../ui/useFormat';
+import { useCompanyTime } from '../useChallenges';
 import {
   typedChallenge,
   typedChallengeSchema,
@@ -26,10 +26,11 @@ export interface ChallengeEditor {
   deleteDraft(): Promise<void>;
 }
 
-export function useChallengeEditor(today: IsoDate, saved?: Challenge): ChallengeEditor {
+export function useChallengeEditor(saved?: Challenge): ChallengeEditor {
   const { challenges } = useAccount();
   const { recorder } = useRuntime().services;
   const { unit } = useFormat();
+  const { today } = useCompanyTime();
   const [id] = useState(() => saved?.id ?? recorder.randomUuid());
   const [isDone, setIsDone] = useState(false);
   const { control, handleSubmit, formState } = useForm({

@@ -1,4 +1,3 @@
-import type { IsoDate } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gift from 'lucide-react-native/icons/gift';
@@ -19,18 +18,18 @@ import { isOpenToJoin } from '../isOpenToJoin';
 import { JoinButton } from '../JoinButton';
 import { metricName } from '../metricName';
 import { StandingLine } from '../StandingLine';
+import { useCompanyTime } from '../useChallenges';
 import { useStanding, type Standing } from '../useStanding';
 
 interface Props {
   challenge: Challenge;
-  today: IsoDate;
 }
 
-export function ChallengeCard({ challenge, today }: Props): ReactNode {
+export function ChallengeCard({ challenge }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <Summary challenge={challenge} today={today} />
+      <Summary challenge={challenge} />
       {isOpenToJoin(challenge) && (
         <View style={styles.join}>
           <JoinButton challenge={challenge} variant="secondary" />
@@ -40,13 +39,13 @@ export function ChallengeCard({ challenge, today }: Props): ReactNode {
   );
 }
 
-function Summary({ challenge, today }: Props): ReactNode {
+function Summary({ challenge }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const { id: challengeId, title, status, rewardText } = challenge;
   const standing = useStanding(challenge);
-  const timing = challengeTiming(t, challenge, today);
+  const timing = challengeTiming(t, challenge, useCompanyTime().today);
   const facts = [
     metricName(t, challenge.metric),
     useFormat().dateRange(challenge.startDate, challenge.endDate),

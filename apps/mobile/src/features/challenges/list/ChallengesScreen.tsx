@@ -3,28 +3,25 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeChallenges } from '../../../data/queries';
 import { Button } from '../../../ui/Button';
 import { ListCard } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
 import { TabScreen } from '../../../ui/screens/TabScreen';
 import { Section } from '../../../ui/Section';
 import { EmptyState, LoadingState } from '../../../ui/states';
-import { useLocalQuery } from '../../../ui/useLocalQuery';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
 import { ScreenRow } from '../../ScreenRow';
-import { asSeenBy, useViewer } from '../useViewer';
+import { useProfile } from '../../useProfile';
+import { useChallenges } from '../useChallenges';
 import { ChallengeCard } from './ChallengeCard';
 import { groupChallenges } from './groupChallenges';
 
 export function ChallengesScreen(): ReactNode {
   const { t } = useTranslation();
-  const viewer = useViewer();
-  const stored = useLocalQuery(observeChallenges);
-  if (!stored) return <LoadingState />;
-
-  const { profile, today } = viewer;
-  const groups = groupChallenges(stored.map((challenge) => asSeenBy(viewer, challenge)));
+  const profile = useProfile();
+  const all = useChallenges();
+  if (!all) return <LoadingState />;
+  const groups = groupChallenges(all);
   return (
     <TabScreen>
       {profile.role === 'manager' && <ManagerTools />}
@@ -36,7 +33,7 @@ export function ChallengesScreen(): ReactNode {
         >
           <Column gap="sm" testID={`${name}-challenges`}>
             {challenges.map((challenge) => (
-              <ChallengeCard key={challenge.id} challenge={challenge} today={today} />
+              <ChallengeCard key={challenge.id} challenge={challenge} />
             ))}
           </Column>
         </Section>
