@@ -53,13 +53,11 @@ export async function startMailbox(
     port,
     smtpUrl: `smtp://${LOOPBACK}:${port}`,
     messages,
-    latestCode: (address) => latestCode(messages, address),
+    latestCode(address) {
+      const code = messages.find((mail) => mail.to === address.toLowerCase() && mail.code)?.code;
+      if (!code) throw new Error(`No sign-in code was mailed to ${address}`);
+      return code;
+    },
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
-}
-
-function latestCode(messages: ReceivedMail[], address: string): string {
-  const code = messages.find((mail) => mail.to === address.toLowerCase() && mail.code)?.code;
-  if (!code) throw new Error(`No sign-in code was mailed to ${address}`);
-  return code;
 }

@@ -16,12 +16,7 @@ export function isOperator({ companyId }: Pick<Administrator, 'companyId'>): boo
 }
 
 export function findAdministrator(db: Db, email: string): Promise<KnownAdministrator | undefined> {
-  return db
-    .selectFrom('administrators')
-    .selectAll()
-    .select(isDeactivated.as('isDeactivated'))
-    .where('email', '=', email)
-    .executeTakeFirst();
+  return administrators(db).where('email', '=', email).executeTakeFirst();
 }
 
 /** With null for the company, the operators. */
@@ -29,11 +24,12 @@ export function listAdministrators(
   db: Db,
   companyId: string | null,
 ): Promise<KnownAdministrator[]> {
-  return db
-    .selectFrom('administrators')
-    .selectAll()
-    .select(isDeactivated.as('isDeactivated'))
+  return administrators(db)
     .where('companyId', 'is not distinct from', companyId)
     .orderBy('email')
     .execute();
+}
+
+function administrators(db: Db) {
+  return db.selectFrom('administrators').selectAll().select(isDeactivated.as('isDeactivated'));
 }
