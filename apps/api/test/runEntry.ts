@@ -14,7 +14,7 @@ export function runEntry(
 }
 
 /** The script says that it "is ready" once it has started. */
-export function runScript(script: string, settings: NodeJS.ProcessEnv, args: string[] = []) {
+function runScript(script: string, settings: NodeJS.ProcessEnv, args: string[] = []) {
   const child = spawn(process.execPath, [script, ...args], {
     cwd: SOURCE_FOLDER,
     env: settings,

@@ -26,7 +26,7 @@ export type WorkingHours = {
   endMinute: number;
 };
 
-export type NotificationTexts = {
+type NotificationTexts = {
   recordingChannel: string;
   probingTitle: string;
   recordingTitle: string;

@@ -3,7 +3,6 @@ export type {
   BatteryRestrictions,
   ChunkReady,
   DetectionSettings,
-  NotificationTexts,
   OutboxEntry,
   Pause,
   Spec as Recorder,

@@ -6,7 +6,6 @@ export const VEHICLE_TYPES = ['car', 'van', 'truck', 'motorcycle'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
 
 export const FUELS = ['petrol', 'diesel', 'hybrid', 'electric', 'other'] as const;
-export type Fuel = (typeof FUELS)[number];
 
 export const MAX_VEHICLES = 10;
 export const VEHICLE_NAME_LENGTH = { min: 1, max: 40 };

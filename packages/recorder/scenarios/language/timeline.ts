@@ -23,7 +23,7 @@ export interface AccelSecond {
   z: number;
 }
 
-export type Input = Instant | ({ kind: 'fix' } & GpsFix) | AccelSecond | { kind: 'nothing' };
+type Input = Instant | ({ kind: 'fix' } & GpsFix) | AccelSecond | { kind: 'nothing' };
 
 /** `at` is when the input reaches the phone. A sample carries its own time besides. */
 export interface TimedInput {
