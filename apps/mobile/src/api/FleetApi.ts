@@ -17,7 +17,6 @@ import {
   type TripEnd,
 } from '@fleet/domain';
 import { z } from 'zod';
-import type { Edit } from '../data/edits';
 import {
   challengeSchema,
   fleetAveragesSchema,
@@ -32,13 +31,18 @@ import {
   type TripPage,
 } from '../replies';
 import type { Monitoring, Phone } from '../services';
-import { editCall } from './editCall';
 import { readBody, type HttpRequest } from './http';
 import { readItems } from './readItems';
 import type { SignedInClient } from './SignedInClient';
 
 /** Enough to tell that the Fleet API took a change. What came of it arrives with the next pull. */
 const receiptSchema = z.object({ id: z.uuid() });
+
+export interface EditCall extends Pick<HttpRequest, 'method' | 'path'> {
+  body?: object;
+  /** For a reply that is not the changed item. */
+  replySchema?: z.ZodType;
+}
 
 /** The routes of the Fleet API. Every reply is checked, also where its content is not needed. */
 export class FleetApi {
@@ -51,8 +55,8 @@ export class FleetApi {
   }
 
   /** By its id, the server carries an edit out only once. */
-  async sendEdit(id: string, edit: Edit): Promise<void> {
-    const { method, path, body, replySchema = receiptSchema } = editCall(edit);
+  async sendEdit(id: string, call: EditCall): Promise<void> {
+    const { method, path, body, replySchema = receiptSchema } = call;
     await this.write(method, path, replySchema, body, { [EDIT_ID_HEADER]: id });
   }
 

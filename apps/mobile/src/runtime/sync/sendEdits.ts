@@ -3,6 +3,7 @@ import { isVehicleQueued, readQueuedEdits } from '../../data/editQueue';
 import { isTripEdit } from '../../data/edits';
 import type { EditRow } from '../../data/rows';
 import type { AccountParts } from '../accountParts';
+import { editCall } from './editCall';
 
 /** The driver need not be told that the subject of their edit is deleted. */
 const QUIET_CODES = ['not_found', 'trip_deleted'];
@@ -28,7 +29,7 @@ export async function sendTripEdits(account: AccountParts): Promise<void> {
 
 /** Takes an edit off the queue, once the server has accepted it or refused it for good. */
 async function settle({ db, api }: AccountParts, { id, edit }: EditRow): Promise<void> {
-  const refusal = await refusalOf(api.sendEdit(id, edit));
+  const refusal = await refusalOf(api.sendEdit(id, editCall(edit)));
   const changes = [db.edits.prepareRemove([id])];
 
   // Without its bookmark the next pull brings the server's version, whatever came of the edit.

@@ -1,13 +1,6 @@
 import { deletedReplySchema, deletionReplySchema } from '@fleet/domain';
-import type { z } from 'zod';
-import type { Edit } from '../data/edits';
-import type { HttpRequest } from './http';
-
-interface EditCall extends Pick<HttpRequest, 'method' | 'path'> {
-  body?: object;
-  /** For a reply that is not the changed item. */
-  replySchema?: z.ZodType;
-}
+import type { EditCall } from '../../api/FleetApi';
+import type { Edit } from '../../data/edits';
 
 export function editCall(edit: Edit): EditCall {
   switch (edit.type) {
