@@ -1,20 +1,20 @@
 import { gridDistanceM, pointBetween, tileAt, type GridPoint } from '../roads/grid.ts';
 import type { TilePart } from '../roads/regions.ts';
-import { MAX_SEGMENT_M, writePieces, type RoadPiece } from '../roads/tileFormat.ts';
+import { MAX_SEGMENT_M, writePieces, type Piece } from '../roads/tileFormat.ts';
 
-export function cutIntoTiles(roads: RoadPiece[]): TilePart[] {
-  const piecesByTile = Map.groupBy(roads.flatMap(cutAtTiles), (piece) => tileAt(piece.points[0]));
+export function cutIntoTiles(ways: Piece[]): TilePart[] {
+  const piecesByTile = Map.groupBy(ways.flatMap(cutAtTiles), (piece) => tileAt(piece.points[0]));
   return Array.from(piecesByTile, ([tile, pieces]) => ({ tile, bytes: writePieces(pieces) }));
 }
 
 /** Each piece ends at its first point in another tile, where the next piece begins. */
-function cutAtTiles({ road, points: roadPoints }: RoadPiece): RoadPiece[] {
-  const points = withShortSegments(roadPoints);
-  const pieces: RoadPiece[] = [];
+function cutAtTiles(way: Piece): Piece[] {
+  const points = withShortSegments(way.points);
+  const pieces: Piece[] = [];
   let start = 0;
   for (let end = 1; end < points.length; end++) {
     if (tileAt(points[end]) === tileAt(points[start]) && end < points.length - 1) continue;
-    pieces.push({ road, points: points.slice(start, end + 1) });
+    pieces.push({ ...way, points: points.slice(start, end + 1) });
     start = end;
   }
   return pieces;

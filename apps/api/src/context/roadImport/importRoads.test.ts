@@ -37,7 +37,20 @@ test('the report gives the length of road, and how much of it has a limit', asyn
     regionId: expect.any(Number),
     roadKm: expect.closeTo(4),
     limitedKm: expect.closeTo(2),
+    lineKm: 0,
   });
+});
+
+test('an extract with only a railway is imported', async () => {
+  const report = await addRoads([{ tags: { railway: 'rail' }, spots: eastward() }]);
+
+  expect(report).toMatchObject({ roadKm: 0, lineKm: expect.closeTo(2) });
+});
+
+test('a railway’s limit is no limit for a car', async () => {
+  await addRoads([{ tags: { railway: 'rail', maxspeed: '30' }, spots: eastward() }]);
+
+  expect(await limitsAlong(TRACK)).toEqual(['unknown']);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { roadClassOf, roadFromTags } from '../limits/roadFromTags.ts';
+import { lineFromTags } from '../lines/line.ts';
 import { gridDistanceM, toPosition, type GridPoint } from '../roads/grid.ts';
-import type { RoadPiece } from '../roads/tileFormat.ts';
+import type { Piece } from '../roads/tileFormat.ts';
 import { NodeIdList } from './NodeIdList.ts';
 import { NodePositions } from './NodePositions.ts';
 import type { BlockPlace } from './osmBlocks.ts';
@@ -12,13 +13,10 @@ const MAX_NODE_GAP_M = 50_000;
 export type OnProgress = (stage: string, shareDone: number) => void;
 
 /**
- * The roads of an extract, a block of the file at a time. The file is gone through three times, so
- * that only the roads' own nodes are ever held, and so that its order does not matter.
+ * The roads and lines of an extract, a block of the file at a time. The file is gone through three
+ * times, so that only their own nodes are ever held, and so that its order does not matter.
  */
-export async function* readRoads(
-  path: string,
-  onProgress: OnProgress,
-): AsyncGenerator<RoadPiece[]> {
+export async function* readRoads(path: string, onProgress: OnProgress): AsyncGenerator<Piece[]> {
   await using file = await OsmFile.open(path);
   const { positions, nodeBlocks, roadBlocks } = await survey(file, onProgress);
 
@@ -27,7 +25,8 @@ export async function* readRoads(
     onProgress('2/3 Reading positions', (index + 1) / nodeBlocks.length);
   }
   for (const [index, block] of roadBlocks.entries()) {
-    yield (await file.read(block)).ways.flatMap((way) => piecesOf(way, positions));
+    const { ways } = await file.read(block);
+    yield ways.filter(isRoadOrLine).flatMap((way) => piecesOf(way, positions));
     onProgress('3/3 Storing roads', (index + 1) / roadBlocks.length);
   }
 }
@@ -42,7 +41,7 @@ async function survey(
   const nodeIds = new NodeIdList();
   for (const [index, block] of blocks.entries()) {
     const { nodes, ways } = await file.read(block);
-    const roads = ways.filter((way) => way.tags && roadClassOf(way.tags));
+    const roads = ways.filter(isRoadOrLine);
     if (nodes.length > 0) nodeBlocks.push(block);
     if (roads.length > 0) roadBlocks.push(block);
     nodeIds.add(roads.flatMap((way) => way.refs));
@@ -51,11 +50,17 @@ async function survey(
   return { positions: new NodePositions(nodeIds.sortedDistinct()), nodeBlocks, roadBlocks };
 }
 
-function piecesOf({ refs, tags }: OsmWay, positions: NodePositions): RoadPiece[] {
-  if (!tags || !roadClassOf(tags)) return [];
-  return unbrokenRuns(refs.map((id) => positions.get(id))).flatMap((points) => {
+function isRoadOrLine({ tags = {} }: OsmWay): boolean {
+  return Boolean(roadClassOf(tags) ?? lineFromTags(tags));
+}
+
+/** A way that is tagged as both, such as a street with rails in it, is a road. */
+function piecesOf({ refs, tags = {} }: OsmWay, positions: NodePositions): Piece[] {
+  const line = lineFromTags(tags);
+  return unbrokenRuns(refs.map((id) => positions.get(id))).flatMap((points): Piece[] => {
     const road = roadFromTags(tags, toPosition(points[0]));
-    return road ? [{ road, points }] : [];
+    if (road) return [{ road, points }];
+    return line ? [{ line, points }] : [];
   });
 }
 

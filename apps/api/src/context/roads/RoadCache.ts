@@ -15,7 +15,7 @@ export class RoadCache {
   /** A key names the regions in use, so after an import the old tiles are never found again. */
   readonly #tiles = new LRUCache<string, { tile: RoadTile | null }>({
     maxSize: MAX_CACHED_EDGES,
-    sizeCalculation: ({ tile }) => tile?.edges.length ?? 1,
+    sizeCalculation: ({ tile }) => tile?.edges.length || 1,
   });
 
   constructor(db: Db) {

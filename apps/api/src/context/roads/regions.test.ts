@@ -109,6 +109,14 @@ test('a region stored in another format is not used', async () => {
   expect(await limitsAlong(TRACK)).toEqual(['unknown']);
 });
 
+test('a region stored in format 2 stays in use', async () => {
+  await addRegion('city.osm.pbf', '50');
+
+  await db.updateTable('roadRegions').set({ formatVersion: 2 }).execute();
+
+  expect(await limitsAlong(TRACK)).toEqual([50]);
+});
+
 test('a region whose limits were worked out by other rules stays in use', async () => {
   await addRegion('city.osm.pbf', '50');
   await db.updateTable('roadRegions').set({ limitRules: 'older' }).execute();

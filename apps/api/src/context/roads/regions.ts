@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import { LIMIT_RULES_FINGERPRINT } from '../limits/limitRules.ts';
-import { TILE_FORMAT_VERSION } from './tileFormat.ts';
+import { READABLE_TILE_FORMATS, TILE_FORMAT_VERSION } from './tileFormat.ts';
 
 /** Some of one tile's roads. An extract is in no order of place, so a tile comes in many parts. */
 export interface TilePart {
@@ -15,7 +15,7 @@ export function regionsInUse(db: Db): Promise<{ id: number; name: string }[]> {
   return db
     .selectFrom('roadRegions')
     .select(['id', 'name'])
-    .where('formatVersion', '=', TILE_FORMAT_VERSION)
+    .where('formatVersion', 'in', READABLE_TILE_FORMATS)
     .orderBy('id')
     .execute();
 }

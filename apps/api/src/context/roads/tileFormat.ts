@@ -1,20 +1,28 @@
 import { PbfReader, PbfWriter } from 'pbf';
 import { NO_LIMIT } from '../limits/countryLimits.ts';
 import { ROAD_CLASSES, type Limits, type Road, type RoadClass } from '../limits/road.ts';
+import { LINES, type Line } from '../lines/line.ts';
 import type { GridPoint } from './grid.ts';
 
-/**
- * Raise it when a change to these bytes would have one version misread another's tiles.
- * Regions of another version go unused until they are imported again.
- */
-export const TILE_FORMAT_VERSION = 2;
+/** Raise it when a change to these bytes would have one version misread another's tiles. */
+export const TILE_FORMAT_VERSION = 3;
+
+/** Version 3 only adds codes to version 2. Regions of any other go unused until imported again. */
+export const READABLE_TILE_FORMATS = [2, TILE_FORMAT_VERSION];
 
 /** A segment is stored only in the tile of its first point, so it reaches at most this far out. */
 export const MAX_SEGMENT_M = 100;
 
 /** A tile's bytes are pieces one after another, so two tiles' bytes joined are again a tile. */
+export type Piece = RoadPiece | LinePiece;
+
 export interface RoadPiece {
   road: Road;
+  points: GridPoint[];
+}
+
+export interface LinePiece {
+  line: Line;
   points: GridPoint[];
 }
 
@@ -49,27 +57,47 @@ const CLASS_CODES: Record<RoadClass['highway'], number> = {
 };
 const CLASS_BY_CODE = new Map(ROAD_CLASSES.map((each) => [CLASS_CODES[each.highway], each]));
 
-export function writePieces(pieces: RoadPiece[]): Uint8Array {
+/** A line has one of these where a road has the code of its class. */
+const LINE_CODES: Record<Line, number> = {
+  railway: 64,
+  railway_tunnel: 65,
+  ferry: 66,
+  car_train: 67,
+};
+const LINE_BY_CODE = new Map(LINES.map((line) => [LINE_CODES[line], line]));
+
+export function writePieces(pieces: Piece[]): Uint8Array {
   const writer = new PbfWriter();
-  for (const { road, points } of pieces) {
-    writer.writeVarint(CLASS_CODES[road.roadClass.highway]);
-    writeLimits(writer, road.forward);
-    writeLimits(writer, road.backward);
-    writePoints(writer, points);
+  for (const piece of pieces) {
+    if ('line' in piece) writer.writeVarint(LINE_CODES[piece.line]);
+    else writeRoad(writer, piece.road);
+    writePoints(writer, piece.points);
   }
   return writer.finish();
 }
 
-export function readPieces(bytes: Uint8Array): RoadPiece[] {
+export function readPieces(bytes: Uint8Array): Piece[] {
   const reader = new PbfReader(bytes);
-  const pieces: RoadPiece[] = [];
+  const pieces: Piece[] = [];
   while (reader.pos < reader.length) {
-    const roadClass = CLASS_BY_CODE.get(reader.readVarint());
-    if (!roadClass) throw new Error('A road tile holds an unknown class of road');
-    const road = { roadClass, forward: readLimits(reader), backward: readLimits(reader) };
-    pieces.push({ road, points: readPoints(reader) });
+    const code = reader.readVarint();
+    const line = LINE_BY_CODE.get(code);
+    if (line) pieces.push({ line, points: readPoints(reader) });
+    else pieces.push({ road: readRoad(reader, code), points: readPoints(reader) });
   }
   return pieces;
+}
+
+function writeRoad(writer: PbfWriter, road: Road): void {
+  writer.writeVarint(CLASS_CODES[road.roadClass.highway]);
+  writeLimits(writer, road.forward);
+  writeLimits(writer, road.backward);
+}
+
+function readRoad(reader: PbfReader, classCode: number): Road {
+  const roadClass = CLASS_BY_CODE.get(classCode);
+  if (!roadClass) throw new Error('A road tile holds an unknown class of road');
+  return { roadClass, forward: readLimits(reader), backward: readLimits(reader) };
 }
 
 function writePoints(writer: PbfWriter, points: GridPoint[]): void {
