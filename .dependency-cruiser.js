@@ -19,7 +19,7 @@ const TOP_TO_BOTTOM = {
     'companies administrators people import invitations audit access pages',
   'apps/api/src/trips': 'upload scoring weather',
   'apps/api/src/progress': 'fleet recordingHealth',
-  'apps/api/src/context': 'roadImport matching roads limits',
+  'apps/api/src/context': 'roadImport matching roads lines limits',
   'apps/api/src/platform': 'pages http jobs db',
 
   'apps/mobile': 'test dev src',
@@ -32,7 +32,7 @@ const TOP_TO_BOTTOM = {
 
   packages: 'recorder analysis drives domain',
   'packages/analysis': 'test src',
-  'packages/analysis/src': 'scores events context route forces signals',
+  'packages/analysis/src': 'scores events rides leftOut context route forces signals',
   'packages/domain': 'test src',
   'packages/domain/src':
     'api challenges coaching disputes fleet people recording scores stats vehicles trips ' +

@@ -49,6 +49,9 @@ export type ScoringRules = z.infer<typeof rulesSchema>;
 const detailsSchema = strict.scoreDetailsSchema.extend({
   subScores: z.record(z.string(), strict.scoreSchema),
   rules: rulesSchema,
+  leftOut: z
+    .array(strict.leftOutSchema.extend({ reason: orUnknown(strict.LEFT_OUT_REASONS) }))
+    .optional(),
 });
 export type ScoreDetails = z.infer<typeof detailsSchema>;
 

@@ -2,7 +2,6 @@ import {
   byTime,
   DAY_MS,
   isWithin,
-  MINUTE_MS,
   sliceStates,
   trackDistanceKm,
   type DrivingEvent,
@@ -24,13 +23,14 @@ import { speedingEvents } from './events/speedingEvents.ts';
 import { traceEvent } from './events/traceEvent.ts';
 import { handSensor } from './forces/handSensor.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
+import { CountedTime, type LeftOutStretch } from './leftOut/CountedTime.ts';
 import { encodeRoute, simplifyRoute } from './route/route.ts';
 import { measuredTypes } from './scores/measuredTypes.ts';
 import { rateTrip } from './scores/rateTrip.ts';
 import { knownShare } from './signals/signal.ts';
 
 /** Stored with each trip. Raise it with any change that can alter a result. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 
 /** Time and memory follow the period, whatever the samples hold, so the period is bounded. */
 const LONGEST_ANALYSIS_MS = DAY_MS;
@@ -49,6 +49,8 @@ export interface TripInput {
   speedLimits: (SpeedLimit | null)[];
   /** Samples outside it are ignored. */
   period: Period;
+  /** The stretches of the period that count for nothing. */
+  leftOut?: LeftOutStretch[];
   timeZone: string;
   rules: ScoringRules;
 }
@@ -67,28 +69,50 @@ export interface TripAnalysis extends TimeOfTrip {
 
 export function analyseTrip(input: TripInput): TripAnalysis {
   const { samples, period, timeZone, rules } = input;
-  const durationMin = checkedDurationMin(period);
+  checkLength(period);
   const road = roadDuringPeriod(input);
-  const track = road.map(({ point }) => point);
+  const track = pointsOf(road);
   const screen = sliceStates(samples.screen, period);
 
-  const distanceKm = trackDistanceKm(track);
+  const counted = new CountedTime(period, input.leftOut ?? []);
+  const { durationMin } = counted;
+  const parts = counted.parts(road);
+  const distanceKm = parts.reduce((km, part) => km + trackDistanceKm(pointsOf(part)), 0);
   const route = simplifyRoute(track);
-  const { knownLimitShare, traffic } = roadConditions(road);
+  const { knownLimitShare, traffic } = roadConditions(parts);
   const forces = vehicleForces(samples.accel, track, period);
 
   const hasDriven = distanceKm >= LEAST_DISTANCE_KM;
   const judgesSpeed = hasDriven && rules.speedingRule === 'scored';
-  const harsh = hasDriven ? harshEvents(forces, period) : [];
-  const speeding = judgesSpeed ? speedingEvents(road) : [];
+  const countedForces = {
+    along: counted.signal(forces.along),
+    across: counted.signal(forces.across),
+  };
+  const harsh = hasDriven ? harshEvents(countedForces, period) : [];
+  const speeding = judgesSpeed ? parts.flatMap(speedingEvents) : [];
   const phoneRule =
     rules.distractionRule === 'any_use' ? ANY_USE : handsOnly(handSensor(forces.phone));
-  const { events: phoneUse, unjudged } = phoneEvents(screen, track, period, phoneRule);
+  const { events: phoneUse, unjudged } = phoneEvents(
+    counted.screen(screen),
+    track,
+    period,
+    phoneRule,
+  );
   const found = [...harsh, ...speeding, ...phoneUse].sort(byTime);
 
-  const forceShares = { along: knownShare(forces.along), across: knownShare(forces.across) };
+  const forceShares = {
+    along: knownShare(counted.values(forces.along)),
+    across: knownShare(counted.values(forces.across)),
+  };
   const hasLimits = judgesSpeed && (knownLimitShare > 0 || speeding.length > 0);
-  const measured = measuredTypes({ hasDriven, forceShares, hasLimits, unjudged, screen, track });
+  const measured = measuredTypes({
+    hasDriven,
+    forceShares,
+    hasLimits,
+    unjudged,
+    screen,
+    track: parts.flatMap(pointsOf),
+  });
   const rating = rateTrip(found, { distanceKm, durationMin, isMeasured: (type) => measured[type] });
 
   return {
@@ -102,14 +126,24 @@ export function analyseTrip(input: TripInput): TripAnalysis {
       ...placeEvent(event, track, route),
       trace: traceEvent(event, { track, forces, period }),
     })),
-    details: { ...rating.details, measuredShare: forceShares.along, knownLimitShare, rules },
+    details: {
+      ...rating.details,
+      measuredShare: forceShares.along,
+      knownLimitShare,
+      rules,
+      leftOut: counted.describeLeftOut(track),
+    },
   };
 }
 
-function checkedDurationMin({ startAt, endAt }: Period): number {
+function checkLength({ startAt, endAt }: Period): void {
   const durationMs = endAt - startAt;
-  if (durationMs >= 0 && durationMs <= LONGEST_ANALYSIS_MS) return durationMs / MINUTE_MS;
+  if (durationMs >= 0 && durationMs <= LONGEST_ANALYSIS_MS) return;
   throw new RangeError('A trip must end after its start, by 24 hours at most');
+}
+
+function pointsOf(road: PointOnRoad[]): TrackPoint[] {
+  return road.map(({ point }) => point);
 }
 
 function roadDuringPeriod({ track, speedLimits, period }: TripInput): PointOnRoad[] {

@@ -7,10 +7,16 @@ import {
   type TrackPoint,
 } from '@fleet/domain';
 import { aDrive, type Drive, type DriveOptions } from '@fleet/drives';
-import { analyseTrip, type SpeedLimit, type TripAnalysis } from '../src/index.ts';
+import {
+  analyseTrip,
+  type LeftOutStretch,
+  type SpeedLimit,
+  type TripAnalysis,
+} from '../src/index.ts';
 
 interface Circumstances extends Partial<Samples> {
   limitAt?: (point: TrackPoint, index: number) => SpeedLimit | null;
+  leftOut?: LeftOutStretch[];
   timeZone?: string;
   rules?: Partial<ScoringRules>;
 }
@@ -20,7 +26,13 @@ export const NO_ACCELEROMETER = { accel: emptySamples().accel };
 /** Any samples given take the place of the drive's own. */
 export function analyseDrive(
   drive: Drive,
-  { limitAt = () => null, timeZone = 'Europe/London', rules, ...replaced }: Circumstances = {},
+  {
+    limitAt = () => null,
+    timeZone = 'Europe/London',
+    rules,
+    leftOut,
+    ...replaced
+  }: Circumstances = {},
 ): TripAnalysis {
   const samples = { ...drive.samples(), ...replaced };
   const track = cleanTrack(samples.gps);
@@ -29,6 +41,7 @@ export function analyseDrive(
     track,
     speedLimits: track.map(limitAt),
     period: drive.period(),
+    leftOut,
     timeZone,
     rules: { ...STANDARD_RULES, ...rules },
   });

@@ -51,6 +51,7 @@ export * from './track/trackPoint.ts';
 export * from './trips/drivingEvent.ts';
 export * from './trips/eventDispute.ts';
 export * from './trips/eventTrace.ts';
+export * from './trips/leftOut.ts';
 export * from './trips/scoringRules.ts';
 export * from './trips/trip.ts';
 export * from './trips/tripRequests.ts';

@@ -9,19 +9,25 @@ const MOVING_KMH = 3;
 /** What free-flowing traffic does on a road with no limit. */
 const OPEN_ROAD_KMH = 130;
 
-export function roadConditions(road: PointOnRoad[]): { knownLimitShare: number; traffic: Traffic } {
-  const knownLimitShare = shareWithKnownLimit(road);
+/** Takes the unbroken parts of a trip. */
+export function roadConditions(parts: PointOnRoad[][]): {
+  knownLimitShare: number;
+  traffic: Traffic;
+} {
+  const knownLimitShare = shareWithKnownLimit(parts);
   if (knownLimitShare < LEAST_KNOWN_SHARE) return { knownLimitShare, traffic: 'unknown' };
-  return { knownLimitShare, traffic: trafficOn(road) };
+  return { knownLimitShare, traffic: trafficOn(parts.flat()) };
 }
 
-function shareWithKnownLimit(road: PointOnRoad[]): number {
+function shareWithKnownLimit(parts: PointOnRoad[][]): number {
   let totalM = 0;
   let knownM = 0;
-  for (let index = 1; index < road.length; index++) {
-    const stepM = metresBetween(road[index - 1].point, road[index].point);
-    totalM += stepM;
-    if (road[index].limit?.source === 'road') knownM += stepM;
+  for (const road of parts) {
+    for (let index = 1; index < road.length; index++) {
+      const stepM = metresBetween(road[index - 1].point, road[index].point);
+      totalM += stepM;
+      if (road[index].limit?.source === 'road') knownM += stepM;
+    }
   }
   return knownM === 0 ? 0 : knownM / totalM;
 }

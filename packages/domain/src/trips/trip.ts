@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { scoringRulesSchema } from './scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
 import { drivingEventSchema, EVENT_TYPES } from './drivingEvent.ts';
+import { leftOutSchema } from './leftOut.ts';
 
 export const TRIP_STATUSES = [
   'recording',
@@ -43,6 +44,8 @@ export const scoreDetailsSchema = z.object({
   knownLimitShare: shareSchema,
   /** The company's rules when the trip was first scored. A rescore keeps to them. */
   rules: scoringRulesSchema,
+  /** In time order. Absent from a trip that was last scored by the first release. */
+  leftOut: z.array(leftOutSchema).optional(),
 });
 export type ScoreDetails = z.infer<typeof scoreDetailsSchema>;
 

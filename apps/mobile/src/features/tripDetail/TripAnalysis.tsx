@@ -6,6 +6,7 @@ import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { ContextTags } from './ContextTags';
 import { EventList } from './EventList';
 import { EventSheet } from './EventSheet';
+import { LeftOutStretches } from './LeftOutStretches';
 import { Measurements } from './Measurements';
 import { RouteFetcher } from './RouteFetcher';
 import { RouteMap } from './RouteMap';
@@ -46,6 +47,7 @@ export function TripAnalysis({ trip, details, route }: Props): ReactNode {
         <TripScores trip={trip} rules={details.rules} />
         <ContextTags trip={trip} />
       </Column>
+      <LeftOutStretches details={details} timeZone={trip.timeZone} />
       <SubScores details={details} />
       {route && (
         <EventList events={route.events} timeZone={trip.timeZone} onSelect={setSelectedId} />

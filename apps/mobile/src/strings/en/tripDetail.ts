@@ -28,6 +28,16 @@ export const tripDetail = {
   },
   unknownWeather: 'Weather unknown',
   unknownTraffic: 'Traffic unknown',
+  leftOut: {
+    title: 'Not counted',
+    footnote: 'You were not driving then, so it adds no distance, time, events or phone use.',
+    reason: {
+      ferry: 'On a ferry',
+      car_train: 'On a car train',
+      train: 'On a train',
+      unknown: 'Not driving',
+    },
+  },
   subScores: {
     title: 'Sub-scores',
     footnote: 'Each is the score that the trip would have had with that kind of event alone.',

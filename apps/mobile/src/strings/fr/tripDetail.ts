@@ -31,6 +31,17 @@ export const tripDetail: Catalogue['tripDetail'] = {
   },
   unknownWeather: 'Météo inconnue',
   unknownTraffic: 'Trafic inconnu',
+  leftOut: {
+    title: 'Non compté',
+    footnote:
+      'Vous ne conduisiez pas à ce moment-là. La distance, la durée, les événements et l’usage du téléphone ne comptent donc pas.',
+    reason: {
+      ferry: 'Sur un ferry',
+      car_train: 'Sur une navette ferroviaire',
+      train: 'En train',
+      unknown: 'Hors conduite',
+    },
+  },
   subScores: {
     title: 'Détail des notes',
     footnote: 'Chacune est la note qu’aurait eue le trajet avec ce seul type d’événement.',

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScoreDetails } from '../../replies';
+import { ListCard } from '../../ui/Card';
+import { FactRow } from '../../ui/FactRow';
+import { Section } from '../../ui/Section';
+import { useFormat } from '../../ui/useFormat';
+
+interface Props {
+  details: ScoreDetails;
+  timeZone: string;
+}
+
+export function LeftOutStretches({ details: { leftOut = [] }, timeZone }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (leftOut.length === 0) return null;
+  return (
+    <Section title={t('tripDetail.leftOut.title')} footnote={t('tripDetail.leftOut.footnote')}>
+      <ListCard>
+        {leftOut.map(({ reason, startAt, endAt, distanceKm }) => (
+          <FactRow
+            key={`${reason} ${startAt}`}
+            title={t(`tripDetail.leftOut.reason.${reason}`)}
+            detail={format.timeRange({ startAt, endAt, timeZone })}
+            value={format.distance(distanceKm)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  byTime,
+  MINUTE_MS,
+  trackDistanceKm,
+  type LeftOut,
+  type LeftOutReason,
+  type Period,
+  type ScreenState,
+  type TrackPoint,
+} from '@fleet/domain';
+import { stepAt, stepCount, type Signal } from '../signals/signal.ts';
+
+export interface LeftOutStretch extends Period {
+  reason: LeftOutReason;
+}
+
+/** One with no reason counts. */
+type Part = Period & { reason?: LeftOutReason };
+
+const UNSEEN_SCREEN = { unlocked: null, inCall: false, audioRoute: 'unknown' } as const;
+
+/** A trip's time without the stretches that are left out of it, and what falls within that time. */
+export class CountedTime {
+  readonly #trip: Period;
+  readonly #leftOut: LeftOutStretch[];
+  readonly #counted: Period[];
+  readonly #partOfStep: Part[];
+
+  /** The stretches lie within the trip, in any order, and may overlap. */
+  constructor(trip: Period, leftOut: LeftOutStretch[]) {
+    this.#trip = trip;
+    this.#leftOut = leftOut.toSorted((first, second) => first.startAt - second.startAt);
+    this.#counted = periodsAround(this.#leftOut, trip);
+    this.#partOfStep = Array<Part>(stepCount(trip) + 1);
+    for (const part of [...this.#counted, ...this.#leftOut]) {
+      const end = part.endAt === trip.endAt ? Infinity : stepAt(trip, part.endAt);
+      this.#partOfStep.fill(part, stepAt(trip, part.startAt), end);
+    }
+  }
+
+  get durationMin(): number {
+    return this.#counted.reduce((sum, { startAt, endAt }) => sum + endAt - startAt, 0) / MINUTE_MS;
+  }
+
+  /** The points of each counted period. No step is to be taken from one period to the next. */
+  parts<Item extends { point: TrackPoint }>(items: Item[]): Item[][] {
+    const byPart = Map.groupBy(items, ({ point }) => this.#partAt(point.t));
+    return this.#counted.map((period) => byPart.get(period) ?? []);
+  }
+
+  /** Unknown at each step that is left out. */
+  signal(signal: Signal): Signal {
+    return signal.map((value, step) => (this.#partOfStep[step].reason ? NaN : value));
+  }
+
+  /** Without the steps that are left out. */
+  values(signal: Signal): number[] {
+    return signal.filter((_value, step) => !this.#partOfStep[step].reason);
+  }
+
+  /** Unknown while left out, so a phone that is still unlocked afterwards shows no new unlock. */
+  screen(states: ScreenState[]): ScreenState[] {
+    const edges = this.#leftOut.flatMap(({ startAt, endAt }) => [{ t: startAt }, { t: endAt }]);
+    let inForce: Omit<ScreenState, 't'> = UNSEEN_SCREEN;
+    return [...states, ...edges].sort(byTime).map((change) => {
+      inForce = { ...inForce, ...change };
+      return { ...(this.#partAt(change.t).reason ? UNSEEN_SCREEN : inForce), t: change.t };
+    });
+  }
+
+  /** The stretches as they are stored and synced. */
+  describeLeftOut(track: TrackPoint[]): LeftOut[] {
+    const byPart = Map.groupBy(track.keys(), (index) => this.#partAt(track[index].t));
+    return this.#leftOut.map((stretch) => {
+      const within = byPart.get(stretch) ?? [];
+      const upToNextPoint =
+        within.length > 0 ? track.slice(within[0], within[0] + within.length + 1) : [];
+      return {
+        reason: stretch.reason,
+        startAt: new Date(stretch.startAt).toISOString(),
+        endAt: new Date(stretch.endAt).toISOString(),
+        distanceKm: trackDistanceKm(upToNextPoint),
+      };
+    });
+  }
+
+  #partAt(t: number): Part {
+    return this.#partOfStep[stepAt(this.#trip, t)];
+  }
+}
+
+/** Takes the stretches in order of their starts. */
+function periodsAround(stretches: Period[], trip: Period): Period[] {
+  const periods: Period[] = [];
+  let { startAt } = trip;
+  for (const stretch of stretches) {
+    periods.push({ startAt, endAt: stretch.startAt });
+    startAt = Math.max(startAt, stretch.endAt);
+  }
+  periods.push({ startAt, endAt: trip.endAt });
+  return periods.filter((period) => period.endAt > period.startAt);
+}
