@@ -1,4 +1,4 @@
-import { KMH_PER_MPS, MINUTE_MS, SECOND_MS, speedingIntensity } from '@fleet/domain';
+import { KMH_PER_MPS, MINUTE_MS, SECOND_MS, speedingIntensity, splitWhere } from '@fleet/domain';
 import type { PointOnRoad } from '../context/speedLimit.ts';
 import type { FoundEvent } from './foundEvent.ts';
 
@@ -44,32 +44,20 @@ export function speedingEvents(road: PointOnRoad[]): FoundEvent[] {
 }
 
 function runsOverLimit(readings: Reading[]): Run[] {
-  return groupNeighbours(
+  return splitWhere(
     readings.filter(({ kmh, limitKmh }) => isTooFast(kmh, limitKmh)),
-    (last, next) => next.index === last.index + 1 && next.t - last.t <= LONGEST_INTERVAL_MS,
+    (last, next) => next.index > last.index + 1 || next.t - last.t > LONGEST_INTERVAL_MS,
   );
 }
 
 /** A tunnel or a doubtful limit does not end a spell, and so does not make it cost twice. */
 function groupIntoSpells(runs: Run[], readings: Reading[]): Run[][] {
-  return groupNeighbours(runs, (last, next) => {
+  return splitWhere(runs, (last, next) => {
     const { index, limitKmh } = last[last.length - 1];
     const between = readings.slice(index + 1, next[0].index);
     const isBrief = between.length === 0 || durationMs(between) <= LONGEST_DOUBT_MS;
-    return isBrief && between.every(({ kmh }) => isTooFast(kmh, limitKmh));
+    return !isBrief || between.some(({ kmh }) => !isTooFast(kmh, limitKmh));
   });
-}
-
-function groupNeighbours<Item>(
-  items: Item[],
-  belong: (last: Item, next: Item) => boolean,
-): Item[][] {
-  const groups: Item[][] = [];
-  items.forEach((item, index) => {
-    if (index > 0 && belong(items[index - 1], item)) groups[groups.length - 1].push(item);
-    else groups.push([item]);
-  });
-  return groups;
 }
 
 function isTooFast(kmh: number, limitKmh: number): boolean {

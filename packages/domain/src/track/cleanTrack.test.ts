@@ -42,7 +42,9 @@ test('three fixes reflected 70 m to the side are dropped', () => {
 });
 
 test('a jump that the following fixes confirm is believed', () => {
-  const corrected = fixes.map((fix, index) => (index < 30 ? fix : { ...fix, lon: fix.lon + 0.01 }));
+  const corrected = fixes.map((fix, index) =>
+    index < 30 ? fix : { ...fix, lon: fix.lon + 0.002 },
+  );
 
   expect(timesOf(cleanTrack(corrected))).toEqual(timesOf(fixes));
 });

@@ -2,6 +2,7 @@ import { TOP_SPEED_MPS } from '../samples/possibleFixes.ts';
 import { secondsBetween, type GpsFix } from '../samples/samples.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { offsetMetres, RADIANS_PER_DEGREE } from './position.ts';
+import { AIRLINER_MPS, paceMps } from './reach.ts';
 
 /** How far a good fix can lie from where the one before it points. */
 const POSITION_SLACK_M = 25;
@@ -13,25 +14,28 @@ const FIXES_TO_CONFIRM = 5;
 const LONGEST_SILENCE_MS = 10 * MINUTE_MS;
 /** A phone opens with the last position it knew. It stands out by the wait that follows it. */
 const STALE_WAIT_RATIO = 20;
+/** The error of the positions makes a steady speed seem to change by up to this much. */
+const STEADY_FLIGHT_MPS = 25;
 
 /**
  * Keeps each fix that follows from the last one kept. One that does not is believed only when
- * enough fixes in a row follow from it instead. Takes fixes in time order.
+ * enough fixes in a row follow from it instead. So is any fix after many strays, since a jammed
+ * receiver hits a likely place now and then by chance. Takes fixes in time order.
  */
 export function dropStrays(fixes: GpsFix[]): GpsFix[] {
   const kept: GpsFix[] = [];
   let doubted: GpsFix[] = [];
+  let strayCount = 0;
   for (const fix of opensStale(fixes) ? fixes.slice(1) : fixes) {
-    if (continues(kept, fix, { trustsHeading: true })) {
-      kept.push(fix);
-      doubted = [];
-    } else {
-      // A heading that is stuck must not cost the whole track.
-      doubted = continues(doubted, fix, { trustsHeading: false }) ? [...doubted, fix] : [fix];
-    }
-    if (doubted.length === FIXES_TO_CONFIRM) {
+    const follows = strayCount < FIXES_TO_CONFIRM && continues(kept, fix, { trustsHeading: true });
+    // A heading that is stuck must not cost the whole track.
+    const agrees = !follows && continues(doubted, fix, { trustsHeading: false });
+    doubted = agrees ? [...doubted, fix] : [fix];
+    strayCount += 1;
+    if (follows || doubted.length === FIXES_TO_CONFIRM) {
       kept.push(...doubted);
       doubted = [];
+      strayCount = 0;
     }
   }
   return kept.length > 0 ? kept : doubted;
@@ -53,7 +57,8 @@ function continues(
 
   const seconds = secondsBetween(last, fix);
   const { east, north } = offsetMetres(last, fix);
-  if (Math.hypot(east, north) > POSITION_SLACK_M + TOP_SPEED_MPS * seconds) return false;
+  if (Math.hypot(east, north) > POSITION_SLACK_M + TOP_SPEED_MPS * seconds)
+    return fliesOn(run, fix);
 
   // Some phones report an unknown speed as 0, so 0 points nowhere.
   const { speedMps, headingDeg } = last.speedMps ? last : fix;
@@ -68,4 +73,12 @@ function continues(
     north - expectedM * Math.cos(heading),
   );
   return offCourseM <= POSITION_SLACK_M + (UNSEEN_MPS2 * seconds ** 2) / 2;
+}
+
+/** An aircraft's speed is too high to be recorded, but it changes little from fix to fix. */
+function fliesOn(run: GpsFix[], fix: GpsFix): boolean {
+  const [last, lastButOne] = run.slice(-2).reverse();
+  const mps = paceMps(last, fix);
+  if (fix.speedMps !== null || mps > AIRLINER_MPS) return false;
+  return !lastButOne || Math.abs(mps - paceMps(lastButOne, last)) <= STEADY_FLIGHT_MPS;
 }

@@ -14,9 +14,15 @@ export interface TrackPoint extends Position {
 /** For a fix that does not state its accuracy: what a phone reaches under an open sky. */
 export const USUAL_ACCURACY_M = 5;
 
+/** Satellites do better than this. A worse fix comes from Wi-Fi or a cell tower. */
+export const WORST_ACCURACY_M = 50;
+
+/** A receiver that stands reports speeds of up to a walking pace. */
+export const WALKING_MPS = 1.5;
+
 const LONGEST_BRIDGED_SEC = 10;
 
 /** Whether place and speed are unknown between two neighbouring points, as in a tunnel. */
-export function isGap(from: TrackPoint, to: TrackPoint): boolean {
+export function isGap(from: { t: number }, to: { t: number }): boolean {
   return secondsBetween(from, to) > LONGEST_BRIDGED_SEC;
 }
