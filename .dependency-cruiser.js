@@ -19,7 +19,7 @@ const TOP_TO_BOTTOM = {
     'companies administrators people import invitations audit access pages',
   'apps/api/src/trips': 'upload scoring weather',
   'apps/api/src/progress': 'fleet recordingHealth',
-  'apps/api/src/context': 'roadImport matching roads lines limits',
+  'apps/api/src/context': 'roadImport ways matching roads lines limits',
   'apps/api/src/platform': 'pages http jobs db',
 
   'apps/mobile': 'test dev src',

@@ -6,5 +6,6 @@ const HIGHEST_LIMIT: SpeedLimit = { kmh: 130, source: 'country' };
 
 export const fixedContextSource: TripContextSource = {
   speedLimits: async (track) => track.map(() => HIGHEST_LIMIT),
+  ways: async (track) => track.map(() => 'unmapped'),
   weather: async () => 'clear',
 };

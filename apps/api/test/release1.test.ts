@@ -22,6 +22,7 @@ async function startOnReleasedDatabase() {
     hasWorker: false,
     contextSource: {
       speedLimits: (...args) => context.speedLimits(...args),
+      ways: (...args) => context.ways(...args),
       weather: (...args) => context.weather(...args),
     },
   });

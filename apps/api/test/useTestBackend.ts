@@ -23,6 +23,7 @@ export async function useTestBackend(overrides: Partial<Services> = {}) {
     now: () => new Date(now),
     contextSource: {
       speedLimits: (track, vehicleType) => context.speedLimits(track, vehicleType),
+      ways: (track) => context.ways(track),
       weather: (place) => context.weather(place),
     },
     ...overrides,

@@ -58,6 +58,7 @@ export type ScoreDetails = z.infer<typeof detailsSchema>;
 export const tripSchema = strict.tripSchema.extend({
   status: orUnknown(strict.TRIP_STATUSES),
   excludedReason: orUnknown(strict.tripSchema.shape.excludedReason.unwrap().options).nullable(),
+  transitReason: orUnknown(strict.TRANSIT_REASONS).nullish(),
   details: detailsSchema.nullable(),
   weather: orUnknown(strict.WEATHERS),
   traffic: orUnknown(strict.TRAFFICS),

@@ -44,6 +44,7 @@ const IMPROVEMENT = 0.75;
 /** The roads and weather of the made-up drives, which pass 90 km/h only when speeding. */
 export const demoContextSource: TripContextSource = {
   speedLimits: async (track) => track.map(() => ({ kmh: 90, source: 'road' })),
+  ways: async (track) => track.map(() => 'road'),
   weather: async ({ t }) => WEATHER_CYCLE[Math.floor(t / DAY_MS) % WEATHER_CYCLE.length],
 };
 

@@ -7,6 +7,7 @@ import { NO_LIMIT } from './limits/countryLimits.ts';
 import { countryTopLimit } from './limits/countryTopLimit.ts';
 import { governingEdges } from './matching/governingEdges.ts';
 import { RoadCache } from './roads/RoadCache.ts';
+import { waysAlong } from './ways/waysAlong.ts';
 import { nearestWeather } from './weather/nearestWeather.ts';
 
 /** Answers from our own database, so no position goes to a third party. Make one a process. */
@@ -14,6 +15,7 @@ export function createRealContextSource(db: Db): TripContextSource {
   const roads = new RoadCache(db);
   return {
     speedLimits: (track, vehicleType) => speedLimits(roads, track, vehicleType),
+    ways: (track) => waysAlong(track, roads),
     weather: (place) => weatherAt(db, place),
   };
 }

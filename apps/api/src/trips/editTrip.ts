@@ -31,8 +31,9 @@ export function setExclusion(
 ): Promise<Trip> {
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await readTrip(trx, key);
-    if (trip.excludedReason === excludedReason) return trip;
-    await changeTrip(trx, key, { excludedReason });
+    if (trip.excludedReason === excludedReason && !trip.transitReason) return trip;
+    const isDrivingConfirmed = excludedReason === null;
+    await changeTrip(trx, key, { excludedReason, transitReason: null, isDrivingConfirmed });
     if (excludedReason === null) await setTwinsAside(trx, trip, now);
     await withdrawUnreadTip(trx, key.userId, now);
     await recountTrip(trx, trip, now);
@@ -55,7 +56,11 @@ export function retryAnalysis(db: Db, key: TripKey): Promise<Trip> {
 async function setTwinsAside(trx: Db, trip: TripRow, now: Date): Promise<void> {
   const { userId } = trip;
   for (const twin of await twinsOf(trx, { userId, tripId: trip.id }, trip)) {
-    await changeTrip(trx, { userId, tripId: twin.id }, { excludedReason: 'duplicate' });
+    await changeTrip(
+      trx,
+      { userId, tripId: twin.id },
+      { excludedReason: 'duplicate', transitReason: null },
+    );
     await recountTrip(trx, twin, now);
   }
 }

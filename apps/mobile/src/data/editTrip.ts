@@ -10,9 +10,9 @@ export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | nul
     case 'assignVehicle':
       return { ...trip, vehicleId: edit.vehicleId };
     case 'excludeTrip':
-      return withStatus({ ...trip, excludedReason: edit.reason });
+      return withStatus({ ...trip, excludedReason: edit.reason, transitReason: null });
     case 'includeTrip':
-      return withStatus({ ...trip, excludedReason: null });
+      return withStatus({ ...trip, excludedReason: null, transitReason: null });
     case 'disputeEvent':
       return trip;
     case 'retryTrip':

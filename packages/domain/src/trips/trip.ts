@@ -17,6 +17,10 @@ export type TripStatus = (typeof TRIP_STATUSES)[number];
 export const EXCLUDED_REASONS = ['passenger', 'transit', 'other'] as const;
 export type ExcludedReason = (typeof EXCLUDED_REASONS)[number];
 
+/** `too_fast` is a flight or a high-speed train. */
+export const TRANSIT_REASONS = ['too_fast', 'train', 'car_train', 'ferry'] as const;
+export type TransitReason = (typeof TRANSIT_REASONS)[number];
+
 export const WEATHERS = ['clear', 'rain', 'snow', 'fog', 'unknown'] as const;
 export type Weather = (typeof WEATHERS)[number];
 
@@ -60,8 +64,10 @@ export const tripSchema = z.object({
   distanceKm: z.number(),
   durationMin: z.number(),
   status: z.enum(TRIP_STATUSES),
-  /** The driver's own reason, or `duplicate` where another phone's recording of the drive counts. */
+  /** Why the user was not driving, or `duplicate` where another phone's recording of the drive counts. */
   excludedReason: z.enum([...EXCLUDED_REASONS, 'duplicate']).nullable(),
+  /** Why the server set the trip aside as `transit`. Null where the mark is the driver's own. */
+  transitReason: z.enum(TRANSIT_REASONS).nullish(),
   safetyScore: scoreSchema,
   distractionScore: scoreSchema,
   /** Null until the trip has been analysed. */

@@ -1,11 +1,12 @@
 import { METRES_PER_Y, metresPerX } from '../roads/grid.ts';
 import type { RoadNetwork } from '../roads/RoadNetwork.ts';
 import type { Edge } from '../roads/RoadTile.ts';
+import type { Segment } from '../roads/SegmentIndex.ts';
 import type { Fix } from './steadyFixes.ts';
 
 /** The spot on an edge that is nearest to a fix. */
-export interface Place {
-  edge: Edge;
+export interface Place<On extends Segment = Edge> {
+  edge: On;
   /** From the beginning of the edge. */
   alongM: number;
   /** From the fix. */
@@ -16,15 +17,27 @@ export interface Place {
   alignment: number;
 }
 
+interface Search {
+  radiusM: number;
+  leastAlignment: number;
+}
+
 export function placesNear(
-  fix: Fix,
-  { radiusM, leastAlignment }: { radiusM: number; leastAlignment: number },
+  fix: Pick<Fix, 'point' | 'direction'>,
+  search: Search,
   network: RoadNetwork,
 ): Place[] {
-  const { point, direction } = fix;
+  return placesOn(network.edgesNear(fix.point, search.radiusM), fix, search);
+}
+
+export function placesOn<On extends Segment>(
+  edges: On[],
+  { point, direction }: Pick<Fix, 'point' | 'direction'>,
+  { radiusM, leastAlignment }: Search,
+): Place<On>[] {
   const xScale = metresPerX(point.y);
-  const places: Place[] = [];
-  for (const edge of network.edgesNear(point, radiusM)) {
+  const places: Place<On>[] = [];
+  for (const edge of edges) {
     const { from, to, lengthM } = edge;
     const east = ((to.x - from.x) * xScale) / lengthM;
     const north = ((to.y - from.y) * METRES_PER_Y) / lengthM;

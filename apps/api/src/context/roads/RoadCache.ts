@@ -3,26 +3,25 @@ import { LRUCache } from 'lru-cache';
 import type { Db } from '../../platform/db/database.ts';
 import type { GridPoint } from './grid.ts';
 import { regionsInUse } from './regions.ts';
-import { RoadNetwork, tilesNear } from './RoadNetwork.ts';
+import { RoadNetwork, tilesNear, type RoadSource } from './RoadNetwork.ts';
 import { RoadTile } from './RoadTile.ts';
 
 /** About 100 MB. */
 const MAX_CACHED_EDGES = 500_000;
 
 /** The stored roads, with the tiles last used kept in memory. */
-export class RoadCache {
+export class RoadCache implements RoadSource {
   readonly #db: Db;
   /** A key names the regions in use, so after an import the old tiles are never found again. */
   readonly #tiles = new LRUCache<string, { tile: RoadTile | null }>({
     maxSize: MAX_CACHED_EDGES,
-    sizeCalculation: ({ tile }) => tile?.edges.length || 1,
+    sizeCalculation: ({ tile }) => tile?.segmentCount ?? 1,
   });
 
   constructor(db: Db) {
     this.#db = db;
   }
 
-  /** A network that holds every road within `radiusM` of any of the points. */
   async networkAround(points: GridPoint[], radiusM: number): Promise<RoadNetwork> {
     const regionIds = await this.#regionIds();
     const edition = regionIds.join();

@@ -1,11 +1,16 @@
 import FlatQueue from 'flatqueue';
 import { boxAround, gridDistanceM, tileAt, tilesIn, type GridPoint } from './grid.ts';
-import type { Edge, RoadTile } from './RoadTile.ts';
+import type { Edge, LineSegment, RoadTile } from './RoadTile.ts';
 import { MAX_SEGMENT_M } from './tileFormat.ts';
 
 interface Arrival {
   point: GridPoint;
   metres: number;
+}
+
+export interface RoadSource {
+  /** A network that holds every road and line within `radiusM` of any of the points. */
+  networkAround(points: GridPoint[], radiusM: number): Promise<RoadNetwork>;
 }
 
 /** The tiles that can hold an edge passing within `radiusM` of the point. */
@@ -25,6 +30,11 @@ export class RoadNetwork {
   edgesNear(point: GridPoint, radiusM: number): Edge[] {
     const box = boxAround(point, radiusM);
     return tilesNear(point, radiusM).flatMap((tile) => this.#tiles.get(tile)?.edgesIn(box) ?? []);
+  }
+
+  linesNear(point: GridPoint, radiusM: number): LineSegment[] {
+    const box = boxAround(point, radiusM);
+    return tilesNear(point, radiusM).flatMap((tile) => this.#tiles.get(tile)?.linesIn(box) ?? []);
   }
 
   /** The length of the shortest way by road, found by A*. Infinity if it is over `withinM`. */

@@ -1,7 +1,8 @@
 import { gridDistanceM, numberInTile, type GridBox, type GridPoint } from './grid.ts';
 import type { Limits, RoadClass } from '../limits/road.ts';
+import type { Line } from '../lines/line.ts';
 import { SegmentIndex, type Segment } from './SegmentIndex.ts';
-import { readPieces, type RoadPiece } from './tileFormat.ts';
+import { readPieces, type LinePiece, type RoadPiece } from './tileFormat.ts';
 
 /** A straight segment of road, in one direction of travel. Edges join where their ends are equal. */
 export interface Edge extends Segment {
@@ -9,16 +10,25 @@ export interface Edge extends Segment {
   limits: Limits;
 }
 
-/** The edges of one stored tile, indexed by where they lie. */
+export interface LineSegment extends Segment {
+  line: Line;
+}
+
+/** The edges and lines of one stored tile, indexed by where they lie. */
 export class RoadTile {
-  readonly edges: Edge[];
+  readonly segmentCount: number;
   readonly #index: SegmentIndex<Edge>;
+  readonly #lineIndex: SegmentIndex<LineSegment>;
   readonly #edgesByStart: Map<number, Edge[]>;
 
   constructor(bytes: Uint8Array) {
-    this.edges = readEdges(readPieces(bytes).filter((piece) => 'road' in piece));
-    this.#edgesByStart = Map.groupBy(this.edges, (edge) => numberInTile(edge.from));
-    this.#index = new SegmentIndex(this.edges);
+    const pieces = readPieces(bytes);
+    const edges = readEdges(pieces.filter((piece) => 'road' in piece));
+    const lines = pieces.filter((piece) => 'line' in piece).flatMap(segmentsOf);
+    this.segmentCount = edges.length + lines.length;
+    this.#edgesByStart = Map.groupBy(edges, (edge) => numberInTile(edge.from));
+    this.#index = new SegmentIndex(edges);
+    this.#lineIndex = new SegmentIndex(lines);
   }
 
   /** The point must lie in this tile. */
@@ -29,6 +39,17 @@ export class RoadTile {
   edgesIn(box: GridBox): Edge[] {
     return this.#index.within(box);
   }
+
+  linesIn(box: GridBox): LineSegment[] {
+    return this.#lineIndex.within(box);
+  }
+}
+
+function segmentsOf({ line, points }: LinePiece): LineSegment[] {
+  return points.slice(1).map((to, index) => {
+    const from = points[index];
+    return { from, to, lengthM: gridDistanceM(from, to), line };
+  });
 }
 
 function readEdges(pieces: RoadPiece[]): Edge[] {

@@ -1,4 +1,4 @@
-import { analyseTrip } from '@fleet/analysis';
+import { analyseTrip, findRides } from '@fleet/analysis';
 import { cleanTrack, sliceSamples, type Samples } from '@fleet/domain';
 import { z } from 'zod';
 import { companyRulesOf } from '../../people/companyRulesOf.ts';
@@ -52,9 +52,10 @@ async function analyse(
   const track = cleanTrack(samples.gps);
   const vehicleType = await vehicleTypeOf(db, trip);
   const speedLimits = await contextSource.speedLimits(track, vehicleType);
+  const { transitReason, leftOut } = findRides(track, await contextSource.ways(track), speedLimits);
   const rules = trip.details?.rules ?? (await companyRulesOf(db, trip.userId));
   const { timeZone } = trip;
-  const analysis = analyseTrip({ samples, track, speedLimits, period, timeZone, rules });
+  const analysis = analyseTrip({ samples, track, speedLimits, period, leftOut, timeZone, rules });
   const weather = analysis.midpoint ? await contextSource.weather(analysis.midpoint) : 'unknown';
-  return { analysis, weather, vehicleType };
+  return { analysis, transitReason, weather, vehicleType };
 }

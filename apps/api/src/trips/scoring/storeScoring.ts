@@ -1,5 +1,5 @@
 import { ANALYSIS_VERSION, type TripAnalysis } from '@fleet/analysis';
-import { tripSchema, type VehicleType, type Weather } from '@fleet/domain';
+import { tripSchema, type TransitReason, type VehicleType, type Weather } from '@fleet/domain';
 import type { Updateable } from 'kysely';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
@@ -10,10 +10,12 @@ import { findTrip } from '../readTrip.ts';
 import { recountTrip } from '../recountTrip.ts';
 import { keepDisputes, type IdentifiedAnalysis } from './keepDisputes.ts';
 import { queueScoring } from './queueScoring.ts';
+import { transitMark } from './transitMark.ts';
 import { vehicleTypeOf } from './vehicleTypeOf.ts';
 
 export interface Scoring {
   analysis: TripAnalysis;
+  transitReason: TransitReason | null;
   weather: Weather;
   /** The type whose speed limits were used. */
   vehicleType: VehicleType;
@@ -26,7 +28,10 @@ export function storeScoring(db: Db, key: TripKey, scoring: Scoring, now: Date):
     if (!trip) return;
     if (scoring.vehicleType !== (await vehicleTypeOf(trx, trip))) return queueScoring(trx, key);
     const analysis = await keepDisputes(trx, trip, scoring.analysis);
-    await changeTrip(trx, key, scoredColumns(trip, analysis, scoring.weather));
+    await changeTrip(trx, key, {
+      ...scoredColumns(trip, analysis, scoring.weather),
+      ...transitMark(trip, scoring.transitReason),
+    });
     await recountTrip(trx, trip, now);
   });
 }

@@ -15,7 +15,7 @@ import { shownStatus } from '../trips/shownStatus';
 export function TripStatusBanner({ trip }: { trip: TripRow }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { id: tripId, status, excludedReason } = trip;
+  const { id: tripId, status, excludedReason, transitReason } = trip;
   const include = useAction(() => account.edit({ type: 'includeTrip', tripId }));
 
   if (status === 'scored') return null;
@@ -36,7 +36,9 @@ export function TripStatusBanner({ trip }: { trip: TripRow }): ReactNode {
     const action = { label: t('tripDetail.duplicate.undo'), onPress: include.run };
     return <Banner icon={Copy} tone="accent" title={title} message={message} action={action} />;
   }
-  const reason = t(`tripDetail.notADriver.reason.${excludedReason ?? 'other'}`);
+  const reason = transitReason
+    ? t(`tripDetail.transit.${transitReason}`)
+    : t(`tripDetail.notADriver.reason.${excludedReason ?? 'other'}`);
   const message = t('tripDetail.excluded.message', { reason });
   const action = { label: t('tripDetail.excluded.undo'), onPress: include.run };
   return <Banner icon={Armchair} tone="accent" title={title} message={message} action={action} />;

@@ -109,6 +109,35 @@ test('"not a driver" can be undone', async () => {
   expect(await screen.findByTestId('map-marker')).toBeOnTheScreen();
 });
 
+test('a trip that was set aside says why, and the driver can have it counted', async () => {
+  const ride = { excludedReason: 'transit', transitReason: 'train' };
+  const { driver, phone } = await showHome((user) => backend.addScoredTrip(user, ride));
+  await press(/Not a driver/);
+  await screen.findByText(/it followed a railway/);
+
+  await press('I was driving');
+  await screen.findByText('Sub-scores');
+  await phone.sync();
+
+  expect(await tripsOnServer(driver)).toMatchObject([{ status: 'scored', transitReason: null }]);
+});
+
+test('a stretch that does not count is listed with its reason', async () => {
+  const ferry = {
+    reason: 'ferry',
+    startAt: '2027-01-05T11:05:00.000Z',
+    endAt: '2027-01-05T11:35:00.000Z',
+    distanceKm: 18,
+  };
+  await showHome((driver) =>
+    backend.addScoredTrip(driver, { details: { ...details, leftOut: [ferry] } }),
+  );
+
+  await openNewestTrip();
+
+  expect(screen.getByLabelText(/^On a ferry, 18.*km, 11:05.*11:35/)).toBeOnTheScreen();
+});
+
 test('a drive that two phones recorded is not called "not a driver"', async () => {
   await showHome((driver) => backend.addScoredTrip(driver, { excludedReason: 'duplicate' }));
 

@@ -1,5 +1,15 @@
+import { aDrive } from '@fleet/drives';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
+
+test('a trip that was set aside is announced, so that a driver can object', async () => {
+  const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+
+  await phone.drive(aDrive({ hasBends: false }).cruise({ kmh: 300, minutes: 5 }).stop());
+  await phone.settle();
+
+  expect(phone.notifications.shown).toMatchObject([{ title: 'Your trip is not counted' }]);
+});
 
 describe('a scored trip', () => {
   test('is announced once, with its scores', async () => {

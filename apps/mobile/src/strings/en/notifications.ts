@@ -14,6 +14,10 @@ export const notifications = {
     title: 'Your trip is scored',
     body: 'Safety {{safety}}, distraction {{distraction}}, out of 10.',
   },
+  tripSetAside: {
+    title: 'Your trip is not counted',
+    body: 'It looks like public transport. If you were driving, open it and say so.',
+  },
   storageLow: {
     title: 'Trips are waiting to be sent',
     body: 'Go online soon. Recording pauses when the store is full.',

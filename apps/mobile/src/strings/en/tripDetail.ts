@@ -11,6 +11,13 @@ export const tripDetail = {
     message: '{{reason}}. This trip does not count in your scores, stats or challenges.',
     undo: 'I was driving',
   },
+  transit: {
+    too_fast: 'This looks like a flight or a high-speed train: it was too fast for a road vehicle',
+    train: 'This looks like a train ride: it followed a railway, not a road',
+    car_train: 'This looks like a ride on a car train: it followed the rails, not a road',
+    ferry: 'This looks like a ferry crossing: it followed a ferry route, not a road',
+    unknown: 'This looks like public transport',
+  },
   duplicate: {
     message: 'Another of your phones recorded this drive too, and a drive counts only once.',
     undo: 'Count this one instead',

@@ -18,6 +18,10 @@ export const notifications: Catalogue['notifications'] = {
     title: 'Votre trajet est noté',
     body: 'Sécurité {{safety}} et distraction {{distraction}}, sur 10.',
   },
+  tripSetAside: {
+    title: 'Votre trajet n’est pas compté',
+    body: 'Il ressemble à un trajet en transports en commun. Si vous étiez au volant, ouvrez-le pour le signaler.',
+  },
   storageLow: {
     title: 'Des trajets attendent d’être envoyés',
     body: 'Connectez-vous bientôt à Internet. L’enregistrement s’interrompt quand le stockage est plein.',

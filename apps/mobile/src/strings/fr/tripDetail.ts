@@ -13,6 +13,15 @@ export const tripDetail: Catalogue['tripDetail'] = {
     message: '{{reason}}. Ce trajet ne compte pas dans vos notes, vos statistiques ni vos défis.',
     undo: 'J’étais au volant',
   },
+  transit: {
+    too_fast:
+      'Il s’agit sans doute d’un vol ou d’un train à grande vitesse, car aucun véhicule routier ne va aussi vite',
+    train: 'Vous étiez sans doute en train, car l’itinéraire suit une voie ferrée et non une route',
+    car_train:
+      'Vous étiez sans doute sur une navette ferroviaire, car l’itinéraire suit les rails et non une route',
+    ferry: 'Vous étiez sans doute sur un ferry, car l’itinéraire suit sa ligne et non une route',
+    unknown: 'Vous étiez sans doute en transports en commun',
+  },
   duplicate: {
     message: 'Un autre de vos téléphones a aussi enregistré ce trajet, qui ne compte qu’une fois.',
     undo: 'Compter plutôt celui-ci',

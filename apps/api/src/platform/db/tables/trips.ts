@@ -1,4 +1,12 @@
-import type { DrivingEvent, IsoDate, ScoreDetails, Traffic, Trip, Weather } from '@fleet/domain';
+import type {
+  DrivingEvent,
+  IsoDate,
+  ScoreDetails,
+  Traffic,
+  TransitReason,
+  Trip,
+  Weather,
+} from '@fleet/domain';
 import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Instant, Json } from './columns.ts';
 
@@ -23,6 +31,10 @@ export interface TripTables {
     /** Kept apart from the driver's mark, so that neither can overwrite the other. */
     analysisStatus: Generated<AnalysisStatus>;
     excludedReason: Trip['excludedReason'];
+    /** Set while the mark is one that a scoring made, and so may lift. */
+    transitReason: TransitReason | null;
+    /** The driver has taken a mark off, so no scoring sets the trip aside. */
+    isDrivingConfirmed: Generated<boolean>;
     status: GeneratedAlways<AnalysisStatus | 'excluded'>;
     analysisVersion: number | null;
     distanceKm: number;

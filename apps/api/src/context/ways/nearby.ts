@@ -1,0 +1,32 @@
+import type { Line } from '../lines/line.ts';
+import { placesNear, placesOn } from '../matching/placesNear.ts';
+import type { Fix } from '../matching/steadyFixes.ts';
+import type { RoadNetwork } from '../roads/RoadNetwork.ts';
+
+/** A fix further than this from a road or a railway is not on it. */
+export const NEAR_M = 60;
+/** The cosine of 45°. A way at a wider angle is being crossed, not followed. */
+const LEAST_ALIGNMENT = 0.7;
+
+export type Spot = Pick<Fix, 'point' | 'direction'>;
+
+/** To the nearest that runs the same way. Infinity if there is none within the radius. */
+export function metresToRoad(spot: Spot, radiusM: number, network: RoadNetwork): number {
+  return nearestM(placesNear(spot, { radiusM, leastAlignment: LEAST_ALIGNMENT }, network));
+}
+
+/** Likewise. A line is stored in one direction and travelled in both. */
+export function metresToLine(
+  line: Line,
+  spot: Spot,
+  radiusM: number,
+  network: RoadNetwork,
+): number {
+  const segments = network.linesNear(spot.point, radiusM).filter((each) => each.line === line);
+  const places = placesOn(segments, spot, { radiusM, leastAlignment: -Infinity });
+  return nearestM(places.filter(({ alignment }) => Math.abs(alignment) >= LEAST_ALIGNMENT));
+}
+
+function nearestM(places: { awayM: number }[]): number {
+  return places.reduce((leastM, { awayM }) => Math.min(leastM, awayM), Infinity);
+}
