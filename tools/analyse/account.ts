@@ -1,6 +1,7 @@
 import { vehicleForces } from '@fleet/analysis';
 import { PHONE_EVENT_TYPES, SAFETY_EVENT_TYPES, type EventType } from '@fleet/domain';
 import type { AnalysedDrive } from './analyseDrive.ts';
+import { leftOutLines } from './leftOutLines.ts';
 import { unmeasuredPeriods } from './unmeasuredPeriods.ts';
 import { clockTime, EVENT_NAMES, eventCells, headline, scoreText } from './wording.ts';
 
@@ -10,6 +11,7 @@ export function account(drive: AnalysedDrive): string {
     section(drive.path, [headline(drive), conditions(drive), sensors(drive)]),
     section('Scores', scores(drive)),
     section('Events', events(drive)),
+    section('Left out', leftOutLines(drive)),
     section('Not measured', [...unmeasuredDriving(drive), ...unmeasuredScores(drive)]),
   ].join('\n');
 }

@@ -1,15 +1,29 @@
-import { analyseTrip, type SpeedLimit, type TripAnalysis, type TripInput } from '@fleet/analysis';
+import {
+  analyseTrip,
+  findRides,
+  type SpeedLimit,
+  type TripAnalysis,
+  type TripInput,
+} from '@fleet/analysis';
 import {
   cleanTrack,
+  droppedFixes,
   HOUR_MS,
+  isWithin,
   joinSamples,
   MAX_TRIP_MS,
   unpackChunk,
+  type DroppedFixes,
+  type GpsFix,
   type Period,
   type Samples,
+  type TransitReason,
 } from '@fleet/domain';
 import { packDrive } from '@fleet/drives';
 import { DriveFileError, readDrive } from '@fleet/drives/read';
+import { countryTopLimit } from '../../apps/api/src/context/limits/countryTopLimit.ts';
+import type { RoadSource } from '../../apps/api/src/context/roads/RoadNetwork.ts';
+import { waysAlong } from '../../apps/api/src/context/ways/waysAlong.ts';
 import type { Options } from './options.ts';
 
 /** The longest trip is six hours, and a logger may have run before and after it. */
@@ -19,24 +33,34 @@ export interface AnalysedDrive {
   path: string;
   input: TripInput;
   analysis: TripAnalysis;
+  transitReason: TransitReason | null;
+  dropped: DroppedFixes[];
 }
 
 export async function analyseDrive(
   path: string,
+  map: RoadSource,
   { limitKmh, timeZone, rules }: Pick<Options, 'limitKmh' | 'timeZone' | 'rules'>,
 ): Promise<AnalysedDrive> {
-  const { samples, period } = await readAsUploaded(path);
+  const { samples, period, cutOff } = await readAsUploaded(path);
   const track = cleanTrack(samples.gps);
   const limit: SpeedLimit | null = limitKmh ? { kmh: limitKmh, source: 'road' } : null;
-  const input = { samples, track, speedLimits: track.map(() => limit), period, timeZone, rules };
-  return { path, input, analysis: analyseTrip(input) };
+  const highestLimits = track.map((point) => ({ kmh: countryTopLimit(point) }));
+  const { transitReason, leftOut } = findRides(track, await waysAlong(track, map), highestLimits);
+  const speedLimits = track.map(() => limit);
+  const input = { samples, track, speedLimits, period, leftOut, timeZone, rules };
+  const dropped = droppedFixes([...samples.gps, ...cutOff]);
+  return { path, input, analysis: analyseTrip(input), transitReason, dropped };
 }
 
 /** The drive is packed and unpacked, so that the analysis sees just what an upload holds. */
-async function readAsUploaded(path: string): Promise<{ samples: Samples; period: Period }> {
+async function readAsUploaded(
+  path: string,
+): Promise<{ samples: Samples; period: Period; cutOff: GpsFix[] }> {
   const recorded = await readDrive(path, { accelMeansOnly: true });
   const period = periodOf(path, recorded);
-  return { samples: joinSamples(packDrive(recorded, period).map(unpackChunk)), period };
+  const cutOff = recorded.gps.filter(({ t }) => !isWithin(period, t));
+  return { samples: joinSamples(packDrive(recorded, period).map(unpackChunk)), period, cutOff };
 }
 
 /** From the first sample to the last, leaving out those that are plainly misdated. */

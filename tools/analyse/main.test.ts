@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { HOUR_MS } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
 import { expect, test } from 'vitest';
+import { aRoad, extractOf } from '../../apps/api/test/madeUpRoads.ts';
+import { scratchFile } from '../../apps/api/test/scratchFile.ts';
 import { folderWith } from '../../packages/drives/test/folderWith.ts';
 
 const { gps } = aDrive({ startAt: Date.parse('2027-01-05T11:00:00Z'), hasBends: false })
@@ -63,6 +65,32 @@ test('the account says what was not measured', () => {
   expect(stdout).toMatch(
     /Not measured\n +Harsh driving, for 10\.\d%.*\n +11:04:0\d to 11:05:0\d\n +Speeding.*\n +Distraction/,
   );
+});
+
+test('the account explains the fixes that it left out, also at the start', () => {
+  const spoofed = gps.map((fix, second) =>
+    second < 30 || (second >= 300 && second < 480) ? { ...fix, lat: fix.lat + 1 } : fix,
+  );
+
+  expect(analyse(folderOf(spoofed)).stdout).toContain(
+    'Left out\n' +
+      '  11:00:00 to 11:00:29: 30 GPS fixes, where the vehicle could not have been\n' +
+      '  11:05:58 to 11:08:59: 182 GPS fixes, where the vehicle could not have been\n',
+  );
+});
+
+test.each([
+  ['ferry', { route: 'ferry' }, 3000, /11:0.* to 11:.*: 7\.\d km on a ferry/],
+  ['railway', { railway: 'rail' }, 0, /The whole trip: on a train/],
+])('--map explains what followed a %s', (_line, tags, fromM, explanation) => {
+  const northEast = (...metres) => metres.map((each) => [each, each]);
+  const ways = [
+    aRoad('primary', null, northEast(-100, fromM)),
+    { tags, spots: northEast(fromM, 9000) },
+  ];
+  const map = scratchFile('map.osm.pbf', extractOf(ways, gps[0]));
+
+  expect(analyse('--map', map, folderOf(gps)).stdout).toMatch(explanation);
 });
 
 test('--limit judges speeding', () => {

@@ -1,23 +1,33 @@
 import { writeFile } from 'node:fs/promises';
 import { account } from './account.ts';
-import { analyseDrive } from './analyseDrive.ts';
+import { analyseDrive, type AnalysedDrive } from './analyseDrive.ts';
 import { readOptions, USAGE, type Options } from './options.ts';
 import { plot } from './plot.ts';
+import { readExtract } from './readExtract.ts';
 
 try {
   const options = readOptions(process.argv.slice(2));
   if (options.wantsHelp) console.log(USAGE);
-  else for (const path of options.drives) await explain(path, options).catch(fail);
+  else await explainEach(options);
 } catch (error) {
   fail(error);
 }
 
-async function explain(path: string, options: Options): Promise<void> {
-  const drive = await analyseDrive(path, options);
+async function explainEach(options: Options): Promise<void> {
+  const map = await readExtract(options.mapFile);
+  for (const path of options.drives) {
+    await analyseDrive(path, map, options)
+      .then((drive) => explain(drive, options))
+      .catch(fail);
+  }
+}
+
+async function explain(drive: AnalysedDrive, options: Options): Promise<void> {
   if (options.plotFile) await writeFile(options.plotFile, plot(drive));
 
   const { startAt, endAt } = drive.input.period;
-  const trip = { startAt: new Date(startAt), endAt: new Date(endAt), ...drive.analysis };
+  const { analysis, transitReason } = drive;
+  const trip = { startAt: new Date(startAt), endAt: new Date(endAt), ...analysis, transitReason };
   console.log(options.wantsJson ? JSON.stringify(trip) : account(drive));
 }
 

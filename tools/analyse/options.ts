@@ -10,6 +10,7 @@ A drive is a GPX file, or a folder with gps.csv and perhaps accel.csv and screen
   --json            Print one line of JSON a drive
   --plot FILE.svg   Draw one drive's speed and acceleration, with its events marked
   --limit KMH       Judge speeding and traffic against this limit on every road
+  --map FILE        Tell trains and ferries from driving by this .osm.pbf extract
   --hands-only      A phone resting in its mount and a hands-free call cost nothing
   --no-speeding     Leave speeding out of the safety score
   --time-zone ZONE  The zone for times and the weekend, such as Europe/London (default UTC)
@@ -22,6 +23,7 @@ export interface Options {
   wantsHelp: boolean;
   wantsJson: boolean;
   plotFile: string | undefined;
+  mapFile: string | undefined;
   limitKmh: number | undefined;
   timeZone: string;
   rules: ScoringRules;
@@ -35,13 +37,14 @@ export function readOptions(args: string[]): Options {
       help: { type: 'boolean', short: 'h', default: false },
       json: { type: 'boolean', default: false },
       plot: { type: 'string' },
+      map: { type: 'string' },
       limit: { type: 'string' },
       'hands-only': { type: 'boolean' },
       'no-speeding': { type: 'boolean' },
       'time-zone': { type: 'string', default: 'UTC' },
     },
   });
-  const { help, json, plot, limit, 'time-zone': timeZone } = values;
+  const { help, json, plot, map, limit, 'time-zone': timeZone } = values;
 
   if (positionals.length === 0 && !help) throw new Error(USAGE);
   if (plot !== undefined && !/\.svg$/i.test(plot))
@@ -58,6 +61,7 @@ export function readOptions(args: string[]): Options {
     wantsHelp: help,
     wantsJson: json,
     plotFile: plot && userPath(plot),
+    mapFile: map && userPath(map),
     limitKmh: limit === undefined ? undefined : Number(limit),
     timeZone,
     rules: {
