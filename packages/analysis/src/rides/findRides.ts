@@ -1,8 +1,8 @@
-import { isGap, KMH_PER_MPS, type TrackPoint, type TransitReason } from '@fleet/domain';
+import { KMH_PER_MPS, type TrackPoint, type TransitReason } from '@fleet/domain';
 import type { LeftOutStretch } from '../leftOut/CountedTime.ts';
 import { ferryRides } from './ferryRides.ts';
 import { isTooFastToDrive, type Limit } from './isTooFastToDrive.ts';
-import { metresOf, metresOn, movesOf, type Move, type Way } from './moves.ts';
+import { isUnseen, metresOf, metresOn, movesOf, type Move, type Way } from './moves.ts';
 import { railRides } from './railRides.ts';
 
 /** With less than this before and after its rides, a trip holds no drive. */
@@ -47,10 +47,9 @@ function isAllRidden(all: Move[], rides: Ride[]): boolean {
   );
 }
 
-/** A gap off the roads shows none: a ride often begins or ends underground. */
-function showsDriving({ from, to, way }: Move): boolean {
-  const kmh = Math.min(from.speedMps, to.speedMps) * KMH_PER_MPS;
-  return kmh > DRIVING_KMH && (way === 'road' || !isGap(from, to));
+function showsDriving(move: Move): boolean {
+  const kmh = Math.min(move.from.speedMps, move.to.speedMps) * KMH_PER_MPS;
+  return kmh > DRIVING_KMH && !isUnseen(move);
 }
 
 function stretchOf({ reason, moves }: Ride): LeftOutStretch {

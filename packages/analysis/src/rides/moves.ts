@@ -1,4 +1,5 @@
 import {
+  isGap,
   metresBetween,
   secondsBetween,
   splitWhere,
@@ -34,6 +35,11 @@ export function movesOf(track: TrackPoint[], ways: Way[]): Move[] {
 
 export function stands({ speedMps }: TrackPoint): boolean {
   return speedMps < WALKING_MPS;
+}
+
+/** A gap off the roads says nothing against a ride: trains lose the sky for kilometres. */
+export function isUnseen({ from, to, way }: Move): boolean {
+  return isGap(from, to) && way !== 'road';
 }
 
 export function metresOf(moves: Move[]): number {

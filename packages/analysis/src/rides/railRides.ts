@@ -1,5 +1,5 @@
 import { splitWhere } from '@fleet/domain';
-import { joinMoves, metresOf, metresOn, stands, type Move } from './moves.ts';
+import { isUnseen, joinMoves, metresOf, metresOn, stands, type Move } from './moves.ts';
 
 /** Poor fixes and streets beside the line leave up to two thirds of a real ride in doubt. */
 const LEAST_SHARE_ON_RAILS = 1 / 3;
@@ -34,5 +34,9 @@ function isOnRails(moves: Move[]): boolean {
 }
 
 function metresOffRails(moves: Move[]): number {
-  return metresOn(moves, 'road', 'unmapped');
+  return metresOn(
+    moves.filter((move) => !isUnseen(move)),
+    'road',
+    'unmapped',
+  );
 }

@@ -9,6 +9,8 @@ import { OsmFile, type OsmWay } from './OsmFile.ts';
 
 /** No road runs this far between two nodes, so one of them is misplaced. */
 const MAX_NODE_GAP_M = 50_000;
+/** A ferry route crosses open sea in a few straight lines. */
+const MAX_FERRY_NODE_GAP_M = 500_000;
 
 export type OnProgress = (stage: string, shareDone: number) => void;
 
@@ -57,7 +59,9 @@ function isRoadOrLine({ tags = {} }: OsmWay): boolean {
 /** A way that is tagged as both, such as a street with rails in it, is a road. */
 function piecesOf({ refs, tags = {} }: OsmWay, positions: NodePositions): Piece[] {
   const line = lineFromTags(tags);
-  return unbrokenRuns(refs.map((id) => positions.get(id))).flatMap((points): Piece[] => {
+  const nodes = refs.map((id) => positions.get(id));
+  const maxGapM = line === 'ferry' ? MAX_FERRY_NODE_GAP_M : MAX_NODE_GAP_M;
+  return unbrokenRuns(nodes, maxGapM).flatMap((points): Piece[] => {
     const road = roadFromTags(tags, toPosition(points[0]));
     if (road) return [{ road, points }];
     return line ? [{ line, points }] : [];
@@ -65,13 +69,13 @@ function piecesOf({ refs, tags = {} }: OsmWay, positions: NodePositions): Piece[
 }
 
 /** A way that leaves a clipped extract and comes back must not be joined across the missing part. */
-function unbrokenRuns(points: (GridPoint | null)[]): GridPoint[][] {
+function unbrokenRuns(points: (GridPoint | null)[], maxGapM: number): GridPoint[][] {
   const runs: GridPoint[][] = [];
   let previous: GridPoint | null = null;
   for (const point of points) {
     if (point) {
       const gapM = previous ? gridDistanceM(previous, point) : Infinity;
-      if (gapM > MAX_NODE_GAP_M) runs.push([point]);
+      if (gapM > maxGapM) runs.push([point]);
       else if (gapM > 0) runs[runs.length - 1].push(point);
     }
     previous = point;

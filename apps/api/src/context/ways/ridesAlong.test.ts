@@ -116,6 +116,14 @@ describe('a journey of 8 km with a stop halfway', () => {
   });
 });
 
+test('a train ride is whole though its fixes are far out on both sides of a long gap', async () => {
+  const hop = (drive) => drive.cruise({ kmh: 80, km: 3.8 }).stop({ seconds: 30 });
+  const ride = hop(hop(hop(setOff()).tunnel(hop).stop({ seconds: 10 })));
+  const ways = [way(RAILWAY, { toKm: 3.6 }), way(RAILWAY, { fromKm: 8.4 })];
+
+  expect(await ridesOn(ride, ways)).toEqual({ transitReason: 'train', leftOut: [] });
+});
+
 test('positions that stray onto the rails for 4 km, with no stop to board, are a drive', async () => {
   const ways = [way(ROAD, { eastM: 25 }), way(RAILWAY, { fromKm: 4, toKm: 8 })];
 
@@ -186,5 +194,8 @@ describe('between two drives of 3 km', () => {
 test('a crossing with no driving around it is no drive', async () => {
   const crossing = setOff().cruise({ kmh: 36, km: 6 }).stop();
 
-  expect(await ridesOn(crossing, [way(FERRY)])).toEqual({ transitReason: 'ferry', leftOut: [] });
+  expect(await ridesOn(crossing, [way(FERRY, { toKm: 90 })])).toEqual({
+    transitReason: 'ferry',
+    leftOut: [],
+  });
 });

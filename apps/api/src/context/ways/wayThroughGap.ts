@@ -6,7 +6,7 @@ import type { RoadNetwork, RoadSource } from '../roads/RoadNetwork.ts';
 import { metresToLine, metresToRoad, NEAR_M, type Spot } from './nearby.ts';
 import { wayAt } from './wayAt.ts';
 
-/** A car loses the sky within this of where its ferry or train is mapped to leave. */
+/** The last fix before a ferry or a train hides the sky lies within this of its mapped line. */
 export const TERMINAL_M = 250;
 /** A way through a gap strays from the straight line by up to a quarter of its length. */
 const BEND_SHARE = 1 / 4;
@@ -55,7 +55,8 @@ function wayByEnds(gap: Gap, network: RoadNetwork): Way {
     mayBeSubway && isAtSubwayStation(end, network) ? 'railway' : wayAt(end, network),
   );
   const isByRails = (end: Fix, index: number): boolean =>
-    ways[index] === 'railway' || isBeside('railway', end, NEAR_M, network);
+    ways[index] === 'railway' ||
+    isBeside('railway', end, ways[index] === 'road' ? NEAR_M : TERMINAL_M, network);
   if (gap.every(isByRails)) return ways.includes('railway') ? 'railway' : 'doubtful';
   return ways.includes('road') ? 'road' : 'unmapped';
 }
