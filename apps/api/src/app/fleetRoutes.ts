@@ -1,8 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
 import { exportRoutes } from '../account/export/exportRoutes.ts';
 import { meRoutes } from '../account/meRoutes.ts';
+import { vehicleRoutes } from '../account/vehicleRoutes.ts';
 import { requireAccessToken } from '../people/signIn/requireAccessToken.ts';
-import { vehicleRoutes } from '../people/vehicles/vehicleRoutes.ts';
 import { requireServedApp } from '../platform/http/requireServedApp.ts';
 import type { Routes } from '../platform/http/Routes.ts';
 import { challengeRoutes } from '../progress/challenges/challengeRoutes.ts';

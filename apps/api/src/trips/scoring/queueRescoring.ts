@@ -5,29 +5,38 @@ import { queueScoring } from './queueScoring.ts';
 /** Behind trips that have just ended, whose drivers are waiting. */
 const RESCORE_PRIORITY = 10;
 
+interface TripOwner {
+  userId: string;
+  vehicleId?: string;
+}
+
 /** Has the workers score again every trip whose chunks are still kept, and counts those trips. */
 export async function queueRescoring(db: Db): Promise<number> {
   let tripCount = 0;
   for (const user of await db.selectFrom('users').select('id').execute()) {
-    const trips = await tripsWithAllChunks(db, user.id);
-    await db.transaction().execute(async (transaction) => {
-      for (const trip of trips)
-        await queueScoring(transaction, trip, { priority: RESCORE_PRIORITY });
-    });
-    tripCount += trips.length;
+    tripCount += await db
+      .transaction()
+      .execute((trx) => queueRescoringOf(trx, { userId: user.id }));
   }
   return tripCount;
 }
 
+/** The same for one driver's trips, or for those in one of their vehicles. */
+export async function queueRescoringOf(db: Db, owner: TripOwner): Promise<number> {
+  const trips = await tripsWithAllChunks(db, owner);
+  for (const trip of trips) await queueScoring(db, trip, { priority: RESCORE_PRIORITY });
+  return trips.length;
+}
+
 /** One that awaits its first scores is left out, so that it keeps its place in the queue. */
-function tripsWithAllChunks(db: Db, userId: string): Promise<TripKey[]> {
+function tripsWithAllChunks(db: Db, { userId, vehicleId }: TripOwner): Promise<TripKey[]> {
   return db
     .selectFrom('trips')
     .innerJoin('tripChunks as chunks', (join) =>
       join.onRef('chunks.userId', '=', 'trips.userId').onRef('chunks.tripId', '=', 'trips.id'),
     )
     .select(['trips.userId', 'trips.id as tripId'])
-    .where('trips.userId', '=', userId)
+    .where((eb) => eb.and({ 'trips.userId': userId, vehicleId }))
     .where('analysisStatus', '!=', 'analysing')
     .groupBy(['trips.userId', 'trips.id'])
     .having(({ eb, fn, ref }) => eb(fn.countAll(), '>=', ref('chunkCount')))

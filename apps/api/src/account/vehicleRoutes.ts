@@ -1,15 +1,15 @@
 import { deletedReplySchema, vehicleFormSchema, vehicleSchema } from '@fleet/domain';
-import type { Routes } from '../../platform/http/Routes.ts';
-import { idParams, replies } from '../../platform/http/schemas.ts';
-import type { Account } from '../accounts.ts';
-import { editOnce } from '../editOnce.ts';
+import type { Routes } from '../platform/http/Routes.ts';
+import { idParams, replies } from '../platform/http/schemas.ts';
+import type { Account } from '../people/accounts.ts';
+import { editOnce } from '../people/editOnce.ts';
 import {
   deleteVehicle,
   listVehicles,
   makeDefaultVehicle,
-  saveVehicle,
   type VehicleKey,
-} from './vehicles.ts';
+} from '../people/vehicles/vehicles.ts';
+import { saveVehicleAndRescore } from '../trips/saveVehicleAndRescore.ts';
 
 const oneVehicle = { params: idParams, response: replies(vehicleSchema) };
 const schemas = {
@@ -23,7 +23,7 @@ export const vehicleRoutes: Routes = async (app, { db, now }) => {
   app.get('/vehicles', { schema: schemas.list }, ({ user }) => listVehicles(db, user.id));
 
   app.put('/vehicles/:id', { schema: schemas.save }, (request) =>
-    editOnce(db, request, (trx) => saveVehicle(trx, keyOf(request), request.body)),
+    editOnce(db, request, (trx) => saveVehicleAndRescore(trx, keyOf(request), request.body)),
   );
 
   app.put('/vehicles/:id/default', { schema: schemas.makeDefault }, (request) =>

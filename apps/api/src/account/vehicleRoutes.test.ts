@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { MAX_VEHICLES } from '@fleet/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { aVehicleForm } from '../../../test/factories.ts';
-import { useTestBackend } from '../../../test/useTestBackend.ts';
+import { aVehicleForm } from '../../test/factories.ts';
+import { useTestBackend } from '../../test/useTestBackend.ts';
 
 const backend = await useTestBackend();
 

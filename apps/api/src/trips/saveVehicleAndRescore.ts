@@ -1,0 +1,21 @@
+import type { Vehicle, VehicleForm } from '@fleet/domain';
+import { findVehicle, saveVehicle, type VehicleKey } from '../people/vehicles/vehicles.ts';
+import { withUserLock } from '../people/withUserLock.ts';
+import type { Db } from '../platform/db/database.ts';
+import { queueRescoringOf } from './scoring/queueRescoring.ts';
+
+/** Speed limits depend on the type of vehicle, so a new type has its kept trips scored again. */
+export function saveVehicleAndRescore(
+  db: Db,
+  key: VehicleKey,
+  form: VehicleForm,
+): Promise<Vehicle> {
+  return withUserLock(db, key.userId, async (trx) => {
+    const before = await findVehicle(trx, key);
+    const vehicle = await saveVehicle(trx, key, form);
+    if (before && before.type !== vehicle.type) {
+      await queueRescoringOf(trx, { userId: key.userId, vehicleId: key.id });
+    }
+    return vehicle;
+  });
+}
