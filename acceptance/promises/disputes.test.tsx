@@ -1,8 +1,10 @@
 import { aDrive } from '@fleet/drives';
 import { act, screen, within } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { aDisputedDrive } from '../../apps/api/test/disputedDrive.ts';
 import { aFleet } from '../../apps/mobile/test/aFleet';
 import { backend } from '../../apps/mobile/test/backend';
+import { SPEEDING } from '../../apps/mobile/test/scoredTrips';
 import { goOffline, goOnline, openTab, press, showApp } from '../../apps/mobile/test/showApp';
 import { openNewestTrip } from '../../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../../apps/mobile/test/TestPhone';
@@ -85,6 +87,21 @@ test('promise: a driver can dispute phone use, because a passenger had the phone
   await phone.settle();
 
   expect(await readWaiting()).toMatchObject([{ reason: 'passenger_had_phone' }]);
+});
+
+test('promise: a manager is told when a disputed limit was the legal one', async () => {
+  const { driver, manager } = await aFleet();
+  const event = { ...SPEEDING, id: randomUUID(), limitSource: 'legal' };
+  const trip = await backend.addScoredTrip(driver, { events: [event] });
+  await backend
+    .as(driver)
+    .post(`/trips/${trip.id}/disputes`, { eventId: event.id, reason: 'wrong_limit' });
+
+  await openProfile(manager);
+  await press(/^Disputes\s*1 waiting/);
+  await press(/^Speeding/);
+
+  expect(await screen.findByLabelText(/^Legal limit, 50/)).toBeOnTheScreen();
 });
 
 test('promise: a dispute made offline shows at once, and is sent when the network returns', async () => {

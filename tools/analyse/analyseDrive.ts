@@ -21,7 +21,7 @@ import {
 } from '@fleet/domain';
 import { packDrive } from '@fleet/drives';
 import { DriveFileError, readDrive } from '@fleet/drives/read';
-import { countryTopLimit } from '../../apps/api/src/context/limits/countryTopLimit.ts';
+import { limitAt } from '../../apps/api/src/context/limits/limitAt.ts';
 import type { RoadSource } from '../../apps/api/src/context/roads/RoadNetwork.ts';
 import { waysAlong } from '../../apps/api/src/context/ways/waysAlong.ts';
 import type { Options } from './options.ts';
@@ -45,7 +45,7 @@ export async function analyseDrive(
   const { samples, period, cutOff } = await readAsUploaded(path);
   const track = cleanTrack(samples.gps);
   const limit: SpeedLimit | null = limitKmh ? { kmh: limitKmh, source: 'road' } : null;
-  const highestLimits = track.map((point) => ({ kmh: countryTopLimit(point) }));
+  const highestLimits = track.map((point) => limitAt(point, undefined, 'car'));
   const { transitReason, leftOut } = findRides(track, await waysAlong(track, map), highestLimits);
   const speedLimits = track.map(() => limit);
   const input = { samples, track, speedLimits, period, leftOut, timeZone, rules };

@@ -2,7 +2,7 @@ import type { SpeedLimit } from '@fleet/analysis';
 import type { TripContextSource } from '../src/platform/TripContextSource.ts';
 
 /** No road's own limit is claimed, since that would invent speeding and traffic on a real drive. */
-const HIGHEST_LIMIT: SpeedLimit = { kmh: 130, source: 'country' };
+const HIGHEST_LIMIT: SpeedLimit = { kmh: 130, source: 'highest_legal' };
 
 export const fixedContextSource: TripContextSource = {
   speedLimits: async (track) => track.map(() => HIGHEST_LIMIT),

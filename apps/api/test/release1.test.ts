@@ -77,12 +77,23 @@ describe('reading what the first release stored', () => {
     expect(page.html).toMatch(/name="routeRetentionMonths"[^>]*value="18"/);
   });
 
-  test.each(answers.limits)(
+  test.each(answers.limits.filter(({ limit }) => limit.source === 'road'))(
     '$road has the same limit for a $vehicleType going $going',
     async ({ spots, vehicleType, limit }) => {
       const track = trackAlong(spots, 50);
 
       expect(await context.speedLimits(track, vehicleType)).toMatchObject(track.map(() => limit));
+    },
+  );
+
+  test.each(answers.limits.filter(({ limit }) => limit.source === 'country'))(
+    "$road going $going still has the country's highest limit for a $vehicleType",
+    async ({ spots, vehicleType, limit }) => {
+      const track = trackAlong(spots, 50);
+      // That release gave a French truck the 130 km/h of cars.
+      const highest = { kmh: vehicleType === 'truck' ? 90 : limit.kmh, source: 'highest_legal' };
+
+      expect(await context.speedLimits(track, vehicleType)).toEqual(track.map(() => highest));
     },
   );
 

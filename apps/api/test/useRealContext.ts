@@ -1,3 +1,4 @@
+import { isKnownLimit } from '@fleet/analysis';
 import type { TrackPoint, VehicleType } from '@fleet/domain';
 import { afterAll, beforeEach } from 'vitest';
 import { createRealContextSource } from '../src/context/realContextSource.ts';
@@ -27,7 +28,7 @@ export async function useRealContext() {
     /** The roads' limits that a track meets, in order and without repeats. */
     async limitsAlong(track: TrackPoint[], vehicleType: VehicleType = 'car') {
       return (await source.speedLimits(track, vehicleType))
-        .map((limit) => (limit?.source === 'road' ? Math.round(limit.kmh) : 'unknown'))
+        .map((limit) => (limit && isKnownLimit(limit) ? Math.round(limit.kmh) : 'unknown'))
         .filter((limit, index, limits) => limit !== limits[index - 1]);
     },
   };

@@ -19,7 +19,11 @@ function orUnknown<Kind extends string>(kinds: readonly Kind[]): z.ZodType<Kind 
 const eventType = orUnknown(strict.EVENT_TYPES);
 export type EventType = z.infer<typeof eventType>;
 
-const eventKinds = { type: eventType, intensity: orUnknown(strict.INTENSITIES) };
+const eventKinds = {
+  type: eventType,
+  intensity: orUnknown(strict.INTENSITIES),
+  limitSource: strict.drivingEventSchema.shape.limitSource.catch('road'),
+};
 
 const eventDisputeSchema = strict.eventDisputeSchema.extend({
   reason: orUnknown(strict.DISPUTE_REASONS),

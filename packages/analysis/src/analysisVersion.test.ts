@@ -17,7 +17,7 @@ const LIMITS = [
   { kmh: 50, source: 'road' },
   { kmh: 60, source: 'road' },
   { kmh: 80, source: 'road' },
-  { kmh: 90, source: 'country' },
+  { kmh: 90, source: 'highest_legal' },
   null,
   { kmh: 100, source: 'road' },
   { kmh: Infinity, source: 'road' },

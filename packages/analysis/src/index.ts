@@ -1,5 +1,5 @@
 export * from './analyseTrip.ts';
-export type { SpeedLimit } from './context/speedLimit.ts';
+export { isKnownLimit, type SpeedLimit } from './context/speedLimit.ts';
 export type { Forces } from './forces/forces.ts';
 export { vehicleForces } from './forces/vehicleForces.ts';
 export type { LeftOutStretch } from './leftOut/CountedTime.ts';

@@ -11,13 +11,31 @@ async function firstLimit(track = TRACK) {
 }
 
 test("with no roads, the limit is the country's highest", async () => {
-  expect(await firstLimit()).toEqual({ kmh: 130, source: 'country' });
+  expect(await firstLimit()).toEqual({ kmh: 130, source: 'highest_legal' });
 });
 
-test("on a road with no limit in the map, the limit is the country's highest", async () => {
-  await addRoads([aRoad('residential', null, eastward())]);
+test("where the map's limit cannot be read, the limit is the country's highest", async () => {
+  await addRoads([aRoad('residential', 'signals', eastward())]);
 
-  expect(await firstLimit()).toEqual({ kmh: 130, source: 'country' });
+  expect(await firstLimit()).toEqual({ kmh: 130, source: 'highest_legal' });
+});
+
+test('a limit changes during a trip, as its hours end', async () => {
+  await addRoads([
+    aRoad('primary', '70', eastward(), { 'maxspeed:conditional': '50 @ (07:00-19:00)' }),
+  ]);
+  const startAt = Date.parse('2027-01-06T18:59+01:00');
+
+  expect(await limitsAlong(TRACK.map((point) => ({ ...point, t: startAt + point.t })))).toEqual([
+    50, 70,
+  ]);
+});
+
+test('a British van has its own limit', async () => {
+  const origin = { lat: 52.4, lon: -1.5 };
+  await addRoads([aRoad('primary', '60 mph', eastward())], { origin });
+
+  expect(await limitsAlong(trackAlong(eastward(), 45, origin), 'van')).toEqual([80]);
 });
 
 test('with no roads in Germany, nothing is known', async () => {

@@ -3,8 +3,7 @@ import type { Position, TrackPoint, VehicleType, Weather } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
 import type { TripContextSource } from '../platform/TripContextSource.ts';
-import { NO_LIMIT } from './limits/countryLimits.ts';
-import { countryTopLimit } from './limits/countryTopLimit.ts';
+import { limitAt } from './limits/limitAt.ts';
 import { governingEdges } from './matching/governingEdges.ts';
 import { RoadCache } from './roads/RoadCache.ts';
 import { waysAlong } from './ways/waysAlong.ts';
@@ -25,14 +24,9 @@ async function speedLimits(
   track: TrackPoint[],
   vehicleType: VehicleType,
 ): Promise<(SpeedLimit | null)[]> {
-  const vehicle = vehicleType === 'truck' ? 'truck' : 'car';
+  const vehicle = vehicleType === 'motorcycle' ? 'car' : vehicleType;
   const edges = await governingEdges(track, vehicle, roads);
-  return edges.map((edge, index) => {
-    const roadKmh = edge?.limits[vehicle];
-    if (roadKmh) return { kmh: roadKmh, source: 'road' };
-    const countryKmh = countryTopLimit(track[index]);
-    return countryKmh === NO_LIMIT ? null : { kmh: countryKmh, source: 'country' };
-  });
+  return edges.map((edge, index) => limitAt(track[index], edge?.limits, vehicle));
 }
 
 async function weatherAt(db: Db, { t, lat, lon }: Position & { t: number }): Promise<Weather> {

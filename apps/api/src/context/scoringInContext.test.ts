@@ -25,9 +25,9 @@ function driveEastAt(kmh: number) {
   return backend.addDrive(driver, drive.cruise({ kmh, minutes: 4 }).stop());
 }
 
-async function importRoadEast(maxspeed: string) {
+async function importRoadEast(maxspeed: string | null, tags = {}) {
   const spots: Spot[] = [-100, 10_000].map((eastM) => [eastM, 0]);
-  const extract = extractOf([aRoad('primary', maxspeed, spots)]);
+  const extract = extractOf([aRoad('primary', maxspeed, spots, tags)]);
   await importRoads(db, scratchFile('city.osm.pbf', extract));
 }
 
@@ -54,7 +54,23 @@ test('with no data at all, the worst speeding is still caught', async () => {
 test("a speeding event carries the road's limit", async () => {
   await importRoadEast('50');
 
-  expect((await driveEastAt(80)).events).toMatchObject([{ type: 'speeding', limitKmh: 50 }]);
+  expect((await driveEastAt(80)).events).toMatchObject([
+    { type: 'speeding', limitKmh: 50, limitSource: 'road' },
+  ]);
+});
+
+test('speeding in a lit street with no mapped limit says that its limit was the legal one', async () => {
+  await importRoadEast(null, { highway: 'residential', lit: 'yes' });
+
+  expect((await driveEastAt(80)).events).toMatchObject([
+    { type: 'speeding', limitKmh: 50, limitSource: 'legal' },
+  ]);
+});
+
+test('a slow drive on a road that may be in a town says nothing about traffic', async () => {
+  await importRoadEast(null);
+
+  expect((await driveEastAt(25)).traffic).toBe('unknown');
 });
 
 test('crawling along a fast road is dense traffic', async () => {

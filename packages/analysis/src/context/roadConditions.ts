@@ -1,5 +1,5 @@
 import { isGap, KMH_PER_MPS, metresBetween, type Traffic } from '@fleet/domain';
-import type { PointOnRoad } from './speedLimit.ts';
+import { isKnownLimit, type PointOnRoad } from './speedLimit.ts';
 
 const LEAST_KNOWN_SHARE = 1 / 2;
 const DENSE_SHARE_OF_TIME = 1 / 3;
@@ -26,7 +26,7 @@ function shareWithKnownLimit(parts: PointOnRoad[][]): number {
     for (let index = 1; index < road.length; index++) {
       const stepM = metresBetween(road[index - 1].point, road[index].point);
       totalM += stepM;
-      if (road[index].limit?.source === 'road') knownM += stepM;
+      if (isKnownLimit(road[index].limit)) knownM += stepM;
     }
   }
   return knownM === 0 ? 0 : knownM / totalM;
@@ -39,7 +39,7 @@ function trafficOn(road: PointOnRoad[]): Traffic {
     const { point, limit } = road[index];
     const previous = road[index - 1].point;
     const kmh = point.speedMps * KMH_PER_MPS;
-    if (limit?.source !== 'road' || kmh < MOVING_KMH || isGap(previous, point)) continue;
+    if (!limit || !isKnownLimit(limit) || kmh < MOVING_KMH || isGap(previous, point)) continue;
     const freeKmh = limit.kmh === Infinity ? OPEN_ROAD_KMH : limit.kmh;
     movingMs += point.t - previous.t;
     if (kmh < freeKmh * SLOW_SHARE_OF_LIMIT) slowMs += point.t - previous.t;

@@ -1,16 +1,17 @@
-import type { TrackPoint } from '@fleet/domain';
+import type { LimitSource, TrackPoint } from '@fleet/domain';
 
 export interface SpeedLimit {
   /** `Infinity` on a road that has no limit. */
   kmh: number;
-  /**
-   * `country` is the country's highest limit, used where the road's own is unknown. It can give a
-   * speeding event, but says nothing about traffic and does not count as a known limit.
-   */
-  source: 'road' | 'country';
+  source: LimitSource;
 }
 
 export interface PointOnRoad {
   point: TrackPoint;
   limit: SpeedLimit | null;
+}
+
+/** The highest that a road could have can give a speeding event, but is not the road's own limit. */
+export function isKnownLimit(limit: { source: LimitSource } | null): boolean {
+  return limit !== null && limit.source !== 'highest_legal';
 }

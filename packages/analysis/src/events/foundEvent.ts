@@ -9,6 +9,7 @@ export interface FoundEvent extends Pick<DrivingEvent, 'type' | 'intensity'> {
   peakAt?: number;
   peakG?: number;
   limitKmh?: number;
+  limitSource?: DrivingEvent['limitSource'];
   /** Shown in place of the speed at the event's start. */
   peakKmh?: number;
   phoneUse?: DrivingEvent['phoneUse'];

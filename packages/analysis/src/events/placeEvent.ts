@@ -21,6 +21,7 @@ export function placeEvent(
     durationSec: event.durationSec,
     peakG: event.peakG ?? null,
     limitKmh: event.limitKmh ?? null,
+    limitSource: event.limitSource,
     phoneUse: event.phoneUse ?? null,
     cost: event.cost,
   };

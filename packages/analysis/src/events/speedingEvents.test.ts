@@ -82,14 +82,14 @@ test('with no known limit, speeding is not measured', () => {
 });
 
 test("going over the country's highest limit is an event on any road", () => {
-  const limitAt = () => ({ kmh: 113, source: 'country' });
+  const limitAt = () => ({ kmh: 113, source: 'highest_legal' });
 
   expect(eventsOf(driveAt(130), { limitAt })).toEqual(['low speeding']);
 });
 
 test("keeping under the country's highest limit earns no speeding score", () => {
   const { details } = analyseDrive(driveAt(100), {
-    limitAt: () => ({ kmh: 113, source: 'country' }),
+    limitAt: () => ({ kmh: 113, source: 'highest_legal' }),
   });
 
   expect(details).toMatchObject({ knownLimitShare: 0, subScores: { speeding: null } });

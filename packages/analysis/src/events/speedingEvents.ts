@@ -30,7 +30,7 @@ export function speedingEvents(road: PointOnRoad[]): FoundEvent[] {
   }));
   const runs = runsOverLimit(readings).filter((run) => durationMs(run) >= SHORTEST_SPEEDING_MS);
   return groupIntoSpells(runs, readings).map((spell) => {
-    const { t, kmh, limitKmh } = heldPeak(spell.flat());
+    const { index, t, kmh, limitKmh } = heldPeak(spell.flat());
     return {
       type: 'speeding',
       t: spell[0][0].t,
@@ -39,6 +39,7 @@ export function speedingEvents(road: PointOnRoad[]): FoundEvent[] {
       peakAt: t,
       peakKmh: kmh,
       limitKmh,
+      limitSource: road[index].limit?.source,
     };
   });
 }

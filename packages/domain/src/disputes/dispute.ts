@@ -24,6 +24,7 @@ export const sharedEventSchema = drivingEventSchema.pick({
   durationSec: true,
   peakG: true,
   limitKmh: true,
+  limitSource: true,
   trace: true,
 });
 export type SharedEvent = z.infer<typeof sharedEventSchema>;

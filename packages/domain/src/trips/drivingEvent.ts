@@ -11,6 +11,13 @@ export type EventType = (typeof EVENT_TYPES)[number];
 export const INTENSITIES = ['low', 'medium', 'high'] as const;
 export type Intensity = (typeof INTENSITIES)[number];
 
+/**
+ * Where a speed limit comes from: a figure in the map, the law for that kind of road and vehicle,
+ * or, where the road's own limit is unknown, the highest that the law could allow on it.
+ */
+export const LIMIT_SOURCES = ['road', 'legal', 'highest_legal'] as const;
+export type LimitSource = (typeof LIMIT_SOURCES)[number];
+
 /** What a phone event counts for. The spans tell where it overlaps another. */
 const countedUseSchema = z.object({
   unlocks: z.int(),
@@ -33,6 +40,8 @@ export const drivingEventSchema = z.object({
   peakG: z.number().nullable(),
   /** Speeding only. */
   limitKmh: z.number().nullable(),
+  /** Speeding only. Events that the first release found have none. */
+  limitSource: z.enum(LIMIT_SOURCES).optional(),
   /** Phone events only. */
   phoneUse: countedUseSchema.nullable(),
   /** The points that this event took from its score, before the score stops at zero. */

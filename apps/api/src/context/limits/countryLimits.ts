@@ -1,24 +1,41 @@
 import { KM_PER_MILE } from '@fleet/domain';
 
 export const NO_LIMIT = Infinity;
-/** The law leaves the figure to signs or to each town, so a road with this value has an unknown limit. */
-export const NO_DEFAULT = null;
 /** No law puts a figure on "walking pace". This is the top of the range that courts have allowed. */
 export const WALKING_PACE_KMH = 15;
 
 export const mph = (miles: number): number => miles * KM_PER_MILE;
 
-/** What OpenStreetMap means by `DE:urban` and the like, by the word after the colon. */
-export type ImplicitLimits = Record<string, number | typeof NO_DEFAULT>;
+export type RoadKind =
+  | 'livingStreet'
+  | 'cycleStreet'
+  | 'urban'
+  /** An avenue or a through road in a town. */
+  | 'urbanMain'
+  /** Also any road of which the law says nothing more. */
+  | 'rural'
+  /** A national or numbered road. */
+  | 'ruralMain'
+  /** A single carriageway with two lanes or more each way. */
+  | 'wide'
+  | 'dual'
+  | 'motorroad'
+  | 'motorway';
+
+type Figures = Partial<Record<RoadKind, number>>;
 
 /**
- * In km/h. A figure that is too low blames a driver wrongly, so where the law varies by region or
- * season, is about to rise or is in doubt, this holds the highest.
+ * The limits that hold in one place where no sign gives another, for the kinds of road that its law
+ * tells apart. A figure that is too low blames a driver wrongly, so where the law goes by something
+ * more, such as the season, the surface, a weight or a trailer, this holds the highest.
  */
-export interface CountryLimits {
-  /** The highest limit for any vehicle on any public road. */
-  top: number;
-  implicit?: ImplicitLimits;
-  /** By the second part of the ISO 3166-2 code: `VLG` for `BE-VLG:rural`. */
-  regions?: Record<string, ImplicitLimits>;
+export interface Law {
+  name: string;
+  /** Otherwise km/h. */
+  unit?: 'mph';
+  car: Figures;
+  /** These hold under any sign, and only where they are below the road's limit. */
+  van?: Figures;
+  /** The same, for every goods vehicle over 3.5 t. */
+  truck?: Figures;
 }

@@ -1,19 +1,30 @@
+import { AFRICA } from './countries/africa.ts';
+import { AMERICAS } from './countries/americas.ts';
+import { ASIA } from './countries/asia.ts';
 import { EUROPE } from './countries/europe.ts';
-import { NORTH_AMERICA } from './countries/northAmerica.ts';
-import type { CountryLimits, ImplicitLimits } from './countryLimits.ts';
+import { OCEANIA } from './countries/oceania.ts';
+import { UNITED_STATES } from './countries/unitedStates.ts';
+import type { Law } from './countryLimits.ts';
 
-/** By ISO 3166-1 code. */
-export const COUNTRY_TABLE: Record<string, CountryLimits> = { ...EUROPE, ...NORTH_AMERICA };
+/**
+ * By ISO 3166 code. The figures are from the OpenStreetMap wiki's "Default speed limits", revision
+ * 2951812 (CC BY-SA 2.0), as parsed by westnordost/osm-legal-default-speeds:
+ * https://wiki.openstreetmap.org/wiki/Default_speed_limits
+ * Those for British vans are from https://www.gov.uk/speed-limits
+ */
+export const COUNTRY_TABLE = new Map<string, Law>(
+  [AFRICA, AMERICAS, ASIA, EUROPE, OCEANIA, UNITED_STATES].flatMap((laws) => Object.entries(laws)),
+);
 
-/** A country's implicit values in km/h, under names such as `BE:urban` and `BE-VLG:rural`. */
-export function implicitValuesOf(country: string): [string, number | null][] {
-  const { implicit = {}, regions = {} } = COUNTRY_TABLE[country];
-  return [
-    ...named(country, implicit),
-    ...Object.entries(regions).flatMap(([region, limits]) => named(`${country}-${region}`, limits)),
-  ];
+const ENTRIES_BY_COUNTRY = Map.groupBy(COUNTRY_TABLE, ([code]) => countryOf(code));
+
+/** A subdivision's own law, as for `BE-VLG`. Otherwise every law in the country. */
+export function lawsOf(code: string): Law[] {
+  const country = countryOf(code);
+  const own = code === country ? undefined : COUNTRY_TABLE.get(code);
+  return own ? [own] : (ENTRIES_BY_COUNTRY.get(country) ?? []).map(([, law]) => law);
 }
 
-function named(place: string, limits: ImplicitLimits): [string, number | null][] {
-  return Object.entries(limits).map(([kind, kmh]) => [`${place}:${kind}`, kmh]);
+function countryOf(code: string): string {
+  return code.split('-')[0];
 }

@@ -1,9 +1,9 @@
 import type { Position } from '@fleet/domain';
 import { roadSpeedUnit } from '@rapideditor/country-coder';
 import { ROAD_CLASSES, type Road, type RoadClass } from './road.ts';
-import { countryTopLimit } from './countryTopLimit.ts';
+import { lawsAround } from './lawsAround.ts';
 import { limitsGoing } from './limitsGoing.ts';
-import { isBeingBuilt, type Direction, type Tags } from './tags.ts';
+import { isBeingBuilt, oneWayDirection, type Tags } from './tags.ts';
 
 const CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>(
   ROAD_CLASSES.map((roadClass) => [roadClass.highway, roadClass]),
@@ -20,30 +20,16 @@ export function roadFromTags(tags: Tags, position: Position): Road | null {
   if (!roadClass) return null;
 
   const onlyDirection = oneWayDirection(tags);
-  const setting = {
+  const way = {
+    tags,
+    roadClass,
+    position,
+    laws: lawsAround(position),
     isSignedInMph: roadSpeedUnit([position.lon, position.lat]) === 'mph',
-    mayBeDual: onlyDirection !== null || isBuiltForSpeed(tags),
-    countryTopKmh: countryTopLimit(position),
   };
   return {
     roadClass,
-    forward: onlyDirection === 'backward' ? null : limitsGoing('forward', tags, setting),
-    backward: onlyDirection === 'forward' ? null : limitsGoing('backward', tags, setting),
+    forward: onlyDirection === 'backward' ? null : limitsGoing('forward', way),
+    backward: onlyDirection === 'forward' ? null : limitsGoing('backward', way),
   };
-}
-
-/** An expressway, or a road with two lanes in one direction. */
-function isBuiltForSpeed(tags: Tags): boolean {
-  const most = (key: string): number =>
-    Math.max(0, ...(tags[key]?.match(/\d+/g) ?? []).map(Number));
-  const lanesOneWay = Math.max(most('lanes') / 2, most('lanes:forward'), most('lanes:backward'));
-  return (
-    lanesOneWay >= 2 || [tags.motorroad, tags.expressway, tags.dual_carriageway].includes('yes')
-  );
-}
-
-function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null {
-  if (oneway === '-1') return 'backward';
-  if (oneway !== undefined) return ['yes', 'true', '1'].includes(oneway) ? 'forward' : null;
-  return highway === 'motorway' || junction === 'roundabout' ? 'forward' : null;
 }

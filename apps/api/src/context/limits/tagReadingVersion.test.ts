@@ -24,6 +24,10 @@ const VALUES_BY_KEY = {
   area: ['yes'],
   oneway: ['yes', 'true', '1', '-1', 'no', 'reversible'],
   junction: ['roundabout'],
+  access: ['private'],
+  lit: ['yes'],
+  sidewalk: ['both', 'no'],
+  ref: ['D 7'],
   lanes: ['3', '4'],
   'lanes:forward': ['1', '2'],
   'lanes:backward': ['2'],
@@ -34,11 +38,13 @@ const VALUES_BY_KEY = {
   'maxspeed:type': [...IMPLICIT, 'sign'],
   'source:maxspeed': ['FR:rural', 'survey'],
   'zone:maxspeed': ['DE:30'],
+  'zone:traffic': ['DE:urban'],
   'maxspeed:forward': ['70'],
   'maxspeed:backward': ['110'],
   'maxspeed:lanes': ['110|90', '|30'],
   'maxspeed:lanes:forward': ['120|80'],
   'maxspeed:hgv': ['60', 'signals'],
+  'maxspeed:goods': ['70'],
   'maxspeed:motorcar': ['110'],
   'maxspeed:motor_vehicle': ['110'],
   'maxspeed:conditional': CONDITIONAL,
@@ -57,12 +63,13 @@ const TAGS = Object.entries(VALUES_BY_KEY).flatMap(([key, values]) =>
   values.map((value) => ({ [key]: value })),
 );
 
-/** Each tag by itself, beside a limit that it may change, and among others in each country. */
+/** Each tag by itself, on a street, beside a limit that it may change, and among others in each country. */
 function variedWays() {
   const random = seededRandom(1);
   const anyOf = (items) => items[Math.floor(random.between(0, items.length))];
   return TAGS.flatMap((tag) => [
     { country: 'FR', tags: tag },
+    { country: 'FR', tags: { highway: 'residential', ...tag } },
     { country: 'DE', tags: { 'source:maxspeed': 'DE:rural', ...tag } },
     ...Object.keys(PLACES).map((country) => ({
       country,
@@ -79,8 +86,15 @@ function readingOf({ country, tags }) {
 
 function inWords(limits) {
   if (!limits) return 'closed';
-  const [car, truck] = [limits.car, limits.truck].map((kmh) => kmh?.toFixed(2) ?? '?');
-  return `${limits.isMapped ? 'mapped' : 'unmapped'} ${car}/${truck}`;
+  const byVehicle = [limits.car, limits.van, limits.truck].map(limitInWords).join('/');
+  return `${limits.isMapped ? 'mapped' : 'unmapped'} ${byVehicle}`;
+}
+
+function limitInWords(limit) {
+  if (!limit) return '-';
+  const figure = ({ kmh }) => (kmh === null ? '?' : Number(kmh.toFixed(2)));
+  const exceptions = limit.exceptions.map((each) => `${figure(each)} @ ${each.condition}`);
+  return [`${figure(limit)} ${limit.source}`, ...exceptions].join('; ');
 }
 
 test('the reading of tags changes only with TAG_READING_VERSION', async () => {

@@ -2,19 +2,30 @@
 export type Tags = Partial<Record<string, string>>;
 export type Direction = 'forward' | 'backward';
 
+/** A value that names a law in place of a figure, such as `DE:urban` or `BE-VLG:rural`. */
+export const IMPLICIT_VALUE = /^(?<place>[a-z]{2}(?:-[a-z\d]+)?):(?<word>.*)/i;
+
 export function isBeingBuilt(tags: Tags): boolean {
   return tags.highway === 'construction';
 }
 
-export function mentions(part: string, tags: Tags): boolean {
-  return Object.keys(tags).some((key) => key.includes(part));
+export function oneWayDirection({ oneway, highway, junction }: Tags): Direction | null {
+  if (oneway === '-1') return 'backward';
+  if (oneway !== undefined) return ['yes', 'true', '1'].includes(oneway) ? 'forward' : null;
+  return highway === 'motorway' || junction === 'roundabout' ? 'forward' : null;
 }
 
-export function valuesOf(keys: string[], direction: Direction, tags: Tags): string[] {
-  return withDirection(keys, direction).flatMap((key) => tags[key] ?? []);
+export function hasKeyStarting(start: string, tags: Tags): boolean {
+  return Object.keys(tags).some((key) => key.startsWith(start));
 }
 
-/** Each key as it is written for both directions, and for this one alone. */
-export function withDirection(keys: string[], direction: Direction): string[] {
-  return [...keys, ...keys.map((key) => `${key}:${direction}`)];
+/** What the keys hold for both directions, then for this one alone. An ending follows the direction. */
+export function valuesOf(
+  keys: string[],
+  { tags, direction }: { tags: Tags; direction: Direction },
+  ending = '',
+): string[] {
+  return [...keys, ...keys.map((key) => `${key}:${direction}`)]
+    .map((key) => tags[key + ending])
+    .filter((value) => value !== undefined);
 }

@@ -1,5 +1,7 @@
+import { isKnownLimit } from '@fleet/analysis';
 import { KMH_PER_MPS, SECOND_MS, type TrackPoint } from '@fleet/domain';
-import { countryTopLimit } from '../limits/countryTopLimit.ts';
+import { NO_LIMIT } from '../limits/countryLimits.ts';
+import { limitAt } from '../limits/limitAt.ts';
 import type { LimitedVehicle } from '../limits/road.ts';
 import type { RoadCache } from '../roads/RoadCache.ts';
 import type { Edge } from '../roads/RoadTile.ts';
@@ -30,12 +32,13 @@ export async function governingEdges(
   const network = await roads.networkAround(points, Math.max(MAX_SEARCH_RADIUS_M, DOUBT_RADIUS_M));
 
   const edges = matchRoute(fixes, network);
-  const topsKmh = track.map(countryTopLimit);
-  const limitsKmh = edges.map((edge, index) => edge?.limits[vehicle] ?? topsKmh[index]);
+  const limitsKmh = edges.map(
+    (edge, index) => limitAt(track[index], edge?.limits, vehicle)?.kmh ?? NO_LIMIT,
+  );
   const alongside = { radiusM: DOUBT_RADIUS_M, leastAlignment: LEAST_ALIGNMENT };
   for (const index of suspectedOfSpeeding(fixes, limitsKmh)) {
     const places = placesNear(fixes[index], alongside, network);
-    edges[index] = fasterEdge(places, limitsKmh[index], topsKmh[index], vehicle) ?? edges[index];
+    edges[index] = fasterEdge(places, limitsKmh[index], track[index], vehicle) ?? edges[index];
   }
   return edges;
 }
@@ -52,17 +55,19 @@ function suspectedOfSpeeding(fixes: Fix[], limitsKmh: number[]): number[] {
   return runs.filter((run) => fixes[run[run.length - 1]].t - fixes[run[0]].t >= SUSPECT_MS).flat();
 }
 
-/** A road whose unknown limit may be higher is taken to allow the country's highest. */
+/** A road whose unknown limit may be higher is taken to allow the highest that it could. */
 function fasterEdge(
   places: Place[],
   thanKmh: number,
-  countryTopKmh: number,
+  point: TrackPoint,
   vehicle: LimitedVehicle,
 ): Edge | null {
   let fastest: Edge | null = null;
   let fastestKmh = thanKmh;
   for (const { edge } of places) {
-    const kmh = edge.limits[vehicle] ?? (mayAllowMore(edge, thanKmh) ? countryTopKmh : thanKmh);
+    const limit = limitAt(point, edge.limits, vehicle);
+    if (!isKnownLimit(limit) && !mayAllowMore(edge, thanKmh)) continue;
+    const kmh = limit?.kmh ?? NO_LIMIT;
     if (kmh > fastestKmh) [fastest, fastestKmh] = [edge, kmh];
   }
   return fastest;

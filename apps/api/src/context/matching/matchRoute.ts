@@ -1,4 +1,5 @@
 import { KMH_PER_MPS } from '@fleet/domain';
+import { mappedKmh } from '../limits/limitAt.ts';
 import { gridDistanceM } from '../roads/grid.ts';
 import type { RoadNetwork } from '../roads/RoadNetwork.ts';
 import type { Edge } from '../roads/RoadTile.ts';
@@ -91,7 +92,8 @@ function dropHopeless(routes: Route[]): Route[] {
 }
 
 function placeCost({ edge, awayM, alignment }: Place, fix: Fix): number {
-  const speedRatio = (fix.speedMps * KMH_PER_MPS) / (edge.limits.car ?? edge.roadClass.usualKmh);
+  const roadKmh = mappedKmh(edge.limits) ?? edge.roadClass.usualKmh;
+  const speedRatio = (fix.speedMps * KMH_PER_MPS) / roadKmh;
   const excess = Math.min(Math.max(speedRatio - COMMON_SPEED_RATIO, 0), 1);
   return (awayM / fix.errorM) ** 2 / 2 + (1 - alignment) * CROSSWISE_COST + excess * MAX_SPEED_COST;
 }

@@ -1,6 +1,7 @@
 import { basename } from 'node:path';
 import type { Db } from '../../platform/db/database.ts';
 import { DataFileError } from '../DataFileError.ts';
+import { hasKnownLimit } from '../limits/road.ts';
 import { gridDistanceM } from '../roads/grid.ts';
 import { replaceRegion, type TilePart } from '../roads/regions.ts';
 import type { Piece } from '../roads/tileFormat.ts';
@@ -13,7 +14,7 @@ interface RoadImport {
   region: string;
   regionId: number;
   roadKm: number;
-  /** With a limit for cars in at least one direction. */
+  /** With a known limit, be it mapped or legal. */
   limitedKm: number;
   /** Railways, ferry routes and car trains. */
   lineKm: number;
@@ -37,7 +38,7 @@ export async function importRoads(
           continue;
         }
         report.roadKm += km;
-        if (piece.road.forward?.car || piece.road.backward?.car) report.limitedKm += km;
+        if (hasKnownLimit(piece.road)) report.limitedKm += km;
       }
       yield cutIntoTiles(pieces);
     }

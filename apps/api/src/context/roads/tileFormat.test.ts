@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import pieces from '../../../../../fixtures/release-2/roads/tile.json' with { type: 'json' };
 import { readPieces } from './tileFormat.ts';
 
 test.each([
@@ -9,7 +11,11 @@ test.each([
     {
       road: {
         roadClass: expect.objectContaining({ highway: 'primary' }),
-        forward: { isMapped, car: 100, truck: 80 },
+        forward: {
+          isMapped,
+          car: { kmh: 100, source: 'road', exceptions: [] },
+          truck: { kmh: 80, source: 'road', exceptions: [] },
+        },
         backward: null,
       },
       points: [
@@ -18,6 +24,14 @@ test.each([
       ],
     },
   ]);
+});
+
+test('a version 3 tile opens whole', () => {
+  const stored = readFileSync(
+    new URL('../../../../../fixtures/release-2/roads/tile.bin', import.meta.url),
+  );
+
+  expect(readPieces(stored)).toMatchObject(pieces);
 });
 
 test('each class of road keeps the code that version 2 gave it', () => {

@@ -1,8 +1,8 @@
 import { PbfReader, PbfWriter } from 'pbf';
-import { NO_LIMIT } from '../limits/countryLimits.ts';
-import { ROAD_CLASSES, type Limits, type Road, type RoadClass } from '../limits/road.ts';
+import { ROAD_CLASSES, type Road, type RoadClass } from '../limits/road.ts';
 import { LINES, type Line } from '../lines/line.ts';
 import type { GridPoint } from './grid.ts';
+import { readLimits, writeLimits } from './limitsFormat.ts';
 
 /** Raise it when a change to these bytes would have one version misread another's tiles. */
 export const TILE_FORMAT_VERSION = 3;
@@ -25,14 +25,6 @@ export interface LinePiece {
   line: Line;
   points: GridPoint[];
 }
-
-/** A limit is stored in hundredths of a km/h, which leaves the lowest numbers free. */
-const STEPS_PER_KMH = 100;
-const UNKNOWN_CODE = 0;
-const NO_LIMIT_CODE = 1;
-
-/** What comes before the limits of each direction. */
-const DIRECTION_CODES = { closed: 0, limitUnmapped: 1, limitMapped: 2 };
 
 /** A code is never changed or used again. */
 const CLASS_CODES: Record<RoadClass['highway'], number> = {
@@ -119,31 +111,4 @@ function readPoints(reader: PbfReader): GridPoint[] {
     points.push(point);
   }
   return points;
-}
-
-function writeLimits(writer: PbfWriter, limits: Limits | null): void {
-  if (!limits) return writer.writeVarint(DIRECTION_CODES.closed);
-  writer.writeVarint(limits.isMapped ? DIRECTION_CODES.limitMapped : DIRECTION_CODES.limitUnmapped);
-  writer.writeVarint(encodeLimit(limits.car));
-  writer.writeVarint(encodeLimit(limits.truck));
-}
-
-function readLimits(reader: PbfReader): Limits | null {
-  const code = reader.readVarint();
-  if (code === DIRECTION_CODES.closed) return null;
-  return {
-    isMapped: code === DIRECTION_CODES.limitMapped,
-    car: decodeLimit(reader.readVarint()),
-    truck: decodeLimit(reader.readVarint()),
-  };
-}
-
-function encodeLimit(kmh: number | null): number {
-  if (kmh === null) return UNKNOWN_CODE;
-  return kmh === NO_LIMIT ? NO_LIMIT_CODE : Math.round(kmh * STEPS_PER_KMH);
-}
-
-function decodeLimit(code: number): number | null {
-  if (code === UNKNOWN_CODE) return null;
-  return code === NO_LIMIT_CODE ? NO_LIMIT : code / STEPS_PER_KMH;
 }

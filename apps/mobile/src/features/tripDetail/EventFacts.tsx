@@ -14,7 +14,7 @@ export function EventFacts({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { at, speedKmh, limitKmh, intensity, peakG, durationSec } = event;
+  const { at, speedKmh, limitKmh, limitSource = 'road', intensity, peakG, durationSec } = event;
   return (
     <ListCard>
       <FactRow title={t('tripDetail.events.time')} value={format.time(at, timeZone)} />
@@ -23,7 +23,10 @@ export function EventFacts({
         value={speedKmh === null ? t('tripDetail.events.unknownSpeed') : format.speed(speedKmh)}
       />
       {limitKmh !== null && (
-        <FactRow title={t('tripDetail.events.limit')} value={format.speed(limitKmh)} />
+        <FactRow
+          title={t(`tripDetail.events.limit.${limitSource}`)}
+          value={format.speed(limitKmh)}
+        />
       )}
       <FactRow
         title={t('tripDetail.events.intensity')}

@@ -20,14 +20,14 @@ export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const hasLargeText = useHasLargeText();
-  const { id, type, at, intensity, speedKmh, limitKmh, dispute } = event;
+  const { id, type, at, intensity, speedKmh, limitKmh, limitSource = 'road', dispute } = event;
   const name = t(`driving.event.${type}`);
   const points = format.number(event.cost, 1);
 
   const facts = [`${format.time(at, timeZone)} · ${t(`driving.intensity.${intensity}`)}`];
   if (speedKmh !== null && limitKmh !== null) {
     const speeds = { speed: format.speed(speedKmh), limit: format.speedFigure(limitKmh) };
-    facts.push(t('tripDetail.events.overLimit', speeds));
+    facts.push(t(`tripDetail.events.overLimit.${limitSource}`, speeds));
   }
   if (dispute) facts.push(t(`disputes.status.${dispute.status}`));
   const cost = isCounted(event)

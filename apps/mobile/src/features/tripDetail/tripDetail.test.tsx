@@ -32,6 +32,17 @@ test('a marker tells its event’s type, time, speed, limit and intensity', asyn
   }
 });
 
+test.each([
+  ['legal', /62\skm\/h, legal limit 50\./, /^Legal limit, 50/],
+  ['highest_legal', /legal limit 50 at most/, /^Highest legal limit, 50/],
+])('an event says that its limit was the %s one', async (limitSource, row, fact) => {
+  await openTripWith([{ ...SPEEDING, limitSource }]);
+
+  await press(row);
+
+  expect(await screen.findByLabelText(fact)).toBeOnTheScreen();
+});
+
 test('a trace tells the limit, and what was not measured', async () => {
   await openTripWith([SPEEDING]);
 

@@ -41,7 +41,13 @@ export function VehicleFields({ control }: Props): ReactNode {
         hint={t('vehicles.form.nameHint')}
         limits={VEHICLE_NAME_LENGTH}
       />
-      <FormChoice control={control} name="type" label={t('vehicles.form.type')} options={types} />
+      <FormChoice
+        control={control}
+        name="type"
+        label={t('vehicles.form.type')}
+        hint={t('vehicles.form.typeHint')}
+        options={types}
+      />
       <FormChoice control={control} name="fuel" label={t('vehicles.form.fuel')} options={fuels} />
       <FormTextField
         control={control}

@@ -43,6 +43,14 @@ test('the first vehicle leads on to Home, with detection on', async () => {
   expect(await screen.findByText('Idle')).toBeOnTheScreen();
 });
 
+test('the driver of a car-derived van is told which type to choose', async () => {
+  await openVehicles([]);
+
+  await press('Add vehicle');
+
+  expect(await screen.findByText(/car-derived van .* choose Car/)).toBeOnTheScreen();
+});
+
 test('every field of a new vehicle reaches the server', async () => {
   const { expectOnServer } = await openVehicles([]);
 

@@ -66,7 +66,11 @@ export const tripDetail = {
       'Each score starts at 10, loses the points shown, and stops at 0. The same event costs more on a short trip.',
     showAll: 'Show all {{total}} events',
     marker: '{{type}} at {{time}}',
-    overLimit: '{{speed}}, limit {{limit}}',
+    overLimit: {
+      road: '{{speed}}, limit {{limit}}',
+      legal: '{{speed}}, legal limit {{limit}}',
+      highest_legal: '{{speed}}, legal limit {{limit}} at most',
+    },
     cost: '−{{points}}',
     spoken: '{{name}}, {{facts}}. {{cost}}',
     costSentence: {
@@ -77,7 +81,7 @@ export const tripDetail = {
     time: 'Time',
     speed: 'Speed',
     unknownSpeed: 'No GPS signal',
-    limit: 'Speed limit',
+    limit: { road: 'Speed limit', legal: 'Legal limit', highest_legal: 'Highest legal limit' },
     intensity: 'Intensity',
     peak: 'Peak force',
     peakG: '{{value}}\u00A0g',

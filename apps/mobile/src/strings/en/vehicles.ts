@@ -32,6 +32,8 @@ export const vehicles = {
     name: 'Name',
     nameHint: 'What you call it, such as “Work van”.',
     type: 'Type',
+    typeHint:
+      'Speed limits depend on it, so a change scores recent trips again. A truck is over 3.5\u00A0t laden. For a car-derived van of up to 2\u00A0t laden, choose Car: other vans have lower limits in the UK.',
     fuel: 'Fuel',
     plate: 'Plate',
     plateHint: 'Optional.',

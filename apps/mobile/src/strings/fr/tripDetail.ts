@@ -72,7 +72,11 @@ export const tripDetail: Catalogue['tripDetail'] = {
       'Chaque note part de 10, perd les points indiqués et s’arrête à 0. Un même événement coûte plus cher sur un trajet court.',
     showAll: 'Voir les {{total}}\u00A0événements',
     marker: '{{type}} à {{time}}',
-    overLimit: '{{speed}} au lieu de {{limit}}',
+    overLimit: {
+      road: '{{speed}} au lieu de {{limit}}',
+      legal: '{{speed}}, limite légale de {{limit}}',
+      highest_legal: '{{speed}}, limite légale de {{limit}} au plus',
+    },
     cost: '−{{points}}',
     spoken: '{{name}}, {{facts}}. {{cost}}',
     costSentence: {
@@ -83,7 +87,11 @@ export const tripDetail: Catalogue['tripDetail'] = {
     time: 'Heure',
     speed: 'Vitesse',
     unknownSpeed: 'Pas de signal GPS',
-    limit: 'Limite de vitesse',
+    limit: {
+      road: 'Limite de vitesse',
+      legal: 'Limite légale',
+      highest_legal: 'Limite légale maximale',
+    },
     intensity: 'Intensité',
     peak: 'Force maximale',
     peakG: '{{value}}\u00A0g',

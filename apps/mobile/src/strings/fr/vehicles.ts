@@ -35,6 +35,8 @@ export const vehicles: Catalogue['vehicles'] = {
     name: 'Nom',
     nameHint: 'Le nom que vous lui donnez, comme «\u00A0Fourgon\u00A0».',
     type: 'Type',
+    typeHint:
+      'Les limites de vitesse en dépendent\u00A0: s’il change, les trajets récents sont notés à nouveau. Un camion dépasse 3,5\u00A0t de PTAC. Pour un dérivé de voiture jusqu’à 2\u00A0t, choisissez Voiture\u00A0: les autres utilitaires ont des limites plus basses au Royaume-Uni.',
     fuel: 'Énergie',
     plate: 'Immatriculation',
     plateHint: 'Facultatif.',

@@ -1,0 +1,33 @@
+import { type Law } from '../countryLimits.ts';
+
+export const OCEANIA: Record<string, Law> = {
+  AS: { name: 'American Samoa', unit: 'mph', car: { urban: 15, rural: 25 } },
+  AU: { name: 'Australia', car: { urban: 50, rural: 100 } },
+  'AU-ACT': { name: 'Australian Capital Territory', car: { urban: 50, rural: 100 } },
+  'AU-NSW': { name: 'New South Wales', car: { urban: 50, rural: 100 } },
+  'AU-NT': { name: 'Northern Territory', car: { urban: 50, rural: 110 } },
+  'AU-QLD': { name: 'Queensland', car: { urban: 50, rural: 100 } },
+  'AU-SA': { name: 'South Australia', car: { urban: 50, rural: 100 } },
+  'AU-TAS': { name: 'Tasmania', car: { urban: 50, rural: 100 } },
+  'AU-VIC': { name: 'Victoria', car: { urban: 50, rural: 100 } },
+  'AU-WA': { name: 'Western Australia', car: { urban: 50, rural: 110 } },
+  FJ: { name: 'Fiji', car: { urban: 50, rural: 80 } },
+  FM: { name: 'Federated States of Micronesia', unit: 'mph', car: { rural: 25 } },
+  'FM-KSA': { name: 'Kosrae', unit: 'mph', car: { urban: 20, rural: 25 } },
+  'FM-PNI': { name: 'Pohnpei', unit: 'mph', car: { rural: 25 } },
+  'FM-TRK': { name: 'Chuuk', unit: 'mph', car: { urban: 20, rural: 25 } },
+  'FM-YAP': { name: 'Yap', unit: 'mph', car: { urban: 20, rural: 25 } },
+  GU: { name: 'Guam', unit: 'mph', car: { rural: 45 } },
+  KI: { name: 'Kiribati', car: { urban: 40, rural: 60 } },
+  MH: { name: 'Marshall Islands', unit: 'mph', car: { urban: 25, rural: 40 } },
+  NR: { name: 'Nauru', car: { rural: 50 } },
+  NZ: {
+    name: 'New Zealand',
+    car: { livingStreet: 10, urban: 50, rural: 100 },
+    truck: { rural: 90 },
+  },
+  PG: { name: 'Papua New Guinea', car: { urban: 60, rural: 100 } },
+  PN: { name: 'Pitcairn Islands', unit: 'mph', car: { rural: 30 } },
+  TV: { name: 'Tuvalu', car: { rural: 40 } },
+  WS: { name: 'Samoa', unit: 'mph', car: { urban: 25, rural: 35 } },
+};
