@@ -1,6 +1,7 @@
 export * from './api/appVersion.ts';
 export * from './api/errors.ts';
 export * from './api/overview.ts';
+export * from './api/privacyPage.ts';
 export * from './api/replies.ts';
 export * from './api/signIn.ts';
 export * from './challenges/challenge.ts';

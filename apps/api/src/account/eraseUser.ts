@@ -35,7 +35,11 @@ export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise
 }
 
 /** The person's own request. It reaches further than their company's, since the address is theirs. */
-export function eraseOwnAccount(db: Db, user: Account, erasedAt: Date): Promise<void> {
+export function eraseOwnAccount(
+  db: Db,
+  user: Pick<Account, 'id' | 'email'>,
+  erasedAt: Date,
+): Promise<void> {
   return db.transaction().execute(async (trx) => {
     await eraseUser(trx, user.id, erasedAt);
     await forgetEverywhere(trx, user.email);

@@ -13,6 +13,7 @@ import { serveAssets } from '../platform/pages/serveAssets.ts';
 import type { Services } from '../platform/services.ts';
 import { mapLibreFiles } from '../trips/maps/mapLibreFiles.ts';
 import { officeRoutes } from '../web/office/officeRoutes.ts';
+import { privacyRoutes } from '../web/privacy/privacyRoutes.ts';
 import { fleetRoutes } from './fleetRoutes.ts';
 
 /** Routes that take a file set their own limit. */
@@ -48,5 +49,6 @@ export async function buildApp(
   await app.register(signInRoutes, services);
   await app.register(fleetRoutes, services);
   await app.register(officeRoutes, services);
+  await app.register(privacyRoutes, services);
   return app;
 }

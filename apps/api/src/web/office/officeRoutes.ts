@@ -1,10 +1,10 @@
 import cookie from '@fastify/cookie';
 import type { Routes } from '../../platform/http/Routes.ts';
+import { refuseCrossSiteForms } from '../../platform/pages/refuseCrossSiteForms.ts';
 import { serveAssets } from '../../platform/pages/serveAssets.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
 import { pageNotFound, requireCompany, requireSession } from './access/guards.ts';
 import { officeSignInRoutes } from './access/officeSignInRoutes.ts';
-import { refuseCrossSiteForms } from './access/refuseCrossSiteForms.ts';
 import { administratorRoutes } from './administrators/administratorRoutes.ts';
 import { companyAuditRoutes, wholeAuditRoutes } from './audit/auditRoutes.ts';
 import { companyListRoutes } from './companies/companyListRoutes.ts';

@@ -186,6 +186,30 @@ button {
   margin-top: 16px;
 }
 
+/* A card to be read. */
+.prose {
+  max-width: 44rem;
+  overflow-wrap: anywhere;
+}
+
+.prose h2 {
+  margin: 32px 0 8px;
+  font-size: 1.25rem;
+}
+
+.prose ul {
+  margin: 0;
+  padding-left: 1.1em;
+}
+
+.prose li {
+  margin-top: 8px;
+}
+
+.prose .primary {
+  text-align: center;
+}
+
 .alternatives {
   display: flex;
   flex-wrap: wrap;

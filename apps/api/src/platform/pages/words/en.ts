@@ -15,7 +15,7 @@ export const en = {
     life: (minutes: number): string => `It works for ${minutes} minutes.`,
     resentNotice: 'A new code is on its way. Earlier ones no longer work.',
     label: 'Code',
-    signIn: 'Sign in',
+    submit: 'Sign in',
     resend: 'Send a new code',
     changeAddress: 'Change address',
     malformed: (digits: number): string => `Enter the ${digits} digits from the e-mail.`,

@@ -18,7 +18,7 @@ export const fr: PageWords = {
     life: (minutes) => `Il est valable ${minutes}\u00A0minutes.`,
     resentNotice: 'Un nouveau code est en route. Les précédents ne sont plus valables.',
     label: 'Code',
-    signIn: 'Se connecter',
+    submit: 'Se connecter',
     resend: 'Renvoyer un code',
     changeAddress: 'Changer d’adresse',
     malformed: (digits) => `Saisissez les ${digits}\u00A0chiffres reçus par e-mail.`,

@@ -7,6 +7,10 @@ import { fr } from './fr.ts';
 const WORDS: Record<Language, PageWords> = { en, fr };
 
 export function wordsForBrowser(request: IncomingMessage): PageWords {
+  return WORDS[languageOfBrowser(request)];
+}
+
+export function languageOfBrowser(request: IncomingMessage): Language {
   const preferred = accepts(request).language(...LANGUAGES);
-  return preferred ? WORDS[languageOf(preferred)] : en;
+  return preferred ? languageOf(preferred) : LANGUAGES[0];
 }

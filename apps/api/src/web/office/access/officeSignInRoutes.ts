@@ -1,9 +1,9 @@
 import { findAdministrator } from '../../../people/administrators.ts';
 import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
+import { randomCookie } from '../../../platform/pages/randomCookie.ts';
 import { en } from '../../../platform/pages/words/en.ts';
 import { OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
-import { randomCookie } from './randomCookie.ts';
 import { endSession, startSession } from './sessions.ts';
 
 const NO_ACCESS_PATH = `${OFFICE_PATH}/no-access`;

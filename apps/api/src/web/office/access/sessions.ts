@@ -3,8 +3,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { isDeactivated } from '../../../people/administrators.ts';
 import { hashToken } from '../../../people/signIn/hashes.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
+import { randomCookie, type RandomCookie } from '../../../platform/pages/randomCookie.ts';
 import type { Services } from '../../../platform/services.ts';
-import { randomCookie, type RandomCookie } from './randomCookie.ts';
 
 /** A working day. */
 const SESSION_LIFE_MS = 12 * HOUR_MS;

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { ApiError } from '../../../platform/http/ApiError.ts';
-import type { Services } from '../../../platform/services.ts';
+import { ApiError } from '../http/ApiError.ts';
+import type { Services } from '../services.ts';
 
 /**
  * CSRF protection. A browser says where a form came from in two headers that no page can set.

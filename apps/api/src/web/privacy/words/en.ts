@@ -1,0 +1,157 @@
+import { en as signIn, type PageWords } from '../../../platform/pages/words/en.ts';
+import { periods } from './periods.ts';
+
+/** What the page says of this server in particular. */
+export interface ServerFacts {
+  host: string;
+  fewestDrivers: number;
+  readingDays: number;
+  /** Each period that a company here has chosen. */
+  routeMonths: number[];
+  mapStyleHost: string | undefined;
+  hasMapKit: boolean;
+}
+
+interface Section {
+  title: string;
+  points: string[];
+}
+
+export interface PrivacyWords {
+  languageName: string;
+  page(facts: ServerFacts): {
+    title: string;
+    lead: string;
+    sections: Section[];
+    deletion: Section & { button: string };
+    afterDeletion: Section;
+  };
+  forms: PageWords;
+  outcomes: Record<
+    'done' | 'unknown' | 'closed',
+    { title: string; message: string; again?: string }
+  >;
+}
+
+export const en: PrivacyWords = {
+  languageName: 'English',
+  page: (facts) => ({
+    title: 'Privacy policy',
+    lead: `The Fleet Driving app records and scores the trips of drivers whom their company has invited. This is what the app and its server, ${facts.host}, do with your data. Your company’s administrator can tell you who runs that server.`,
+    sections: [
+      {
+        title: 'What is collected',
+        points: [
+          'From your company: your name, e-mail address and role.',
+          'From you: your vehicles and plates, alias, working hours and other settings, the challenges that you join, and your corrections and disputes.',
+          'During a trip, even when the app is closed: your precise location, speed and acceleration, whether you are driving or walking, whether the screen is unlocked, and whether you are on a call, hands-free or not. Each trip also carries its time zone and the phone’s model and system.',
+          'From these, the server works out your routes, driving events, scores, challenge results and coaching tips. It also notes when you sign in or read a tip, and whether your phone is ready to record.',
+          'Between trips, the phone uses location and motion to notice the next one, and remembers where you parked. It sends only the places that belong to a trip.',
+          'No trip is recorded outside the working hours that you set, or while you pause. Who you call, what is said and which apps you use are never recorded.',
+        ],
+      },
+      {
+        title: 'Who sees what',
+        points: [
+          'Your trips, routes, weekly scores, vehicles, tips and working hours are shown only to you.',
+          `Managers see fleet averages, and how many drivers’ recording works. Each figure covers at least ${facts.fewestDrivers} drivers and names nobody. A manager who watches a figure change, or sees a count of all or none, may still learn something about one driver.`,
+          'If you join a challenge, everyone in your company sees your score, distance and rank in it. You can hide your name in Profile.',
+          'If you dispute an event, managers see your name, your reason and that event’s kind, time and measurements, but never the place. If they accept it, the change in a challenge can show them which entry is yours.',
+          'Administrators see your name, e-mail address and role, and whether you are invited, set up or deactivated.',
+          'Whoever runs the server can read its database and backups.',
+        ],
+      },
+      {
+        title: 'How long it is kept',
+        points: [
+          `A scored trip’s raw sensor readings are kept for ${periods('en', 'day', [facts.readingDays])} after they arrive, or until its route is erased if that comes first.`,
+          `Routes and the places of events are kept for ${routePeriod(facts)}. The server erases what has expired once a day.`,
+          'A trip’s times, distance, events and scores stay until you delete that trip. The rest stays until your data is deleted.',
+        ],
+      },
+      {
+        title: 'Who else receives data',
+        points: [
+          'The server’s mail provider carries your invitation and your codes, and so gets your name and address.',
+          `When you open a trip, the map’s provider learns its area and your IP address. ${mapProviders(facts)}`,
+          'A version of the app that reports its errors sends them to Sentry, with technical details of the phone and a trip’s random id. Sentry sees your IP address, but gets no position, name or e-mail address.',
+          'Your phone finds its position with Apple’s or Google’s location services. Scoring sends no position outside the server, and the app has no advertising.',
+        ],
+      },
+      {
+        title: 'How it is protected',
+        points: [
+          'Your data is encrypted between the phone and the server. On the phone, trips are encrypted and stay out of backups.',
+          'For a copy of your data, open Profile and choose “Export my data”. That file is not encrypted.',
+        ],
+      },
+    ],
+    deletion: {
+      title: 'Delete your data',
+      points: [
+        'In the app, open Profile and choose “Request data deletion”.',
+        'Without the app, use the button below. We e-mail a code to your work address. This also works if you can no longer sign in.',
+        'If you can no longer read that mailbox, ask the company that invited you. Its administrator can erase you, and so can whoever runs the server.',
+      ],
+      button: 'Delete without the app',
+    },
+    afterDeletion: {
+      title: 'What deletion does',
+      points: [
+        'The server erases your account, trips, scores, vehicles, disputes, challenge entries and tips at once. This cannot be undone.',
+        'It keeps a random id, the date and hashes of your sign-in tokens, so that a phone that is still signed in wipes itself when it next connects. A phone that was signed out keeps its encrypted copy until you remove the app.',
+        'The administrators’ log, and any challenge that you made or dispute that you decided as a manager, stay without your name.',
+        'Backups of the server hold your data until whoever runs it discards them.',
+      ],
+    },
+  }),
+  forms: {
+    ...signIn,
+    address: {
+      ...signIn.address,
+      title: 'Delete your data',
+      lead: 'This erases your account, trips and scores for good, and ends any back-office access. Enter the address that your company invited, and we will e-mail you a code.',
+    },
+    code: {
+      ...signIn.code,
+      submit: 'Delete my data for good',
+      refusals: { ...signIn.code.refusals, used: 'This request has already been carried out.' },
+    },
+    mail: {
+      ...signIn.mail,
+      subject: 'Your code to delete your Fleet Driving Analysis data',
+      code: (code) => `To delete your account and all its data, enter the code ${code}`,
+    },
+  },
+  outcomes: {
+    done: {
+      title: 'Your data is deleted',
+      message: 'If the app is still on a phone, remove it to erase that copy too.',
+    },
+    unknown: {
+      title: 'Nothing was deleted',
+      message:
+        'No driver’s account has that address. It may be deleted already, or your company may have invited another address.',
+      again: 'Try another address',
+    },
+    closed: {
+      title: 'This request is closed',
+      message:
+        'If you have just pressed the button twice, your data is deleted. Otherwise the request has expired. To be sure, start again: you will be told if no account is left.',
+      again: 'Start again',
+    },
+  },
+};
+
+function routePeriod({ routeMonths }: ServerFacts): string {
+  const chosen = 'the period that your company has chosen';
+  return routeMonths.length > 0 ? `${chosen}: ${periods('en', 'month', routeMonths)}` : chosen;
+}
+
+function mapProviders({ mapStyleHost, hasMapKit }: ServerFacts): string {
+  if (mapStyleHost)
+    return `That is Apple on an iPhone, and the map service at ${mapStyleHost} on Android.`;
+  return hasMapKit
+    ? 'That is Apple, on Android too.'
+    : 'That is Apple on an iPhone. Android shows no map.';
+}
