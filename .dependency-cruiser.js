@@ -26,8 +26,8 @@ const TOP_TO_BOTTOM = {
   'apps/mobile/dev': 'panel browser',
   'apps/mobile/src': 'device app features ui runtime strings data api',
   'apps/mobile/src/features':
-    'challenges coaching health permissions profile home disputes export fleet privacy ' +
-    'workingHours stats tripDetail vehicles trips',
+    'challenges coaching health permissions profile home disputes export fleet signIn ' +
+    'privacy workingHours stats tripDetail vehicles trips',
   'apps/mobile/src/runtime': 'sync recording notifications state',
 
   packages: 'recorder analysis drives domain',

@@ -23,9 +23,9 @@ test('acceptance 2: onboarding leads to Vehicles, and detection stays off until 
   await showApp(phone);
   await press('Sign in');
 
-  await press('Allow location');
-  await press('Allow motion and activity');
-  await press('Allow notifications');
+  await press(/^Continue, Location/);
+  await press(/^Continue, Motion/);
+  await press(/^Continue, Notifications/);
   await press('Continue');
 
   expect(await screen.findByRole('heading', { name: 'Vehicles' })).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { DAY_MS, mondayOf } from '@fleet/domain';
 import { act, screen, within } from '@testing-library/react-native';
-import { selectDetectionStatus } from '../../apps/mobile/src/runtime/state/detectionSlice';
+import { selectVerdict } from '../../apps/mobile/src/runtime/state/verdict';
 import { aFleet, inDays, openChallenges } from '../../apps/mobile/test/aFleet';
 import { aShiftOnAnotherDay } from '../../apps/mobile/test/aShiftOnAnotherDay';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
@@ -129,12 +129,38 @@ describe('promise: managers see how many drivers’ recording is healthy', () =>
     expect(await countHealthy()).toBe(4);
   });
 
+  test('a phone that is restricted in the background is not healthy', async () => {
+    const { phone, countHealthy } = await aPhoneInAFleetOfFive();
+
+    phone.recorder.setRestrictions({ background_restricted: true });
+    await phone.account.sync();
+
+    expect(await countHealthy()).toBe(4);
+  });
+
+  test('a phone whose disk is full still says so', async () => {
+    const { phone, countHealthy } = await aPhoneInAFleetOfFive();
+
+    await phone.setDiskFull(true);
+
+    expect(await countHealthy()).toBe(4);
+  });
+
+  test('a phone counts again once its disk has room', async () => {
+    const { phone, countHealthy } = await aPhoneInAFleetOfFive();
+    await phone.setDiskFull(true);
+
+    await phone.setDiskFull(false);
+
+    expect(await countHealthy()).toBe(5);
+  });
+
   test('a phone outside working hours stays healthy', async () => {
     const { phone, countHealthy } = await aPhoneInAFleetOfFive();
 
     await goOffDuty(phone);
 
-    expect(selectDetectionStatus(phone.state)).toMatchObject({ reason: 'outside_working_hours' });
+    expect(selectVerdict(phone.state).pause).toMatchObject({ reason: 'outside_working_hours' });
     expect(await countHealthy()).toBe(5);
   });
 

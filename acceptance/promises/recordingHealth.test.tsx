@@ -1,6 +1,5 @@
 import { HOUR_MS, localDate, startOfDay } from '@fleet/domain';
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { aDriverReadyToDrive } from '../../apps/mobile/test/backend';
 import { aShortDrive } from '../../apps/mobile/test/drives';
 import { serverError } from '../../apps/mobile/test/replies';
@@ -9,7 +8,6 @@ import { showHome } from '../../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../../apps/mobile/test/TestPhone';
 
 const ZONE = 'Europe/London';
-const BACKGROUND_SETTING = Platform.OS === 'ios' ? 'Background App Refresh' : 'Background use';
 
 async function showHealth(prepare) {
   const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
@@ -19,6 +17,10 @@ async function showHealth(prepare) {
   await press(/^(Idle|Paused|Permission missing)/);
   await screen.findByText('Last sync');
   return phone;
+}
+
+function showHealthWith(restrictions) {
+  return showHealth(({ recorder }) => recorder.setRestrictions(restrictions));
 }
 
 function yesterdayAt(hours) {
@@ -51,51 +53,52 @@ describe('promise: recording never stops silently', () => {
       permissions.statuses.motion = 'not_asked';
     });
 
-    await press('Allow, Motion and activity');
+    await press('Set up, Motion and activity');
 
     expect(await screen.findByText(/^Tells driving from walking/)).toBeOnTheScreen();
   });
 
-  test('location that is off for the whole phone is named', async () => {
-    await showHealth(({ recorder }) => recorder.setPermissionMissing(true));
+  test.each([
+    ['location_off', 'The phone’s location', 'location'],
+    ['play_services_missing', 'Google Play services', 'playServices'],
+    ['location_accuracy_off', 'Location Accuracy', 'location'],
+    ['background_restricted', 'Background use', 'app'],
+    ['battery_optimised', 'Battery optimisation', 'app'],
+    ['battery_saver', 'Battery Saver', 'batterySaver'],
+    ['hibernation', 'Hibernation', 'app'],
+    ['refresh_off', 'Background App Refresh', 'app'],
+  ])('%s is named as "%s", and leads to the %s settings', async (restriction, title, page) => {
+    const phone = await showHealthWith({ [restriction]: true });
 
-    expect(screen.getByText(/switched on for the whole phone/)).toBeOnTheScreen();
+    await press(`Open settings, ${title}`);
+
+    expect(phone.permissions.openSettings).toHaveBeenCalledWith(page);
   });
 
-  test('a background restriction leads to the system’s settings', async () => {
-    const phone = await showHealth(({ recorder }) =>
-      recorder.setBatteryRestrictions({ isBackgroundRestricted: true }),
-    );
+  test.each(['refresh_restricted', 'motion_restricted'])(
+    'with %s, an iPhone is told why, and is not sent to its settings',
+    async (restriction) => {
+      await showHealthWith({ [restriction]: true });
 
-    await press(`Open settings, ${BACKGROUND_SETTING}`);
+      expect(screen.getAllByText(/whoever manages/i)).not.toEqual([]);
+      expect(screen.queryByText('Open settings')).toBeNull();
+    },
+  );
 
-    expect(phone.permissions.openSettings).toHaveBeenCalled();
-  });
+  test('Background App Refresh is not asked for while Low Power Mode holds it off', async () => {
+    await showHealthWith({ low_power_mode: true, refresh_off: true });
 
-  test('power saving is explained', async () => {
-    await showHealth(({ recorder }) => recorder.setBatteryRestrictions({ isSavingPower: true }));
-
-    expect(screen.getByText(/a battery setting below can cost you trips/)).toBeOnTheScreen();
-    expect(screen.getByText(/Turn it off in Settings, under Battery/)).toBeOnTheScreen();
+    expect(screen.getByText('Turn it off in Settings, under Battery.')).toBeOnTheScreen();
+    expect(screen.queryByText(/Background App Refresh/)).toBeNull();
   });
 
   test('a lifted restriction shows on coming back to the app', async () => {
-    const phone = await showHealth(({ recorder }) =>
-      recorder.setBatteryRestrictions({ isBackgroundRestricted: true }),
-    );
+    const phone = await showHealthWith({ background_restricted: true });
 
-    phone.recorder.setBatteryRestrictions({ isBackgroundRestricted: false });
+    phone.recorder.setRestrictions({ background_restricted: false });
     await act(async () => phone.handset.bringAppToFront());
 
     expect(await screen.findByText('Your next trip will be recorded.')).toBeOnTheScreen();
-  });
-
-  test('only Android is asked to lift battery optimisation', async () => {
-    await showHealth(({ recorder }) => recorder.setBatteryRestrictions({ isOptimised: true }));
-
-    expect(screen.queryAllByText(/choose “Unrestricted”/)).toHaveLength(
-      Platform.OS === 'android' ? 1 : 0,
-    );
   });
 
   test.each([

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { backend } from '../../apps/mobile/test/backend';
 import { openTab, press, showApp } from '../../apps/mobile/test/showApp';
 import { showHome } from '../../apps/mobile/test/showHome';
-import { aPhoneSignedInAs } from '../../apps/mobile/test/TestPhone';
+import { aPhoneSignedInAs, TestPhone } from '../../apps/mobile/test/TestPhone';
 
 async function readItWhileOnboarding() {
   const newcomer = await backend.addDriver({ onboardedAt: null });
@@ -22,7 +22,26 @@ describe('promise: a driver is told who sees what', () => {
 
     await press('Back');
 
-    expect(await screen.findByRole('button', { name: 'Allow location' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Continue, Location/ })).toBeOnTheScreen();
+  });
+
+  test('Profile links to the server’s privacy page', async () => {
+    const { phone } = await showHome();
+    await openTab('Profile');
+
+    await press(/^Privacy policy/, 'link');
+
+    expect(phone.handset.openedUrls).toEqual([`${backend.url}/privacy?lang=en`]);
+  });
+
+  test('that page opens from Sign-in too, in the app’s language', async () => {
+    const phone = new TestPhone({ settings: { locale: 'fr-FR' } });
+    await showApp(phone);
+
+    await press('Politique de confidentialité');
+
+    const page = await fetch(phone.handset.openedUrls[0]);
+    expect(await page.text()).toContain('Supprimer vos données');
   });
 
   test('it is in Profile, and says what a dispute shares', async () => {

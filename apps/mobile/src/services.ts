@@ -54,13 +54,19 @@ export interface DatabaseFile {
 
 export type PermissionName = 'location' | 'motion' | 'notifications';
 
-/** `while_using` and `approximate` are the two ways of giving too little of `location`. */
-export type PermissionStatus = 'not_asked' | 'granted' | 'while_using' | 'approximate' | 'refused';
+/**
+ * `while_using` and `approximate` are the two ways of giving too little of `location`.
+ * `restricted` is barred for the whole iPhone, so that the app's own settings cannot give it.
+ */
+export type PermissionStatus =
+  'not_asked' | 'granted' | 'while_using' | 'approximate' | 'refused' | 'restricted';
+
+export type SettingsPage = 'app' | 'location' | 'batterySaver' | 'playServices';
 
 export interface Permissions {
   check(name: PermissionName): Promise<PermissionStatus>;
   request(name: PermissionName): Promise<void>;
-  openSettings(): Promise<void>;
+  openSettings(page: SettingsPage): Promise<void>;
 }
 
 /** What a tap on a notification opens. */
@@ -120,4 +126,5 @@ export interface Phone {
   timeZone(): string;
   uses24HourClock(): boolean;
   onForeground(listener: () => void): Unsubscribe;
+  openInBrowser(url: string): Promise<void>;
 }

@@ -59,6 +59,12 @@ export class TestPhone extends TestDevice {
     await this.settle();
   }
 
+  async setDiskFull(isFull) {
+    this.storage.disk.isFull = isFull;
+    this.recorder.setFailure(isFull ? 'storage_full' : 'none');
+    await this.sync();
+  }
+
   /** The statuses of the stored trips, oldest first. */
   async tripStatuses() {
     return (await this.db.trips.list(Q.sortBy('startAt'))).map((trip) => trip.status);

@@ -119,8 +119,11 @@ export function aNotificationCentre() {
 export function aHandset() {
   const foreground = createSignal();
   const settings = { locale: 'en-GB', region: 'IE' };
+  const openedUrls = [];
   return {
     settings,
+    openedUrls,
+    openInBrowser: async (url) => void openedUrls.push(url),
     model: 'Test Phone',
     os: 'TestOS 1',
     locale: () => settings.locale,

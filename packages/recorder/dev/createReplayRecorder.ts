@@ -1,9 +1,9 @@
 import { cleanTrack, SECOND_MS, wholeSecond, type Period, type Samples } from '@fleet/domain';
 import { recordedPeriods, type Scenario } from '../scenarios/language/scenario.ts';
 import { scenarioSamples } from '../scenarios/language/scenarioSamples.ts';
-import type { BatteryRestrictions, Recorder } from '../src/index.ts';
+import type { Recorder, Restrictions } from '../src/index.ts';
 import { createEmitter } from './createEmitter.ts';
-import { delay, Playback, type LocalClock, type PlayOptions } from './playback.ts';
+import { delay, Playback, type Failure, type LocalClock, type PlayOptions } from './playback.ts';
 
 export interface ReplayRecorder extends Recorder {
   /** Plays a drive as one trip, at the samples' own times. */
@@ -11,7 +11,8 @@ export interface ReplayRecorder extends Recorder {
   /** Plays the recordings that both native cores are tested to make of the scenario. */
   playScenario(scenario: Scenario, options: PlayOptions & { startAt: number }): Promise<void>;
   setPermissionMissing(isMissing: boolean): void;
-  setBatteryRestrictions(changes: Partial<BatteryRestrictions>): void;
+  setRestrictions(all: Restrictions): void;
+  setFailure(failure: Failure): void;
 }
 
 /** Stands in for the native module. It detects nothing, and records only while detection is on. */
@@ -21,12 +22,12 @@ export function createReplayRecorder({
   ...clock
 }: Pick<Recorder, 'randomUuid' | 'randomKey'> & LocalClock): ReplayRecorder {
   const playback = new Playback(clock);
-  let battery = { isOptimised: false, isBackgroundRestricted: false, isSavingPower: false };
+  let restrictions: Restrictions = {};
   return {
     startDetection: async (settings) => playback.setSettings(settings),
     stopDetection: async () => playback.setSettings(null),
     getStatus: async () => playback.status(),
-    getBatteryRestrictions: async () => battery,
+    getRestrictions: async () => restrictions,
 
     readOutbox: async (userId) => playback.outbox.entries(userId),
     readChunk: async (tripId, seq) => playback.outbox.chunk(tripId, seq),
@@ -55,9 +56,10 @@ export function createReplayRecorder({
       }
     },
     setPermissionMissing: (isMissing) => playback.setPermissionMissing(isMissing),
-    setBatteryRestrictions(changes) {
-      battery = { ...battery, ...changes };
+    setRestrictions(all) {
+      restrictions = all;
     },
+    setFailure: (failure) => playback.setFailure(failure),
   };
 }
 

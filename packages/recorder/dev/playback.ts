@@ -18,6 +18,9 @@ export interface PlayOptions {
   speed?: number;
 }
 
+/** What the phone does to the recorder: refuse its wake-ups, or fail its writes. */
+export type Failure = Exclude<RecorderStatus['problem'], 'permission_missing'>;
+
 export interface LocalClock {
   now(): number;
   timeZone(): string;
@@ -39,6 +42,7 @@ export class Playback {
 
   private readonly clock: LocalClock;
   private settings: DetectionSettings | null = null;
+  private failure: Failure = 'none';
   private isPermissionMissing = false;
   private trip: OpenTrip | null = null;
   private reportedStatus: string;
@@ -64,6 +68,11 @@ export class Playback {
 
   setPermissionMissing(isMissing: boolean): void {
     this.isPermissionMissing = isMissing;
+    this.refresh();
+  }
+
+  setFailure(failure: Failure): void {
+    this.failure = failure;
     this.refresh();
   }
 
@@ -110,7 +119,7 @@ export class Playback {
   private problem(): RecorderStatus['problem'] {
     if (!this.settings) return 'none';
     if (this.isPermissionMissing) return 'permission_missing';
-    return this.outbox.bytes() >= this.settings.journalLimitBytes ? 'storage_full' : 'none';
+    return this.outbox.bytes() >= this.settings.journalLimitBytes ? 'storage_full' : this.failure;
   }
 
   private refresh(): void {

@@ -53,14 +53,28 @@ export type Pause = {
   resumesAt: number;
 };
 
-/** The system's settings that hold an app back while it is closed. */
-export type BatteryRestrictions = {
-  /** Android's battery optimisation applies to the app. iOS has no such setting. */
-  isOptimised: boolean;
-  /** Android restricts the app's background use, or iOS denies it Background App Refresh. */
-  isBackgroundRestricted: boolean;
-  /** Battery Saver or Low Power Mode is on. */
-  isSavingPower: boolean;
+/** Whether each of the system's settings holds recording back. One that the phone lacks is left out. */
+export type Restrictions = {
+  /** For the whole phone, whatever the app's permission. */
+  location_off?: boolean;
+
+  // Android
+  /** Also when they are switched off or out of date. */
+  play_services_missing?: boolean;
+  /** Google Location Accuracy, which the system calls network location. */
+  location_accuracy_off?: boolean;
+  background_restricted?: boolean;
+  battery_optimised?: boolean;
+  battery_saver?: boolean;
+  /** The system may take the permissions away if the app is not opened for months. */
+  hibernation?: boolean;
+
+  // iOS, where "restricted" means that the app's own settings cannot change it
+  /** Background App Refresh. */
+  refresh_off?: boolean;
+  refresh_restricted?: boolean;
+  motion_restricted?: boolean;
+  low_power_mode?: boolean;
 };
 
 export type TripStarted = {
@@ -93,7 +107,7 @@ export interface Spec extends TurboModule {
   /** Switches every sensor and wake-up off. A trip in progress ends, and is kept. */
   stopDetection(): Promise<void>;
   getStatus(): Promise<RecorderStatus>;
-  getBatteryRestrictions(): Promise<BatteryRestrictions>;
+  getRestrictions(): Promise<Restrictions>;
 
   /** One user's events that are not yet acknowledged, oldest first. */
   readOutbox(userId: string): Promise<OutboxEntry[]>;

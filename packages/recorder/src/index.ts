@@ -1,12 +1,12 @@
 export { decodeJournalChunk, InvalidJournalChunkError } from './decodeJournalChunk.ts';
 export type {
-  BatteryRestrictions,
   ChunkReady,
   DetectionSettings,
   OutboxEntry,
   Pause,
   Spec as Recorder,
   RecorderStatus,
+  Restrictions,
   TripEnded,
   TripStarted,
   WorkingHours,

@@ -27,10 +27,10 @@ export const pagePermissions: Permissions = {
     const title = `Allow “Fleet Driving” to use ${name}?`;
     setPermission(name, await showAlert({ title, buttons: PERMISSION_CHOICES[name] }));
   },
-  async openSettings() {
+  async openSettings(page) {
     pageDialogs.alert({
-      title: 'A phone opens its settings here',
-      message: 'In the preview, change permissions in the dev panel.',
+      title: `A phone opens its “${page}” settings here`,
+      message: 'In the preview, change them in the dev panel.',
       closeLabel: 'OK',
     });
   },

@@ -1,3 +1,5 @@
+import type { Restrictions } from '@fleet/recorder';
+import type { Failure } from '@fleet/recorder/dev';
 import { BehaviorSubject, type Observable } from 'rxjs';
 import type { PermissionName, PermissionStatus, Unsubscribe } from '../../src/services';
 
@@ -6,6 +8,29 @@ import type { PermissionName, PermissionStatus, Unsubscribe } from '../../src/se
 const STORAGE_KEY = 'permissions';
 
 export const airplaneMode = new BehaviorSubject(false);
+
+/** The settings that each system has, with none holding the app back. */
+export const SYSTEMS = {
+  Android: {
+    location_off: false,
+    play_services_missing: false,
+    location_accuracy_off: false,
+    background_restricted: false,
+    battery_optimised: false,
+    battery_saver: false,
+    hibernation: false,
+  },
+  iOS: {
+    location_off: false,
+    refresh_off: false,
+    refresh_restricted: false,
+    low_power_mode: false,
+  },
+} satisfies Record<string, Restrictions>;
+
+export const restrictions = new BehaviorSubject<Restrictions>(SYSTEMS.Android);
+
+export const recorderFailure = new BehaviorSubject<Failure>('none');
 
 export const permissionStatuses = new BehaviorSubject<Record<PermissionName, PermissionStatus>>({
   location: 'granted',

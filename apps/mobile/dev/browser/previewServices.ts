@@ -1,5 +1,5 @@
 import { createReplayRecorder } from '@fleet/recorder/dev';
-import { skip } from 'rxjs';
+import { combineLatest, skip } from 'rxjs';
 import type { Clock, Network, Phone, Secrets } from '../../src/services';
 import type { DevServices } from '../replay';
 import { authorizeInPopup } from './authorizeInPopup';
@@ -10,7 +10,13 @@ import { lokiDatabases } from './lokiDatabases';
 import { pageDialogs } from './pageDialogs';
 import { pageNotifications } from './pageNotifications';
 import { pagePermissions } from './pagePermissions';
-import { airplaneMode, listenTo, permissionStatuses } from './phoneSettings';
+import {
+  airplaneMode,
+  listenTo,
+  permissionStatuses,
+  recorderFailure,
+  restrictions,
+} from './phoneSettings';
 import { RouteSketch } from './RouteSketch';
 
 /** A stand-in for each service that a browser lacks. The API and its sign-in are the real ones. */
@@ -24,6 +30,8 @@ export function previewServices(apiUrl: string): DevServices {
   permissionStatuses.subscribe(({ location, motion }) => {
     recorder.setPermissionMissing(location !== 'granted' || motion !== 'granted');
   });
+  restrictions.subscribe(recorder.setRestrictions);
+  recorderFailure.subscribe(recorder.setFailure);
 
   return {
     apiUrl,
@@ -78,6 +86,8 @@ const phone: Phone = {
   region: () => new Intl.Locale(navigator.language).region ?? '',
   timeZone: () => timeSettings.timeZone,
   uses24HourClock: () => !timeSettings.hour12,
-  // Changing a permission in the panel is like coming back from the system's settings.
-  onForeground: (listener) => listenTo(permissionStatuses.pipe(skip(1)), listener),
+  // Changing a setting in the panel is like coming back from the system's settings.
+  onForeground: (listener) =>
+    listenTo(combineLatest([permissionStatuses, restrictions]).pipe(skip(1)), listener),
+  openInBrowser: async (url) => void window.open(url, '_blank', 'noopener'),
 };

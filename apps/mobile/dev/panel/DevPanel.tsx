@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { DevServices } from '../replay';
 import { Mailbox } from './Mailbox';
+import { Obstacles } from './Obstacles';
 import { PhoneSettings } from './PhoneSettings';
 import { Replay } from './Replay';
 
@@ -32,6 +33,7 @@ export function DevPanel({ services }: { services: DevServices }): ReactNode {
       <Mailbox url={`${services.apiUrl}/dev/mailbox`} />
       <Replay services={services} />
       <PhoneSettings />
+      <Obstacles />
     </>
   );
 }

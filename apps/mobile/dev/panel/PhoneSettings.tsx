@@ -1,13 +1,8 @@
-import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
-import type { BehaviorSubject } from 'rxjs';
+import type { ReactNode } from 'react';
 import type { PermissionName } from '../../src/services';
 import { PERMISSION_CHOICES } from '../browser/pagePermissions';
-import {
-  airplaneMode,
-  listenTo,
-  permissionStatuses,
-  setPermission,
-} from '../browser/phoneSettings';
+import { airplaneMode, permissionStatuses, setPermission } from '../browser/phoneSettings';
+import { useSetting } from './useSetting';
 
 export function PhoneSettings(): ReactNode {
   const isInAirplaneMode = useSetting(airplaneMode);
@@ -34,6 +29,7 @@ function PermissionSetting({ name, label }: { name: PermissionName; label: strin
   const choices = [
     { label: 'Not asked yet', answer: 'not_asked' } as const,
     ...PERMISSION_CHOICES[name],
+    ...(name === 'notifications' ? [] : [{ label: 'Restricted', answer: 'restricted' } as const]),
   ];
   return (
     <label className="line">
@@ -50,9 +46,4 @@ function PermissionSetting({ name, label }: { name: PermissionName; label: strin
       </select>
     </label>
   );
-}
-
-function useSetting<Value>(setting: BehaviorSubject<Value>): Value {
-  const subscribe = useCallback((onChange: () => void) => listenTo(setting, onChange), [setting]);
-  return useSyncExternalStore(subscribe, () => setting.value);
 }

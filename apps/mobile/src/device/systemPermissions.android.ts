@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import {
   check,
   checkNotifications,
@@ -8,7 +9,7 @@ import {
   requestNotifications,
   type Permission,
 } from 'react-native-permissions';
-import type { PermissionName, Permissions, PermissionStatus } from '../services';
+import type { PermissionName, Permissions, PermissionStatus, SettingsPage } from '../services';
 
 const {
   ACCESS_BACKGROUND_LOCATION,
@@ -16,6 +17,15 @@ const {
   ACCESS_FINE_LOCATION,
   ACTIVITY_RECOGNITION,
 } = PERMISSIONS.ANDROID;
+
+const SETTINGS_PAGES: Record<SettingsPage, () => Promise<void>> = {
+  app: () => openSettings(),
+  // `sendIntent` first looks for the page, so the manifest lists these two under `queries`.
+  location: () => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
+  batterySaver: () => Linking.sendIntent('android.settings.BATTERY_SAVER_SETTINGS'),
+  playServices: () =>
+    Linking.openURL('https://play.google.com/store/apps/details?id=com.google.android.gms'),
+};
 
 /** Android tells a refusal from a question not yet put only in its answer to a request. */
 const requested = new Set<PermissionName>();
@@ -30,7 +40,7 @@ export const systemPermissions: Permissions = {
     if (name === 'notifications') await requestNotifications();
     requested.add(name);
   },
-  openSettings: () => openSettings(),
+  openSettings: (page) => SETTINGS_PAGES[page](),
 };
 
 /** Null if nothing of the permission has been given. */

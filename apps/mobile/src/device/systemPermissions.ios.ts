@@ -32,12 +32,15 @@ export const systemPermissions: Permissions = {
     if (name === 'motion') await request(MOTION);
     if (name === 'notifications') await requestNotifications(['alert', 'sound']);
   },
+  // iOS lets an app open no page but its own.
   openSettings: () => openSettings(),
 };
 
 async function checkLocation(): Promise<PermissionStatus> {
   const whenInUse = await check(LOCATION_WHEN_IN_USE);
   if (whenInUse === 'denied') return 'not_asked';
+  // Every iPhone has location, so the library says this only when it is restricted.
+  if (whenInUse === 'unavailable') return 'restricted';
   if (whenInUse !== 'granted') return 'refused';
   if ((await check(LOCATION_ALWAYS)) !== 'granted') return 'while_using';
   return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';

@@ -1,5 +1,5 @@
 import { knownZoneOrUtc } from '@fleet/domain';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import {
   getManufacturerSync,
   getModel,
@@ -17,6 +17,7 @@ export function thisPhone(): Phone {
     region: getCountry,
     timeZone: () => knownZoneOrUtc(getTimeZone()),
     uses24HourClock,
+    openInBrowser: (url) => Linking.openURL(url),
     onForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();

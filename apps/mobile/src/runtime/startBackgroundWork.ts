@@ -1,6 +1,7 @@
 import type { AccountParts } from './accountParts';
 import { createJob } from './createJob';
 import { showWaitingNotifications } from './notifications/showWaitingNotifications';
+import { checkPhone } from './recording/checkPhone';
 import { collectRecordings, isEndedTripInJournal } from './recording/collectRecordings';
 import { makeRoom } from './recording/makeRoom';
 import { steerRecorder } from './recording/steerRecorder';
@@ -22,11 +23,12 @@ export function startBackgroundWork(account: AccountParts): BackgroundWork {
   const { recorder, network, monitoring } = account.services;
   const report = (error: unknown): void => monitoring.report(error, { area: 'recorder' });
 
+  const check = createJob(() => checkPhone(account), report);
   const collect = createJob(() => collectRecordings(account), report);
   const steer = createJob(() => steerRecorder(account), report);
   const notify = createJob(() => showWaitingNotifications(account), report);
   const sync = createSyncJob(account, async () => {
-    await collect.run();
+    await Promise.all([collect.run(), check.run()]);
     const hasWorked = await exchangeWithServer(account);
     await makeRoom(account);
     await steer.run();
@@ -41,6 +43,8 @@ export function startBackgroundWork(account: AccountParts): BackgroundWork {
     // Collected at once too, because the sync before this one may be waiting for its timeout.
     recorder.tripEnded(() => collect.run().then(sync.run)),
     recorder.statusChanged((status) => {
+      // The cause may be a quick setting, which is switched without leaving the app.
+      if (status.problem !== store.getState().detection.recorder.problem) check.run();
       store.dispatch(detectionChanged({ recorder: status }));
       notify.run();
     }),
@@ -57,7 +61,7 @@ export function startBackgroundWork(account: AccountParts): BackgroundWork {
       settings.unsubscribe();
       recorderEvents.forEach((subscription) => subscription.remove());
       stopWatchingNetwork();
-      await Promise.all([collect, steer, notify, sync].map((job) => job.stop()));
+      await Promise.all([check, collect, steer, notify, sync].map((job) => job.stop()));
     },
   };
 }

@@ -4,7 +4,7 @@ import type { PermissionName, Services } from '../services';
 import { createI18n } from '../strings/createI18n';
 import type { AppParts } from './accountParts';
 import { createJob } from './createJob';
-import { checkPermissions } from './recording/checkPermissions';
+import { checkPhone } from './recording/checkPhone';
 import { Session } from './Session';
 import { createStore, type AppStore } from './state/store';
 
@@ -27,7 +27,7 @@ export function startRuntime(services: Services): Runtime {
   const app: AppParts = { services, store, t: i18n.t };
   const session = new Session(app);
   const permissionCheck = createJob(
-    () => checkPermissions(app),
+    () => checkPhone(app),
     (error) => monitoring.report(error, { area: 'recorder' }),
   );
 

@@ -10,12 +10,17 @@ import { TONES, type Tone } from './tones';
 /** With less room than this for the words, the action moves to a line of its own. */
 const MIN_WORDS_WIDTH = 190;
 
+export interface BannerAction {
+  label: string;
+  onPress(): Promise<void> | void;
+}
+
 interface Props {
   icon: LucideIcon;
   tone?: Tone;
   title?: string;
   message: string;
-  action?: { label: string; onPress(): void };
+  action?: BannerAction;
   /** Runs from edge to edge of the screen, with square corners. */
   isStrip?: boolean;
 }

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { BannerAction } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconDisc } from '../../ui/Icon';
 import { Column } from '../../ui/layout';
@@ -12,21 +13,16 @@ import { useAction } from '../../ui/useAction';
 
 const ICONS = { good: Check, neutral: Info, fair: TriangleAlert, poor: TriangleAlert };
 
-export interface Fix {
-  label: string;
-  run(): Promise<void> | void;
-}
-
 interface Props {
   title: string;
   detail: string;
   tone: keyof typeof ICONS;
   /** Offered unless the tone is good. */
-  fix?: Fix;
+  fix?: BannerAction;
 }
 
 export function CheckRow({ title, detail, tone, fix }: Props): ReactNode {
-  const fixing = useAction(async () => fix?.run());
+  const fixing = useAction(async () => fix?.onPress());
   return (
     <Column>
       <ListRow

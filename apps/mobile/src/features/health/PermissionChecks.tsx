@@ -5,27 +5,18 @@ import { useAppSelector } from '../../runtime/hooks';
 import type { PermissionName, PermissionStatus } from '../../services';
 import { ListCard } from '../../ui/Card';
 import { Section } from '../../ui/Section';
+import { useOpenSettings } from '../permissions/useOpenSettings';
 import { CheckRow } from './CheckRow';
-import { useOpenSettings } from './useOpenSettings';
 
 export function PermissionChecks(): ReactNode {
   const { t } = useTranslation();
-  const { permissions, recorder } = useAppSelector((state) => state.detection);
+  const permissions = useAppSelector((state) => state.detection.permissions);
   if (!permissions) return null;
 
   const { location, motion, notifications } = permissions;
-  const isPhoneLocationOff =
-    recorder.problem === 'permission_missing' && location === 'granted' && motion === 'granted';
   return (
     <Section title={t('permissions.title')}>
       <ListCard>
-        {isPhoneLocationOff && (
-          <CheckRow
-            title={t('health.phoneLocation')}
-            detail={t('permissions.phoneLocationOff')}
-            tone="poor"
-          />
-        )}
         <PermissionCheck name="location" status={location} />
         <PermissionCheck name="motion" status={motion} />
         <PermissionCheck name="notifications" status={notifications} />
@@ -44,17 +35,18 @@ function PermissionCheck({ name, status }: PermissionCheckProps): ReactNode {
   const navigation = useNavigation();
   const openSettings = useOpenSettings();
   // The stores want the explanation on that screen shown before the system asks.
-  const allow = { label: t('health.allow'), run: () => navigation.navigate('Permissions') };
+  const setUp = { label: t('health.setUp'), onPress: () => navigation.navigate('Permissions') };
 
   const title = t(`permissions.steps.${name}.title`);
   const statusWords = t(`permissions.status.${status}`);
   if (status === 'granted') return <CheckRow title={title} detail={statusWords} tone="good" />;
+  if (status === 'restricted') return <CheckRow title={title} detail={statusWords} tone="poor" />;
   return (
     <CheckRow
       title={title}
       detail={`${statusWords}. ${t(`permissions.fixes.${name}`)}`}
       tone={name === 'notifications' ? 'fair' : 'poor'}
-      fix={status === 'not_asked' ? allow : openSettings}
+      fix={status === 'not_asked' ? setUp : openSettings('app')}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useAppSelector } from '../../runtime/hooks';
 import { STORAGE_LIMIT_BYTES } from '../../runtime/recording/makeRoom';
+import { whatIsFull } from '../../runtime/state/verdict';
 import { ListCard } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/useFormat';
@@ -55,7 +56,7 @@ function LastSync({ syncedAt }: SyncHealth): ReactNode {
       title={t('health.lastSync.title')}
       detail={isFailing ? `${lastTime}. ${cause}` : lastTime}
       tone={isFailing ? 'fair' : 'good'}
-      fix={{ label: t('health.lastSync.fix'), run: sync }}
+      fix={{ label: t('health.lastSync.fix'), onPress: sync }}
     />
   );
 }
@@ -71,7 +72,7 @@ function Waiting({ waitingTrips, waitingChanges }: SyncHealth): ReactNode {
       title={t('health.waiting.title')}
       detail={items.length > 0 ? items.join(', ') : t('health.waiting.nothing')}
       tone={items.length > 0 ? 'fair' : 'good'}
-      fix={{ label: t('health.waiting.fix'), run: sync }}
+      fix={{ label: t('health.waiting.fix'), onPress: sync }}
     />
   );
 }
@@ -85,7 +86,7 @@ function FailedTrips({ failedTripIds }: SyncHealth): ReactNode {
       title={t('health.failed.title')}
       detail={t('health.failed.count', { count: failedTripIds.length })}
       tone="poor"
-      fix={{ label: t('health.failed.fix'), run: openLatest }}
+      fix={{ label: t('health.failed.fix'), onPress: openLatest }}
     />
   );
 }
@@ -94,21 +95,23 @@ function Storage({ databaseBytes }: SyncHealth): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { sync } = useAccount();
-  const { problem, journalBytes } = useAppSelector((state) => state.detection.recorder);
+  const detection = useAppSelector((state) => state.detection);
+  const { problem, journalBytes } = detection.recorder;
   const isLow = useAppSelector((state) => state.sync.isStorageLow);
   const title = t('health.storage.title');
-  const fix = { label: t('health.waiting.fix'), run: sync };
+  const fix = { label: t('health.waiting.fix'), onPress: sync };
   const usage = t('health.storage.used', {
     used: format.number((databaseBytes + journalBytes) / BYTES_PER_MB, 1),
     limit: format.number(STORAGE_LIMIT_BYTES / BYTES_PER_MB),
   });
   if (problem === 'storage_full') {
+    const cause = whatIsFull(detection);
     return (
       <CheckRow
         title={title}
-        detail={`${usage}. ${t('health.storage.full')}`}
+        detail={`${usage}. ${t(`health.storage.${cause}`)}`}
         tone="poor"
-        fix={fix}
+        fix={cause === 'store_full' ? fix : undefined}
       />
     );
   }

@@ -40,7 +40,7 @@ export function HomeHeader({ leadsWithScores }: { leadsWithScores: boolean }): R
             <WeekScores isLarge={leadsWithScores && height / fontScale >= TALL_SCREEN_FROM} />
           </View>
         </FixedScheme>
-        <DetectionBanner isStrip />
+        <DetectionBanner />
         <RefusedEditBanner />
         <SyncBanner />
       </ScrollView>

@@ -1,10 +1,11 @@
 import { DAY_MS, localDate, MAX_VEHICLES, mondayOf } from '@fleet/domain';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { backend } from '../../../test/backend';
+import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { serverError } from '../../../test/replies';
-import { goOffline, press } from '../../../test/showApp';
+import { goOffline, press, showApp } from '../../../test/showApp';
 import { showHome } from '../../../test/showHome';
+import { aPhoneSignedInAs } from '../../../test/TestPhone';
 
 function addTrip(driver, { daysAgo = 0, ...fields }) {
   const startAt = new Date(Date.now() - daysAgo * DAY_MS).toISOString();
@@ -41,6 +42,45 @@ test('detection that was switched off can be turned on from the header', async (
   await press('Turn on');
 
   expect(await screen.findByText('Idle')).toBeOnTheScreen();
+});
+
+test('Home is not "Ready to record" while the app is restricted in the background', async () => {
+  const { phone } = await showHome();
+
+  phone.recorder.setRestrictions({ background_restricted: true });
+  await act(() => phone.sync());
+
+  expect(screen.getByText(/^Background use is restricted/)).toBeOnTheScreen();
+  expect(screen.getByTestId('detection-status')).toHaveTextContent('Paused');
+});
+
+test('location that is switched off without leaving the app is named', async () => {
+  const { phone } = await showHome();
+
+  phone.recorder.setRestrictions({ location_off: true });
+  await act(async () => phone.recorder.setPermissionMissing(true));
+
+  expect(await screen.findByText('Location is off for the whole phone.')).toBeOnTheScreen();
+});
+
+test('refused wake-ups are named', async () => {
+  const { phone } = await showHome();
+
+  await act(async () => phone.recorder.setFailure('wake_up_failed'));
+
+  expect(await screen.findByText(/^The phone refused to watch/)).toBeOnTheScreen();
+});
+
+test('an app that is opened on a full disk asks for space, and not for sending', async () => {
+  const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+  await phone.setDiskFull(true);
+  phone.recorder.startDetection = () => Promise.reject(new Error('No space left on device'));
+
+  await phone.relaunch();
+  await showApp(phone);
+
+  expect(await screen.findByText(/Free some space/)).toBeOnTheScreen();
+  expect(screen.queryByText('Send now')).toBeNull();
 });
 
 test('the detection light leads to the recording’s health', async () => {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -12,10 +13,17 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TONES, type Tone } from '../../ui/tones';
 
-const ICONS: Record<PermissionName, LucideIcon> = {
+/** Android's exemption from battery optimisation is a setting, but is offered like the others. */
+export interface Step {
+  name: PermissionName | 'battery';
+  status: PermissionStatus;
+}
+
+const ICONS: Record<Step['name'], LucideIcon> = {
   location: MapPin,
   motion: Activity,
   notifications: Bell,
+  battery: BatteryCharging,
 };
 
 const STATUS_TONES: Record<PermissionStatus, Tone> = {
@@ -24,11 +32,10 @@ const STATUS_TONES: Record<PermissionStatus, Tone> = {
   while_using: 'poor',
   approximate: 'poor',
   refused: 'poor',
+  restricted: 'poor',
 };
 
-interface Props {
-  name: PermissionName;
-  status: PermissionStatus;
+interface Props extends Step {
   isCurrent: boolean;
   /** A step that has been passed folds up, so that the current one is in view on a small phone. */
   isFolded: boolean;

@@ -2,7 +2,6 @@ import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRuntime } from '../../runtime/hooks';
-import type { PermissionName } from '../../services';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { Column } from '../../ui/layout';
@@ -11,64 +10,70 @@ import { StackScreen, type StackScreenProps } from '../../ui/screens/StackScreen
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { ScreenRow } from '../ScreenRow';
-import { PermissionStep } from './PermissionStep';
+import { PermissionStep, type Step } from './PermissionStep';
 import { SettingsBanner } from './SettingsBanner';
 import { useFinishPermissions } from './useFinishPermissions';
 
-const STEPS: PermissionName[] = ['location', 'motion', 'notifications'];
-const NONE_ASKED = {
-  location: 'not_asked',
-  motion: 'not_asked',
-  notifications: 'not_asked',
-} as const;
+const PERMISSIONS = ['location', 'motion', 'notifications'] as const;
 
 export function PermissionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { requestPermission } = useRuntime();
-  const statuses = useAppSelector((state) => state.detection.permissions) ?? NONE_ASKED;
+  const { requestPermission, services } = useRuntime();
+  const steps = useSteps();
   const isOnboarding = useNavigationState((state) => state.routes[0].name === 'Permissions');
   const finish = useFinishPermissions(isOnboarding);
 
-  const [passed, setPassed] = useState<PermissionName[]>([]);
-  const pass = (name: PermissionName): void => setPassed((before) => [...before, name]);
-  const request = useAction(async (name: PermissionName) => {
-    await requestPermission(name);
-    pass(name);
+  const [passed, setPassed] = useState<Step['name'][]>([]);
+  const pass = (name: Step['name']): void => setPassed((before) => [...before, name]);
+  const ask = useAction((name: Step['name']) => {
+    // Android's own prompt for the exemption needs a permission that Play may refuse an app.
+    const asking =
+      name === 'battery' ? services.permissions.openSettings('app') : requestPermission(name);
+    // A prompt that fails is passed too, since there is no other way on.
+    return asking.finally(() => pass(name));
   });
 
-  const current = STEPS.find((name) => statuses[name] === 'not_asked' && !passed.includes(name));
-  const withheld = STEPS.filter((name) => statuses[name] !== 'granted');
+  const currentIndex = steps.findIndex(
+    ({ name, status }) => status === 'not_asked' && !passed.includes(name),
+  );
+  const current = currentIndex === -1 ? undefined : steps[currentIndex].name;
+  // Apple wants an explanation to lead to its prompt: no "Allow", no "Not now" and no way back.
+  const isBeforePrompt = current !== undefined && current !== 'battery';
+  const label = t(current === 'battery' ? 'permissions.openSettings' : 'permissions.continue');
 
   const footer = current ? (
     <Column>
       <Button
-        label={t(`permissions.steps.${current}.allow`)}
-        isBusy={request.isRunning}
-        onPress={() => request.run(current)}
+        label={label}
+        spokenLabel={`${label}, ${t(`permissions.steps.${current}.title`)}`}
+        isBusy={ask.isRunning}
+        onPress={() => ask.run(current)}
       />
-      <Button label={t('permissions.notNow')} variant="plain" onPress={() => pass(current)} />
+      {!isBeforePrompt && (
+        <Button label={t('permissions.notNow')} variant="plain" onPress={() => pass(current)} />
+      )}
     </Column>
   ) : (
-    <Button label={t('permissions.continue')} isBusy={finish.isRunning} onPress={finish.run} />
+    <Button label={label} isBusy={finish.isRunning} onPress={finish.run} />
   );
 
-  const Frame = isOnboarding ? WelcomeScreen : StackScreen;
+  const Frame = isOnboarding || isBeforePrompt ? ScreenWithoutBack : StackScreen;
   return (
     <Frame title={t(isOnboarding ? 'permissions.welcome' : 'permissions.title')} footer={footer}>
-      {!current && <SettingsBanner withheld={withheld} />}
+      {!current && <SettingsBanner />}
       {isOnboarding && (
         <ListCard>
           <ScreenRow to="WhoSeesWhat" />
         </ListCard>
       )}
       <ListCard>
-        {STEPS.map((name, index) => (
+        {steps.map(({ name, status }, index) => (
           <PermissionStep
             key={name}
             name={name}
-            status={statuses[name]}
+            status={status}
             isCurrent={name === current}
-            isFolded={current !== undefined && index < STEPS.indexOf(current)}
+            isFolded={index < currentIndex}
           />
         ))}
       </ListCard>
@@ -76,7 +81,15 @@ export function PermissionsScreen(): ReactNode {
   );
 }
 
-function WelcomeScreen({ title, footer, children }: StackScreenProps): ReactNode {
+function useSteps(): Step[] {
+  const { permissions, restrictions } = useAppSelector((state) => state.detection);
+  const steps = PERMISSIONS.map((name) => ({ name, status: permissions?.[name] ?? 'not_asked' }));
+  const isOptimised = restrictions.battery_optimised;
+  if (isOptimised === undefined) return steps;
+  return [...steps, { name: 'battery', status: isOptimised ? 'not_asked' : 'granted' }];
+}
+
+function ScreenWithoutBack({ title, footer, children }: StackScreenProps): ReactNode {
   return (
     <Screen footer={footer}>
       <Text role="heading" variant="largeTitle">

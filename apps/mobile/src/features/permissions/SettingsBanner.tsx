@@ -2,49 +2,44 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useRuntime } from '../../runtime/hooks';
-import type { PermissionName } from '../../services';
-import { Banner } from '../../ui/Banner';
-import { useAction } from '../../ui/useAction';
+import { useAppSelector } from '../../runtime/hooks';
+import { Banner, type BannerAction } from '../../ui/Banner';
+import { useOpenSettings } from './useOpenSettings';
 
-interface Props {
-  /** Refused, put off, or given only in part. */
-  withheld: PermissionName[];
-}
+const NEEDED = ['location', 'motion'] as const;
 
 /** Says what to change in the system's settings, and links to them. */
-export function SettingsBanner({ withheld }: Props): ReactNode {
+export function SettingsBanner(): ReactNode {
   const { t } = useTranslation();
-  const { permissions } = useRuntime().services;
-  const isRecorderBlocked = useAppSelector(
-    (state) => state.detection.recorder.problem === 'permission_missing',
-  );
-  const openSettings = useAction(() => permissions.openSettings());
-  const action = { label: t('permissions.openSettings'), onPress: openSettings.run };
+  const { permissions, restrictions } = useAppSelector((state) => state.detection);
+  const openSettings = useOpenSettings();
+  if (!permissions) return null;
 
-  const fixes: string[] = withheld
-    .filter((name) => name !== 'notifications')
-    .map((name) => t(`permissions.fixes.${name}`));
-  if (fixes.length === 0 && isRecorderBlocked) fixes.push(t('permissions.phoneLocationOff'));
-
-  if (fixes.length > 0) {
+  function cannotDetect(message: string, action?: BannerAction): ReactNode {
+    const title = t('permissions.cannotDetect');
     return (
-      <Banner
-        icon={TriangleAlert}
-        tone="poor"
-        title={t('permissions.cannotDetect')}
-        message={fixes.join(' ')}
-        action={action}
-      />
+      <Banner icon={TriangleAlert} tone="poor" title={title} message={message} action={action} />
     );
   }
-  if (!withheld.includes('notifications')) return null;
+
+  const withheld = NEEDED.filter((name) => permissions[name] !== 'granted');
+  if (withheld.some((name) => permissions[name] === 'restricted')) {
+    return cannotDetect(t('home.faults.permission_restricted'));
+  }
+  if (restrictions.location_off) {
+    return cannotDetect(t('health.settings.location_off.steps'), openSettings('location'));
+  }
+  if (withheld.length > 0) {
+    const fixes = withheld.map((name) => t(`permissions.fixes.${name}`));
+    return cannotDetect(fixes.join(' '), openSettings('app'));
+  }
+  if (permissions.notifications === 'granted') return null;
   return (
     <Banner
       icon={BellOff}
       tone="fair"
       message={t('permissions.fixes.notifications')}
-      action={action}
+      action={openSettings('app')}
     />
   );
 }

@@ -8,6 +8,7 @@ import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { Section } from '../../ui/Section';
 import { DisputesRow } from '../disputes/DisputesRow';
+import { PrivacyPageRow } from '../privacy/PrivacyPageRow';
 import { ScreenRow } from '../ScreenRow';
 import { useProfile } from '../useProfile';
 import { DeletionWaiting } from './DeletionWaiting';
@@ -40,6 +41,7 @@ export function ProfileScreen(): ReactNode {
         <ListCard>
           <ScreenRow to="WhoSeesWhat" />
           <ScreenRow to="Export" />
+          <PrivacyPageRow />
         </ListCard>
       </Section>
       <Column gap="md">

@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screens/Screen';
 import { Text } from '../../ui/Text';
+import { useOpenPrivacyPage } from '../privacy/useOpenPrivacyPage';
 import { RoadGauge } from './RoadGauge';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function SignInScreen({ reason, isSigningIn }: Props): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const openPrivacyPage = useOpenPrivacyPage();
   return (
     <Screen>
       <Column gap="xl" style={styles.welcome}>
@@ -39,6 +41,7 @@ export function SignInScreen({ reason, isSigningIn }: Props): ReactNode {
         <Text variant="caption" color="textSoft" isCentered>
           {t('signIn.how')}
         </Text>
+        <Button variant="plain" label={t('privacy.page.title')} onPress={openPrivacyPage} />
       </Column>
     </Screen>
   );

@@ -8,6 +8,16 @@ import { readPausedUntil } from './pausedUntil';
 
 /** Starts or stops detection to match the driver's settings. */
 export async function steerRecorder(account: AccountParts): Promise<void> {
+  const { services, store } = account;
+  try {
+    await startOrStop(account);
+  } finally {
+    // On a full disk the recorder cannot save its settings, and only its status says why.
+    store.dispatch(detectionChanged({ recorder: await services.recorder.getStatus() }));
+  }
+}
+
+async function startOrStop(account: AccountParts): Promise<void> {
   const profile = await readProfile(account.db);
   const vehicle = defaultVehicle(await account.db.vehicles.list());
 
@@ -23,8 +33,8 @@ async function stop(
   { services: { recorder }, store }: AccountParts,
   offReason: OffReason,
 ): Promise<void> {
+  store.dispatch(detectionChanged({ offReason }));
   await recorder.stopDetection();
-  store.dispatch(detectionChanged({ offReason, recorder: await recorder.getStatus() }));
 }
 
 async function start(
@@ -33,16 +43,17 @@ async function start(
   vehicle: Vehicle,
 ): Promise<void> {
   const { recorder, phone } = services;
+  const journalLimitBytes = Math.max(0, STORAGE_LIMIT_BYTES - (await db.sizeInBytes()));
+  store.dispatch(detectionChanged({ offReason: null, journalLimitBytes }));
   await recorder.startDetection({
     userId,
     vehicleId: vehicle.id,
     deviceModel: phone.model,
     deviceOs: phone.os,
-    journalLimitBytes: Math.max(0, STORAGE_LIMIT_BYTES - (await db.sizeInBytes())),
+    journalLimitBytes,
     remindersOn: profile.notificationsOn,
     workingHours: profile.workingHours ?? undefined,
     pausedUntil: await readPausedUntil(db),
     texts: t('notifications.recorder', { returnObjects: true }),
   });
-  store.dispatch(detectionChanged({ offReason: null, recorder: await recorder.getStatus() }));
 }

@@ -1,9 +1,6 @@
 import { DAY_MS } from '@fleet/domain';
 import type { AccountParts } from '../accountParts';
-import { selectDetectionStatus, type DetectionStatus } from '../state/detectionSlice';
-
-/** Any other pause is the driver's own time, which must look no different from being at work. */
-const UNHEALTHY_PAUSES = ['switched_off', 'no_vehicle', 'storage_full', 'starting'] as const;
+import { selectVerdict } from '../state/verdict';
 
 /** Tells the server whether recording works: when that changes, and otherwise once a day. */
 export async function reportRecordingHealth(account: AccountParts): Promise<void> {
@@ -12,21 +9,21 @@ export async function reportRecordingHealth(account: AccountParts): Promise<void
   const isTooEarlyToTell = permissions === null || offReason === 'not_set_up';
   if (isTooEarlyToTell) return;
 
-  const isHealthy = isHealthyStatus(selectDetectionStatus(store.getState()));
+  const isHealthy = selectVerdict(store.getState()).fault === undefined;
   // A driver may switch location off in their own time. It is a fault only if it lasts into work.
   if (recorder.pause && !isHealthy) return;
 
   const report = JSON.stringify({ isHealthy, day: Math.floor(services.clock.now() / DAY_MS) });
   const lastReport = await db.bookmarks.find('healthReport');
-  if (report === lastReport?.value) return;
+  // After a sync on a full disk, the bookmark is behind the server.
+  if (report === lastReport?.value && !store.getState().sync.hasFailed) return;
 
   // If the reply is lost, the server may hold either report, so the next sync must send one.
-  await db.write(() => [db.bookmarks.prepareRemove(['healthReport'])]);
-  await api.reportRecordingHealth(isHealthy);
+  try {
+    await db.write(() => [db.bookmarks.prepareRemove(['healthReport'])]);
+  } finally {
+    // A full disk fails that write, and must be reported all the same.
+    await api.reportRecordingHealth(isHealthy);
+  }
   await db.write(() => [db.bookmarks.prepareSave([{ id: 'healthReport', value: report }])]);
-}
-
-function isHealthyStatus(detection: DetectionStatus): boolean {
-  if (detection.status !== 'paused') return detection.status !== 'permission_missing';
-  return UNHEALTHY_PAUSES.every((reason) => reason !== detection.reason);
 }

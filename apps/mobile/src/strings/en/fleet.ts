@@ -26,6 +26,6 @@ export const fleet = {
     healthy: 'Healthy for {{healthy}} of {{drivers}} drivers',
     tooFew: 'This appears once {{drivers}} drivers have set the app up.',
     footnote:
-      'Recording is not healthy when detection is off, a permission is missing, storage is full, or the phone has not been heard from for {{days}} days. The app shows each driver what to fix.',
+      'Recording is not healthy when detection is off, a permission is missing, a phone setting can cost trips, storage is full, or the phone has not been heard from for {{days}} days. The app shows each driver what to fix.',
   },
 } as const;

@@ -3,40 +3,58 @@ export const health = {
   hint: 'Permissions, battery, storage and sync',
   ready: 'Your next trip will be recorded.',
   recording: 'This trip is being recorded.',
-  restricted: 'Detection is on, but a battery setting below can cost you trips.',
-  notStarted:
-    'Detection has not started yet. The app keeps trying. If this lasts, restart your phone.',
-  allow: 'Allow',
-  phoneLocation: 'The phone’s location',
-  battery: {
-    title: 'Battery',
-    optimisation: {
-      title: 'Battery optimisation',
-      fine: 'Off for this app',
-      problem:
-        'Android may start a recording late, or cut it short. In the app’s settings, open Battery and choose “Unrestricted” (“Don’t optimise”).',
+  setUp: 'Set up',
+  settings: {
+    title: 'Phone settings',
+    play_services_missing: {
+      title: 'Google Play services',
+      fine: 'Working',
+      steps: 'Install, update or enable them. A phone that cannot have them cannot detect trips.',
     },
-    backgroundUse: {
+    location_off: {
+      title: 'The phone’s location',
+      fine: 'On',
+      steps: 'In the phone’s Settings, turn on Location (“Location Services”).',
+    },
+    location_accuracy_off: {
+      title: 'Location Accuracy',
+      fine: 'On',
+      steps: 'In the location settings, open “Location services” and turn on “Location Accuracy”.',
+    },
+    background_restricted: {
       title: 'Background use',
       fine: 'Allowed',
-      problem:
-        'Restricted, so trips are missed while the app is closed. In the app’s settings, open Battery and allow background use.',
+      steps: 'In the app’s settings, open Battery and allow background use.',
     },
-    batterySaver: {
+    battery_saver: {
       title: 'Battery Saver',
       fine: 'Off',
-      problem: 'It can stop GPS while the screen is off. Turn it off in Settings, under Battery.',
+      steps: 'Turn it off in Settings, under Battery.',
     },
-    backgroundRefresh: {
-      title: 'Background App Refresh',
-      fine: 'On',
-      problem:
-        'Off, so trips can be missed or sent late. Turn it on for this app, and in Settings, under General.',
+    battery_optimised: {
+      title: 'Battery optimisation',
+      fine: 'Off for this app',
+      steps: 'In the app’s settings, open Battery and choose “Unrestricted” (“Don’t optimise”).',
     },
-    lowPowerMode: {
+    hibernation: {
+      title: 'Hibernation',
+      fine: 'Off for this app',
+      steps:
+        'In the app’s settings, turn off “Pause app activity if unused”. It may be called “Manage app if unused”, or be under Permissions.',
+    },
+    low_power_mode: {
       title: 'Low Power Mode',
       fine: 'Off',
-      problem: 'It holds back work in the background. Turn it off in Settings, under Battery.',
+      steps: 'Turn it off in Settings, under Battery.',
+    },
+    refresh_off: {
+      title: 'Background App Refresh',
+      fine: 'On',
+      steps: 'Turn it on for this app, and in Settings, under General.',
+    },
+    refresh_restricted: {
+      title: 'Background App Refresh',
+      steps: 'Whoever manages this phone has set that. Opening the app sends any trip that waits.',
     },
     maker: {
       title: '{{maker}} has battery settings of its own',
@@ -52,7 +70,8 @@ export const health = {
   storage: {
     title: 'Storage',
     used: '{{used}} of {{limit}}\u00A0MB used',
-    full: 'Send your trips, and check that the phone itself has free space.',
+    store_full: 'Send your trips to make room.',
+    disk_full: 'The phone itself needs free space.',
   },
   lastTrip: {
     title: 'Last trip',

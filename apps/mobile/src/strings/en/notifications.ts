@@ -8,7 +8,7 @@ export const notifications = {
     reminderTitle: 'Trips cannot be detected',
     reminderBody: 'Fleet Driving needs motion access, and precise location set to “Always”.',
     storageFullTitle: 'Recording is paused',
-    storageFullBody: 'The store is full of unsent trips. Go online and open the app to send them.',
+    storageFullBody: 'There is no room to save trips. Open the app to see how to make some.',
   },
   tripScored: {
     title: 'Your trip is scored',

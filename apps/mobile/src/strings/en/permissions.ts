@@ -6,17 +6,18 @@ export const permissions = {
       title: 'Location, “Always”',
       // The app stores require this disclosure before the system's own question.
       why: 'Fleet Driving collects precise location to detect, record and score your trips, even when the app is closed or not in use. Trips are sent to your company’s Fleet Driving server. Your manager never sees your routes.',
-      allow: 'Allow location',
     },
     motion: {
       title: 'Motion and activity',
       why: 'Tells driving from walking, so that GPS rests between trips and your battery lasts.',
-      allow: 'Allow motion and activity',
     },
     notifications: {
       title: 'Notifications',
       why: 'Tells you when a trip is scored, a challenge changes or detection stops. They wait until you have parked.',
-      allow: 'Allow notifications',
+    },
+    battery: {
+      title: 'Battery, “Unrestricted”',
+      why: 'Keeps Android from delaying a recording, or cutting it short. In the app’s settings, open Battery and choose “Unrestricted” (“Don’t optimise”).',
     },
   },
   status: {
@@ -25,6 +26,7 @@ export const permissions = {
     while_using: 'Only while using',
     approximate: 'Only approximate',
     refused: 'Refused',
+    restricted: 'Restricted for the whole phone',
   },
   cannotDetect: 'Trips cannot be detected',
   fixes: {
@@ -32,7 +34,6 @@ export const permissions = {
     motion: 'Allow motion and activity.',
     notifications: 'Without notifications, you will not hear of it when trips cannot be detected.',
   },
-  phoneLocationOff: 'Check that location is switched on for the whole phone.',
   openSettings: 'Open settings',
   notNow: 'Not now',
   continue: 'Continue',

@@ -2,6 +2,7 @@ export const privacy = {
   title: 'Privacy',
   whoSeesWhat: 'Who sees what',
   summary: 'Your routes are shown only to you',
+  page: { title: 'Privacy policy', summary: 'What is kept, and how to have it deleted' },
   audiences: {
     you: {
       title: 'Only you',

@@ -29,6 +29,6 @@ export const fleet: Catalogue['fleet'] = {
     healthy: 'Fonctionne pour {{healthy}} des {{drivers}}\u00A0conducteurs',
     tooFew: 'Ce chiffre apparaît dès que {{drivers}}\u00A0conducteurs ont configuré l’application.',
     footnote:
-      'L’enregistrement est en défaut si la détection est désactivée, s’il manque une autorisation, si le stockage est plein ou si le téléphone est muet depuis {{days}}\u00A0jours. L’application indique à chacun quoi corriger.',
+      'L’enregistrement est en défaut si la détection est désactivée, s’il manque une autorisation, si un réglage du téléphone peut faire manquer des trajets, si le stockage est plein ou si le téléphone est muet depuis {{days}}\u00A0jours. L’application indique à chacun quoi corriger.',
   },
 };

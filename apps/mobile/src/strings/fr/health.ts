@@ -5,42 +5,63 @@ export const health: Catalogue['health'] = {
   hint: 'Autorisations, batterie, stockage et synchronisation',
   ready: 'Votre prochain trajet sera enregistré.',
   recording: 'Ce trajet est en cours d’enregistrement.',
-  restricted:
-    'La détection est active, mais un réglage de batterie ci-dessous peut vous faire perdre des trajets.',
-  notStarted:
-    'La détection n’a pas encore démarré. L’application continue d’essayer. Si cela dure, redémarrez votre téléphone.',
-  allow: 'Autoriser',
-  phoneLocation: 'Localisation du téléphone',
-  battery: {
-    title: 'Batterie',
-    optimisation: {
-      title: 'Optimisation de la batterie',
-      fine: 'Désactivée pour cette application',
-      problem:
-        'Android peut retarder ou interrompre un enregistrement. Dans les paramètres de l’application, ouvrez Batterie et choisissez «\u00A0Sans restriction\u00A0» («\u00A0Ne pas optimiser\u00A0»).',
+  setUp: 'Configurer',
+  settings: {
+    title: 'Réglages du téléphone',
+    play_services_missing: {
+      title: 'Services Google Play',
+      fine: 'Disponibles',
+      steps:
+        'Installez-les, mettez-les à jour ou activez-les. Un téléphone qui ne les accepte pas ne peut pas détecter les trajets.',
     },
-    backgroundUse: {
+    location_off: {
+      title: 'Localisation du téléphone',
+      fine: 'Activée',
+      steps:
+        'Dans les réglages du téléphone, activez la localisation («\u00A0Service de localisation\u00A0»).',
+    },
+    location_accuracy_off: {
+      title: 'Précision de la localisation',
+      fine: 'Activée',
+      steps:
+        'Dans les paramètres de localisation, ouvrez «\u00A0Services de localisation\u00A0» et activez «\u00A0Précision de la localisation\u00A0».',
+    },
+    background_restricted: {
       title: 'Utilisation en arrière-plan',
       fine: 'Autorisée',
-      problem:
-        'Restreinte\u00A0: des trajets sont manqués quand l’application est fermée. Dans ses paramètres, ouvrez Batterie et autorisez l’utilisation en arrière-plan.',
+      steps: 'Dans ses paramètres, ouvrez Batterie et autorisez l’utilisation en arrière-plan.',
     },
-    batterySaver: {
+    battery_saver: {
       title: 'Économiseur de batterie',
       fine: 'Désactivé',
-      problem:
-        'Il peut couper le GPS quand l’écran est éteint. Désactivez-le dans Paramètres, sous Batterie.',
+      steps: 'Désactivez-le dans Paramètres, sous Batterie.',
     },
-    backgroundRefresh: {
-      title: 'Actualisation en arrière-plan',
-      fine: 'Activée',
-      problem:
-        'Désactivée\u00A0: des trajets peuvent être manqués ou envoyés en retard. Activez-la pour cette application, et dans Réglages, sous Général.',
+    battery_optimised: {
+      title: 'Optimisation de la batterie',
+      fine: 'Désactivée pour cette application',
+      steps:
+        'Dans les paramètres de l’application, ouvrez Batterie et choisissez «\u00A0Sans restriction\u00A0» («\u00A0Ne pas optimiser\u00A0»).',
     },
-    lowPowerMode: {
+    hibernation: {
+      title: 'Hibernation',
+      fine: 'Désactivée pour cette application',
+      steps:
+        'Dans ses paramètres, désactivez l’option qui suspend l’application si elle est inutilisée. Elle se trouve parfois sous Autorisations.',
+    },
+    low_power_mode: {
       title: 'Mode économie d’énergie',
       fine: 'Désactivé',
-      problem: 'Il limite l’activité en arrière-plan. Désactivez-le dans Réglages, sous Batterie.',
+      steps: 'Désactivez-le dans Réglages, sous Batterie.',
+    },
+    refresh_off: {
+      title: 'Actualisation en arrière-plan',
+      fine: 'Activée',
+      steps: 'Activez-la pour cette application, et dans Réglages, sous Général.',
+    },
+    refresh_restricted: {
+      title: 'Actualisation en arrière-plan',
+      steps:
+        'Ce réglage dépend de la personne qui gère ce téléphone. Ouvrir l’application envoie les trajets en attente.',
     },
     maker: {
       title: '{{maker}} a ses propres réglages de batterie',
@@ -56,7 +77,8 @@ export const health: Catalogue['health'] = {
   storage: {
     title: 'Stockage',
     used: '{{used}} sur {{limit}}\u00A0Mo',
-    full: 'Envoyez vos trajets et vérifiez qu’il reste de l’espace sur le téléphone.',
+    store_full: 'Envoyez vos trajets pour faire de la place.',
+    disk_full: 'C’est le téléphone qui a besoin d’espace libre.',
   },
   lastTrip: {
     title: 'Dernier trajet',

@@ -18,21 +18,45 @@ export const home: Catalogue['home'] = {
     paused: { name: 'En pause', meaning: 'Détection arrêtée' },
     permission_missing: { name: 'Accès requis', meaning: 'Détection arrêtée' },
   },
-  permissionMissing: {
-    message: 'Autorisez la position et les mouvements pour détecter vos trajets.',
+  mayMissTrips: 'Détection incertaine',
+  faults: {
+    starting: 'La détection démarre.',
+    not_set_up: 'La détection démarre une fois l’application configurée.',
+    switched_off: 'La détection automatique est désactivée.',
+    no_vehicle: 'La détection démarre dès que vous avez un véhicule.',
+    deletion_requested: 'Vos données seront supprimées dès que le serveur sera joignable.',
+    permission_missing: 'Autorisez la position et les mouvements pour détecter vos trajets.',
+    permission_restricted:
+      'La position ou les mouvements sont restreints pour tout le téléphone, par ses réglages de confidentialité ou par la personne qui le gère.',
+    store_full: 'Le stockage est plein. L’enregistrement reprendra après l’envoi de vos trajets.',
+    disk_full:
+      'Impossible d’enregistrer sur ce téléphone. Libérez de l’espace (vidéos, applications).',
+    wake_ups_refused:
+      'Le téléphone a refusé de guetter les trajets. L’application réessaie. Si cela dure, redémarrez-le.',
+    play_services_missing: 'Sans les services Google Play, aucun trajet n’est détecté.',
+    location_off: 'La localisation est désactivée pour tout le téléphone.',
+    location_accuracy_off:
+      'Sans la précision de la localisation, le téléphone ne remarque pas vos départs.',
+    background_restricted:
+      'L’application est restreinte en arrière-plan\u00A0: fermée, elle manque vos trajets.',
+    battery_saver: 'L’économiseur de batterie peut couper le GPS quand l’écran est éteint.',
+    battery_optimised: 'L’optimisation de la batterie peut retarder ou couper un enregistrement.',
+    hibernation:
+      'Android arrête la détection si vous n’ouvrez pas l’application pendant quelques mois.',
+    low_power_mode: 'Le mode économie d’énergie freine l’application quand elle est fermée.',
+    refresh_off:
+      'Sans l’actualisation en arrière-plan, des trajets peuvent être manqués ou envoyés en retard.',
+    refresh_restricted:
+      'L’actualisation en arrière-plan est restreinte\u00A0: des trajets peuvent être manqués ou envoyés en retard.',
+  },
+  fixes: {
     fix: 'Corriger',
+    turnOn: 'Activer',
+    addVehicle: 'Ajouter',
+    send: 'Envoyer',
+    checkAgain: 'Revérifier',
   },
-  switchedOff: { message: 'La détection automatique est désactivée.', fix: 'Activer' },
-  needsVehicle: { message: 'La détection démarre dès que vous avez un véhicule.', fix: 'Ajouter' },
-  storageFull: {
-    message: 'Le stockage est plein. L’enregistrement reprendra après l’envoi de vos trajets.',
-    fix: 'Envoyer',
-  },
-  storageLow: {
-    message: 'Les trajets non envoyés occupent presque tout le stockage.',
-    fix: 'Envoyer',
-  },
-  deletionRequested: 'Vos données seront supprimées dès que le serveur sera joignable.',
+  storageLow: 'Les trajets non envoyés occupent presque tout le stockage.',
   offline: 'Hors ligne. Tout sera synchronisé plus tard.',
   syncFailed: 'La synchronisation a échoué. Nouvel essai sous peu.',
   needsUpdate:

@@ -12,7 +12,7 @@ export const notifications: Catalogue['notifications'] = {
       'Fleet Driving a besoin de l’accès aux mouvements et de la position exacte, réglée sur «\u00A0Toujours\u00A0».',
     storageFullTitle: 'L’enregistrement est en pause',
     storageFullBody:
-      'Les trajets non envoyés occupent tout le stockage. Connectez-vous à Internet et ouvrez l’application pour les envoyer.',
+      'Il n’y a plus de place pour les trajets. Ouvrez l’application pour savoir comment en libérer.',
   },
   tripScored: {
     title: 'Votre trajet est noté',

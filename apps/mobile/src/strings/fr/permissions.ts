@@ -7,17 +7,18 @@ export const permissions: Catalogue['permissions'] = {
     location: {
       title: 'Position, «\u00A0Toujours\u00A0»',
       why: 'Fleet Driving collecte votre position exacte pour détecter, enregistrer et noter vos trajets, même quand l’application est fermée ou inutilisée. Les trajets sont envoyés au serveur Fleet Driving de votre entreprise. Votre responsable ne voit jamais vos itinéraires.',
-      allow: 'Autoriser la position',
     },
     motion: {
       title: 'Mouvements et activité',
       why: 'Distingue la conduite de la marche, pour laisser le GPS au repos entre les trajets et ménager votre batterie.',
-      allow: 'Autoriser les mouvements',
     },
     notifications: {
       title: 'Notifications',
       why: 'Elles vous préviennent quand un trajet est noté, qu’un défi change ou que la détection s’arrête. Elles attendent la fin de votre trajet.',
-      allow: 'Autoriser les notifications',
+    },
+    battery: {
+      title: 'Batterie, «\u00A0Sans restriction\u00A0»',
+      why: 'Évite qu’Android retarde ou coupe un enregistrement. Dans les paramètres de l’application, ouvrez Batterie et choisissez «\u00A0Sans restriction\u00A0» («\u00A0Ne pas optimiser\u00A0»).',
     },
   },
   status: {
@@ -26,6 +27,7 @@ export const permissions: Catalogue['permissions'] = {
     while_using: 'Seulement si l’app est active',
     approximate: 'Seulement approximative',
     refused: 'Accès refusé',
+    restricted: 'Accès restreint pour tout le téléphone',
   },
   cannotDetect: 'Impossible de détecter les trajets',
   fixes: {
@@ -35,7 +37,6 @@ export const permissions: Catalogue['permissions'] = {
     notifications:
       'Sans notifications, rien ne vous avertira si les trajets ne sont plus détectés.',
   },
-  phoneLocationOff: 'Vérifiez que la localisation est activée pour tout le téléphone.',
   openSettings: 'Ouvrir les réglages',
   notNow: 'Plus tard',
   continue: 'Continuer',

@@ -4,6 +4,10 @@ export const privacy: Catalogue['privacy'] = {
   title: 'Confidentialité',
   whoSeesWhat: 'Qui voit quoi',
   summary: 'Vos itinéraires ne sont montrés qu’à vous',
+  page: {
+    title: 'Politique de confidentialité',
+    summary: 'Ce qui est conservé, et comment le faire supprimer',
+  },
   audiences: {
     you: {
       title: 'Vous uniquement',
