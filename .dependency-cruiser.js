@@ -17,7 +17,7 @@ const TOP_TO_BOTTOM = {
   'apps/api/src/app': 'production monitoring jobs',
   'apps/api/src/web/office':
     'companies administrators people import invitations audit access pages',
-  'apps/api/src/trips': 'upload scoring weather',
+  'apps/api/src/trips': 'upload scoring weather copies',
   'apps/api/src/progress': 'fleet recordingHealth',
   'apps/api/src/context': 'roadImport ways matching roads lines limits',
   'apps/api/src/platform': 'pages http jobs db',

@@ -88,6 +88,15 @@ describe('promise: a driver gets a trip log for mileage claims', () => {
     expect(await sharedRows(phone)).toHaveLength(1);
   });
 
+  test('a ride that is marked on two phones is there once', async () => {
+    const marked = { excludedReason: 'passenger' };
+    const phone = await aPhoneWithTrips(marked, { ...marked, isCopy: true });
+
+    await askForTripLog(phone);
+
+    expect(await sharedRows(phone)).toHaveLength(1);
+  });
+
   test('last month ends at midnight in each trip’s own zone', async () => {
     const startAt = `${addDays(inDays(0).replace(/\d\d$/, '01'), -1)}T20:00:00Z`;
     const phone = await aPhoneWithTrips({ startAt }, { startAt, timeZone: 'Asia/Tokyo' });

@@ -47,7 +47,7 @@ async function start({
   running.use(startMetro(host, metroPort));
 
   console.log(welcome(backend, { previewUrl, metroPort }));
-  if (samples) console.log(`${drive} is the demo driver’s newest trip.\n`);
+  if (samples) console.log(`${drive} is among the demo driver’s newest trips.\n`);
 }
 
 function welcome(

@@ -49,6 +49,17 @@ test('the demo driver signs in with the code in the mailbox, and sees a replayed
     .toMatchObject({ status: 'scored' });
 });
 
+test('a drive that is replayed twice counts twice', async () => {
+  const driver = await signInAsDemoDriver();
+
+  for (let replays = 0; replays < 2; replays++) {
+    const tripId = await backend.replayDrive(SHORT_DRIVE.samples());
+    await expect
+      .poll(() => driver.read(`/trips/${tripId}`), { timeout: 45_000 })
+      .toMatchObject({ status: 'scored', details: { leftOut: [] } });
+  }
+});
+
 test.each(['administrator', 'operator'])('the demo %s finds the demo company', async (role) => {
   const browser = httpBrowser({ origin: backend.url });
   await browser.submit(`${backend.url}/admin/sign-in`, { email: backend.demoEmails[role] });

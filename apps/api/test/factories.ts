@@ -101,9 +101,27 @@ const ALL_MEASURED = {
   rules: STANDARD_RULES,
 };
 
+let placesUsed = 0;
+
+/** A place of its own, so that trips with the same times are not copies of each other. */
+function waypointsElsewhere(startAt: number, durationMin: number, distanceKm: number) {
+  const place = { lat: 50, lon: placesUsed++ / 100 };
+  return Array.from({ length: Math.ceil(durationMin) + 1 }, (_, minute) => ({
+    t: startAt + minute * MINUTE_MS,
+    metres: (distanceKm * 1000 * minute) / durationMin,
+    place,
+  }));
+}
+
 /** A trip with the given results, for tests of what is worked out from trips. It has no chunks. */
 export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Partial<TripRow> = {}) {
-  const { durationMin = 30, timeZone = 'UTC', events = [] } = fields;
+  const {
+    durationMin = 30,
+    distanceKm = 20,
+    timeZone = 'UTC',
+    events = [],
+    excludedReason,
+  } = fields;
   const startAt = fields.startAt
     ? Date.parse(fields.startAt)
     : now().getTime() - durationMin * MINUTE_MS;
@@ -122,11 +140,13 @@ export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Part
         deviceModel: 'Test phone',
         deviceOs: 'None',
         analysisStatus: 'scored',
-        distanceKm: 20,
+        distanceKm,
         durationMin,
         safetyScore: 10,
         distractionScore: 10,
         details: JSON.stringify(ALL_MEASURED),
+        choice: excludedReason === 'duplicate' ? null : excludedReason,
+        waypoints: JSON.stringify(waypointsElsewhere(startAt, durationMin, distanceKm)),
         ...fields,
         events: eventsColumn(events),
       })

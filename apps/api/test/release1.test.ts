@@ -1,4 +1,4 @@
-import { beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import answers from '../../../fixtures/release-1/server/answers.json' with { type: 'json' };
 import names from '../../../fixtures/release-1/server/names.json' with { type: 'json' };
 import { queueRescoring } from '../src/trips/scoring/queueRescoring.ts';
@@ -14,11 +14,12 @@ const { afterwards } = answers;
 
 let backend, context, driver, manager;
 
-async function startOnReleasedDatabase() {
+async function startOnReleasedDatabase(releaseChanges?) {
   // oidc-provider reads the system's clock, by which the stored tokens would one day expire.
   vi.setSystemTime(names.now);
   backend = await startTestBackend({
     release: 'release-1',
+    releaseChanges,
     hasWorker: false,
     contextSource: {
       speedLimits: (...args) => context.speedLimits(...args),
@@ -52,7 +53,7 @@ function outline({ status, weather, distanceKm, events }) {
 }
 
 describe('reading what the first release stored', () => {
-  beforeAll(startOnReleasedDatabase);
+  beforeAll(() => startOnReleasedDatabase());
 
   test.each(answers.replies)('$who gets every value of $path', async ({ who, path, body }) => {
     expect(await backend.as(people[who]).read(path)).toMatchObject(toNineDecimals(body));
@@ -106,7 +107,7 @@ describe('reading what the first release stored', () => {
 });
 
 describe('going on from what the first release stored', () => {
-  beforeEach(startOnReleasedDatabase);
+  beforeEach(() => startOnReleasedDatabase());
 
   async function rescore() {
     await queueRescoring(backend.db);
@@ -167,6 +168,12 @@ describe('going on from what the first release stored', () => {
     });
   });
 
+  test('a rescore keeps a mark', async () => {
+    await rescore();
+
+    expect((await driver.read(`/trips/${trips.excluded}`)).excludedReason).toBe('passenger');
+  });
+
   test('a week that is counted again still leaves out the accepted disputes', async () => {
     await driver.put(`/trips/${trips.disputed}/exclusion`, { reason: 'passenger' });
     const withoutTheTrip = await manager.read('/fleet/averages');
@@ -184,5 +191,49 @@ describe('going on from what the first release stored', () => {
     const trip = await driver.read(`/trips/${trips.disputed}`);
     expect(trip).toMatchObject(toNineDecimals(afterwards.tripOnceAccepted));
     expect(await manager.read('/fleet/averages')).toMatchObject(afterwards.fleetOnceAccepted);
+  });
+});
+
+describe('a drive of which the first release stored two recordings', () => {
+  const first = `id = '${trips.inTruck}'`;
+  const second = `id = '${trips.duplicate}'`;
+  const dropChunks = 'delete from public.trip_chunks;';
+
+  async function secondRecordingAfter(releaseChanges) {
+    onTestFinished(await startOnReleasedDatabase(releaseChanges));
+    await backend.finishJobs();
+    return driver.read(`/trips/${trips.duplicate}`);
+  }
+
+  test.each([
+    ['kept', ''],
+    ['gone', dropChunks],
+  ])('counts again if the one that counted was deleted, with the chunks %s', async (_, more) => {
+    const trip = await secondRecordingAfter(`delete from public.trips where ${first}; ${more}`);
+
+    expect(trip.status).toBe('scored');
+  });
+
+  test('is marked in both if one was marked', async () => {
+    const mark = `update public.trips set excluded_reason = 'passenger' where ${first}`;
+
+    expect((await secondRecordingAfter(mark)).excludedReason).toBe('passenger');
+  });
+
+  test('goes on counting in the one that its driver chose', async () => {
+    const choose = `
+      update public.trips set excluded_reason = 'duplicate' where ${first};
+      update public.trips set excluded_reason = null, start_at = start_at + '30 s' where ${second}`;
+
+    expect((await secondRecordingAfter(choose)).status).toBe('scored');
+    expect((await driver.read(`/trips/${trips.inTruck}`)).excludedReason).toBe('duplicate');
+  });
+
+  test('no longer counts a part beside the whole', async () => {
+    const halve = `
+      update public.trips set excluded_reason = null, end_at = start_at + '100 s', distance_km = 2
+      where ${second}`;
+
+    expect((await secondRecordingAfter(halve)).excludedReason).toBe('duplicate');
   });
 });

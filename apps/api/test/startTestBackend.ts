@@ -24,9 +24,12 @@ export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 export async function startTestBackend({
   hasWorker = true,
   release,
+  releaseChanges,
   ...overrides
-}: Partial<Services> & { hasWorker?: boolean; release?: string } = {}) {
-  const database = await (release ? restoreReleasedDatabase(release) : createTestDatabase());
+}: Partial<Services> & { hasWorker?: boolean; release?: string; releaseChanges?: string } = {}) {
+  const database = await (release
+    ? restoreReleasedDatabase(release, releaseChanges)
+    : createTestDatabase());
   const api = await startHttpApi(database, overrides);
   const { services, url } = api;
   const { db } = services;

@@ -13,11 +13,11 @@ const recorder = createReplayRecorder({
   timeZone: real.phone.timeZone,
 });
 const services = { ...real, recorder };
-registerApp(services);
+const runtime = registerApp(services);
 
 for (const { name, drive } of BUILT_IN_DRIVES) {
   DevSettings.addMenuItem(`Replay: ${name}`, () => {
-    replay(services, drive().samples(), DEFAULT_SPEED).catch((error: Error) =>
+    replay({ services, runtime }, drive().samples(), DEFAULT_SPEED).catch((error: Error) =>
       Alert.alert(error.message),
     );
   });

@@ -11,8 +11,8 @@ await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
 const { registerApp } = await import('../src/app/registerApp');
 
 const services = previewServices(import.meta.env.API_URL);
-registerApp(services);
+const runtime = registerApp(services);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('app') });
 
 const panel = window.parent.document.getElementById('panel');
-if (panel) createRoot(panel).render(<DevPanel services={services} />);
+if (panel) createRoot(panel).render(<DevPanel app={{ services, runtime }} />);

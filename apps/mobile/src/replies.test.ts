@@ -27,6 +27,6 @@ test('the app’s version changes whenever what a sync pulls does', () => {
 
   expect({ version: strict.APP_VERSION, fingerprint }).toEqual({
     version: 2,
-    fingerprint: '077581a0',
+    fingerprint: '10c31662',
   });
 });

@@ -31,6 +31,7 @@ export * from './recording/tripsInRecording.ts';
 export * from './recording/wholeSecond.ts';
 export * from './samples/joinSamples.ts';
 export * from './samples/kindOfCode.ts';
+export * from './samples/periods.ts';
 export * from './samples/pickRows.ts';
 export { TOP_SPEED_MPS } from './samples/possibleFixes.ts';
 export * from './samples/samples.ts';

@@ -5,3 +5,4 @@ export type { DriveOptions } from './stories/story.ts';
 export { turnPhone } from './stories/phoneAngle.ts';
 export * from './packDrive.ts';
 export * from './shiftSamples.ts';
+export * from './shiftToFreeTime.ts';

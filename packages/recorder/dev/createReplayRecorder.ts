@@ -63,7 +63,7 @@ export function createReplayRecorder({
   };
 }
 
-function drivePeriod(samples: Samples): Period {
+export function drivePeriod(samples: Samples): Period {
   const track = cleanTrack(samples.gps);
   if (track.length === 0) throw new Error('The drive has no usable GPS fix');
   return {

@@ -74,6 +74,28 @@ test('the place where the weather was looked up goes with the route', async () =
   expect(await row.executeTakeFirst()).toMatchObject({ midpointLat: null, midpointLon: null });
 });
 
+test('the places by which copies are found go with the route', async () => {
+  const { trip } = await driverWithTrip();
+
+  await runRetentionAfter({ days: 366 });
+
+  const row = db.selectFrom('trips').select('waypoints').where('id', '=', trip.id);
+  const { waypoints } = await row.executeTakeFirstOrThrow();
+  expect(new Set(waypoints.flatMap(Object.keys))).toEqual(new Set(['t', 'metres']));
+});
+
+test('a deleted drive is forgotten when its route would have gone', async () => {
+  const { driver, trip } = await driverWithTrip();
+  await backend.as(driver).delete(`/trips/${trip.id}`);
+  const remembered = db.selectFrom('deletedDrives').selectAll().where('userId', '=', driver.id);
+
+  await runRetentionAfter({ days: 360 });
+  expect(await remembered.execute()).toHaveLength(1);
+
+  await runRetentionAfter({ days: 366 });
+  expect(await remembered.execute()).toEqual([]);
+});
+
 test('a phone hears of an erased route through sync, once', async () => {
   const { driver } = await driverWithTrip();
   const syncAfter = ({ cursor }) => backend.as(driver).read(`/trips?since=${cursor}`);

@@ -4,6 +4,7 @@ import { withUserLockUnlessErased } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
 import type { Task } from '../platform/jobs/Task.ts';
 import { changeTrip } from '../trips/changeTrip.ts';
+import { withoutPlaces } from '../trips/copies/waypoints.ts';
 
 export const APPLY_RETENTION = 'apply_retention';
 
@@ -43,6 +44,7 @@ export const applyRetention: Task = async (services, _payload, { abortSignal }) 
       await withUserLockUnlessErased(db, userId, async (trx) => {
         await dropChunks(trx, userId, cutoffs);
         await erasePlaces(trx, userId, cutoffs);
+        await forgetDeletedDrives(trx, userId, cutoffs);
       });
     }
   }
@@ -67,17 +69,26 @@ async function dropChunks(trx: Db, userId: string, cutoffs: Cutoffs): Promise<vo
 async function erasePlaces(trx: Db, userId: string, cutoffs: Cutoffs): Promise<void> {
   const trips = await trx
     .selectFrom('trips')
-    .select(['userId', 'id as tripId', 'events'])
+    .select(['userId', 'id as tripId', 'events', 'waypoints'])
     .where('userId', '=', userId)
     .where('startAt', '<', cutoffs.places)
     .where(holdsPlaces)
     .execute();
-  for (const { events, ...key } of trips) {
+  for (const { events, waypoints, ...key } of trips) {
     await changeTrip(trx, key, {
       routePolyline: '',
       midpointLat: null,
       midpointLon: null,
+      waypoints: JSON.stringify(withoutPlaces(waypoints)),
       events: JSON.stringify(events.map((event) => ({ ...event, lat: null, lon: null }))),
     });
   }
+}
+
+async function forgetDeletedDrives(trx: Db, userId: string, cutoffs: Cutoffs): Promise<void> {
+  await trx
+    .deleteFrom('deletedDrives')
+    .where('userId', '=', userId)
+    .where('startAt', '<', cutoffs.places)
+    .execute();
 }

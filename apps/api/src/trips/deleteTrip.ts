@@ -1,35 +1,54 @@
+import type { TripExtent } from '@fleet/domain';
 import { withUserLock } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
-import type { TripKey } from '../platform/db/tables/trips.ts';
+import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
 import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
-import { nextRevision } from './changeTrip.ts';
-import { recountTrip } from './recountTrip.ts';
+import { knownWaypoints, readDrive } from './copies/readDrive.ts';
+import { timeTogether } from './copies/timeTogether.ts';
+import { withoutPlaces } from './copies/waypoints.ts';
+import { eraseTrip } from './eraseTrip.ts';
+import { recountTrips } from './recountTrip.ts';
+import { settleDrive } from './settleDrive.ts';
 
-/** An id that the server has not seen is marked too, since its chunks may be on their way. */
-export function deleteTrip(db: Db, key: TripKey, now: Date): Promise<void> {
+type DeletedTrip = TripKey & TripExtent & Pick<TripRow, 'waypoints'>;
+
+/**
+ * Erases a trip with its copies, those that are yet to arrive included. `unsent` is how the copies
+ * are found of a trip that never left its phone.
+ */
+export function deleteTrip(
+  db: Db,
+  key: TripKey,
+  now: Date,
+  unsent?: TripExtent | null,
+): Promise<void> {
   return withUserLock(db, key.userId, async (trx) => {
-    await trx
-      .with('next', () => nextRevision(trx, key.userId))
-      .insertInto('deletedTrips')
-      .values((eb) => ({ ...key, revision: eb.selectFrom('next').select('revision') }))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await deleteChunks(trx, key);
-    const trip = await trx
-      .deleteFrom('trips')
-      .where('userId', '=', key.userId)
-      .where('id', '=', key.tripId)
-      .returningAll()
-      .executeTakeFirst();
-    if (trip?.status !== 'scored') return;
-    await withdrawUnreadTip(trx, key.userId, now);
-    await recountTrip(trx, trip, now);
+    const trip = await eraseTrip(trx, key);
+    const extent = trip ?? unsent;
+    if (!extent) return;
+    const deleted = { ...key, waypoints: [], ...extent };
+    await rememberDrive(trx, deleted);
+    const changed = await settleDrive(trx, deleted, now);
+    if (trip?.status === 'scored') {
+      await withdrawUnreadTip(trx, key.userId, now);
+      changed.push(trip);
+    }
+    await recountTrips(trx, changed, now);
   });
 }
 
-async function deleteChunks(db: Db, key: TripKey): Promise<void> {
-  await db
-    .deleteFrom('tripChunks')
-    .where((eb) => eb.and(key))
+/** No place is kept, so this is the last chance to see which trips of that time were elsewhere. */
+async function rememberDrive(trx: Db, deleted: DeletedTrip): Promise<void> {
+  const { userId, tripId, startAt, endAt } = deleted;
+  const waypoints = knownWaypoints(deleted);
+  const { trips } = await readDrive(trx, deleted);
+  const unrelatedTripIds = trips
+    .filter(({ row }) => row.waypoints.length > 0 && !timeTogether(row.waypoints, waypoints))
+    .map(({ id }) => id);
+  const odometer = JSON.stringify(withoutPlaces(waypoints));
+  await trx
+    .insertInto('deletedDrives')
+    .values({ userId, tripId, startAt, endAt, odometer, unrelatedTripIds })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -2,14 +2,14 @@ import type { ExcludedReason, Trip } from '@fleet/domain';
 import { readVehicle } from '../people/vehicles/vehicles.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
-import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
+import type { TripKey } from '../platform/db/tables/trips.ts';
 import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
-import { changeTrip } from './changeTrip.ts';
+import { changeTrip, nextRevision } from './changeTrip.ts';
 import { readTrip } from './readTrip.ts';
-import { recountTrip } from './recountTrip.ts';
+import { recountTrips } from './recountTrip.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
 import { vehicleTypeOf } from './scoring/vehicleTypeOf.ts';
-import { twinsOf } from './twinsOf.ts';
+import { settleDrive } from './settleDrive.ts';
 
 export function assignVehicle(db: Db, key: TripKey, vehicleId: string): Promise<Trip> {
   return withUserLock(db, key.userId, async (trx) => {
@@ -22,7 +22,7 @@ export function assignVehicle(db: Db, key: TripKey, vehicleId: string): Promise<
   });
 }
 
-/** Marks a trip as "not a driver", or with `null` takes the mark off. */
+/** Marks a drive as "not a driver", or with `null` has it count, in this recording. */
 export function setExclusion(
   db: Db,
   key: TripKey,
@@ -32,11 +32,10 @@ export function setExclusion(
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await readTrip(trx, key);
     if (trip.excludedReason === excludedReason && !trip.transitReason) return trip;
-    const isDrivingConfirmed = excludedReason === null;
-    await changeTrip(trx, key, { excludedReason, transitReason: null, isDrivingConfirmed });
-    if (excludedReason === null) await setTwinsAside(trx, trip, now);
+    const { revision } = await nextRevision(trx, key.userId).executeTakeFirstOrThrow();
+    await changeTrip(trx, key, { choice: excludedReason ?? 'driving', choiceRevision: revision });
     await withdrawUnreadTip(trx, key.userId, now);
-    await recountTrip(trx, trip, now);
+    await recountTrips(trx, await settleDrive(trx, trip, now), now);
     return readTrip(trx, key);
   });
 }
@@ -50,17 +49,4 @@ export function retryAnalysis(db: Db, key: TripKey): Promise<Trip> {
     await queueScoring(trx, key);
     return readTrip(trx, key);
   });
-}
-
-/** A drive counts once, in the recording that its driver chose last. */
-async function setTwinsAside(trx: Db, trip: TripRow, now: Date): Promise<void> {
-  const { userId } = trip;
-  for (const twin of await twinsOf(trx, { userId, tripId: trip.id }, trip)) {
-    await changeTrip(
-      trx,
-      { userId, tripId: twin.id },
-      { excludedReason: 'duplicate', transitReason: null },
-    );
-    await recountTrip(trx, twin, now);
-  }
 }

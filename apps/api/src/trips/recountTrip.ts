@@ -17,3 +17,7 @@ export async function recountTrip(
   await recountEntriesOfUser(trx, userId, now);
   await coachDriver(trx, userId, now);
 }
+
+export async function recountTrips(trx: Db, trips: TripRow[], now: Date): Promise<void> {
+  for (const trip of trips) await recountTrip(trx, trip, now);
+}

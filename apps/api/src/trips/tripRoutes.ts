@@ -1,6 +1,7 @@
 import {
   deletedReplySchema,
   tripExclusionSchema,
+  tripExtentSchema,
   tripPageSchema,
   tripSchema,
   tripVehicleSchema,
@@ -26,7 +27,12 @@ const schemas = {
     response: replies(tripPageSchema),
   },
   read: { ...oneTrip, summary: 'Read a trip' },
-  delete: { summary: 'Erase a trip', params: idParams, response: replies(deletedReplySchema) },
+  delete: {
+    summary: 'Erase a trip and its copies. The body describes one that was never sent',
+    params: idParams,
+    body: tripExtentSchema.nullish(),
+    response: replies(deletedReplySchema),
+  },
   assignVehicle: { ...oneTrip, summary: 'Change the vehicle of a trip', body: tripVehicleSchema },
   exclude: { ...oneTrip, summary: 'Mark a trip as "not a driver"', body: tripExclusionSchema },
   include: { ...oneTrip, summary: 'Undo "not a driver"' },
@@ -41,7 +47,7 @@ export const tripRoutes: Routes = async (app, { db, now }) => {
   app.get('/trips/:id', { schema: schemas.read }, (request) => readTrip(db, keyOf(request)));
 
   app.delete('/trips/:id', { schema: schemas.delete }, async (request) => {
-    await editOnce(db, request, (trx) => deleteTrip(trx, keyOf(request), now()));
+    await editOnce(db, request, (trx) => deleteTrip(trx, keyOf(request), now(), request.body));
     return { deletedId: request.params.id };
   });
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { DevServices } from '../replay';
+import type { DevApp } from '../replay';
 import { Mailbox } from './Mailbox';
 import { Obstacles } from './Obstacles';
 import { PhoneSettings } from './PhoneSettings';
@@ -11,7 +11,7 @@ const DEMO_ACCOUNTS = {
   'new@demo.example': 'First sign-in',
 };
 
-export function DevPanel({ services }: { services: DevServices }): ReactNode {
+export function DevPanel({ app }: { app: DevApp }): ReactNode {
   return (
     <>
       <header>
@@ -30,8 +30,8 @@ export function DevPanel({ services }: { services: DevServices }): ReactNode {
           </div>
         ))}
       </section>
-      <Mailbox url={`${services.apiUrl}/dev/mailbox`} />
-      <Replay services={services} />
+      <Mailbox url={`${app.services.apiUrl}/dev/mailbox`} />
+      <Replay app={app} />
       <PhoneSettings />
       <Obstacles />
     </>

@@ -1,19 +1,19 @@
 import type { Samples } from '@fleet/domain';
 import { useState, type ChangeEvent, type ReactNode } from 'react';
 import { BUILT_IN_DRIVES } from '../builtInDrives';
-import { DEFAULT_SPEED, replay, type DevServices } from '../replay';
+import { DEFAULT_SPEED, replay, type DevApp } from '../replay';
 
 const SPEEDS = [1, 60, DEFAULT_SPEED, 10_000];
 
-export function Replay({ services }: { services: DevServices }): ReactNode {
+export function Replay({ app }: { app: DevApp }): ReactNode {
   const [speed, setSpeed] = useState(DEFAULT_SPEED);
   const [isPlaying, setIsPlaying] = useState(false);
-  const [outcome, setOutcome] = useState('Each plays as a trip that ends now.');
+  const [outcome, setOutcome] = useState('Each ends now, or before any trip in its way.');
 
   async function play(load: () => Samples | Promise<Samples>): Promise<void> {
     setIsPlaying(true);
     try {
-      await replay(services, await load(), speed);
+      await replay(app, await load(), speed);
       setOutcome('The drive has ended.');
     } catch (error) {
       setOutcome(error instanceof Error ? error.message : String(error));

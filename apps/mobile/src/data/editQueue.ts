@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import { editOverview } from './editOverview';
 import { editRoute } from './editRoute';
-import { isTripEdit } from './edits';
+import { isTripEdit, type Edit } from './edits';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';
 import { prepareSaveOverview, readOverview } from './overview';
@@ -23,9 +23,19 @@ export function isVehicleQueued(queuedEdits: EditRow[], vehicleId: string | null
 export function queueEdit(db: LocalDatabase, made: Omit<EditRow, 'position'>): Promise<void> {
   return db.write(async () => {
     const [last] = await db.edits.list(Q.sortBy('position', Q.desc), Q.take(1));
-    const row = { ...made, position: last ? last.position + 1 : 0 };
+    const edit = await withUnsentTrip(db, made.edit);
+    const row = { ...made, edit, position: last ? last.position + 1 : 0 };
     return [db.edits.prepareSave([row]), ...(await prepareLocalEffect(db, row))];
   });
+}
+
+/** To erase another phone's copy of a trip that it never got, the server needs its times and distance. */
+async function withUnsentTrip(db: LocalDatabase, edit: Edit): Promise<Edit> {
+  if (edit.type !== 'deleteTrip') return edit;
+  const trip = await db.trips.find(edit.tripId);
+  if (trip?.upload !== 'waiting') return edit;
+  const { startAt, endAt, distanceKm } = trip;
+  return { ...edit, unsent: { startAt, endAt, distanceKm } };
 }
 
 async function prepareLocalEffect(db: LocalDatabase, row: EditRow): Promise<Change[]> {

@@ -1,4 +1,4 @@
-import type { DisputeReason, ExcludedReason, ProfileChanges } from '@fleet/domain';
+import type { DisputeReason, ExcludedReason, ProfileChanges, TripExtent } from '@fleet/domain';
 import type { VehicleForm } from '../replies';
 
 /** A change that the driver can make offline. */
@@ -18,7 +18,7 @@ type TripEdit =
   | { type: 'includeTrip'; tripId: string }
   | { type: 'disputeEvent'; tripId: string; eventId: string; reason: DisputeReason }
   | { type: 'retryTrip'; tripId: string }
-  | { type: 'deleteTrip'; tripId: string };
+  | { type: 'deleteTrip'; tripId: string; unsent?: TripExtent };
 
 export function isTripEdit(edit: Edit): edit is TripEdit {
   return 'tripId' in edit;

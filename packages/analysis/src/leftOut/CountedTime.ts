@@ -1,6 +1,7 @@
 import {
   byTime,
   MINUTE_MS,
+  periodsAround,
   trackDistanceKm,
   type LeftOut,
   type LeftOutReason,
@@ -87,16 +88,4 @@ export class CountedTime {
   #partAt(t: number): Part {
     return this.#partOfStep[stepAt(this.#trip, t)];
   }
-}
-
-/** Takes the stretches in order of their starts. */
-function periodsAround(stretches: Period[], trip: Period): Period[] {
-  const periods: Period[] = [];
-  let { startAt } = trip;
-  for (const stretch of stretches) {
-    periods.push({ startAt, endAt: stretch.startAt });
-    startAt = Math.max(startAt, stretch.endAt);
-  }
-  periods.push({ startAt, endAt: trip.endAt });
-  return periods.filter((period) => period.endAt > period.startAt);
 }

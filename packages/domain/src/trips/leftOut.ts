@@ -1,10 +1,18 @@
 import { z } from 'zod';
 import { instantSchema } from '../time/calendar.ts';
 
-export const LEFT_OUT_REASONS = ['ferry', 'car_train', 'train'] as const;
+/** The last three say what became of another phone's recording of the stretch. */
+export const LEFT_OUT_REASONS = [
+  'ferry',
+  'car_train',
+  'train',
+  'other_phone',
+  'not_a_driver',
+  'deleted',
+] as const;
 export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
 
-/** A stretch of a trip that was not driven. It adds no distance, driving time, event or phone use. */
+/** A stretch of a trip that adds no distance, driving time, event or phone use. */
 export const leftOutSchema = z.object({
   reason: z.enum(LEFT_OUT_REASONS),
   startAt: instantSchema,

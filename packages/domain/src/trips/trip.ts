@@ -68,6 +68,8 @@ export const tripSchema = z.object({
   excludedReason: z.enum([...EXCLUDED_REASONS, 'duplicate']).nullable(),
   /** Why the server set the trip aside as `transit`. Null where the mark is the driver's own. */
   transitReason: z.enum(TRANSIT_REASONS).nullish(),
+  /** Another trip stands for the same drive. This one is its duplicate, or follows its mark. */
+  isCopy: z.boolean().optional(),
   safetyScore: scoreSchema,
   distractionScore: scoreSchema,
   /** Null until the trip has been analysed. */

@@ -11,18 +11,12 @@ export const CHUNK_CONTENT_TYPE = 'application/gzip';
 
 export const chunkReceiptSchema = z.object({ tripId: z.uuid(), seq: z.int() });
 
-export const tripEndSchema = z
+export const tripExtentSchema = z
   .object({
-    /** The trip's chunks have the `seq` 0 to `chunkCount - 1`. */
-    chunkCount: z.int().min(1).max(MAX_CHUNKS_PER_TRIP),
     startAt: instantSchema,
     endAt: instantSchema,
-    timeZone: timeZoneSchema,
     /** The phone's own figure, shown until the analysis replaces it. */
     distanceKm: z.number().min(0).max(10_000),
-    vehicleId: z.uuid().nullable(),
-    deviceModel: lineOfText({ min: 0, max: 200 }),
-    deviceOs: lineOfText({ min: 0, max: 200 }),
   })
   .refine(
     ({ startAt, endAt }) => {
@@ -31,6 +25,16 @@ export const tripEndSchema = z
     },
     { path: ['endAt'], error: 'must be after startAt, by six hours at most' },
   );
+export type TripExtent = z.infer<typeof tripExtentSchema>;
+
+export const tripEndSchema = tripExtentSchema.safeExtend({
+  /** The trip's chunks have the `seq` 0 to `chunkCount - 1`. */
+  chunkCount: z.int().min(1).max(MAX_CHUNKS_PER_TRIP),
+  timeZone: timeZoneSchema,
+  vehicleId: z.uuid().nullable(),
+  deviceModel: lineOfText({ min: 0, max: 200 }),
+  deviceOs: lineOfText({ min: 0, max: 200 }),
+});
 export type TripEnd = z.infer<typeof tripEndSchema>;
 
 export const tripStatusReplySchema = z.object({ id: z.uuid(), status: z.enum(TRIP_STATUSES) });

@@ -53,7 +53,7 @@ async function aPersonWithEverything() {
   const dispute = { eventId: trip.events[0].id, reason: 'avoided_hazard' };
   await phone.post(`/trips/${trip.id}/disputes`, dispute);
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(user);
-  await phone.delete(`/trips/${crypto.randomUUID()}`);
+  await phone.delete(`/trips/${(await backend.addScoredTrip(user)).id}`);
   await phone.put(`/challenges/${(await backend.addChallenge(user)).id}/entry`);
   await phone.put('/me/recording-health', { isHealthy: true });
   await insert('invitations', { userId, state: 'sent', requestedAt: TEST_NOW });

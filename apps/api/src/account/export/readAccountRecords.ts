@@ -9,6 +9,7 @@ type RowsByTable = Partial<Record<keyof Tables, object[]>>;
 const OWN_TABLES = [
   'vehicles',
   'deletedTrips',
+  'deletedDrives',
   'driverWeeks',
   'recordingHealth',
   'challengeEntries',

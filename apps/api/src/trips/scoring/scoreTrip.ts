@@ -1,10 +1,11 @@
 import { analyseTrip, findRides } from '@fleet/analysis';
-import { cleanTrack, sliceSamples, type Samples } from '@fleet/domain';
+import { cleanTrack, periodOfTrip, sliceSamples, type Samples } from '@fleet/domain';
 import { z } from 'zod';
 import { companyRulesOf } from '../../people/companyRulesOf.ts';
 import type { TripKey, TripRow } from '../../platform/db/tables/trips.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 import type { Services } from '../../platform/services.ts';
+import { waypointsOf } from '../copies/waypoints.ts';
 import { findTrip } from '../readTrip.ts';
 import { fillInWeather } from '../weather/fillInWeather.ts';
 import { loadSamples } from './loadSamples.ts';
@@ -22,10 +23,10 @@ export const scoreTrip: Task = async (services, payload, { job }) => {
   const trip = await findTrip(db, key);
   if (!trip) return;
   // Giving up is an attempt of its own, so it happens even if the analysis kills the process.
-  if (job.attempts > SCORING_TRIES) return storeFailure(db, key);
+  if (job.attempts > SCORING_TRIES) return storeFailure(db, key, now());
 
   const samples = await loadSamples(db, trip);
-  if (!samples) return storeFailure(db, key);
+  if (!samples) return storeFailure(db, key, now());
   const scoring = await analyse(services, trip, samples);
   await storeScoring(db, key, scoring, now());
   if (scoring.weather === 'unknown') await askWeatherAgain(services, key, scoring);
@@ -47,15 +48,23 @@ async function analyse(
   trip: TripRow,
   uploaded: Samples,
 ): Promise<Scoring> {
-  const period = { startAt: Date.parse(trip.startAt), endAt: Date.parse(trip.endAt) };
+  const period = periodOfTrip(trip);
   const samples = sliceSamples(uploaded, period);
   const track = cleanTrack(samples.gps);
   const vehicleType = await vehicleTypeOf(db, trip);
   const speedLimits = await contextSource.speedLimits(track, vehicleType);
-  const { transitReason, leftOut } = findRides(track, await contextSource.ways(track), speedLimits);
+  const rides = findRides(track, await contextSource.ways(track), speedLimits);
   const rules = trip.details?.rules ?? (await companyRulesOf(db, trip.userId));
-  const { timeZone } = trip;
+  const { timeZone, leftToCopies } = trip;
+  const leftOut = [...rides.leftOut, ...leftToCopies];
   const analysis = analyseTrip({ samples, track, speedLimits, period, leftOut, timeZone, rules });
   const weather = analysis.midpoint ? await contextSource.weather(analysis.midpoint) : 'unknown';
-  return { analysis, transitReason, weather, vehicleType };
+  return {
+    analysis,
+    foundTransit: rides.transitReason,
+    weather,
+    vehicleType,
+    leftToCopies,
+    waypoints: waypointsOf(track),
+  };
 }

@@ -1,24 +1,28 @@
-import { ANALYSIS_VERSION, type TripAnalysis } from '@fleet/analysis';
+import { isDeepStrictEqual } from 'node:util';
+import { ANALYSIS_VERSION, type LeftOutStretch, type TripAnalysis } from '@fleet/analysis';
 import { tripSchema, type TransitReason, type VehicleType, type Weather } from '@fleet/domain';
 import type { Updateable } from 'kysely';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
-import type { TripKey, TripRow, TripTables } from '../../platform/db/tables/trips.ts';
+import type { TripKey, TripRow, TripTables, Waypoint } from '../../platform/db/tables/trips.ts';
 import { eventsColumn } from '../../platform/db/withDisputes.ts';
 import { changeTrip } from '../changeTrip.ts';
 import { findTrip } from '../readTrip.ts';
-import { recountTrip } from '../recountTrip.ts';
+import { recountTrips } from '../recountTrip.ts';
+import { settleDrive } from '../settleDrive.ts';
 import { keepDisputes, type IdentifiedAnalysis } from './keepDisputes.ts';
 import { queueScoring } from './queueScoring.ts';
-import { transitMark } from './transitMark.ts';
 import { vehicleTypeOf } from './vehicleTypeOf.ts';
 
 export interface Scoring {
   analysis: TripAnalysis;
-  transitReason: TransitReason | null;
+  foundTransit: TransitReason | null;
   weather: Weather;
   /** The type whose speed limits were used. */
   vehicleType: VehicleType;
+  /** The stretches that were left to other recordings of the drive. */
+  leftToCopies: LeftOutStretch[];
+  waypoints: Waypoint[];
 }
 
 /** The trip is read afresh, since its driver may have changed or deleted it during the analysis. */
@@ -27,22 +31,37 @@ export function storeScoring(db: Db, key: TripKey, scoring: Scoring, now: Date):
     const trip = await findTrip(trx, key);
     if (!trip) return;
     if (scoring.vehicleType !== (await vehicleTypeOf(trx, trip))) return queueScoring(trx, key);
-    const analysis = await keepDisputes(trx, trip, scoring.analysis);
+
     await changeTrip(trx, key, {
-      ...scoredColumns(trip, analysis, scoring.weather),
-      ...transitMark(trip, scoring.transitReason),
+      waypoints: JSON.stringify(scoring.waypoints),
+      foundTransit: scoring.foundTransit,
+      analysisStatus: 'analysing',
     });
-    await recountTrip(trx, trip, now);
+    const changed = await settleDrive(trx, trip, now);
+    await storeResults(trx, key, scoring);
+    await recountTrips(trx, [trip, ...changed], now);
   });
 }
 
-/** A trip that was scored before keeps those scores. */
-export function storeFailure(db: Db, key: TripKey): Promise<void> {
+/** A trip whose scores still stand keeps them. Another leaves its drive to any other recording. */
+export function storeFailure(db: Db, key: TripKey, now: Date): Promise<void> {
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await findTrip(trx, key);
-    if (trip?.analysisStatus !== 'analysing') return;
-    await changeTrip(trx, key, { analysisStatus: 'failed' });
+    if (!trip) return;
+    if (trip.analysisStatus === 'analysing') {
+      await changeTrip(trx, key, { analysisStatus: 'failed' });
+    }
+    await recountTrips(trx, await settleDrive(trx, trip, now), now);
   });
+}
+
+/** Settling the drive may have erased the trip, or given it other stretches than were analysed. */
+async function storeResults(trx: Db, key: TripKey, scoring: Scoring): Promise<void> {
+  const trip = await findTrip(trx, key);
+  if (!trip) return;
+  if (!isDeepStrictEqual(scoring.leftToCopies, trip.leftToCopies)) return queueScoring(trx, key);
+  const analysis = await keepDisputes(trx, trip, scoring.analysis);
+  await changeTrip(trx, key, scoredColumns(trip, analysis, scoring.weather));
 }
 
 function scoredColumns(

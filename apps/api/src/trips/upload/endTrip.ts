@@ -6,7 +6,6 @@ import { ApiError } from '../../platform/http/ApiError.ts';
 import { nextRevision } from '../changeTrip.ts';
 import { findTrip, isTripDeleted, tripDeleted } from '../readTrip.ts';
 import { queueScoring } from '../scoring/queueScoring.ts';
-import { twinsOf } from '../twinsOf.ts';
 
 /** Makes a trip of its chunks and queues its analysis. A repeat only reports the status. */
 export function endTrip(db: Db, key: TripKey, end: TripEnd): Promise<TripStatus> {
@@ -39,8 +38,6 @@ async function missingChunks(trx: Db, key: TripKey, chunkCount: number): Promise
 
 async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): Promise<void> {
   const startAt = Date.parse(end.startAt);
-  const twins = await twinsOf(trx, { userId, tripId }, end);
-  const isDuplicate = twins.some((twin) => twin.excludedReason !== 'duplicate');
   await trx
     .with('next', () => nextRevision(trx, userId))
     .insertInto('trips')
@@ -49,12 +46,12 @@ async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): P
       userId,
       id: tripId,
       revision: selectFrom('next').select('revision'),
+      firstRevision: selectFrom('next').select('revision'),
       // A vehicle that is not the user's becomes null. Refusing it would lose the trip.
       vehicleId: selectFrom('vehicles')
         .select('id')
         .where('userId', '=', userId)
         .where('id', '=', end.vehicleId),
-      excludedReason: isDuplicate ? 'duplicate' : null,
       weekStart: mondayOf(localDate(startAt, end.timeZone)),
       durationMin: (Date.parse(end.endAt) - startAt) / MINUTE_MS,
     }))

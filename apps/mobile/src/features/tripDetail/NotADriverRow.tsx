@@ -9,6 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { RadioList } from '../../ui/RadioList';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 
 const ICONS = { passenger: Armchair, transit: BusFront, other: Ellipsis };
@@ -36,6 +37,9 @@ export function NotADriverRow({ tripId }: { tripId: string }): ReactNode {
       {isChoosing && (
         <Sheet title={t('tripDetail.notADriver.choose')} onClose={() => setIsChoosing(false)}>
           <RadioList options={options} value={null} onChange={exclude.run} />
+          <Text variant="caption" color="textSoft">
+            {t('tripDetail.notADriver.copies')}
+          </Text>
         </Sheet>
       )}
     </>

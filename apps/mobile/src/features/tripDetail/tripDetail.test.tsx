@@ -157,6 +157,16 @@ test('a drive that two phones recorded is not called "not a driver"', async () =
   expect(await screen.findByRole('button', { name: 'Count this one instead' })).toBeOnTheScreen();
 });
 
+test('the question before a deletion says what becomes of other recordings', async () => {
+  const { dialogs } = await openTripWith([]);
+
+  await press('Delete trip');
+
+  expect((await dialogs.answer(false)).message).toMatch(
+    /copy is erased too.*longer recording is kept/,
+  );
+});
+
 test('deleting the trip returns to the list', async () => {
   const { dialogs } = await openTripWith([]);
 

@@ -9,7 +9,9 @@ export function useDeleteTrip(tripId: string, onDeleted?: () => void): Action<[]
   const account = useAccount();
   const confirm = useConfirm();
   return useAction(async () => {
-    if (!(await confirm(t('trips.confirmDelete', { returnObjects: true })))) return;
+    const question = t('trips.confirmDelete', { returnObjects: true });
+    const message = `${question.message}\n\n${t('trips.deletesCopies')}`;
+    if (!(await confirm({ ...question, message }))) return;
     await account.edit({ type: 'deleteTrip', tripId });
     onDeleted?.();
   });

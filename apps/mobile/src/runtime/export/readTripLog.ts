@@ -19,7 +19,7 @@ export async function readTripLog(
 ): Promise<TripLog> {
   const ended = await db.trips.list(Q.where('status', Q.notEq('recording')), Q.sortBy('startAt'));
   const trips = ended
-    .filter((trip) => trip.excludedReason !== 'duplicate')
+    .filter((trip) => !trip.isCopy && trip.excludedReason !== 'duplicate')
     .filter((trip) => !month || tripDate(trip).startsWith(month));
   const csv = tripLogCsv(trips, await db.vehicles.list(), { t, locale: services.phone.locale() });
   return { tripCount: trips.length, csv: strToU8(csv) };

@@ -43,6 +43,11 @@ export function editCall(edit: Edit): EditCall {
     case 'retryTrip':
       return { method: 'POST', path: `/trips/${edit.tripId}/retry` };
     case 'deleteTrip':
-      return { method: 'DELETE', path: `/trips/${edit.tripId}`, replySchema: deletedReplySchema };
+      return {
+        method: 'DELETE',
+        path: `/trips/${edit.tripId}`,
+        body: edit.unsent,
+        replySchema: deletedReplySchema,
+      };
   }
 }

@@ -139,6 +139,16 @@ test('a trip deleted before its upload never leaves the phone', async () => {
   expect(await phone.db.chunks.count()).toBe(0);
 });
 
+test('a trip deleted before its upload takes another phone’s copy with it', async () => {
+  const { driver, phone, tripId } = await aPhoneWithAnUnsentTrip();
+  await backend.addDrive(driver, aShortDrive());
+  await phone.account.edit({ type: 'deleteTrip', tripId });
+
+  await phone.goOnline();
+
+  expect(await tripsOnServer(driver)).toEqual([]);
+});
+
 test('a trip deleted during its upload leaves no chunk on the server', async () => {
   const { phone, tripId } = await aPhoneWithAnUnsentTrip();
   phone.network.meddle(/seq=0/, async (send) => {

@@ -37,12 +37,15 @@ export const tripDetail = {
   unknownTraffic: 'Traffic unknown',
   leftOut: {
     title: 'Not counted',
-    footnote: 'You were not driving then, so it adds no distance, time, events or phone use.',
+    footnote: 'This adds no distance, time, events or phone use to the trip.',
     reason: {
       ferry: 'On a ferry',
       car_train: 'On a car train',
       train: 'On a train',
-      unknown: 'Not driving',
+      other_phone: 'Recorded by your other phone',
+      not_a_driver: 'Marked “Not a driver”',
+      deleted: 'Part of a deleted trip',
+      unknown: 'Another reason',
     },
   },
   subScores: {
@@ -115,6 +118,8 @@ export const tripDetail = {
     title: 'Not a driver',
     detail: 'Leave this trip out of your scores',
     choose: 'How did you travel?',
+    copies:
+      'If another of your phones recorded this drive, that copy is marked too. A much longer recording only stops counting this part.',
     reason: { passenger: 'Passenger', transit: 'Public transport', other: 'Another way' },
   },
   measurement: {

@@ -26,4 +26,6 @@ export const trips = {
       'Its route, events and scores are erased from this phone and from the server. This cannot be undone.',
     confirmLabel: 'Delete',
   },
+  deletesCopies:
+    'If another of your phones recorded this drive, that copy is erased too. A much longer recording is kept with its route, and only stops counting this part.',
 } as const;

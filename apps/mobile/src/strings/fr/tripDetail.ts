@@ -42,13 +42,15 @@ export const tripDetail: Catalogue['tripDetail'] = {
   unknownTraffic: 'Trafic inconnu',
   leftOut: {
     title: 'Non compté',
-    footnote:
-      'Vous ne conduisiez pas à ce moment-là. La distance, la durée, les événements et l’usage du téléphone ne comptent donc pas.',
+    footnote: 'Cela n’ajoute au trajet ni distance, ni durée, ni événement, ni usage du téléphone.',
     reason: {
       ferry: 'Sur un ferry',
       car_train: 'Sur une navette ferroviaire',
       train: 'En train',
-      unknown: 'Hors conduite',
+      other_phone: 'Enregistré par votre autre téléphone',
+      not_a_driver: 'Marqué «\u00A0Pas au volant\u00A0»',
+      deleted: 'Partie d’un trajet supprimé',
+      unknown: 'Autre raison',
     },
   },
   subScores: {
@@ -126,6 +128,8 @@ export const tripDetail: Catalogue['tripDetail'] = {
     title: 'Pas au volant',
     detail: 'Exclure ce trajet de vos notes',
     choose: 'Comment avez-vous voyagé\u00A0?',
+    copies:
+      'Si un autre de vos téléphones a enregistré ce trajet, sa copie est exclue aussi. Dans un enregistrement bien plus long, seule cette partie cesse de compter.',
     reason: {
       passenger: 'Comme passager',
       transit: 'En transports en commun',

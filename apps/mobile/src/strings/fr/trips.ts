@@ -28,4 +28,6 @@ export const trips: Catalogue['trips'] = {
       'Son itinéraire, ses événements et ses notes seront effacés de ce téléphone et du serveur. Cette action est définitive.',
     confirmLabel: 'Supprimer',
   },
+  deletesCopies:
+    'Si un autre de vos téléphones a enregistré ce trajet, sa copie sera effacée aussi. Un enregistrement bien plus long sera conservé avec son itinéraire, et seule cette partie cessera de compter.',
 };

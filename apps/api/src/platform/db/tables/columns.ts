@@ -5,3 +5,6 @@ export type Instant = ColumnType<string, Date | string, Date | string>;
 
 /** A `jsonb`. It is written as text, because pg would send a list as a PostgreSQL array. */
 export type Json<Value> = ColumnType<Value, string, string>;
+
+/** A `jsonb` list, empty by default. */
+export type JsonList<Item> = ColumnType<Item[], string | undefined, string>;

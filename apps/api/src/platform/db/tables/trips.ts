@@ -1,18 +1,31 @@
+import type { LeftOutStretch } from '@fleet/analysis';
 import type {
   DrivingEvent,
+  ExcludedReason,
   IsoDate,
+  Position,
   ScoreDetails,
   Traffic,
   TransitReason,
   Trip,
   Weather,
 } from '@fleet/domain';
-import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
-import type { Instant, Json } from './columns.ts';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Instant, Json, JsonList } from './columns.ts';
 
 type AnalysisStatus = 'analysing' | 'scored' | 'failed';
 
 export type StoredEvent = Omit<DrivingEvent, 'dispute'>;
+
+/** A mark, or `driving` once the driver has undone an exclusion. */
+export type DriversChoice = ExcludedReason | 'driving';
+
+/** How far a recording had come at a moment, and where, if that is known. */
+export interface Waypoint {
+  t: number;
+  metres: number;
+  place?: Position;
+}
 
 export interface TripTables {
   /** A row exists from the trip's `end`. Update it through `changeTrip`, or no phone will know. */
@@ -20,6 +33,8 @@ export interface TripTables {
     userId: string;
     id: string;
     revision: number;
+    /** Gives the order of arrival. */
+    firstRevision: Generated<number>;
     vehicleId: string | null;
     startAt: Instant;
     endAt: Instant;
@@ -30,11 +45,16 @@ export interface TripTables {
     deviceOs: string;
     /** Kept apart from the driver's mark, so that neither can overwrite the other. */
     analysisStatus: Generated<AnalysisStatus>;
+    /** What the driver last said of this very recording. */
+    choice: DriversChoice | null;
+    choiceRevision: Generated<number>;
+    /** Why the analysis takes it for a ride, whatever the driver says. */
+    foundTransit: TransitReason | null;
+    /** `settleDrive` works out these four, from all the recordings of the drive. */
     excludedReason: Trip['excludedReason'];
-    /** Set while the mark is one that a scoring made, and so may lift. */
     transitReason: TransitReason | null;
-    /** The driver has taken a mark off, so no scoring sets the trip aside. */
-    isDrivingConfirmed: Generated<boolean>;
+    isCopy: Generated<boolean>;
+    leftToCopies: JsonList<LeftOutStretch>;
     status: GeneratedAlways<AnalysisStatus | 'excluded'>;
     analysisVersion: number | null;
     distanceKm: number;
@@ -51,12 +71,21 @@ export interface TripTables {
     midpointLon: number | null;
     details: Json<ScoreDetails> | null;
     /** Held in the trip's row, because they are always read and written with it. */
-    events: ColumnType<StoredEvent[], string | undefined, string>;
+    events: JsonList<StoredEvent>;
     routePolyline: Generated<string>;
+    /** By which another phone's recording of the drive is known. Empty until an analysis. */
+    waypoints: JsonList<Waypoint>;
   };
   tripChunks: TripKey & { seq: number; receivedAt: Instant; packed: Uint8Array };
   /** Tells the user's other phones, and keeps a late upload from bringing the trip back. */
   deletedTrips: TripKey & { revision: number };
+  /** Keeps another phone's recording from bringing a deleted drive back. It holds no place. */
+  deletedDrives: TripKey & {
+    startAt: Instant;
+    endAt: Instant;
+    odometer: Json<Omit<Waypoint, 'place'>[]>;
+    unrelatedTripIds: string[];
+  };
 }
 
 /** Phones make the ids, so a trip is known only together with its user. */

@@ -68,18 +68,6 @@ test('a rescore leaves a mark that the driver has made their own', async () => {
   expect(await ride.scored()).toMatchObject({ excludedReason: 'transit', transitReason: null });
 });
 
-test('a rescore leaves a mark as the first release stored it', async () => {
-  const ride = await anUnscoredRide();
-  await backend.db
-    .updateTable('trips')
-    .set({ excludedReason: 'transit' })
-    .where('userId', '=', ride.driver.id)
-    .execute();
-  mapAllAs('road');
-
-  expect(await ride.scored()).toMatchObject({ excludedReason: 'transit', transitReason: null });
-});
-
 test('a mark made before the first scoring stays', async () => {
   const ride = await anUnscoredRide();
   await ride.mark('passenger');
@@ -93,4 +81,12 @@ test('"I was driving", said before the first scoring, stays', async () => {
   await ride.unmark();
 
   expect(await ride.scored()).toMatchObject(COUNTED);
+});
+
+test('a second phone does not bring the ride back, though its rails were not found', async () => {
+  const ride = await anUnscoredRide();
+  await ride.scored();
+  mapAllAs('road');
+
+  expect((await backend.addDrive(ride.driver, SHORT_DRIVE)).status).toBe('excluded');
 });

@@ -1,0 +1,23 @@
+import type { Period } from './samples.ts';
+
+export function overlapOf(first: Period, second: Period): Period | null {
+  const startAt = Math.max(first.startAt, second.startAt);
+  const endAt = Math.min(first.endAt, second.endAt);
+  return endAt > startAt ? { startAt, endAt } : null;
+}
+
+/** What is left of the whole without these stretches, in time order. */
+export function periodsAround(stretches: Period[], whole: Period): Period[] {
+  const periods: Period[] = [];
+  let { startAt } = whole;
+  for (const stretch of [...stretches].sort((first, second) => first.startAt - second.startAt)) {
+    periods.push({ startAt, endAt: stretch.startAt });
+    startAt = Math.max(startAt, stretch.endAt);
+  }
+  periods.push({ startAt, endAt: whole.endAt });
+  return periods.flatMap((period) => overlapOf(period, whole) ?? []);
+}
+
+export function periodOfTrip({ startAt, endAt }: { startAt: string; endAt: string }): Period {
+  return { startAt: Date.parse(startAt), endAt: Date.parse(endAt) };
+}
