@@ -48,7 +48,7 @@ async function aUserOfEveryFeature() {
   const trip = await backend.addDrive(user, SHORT_DRIVE);
   const dispute = { eventId: trip.events[0].id, reason: 'avoided_hazard' };
   await phone.post(`/trips/${trip.id}/disputes`, dispute);
-  await phone.delete(`/trips/${randomUUID()}`);
+  await phone.delete(`/trips/${(await backend.addScoredTrip(user)).id}`);
   await phone.put('/me/recording-health', { isHealthy: true });
   const office = await appearInBackOffice(user);
   return {
