@@ -7,7 +7,7 @@ import { RoadNetwork, tilesNear, type RoadSource } from './RoadNetwork.ts';
 import { RoadTile } from './RoadTile.ts';
 
 /** About 100 MB. */
-const MAX_CACHED_EDGES = 500_000;
+const MAX_CACHED_EDGES = 400_000;
 
 /** The stored roads, with the tiles last used kept in memory. */
 export class RoadCache implements RoadSource {
