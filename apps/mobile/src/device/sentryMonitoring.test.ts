@@ -59,6 +59,21 @@ test.each([
   expect(JSON.stringify(events)).not.toMatch(/52\.?40817|1\.?51094/);
 });
 
+test('a report names the kind of phone, but not the phone', async () => {
+  const { monitoring, sentEvents } = startCaughtSentry();
+
+  Sentry.withScope((scope) => {
+    scope.setUser({ id: 'this-phone' });
+    scope.setContext('app', { device_app_hash: 'this-phone' });
+    scope.setContext('device', { id: 'this-phone', model: 'Pixel 9' });
+    monitoring.report(new Error('A fault'), { area: 'sync' });
+  });
+
+  const events = await sentEvents();
+  expect(events).toMatchObject([{ contexts: { device: { model: 'Pixel 9' } } }]);
+  expect(JSON.stringify(events)).not.toContain('this-phone');
+});
+
 test('a report that Sentry refuses does not disturb the app', async () => {
   const { monitoring, sentEvents } = startCaughtSentry(() => Promise.reject(new Error('Refused')));
 

@@ -10,10 +10,15 @@ export function startSentry(
 ): Monitoring {
   Sentry.init({
     ...destination,
+    enableNative: Boolean(destination.dsn),
+    // CrashReports.swift and .kt have started that side, and a second start would drop their filter.
+    autoInitializeNativeSdk: false,
     sendDefaultPii: false,
-    // Breadcrumbs quote console output and tapped text. This setting reaches the native SDKs too.
+    sendClientReports: false,
+    enableAutoSessionTracking: false,
+    // Breadcrumbs quote console output and tapped text.
     maxBreadcrumbs: 0,
-    beforeSend: withoutPositions,
+    beforeSend: withoutPersonalData,
   });
   return {
     report(error, { area, tripId }) {
@@ -23,7 +28,7 @@ export function startSentry(
 }
 
 /** Our own errors never quote a position, but a library's might. */
-function withoutPositions(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function withoutPersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const values = event.exception?.values?.map((thrown) => ({
     ...thrown,
     value: blankNumbers(thrown.value),
@@ -34,6 +39,13 @@ function withoutPositions(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     exception: { values },
     breadcrumbs: undefined,
     extra: undefined,
+    // The native side adds these three, which each name this one phone.
+    user: undefined,
+    contexts: {
+      ...event.contexts,
+      app: { ...event.contexts?.app, device_app_hash: undefined },
+      device: { ...event.contexts?.device, id: undefined },
+    },
   };
 }
 
