@@ -2,6 +2,8 @@ import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import type { Period } from '../samples/samples.ts';
 import { addDays, localDate, startOfDay } from '../time/calendar.ts';
+import { MINUTE_MS } from '../time/units.ts';
+import { fromWallMs } from '../time/wallClock.ts';
 
 /** From Monday to Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -27,7 +29,7 @@ export function isOvernight({ startMinute, endMinute }: WorkingHours): boolean {
 /** The shift that is under way at a moment, or else the next one. */
 export function shiftAtOrAfter(epochMs: number, hours: WorkingHours, timeZone: string): Period {
   const at = (day: Temporal.PlainDate, minutes: number): number =>
-    day.toPlainDateTime().add({ minutes }).toZonedDateTime(timeZone).epochMilliseconds;
+    fromWallMs(Date.parse(day.toString()) + minutes * MINUTE_MS, timeZone);
   const endOfShift = (day: Temporal.PlainDate): number =>
     at(isOvernight(hours) ? day.add({ days: 1 }) : day, hours.endMinute);
 

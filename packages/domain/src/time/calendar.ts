@@ -1,5 +1,6 @@
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
+import { fromWallMs, toWallMs } from './wallClock.ts';
 
 /** A day with no zone, as `2027-01-04`. These sort and compare as plain strings. */
 export type IsoDate = string;
@@ -28,17 +29,13 @@ export function localDateAndTime(
   epochMs: number,
   timeZone: string,
 ): { date: IsoDate; time: string } {
-  const [date, time] = Temporal.Instant.fromEpochMilliseconds(Math.floor(epochMs))
-    .toZonedDateTimeISO(timeZone)
-    .toPlainDateTime()
-    .toString({ smallestUnit: 'minute' })
-    .split('T');
-  return { date, time };
+  const [date, time] = new Date(toWallMs(epochMs, timeZone)).toISOString().split('T');
+  return { date, time: time.slice(0, '09:05'.length) };
 }
 
 /** The first moment of a day in a zone, in Unix milliseconds. */
 export function startOfDay(date: IsoDate, timeZone: string): number {
-  return Temporal.PlainDate.from(date).toZonedDateTime(timeZone).epochMilliseconds;
+  return fromWallMs(Date.parse(date), timeZone);
 }
 
 export function addDays(date: IsoDate, days: number): IsoDate {
