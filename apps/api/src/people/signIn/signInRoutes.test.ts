@@ -39,6 +39,15 @@ test.each(['id_token', 'access_token'])('the %s names user, company and role', a
   expect(decodeJwt(tokens[token])).toMatchObject({ sub: id, email, companyId, roles: ['manager'] });
 });
 
+test('no cookie of an attempt has a date that a fast clock could have passed', async () => {
+  const { authorizeUrl } = await prepareSignIn(api.url);
+
+  const cookies = (await fetch(authorizeUrl, { redirect: 'manual' })).headers.getSetCookie();
+
+  expect(cookies).not.toEqual([]);
+  expect(cookies.filter((cookie) => /expires/i.test(cookie))).toEqual([]);
+});
+
 test('the access token opens the Fleet API', async () => {
   const tokens = await api.signIn((await addDriver(db)).email);
 

@@ -9,6 +9,7 @@ import { checkAccount, tokenClaims } from '../../accounts.ts';
 import { API_AUDIENCE } from '../accessTokens.ts';
 import { explainErasedAccount } from './explainErasedAccount.ts';
 import { recordStore } from './recordStore.ts';
+import { undateCookies } from './undateCookies.ts';
 
 export const KEYS_PATH = '/auth/keys';
 export const ATTEMPTS_PATH = '/auth/sign-in';
@@ -52,6 +53,7 @@ export function createProvider(app: FastifyInstance, services: Services): Provid
     },
   });
   provider.use(explainErasedAccount(db));
+  provider.use(undateCookies);
   provider.onerror = (err) => log.error({ err }, 'Sign-in failed');
   provider.on('server_error', (_context, err) => provider.onerror(err));
   return provider;
