@@ -42,7 +42,7 @@ export async function startCluster() {
     database,
     apis,
     workers,
-    signIn: oneAtATime(production.signIn),
+    authorize: oneAtATime(production.authorize),
     expiredToken: await tokenFor(await addDriver(db), 2 * HOUR_MS),
     as: (driver) => apiClient(url, () => tokenFor(driver)),
     async addDriver() {

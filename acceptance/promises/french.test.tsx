@@ -38,6 +38,18 @@ test('promise: the recorder’s own notifications follow the phone into French',
   expect(texts.recordingTitle).toBe('Enregistrement de votre trajet');
 });
 
+test('promise: the channels in Android’s settings follow the phone into French', async () => {
+  const phone = new TestPhone();
+
+  phone.handset.settings.locale = 'fr-FR';
+  await phone.sync();
+
+  expect(phone.notifications.channels).toMatchObject({
+    trips: 'Notes des trajets',
+    challenges: 'Défis',
+  });
+});
+
 test('promise: a scored trip is announced in French, with a decimal comma', async () => {
   const phone = await aPhoneSignedInAs(await aDriverReadyToDrive(), IN_FRENCH);
 

@@ -3,28 +3,48 @@ import * as openid from 'openid-client';
 import type { Mailbox } from '../dev/mailbox/startMailbox.ts';
 import { httpBrowser, type Page } from './httpBrowser.ts';
 
+interface Server {
+  url: string;
+  mailbox: Mailbox;
+}
+
 /** Signs in as a phone does. It returns the token reply, or the refusal that the app would get. */
-export async function signInOverHttp(
-  { url, mailbox }: { url: string; mailbox: Mailbox },
-  email: string,
-) {
+export async function signInOverHttp(server: Server, email: string) {
+  const { attempt, redirect, refusal } = await fillInPages(server, email);
+  return refusal ?? attempt.exchange(redirect);
+}
+
+/** Only the browser's part of a sign-in. It returns what the app would be handed. */
+export async function authorizeOverHttp(server: Server, email: string) {
+  const { attempt, redirect, refusal } = await fillInPages(server, email);
+  if (refusal) return { outcome: 'denied', description: refusal.error_description };
+  const grant = {
+    code: redirect.url.searchParams.get('code'),
+    codeVerifier: attempt.codeVerifier,
+    redirectUrl: SIGN_IN_CLIENT.redirectUrl,
+  };
+  return { outcome: 'granted', grant };
+}
+
+async function fillInPages({ url, mailbox }: Server, email: string) {
   const attempt = await beginSignIn(url);
   await attempt.enterAddress(email);
   const redirect = await attempt.enterCode(mailbox.latestCode(email));
   const { data: refusal } = tokenErrorSchema.safeParse(
     Object.fromEntries(redirect.url.searchParams),
   );
-  return refusal ?? attempt.exchange(redirect);
+  return { attempt, redirect, refusal };
 }
 
 /** Opens the hosted sign-in with PKCE, and returns its steps. */
 export async function beginSignIn(url: string, browser = httpBrowser()) {
-  const { authorizeUrl, exchange } = await prepareSignIn(url);
+  const { authorizeUrl, codeVerifier, exchange } = await prepareSignIn(url);
   const firstPage = await browser.open(authorizeUrl);
   return {
     firstPage,
     enterAddress: (email: string) => browser.submit(firstPage.url, { email }),
     enterCode: (code: string) => browser.submit(`${firstPage.url}/code`, { code }),
+    codeVerifier,
     exchange,
   };
 }
@@ -54,7 +74,7 @@ export async function prepareSignIn(url: string, redirectUrl = SIGN_IN_CLIENT.re
     );
   }
 
-  return { client, authorizeUrl, exchange };
+  return { client, authorizeUrl, codeVerifier: checks.pkceCodeVerifier, exchange };
 }
 
 /** The phone's refresh. It returns the reply's status and fields. */

@@ -8,7 +8,7 @@ import { randomSignInCode } from '../src/people/signIn/codes/signInCodes.ts';
 import type { Database } from '../src/platform/db/database.ts';
 import { smtpSender } from '../src/platform/mail/smtpSender.ts';
 import type { Services } from '../src/platform/services.ts';
-import { signInOverHttp } from './signInOverHttp.ts';
+import { authorizeOverHttp, signInOverHttp } from './signInOverHttp.ts';
 import { testServices } from './testServices.ts';
 
 /** The API on a free loopback port, mailing random sign-in codes to a real SMTP server. */
@@ -39,6 +39,7 @@ export async function startHttpApi(
     url,
     services,
     mailbox,
+    authorize: (email: string) => authorizeOverHttp({ url, mailbox }, email),
     signIn: (email: string) => signInOverHttp({ url, mailbox }, email),
     async stop() {
       server.close().closeAllConnections();

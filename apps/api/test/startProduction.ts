@@ -6,7 +6,7 @@ import { makeCertificate } from './certificate.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
 import { freePort } from './freePort.ts';
 import { runEntry } from './runEntry.ts';
-import { signInOverHttp } from './signInOverHttp.ts';
+import { authorizeOverHttp, signInOverHttp } from './signInOverHttp.ts';
 
 const SMTP_PASSWORD = 'mail-password';
 
@@ -40,6 +40,7 @@ export async function startProduction(overrides: NodeJS.ProcessEnv = {}) {
     mailbox,
     api,
     worker,
+    authorize: (email: string) => authorizeOverHttp({ url, mailbox }, email),
     signIn,
     async signedInClient(email: string) {
       const { access_token } = await signIn(email);

@@ -21,15 +21,36 @@ export interface Services {
 export type Unsubscribe = () => void;
 
 export interface Network {
-  fetch(url: string, init: RequestInit): Promise<Response>;
+  /** The part of the web's `fetch` that we use. It also settles in the background. */
+  fetch(url: string, request: NetworkRequest): Promise<NetworkReply>;
   /** Calls the listener at once, and then on each change. */
   onChange(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export interface NetworkRequest {
+  method: string;
+  headers: Record<string, string>;
+  body?: string | Uint8Array<ArrayBuffer>;
+  signal: AbortSignal;
+}
+
+export interface NetworkReply {
+  status: number;
+  headers: { get(name: string): string | null };
+  text(): Promise<string>;
+}
+
 export type Authorization =
-  | { outcome: 'granted'; accessToken: string; refreshToken: string; idToken: string }
+  | { outcome: 'granted'; grant: SignInGrant }
   | { outcome: 'denied'; description: string }
   | { outcome: 'cancelled' };
+
+/** What the app exchanges for its tokens, by OAuth with PKCE. */
+export interface SignInGrant {
+  code: string;
+  codeVerifier: string;
+  redirectUrl: string;
+}
 
 /** The system keystore. Its calls reject while it is locked; null means that there is no value. */
 export interface Secrets {
@@ -41,6 +62,8 @@ export interface Secrets {
 /** Each user of a phone has a database of their own. */
 export interface Databases {
   open(userId: string): Promise<DatabaseFile>;
+  /** Whether its key is left but not its data, as when the app was removed from an iPhone. */
+  wasUninstalled(userId: string): Promise<boolean>;
   erase(userId: string): Promise<void>;
 }
 
@@ -76,13 +99,19 @@ export interface NotificationTarget {
   disputeId?: string;
 }
 
+/** Android lets a driver switch each off. It keeps that choice under the name, so rename none. */
+export type NotificationChannel = 'trips' | 'challenges' | 'disputes' | 'account';
+
 export interface LocalNotification {
+  channel: NotificationChannel;
   title: string;
   body: string;
   target: NotificationTarget;
 }
 
 export interface Notifications {
+  /** Lists the channels in the system's settings. It must come before the first `show`. */
+  nameChannels(names: Record<NotificationChannel, string>): void;
   show(notification: LocalNotification): void;
   /** Also reports the tap that launched the app. */
   onOpened(listener: (target: NotificationTarget) => void): Unsubscribe;

@@ -48,16 +48,7 @@ export class TestDevice {
   }
 
   /** Does what the driver and the browser would do on the real sign-in pages. */
-  authorize = async () => {
-    const reply = await this.server.signIn(this.emailToType);
-    if (reply.error) return { outcome: 'denied', description: reply.error_description };
-    return {
-      outcome: 'granted',
-      accessToken: reply.access_token,
-      refreshToken: reply.refresh_token,
-      idToken: reply.id_token,
-    };
-  };
+  authorize = () => this.server.authorize(this.emailToType);
 
   erase() {
     rmSync(this.folder, { recursive: true });

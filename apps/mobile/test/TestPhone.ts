@@ -1,4 +1,5 @@
 import { Q } from '@nozbe/watermelondb';
+import { readdirSync } from 'node:fs';
 import { loadTokens, saveTokens } from '../src/api/tokens';
 import { startRuntime, type Runtime } from '../src/runtime/startRuntime';
 import { aDriverReadyToDrive, backend } from './backend';
@@ -85,6 +86,14 @@ export class TestPhone extends TestDevice {
     await meanwhile();
     this.runtime = startRuntime(deviceServices(this));
     await this.sync();
+  }
+
+  /** As on an iPhone, only the keystore is left of the last installation. */
+  reinstall() {
+    return this.relaunch(async () => {
+      for (const file of readdirSync(this.folder)) this.storage.sqlCipher.deleteFile(file);
+      await this.recorder.stopDetection();
+    });
   }
 
   async discard() {

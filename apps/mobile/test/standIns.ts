@@ -105,12 +105,18 @@ export function somePermissions(statuses) {
   return permissions;
 }
 
+/** Like Android, it drops a notification whose channel it has not been told of. */
 export function aNotificationCentre() {
   const taps = createSignal();
   const shown = [];
+  const channels = {};
   return {
     shown,
-    show: (notification) => shown.push(notification),
+    channels,
+    nameChannels: (names) => Object.assign(channels, names),
+    show(notification) {
+      if (notification.channel in channels) shown.push(notification);
+    },
     onOpened: taps.listen,
     tap: (notification) => taps.send(notification.target),
   };

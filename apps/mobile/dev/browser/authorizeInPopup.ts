@@ -1,4 +1,4 @@
-import { SIGN_IN_CLIENT, tokenReplySchema } from '@fleet/domain';
+import { SIGN_IN_CLIENT } from '@fleet/domain';
 import * as oauth from 'openid-client';
 import { filter, firstValueFrom, fromEvent, interval, map, merge } from 'rxjs';
 import type { Authorization } from '../../src/services';
@@ -14,12 +14,13 @@ export async function authorizeInPopup(apiUrl: string): Promise<Authorization> {
     oauth.None(),
     { execute: [oauth.allowInsecureRequests] },
   );
-  const pkceCodeVerifier = oauth.randomPKCECodeVerifier();
+  const redirectUrl = new URL('signed-in.html', location.href).href;
+  const codeVerifier = oauth.randomPKCECodeVerifier();
   const returnedTo = await openUntilItReturns(
     oauth.buildAuthorizationUrl(client, {
-      redirect_uri: new URL('signed-in.html', location.href).href,
+      redirect_uri: redirectUrl,
       scope: SIGN_IN_CLIENT.scopes.join(' '),
-      code_challenge: await oauth.calculatePKCECodeChallenge(pkceCodeVerifier),
+      code_challenge: await oauth.calculatePKCECodeChallenge(codeVerifier),
       code_challenge_method: 'S256',
     }),
   );
@@ -31,15 +32,8 @@ export async function authorizeInPopup(apiUrl: string): Promise<Authorization> {
       description: returnedTo.searchParams.get('error_description') ?? '',
     };
   }
-  const tokens = tokenReplySchema.parse(
-    await oauth.authorizationCodeGrant(client, returnedTo, { pkceCodeVerifier }),
-  );
-  return {
-    outcome: 'granted',
-    accessToken: tokens.access_token,
-    refreshToken: tokens.refresh_token,
-    idToken: tokens.id_token,
-  };
+  const code = returnedTo.searchParams.get('code') ?? '';
+  return { outcome: 'granted', grant: { code, codeVerifier, redirectUrl } };
 }
 
 /** Resolves with the address that the popup was sent back to, or with null if it was closed first. */

@@ -37,6 +37,8 @@ export const lokiDatabases: Databases = {
     close: () => new Promise((resolve) => setTimeout(resolve, 2 * AUTOSAVE_MS)),
   }),
 
+  wasUninstalled: async () => false,
+
   async erase(userId) {
     await files.delete(userId);
   },

@@ -6,6 +6,7 @@ import { showOverApp } from './showOverApp';
 const taps = new Subject<NotificationTarget>();
 
 export const pageNotifications: Notifications = {
+  nameChannels: () => undefined,
   show({ title, body, target }) {
     if (permissionStatuses.value.notifications !== 'granted') return;
     showOverApp((remove) => (

@@ -4,11 +4,12 @@ import {
   SIGN_IN_CLIENT,
   SIGN_IN_PATHS,
   tokenClaimsSchema,
+  tokenReplySchema,
 } from '@fleet/domain';
 import { jwtDecode } from 'jwt-decode';
-import type { Services } from '../services';
+import type { Services, SignInGrant } from '../services';
 import type { SessionEnd } from './errors';
-import { createHttp, formPost } from './http';
+import { createHttp, formPost, readBody } from './http';
 import type { Tokens } from './tokens';
 
 /** What the sign-in screen has to explain. */
@@ -22,10 +23,23 @@ export async function authorize(services: Services): Promise<SignInResult> {
   if (authorization.outcome === 'cancelled') return { reason: null };
   if (authorization.outcome === 'denied')
     return { reason: reasonOfDenial(authorization.description) };
+  return { tokens: await exchange(services, authorization.grant) };
+}
 
-  const { accessToken, refreshToken, idToken } = authorization;
-  const claims = tokenClaimsSchema.parse(jwtDecode(idToken));
-  return { tokens: { userId: claims.sub, accessToken, refreshToken } };
+/** The tokens come straight from our server, so the phone's clock has no say in whether they hold. */
+async function exchange(services: Services, grant: SignInGrant): Promise<Tokens> {
+  const reply = await createHttp(services).send(
+    formPost(SIGN_IN_PATHS.token, {
+      grant_type: 'authorization_code',
+      client_id: SIGN_IN_CLIENT.clientId,
+      code: grant.code,
+      code_verifier: grant.codeVerifier,
+      redirect_uri: grant.redirectUrl,
+    }),
+  );
+  const { access_token, refresh_token, id_token } = readBody(reply, tokenReplySchema);
+  const claims = tokenClaimsSchema.parse(jwtDecode(id_token));
+  return { userId: claims.sub, accessToken: access_token, refreshToken: refresh_token };
 }
 
 /** Never rejects: signing out must work offline, and the phone forgets the token either way. */

@@ -4,6 +4,9 @@ import type { Notifications, NotificationTarget } from '../services';
 /** Above the recorder's own ids, and within Android's 32 bits. */
 const ID_RANGE = { from: 10_000, size: 2 ** 30 };
 
+/** Android's level for a sound, with no banner over the app in front. */
+const DEFAULT_IMPORTANCE = 3;
+
 export function localNotifications(): Notifications {
   // While the app is open, iOS drops a notification unless it is told to show it.
   System.events().registerNotificationReceivedForeground((_notification, complete) =>
@@ -11,11 +14,17 @@ export function localNotifications(): Notifications {
   );
 
   return {
-    show({ title, body, target }) {
+    // Creating a channel again only renames it. On iOS the library does nothing.
+    nameChannels(names) {
+      for (const [channelId, name] of Object.entries(names))
+        System.setNotificationChannel({ channelId, name, importance: DEFAULT_IMPORTANCE });
+    },
+
+    show({ channel, title, body, target }) {
       // The library would count ids from zero at each launch, and so replace an unread notification.
       const id = ID_RANGE.from + Math.floor(Math.random() * ID_RANGE.size);
       // @ts-expect-error Its type is the class of a received notification; the native side reads a plain payload.
-      System.postLocalNotification({ title, body, ...target }, id);
+      System.postLocalNotification({ title, body, android_channel_id: channel, ...target }, id);
     },
 
     onOpened(listener) {

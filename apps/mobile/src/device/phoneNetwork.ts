@@ -1,11 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { Network } from '../services';
+import { fetchWithoutTimers } from './fetchWithoutTimers';
 
 export function phoneNetwork(): Network {
   // NetInfo would otherwise poll a Google address. Our own requests show what can be reached.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    fetch: (url, init) => fetch(url, init),
+    fetch: fetchWithoutTimers,
     onChange(listener) {
       // NetInfo also reports each change of signal strength, which is no reason to sync.
       let lastLink: string | undefined;

@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '@fleet/domain';
 import { waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { aShiftOnAnotherDay } from '../../test/aShiftOnAnotherDay';
 import { aDriverReadyToDrive, backend, setCompanyStatus, tripsOnServer } from '../../test/backend';
 import { captivePortal, lostReply, serverError } from '../../test/replies';
+import { shiftDate } from '../../test/shiftDate.cjs';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip, TestPhone } from '../../test/TestPhone';
 import { forgetTokens, loadTokens, saveTokens } from '../api/tokens';
 
@@ -25,6 +27,36 @@ describe('signing in', () => {
     expect(phone.state.session).toEqual({ phase: 'signed_out', reason: 'company_suspended' });
   });
 
+  test.each([-11, 11, -300, 300, 1500])(
+    "works with the phone's clock %i minutes off",
+    async (minutes) => {
+      const driver = await aDriverReadyToDrive();
+      // The server runs outside this scope, and keeps the right time.
+      const setClockRight = shiftDate(globalThis, minutes * MINUTE_MS);
+
+      const phone = await aPhoneSignedInAs(driver).finally(setClockRight);
+
+      expect(phone.state.session).toEqual({ phase: 'signed_in', userId: driver.id });
+      expect(phone.state.sync.hasFailed).toBe(false);
+    },
+  );
+
+  test.each([
+    ['a lost reply', lostReply],
+    ['a captive portal', captivePortal],
+  ])('can be tried again after its last step meets %s', async (_name, fault) => {
+    const driver = await aDriverReadyToDrive();
+    const phone = new TestPhone();
+    const mend = phone.network.meddle(/token/, fault);
+    await phone.signIn(driver);
+    expect(phone.state.session).toEqual({ phase: 'signed_out', reason: 'sign_in_failed' });
+
+    mend();
+    await phone.signIn(driver);
+
+    expect(phone.state.session.phase).toBe('signed_in');
+  });
+
   test('is needed before any request is made', async () => {
     const phone = new TestPhone();
 
@@ -38,6 +70,7 @@ describe('an expired access token', () => {
   test('is refreshed once, however many requests meet it', async () => {
     const phone = await aPhoneSignedInAs(await backend.addManager());
     await phone.stayOfflineUntilTokenExpires();
+    phone.network.requests.length = 0;
 
     phone.network.setAirplaneMode(false);
     const { pullFleetAverages } = phone.account;
@@ -85,6 +118,75 @@ describe('an expired access token', () => {
 
     await waitFor(() => expect(phone.state.session.reason).toBe('session_expired'));
   });
+});
+
+describe('an app that is installed again', () => {
+  test('starts signed out, with nothing left of the last driver', async () => {
+    const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+
+    await phone.reinstall();
+
+    expect(phone.state.session).toEqual({ phase: 'signed_out', reason: null });
+    expect(phone.secrets.values.size).toBe(0);
+    expect(readdirSync(phone.folder)).toEqual([]);
+    expect(phone.notifications.shown).toEqual([]);
+  });
+
+  test('asks the server only to end the old sign-in', async () => {
+    const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+    await phone.runtime.stop();
+    phone.network.requests.length = 0;
+
+    await phone.reinstall();
+
+    expect(phone.network.requests).toEqual(['POST /auth/logout']);
+  });
+
+  test('is signed out although its first launch found the keystore locked', async () => {
+    const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+    phone.secrets.isLocked = true;
+    await phone.reinstall();
+
+    phone.secrets.isLocked = false;
+    await phone.relaunch();
+
+    expect(phone.state.session.phase).toBe('signed_out');
+  });
+
+  test('is signed out although its first launch could not clear the keystore', async () => {
+    const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+    const remove = jest.spyOn(phone.secrets, 'remove').mockRejectedValue(new Error('Locked'));
+    await phone.reinstall();
+
+    remove.mockRestore();
+    await phone.relaunch();
+
+    expect(phone.state.session.phase).toBe('signed_out');
+  });
+
+  test('keeps the next sign-in, by the same driver too', async () => {
+    const driver = await aDriverReadyToDrive();
+    const phone = await aPhoneSignedInAs(driver);
+    await phone.reinstall();
+
+    await phone.signIn(driver);
+    await phone.relaunch();
+
+    expect(phone.state.session.phase).toBe('signed_in');
+  });
+});
+
+test('a database that cannot be read for now is not taken for a new installation', async () => {
+  const { phone } = await aPhoneWithAnUnsentTrip();
+  const open = jest.spyOn(phone.storage.sqlCipher, 'open').mockImplementation(() => {
+    throw new Error('unable to open database file');
+  });
+  await phone.relaunch();
+
+  open.mockRestore();
+  await phone.sync();
+
+  expect(await phone.tripStatuses()).toEqual(['pending_upload']);
 });
 
 describe('a launch while the keystore is locked', () => {

@@ -23,7 +23,7 @@ export class Session {
   restore(): Promise<void> {
     return this.inTurn({ phase: 'unavailable' }, async () => {
       if (this.signedIn) return;
-      const tokens = await loadTokens(this.app.services.secrets);
+      const tokens = await this.loadOwnTokens();
       if (tokens) return this.open(tokens);
       const { phase } = this.app.store.getState().session;
       if (phase === 'signed_out') return;
@@ -54,6 +54,18 @@ export class Session {
       await this.account?.close();
       this.signedIn = null;
     });
+  }
+
+  /** An iPhone's keychain outlives the app, and whoever installs it next may be someone else. */
+  private async loadOwnTokens(): Promise<Tokens | null> {
+    const { services } = this.app;
+    const tokens = await loadTokens(services.secrets);
+    if (!tokens || !(await services.databases.wasUninstalled(tokens.userId))) return tokens;
+    // Forgotten first: with the database's key erased, they would pass for this installation's.
+    await forgetTokens(services.secrets);
+    await services.databases.erase(tokens.userId);
+    revoke(services, tokens);
+    return null;
   }
 
   private async open(tokens: Tokens): Promise<void> {
@@ -101,7 +113,7 @@ export class Session {
   private notifySignedOut(): void {
     const { services, t } = this.app;
     const words = t('notifications.signedOut', { returnObjects: true });
-    services.notifications.show({ ...words, target: {} });
+    services.notifications.show({ channel: 'account', ...words, target: {} });
   }
 
   private inTurn(stateOnFailure: SessionState, step: () => Promise<void>): Promise<void> {

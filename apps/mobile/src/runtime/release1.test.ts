@@ -28,6 +28,12 @@ async function anUpdatedPhone() {
   return phone;
 }
 
+test('the driver is still signed in', async () => {
+  const phone = await anUpdatedPhone();
+
+  expect(phone.state.session).toEqual({ phase: 'signed_in', userId: people.zoe.id });
+});
+
 test('the app finds every value that the first release stored', async () => {
   const phone = await anUpdatedPhone();
 

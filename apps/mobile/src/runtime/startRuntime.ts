@@ -21,7 +21,7 @@ export interface Runtime {
 }
 
 export function startRuntime(services: Services): Runtime {
-  const { recorder, phone, permissions, monitoring } = services;
+  const { recorder, phone, permissions, notifications, monitoring } = services;
   const store = createStore();
   const i18n = createI18n(languageOf(phone.locale()));
   const app: AppParts = { services, store, t: i18n.t };
@@ -34,6 +34,7 @@ export function startRuntime(services: Services): Runtime {
   async function wake(): Promise<void> {
     const language = languageOf(phone.locale());
     if (language !== i18n.language) await i18n.changeLanguage(language);
+    notifications.nameChannels(i18n.t('notifications.channels', { returnObjects: true }));
     await Promise.all([session.restore(), permissionCheck.run()]);
     const { account } = session;
     if (account) await Promise.all([account.steerRecorder(), account.sync()]);

@@ -1,7 +1,7 @@
 import type { Databases, Secrets } from '../../services';
 import { migrations, schema } from '../schema';
-import { migrate } from './migrate';
-import type { SqlCipher } from './sqlCipher';
+import { migrate, readVersion } from './migrate';
+import type { SqlCipher, SqlConnection } from './sqlCipher';
 import { SqlCipherAdapter } from './SqlCipherAdapter';
 
 interface Parts {
@@ -25,10 +25,14 @@ export function encryptedDatabases({ sqlCipher, secrets, randomKey }: Parts): Da
     return key;
   }
 
+  function connect(userId: string, key: string): SqlConnection {
+    // x'…' marks a raw key, which spares the slow stretching that a password would need.
+    return sqlCipher.open(fileName(userId), `x'${key}'`);
+  }
+
   return {
     async open(userId) {
-      // x'…' marks a raw key, which spares the slow stretching that a password would need.
-      const connection = sqlCipher.open(fileName(userId), `x'${await keyOf(userId)}'`);
+      const connection = connect(userId, await keyOf(userId));
       try {
         await migrate(connection, schema, migrations);
       } catch (error) {
@@ -42,6 +46,17 @@ export function encryptedDatabases({ sqlCipher, secrets, randomKey }: Parts): Da
         shrink: () => adapter.shrink(),
         close: () => adapter.close(),
       };
+    },
+
+    async wasUninstalled(userId) {
+      const key = await secrets.get(keyName(userId));
+      if (!key) return false;
+      const connection = connect(userId, key);
+      try {
+        return (await readVersion(connection)) === 0;
+      } finally {
+        connection.close();
+      }
     },
 
     async erase(userId) {

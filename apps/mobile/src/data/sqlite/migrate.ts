@@ -12,8 +12,7 @@ export async function migrate(
   schema: AppSchema,
   migrations: SchemaMigrations,
 ): Promise<void> {
-  const [{ user_version }] = await connection.all('pragma user_version', []);
-  const storedVersion = Number(user_version);
+  const storedVersion = await readVersion(connection);
   if (storedVersion === schema.version) return;
 
   const script =
@@ -25,6 +24,12 @@ export async function migrate(
     `pragma user_version = ${schema.version}`,
   ];
   await connection.transaction(statements.map((sql) => [sql, []]));
+}
+
+/** Zero for a file that is new. */
+export async function readVersion(connection: SqlConnection): Promise<number> {
+  const [{ user_version }] = await connection.all('pragma user_version', []);
+  return Number(user_version);
 }
 
 function upgradeScript(

@@ -17,6 +17,7 @@ export function challengeNotifications(
     if (!news) return [];
     return {
       id: challenge.id,
+      channel: 'challenges',
       title: t(`notifications.challenge.${news}`),
       body: challenge.title,
       target: { challengeId: challenge.id },

@@ -20,6 +20,7 @@ export async function decisionNotifications(
       if (!awaitedIds.has(id) || !dispute || dispute.status === 'waiting') return [];
       return {
         id,
+        channel: 'disputes',
         title: t(`disputes.status.${dispute.status}`),
         body: t('disputes.notification.decided', {
           event: t(`driving.event.${type}`),
@@ -41,5 +42,5 @@ export function newDisputeNotifications(
   const knownIds = new Set(before.map(({ id }) => id));
   if (after.length === 0 || after.some(({ id }) => knownIds.has(id))) return [];
   const words = t('disputes.notification.waiting', { returnObjects: true });
-  return [{ id: 'disputes', ...words, target: { disputeId: after[0].id } }];
+  return [{ id: 'disputes', channel: 'disputes', ...words, target: { disputeId: after[0].id } }];
 }

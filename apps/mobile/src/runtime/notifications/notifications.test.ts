@@ -20,6 +20,7 @@ describe('a scored trip', () => {
 
     expect(phone.notifications.shown).toEqual([
       {
+        channel: 'trips',
         title: 'Your trip is scored',
         body: 'Safety 10.0, distraction 10.0, out of 10.',
         target: { tripId },
@@ -81,7 +82,7 @@ describe('a challenge', () => {
 
     await phone.sync();
 
-    expect(phone.notifications.shown).toMatchObject([{ title }]);
+    expect(phone.notifications.shown).toMatchObject([{ channel: 'challenges', title }]);
   });
 
   test('ends quietly for a driver who did not join it', async () => {
@@ -103,4 +104,14 @@ test('the first sync of a new phone announces nothing', async () => {
   const phone = await aPhoneSignedInAs(manager);
 
   expect(phone.notifications.shown).toEqual([]);
+});
+
+test('a notification that the first release left waiting is still shown', async () => {
+  const phone = await aPhoneSignedInAs(await aDriverReadyToDrive());
+  const waiting = { id: 'old', title: 'Your trip is scored', body: '', target: {} };
+  await phone.db.write(() => [phone.db.notifications.prepareSave([waiting])]);
+
+  await phone.sync();
+
+  expect(phone.notifications.shown).toMatchObject([{ title: waiting.title }]);
 });

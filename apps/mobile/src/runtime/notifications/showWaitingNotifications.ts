@@ -12,7 +12,8 @@ export async function showWaitingNotifications({ db, services }: AccountParts): 
 
   const profile = await readProfile(db);
   if (!profile?.notificationsOn) return;
-  waiting.forEach(({ title, body, target }) =>
-    services.notifications.show({ title, body, target }),
+  // One that the first release left waiting has no channel.
+  waiting.forEach(({ channel = 'trips', title, body, target }) =>
+    services.notifications.show({ channel, title, body, target }),
   );
 }

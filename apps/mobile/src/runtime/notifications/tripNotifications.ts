@@ -14,7 +14,12 @@ export function tripNotifications(
   );
   return after
     .filter((trip) => (trip.status === 'scored' || trip.transitReason) && awaitedIds.has(trip.id))
-    .map((trip) => ({ id: trip.id, ...wording(parts, trip), target: { tripId: trip.id } }));
+    .map((trip) => ({
+      id: trip.id,
+      channel: 'trips',
+      ...wording(parts, trip),
+      target: { tripId: trip.id },
+    }));
 }
 
 function wording({ t, services }: AccountParts, trip: Trip): { title: string; body: string } {

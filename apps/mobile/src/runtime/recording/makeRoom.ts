@@ -57,7 +57,7 @@ async function warnOnce(
   const words = t('notifications.storageLow', { returnObjects: true });
   const now = new Date(services.clock.now()).toISOString();
   await db.write(() => [
-    db.notifications.prepareSave([{ id: 'storageLow', ...words, target: {} }]),
+    db.notifications.prepareSave([{ id: 'storageLow', channel: 'account', ...words, target: {} }]),
     db.bookmarks.prepareSave([{ id: 'storageWarnedAt', value: now }]),
   ]);
 }

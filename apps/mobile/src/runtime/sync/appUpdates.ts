@@ -19,7 +19,7 @@ export async function askForUpdate({ db, store, t }: AccountParts): Promise<void
   if ((await db.bookmarks.find('refusedVersion'))?.value === THIS_VERSION) return;
   const words = { title: t('common.failure.needsUpdate.title'), body: t('home.needsUpdate') };
   await db.write(() => [
-    db.notifications.prepareSave([{ id: 'needsUpdate', ...words, target: {} }]),
+    db.notifications.prepareSave([{ id: 'needsUpdate', channel: 'account', ...words, target: {} }]),
     db.bookmarks.prepareSave([{ id: 'refusedVersion', value: THIS_VERSION }]),
   ]);
 }

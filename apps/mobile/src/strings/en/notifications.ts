@@ -1,4 +1,10 @@
 export const notifications = {
+  channels: {
+    trips: 'Trip scores',
+    challenges: 'Challenges',
+    disputes: 'Disputed events',
+    account: 'Sign-in, storage and updates',
+  },
   recorder: {
     recordingChannel: 'Trip recording',
     probingTitle: 'Checking whether you are driving',

@@ -1,6 +1,12 @@
 import type { Catalogue } from '../Catalogue';
 
 export const notifications: Catalogue['notifications'] = {
+  channels: {
+    trips: 'Notes des trajets',
+    challenges: 'Défis',
+    disputes: 'Événements contestés',
+    account: 'Connexion, stockage et mises à jour',
+  },
   recorder: {
     recordingChannel: 'Enregistrement des trajets',
     probingTitle: 'Détection d’un éventuel trajet',
