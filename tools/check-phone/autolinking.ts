@@ -13,7 +13,7 @@ const EXPECTED_PLATFORMS: Record<string, readonly Platform[] | undefined> = {
 const librarySchema = z.object({
   platforms: z.object({
     ios: z.object({ podspecPath: z.string() }).nullable(),
-    android: z.object({ packageInstance: z.string() }).nullable(),
+    android: z.object({ sourceDir: z.string(), packageInstance: z.string() }).nullable(),
   }),
 });
 const configSchema = z.object({ dependencies: z.record(z.string(), librarySchema.optional()) });

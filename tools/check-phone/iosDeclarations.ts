@@ -18,6 +18,13 @@ const USAGE_TEXTS = {
   NSLocationAlwaysAndWhenInUseUsageDescription: /authorizedAlways|LOCATION_ALWAYS/,
   NSLocationTemporaryUsageDescriptionDictionary: /(check|request)LocationAccuracy/,
   NSMotionUsageDescription: /CMMotionActivityManager/,
+  NSBluetoothAlwaysUsageDescription: /CB(Central|Peripheral)Manager/,
+  NSCalendarsUsageDescription: /EKEventStore/,
+  NSCameraUsageDescription: /AVCaptureDevice/,
+  NSContactsUsageDescription: /CNContactStore/,
+  NSMicrophoneUsageDescription: /requestRecordPermission/,
+  NSPhotoLibraryUsageDescription: /PHPhotoLibrary/,
+  NSUserTrackingUsageDescription: /ATTrackingManager/,
 };
 const BACKGROUND_MODES = {
   location: /allowsBackgroundLocationUpdates/,
@@ -63,6 +70,12 @@ export function checkIosDeclarations(root: string): string[] {
   ];
 }
 
+/** Apple wants a text for all that is linked, whether or not the app ever calls it. */
+export function missingUsageTexts(root: string, code: string): string[] {
+  const info = infoSchema.parse(parse(readText(root, `${IOS_APP}/Info.plist`)));
+  return missingFrom(keysWithValue(info), neededBy(code, USAGE_TEXTS));
+}
+
 function checkInfoPlist(root: string, code: string): string[] {
   const text = readText(root, `${IOS_APP}/Info.plist`);
   const info = infoSchema.parse(parse(text));
@@ -70,7 +83,8 @@ function checkInfoPlist(root: string, code: string): string[] {
   const tasks = captures(code, /TaskRequest\(identifier: "(.+?)"/g);
   const keysRead = captures(code, /forInfoDictionaryKey: "(\w+)"/g);
   const lacking = [
-    ...missingFrom(keysWithValue(info), [...neededBy(code, USAGE_TEXTS), ...keysRead]),
+    ...missingUsageTexts(root, code),
+    ...missingFrom(keysWithValue(info), keysRead),
     ...missingFrom(info.UIBackgroundModes, neededBy(code, BACKGROUND_MODES)).map(
       (mode) => `the background mode ${mode}`,
     ),

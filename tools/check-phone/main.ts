@@ -3,11 +3,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkAndroidDeclarations } from './androidDeclarations.ts';
+import { checkAndroidLibraries } from './androidLibraries.ts';
 import { checkAutolinking, readLinkedLibraries } from './autolinking.ts';
+import { checkBundleInputs } from './bundleInputs.ts';
 import { checkAndroidModule, checkIosModule, generateSpecs } from './codegen.ts';
 import { checkGradleProject } from './gradleProject.ts';
 import { checkIosDeclarations } from './iosDeclarations.ts';
+import { checkIosLibraries } from './iosLibraries.ts';
 import { checkLanguages } from './languages.ts';
+import { checkLibraryCalls } from './libraryCalls.ts';
 import { PLATFORMS, type Platform } from './projectFiles.ts';
 import { REPOSITORY } from './reactNativeTools.ts';
 import { bundleRelease, checkBundleSources, compileToBytecode } from './releaseBundle.ts';
@@ -21,6 +25,9 @@ run('iOS declarations', () => checkIosDeclarations(REPOSITORY));
 run('Android declarations', () => checkAndroidDeclarations(REPOSITORY));
 run('Languages', () => checkLanguages(REPOSITORY));
 run('Autolinking', () => checkAutolinking(REPOSITORY, readLinkedLibraries()));
+run('Android libraries', () => checkAndroidLibraries(REPOSITORY, readLinkedLibraries()));
+run('iOS libraries', () => checkIosLibraries(REPOSITORY, readLinkedLibraries()));
+run('Calls to libraries', () => checkLibraryCalls(REPOSITORY));
 run('Codegen', checkCodegen);
 for (const platform of PLATFORMS)
   run(`Release bundle for ${platform}`, () => checkRelease(platform));
@@ -57,5 +64,6 @@ function checkRelease(platform: Platform): string[] {
       ? 'bytecode skipped: Hermes has no compiler for this machine'
       : `${(bytes / 1e6).toFixed(2)} MB of Hermes bytecode`;
   console.log(`  ${sources.length} modules, ${bytecode}`);
-  return checkBundleSources(sources);
+  const unwatched = platform === 'android' ? checkBundleInputs(REPOSITORY, sources) : [];
+  return [...checkBundleSources(sources), ...unwatched];
 }

@@ -26,6 +26,11 @@ export function readAll(root: string, ...patterns: string[]): string {
     .join('\n');
 }
 
+/** Like `readAll`, without the lines that are only a comment. */
+export function readCode(root: string, ...patterns: string[]): string {
+  return readAll(root, ...patterns).replace(/^[ \t]*(\/\/|\/\*|\*[ /]|# ).*/gm, '');
+}
+
 /** The distinct values of the pattern's first group. */
 export function captures(text: string, pattern: RegExp): string[] {
   return [...new Set(Array.from(text.matchAll(pattern), (match) => match[1]))];
