@@ -35,9 +35,13 @@ export class BadNetwork {
     const send = () => this.deliver(url, init);
     // A request that the phone gives up on still reaches the server.
     const givenUp = noAnswer(send, init);
-    const reply = random.chance(this.faultRate)
-      ? this.spoil(pick(random, REQUEST_FAULTS), send)
-      : this.overtake(send);
+    // Each failed sign-in would cost a mailed code, and the server allows few of those.
+    const isSignIn =
+      typeof init.body === 'string' && init.body.includes('grant_type=authorization_code');
+    const reply =
+      !isSignIn && random.chance(this.faultRate)
+        ? this.spoil(pick(random, REQUEST_FAULTS), send)
+        : this.overtake(send);
     return Promise.race([reply, givenUp]);
   }
 
