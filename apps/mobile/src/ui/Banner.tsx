@@ -9,6 +9,8 @@ import { TONES, type Tone } from './tones';
 
 /** With less room than this for the words, the action moves to a line of its own. */
 const MIN_WORDS_WIDTH = 190;
+/** A long message needs more, to keep to about six lines. */
+const WIDTH_PER_LETTER = 1.8;
 
 export interface BannerAction {
   label: string;
@@ -35,6 +37,7 @@ export function Banner({
 }: Props): ReactNode {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
+  const wordsWidth = Math.max(MIN_WORDS_WIDTH, message.length * WIDTH_PER_LETTER);
   const { ink, tint } = TONES[tone];
   return (
     <Row wraps style={[styles.banner, isStrip && styles.strip, { backgroundColor: colors[tint] }]}>
@@ -43,7 +46,7 @@ export function Banner({
         aria-live="polite"
         gap="md"
         align="flex-start"
-        style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}
+        style={[styles.words, { flexBasis: wordsWidth * fontScale }]}
       >
         <Icon icon={icon} color={ink} />
         <Column fills>
