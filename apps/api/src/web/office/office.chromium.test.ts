@@ -142,6 +142,7 @@ test('an operator registers a company and names its administrator', async () => 
   await press(page, 'Register a company', 'Register a company');
   await page.getByLabel('Company name').fill('Harbour Haulage');
   await page.getByLabel('Time zone').selectOption('Europe/London');
+  await page.getByLabel('Distraction rule').selectOption('Hands only');
   await press(page, 'Register', 'Administrators');
   await page.getByLabel('Work e-mail').fill(email);
   await press(page, 'Add administrator', 'Administrators');

@@ -27,15 +27,34 @@ test('an unknown time zone is refused, and the typed name stays', async () => {
   expect(page.html).toContain('value="Red Planet Freight"');
 });
 
-test('registering preselects the standard scoring rules', async () => {
+test('registering preselects neither distraction rule', async () => {
   const { html } = await operator.get('/admin/companies/new');
 
   expect(html.match(/(?<=selected>)[^<]+/g)).toEqual([
     'Choose a time zone',
-    'Any phone use',
+    'Choose a distraction rule',
     'Scored',
   ]);
 });
+
+test('registering says what each distraction rule does to a sat-nav', async () => {
+  const { text } = await operator.get('/admin/companies/new');
+
+  expect(text).toContain('“Any phone use”: a phone used as a sat-nav scores 0 on every trip');
+  expect(text).toContain('“Hands only”: a sat-nav in its mount costs nothing');
+});
+
+test.each([{}, { distractionRule: '' }])(
+  'a registration with no distraction rule is refused beside that field (%j)',
+  async (choice) => {
+    const details = { name: 'Undecided', timeZone: 'UTC', speedingRule: 'scored', ...choice };
+
+    const page = await operator.post(`/admin/companies?id=${randomUUID()}`, details);
+
+    expect(page.status).toBe(400);
+    expect(page.html).toMatch(/id="distractionRule-problem"[^>]*>Choose a distraction rule\./);
+  },
+);
 
 test('the rules chosen at registration reach the company’s drivers', async () => {
   const companyId = randomUUID();

@@ -21,6 +21,9 @@ import { COMPANIES_PATH, companyPath } from '../paths.ts';
 import { registerCompany } from './changeCompany.ts';
 import { checkRegistration, CHOICE_NAMES, TIME_ZONES } from './companyForms.ts';
 
+/** No distraction rule suits every fleet: it depends on whether drivers navigate by phone. */
+const PRESELECTED = { speedingRule: STANDARD_RULES.speedingRule };
+
 const schemas = {
   list: { querystring: listQuerySchema },
   register: { ...formSchema, querystring: idParams },
@@ -40,7 +43,7 @@ export const companyListRoutes: Routes = async (app, { db }) => {
   });
 
   app.get(`${COMPANIES_PATH}/new`, async (_request, reply) =>
-    showRegisterForm(reply, randomUUID(), { typed: STANDARD_RULES }),
+    showRegisterForm(reply, randomUUID(), { typed: PRESELECTED }),
   );
 
   app.post(COMPANIES_PATH, { schema: schemas.register }, async (request, reply) => {
