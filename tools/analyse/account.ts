@@ -58,8 +58,11 @@ function events({ input, analysis }: AnalysedDrive): string[] {
 }
 
 function unmeasuredDriving({ input, analysis }: AnalysedDrive): string[] {
-  const { samples, track, period, timeZone } = input;
-  const periods = unmeasuredPeriods(vehicleForces(samples.accel, track, period), period);
+  const { samples, track, period, timeZone, vehicleType } = input;
+  const periods = unmeasuredPeriods(
+    vehicleForces(samples.accel, track, period, vehicleType),
+    period,
+  );
   if (periods.length === 0) return [];
   const percent = ((1 - analysis.details.measuredShare) * 100).toFixed(1);
   return [

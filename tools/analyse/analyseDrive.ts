@@ -40,7 +40,7 @@ export interface AnalysedDrive {
 export async function analyseDrive(
   path: string,
   map: RoadSource,
-  { limitKmh, timeZone, rules }: Pick<Options, 'limitKmh' | 'timeZone' | 'rules'>,
+  { limitKmh, timeZone, rules, vehicleType, deviceOs }: Options,
 ): Promise<AnalysedDrive> {
   const { samples, period, cutOff } = await readAsUploaded(path);
   const track = cleanTrack(samples.gps);
@@ -48,7 +48,8 @@ export async function analyseDrive(
   const highestLimits = track.map((point) => limitAt(point, undefined, 'car'));
   const { transitReason, leftOut } = findRides(track, await waysAlong(track, map), highestLimits);
   const speedLimits = track.map(() => limit);
-  const input = { samples, track, speedLimits, period, leftOut, timeZone, rules };
+  const settings = { timeZone, rules, vehicleType, deviceOs };
+  const input = { samples, track, speedLimits, period, leftOut, ...settings };
   const dropped = droppedFixes([...samples.gps, ...cutOff]);
   return { path, input, analysis: analyseTrip(input), transitReason, dropped };
 }

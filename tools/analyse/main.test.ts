@@ -147,3 +147,21 @@ test('--hands-only says that it needs an accelerometer', () => {
 
   expect(analyse('--hands-only', folder).stdout).toContain('Distraction: only an accelerometer');
 });
+
+test('--iphone takes the late lock off the time unlocked', () => {
+  const states = [`${gps[0].t},0,0`, `${gps[30].t},1,0`, `${gps[60].t},0,0`];
+  const folder = folderOf(gps, { 'screen.csv': ['t,unlocked,inCall', ...states].join('\n') });
+
+  expect(analyse('--iphone', folder).stdout).toContain('0.3 min of phone use');
+});
+
+test('--motorcycle finds a bend that the leaning phone did not feel', () => {
+  const ride = aDrive({ leans: true }).cruise({ kmh: 70, minutes: 1 }).turn({ g: 0.4, seconds: 4 });
+  const { gps: fixes, accel } = ride.stop().samples();
+  const readings = accel.t.map((t, row) => [t, accel.x[row], accel.y[row], accel.z[row]]);
+  const folder = folderOf(fixes, { 'accel.csv': ['t,x,y,z', ...readings].join('\n') });
+
+  const { events } = JSON.parse(analyse('--json', '--motorcycle', folder).stdout);
+
+  expect(events).toMatchObject([{ type: 'harsh_turn' }]);
+});

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { timeZoneSchema, type ScoringRules } from '@fleet/domain';
+import { timeZoneSchema, type ScoringRules, type VehicleType } from '@fleet/domain';
 import { userPath } from '../userPath.ts';
 
 export const USAGE = `Usage: npm run -s analyse -- [OPTION...] DRIVE...
@@ -13,6 +13,8 @@ A drive is a GPX file, or a folder with gps.csv and perhaps accel.csv and screen
   --map FILE        Tell trains and ferries from driving by this .osm.pbf extract
   --hands-only      A phone resting in its mount and a hands-free call cost nothing
   --no-speeding     Leave speeding out of the safety score
+  --iphone          screen.csv is from an iPhone, which reports each lock ten seconds late
+  --motorcycle      The vehicle leans, so GPS alone measures its cornering
   --time-zone ZONE  The zone for times and the weekend, such as Europe/London (default UTC)
 
 Limits: 8 hours a drive; 300 MB a CSV file and 30 MB a GPX file; 5,000,000 rows in accel.csv,
@@ -27,6 +29,8 @@ export interface Options {
   limitKmh: number | undefined;
   timeZone: string;
   rules: ScoringRules;
+  vehicleType: VehicleType;
+  deviceOs: string;
 }
 
 export function readOptions(args: string[]): Options {
@@ -41,6 +45,8 @@ export function readOptions(args: string[]): Options {
       limit: { type: 'string' },
       'hands-only': { type: 'boolean' },
       'no-speeding': { type: 'boolean' },
+      iphone: { type: 'boolean' },
+      motorcycle: { type: 'boolean' },
       'time-zone': { type: 'string', default: 'UTC' },
     },
   });
@@ -68,5 +74,7 @@ export function readOptions(args: string[]): Options {
       distractionRule: values['hands-only'] ? 'hands_only' : 'any_use',
       speedingRule: values['no-speeding'] ? 'off' : 'scored',
     },
+    vehicleType: values.motorcycle ? 'motorcycle' : 'car',
+    deviceOs: values.iphone ? 'iOS' : 'Android',
   };
 }

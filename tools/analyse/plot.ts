@@ -20,9 +20,9 @@ const BREAK_LINE_AFTER_MS = 60 * SECOND_MS;
 
 /** An SVG picture of a drive. It holds none of the user's text, so nothing needs escaping. */
 export function plot(drive: AnalysedDrive): string {
-  const { samples, track, period, timeZone } = drive.input;
+  const { samples, track, period, timeZone, vehicleType } = drive.input;
   const { events, safetyScore, distractionScore } = drive.analysis;
-  const forces = vehicleForces(samples.accel, track, period);
+  const forces = vehicleForces(samples.accel, track, period, vehicleType);
   const frame = {
     xOf: scaleUtc([period.startAt, period.endAt], [PANEL.left, PANEL.right]),
     unmeasured: unmeasuredPeriods(forces, period),

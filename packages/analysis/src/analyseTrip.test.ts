@@ -156,6 +156,8 @@ test.each([-1, DAY_MS + 1, NaN])('a period of %s ms is refused', (durationMs) =>
       period,
       timeZone: 'UTC',
       rules: STANDARD_RULES,
+      vehicleType: 'car',
+      deviceOs: 'Android 16',
     }),
   ).toThrow(RangeError);
 });

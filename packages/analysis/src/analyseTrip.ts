@@ -11,6 +11,7 @@ import {
   type ScoringRules,
   type TrackPoint,
   type Traffic,
+  type VehicleType,
 } from '@fleet/domain';
 import { roadConditions } from './context/roadConditions.ts';
 import type { PointOnRoad, SpeedLimit } from './context/speedLimit.ts';
@@ -21,6 +22,7 @@ import { ANY_USE, handsOnly } from './events/phoneRules.ts';
 import { placeEvent } from './events/placeEvent.ts';
 import { speedingEvents } from './events/speedingEvents.ts';
 import { traceEvent } from './events/traceEvent.ts';
+import { withTrueLockTimes } from './events/withTrueLockTimes.ts';
 import { handSensor } from './forces/handSensor.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
 import { CountedTime, type LeftOutStretch } from './leftOut/CountedTime.ts';
@@ -53,6 +55,9 @@ export interface TripInput {
   leftOut?: LeftOutStretch[];
   timeZone: string;
   rules: ScoringRules;
+  vehicleType: VehicleType;
+  /** The phone's system as the app names it, such as "iOS 26.1". */
+  deviceOs: string;
 }
 
 export interface TripAnalysis extends TimeOfTrip {
@@ -72,7 +77,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   checkLength(period);
   const road = roadDuringPeriod(input);
   const track = pointsOf(road);
-  const screen = sliceStates(samples.screen, period);
+  const screen = withTrueLockTimes(sliceStates(samples.screen, period), input.deviceOs);
 
   const counted = new CountedTime(period, input.leftOut ?? []);
   const { durationMin } = counted;
@@ -80,7 +85,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const distanceKm = parts.reduce((km, part) => km + trackDistanceKm(pointsOf(part)), 0);
   const route = simplifyRoute(track);
   const { knownLimitShare, traffic } = roadConditions(parts);
-  const forces = vehicleForces(samples.accel, track, period);
+  const forces = vehicleForces(samples.accel, track, period, input.vehicleType);
 
   const hasDriven = distanceKm >= LEAST_DISTANCE_KM;
   const judgesSpeed = hasDriven && rules.speedingRule === 'scored';
@@ -90,8 +95,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   };
   const harsh = hasDriven ? harshEvents(countedForces, period) : [];
   const speeding = judgesSpeed ? parts.flatMap(speedingEvents) : [];
-  const phoneRule =
-    rules.distractionRule === 'any_use' ? ANY_USE : handsOnly(handSensor(forces.phone));
+  const phoneRule = rules.distractionRule === 'any_use' ? ANY_USE : handsOnly(handSensor(forces));
   const { events: phoneUse, unjudged } = phoneEvents(
     counted.screen(screen),
     track,

@@ -5,6 +5,7 @@ import {
   type Samples,
   type ScoringRules,
   type TrackPoint,
+  type VehicleType,
 } from '@fleet/domain';
 import { aDrive, type Drive, type DriveOptions } from '@fleet/drives';
 import {
@@ -19,6 +20,8 @@ interface Circumstances extends Partial<Samples> {
   leftOut?: LeftOutStretch[];
   timeZone?: string;
   rules?: Partial<ScoringRules>;
+  vehicleType?: VehicleType;
+  deviceOs?: string;
 }
 
 export const NO_ACCELEROMETER = { accel: emptySamples().accel };
@@ -31,6 +34,8 @@ export function analyseDrive(
     timeZone = 'Europe/London',
     rules,
     leftOut,
+    vehicleType = 'car',
+    deviceOs = 'Android 16',
     ...replaced
   }: Circumstances = {},
 ): TripAnalysis {
@@ -44,6 +49,8 @@ export function analyseDrive(
     leftOut,
     timeZone,
     rules: { ...STANDARD_RULES, ...rules },
+    vehicleType,
+    deviceOs,
   });
 }
 
@@ -57,6 +64,26 @@ export function eventsOf(drive: Drive, circumstances?: Circumstances): string[] 
 /** These steps, with two minutes at 70 km/h before and after them. */
 export function midDrive(steps: (drive: Drive) => Drive, options?: Partial<DriveOptions>): Drive {
   return steps(aDrive(options).cruise({ kmh: 70, minutes: 2 })).cruise({ kmh: 70, minutes: 2 });
+}
+
+/** As `midDrive`, with the phone unlocked from before setting off. */
+export function withSatNav(
+  steps = (drive: Drive): Drive => drive,
+  options?: Partial<DriveOptions>,
+): Drive {
+  const cruise = { kmh: 70, minutes: 2 };
+  return aDrive(options)
+    .stop({ seconds: 5 })
+    .unlockPhone((drive) => steps(drive.cruise(cruise)).cruise(cruise));
+}
+
+/** A phone's receiver smooths its speeds. This one gives the mean of the last two. */
+export function withSlowGps(drive: Drive): Circumstances {
+  const { gps } = drive.samples();
+  const speedAt = (index: number): number => gps[index]?.speedMps ?? 0;
+  return {
+    gps: gps.map((fix, index) => ({ ...fix, speedMps: (speedAt(index - 1) + speedAt(index)) / 2 })),
+  };
 }
 
 export function onRoadsOf(kmh: number): Circumstances {

@@ -11,12 +11,12 @@ import type { FeltForce } from './phoneForces.ts';
 
 /** A hill or a cambered road tilts gravity for longer than any manoeuvre lasts. */
 const SLOPE_SEC = 30;
-/** GPS cannot follow anything quicker than this. It smooths speed more than heading. */
-const GPS_FOLLOWS_SEC: Forces<number> = { along: 2.5, across: 0.9 };
+/** GPS sees a force as if through a further mean this long. It smooths speed more than heading. */
+const GPS_BLUR_SEC: Forces<number> = { along: 1.9, across: 0.9 };
 /** A one-second mean keeps a third of this vibration, and so is as far off as GPS: about 0.03 g. */
 const EVEN_TRUST_VIBRATION_G = 0.1;
-/** No ordinary error puts the two sensors this far apart: one of them is plainly wrong. */
-const CONFLICT_G = 0.2;
+/** Four times the ordinary error of GPS. If the sensors are further apart, one is plainly wrong. */
+const CONFLICT_G = 0.12;
 /** A force that lasts from one fix to the next but one is half as strong a second from its middle. */
 const GPS_SPIKE_RATIO = 2;
 /** With nothing to check the phone against, this share of its vibration goes to the driver. */
@@ -25,20 +25,20 @@ const BENEFIT_OF_DOUBT = 0.2;
 /** One best figure from both sensors, or from the one that there is. Unknown with neither. */
 export function combineSensors(phone: Forces<FeltForce>, gps: Forces): Forces {
   return {
-    along: combine(phone.along, gps.along, GPS_FOLLOWS_SEC.along),
-    across: combine(phone.across, gps.across, GPS_FOLLOWS_SEC.across),
+    along: combine(phone.along, gps.along, GPS_BLUR_SEC.along),
+    across: combine(phone.across, gps.across, GPS_BLUR_SEC.across),
   };
 }
 
-function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsFollowsSec: number): Signal {
+function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsBlurSec: number): Signal {
   const phone = withoutSlope(forceG, gps);
-  const correction = movingMean(subtract(gps, phone), gpsFollowsSec);
+  // Unless the phone is blurred alike, each peak that GPS flattens passes for an error of the phone.
+  const mismatch = subtract(gps, movingMean(phone, gpsBlurSec));
   return phone.map((phoneG, step) => {
     const hasPhone = isKnown(phoneG) && isKnown(vibrationG2[step]);
-    const hasGps = isKnown(gps[step]) && isKnown(correction[step]);
     if (!hasPhone) return fromGpsAlone(gps, step);
-    if (!hasGps) return fromPhoneAlone(phoneG, vibrationG2[step]);
-    return fromBoth(phoneG, vibrationG2[step], gps[step], correction[step]);
+    if (!isKnown(mismatch[step])) return fromPhoneAlone(phoneG, vibrationG2[step]);
+    return fromBoth(phoneG, vibrationG2[step], gps[step], mismatch[step]);
   });
 }
 
@@ -47,13 +47,10 @@ function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsFollowsSec:
  * jumps between two fixes. So a force counts only as far as the seconds before and after bear it out.
  */
 function fromGpsAlone(gps: Signal, step: number): number {
-  const asBefore = borneOut(gps[step], valueAt(gps, step - STEPS_PER_SECOND));
-  return borneOut(asBefore, valueAt(gps, step + STEPS_PER_SECOND));
-}
-
-/** A neighbour that is unknown, or goes the other way, bears nothing out. */
-function borneOut(forceG: number, neighbourG: number): number {
-  return gentler(forceG, forceG * neighbourG > 0 ? neighbourG * GPS_SPIKE_RATIO : 0);
+  if (!isKnown(gps[step])) return NaN;
+  const before = valueAt(gps, step - STEPS_PER_SECOND);
+  const after = valueAt(gps, step + STEPS_PER_SECOND);
+  return gentler(gps[step], gentler(before, after) * GPS_SPIKE_RATIO);
 }
 
 function fromPhoneAlone(phoneG: number, vibrationG2: number): number {
@@ -61,15 +58,17 @@ function fromPhoneAlone(phoneG: number, vibrationG2: number): number {
   return Math.sign(phoneG) * Math.max(0, Math.abs(phoneG) - doubtG);
 }
 
-function fromBoth(phoneG: number, vibrationG2: number, gpsG: number, correctionG: number): number {
-  if (Math.abs(phoneG - gpsG) > CONFLICT_G) return gentler(phoneG, gpsG);
+function fromBoth(phoneG: number, vibrationG2: number, gpsG: number, mismatchG: number): number {
+  if (Math.abs(mismatchG) > CONFLICT_G) return gentler(phoneG, gpsG);
   // The more the phone shakes, the more GPS is believed.
   const gpsShare = vibrationG2 / (vibrationG2 + EVEN_TRUST_VIBRATION_G ** 2);
-  return phoneG + gpsShare * correctionG;
+  return phoneG + gpsShare * mismatchG;
 }
 
+/** What two figures agree on: nothing, if one is unknown or they point opposite ways. */
 function gentler(firstG: number, secondG: number): number {
-  return Math.abs(secondG) < Math.abs(firstG) ? secondG : firstG;
+  const lesserG = Math.abs(secondG) < Math.abs(firstG) ? secondG : firstG;
+  return firstG * secondG > 0 ? lesserG : 0;
 }
 
 /** What the phone feels for a long time and GPS does not see is the tilt of the road. */

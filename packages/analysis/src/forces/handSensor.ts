@@ -1,33 +1,43 @@
 import { RADIANS_PER_DEGREE } from '@fleet/domain';
-import { isKnown, knownShare, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
+import { isKnown, knownShare, STEPS_PER_SECOND } from '../signals/signal.ts';
 import { joinSpans, spansWhere, stepsOf, type Span } from '../signals/spans.ts';
-import { directionOf, dot, vectorAt, type Vector } from '../signals/vector.ts';
+import { angleDeg, directionOf, meanOver, vectorAt, type Vector } from '../signals/vector.ts';
 import { LEAST_MEASURED_SHARE } from './forces.ts';
+import { pushG } from './pushG.ts';
+import { tiltFromUsual } from './tiltFromUsual.ts';
 import type { SensedForces } from './vehicleForces.ts';
 
-/** A hand pauses between its movements. */
+/** A speed hump, a kerb or a soft mount tips a phone less than this. */
+const LEAST_TILT_DEG = 10;
+/** A hand can pass through the angle of the mount, and a manoeuvre can hide its tilt. */
 const LONGEST_PAUSE_STEPS = 3 * STEPS_PER_SECOND;
-/** The means that find a movement also smear it over this much rest on either side. */
-const BLUR_STEPS = 2 * STEPS_PER_SECOND;
 /** A phone that slips, or falls and tumbles, has settled sooner than this. */
-const SHORTEST_HOLD_STEPS = 8 * STEPS_PER_SECOND;
-/** To mimic this tilt, the vehicle would have to push with 0.58 g. */
-const LEAST_TILT_DEG = 30;
+const SHORTEST_HOLD_STEPS = 6 * STEPS_PER_SECOND;
+/** A reader tips the screen towards their eyes. It is flatter on a seat, and steeper in a cup holder. */
+const READING_DEG = { least: 10, most: 70 };
+/** A reader keeps the lines of text about level, with the phone upright or on its side. */
+const MOST_ASKEW_DEG = 20;
+const FACE_UP: Vector = { x: 0, y: 0, z: 1 };
 
 /** Whether the phone was surely in a hand at a step. Null if there is no accelerometer to tell. */
 export type HandSensor = (step: number) => boolean | null;
 
-/** A phone is in a hand while it keeps moving in ways that driving does not explain, and tilts far. */
-export function handSensor({ readings, resting }: SensedForces['phone']): HandSensor {
+/**
+ * A phone is in a hand while it has been moved from its usual angle, unless it lies still where nobody
+ * would read it. Shaking tells nothing: a typing hand is steadier than most mounts.
+ */
+export function handSensor(forces: SensedForces): HandSensor {
+  const { readings, resting } = forces.phone;
   if (knownShare(readings.x) < LEAST_MEASURED_SHARE) return () => null;
 
-  const { length } = readings.x;
-  const isResting = isInAny(resting);
-  const movements = spansWhere(length, (step) => isKnown(readings.x[step]) && !isResting(step));
-  const holds = joinSpans(movements, LONGEST_PAUSE_STEPS)
-    .filter((span) => tiltsFar(readings, span))
-    .map(({ start, end }) => ({ start: start + BLUR_STEPS, end: end - BLUR_STEPS }))
-    .filter(({ start, end }) => end - start >= SHORTEST_HOLD_STEPS);
+  const tiltDeg = tiltFromUsual(readings);
+  const isPutAside = isInAny(resting.filter((span) => !facesReader(meanOver(readings, span))));
+  const isHeld = (step: number): boolean =>
+    !isPutAside(step) && tiltDeg(step) - drivingTiltDeg(forces, step) >= LEAST_TILT_DEG;
+  const holds = joinSpans(spansWhere(readings.x.length, isHeld), LONGEST_PAUSE_STEPS)
+    .filter((span) => stepsOf(span).filter(isHeld).length >= SHORTEST_HOLD_STEPS)
+    // A steep hill tilts a phone as far, but so slowly that its rest is never broken.
+    .filter((span) => !resting.some(({ start, end }) => start <= span.start && span.end <= end));
   return isInAny(holds);
 }
 
@@ -36,9 +46,18 @@ function isInAny(spans: Span[]): (step: number) => boolean {
   return (step) => steps.has(step);
 }
 
-function tiltsFar(readings: Vector<Signal>, span: Span): boolean {
-  const upAt = (step: number): Vector => directionOf(vectorAt(readings, step));
-  const tiltDeg = (step: number): number =>
-    Math.acos(dot(upAt(span.start), upAt(step))) / RADIANS_PER_DEGREE;
-  return stepsOf(span).some((step) => tiltDeg(step) >= LEAST_TILT_DEG);
+function facesReader(reading: Vector): boolean {
+  const tippedDeg = angleDeg(reading, FACE_UP);
+  const { x, y } = directionOf(reading);
+  const askewDeg = Math.asin(Math.min(Math.abs(x), Math.abs(y))) / RADIANS_PER_DEGREE;
+  return (
+    tippedDeg >= READING_DEG.least && tippedDeg <= READING_DEG.most && askewDeg <= MOST_ASKEW_DEG
+  );
+}
+
+/** How far the vehicle's own push tilts a reading. */
+function drivingTiltDeg({ along, across, phone }: SensedForces, step: number): number {
+  const measuredG = Math.hypot(along[step], across[step]);
+  const forceG = isKnown(measuredG) ? measuredG : pushG(vectorAt(phone.readings, step));
+  return Math.atan(forceG) / RADIANS_PER_DEGREE;
 }

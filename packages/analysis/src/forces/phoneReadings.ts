@@ -1,6 +1,6 @@
 import { accelMeans, type AccelSeries, type Period } from '@fleet/domain';
 import {
-  isKnown,
+  median,
   movingMean,
   stepAt,
   stepCount,
@@ -10,6 +10,7 @@ import {
 } from '../signals/signal.ts';
 import { eachAxis, lengthOf, meanOver, minus, vectorAt, type Vector } from '../signals/vector.ts';
 import { FORCE_MEAN_SEC, MANOEUVRE_SEC } from './forces.ts';
+import { pushG } from './pushG.ts';
 
 /** Tyres cannot take a reading this far from those around it. A pothole or a knock can. */
 const JOLT_G = 0.6;
@@ -22,16 +23,20 @@ const GRAVITY_SAMPLE_STEPS = MANOEUVRE_SEC * STEPS_PER_SECOND;
 export interface PhoneReadings {
   instant: Vector<Signal>;
   smooth: Vector<Signal>;
+  /** The push that each second's mean reading shows, jolts and all. */
+  untrimmedPush: Signal;
 }
 
 export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings {
   const raw = onSteps(accelMeans(accel), period);
   const gravity = sensedGravity(raw);
-  const instant = trimJolts(eachAxis((axis) => raw[axis].map((mps2) => mps2 / gravity)));
+  const untrimmed = eachAxis((axis) => raw[axis].map((mps2) => mps2 / gravity));
+  const untrimmedPush = meanPush(untrimmed);
+  const instant = trimJolts(untrimmed);
   const smooth = eachAxis((axis) =>
     movingMean(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
   );
-  return { instant, smooth };
+  return { instant, smooth, untrimmedPush };
 }
 
 function onSteps(means: AccelSeries, period: Period): Vector<Signal> {
@@ -55,8 +60,12 @@ function sensedGravity(readings: Vector<Signal>): number {
     const start = index * GRAVITY_SAMPLE_STEPS;
     lengths[index] = lengthOf(meanOver(readings, { start, end: start + STEPS_PER_SECOND }));
   }
-  const inOrder = lengths.filter(isKnown).sort((first, second) => first - second);
-  return inOrder.length > 0 ? inOrder[Math.floor(inOrder.length / 2)] : NaN;
+  return median(lengths);
+}
+
+function meanPush(readings: Vector<Signal>): Signal {
+  const means = eachAxis((axis) => movingMean(readings[axis], FORCE_MEAN_SEC));
+  return means.x.map((_value, step) => pushG(vectorAt(means, step)));
 }
 
 function trimJolts(readings: Vector<Signal>): Vector<Signal> {

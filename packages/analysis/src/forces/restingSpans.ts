@@ -1,7 +1,8 @@
 import { isKnown, movingMean, unknownSignal, type Signal } from '../signals/signal.ts';
 import { spansWhere, type Span } from '../signals/spans.ts';
-import { dot, vectorAt, type Vector } from '../signals/vector.ts';
+import { vectorAt, type Vector } from '../signals/vector.ts';
 import { MANOEUVRE_SEC } from './forces.ts';
+import { pushG } from './pushG.ts';
 import { CHANGE_REACH } from './sizeOfChange.ts';
 
 /** GPS sees as little as three fifths of a quick change. */
@@ -15,11 +16,12 @@ export function restingSpans(
   phoneChange: Signal,
   gpsChange: Signal,
 ): Span[] {
+  const pushAt = (step: number): number => pushG(vectorAt(readings, step));
   const unexplained = unknownSignal(phoneChange.length);
   for (let step = CHANGE_REACH; step < unexplained.length - CHANGE_REACH; step++) {
     const explainedG = isKnown(gpsChange[step])
       ? gpsChange[step] * GPS_ALLOWANCE
-      : pushG(readings, step - CHANGE_REACH) + pushG(readings, step + CHANGE_REACH);
+      : pushAt(step - CHANGE_REACH) + pushAt(step + CHANGE_REACH);
     unexplained[step] = phoneChange[step] - explainedG;
   }
   // The mean forgives GPS for being a little early or late.
@@ -30,13 +32,4 @@ export function restingSpans(
   return spans
     .map(({ start, end }) => ({ start: start + CHANGE_REACH, end: end - CHANGE_REACH }))
     .filter(({ start, end }) => end > start);
-}
-
-/**
- * Without GPS there is still one clue. A push from the vehicle makes the reading longer than
- * gravity's 1 g, by Pythagoras. Tilting the phone does not.
- */
-function pushG(readings: Vector<Signal>, step: number): number {
-  const reading = vectorAt(readings, step);
-  return Math.sqrt(Math.max(0, dot(reading, reading) - 1));
 }

@@ -1,7 +1,13 @@
 import { pickRows } from '@fleet/domain';
 import { aDrive, turnPhone } from '@fleet/drives';
 import { describe, expect, test } from 'vitest';
-import { analyseDrive, eventsOf, midDrive, NO_ACCELEROMETER } from '../../test/analyseDrive.ts';
+import {
+  analyseDrive,
+  eventsOf,
+  midDrive,
+  NO_ACCELEROMETER,
+  withSlowGps,
+} from '../../test/analyseDrive.ts';
 
 const brake = (drive) => drive.brake({ g: 0.45 });
 const calmDrive = midDrive((drive) => drive);
@@ -186,6 +192,14 @@ describe('GPS', () => {
     const [{ at, intensity }] = analyseDrive(drive).events;
 
     expect(analyseDrive(drive, { gps }).events).toMatchObject([{ at, intensity }]);
+  });
+
+  test.each([0.35, 0.45, 0.6])('that is slow does not flatten a short peak of %s g', (g) => {
+    const drive = midDrive((cruising) => cruising.brake({ g, seconds: 1.5 }));
+
+    const [{ peakG }] = analyseDrive(drive, withSlowGps(drive)).events;
+
+    expect(Math.abs(peakG - g)).toBeLessThan(0.025);
   });
 
   test('with one wild speed, which the phone did not feel, gives no event', () => {

@@ -1,5 +1,5 @@
-import type { AccelSeries, Period, TrackPoint } from '@fleet/domain';
-import { shiftEarlier, type Signal } from '../signals/signal.ts';
+import type { AccelSeries, Period, TrackPoint, VehicleType } from '@fleet/domain';
+import { shiftEarlier, unknownSignal, type Signal } from '../signals/signal.ts';
 import type { Span } from '../signals/spans.ts';
 import type { Vector } from '../signals/vector.ts';
 import { combineSensors } from './combineSensors.ts';
@@ -11,9 +11,10 @@ import { phoneReadings } from './phoneReadings.ts';
 import { restingSpans } from './restingSpans.ts';
 import { sizeOfChange } from './sizeOfChange.ts';
 import { vehicleAxes } from './vehicleAxes.ts';
+import { withHardestForces } from './withHardestForces.ts';
 
 export interface SensedForces extends Forces {
-  /** What was learnt of the phone on the way: its smoothed readings, and when it lay still. */
+  /** What was learnt of the phone on the way: its smoothed readings, and when it kept still. */
   phone: { readings: Vector<Signal>; resting: Span[] };
 }
 
@@ -25,6 +26,7 @@ export function vehicleForces(
   accel: AccelSeries,
   track: TrackPoint[],
   period: Period,
+  vehicleType: VehicleType,
 ): SensedForces {
   const measuredTrack = track.filter((point) => point.isSpeedMeasured);
   const lateGps = gpsForces(measuredTrack, period);
@@ -41,7 +43,16 @@ export function vehicleForces(
   const resting = restingSpans(readings.smooth, phoneChange, shiftEarlier(lateGpsChange, delay));
   // Bare positions are too rough to judge a driver by, but they do show which way is forward.
   const guide = measuredTrack.length < track.length / 2 ? gpsForces(track, period) : gps;
-  const rests = resting.map((span) => ({ ...span, ...vehicleAxes(readings.smooth, guide, span) }));
-  const forces = combineSensors(phoneForces(readings, rests, gps), gps);
+  // A motorcycle leans until a bend presses straight down through it, so only GPS sees it turn.
+  const leans = vehicleType === 'motorcycle';
+  const feltGuide = leans ? { ...guide, across: unknownSignal(guide.across.length) } : guide;
+  const rests = resting.map((span) => ({
+    ...span,
+    ...vehicleAxes(readings.smooth, feltGuide, span),
+  }));
+  const phone = phoneForces(readings, rests, gps);
+  if (leans) phone.across.forceG.fill(NaN);
+
+  const forces = withHardestForces(combineSensors(phone, gps), gps, readings.untrimmedPush);
   return { ...forces, phone: { readings: readings.smooth, resting } };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { movingMean, shiftEarlier } from './signal.ts';
+import { median, movingMean, shiftEarlier } from './signal.ts';
 
 const meansOfThree = (...values) => movingMean(values, 0.3);
 
@@ -17,4 +17,8 @@ test('a moving mean leaves a long gap unknown', () => {
 
 test('a signal that is shifted earlier ends unknown', () => {
   expect(shiftEarlier([1, 2, 3], 1)).toEqual([2, 3, NaN]);
+});
+
+test('a median leaves out what is unknown', () => {
+  expect(median([10, NaN, 2, NaN, 1])).toBe(2);
 });

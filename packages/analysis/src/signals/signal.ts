@@ -56,6 +56,12 @@ export function movingMean(signal: Signal, seconds: number): Signal {
   return means;
 }
 
+/** The middle one of the known values. Unknown if there are none. */
+export function median(values: number[]): number {
+  const inOrder = values.filter(isKnown).sort((first, second) => first - second);
+  return inOrder[Math.floor(inOrder.length / 2)] ?? NaN;
+}
+
 export function shiftEarlier(signal: Signal, steps: number): Signal {
   return signal.map((_value, step) => valueAt(signal, step + steps));
 }

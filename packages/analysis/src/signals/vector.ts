@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@fleet/domain';
 import { ROUNDING_ERROR, type Signal } from './signal.ts';
 import type { Span } from './spans.ts';
 
@@ -57,4 +58,8 @@ export function lengthOf(vector: Vector): number {
 export function directionOf(vector: Vector): Vector {
   const length = lengthOf(vector);
   return times(vector, length > ROUNDING_ERROR ? 1 / length : NaN);
+}
+
+export function angleDeg(first: Vector, second: Vector): number {
+  return Math.atan2(lengthOf(cross(first, second)), dot(first, second)) / RADIANS_PER_DEGREE;
 }

@@ -6,6 +6,7 @@ import {
   type Period,
   type Samples,
 } from '@fleet/domain';
+import type { PhoneAngle } from './phoneAngle.ts';
 import { senseDrive } from './senseDrive.ts';
 import { RAMP_SEC, type DriveOptions, type Incident, type Story } from './story.ts';
 
@@ -13,6 +14,10 @@ const GENTLE_MPS2 = 0.12 * MPS2_PER_G;
 /** Long enough for a one-second mean to reach the whole force. */
 const MANOEUVRE_SEC = 2;
 const POTHOLE_SEC = 0.3;
+/** Builds up so quickly that it takes 80 km/h off in a third of a second. */
+const CRASH = { g: 20, seconds: 1 };
+const READING_ANGLE: PhoneAngle = { yawDeg: 0, pitchDeg: 35, rollDeg: 0 };
+const FLOOR_ANGLE: PhoneAngle = { yawDeg: 110, pitchDeg: 3, rollDeg: -2 };
 
 const DEFAULTS: DriveOptions = {
   startAt: Date.parse('2027-01-05T11:00:00Z'),
@@ -20,6 +25,7 @@ const DEFAULTS: DriveOptions = {
   seed: 1,
   headingDeg: 45,
   hasBends: true,
+  leans: false,
   phoneAngle: { yawDeg: 15, pitchDeg: 70, rollDeg: 5 },
   accelHz: 10,
   vibrationG: 0.02,
@@ -72,6 +78,11 @@ export class Drive {
     return this.push(seconds, -g * MPS2_PER_G, 0);
   }
 
+  /** A dead stop, as against a wall. */
+  crash(): Drive {
+    return this.brake(CRASH);
+  }
+
   accelerate({ g, seconds = MANOEUVRE_SEC }: Manoeuvre): Drive {
     return this.push(seconds, g * MPS2_PER_G, 0);
   }
@@ -98,6 +109,16 @@ export class Drive {
   /** The phone sways in a hand, still locked, and is put down at another angle. */
   pickUpPhone(meanwhile: Meanwhile = { seconds: 8 }): Drive {
     return this.during({ kind: 'handling' }, meanwhile);
+  }
+
+  /** The phone is held steady with its screen towards the driver, as for typing, and put back. */
+  holdPhone(meanwhile: Meanwhile): Drive {
+    return this.during({ kind: 'away', angle: READING_ANGLE }, meanwhile);
+  }
+
+  /** The phone falls, lies on the floor, and is put back. */
+  dropPhone(meanwhile: Meanwhile): Drive {
+    return this.during({ kind: 'away', angle: FLOOR_ANGLE }, meanwhile);
   }
 
   unlockPhone(meanwhile: Meanwhile): Drive {

@@ -9,6 +9,8 @@ export interface DriveOptions {
   headingDeg: number;
   /** Gentle bends, far below any threshold, make the route look like a road. */
   hasBends: boolean;
+  /** As a motorcycle does, so that the phone feels a bend as weight and not from the side. */
+  leans: boolean;
   phoneAngle: PhoneAngle;
   /** Accelerometer readings a second: a whole number. */
   accelHz: number;
@@ -28,6 +30,7 @@ export const RAMP_SEC = 0.5;
 /** Something that happens to the road, the signal or the phone while the vehicle drives on. */
 export type Incident =
   | { kind: 'tunnel' | 'pothole' | 'handling' | 'unlocked' }
+  | { kind: 'away'; angle: PhoneAngle }
   | { kind: 'slope'; percent: number }
   | { kind: 'call'; audioRoute: AudioRoute };
 
@@ -40,4 +43,9 @@ export interface Story {
   spells: Spell[];
   endAt: number;
   endSpeedMps: number;
+}
+
+/** From 0 to 1, for something that builds up as its period starts and fades as it ends. */
+export function shareBuilt({ startAt, endAt }: Period, t: number, buildsMs: number): number {
+  return Math.min(1, Math.min(t - startAt, endAt - t) / buildsMs);
 }

@@ -6,7 +6,7 @@ import {
   type Position,
 } from '@fleet/domain';
 import { seededRandom } from './seededRandom.ts';
-import { RAMP_SEC, type Move, type Story } from './story.ts';
+import { RAMP_SEC, shareBuilt, type Story } from './story.ts';
 
 const SHARPEST_BEND_MPS2 = 0.1 * MPS2_PER_G;
 /** A road swings to each side on several scales at once. */
@@ -35,7 +35,7 @@ export function vehicleStates({ options, moves }: Story): VehicleState[] {
 
   for (const move of moves) {
     while (t < move.endAt) {
-      const strength = strengthAt(move, t);
+      const strength = shareBuilt(move, t, RAMP_SEC * SECOND_MS);
       const alongMps2 = Math.max(move.alongMps2 * strength, -speedMps / stepSec);
       const acrossMps2 = move.acrossMps2 * strength || bendForce(drivenM, speedMps);
       const headingDeg = heading / RADIANS_PER_DEGREE;
@@ -51,10 +51,6 @@ export function vehicleStates({ options, moves }: Story): VehicleState[] {
     }
   }
   return states;
-}
-
-function strengthAt({ startAt, endAt }: Move, t: number): number {
-  return Math.min(1, Math.min(t - startAt, endAt - t) / (RAMP_SEC * SECOND_MS));
 }
 
 /** The sideways force of the road's own bends. */

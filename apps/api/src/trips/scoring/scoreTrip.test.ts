@@ -1,6 +1,7 @@
 import { gzipSync, gunzipSync } from 'node:zlib';
 import { encodeColumn } from '@fleet/domain';
 import { ANALYSIS_VERSION } from '@fleet/analysis';
+import { aDrive } from '@fleet/drives';
 import { expect, test, vi } from 'vitest';
 import { toUpload, uploadDrive } from '../../../dev/uploadDrive.ts';
 import { SHORT_DRIVE } from '../../../test/drives.ts';
@@ -158,4 +159,27 @@ test('a rescore keeps to the rules under which the trip was first scored', async
 
   const { details } = await trip.rescored();
   expect(details.rules).toEqual({ distractionRule: 'hands_only', speedingRule: 'scored' });
+});
+
+test('a trip from an iPhone is not charged for its late report of a lock', async () => {
+  const driver = await backend.addDriver();
+  const asReported = aDrive().cruise({ kmh: 70, minutes: 2 }).unlockPhone({ seconds: 13 }).stop();
+
+  const tripId = await backend.sendDrive(driver, asReported, { deviceOs: 'iOS 26.1' });
+  await backend.finishJobs();
+
+  const { events } = await readTrip(db, { userId: driver.id, tripId });
+  expect(events).toMatchObject([{ type: 'phone_handling', durationSec: 3 }]);
+});
+
+test('a trip on a motorcycle has its cornering judged', async () => {
+  const driver = await backend.addDriver();
+  const { id: vehicleId } = await backend.addVehicle(driver, { type: 'motorcycle' });
+  const ride = aDrive({ leans: true }).cruise({ kmh: 70, minutes: 2 }).turn({ g: 0.4, seconds: 4 });
+
+  const tripId = await backend.sendDrive(driver, ride.stop(), { vehicleId });
+  await backend.finishJobs();
+
+  const { events } = await readTrip(db, { userId: driver.id, tripId });
+  expect(events).toMatchObject([{ type: 'harsh_turn' }]);
 });

@@ -55,9 +55,10 @@ async function analyse(
   const speedLimits = await contextSource.speedLimits(track, vehicleType);
   const rides = findRides(track, await contextSource.ways(track), speedLimits);
   const rules = trip.details?.rules ?? (await companyRulesOf(db, trip.userId));
-  const { timeZone, leftToCopies } = trip;
+  const { timeZone, deviceOs, leftToCopies } = trip;
   const leftOut = [...rides.leftOut, ...leftToCopies];
-  const analysis = analyseTrip({ samples, track, speedLimits, period, leftOut, timeZone, rules });
+  const settings = { timeZone, rules, vehicleType, deviceOs };
+  const analysis = analyseTrip({ samples, track, speedLimits, period, leftOut, ...settings });
   const weather = analysis.midpoint ? await contextSource.weather(analysis.midpoint) : 'unknown';
   return {
     analysis,

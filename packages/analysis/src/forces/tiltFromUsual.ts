@@ -1,0 +1,31 @@
+import { median, STEPS_PER_SECOND, type Signal } from '../signals/signal.ts';
+import { angleDeg, eachAxis, vectorAt, type Vector } from '../signals/vector.ts';
+
+/** A mount keeps its angle for minutes on end. A message is over in less than half of this. */
+const USUAL_SEC = 180;
+/** Readings this far apart seldom fall in the same manoeuvre. */
+const SAMPLE_SEC = 5;
+const SAMPLE_STEPS = SAMPLE_SEC * STEPS_PER_SECOND;
+const USUAL_SAMPLES = USUAL_SEC / SAMPLE_SEC;
+
+/**
+ * By how many degrees the reading at a step is tilted from how the phone mostly lay before it, or
+ * mostly lies after it, whichever is nearer. So a phone that is put in a new place has no tilt there.
+ */
+export function tiltFromUsual(readings: Vector<Signal>): (step: number) => number {
+  const samples = eachAxis((axis) =>
+    readings[axis].filter((_value, step) => step % SAMPLE_STEPS === 0),
+  );
+  const usualReading = (start: number, end: number): Vector =>
+    eachAxis((axis) => median(samples[axis].slice(Math.max(0, start), end)));
+  const usual = samples.x.map((_value, index) => ({
+    before: usualReading(index + 1 - USUAL_SAMPLES, index + 1),
+    after: usualReading(index, index + USUAL_SAMPLES),
+  }));
+
+  return (step) => {
+    const { before, after } = usual[Math.floor(step / SAMPLE_STEPS)];
+    const reading = vectorAt(readings, step);
+    return Math.min(angleDeg(reading, before), angleDeg(reading, after));
+  };
+}
