@@ -6,6 +6,8 @@ import {
   valueAt,
   type Signal,
 } from '../signals/signal.ts';
+import type { Vector } from '../signals/vector.ts';
+import { confirmedForceG } from './confirmedForce.ts';
 import type { Forces } from './forces.ts';
 import type { FeltForce } from './phoneForces.ts';
 
@@ -23,22 +25,37 @@ const GPS_SPIKE_RATIO = 2;
 const BENEFIT_OF_DOUBT = 0.2;
 
 /** One best figure from both sensors, or from the one that there is. Unknown with neither. */
-export function combineSensors(phone: Forces<FeltForce>, gps: Forces): Forces {
+export function combineSensors(
+  phone: Forces<FeltForce>,
+  gps: Forces,
+  untrimmed: Vector<Signal>,
+): Forces {
   return {
-    along: combine(phone.along, gps.along, GPS_BLUR_SEC.along),
-    across: combine(phone.across, gps.across, GPS_BLUR_SEC.across),
+    along: combine(phone.along, gps.along, GPS_BLUR_SEC.along, untrimmed),
+    across: combine(phone.across, gps.across, GPS_BLUR_SEC.across, untrimmed),
   };
 }
 
-function combine({ forceG, vibrationG2 }: FeltForce, gps: Signal, gpsBlurSec: number): Signal {
+function combine(
+  { forceG, vibrationG2 }: FeltForce,
+  gps: Signal,
+  gpsBlurSec: number,
+  untrimmed: Vector<Signal>,
+): Signal {
   const phone = withoutSlope(forceG, gps);
   // Unless the phone is blurred alike, each peak that GPS flattens passes for an error of the phone.
   const mismatch = subtract(gps, movingMean(phone, gpsBlurSec));
-  return phone.map((phoneG, step) => {
+  function cautiousAt(step: number): number {
+    const phoneG = phone[step];
     const hasPhone = isKnown(phoneG) && isKnown(vibrationG2[step]);
     if (!hasPhone) return fromGpsAlone(gps, step);
     if (!isKnown(mismatch[step])) return fromPhoneAlone(phoneG, vibrationG2[step]);
     return fromBoth(phoneG, vibrationG2[step], gps[step], mismatch[step]);
+  }
+  return phone.map((_value, step) => {
+    const cautiousG = cautiousAt(step);
+    const confirmedG = confirmedForceG(gps, untrimmed, step);
+    return Math.abs(confirmedG) > Math.abs(cautiousG) ? confirmedG : cautiousG;
   });
 }
 

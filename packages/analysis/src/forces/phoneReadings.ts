@@ -10,7 +10,6 @@ import {
 } from '../signals/signal.ts';
 import { eachAxis, lengthOf, meanOver, minus, vectorAt, type Vector } from '../signals/vector.ts';
 import { FORCE_MEAN_SEC, MANOEUVRE_SEC } from './forces.ts';
-import { pushG } from './pushG.ts';
 
 /** Tyres cannot take a reading this far from those around it. A pothole or a knock can. */
 const JOLT_G = 0.6;
@@ -23,20 +22,19 @@ const GRAVITY_SAMPLE_STEPS = MANOEUVRE_SEC * STEPS_PER_SECOND;
 export interface PhoneReadings {
   instant: Vector<Signal>;
   smooth: Vector<Signal>;
-  /** The push that each second's mean reading shows, jolts and all. */
-  untrimmedPush: Signal;
+  /** As `instant`, with its jolts left in. */
+  untrimmed: Vector<Signal>;
 }
 
 export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings {
   const raw = onSteps(accelMeans(accel), period);
   const gravity = sensedGravity(raw);
   const untrimmed = eachAxis((axis) => raw[axis].map((mps2) => mps2 / gravity));
-  const untrimmedPush = meanPush(untrimmed);
   const instant = trimJolts(untrimmed);
   const smooth = eachAxis((axis) =>
     movingMean(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
   );
-  return { instant, smooth, untrimmedPush };
+  return { instant, smooth, untrimmed };
 }
 
 function onSteps(means: AccelSeries, period: Period): Vector<Signal> {
@@ -61,11 +59,6 @@ function sensedGravity(readings: Vector<Signal>): number {
     lengths[index] = lengthOf(meanOver(readings, { start, end: start + STEPS_PER_SECOND }));
   }
   return median(lengths);
-}
-
-function meanPush(readings: Vector<Signal>): Signal {
-  const means = eachAxis((axis) => movingMean(readings[axis], FORCE_MEAN_SEC));
-  return means.x.map((_value, step) => pushG(vectorAt(means, step)));
 }
 
 function trimJolts(readings: Vector<Signal>): Vector<Signal> {

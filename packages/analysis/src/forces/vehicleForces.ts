@@ -11,7 +11,6 @@ import { phoneReadings } from './phoneReadings.ts';
 import { restingSpans } from './restingSpans.ts';
 import { sizeOfChange } from './sizeOfChange.ts';
 import { vehicleAxes } from './vehicleAxes.ts';
-import { withHardestForces } from './withHardestForces.ts';
 
 export interface SensedForces extends Forces {
   /** What was learnt of the phone on the way: its smoothed readings, and when it kept still. */
@@ -53,6 +52,6 @@ export function vehicleForces(
   const phone = phoneForces(readings, rests, gps);
   if (leans) phone.across.forceG.fill(NaN);
 
-  const forces = withHardestForces(combineSensors(phone, gps), gps, readings.untrimmedPush);
+  const forces = combineSensors(phone, gps, readings.untrimmed);
   return { ...forces, phone: { readings: readings.smooth, resting } };
 }
