@@ -41,6 +41,7 @@ const marker = { color: 'red', glyphColor: 'white', glyphText: '▼' };
 const look = {
   routeColor: '#00f',
   routeWidth: 5,
+  estimatedDashes: [5, 10],
   margin: 36,
   markers: { start: marker, finish: marker, harsh_brake: marker },
 };
@@ -51,10 +52,14 @@ const browser = await launchChromium();
 afterAll(() => browser.close().then(backend.stop));
 
 /** Only the API is reached: the page and the style are answered here, and all else is refused. */
-async function openMap({ events = [brake], unreachable = '' } = {}) {
+async function openMap({ events = [brake], unreachable = '', isEstimated = false } = {}) {
   const page = await browser.newPage({ viewport: { width: 360, height: 300 } });
   onTestFinished(() => page.close());
-  const body = mapPage({ polyline, events }, look, mapLibreScript(source));
+  const body = mapPage(
+    { polyline, lines: [{ points: polyline, isEstimated }], events },
+    look,
+    mapLibreScript(source),
+  );
   await page.route(
     ({ origin }) => origin !== source.origin,
     (route) => route.abort(),
@@ -101,6 +106,12 @@ test('the style’s streets and the route are both painted', async () => {
   await expect
     .poll(() => coloursOn(page), { timeout: 30_000 })
     .toEqual(expect.arrayContaining(['0,255,0', '0,0,255']));
+});
+
+test('an estimated leg is painted too, in a style that MapLibre takes', async () => {
+  const page = await openMap({ isEstimated: true });
+
+  await expect.poll(() => coloursOn(page), { timeout: 30_000 }).toContain('0,0,255');
 });
 
 test('the view fits the route, so that an event halfway along is in the middle', async () => {

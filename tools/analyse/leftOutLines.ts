@@ -7,6 +7,7 @@ const REASONS: Record<LeftOutReason | TransitReason, string> = {
   train: 'on a train',
   car_train: 'on a car train',
   ferry: 'on a ferry',
+  stop: 'at a stop of a round',
   other_phone: 'recorded by another phone',
   not_a_driver: 'marked "not a driver"',
   deleted: 'part of a deleted trip',

@@ -1,6 +1,6 @@
-import { periodOfTrip, type Period, type Samples } from '@fleet/domain';
+import { HOUR_MS, periodOfTrip, type Period, type Samples } from '@fleet/domain';
 import { shiftSamples, shiftToFreeTime } from '@fleet/drives';
-import { drivePeriod, type ReplayRecorder } from '@fleet/recorder/dev';
+import { deliveryRound, drivePeriod, type ReplayRecorder } from '@fleet/recorder/dev';
 import type { AppServices } from '../src/app/AppServices';
 import type { Runtime } from '../src/runtime/startRuntime';
 
@@ -18,11 +18,24 @@ export interface DevApp {
 }
 
 /** Plays a drive to the app as a trip, at the latest time that no other has taken. */
-export async function replay(
-  { services: { recorder, clock, phone, secrets }, runtime }: DevApp,
-  samples: Samples,
-  speed: number,
-): Promise<void> {
+export async function replay(app: DevApp, samples: Samples, speed: number): Promise<void> {
+  const { recorder, phone } = app.services;
+  const shiftMs = await takeFreeTime(app, drivePeriod(samples));
+  await recorder.play(shiftSamples(samples, shiftMs), { timeZone: phone.timeZone(), speed });
+}
+
+/** It takes an hour, which includes the long stop that ends a round. */
+export async function replayRound(app: DevApp, speed: number): Promise<void> {
+  const { recorder, phone } = app.services;
+  const startAt = await takeFreeTime(app, { startAt: 0, endAt: HOUR_MS });
+  await recorder.playScenario(deliveryRound, { startAt, timeZone: phone.timeZone(), speed });
+}
+
+/** Gives how much later the period is to be played. */
+async function takeFreeTime(
+  { services: { recorder, clock, secrets }, runtime }: DevApp,
+  period: Period,
+): Promise<number> {
   const { account } = runtime.session;
   const { state } = await recorder.getStatus();
   if (!account || state === 'off') {
@@ -31,7 +44,8 @@ export async function replay(
 
   const played: Period[] = JSON.parse((await secrets.get(PLAYED_PERIODS)) ?? '[]');
   const taken = [...played, ...(await account.db.trips.list()).map(periodOfTrip)];
-  const shifted = shiftSamples(samples, shiftToFreeTime(drivePeriod(samples), taken, clock.now()));
-  await secrets.set(PLAYED_PERIODS, JSON.stringify([...played, drivePeriod(shifted)]));
-  await recorder.play(shifted, { timeZone: phone.timeZone(), speed });
+  const shiftMs = shiftToFreeTime(period, taken, clock.now());
+  const shifted = { startAt: period.startAt + shiftMs, endAt: period.endAt + shiftMs };
+  await secrets.set(PLAYED_PERIODS, JSON.stringify([...played, shifted]));
+  return shiftMs;
 }

@@ -11,6 +11,7 @@ import {
   type ScoringRules,
   type TrackPoint,
   type Traffic,
+  type Unmeasured,
   type VehicleType,
 } from '@fleet/domain';
 import { roadConditions } from './context/roadConditions.ts';
@@ -26,7 +27,9 @@ import { withTrueLockTimes } from './events/withTrueLockTimes.ts';
 import { handSensor } from './forces/handSensor.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
 import { CountedTime, type LeftOutStretch } from './leftOut/CountedTime.ts';
+import { withUnmeasured } from './leftOut/withUnmeasured.ts';
 import { encodeRoute, simplifyRoute } from './route/route.ts';
+import { withEstimatedLegs } from './route/withEstimatedLegs.ts';
 import { measuredTypes } from './scores/measuredTypes.ts';
 import { rateTrip } from './scores/rateTrip.ts';
 import { knownShare } from './signals/signal.ts';
@@ -53,6 +56,7 @@ export interface TripInput {
   period: Period;
   /** The stretches of the period that count for nothing. */
   leftOut?: LeftOutStretch[];
+  unmeasured?: Unmeasured;
   timeZone: string;
   rules: ScoringRules;
   vehicleType: VehicleType;
@@ -79,11 +83,13 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const track = pointsOf(road);
   const screen = withTrueLockTimes(sliceStates(samples.screen, period), input.deviceOs);
 
-  const counted = new CountedTime(period, input.leftOut ?? []);
+  const { leftOut, legs } = withUnmeasured(input.leftOut ?? [], input.unmeasured);
+  const counted = new CountedTime(period, leftOut, legs);
   const { durationMin } = counted;
   const parts = counted.parts(road);
   const distanceKm = parts.reduce((km, part) => km + trackDistanceKm(pointsOf(part)), 0);
   const route = simplifyRoute(track);
+  const { points: drawnRoute, estimated } = withEstimatedLegs(route, legs);
   const { knownLimitShare, traffic } = roadConditions(parts);
   const forces = vehicleForces(samples.accel, track, period, input.vehicleType);
 
@@ -98,7 +104,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const phoneRule = rules.distractionRule === 'any_use' ? ANY_USE : handsOnly(handSensor(forces));
   const { events: phoneUse, unjudged } = phoneEvents(
     counted.screen(screen),
-    track,
+    parts.map(pointsOf),
     period,
     phoneRule,
   );
@@ -122,10 +128,10 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   return {
     ...timeOfTrip(track, period, timeZone),
     ...rating,
-    distanceKm,
-    durationMin,
+    distanceKm: distanceKm + (estimated?.distanceKm ?? 0),
+    durationMin: durationMin + (estimated?.durationMin ?? 0),
     traffic,
-    routePolyline: encodeRoute(route),
+    routePolyline: encodeRoute(drawnRoute),
     events: rating.events.slice(0, MOST_LISTED_EVENTS).map((event) => ({
       ...placeEvent(event, track, route),
       trace: traceEvent(event, { track, forces, period }),
@@ -136,6 +142,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
       knownLimitShare,
       rules,
       leftOut: counted.describeLeftOut(track),
+      ...(estimated && { estimated }),
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   type Samples,
   type ScoringRules,
   type TrackPoint,
+  type Unmeasured,
   type VehicleType,
 } from '@fleet/domain';
 import { aDrive, type Drive, type DriveOptions } from '@fleet/drives';
@@ -18,6 +19,7 @@ import {
 interface Circumstances extends Partial<Samples> {
   limitAt?: (point: TrackPoint, index: number) => SpeedLimit | null;
   leftOut?: LeftOutStretch[];
+  unmeasured?: Unmeasured;
   timeZone?: string;
   rules?: Partial<ScoringRules>;
   vehicleType?: VehicleType;
@@ -34,6 +36,7 @@ export function analyseDrive(
     timeZone = 'Europe/London',
     rules,
     leftOut,
+    unmeasured,
     vehicleType = 'car',
     deviceOs = 'Android 16',
     ...replaced
@@ -46,6 +49,7 @@ export function analyseDrive(
     track,
     speedLimits: track.map(limitAt),
     period: drive.period(),
+    unmeasured,
     leftOut,
     timeZone,
     rules: { ...STANDARD_RULES, ...rules },

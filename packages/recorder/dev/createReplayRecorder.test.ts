@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { emptySamples, joinSamples, MINUTE_MS, tripsInRecording } from '@fleet/domain';
+import { emptySamples, joinSamples, MINUTE_MS, tripsInRecordings } from '@fleet/domain';
 import { afterEach, expect, test, vi } from 'vitest';
 import { scenarioSamples } from '../scenarios/language/scenarioSamples.ts';
 import { decodeJournalChunk } from '../src/index.ts';
@@ -58,12 +58,23 @@ test('the chunks hold every fix of the drive', async () => {
   expect((await recordedSamples(recorder)).gps).toHaveLength(nineteenMinutes.gps.length);
 });
 
+test('a trip that is started by hand ends by itself when no drive is played', async () => {
+  vi.useFakeTimers();
+  const recorder = await startedRecorder();
+  await recorder.startRecording();
+  expect(await recorder.getStatus()).toMatchObject({ state: 'recording' });
+
+  await vi.advanceTimersByTimeAsync(3 * MINUTE_MS);
+
+  expect(await recorder.getStatus()).toMatchObject({ state: 'idle' });
+});
+
 test.each([acceptance3, acceptance4])('played back, $name', async (scenario) => {
   const recorder = await startedRecorder();
 
   await recorder.playScenario(scenario, { startAt, timeZone });
 
-  const trips = tripsInRecording(await recordedSamples(recorder));
+  const trips = tripsInRecordings([await recordedSamples(recorder)]);
   expect(trips.map((trip) => Number(trip.distanceKm.toFixed(1)))).toEqual(scenario.tripsKm);
 });
 

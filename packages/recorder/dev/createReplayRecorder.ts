@@ -1,5 +1,5 @@
 import { cleanTrack, SECOND_MS, wholeSecond, type Period, type Samples } from '@fleet/domain';
-import { recordedPeriods, type Scenario } from '../scenarios/language/scenario.ts';
+import { momentMs, recordedPeriods, type Scenario } from '../scenarios/language/scenario.ts';
 import { scenarioSamples } from '../scenarios/language/scenarioSamples.ts';
 import type { Recorder, Restrictions } from '../src/index.ts';
 import { createEmitter } from './createEmitter.ts';
@@ -26,6 +26,8 @@ export function createReplayRecorder({
   return {
     startDetection: async (settings) => playback.setSettings(settings),
     stopDetection: async () => playback.setSettings(null),
+    startRecording: async () => playback.startByHand(randomUuid()),
+    getWakeUpLog: async () => playback.wakeUpLog,
     getStatus: async () => playback.status(),
     getRestrictions: async () => restrictions,
 
@@ -51,8 +53,10 @@ export function createReplayRecorder({
     async playScenario(scenario, options) {
       const startAt = wholeSecond(options.startAt);
       const samples = scenarioSamples(scenario, startAt);
-      for (const period of recordedPeriods(scenario, startAt)) {
-        await playback.record(randomUuid(), samples, period, options);
+      for (const [index, period] of recordedPeriods(scenario, startAt).entries()) {
+        const { parked } = scenario.recordings[index];
+        const parkedAt = samples.gps.find(({ t }) => parked && t === startAt + momentMs(parked));
+        await playback.record(randomUuid(), samples, period, { ...options, parkedAt });
       }
     },
     setPermissionMissing: (isMissing) => playback.setPermissionMissing(isMissing),

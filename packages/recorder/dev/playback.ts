@@ -1,4 +1,4 @@
-import { chunkPeriods, sliceSamples, type Period, type Samples } from '@fleet/domain';
+import { chunkPeriods, MINUTE_MS, sliceSamples, type Period, type Samples } from '@fleet/domain';
 import type {
   ChunkReady,
   DetectionSettings,
@@ -6,6 +6,7 @@ import type {
   RecorderStatus,
   TripEnded,
   TripStarted,
+  WakeUpNote,
 } from '../src/index.ts';
 import { createEmitter } from './createEmitter.ts';
 import { encodeJournalChunk } from './encodeJournalChunk.ts';
@@ -16,6 +17,7 @@ export interface PlayOptions {
   timeZone: string;
   /** How many times faster than real time. Left out, the drive is played at once. */
   speed?: number;
+  parkedAt?: TripStarted['parkedAt'];
 }
 
 /** What the phone does to the recorder: refuse its wake-ups, or fail its writes. */
@@ -26,7 +28,11 @@ export interface LocalClock {
   timeZone(): string;
 }
 
-type OpenTrip = TripEnded & { userId: string };
+type OpenTrip = TripEnded & { userId: string; startAt: number };
+
+const MOST_WAKE_UP_NOTES = 30;
+/** As long as a real recorder waits for a standing vehicle to move. */
+const IDLE_TRIP_MS = 3 * MINUTE_MS;
 
 export function delay(milliseconds: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, milliseconds));
@@ -39,12 +45,15 @@ export class Playback {
   readonly chunkReady = createEmitter<ChunkReady>();
   readonly tripEnded = createEmitter<TripEnded>();
   readonly statusChanged = createEmitter<RecorderStatus>();
+  wakeUpLog: WakeUpNote[] = [];
 
   private readonly clock: LocalClock;
   private settings: DetectionSettings | null = null;
   private failure: Failure = 'none';
   private isPermissionMissing = false;
   private trip: OpenTrip | null = null;
+  /** Set while a trip that was started by hand waits for a drive to be played. */
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
   private reportedStatus: string;
 
   constructor(clock: LocalClock) {
@@ -61,9 +70,11 @@ export class Playback {
   }
 
   setSettings(settings: DetectionSettings | null): void {
+    const isNewUser = settings?.userId !== this.settings?.userId;
     this.settings = settings;
     if (this.pause()?.reason === 'until_tomorrow') this.endTrip();
     this.refresh();
+    if (isNewUser) this.wakeUpLog = [];
   }
 
   setPermissionMissing(isMissing: boolean): void {
@@ -90,18 +101,31 @@ export class Playback {
     this.refresh();
   }
 
+  startByHand(tripId: string): void {
+    if (!this.settings || this.status().state !== 'idle') return;
+    this.startTrip(tripId, this.settings, this.clock.now(), { timeZone: this.clock.timeZone() });
+    this.idleTimer = setTimeout(() => {
+      this.endTrip();
+      this.refresh();
+    }, IDLE_TRIP_MS);
+  }
+
   async record(
     tripId: string,
     samples: Samples,
     period: Period,
     options: PlayOptions,
   ): Promise<void> {
+    if (this.idleTimer) this.endTrip();
     if (this.trip) throw new Error('Another drive is still playing');
-    if (!this.settings || this.problem() !== 'none') return;
+    if (!this.settings) return;
+    const problem = this.problem();
+    if (problem === 'wake_up_failed') return this.noteWakeUp('refused', period);
+    if (problem !== 'none') return this.noteWakeUp(problem, period);
     const onDuty = firstPartOnDuty(period, this.settings, options.timeZone);
-    if (!onDuty) return;
+    if (!onDuty) return this.noteWakeUp('paused', period);
 
-    const trip = this.startTrip(tripId, this.settings, onDuty.startAt, options.timeZone);
+    const trip = this.startTrip(tripId, this.settings, onDuty.startAt, options);
     for (const chunk of chunkPeriods(onDuty)) {
       if (options.speed) await delay((chunk.endAt - chunk.startAt) / options.speed);
       if (this.trip !== trip) return;
@@ -109,6 +133,11 @@ export class Playback {
     }
     this.endTrip();
     this.refresh();
+  }
+
+  private noteWakeUp(outcome: WakeUpNote['outcome'], { startAt, endAt }: Period): void {
+    const note = { startAt, endAt, outcome, count: 1 };
+    this.wakeUpLog = [...this.wakeUpLog, note].slice(-MOST_WAKE_UP_NOTES);
   }
 
   private pause(): Pause | undefined {
@@ -134,11 +163,20 @@ export class Playback {
     tripId: string,
     settings: DetectionSettings,
     startAt: number,
-    timeZone: string,
+    { timeZone, parkedAt }: PlayOptions,
   ): OpenTrip {
     const { userId, vehicleId, deviceModel, deviceOs } = settings;
-    const tripStarted = { tripId, userId, vehicleId, startAt, timeZone, deviceModel, deviceOs };
-    const trip = { tripId, userId, endAt: startAt, chunkCount: 0 };
+    const tripStarted = {
+      tripId,
+      userId,
+      vehicleId,
+      startAt,
+      timeZone,
+      deviceModel,
+      deviceOs,
+      parkedAt,
+    };
+    const trip = { tripId, userId, startAt, endAt: startAt, chunkCount: 0 };
     this.trip = trip;
     this.outbox.add(userId, { tripStarted });
     this.tripStarted.emit(tripStarted);
@@ -157,7 +195,10 @@ export class Playback {
 
   private endTrip(): void {
     if (!this.trip) return;
-    const { userId, ...tripEnded } = this.trip;
+    const { userId, startAt, ...tripEnded } = this.trip;
+    clearTimeout(this.idleTimer);
+    this.idleTimer = undefined;
+    this.noteWakeUp('recorded', { startAt, endAt: tripEnded.endAt });
     this.trip = null;
     this.outbox.add(userId, { tripEnded });
     this.tripEnded.emit(tripEnded);

@@ -8,7 +8,7 @@ export const acceptance3: Scenario = {
     drive({ kmh: 50, minutes: 15 }),
     look({ state: 'recording' }),
     stand({ minutes: 4 }),
-    look({ state: 'idle', sensors: 'off' }),
+    look({ state: 'idle', sensors: 'watching' }),
   ],
   recordings: [{ from: '0:00', noticed: '1:05', to: '18:13' }],
   tripsKm: [12.5],

@@ -9,7 +9,7 @@ export const ending: Scenario[] = [
       ...setOff,
       look({ syncDelayMs: null }),
       stand({ minutes: 4 }),
-      look({ state: 'idle', sensors: 'off', fenceKm: 4, syncDelayMs: 0 }),
+      look({ state: 'idle', sensors: 'watching', fenceKm: 4, syncDelayMs: 0 }),
     ],
     recordings: [{ from: '0:00', noticed: '1:05', to: '7:16' }],
     tripsKm: [4],
@@ -30,7 +30,7 @@ export const ending: Scenario[] = [
     steps: [...setOff, stand({ minutes: 4 }), ...setOff, stand({ minutes: 4 })],
     recordings: [
       { from: '0:00', noticed: '1:05', to: '7:16' },
-      { from: '8:00', noticed: '9:05', to: '15:16' },
+      { from: '8:00', noticed: '8:15', to: '15:16' },
     ],
     tripsKm: [4, 4],
   },
@@ -97,7 +97,7 @@ export const ending: Scenario[] = [
   },
   {
     name: 'in an underground car park, ten minutes with no sign of driving end the trip',
-    steps: [...setOff, wait({ minutes: 11 }), look({ state: 'idle', sensors: 'off' })],
+    steps: [...setOff, wait({ minutes: 11 }), look({ state: 'idle', sensors: 'watching' })],
     recordings: [{ from: '0:00', noticed: '1:05', to: '14:00' }],
     tripsKm: [3.9],
   },

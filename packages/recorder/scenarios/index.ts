@@ -1,7 +1,10 @@
 import { acceptance3, acceptance4 } from './acceptance.ts';
 import { ending } from './ending.ts';
 import type { Scenario } from './language/scenario.ts';
+import { lateWakeUps } from './lateWakeUps.ts';
+import { onFoot } from './onFoot.ts';
 import { permissions } from './permissions.ts';
+import { selfHelp } from './selfHelp.ts';
 import { sensorFaults } from './sensorFaults.ts';
 import { starting } from './starting.ts';
 import { systemFaults } from './systemFaults.ts';
@@ -12,6 +15,9 @@ export const scenarios: Scenario[] = [
   acceptance4,
   ...starting,
   ...ending,
+  ...onFoot,
+  ...lateWakeUps,
+  ...selfHelp,
   ...sensorFaults,
   ...systemFaults,
   ...permissions,

@@ -104,12 +104,12 @@ export const sensorFaults: Scenario[] = [
     tripsKm: [3.9],
   },
   {
-    name: 'accelerometer readings that arrive after the end leave the sensors off',
+    name: 'accelerometer readings that arrive after the end leave GPS off',
     steps: [
       ...setOff,
       stand({ minutes: 3 }),
       stand({ minutes: 1, accel: 'late' }),
-      look({ state: 'idle', sensors: 'off' }),
+      look({ state: 'idle', sensors: 'watching' }),
     ],
     recordings: [{ from: '0:00', noticed: '1:05', to: '7:16' }],
     tripsKm: [4],

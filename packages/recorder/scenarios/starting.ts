@@ -51,10 +51,11 @@ export const starting: Scenario[] = [
     ...nothingRecorded,
   },
   {
-    name: 'a probe on foot ends after two minutes, moves the geofence and leaves only the settings',
+    name: 'a probe at rest ends after two minutes, moves the geofence and leaves only the settings',
     steps: [
-      happen('wakeUp'),
       drive({ kmh: 6, minutes: 2 }),
+      happen('wakeUp'),
+      stand({ minutes: 2 }),
       look({ state: 'idle', sensors: 'off', fenceKm: 0.2, files: 1 }),
     ],
     ...nothingRecorded,

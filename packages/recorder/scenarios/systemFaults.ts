@@ -1,4 +1,4 @@
-import { nothingRecorded, park, setOff } from './language/phrases.ts';
+import { nothingRecorded, park, parkedPhone, setOff } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import { collect, drive, happen, look, stand, startDetection, wait } from './language/verbs.ts';
 
@@ -67,8 +67,8 @@ export const systemFaults: Scenario[] = [
   {
     name: 'a geofence that the system drops is put back in its place',
     steps: [
-      happen('wakeUp'),
       drive({ kmh: 6, minutes: 2 }),
+      ...parkedPhone,
       happen('loseWakeUps'),
       look({ fenceKm: 0.2 }),
     ],

@@ -1,14 +1,20 @@
-import { joinSamples, type Samples } from '@fleet/domain';
+import { joinSamples, type Recording, type Samples } from '@fleet/domain';
 import { decodeJournalChunk } from '../src/index.ts';
 import type { Report } from './simulate.ts';
 
-/** The samples of each recording that the simulated app read from the outbox. */
-export function collectedRecordings(reports: Report[]): Samples[] {
-  const chunks = reports.flatMap((report) =>
-    report.kind === 'collected' && report.chunk
-      ? [{ tripId: report.entry.chunkReady?.tripId, samples: decodeJournalChunk(report.chunk) }]
-      : [],
+/** Each recording that the simulated app read from the outbox. */
+export function collectedRecordings(reports: Report[]): (Recording & Samples)[] {
+  const collected = reports.filter((report) => report.kind === 'collected');
+  const chunks = collected.flatMap(({ entry, chunk }) =>
+    chunk ? [{ tripId: entry.chunkReady?.tripId, samples: decodeJournalChunk(chunk) }] : [],
   );
-  const recordings = Map.groupBy(chunks, (chunk) => chunk.tripId).values();
-  return Array.from(recordings, (parts) => joinSamples(parts.map((part) => part.samples)));
+  const starts = collected.flatMap(({ entry }) => entry.tripStarted ?? []);
+  return Array.from(
+    Map.groupBy(chunks, (chunk) => chunk.tripId),
+    ([tripId, parts]) => {
+      const start = starts.find((started) => started.tripId === tripId);
+      const samples = joinSamples(parts.map((part) => part.samples));
+      return { ...samples, vehicleId: start?.vehicleId ?? null, parkedAt: start?.parkedAt };
+    },
+  );
 }

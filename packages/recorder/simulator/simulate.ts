@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { PhoneState } from '../scenarios/language/step.ts';
 import type { TimedInput } from '../scenarios/language/timeline.ts';
-import type { OutboxEntry } from '../src/index.ts';
+import type { OutboxEntry, WakeUpNote } from '../src/index.ts';
 import type { Core } from './cores.ts';
 
 /** All that happens to one phone. */
@@ -18,7 +18,11 @@ export interface Run {
 export type Report =
   | ({ kind: 'event'; at: number } & Omit<OutboxEntry, 'id'>)
   | { kind: 'collected'; by: string; entry: OutboxEntry; chunk: string | null }
-  | ({ kind: 'look'; fenceLat: number | null } & Omit<PhoneState, 'fenceKm'>)
+  | ({ kind: 'look'; fenceLat: number | null; wakeUpLog: WakeUpNote[] } & Omit<
+      PhoneState,
+      'fenceKm' | 'outcomes'
+    >)
+  | { kind: 'sensors'; at: number; sensors: PhoneState['sensors'] }
   | { kind: 'error' | 'rejected'; message: string };
 
 /** Gives each run a new phone, and returns each run's reports. */

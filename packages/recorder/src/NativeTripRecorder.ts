@@ -86,6 +86,27 @@ export type TripStarted = {
   timeZone: string;
   deviceModel: string;
   deviceOs: string;
+  /** Left out if the recorder does not know it, or if the way from there may lie in a pause. */
+  parkedAt?: ParkingPlace;
+};
+
+/** The recorder's last fix before the trip. */
+export type ParkingPlace = { t: number; lat: number; lon: number };
+
+/** What came of a wake-up, or of `count` in a row that ended alike. */
+export type WakeUpNote = {
+  startAt: number;
+  endAt: number;
+  outcome:
+    | 'recorded'
+    | 'on_foot'
+    | 'no_drive'
+    | 'no_fix'
+    | 'paused'
+    | 'permission_missing'
+    | 'storage_full'
+    | 'refused';
+  count: number;
 };
 
 /** `seq` counts from zero. */
@@ -106,6 +127,10 @@ export interface Spec extends TurboModule {
   startDetection(settings: DetectionSettings): Promise<void>;
   /** Switches every sensor and wake-up off. A trip in progress ends, and is kept. */
   stopDetection(): Promise<void>;
+  /** Starts a trip without waiting for the start rule. A pause or a problem still forbids it. */
+  startRecording(): Promise<void>;
+  /** The last 30, oldest first. They go when detection is switched off. */
+  getWakeUpLog(): Promise<WakeUpNote[]>;
   getStatus(): Promise<RecorderStatus>;
   getRestrictions(): Promise<Restrictions>;
 

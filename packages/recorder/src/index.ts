@@ -9,5 +9,6 @@ export type {
   Restrictions,
   TripEnded,
   TripStarted,
+  WakeUpNote,
   WorkingHours,
 } from './NativeTripRecorder.ts';

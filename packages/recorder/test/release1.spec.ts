@@ -1,23 +1,15 @@
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import released from '../../../fixtures/release-1/journal/collected.json' with { type: 'json' };
-import { timeline } from '../scenarios/language/timeline.ts';
 import { collect, drive, happen, look, wait } from '../scenarios/language/verbs.ts';
 import { decodeJournalChunk } from '../src/index.ts';
-import { CORES, runAll } from './runSteps.ts';
-
-const JOURNALS = join(import.meta.dirname, '../../../fixtures/release-1/journal');
+import { launchOnFixture } from './launchOnFixture.ts';
+import { CORES } from './runSteps.ts';
 
 /** Over an hour after the second recording was cut off. The saved working hours end at 18:00. */
 const UPDATED_AT = Date.parse('2027-01-05T13:00:00Z');
 
 function launchOnReleasedJournal(core, steps) {
-  const folder = mkdtempSync(join(tmpdir(), 'recorder-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  cpSync(join(JOURNALS, core.name.toLowerCase()), folder, { recursive: true });
-  return runAll(core, [{ folder, inputs: timeline([happen('launch'), ...steps], UPDATED_AT) }])[0];
+  return launchOnFixture(core, 'release-1', steps, UPDATED_AT);
 }
 
 const readings = (collected) => collected.map(({ chunk }) => chunk && decodeJournalChunk(chunk));

@@ -1,4 +1,4 @@
-import { HOUR_MS, METRES_PER_DEGREE, tripsInRecording } from '@fleet/domain';
+import { HOUR_MS, METRES_PER_DEGREE, tripsInRecordings } from '@fleet/domain';
 import { START } from '../scenarios/language/scenario.ts';
 import { ROAD_START, timeline } from '../scenarios/language/timeline.ts';
 import { collect, startDetection, wait } from '../scenarios/language/verbs.ts';
@@ -29,11 +29,17 @@ function outcomeOf(reports) {
     events: ofKind('event'),
     collected: ofKind('collected'),
     entries: ofKind('collected').map(({ entry }) => entry),
-    looks: ofKind('look').map((look) => ({ ...look, fenceKm: kmAlongRoad(look.fenceLat) })),
+    looks: ofKind('look').map((look) => ({
+      ...look,
+      fenceKm: kmAlongRoad(look.fenceLat),
+      outcomes: look.wakeUpLog
+        .filter(({ startAt }) => startAt >= START)
+        .flatMap(({ outcome, count }) => Array(count).fill(outcome)),
+    })),
     errors: ofKind('error').map(({ message }) => message),
     rejections: ofKind('rejected').map(({ message }) => message),
     recordings,
-    tripsKm: recordings.flatMap(tripsInRecording).map((trip) => toTenth(trip.distanceKm)),
+    tripsKm: tripsInRecordings(recordings).map((trip) => toTenth(trip.distanceKm)),
   };
 }
 

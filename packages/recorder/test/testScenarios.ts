@@ -29,6 +29,14 @@ export function testScenarios(core) {
 
       if (scenario.recordings.length === 0) return;
 
+      if (scenario.recordings[0].parked !== undefined) {
+        test('with the right parking places', () => {
+          const expected = scenario.recordings.map(({ parked }) => parked && momentMs(parked));
+
+          expect([calm[index], killed[index]].map(parkedMs)).toEqual([expected, expected]);
+        });
+      }
+
       test('with a torn journal', () => {
         expect(outline(torn[index].entries)).toBe(outline(calm[index].entries));
         expect(torn[index].tripsKm).toEqual(scenario.tripsKm);
@@ -64,6 +72,10 @@ function expectedOf(scenario) {
     looks: scenario.steps.filter((step) => step.kind === 'look').map((look) => look.expected),
     tripsKm: scenario.tripsKm,
   };
+}
+
+function parkedMs({ recordings }) {
+  return recordings.map(({ parkedAt }) => (parkedAt ? parkedAt.t - START : null));
 }
 
 function fixesOf({ recordings }) {

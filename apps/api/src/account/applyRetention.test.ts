@@ -96,6 +96,21 @@ test('a deleted drive is forgotten when its route would have gone', async () => 
   expect(await remembered.execute()).toEqual([]);
 });
 
+test('the parking place of an estimated leg goes with the route', async () => {
+  const { startAt } = SHORT_DRIVE.period();
+  const place = { lat: 52.4, lon: -1.5 };
+  const estimatedLegs = [{ startAt, endAt: startAt + 5000, from: place, to: place }];
+  const trip = await backend.addDrive(await backend.addDriver(), SHORT_DRIVE, {
+    unmeasured: { stops: [], estimatedLegs },
+  });
+  expect(trip.unmeasured.estimatedLegs).toEqual(estimatedLegs);
+
+  await runRetentionAfter({ days: 366 });
+
+  const row = db.selectFrom('trips').select('unmeasured').where('id', '=', trip.id);
+  expect(await row.executeTakeFirst()).toEqual({ unmeasured: null });
+});
+
 test('a phone hears of an erased route through sync, once', async () => {
   const { driver } = await driverWithTrip();
   const syncAfter = ({ cursor }) => backend.as(driver).read(`/trips?since=${cursor}`);

@@ -14,7 +14,8 @@ const UNFINISHED_UPLOAD_DAYS = 7;
 
 /** The condition of the index `trips_with_places`. */
 const holdsPlaces = sql<boolean>`(
-  route_polyline <> '' or midpoint_lat is not null or events @? '$[*].lat ? (@ != null)'
+  route_polyline <> '' or midpoint_lat is not null or unmeasured is not null
+    or events @? '$[*].lat ? (@ != null)'
 )`;
 
 /** What is older than these instants goes. */
@@ -77,6 +78,7 @@ async function erasePlaces(trx: Db, userId: string, cutoffs: Cutoffs): Promise<v
   for (const { events, waypoints, ...key } of trips) {
     await changeTrip(trx, key, {
       routePolyline: '',
+      unmeasured: null,
       midpointLat: null,
       midpointLon: null,
       waypoints: JSON.stringify(withoutPlaces(waypoints)),

@@ -2,7 +2,14 @@ import { offsetMetres, type Position } from '@fleet/domain';
 import { decode } from '@mapbox/polyline';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { EventPin, MAP_MARGIN, ROUTE_WIDTH, RouteEnd } from '../../src/ui/mapMarks';
+import {
+  ESTIMATED_DASHES,
+  EventPin,
+  MAP_MARGIN,
+  ROUTE_WIDTH,
+  RouteEnd,
+} from '../../src/ui/mapMarks';
+import { routeLines } from '../../src/ui/routeLines';
 import type { TripMapProps } from '../../src/ui/screenServices';
 import { Text } from '../../src/ui/Text';
 import { space, useColors } from '../../src/ui/theme';
@@ -33,16 +40,23 @@ export function RouteSketch(props: TripMapProps): ReactNode {
 function Drawing({
   size,
   polyline,
+  estimatedSegments,
   events,
   onSelectEvent,
 }: TripMapProps & { size: Size }): ReactNode {
   const route = decode(polyline).map(([lat, lon]) => ({ lat, lon }));
   const { place, pointsPerKm } = fitInto(size, route);
   const gridKm = GRID_STEPS_KM.find((km) => km * pointsPerKm >= MIN_GRID_STEP) ?? 100;
-  const line = route.map(place).map(({ left, top }) => `${left},${top}`);
+  const lines = routeLines(polyline, estimatedSegments).map(({ points, isEstimated }) => ({
+    points: points
+      .map(([lat, lon]) => place({ lat, lon }))
+      .map(({ left, top }) => `${left},${top}`)
+      .join(' '),
+    dashes: isEstimated ? ESTIMATED_DASHES.join(' ') : undefined,
+  }));
   return (
     <>
-      <LineOnGrid points={line.join(' ')} gridStep={gridKm * pointsPerKm} />
+      <LinesOnGrid lines={lines} gridStep={gridKm * pointsPerKm} />
       <Text variant="tab" color="textSoft" style={styles.legend}>
         Sketch · {gridKm} km squares
       </Text>
@@ -67,7 +81,13 @@ function Drawing({
   );
 }
 
-function LineOnGrid({ points, gridStep }: { points: string; gridStep: number }): ReactNode {
+function LinesOnGrid({
+  lines,
+  gridStep,
+}: {
+  lines: { points: string; dashes?: string }[];
+  gridStep: number;
+}): ReactNode {
   const colors = useColors();
   return (
     <svg
@@ -83,8 +103,23 @@ function LineOnGrid({ points, gridStep }: { points: string; gridStep: number }):
       </pattern>
       <rect width="100%" height="100%" fill={colors.accentTint} />
       <rect width="100%" height="100%" fill="url(#grid)" />
-      <polyline points={points} stroke={colors.surface} strokeWidth={2 * ROUTE_WIDTH} />
-      <polyline points={points} stroke={colors.accent} strokeWidth={ROUTE_WIDTH} />
+      {lines.map(({ points }, index) => (
+        <polyline
+          key={index}
+          points={points}
+          stroke={colors.surface}
+          strokeWidth={2 * ROUTE_WIDTH}
+        />
+      ))}
+      {lines.map(({ points, dashes }, index) => (
+        <polyline
+          key={index}
+          points={points}
+          stroke={colors.accent}
+          strokeWidth={ROUTE_WIDTH}
+          strokeDasharray={dashes}
+        />
+      ))}
     </svg>
   );
 }

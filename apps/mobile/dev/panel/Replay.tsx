@@ -1,7 +1,7 @@
 import type { Samples } from '@fleet/domain';
 import { useState, type ChangeEvent, type ReactNode } from 'react';
 import { BUILT_IN_DRIVES } from '../builtInDrives';
-import { DEFAULT_SPEED, replay, type DevApp } from '../replay';
+import { DEFAULT_SPEED, replay, replayRound, type DevApp } from '../replay';
 
 const SPEEDS = [1, 60, DEFAULT_SPEED, 10_000];
 
@@ -10,10 +10,10 @@ export function Replay({ app }: { app: DevApp }): ReactNode {
   const [isPlaying, setIsPlaying] = useState(false);
   const [outcome, setOutcome] = useState('Each ends now, or before any trip in its way.');
 
-  async function play(load: () => Samples | Promise<Samples>): Promise<void> {
+  async function play(playing: () => Promise<void>): Promise<void> {
     setIsPlaying(true);
     try {
-      await replay(app, await load(), speed);
+      await playing();
       setOutcome('The drive has ended.');
     } catch (error) {
       setOutcome(error instanceof Error ? error.message : String(error));
@@ -25,7 +25,7 @@ export function Replay({ app }: { app: DevApp }): ReactNode {
     const files = [...(target.files ?? [])];
     // Emptied, so that picking the same files again counts as a change.
     target.value = '';
-    play(() => readOnServer(files));
+    play(async () => replay(app, await readOnServer(files), speed));
   }
 
   return (
@@ -45,10 +45,17 @@ export function Replay({ app }: { app: DevApp }): ReactNode {
         </select>
       </header>
       {BUILT_IN_DRIVES.map(({ name, drive }) => (
-        <button key={name} disabled={isPlaying} onClick={() => play(() => drive().samples())}>
+        <button
+          key={name}
+          disabled={isPlaying}
+          onClick={() => play(() => replay(app, drive().samples(), speed))}
+        >
           {name}
         </button>
       ))}
+      <button disabled={isPlaying} onClick={() => play(() => replayRound(app, speed))}>
+        A delivery round, noticed late
+      </button>
       <label className="line">
         <small>Or a recorded one: its CSV files, or a GPX file</small>
         <input type="file" multiple accept=".csv,.gpx" disabled={isPlaying} onChange={playFiles} />

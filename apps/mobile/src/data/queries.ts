@@ -1,9 +1,16 @@
-import type { IsoDate, Leaderboard } from '@fleet/domain';
+import {
+  isLongEnough,
+  joinDrives,
+  type IsoDate,
+  type Leaderboard,
+  type RecordedTrip,
+} from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { Challenge, CoachingTip, Dispute, FleetAverages, Profile, Vehicle } from '../replies';
 import { isTripEdit } from './edits';
 import type { LocalDatabase } from './LocalDatabase';
+import { readOpenRound } from './openRound';
 import { readProfile } from './overview';
 import type { RefusedEditRow, RouteRow, TripRow } from './rows';
 
@@ -63,7 +70,34 @@ export function observeScoredTripCount(db: LocalDatabase, since: string): Observ
 }
 
 export function observeUnsentTripCount(db: LocalDatabase): Observable<number> {
-  return db.observe([db.trips], () => db.trips.count(Q.where('upload', Q.notEq('done'))));
+  return db.observe([db.trips, db.bookmarks], async () => {
+    const count = await db.trips.count(Q.where('upload', Q.notEq('done')));
+    return (await readRoundSoFar(db)) ? count + 1 : count;
+  });
+}
+
+/** Null until a round has gone far enough to be sure of becoming a trip. */
+export function observeOpenRound(db: LocalDatabase): Observable<RecordedTrip | null> {
+  return db.observe([db.bookmarks], () => readRoundSoFar(db));
+}
+
+/** Whether a trip, or the open round, holds any of what was recorded between two moments. */
+export function observeIsKept(
+  db: LocalDatabase,
+  startAt: number,
+  endAt: number,
+): Observable<boolean> {
+  return db.observe([db.trips, db.bookmarks], async () => {
+    const latest = await db.trips.list(
+      Q.where('startAt', Q.lt(new Date(endAt).toISOString())),
+      Q.sortBy('startAt', Q.desc),
+      Q.take(1),
+    );
+    if (latest.some((trip) => Date.parse(trip.endAt) >= startAt)) return true;
+    return (await readOpenRound(db)).some(
+      (drive) => drive.startAt < endAt && drive.endAt > startAt,
+    );
+  });
 }
 
 /** False on a new phone, where an empty list does not yet mean that there are no trips. */
@@ -100,6 +134,12 @@ export function observeDisputes(db: LocalDatabase): Observable<Dispute[]> {
 
 export function observeRefusedEdits(db: LocalDatabase): Observable<RefusedEditRow[]> {
   return db.observe([db.refusedEdits], () => db.refusedEdits.list());
+}
+
+async function readRoundSoFar(db: LocalDatabase): Promise<RecordedTrip | null> {
+  const drives = await readOpenRound(db);
+  const round = drives.length > 0 ? joinDrives(drives) : null;
+  return round && isLongEnough(round) ? round : null;
 }
 
 async function readShownTrips(db: LocalDatabase, ...clauses: Q.Clause[]): Promise<ShownTrip[]> {

@@ -1,4 +1,4 @@
-import type { Leaderboard } from '@fleet/domain';
+import type { Leaderboard, ParkingPlace, Unmeasured } from '@fleet/domain';
 import type { DrivingEvent, FleetAverages, Trip } from '../replies';
 import type { LocalNotification } from '../services';
 import type { Edit } from './edits';
@@ -8,6 +8,10 @@ export interface TripRow extends Omit<Trip, 'routePolyline' | 'events'> {
   upload: 'recording' | 'waiting' | 'refused' | 'done';
   /** Kept until the upload is done. */
   recordedWith: { deviceModel: string; deviceOs: string } | null;
+  /** Kept while it is being recorded. */
+  parkedAt?: ParkingPlace;
+  /** Kept from then until the upload is done. */
+  unmeasured?: Unmeasured;
 }
 
 /** The bulky part of a trip, under the trip's id. It may be dropped for room and fetched again. */
@@ -67,6 +71,7 @@ export interface BookmarkRow {
     | 'healthReport'
     | 'storageWarnedAt'
     | 'syncedAt'
+    | 'openRound'
     | 'pausedUntil';
   value: string;
 }

@@ -36,5 +36,5 @@ export const schema = appSchema({
   ],
 });
 
-/** A change to the schema, or to the shape of a row, needs a new version and a step here. */
+/** A change to the schema, or one that a stored row would not fit, needs a new version and a step here. */
 export const migrations = schemaMigrations({ migrations: [] });

@@ -7,6 +7,8 @@ import { scoreLoweredBy } from './score/scoreNames';
 import { radius, themedStyles, useColors, type ColorName } from './theme';
 
 export const ROUTE_WIDTH = 5;
+/** The dashes of an estimated leg, and the gaps between them. */
+export const ESTIMATED_DASHES = [ROUTE_WIDTH, 2 * ROUTE_WIDTH];
 /** Room around a route, so that no pin is cut off. */
 export const MAP_MARGIN = 36;
 

@@ -55,6 +55,8 @@ interface MapEvent {
 export interface TripMapProps {
   /** An encoded polyline of precision 5, never empty. */
   polyline: string;
+  /** The points of the polyline from which the way to the next is estimated, in order. */
+  estimatedSegments: number[];
   events: MapEvent[];
   onSelectEvent(eventId: string): void;
   onFail(): void;

@@ -25,13 +25,13 @@ interface PhoneFindings {
  */
 export function phoneEvents(
   screen: ScreenState[],
-  track: TrackPoint[],
+  parts: TrackPoint[][],
   period: Period,
   rule: PhoneRule,
 ): PhoneFindings {
   const states = statesInUse(screen, period);
   const unjudged = new Set<PhoneEventType>();
-  const speedKmh = sureSpeedKmh(track, period);
+  const speedKmh = sureSpeedKmh(parts, period);
   const isMoving = (step: number): boolean => speedKmh[step] > MOVING_KMH;
   const events = PHONE_EVENT_TYPES.flatMap((type) => {
     const unlocks = new Set(type === 'phone_handling' ? unlockSteps(screen, period) : []);

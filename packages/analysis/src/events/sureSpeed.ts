@@ -11,13 +11,15 @@ import { stepAt, stepCount, unknownSignal, type Signal } from '../signals/signal
 /** A vehicle that crosses a tunnel faster than this on average can hardly have stood in it. */
 const SURELY_MOVING_KMH = 30;
 
-/** The speed that the vehicle surely had at each step: between two fixes, the lower of theirs. */
-export function sureSpeedKmh(track: TrackPoint[], period: Period): Signal {
+/** The speed that the vehicle surely had at each step: between two fixes of a part, the lower of theirs. */
+export function sureSpeedKmh(parts: TrackPoint[][], period: Period): Signal {
   const speedKmh = unknownSignal(stepCount(period));
-  for (let index = 1; index < track.length; index++) {
-    const from = track[index - 1];
-    const to = track[index];
-    speedKmh.fill(kmhBetween(from, to), stepAt(period, from.t), stepAt(period, to.t));
+  for (const track of parts) {
+    for (let index = 1; index < track.length; index++) {
+      const from = track[index - 1];
+      const to = track[index];
+      speedKmh.fill(kmhBetween(from, to), stepAt(period, from.t), stepAt(period, to.t));
+    }
   }
   return speedKmh;
 }

@@ -1,7 +1,9 @@
 import {
+  byStart,
   byTime,
   MINUTE_MS,
   periodsAround,
+  totalMs,
   trackDistanceKm,
   type LeftOut,
   type LeftOutReason,
@@ -16,7 +18,7 @@ export interface LeftOutStretch extends Period {
 }
 
 /** One with no reason counts. */
-type Part = Period & { reason?: LeftOutReason };
+type Part = Period & { reason?: LeftOutReason | 'estimated' };
 
 const UNSEEN_SCREEN = { unlocked: null, inCall: false, audioRoute: 'unknown' } as const;
 
@@ -24,23 +26,26 @@ const UNSEEN_SCREEN = { unlocked: null, inCall: false, audioRoute: 'unknown' } a
 export class CountedTime {
   readonly #trip: Period;
   readonly #leftOut: LeftOutStretch[];
+  readonly #uncounted: Part[];
   readonly #counted: Period[];
   readonly #partOfStep: Part[];
 
-  /** The stretches lie within the trip, in any order, and may overlap. */
-  constructor(trip: Period, leftOut: LeftOutStretch[]) {
+  /** The stretches lie within the trip, in any order, and may overlap. Estimated legs are not judged either. */
+  constructor(trip: Period, leftOut: LeftOutStretch[], estimatedLegs: Period[] = []) {
     this.#trip = trip;
-    this.#leftOut = leftOut.toSorted((first, second) => first.startAt - second.startAt);
-    this.#counted = periodsAround(this.#leftOut, trip);
+    this.#leftOut = leftOut.toSorted(byStart);
+    const legs = estimatedLegs.map((leg): Part => ({ ...leg, reason: 'estimated' }));
+    this.#uncounted = [...leftOut, ...legs];
+    this.#counted = periodsAround(this.#uncounted, trip);
     this.#partOfStep = Array<Part>(stepCount(trip) + 1);
-    for (const part of [...this.#counted, ...this.#leftOut]) {
+    for (const part of [...this.#counted, ...this.#uncounted]) {
       const end = part.endAt === trip.endAt ? Infinity : stepAt(trip, part.endAt);
       this.#partOfStep.fill(part, stepAt(trip, part.startAt), end);
     }
   }
 
   get durationMin(): number {
-    return this.#counted.reduce((sum, { startAt, endAt }) => sum + endAt - startAt, 0) / MINUTE_MS;
+    return totalMs(this.#counted) / MINUTE_MS;
   }
 
   /** The points of each counted period. No step is to be taken from one period to the next. */
@@ -61,7 +66,7 @@ export class CountedTime {
 
   /** Unknown while left out, so a phone that is still unlocked afterwards shows no new unlock. */
   screen(states: ScreenState[]): ScreenState[] {
-    const edges = this.#leftOut.flatMap(({ startAt, endAt }) => [{ t: startAt }, { t: endAt }]);
+    const edges = this.#uncounted.flatMap(({ startAt, endAt }) => [{ t: startAt }, { t: endAt }]);
     let inForce: Omit<ScreenState, 't'> = UNSEEN_SCREEN;
     return [...states, ...edges].sort(byTime).map((change) => {
       inForce = { ...inForce, ...change };

@@ -13,8 +13,8 @@ export function rateStoredTrip({
   'events' | 'safetyScore' | 'distractionScore'
 > {
   const rating = rateTrip(events, {
-    distanceKm,
-    durationMin,
+    distanceKm: distanceKm - (details.estimated?.distanceKm ?? 0),
+    durationMin: durationMin - (details.estimated?.durationMin ?? 0),
     isMeasured: (type) => details.subScores[type] !== null,
   });
   return { ...rating, details: { ...details, ...rating.details } };

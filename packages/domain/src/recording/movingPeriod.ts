@@ -6,7 +6,7 @@ import { speedRuns, type Run } from './speedRuns.ts';
 import { wholeSecond } from './wholeSecond.ts';
 
 /** Faster than a walk, for longer than a GPS glitch. */
-const VEHICLE_MOVEMENT = { kmh: 10, forMs: 5 * SECOND_MS };
+export const VEHICLE_MOVEMENT = { kmh: 10, forMs: 5 * SECOND_MS };
 /** Further than two poor fixes of one place lie apart. */
 const SHORTEST_UNSEEN_STRETCH_M = 200;
 /** A receiver at rest reports up to about this much. */
@@ -16,10 +16,21 @@ const LONGEST_ROLL_MS = 20 * SECOND_MS;
 
 /** From the vehicle's first movement to its last, on whole seconds. Null if it never moved. */
 export function movingPeriod(track: TrackPoint[]): Period | null {
-  const runs = [...speedRuns(track, VEHICLE_MOVEMENT), ...unseenStretches(track)];
+  const runs = vehicleRuns(track);
   if (runs.length === 0) return null;
-  const first = endOfRoll(track, Math.min(...runs.map((run) => run.first)), -1);
-  const last = endOfRoll(track, Math.max(...runs.map((run) => run.last)), 1);
+  return periodOf(track, { first: runs[0].first, last: Math.max(...runs.map((run) => run.last)) });
+}
+
+/** In order of their starts. They can overlap. */
+export function vehicleRuns(track: TrackPoint[]): Run[] {
+  const runs = [...speedRuns(track, VEHICLE_MOVEMENT), ...unseenStretches(track)];
+  return runs.sort((one, other) => one.first - other.first);
+}
+
+/** With the pulling away before the run and the rolling to a halt after it, on whole seconds. */
+export function periodOf(track: TrackPoint[], run: Run): Period {
+  const first = endOfRoll(track, run.first, -1);
+  const last = endOfRoll(track, run.last, 1);
   return { startAt: wholeSecond(first.t), endAt: wholeSecond(last.t) + SECOND_MS };
 }
 

@@ -10,7 +10,7 @@ export function overlapOf(first: Period, second: Period): Period | null {
 export function periodsAround(stretches: Period[], whole: Period): Period[] {
   const periods: Period[] = [];
   let { startAt } = whole;
-  for (const stretch of [...stretches].sort((first, second) => first.startAt - second.startAt)) {
+  for (const stretch of [...stretches].sort(byStart)) {
     periods.push({ startAt, endAt: stretch.startAt });
     startAt = Math.max(startAt, stretch.endAt);
   }
@@ -20,4 +20,12 @@ export function periodsAround(stretches: Period[], whole: Period): Period[] {
 
 export function periodOfTrip({ startAt, endAt }: { startAt: string; endAt: string }): Period {
   return { startAt: Date.parse(startAt), endAt: Date.parse(endAt) };
+}
+
+export function totalMs(periods: Period[]): number {
+  return periods.reduce((sum, { startAt, endAt }) => sum + endAt - startAt, 0);
+}
+
+export function byStart(first: Period, second: Period): number {
+  return first.startAt - second.startAt;
 }

@@ -6,6 +6,7 @@ export const LEFT_OUT_REASONS = [
   'ferry',
   'car_train',
   'train',
+  'stop',
   'other_phone',
   'not_a_driver',
   'deleted',

@@ -46,6 +46,15 @@ export const scoreDetailsSchema = z.object({
   measuredShare: shareSchema,
   /** The share of the trip's distance on roads with a known limit. */
   knownLimitShare: shareSchema,
+  /** What the trip holds of driving that the phone slept through. The scores leave it out. */
+  estimated: z
+    .object({
+      distanceKm: z.number(),
+      durationMin: z.number(),
+      /** The points of `routePolyline`, counted from 0, from which the way to the next is estimated. */
+      routeSegments: z.array(z.int()),
+    })
+    .optional(),
   /** The company's rules when the trip was first scored. A rescore keeps to them. */
   rules: scoringRulesSchema,
   /** In time order. Absent from a trip that was last scored by the first release. */

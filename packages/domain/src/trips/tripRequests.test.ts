@@ -26,3 +26,22 @@ test.each([
 
   expect(error.issues).toMatchObject([{ path: [field] }]);
 });
+
+const minutes = (from, to) => ({
+  startAt: Date.parse(sixHours.startAt) + from * 60_000,
+  endAt: Date.parse(sixHours.startAt) + to * 60_000,
+});
+const oneKm = { from: { lat: 52, lon: 0 }, to: { lat: 52.009, lon: 0 } };
+
+test.each([
+  ['a stop before the trip', [minutes(-1, 5)], []],
+  ['a stop after the trip', [minutes(355, 361)], []],
+  ['a stop that ends before it starts', [minutes(9, 5)], []],
+  ['a leg during a stop', [minutes(5, 9)], [{ ...minutes(8, 10), ...oneKm }]],
+  ['a leg of over six minutes', [], [{ ...minutes(0, 7), ...oneKm }]],
+  ['a leg at 120 km/h', [], [{ ...minutes(0, 0.5), ...oneKm }]],
+])('an end with %s is refused', (_name, stops, estimatedLegs) => {
+  const { error } = tripEndSchema.safeParse({ ...sixHours, unmeasured: { stops, estimatedLegs } });
+
+  expect(error.issues[0].path[0]).toBe('unmeasured');
+});

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { periodOfTrip } from '../samples/periods.ts';
 import { lineOfText } from '../text/lineOfText.ts';
 import { instantSchema, timeZoneSchema } from '../time/calendar.ts';
 import { HOUR_MS } from '../time/units.ts';
 import { EXCLUDED_REASONS, TRIP_STATUSES } from './trip.ts';
+import { fitsWithin, unmeasuredSchema } from './unmeasured.ts';
 
 export const MAX_TRIP_MS = 6 * HOUR_MS;
 /** Six hours make 72 full chunks. The rest allows for short ones, cut when the app restarts. */
@@ -27,14 +29,20 @@ export const tripExtentSchema = z
   );
 export type TripExtent = z.infer<typeof tripExtentSchema>;
 
-export const tripEndSchema = tripExtentSchema.safeExtend({
-  /** The trip's chunks have the `seq` 0 to `chunkCount - 1`. */
-  chunkCount: z.int().min(1).max(MAX_CHUNKS_PER_TRIP),
-  timeZone: timeZoneSchema,
-  vehicleId: z.uuid().nullable(),
-  deviceModel: lineOfText({ min: 0, max: 200 }),
-  deviceOs: lineOfText({ min: 0, max: 200 }),
-});
+export const tripEndSchema = tripExtentSchema
+  .safeExtend({
+    /** The trip's chunks have the `seq` 0 to `chunkCount - 1`. */
+    chunkCount: z.int().min(1).max(MAX_CHUNKS_PER_TRIP),
+    timeZone: timeZoneSchema,
+    vehicleId: z.uuid().nullable(),
+    deviceModel: lineOfText({ min: 0, max: 200 }),
+    deviceOs: lineOfText({ min: 0, max: 200 }),
+    unmeasured: unmeasuredSchema.optional(),
+  })
+  .refine((end) => !end.unmeasured || fitsWithin(end.unmeasured, periodOfTrip(end)), {
+    path: ['unmeasured'],
+    error: 'must lie within the trip, with no two parts at one time',
+  });
 export type TripEnd = z.infer<typeof tripEndSchema>;
 
 export const tripStatusReplySchema = z.object({ id: z.uuid(), status: z.enum(TRIP_STATUSES) });

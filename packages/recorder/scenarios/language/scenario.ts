@@ -12,7 +12,13 @@ export interface Scenario {
   name: string;
   steps: Step[];
   /** Each is a `tripStarted` at `noticed`, a `chunkReady` every five minutes, and a `tripEnded`. */
-  recordings: { from: Moment; noticed: Moment; to: Moment }[];
+  recordings: {
+    from: Moment;
+    noticed: Moment;
+    to: Moment;
+    /** The time of the fix that is given as the parking place. Null if none may be given. */
+    parked?: Moment | null;
+  }[];
   /** The trips that the app keeps of them, to a tenth of a kilometre. */
   tripsKm: number[];
 }

@@ -1,5 +1,5 @@
 import type { ActivityType, ScreenState } from '@fleet/domain';
-import type { RecorderStatus, WorkingHours } from '../../src/index.ts';
+import type { RecorderStatus, WakeUpNote, WorkingHours } from '../../src/index.ts';
 
 export interface Duration {
   hours?: number;
@@ -32,12 +32,13 @@ export type Happening =
   | 'replaceKey'
   | 'fillDisk'
   | 'freeDisk'
+  | 'startRecording'
   | 'stopDetection'
   | 'syncLeavesWork';
 
 /** What can be seen on the phone. Counts run from the scenario's start. */
 export interface PhoneState extends RecorderStatus {
-  sensors: 'off' | 'probing' | 'recording';
+  sensors: 'off' | 'watching' | 'probing' | 'recording';
   hasWakeUps: boolean;
   /** How far along the road the exit geofence lies, to a tenth of a kilometre. */
   fenceKm: number | null;
@@ -46,6 +47,8 @@ export interface PhoneState extends RecorderStatus {
   /** Of the last request for a background sync. Null once the app has collected. */
   syncDelayMs: number | null;
   files: number;
+  /** What the log says of each wake-up. */
+  outcomes: WakeUpNote['outcome'][];
 }
 
 export interface Settings extends Partial<WorkingHours> {
@@ -79,8 +82,10 @@ export type Instant =
   | { kind: 'dieAfter'; diskChanges: number | null }
   | { kind: 'damageJournal'; how: 'cut' | 'zero' | 'flip'; bytesFromEnd: number }
   | { kind: 'shiftClock'; byMs: number }
+  | { kind: 'watchFence'; delayMs: number }
   | { kind: 'changeZone'; zone: string }
   | { kind: 'happen'; what: Happening }
   | { kind: 'look'; expected: Partial<PhoneState> };
 
-export type Step = Travel | StrayFix | { kind: 'wait'; durationMs: number } | Instant;
+export type Step =
+  Travel | StrayFix | { kind: 'locationChange' } | { kind: 'wait'; durationMs: number } | Instant;

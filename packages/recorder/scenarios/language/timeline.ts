@@ -12,6 +12,7 @@ import type { Instant, Step, StrayFix, Travel } from './step.ts';
 export const ROAD_START = { lat: 52.4, lon: -1.5 };
 
 const GENTLE_MPS2 = 1;
+const WI_FI_ACCURACY_M = 65;
 
 /** One second of equal accelerometer readings from `t` on. The phone lies flat, its top forward. */
 export interface AccelSecond {
@@ -23,7 +24,8 @@ export interface AccelSecond {
   z: number;
 }
 
-type Input = Instant | ({ kind: 'fix' } & GpsFix) | AccelSecond | { kind: 'nothing' };
+type Input =
+  Instant | ({ kind: 'fix' | 'locationChange' } & GpsFix) | AccelSecond | { kind: 'nothing' };
 
 /** `at` is when the input reaches the phone. A sample carries its own time besides. */
 export interface TimedInput {
@@ -46,6 +48,8 @@ export function timeline(steps: Step[], startAt: number): TimedInput[] {
         return travel(car, step);
       case 'strayFix':
         return [stray(car, step)];
+      case 'locationChange':
+        return [{ at: car.now, input: { ...step, ...fixOf(car), accuracyM: WI_FI_ACCURACY_M } }];
       case 'wait':
         car.now += step.durationMs;
         return [{ at: car.now, input: { kind: 'nothing' } }];

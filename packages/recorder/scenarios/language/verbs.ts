@@ -38,6 +38,11 @@ export function strayFix(fix: { kmAway: number; accuracyM: number; age?: Duratio
   };
 }
 
+/** The system reports roughly where the phone is. */
+export function locationChange(): Step {
+  return { kind: 'locationChange' };
+}
+
 export function activity(type: ActivityType, confidence: 30 | 70 | 100): Instant {
   return { kind: 'activity', type, confidence };
 }
@@ -72,6 +77,11 @@ export function shiftClock(by: Duration): Instant {
 
 export function changeZone(zone: string): Instant {
   return { kind: 'changeZone', zone };
+}
+
+/** From now on the phone wakes the recorder by itself, this long after it leaves the geofence. */
+export function wakeLateBy(delay: Duration): Instant {
+  return { kind: 'watchFence', delayMs: toMs(delay) };
 }
 
 export function happen(what: Happening): Instant {

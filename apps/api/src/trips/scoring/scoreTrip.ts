@@ -58,7 +58,8 @@ async function analyse(
   const { timeZone, deviceOs, leftToCopies } = trip;
   const leftOut = [...rides.leftOut, ...leftToCopies];
   const settings = { timeZone, rules, vehicleType, deviceOs };
-  const analysis = analyseTrip({ samples, track, speedLimits, period, leftOut, ...settings });
+  const times = { period, leftOut, unmeasured: trip.unmeasured ?? undefined };
+  const analysis = analyseTrip({ samples, track, speedLimits, ...times, ...settings });
   const weather = analysis.midpoint ? await contextSource.weather(analysis.midpoint) : 'unknown';
   return {
     analysis,

@@ -1,4 +1,11 @@
-import { localDate, MINUTE_MS, mondayOf, type TripEnd, type TripStatus } from '@fleet/domain';
+import {
+  localDate,
+  MINUTE_MS,
+  mondayOf,
+  totalMs,
+  type TripEnd,
+  type TripStatus,
+} from '@fleet/domain';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
@@ -38,6 +45,7 @@ async function missingChunks(trx: Db, key: TripKey, chunkCount: number): Promise
 
 async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): Promise<void> {
   const startAt = Date.parse(end.startAt);
+  const stoppedMs = totalMs(end.unmeasured?.stops ?? []);
   await trx
     .with('next', () => nextRevision(trx, userId))
     .insertInto('trips')
@@ -53,7 +61,8 @@ async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): P
         .where('userId', '=', userId)
         .where('id', '=', end.vehicleId),
       weekStart: mondayOf(localDate(startAt, end.timeZone)),
-      durationMin: (Date.parse(end.endAt) - startAt) / MINUTE_MS,
+      unmeasured: end.unmeasured ? JSON.stringify(end.unmeasured) : null,
+      durationMin: (Date.parse(end.endAt) - startAt - stoppedMs) / MINUTE_MS,
     }))
     .execute();
 }

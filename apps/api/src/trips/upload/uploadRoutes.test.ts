@@ -182,3 +182,30 @@ test('chunks that race with the deletion of their trip do not stay', { repeats: 
 
   expect(await upload.storedChunks()).toEqual([]);
 });
+
+test('the end of a round with 150 drops is taken, and its stops are not driving time', async () => {
+  const upload = await anUploadWithAllChunks();
+  const place = { lat: 52.4068123, lon: -1.5197123 };
+  const times = Array.from(
+    { length: 150 },
+    (_drop, index) => Date.parse(end.startAt) + 2000 * index,
+  );
+  const unmeasured = {
+    stops: times.map((t) => ({ startAt: t, endAt: t + 1000 })),
+    estimatedLegs: times.map((t) => ({
+      startAt: t + 1000,
+      endAt: t + 1500,
+      from: place,
+      to: place,
+    })),
+  };
+
+  await upload.sendEnd({ unmeasured });
+  await backend.finishJobs();
+
+  const wholeMin = (Date.parse(end.endAt) - Date.parse(end.startAt)) / 60_000;
+  expect(await upload.phone.read(upload.path)).toMatchObject({
+    status: 'scored',
+    durationMin: expect.closeTo(wholeMin - 2.5),
+  });
+});

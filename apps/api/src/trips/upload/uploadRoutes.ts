@@ -13,6 +13,9 @@ import { idParams, replies } from '../../platform/http/schemas.ts';
 import { endTrip } from './endTrip.ts';
 import { storeChunk } from './storeChunk.ts';
 
+/** Room for the stops and estimated legs of the longest round. */
+const MAX_END_BYTES = 256 * 1024;
+
 const seqSchema = z
   .string()
   .regex(/^\d+$/, 'must be a whole number')
@@ -52,7 +55,8 @@ export const uploadRoutes: Routes = async (app, { db, now }) => {
     return reply.code(202).send({ tripId: key.tripId, seq });
   });
 
-  app.post('/trips/:id/end', { schema: schemas.end }, async ({ user, params, body }) => ({
+  const endOptions = { schema: schemas.end, bodyLimit: MAX_END_BYTES };
+  app.post('/trips/:id/end', endOptions, async ({ user, params, body }) => ({
     id: params.id,
     status: await endTrip(db, { userId: user.id, tripId: params.id }, body),
   }));

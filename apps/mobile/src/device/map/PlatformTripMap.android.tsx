@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 import { useAccount } from '../../runtime/hooks';
+import { routeLines } from '../../ui/routeLines';
 import type { TripMapProps } from '../../ui/screenServices';
 import { LoadingState } from '../../ui/states';
 import { useScheme } from '../../ui/theme';
@@ -44,6 +45,7 @@ interface PageProps extends TripMapProps {
 function MapPage({
   source,
   polyline,
+  estimatedSegments,
   events,
   onReady,
   onSelectEvent,
@@ -56,8 +58,13 @@ function MapPage({
   const webView = useRef<WebView>(null);
   const script = source.provider === 'mapkit' ? MAPKIT_SCRIPT : mapLibreScript(source);
   const html = useMemo(
-    () => mapPage({ polyline: decode(polyline), events }, look, script),
-    [polyline, events, look, script],
+    () =>
+      mapPage(
+        { polyline: decode(polyline), lines: routeLines(polyline, estimatedSegments), events },
+        look,
+        script,
+      ),
+    [polyline, estimatedSegments, events, look, script],
   );
 
   async function giveToken(): Promise<void> {

@@ -1,8 +1,9 @@
 import { decode } from '@mapbox/polyline';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Marker, Polyline } from 'react-native-maps';
-import { EventPin, MAP_MARGIN, ROUTE_WIDTH, RouteEnd } from '../../ui/mapMarks';
+import MapView, { Marker, Polyline, type LatLng } from 'react-native-maps';
+import { ESTIMATED_DASHES, EventPin, MAP_MARGIN, ROUTE_WIDTH, RouteEnd } from '../../ui/mapMarks';
+import { routeLines } from '../../ui/routeLines';
 import type { TripMapProps } from '../../ui/screenServices';
 import { useColors } from '../../ui/theme';
 import { useMapDeadline } from './useMapDeadline';
@@ -11,6 +12,7 @@ const edgePadding = { top: MAP_MARGIN, right: MAP_MARGIN, bottom: MAP_MARGIN, le
 
 export function PlatformTripMap({
   polyline,
+  estimatedSegments,
   events,
   onSelectEvent,
   onFail,
@@ -18,9 +20,10 @@ export function PlatformTripMap({
   const colors = useColors();
   const map = useRef<MapView>(null);
   const { isReady, markReady } = useMapDeadline(onFail);
-  const route = useMemo(
-    () => decode(polyline).map(([latitude, longitude]) => ({ latitude, longitude })),
-    [polyline],
+  const route = useMemo(() => decode(polyline).map(toCoordinate), [polyline]);
+  const lines = useMemo(
+    () => routeLines(polyline, estimatedSegments),
+    [polyline, estimatedSegments],
   );
 
   useEffect(() => {
@@ -36,7 +39,15 @@ export function PlatformTripMap({
       rotateEnabled={false}
       onMapReady={markReady}
     >
-      <Polyline coordinates={route} strokeColor={colors.accent} strokeWidth={ROUTE_WIDTH} />
+      {lines.map(({ points, isEstimated }, index) => (
+        <Polyline
+          key={index}
+          coordinates={points.map(toCoordinate)}
+          strokeColor={colors.accent}
+          strokeWidth={ROUTE_WIDTH}
+          lineDashPattern={isEstimated ? ESTIMATED_DASHES : undefined}
+        />
+      ))}
       <Marker coordinate={route[0]}>
         <RouteEnd end="start" />
       </Marker>
@@ -58,4 +69,8 @@ export function PlatformTripMap({
       ))}
     </MapView>
   );
+}
+
+function toCoordinate([latitude, longitude]: [number, number]): LatLng {
+  return { latitude, longitude };
 }

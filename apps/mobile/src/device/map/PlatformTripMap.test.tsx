@@ -19,13 +19,23 @@ jest.mock('react-native-maps', () => ({
 
 const MAP_FAILED = 'The map could not be loaded.';
 const mapKit = { provider: 'mapkit', origin: 'https://fleet.example' };
+const { startAt } = aDrive().period();
+const firstMinute = {
+  startAt,
+  endAt: startAt + 60_000,
+  from: { lat: 52.407, lon: -1.52 },
+  to: { lat: 52.412, lon: -1.51 },
+};
 
-async function openTripOn(TripMap, { hasKey = true, isOnline = true } = {}) {
+async function openTripOn(TripMap, { hasKey = true, isOnline = true, estimatedLegs = [] } = {}) {
   const drive = aDrive()
     .cruise({ kmh: 60, minutes: 2 })
     .brake({ g: 0.45 })
     .cruise({ kmh: 60, minutes: 2 });
-  const { phone } = await showHome((driver) => backend.addDrive(driver, drive), { TripMap });
+  const { phone } = await showHome(
+    (driver) => backend.addDrive(driver, drive, { unmeasured: { stops: [], estimatedLegs } }),
+    { TripMap },
+  );
   if (hasKey) phone.network.meddle(/maps\/source/, () => Response.json(mapKit));
   if (!isOnline) await goOffline(phone);
   await openNewestTrip();
@@ -36,6 +46,23 @@ test('on iOS a marker’s identifier is its event’s type', async () => {
   await openTripOn(IosMap);
 
   expect((await findLastView('Marker')).props.identifier).toBe('harsh_brake');
+});
+
+test('on iOS an estimated leg is dashed, and the rest is solid', async () => {
+  await openTripOn(IosMap, { estimatedLegs: [firstMinute] });
+  await findLastView('Polyline');
+
+  const lines = screen.container.queryAll(({ type }) => type === 'Polyline');
+
+  expect(lines.map(({ props }) => props.lineDashPattern)).toEqual([[5, 10], undefined]);
+});
+
+test('on Android the page is told which line is estimated', async () => {
+  await openTripOn(AndroidMap, { estimatedLegs: [firstMinute] });
+
+  const { html } = (await findLastView('WebView')).props.source;
+
+  expect(html).toMatch(/"isEstimated":true.*"isEstimated":false/);
 });
 
 test('on Android the page has the origin that the token was signed for', async () => {

@@ -40,16 +40,25 @@ export const MAPKIT_SCRIPT = `<script>
       setTimeout(() => (map.selectedAnnotation = null));
     });
 
-    const route = trip.polyline.map(([lat, lon]) => new mapkit.Coordinate(lat, lon));
-    const style = new mapkit.Style({ strokeColor: look.routeColor, lineWidth: look.routeWidth });
+    const route = trip.polyline.map(toCoordinate);
     const items = [
-      new mapkit.PolylineOverlay(route, { style }),
+      ...trip.lines.map(lineOverlay),
       new mapkit.MarkerAnnotation(route[0], look.markers.start),
       new mapkit.MarkerAnnotation(route[route.length - 1], look.markers.finish),
       ...trip.events.map(eventMarker),
     ];
     const { margin } = look;
     map.showItems(items, { padding: new mapkit.Padding(margin, margin, margin, margin) });
+  }
+
+  function toCoordinate([lat, lon]) {
+    return new mapkit.Coordinate(lat, lon);
+  }
+
+  function lineOverlay({ points, isEstimated }) {
+    const lineDash = isEstimated ? look.estimatedDashes : [];
+    const style = new mapkit.Style({ strokeColor: look.routeColor, lineWidth: look.routeWidth, lineDash });
+    return new mapkit.PolylineOverlay(points.map(toCoordinate), { style });
   }
 
   function eventMarker({ id, type, lat, lon, label }) {

@@ -27,26 +27,26 @@ const DRAW_TRIP = `
   map.once('load', () => {
     // From here on, a tile that cannot be fetched only leaves a blank.
     map.off('error', fail);
-    drawRoute();
+    trip.lines.forEach(drawLine);
     drawMarkers();
     ready();
   });
 
-  function drawRoute() {
-    map.addSource('trip-route', { type: 'geojson', data: { type: 'LineString', coordinates: route } });
+  function drawLine({ points, isEstimated }, index) {
+    const source = 'trip-route-' + index;
+    const coordinates = points.map(([lat, lon]) => [lon, lat]);
+    map.addSource(source, { type: 'geojson', data: { type: 'LineString', coordinates } });
     // The white edge keeps the route visible on a dark style too.
-    drawLine('trip-route-edge', 'white', look.routeWidth + 3);
-    drawLine('trip-route', look.routeColor, look.routeWidth);
+    addStroke(source, 'edge', { 'line-color': 'white', 'line-width': look.routeWidth + 3 });
+    const paint = { 'line-color': look.routeColor, 'line-width': look.routeWidth };
+    // MapLibre measures dashes in line widths.
+    if (isEstimated) paint['line-dasharray'] = look.estimatedDashes.map((length) => length / look.routeWidth);
+    addStroke(source, 'line', paint);
   }
 
-  function drawLine(id, color, width) {
-    map.addLayer({
-      id,
-      type: 'line',
-      source: 'trip-route',
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': color, 'line-width': width },
-    });
+  function addStroke(source, name, paint) {
+    const layout = { 'line-cap': 'round', 'line-join': 'round' };
+    map.addLayer({ id: source + '-' + name, type: 'line', source, layout, paint });
   }
 
   function drawMarkers() {

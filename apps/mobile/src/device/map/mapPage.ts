@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import type { EventType } from '../../replies';
+import type { RouteLine } from '../../ui/routeLines';
 
 interface PageTrip {
   /** Pairs of latitude and longitude. */
   polyline: [number, number][];
+  lines: RouteLine[];
   events: { id: string; type: EventType; lat: number; lon: number; label: string }[];
 }
 
@@ -11,6 +13,7 @@ export interface PageLook {
   isDark: boolean;
   routeColor: string;
   routeWidth: number;
+  estimatedDashes: number[];
   margin: number;
   /** Under each event type and under `start` and `finish`. */
   markers: Record<string, { title?: string; color: string; glyphColor: string; glyphText: string }>;

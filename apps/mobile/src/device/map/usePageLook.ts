@@ -2,7 +2,7 @@ import { EVENT_TYPES } from '@fleet/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventType } from '../../replies';
-import { eventColor, MAP_MARGIN, ROUTE_WIDTH } from '../../ui/mapMarks';
+import { ESTIMATED_DASHES, eventColor, MAP_MARGIN, ROUTE_WIDTH } from '../../ui/mapMarks';
 import { palettes } from '../../ui/theme';
 import type { PageLook } from './mapPage';
 
@@ -34,6 +34,7 @@ export function usePageLook(scheme: keyof typeof palettes): PageLook {
       isDark: scheme === 'dark',
       routeColor: colors.accent,
       routeWidth: ROUTE_WIDTH,
+      estimatedDashes: ESTIMATED_DASHES,
       margin: MAP_MARGIN,
       markers: {
         ...Object.fromEntries(eventMarkers),

@@ -5,11 +5,13 @@ import { ListCard } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { StackScreen } from '../../ui/screens/StackScreen';
 import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
+import { StartRecordingButton } from '../trips/StartRecordingButton';
 import { PauseSwitch } from '../workingHours/PauseSwitch';
 import { PermissionChecks } from './PermissionChecks';
 import { SettingChecks } from './SettingChecks';
 import { SyncChecks } from './SyncChecks';
 import { VerdictBanner } from './VerdictBanner';
+import { WakeUpLog } from './WakeUpLog';
 
 export function RecordingHealthScreen(): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +20,7 @@ export function RecordingHealthScreen(): ReactNode {
     <StackScreen title={t('health.title')} refreshControl={refreshControl}>
       <Column gap="md">
         <VerdictBanner />
+        <StartRecordingButton />
         <ListCard>
           <PauseSwitch />
         </ListCard>
@@ -25,6 +28,7 @@ export function RecordingHealthScreen(): ReactNode {
       <PermissionChecks />
       <SettingChecks />
       <SyncChecks />
+      <WakeUpLog />
     </StackScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS, periodOfTrip, totalMs } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScoreDetails } from '../../replies';
@@ -15,17 +16,28 @@ export function LeftOutStretches({ details: { leftOut = [] }, timeZone }: Props)
   const { t } = useTranslation();
   const format = useFormat();
   if (leftOut.length === 0) return null;
+  const stops = leftOut.filter(({ reason }) => reason === 'stop');
+  const stoppedMs = totalMs(stops.map(periodOfTrip));
   return (
     <Section title={t('tripDetail.leftOut.title')} footnote={t('tripDetail.leftOut.footnote')}>
       <ListCard>
-        {leftOut.map(({ reason, startAt, endAt, distanceKm }) => (
+        {stops.length > 0 && (
           <FactRow
-            key={`${reason} ${startAt}`}
-            title={t(`tripDetail.leftOut.reason.${reason}`)}
-            detail={format.timeRange({ startAt, endAt, timeZone })}
-            value={format.distance(distanceKm)}
+            title={t('tripDetail.leftOut.stops', { count: stops.length })}
+            value={format.duration(stoppedMs / MINUTE_MS)}
           />
-        ))}
+        )}
+        {leftOut.map(
+          ({ reason, startAt, endAt, distanceKm }) =>
+            reason !== 'stop' && (
+              <FactRow
+                key={`${reason} ${startAt}`}
+                title={t(`tripDetail.leftOut.reason.${reason}`)}
+                detail={format.timeRange({ startAt, endAt, timeZone })}
+                value={format.distance(distanceKm)}
+              />
+            ),
+        )}
       </ListCard>
     </Section>
   );

@@ -4,22 +4,33 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { DrivingEvent } from '../../replies';
+import type { DrivingEvent, ScoreDetails } from '../../replies';
 import { useRuntime } from '../../runtime/hooks';
 import { Banner } from '../../ui/Banner';
+import { Column } from '../../ui/layout';
 import { useScreenServices } from '../../ui/screenServices';
+import { Text } from '../../ui/Text';
 import { radius, themedStyles } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 
+const NO_SEGMENTS: number[] = [];
+
 interface Props {
   polyline: string;
+  estimated: ScoreDetails['estimated'];
   events: DrivingEvent[];
   timeZone: string;
   onSelectEvent(eventId: string): void;
 }
 
 /** The platform's map. If it fails in any way, the rest of the screen carries on without it. */
-export function RouteMap({ polyline, events, timeZone, onSelectEvent }: Props): ReactNode {
+export function RouteMap({
+  polyline,
+  estimated,
+  events,
+  timeZone,
+  onSelectEvent,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -52,11 +63,24 @@ export function RouteMap({ polyline, events, timeZone, onSelectEvent }: Props): 
     return <Banner icon={MapPinOff} message={t('tripDetail.map.failed')} action={action} />;
   }
   return (
-    <View style={styles.frame}>
-      <ErrorBoundary fallback={null} onError={reportAndFail}>
-        <TripMap polyline={polyline} events={markers} onSelectEvent={onSelectEvent} onFail={fail} />
-      </ErrorBoundary>
-    </View>
+    <Column gap="sm">
+      <View style={styles.frame}>
+        <ErrorBoundary fallback={null} onError={reportAndFail}>
+          <TripMap
+            polyline={polyline}
+            estimatedSegments={estimated?.routeSegments ?? NO_SEGMENTS}
+            events={markers}
+            onSelectEvent={onSelectEvent}
+            onFail={fail}
+          />
+        </ErrorBoundary>
+      </View>
+      {estimated && (
+        <Text variant="caption" color="textSoft">
+          {t('tripDetail.map.estimated', { distance: format.distance(estimated.distanceKm) })}
+        </Text>
+      )}
+    </Column>
   );
 }
 

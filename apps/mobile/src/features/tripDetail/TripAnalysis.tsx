@@ -31,6 +31,7 @@ export function TripAnalysis({ trip, details, route }: Props): ReactNode {
   const map = route ? (
     <RouteMap
       polyline={route.polyline}
+      estimated={details.estimated}
       events={isCounted ? route.events : NO_EVENTS}
       timeZone={trip.timeZone}
       onSelectEvent={setSelectedId}

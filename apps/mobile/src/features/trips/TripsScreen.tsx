@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { observeNewestTrips } from '../../data/queries';
 import { useAccount } from '../../runtime/hooks';
+import { Column } from '../../ui/layout';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
 import { EmptyState, LoadingState } from '../../ui/states';
@@ -15,6 +16,8 @@ import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import { AfterFirstPull } from './AfterFirstPull';
 import { groupByDay, type TripListItem } from './groupByDay';
+import { OpenRoundBanner } from './OpenRoundBanner';
+import { StartRecordingButton } from './StartRecordingButton';
 import { TripListRow } from './TripListRow';
 
 /** Only the newest trips are read. The window doubles each time that the driver nears its end. */
@@ -33,6 +36,8 @@ export function TripsScreen(): ReactNode {
   if (trips.length === 0)
     return (
       <TabScreen>
+        <StartRecordingButton />
+        <OpenRoundBanner />
         <AfterFirstPull>
           <EmptyState icon={Route} title={t('trips.empty')} />
         </AfterFirstPull>
@@ -43,6 +48,7 @@ export function TripsScreen(): ReactNode {
       ref={list}
       testID="trip-list"
       data={items}
+      ListHeaderComponent={ListHeader}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -53,6 +59,15 @@ export function TripsScreen(): ReactNode {
       refreshControl={refreshControl}
       contentContainerStyle={styles.list}
     />
+  );
+}
+
+function ListHeader(): ReactNode {
+  return (
+    <Column gap="md" style={styles.header}>
+      <StartRecordingButton />
+      <OpenRoundBanner />
+    </Column>
   );
 }
 
@@ -72,5 +87,6 @@ function DayHeading({ date }: { date: string }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  header: { paddingTop: space.md },
   day: { paddingTop: space.lg, paddingBottom: space.sm },
 });

@@ -2,6 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
 import { strToU8 } from 'fflate';
 import type { LocalDatabase } from '../../data/LocalDatabase';
+import { readOpenRound } from '../../data/openRound';
 import type { OutgoingFile } from '../../services';
 import type { AccountParts } from '../accountParts';
 import { readTripLog } from './readTripLog';
@@ -44,7 +45,8 @@ async function addUnsentTrips(
   zip: ZipWriter,
   file: OutgoingFile,
 ): Promise<void> {
-  for (const trip of await db.trips.list(Q.where('upload', Q.notEq('done')))) {
+  const held = (await readOpenRound(db)).map((drive) => drive.recording);
+  for (const trip of [...held, ...(await db.trips.list(Q.where('upload', Q.notEq('done'))))]) {
     zip.add(`not-sent-yet/${trip.id}/trip.json`, strToU8(JSON.stringify(trip, null, 2)));
     for (const { seq, packedBase64 } of await db.chunks.list(Q.where('tripId', trip.id))) {
       zip.add(`not-sent-yet/${trip.id}/${seq}.json.gz`, toByteArray(packedBase64));

@@ -8,7 +8,7 @@ import {
 import { Q } from '@nozbe/watermelondb';
 import type { AccountParts } from '../accountParts';
 import { pause } from '../pause';
-import { finishRecording } from './finishRecording';
+import { finishRecording, finishRoundIfOver } from './finishRecording';
 import { chunkRow, recordingRow } from './recordedRows';
 
 /**
@@ -34,6 +34,7 @@ export async function collectRecordings(account: AccountParts): Promise<void> {
     }
   }
   await finishLostRecordings(account);
+  await finishRoundIfOver(account);
 }
 
 export async function isEndedTripInJournal({ services, userId }: AccountParts): Promise<boolean> {

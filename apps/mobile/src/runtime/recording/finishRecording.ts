@@ -1,56 +1,118 @@
-import { tripsInRecording, unpackChunk, type Samples } from '@fleet/domain';
+import {
+  drivesIn,
+  groupDrives,
+  isLongEnough,
+  isRoundOpen,
+  joinDrives,
+  unpackChunk,
+  type Samples,
+} from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
+import { prepareSaveOpenRound, readOpenRound, type RecordedDrive } from '../../data/openRound';
 import type { ChunkRow, TripRow } from '../../data/rows';
-import { withStatus } from '../../data/withStatus';
 import type { Clock } from '../../services';
 import type { AccountParts } from '../accountParts';
 import { pause } from '../pause';
-import { chunkRow, tripTimes } from './recordedRows';
+import { chunkRow, waitingRow } from './recordedRows';
 import { trimChunks } from './trimChunks';
 
-/** Replaces an ended recording with the trips in it: none if it is too short, several if too long. */
-export async function finishRecording(
-  { db, services }: AccountParts,
-  tripId: string,
-): Promise<void> {
-  const { clock, recorder } = services;
-  const recording = await db.trips.find(tripId);
+/** Under the id of their recording. */
+type UnpackedChunks = Map<string, Samples[]>;
+
+/** Replaces an ended recording with the trips in it, or adds it to the open round. */
+export async function finishRecording(account: AccountParts, tripId: string): Promise<void> {
+  const recording = await account.db.trips.find(tripId);
   if (recording?.upload !== 'recording') return;
 
-  const recordedRows = await db.chunks.list(Q.where('tripId', tripId), Q.sortBy('seq'));
-  const recorded = await mapBetweenFrames(clock, recordedRows, (row) =>
-    unpackChunk(toByteArray(row.packedBase64)),
-  );
+  const chunks = await readChunks(account, tripId);
+  const found = drivesIn({
+    gps: chunks.flatMap((chunk) => chunk.gps),
+    activity: chunks.flatMap((chunk) => chunk.activity),
+    vehicleId: recording.vehicleId,
+    parkedAt: recording.parkedAt,
+  });
+  // The parts of a split recording take new ids, since the last may still need the chunks under this one.
+  const nextId = found.length > 1 ? () => account.services.recorder.randomUuid() : () => tripId;
+  const drives = found.map((drive) => ({ ...drive, recording, tripId: nextId() }));
 
+  const groups = groupDrives([...(await readOpenRound(account.db)), ...drives]);
+  const last = groups.at(-1);
+  const open = last && isRoundOpen(last, joinDrives(last).endAt) ? last : [];
+  const ended = groups.filter((group) => group !== open);
+  await storeTrips(account, { ended, open }, new Map([[tripId, chunks]]));
+}
+
+/** Makes a trip of the open round, if it is long enough, once no drive can join it any more. */
+export async function finishRoundIfOver(account: AccountParts): Promise<void> {
+  const { db, services } = account;
+  const round = await readOpenRound(db);
+  if (round.length === 0) return;
+
+  // Read in this order, a drive that starts meanwhile is seen in one place or the other.
+  const { state } = await services.recorder.getStatus();
+  const outbox = await services.recorder.readOutbox(account.userId);
+  const recordings = await db.trips.list(Q.where('upload', 'recording'));
+  const nextStartAt = Math.min(
+    services.clock.now(),
+    ...outbox.flatMap(({ tripStarted }) => tripStarted?.startAt ?? []),
+    ...recordings.map(({ startAt }) => Date.parse(startAt)),
+  );
+  if (state === 'probing' || isRoundOpen(round, nextStartAt)) return;
+  await storeTrips(account, { ended: [round], open: [] }, new Map());
+}
+
+/** In one write, puts trips in place of every recording that the open round does not need. */
+async function storeTrips(
+  account: AccountParts,
+  { ended, open }: { ended: RecordedDrive[][]; open: RecordedDrive[] },
+  unpacked: UnpackedChunks,
+): Promise<void> {
+  const { db } = account;
+  for (const id of recordingIds(ended.flat())) {
+    if (!unpacked.has(id)) unpacked.set(id, await readChunks(account, id));
+  }
+  const { trips, chunks } = await tripRows(account, ended, unpacked);
+
+  const ids = [...unpacked.keys()];
+  const spentIds = ids.filter((id) => !recordingIds(open).includes(id));
+  await db.write(async () => [
+    await db.trips.prepareReplace(trips, Q.where('id', Q.oneOf(ids))),
+    await db.chunks.prepareReplace(chunks, Q.where('tripId', Q.oneOf(spentIds))),
+    prepareSaveOpenRound(db, open),
+  ]);
+}
+
+async function tripRows(
+  { services: { clock } }: AccountParts,
+  groups: RecordedDrive[][],
+  unpacked: UnpackedChunks,
+): Promise<{ trips: TripRow[]; chunks: ChunkRow[] }> {
   const trips: TripRow[] = [];
   const chunks: ChunkRow[] = [];
-  for (const found of findTrips(recorded)) {
-    const trip = withStatus({
-      ...recording,
-      ...tripTimes(found, recording.timeZone),
-      id: trips.length === 0 ? tripId : recorder.randomUuid(),
-      distanceKm: found.distanceKm,
-      upload: 'waiting',
-    });
-    const trimmed = trimChunks(recorded, found);
+  for (const drives of groups) {
+    const found = joinDrives(drives);
+    if (!isLongEnough(found)) continue;
+    const trip = waitingRow({ ...drives[0].recording, id: drives[0].tripId }, found);
+    const recorded = recordingIds(drives).flatMap((id) => unpacked.get(id) ?? []);
+    const trimmed = trimChunks(recorded, found.measured);
     trips.push(trip);
     chunks.push(
       ...(await mapBetweenFrames(clock, trimmed, (samples, seq) => chunkRow(trip, seq, samples))),
     );
   }
-
-  await db.write(async () => [
-    await db.trips.prepareReplace(trips, Q.where('id', tripId)),
-    await db.chunks.prepareReplace(chunks, Q.where('tripId', tripId)),
-  ]);
+  return { trips, chunks };
 }
 
-function findTrips(chunks: Samples[]): ReturnType<typeof tripsInRecording> {
-  return tripsInRecording({
-    gps: chunks.flatMap((chunk) => chunk.gps),
-    activity: chunks.flatMap((chunk) => chunk.activity),
-  });
+function recordingIds(drives: RecordedDrive[]): string[] {
+  return [...new Set(drives.map(({ recording }) => recording.id))];
+}
+
+async function readChunks({ db, services }: AccountParts, tripId: string): Promise<Samples[]> {
+  const rows = await db.chunks.list(Q.where('tripId', tripId), Q.sortBy('seq'));
+  return mapBetweenFrames(services.clock, rows, (row) =>
+    unpackChunk(toByteArray(row.packedBase64)),
+  );
 }
 
 /** A long trip has dozens of chunks. Pausing after each keeps the screen responsive. */

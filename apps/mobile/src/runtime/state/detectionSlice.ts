@@ -35,3 +35,10 @@ export const detectionSlice = createSlice({
 });
 
 export const { detectionChanged } = detectionSlice.actions;
+
+/** Also while the system refuses the wake-ups, which is when a driver needs it most. */
+export function selectMayStartRecording({ detection }: { detection: DetectionState }): boolean {
+  const { state, problem, pause } = detection.recorder;
+  if (state !== 'off') return state !== 'recording';
+  return problem === 'wake_up_failed' && !pause && !detection.offReason;
+}

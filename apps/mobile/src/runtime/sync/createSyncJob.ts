@@ -1,5 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 import type { Unsubscribe } from '../../services';
+import { readOpenRound } from '../../data/openRound';
 import type { AccountParts } from '../accountParts';
 import { createJob, type Job } from '../createJob';
 import { syncStatusChanged } from '../state/syncSlice';
@@ -24,14 +25,16 @@ export function createSyncJob(
     store.dispatch(syncStatusChanged({ isSyncing: true }));
     let hasWorked = false;
     let isWorkLeft = true;
+    let holdsDrives = false;
     try {
       hasWorked = await round();
       if (hasWorked) await noteSync();
       isWorkLeft = !hasWorked || (await isTripOnItsWay());
+      holdsDrives = (await readOpenRound(db)).length > 0;
     } finally {
       planNextRound({ hasWorked, isWorkLeft });
       store.dispatch(syncStatusChanged({ isSyncing: false, hasFailed: !hasWorked }));
-      recorder.reportSyncFinished(isWorkLeft);
+      recorder.reportSyncFinished(isWorkLeft || holdsDrives);
     }
   }
 

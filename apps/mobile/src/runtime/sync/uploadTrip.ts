@@ -65,8 +65,17 @@ async function readEnd(db: LocalDatabase, tripId: string): Promise<TripEnd | nul
   const chunkCount = await db.chunks.count(Q.where('tripId', tripId));
   const trip = await db.trips.find(tripId);
   if (!trip?.recordedWith) return null;
-  const { startAt, endAt, timeZone, distanceKm, vehicleId, recordedWith } = trip;
-  return { chunkCount, startAt, endAt, timeZone, distanceKm, vehicleId, ...recordedWith };
+  const { startAt, endAt, timeZone, distanceKm, vehicleId, unmeasured, recordedWith } = trip;
+  return {
+    chunkCount,
+    startAt,
+    endAt,
+    timeZone,
+    distanceKm,
+    vehicleId,
+    unmeasured,
+    ...recordedWith,
+  };
 }
 
 function markUpload(db: LocalDatabase, trip: TripRow, upload: TripRow['upload']): Promise<void> {

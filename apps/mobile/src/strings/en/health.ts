@@ -93,6 +93,26 @@ export const health = {
     changes_other: '{{count}} changes',
     fix: 'Send now',
   },
+  wakeUps: {
+    title: 'Last wake-ups',
+    footnote:
+      'The phone wakes the app when you move. If a drive has no line here, the phone did not wake it. This list stays on your phone and holds no places.',
+    none: 'None yet',
+    showEarlier: 'Show earlier ones',
+    when_one: 'Woke {{first}}',
+    when_other: 'Woke {{count}} times, between {{first}} and {{last}}',
+    outcome: {
+      recorded: 'Recorded',
+      not_kept: 'Not kept: too short, not a drive, or deleted',
+      on_foot: 'You were moving at walking pace',
+      no_drive: 'No driving was seen',
+      paused: 'Paused, or outside working hours',
+      no_fix: 'No GPS signal',
+      permission_missing: 'A permission was missing',
+      storage_full: 'Storage was full',
+      refused: 'The phone would not start the recording',
+    },
+  },
   failed: {
     title: 'Failed trips',
     count_one: '1 trip could not be sent or scored.',

@@ -27,6 +27,8 @@ export const tripDetail = {
     noRoute: 'No route is kept for this trip.',
     notOnPhone: 'The route and events of this older trip are on the server. Go online to see them.',
     loading: 'Getting the route',
+    estimated:
+      'Dashed: about {{distance}} driven before the phone woke. It counts as distance, and is not scored.',
   },
   notMeasured: {
     safety: 'No usable motion or GPS readings',
@@ -38,6 +40,8 @@ export const tripDetail = {
   leftOut: {
     title: 'Not counted',
     footnote: 'This adds no distance, time, events or phone use to the trip.',
+    stops_one: '1 stop',
+    stops_other: '{{count}} stops',
     reason: {
       ferry: 'On a ferry',
       car_train: 'On a car train',

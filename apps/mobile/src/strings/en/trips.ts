@@ -14,6 +14,11 @@ export const trips = {
     failed: 'Not scored',
     unknown: 'Other status',
   },
+  startNow: 'Start recording now',
+  round: {
+    title: 'Round in progress: {{distance}} so far',
+    message: 'Your short drives become one trip once you have been parked for 15 minutes.',
+  },
   since: 'Since {{time}}',
   synced: 'Synced',
   notSynced: 'Not synced yet',

@@ -100,6 +100,26 @@ export const health: Catalogue['health'] = {
     changes_other: '{{count}}\u00A0modifications',
     fix: 'Envoyer',
   },
+  wakeUps: {
+    title: 'Derniers réveils',
+    footnote:
+      'Le téléphone réveille l’application quand vous vous déplacez. Si un trajet ne figure pas ici, c’est qu’il ne l’a pas réveillée. Cette liste reste sur votre téléphone et ne contient aucun lieu.',
+    none: 'Aucun pour l’instant',
+    showEarlier: 'Afficher les précédents',
+    when_one: 'Réveil {{first}}',
+    when_other: '{{count}}\u00A0réveils, entre {{first}} et {{last}}',
+    outcome: {
+      recorded: 'Enregistré',
+      not_kept: 'Non conservé\u00A0: trop court, non motorisé ou supprimé',
+      on_foot: 'Vous avanciez au pas',
+      no_drive: 'Aucune conduite détectée',
+      paused: 'En pause ou hors des heures de travail',
+      no_fix: 'Pas de signal GPS',
+      permission_missing: 'Une autorisation manquait',
+      storage_full: 'Le stockage était plein',
+      refused: 'Le téléphone a refusé de lancer l’enregistrement',
+    },
+  },
   failed: {
     title: 'Trajets en échec',
     count_one: '1\u00A0trajet n’a pas pu être envoyé ou noté.',

@@ -32,6 +32,8 @@ export const tripDetail: Catalogue['tripDetail'] = {
     notOnPhone:
       'L’itinéraire et les événements de cet ancien trajet sont sur le serveur. Connectez-vous à Internet pour les voir.',
     loading: 'Récupération de l’itinéraire',
+    estimated:
+      'En pointillé\u00A0: environ {{distance}} avant le réveil du téléphone. Cette partie compte dans la distance, mais pas dans les notes.',
   },
   notMeasured: {
     safety: 'Aucune mesure de mouvement ou de GPS exploitable',
@@ -43,6 +45,8 @@ export const tripDetail: Catalogue['tripDetail'] = {
   leftOut: {
     title: 'Non compté',
     footnote: 'Cela n’ajoute au trajet ni distance, ni durée, ni événement, ni usage du téléphone.',
+    stops_one: '1\u00A0arrêt',
+    stops_other: '{{count}}\u00A0arrêts',
     reason: {
       ferry: 'Sur un ferry',
       car_train: 'Sur une navette ferroviaire',

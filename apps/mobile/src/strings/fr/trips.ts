@@ -16,6 +16,11 @@ export const trips: Catalogue['trips'] = {
     failed: 'Non noté',
     unknown: 'Autre état',
   },
+  startNow: 'Enregistrer maintenant',
+  round: {
+    title: 'Tournée en cours\u00A0: {{distance}} jusqu’ici',
+    message: 'Vos courts déplacements formeront un seul trajet après 15\u00A0minutes d’arrêt.',
+  },
   since: 'Depuis {{time}}',
   synced: 'Synchronisé',
   notSynced: 'Pas encore synchronisé',

@@ -8,6 +8,7 @@ import type {
   Traffic,
   TransitReason,
   Trip,
+  Unmeasured,
   Weather,
 } from '@fleet/domain';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
@@ -43,6 +44,8 @@ export interface TripTables {
     chunkCount: number;
     deviceModel: string;
     deviceOs: string;
+    /** As the phone sent it. It holds places, so it is erased with the route. */
+    unmeasured: Json<Unmeasured> | null;
     /** Kept apart from the driver's mark, so that neither can overwrite the other. */
     analysisStatus: Generated<AnalysisStatus>;
     /** What the driver last said of this very recording. */

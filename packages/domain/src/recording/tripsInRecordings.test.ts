@@ -3,27 +3,10 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.ts';
 import { MAX_TRIP_MS } from '../trips/tripRequests.ts';
-import { METRES_PER_DEGREE } from '../track/position.ts';
-import { tripsInRecording } from './tripsInRecording.ts';
+import { recordings, START } from './test/recordings.ts';
+import { tripsInRecordings } from './tripsInRecordings.ts';
 
-const START = Date.parse('2027-01-05T11:00:00Z');
-
-/** Legs at steady speeds along a straight road. */
-function recording(...legs) {
-  const gps = [];
-  const activity = [];
-  let [t, lat] = [START, 40];
-  for (const { kmh, minutes, seen, hasGps = true, fixEverySec = 1 } of legs) {
-    if (seen) activity.push({ t, type: seen, confidence: 100 });
-    for (const endAt = t + minutes * MINUTE_MS; t < endAt; t += fixEverySec * SECOND_MS) {
-      if (hasGps) gps.push({ t, lat, lon: 0, speedMps: kmh / 3.6, headingDeg: 0, accuracyM: 5 });
-      lat += ((kmh / 3.6) * fixEverySec) / METRES_PER_DEGREE;
-    }
-  }
-  return { gps, activity };
-}
-
-const tripsIn = (...legs) => tripsInRecording(recording(...legs));
+const tripsIn = (...legs) => tripsInRecordings(recordings(...legs));
 const minutesOf = ({ startAt, endAt }) =>
   [startAt, endAt].map((t) => Math.round((t - START) / MINUTE_MS));
 
@@ -49,7 +32,7 @@ describe('trimming', () => {
       .samples();
     const moving = samples.gps.filter((fix) => fix.speedMps > 1);
 
-    const [trip] = tripsInRecording(samples);
+    const [trip] = tripsInRecordings([samples]);
 
     expect(trip.startAt).toBeLessThan(moving[0].t);
     expect(trip.endAt).toBeGreaterThan(moving.at(-1).t);

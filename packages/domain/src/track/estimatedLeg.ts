@@ -1,0 +1,26 @@
+import type { Period } from '../samples/samples.ts';
+import { HOUR_MS, MINUTE_MS } from '../time/units.ts';
+import { metresBetween, type Position } from './position.ts';
+
+/** Driving that the phone slept through: from where the vehicle was parked to its first fix. */
+export interface EstimatedLeg extends Period {
+  from: Position;
+  to: Position;
+}
+
+/** On the low side: the first minutes of 28 real recordings came to a median of 1.3 times the straight line. */
+const USUAL_DETOUR = 1.25;
+/** The latest that phones are reported to wake. */
+export const LONGEST_LEG_MS = 6 * MINUTE_MS;
+/** In a straight line and from a standing start. */
+const FASTEST_KMH = 100;
+
+export function isWithinReach({ from, to, startAt, endAt }: EstimatedLeg): boolean {
+  const reachM = ((endAt - startAt) / HOUR_MS) * FASTEST_KMH * 1000;
+  return endAt - startAt <= LONGEST_LEG_MS && metresBetween(from, to) <= reachM;
+}
+
+export function estimatedKm(legs: Pick<EstimatedLeg, 'from' | 'to'>[]): number {
+  const straightM = legs.reduce((sum, { from, to }) => sum + metresBetween(from, to), 0);
+  return (straightM * USUAL_DETOUR) / 1000;
+}
