@@ -121,6 +121,14 @@ describe('promise: managers see how many drivers’ recording is healthy', () =>
     expect(await screen.findByText('Healthy for 4 of 5 drivers')).toBeOnTheScreen();
   });
 
+  test('a closed app that the recorder wakes reports a lost permission', async () => {
+    const { phone, countHealthy } = await aPhoneInAFleetOfFive();
+
+    await phone.relaunch(async () => phone.recorder.setPermissionMissing(true));
+
+    expect(await countHealthy()).toBe(4);
+  });
+
   test('a phone with detection switched off is not healthy', async () => {
     const { phone, countHealthy } = await aPhoneInAFleetOfFive();
 

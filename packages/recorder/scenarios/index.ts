@@ -1,4 +1,5 @@
 import { acceptance3, acceptance4 } from './acceptance.ts';
+import { closedApp } from './closedApp.ts';
 import { ending } from './ending.ts';
 import type { Scenario } from './language/scenario.ts';
 import { lateWakeUps } from './lateWakeUps.ts';
@@ -20,6 +21,7 @@ export const scenarios: Scenario[] = [
   ...selfHelp,
   ...sensorFaults,
   ...systemFaults,
+  ...closedApp,
   ...permissions,
   ...workingHours,
 ];

@@ -34,6 +34,7 @@ export type Happening =
   | 'freeDisk'
   | 'startRecording'
   | 'stopDetection'
+  | 'syncSucceeds'
   | 'syncLeavesWork';
 
 /** What can be seen on the phone. Counts run from the scenario's start. */
@@ -44,7 +45,7 @@ export interface PhoneState extends RecorderStatus {
   fenceKm: number | null;
   reminders: number;
   storageNotices: number;
-  /** Of the last request for a background sync. Null once the app has collected. */
+  /** Of the last request for a background sync. Null once the app has collected or synced. */
   syncDelayMs: number | null;
   files: number;
   /** What the log says of each wake-up. */
