@@ -8,7 +8,7 @@ export interface Account {
   role: Role;
 }
 
-type AccountCheck = { account: Account } | { refusal: AccountRefusal };
+type AccountCheck = { account: Account; signInGeneration: number } | { refusal: AccountRefusal };
 
 /** Whether the user whom a token names may still use the service. */
 export async function checkAccount(db: Db, id: string): Promise<AccountCheck> {
@@ -30,15 +30,15 @@ export async function checkAccountBy(
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
     .select(['users.id', 'email', 'companyId', 'role'])
-    .select(['users.status', 'companies.status as companyStatus'])
+    .select(['users.status', 'companies.status as companyStatus', 'signInGeneration'])
     .where(`users.${column}`, '=', value)
     .executeTakeFirst();
   if (!row) return undefined;
 
-  const { status, companyStatus, ...account } = row;
+  const { status, companyStatus, signInGeneration, ...account } = row;
   if (companyStatus !== 'active') return { refusal: 'company_suspended' };
   if (status !== 'active') return { refusal: 'account_inactive' };
-  return { account };
+  return { account, signInGeneration };
 }
 
 export function tokenClaims({ id, email, companyId, role }: Account): TokenClaims {

@@ -77,7 +77,7 @@ async function readSignIns(db: Db, userId: string, email: string): Promise<RowsB
   return {
     oauthRecords: await db
       .selectFrom('oauthRecords')
-      .select(['userId', 'kind', 'rotations', 'createdAt', 'consumedAt', 'expiresAt'])
+      .select(['userId', 'kind', 'rotations', 'isEnded', 'createdAt', 'consumedAt', 'expiresAt'])
       .where('userId', '=', userId)
       .execute(),
     signInCodes: await db

@@ -1,4 +1,5 @@
 import { errors, type JWTHeaderParameters, jwtVerify, type KeyObject } from 'jose';
+import { z } from 'zod';
 import type { Services } from '../../platform/services.ts';
 import { SIGNING_ALGORITHM, type SigningKeys } from '../../platform/signingKeys.ts';
 
@@ -6,11 +7,13 @@ import { SIGNING_ALGORITHM, type SigningKeys } from '../../platform/signingKeys.
 export const ACCESS_TOKEN_TYPE = 'at+jwt';
 export const API_AUDIENCE = 'urn:fleet-driving-analysis:api';
 
+const claimsSchema = z.object({ sub: z.string(), signInGeneration: z.number().default(0) });
+
 /** Undefined for a token that is not valid. */
-export async function userIdInAccessToken(
+export async function readAccessToken(
   { signingKeys, publicUrl, now }: Services,
   token: string,
-): Promise<string | undefined> {
+): Promise<z.infer<typeof claimsSchema> | undefined> {
   try {
     const { payload } = await jwtVerify(token, (header) => publicKeyFor(signingKeys, header), {
       algorithms: [SIGNING_ALGORITHM],
@@ -19,7 +22,7 @@ export async function userIdInAccessToken(
       audience: API_AUDIENCE,
       currentDate: now(),
     });
-    return payload.sub;
+    return claimsSchema.safeParse(payload).data;
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
     throw error;

@@ -1,9 +1,9 @@
 import type { AccountRefusal } from '@fleet/domain';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError } from '../../platform/http/ApiError.ts';
 import type { Services } from '../../platform/services.ts';
 import { type Account, checkAccount } from '../accounts.ts';
-import { userIdInAccessToken } from './accessTokens.ts';
+import { readAccessToken } from './accessTokens.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -23,13 +23,16 @@ export function requireAccessToken(app: FastifyInstance, services: Services): vo
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const userId = token && (await userIdInAccessToken(services, token));
-    if (!userId) {
-      reply.header('www-authenticate', 'Bearer');
-      throw new ApiError('unauthorized', 'The access token is missing, expired or not valid');
-    }
-    const check = await checkAccount(services.db, userId);
+    const claims = token && (await readAccessToken(services, token));
+    if (!claims) refuseToken(reply);
+    const check = await checkAccount(services.db, claims.sub);
     if ('refusal' in check) throw new ApiError(check.refusal, REFUSAL_MESSAGES[check.refusal]);
+    if (claims.signInGeneration !== check.signInGeneration) refuseToken(reply);
     request.user = check.account;
   });
+}
+
+function refuseToken(reply: FastifyReply): never {
+  reply.header('www-authenticate', 'Bearer');
+  throw new ApiError('unauthorized', 'The access token is missing, expired or not valid');
 }

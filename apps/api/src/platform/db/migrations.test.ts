@@ -46,3 +46,23 @@ test('no stored event keeps a copy of its dispute', async () => {
   expect(fields).toContain('trace');
   expect(fields).not.toContain('dispute');
 });
+
+test.each([
+  ['after', '2100-01-01', ['zoe@acme.example']],
+  ['before', '2000-01-01', []],
+])('a past deactivation %s a sign-in decides whether it has ended', async (_when, at, emails) => {
+  const db = await migratedFromRelease1(
+    `update public.audit_entries set subject = 'zoe@acme.example', at = '${at}'
+     where action = 'person_deactivated'`,
+  );
+
+  const ended = await db
+    .selectFrom('oauthRecords')
+    .innerJoin('users', 'users.id', 'userId')
+    .select('email')
+    .distinct()
+    .where('isEnded', '=', true)
+    .execute();
+
+  expect(ended.map(({ email }) => email)).toEqual(emails);
+});

@@ -7,6 +7,7 @@ import type { Services } from '../../../platform/services.ts';
 import { deriveSecret, SIGNING_ALGORITHM } from '../../../platform/signingKeys.ts';
 import { checkAccount, tokenClaims } from '../../accounts.ts';
 import { API_AUDIENCE } from '../accessTokens.ts';
+import { isGrantEnded } from '../endSignIns.ts';
 import { explainErasedAccount } from './explainErasedAccount.ts';
 import { recordStore } from './recordStore.ts';
 import { undateCookies } from './undateCookies.ts';
@@ -120,10 +121,13 @@ function features(): Configuration['features'] {
 }
 
 function activeAccountFinder({ db }: Services): FindAccount {
-  return async (_context, accountId) => {
+  return async (_context, accountId, token) => {
     const check = await checkAccount(db, accountId);
     if ('refusal' in check)
       throw new errors.CustomOIDCProviderError('invalid_grant', check.refusal);
-    return { accountId, claims: () => tokenClaims(check.account) };
+    if (token?.grantId && (await isGrantEnded(db, token.grantId)))
+      throw new errors.InvalidGrant('sign-in was ended');
+    const { account, signInGeneration } = check;
+    return { accountId, claims: () => ({ ...tokenClaims(account), signInGeneration }) };
   };
 }

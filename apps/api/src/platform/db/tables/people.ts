@@ -26,6 +26,8 @@ export interface PeopleTables {
     alias: string | null;
     role: Role;
     status: Generated<UserStatus>;
+    /** An access token carries this number, and is dead once it has been raised. */
+    signInGeneration: Generated<number>;
     leaderboardOptOut: Generated<boolean>;
     autoDetect: Generated<boolean>;
     workingHours: WorkingHours | null;

@@ -13,6 +13,8 @@ export interface AuthTables {
     grantId: string | null;
     /** For a refresh token: how many refreshes led to it. */
     rotations: number | null;
+    /** For a grant: none of its tokens works any more. */
+    isEnded: Generated<boolean>;
     createdAt: Generated<string>;
     consumedAt: Instant | null;
     expiresAt: Instant;

@@ -1,5 +1,6 @@
 import type { Role } from '@fleet/domain';
 import { eraseUser } from '../../../account/eraseUser.ts';
+import { endSignIns } from '../../../people/signIn/endSignIns.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { UserRow, UserStatus } from '../../../platform/db/tables/people.ts';
 import type { Services } from '../../../platform/services.ts';
@@ -21,6 +22,8 @@ export function setStatus(db: Db, actor: Actor, key: PersonKey, status: UserStat
   return withPerson(db, key, async (trx, { id, companyId, email, status: oldStatus }) => {
     if (status === oldStatus) return;
     await trx.updateTable('users').set({ status }).where('id', '=', id).execute();
+    // On reactivating too, for a sign-in that was completed just as they were deactivated.
+    await endSignIns(trx, { id, email, companyId });
     const action = status === 'active' ? 'person_reactivated' : 'person_deactivated';
     await recordChange(trx, actor, { companyId, action, subject: email });
   });
