@@ -9,6 +9,7 @@ import { officeBrowser, useTestOffice } from '../../test/useTestOffice.ts';
 import { coachBatch } from '../progress/coaching/coachAllDrivers.ts';
 import { applyRetention } from './applyRetention.ts';
 import { eraseUser } from './eraseUser.ts';
+import { forgetEverywhere } from './forgetAddress.ts';
 
 const backend = await useTestOffice();
 const { db } = backend;
@@ -69,13 +70,17 @@ async function appearInBackOffice({ id, companyId, email, displayName }) {
   await ownBrowser.upload(`${company}/import`, `Name,Email\n${displayName},${email}`);
   await ownBrowser.post(`${page}/resend`);
   await ownBrowser.post(`${page}/role`, { role: 'driver' });
-  return { operator, ownBrowser, page };
+  return { operator, email, page };
+}
+
+async function eraseAsOperator({ operator, email, page }) {
+  await forgetEverywhere(db, email);
+  await operator.post(`${page}/erase`);
 }
 
 test.each([
   ['from the app', ({ phone }) => phone.post('/me/deletion')],
-  ['by an operator', ({ operator, page }) => operator.post(`${page}/erase`)],
-  ['by the person as administrator', ({ ownBrowser, page }) => ownBrowser.post(`${page}/erase`)],
+  ['by an operator, after `remove-admin --erase`', eraseAsOperator],
 ])('a deletion %s leaves nothing in any table but the dated marker', async (_way, erase) => {
   const { traces, ...ways } = await aUserOfEveryFeature();
   const withUserColumn = (await db.introspection.getTables())

@@ -1,25 +1,20 @@
-import { findAdministrator, isOperator } from '../people/administrators.ts';
 import type { Db } from '../platform/db/database.ts';
 
 /**
- * Erases an address from one company's back office. An operator keeps their access and their name
- * on what they did: otherwise a company could be rid of anyone's by inviting and then erasing them.
+ * Erases a driver's address from their company's audit log. What they did or were as an
+ * administrator stays: otherwise anyone's trail could be blanked by inviting and then erasing them.
  */
 export async function forgetInCompany(
   trx: Db,
   { email, companyId }: { email: string; companyId: string },
 ): Promise<void> {
   await trx
-    .deleteFrom('administrators')
-    .where('email', '=', email)
+    .updateTable('auditEntries')
+    .set({ subject: null })
     .where('companyId', '=', companyId)
+    .where('subject', '=', email)
+    .where('action', 'not in', ['administrator_added', 'administrator_removed'])
     .execute();
-
-  const ownLog = trx.updateTable('auditEntries').where('companyId', '=', companyId);
-  await ownLog.set({ subject: null }).where('subject', '=', email).execute();
-  const administrator = await findAdministrator(trx, email);
-  if (administrator && isOperator(administrator)) return;
-  await ownLog.set({ actor: null }).where('actor', '=', email).execute();
 }
 
 /** Erases an address from the whole back office, an operator's access included. */

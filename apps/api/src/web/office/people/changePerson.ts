@@ -2,14 +2,17 @@ import type { Role } from '@fleet/domain';
 import { eraseUser } from '../../../account/eraseUser.ts';
 import { endSignIns } from '../../../people/signIn/endSignIns.ts';
 import type { Db } from '../../../platform/db/database.ts';
+import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { UserRow, UserStatus } from '../../../platform/db/tables/people.ts';
+import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Services } from '../../../platform/services.ts';
 import { pageNotFound } from '../access/guards.ts';
-import { type Actor, recordChange } from '../audit/recordChange.ts';
+import { recordChange } from '../audit/recordChange.ts';
 import { queueInvitations } from '../invitations/queueInvitations.ts';
+import { protectionOf } from './protectionOf.ts';
 import type { PersonKey } from './readPeople.ts';
 
-export function setRole(db: Db, actor: Actor, key: PersonKey, role: Role): Promise<void> {
+export function setRole(db: Db, actor: Administrator, key: PersonKey, role: Role): Promise<void> {
   return withPerson(db, key, async (trx, { id, companyId, email, role: oldRole }) => {
     if (role === oldRole) return;
     await trx.updateTable('users').set({ role }).where('id', '=', id).execute();
@@ -18,8 +21,10 @@ export function setRole(db: Db, actor: Actor, key: PersonKey, role: Role): Promi
   });
 }
 
-export function setStatus(db: Db, actor: Actor, key: PersonKey, status: UserStatus): Promise<void> {
+export function setStatus(db: Db, actor: Administrator, key: PersonKey, status: UserStatus): Promise<void> {
   return withPerson(db, key, async (trx, { id, companyId, email, status: oldStatus }) => {
+    const { fromStatusChange } = await protectionOf(trx, { email, companyId }, actor);
+    if (fromStatusChange) throw new ApiError('forbidden', fromStatusChange);
     if (status === oldStatus) return;
     await trx.updateTable('users').set({ status }).where('id', '=', id).execute();
     // On reactivating too, for a sign-in that was completed just as they were deactivated.
@@ -32,7 +37,7 @@ export function setStatus(db: Db, actor: Actor, key: PersonKey, status: UserStat
 /** False if they were invited moments ago. */
 export function resendInvitation(
   { db, now }: Services,
-  actor: Actor,
+  actor: Administrator,
   key: PersonKey,
 ): Promise<boolean> {
   return withPerson(db, key, async (trx, { id, companyId, email }) => {
@@ -42,8 +47,10 @@ export function resendInvitation(
   });
 }
 
-export function erasePerson({ db, now }: Services, actor: Actor, key: PersonKey): Promise<void> {
-  return withPerson(db, key, async (trx, { id, companyId }) => {
+export function erasePerson({ db, now }: Services, actor: Administrator, key: PersonKey): Promise<void> {
+  return withPerson(db, key, async (trx, { id, companyId, email }) => {
+    const { fromErasure } = await protectionOf(trx, { email, companyId }, actor);
+    if (fromErasure) throw new ApiError('forbidden', fromErasure);
     await eraseUser(trx, id, now());
     await recordChange(trx, actor, { companyId, action: 'person_erased' });
   });

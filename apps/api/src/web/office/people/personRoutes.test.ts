@@ -27,9 +27,10 @@ test('a deactivated person is refused at their next call', async () => {
 
 test('a deactivated person who administers the company loses the back office too', async () => {
   const leaver = await office.anAdministrator({ companyId });
+  const operator = await office.anOperator();
   const { page } = await aPerson({ email: leaver.email });
 
-  await admin.post(`${page}/deactivate`);
+  await operator.post(`${page}/deactivate`);
 
   expect((await leaver.get(page)).url.pathname).toBe('/admin/sign-in');
   expect((await leaver.signIn(leaver.email)).url.pathname).toBe('/admin/no-access');

@@ -6,6 +6,7 @@ import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { peoplePath } from '../paths.ts';
 import { erasePerson, resendInvitation, setRole, setStatus } from './changePerson.ts';
+import { protectionOf } from './protectionOf.ts';
 import { type PersonKey, readPerson } from './readPeople.ts';
 
 const ROUTE = `${peoplePath(':companyId')}/:personId`;
@@ -16,12 +17,14 @@ export const personRoutes: Routes = async (app, services) => {
   const { db } = services;
 
   app.get(ROUTE, async (request, reply) => {
-    const person = await readPerson(db, keyOf(request));
+    const key = keyOf(request);
+    const person = await readPerson(db, key);
     const form = { typed: person };
     return showOfficePage(reply, 'people/personPage', {
       title: person.displayName,
       section: 'people',
       person,
+      protection: await protectionOf(db, { ...key, ...person }, request.administrator),
       form,
     });
   });
