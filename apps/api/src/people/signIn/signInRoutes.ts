@@ -9,6 +9,7 @@ import { setUpPages } from '../../platform/pages/setUpPages.ts';
 import { wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
 import { checkAccountBy } from '../accounts.ts';
 import { emailedCodePages } from './codes/emailedCodePages.ts';
+import { hashToken } from './hashes.ts';
 import { ATTEMPTS_PATH, createProvider, redirectUrls } from './oauth/createProvider.ts';
 import { providerRoutes } from './oauth/providerRoutes.ts';
 
@@ -36,7 +37,8 @@ function attemptPages(provider: Provider): Routes {
         return { attemptId: uid, path: `${ATTEMPTS_PATH}/${uid}` };
       },
       async finish(email, request, reply) {
-        const result = await admit(provider, services.db, email);
+        const { uid } = await findInteraction(provider, request, reply);
+        const result = await admit(provider, services.db, email, uid);
         return provider.interactionResult(request.raw, reply.raw, result);
       },
     });
@@ -58,7 +60,7 @@ async function findInteraction(
   }
 }
 
-async function admit(provider: Provider, db: Db, email: string): Promise<InteractionResults> {
+async function admit(provider: Provider, db: Db, email: string, attemptId: string): Promise<InteractionResults> {
   const check = await checkAccountBy(db, 'email', email);
   if (!check) return { error: 'access_denied', error_description: ACCESS_RESERVED };
   if ('refusal' in check) return { error: 'access_denied', error_description: check.refusal };
@@ -66,6 +68,8 @@ async function admit(provider: Provider, db: Db, email: string): Promise<Interac
   // The app is our own, so it gets its grant with no consent screen.
   const accountId = check.account.id;
   const grant = new provider.Grant({ accountId, clientId: SIGN_IN_CLIENT.clientId });
+  // Two presses at once then make one grant.
+  grant.jti = hashToken(`grant for ${attemptId}`);
   grant.addOIDCScope(SIGN_IN_CLIENT.scopes);
   return { login: { accountId, remember: false }, consent: { grantId: await grant.save() } };
 }

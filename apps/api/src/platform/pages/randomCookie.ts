@@ -3,8 +3,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 export interface RandomCookie {
   read: (request: FastifyRequest) => string | undefined;
-  /** Gives the browser a new value, and returns it. */
-  renew: (reply: FastifyReply) => string;
+  /** Gives the browser a new value, random by default, and returns it. */
+  renew: (reply: FastifyReply, value?: string) => string;
   clear: (reply: FastifyReply) => void;
 }
 
@@ -16,8 +16,7 @@ export function randomCookie(plainName: string, publicUrl: string): RandomCookie
   const options = { secure, httpOnly: true, sameSite: 'lax', path: '/' } as const;
   return {
     read: (request) => request.cookies[name],
-    renew(reply) {
-      const value = randomBytes(32).toString('base64url');
+    renew(reply, value = randomBytes(32).toString('base64url')) {
       reply.setCookie(name, value, options);
       return value;
     },

@@ -57,7 +57,7 @@ function attemptIdOf(
   reply: FastifyReply,
 ): string {
   const attemptCookie = randomCookie('deletion-attempt', publicUrl);
-  return attemptCookie.read(request) || attemptCookie.renew(reply);
+  return `deletion ${attemptCookie.read(request) || attemptCookie.renew(reply)}`;
 }
 
 async function eraseByAddress({ db, now }: Services, email: string): Promise<'done' | 'unknown'> {

@@ -77,7 +77,7 @@ test('a code has expired after ten minutes', async () => {
 
 test('going back to send a used code again signs nobody in', async () => {
   const { attempt, code } = await askForCode();
-  await attempt.enterCode(code);
+  await attempt.exchange(await attempt.enterCode(code));
 
   expect((await attempt.enterCode(code)).html).toContain('This sign-in is no longer open');
 });

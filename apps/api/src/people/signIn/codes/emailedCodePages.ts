@@ -25,7 +25,10 @@ export interface CodeSignIn {
     request: FastifyRequest,
     reply: FastifyReply,
   ) => Promise<{ attemptId: string; path: string }>;
-  /** Called once the person has shown that `email` is theirs. It returns where to go next. */
+  /**
+   * Called when the person has shown that `email` is theirs. It returns where to go next. A second
+   * press calls it again, and must lead to the same sign-in rather than make another.
+   */
   finish: (email: string, request: FastifyRequest, reply: FastifyReply) => Promise<string>;
 }
 

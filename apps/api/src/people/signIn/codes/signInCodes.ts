@@ -12,10 +12,12 @@ import { countRequest, type RateLimit, uncountRequest } from '../rateLimits.ts';
 export const CODE_DIGITS = 6;
 export const CODE_LIFE_MIN = 10;
 const MAX_TRIES = 5;
+/** A browser drops the answer to the first of two presses, so the second must get it too. */
+const SECOND_PRESS_MS = MINUTE_MS;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 export interface CodeAttempt {
-  /** Random, and tied to one browser. A code works only in the attempt that asked for it. */
+  /** Random, and tied to one browser and purpose. A code works only in the attempt that asked. */
   attemptId: string;
   /** From `clientNetwork`. */
   client: string;
@@ -66,26 +68,37 @@ export async function sendCode(
   return undefined;
 }
 
-/** Spends one try. The right code gives the address that it was mailed to, once. */
+/** The right code gives the address that it was mailed to. A wrong one spends a try. */
 export async function tryCode(
   services: Services,
   { attemptId, client }: CodeAttempt,
   code: string,
 ): Promise<{ email: string } | { refusal: CodeRefusal }> {
   const hashes = services.signingKeys.map((key) => hashCode(key, attemptId, code));
+  const now = services.now();
+  const isRight = sql<boolean>`(code_hash = any(${hashes}))`;
+  const lastPressAt = new Date(now.getTime() + SECOND_PRESS_MS);
   // One statement counts and compares, so that guesses sent together still get five tries in all.
   const tried = await services.db
     .updateTable('signInCodes')
-    .set((eb) => ({ tries: eb('tries', '+', 1), used: sql`code_hash = any(${hashes})` }))
+    .set({ tries: sql`tries + (not ${isRight})::integer` })
     .where('attemptHash', '=', hashToken(attemptId))
-    .where('used', '=', false)
     .where('tries', '<', MAX_TRIES)
-    .where('expiresAt', '>', services.now().toISOString())
-    .returning(['email', 'used', 'tries'])
+    .where('expiresAt', '>', now.toISOString())
+    .returning(['attemptHash', 'codeHash', 'email', 'tries', isRight.as('isRight')])
     .executeTakeFirst();
   if (!tried) return { refusal: await whyClosed(services.db, attemptId) };
-  if (!tried.used) return { refusal: tried.tries < MAX_TRIES ? 'wrong' : 'no_tries_left' };
-  await uncountRequest(services, addressLimits(tried.email, client));
+  if (!tried.isRight) return { refusal: tried.tries < MAX_TRIES ? 'wrong' : 'no_tries_left' };
+
+  const firstUse = await services.db
+    .updateTable('signInCodes')
+    .set({ used: true, expiresAt: lastPressAt })
+    .where('attemptHash', '=', tried.attemptHash)
+    .where('codeHash', '=', tried.codeHash)
+    .where('used', '=', false)
+    .returning('email')
+    .executeTakeFirst();
+  if (firstUse) await uncountRequest(services, addressLimits(tried.email, client));
   return { email: tried.email };
 }
 

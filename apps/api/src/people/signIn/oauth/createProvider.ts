@@ -55,10 +55,17 @@ export function createProvider(app: FastifyInstance, services: Services): Provid
   });
   provider.use(explainErasedAccount(db));
   provider.use(undateCookies);
+  provider.use(keepAttemptCookie);
   provider.onerror = (err) => log.error({ err }, 'Sign-in failed');
   provider.on('server_error', (_context, err) => provider.onerror(err));
   return provider;
 }
+
+/** The provider clears it on sending the browser to the app, but a second press needs it. */
+const keepAttemptCookie: Parameters<Provider['use']>[0] = async (context, next) => {
+  await next();
+  if (context.oidc?.route === 'resume') context.remove('set-cookie');
+};
 
 export function redirectUrls({ extraRedirectUrls }: Services): string[] {
   return [SIGN_IN_CLIENT.redirectUrl, ...extraRedirectUrls];

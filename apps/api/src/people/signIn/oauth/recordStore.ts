@@ -15,17 +15,15 @@ export function recordStore(db: Db, kind: string): Adapter {
       if (kind !== 'Session') await saveRecord(db, kind, id, payload);
     },
     find: (id) => findRecord(db, kind, id),
-    consume: (id) => consumeRecord(db, kind, id),
+    async consume(id) {
+      await (kind === 'AuthorizationCode' ? consumeCode(db, id) : consumeRecord(db, id));
+    },
     async destroy(id) {
+      // An attempt stays open for a second press, until the app has its tokens.
+      if (kind === 'Interaction') return;
       await db.deleteFrom('oauthRecords').where('idHash', '=', hashToken(id)).execute();
     },
-    async revokeByGrantId(grantId) {
-      await db
-        .deleteFrom('oauthRecords')
-        .where('kind', '=', kind)
-        .where('grantId', '=', grantId)
-        .execute();
-    },
+    revokeByGrantId: (grantId) => deleteOfGrant(db, kind, grantId),
     findByUid: async () => undefined,
     findByUserCode: async () => undefined,
   };
@@ -41,7 +39,7 @@ async function saveRecord(
     kind,
     payload: JSON.stringify({ ...payload, jti: undefined }),
     userId: payload.accountId ?? payload.result?.login?.accountId ?? null,
-    grantId: kind === 'Grant' ? id : (payload.grantId ?? null),
+    grantId: kind === 'Grant' ? id : (payload.grantId ?? payload.result?.consent?.grantId ?? null),
     rotations: payload.rotations ?? null,
     expiresAt: sql<string>`to_timestamp(${payload.exp})`,
   };
@@ -64,14 +62,29 @@ async function findRecord(db: Db, kind: string, id: string): Promise<AdapterPayl
   return record && { ...record.payload, jti: id, consumed: record.consumed };
 }
 
-async function consumeRecord(db: Db, kind: string, id: string): Promise<void> {
-  const firstUse = await db
+/** Each press of "Sign in" gets a code. They share a grant, which is exchanged for tokens once. */
+async function consumeCode(db: Db, code: string): Promise<void> {
+  const grantId = (await consumeRecord(db, code))?.grantId;
+  const isFirstUse = grantId && (await consumeRecord(db, grantId));
+  if (!isFirstUse) throw new errors.InvalidGrant('already used');
+  await deleteOfGrant(db, 'Interaction', grantId);
+}
+
+/** Undefined if another request got there first. */
+function consumeRecord(db: Db, id: string): Promise<{ grantId: string | null } | undefined> {
+  return db
     .updateTable('oauthRecords')
     .set({ consumedAt: sql`now()` })
     .where('idHash', '=', hashToken(id))
     .where('consumedAt', 'is', null)
-    .returning('idHash')
+    .returning('grantId')
     .executeTakeFirst();
-  // Two requests can both have found the code unused.
-  if (kind === 'AuthorizationCode' && !firstUse) throw new errors.InvalidGrant('already used');
+}
+
+async function deleteOfGrant(db: Db, kind: string, grantId: string): Promise<void> {
+  await db
+    .deleteFrom('oauthRecords')
+    .where('kind', '=', kind)
+    .where('grantId', '=', grantId)
+    .execute();
 }
