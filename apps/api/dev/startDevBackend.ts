@@ -91,6 +91,7 @@ async function devServices(
     contextSource: realContext ? await loadRealContext(database.db) : fixedContextSource,
     mapKey: null,
     sendMail: smtpSender({ url: mailbox.smtpUrl, from: SENDER, requireTls: false }),
+    invitationsPerMinute: 6000,
     publicUrl: new URL(publicUrl).origin,
     signingKeys: [devSigningKey()],
     newSignInCode: randomSignInCode,

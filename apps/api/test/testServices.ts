@@ -18,6 +18,7 @@ export async function testServices(
     contextSource: fixedContextSource,
     mapKey: null,
     chunkRetentionDays: DEFAULT_CHUNK_RETENTION_DAYS,
+    invitationsPerMinute: 6000,
     ...signInStandIn(),
     ...overrides,
   };

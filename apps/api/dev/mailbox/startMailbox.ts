@@ -27,6 +27,7 @@ export interface Mailbox {
 /** A real SMTP server on loopback, which keeps messages in place of delivering them. */
 export async function startMailbox(
   options: SMTPServerOptions = { disabledCommands: ['AUTH', 'STARTTLS'] },
+  beforeAnswer: (to: string) => Promise<unknown> = async () => {},
 ): Promise<Mailbox> {
   const messages: ReceivedMail[] = [];
   const smtp = new SMTPServer({
@@ -39,7 +40,7 @@ export async function startMailbox(
         for (const { address } of envelope.rcptTo) {
           messages.unshift({ to: address, subject, text, receivedAt, code });
         }
-        done();
+        beforeAnswer(envelope.rcptTo[0].address).then(() => done(), done);
       }, done);
     },
   });

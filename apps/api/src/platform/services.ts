@@ -17,6 +17,8 @@ export interface Services extends Database {
   /** The address of a MapLibre style, which the Android app then draws in place of MapKit. */
   mapStyleUrl?: string;
   sendMail: SendMail;
+  /** Across all workers. */
+  invitationsPerMinute: number;
   /** The origin at which phones reach the API, which is also the issuer of its tokens. */
   publicUrl: string;
   signingKeys: SigningKeys;

@@ -84,8 +84,8 @@ function measureScoring({ attempts, priority, created_at }: Job): void {
 }
 
 export function countingMailFailures(sendMail: SendMail): SendMail {
-  return (mail) =>
-    sendMail(mail).catch((error) => {
+  return (mail, onHandedOver) =>
+    sendMail(mail, onHandedOver).catch((error) => {
       mailFailures.inc();
       throw error;
     });

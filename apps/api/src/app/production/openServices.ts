@@ -26,6 +26,7 @@ export async function openServices(settings: ServiceSettings): Promise<Services>
     mapKey: mapKit && { ...mapKit, origin: general.PUBLIC_URL },
     mapStyleUrl: general.MAP_STYLE_URL,
     sendMail: countingMailFailures(smtpSender(smtp)),
+    invitationsPerMinute: general.INVITATIONS_PER_MINUTE,
     publicUrl: general.PUBLIC_URL,
     signingKeys: general.SIGNING_KEYS,
     newSignInCode: randomSignInCode,

@@ -12,6 +12,8 @@ export async function runService(start: () => Promise<() => Promise<void>>): Pro
   process.on('uncaughtException', exitWith);
   const [stop] = await Promise.all([start(), stopSignal()]);
   await stop();
+  // A slow mail server's connection would hold the process for minutes.
+  process.exit();
 }
 
 async function stopSignal(): Promise<void> {

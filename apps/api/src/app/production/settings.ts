@@ -2,6 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { SECOND_MS } from '@fleet/domain';
 import { z } from 'zod';
 import { DEFAULT_CHUNK_RETENTION_DAYS } from '../../account/applyRetention.ts';
+import { DEFAULT_INVITATIONS_PER_MINUTE } from '../../people/signIn/mailPace.ts';
 import { emailSchema } from '../../platform/mail/emailSchema.ts';
 import { isEs256Key, parseSigningKey } from '../../platform/signingKeys.ts';
 import { isLocalHost, listOf, parsedBy, pemFile, wholeNumber } from './settingTypes.ts';
@@ -82,6 +83,7 @@ const general = z.object({
     'must be one or more keys from `npm run -s admin -- make-key`, separated by commas',
   ),
   CHUNK_RETENTION_DAYS: wholeNumber(1, 365).default(DEFAULT_CHUNK_RETENTION_DAYS),
+  INVITATIONS_PER_MINUTE: wholeNumber(1, 6000).default(DEFAULT_INVITATIONS_PER_MINUTE),
   WEATHER_FEED_URL: z.url({ protocol: /^https?$/, error: 'must be a web address' }).optional(),
   MAP_STYLE_URL: z
     .url({ protocol: /^https$/, error: 'must be the https address of a MapLibre style' })

@@ -7,7 +7,7 @@ export async function addJob(
   db: Db,
   task: string,
   payload: object,
-  spec: Pick<TaskSpec, 'jobKey' | 'maxAttempts' | 'priority' | 'runAt'> = {},
+  spec: Pick<TaskSpec, 'jobKey' | 'maxAttempts' | 'priority' | 'queueName' | 'runAt'> = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
@@ -16,6 +16,7 @@ export async function addJob(
       job_key => ${spec.jobKey ?? null},
       max_attempts => ${spec.maxAttempts ?? null},
       priority => ${spec.priority ?? null},
+      queue_name => ${spec.queueName ?? null},
       run_at => ${spec.runAt ?? null}
     )
   `.execute(db);

@@ -1,8 +1,12 @@
-import { SECOND_MS } from '@fleet/domain';
+import { MINUTE_MS, SECOND_MS } from '@fleet/domain';
 import { createTransport } from 'nodemailer';
 
-/** Someone is waiting on the sign-in page, and nodemailer's own limits are minutes long. */
-const TIMEOUT_MS = 10 * SECOND_MS;
+/** Deadlines, not limits on silence, since a server that drips its answer is never silent. */
+export const MAIL_DEADLINES = {
+  toHandOverMs: 80 * SECOND_MS,
+  /** What RFC 5321 §4.5.3.2.6 allows a server that has the whole message. */
+  toAnswerMs: 10 * MINUTE_MS,
+};
 
 export interface Mail {
   to: string;
@@ -10,25 +14,39 @@ export interface Mail {
   text: string;
 }
 
-/** Resolves once the mail server has accepted the message. */
-export type SendMail = (mail: Mail) => Promise<void>;
+/**
+ * Resolves once the mail server has accepted the message. It calls `onHandedOver` earlier, when the
+ * server has the whole message, and may deliver it even if it never answers.
+ */
+export type SendMail = (mail: Mail, onHandedOver?: () => void) => Promise<void>;
 
 export interface SmtpSettings {
   url: string;
   from: string;
   requireTls: boolean;
+  deadlines?: typeof MAIL_DEADLINES;
 }
 
-export function smtpSender({ url, from, requireTls }: SmtpSettings): SendMail {
-  const transport = createTransport({
-    url,
-    requireTLS: requireTls,
-    dnsTimeout: TIMEOUT_MS,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  });
-  return async (mail) => {
-    await transport.sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
+export function smtpSender(settings: SmtpSettings): SendMail {
+  const { url, from, requireTls, deadlines = MAIL_DEADLINES } = settings;
+  return async (mail, onHandedOver) => {
+    const sending = new AbortController();
+    let deadline = setTimeout(() => sending.abort(), deadlines.toHandOverMs);
+    function awaitAnswer(): void {
+      clearTimeout(deadline);
+      deadline = setTimeout(() => sending.abort(), deadlines.toAnswerMs);
+      onHandedOver?.();
+    }
+
+    const transport = createTransport({ url, requireTLS: requireTls });
+    // nodemailer reads a message only when the server has asked for it.
+    transport.use('stream', ({ message }, done) => {
+      message.processFunc((content) => content.once('end', awaitAnswer));
+      done();
+    });
+    const headers = { 'Auto-Submitted': 'auto-generated' };
+    await transport
+      .sendMail({ ...mail, from, headers, signal: sending.signal })
+      .finally(() => clearTimeout(deadline));
   };
 }

@@ -41,6 +41,7 @@ interface Form {
   email?: string;
   problem?: string;
   resent?: boolean;
+  slow?: boolean;
 }
 
 const ADDRESS_PAGE = 'src/people/signIn/codes/addressPage';
@@ -48,7 +49,7 @@ const CODE_PAGE = 'src/people/signIn/codes/codePage';
 
 const addressSchema = { body: z.object({ email: z.string() }) };
 const codeSchema = { body: z.object({ code: z.string() }) };
-const codePageSchema = { querystring: z.object({ resent: z.stringbool().optional() }) };
+const codePageSchema = { querystring: z.object({ resent: z.stringbool(), slow: z.stringbool() }).partial() };
 
 /** The address page and the code page. Register them with a prefix, after `setUpPages`. */
 export function emailedCodePages({ wordsFor, findAttempt, finish }: CodeSignIn): Routes {
@@ -96,12 +97,13 @@ async function submitAddress(
   }
 
   const isResend = (await findSentCode(services.db, visit.attemptId))?.email === email;
-  const refusal = await sendCode(services, visit, email);
-  if (!refusal) {
+  const outcome = await sendCode(services, visit, email);
+  if (outcome === 'under_way') return visit.reply.redirect(`${visit.path}/code?slow=true`, 303);
+  if (outcome === 'sent') {
     return visit.reply.redirect(`${visit.path}/code${isResend ? '?resent=true' : ''}`, 303);
   }
   // After a refused resend the earlier code still works, so its page stays.
-  const problem = refuseSending(visit, refusal);
+  const problem = refuseSending(visit, outcome);
   return isResend
     ? showCodePage(services, visit, { problem })
     : showAddressPage(visit, { email, problem });

@@ -12,6 +12,7 @@ afterAll(database.drop);
 afterEach(() => vi.useRealTimers());
 const { db } = database;
 const services = await testServices(database);
+const mailIsDown = { ...services, sendMail: () => Promise.reject(new Error('No connection')) };
 
 const anAddress = () => `${randomUUID()}@acme.example`;
 const anAttempt = (client: string = randomUUID()) => ({
@@ -25,7 +26,7 @@ function atOnce(count: number, action) {
 }
 
 async function countSent(requests: number, send) {
-  return (await atOnce(requests, send)).filter((refusal) => !refusal).length;
+  return (await atOnce(requests, send)).filter((outcome) => outcome === 'sent').length;
 }
 
 async function countSentEachQuarterHour(quarters: number, send) {
@@ -98,7 +99,7 @@ test('one client cannot lock an address’s owner out', async () => {
   const email = anAddress();
   await countSentEachQuarterHour(5, () => sendCode(services, anAttempt('stranger'), email));
 
-  expect(await sendCode(services, anAttempt('owner'), email)).toBeUndefined();
+  expect(await sendCode(services, anAttempt('owner'), email)).toBe('sent');
 });
 
 test('one network gets codes for a depot of 500 drivers, and no more', async () => {
@@ -114,13 +115,56 @@ test('codes that were used do not count against the address', async () => {
     await tryCode(services, attempt, FIXED_CODE);
   }
 
-  expect(await sendCode(services, attempt, email)).toBeUndefined();
+  expect(await sendCode(services, attempt, email)).toBe('sent');
 });
 
 test('codes that could not be mailed do not count against the address', async () => {
   const [attempt, email] = [anAttempt(), anAddress()];
-  const mailIsDown = { ...services, sendMail: () => Promise.reject(new Error('No connection')) };
   for (let requests = 0; requests < 10; requests++) await sendCode(mailIsDown, attempt, email);
 
-  expect(await sendCode(services, attempt, email)).toBeUndefined();
+  expect(await sendCode(services, attempt, email)).toBe('sent');
+});
+
+test('a code works before the mail server has answered', async () => {
+  const [attempt, email] = [anAttempt(), anAddress()];
+  let outcome;
+  const sendMail = async () => (outcome = await tryCode(services, attempt, FIXED_CODE));
+
+  await sendCode({ ...services, sendMail }, attempt, email);
+
+  expect(outcome).toEqual({ email });
+});
+
+test('a code works when the mail server took it and then hung up', async () => {
+  const [attempt, email] = [anAttempt(), anAddress()];
+  async function sendMail(_mail, onHandedOver) {
+    onHandedOver();
+    throw new Error('Connection closed');
+  }
+
+  await sendCode({ ...services, sendMail }, attempt, email);
+
+  expect(await tryCode(services, attempt, FIXED_CODE)).toEqual({ email });
+});
+
+test('a code that could not be mailed leaves the earlier one working', async () => {
+  const [attempt, email] = [anAttempt(), anAddress()];
+  await sendCode(services, attempt, email);
+
+  await sendCode({ ...mailIsDown, newSignInCode: () => '135791' }, attempt, email);
+
+  expect(await tryCode(services, attempt, FIXED_CODE)).toEqual({ email });
+});
+
+test('a code that was guessed at counts against the address, even if its mail fails', async () => {
+  const email = anAddress();
+  for (let requests = 0; requests < 5; requests++) {
+    const attempt = anAttempt('guesser');
+    const sendMail = () => tryCode(services, attempt, '000000').then(mailIsDown.sendMail);
+    await sendCode({ ...services, sendMail }, attempt, email);
+  }
+
+  const outcome = await sendCode(services, anAttempt('guesser'), email);
+
+  expect(outcome).toMatchObject({ reason: 'rate_limited' });
 });

@@ -1,19 +1,25 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '@fleet/domain';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Mail } from '../../../platform/mail/smtpSender.ts';
+import { tryToMail } from '../../../platform/mail/tryToMail.ts';
 import type { PageWords } from '../../../platform/pages/words/en.ts';
 import type { Services } from '../../../platform/services.ts';
 import type { SigningKey } from '../../../platform/signingKeys.ts';
+import { waitAtMost } from '../../../platform/waitAtMost.ts';
 import { hashGuessable, hashToken } from '../hashes.ts';
+import { mailPace } from '../mailPace.ts';
 import { countRequest, type RateLimit, uncountRequest } from '../rateLimits.ts';
+import { storeCode } from './storeCode.ts';
 
 export const CODE_DIGITS = 6;
 export const CODE_LIFE_MIN = 10;
 const MAX_TRIES = 5;
 /** A browser drops the answer to the first of two presses, so the second must get it too. */
 const SECOND_PRESS_MS = MINUTE_MS;
+/** Someone is waiting for the next page. */
+const MAIL_PATIENCE_MS = 10 * SECOND_MS;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 export interface CodeAttempt {
@@ -33,39 +39,33 @@ export function randomSignInCode(): string {
 
 /**
  * Mails a code, which replaces the attempt's earlier one. It never looks at accounts, so neither
- * its answer nor its timing can tell who has one.
+ * its answer nor its timing can tell who has one. Slow mail is left `under_way`.
  */
 export async function sendCode(
   services: Services,
   { attemptId, client, words }: CodeAttempt,
   email: string,
-): Promise<SendRefusal | undefined> {
+): Promise<SendRefusal | 'sent' | 'under_way'> {
   const limits = [...clientLimits(client), ...addressLimits(email, client)];
   const limited = await countRequest(services, limits);
   if (limited) return { reason: 'rate_limited', ...limited };
 
   const code = services.newSignInCode();
-  try {
-    await services.sendMail(codeMail(words, email, code));
-  } catch (err) {
-    services.log.error({ err }, 'A sign-in code could not be mailed');
-    await uncountRequest(services, addressLimits(email, client));
-    return { reason: 'mail_failed' };
-  }
-
-  const fresh = {
+  // Stored first, since mail can arrive long before its server says that it took it.
+  const stored = await storeCode(services.db, {
+    attemptHash: hashToken(attemptId),
     email,
     codeHash: hashCode(services.signingKeys[0], attemptId, code),
-    tries: 0,
-    used: false,
     expiresAt: new Date(services.now().getTime() + CODE_LIFE_MIN * MINUTE_MS),
-  };
-  await services.db
-    .insertInto('signInCodes')
-    .values({ attemptHash: hashToken(attemptId), ...fresh })
-    .onConflict((conflict) => conflict.column('attemptHash').doUpdateSet(fresh))
-    .execute();
-  return undefined;
+  });
+  await countRequest(services, [mailPace(services)]);
+
+  async function mail(): Promise<SendRefusal | 'sent'> {
+    if ((await tryToMail(services, codeMail(words, email, code))) === 'sent') return 'sent';
+    if (await stored.withdraw()) await uncountRequest(services, addressLimits(email, client));
+    return { reason: 'mail_failed' };
+  }
+  return waitAtMost(MAIL_PATIENCE_MS, mail(), services.log);
 }
 
 /** The right code gives the address that it was mailed to. A wrong one spends a try. */

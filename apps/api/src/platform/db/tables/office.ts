@@ -1,7 +1,7 @@
 import type { Generated, Selectable } from 'kysely';
 import type { Instant } from './columns.ts';
 
-type InvitationState = 'sending' | 'sent' | 'refused';
+export type InvitationState = 'sending' | 'sent' | 'refused';
 
 export type AuditAction =
   | 'company_registered'

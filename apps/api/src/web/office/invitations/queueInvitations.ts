@@ -4,8 +4,10 @@ import type { Db } from '../../../platform/db/database.ts';
 import { addJob } from '../../../platform/jobs/addJob.ts';
 
 export const SEND_INVITATION = 'send_invitation';
-/** One job stands for all waiting invitations, and gives way to every new trip. */
-export const SENDING_JOB = { jobKey: SEND_INVITATION, priority: 1 };
+/** Jobs that mail run one at a time across all workers, and give way to every new trip. */
+export const MAIL_JOB = { queueName: 'mail', priority: 1 };
+/** One job stands for all waiting invitations. */
+export const SENDING_JOB = { ...MAIL_JOB, jobKey: SEND_INVITATION };
 
 /** A second request within this time is a double click, or impatience. */
 const RESEND_PAUSE_MS = 5 * MINUTE_MS;
@@ -22,6 +24,6 @@ export async function queueInvitations(trx: Db, userIds: string[], now: Date): P
   return Number(numAffectedRows);
 }
 
-export function queueSending(db: Db): Promise<void> {
-  return addJob(db, SEND_INVITATION, {}, SENDING_JOB);
+export function queueSending(db: Db, runAt?: Date): Promise<void> {
+  return addJob(db, SEND_INVITATION, {}, { ...SENDING_JOB, runAt });
 }

@@ -1,29 +1,35 @@
+import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { startMailbox } from '../../../../dev/mailbox/startMailbox.ts';
 import { SHORT_DRIVE } from '../../../../test/drives.ts';
+import { beginSignIn } from '../../../../test/signInOverHttp.ts';
 import { useTestBackend } from '../../../../test/useTestBackend.ts';
-import { runDueJobs, startWorker } from '../../../app/jobs/startWorker.ts';
+import { startWorker } from '../../../app/jobs/startWorker.ts';
 import { smtpSender } from '../../../platform/mail/smtpSender.ts';
 import { readPerson } from '../people/readPeople.ts';
 import { queueInvitations, queueSending } from './queueInvitations.ts';
+import { sendInvitation } from './sendInvitation.ts';
 
-const HEALTHY = { isDown: false, refused: null, beforeGreeting: async () => {} };
+const HEALTHY = { isDown: false, refused: null, refusalCode: 550, beforeGreeting: async () => {}, beforeAnswer: async () => {} };
 let smtp = HEALTHY;
+
+const anAnswer = (responseCode) => Object.assign(new Error('No'), { responseCode });
 
 const mailbox = await startMailbox({
   disabledCommands: ['AUTH', 'STARTTLS'],
   async onConnect(_session, done) {
     await smtp.beforeGreeting();
-    done(smtp.isDown ? Object.assign(new Error('Try later'), { responseCode: 421 }) : null);
+    done(smtp.isDown ? anAnswer(421) : null);
   },
   onRcptTo({ address }, _session, done) {
-    done(address === smtp.refused ? new Error(`<${address}> is unknown`) : null);
+    done(address === smtp.refused ? anAnswer(smtp.refusalCode) : null);
   },
-});
+}, () => smtp.beforeAnswer());
 afterAll(mailbox.stop);
 
 const backend = await useTestBackend({
   sendMail: smtpSender({ url: mailbox.smtpUrl, from: 'fleet@test.example', requireTls: false }),
+  invitationsPerMinute: 3,
 });
 const { db, services } = backend;
 
@@ -31,6 +37,7 @@ beforeEach(async () => {
   smtp = { ...HEALTHY };
   mailbox.messages.length = 0;
   await db.deleteFrom('invitations').execute();
+  await db.deleteFrom('rateLimits').execute();
 });
 
 async function invite(fields = {}) {
@@ -42,7 +49,7 @@ async function invite(fields = {}) {
 /** What the schedule does each minute. */
 async function sendWhatIsDue() {
   await queueSending(db);
-  await runDueJobs(services);
+  await backend.finishJobs();
 }
 
 const recipients = () => mailbox.messages.map(({ to }) => to).toReversed();
@@ -54,6 +61,7 @@ test('an invitation outlasts an outage of a week', async () => {
   await sendWhatIsDue();
 
   smtp.isDown = false;
+  backend.setClock('2027-01-13T12:01:00Z');
   await sendWhatIsDue();
 
   expect(recipients()).toEqual([email]);
@@ -93,6 +101,106 @@ test('an address that is still refused after three days is given up', async () =
   await sendWhatIsDue();
 
   expect(recipients()).toEqual([]);
+});
+
+test('a deferred address waits its turn behind the others, and is tried a minute later', async () => {
+  const deferred = await invite();
+  Object.assign(smtp, { refused: deferred.email, refusalCode: 451 });
+  await sendWhatIsDue();
+  const colleague = await invite();
+
+  smtp.refused = null;
+  backend.setClock('2027-01-06T12:01:00Z');
+  await sendWhatIsDue();
+
+  expect(recipients()).toEqual([colleague.email, deferred.email]);
+});
+
+test('an address that is still deferred after an hour is marked as refused', async () => {
+  const { id: personId, companyId, email } = await invite();
+  Object.assign(smtp, { refused: email, refusalCode: 451 });
+
+  backend.setClock('2027-01-06T13:00:00Z');
+  await sendWhatIsDue();
+
+  expect((await readPerson(db, { companyId, personId })).standing).toBe('refused');
+});
+
+test('several workers together keep to the pace', async () => {
+  for (let count = 0; count < 7; count++) await invite();
+  const sendInThreeWorkers = () => Promise.all([1, 2, 3].map(sendWhatIsDue));
+
+  await sendInThreeWorkers();
+  expect(recipients()).toHaveLength(3);
+
+  backend.setClock('2027-01-06T12:01:00Z');
+  await sendInThreeWorkers();
+  expect(new Set(recipients()).size).toBe(6);
+});
+
+test('a sign-in code takes the place of an invitation', async () => {
+  for (let count = 0; count < 3; count++) await invite();
+
+  await (await beginSignIn(backend.url)).enterAddress('dana@acme.example');
+  await sendWhatIsDue();
+
+  expect(mailbox.messages.filter(({ code }) => !code)).toHaveLength(2);
+});
+
+test('invitations stop for the day after five hours’ worth', async () => {
+  await invite();
+  await sendWhatIsDue();
+  await db.updateTable('rateLimits').set({ hits: 3 * 300 }).execute();
+
+  backend.setClock('2027-01-06T18:00:00Z');
+  await invite();
+  await sendWhatIsDue();
+
+  expect(recipients()).toHaveLength(1);
+});
+
+/** Resolves when the mail server has an invitation and has not answered. */
+async function handOverInvitation() {
+  const [handedOver, answer] = [Promise.withResolvers(), Promise.withResolvers()];
+  smtp.beforeAnswer = () => {
+    smtp.beforeAnswer = HEALTHY.beforeAnswer;
+    handedOver.resolve();
+    return answer.promise;
+  };
+  const { id: personId, companyId } = await invite();
+  const job = sendInvitation(services);
+  onTestFinished(() => Promise.all([answer.resolve(), job]));
+  const standing = async () => (await readPerson(db, { companyId, personId })).standing;
+  await handedOver.promise;
+  await expect.poll(standing, { timeout: 30_000 }).toBe('sent');
+  return { answer, standing };
+}
+
+test('an invitation that the mail server has is not sent again, however late its answer', async () => {
+  await handOverInvitation();
+
+  backend.setClock('2027-01-07T12:00:00Z');
+  await sendWhatIsDue();
+
+  expect(recipients()).toHaveLength(1);
+});
+
+test('a late refusal is still marked', async () => {
+  const { answer, standing } = await handOverInvitation();
+
+  answer.reject(anAnswer(554));
+
+  await expect.poll(standing, { timeout: 30_000 }).toBe('refused');
+});
+
+test('no transaction is open while the mail server is awaited', async () => {
+  await handOverInvitation();
+
+  const { rows } = await sql`
+    select query from pg_stat_activity
+    where datname = current_database() and state = 'idle in transaction'`.execute(db);
+
+  expect(rows).toEqual([]);
 });
 
 test('nobody is invited while they, or their company, have no access', async () => {

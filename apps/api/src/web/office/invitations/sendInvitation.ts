@@ -1,69 +1,48 @@
-import { DAY_MS, HOUR_MS, type Role } from '@fleet/domain';
-import { sql } from 'kysely';
-import type { Db } from '../../../platform/db/database.ts';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@fleet/domain';
+import { mailPace } from '../../../people/signIn/mailPace.ts';
+import { countRequest, type RateLimit, uncountRequest } from '../../../people/signIn/rateLimits.ts';
 import type { Mail } from '../../../platform/mail/smtpSender.ts';
+import { tryToMail } from '../../../platform/mail/tryToMail.ts';
 import type { Services } from '../../../platform/services.ts';
-import { queueSending, SEND_INVITATION } from './queueInvitations.ts';
-import { sendFromJob } from './sendFromJob.ts';
+import { waitAtMost } from '../../../platform/waitAtMost.ts';
+import { queueSending } from './queueInvitations.ts';
+import { claim, type DueInvitation, nextDue, recordOutcome } from './waitingInvitations.ts';
 
-/** A refusal may be a daily quota or a wrong setting, and not a wrong address. */
-const RETRY_REFUSED = { everyMs: HOUR_MS, forMs: 3 * DAY_MS };
+/** For this long one invitation may hold up the next, and a worker that is stopping. */
+const PATIENCE_MS = 15 * SECOND_MS;
+/** By default that makes 4,500 a day, of the 10,000 that Microsoft 365 is reported to take. */
+const MINUTES_OF_SENDING_A_DAY = 300;
 
-interface DueInvitation {
-  userId: string;
-  requestedAt: string;
-  email: string;
-  displayName: string;
-  role: Role;
-  companyName: string;
-}
-
-/**
- * Mails one invitation and queues the next. Only one is mailed at a time, across all workers, so
- * that a slow mail server never takes the places of scoring jobs.
- */
+/** Mails one invitation and queues the next. Where it stops, the schedule starts it again. */
 export async function sendInvitation(services: Services): Promise<void> {
-  await services.db.transaction().execute(async (trx) => {
-    if (!(await becomeOnlySender(trx))) return;
-    const now = services.now();
-    const invitation = await nextDue(trx, now);
-    if (!invitation) return;
+  const { db, log, invitationsPerMinute } = services;
+  const now = services.now();
+  const invitation = await nextDue(db, now);
+  if (!invitation) return;
+  const limited = await countRequest(services, [mailPace(services), dailyLimit(services)]);
+  if (limited) return;
 
-    const state = await sendFromJob(services, invitationMail(invitation));
-    await trx
-      .updateTable('invitations')
-      .set({ state, dueAt: state === 'refused' ? nextTry(invitation, now) : null })
-      .where('userId', '=', invitation.userId)
-      .execute();
-    await queueSending(trx);
-  });
+  if (await claim(db, invitation, now))
+    await waitAtMost(PATIENCE_MS, deliver(services, invitation), log);
+  await queueSending(db, new Date(now.getTime() + MINUTE_MS / invitationsPerMinute));
 }
 
-async function becomeOnlySender(trx: Db): Promise<boolean> {
-  const { rows } = await sql<{ isLocked: boolean }>`
-    select pg_try_advisory_xact_lock(hashtext(${SEND_INVITATION})) as is_locked
-  `.execute(trx);
-  return rows[0].isLocked;
+async function deliver(services: Services, invitation: DueInvitation): Promise<void> {
+  const { db, now } = services;
+  const handedOver = Promise.withResolvers<'sent'>();
+  const mailing = tryToMail(services, invitationMail(invitation), () => handedOver.resolve('sent'));
+  // Without waiting for the answer, so that a worker that stops meanwhile causes no second copy.
+  await recordOutcome(db, invitation, await Promise.race([handedOver.promise, mailing]), now());
+
+  const outcome = await mailing;
+  if (outcome === 'sent') return;
+  await recordOutcome(db, invitation, outcome, now());
+  await uncountRequest(services, [dailyLimit(services)]);
 }
 
-/** The newest first, so that one person's invitation does not wait behind an import of thousands. */
-function nextDue(trx: Db, now: Date): Promise<DueInvitation | undefined> {
-  return trx
-    .selectFrom('invitations')
-    .innerJoin('users', 'users.id', 'userId')
-    .innerJoin('companies', 'companies.id', 'companyId')
-    .select(['userId', 'requestedAt', 'email', 'displayName', 'role', 'name as companyName'])
-    .where('dueAt', '<=', now.toISOString())
-    .where('users.status', '=', 'active')
-    .where('companies.status', '=', 'active')
-    .orderBy('dueAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-}
-
-function nextTry({ requestedAt }: DueInvitation, now: Date): Date | null {
-  const isGivenUp = now.getTime() - Date.parse(requestedAt) >= RETRY_REFUSED.forMs;
-  return isGivenUp ? null : new Date(now.getTime() + RETRY_REFUSED.everyMs);
+function dailyLimit({ invitationsPerMinute }: Services): RateLimit {
+  const max = invitationsPerMinute * MINUTES_OF_SENDING_A_DAY;
+  return { subject: 'invitations', max, windowMs: DAY_MS };
 }
 
 function invitationMail({ email, displayName, role, companyName }: DueInvitation): Mail {

@@ -1,17 +1,23 @@
+import { SECOND_MS } from '@fleet/domain';
 import { z } from 'zod';
 import type { Db } from '../../../platform/db/database.ts';
 import { addJob } from '../../../platform/jobs/addJob.ts';
 import type { Task } from '../../../platform/jobs/Task.ts';
+import { MAIL_DEADLINES } from '../../../platform/mail/smtpSender.ts';
+import { tryToMail } from '../../../platform/mail/tryToMail.ts';
+import { waitAtMost } from '../../../platform/waitAtMost.ts';
 import { OFFICE_PATH } from '../paths.ts';
-import { SENDING_JOB } from './queueInvitations.ts';
-import { sendFromJob } from './sendFromJob.ts';
+import { MAIL_JOB } from './queueInvitations.ts';
 
 export const WELCOME_ADMINISTRATOR = 'welcome_administrator';
+
+/** Mail that is still under way by then has been handed over. The job is not yet taken for stalled. */
+const PATIENCE_MS = MAIL_DEADLINES.toHandOverMs + 10 * SECOND_MS;
 
 const payloadSchema = z.object({ administratorId: z.uuid() });
 
 export function queueWelcome(db: Db, administratorId: string): Promise<void> {
-  return addJob(db, WELCOME_ADMINISTRATOR, { administratorId }, { priority: SENDING_JOB.priority });
+  return addJob(db, WELCOME_ADMINISTRATOR, { administratorId }, MAIL_JOB);
 }
 
 export const welcomeAdministrator: Task = async (services, payload) => {
@@ -24,7 +30,7 @@ export const welcomeAdministrator: Task = async (services, payload) => {
   if (!administrator) return;
 
   const { email, companyName } = administrator;
-  const outcome = await sendFromJob(services, {
+  const mailing = tryToMail(services, {
     to: email,
     subject: `You administer ${companyName} on Fleet Driving Analysis`,
     text: [
@@ -33,5 +39,6 @@ export const welcomeAdministrator: Task = async (services, payload) => {
       'Sign in with this address. You get a code by e-mail, so there is no password.',
     ].join('\n\n'),
   });
-  if (outcome === 'refused') throw new Error('The mail server refused the message');
+  const outcome = await waitAtMost(PATIENCE_MS, mailing, services.log);
+  if (outcome !== 'sent' && outcome !== 'under_way') throw new Error(`Not mailed: ${outcome}`);
 };
