@@ -20,7 +20,7 @@ const TOP_TO_BOTTOM = {
   'apps/api/src/trips': 'upload scoring weather copies',
   'apps/api/src/progress': 'fleet recordingHealth',
   'apps/api/src/context': 'roadImport ways matching roads lines limits',
-  'apps/api/src/platform': 'pages http jobs db',
+  'apps/api/src/platform': 'pages mail http jobs db',
 
   'apps/mobile': 'test dev src',
   'apps/mobile/dev': 'panel browser',

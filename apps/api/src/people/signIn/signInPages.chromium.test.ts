@@ -81,6 +81,14 @@ test('“Send a new code” mails another and says so', async () => {
   expect(api.mailbox.messages.filter(({ to }) => to === 'sam@acme.example')).toHaveLength(2);
 });
 
+test('the browser sends an international domain as it was typed', async () => {
+  const { page } = await openSignIn();
+
+  await enterAddress(page, 'dana@straße.example');
+
+  expect(api.mailbox.messages[0].to).toBe('dana@straße.example');
+});
+
 test('a long address does not widen the page of a small phone', async () => {
   const { page } = await openSignIn();
 

@@ -7,6 +7,7 @@ import { ERROR_STATUS } from '@fleet/domain';
 import { Eta } from 'eta';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError } from '../http/ApiError.ts';
+import { readableAddress } from '../mail/emailSchema.ts';
 import { failurePage } from './failurePage.ts';
 import { en, type PageWords } from './words/en.ts';
 
@@ -26,7 +27,7 @@ export async function setUpPages(
     engine: { eta: new Eta() },
     root: API_FOLDER,
     layout: 'src/platform/pages/layout.eta',
-    defaultContext: { language: 'en', stylesheets: [] },
+    defaultContext: { language: 'en', stylesheets: [], readableAddress },
     production: true,
   });
   await app.register(helmet, {

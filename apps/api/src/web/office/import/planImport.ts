@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database.ts';
+import { readableAddress } from '../../../platform/mail/emailSchema.ts';
 import type { Invitee } from '../invitations/invitePeople.ts';
 import { ADDRESS_IS_TAKEN, takenAddresses } from '../takenAddresses.ts';
 import type { BadRow, StaffFile } from './readStaffFile.ts';
@@ -30,9 +31,10 @@ export async function planImport(db: Db, companyId: string, file: StaffFile): Pr
   const badRows = [...file.badRows];
   for (const { line, invitee } of file.goodRows) {
     const { email } = invitee;
+    const shown = readableAddress(email);
     const status = statuses.get(email);
-    if (taken.has(email)) badRows.push({ line, cause: `${email}: ${ADDRESS_IS_TAKEN}` });
-    else if (status === 'deactivated') badRows.push({ line, cause: `${email}: ${IS_DEACTIVATED}` });
+    if (taken.has(email)) badRows.push({ line, cause: `${shown}: ${ADDRESS_IS_TAKEN}` });
+    else if (status === 'deactivated') badRows.push({ line, cause: `${shown}: ${IS_DEACTIVATED}` });
     else if (!status) invitees.push(invitee);
   }
   return {

@@ -1,5 +1,5 @@
 import { DISPLAY_NAME_LENGTH, displayNameSchema, type Role } from '@fleet/domain';
-import { emailSchema } from '../../../platform/mail/emailSchema.ts';
+import { emailSchema, readableAddress } from '../../../platform/mail/emailSchema.ts';
 import type { Invitee } from '../invitations/invitePeople.ts';
 import { type Columns, type Field, findColumns } from './columns.ts';
 import { readTable } from './readTable.ts';
@@ -39,7 +39,7 @@ export function readStaffFile(file: Buffer): StaffFile {
       continue;
     }
     const earlier = goodRows.get(read.email);
-    if (earlier) badRows.push({ line, cause: `${read.email} is already on line ${earlier.line}.` });
+    if (earlier) badRows.push({ line, cause: `${readableAddress(read.email)} is already on line ${earlier.line}.` });
     else goodRows.set(read.email, { line, invitee: read });
   }
 

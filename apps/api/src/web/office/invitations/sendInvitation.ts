@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@fleet/domain';
 import { mailPace } from '../../../people/signIn/mailPace.ts';
 import { countRequest, type RateLimit, uncountRequest } from '../../../people/signIn/rateLimits.ts';
+import { readableAddress } from '../../../platform/mail/emailSchema.ts';
 import type { Mail } from '../../../platform/mail/smtpSender.ts';
 import { tryToMail } from '../../../platform/mail/tryToMail.ts';
 import type { Services } from '../../../platform/services.ts';
@@ -52,7 +53,7 @@ function invitationMail({ email, displayName, role, companyName }: DueInvitation
     text: [
       `Hello ${displayName},`,
       `${companyName} has invited you to Fleet Driving Analysis as a ${role}. The app notices your trips by itself, and shows how safely you drive.`,
-      `Install Fleet Driving Analysis on your phone, press “Sign in” and give this address: ${email}. You get a code by e-mail, so there is no password.`,
+      `Install Fleet Driving Analysis on your phone, press “Sign in” and give this address: ${readableAddress(email)}. You get a code by e-mail, so there is no password.`,
       'Only you can see your trips and routes. Your managers and administrators cannot.',
     ].join('\n\n'),
   };

@@ -2,6 +2,7 @@ import { lineOfText } from '@fleet/domain';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../../platform/db/database.ts';
+import { withAsciiDomain } from '../../../platform/mail/emailSchema.ts';
 
 export const PAGE_SIZE = 50;
 
@@ -43,8 +44,7 @@ export function holdsEveryWord(
   search: string,
 ): Expression<boolean> {
   const words = search.match(/\S+/g) ?? [];
-  const conditions = words.map(
-    (word) => sql`strpos(${searchText}, without_case_or_accents(${word})) > 0`,
-  );
+  const holds = (word: string) => sql`strpos(${searchText}, without_case_or_accents(${word})) > 0`;
+  const conditions = words.map((word) => sql`(${holds(word)} or ${holds(withAsciiDomain(word))})`);
   return sql<boolean>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }
