@@ -34,10 +34,16 @@ test.each([
   expect(parse(text)).toEqual([OBSERVATION]);
 });
 
-test('a station with no known place is left out', () => {
-  const csv = metarCsv([{ latitude: '-99.9900', longitude: '-99.9900' }, { latitude: '47.5' }]);
+test.each(['-99.9900', '-99.999'])('a station with no known place, at %s, is no fault', (mark) => {
+  const csv = metarCsv([{ latitude: mark, longitude: mark }, { latitude: '47.5' }]);
 
   expect(parse(csv)).toEqual([OBSERVATION]);
+});
+
+test('a station that really lies at 99.999° west is kept', () => {
+  const csv = metarCsv([{ latitude: '47.5', longitude: '-99.999' }]);
+
+  expect(parse(csv)).toEqual([{ ...OBSERVATION, lon: -99.999 }]);
 });
 
 test.each([

@@ -6,8 +6,6 @@ export const COLUMNS = {
   optional: ['raw_text'],
 };
 
-/** NOAA's latitude for a station whose place it does not know. */
-const UNKNOWN_LATITUDE = -99.99;
 const DECIMAL = /^[-+]?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
 const ENDS_WITH_ZONE = /(Z|[-+]\d\d:\d\d)$/;
 const ZONE_WITHOUT_COLON = /([-+]\d\d)(\d\d)$/;
@@ -41,8 +39,7 @@ export function readObservation(
     throw new BadCellError(`Line ${line}: ${column} is ${shown}, which is not ${expected}.`);
   }
 
-  if (!row.latitude || !row.longitude || parseDecimal(row.latitude) === UNKNOWN_LATITUDE)
-    return null;
+  if (!row.latitude || !row.longitude || meansUnknown(row.latitude)) return null;
   const place = {
     stationId: read('station_id', parseStationId, 'a station code'),
     lat: read('latitude', (cell) => parseDegrees(cell, 90), 'a number from -90 to 90'),
@@ -51,6 +48,11 @@ export function readObservation(
   };
   const weather = metarWeather(row.wx_string ?? '', row.raw_text ?? '');
   return weather && { ...place, weather };
+}
+
+/** NOAA's latitude for a station whose place it does not know is -99.99 or -99.999. */
+function meansUnknown(latitude: string): boolean {
+  return Math.round(parseDecimal(latitude)) === -100;
 }
 
 function parseStationId(cell: string): string | null {
