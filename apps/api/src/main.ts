@@ -11,11 +11,14 @@ import { runService } from './app/production/runService.ts';
 import { API_SETTINGS } from './app/production/settings.ts';
 import { listen } from './platform/http/listen.ts';
 
+/** Google's load balancer reuses a connection for ten minutes, and fails a call if we close first. */
+const KEEP_ALIVE_MS = 11 * MINUTE_MS;
+
 await runService(async () => {
   const settings = readSettings(API_SETTINGS);
   const services = await openServices(settings);
 
-  const app = await buildApp(services, { ...settings.tls, requestTimeout: MINUTE_MS });
+  const app = await buildApp(services, { ...settings.tls, requestTimeout: MINUTE_MS, keepAliveTimeout: KEEP_ALIVE_MS });
   app.addHook('onRequest', requireHttps);
   app.addHook('onResponse', measureRequest);
   await app.register(healthRoutes, services);

@@ -58,3 +58,9 @@ test('a client cannot put an address in front of the one that the proxy saw', as
 test('with no trusted proxy, a forwarding header is ignored', async () => {
   expect(await statusOfSixthRequest(undefined, (n) => `203.0.113.${n}`)).toBe(429);
 });
+
+test('an idle connection outlasts the 600 seconds for which a load balancer may reuse it', async () => {
+  const { headers } = await fetch(`${innerUrl}/health/live`);
+
+  expect(Number(headers.get('keep-alive').replace('timeout=', ''))).toBeGreaterThan(600);
+});

@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ANSWERS_TO_JUNK } from '../../../test/junk.ts';
 import { newAddress, officeBrowser, useTestOffice } from '../../../test/useTestOffice.ts';
+import { writeInviteeList } from './import/inviteeList.ts';
 
 const CALLERS = ['nobody', 'driver', 'otherAdministrator', 'administrator', 'operator'];
 
@@ -52,7 +53,7 @@ const ACCESS = [
   [`POST ${AT}/people/:personId/erase`, COMPANY],
   [`GET ${AT}/import`, COMPANY],
   [`POST ${AT}/import`, COMPANY, () => ({ file: 'Email\nsam@acme.example' })],
-  [`POST ${AT}/import/confirm`, COMPANY, () => ({ invitees: `${newAddress()}\tSam\tdriver` })],
+  [`POST ${AT}/import/confirm`, COMPANY, () => ({ invitees: writeInviteeList([{ email: newAddress(), displayName: 'Sam', role: 'driver' }]) })],
   [`GET ${AT}/administrators`, COMPANY],
   [`POST ${AT}/administrators`, OPERATORS_IN_COMPANY, () => ({ email: newAddress() })],
   [`POST ${AT}/administrators/:administratorId/remove`, OPERATORS_IN_COMPANY],

@@ -20,8 +20,7 @@ const TOO_LARGE = `The file is larger than ${MAX_FILE_MB} MB. Remove other colum
 
 const confirmOptions = {
   schema: { body: z.object({ invitees: inviteeListSchema }) },
-  // A form spells a byte with up to three.
-  bodyLimit: 3 * MAX_FILE_BYTES,
+  bodyLimit: MAX_UPLOAD_BYTES,
 };
 
 export const importRoutes: Routes = async (app, services) => {
