@@ -7,10 +7,16 @@ import { SetupError } from '../../platform/SetupError.ts';
 export async function connectDatabase(config: pg.PoolConfig, log: Logger): Promise<Database> {
   const database = openDatabase(config, log);
   await ping(database).catch(({ message, code }: NodeJS.ErrnoException) => {
-    const advice = message.includes('does not support SSL')
-      ? 'turn on its TLS, or on a private network add ?sslmode=disable to DATABASE_URL'
-      : 'start it, or correct DATABASE_URL';
-    throw new SetupError(`Cannot use PostgreSQL (${message || code}): ${advice}.`);
+    throw new SetupError(`Cannot use PostgreSQL (${message || code}): ${adviceOn(message)}.`);
   });
   return database;
+}
+
+function adviceOn(failure: string): string {
+  if (failure.includes('does not support SSL'))
+    return 'turn on its TLS, or on a private network add ?sslmode=disable to DATABASE_URL';
+  // Unlike psql, pg verifies the certificate under `sslmode=require` too.
+  if (failure.includes('certificate'))
+    return 'in DATABASE_URL, use a host that its certificate names, and give its authority as ?sslrootcert=FILE';
+  return 'start it, or correct DATABASE_URL';
 }
