@@ -35,6 +35,7 @@ export async function startProduction(overrides: NodeJS.ProcessEnv = {}) {
   return {
     url,
     settings,
+    certificate,
     database,
     db: database.db,
     mailbox,
