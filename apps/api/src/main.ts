@@ -18,7 +18,11 @@ await runService(async () => {
   const settings = readSettings(API_SETTINGS);
   const services = await openServices(settings);
 
-  const app = await buildApp(services, { ...settings.tls, requestTimeout: MINUTE_MS, keepAliveTimeout: KEEP_ALIVE_MS });
+  const app = await buildApp(services, {
+    ...settings.tls,
+    requestTimeout: MINUTE_MS,
+    keepAliveTimeout: KEEP_ALIVE_MS,
+  });
   app.addHook('onRequest', requireHttps);
   app.addHook('onResponse', measureRequest);
   await app.register(healthRoutes, services);

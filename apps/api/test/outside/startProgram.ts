@@ -14,7 +14,10 @@ export async function startProgram(
   await chmod(folder, 0o711);
   for (const [name, text] of Object.entries(files)) await writeFile(join(folder, name), text);
 
-  const child = spawn(program, args, { cwd: folder, env: { PATH: `${process.env.PATH}:/usr/sbin` } });
+  const child = spawn(program, args, {
+    cwd: folder,
+    env: { PATH: `${process.env.PATH}:/usr/sbin` },
+  });
   const ended = once(child, 'close').finally(() => rm(folder, { recursive: true }));
   let log = '';
   const ready = new Promise((resolve) =>

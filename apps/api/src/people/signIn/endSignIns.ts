@@ -5,7 +5,10 @@ import type { Account } from '../accounts.ts';
  * Ends every sign-in that a person has made or begun. Refresh tokens stay on record, since a phone
  * learns of a later erasure by them. An operator's sessions are no company's to end.
  */
-export async function endSignIns(trx: Db, { id, email, companyId }: Omit<Account, 'role'>): Promise<void> {
+export async function endSignIns(
+  trx: Db,
+  { id, email, companyId }: Omit<Account, 'role'>,
+): Promise<void> {
   await trx
     .updateTable('users')
     .set((eb) => ({ signInGeneration: eb('signInGeneration', '+', 1) }))

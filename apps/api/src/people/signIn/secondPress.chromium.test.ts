@@ -23,7 +23,9 @@ async function typeCode(url: string, email: string) {
 }
 
 async function redirectToApp(page: Page) {
-  const request = await page.waitForRequest((sent) => sent.url().startsWith(SIGN_IN_CLIENT.redirectUrl));
+  const request = await page.waitForRequest((sent) =>
+    sent.url().startsWith(SIGN_IN_CLIENT.redirectUrl),
+  );
   return { url: new URL(request.url()) };
 }
 
@@ -46,7 +48,10 @@ test.each(['Grant', 'AuthorizationCode'])(
     const page = await typeCode(authorizeUrl.href, email);
     const toApp = redirectToApp(page);
 
-    await pressTwice(page, office.db.selectFrom('oauthRecords').where((eb) => eb.and({ userId, kind })));
+    await pressTwice(
+      page,
+      office.db.selectFrom('oauthRecords').where((eb) => eb.and({ userId, kind })),
+    );
 
     const tokens = await exchange(await toApp);
     expect(decodeJwt(tokens.id_token).sub).toBe(userId);
@@ -59,7 +64,10 @@ test('a second press opens the app again, when the first did not get there', asy
   const page = await typeCode(authorizeUrl.href, email);
   await Promise.all([redirectToApp(page), page.keyboard.press('Enter')]);
 
-  const [redirect] = await Promise.all([redirectToApp(page), page.evaluate('document.forms[0].requestSubmit()')]);
+  const [redirect] = await Promise.all([
+    redirectToApp(page),
+    page.evaluate('document.forms[0].requestSubmit()'),
+  ]);
 
   expect(decodeJwt((await exchange(redirect)).id_token).sub).toBe(id);
 });
@@ -70,7 +78,10 @@ test('a second press signs an operator in to the back office', async () => {
   const page = await typeCode(`${office.url}/admin`, email);
   const nextPage = page.waitForEvent('framenavigated');
 
-  await pressTwice(page, office.db.selectFrom('signInCodes').where((eb) => eb.and({ email, used: true })));
+  await pressTwice(
+    page,
+    office.db.selectFrom('signInCodes').where((eb) => eb.and({ email, used: true })),
+  );
 
   expect((await nextPage).url()).toBe(`${office.url}/admin/companies`);
 });

@@ -60,7 +60,12 @@ async function findInteraction(
   }
 }
 
-async function admit(provider: Provider, db: Db, email: string, attemptId: string): Promise<InteractionResults> {
+async function admit(
+  provider: Provider,
+  db: Db,
+  email: string,
+  attemptId: string,
+): Promise<InteractionResults> {
   const check = await checkAccountBy(db, 'email', email);
   if (!check) return { error: 'access_denied', error_description: ACCESS_RESERVED };
   if ('refusal' in check) return { error: 'access_denied', error_description: check.refusal };

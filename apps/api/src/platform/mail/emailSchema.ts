@@ -12,7 +12,12 @@ export const emailSchema = z
   .trim()
   .max(MAX_LENGTH)
   .transform((typed) => withAsciiDomain(typed).toLowerCase())
-  .pipe(z.email({ pattern: z.regexes.html5Email }).regex(/@.+\../).max(MAX_LENGTH));
+  .pipe(
+    z
+      .email({ pattern: z.regexes.html5Email })
+      .regex(/@.+\../)
+      .max(MAX_LENGTH),
+  );
 
 /** Every spelling of "müller.de" becomes "xn--mller-kva.de". */
 export function withAsciiDomain(text: string): string {

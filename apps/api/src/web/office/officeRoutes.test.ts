@@ -53,7 +53,13 @@ const ACCESS = [
   [`POST ${AT}/people/:personId/erase`, COMPANY],
   [`GET ${AT}/import`, COMPANY],
   [`POST ${AT}/import`, COMPANY, () => ({ file: 'Email\nsam@acme.example' })],
-  [`POST ${AT}/import/confirm`, COMPANY, () => ({ invitees: writeInviteeList([{ email: newAddress(), displayName: 'Sam', role: 'driver' }]) })],
+  [
+    `POST ${AT}/import/confirm`,
+    COMPANY,
+    () => ({
+      invitees: writeInviteeList([{ email: newAddress(), displayName: 'Sam', role: 'driver' }]),
+    }),
+  ],
   [`GET ${AT}/administrators`, COMPANY],
   [`POST ${AT}/administrators`, OPERATORS_IN_COMPANY, () => ({ email: newAddress() })],
   [`POST ${AT}/administrators/:administratorId/remove`, OPERATORS_IN_COMPANY],

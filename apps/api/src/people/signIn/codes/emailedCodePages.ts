@@ -49,7 +49,9 @@ const CODE_PAGE = 'src/people/signIn/codes/codePage';
 
 const addressSchema = { body: z.object({ email: z.string() }) };
 const codeSchema = { body: z.object({ code: z.string() }) };
-const codePageSchema = { querystring: z.object({ resent: z.stringbool(), slow: z.stringbool() }).partial() };
+const codePageSchema = {
+  querystring: z.object({ resent: z.stringbool(), slow: z.stringbool() }).partial(),
+};
 
 /** The address page and the code page. Register them with a prefix, after `setUpPages`. */
 export function emailedCodePages({ wordsFor, findAttempt, finish }: CodeSignIn): Routes {

@@ -14,7 +14,8 @@ export const en = {
     sentTo: (digits: number): string => `We sent a ${digits}-digit code to`,
     life: (minutes: number): string => `It works for ${minutes} minutes.`,
     resentNotice: 'A new code is on its way. Earlier ones no longer work.',
-    slowNotice: 'The e-mail is taking longer than usual. The newest code works as soon as it arrives.',
+    slowNotice:
+      'The e-mail is taking longer than usual. The newest code works as soon as it arrives.',
     label: 'Code',
     submit: 'Sign in',
     resend: 'Send a new code',

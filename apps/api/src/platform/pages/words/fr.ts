@@ -17,7 +17,8 @@ export const fr: PageWords = {
     sentTo: (digits) => `Nous avons envoyé un code à ${digits}\u00A0chiffres à`,
     life: (minutes) => `Il est valable ${minutes}\u00A0minutes.`,
     resentNotice: 'Un nouveau code est en route. Les précédents ne sont plus valables.',
-    slowNotice: 'L’e-mail met plus de temps que d’habitude. Le dernier code demandé sera valable dès son arrivée.',
+    slowNotice:
+      'L’e-mail met plus de temps que d’habitude. Le dernier code demandé sera valable dès son arrivée.',
     label: 'Code',
     submit: 'Se connecter',
     resend: 'Renvoyer un code',

@@ -52,7 +52,11 @@ export async function endSession({ db, publicUrl }: Services, reply: FastifyRepl
     .select('email')
     .where('idHash', '=', hashToken(sessionId));
   // Otherwise a second press of "Sign in" could begin the session again.
-  await db.deleteFrom('signInCodes').where('email', 'in', address).where('used', '=', true).execute();
+  await db
+    .deleteFrom('signInCodes')
+    .where('email', 'in', address)
+    .where('used', '=', true)
+    .execute();
   await db.deleteFrom('officeSessions').where('idHash', '=', hashToken(sessionId)).execute();
   cookie.clear(reply);
 }

@@ -5,7 +5,10 @@ import { MAX_FILE_BYTES } from './limits.ts';
 
 test.each([
   ['is not compressed', 'sam@acme.example\tSam\tdriver'],
-  ['unpacks to more than any file holds', deflateSync(Buffer.alloc(4 * MAX_FILE_BYTES)).toString('base64url')],
+  [
+    'unpacks to more than any file holds',
+    deflateSync(Buffer.alloc(4 * MAX_FILE_BYTES)).toString('base64url'),
+  ],
 ])('a list that %s is refused', (_fault, list) => {
   expect(() => inviteeListSchema.parse(list)).toThrow('damaged or too long');
 });

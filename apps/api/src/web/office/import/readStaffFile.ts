@@ -39,7 +39,11 @@ export function readStaffFile(file: Buffer): StaffFile {
       continue;
     }
     const earlier = goodRows.get(read.email);
-    if (earlier) badRows.push({ line, cause: `${readableAddress(read.email)} is already on line ${earlier.line}.` });
+    if (earlier)
+      badRows.push({
+        line,
+        cause: `${readableAddress(read.email)} is already on line ${earlier.line}.`,
+      });
     else goodRows.set(read.email, { line, invitee: read });
   }
 

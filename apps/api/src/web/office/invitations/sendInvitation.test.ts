@@ -10,21 +10,30 @@ import { readPerson } from '../people/readPeople.ts';
 import { queueInvitations, queueSending } from './queueInvitations.ts';
 import { sendInvitation } from './sendInvitation.ts';
 
-const HEALTHY = { isDown: false, refused: null, refusalCode: 550, beforeGreeting: async () => {}, beforeAnswer: async () => {} };
+const HEALTHY = {
+  isDown: false,
+  refused: null,
+  refusalCode: 550,
+  beforeGreeting: async () => {},
+  beforeAnswer: async () => {},
+};
 let smtp = HEALTHY;
 
 const anAnswer = (responseCode) => Object.assign(new Error('No'), { responseCode });
 
-const mailbox = await startMailbox({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  async onConnect(_session, done) {
-    await smtp.beforeGreeting();
-    done(smtp.isDown ? anAnswer(421) : null);
+const mailbox = await startMailbox(
+  {
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    async onConnect(_session, done) {
+      await smtp.beforeGreeting();
+      done(smtp.isDown ? anAnswer(421) : null);
+    },
+    onRcptTo({ address }, _session, done) {
+      done(address === smtp.refused ? anAnswer(smtp.refusalCode) : null);
+    },
   },
-  onRcptTo({ address }, _session, done) {
-    done(address === smtp.refused ? anAnswer(smtp.refusalCode) : null);
-  },
-}, () => smtp.beforeAnswer());
+  () => smtp.beforeAnswer(),
+);
 afterAll(mailbox.stop);
 
 const backend = await useTestBackend({
@@ -150,7 +159,10 @@ test('a sign-in code takes the place of an invitation', async () => {
 test('invitations stop for the day after five hours’ worth', async () => {
   await invite();
   await sendWhatIsDue();
-  await db.updateTable('rateLimits').set({ hits: 3 * 300 }).execute();
+  await db
+    .updateTable('rateLimits')
+    .set({ hits: 3 * 300 })
+    .execute();
 
   backend.setClock('2027-01-06T18:00:00Z');
   await invite();

@@ -55,7 +55,9 @@ export async function recordOutcome(
   outcome: MailOutcome,
   now: Date,
 ): Promise<void> {
-  await updateUnlessResent(db, invitation).set(nextStep(invitation, outcome, now)).execute();
+  await updateUnlessResent(db, invitation)
+    .set(nextStep(invitation, outcome, now))
+    .execute();
 }
 
 function nextStep(

@@ -21,7 +21,12 @@ export function setRole(db: Db, actor: Administrator, key: PersonKey, role: Role
   });
 }
 
-export function setStatus(db: Db, actor: Administrator, key: PersonKey, status: UserStatus): Promise<void> {
+export function setStatus(
+  db: Db,
+  actor: Administrator,
+  key: PersonKey,
+  status: UserStatus,
+): Promise<void> {
   return withPerson(db, key, async (trx, { id, companyId, email, status: oldStatus }) => {
     const { fromStatusChange } = await protectionOf(trx, { email, companyId }, actor);
     if (fromStatusChange) throw new ApiError('forbidden', fromStatusChange);
@@ -47,7 +52,11 @@ export function resendInvitation(
   });
 }
 
-export function erasePerson({ db, now }: Services, actor: Administrator, key: PersonKey): Promise<void> {
+export function erasePerson(
+  { db, now }: Services,
+  actor: Administrator,
+  key: PersonKey,
+): Promise<void> {
   return withPerson(db, key, async (trx, { id, companyId, email }) => {
     const { fromErasure } = await protectionOf(trx, { email, companyId }, actor);
     if (fromErasure) throw new ApiError('forbidden', fromErasure);
