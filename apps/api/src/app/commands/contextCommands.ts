@@ -13,7 +13,7 @@ export function addContextCommands(
 ): void {
   program
     .command('import-roads')
-    .description('load an OpenStreetMap extract, in place of any region of the same name')
+    .description('load an OpenStreetMap extract, in place of an earlier one of the same region')
     .argument('<file>', 'an .osm.pbf file', existingFile)
     .option('--region <name>', 'the name of the region (default: from the file’s name)')
     .action((file: string, { region }: { region?: string }) =>

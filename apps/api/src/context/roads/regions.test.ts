@@ -54,6 +54,29 @@ test.each([
   },
 );
 
+test('an extract of another place is refused under a region’s name', async () => {
+  const file = 'georgia-latest.osm.pbf';
+  await addRegion(file, '50');
+
+  const other = addRoads([aRoad('primary', '70', eastward())], {
+    file,
+    origin: { lat: 33.7, lon: -84.4 },
+  });
+
+  await expect(other).rejects.toThrow('covers only 0% of the region "georgia"');
+  expect(await limitsAlong(TRACK)).toEqual([50]);
+});
+
+test('a newer download that has lost some roads and gained others replaces its region', async () => {
+  const roadsAt = (maxspeed, ...northsM) =>
+    northsM.map((northM) => aRoad('primary', maxspeed, eastward(northM)));
+  await addRoads(roadsAt('50', 0, 3000, 6000), { file: 'france-270105.osm.pbf' });
+
+  await addRoads(roadsAt('30', 0, 3000, 9000, 12_000, 15_000), { file: 'france-latest.osm.pbf' });
+
+  expect(await limitsAlong(TRACK)).toEqual([30]);
+});
+
 test('a source that has cached a region notices its next import', async () => {
   await addRegion('city.osm.pbf', '70');
   await limitsAlong(TRACK);

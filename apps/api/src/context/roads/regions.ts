@@ -9,6 +9,9 @@ export interface TilePart {
   bytes: Uint8Array;
 }
 
+/** A newer download has roads on nearly all the same tiles, and another place on few or none. */
+const LEAST_SHARE_COVERED = 0.5;
+
 const THIS_VERSION = { formatVersion: TILE_FORMAT_VERSION, limitRules: LIMIT_RULES_FINGERPRINT };
 
 export function regionsInUse(db: Db): Promise<{ id: number; name: string }[]> {
@@ -69,6 +72,7 @@ async function addParts(connection: Db, parts: TilePart[]): Promise<void> {
 async function publishParts(transaction: Db, name: string): Promise<number> {
   // Makes a second import wait its turn. Readers are not held up.
   await sql`lock table road_regions in exclusive mode`.execute(transaction);
+  await refuseAnotherPlace(transaction, name);
   await removeRegion(transaction, name);
   const { id } = await transaction
     .insertInto('roadRegions')
@@ -80,4 +84,21 @@ async function publishParts(transaction: Db, name: string): Promise<number> {
     select ${id}, tile, string_agg(bytes, '') from tile_parts group by tile order by tile
   `.execute(transaction);
   return id;
+}
+
+/** The state of Georgia and the country are both downloaded as `georgia-latest.osm.pbf`. */
+async function refuseAnotherPlace(transaction: Db, name: string): Promise<void> {
+  const { rows } = await sql<{ covered: number }>`
+    select coalesce(avg((parts.tile is not null)::integer), 1)::float as covered
+    from road_tiles
+    join road_regions on road_regions.id = region_id
+    left join (select distinct tile from tile_parts) as parts using (tile)
+    where name = ${name}
+  `.execute(transaction);
+  const [{ covered }] = rows;
+  if (covered >= LEAST_SHARE_COVERED) return;
+  throw new Error(
+    `This extract covers only ${Math.floor(100 * covered)}% of the region "${name}", so nothing was changed. ` +
+      `To keep both, rename the file or give --region. To replace it, first run \`remove-roads ${name}\`.`,
+  );
 }
