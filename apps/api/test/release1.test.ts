@@ -121,6 +121,17 @@ describe('going on from what the first release stored', () => {
     expect(await phone.read('/me')).toMatchObject({ id: people.zoe.id });
   });
 
+  test('a phone is signed out for good by a deactivation', async () => {
+    const administrator = officeBrowser(backend);
+    await administrator.signIn(names.administrator);
+    const page = `/admin/companies/${people.zoe.companyId}/people/${people.zoe.id}`;
+
+    await administrator.post(`${page}/deactivate`);
+    await administrator.post(`${page}/reactivate`);
+
+    expect((await refreshOverHttp(backend.url, refreshTokens.zoe)).error).toBe('invalid_grant');
+  });
+
   test("an erased user's phone is told of the erasure", async () => {
     expect(await refreshOverHttp(backend.url, refreshTokens.erased)).toMatchObject({
       error_description: 'account_deleted',

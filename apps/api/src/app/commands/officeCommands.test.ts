@@ -30,6 +30,14 @@ test('list-admins shows who was added and not removed', async () => {
   expect(operators).not.toContain('bo@operator.example');
 });
 
+test('an operator is one person, however their domain is spelt', async () => {
+  await admin('add-admin', 'jo@müller.example');
+
+  await admin('remove-admin', 'jo@xn--mller-kva.example');
+
+  expect(await entriesAbout('jo@xn--mller-kva.example')).toHaveLength(2);
+});
+
 test('add-admin can be repeated, and is logged once', async () => {
   await admin('add-admin', 'cy@operator.example');
   await admin('add-admin', 'cy@operator.example');
