@@ -26,7 +26,7 @@ import { traceEvent } from './events/traceEvent.ts';
 import { withTrueLockTimes } from './events/withTrueLockTimes.ts';
 import { handSensor } from './forces/handSensor.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
-import { CountedTime, type LeftOutStretch } from './leftOut/CountedTime.ts';
+import { CountedTime, isDeletedAt, type LeftOutStretch } from './leftOut/CountedTime.ts';
 import { withUnmeasured } from './leftOut/withUnmeasured.ts';
 import { encodeRoute, simplifyRoute } from './route/route.ts';
 import { withEstimatedLegs } from './route/withEstimatedLegs.ts';
@@ -88,7 +88,8 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const { durationMin } = counted;
   const parts = counted.parts(road);
   const distanceKm = parts.reduce((km, part) => km + trackDistanceKm(pointsOf(part)), 0);
-  const route = simplifyRoute(track);
+  const keptTrack = track.filter(({ t }) => !isDeletedAt(leftOut, t));
+  const route = simplifyRoute(keptTrack);
   const { points: drawnRoute, estimated } = withEstimatedLegs(route, legs);
   const { knownLimitShare, traffic } = roadConditions(parts);
   const forces = vehicleForces(samples.accel, track, period, input.vehicleType);
@@ -126,7 +127,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const rating = rateTrip(found, { distanceKm, durationMin, isMeasured: (type) => measured[type] });
 
   return {
-    ...timeOfTrip(track, period, timeZone),
+    ...timeOfTrip(keptTrack, period, timeZone),
     ...rating,
     distanceKm: distanceKm + (estimated?.distanceKm ?? 0),
     durationMin: durationMin + (estimated?.durationMin ?? 0),

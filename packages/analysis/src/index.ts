@@ -2,7 +2,7 @@ export * from './analyseTrip.ts';
 export { isKnownLimit, type SpeedLimit } from './context/speedLimit.ts';
 export type { Forces } from './forces/forces.ts';
 export { vehicleForces } from './forces/vehicleForces.ts';
-export type { LeftOutStretch } from './leftOut/CountedTime.ts';
+export { isDeletedAt, type LeftOutStretch } from './leftOut/CountedTime.ts';
 export { findRides } from './rides/findRides.ts';
 export type { Way } from './rides/moves.ts';
 export { rateStoredTrip } from './scores/rateStoredTrip.ts';

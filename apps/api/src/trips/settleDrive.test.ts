@@ -1,10 +1,12 @@
-import { MINUTE_MS, SECOND_MS, sliceSamples } from '@fleet/domain';
+import { metresBetween, MINUTE_MS, SECOND_MS, sliceSamples } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
+import polyline from '@mapbox/polyline';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { toUpload, uploadDrive } from '../../dev/uploadDrive.ts';
 import { exportedFiles } from '../../test/exportedFiles.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
+import { readTrip } from './readTrip.ts';
 import { scoreTrip } from './scoring/scoreTrip.ts';
 
 const backend = await useTestBackend();
@@ -357,6 +359,23 @@ describe('a deletion', () => {
     expect(await driver.weekKm()).toBe(9);
   });
 
+  test('of a short part leaves no place of it in the whole', async () => {
+    const [driver, whole, part] = await aDriverWith(WHOLE, [0, 3]);
+    const [start] = sliceSamples(DRIVE, { startAt: NOON, endAt: NOON + MINUTE_MS }).gps;
+
+    await driver.delete(part);
+
+    const { routePolyline, waypoints } = await readTrip(db, {
+      userId: driver.user.id,
+      tripId: whole,
+    });
+    const places = [
+      ...polyline.decode(routePolyline).map(([lat, lon]) => ({ lat, lon })),
+      ...waypoints.flatMap(({ place }) => place ?? []),
+    ];
+    expect(places.filter((place) => metresBetween(start, place) < 2500)).toEqual([]);
+  });
+
   test('spares a trip with the same times and distance elsewhere', async () => {
     const [driver, first] = await aDriverWith(WHOLE);
     const elsewhere = await driver.record(WHOLE, ELSEWHERE);
@@ -371,8 +390,8 @@ describe('a deletion', () => {
     const [driver, first] = await aDriverWith(WHOLE);
     await driver.delete(first);
 
-    await driver.record(WHOLE, aDrive({ startAt: NOON }).cruise({ kmh: 30, km: 7 }).samples());
+    await driver.record(WHOLE, aDrive({ startAt: NOON }).cruise({ kmh: 50, km: 11 }).samples());
 
-    expect(await driver.weekKm()).toBe(6);
+    expect(await driver.weekKm()).toBe(10);
   });
 });

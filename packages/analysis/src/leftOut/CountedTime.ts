@@ -1,6 +1,7 @@
 import {
   byStart,
   byTime,
+  isWithin,
   MINUTE_MS,
   periodsAround,
   totalMs,
@@ -15,6 +16,11 @@ import { stepAt, stepCount, type Signal } from '../signals/signal.ts';
 
 export interface LeftOutStretch extends Period {
   reason: LeftOutReason;
+}
+
+/** Whether the driver deleted another phone's recording of this moment. No place is kept of it. */
+export function isDeletedAt(leftOut: LeftOutStretch[], t: number): boolean {
+  return leftOut.some((stretch) => stretch.reason === 'deleted' && isWithin(stretch, t));
 }
 
 /** One with no reason counts. */

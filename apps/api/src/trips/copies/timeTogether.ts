@@ -10,8 +10,8 @@ const CLOCK_LAGS_MS = Array.from({ length: 25 }, (_, step) => (step - 12) * 10 *
 const SAME_PLACE_M = 200;
 /** The rest allows for a receiver that was wrong for a while. */
 const LEAST_SHARE_IN_SAME_PLACE = 0.6;
-/** A phone's own figure for a trip can be this far from the analysed one. */
-const MOST_DISTANCE_SHARE_APART = 0.3;
+/** Strict, since a false match erases a trip, while a missed copy need only be deleted too. */
+const MOST_DISTANCE_SHARE_APART = 0.15;
 
 /** Where two recordings were at one moment. */
 type Pair = [Waypoint, Waypoint];

@@ -1,3 +1,4 @@
+import { isDeletedAt, type LeftOutStretch } from '@fleet/analysis';
 import {
   degreesBetween,
   MINUTE_MS,
@@ -12,7 +13,7 @@ import type { Waypoint } from '../../platform/db/tables/trips.ts';
  * The two ends of a track, and its first point in each minute of the clock, so that two phones
  * note the same moments. Empty for a track that spans no time.
  */
-export function waypointsOf(track: TrackPoint[]): Waypoint[] {
+export function waypointsOf(track: TrackPoint[], leftOut: LeftOutStretch[]): Waypoint[] {
   if (track.length < 2) return [];
   const minuteAt = (index: number): number => Math.floor(track[index].t / MINUTE_MS);
   const noted = [...track.keys()].filter(
@@ -22,7 +23,8 @@ export function waypointsOf(track: TrackPoint[]): Waypoint[] {
   return noted.map((index, order) => {
     const { t, lat, lon } = track[index];
     metres += 1000 * trackDistanceKm(track.slice(noted[order - 1] ?? 0, index + 1));
-    return { t, metres: Math.round(metres), place: { lat, lon } };
+    const place = isDeletedAt(leftOut, t) ? undefined : { lat, lon };
+    return { t, metres: Math.round(metres), place };
   });
 }
 

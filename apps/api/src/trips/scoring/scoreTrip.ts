@@ -67,6 +67,6 @@ async function analyse(
     weather,
     vehicleType,
     leftToCopies,
-    waypoints: waypointsOf(track),
+    waypoints: waypointsOf(track, leftToCopies),
   };
 }
