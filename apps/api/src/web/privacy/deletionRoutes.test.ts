@@ -59,7 +59,7 @@ test('only after its code does an address learn that it has no account', async (
 test('the mail says what its code will do, in the page’s language', async () => {
   const { mail } = await askForCode((await backend.addDriver()).email, 'fr');
 
-  expect(mail.text).toContain('Pour supprimer votre compte');
+  expect(mail.text).toContain('code pour supprimer votre compte');
 });
 
 test('a form from another site is refused', async () => {

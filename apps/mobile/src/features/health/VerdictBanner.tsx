@@ -4,6 +4,7 @@ import { useAppSelector } from '../../runtime/hooks';
 import { phoneSettings } from '../../runtime/state/restrictions';
 import { selectVerdict } from '../../runtime/state/verdict';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { FaultBanner } from '../home/FaultBanner';
 import { verdictLook } from '../home/verdictLook';
 import { useOpenSettings } from '../permissions/useOpenSettings';
@@ -25,11 +26,13 @@ export function VerdictBanner(): ReactNode {
   const setting = phoneSettings(restrictions).find(({ name }) => name === fault);
   if (!setting) return <FaultBanner fault={fault} />;
   return (
-    <Banner
-      {...verdictLook(verdict)}
-      title={t(`home.faults.${fault}`)}
-      message={t(`health.settings.${setting.name}.steps`)}
-      action={setting.page && openSettings(setting.page)}
-    />
+    <>
+      <Banner
+        {...verdictLook(verdict)}
+        title={t(`home.faults.${fault}`)}
+        message={t(`health.settings.${setting.name}.steps`)}
+      />
+      {setting.page && <Button {...openSettings(setting.page)} />}
+    </>
   );
 }

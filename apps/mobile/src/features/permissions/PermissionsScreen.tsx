@@ -6,9 +6,10 @@ import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screens/Screen';
-import { StackScreen, type StackScreenProps } from '../../ui/screens/StackScreen';
+import { MAX_TITLE_SCALE, StackScreen, type StackScreenProps } from '../../ui/screens/StackScreen';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { ScreenRow } from '../ScreenRow';
 import { PermissionStep, type Step } from './PermissionStep';
 import { SettingsBanner } from './SettingsBanner';
@@ -59,25 +60,41 @@ export function PermissionsScreen(): ReactNode {
 
   const Frame = isOnboarding || isBeforePrompt ? ScreenWithoutBack : StackScreen;
   return (
-    <Frame title={t(isOnboarding ? 'permissions.welcome' : 'permissions.title')} footer={footer}>
+    <Frame
+      // Each step starts at the top.
+      key={current}
+      title={t(isOnboarding ? 'permissions.welcome' : 'permissions.title')}
+      footer={footer}
+    >
       {!current && <SettingsBanner />}
       {isOnboarding && (
         <ListCard>
           <ScreenRow to="WhoSeesWhat" />
         </ListCard>
       )}
-      <ListCard>
-        {steps.map(({ name, status }, index) => (
-          <PermissionStep
-            key={name}
-            name={name}
-            status={status}
-            isCurrent={name === current}
-            isFolded={index < currentIndex}
-          />
-        ))}
-      </ListCard>
+      <StepList steps={steps} currentIndex={currentIndex} />
     </Frame>
+  );
+}
+
+function StepList({ steps, currentIndex }: { steps: Step[]; currentIndex: number }): ReactNode {
+  const hasLargeText = useHasLargeText();
+  return (
+    <ListCard>
+      {steps.map((step, index) => {
+        const isPassed = index < currentIndex;
+        // Even folded, these would push the current step off the screen.
+        if (isPassed && hasLargeText) return null;
+        return (
+          <PermissionStep
+            key={step.name}
+            {...step}
+            isCurrent={index === currentIndex}
+            isFolded={isPassed}
+          />
+        );
+      })}
+    </ListCard>
   );
 }
 
@@ -92,7 +109,7 @@ function useSteps(): Step[] {
 function ScreenWithoutBack({ title, footer, children }: StackScreenProps): ReactNode {
   return (
     <Screen footer={footer}>
-      <Text role="heading" variant="largeTitle">
+      <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
         {title}
       </Text>
       {children}

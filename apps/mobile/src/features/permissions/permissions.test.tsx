@@ -9,7 +9,7 @@ async function showOnboarding(permissions = {}, restrictions = {}) {
   phone.recorder.setRestrictions(restrictions);
   await phone.sync();
   await showApp(phone);
-  await screen.findByTestId('permission-location');
+  await screen.findByText('Let trips record themselves');
   return { driver, phone };
 }
 

@@ -12,7 +12,7 @@ import { space, TOUCH_TARGET } from '../theme';
 import { Screen, type ScreenProps } from './Screen';
 
 /** As in the system's own bars, the title grows less than the text below it. */
-const MAX_TITLE_SCALE = 1.4;
+export const MAX_TITLE_SCALE = 1.4;
 
 export interface StackScreenProps extends Omit<ScreenProps, 'header'> {
   title: string;

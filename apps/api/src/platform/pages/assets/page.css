@@ -42,7 +42,8 @@ body {
 
 h1 {
   margin: 0 0 8px;
-  font-size: 1.75rem;
+  /* With large text, a long French word still fits a phone. */
+  font-size: min(1.75rem, 10vw);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
@@ -195,6 +196,10 @@ button {
 .prose h2 {
   margin: 32px 0 8px;
   font-size: 1.25rem;
+}
+
+.prose section {
+  scroll-margin-top: 24px;
 }
 
 .prose ul {

@@ -66,7 +66,8 @@ export const en: PrivacyWords = {
         points: [
           `A scored trip’s raw sensor readings are kept for ${periods('en', 'day', [facts.readingDays])} after they arrive, or until its route is erased if that comes first.`,
           `Routes and the places of events are kept for ${routePeriod(facts)}. The server erases what has expired once a day.`,
-          'A trip’s times, distance, events and scores stay until you delete that trip. The rest stays until your data is deleted.',
+          'A trip’s times, distance, events and scores stay until you delete that trip. So that no phone can bring it back, the server then keeps its id, and for as long as it keeps routes, its times and distances, with no place.',
+          'The rest stays until your data is deleted.',
         ],
       },
       {
@@ -120,7 +121,7 @@ export const en: PrivacyWords = {
     mail: {
       ...signIn.mail,
       subject: 'Your code to delete your Fleet Driving Analysis data',
-      code: (code) => `To delete your account and all its data, enter the code ${code}`,
+      code: (code) => `Your code to delete your account and all its data is ${code}`,
     },
   },
   outcomes: {

@@ -35,7 +35,8 @@ export const fr: PrivacyWords = {
         points: [
           `Les mesures brutes d’un trajet noté sont conservées ${periods('fr', 'day', [facts.readingDays])} après leur réception, ou jusqu’à l’effacement de son itinéraire s’il a lieu avant.`,
           `Les itinéraires et les lieux des événements sont conservés pendant ${routePeriod(facts)}. Le serveur efface une fois par jour ce qui a expiré.`,
-          'Les heures, la distance, les événements et les notes d’un trajet restent jusqu’à ce que vous le supprimiez. Le reste est conservé jusqu’à la suppression de vos données.',
+          'Les heures, la distance, les événements et les notes d’un trajet restent jusqu’à ce que vous le supprimiez. Pour qu’aucun téléphone ne le rétablisse, le serveur garde alors son identifiant et, aussi longtemps que les itinéraires, ses heures et distances, sans aucun lieu.',
+          'Le reste est conservé jusqu’à la suppression de vos données.',
         ],
       },
       {
@@ -89,8 +90,7 @@ export const fr: PrivacyWords = {
     mail: {
       ...signIn.mail,
       subject: 'Votre code pour supprimer vos données Fleet Driving Analysis',
-      code: (code) =>
-        `Pour supprimer votre compte et toutes ses données, saisissez le code ${code}`,
+      code: (code) => `Votre code pour supprimer votre compte et toutes ses données est ${code}`,
     },
   },
   outcomes: {
