@@ -100,7 +100,7 @@ export interface NotificationTarget {
 }
 
 /** Android lets a driver switch each off. It keeps that choice under the name, so rename none. */
-export type NotificationChannel = 'trips' | 'challenges' | 'disputes' | 'account';
+type NotificationChannel = 'trips' | 'challenges' | 'disputes' | 'account';
 
 export interface LocalNotification {
   channel: NotificationChannel;
