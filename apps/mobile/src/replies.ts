@@ -73,6 +73,15 @@ export type Trip = z.infer<typeof tripSchema>;
 export const tripPageSchema = strict.tripPageSchema.extend({ trips: z.array(tripSchema) });
 export type TripPage = z.infer<typeof tripPageSchema>;
 
+export const historyPageSchema = strict.historyPageSchema.extend({ trips: z.array(tripSchema) });
+export type HistoryPage = z.infer<typeof historyPageSchema>;
+
+const summarySchema = tripSchema.omit({ routePolyline: true, events: true });
+export type TripSummary = z.infer<typeof summarySchema>;
+
+export const summaryPageSchema = strict.summaryPageSchema.extend({ trips: z.array(summarySchema) });
+export type SummaryPage = z.infer<typeof summaryPageSchema>;
+
 // A form sends these kinds back, so they keep the server's word. Show them through `knownKind`.
 export const vehicleFormSchema = strict.vehicleFormSchema.extend({
   type: z.string(),
@@ -116,7 +125,7 @@ export const overviewReplySchema = strict.overviewReplySchema.extend({
   disputes: z.array(disputeSchema),
 });
 export type OverviewReply = z.infer<typeof overviewReplySchema>;
-export type Overview = Omit<OverviewReply, 'latestTripsCursor'>;
+export type Overview = Omit<OverviewReply, 'latestTripsCursor' | 'firstTripWeek'>;
 
 const { eventTypes, contexts } = strict.fleetAveragesSchema.shape;
 export const fleetAveragesSchema = strict.fleetAveragesSchema.extend({

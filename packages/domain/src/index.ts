@@ -64,6 +64,7 @@ export * from './trips/eventTrace.ts';
 export * from './trips/leftOut.ts';
 export * from './trips/scoringRules.ts';
 export * from './trips/trip.ts';
+export * from './trips/tripHistory.ts';
 export * from './trips/tripRequests.ts';
 export * from './trips/unmeasured.ts';
 export * from './vehicles/vehicle.ts';

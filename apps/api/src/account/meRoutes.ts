@@ -13,6 +13,7 @@ import { localeQuery, replies } from '../platform/http/schemas.ts';
 import { listChallenges } from '../progress/challenges/readChallenges.ts';
 import { listTips, wordTips } from '../progress/coaching/tips.ts';
 import { listWaitingDisputes } from '../trips/disputes/listWaitingDisputes.ts';
+import { readFirstTripWeek } from '../trips/readHistory.ts';
 import { readLatestRevision } from '../trips/readTripPage.ts';
 import { eraseOwnAccount } from './eraseUser.ts';
 
@@ -50,6 +51,7 @@ export const meRoutes: Routes = async (app, { db, now }) => {
       tips: wordTips(await listTips(db, user.id), profile.units, query),
       disputes: await listWaitingDisputes(db, user),
       latestTripsCursor: String(await readLatestRevision(db, user.id)),
+      firstTripWeek: await readFirstTripWeek(db, user.id),
     };
   });
 

@@ -38,6 +38,8 @@ const ACCESS = [
   ['POST /trips/TRIP/chunks?seq=0', [401, 202, 202, 202, 202], chunks[0]],
   ['POST /trips/TRIP/end', [401, 200, 409, 409, 409], end],
   ['GET /trips?since=0', ANYONE],
+  ['GET /trips/history?before=2100-01-01T00:00:00Z', ANYONE],
+  ['GET /trips/summaries?from=2000-01-01T00:00:00Z', ANYONE],
   ['GET /trips/TRIP', OWNER],
   ['DELETE /trips/TRIP', ANYONE],
   ['PUT /trips/TRIP/vehicle', OWNER, (ids) => ({ vehicleId: ids.VEHICLE })],

@@ -61,6 +61,7 @@ async function aCallerWithRecords({ path }) {
     endAt: [end.endAt, ...LAST_MOMENTS],
     timeZone: ['UTC', 'Pacific/Kiritimati', 'europe/london'],
     chunkCount: [1, 2],
+    before: [end.endAt, `${end.endAt}_${trips[0].id}`],
     page: [`trips:${trips[0].id}:0`],
   };
   return { phone, known };

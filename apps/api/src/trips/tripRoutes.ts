@@ -1,5 +1,9 @@
 import {
   deletedReplySchema,
+  historyPageSchema,
+  instantSchema,
+  splitHistoryKey,
+  summaryPageSchema,
   tripExclusionSchema,
   tripExtentSchema,
   tripPageSchema,
@@ -14,10 +18,21 @@ import type { Routes } from '../platform/http/Routes.ts';
 import { idParams, replies } from '../platform/http/schemas.ts';
 import { deleteTrip } from './deleteTrip.ts';
 import { assignVehicle, retryAnalysis, setExclusion } from './editTrip.ts';
+import { readHistoryPage } from './readHistory.ts';
 import { readTrip } from './readTrip.ts';
-import { readTripPage } from './readTripPage.ts';
+import { CHANGES_PER_PAGE, readTripPage } from './readTripPage.ts';
+
+const SUMMARIES_PER_PAGE = 200;
 
 const cursorSchema = z.string().regex(/^\d{0,15}$/, 'must be the cursor of an earlier page');
+const rangeSchema = z.object({
+  from: instantSchema.optional(),
+  before: z
+    .string()
+    .transform(splitHistoryKey)
+    .pipe(z.object({ startAt: instantSchema, id: z.uuid().optional() }))
+    .optional(),
+});
 
 const oneTrip = { params: idParams, response: replies(tripSchema) };
 const schemas = {
@@ -25,6 +40,16 @@ const schemas = {
     summary: 'List my trips that changed or were deleted after a cursor',
     querystring: z.object({ since: cursorSchema.default('0') }),
     response: replies(tripPageSchema),
+  },
+  history: {
+    summary: 'List my trips, newest first',
+    querystring: rangeSchema,
+    response: replies(historyPageSchema),
+  },
+  summaries: {
+    summary: 'List my trips without routes or events, newest first',
+    querystring: rangeSchema,
+    response: replies(summaryPageSchema),
   },
   read: { ...oneTrip, summary: 'Read a trip' },
   delete: {
@@ -42,6 +67,14 @@ const schemas = {
 export const tripRoutes: Routes = async (app, { db, now }) => {
   app.get('/trips', { schema: schemas.page }, ({ user, query }) =>
     readTripPage(db, user.id, Number(query.since)),
+  );
+
+  app.get('/trips/history', { schema: schemas.history }, ({ user, query }) =>
+    readHistoryPage(db, user.id, query, CHANGES_PER_PAGE),
+  );
+
+  app.get('/trips/summaries', { schema: schemas.summaries }, ({ user, query }) =>
+    readHistoryPage(db, user.id, query, SUMMARIES_PER_PAGE),
   );
 
   app.get('/trips/:id', { schema: schemas.read }, (request) => readTrip(db, keyOf(request)));

@@ -20,13 +20,17 @@ import { z } from 'zod';
 import {
   challengeSchema,
   fleetAveragesSchema,
+  historyPageSchema,
   overviewReplySchema,
+  summaryPageSchema,
   tripPageSchema,
   tripSchema,
   type Challenge,
   type ChallengeForm,
   type FleetAverages,
+  type HistoryPage,
   type OverviewReply,
+  type SummaryPage,
   type Trip,
   type TripPage,
 } from '../replies';
@@ -105,6 +109,15 @@ export class FleetApi {
       since ? `/trips?since=${encodeURIComponent(since)}` : '/trips',
       tripPageSchema,
     );
+  }
+
+  getHistory(before: string | null): Promise<HistoryPage> {
+    const query = before ? `?before=${encodeURIComponent(before)}` : '';
+    return this.read(`/trips/history${query}`, historyPageSchema);
+  }
+
+  getSummaries(range: { from?: string; before?: string }): Promise<SummaryPage> {
+    return this.read(`/trips/summaries?${new URLSearchParams(range)}`, summaryPageSchema);
   }
 
   getTrip(id: string): Promise<Trip> {

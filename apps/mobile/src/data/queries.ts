@@ -9,6 +9,7 @@ import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { Challenge, CoachingTip, Dispute, FleetAverages, Profile, Vehicle } from '../replies';
 import { isTripEdit } from './edits';
+import { lacksNewestTrips, readHeldFrom } from './history';
 import type { LocalDatabase } from './LocalDatabase';
 import { readOpenRound } from './openRound';
 import { readProfile } from './overview';
@@ -57,10 +58,20 @@ export function observeTripsOfWeeks(
 }
 
 export function observeFirstWeek(db: LocalDatabase): Observable<IsoDate | null> {
-  return db.observe([db.trips], async () => {
+  return db.observe([db.trips, db.bookmarks], async () => {
     const [oldest] = await db.trips.list(Q.sortBy('weekStart'), Q.take(1));
-    return oldest?.weekStart ?? null;
+    const isPartlyHeld = Boolean(await readHeldFrom(db));
+    const onServer = isPartlyHeld ? await db.bookmarks.find('firstTripWeek') : null;
+    return onServer?.value || (oldest?.weekStart ?? null);
   });
+}
+
+export function observeHeldFrom(db: LocalDatabase): Observable<string | null> {
+  return db.observe([db.bookmarks], () => readHeldFrom(db));
+}
+
+export function observeLacksNewestTrips(db: LocalDatabase, count: number): Observable<boolean> {
+  return db.observe([db.trips, db.bookmarks], () => lacksNewestTrips(db, count));
 }
 
 export function observeScoredTripCount(db: LocalDatabase, since: string): Observable<number> {

@@ -65,6 +65,8 @@ export interface BookmarkRow {
   id:
     | 'tripsCursor'
     | 'latestTripsCursor'
+    | 'heldFrom'
+    | 'firstTripWeek'
     | 'overviewEtag'
     | 'pulledByVersion'
     | 'refusedVersion'

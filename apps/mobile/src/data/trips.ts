@@ -1,6 +1,6 @@
 import { knownZoneOrUtc } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
-import type { Trip } from '../replies';
+import type { Trip, TripSummary } from '../replies';
 import { editRoute } from './editRoute';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';
@@ -16,18 +16,23 @@ export function prepareSaveServerTrips(
   const tripRows: TripRow[] = [];
   const routeRows: RouteRow[] = [];
   for (const { routePolyline, events, ...summary } of trips) {
-    const row = queuedEdits.reduce<TripRow | null>(editTrip, {
-      ...summary,
-      // It may come from a phone with a newer list of zones than this one's.
-      timeZone: knownZoneOrUtc(summary.timeZone),
-      upload: 'done',
-      recordedWith: null,
-    });
+    const row = tripRow(summary, queuedEdits);
     if (!row) continue;
     tripRows.push(row);
     routeRows.push(routeRow({ ...row, routePolyline, events }, queuedEdits));
   }
   return [db.trips.prepareSave(tripRows), db.routes.prepareSave(routeRows)];
+}
+
+/** Null if its deletion is queued. */
+export function tripRow(summary: TripSummary, queuedEdits: EditRow[]): TripRow | null {
+  return queuedEdits.reduce<TripRow | null>(editTrip, {
+    ...summary,
+    // It may come from a phone with a newer list of zones than this one's.
+    timeZone: knownZoneOrUtc(summary.timeZone),
+    upload: 'done',
+    recordedWith: null,
+  });
 }
 
 export function routeRow(

@@ -7,12 +7,15 @@ import type { Tokens } from '../api/tokens';
 import { queueEdit } from '../data/editQueue';
 import type { Edit } from '../data/edits';
 import { LocalDatabase } from '../data/LocalDatabase';
+import type { TripRow } from '../data/rows';
 import type { AccountParts, AppParts } from './accountParts';
 import { DataExports } from './export/DataExports';
 import { startBackgroundWork } from './startBackgroundWork';
 import { challengeActions, type ChallengeActions } from './sync/challengeActions';
 import { decideDispute, type DecisionOutcome } from './sync/decideDispute';
+import { fetchTrips, type Days } from './sync/fetchTrips';
 import { pullFleetAverages } from './sync/pullFleetAverages';
+import { pullOlderTrips } from './sync/pullHistory';
 import { pullRoute } from './sync/pullTrips';
 
 /** The signed-in driver's data, and all that the screens can do with it. */
@@ -28,6 +31,8 @@ export interface Account {
   dataExports: DataExports;
   decideDispute(id: string, decision: Decision): Promise<DecisionOutcome>;
   pullRoute(tripId: string): Promise<void>;
+  pullOlderTrips(): Promise<void>;
+  fetchTrips(days: Days): Promise<TripRow[]>;
   pullFleetAverages(): Promise<void>;
   getMapSource(): Promise<MapSource>;
   getMapToken(): Promise<MapToken>;
@@ -78,6 +83,8 @@ export async function openAccount(
       return outcome;
     },
     pullRoute: (tripId) => pullRoute(parts, tripId),
+    pullOlderTrips: () => pullOlderTrips(parts),
+    fetchTrips: (days) => fetchTrips(parts, days),
     pullFleetAverages: () => pullFleetAverages(parts),
     getMapSource: () => parts.api.getMapSource(),
     getMapToken: () => parts.api.getMapToken(),

@@ -14,11 +14,19 @@ interface Props<Value> {
   pull(): Promise<void>;
   /** Anything whose change makes the copy out of date. */
   version?: string;
+  /** Names what is missing while there is no copy and no network. */
+  offlineTitle?: string;
   children(copy: Value): ReactNode;
 }
 
 /** Shows data that sync leaves out. It is pulled on opening, and again when the network returns. */
-export function Pulled<Value>({ copy, pull, version, children }: Props<Value>): ReactNode {
+export function Pulled<Value>({
+  copy,
+  pull,
+  version,
+  offlineTitle,
+  children,
+}: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useAppSelector((state) => state.sync.isOnline);
   const { run, hasFailed } = useQuietPull(pull);
@@ -42,7 +50,8 @@ export function Pulled<Value>({ copy, pull, version, children }: Props<Value>): 
     <EmptyState
       icon={CloudOff}
       tone="neutral"
-      {...t('common.pull.offline', { returnObjects: true })}
+      title={offlineTitle ?? t('common.pull.offline.title')}
+      message={t('common.pull.offline.message')}
     />
   );
 }

@@ -3,6 +3,7 @@ import { challengeSchema } from '../challenges/challenge.ts';
 import { coachingTipSchema } from '../coaching/coachingTip.ts';
 import { disputeSchema } from '../disputes/dispute.ts';
 import { profileSchema } from '../people/profile.ts';
+import { weekStartSchema } from '../trips/trip.ts';
 import { vehicleSchema } from '../vehicles/vehicle.ts';
 
 /** All that the app keeps of an account besides its trips, in one reply with one ETag. */
@@ -18,4 +19,6 @@ export const overviewSchema = z.object({
 export const overviewReplySchema = overviewSchema.extend({
   /** Where `GET /trips` ends now. A phone that has this cursor need not ask for trips. */
   latestTripsCursor: z.string(),
+  /** The week of the oldest trip, which a phone may not hold. */
+  firstTripWeek: weekStartSchema.nullable(),
 });

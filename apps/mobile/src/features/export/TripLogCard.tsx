@@ -53,7 +53,9 @@ function useShareTripLog(month: string | undefined): Action<[]> {
     const mayBeIncomplete = store.getState().sync.hasFailed;
     if (mayBeIncomplete && !(await confirm({ ...words.notSynced, isDestructive: false }))) return;
 
-    const log = await dataExports.readTripLog(month);
+    const log = mayBeIncomplete
+      ? await dataExports.readPhonesTripLog(month)
+      : await dataExports.readTripLog(month);
     if (log.tripCount === 0) alert(words.empty);
     else await dataExports.shareTripLog(log, month);
   });

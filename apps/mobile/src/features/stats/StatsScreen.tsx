@@ -9,6 +9,7 @@ import { EmptyState, LoadingState } from '../../ui/states';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import { AfterFirstPull } from '../trips/AfterFirstPull';
+import { AwaitingOlderTrips } from '../trips/AwaitingOlderTrips';
 import { TrendChart } from './chart/TrendChart';
 import { ContextTable } from './ContextTable';
 import { useWeeklyReport } from './useWeeklyReport';
@@ -57,16 +58,23 @@ function Stats({ firstWeek }: { firstWeek: IsoDate }): ReactNode {
     <>
       <WeekCard
         {...compared}
+        isWhole={report.isWholeFrom(compared.weekBefore)}
         firstWeek={firstWeek}
         lastWeek={thisWeek}
         onPick={pick}
         missingWord={compared.week.trips === 0 ? t('stats.noTrips') : undefined}
       />
-      <Section title={trendTitle} footnote={t('stats.trend.footnote')}>
-        <TrendChart weeks={weeks} pickedWeek={pickedWeek} onPick={pick} />
-      </Section>
-      <WeekTotals {...compared} />
-      <ContextTable contexts={contexts} from={weeks[0].weekStart} to={sundayOf(lastWeek)} />
+      {report.isWholeFrom(weekBeforeFirst) ? (
+        <>
+          <Section title={trendTitle} footnote={t('stats.trend.footnote')}>
+            <TrendChart weeks={weeks} pickedWeek={pickedWeek} onPick={pick} />
+          </Section>
+          <WeekTotals {...compared} />
+          <ContextTable contexts={contexts} from={weeks[0].weekStart} to={sundayOf(lastWeek)} />
+        </>
+      ) : (
+        <AwaitingOlderTrips pull={report.fetchOlderTrips} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {
   contextStats,
+  historyKey,
   TREND_WEEKS,
   trendWeeks,
   weeklyStats,
@@ -7,25 +8,59 @@ import {
   type WeeklyReport,
   type WeeklyStat,
 } from '@fleet/domain';
-import { useMemo } from 'react';
-import { observeTripsOfWeeks } from '../../data/queries';
+import { useCallback, useMemo, useState } from 'react';
+import { ALL_HELD, joinTrips } from '../../data/history';
+import { observeHeldFrom, observeTripsOfWeeks } from '../../data/queries';
+import type { TripRow } from '../../data/rows';
+import { useAccount } from '../../runtime/hooks';
+import { inAnyZone } from '../../runtime/sync/fetchTrips';
 import { useLocalQuery } from '../../ui/useLocalQuery';
-import { addWeeks } from './weeks';
+import { addWeeks, sundayOf } from './weeks';
 
 interface LocalReport extends WeeklyReport {
   /** What the first of the twelve weeks is compared with. */
   weekBeforeFirst: WeeklyStat;
+  /** Whether the figures have every trip from this week on. */
+  isWholeFrom(week: WeeklyStat): boolean;
+  /** Makes them whole. */
+  fetchOlderTrips(): Promise<void>;
 }
 
-/** The twelve weeks up to the given one, from the trips on this phone. */
+/** The twelve weeks up to the given one. */
 export function useWeeklyReport(lastWeek: IsoDate): LocalReport | undefined {
   const earliestWeek = addWeeks(lastWeek, -TREND_WEEKS);
-  const trips = useLocalQuery(observeTripsOfWeeks, earliestWeek, lastWeek);
+  const onPhone = useLocalQuery(observeTripsOfWeeks, earliestWeek, lastWeek);
+  const heldFrom = useLocalQuery(observeHeldFrom);
+  const [fetched, fetchOlderTrips] = useFetchedTrips(earliestWeek, lastWeek);
 
   return useMemo(() => {
-    if (!trips) return undefined;
-    const [weekBeforeFirst, ...weeks] = weeklyStats(trips, [earliestWeek, ...trendWeeks(lastWeek)]);
-    const contexts = contextStats(trips.filter((trip) => trip.weekStart !== earliestWeek));
-    return { weekBeforeFirst, weeks, contexts };
-  }, [trips, earliestWeek, lastWeek]);
+    if (!onPhone || heldFrom === undefined) return undefined;
+    const isHeld = (key: string): boolean => key >= (heldFrom ?? ALL_HELD);
+    const older = fetched?.filter((trip) => !isHeld(historyKey(trip)));
+    const trips = joinTrips(onPhone, older ?? []);
+    const charted = trendWeeks(lastWeek);
+    const [weekBeforeFirst, ...weeks] = weeklyStats(trips, [earliestWeek, ...charted]);
+    return {
+      weekBeforeFirst,
+      weeks,
+      contexts: contextStats(trips.filter((trip) => charted.includes(trip.weekStart))),
+      isWholeFrom: ({ weekStart }) =>
+        fetched !== undefined || isHeld(inAnyZone({ first: weekStart, last: lastWeek }).from),
+      fetchOlderTrips,
+    };
+  }, [onPhone, heldFrom, fetched, fetchOlderTrips, earliestWeek, lastWeek]);
+}
+
+/** The server's trips of some weeks, which are undefined until the function has fetched them. */
+function useFetchedTrips(
+  firstWeek: IsoDate,
+  lastWeek: IsoDate,
+): [TripRow[] | undefined, () => Promise<void>] {
+  const { fetchTrips } = useAccount();
+  const [byLastWeek, setByLastWeek] = useState<Record<IsoDate, TripRow[] | undefined>>({});
+  const fetch = useCallback(async () => {
+    const trips = await fetchTrips({ first: firstWeek, last: sundayOf(lastWeek) });
+    setByLastWeek((others) => ({ ...others, [lastWeek]: trips }));
+  }, [fetchTrips, firstWeek, lastWeek]);
+  return [byLastWeek[lastWeek], fetch];
 }

@@ -4,7 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { observeNewestTrips } from '../../data/queries';
+import { observeHeldFrom, observeLacksNewestTrips, observeNewestTrips } from '../../data/queries';
 import { useAccount } from '../../runtime/hooks';
 import { Column } from '../../ui/layout';
 import { TabScreen } from '../../ui/screens/TabScreen';
@@ -15,6 +15,7 @@ import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import { AfterFirstPull } from './AfterFirstPull';
+import { AwaitingOlderTrips } from './AwaitingOlderTrips';
 import { groupByDay, type TripListItem } from './groupByDay';
 import { OpenRoundBanner } from './OpenRoundBanner';
 import { StartRecordingButton } from './StartRecordingButton';
@@ -25,8 +26,9 @@ const FIRST_WINDOW = 50;
 
 export function TripsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [windowSize, setWindowSize] = useState(FIRST_WINDOW);
-  const trips = useLocalQuery(observeNewestTrips, windowSize);
+  const [reachedCount, setReachedCount] = useState(0);
+  const trips = useLocalQuery(observeNewestTrips, Math.max(FIRST_WINDOW, reachedCount * 2));
+  const lacksNextTrip = useLocalQuery(observeLacksNewestTrips, reachedCount + 1);
   const items = useMemo(() => groupByDay(trips ?? []), [trips]);
   const refreshControl = usePullToRefresh(useAccount().sync);
   const list = useRef<FlashListRef<TripListItem>>(null);
@@ -39,7 +41,7 @@ export function TripsScreen(): ReactNode {
         <StartRecordingButton />
         <OpenRoundBanner />
         <AfterFirstPull>
-          <EmptyState icon={Route} title={t('trips.empty')} />
+          {lacksNextTrip ? <NextPage /> : <EmptyState icon={Route} title={t('trips.empty')} />}
         </AfterFirstPull>
       </TabScreen>
     );
@@ -52,8 +54,9 @@ export function TripsScreen(): ReactNode {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      onEndReached={() => setWindowSize(Math.max(windowSize, trips.length * 2))}
+      onEndReached={() => setReachedCount(Math.max(reachedCount, trips.length))}
       onEndReachedThreshold={2}
+      ListFooterComponent={lacksNextTrip ? NextPage : null}
       // Otherwise a new trip would be added above the top of the screen, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
@@ -69,6 +72,12 @@ function ListHeader(): ReactNode {
       <OpenRoundBanner />
     </Column>
   );
+}
+
+function NextPage(): ReactNode {
+  const { pullOlderTrips } = useAccount();
+  const heldFrom = useLocalQuery(observeHeldFrom);
+  return heldFrom ? <AwaitingOlderTrips pull={pullOlderTrips} version={heldFrom} /> : null;
 }
 
 function renderItem({ item }: { item: TripListItem }): ReactElement {

@@ -1,7 +1,7 @@
 import { localDate, MINUTE_MS, type IsoDate } from '@fleet/domain';
 import type { OutgoingFile, Unsubscribe } from '../../services';
 import type { AccountParts } from '../accountParts';
-import { readTripLog, type TripLog } from './readTripLog';
+import { readPhonesTripLog, readTripLog, type TripLog } from './readTripLog';
 import { writeArchive, type ArchiveWatcher } from './writeArchive';
 
 /** How long another app gets to read a file after the share sheet has closed. */
@@ -23,6 +23,10 @@ export class DataExports {
 
   readTripLog(month?: string): Promise<TripLog> {
     return readTripLog(this.account, month);
+  }
+
+  readPhonesTripLog(month?: string): Promise<TripLog> {
+    return readPhonesTripLog(this.account, month);
   }
 
   shareTripLog({ csv }: TripLog, month?: string): Promise<void> {

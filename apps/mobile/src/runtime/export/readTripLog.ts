@@ -1,7 +1,10 @@
-import { Q } from '@nozbe/watermelondb';
+import { addDays } from '@fleet/domain';
 import { strToU8 } from 'fflate';
+import { joinTrips } from '../../data/history';
+import type { TripRow } from '../../data/rows';
 import { tripDate } from '../../data/tripDate';
 import type { AccountParts } from '../accountParts';
+import { fetchTrips } from '../sync/fetchTrips';
 import { tripLogCsv } from './tripLogCsv';
 
 export interface TripLog {
@@ -9,18 +12,31 @@ export interface TripLog {
   csv: Uint8Array;
 }
 
-/**
- * The trips of one month, such as `2027-01`, or all of them. They are read from the phone, which
- * also has the unsent ones. A second phone's copy of a drive is left out, or it would be claimed twice.
- */
-export async function readTripLog(
+/** The trips of one month, such as `2027-01`, or all of them: the server's, and the unsent ones. */
+export async function readTripLog(account: AccountParts, month?: string): Promise<TripLog> {
+  // Read first: a trip that is sent meanwhile is then in both lists, and not in neither.
+  const onPhone = await account.db.trips.list();
+  const days = month ? { first: `${month}-01`, last: addDays(`${month}-01`, 30) } : undefined;
+  const onServer = await fetchTrips(account, days);
+  return logOf(account, joinTrips(onServer, onPhone), month);
+}
+
+/** For when the server cannot be reached. */
+export async function readPhonesTripLog(account: AccountParts, month?: string): Promise<TripLog> {
+  return logOf(account, await account.db.trips.list(), month);
+}
+
+/** A second phone's copy of a drive is left out, or it would be claimed twice. */
+async function logOf(
   { db, t, services }: AccountParts,
+  known: TripRow[],
   month?: string,
 ): Promise<TripLog> {
-  const ended = await db.trips.list(Q.where('status', Q.notEq('recording')), Q.sortBy('startAt'));
-  const trips = ended
+  const trips = known
+    .filter((trip) => trip.status !== 'recording')
     .filter((trip) => !trip.isCopy && trip.excludedReason !== 'duplicate')
-    .filter((trip) => !month || tripDate(trip).startsWith(month));
+    .filter((trip) => !month || tripDate(trip).startsWith(month))
+    .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
   const csv = tripLogCsv(trips, await db.vehicles.list(), { t, locale: services.phone.locale() });
   return { tripCount: trips.length, csv: strToU8(csv) };
 }

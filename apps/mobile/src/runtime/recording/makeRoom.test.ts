@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { aShortDrive } from '../../../test/drives';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
-import { PRUNE_ABOVE_BYTES, STORAGE_LIMIT_BYTES, WARN_ABOVE_BYTES } from './makeRoom';
+import { PRUNE_ABOVE_BYTES } from './dropSentData';
+import { STORAGE_LIMIT_BYTES, WARN_ABOVE_BYTES } from './makeRoom';
 
 /** Gives a trip fifty uploaded chunks, of a megabyte in all. */
 function addChunks({ db }, { id, startAt }) {

@@ -8,7 +8,7 @@ const THIS_VERSION = String(APP_VERSION);
 export async function pullAgainAfterUpdate({ db }: AccountParts): Promise<void> {
   if ((await db.bookmarks.find('pulledByVersion'))?.value === THIS_VERSION) return;
   await db.write(() => [
-    db.bookmarks.prepareRemove(['tripsCursor', 'overviewEtag']),
+    db.bookmarks.prepareRemove(['heldFrom', 'overviewEtag']),
     db.bookmarks.prepareSave([{ id: 'pulledByVersion', value: THIS_VERSION }]),
   ]);
 }

@@ -55,7 +55,7 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
   await attempt(sendTripEdits);
   await attempt(pullAgainAfterUpdate);
   await attempt(pullOverview);
-  if (outcome.hasFailed || (await hasTripNews(db))) await attempt(pullTrips);
+  if (outcome.hasFailed || (await hasTripNews(account))) await attempt(pullTrips);
   if (trips.length > 0) await attempt(awaitScores);
   await attempt(reportRecordingHealth);
   return !outcome.hasFailed;

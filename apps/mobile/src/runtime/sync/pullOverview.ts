@@ -28,6 +28,7 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
       db.bookmarks.prepareSave([
         { id: 'overviewEtag', value: news.etag },
         { id: 'latestTripsCursor', value: news.overview.latestTripsCursor },
+        { id: 'firstTripWeek', value: news.overview.firstTripWeek ?? '' },
       ]),
     ];
   });

@@ -1,25 +1,31 @@
+import { historyKey } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { readQueuedEdits } from '../../data/editQueue';
-import type { LocalDatabase } from '../../data/LocalDatabase';
-import { prepareEraseTrips, prepareSaveServerTrips, routeRow } from '../../data/trips';
+import { ALL_HELD, readHeldFrom } from '../../data/history';
+import { prepareEraseTrips, routeRow } from '../../data/trips';
 import type { TripPage } from '../../replies';
 import type { AccountParts } from '../accountParts';
-import { decisionNotifications } from '../notifications/disputeNotifications';
-import { tripNotifications } from '../notifications/tripNotifications';
+import { dropSentData } from '../recording/dropSentData';
+import { prepareSavePulledTrips } from './prepareSavePulledTrips';
+import { lacksRecentTrips, pullOlderTrips } from './pullHistory';
 
 /** Going by the last overview, so that a sync with nothing new is a single request. */
-export async function hasTripNews(db: LocalDatabase): Promise<boolean> {
-  const ours = await db.bookmarks.find('tripsCursor');
-  const latest = await db.bookmarks.find('latestTripsCursor');
-  return ours === null || ours.value !== latest?.value;
+export async function hasTripNews(account: AccountParts): Promise<boolean> {
+  const ours = await account.db.bookmarks.find('tripsCursor');
+  const latest = await account.db.bookmarks.find('latestTripsCursor');
+  return ours === null || ours.value !== latest?.value || lacksRecentTrips(account);
 }
 
+/** Pulls the recent trips that the phone lacks, newest first, and then whatever has changed. */
 export async function pullTrips(account: AccountParts): Promise<void> {
+  while (await lacksRecentTrips(account)) await pullOlderTrips(account);
+
   let page: TripPage;
   do {
     const cursor = await account.db.bookmarks.find('tripsCursor');
     page = await account.api.getTrips(cursor?.value);
     await storePage(account, page);
+    if (page.hasMore) await dropSentData(account);
   } while (page.hasMore);
 }
 
@@ -29,12 +35,14 @@ function storePage(
 ): Promise<void> {
   const { db } = account;
   return db.write(async () => {
-    const before = await db.trips.list(Q.where('id', Q.oneOf(trips.map((trip) => trip.id))));
+    const heldFrom = (await readHeldFrom(db)) ?? ALL_HELD;
+    const heldIds = await db.trips.ids(Q.where('id', Q.oneOf(trips.map((trip) => trip.id))));
+    const wanted = trips.filter(
+      (trip) => historyKey(trip) >= heldFrom || heldIds.includes(trip.id),
+    );
     return [
-      ...prepareSaveServerTrips(db, trips, await readQueuedEdits(db)),
+      ...(await prepareSavePulledTrips(account, wanted)),
       ...(await prepareEraseTrips(db, deletedTripIds)),
-      db.notifications.prepareSave(tripNotifications(account, before, trips)),
-      db.notifications.prepareSave(await decisionNotifications(account, trips)),
       db.bookmarks.prepareSave([{ id: 'tripsCursor', value: cursor }]),
     ];
   });

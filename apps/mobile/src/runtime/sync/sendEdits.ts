@@ -2,6 +2,8 @@ import { isLastingRefusal, type ApiError } from '../../api/errors';
 import { isVehicleQueued, readQueuedEdits } from '../../data/editQueue';
 import { isTripEdit } from '../../data/edits';
 import type { EditRow } from '../../data/rows';
+import { prepareSaveServerTrips } from '../../data/trips';
+import type { Trip } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { editCall } from './editCall';
 
@@ -28,19 +30,32 @@ export async function sendTripEdits(account: AccountParts): Promise<void> {
 }
 
 /** Takes an edit off the queue, once the server has accepted it or refused it for good. */
-async function settle({ db, api }: AccountParts, { id, edit }: EditRow): Promise<void> {
+async function settle(account: AccountParts, { id, edit }: EditRow): Promise<void> {
+  const { db, api } = account;
   const refusal = await refusalOf(api.sendEdit(id, editCall(edit)));
+  const serverTrip = refusal && isTripEdit(edit) ? await findOnServer(account, edit.tripId) : null;
   const changes = [db.edits.prepareRemove([id])];
 
   // Without its bookmark the next pull brings the server's version, whatever came of the edit.
   if (!isTripEdit(edit)) changes.push(db.bookmarks.prepareRemove(['overviewEtag']));
-  if (isTripEdit(edit) && refusal && (await db.trips.find(edit.tripId))) {
-    changes.push(db.bookmarks.prepareRemove(['tripsCursor']));
-  }
   if (refusal && !QUIET_CODES.includes(refusal.reply.code)) {
     changes.push(db.refusedEdits.prepareSave([{ id, edit, errorCode: refusal.reply.code }]));
   }
-  await db.write(() => changes);
+  await db.write(async () => {
+    if (!serverTrip) return changes;
+    const laterEdits = (await readQueuedEdits(db)).filter((row) => row.id !== id);
+    return [...changes, ...prepareSaveServerTrips(db, [serverTrip], laterEdits)];
+  });
+}
+
+/** If the trip was deleted, the next pull says so. */
+async function findOnServer({ api }: AccountParts, tripId: string): Promise<Trip | null> {
+  try {
+    return await api.getTrip(tripId);
+  } catch (error) {
+    if (isLastingRefusal(error)) return null;
+    throw error;
+  }
 }
 
 async function refusalOf(request: Promise<unknown>): Promise<ApiError | null> {

@@ -4,6 +4,7 @@ export const trips = {
     loadingMessage: 'Getting your trips',
     failedTitle: 'Your trips are not on this phone yet',
   },
+  olderNotHere: 'Older trips are not on this phone',
   status: {
     recording: 'Recording this trip',
     pending_upload: 'Waiting to upload',

@@ -6,6 +6,7 @@ export const trips: Catalogue['trips'] = {
     loadingMessage: 'Récupération de vos trajets',
     failedTitle: 'Vos trajets ne sont pas encore sur ce téléphone',
   },
+  olderNotHere: 'Les trajets plus anciens ne sont pas sur ce téléphone',
   status: {
     recording: 'Enregistrement en cours',
     pending_upload: 'En attente d’envoi',
