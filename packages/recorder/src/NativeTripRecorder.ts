@@ -91,7 +91,7 @@ export type TripStarted = {
 };
 
 /** The recorder's last fix before the trip. */
-export type ParkingPlace = { t: number; lat: number; lon: number };
+type ParkingPlace = { t: number; lat: number; lon: number };
 
 /** What came of a wake-up, or of `count` in a row that ended alike. */
 export type WakeUpNote = {
