@@ -38,7 +38,6 @@ afterAll(mailbox.stop);
 
 const backend = await useTestBackend({
   sendMail: smtpSender({ url: mailbox.smtpUrl, from: 'fleet@test.example', requireTls: false }),
-  invitationsPerMinute: 3,
 });
 const { db, services } = backend;
 
@@ -135,38 +134,43 @@ test('an address that is still deferred after an hour is marked as refused', asy
   expect((await readPerson(db, { companyId, personId })).standing).toBe('refused');
 });
 
-test('several workers together keep to the pace', async () => {
-  for (let count = 0; count < 7; count++) await invite();
-  const sendInThreeWorkers = () => Promise.all([1, 2, 3].map(sendWhatIsDue));
+/** Three workers each take a job at this time of day. */
+function sendAt(time, invitationsPerMinute) {
+  backend.setClock(`2027-01-06T${time}Z`);
+  return Promise.all([1, 2, 3].map(() => sendInvitation({ ...services, invitationsPerMinute })));
+}
 
-  await sendInThreeWorkers();
-  expect(recipients()).toHaveLength(3);
+test('at fifteen a minute, all workers together mail one invitation in four seconds', async () => {
+  for (let count = 0; count < 5; count++) await invite();
 
-  backend.setClock('2027-01-06T12:01:00Z');
-  await sendInThreeWorkers();
-  expect(new Set(recipients()).size).toBe(6);
+  for (const time of ['12:00:00', '12:00:03', '12:00:04', '12:00:07']) await sendAt(time, 15);
+
+  expect(recipients()).toHaveLength(2);
+});
+
+test('workers that find the same invitation mail it once', async () => {
+  const { email } = await invite();
+
+  await sendAt('12:00:00', 600);
+
+  expect(recipients()).toEqual([email]);
 });
 
 test('a sign-in code takes the place of an invitation', async () => {
-  for (let count = 0; count < 3; count++) await invite();
+  for (let count = 0; count < 2; count++) await invite();
 
   await (await beginSignIn(backend.url)).enterAddress('dana@acme.example');
-  await sendWhatIsDue();
+  for (const time of ['12:00:00', '12:00:30']) await sendAt(time, 2);
 
-  expect(mailbox.messages.filter(({ code }) => !code)).toHaveLength(2);
+  expect(mailbox.messages.filter(({ code }) => !code)).toHaveLength(1);
 });
 
 test('invitations stop for the day after five hours’ worth', async () => {
-  await invite();
-  await sendWhatIsDue();
-  await db
-    .updateTable('rateLimits')
-    .set({ hits: 3 * 300 })
-    .execute();
+  for (let count = 0; count < 2; count++) await invite();
+  await sendAt('12:00:00', 15);
+  await db.updateTable('rateLimits').set({ hits: 4500 }).execute();
 
-  backend.setClock('2027-01-06T18:00:00Z');
-  await invite();
-  await sendWhatIsDue();
+  await sendAt('18:00:00', 15);
 
   expect(recipients()).toHaveLength(1);
 });

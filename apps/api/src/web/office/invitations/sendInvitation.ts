@@ -13,19 +13,22 @@ import { claim, type DueInvitation, nextDue, recordOutcome } from './waitingInvi
 const PATIENCE_MS = 15 * SECOND_MS;
 /** By default that makes 4,500 a day, of the 10,000 that Microsoft 365 is reported to take. */
 const MINUTES_OF_SENDING_A_DAY = 300;
+/** Spread over the minute, invitations cannot use it all up just before codes are asked for. */
+const TURNS_A_MINUTE = 15;
 
-/** Mails one invitation and queues the next. Where it stops, the schedule starts it again. */
+/** Mails one invitation, if it is time for one, and queues the next. */
 export async function sendInvitation(services: Services): Promise<void> {
-  const { db, log, invitationsPerMinute } = services;
+  const { db, log } = services;
   const now = services.now();
   const invitation = await nextDue(db, now);
   if (!invitation) return;
-  const limited = await countRequest(services, [mailPace(services), dailyLimit(services)]);
-  if (limited) return;
+  const limits = [turnLimit(services), mailPace(services), dailyLimit(services)];
+  const limited = await countRequest(services, limits);
+  if (limited) return queueSending(db, new Date(now.getTime() + limited.waitMs));
 
   if (await claim(db, invitation, now))
     await waitAtMost(PATIENCE_MS, deliver(services, invitation), log);
-  await queueSending(db, new Date(now.getTime() + MINUTE_MS / invitationsPerMinute));
+  await queueSending(db);
 }
 
 async function deliver(services: Services, invitation: DueInvitation): Promise<void> {
@@ -39,6 +42,11 @@ async function deliver(services: Services, invitation: DueInvitation): Promise<v
   if (outcome === 'sent') return;
   await recordOutcome(db, invitation, outcome, now());
   await uncountRequest(services, [dailyLimit(services)]);
+}
+
+function turnLimit({ invitationsPerMinute }: Services): RateLimit {
+  const max = Math.ceil(invitationsPerMinute / TURNS_A_MINUTE);
+  return { subject: 'invitations', max, windowMs: MINUTE_MS / TURNS_A_MINUTE };
 }
 
 function dailyLimit({ invitationsPerMinute }: Services): RateLimit {
