@@ -156,6 +156,15 @@ test('a code that could not be mailed leaves the earlier one working', async () 
   expect(await tryCode(services, attempt, FIXED_CODE)).toEqual({ email });
 });
 
+test('a code that could not be mailed brings back none for another address', async () => {
+  const attempt = anAttempt();
+  await sendCode(services, attempt, anAddress());
+
+  await sendCode(mailIsDown, attempt, anAddress());
+
+  expect(await tryCode(services, attempt, FIXED_CODE)).toEqual({ refusal: 'expired' });
+});
+
 test('a code that was guessed at counts against the address, even if its mail fails', async () => {
   const email = anAddress();
   for (let requests = 0; requests < 5; requests++) {

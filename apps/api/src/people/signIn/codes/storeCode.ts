@@ -31,7 +31,8 @@ export async function storeCode(db: Db, code: NewCode): Promise<StoredCode> {
     const untried = await deleteOfAttempt
       .where((eb) => eb.and({ codeHash: code.codeHash, tries: 0, used: false }))
       .executeTakeFirst();
-    if (untried && earlier) {
+    // Another address may have been deactivated or erased meanwhile.
+    if (untried && earlier?.email === code.email) {
       const restoring = db.insertInto('signInCodes').values(earlier);
       await restoring.onConflict((conflict) => conflict.doNothing()).execute();
     }
