@@ -73,12 +73,25 @@ describe('with no mapped limit', () => {
     expect(limitOn({ highway }, { place: 'Finland' })).toEqual({ kmh, source: 'highest_legal' });
   });
 
-  test.each([{ access: 'private' }, { highway: 'raceway' }])(
-    'no speed is illegal with %o',
-    (tags) => {
-      expect(limitOn(tags, { vehicle: 'truck' }).kmh).toBe(NO_LIMIT);
-    },
-  );
+  test('no speed is illegal on a raceway', () => {
+    expect(limitOn({ highway: 'raceway' }, { vehicle: 'truck' }).kmh).toBe(NO_LIMIT);
+  });
+
+  test('a private street has the country’s highest limit', () => {
+    const limit = limitOn({ ...LIT_STREET, access: 'private' }, { place: 'France' });
+
+    expect(limit).toEqual({ kmh: 130, source: 'highest_legal' });
+  });
+
+  test.each([
+    ['24/7', 'legal'],
+    ['automatic', 'legal'],
+    ['sunset-23:00', 'legal'],
+    ['no', 'highest_legal'],
+    ['disused', 'highest_legal'],
+  ])('a street with lit=%s has its %s limit', (lit, source) => {
+    expect(limitOn({ ...LIT_STREET, lit }, { place: 'France' }).source).toBe(source);
+  });
 
   test('nothing is known in a country that the table lacks', () => {
     expect(limitOn(LIT_STREET, { place: 'Iran' })).toBeNull();
@@ -152,4 +165,11 @@ describe('a van', () => {
   test('has the limit that is mapped for light goods vehicles', () => {
     expect(limitOn({ maxspeed: '90', 'maxspeed:goods': '70' }, { vehicle: 'van' }).kmh).toBe(70);
   });
+});
+
+test.each([
+  ['TH:rural', 80],
+  ['FJ:rural', 60],
+])('a limit that starts below 3.5 t holds for trucks: %s is %d', (maxspeed, kmh) => {
+  expect(limitOn({ maxspeed }, { vehicle: 'truck' }).kmh).toBe(kmh);
 });

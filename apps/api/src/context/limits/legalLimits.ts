@@ -15,8 +15,8 @@ export interface LegalLimits extends Record<LimitedVehicle, number> {
   isEvident: boolean;
 }
 
-/** No speed is sure to be illegal on a test track or a circuit. */
-const OFF_PUBLIC_ROADS: LegalLimits = {
+/** No speed is sure to be illegal on a circuit. */
+const ON_A_RACEWAY: LegalLimits = {
   car: NO_LIMIT,
   van: NO_LIMIT,
   truck: NO_LIMIT,
@@ -39,7 +39,9 @@ export function limitsNamed(value: string, tags: Tags, lawsHere: Law[]): LegalLi
 
 /** The legal limits that follow from the kind of road. */
 export function limitsOfKind(tags: Tags, roadClass: RoadClass, laws: Law[]): LegalLimits | null {
-  if (tags.access === 'private' || tags.highway === 'raceway') return OFF_PUBLIC_ROADS;
+  if (tags.highway === 'raceway') return ON_A_RACEWAY;
+  // Its owner sets a private road's limit, so its kind tells nothing.
+  if (tags.access === 'private') return topLimits(laws);
   return highestOf(
     laws.map((law) => {
       const kind = evidentKind(tags, law);

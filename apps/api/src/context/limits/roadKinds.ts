@@ -6,6 +6,8 @@ const MINOR_CLASSES = new Set([...STREET_CLASSES, 'service', 'track']);
 const MOTORWAY_CLASSES = new Set<string | undefined>(['motorway', 'motorway_link']);
 const TRUNK_CLASSES = new Set<string | undefined>(['trunk', 'trunk_link']);
 
+/** Any other value of `lit`, such as `24/7` or `automatic`, says when its lamps are on. */
+const UNLIT = new Set([undefined, 'no', 'disused', 'unknown']);
 const SIDEWALK_KEYS = ['sidewalk', 'sidewalk:both', 'sidewalk:left', 'sidewalk:right'];
 const HAS_SIDEWALK = new Set<string | undefined>(['yes', 'both', 'left', 'right', 'separate']);
 
@@ -50,7 +52,8 @@ export function kindsNamed(word: string, tags: Tags, law: Law): RoadKind[] {
  * only a street is held to its limit: on a town's other roads, signs commonly raise it.
  */
 export function evidentKind(tags: Tags, law: Law): RoadKind | undefined {
-  const isBuiltUp = tags.lit === 'yes' || SIDEWALK_KEYS.some((key) => HAS_SIDEWALK.has(tags[key]));
+  const isBuiltUp =
+    !UNLIT.has(tags.lit) || SIDEWALK_KEYS.some((key) => HAS_SIDEWALK.has(tags[key]));
   const isStreet = STREET_CLASSES.has(tags.highway) && !mayBeMain(tags);
   if (tags.highway === 'motorway' && law.car.motorway) return 'motorway';
   if (tags.highway === 'living_street' && law.car.livingStreet) return 'livingStreet';

@@ -25,7 +25,7 @@ const VALUES_BY_KEY = {
   oneway: ['yes', 'true', '1', '-1', 'no', 'reversible'],
   junction: ['roundabout'],
   access: ['private'],
-  lit: ['yes'],
+  lit: ['yes', '24/7', 'no'],
   sidewalk: ['both', 'no'],
   ref: ['D 7'],
   lanes: ['3', '4'],

@@ -76,7 +76,11 @@ export const ASIA: Record<string, Law> = {
   PS: { name: 'Palestine', car: { urban: 50, rural: 80, motorway: 110 } },
   SA: { name: 'Saudi Arabia', car: { urban: 50, rural: 120 }, truck: { urban: 30, rural: 70 } },
   SG: { name: 'Singapore', car: { rural: 50 } },
-  TH: { name: 'Thailand', car: { urban: 80, rural: 90, dual: 100, motorway: 120 } },
+  TH: {
+    name: 'Thailand',
+    car: { urban: 80, rural: 90, dual: 100, motorway: 120 },
+    truck: { urban: 60, rural: 80, dual: 90, motorway: 90 },
+  },
   TL: {
     name: 'East Timor',
     car: { urban: 50, rural: 90, motorroad: 100, motorway: 120 },

@@ -11,7 +11,7 @@ export const OCEANIA: Record<string, Law> = {
   'AU-TAS': { name: 'Tasmania', car: { urban: 50, rural: 100 } },
   'AU-VIC': { name: 'Victoria', car: { urban: 50, rural: 100 } },
   'AU-WA': { name: 'Western Australia', car: { urban: 50, rural: 110 } },
-  FJ: { name: 'Fiji', car: { urban: 50, rural: 80 } },
+  FJ: { name: 'Fiji', car: { urban: 50, rural: 80 }, truck: { urban: 60, rural: 60 } },
   FM: { name: 'Federated States of Micronesia', unit: 'mph', car: { rural: 25 } },
   'FM-KSA': { name: 'Kosrae', unit: 'mph', car: { urban: 20, rural: 25 } },
   'FM-PNI': { name: 'Pohnpei', unit: 'mph', car: { rural: 25 } },
