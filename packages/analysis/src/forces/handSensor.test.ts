@@ -26,6 +26,14 @@ test.each([
   expect(analyseDrive(withSatNav(steps), HANDS_ONLY).distractionScore).toBe(10);
 });
 
+test.each([15, 22])('a mount that sags by %d° for a minute costs nothing', (sagDeg) => {
+  const phoneAngle = { yawDeg: 0, pitchDeg: 60, rollDeg: 0 };
+  const sagged = { ...phoneAngle, pitchDeg: 60 - sagDeg };
+  const drive = withSatNav((cruising) => cruising.sagMount(sagged, { minutes: 1 }), { phoneAngle });
+
+  expect(analyseDrive(drive, HANDS_ONLY).distractionScore).toBe(10);
+});
+
 test('taking the sat-nav in the hand costs most of that time, and no more', () => {
   const drive = withSatNav((cruising) => cruising.pickUpPhone({ seconds: 30 }));
 

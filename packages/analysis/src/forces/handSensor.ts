@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@fleet/domain';
-import { isKnown, knownShare, STEPS_PER_SECOND } from '../signals/signal.ts';
+import { isKnown, knownShare, median, STEPS_PER_SECOND } from '../signals/signal.ts';
 import { joinSpans, spansWhere, stepsOf, type Span } from '../signals/spans.ts';
 import { angleDeg, directionOf, meanOver, vectorAt, type Vector } from '../signals/vector.ts';
 import { LEAST_MEASURED_SHARE } from './forces.ts';
@@ -9,6 +9,8 @@ import type { SensedForces } from './vehicleForces.ts';
 
 /** A speed hump, a kerb or a soft mount tips a phone less than this. */
 const LEAST_TILT_DEG = 10;
+/** A mount sags, or a phone slips in it, by less than this. */
+const FURTHEST_SLIP_DEG = 25;
 /** A hand can pass through the angle of the mount, and a manoeuvre can hide its tilt. */
 const LONGEST_PAUSE_STEPS = 3 * STEPS_PER_SECOND;
 /** A phone that slips, or falls and tumbles, has settled sooner than this. */
@@ -24,14 +26,19 @@ export type HandSensor = (step: number) => boolean | null;
 
 /**
  * A phone is in a hand while it has been moved from its usual angle, unless it lies still where nobody
- * would read it. Shaking tells nothing: a typing hand is steadier than most mounts.
+ * would read it, or no further off than a slip. Shaking tells nothing: a typing hand is steadier
+ * than most mounts.
  */
 export function handSensor(forces: SensedForces): HandSensor {
   const { readings, resting } = forces.phone;
   if (knownShare(readings.x) < LEAST_MEASURED_SHARE) return () => null;
 
   const tiltDeg = tiltFromUsual(readings);
-  const isPutAside = isInAny(resting.filter((span) => !facesReader(meanOver(readings, span))));
+  const hasSlipped = (span: Span): boolean =>
+    median(stepsOf(span).map(tiltDeg)) < FURTHEST_SLIP_DEG;
+  const isPutAside = isInAny(
+    resting.filter((span) => hasSlipped(span) || !facesReader(meanOver(readings, span))),
+  );
   const isHeld = (step: number): boolean =>
     !isPutAside(step) && tiltDeg(step) - drivingTiltDeg(forces, step) >= LEAST_TILT_DEG;
   const holds = joinSpans(spansWhere(readings.x.length, isHeld), LONGEST_PAUSE_STEPS)

@@ -116,6 +116,11 @@ export class Drive {
     return this.during({ kind: 'away', angle: READING_ANGLE }, meanwhile);
   }
 
+  /** The mount gives way to this angle, and is put straight again. */
+  sagMount(angle: PhoneAngle, meanwhile: Meanwhile): Drive {
+    return this.during({ kind: 'away', angle }, meanwhile);
+  }
+
   /** The phone falls, lies on the floor, and is put back. */
   dropPhone(meanwhile: Meanwhile): Drive {
     return this.during({ kind: 'away', angle: FLOOR_ANGLE }, meanwhile);
