@@ -1,6 +1,8 @@
 import {
   analyseTrip,
+  feltBy,
   findRides,
+  limitsOffRails,
   type SpeedLimit,
   type TripAnalysis,
   type TripInput,
@@ -43,14 +45,19 @@ export async function analyseDrive(
   { limitKmh, timeZone, rules, vehicleType, deviceOs }: Options,
 ): Promise<AnalysedDrive> {
   const { samples, period, cutOff } = await readAsUploaded(path);
-  const track = cleanTrack(samples.gps);
+  const isFelt = feltBy(samples.accel, period);
+  const track = cleanTrack(samples.gps, isFelt);
   const limit: SpeedLimit | null = limitKmh ? { kmh: limitKmh, source: 'road' } : null;
   const highestLimits = track.map((point) => limitAt(point, undefined, 'car'));
-  const { transitReason, leftOut } = findRides(track, await waysAlong(track, map), highestLimits);
-  const speedLimits = track.map(() => limit);
+  const ways = await waysAlong(track, map);
+  const { transitReason, leftOut } = findRides(track, ways, highestLimits);
+  const speedLimits = limitsOffRails(
+    track.map(() => limit),
+    ways,
+  );
   const settings = { timeZone, rules, vehicleType, deviceOs };
   const input = { samples, track, speedLimits, period, leftOut, ...settings };
-  const dropped = droppedFixes([...samples.gps, ...cutOff]);
+  const dropped = droppedFixes([...samples.gps, ...cutOff], isFelt);
   return { path, input, analysis: analyseTrip(input), transitReason, dropped };
 }
 

@@ -3,6 +3,7 @@ import {
   DAY_MS,
   isWithin,
   sliceStates,
+  splitWhere,
   trackDistanceKm,
   type DrivingEvent,
   type Period,
@@ -91,8 +92,10 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const keptTrack = track.filter(({ t }) => !isDeletedAt(leftOut, t));
   const route = simplifyRoute(keptTrack);
   const { points: drawnRoute, estimated } = withEstimatedLegs(route, legs);
-  const { knownLimitShare, traffic } = roadConditions(parts);
-  const forces = vehicleForces(samples.accel, track, period, input.vehicleType);
+  const sureParts = parts.flatMap(withoutDoubted);
+  const { knownLimitShare, traffic } = roadConditions(sureParts);
+  const sureTrack = track.filter(({ isDoubted }) => !isDoubted);
+  const forces = vehicleForces(samples.accel, sureTrack, period, input.vehicleType);
 
   const hasDriven = distanceKm >= LEAST_DISTANCE_KM;
   const judgesSpeed = hasDriven && rules.speedingRule === 'scored';
@@ -101,11 +104,11 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     across: counted.signal(forces.across),
   };
   const harsh = hasDriven ? harshEvents(countedForces, period) : [];
-  const speeding = judgesSpeed ? parts.flatMap(speedingEvents) : [];
+  const speeding = judgesSpeed ? sureParts.flatMap(speedingEvents) : [];
   const phoneRule = rules.distractionRule === 'any_use' ? ANY_USE : handsOnly(handSensor(forces));
   const { events: phoneUse, unjudged } = phoneEvents(
     counted.screen(screen),
-    parts.map(pointsOf),
+    sureParts.map(pointsOf),
     period,
     phoneRule,
   );
@@ -122,7 +125,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     hasLimits,
     unjudged,
     screen,
-    track: parts.flatMap(pointsOf),
+    track: sureParts.flatMap(pointsOf),
   });
   const rating = rateTrip(found, { distanceKm, durationMin, isMeasured: (type) => measured[type] });
 
@@ -152,6 +155,13 @@ function checkLength({ startAt, endAt }: Period): void {
   const durationMs = endAt - startAt;
   if (durationMs >= 0 && durationMs <= LONGEST_ANALYSIS_MS) return;
   throw new RangeError('A trip must end after its start, by 24 hours at most');
+}
+
+/** The runs of points that may give an event. */
+function withoutDoubted(part: PointOnRoad[]): PointOnRoad[][] {
+  return splitWhere(part, (last, next) => last.point.isDoubted !== next.point.isDoubted).filter(
+    ([{ point }]) => !point.isDoubted,
+  );
 }
 
 function pointsOf(road: PointOnRoad[]): TrackPoint[] {

@@ -1,9 +1,11 @@
 export * from './analyseTrip.ts';
 export { isKnownLimit, type SpeedLimit } from './context/speedLimit.ts';
+export { feltBy } from './forces/feltBy.ts';
 export type { Forces } from './forces/forces.ts';
 export { vehicleForces } from './forces/vehicleForces.ts';
 export { isDeletedAt, type LeftOutStretch } from './leftOut/CountedTime.ts';
 export { findRides } from './rides/findRides.ts';
+export { limitsOffRails } from './rides/limitsOffRails.ts';
 export type { Way } from './rides/moves.ts';
 export { rateStoredTrip } from './scores/rateStoredTrip.ts';
 export { isKnown, timeOfStep, type Signal } from './signals/signal.ts';

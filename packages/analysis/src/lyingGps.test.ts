@@ -2,15 +2,19 @@ import { METRES_PER_DEGREE } from '@fleet/domain';
 import { aDrive, seededRandom } from '@fleet/drives';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { analyseDrive, onRoadsOf } from '../test/analyseDrive.ts';
+import { analyseDrive, NO_ACCELEROMETER, onRoadsOf } from '../test/analyseDrive.ts';
 
 const DUE_EAST = { headingDeg: 90, hasBends: false };
 
 const northBy = (fix, metres) => ({ ...fix, lat: fix.lat + metres / METRES_PER_DEGREE });
 
 /** `lie` gives the fixes that take the place of each second's own. */
-function analyseWith(drive, lie) {
-  return analyseDrive(drive, { gps: drive.samples().gps.flatMap(lie), ...onRoadsOf(50) });
+function analyseWith(drive, lie, circumstances = {}) {
+  return analyseDrive(drive, {
+    gps: drive.samples().gps.flatMap(lie),
+    ...onRoadsOf(50),
+    ...circumstances,
+  });
 }
 
 const calmFor = (km) => ({ events: [], distanceKm: expect.closeTo(km, 1) });
@@ -29,7 +33,8 @@ describe('in a wait at the lights, with nothing from satellites', () => {
     ['a network fix that is repeated', { 150: 280, 151: 280, 152: 280, 153: 280, 154: 280 }],
   ])('%s costs nothing', (_what, metresAt) => {
     const analysis = analyseWith(drive, (fix, second) => {
-      if (metresAt[second]) return { ...northBy(fix, metresAt[second]), accuracyM: null };
+      if (metresAt[second])
+        return { ...northBy(fix, metresAt[second]), speedMps: 0.3, accuracyM: null };
       return fix.speedMps === 0 && second > 0 ? [] : fix;
     });
 
@@ -52,6 +57,7 @@ test.each([
   ['a speed of 0', () => 0],
   ['no speed', () => null],
   ['a noisy speed', ({ between }) => between(0, 1)],
+  ['a speed that noise lifts above a walk', ({ noise }) => Math.abs(noise(1))],
 ])('a phone in use that stands with noisy positions and %s goes nowhere', (_what, speedOf) => {
   const random = seededRandom(1);
   const parked = aDrive().unlockPhone({ minutes: 30 });
@@ -138,5 +144,73 @@ describe('on ten minutes at 36 km/h', () => {
       }),
       { numRuns: 30 },
     );
+  });
+});
+
+describe('on fifteen minutes in town', () => {
+  const block = (before) =>
+    before.cruise({ kmh: 45, seconds: 80 }).cruise({ kmh: 25, seconds: 10 });
+  const drive = Array.from({ length: 9 }).reduce(block, aDrive(DUE_EAST));
+  const { gps } = drive.samples();
+
+  /** Races east at 200 km/h from so far north, with silence before and after. */
+  function spoofed({ from = 0, to = Infinity, northM, silentSec = 0 }) {
+    const racing = aDrive({ ...DUE_EAST, from: northBy(gps[0], northM) })
+      .cruise({ kmh: 200, minutes: 20 })
+      .samples()
+      .gps.slice(60);
+    return (fix, second) => {
+      if (second >= from && second < to) return { ...racing[second - from], t: fix.t };
+      return second >= from - silentSec && second < to + silentSec ? [] : fix;
+    };
+  }
+
+  test('a spoof with jamming on both sides costs nothing', () => {
+    const lie = spoofed({ from: 350, to: 450, northM: 7000, silentSec: 200 });
+
+    expect(analyseWith(drive, lie, NO_ACCELEROMETER)).toMatchObject({
+      events: [],
+      distanceKm: analyseDrive(drive, { gps: gps.toSpliced(150, 500) }).distanceKm,
+    });
+  });
+
+  test('circling costs nothing, though the silence around it was long enough to get there', () => {
+    const circling = aDrive({ from: northBy(gps[0], 2000), hasBends: false })
+      .accelerate({ g: 2 })
+      .turn({ g: 0.6, seconds: 600 })
+      .samples().gps;
+    const jammed = gps.toSpliced(100, 700);
+    const lied = gps.toSpliced(100, 700, ...circling.slice(400, 500));
+
+    expect(analyseDrive(drive, { gps: lied })).toEqual(analyseDrive(drive, { gps: jammed }));
+  });
+
+  describe.each([
+    ['first', { to: 600 }, gps.slice(600)],
+    ['last', { from: 300 }, gps.slice(0, 300)],
+  ])('a straight spoof over the %s ten', (_end, times, trueFixes) => {
+    const lie = spoofed({ ...times, northM: 50_000 });
+
+    test('loses to the side that the accelerometer felt', () => {
+      const trueKm = analyseDrive(drive, { gps: trueFixes }).distanceKm;
+
+      expect(analyseWith(drive, lie)).toMatchObject({
+        events: [],
+        distanceKm: expect.closeTo(trueKm, 0),
+      });
+    });
+
+    test('does not excuse speeding on that side', () => {
+      expect(analyseWith(drive, lie, onRoadsOf(20)).events).toMatchObject([{ type: 'speeding' }]);
+    });
+
+    test('gives no event on either side where no accelerometer can tell', () => {
+      const circumstances = { ...NO_ACCELEROMETER, ...onRoadsOf(20) };
+
+      expect(analyseWith(drive, lie, circumstances)).toMatchObject({
+        events: [],
+        safetyScore: null,
+      });
+    });
   });
 });

@@ -11,6 +11,7 @@ import {
 import { aDrive, type Drive, type DriveOptions } from '@fleet/drives';
 import {
   analyseTrip,
+  feltBy,
   type LeftOutStretch,
   type SpeedLimit,
   type TripAnalysis,
@@ -43,7 +44,7 @@ export function analyseDrive(
   }: Circumstances = {},
 ): TripAnalysis {
   const samples = { ...drive.samples(), ...replaced };
-  const track = cleanTrack(samples.gps);
+  const track = cleanTrack(samples.gps, feltBy(samples.accel, drive.period()));
   return analyseTrip({
     samples,
     track,

@@ -54,6 +54,7 @@ export * from './time/units.ts';
 export * from './track/cleanTrack.ts';
 export * from './track/estimatedLeg.ts';
 export * from './track/position.ts';
+export type { Witness } from './track/dropUnreachable.ts';
 export { isFlown } from './track/reach.ts';
 export * from './track/splitWhere.ts';
 export * from './track/trackDistance.ts';

@@ -2,7 +2,7 @@ import { possibleFixes } from '../samples/possibleFixes.ts';
 import { byTime, type GpsFix } from '../samples/samples.ts';
 import { dropNetworkFixes } from './dropNetworkFixes.ts';
 import { dropStrays } from './dropStrays.ts';
-import { dropUnreachable } from './dropUnreachable.ts';
+import { dropUnreachable, type Witness } from './dropUnreachable.ts';
 import { fillSpeeds } from './fillSpeeds.ts';
 import { splitWhere } from './splitWhere.ts';
 import { WORST_ACCURACY_M, type TrackPoint } from './trackPoint.ts';
@@ -15,6 +15,8 @@ const FILTERS = [
   { fault: 'unreachable', filter: dropUnreachable },
 ] as const;
 
+const NO_WITNESS: Witness = () => false;
+
 export type FixFault = (typeof FILTERS)[number]['fault'];
 
 export interface DroppedFixes {
@@ -23,24 +25,24 @@ export interface DroppedFixes {
 }
 
 /** The fixes that can be trusted, in time order, each with a speed. Takes them in any order. */
-export function cleanTrack(fixes: GpsFix[]): TrackPoint[] {
-  return fillSpeeds(FILTERS.reduce((kept, { filter }) => filter(kept), inTimeOrder(fixes)));
+export function cleanTrack(fixes: GpsFix[], isFelt = NO_WITNESS): TrackPoint[] {
+  return fillSpeeds(FILTERS.reduce((kept, { filter }) => filter(kept, isFelt), inTimeOrder(fixes)));
 }
 
 /** Each unbroken run of fixes that `cleanTrack` drops, and why. */
-export function droppedFixes(fixes: GpsFix[]): DroppedFixes[] {
+export function droppedFixes(fixes: GpsFix[], isFelt = NO_WITNESS): DroppedFixes[] {
   const all = inTimeOrder(fixes);
-  const faultOf = new Map<GpsFix, FixFault>();
+  const faultAt = new Map<number, FixFault>();
   let kept = all;
   for (const { fault, filter } of FILTERS) {
-    for (const fix of kept) faultOf.set(fix, fault);
-    kept = filter(kept);
-    for (const fix of kept) faultOf.delete(fix);
+    for (const fix of kept) faultAt.set(fix.t, fault);
+    kept = filter(kept, isFelt);
+    for (const fix of kept) faultAt.delete(fix.t);
   }
-  return splitWhere(all, (last, next) => faultOf.has(last) !== faultOf.has(next))
+  return splitWhere(all, (last, next) => faultAt.has(last.t) !== faultAt.has(next.t))
     .map((run) => ({
       fixes: run,
-      faults: [...new Set(run.flatMap((fix) => faultOf.get(fix) ?? []))],
+      faults: [...new Set(run.flatMap((fix) => faultAt.get(fix.t) ?? []))],
     }))
     .filter(({ faults }) => faults.length > 0);
 }

@@ -1,10 +1,8 @@
 import type { GpsFix } from '../samples/samples.ts';
-import { metresBetween } from './position.ts';
+import { isDetour, metresBetween } from './position.ts';
 import { splitWhere } from './splitWhere.ts';
 import { WALKING_MPS, WORST_ACCURACY_M } from './trackPoint.ts';
 
-/** The way round a street corner is 1.41 times the straight line. */
-const LONGEST_DETOUR = 1.5;
 /** More places in a row than this are a track with few fixes, and no passing error. */
 const MOST_PLACES = 4;
 
@@ -31,7 +29,7 @@ function leadsAside(behind: Run, ahead: Run[]): boolean {
   const from = behind[behind.length - 1];
   for (let count = 1; count < ahead.length && showsNoMovement(ahead[count - 1]); count++) {
     const [to] = ahead[count];
-    if (ahead.slice(0, count).every(([place]) => isDetour(from, place, to))) return true;
+    if (ahead.slice(0, count).every((place) => isDetour(from, place, to))) return true;
   }
   return false;
 }
@@ -40,20 +38,20 @@ function leadsAside(behind: Run, ahead: Run[]): boolean {
 function withoutLoneEnds(fixes: GpsFix[]): GpsFix[] {
   if (fixes.length < 3) return fixes;
   const isLone = ([end, next, nextButOne]: GpsFix[]): boolean =>
-    !end.speedMps && isLeap(end, next) && isStanding(next, nextButOne);
+    !claimsToMove(end) && isLeap(end, next) && isStanding(next, nextButOne);
   return fixes.slice(isLone(fixes) ? 1 : 0, isLone(fixes.slice(-3).reverse()) ? -1 : undefined);
 }
 
 function isStanding(fix: GpsFix, neighbour: GpsFix): boolean {
-  return fix.speedMps !== null && fix.speedMps < WALKING_MPS && !isLeap(fix, neighbour);
+  return fix.speedMps !== null && !claimsToMove(fix) && !isLeap(fix, neighbour);
 }
 
 function showsNoMovement(run: Run): boolean {
-  return run.every((fix) => !fix.speedMps && !isLeap(run[0], fix));
+  return run.every((fix) => !claimsToMove(fix) && !isLeap(run[0], fix));
 }
 
-function isDetour(from: GpsFix, by: GpsFix, to: GpsFix): boolean {
-  return metresBetween(from, by) + metresBetween(by, to) > LONGEST_DETOUR * metresBetween(from, to);
+function claimsToMove({ speedMps }: GpsFix): boolean {
+  return speedMps !== null && speedMps >= WALKING_MPS;
 }
 
 function isLeap(from: GpsFix, to: GpsFix): boolean {

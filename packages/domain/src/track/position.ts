@@ -5,10 +5,18 @@ export interface Position {
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = 111_195;
+/** The way round a street corner is 1.41 times the straight line. */
+const LONGEST_DETOUR = 1.5;
 
 export function metresBetween(from: Position, to: Position): number {
   const { east, north } = offsetMetres(from, to);
   return Math.hypot(east, north);
+}
+
+/** Whether the way out to some places, and back from them, is far longer than the way past them. */
+export function isDetour(from: Position, by: Position[], to: Position): boolean {
+  const outAndBackM = metresBetween(from, by[0]) + metresBetween(by[by.length - 1], to);
+  return outAndBackM > LONGEST_DETOUR * metresBetween(from, to);
 }
 
 /** Takes the Earth between the two as flat, which is right to 0.1% over 300 km of any road. */

@@ -5,13 +5,17 @@ import { WORST_ACCURACY_M, type TrackPoint } from './trackPoint.ts';
 /** Over the ground, with a jet stream behind it. */
 export const AIRLINER_MPS = 360;
 
-/** 162 km/h in a straight line. A vehicle does more only if it is seen to go fast. */
-const UNSEEN_PACE_MPS = 45;
-/** How much faster than at its two ends a vehicle may cross a gap. */
-const UNSEEN_SPEED_RATIO = 1.5;
-/** 216 km/h: an airliner on its take-off run. */
-const TAKE_OFF_MPS = 60;
-const SHORTEST_FLIGHT_SEC = 600;
+/** The pace along a straight line that a vehicle may keep unseen, and how its seen speed raises that. */
+interface UnseenPace {
+  leastMps: number;
+  ofSeenSpeed: number;
+}
+/** 162 km/h. */
+const TOP_PACE: UnseenPace = { leastMps: 45, ofSeenSpeed: 1.5 };
+/** 54 km/h. */
+const LIKELY_PACE: UnseenPace = { leastMps: 15, ofSeenSpeed: 1.2 };
+/** A fast road through a tunnel between two red lights gains this much on the likely pace. */
+const LEAST_HURRY_M = 1000;
 /** What the shortest flight gains on a car. */
 const LEAST_FLIGHT_GAIN_M = 20_000;
 
@@ -37,21 +41,24 @@ export function paceMps(from: GpsFix, to: GpsFix): number {
 
 /** How much further apart two fixes lie than the vehicle could have gone. */
 export function metresOutOfReach(from: PacedFix, to: PacedFix): number {
-  const seenMps = (from.arrivingMps + to.leavingMps) / 2;
-  const topMps = Math.max(UNSEEN_PACE_MPS, Math.min(seenMps * UNSEEN_SPEED_RATIO, AIRLINER_MPS));
-  const reachM = 2 * WORST_ACCURACY_M + topMps * secondsBetween(from.fix, to.fix);
-  return Math.max(0, metresBetween(from.fix, to.fix) - reachM);
+  return metresBeyond(TOP_PACE, from, to);
 }
 
-/** A phone in a cabin often has no fix from before the take-off until after the landing. */
-export function couldHaveFlown(from: PacedFix, to: PacedFix): boolean {
-  const mayBeAloft =
-    from.arrivingMps >= TAKE_OFF_MPS || secondsBetween(from.fix, to.fix) >= SHORTEST_FLIGHT_SEC;
-  return mayBeAloft && paceMps(from.fix, to.fix) <= AIRLINER_MPS;
+/** Whether the vehicle would have had to go much faster between two fixes than it was seen to. */
+export function isHurried(from: PacedFix, to: PacedFix): boolean {
+  return metresBeyond(LIKELY_PACE, from, to) > LEAST_HURRY_M;
 }
 
 /** Whether two neighbouring points of a clean track lie far beyond the reach of a drive. */
 export function isFlown(from: TrackPoint, to: TrackPoint): boolean {
   const [departure, arrival] = withPaces([from, to]);
   return metresOutOfReach(departure, arrival) > LEAST_FLIGHT_GAIN_M;
+}
+
+/** The slower end sets the pace, so that a false fix cannot vouch for itself. */
+function metresBeyond({ leastMps, ofSeenSpeed }: UnseenPace, from: PacedFix, to: PacedFix): number {
+  const seenMps = Math.min(from.arrivingMps, to.leavingMps);
+  const mps = Math.max(leastMps, Math.min(seenMps * ofSeenSpeed, AIRLINER_MPS));
+  const reachM = 2 * WORST_ACCURACY_M + mps * secondsBetween(from.fix, to.fix);
+  return Math.max(0, metresBetween(from.fix, to.fix) - reachM);
 }

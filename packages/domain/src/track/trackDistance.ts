@@ -9,15 +9,23 @@ const LONGEST_DETOUR = 1.25;
 const WIDEST_WANDER_M = 200;
 /** Two fixes of one place seldom lie further apart than this many times their accuracy. */
 const WANDER_PER_ACCURACY = 3;
+/** Noise lifts the speed of a phone that stands above a walk now and then, but not for so many fixes. */
+const MOVING_FIXES = 5;
+/** Nor ever this high. */
+const NOISIEST_MPS = 5;
 
-/** Includes the stretches with no fixes, such as tunnels. */
+/**
+ * Includes the stretches with no fixes, such as tunnels. The position of a standing vehicle wanders,
+ * so the less its speed vouches for a point, the further it must lie from the last one counted.
+ */
 export function trackDistanceKm(track: TrackPoint[]): number {
   let totalM = 0;
   let lastCounted = track[0];
   for (let index = 1; index < track.length; index++) {
     const point = track[index];
     const straightM = distance([lastCounted.lon, lastCounted.lat], [point.lon, point.lat]) * 1000;
-    if (straightM < wanderM(point) && index < track.length - 1) continue;
+    const wanderM = isUnderWay(track, index) ? errorM(point) : WIDEST_WANDER_M;
+    if (straightM < wanderM && index < track.length - 1) continue;
 
     const isDrivable = straightM <= TOP_SPEED_MPS * secondsBetween(lastCounted, point);
     if (isDrivable) totalM += metresByRoad(straightM, track[index - 1], point);
@@ -26,12 +34,14 @@ export function trackDistanceKm(track: TrackPoint[]): number {
   return totalM / 1000;
 }
 
-/**
- * The position of a standing vehicle wanders, which would add up over a long wait. The less its
- * speed vouches for a point, the further it must lie from the last one counted.
- */
-function wanderM({ speedMps, isSpeedMeasured, accuracyM }: TrackPoint): number {
-  if (speedMps < WALKING_MPS) return WIDEST_WANDER_M;
+/** Whether a point's speed is beyond noise, or is one of several in a row above a walk. */
+function isUnderWay(track: TrackPoint[], index: number): boolean {
+  if (track[index].speedMps > NOISIEST_MPS) return true;
+  const recent = track.slice(Math.max(0, index + 1 - MOVING_FIXES), index + 1);
+  return recent.every(({ speedMps }) => speedMps >= WALKING_MPS);
+}
+
+function errorM({ isSpeedMeasured, accuracyM }: TrackPoint): number {
   return (accuracyM ?? USUAL_ACCURACY_M) * (isSpeedMeasured ? 1 : WANDER_PER_ACCURACY);
 }
 

@@ -9,6 +9,8 @@ export interface TrackPoint extends Position {
   isSpeedMeasured: boolean;
   headingDeg: number | null;
   accuracyM: number | null;
+  /** It may be spoofed, so it counts for distance but gives no event. */
+  isDoubted?: boolean;
 }
 
 /** For a fix that does not state its accuracy: what a phone reaches under an open sky. */

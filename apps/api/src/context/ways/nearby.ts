@@ -1,3 +1,4 @@
+import { highestKmh } from '../limits/limitAt.ts';
 import type { Line } from '../lines/line.ts';
 import { placesNear, placesOn } from '../matching/placesNear.ts';
 import type { Fix } from '../matching/steadyFixes.ts';
@@ -25,6 +26,12 @@ export function metresToLine(
   const segments = network.linesNear(spot.point, radiusM).filter((each) => each.line === line);
   const places = placesOn(segments, spot, { radiusM, leastAlignment: -Infinity });
   return nearestM(places.filter(({ alignment }) => Math.abs(alignment) >= LEAST_ALIGNMENT));
+}
+
+/** The most that a car may do on any road close by that runs the same way. */
+export function fastestRoadKmh(spot: Spot, network: RoadNetwork): number {
+  const places = placesNear(spot, { radiusM: NEAR_M, leastAlignment: LEAST_ALIGNMENT }, network);
+  return Math.max(...places.map(({ edge }) => highestKmh(edge.limits.car) ?? Infinity));
 }
 
 function nearestM(places: { awayM: number }[]): number {

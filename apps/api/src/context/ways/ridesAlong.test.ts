@@ -1,4 +1,4 @@
-import { findRides } from '@fleet/analysis';
+import { findRides, limitsOffRails } from '@fleet/analysis';
 import { cleanTrack, SECOND_MS } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
 import { describe, expect, test } from 'vitest';
@@ -8,6 +8,7 @@ import { useRealContext } from '../../../test/useRealContext.ts';
 const { source, addRoads } = await useRealContext();
 
 const ROAD = { highway: 'primary' };
+const STREET = { highway: 'secondary', maxspeed: '50' };
 const RAILWAY = { railway: 'rail' };
 const SUBWAY = { railway: 'subway', tunnel: 'yes' };
 const FERRY = { route: 'ferry' };
@@ -60,6 +61,13 @@ describe('with no map', () => {
     expect(await ridesOn(drive)).toEqual(A_DRIVE);
   });
 
+  test('a drive that is jammed, and then spoofed 100 km away, is no flight', async () => {
+    const { gps } = setOff().cruise({ kmh: 50, minutes: 30 }).samples();
+    const spoofed = gps.slice(1560).map((fix) => ({ ...fix, lat: fix.lat + 0.9 }));
+
+    expect(await ridesOf([...gps.slice(0, 900), ...spoofed])).toEqual(A_DRIVE);
+  });
+
   test('a position that is spoofed to fly for five minutes leaves a drive a drive', async () => {
     const { gps } = setOff().cruise({ kmh: 50, minutes: 10 }).samples();
     const flown = fly(setOff({ lat: 46, lon: 2 }))
@@ -82,6 +90,11 @@ describe('a journey of 8 km with a stop halfway', () => {
 
   test.each([
     ['on a railway', [way(RAILWAY)]],
+    ['15 m off a railway, far from any road', [way(RAILWAY, { eastM: 15 }), FAR_ROAD]],
+    [
+      'on rails that the road 12 m beside them parts from',
+      [way(RAILWAY), way(ROAD, { eastM: 12, fromKm: 1, toKm: 7 })],
+    ],
     ['on a railway beside a road', [way(RAILWAY), way(ROAD, { eastM: 25 })]],
   ])('%s is a train ride', async (_where, ways) => {
     expect(await ridesOn(journey, ways)).toEqual(A_TRAIN_RIDE);
@@ -99,6 +112,10 @@ describe('a journey of 8 km with a stop halfway', () => {
       'with positions nearer the rails than their road',
       [way(ROAD, { eastM: -17 }), way(RAILWAY, { eastM: 8 })],
     ],
+    [
+      'with positions 17 m off their road, on the rails',
+      [way(STREET, { eastM: -17 }), way(RAILWAY, { eastM: 1 })],
+    ],
     ['beside a railway, where no road is mapped', [way(RAILWAY, { eastM: 20 })]],
     ['on tram lines', [way({ railway: 'tram' }), FAR_ROAD]],
     ['on light rail in a street', [way({ railway: 'light_rail' }), way(ROAD, { eastM: 6 })]],
@@ -113,6 +130,52 @@ describe('a journey of 8 km with a stop halfway', () => {
     const sparse = journey.samples().gps.filter((_fix, second) => second % 60 === 0);
 
     expect(await ridesOf(sparse, [way(SUBWAY), way(ROAD)])).toEqual(A_DRIVE);
+  });
+
+  test('over a subway, with a bare position every 30 s, is a drive', async () => {
+    const sparse = journey.samples().gps.filter((_fix, second) => second % 30 === 0);
+    const bare = sparse.map((fix) => ({ ...fix, speedMps: null, headingDeg: null }));
+
+    expect(await ridesOf(bare, [way(SUBWAY), way(ROAD)])).toEqual(A_DRIVE);
+  });
+
+  test('through a road tunnel beside a subway, between two red lights, is a drive', async () => {
+    const atTheLights = wait(setOff().cruise({ kmh: 40, seconds: 20 }));
+    const drive = wait(atTheLights.tunnel(hop));
+
+    expect(await ridesOn(drive, [way(ROAD), way(SUBWAY, { eastM: 40 })])).toEqual(A_DRIVE);
+  });
+});
+
+describe('at 120 km/h, by a street and a railway', () => {
+  const journey = setOff().cruise({ kmh: 120, km: 8 }).stop();
+  const between = (streetM, railsM) => [
+    way(STREET, { eastM: -streetM }),
+    way(RAILWAY, { eastM: railsM }),
+  ];
+
+  async function limitHalfway() {
+    const track = cleanTrack(journey.samples().gps);
+    const limits = limitsOffRails(await source.speedLimits(track, 'car'), await source.ways(track));
+    return limits[Math.floor(track.length / 2)];
+  }
+
+  test.each([
+    [15, 0],
+    [19, 6],
+    [40, -15],
+  ])('%d m from the street and %d m from the rails is a train ride', async (streetM, railsM) => {
+    expect((await ridesOn(journey, between(streetM, railsM))).transitReason).toBe('train');
+  });
+
+  test('midway between them is a drive that the street’s limit does not bind', async () => {
+    expect(await ridesOn(journey, between(10, 10))).toEqual(A_DRIVE);
+    expect(await limitHalfway()).toBeNull();
+  });
+
+  test('on the street is a drive under its limit', async () => {
+    expect(await ridesOn(journey, between(0, 15))).toEqual(A_DRIVE);
+    expect(await limitHalfway()).toMatchObject({ kmh: 50 });
   });
 });
 

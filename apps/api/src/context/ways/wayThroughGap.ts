@@ -1,10 +1,10 @@
 import type { Way } from '@fleet/analysis';
+import { WALKING_MPS } from '@fleet/domain';
 import type { Line } from '../lines/line.ts';
 import type { Fix } from '../matching/steadyFixes.ts';
 import { gridDistanceM, METRES_PER_Y, metresPerX, pointBetween } from '../roads/grid.ts';
 import type { RoadNetwork, RoadSource } from '../roads/RoadNetwork.ts';
 import { metresToLine, metresToRoad, NEAR_M, type Spot } from './nearby.ts';
-import { wayAt } from './wayAt.ts';
 
 /** The last fix before a ferry or a train hides the sky lies within this of its mapped line. */
 export const TERMINAL_M = 250;
@@ -16,26 +16,44 @@ const OUT_AT_SEA_M = 2000;
 /** The stations of a subway are at least this far apart. */
 const BETWEEN_STATIONS_M = 400;
 
-/** The last fix before a silence, and the first after it. */
-type Gap = [Fix, Fix];
+export type FixOnWay = Fix & { way: Way };
 
-/** `network` holds the ways around the gap's ends. */
-export async function wayThroughGap(
-  gap: Gap,
-  network: RoadNetwork,
-  roads: RoadSource,
-): Promise<Way> {
+/** The last fix before a silence, and the first after it. */
+type Gap = [FixOnWay, FixOnWay];
+
+interface Trip {
+  /** Holds the ways around its fixes. */
+  network: RoadNetwork;
+  roads: RoadSource;
+  isSeenDriving: boolean;
+}
+
+export async function wayThroughGap(gap: Gap, trip: Trip): Promise<Way> {
+  const { network, roads } = trip;
   const carrier = carrierThrough(gap, network);
-  if (!carrier) return wayByEnds(gap, network);
-  if (gap.every((end) => wayAt(end, network) === carrier)) return carrier;
-  return (await hasRoadThrough(gap, roads)) ? wayByEnds(gap, network) : carrier;
+  if (carrier && gap.every(({ way }) => way === carrier)) return carrier;
+  if (carrier && !(await hasRoadThrough(gap, roads))) return carrier;
+  const mayBeSubway =
+    lengthM(gap) >= BETWEEN_STATIONS_M && gap.some((end) => isOverSubway(end, network));
+  return mayBeSubway ? subwayOrRoad(gap, trip) : wayByEnds(gap, network);
+}
+
+/** Where a road runs the same way, a subway takes a stop at each end, and a trip that is not seen to drive. */
+async function subwayOrRoad(gap: Gap, { network, roads, isSeenDriving }: Trip): Promise<Way> {
+  if (await hasRoadThrough(gap, roads)) {
+    if (isSeenDriving) return wayByEnds(gap, network);
+    if (gap.some(({ speedMps }) => speedMps >= WALKING_MPS)) return 'doubtful';
+  }
+  const asStation = (end: FixOnWay): FixOnWay =>
+    isOverSubway(end, network) ? { ...end, way: 'railway' } : end;
+  return wayByEnds([asStation(gap[0]), asStation(gap[1])], network);
 }
 
 /** The ferry or car train that could have crossed a gap, since there are no fixes on a car deck. */
 function carrierThrough(gap: Gap, network: RoadNetwork): Way | undefined {
   const radiusM = Math.min(bendM(gap), TERMINAL_M);
-  const isAtSea = (end: Fix): boolean =>
-    lengthM(gap) >= OUT_AT_SEA_M && wayAt(end, network) === 'unmapped';
+  const isAtSea = (end: FixOnWay): boolean =>
+    lengthM(gap) >= OUT_AT_SEA_M && end.way === 'unmapped';
   if (gap.every((end) => isBeside('car_train', end, radiusM, network))) return 'car_train';
   const offRoute = gap.filter((end) => !isBeside('ferry', end, radiusM, network));
   return offRoute.length < gap.length && offRoute.every(isAtSea) ? 'ferry' : undefined;
@@ -50,13 +68,10 @@ async function hasRoadThrough(gap: Gap, roads: RoadSource): Promise<boolean> {
 
 /** A gap was crossed by rail if one end is on the rails, and the other at least beside them. */
 function wayByEnds(gap: Gap, network: RoadNetwork): Way {
-  const mayBeSubway = lengthM(gap) >= BETWEEN_STATIONS_M;
-  const ways = gap.map((end) =>
-    mayBeSubway && isAtSubwayStation(end, network) ? 'railway' : wayAt(end, network),
-  );
-  const isByRails = (end: Fix, index: number): boolean =>
-    ways[index] === 'railway' ||
-    isBeside('railway', end, ways[index] === 'road' ? NEAR_M : TERMINAL_M, network);
+  const ways = gap.map(({ way }) => way);
+  const isByRails = (end: FixOnWay): boolean =>
+    end.way === 'railway' ||
+    isBeside('railway', end, end.way === 'road' ? NEAR_M : TERMINAL_M, network);
   if (gap.every(isByRails)) return ways.includes('railway') ? 'railway' : 'doubtful';
   return ways.includes('road') ? 'road' : 'unmapped';
 }
@@ -69,8 +84,8 @@ function middleOf(gap: Gap): Spot {
   return { point: pointBetween(from, to, 0.5), direction };
 }
 
-/** Over a tunnel and with no heading from satellites, unlike a car in the street above. */
-function isAtSubwayStation(fix: Fix, network: RoadNetwork): boolean {
+/** Over a tunnel and with no heading from satellites, as at a station. */
+function isOverSubway(fix: Fix, network: RoadNetwork): boolean {
   return !fix.direction && isBeside('railway_tunnel', fix, NEAR_M, network);
 }
 
