@@ -45,6 +45,7 @@ const ACCESS = [
   ['PUT /trips/TRIP/vehicle', OWNER, (ids) => ({ vehicleId: ids.VEHICLE })],
   ['PUT /trips/TRIP/exclusion', OWNER, { reason: 'passenger' }],
   ['DELETE /trips/TRIP/exclusion', OWNER],
+  ['DELETE /trips/TRIP/rides', OWNER],
   ['POST /trips/TRIP/retry', OWNER],
   ['POST /trips/TRIP/disputes', OWNER, dispute],
   ['GET /disputes', ANY_MANAGER],

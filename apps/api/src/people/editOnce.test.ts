@@ -52,6 +52,7 @@ test.each([
   ['PUT', '/trips/:trip/vehicle', ({ vehicle }) => ({ vehicleId: vehicle.id })],
   ['PUT', '/trips/:trip/exclusion', () => ({ reason: 'passenger' })],
   ['DELETE', '/trips/:trip/exclusion'],
+  ['DELETE', '/trips/:trip/rides'],
   ['POST', '/trips/:trip/retry'],
   [
     'POST',

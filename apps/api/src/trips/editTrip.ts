@@ -1,12 +1,14 @@
-import type { ExcludedReason, Trip } from '@fleet/domain';
+import { isRide, type ExcludedReason, type Trip } from '@fleet/domain';
 import { readVehicle } from '../people/vehicles/vehicles.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
 import type { TripKey } from '../platform/db/tables/trips.ts';
+import { ApiError } from '../platform/http/ApiError.ts';
 import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
 import { changeTrip, nextRevision } from './changeTrip.ts';
 import { readTrip } from './readTrip.ts';
 import { recountTrips } from './recountTrip.ts';
+import { hasAllChunks } from './scoring/loadSamples.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
 import { vehicleTypeOf } from './scoring/vehicleTypeOf.ts';
 import { settleDrive } from './settleDrive.ts';
@@ -36,6 +38,21 @@ export function setExclusion(
     await changeTrip(trx, key, { choice: excludedReason ?? 'driving', choiceRevision: revision });
     await withdrawUnreadTip(trx, key.userId, now);
     await recountTrips(trx, await settleDrive(trx, trip, now), now);
+    return readTrip(trx, key);
+  });
+}
+
+/** Has the stretches count that were left out of a drive as rides on trains or ferries. */
+export function denyRides(db: Db, key: TripKey, now: Date): Promise<Trip> {
+  return withUserLock(db, key.userId, async (trx) => {
+    const trip = await readTrip(trx, key);
+    if (!trip.details?.leftOut?.some(isRide)) return trip;
+    if (!(await hasAllChunks(trx, trip))) {
+      throw new ApiError('conflict', 'This trip is too old to be scored again');
+    }
+    await changeTrip(trx, key, { isAllDriven: true, analysisStatus: 'analysing' });
+    await recountTrips(trx, [trip], now);
+    await queueScoring(trx, key);
     return readTrip(trx, key);
   });
 }

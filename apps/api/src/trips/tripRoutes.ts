@@ -17,7 +17,7 @@ import type { TripKey } from '../platform/db/tables/trips.ts';
 import type { Routes } from '../platform/http/Routes.ts';
 import { idParams, replies } from '../platform/http/schemas.ts';
 import { deleteTrip } from './deleteTrip.ts';
-import { assignVehicle, retryAnalysis, setExclusion } from './editTrip.ts';
+import { assignVehicle, denyRides, retryAnalysis, setExclusion } from './editTrip.ts';
 import { readHistoryPage } from './readHistory.ts';
 import { readTrip } from './readTrip.ts';
 import { CHANGES_PER_PAGE, readTripPage } from './readTripPage.ts';
@@ -61,6 +61,7 @@ const schemas = {
   assignVehicle: { ...oneTrip, summary: 'Change the vehicle of a trip', body: tripVehicleSchema },
   exclude: { ...oneTrip, summary: 'Mark a trip as "not a driver"', body: tripExclusionSchema },
   include: { ...oneTrip, summary: 'Undo "not a driver"' },
+  denyRides: { ...oneTrip, summary: 'Count the stretches that were taken for a train or a ferry' },
   retry: { ...oneTrip, summary: 'Analyse a failed trip again' },
 };
 
@@ -94,6 +95,10 @@ export const tripRoutes: Routes = async (app, { db, now }) => {
 
   app.delete('/trips/:id/exclusion', { schema: schemas.include }, (request) =>
     editOnce(db, request, (trx) => setExclusion(trx, keyOf(request), null, now())),
+  );
+
+  app.delete('/trips/:id/rides', { schema: schemas.denyRides }, (request) =>
+    editOnce(db, request, (trx) => denyRides(trx, keyOf(request), now())),
   );
 
   app.post('/trips/:id/retry', { schema: schemas.retry }, (request) =>

@@ -13,6 +13,8 @@ export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | nul
       return withStatus({ ...trip, excludedReason: edit.reason, transitReason: null });
     case 'includeTrip':
       return withStatus({ ...trip, excludedReason: null, transitReason: null });
+    case 'denyRides':
+      return trip.status === 'scored' ? { ...trip, status: 'analysing' } : trip;
     case 'disputeEvent':
       return trip;
     case 'retryTrip':

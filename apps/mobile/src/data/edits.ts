@@ -16,6 +16,7 @@ type TripEdit =
   | { type: 'assignVehicle'; tripId: string; vehicleId: string }
   | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason }
   | { type: 'includeTrip'; tripId: string }
+  | { type: 'denyRides'; tripId: string }
   | { type: 'disputeEvent'; tripId: string; eventId: string; reason: DisputeReason }
   | { type: 'retryTrip'; tripId: string }
   | { type: 'deleteTrip'; tripId: string; unsent?: TripExtent };

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { instantSchema } from '../time/calendar.ts';
 
+const RIDE_REASONS = ['ferry', 'car_train', 'train'] as const;
+
 /** The last three say what became of another phone's recording of the stretch. */
 export const LEFT_OUT_REASONS = [
-  'ferry',
-  'car_train',
-  'train',
+  ...RIDE_REASONS,
   'stop',
   'other_phone',
   'not_a_driver',
@@ -22,3 +22,8 @@ export const leftOutSchema = z.object({
   distanceKm: z.number(),
 });
 export type LeftOut = z.infer<typeof leftOutSchema>;
+
+/** Whether the map took a stretch for a ride, which its driver can deny. */
+export function isRide({ reason }: { reason: string }): boolean {
+  return RIDE_REASONS.some((ride) => ride === reason);
+}

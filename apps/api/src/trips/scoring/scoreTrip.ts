@@ -1,4 +1,4 @@
-import { analyseTrip, findRides } from '@fleet/analysis';
+import { analyseTrip, feltBy, findRides, limitsOffRails } from '@fleet/analysis';
 import { cleanTrack, periodOfTrip, sliceSamples, type Samples } from '@fleet/domain';
 import { z } from 'zod';
 import { companyRulesOf } from '../../people/companyRulesOf.ts';
@@ -50,13 +50,15 @@ async function analyse(
 ): Promise<Scoring> {
   const period = periodOfTrip(trip);
   const samples = sliceSamples(uploaded, period);
-  const track = cleanTrack(samples.gps);
+  const track = cleanTrack(samples.gps, feltBy(samples.accel, period));
   const vehicleType = await vehicleTypeOf(db, trip);
-  const speedLimits = await contextSource.speedLimits(track, vehicleType);
-  const rides = findRides(track, await contextSource.ways(track), speedLimits);
+  const roadLimits = await contextSource.speedLimits(track, vehicleType);
+  const ways = await contextSource.ways(track);
+  const rides = findRides(track, ways, roadLimits);
+  const speedLimits = limitsOffRails(roadLimits, ways);
   const rules = trip.details?.rules ?? (await companyRulesOf(db, trip.userId));
-  const { timeZone, deviceOs, leftToCopies } = trip;
-  const leftOut = [...rides.leftOut, ...leftToCopies];
+  const { timeZone, deviceOs, leftToCopies, isAllDriven } = trip;
+  const leftOut = isAllDriven ? leftToCopies : [...rides.leftOut, ...leftToCopies];
   const settings = { timeZone, rules, vehicleType, deviceOs };
   const times = { period, leftOut, unmeasured: trip.unmeasured ?? undefined };
   const analysis = analyseTrip({ samples, track, speedLimits, ...times, ...settings });
@@ -66,6 +68,7 @@ async function analyse(
     foundTransit: rides.transitReason,
     weather,
     vehicleType,
+    isAllDriven,
     leftToCopies,
     waypoints: waypointsOf(track, leftToCopies),
   };

@@ -20,6 +20,7 @@ export interface Scoring {
   weather: Weather;
   /** The type whose speed limits were used. */
   vehicleType: VehicleType;
+  isAllDriven: boolean;
   /** The stretches that were left to other recordings of the drive. */
   leftToCopies: LeftOutStretch[];
   waypoints: Waypoint[];
@@ -31,6 +32,7 @@ export function storeScoring(db: Db, key: TripKey, scoring: Scoring, now: Date):
     const trip = await findTrip(trx, key);
     if (!trip) return;
     if (scoring.vehicleType !== (await vehicleTypeOf(trx, trip))) return queueScoring(trx, key);
+    if (scoring.isAllDriven !== trip.isAllDriven) return queueScoring(trx, key);
 
     await changeTrip(trx, key, {
       waypoints: JSON.stringify(scoring.waypoints),

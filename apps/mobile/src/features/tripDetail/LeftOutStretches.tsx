@@ -1,4 +1,4 @@
-import { MINUTE_MS, periodOfTrip, totalMs } from '@fleet/domain';
+import { isRide, MINUTE_MS, periodOfTrip, totalMs } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScoreDetails } from '../../replies';
@@ -6,13 +6,19 @@ import { ListCard } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/useFormat';
+import { DenyRidesRow } from './DenyRidesRow';
 
 interface Props {
+  tripId: string;
   details: ScoreDetails;
   timeZone: string;
 }
 
-export function LeftOutStretches({ details: { leftOut = [] }, timeZone }: Props): ReactNode {
+export function LeftOutStretches({
+  tripId,
+  details: { leftOut = [] },
+  timeZone,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   if (leftOut.length === 0) return null;
@@ -38,6 +44,7 @@ export function LeftOutStretches({ details: { leftOut = [] }, timeZone }: Props)
               />
             ),
         )}
+        {leftOut.some(isRide) && <DenyRidesRow tripId={tripId} />}
       </ListCard>
     </Section>
   );

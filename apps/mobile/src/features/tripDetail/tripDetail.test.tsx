@@ -149,6 +149,31 @@ test('a stretch that does not count is listed with its reason', async () => {
   expect(screen.getByLabelText(/^On a ferry, 18.*km, 11:05.*11:35/)).toBeOnTheScreen();
 });
 
+test('the driver can say, offline too, that they drove a stretch that was left out', async () => {
+  const { driver, phone, dialogs } = await showHome(async (user) => {
+    const { id, startAt, endAt } = await backend.addDrive(user, aShortDrive());
+    const leftOut = [{ reason: 'train', startAt, endAt, distanceKm: 4 }];
+    await backend.db
+      .updateTable('trips')
+      .set({ details: JSON.stringify({ ...details, leftOut }) })
+      .where('id', '=', id)
+      .execute();
+  });
+  await openNewestTrip();
+  await goOffline(phone);
+
+  await press('I was driving');
+  await dialogs.answer(true);
+  await screen.findByText(/scores will be here in a moment/);
+  await goOnline(phone);
+  await phone.sync();
+  await backend.finishJobs();
+
+  expect(await tripsOnServer(driver)).toMatchObject([
+    { status: 'scored', details: { leftOut: [] } },
+  ]);
+});
+
 test('a drive that two phones recorded is not called "not a driver"', async () => {
   await showHome((driver) => backend.addScoredTrip(driver, { excludedReason: 'duplicate' }));
 

@@ -34,6 +34,8 @@ export function editCall(edit: Edit): EditCall {
       };
     case 'includeTrip':
       return { method: 'DELETE', path: `/trips/${edit.tripId}/exclusion` };
+    case 'denyRides':
+      return { method: 'DELETE', path: `/trips/${edit.tripId}/rides` };
     case 'disputeEvent':
       return {
         method: 'POST',

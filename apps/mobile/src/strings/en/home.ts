@@ -66,6 +66,7 @@ export const home = {
     excludeTrip: 'A trip could not be marked as “not a driver”.',
     includeTrip: 'A trip could not be counted again.',
     disputeEvent: 'An event could not be disputed.',
+    denyRides: 'Part of a trip can no longer be counted.',
     retryTrip: 'A trip can no longer be scored.',
     deleteTrip: 'A trip could not be deleted from the server.',
     dismiss: 'Dismiss',

@@ -40,6 +40,12 @@ export const tripDetail = {
   leftOut: {
     title: 'Not counted',
     footnote: 'This adds no distance, time, events or phone use to the trip.',
+    confirmDriving: {
+      title: 'Were you driving all the way?',
+      message:
+        'What is shown as a train or a ferry will count as your driving, with its events and phone use. This cannot be undone.',
+      confirmLabel: 'Count it',
+    },
     stops_one: '1 stop',
     stops_other: '{{count}} stops',
     reason: {

@@ -73,6 +73,7 @@ export const home: Catalogue['home'] = {
     excludeTrip: 'Un trajet n’a pas pu être marqué «\u00A0pas au volant\u00A0».',
     includeTrip: 'Un trajet n’a pas pu être repris en compte.',
     disputeEvent: 'Un événement n’a pas pu être contesté.',
+    denyRides: 'Une partie d’un trajet ne peut plus être comptée.',
     retryTrip: 'Un trajet ne peut plus être noté.',
     deleteTrip: 'Un trajet n’a pas pu être supprimé du serveur.',
     dismiss: 'Fermer',

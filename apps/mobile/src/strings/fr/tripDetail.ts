@@ -45,6 +45,12 @@ export const tripDetail: Catalogue['tripDetail'] = {
   leftOut: {
     title: 'Non compté',
     footnote: 'Cela n’ajoute au trajet ni distance, ni durée, ni événement, ni usage du téléphone.',
+    confirmDriving: {
+      title: 'Étiez-vous au volant tout du long\u00A0?',
+      message:
+        'Ce qui est indiqué comme train ou ferry comptera comme votre conduite, avec ses événements et l’usage du téléphone. Ce choix est définitif.',
+      confirmLabel: 'Compter',
+    },
     stops_one: '1\u00A0arrêt',
     stops_other: '{{count}}\u00A0arrêts',
     reason: {

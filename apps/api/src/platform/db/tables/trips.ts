@@ -51,6 +51,8 @@ export interface TripTables {
     /** What the driver last said of this very recording. */
     choice: DriversChoice | null;
     choiceRevision: Generated<number>;
+    /** The driver says that they drove the stretches that the analysis takes for rides. */
+    isAllDriven: Generated<boolean>;
     /** Why the analysis takes it for a ride, whatever the driver says. */
     foundTransit: TransitReason | null;
     /** `settleDrive` works out these four, from all the recordings of the drive. */
