@@ -148,7 +148,7 @@ test('a rescore applies new roads to a past trip, and reaches the phone', async 
 
 test('a rescore keeps what the driver marked', async () => {
   await driveEastAt(80);
-  await db.updateTable('trips').set({ excludedReason: 'passenger' }).execute();
+  await db.updateTable('trips').set({ choice: 'passenger', excludedReason: 'passenger' }).execute();
 
   expect(await syncedAfter(rescore)).toMatchObject([
     { status: 'excluded', excludedReason: 'passenger' },
