@@ -3,6 +3,7 @@ import { exportRoutes } from '../account/export/exportRoutes.ts';
 import { meRoutes } from '../account/meRoutes.ts';
 import { vehicleRoutes } from '../account/vehicleRoutes.ts';
 import { requireAccessToken } from '../people/signIn/requireAccessToken.ts';
+import { takeTurns } from '../people/takeTurns.ts';
 import { requireServedApp } from '../platform/http/requireServedApp.ts';
 import type { Routes } from '../platform/http/Routes.ts';
 import { challengeRoutes } from '../progress/challenges/challengeRoutes.ts';
@@ -39,5 +40,6 @@ export const fleetRoutes: Routes = async (app, services) => {
   // Second, so that an old app still stops recording when its account is closed.
   app.addHook('onRequest', requireServedApp);
   await app.register(rateLimit, { max: CALLS_A_MINUTE, keyGenerator: ({ user }) => user.id });
+  takeTurns(app);
   for (const routes of FEATURES) await app.register(routes, services);
 };

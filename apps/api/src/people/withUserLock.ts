@@ -29,8 +29,8 @@ export function withUserLockUnlessErased<Result>(
   });
 }
 
-/** False if there is no such user. */
+/** False if there is no such user. Rows that only refer to them, such as sign-ins, do not wait. */
 async function lockUser(trx: Db, userId: string): Promise<boolean> {
-  const user = trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate();
+  const user = trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate();
   return (await user.executeTakeFirst()) !== undefined;
 }

@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../../src/platform/db/database.ts';
+import { SERVICE_TIMEOUTS } from '../../src/platform/db/timeouts.ts';
+import { testLog } from '../createTestDatabase.ts';
 import { SHORT_DRIVE } from '../drives.ts';
 import { addDriver } from '../people.ts';
 import { startProduction } from '../startProduction.ts';
@@ -37,4 +40,21 @@ test('an API and a worker that start together sign a driver in and score a trip'
   const tripId = await uploadOverHttp(phone, SHORT_DRIVE);
 
   await expect.poll(() => phone.read(`/trips/${tripId}`)).toMatchObject({ status: 'scored' });
+});
+
+test('a service’s transactions have their timeouts, and leave none to other clients', async () => {
+  const { pooledUrl } = await aPooledDatabase();
+  async function timeoutsOnEachConnection(timeouts) {
+    const { db, pool } = openDatabase({ connectionString: pooledUrl }, testLog, timeouts);
+    const query = sql`
+      select concat_ws(' ', current_setting('lock_timeout'), current_setting('statement_timeout'),
+        current_setting('idle_in_transaction_session_timeout')) as timeouts`;
+    const results = await Array.fromAsync({ length: 8 }, () =>
+      db.transaction().execute((trx) => query.execute(trx)),
+    ).finally(() => pool.end());
+    return results.map(({ rows }) => rows[0].timeouts);
+  }
+
+  expect(await timeoutsOnEachConnection(SERVICE_TIMEOUTS)).toEqual(Array(8).fill('5s 15s 15s'));
+  expect(await timeoutsOnEachConnection()).toEqual(Array(8).fill('0 0 0'));
 });

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_MS } from '@fleet/domain';
 import {
   Logger,
   parseCronItems,
@@ -7,8 +9,8 @@ import {
   type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
+import { ping } from '../../platform/db/database.ts';
 import type { Services } from '../../platform/services.ts';
-import { runnerPool } from './runnerPool.ts';
 import { SCHEDULE, TASKS } from './tasks.ts';
 
 /** Scoring keeps the thread busy, so more jobs at once would only wait. Add processes instead. */
@@ -31,10 +33,25 @@ export function runDueJobs(services: Services): Promise<void> {
 function runnerOptions(services: Services): RunnerOptions {
   const taskList: TaskList = {};
   for (const [name, task] of Object.entries(TASKS)) {
-    taskList[name] = (payload, helpers) => task(services, payload, helpers);
+    taskList[name] = (payload, helpers) =>
+      task(services, payload, helpers).catch(async (error) => {
+        await untilDatabaseAnswers(services, helpers.abortSignal);
+        throw error;
+      });
   }
   const logger = new Logger((scope) => (level, message) => {
     services.log[level === 'warning' ? 'warn' : level](scope, message);
   });
-  return { pgPool: runnerPool(services.pool), taskList, logger, noHandleSignals: true };
+  return { pgPool: services.pool, taskList, logger, noHandleSignals: true };
+}
+
+/** The runner tries only once to put a failed job back, so the failure waits out any outage. */
+async function untilDatabaseAnswers(services: Services, stopping: AbortSignal): Promise<void> {
+  while (!stopping.aborted) {
+    try {
+      return await ping(services);
+    } catch {
+      await sleep(SECOND_MS);
+    }
+  }
 }

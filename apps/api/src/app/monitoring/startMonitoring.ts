@@ -1,13 +1,13 @@
 import { collectDefaultMetrics, register } from '@prometheus-io/client';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { listen, type ListenAddress } from '../../platform/http/listen.ts';
-import type { Services } from '../../platform/services.ts';
-import { healthRoutes } from './healthRoutes.ts';
+import { healthRoutes, type Monitored } from './healthRoutes.ts';
 import { measureQueue } from './metrics.ts';
+import { promptly } from './promptly.ts';
 
 /** Metrics and health checks, on a port of their own that the public cannot reach. */
 export async function startMonitoring(
-  services: Services,
+  services: Monitored,
   address: ListenAddress,
   portSetting: string,
 ): Promise<FastifyInstance> {
@@ -18,7 +18,9 @@ export async function startMonitoring(
 
   app.get('/metrics', { logLevel: 'warn' }, async (request, reply) => {
     // The other metrics matter most when the database is away.
-    await measureQueue(services.db).catch((err) => request.log.warn({ err }, 'Queue not measured'));
+    await promptly(measureQueue(services.db)).catch((err) =>
+      request.log.warn({ err }, 'Queue not measured'),
+    );
     return reply.type(register.contentType).send(await register.metrics());
   });
 

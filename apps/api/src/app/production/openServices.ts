@@ -2,7 +2,9 @@ import { missingContextWarnings } from '../../context/missingContextWarnings.ts'
 import { createRealContextSource } from '../../context/realContextSource.ts';
 import { randomSignInCode } from '../../people/signIn/codes/signInCodes.ts';
 import { createLog } from '../../platform/createLog.ts';
+import { openDatabase } from '../../platform/db/database.ts';
 import { migrate } from '../../platform/db/migrate.ts';
+import { SERVICE_TIMEOUTS } from '../../platform/db/timeouts.ts';
 import { smtpSender } from '../../platform/mail/smtpSender.ts';
 import type { Services } from '../../platform/services.ts';
 import { countingMailFailures } from '../monitoring/metrics.ts';
@@ -13,8 +15,11 @@ import type { ServiceSettings } from './settings.ts';
 export async function openServices(settings: ServiceSettings): Promise<Services> {
   const { general, smtp, mapKit } = settings;
   const log = createLog(general.LOG_LEVEL);
-  const database = await connectDatabase(settings.database, log);
-  await migrate(database);
+  const withoutTimeouts = await connectDatabase(settings.database, log);
+  await migrate(withoutTimeouts);
+  await withoutTimeouts.pool.end();
+
+  const database = openDatabase(settings.database, log, SERVICE_TIMEOUTS);
   for (const warning of await missingContextWarnings(database.db)) log.warn(warning);
 
   return {

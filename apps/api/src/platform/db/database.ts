@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables/Tables.ts';
+import { dialectWithTimeouts, poolOptionsFor, type Timeouts } from './timeouts.ts';
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
@@ -12,15 +13,19 @@ export interface Database {
   pool: pg.Pool;
 }
 
-export function openDatabase(config: pg.PoolConfig, log: Logger): Database {
-  const pool = new pg.Pool({ ...config, types: typeParsers() });
+export function openDatabase(config: pg.PoolConfig, log: Logger, timeouts?: Timeouts): Database {
+  const pool = new pg.Pool({
+    ...config,
+    ...(timeouts && poolOptionsFor(timeouts)),
+    types: typeParsers(),
+  });
   // An unheard error event ends the process. A connection in use reports to its query as well.
   const logLoss = ({ message }: Error): void => log.warn({ message }, 'Database connection lost');
   pool.on('error', logLoss);
   pool.on('connect', (client) => client.on('error', logLoss));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: timeouts ? dialectWithTimeouts(pool, timeouts) : new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };
