@@ -1,4 +1,5 @@
 import type { TripExtent } from '@fleet/domain';
+import { spendQuotaOnRow } from '../people/quota.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
 import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
@@ -24,6 +25,8 @@ export function deleteTrip(
 ): Promise<void> {
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await eraseTrip(trx, key);
+    // Erasing what is stored is never refused. Any other id only adds rows.
+    if (!trip) await spendQuotaOnRow(trx, key.userId);
     const extent = trip ?? unsent;
     if (!extent) return;
     const deleted = { ...key, waypoints: [], ...extent };

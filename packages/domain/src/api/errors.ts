@@ -30,6 +30,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,
+  quota_exceeded: 429,
   server_error: 500,
   // Not 4xx, after which an app marks its trip failed or drops its edit.
   update_required: 501,

@@ -40,7 +40,7 @@ export async function readAccountRecords(db: Db, userId: string): Promise<RowsBy
     coachingTips: wordTips(tips, user.units, { locale: 'en', region: '' }),
     tripChunks: await db
       .selectFrom('tripChunks')
-      .select(['userId', 'tripId', 'seq', 'receivedAt'])
+      .select(['userId', 'tripId', 'seq', 'receivedAt', 'size'])
       .where('userId', '=', userId)
       .execute(),
     disputes: await readDisputesMadeOrDecided(db, userId),

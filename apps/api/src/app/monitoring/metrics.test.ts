@@ -4,6 +4,7 @@ import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { SHORT_DRIVE } from '../../../test/drives.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
 import { addJob } from '../../platform/jobs/addJob.ts';
+import { queueRescoringOf } from '../../trips/scoring/queueRescoring.ts';
 import { startWorker } from '../jobs/startWorker.ts';
 import { countingMailFailures, measureJobs, measureQueue } from './metrics.ts';
 
@@ -51,6 +52,21 @@ test('a trip that cannot be scored counts as three failed tries and one failed t
   }
   await expect.poll(failedTripsAfterSkippingWaits, { timeout: 45_000 }).toBe(1);
   expect(await valueOf('fleet_job_failures_total{task="score_trip"}')).toBe(3);
+});
+
+test('the time to score counts each trip of a backlog, and no bulk rescore', async () => {
+  const [ada, ben] = [await backend.addDriver(), await backend.addDriver()];
+  await backend.addDrive(ada, SHORT_DRIVE);
+  await queueRescoringOf(db, { userId: ada.id });
+  for (let count = 0; count < 3; count++) await backend.sendDrive(ben, SHORT_DRIVE);
+
+  const worker = await startWorker(backend.services);
+  onTestFinished(() => worker.stop());
+  measureJobs(worker.events);
+
+  const jobs = `select from graphile_worker.jobs where task_identifier = 'score_trip'`;
+  await expect.poll(() => pool.query(jobs), { timeout: 45_000 }).toMatchObject({ rowCount: 0 });
+  expect(await valueOf('fleet_time_to_score_seconds_count')).toBe(3);
 });
 
 test('a message that the mail server refuses is counted, and still fails', async () => {

@@ -5,8 +5,8 @@ import type { Job, WorkerEvents } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { SendMail } from '../../platform/mail/smtpSender.ts';
-import { SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
-import { SCORING_TRIES } from '../../trips/scoring/scoreTrip.ts';
+import { BULK_PRIORITY, SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
+import { isGivenUp } from '../../trips/scoring/scoreTrip.ts';
 import { TASKS } from '../jobs/tasks.ts';
 
 const requestDuration = new Histogram({
@@ -76,10 +76,10 @@ export function measureJobs(events: WorkerEvents): void {
   });
 }
 
-function measureScoring({ attempts, priority, created_at }: Job): void {
-  const isBulkRescore = priority > 0;
-  const waitedMs = Date.now() - new Date(created_at).getTime();
-  if (attempts > SCORING_TRIES) failedTrips.inc();
+function measureScoring(job: Job): void {
+  const isBulkRescore = job.priority >= BULK_PRIORITY;
+  const waitedMs = Date.now() - new Date(job.created_at).getTime();
+  if (isGivenUp(job)) failedTrips.inc();
   else if (!isBulkRescore) timeToScore.observe(waitedMs / SECOND_MS);
 }
 

@@ -1,6 +1,7 @@
 import { defaultVehicle, MAX_VEHICLES, type Vehicle, type VehicleForm } from '@fleet/domain';
 import type { Db } from '../../platform/db/database.ts';
 import { ApiError } from '../../platform/http/ApiError.ts';
+import { spendQuotaOnRow } from '../quota.ts';
 import { withUserLock } from '../withUserLock.ts';
 
 export interface VehicleKey {
@@ -73,6 +74,7 @@ async function addVehicle(trx: Db, key: VehicleKey, form: VehicleForm): Promise<
   if (inUse.length >= MAX_VEHICLES) {
     throw new ApiError('vehicle_limit', `You can have at most ${MAX_VEHICLES} vehicles`);
   }
+  await spendQuotaOnRow(trx, key.userId);
   return trx
     .insertInto('vehicles')
     .values({ ...form, ...key, isDefault: inUse.length === 0 })

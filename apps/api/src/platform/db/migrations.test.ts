@@ -1,7 +1,11 @@
 import { hash } from 'node:crypto';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { crowdedChunk } from '../../../test/crowdedChunks.ts';
 import { restoreReleasedDatabase } from '../../../test/restoreReleasedDatabase.ts';
 import { tipWriter } from '../../progress/coaching/tipWriter.ts';
+import { BULK_PRIORITY } from '../../trips/scoring/queueScoring.ts';
+import { storeChunk } from '../../trips/upload/storeChunk.ts';
 import { readMigrations } from './migrate.ts';
 
 async function migratedFromRelease1(changes) {
@@ -35,6 +39,31 @@ test.each([
   const tip = await db.selectFrom('coachingTips').selectAll().executeTakeFirstOrThrow();
 
   expect(tipWriter({ locale: 'en', unit: 'km' })(tip)).toContain(words);
+});
+
+test.each([
+  ['a new trip', 0, 0],
+  ['a bulk rescore', 10, BULK_PRIORITY],
+])('%s that was waiting keeps its rank in the queue', async (_name, before, priority) => {
+  const db = await migratedFromRelease1(
+    `update graphile_worker._private_jobs set priority = ${before}`,
+  );
+
+  const { rows } = await sql`select priority from graphile_worker.jobs order by id`.execute(db);
+
+  expect(rows[0]).toEqual({ priority });
+});
+
+test('a chunk that the first release stored can be repeated, and not changed', async () => {
+  const db = await migratedFromRelease1();
+  const chunk = await db
+    .selectFrom('tripChunks')
+    .selectAll()
+    .where('tripId', 'in', db.selectFrom('trips').select('id'))
+    .executeTakeFirstOrThrow();
+
+  await expect(storeChunk(db, chunk)).resolves.toBeUndefined();
+  await expect(storeChunk(db, { ...chunk, packed: crowdedChunk({}) })).rejects.toThrow('has ended');
 });
 
 test('no stored event keeps a copy of its dispute', async () => {

@@ -6,6 +6,7 @@ import {
   type ChallengeForm,
 } from '@fleet/domain';
 import { companyTimeZone } from '../../people/companyTimeZone.ts';
+import { spendQuotaOnRow } from '../../people/quota.ts';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { ChallengeRow } from '../../platform/db/tables/challenges.ts';
@@ -34,6 +35,7 @@ export function createChallenge(
     const existing = await trx.selectFrom('challenges').select('id').where('id', '=', id).execute();
     if (existing.length > 0) return applyEdit(trx, caller, id, form);
     await requireRoomForAnother(trx, caller);
+    await spendQuotaOnRow(trx, createdBy);
     const columns = await checkedColumns(trx, caller, form);
     await trx
       .insertInto('challenges')

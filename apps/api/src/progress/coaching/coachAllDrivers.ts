@@ -8,7 +8,8 @@ export const COACH_ALL_DRIVERS = 'coach_all_drivers';
 export const COACH_BATCH = 'coach_batch';
 export const DRIVERS_PER_JOB = 100;
 
-const AFTER_NEW_TRIPS = { priority: 1 };
+/** Behind each driver's first hundred waiting trips. */
+const AFTER_NEW_TRIPS = { priority: 100 };
 
 const batchSchema = z.object({ userIds: z.uuid().array() });
 

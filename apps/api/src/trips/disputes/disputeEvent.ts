@@ -1,5 +1,6 @@
 import { MOST_LISTED_EVENTS } from '@fleet/analysis';
 import { REASONS_FOR, sharedEventSchema, type NewDispute, type Trip } from '@fleet/domain';
+import { spendQuotaOnRow } from '../../people/quota.ts';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
@@ -29,6 +30,7 @@ export function disputeEvent(
       throw new ApiError('conflict', 'This trip has too many events for one to be disputed');
     }
 
+    await spendQuotaOnRow(trx, key.userId);
     const shared = JSON.stringify(sharedEventSchema.parse(event));
     await trx
       .insertInto('disputes')

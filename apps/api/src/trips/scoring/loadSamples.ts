@@ -1,12 +1,13 @@
-import { decodeChunk, joinSamples, type Samples } from '@fleet/domain';
+import { decodeChunk, joinSamples, type GpsFix, type Samples } from '@fleet/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { Tables } from '../../platform/db/tables/Tables.ts';
-import type { TripRow } from '../../platform/db/tables/trips.ts';
+import type { ChunkSize, TripRow } from '../../platform/db/tables/trips.ts';
 import { openChunk } from '../openChunk.ts';
+import { refuseOversizedTrip } from '../tripSize.ts';
 
-/** Six real hours hold about 250,000. Chunks that are each within their limit could hold far more. */
-const MAX_READINGS = 1_000_000;
+/** Over two a second for six hours. Each takes over a kilobyte of memory to analyse. */
+const MOST_ANALYSED_FIXES = 45_000;
 
 /** Undefined once any of the trip's chunks has passed its retention period. */
 export async function loadSamples(db: Db, trip: TripRow): Promise<Samples | undefined> {
@@ -14,14 +15,22 @@ export async function loadSamples(db: Db, trip: TripRow): Promise<Samples | unde
   if (chunks.length < trip.chunkCount) return undefined;
 
   const parts: Samples[] = [];
-  let readings = 0;
+  const sizes: ChunkSize[] = [];
   for (const { packed } of chunks) {
-    const part = decodeChunk(openChunk(packed));
-    readings += part.gps.length + part.accel.t.length + part.screen.length + part.activity.length;
-    if (readings > MAX_READINGS) throw new Error(`The trip has over ${MAX_READINGS} readings`);
-    parts.push(part);
+    const { chunk, size } = openChunk(packed);
+    sizes.push(size);
+    // The first release stored chunks unmeasured, so the trip's end could not count those.
+    refuseOversizedTrip(sizes);
+    parts.push(decodeChunk(chunk));
   }
-  return joinSamples(parts);
+  const samples = joinSamples(parts);
+  return { ...samples, gps: thinned(samples.gps) };
+}
+
+/** A long trip from an unusually fast receiver still keeps a fix for each second. */
+function thinned(fixes: GpsFix[]): GpsFix[] {
+  const step = Math.ceil(fixes.length / MOST_ANALYSED_FIXES);
+  return fixes.filter((_fix, index) => index % step === 0);
 }
 
 export async function hasAllChunks(db: Db, trip: TripRow): Promise<boolean> {

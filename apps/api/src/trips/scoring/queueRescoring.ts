@@ -2,9 +2,6 @@ import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
 import { queueScoring } from './queueScoring.ts';
 
-/** Behind trips that have just ended, whose drivers are waiting. */
-const RESCORE_PRIORITY = 10;
-
 interface TripOwner {
   userId: string;
   vehicleId?: string;
@@ -24,7 +21,7 @@ export async function queueRescoring(db: Db): Promise<number> {
 /** The same for one driver's trips, or for those in one of their vehicles. */
 export async function queueRescoringOf(db: Db, owner: TripOwner): Promise<number> {
   const trips = await tripsWithAllChunks(db, owner);
-  for (const trip of trips) await queueScoring(db, trip, { priority: RESCORE_PRIORITY });
+  for (const trip of trips) await queueScoring(db, trip, { isBulk: true });
   return trips.length;
 }
 

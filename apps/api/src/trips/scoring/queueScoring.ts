@@ -1,15 +1,44 @@
+import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
 import { addJob } from '../../platform/jobs/addJob.ts';
 
 export const SCORE_TRIP = 'score_trip';
 
-/** A trip that has scores keeps them until new ones are stored, and keeps the driver's marks. */
-export function queueScoring(
+/** A longer backlog is not counted to its end. */
+const LAST_PLACE = 1000;
+/** Behind every place in a backlog, since those trips' drivers are waiting. */
+export const BULK_PRIORITY = 10_000;
+
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+/**
+ * A trip that has scores keeps them until new ones are stored, and keeps the driver's marks.
+ *
+ * A job's priority is its place in its driver's backlog, so drivers take turns. A named queue for
+ * each driver would instead stay locked behind a killed worker.
+ */
+export async function queueScoring(
   db: Db,
   { userId, tripId }: TripKey,
-  { priority }: { priority?: number } = {},
+  { isBulk = false }: { isBulk?: boolean } = {},
 ): Promise<void> {
-  const jobKey = `${SCORE_TRIP}:${userId}:${tripId}`;
-  return addJob(db, SCORE_TRIP, { userId, tripId }, { jobKey, priority });
+  const priority = (isBulk ? BULK_PRIORITY : 0) + (await backlogOf(db, userId, isBulk));
+  await addJob(db, SCORE_TRIP, { userId, tripId }, { jobKey: jobKey(userId, tripId), priority });
+}
+
+/** A range of keys, unlike a pattern, is found through the queue's index. */
+async function backlogOf(db: Db, userId: string, isBulk: boolean): Promise<number> {
+  const { rows } = await sql`
+    select from graphile_worker.jobs
+    where key between ${jobKey(userId, LOWEST_ID)} and ${jobKey(userId, HIGHEST_ID)}
+      and (priority >= ${BULK_PRIORITY}) = ${isBulk}
+    limit ${LAST_PLACE}
+  `.execute(db);
+  return rows.length;
+}
+
+function jobKey(userId: string, tripId: string): string {
+  return `${SCORE_TRIP}:${userId}:${tripId}`;
 }

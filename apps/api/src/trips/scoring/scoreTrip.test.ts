@@ -1,9 +1,8 @@
-import { gzipSync, gunzipSync } from 'node:zlib';
-import { encodeColumn } from '@fleet/domain';
 import { ANALYSIS_VERSION } from '@fleet/analysis';
 import { aDrive } from '@fleet/drives';
+import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
-import { toUpload, uploadDrive } from '../../../dev/uploadDrive.ts';
+import { crowdedChunk } from '../../../test/crowdedChunks.ts';
 import { SHORT_DRIVE } from '../../../test/drives.ts';
 import { holdJobs } from '../../../test/holdJobs.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
@@ -65,6 +64,15 @@ test('a lasting fault fails the trip', async () => {
   expect(await trip.scored()).toMatchObject({ status: 'failed', safetyScore: null });
 });
 
+test('a database that fails on try after try does not fail the trip', async () => {
+  const hangUp = () => sql`select pg_terminate_backend(pg_backend_pid())`.execute(db);
+  let tries = 0;
+  duringAnalysis(async () => ++tries <= 6 && hangUp());
+  const trip = await anEndedTrip();
+
+  expect((await trip.scored()).status).toBe('scored');
+});
+
 test('the driver can retry a failed trip', async () => {
   backend.setContext({ weather: outage });
   const trip = await anEndedTrip();
@@ -85,17 +93,16 @@ test('a trip held by a worker that was killed goes to another', async () => {
   expect((await readTrip(db, key)).status).toBe('scored');
 });
 
-test('a trip with more readings than any phone records fails', async () => {
-  const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period(), { chunkCount: 11 });
-  const zeros = encodeColumn(Array(100_000).fill(0));
-  const accel = { t: zeros, x: zeros, y: zeros, z: zeros };
-  const crowded = gzipSync(JSON.stringify({ ...JSON.parse(gunzipSync(chunks[0])), accel }));
-  const { id: userId } = await backend.addDriver();
+test('a trip whose unmeasured chunks hold more readings than any phone records fails', async () => {
+  const trip = await anEndedTrip();
 
-  const tripId = await uploadDrive(services, userId, { chunks: Array(11).fill(crowded), end });
-  await backend.finishJobs();
+  await db
+    .updateTable('tripChunks')
+    .set({ packed: crowdedChunk({ screen: 20_000 }), size: null })
+    .where('tripId', '=', trip.key.tripId)
+    .execute();
 
-  expect((await readTrip(db, { userId, tripId })).status).toBe('failed');
+  expect((await trip.scored()).status).toBe('failed');
 });
 
 test('samples after the end of the trip are not judged', async () => {

@@ -1,7 +1,9 @@
 import { analyseTrip, feltBy, findRides, limitsOffRails } from '@fleet/analysis';
 import { cleanTrack, periodOfTrip, sliceSamples, type Samples } from '@fleet/domain';
+import type { Job } from 'graphile-worker';
 import { z } from 'zod';
 import { companyRulesOf } from '../../people/companyRulesOf.ts';
+import { isDatabaseOutage } from '../../platform/db/isDatabaseOutage.ts';
 import type { TripKey, TripRow } from '../../platform/db/tables/trips.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 import type { Services } from '../../platform/services.ts';
@@ -15,22 +17,37 @@ import { vehicleTypeOf } from './vehicleTypeOf.ts';
 /** The queue waits 3, 7 and 20 seconds after each failed try. */
 export const SCORING_TRIES = 3;
 
+/** Begins the error that the queue keeps for the next try. */
+const OUTAGE = 'The database was unavailable';
+
 const payloadSchema = z.object({ userId: z.uuid(), tripId: z.uuid() });
 
 export const scoreTrip: Task = async (services, payload, { job }) => {
+  try {
+    await tryScoring(services, payloadSchema.parse(payload), job);
+  } catch (cause) {
+    throw isDatabaseOutage(cause) ? new Error(`${OUTAGE}: ${cause.message}`, { cause }) : cause;
+  }
+};
+
+/** An outage says nothing about the trip, so after one it is tried for as long as the queue tries. */
+export function isGivenUp({ attempts, max_attempts, last_error }: Job): boolean {
+  return last_error?.startsWith(OUTAGE) ? attempts >= max_attempts : attempts > SCORING_TRIES;
+}
+
+async function tryScoring(services: Services, key: TripKey, job: Job): Promise<void> {
   const { db, now } = services;
-  const key = payloadSchema.parse(payload);
   const trip = await findTrip(db, key);
   if (!trip) return;
   // Giving up is an attempt of its own, so it happens even if the analysis kills the process.
-  if (job.attempts > SCORING_TRIES) return storeFailure(db, key, now());
+  if (isGivenUp(job)) return storeFailure(db, key, now());
 
   const samples = await loadSamples(db, trip);
   if (!samples) return storeFailure(db, key, now());
   const scoring = await analyse(services, trip, samples);
   await storeScoring(db, key, scoring, now());
   if (scoring.weather === 'unknown') await askWeatherAgain(services, key, scoring);
-};
+}
 
 /** An import that ran just before the scores were stored did not find this trip to fill in. */
 async function askWeatherAgain(

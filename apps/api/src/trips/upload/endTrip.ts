@@ -6,6 +6,7 @@ import {
   type TripEnd,
   type TripStatus,
 } from '@fleet/domain';
+import { spendQuotaOnRow } from '../../people/quota.ts';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
@@ -13,6 +14,7 @@ import { ApiError } from '../../platform/http/ApiError.ts';
 import { nextRevision } from '../changeTrip.ts';
 import { findTrip, isTripDeleted, tripDeleted } from '../readTrip.ts';
 import { queueScoring } from '../scoring/queueScoring.ts';
+import { refuseOversizedTrip } from '../tripSize.ts';
 
 /** Makes a trip of its chunks and queues its analysis. A repeat only reports the status. */
 export function endTrip(db: Db, key: TripKey, end: TripEnd): Promise<TripStatus> {
@@ -21,26 +23,27 @@ export function endTrip(db: Db, key: TripKey, end: TripEnd): Promise<TripStatus>
     if (trip) return trip.status;
     if (await isTripDeleted(trx, key)) throw tripDeleted();
 
-    const missing = await missingChunks(trx, key, end.chunkCount);
-    if (missing.length > 0) {
-      throw new ApiError('missing_chunks', 'Some chunks of this trip have not arrived', {
-        missing,
-      });
-    }
+    await checkChunks(trx, key, end.chunkCount);
+    await spendQuotaOnRow(trx, key.userId);
     await insertTrip(trx, key, end);
     await queueScoring(trx, key);
     return 'analysing';
   });
 }
 
-async function missingChunks(trx: Db, key: TripKey, chunkCount: number): Promise<number[]> {
+async function checkChunks(trx: Db, key: TripKey, chunkCount: number): Promise<void> {
   const chunks = await trx
     .selectFrom('tripChunks')
-    .select('seq')
+    .select(['seq', 'size'])
     .where((eb) => eb.and(key))
+    .where('seq', '<', chunkCount)
     .execute();
   const stored = new Set(chunks.map(({ seq }) => seq));
-  return [...Array(chunkCount).keys()].filter((seq) => !stored.has(seq));
+  const missing = [...Array(chunkCount).keys()].filter((seq) => !stored.has(seq));
+  if (missing.length > 0) {
+    throw new ApiError('missing_chunks', 'Some chunks of this trip have not arrived', { missing });
+  }
+  refuseOversizedTrip(chunks.flatMap(({ size }) => size ?? []));
 }
 
 async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): Promise<void> {

@@ -1,13 +1,19 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { MAX_PACKED_CHUNK_BYTES } from '@fleet/domain';
+import { aDrive } from '@fleet/drives';
 import { expect, test } from 'vitest';
 import { toUpload } from '../../../dev/uploadDrive.ts';
+import { countStalledQueries } from '../../../test/countStalledQueries.ts';
 import { SHORT_DRIVE } from '../../../test/drives.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
+import { queueRescoringOf } from '../scoring/queueRescoring.ts';
+import { endTrip } from './endTrip.ts';
 
 const backend = await useTestBackend();
 const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
+const calmDrive = aDrive().cruise({ kmh: 80, minutes: 6 });
+const [calmChunk] = toUpload(calmDrive.samples(), calmDrive.period()).chunks;
 
 async function anUpload(tripId = randomUUID()) {
   const driver = await backend.addDriver();
@@ -208,4 +214,56 @@ test('the end of a round with 150 drops is taken, and its stops are not driving 
     status: 'scored',
     durationMin: expect.closeTo(wholeMin - 2.5),
   });
+});
+
+test('other content for a chunk of an ended trip is refused, and changes no score', async () => {
+  const upload = await anUploadWithAllChunks();
+  await upload.sendEnd();
+  await backend.finishJobs();
+  const before = await upload.phone.read(upload.path);
+
+  const reply = await upload.sendChunk(0, calmChunk);
+  await queueRescoringOf(backend.db, { userId: upload.driver.id });
+  await backend.finishJobs();
+
+  expect((await upload.phone.read(upload.path)).safetyScore).toBe(before.safetyScore);
+  expect(reply).toMatchObject({ status: 409, body: { code: 'conflict' } });
+});
+
+test('an ended trip takes no further chunk', async () => {
+  const upload = await anUploadWithAllChunks();
+  await upload.sendEnd();
+
+  expect((await upload.sendChunk(2, calmChunk)).status).toBe(409);
+});
+
+test('a late repeat of a chunk is accepted after the end', async () => {
+  const upload = await anUploadWithAllChunks();
+  await upload.sendEnd();
+
+  expect((await upload.sendChunk(0)).status).toBe(202);
+});
+
+test('a chunk that has passed its retention period is not stored again', async () => {
+  const upload = await anUploadWithAllChunks();
+  await upload.sendEnd();
+  await backend.db.deleteFrom('tripChunks').where('userId', '=', upload.driver.id).execute();
+
+  expect((await upload.sendChunk(0)).status).toBe(202);
+  expect(await upload.storedChunks()).toEqual([]);
+});
+
+test('a chunk that arrives while its trip is being ended replaces nothing', async () => {
+  const tripId = randomUUID();
+  const upload = await anUploadWithAllChunks(tripId);
+
+  const { sending } = await backend.db.transaction().execute(async (trx) => {
+    await endTrip(trx, { userId: upload.driver.id, tripId }, end);
+    const sending = upload.sendChunk(0, calmChunk);
+    await expect.poll(() => countStalledQueries(backend.db)).toBe(1);
+    return { sending };
+  });
+
+  expect((await sending).status).toBe(409);
+  expect(await upload.storedChunks()).toContainEqual(chunks[0]);
 });

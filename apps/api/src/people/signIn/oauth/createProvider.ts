@@ -8,6 +8,7 @@ import { deriveSecret, SIGNING_ALGORITHM } from '../../../platform/signingKeys.t
 import { checkAccount, tokenClaims } from '../../accounts.ts';
 import { API_AUDIENCE } from '../accessTokens.ts';
 import { isGrantEnded } from '../endSignIns.ts';
+import { countRefresh } from './countRefresh.ts';
 import { explainErasedAccount } from './explainErasedAccount.ts';
 import { recordStore } from './recordStore.ts';
 import { undateCookies } from './undateCookies.ts';
@@ -102,7 +103,8 @@ function tokenRules(services: Services): Configuration {
     claims: { openid: Object.keys(tokenClaimsSchema.shape) },
     extraTokenClaims: (context) => context.oidc.account?.claims('access_token', 'openid', {}, []),
     issueRefreshToken: () => true,
-    rotateRefreshToken: true,
+    rotateRefreshToken: ({ oidc }) =>
+      countRefresh(services, oidc.entities.Grant?.jti).then(() => true),
     expiresWithSession: () => false,
   };
 }

@@ -13,12 +13,15 @@ import { aSigningKey } from '../../../../test/signInStandIn.ts';
 import { startHttpApi } from '../../../../test/startHttpApi.ts';
 import { eraseUser } from '../../../account/eraseUser.ts';
 import { dropSpentSignIns } from '../dropSpentSignIns.ts';
+import { REFRESHES_AN_HOUR } from './countRefresh.ts';
 
 const database = await createTestDatabase();
 const { db, pool } = database;
 const api = await startHttpApi(database);
 afterAll(() => api.stop().then(database.drop));
 afterEach(() => vi.useRealTimers());
+// A test that moved the clock leaves counts from the future.
+afterEach(() => db.deleteFrom('rateLimits').execute());
 
 const REFUSED = { status: 400, error: 'invalid_grant' };
 
@@ -185,6 +188,15 @@ test.each(['oauth_records', 'users'])('a failure to read %s signs nobody out', a
   await pool.query(`alter table out_of_reach rename to ${table}`);
 
   expect(duringFailure).toMatchObject({ status: 500, error: 'server_error' });
+  expect(await refresh(tokens)).toMatchObject({ status: 200 });
+});
+
+test('refreshes without end are slowed, and sign nobody out', async () => {
+  let { tokens } = await signedInDriver();
+  for (let count = 0; count < REFRESHES_AN_HOUR; count++) tokens = await refresh(tokens);
+
+  expect(await refresh(tokens)).toMatchObject({ status: 429, error: 'slow_down' });
+  await letDaysPass(1);
   expect(await refresh(tokens)).toMatchObject({ status: 200 });
 });
 

@@ -38,6 +38,8 @@ export interface PeopleTables {
     tripRevision: Generated<number>;
     /** The last edits that their phones had carried out, newest first. */
     recentEditIds: Generated<string[]>;
+    /** When all of their quota will have come back. */
+    quotaRestoredAt: Generated<string>;
     createdAt: Generated<string>;
   };
   /** What stays of an erased user, so that their phone can be told to wipe itself. */

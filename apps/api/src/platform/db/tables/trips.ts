@@ -28,6 +28,9 @@ export interface Waypoint {
   place?: Position;
 }
 
+/** A chunk's readings of each kind, and its bytes, packed or unpacked, whichever are more. */
+export type ChunkSize = Record<'gps' | 'accel' | 'screen' | 'activity' | 'bytes', number>;
+
 export interface TripTables {
   /** A row exists from the trip's `end`. Update it through `changeTrip`, or no phone will know. */
   trips: {
@@ -81,7 +84,12 @@ export interface TripTables {
     /** By which another phone's recording of the drive is known. Empty until an analysis. */
     waypoints: JsonList<Waypoint>;
   };
-  tripChunks: TripKey & { seq: number; receivedAt: Instant; packed: Uint8Array };
+  tripChunks: TripKey & {
+    seq: number;
+    receivedAt: Instant;
+    packed: Uint8Array;
+    size: ChunkSize | null;
+  };
   /** Tells the user's other phones, and keeps a late upload from bringing the trip back. */
   deletedTrips: TripKey & { revision: number };
   /** Keeps another phone's recording from bringing a deleted drive back. It holds no place. */
