@@ -6,7 +6,7 @@ import { FleetPhone } from './FleetPhone.ts';
 import { planTrips, TRIPS_PER_PHONE } from './planTrips.ts';
 import { untilScored } from './scoringQueue.ts';
 import type { Cluster } from './startCluster.ts';
-import { SERVER_FAULTS, strikeServer } from './strikeServer.ts';
+import { faultOfRound, strikeServer } from './strikeServer.ts';
 import type { Tally } from './tally.ts';
 import { leftovers, phoneView, resultOf } from './views.ts';
 
@@ -71,8 +71,7 @@ async function driveInRounds(run: Run, fleet) {
       const id = await driveUnderFaults({ phone, random, tally: run.tally }, plan[round]);
       trips.push({ id, ...plan[round] });
     };
-    const fault = SERVER_FAULTS[round % SERVER_FAULTS.length];
-    await strikeServer(run, fault, () => Promise.all(fleet.map(driveOne)));
+    await strikeServer(run, faultOfRound(round), () => Promise.all(fleet.map(driveOne)));
   }
   for (const { phone } of fleet) phone.network.faultRate = 0;
   return trips;

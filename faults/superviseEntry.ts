@@ -23,6 +23,7 @@ export function superviseEntry(
 
   return {
     crashes,
+    process: () => child.child,
     untilReady: () => child.untilReady(),
     /** Resolves once its successor is ready. */
     async kill() {
