@@ -65,9 +65,9 @@ test('a lasting fault fails the trip', async () => {
 });
 
 test('a database that fails on try after try does not fail the trip', async () => {
-  const hangUp = () => sql`select pg_terminate_backend(pg_backend_pid())`.execute(db);
+  const timeOut = () => sql`select pg_cancel_backend(pg_backend_pid()), pg_sleep(10)`.execute(db);
   let tries = 0;
-  duringAnalysis(async () => ++tries <= 6 && hangUp());
+  duringAnalysis(async () => ++tries <= 6 && timeOut());
   const trip = await anEndedTrip();
 
   expect((await trip.scored()).status).toBe('scored');
