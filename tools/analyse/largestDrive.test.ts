@@ -37,10 +37,11 @@ function aDriveAtEveryLimit() {
 }
 
 test('the largest drive is explained within the memory cap', { timeout: 5 * MINUTE_MS }, () => {
+  // Through npm, since its script limits the space in which Node lets garbage pile up.
   const { stdout, stderr } = spawnSync(
-    process.execPath,
-    [join(import.meta.dirname, 'main.ts'), aDriveAtEveryLimit()],
-    { env: CAPPED_MEMORY, encoding: 'utf8' },
+    'npm',
+    ['run', '-s', 'analyse', '--', aDriveAtEveryLimit()],
+    { env: { ...process.env, ...CAPPED_MEMORY }, encoding: 'utf8' },
   );
 
   expect(stdout).toContain('576.0 km in 480 min');

@@ -8,7 +8,13 @@ import { startProduction } from '../../test/startProduction.ts';
 import { newAddress, officeBrowser } from '../../test/useTestOffice.ts';
 
 const production = await startProduction(CAPPED_MEMORY);
-afterAll(production.stop);
+
+// The API reports its peak as it stops, so this holds for every request below.
+afterAll(async () => {
+  const { output } = await production.api.stop();
+  await production.stop();
+  expect(peakMemoryMb(output)).toBeLessThan(MEMORY_CAP_MB);
+});
 
 const driver = await addDriver(production.db);
 const phone = await production.signedInClient(driver.email);
@@ -63,11 +69,5 @@ test.each([
   const { output } = await production.admin('import-weather', await makeFile());
 
   expect(output).toContain('more than 32 MB');
-  expect(peakMemoryMb(output)).toBeLessThan(MEMORY_CAP_MB);
-});
-
-test('through all of that, the API stayed under the cap', async () => {
-  const { output } = await production.api.stop();
-
   expect(peakMemoryMb(output)).toBeLessThan(MEMORY_CAP_MB);
 });
