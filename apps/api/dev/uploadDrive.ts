@@ -49,6 +49,6 @@ export async function uploadDrive(
     await storeChunk(db, { ...key, seq, packed, receivedAt: now() });
   }
   const vehicleId = end.vehicleId ?? defaultVehicle(await listVehicles(db, userId))?.id ?? null;
-  await endTrip(db, key, { ...end, vehicleId });
+  await endTrip(db, key, { ...end, vehicleId }, now());
   return key.tripId;
 }

@@ -132,6 +132,7 @@ export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Part
         userId: user.id,
         id: randomUUID(),
         ...(await nextRevision(trx, user.id).executeTakeFirstOrThrow()),
+        receivedAt: now(),
         startAt: new Date(startAt),
         endAt: new Date(startAt + durationMin * MINUTE_MS),
         timeZone,

@@ -16,9 +16,10 @@ const UNFINISHED_UPLOAD_DAYS = 7;
 const holdsPlaces = sql<boolean>`(
   route_polyline <> '' or midpoint_lat is not null or unmeasured is not null
     or events @? '$[*].lat ? (@ != null)'
+  or waypoints @? '$[*].place'
 )`;
 
-/** What is older than these instants goes. */
+/** What reached the server before these instants goes. A phone's clock may be years off. */
 interface Cutoffs {
   places: string;
   chunks: string;
@@ -58,7 +59,7 @@ async function dropChunks(trx: Db, userId: string, cutoffs: Cutoffs): Promise<vo
     where user_id = ${userId} and coalesce(
       (
         select analysis_status <> 'analysing'
-          and (chunk.received_at < ${cutoffs.chunks} or start_at < ${cutoffs.places})
+          and (chunk.received_at < ${cutoffs.chunks} or trips.received_at < ${cutoffs.places})
         from trips where user_id = chunk.user_id and id = chunk.trip_id
       ),
       -- There is no trip: the upload was never finished.
@@ -72,7 +73,7 @@ async function erasePlaces(trx: Db, userId: string, cutoffs: Cutoffs): Promise<v
     .selectFrom('trips')
     .select(['userId', 'id as tripId', 'events', 'waypoints'])
     .where('userId', '=', userId)
-    .where('startAt', '<', cutoffs.places)
+    .where('receivedAt', '<', cutoffs.places)
     .where(holdsPlaces)
     .execute();
   for (const { events, waypoints, ...key } of trips) {
@@ -91,6 +92,6 @@ async function forgetDeletedDrives(trx: Db, userId: string, cutoffs: Cutoffs): P
   await trx
     .deleteFrom('deletedDrives')
     .where('userId', '=', userId)
-    .where('startAt', '<', cutoffs.places)
+    .where('receivedAt', '<', cutoffs.places)
     .execute();
 }

@@ -11,7 +11,7 @@ import { eraseTrip } from './eraseTrip.ts';
 import { recountTrips } from './recountTrip.ts';
 import { settleDrive } from './settleDrive.ts';
 
-type DeletedTrip = TripKey & TripExtent & Pick<TripRow, 'waypoints'>;
+type DeletedTrip = TripKey & TripExtent & Pick<TripRow, 'waypoints' | 'receivedAt'>;
 
 /**
  * Erases a trip with its copies, those that are yet to arrive included. `unsent` is how the copies
@@ -29,7 +29,7 @@ export function deleteTrip(
     if (!trip) await spendQuotaOnRow(trx, key.userId);
     const extent = trip ?? unsent;
     if (!extent) return;
-    const deleted = { ...key, waypoints: [], ...extent };
+    const deleted = { ...key, waypoints: [], receivedAt: now.toISOString(), ...extent };
     await rememberDrive(trx, deleted);
     const changed = await settleDrive(trx, deleted, now);
     if (trip?.status === 'scored') {
@@ -42,7 +42,7 @@ export function deleteTrip(
 
 /** No place is kept, so this is the last chance to see which trips of that time were elsewhere. */
 async function rememberDrive(trx: Db, deleted: DeletedTrip): Promise<void> {
-  const { userId, tripId, startAt, endAt } = deleted;
+  const { userId, tripId, receivedAt, startAt, endAt } = deleted;
   const waypoints = knownWaypoints(deleted);
   const { trips } = await readDrive(trx, deleted);
   const unrelatedTripIds = trips
@@ -51,7 +51,7 @@ async function rememberDrive(trx: Db, deleted: DeletedTrip): Promise<void> {
   const odometer = JSON.stringify(withoutPlaces(waypoints));
   await trx
     .insertInto('deletedDrives')
-    .values({ userId, tripId, startAt, endAt, odometer, unrelatedTripIds })
+    .values({ userId, tripId, receivedAt, startAt, endAt, odometer, unrelatedTripIds })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

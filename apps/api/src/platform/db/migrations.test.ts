@@ -95,3 +95,32 @@ test.each([
 
   expect(ended.map(({ email }) => email)).toEqual(emails);
 });
+
+test.each([
+  ['right', '2026-03-01T09:00:00.000Z', '2026-03-01T09:00:00.000Z'],
+  ['years slow', '2019-03-01T09:00:00.000Z', '2026-03-05T00:00:00.000Z'],
+  ['years fast', '2040-03-01T09:00:00.000Z', '2026-03-05T00:00:00.000Z'],
+])(
+  'a stored trip from a clock that was %s gets its time of arrival',
+  async (_clock, endAt, withoutChunks) => {
+    const chunksAt = '2026-03-02T00:00:00.000Z';
+    const db = await migratedFromRelease1(
+      `update public.users set created_at = '2026-01-01Z';
+     update public.trip_chunks set received_at = '${chunksAt}';
+     update public.trips set end_at = '${endAt}', revision = ${Date.parse('2026-03-05')}`,
+    );
+
+    const arrivals = await db
+      .selectFrom('trips')
+      .leftJoin('tripChunks', 'tripId', 'id')
+      .select((eb) => [eb('seq', 'is not', null).as('hasChunks'), 'trips.receivedAt'])
+      .distinct()
+      .orderBy('hasChunks')
+      .execute();
+
+    expect(arrivals).toEqual([
+      { hasChunks: false, receivedAt: withoutChunks },
+      { hasChunks: true, receivedAt: chunksAt },
+    ]);
+  },
+);

@@ -17,7 +17,7 @@ import { queueScoring } from '../scoring/queueScoring.ts';
 import { refuseOversizedTrip } from '../tripSize.ts';
 
 /** Makes a trip of its chunks and queues its analysis. A repeat only reports the status. */
-export function endTrip(db: Db, key: TripKey, end: TripEnd): Promise<TripStatus> {
+export function endTrip(db: Db, key: TripKey, end: TripEnd, now: Date): Promise<TripStatus> {
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await findTrip(trx, key);
     if (trip) return trip.status;
@@ -25,7 +25,7 @@ export function endTrip(db: Db, key: TripKey, end: TripEnd): Promise<TripStatus>
 
     await checkChunks(trx, key, end.chunkCount);
     await spendQuotaOnRow(trx, key.userId);
-    await insertTrip(trx, key, end);
+    await insertTrip(trx, key, end, now);
     await queueScoring(trx, key);
     return 'analysing';
   });
@@ -46,7 +46,12 @@ async function checkChunks(trx: Db, key: TripKey, chunkCount: number): Promise<v
   refuseOversizedTrip(chunks.flatMap(({ size }) => size ?? []));
 }
 
-async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): Promise<void> {
+async function insertTrip(
+  trx: Db,
+  { userId, tripId }: TripKey,
+  end: TripEnd,
+  receivedAt: Date,
+): Promise<void> {
   const startAt = Date.parse(end.startAt);
   const stoppedMs = totalMs(end.unmeasured?.stops ?? []);
   await trx
@@ -56,6 +61,7 @@ async function insertTrip(trx: Db, { userId, tripId }: TripKey, end: TripEnd): P
       ...end,
       userId,
       id: tripId,
+      receivedAt,
       revision: selectFrom('next').select('revision'),
       firstRevision: selectFrom('next').select('revision'),
       // A vehicle that is not the user's becomes null. Refusing it would lose the trip.

@@ -58,6 +58,6 @@ export const uploadRoutes: Routes = async (app, { db, now }) => {
   const endOptions = { schema: schemas.end, bodyLimit: MAX_END_BYTES };
   app.post('/trips/:id/end', endOptions, async ({ user, params, body }) => ({
     id: params.id,
-    status: await endTrip(db, { userId: user.id, tripId: params.id }, body),
+    status: await endTrip(db, { userId: user.id, tripId: params.id }, body, now()),
   }));
 };

@@ -39,6 +39,8 @@ export interface TripTables {
     revision: number;
     /** Gives the order of arrival. */
     firstRevision: Generated<number>;
+    /** By the server's clock, unlike the trip's own times. Retention counts from it. */
+    receivedAt: Instant;
     vehicleId: string | null;
     startAt: Instant;
     endAt: Instant;
@@ -94,6 +96,7 @@ export interface TripTables {
   deletedTrips: TripKey & { revision: number };
   /** Keeps another phone's recording from bringing a deleted drive back. It holds no place. */
   deletedDrives: TripKey & {
+    receivedAt: Instant;
     startAt: Instant;
     endAt: Instant;
     odometer: Json<Omit<Waypoint, 'place'>[]>;
