@@ -4,9 +4,10 @@ import {
   overviewReplySchema,
   profileChangesSchema,
   profileSchema,
+  workingHoursSchema,
 } from '@fleet/domain';
 import { editOnce } from '../people/editOnce.ts';
-import { changeProfile, readProfile } from '../people/profiles.ts';
+import { changeProfile, changeWorkingHours, readProfile } from '../people/profiles.ts';
 import { listVehicles } from '../people/vehicles/vehicles.ts';
 import type { Routes } from '../platform/http/Routes.ts';
 import { localeQuery, replies } from '../platform/http/schemas.ts';
@@ -22,6 +23,11 @@ const schemas = {
   change: {
     summary: 'Change my profile',
     body: profileChangesSchema,
+    response: replies(profileSchema),
+  },
+  changeHours: {
+    summary: 'Change some fields of the working hours that I have set',
+    body: workingHoursSchema.partial(),
     response: replies(profileSchema),
   },
   overview: {
@@ -40,6 +46,10 @@ export const meRoutes: Routes = async (app, { db, now }) => {
 
   app.patch('/me', { schema: schemas.change }, (request) =>
     editOnce(db, request, (trx) => changeProfile(trx, request.user.id, request.body)),
+  );
+
+  app.patch('/me/working-hours', { schema: schemas.changeHours }, (request) =>
+    editOnce(db, request, (trx) => changeWorkingHours(trx, request.user.id, request.body)),
   );
 
   app.get('/me/overview', { schema: schemas.overview }, async ({ user, query }) => {

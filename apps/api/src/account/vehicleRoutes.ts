@@ -9,12 +9,17 @@ import {
   makeDefaultVehicle,
   type VehicleKey,
 } from '../people/vehicles/vehicles.ts';
-import { saveVehicleAndRescore } from '../trips/saveVehicleAndRescore.ts';
+import { changeVehicleAndRescore, saveVehicleAndRescore } from '../trips/saveVehicleAndRescore.ts';
 
 const oneVehicle = { params: idParams, response: replies(vehicleSchema) };
 const schemas = {
   list: { summary: 'List my vehicles, deleted ones too', response: replies(vehicleSchema.array()) },
   save: { ...oneVehicle, summary: 'Add or edit a vehicle', body: vehicleFormSchema },
+  change: {
+    ...oneVehicle,
+    summary: 'Change some fields of a vehicle in use',
+    body: vehicleFormSchema.partial(),
+  },
   makeDefault: { ...oneVehicle, summary: 'Make a vehicle the default' },
   delete: { summary: 'Delete a vehicle', params: idParams, response: replies(deletedReplySchema) },
 };
@@ -24,6 +29,10 @@ export const vehicleRoutes: Routes = async (app, { db, now }) => {
 
   app.put('/vehicles/:id', { schema: schemas.save }, (request) =>
     editOnce(db, request, (trx) => saveVehicleAndRescore(trx, keyOf(request), request.body)),
+  );
+
+  app.patch('/vehicles/:id', { schema: schemas.change }, (request) =>
+    editOnce(db, request, (trx) => changeVehicleAndRescore(trx, keyOf(request), request.body)),
   );
 
   app.put('/vehicles/:id/default', { schema: schemas.makeDefault }, (request) =>

@@ -31,7 +31,9 @@ const operations = Object.entries(paths).flatMap(([path, methods]) =>
 
 /** A manager, who may call every route, with one record of each kind. */
 async function aCallerWithRecords({ path }) {
-  const manager = await backend.addManager();
+  const manager = await backend.addManager({
+    workingHours: { days: [1], startMinute: 0, endMinute: 60 },
+  });
   const phone = backend.as(manager);
   const trips = await Array.fromAsync({ length: 5 }, () =>
     backend.addScoredTrip(manager, { events: [event] }),

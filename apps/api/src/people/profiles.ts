@@ -1,7 +1,7 @@
-import type { Profile, ProfileChanges } from '@fleet/domain';
+import type { Profile, ProfileChanges, WorkingHours } from '@fleet/domain';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Db } from '../platform/db/database.ts';
-import { accountDeleted } from '../platform/http/ApiError.ts';
+import { accountDeleted, ApiError } from '../platform/http/ApiError.ts';
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
   const profile = await db
@@ -36,4 +36,14 @@ export async function changeProfile(
     await db.updateTable('users').set(changes).where('id', '=', userId).execute();
   }
   return readProfile(db, userId);
+}
+
+export async function changeWorkingHours(
+  trx: Db,
+  userId: string,
+  changes: Partial<WorkingHours>,
+): Promise<Profile> {
+  const { workingHours } = await readProfile(trx, userId);
+  if (!workingHours) throw new ApiError('conflict', 'No working hours are set');
+  return changeProfile(trx, userId, { workingHours: { ...workingHours, ...changes } });
 }

@@ -1,5 +1,10 @@
 import type { Vehicle, VehicleForm } from '@fleet/domain';
-import { findVehicle, saveVehicle, type VehicleKey } from '../people/vehicles/vehicles.ts';
+import {
+  findVehicle,
+  readVehicleInUse,
+  saveVehicle,
+  type VehicleKey,
+} from '../people/vehicles/vehicles.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
 import { queueRescoringOf } from './scoring/queueRescoring.ts';
@@ -17,5 +22,16 @@ export function saveVehicleAndRescore(
       await queueRescoringOf(trx, { userId: key.userId, vehicleId: key.id });
     }
     return vehicle;
+  });
+}
+
+export function changeVehicleAndRescore(
+  db: Db,
+  key: VehicleKey,
+  changes: Partial<VehicleForm>,
+): Promise<Vehicle> {
+  return withUserLock(db, key.userId, async (trx) => {
+    const { name, type, fuel, plate } = await readVehicleInUse(trx, key);
+    return saveVehicleAndRescore(trx, key, { name, type, fuel, plate, ...changes });
   });
 }

@@ -11,6 +11,10 @@ export function editOverview(overview: Overview, { edit, madeAt }: EditRow): Ove
   switch (edit.type) {
     case 'changeProfile':
       return { ...overview, profile: { ...profile, ...edit.changes } };
+    case 'changeWorkingHours': {
+      const workingHours = profile.workingHours && { ...profile.workingHours, ...edit.changes };
+      return { ...overview, profile: { ...profile, workingHours } };
+    }
     case 'requestDeletion':
       return {
         ...overview,
@@ -21,6 +25,8 @@ export function editOverview(overview: Overview, { edit, madeAt }: EditRow): Ove
         ...overview,
         vehicles: saveVehicle(vehicles, { id: edit.vehicleId, ...edit.form }, madeAt),
       };
+    case 'changeVehicle':
+      return { ...overview, vehicles: change(vehicles, edit.vehicleId, edit.changes) };
     case 'chooseDefaultVehicle':
       return { ...overview, vehicles: withOneDefault(markDefault(vehicles, edit.vehicleId)) };
     case 'deleteVehicle':

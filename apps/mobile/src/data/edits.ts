@@ -1,4 +1,10 @@
-import type { DisputeReason, ExcludedReason, ProfileChanges, TripExtent } from '@fleet/domain';
+import type {
+  DisputeReason,
+  ExcludedReason,
+  ProfileChanges,
+  TripExtent,
+  WorkingHours,
+} from '@fleet/domain';
 import type { VehicleForm } from '../replies';
 
 /** A change that the driver can make offline. */
@@ -6,8 +12,10 @@ export type Edit = AccountEdit | TripEdit;
 
 type AccountEdit =
   | { type: 'changeProfile'; changes: ProfileChanges }
+  | { type: 'changeWorkingHours'; changes: Partial<WorkingHours> }
   | { type: 'requestDeletion' }
   | { type: 'saveVehicle'; vehicleId: string; form: VehicleForm }
+  | { type: 'changeVehicle'; vehicleId: string; changes: Partial<VehicleForm> }
   | { type: 'chooseDefaultVehicle'; vehicleId: string }
   | { type: 'deleteVehicle'; vehicleId: string }
   | { type: 'markTipRead'; tipId: string };

@@ -39,6 +39,12 @@ export async function readVehicle(db: Db, key: VehicleKey): Promise<Vehicle> {
   return vehicle;
 }
 
+export async function readVehicleInUse(db: Db, key: VehicleKey): Promise<Vehicle> {
+  const vehicle = await readVehicle(db, key);
+  if (vehicle.deletedAt) throw vehicleNotFound();
+  return vehicle;
+}
+
 /** Adds or edits. An edit that arrives after a deletion does not bring the vehicle back. */
 export function saveVehicle(db: Db, key: VehicleKey, form: VehicleForm): Promise<Vehicle> {
   return withUserLock(db, key.userId, async (trx) =>
@@ -48,8 +54,7 @@ export function saveVehicle(db: Db, key: VehicleKey, form: VehicleForm): Promise
 
 export function makeDefaultVehicle(db: Db, key: VehicleKey): Promise<Vehicle> {
   return withUserLock(db, key.userId, async (trx) => {
-    const vehicle = await readVehicle(trx, key);
-    if (vehicle.deletedAt) throw vehicleNotFound();
+    await readVehicleInUse(trx, key);
     await trx
       .updateTable('vehicles')
       .set({ isDefault: false })

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { blankAsNull } from '../../ui/form/blankAsNull';
+import { changedFields } from '../../ui/form/changedFields';
 import { FormTextField } from '../../ui/form/FormTextField';
 import { FormScreen } from '../../ui/screens/FormScreen';
 import { useAction } from '../../ui/useAction';
@@ -18,16 +19,20 @@ const namesSchema = z.object({
 });
 
 export function ProfileFormScreen(): ReactNode {
-  const { displayName, alias } = useProfile();
+  const [opened] = useState(useProfile());
   const { t } = useTranslation();
   const { edit } = useAccount();
   const [isDone, setIsDone] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(namesSchema),
-    defaultValues: { displayName, alias: alias ?? '' },
+    defaultValues: { displayName: opened.displayName, alias: opened.alias ?? '' },
   });
   const save = useAction<[]>(
-    handleSubmit((changes) => edit({ type: 'changeProfile', changes }).then(() => setIsDone(true))),
+    handleSubmit(async (names) => {
+      const changes = changedFields(opened, names);
+      if (changes) await edit({ type: 'changeProfile', changes });
+      setIsDone(true);
+    }),
   );
 
   return (

@@ -6,6 +6,7 @@ import { observeVehicles } from '../../data/queries';
 import type { Vehicle } from '../../replies';
 import { useAccount, useRuntime } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
+import { changedFields } from '../../ui/form/changedFields';
 import { FormScreen } from '../../ui/screens/FormScreen';
 import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { useAction } from '../../ui/useAction';
@@ -24,6 +25,7 @@ function Form({ saved }: { saved: Vehicle | undefined }): ReactNode {
   const { t } = useTranslation();
   const { edit } = useAccount();
   const { recorder } = useRuntime().services;
+  const [opened] = useState(saved);
   const [vehicleId] = useState(() => saved?.id ?? recorder.randomUuid());
   const [isDone, setIsDone] = useState(false);
   const { control, handleSubmit, formState } = useForm({
@@ -31,9 +33,12 @@ function Form({ saved }: { saved: Vehicle | undefined }): ReactNode {
     defaultValues: typedVehicle(saved),
   });
   const save = useAction<[]>(
-    handleSubmit((form) =>
-      edit({ type: 'saveVehicle', vehicleId, form }).then(() => setIsDone(true)),
-    ),
+    handleSubmit(async (form) => {
+      const changes = opened && changedFields(opened, form);
+      if (!opened) await edit({ type: 'saveVehicle', vehicleId, form });
+      if (changes) await edit({ type: 'changeVehicle', vehicleId, changes });
+      setIsDone(true);
+    }),
   );
 
   return (

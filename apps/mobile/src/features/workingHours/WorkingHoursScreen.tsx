@@ -1,9 +1,11 @@
 import { workingHoursSchema, type WorkingHours } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Edit } from '../../data/edits';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
+import { changedFields } from '../../ui/form/changedFields';
 import { FormScreen } from '../../ui/screens/FormScreen';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
@@ -18,24 +20,25 @@ const SUGGESTED_HOURS: WorkingHours = {
 };
 
 export function WorkingHoursScreen(): ReactNode {
-  const saved = useProfile().workingHours;
+  const [opened] = useState(useProfile().workingHours);
   const { t } = useTranslation();
   const { edit } = useAccount();
-  const [isLimited, setIsLimited] = useState(saved !== null);
-  const [hours, setHours] = useState(saved ?? SUGGESTED_HOURS);
+  const [isLimited, setIsLimited] = useState(opened !== null);
+  const [hours, setHours] = useState(opened ?? SUGGESTED_HOURS);
   const [isDone, setIsDone] = useState(false);
 
   const workingHours = isLimited ? hours : null;
   const isValid = workingHoursSchema.nullable().safeParse(workingHours).success;
+  const change = editBetween(opened, workingHours);
   const save = useAction(async () => {
-    await edit({ type: 'changeProfile', changes: { workingHours } });
+    if (change) await edit(change);
     setIsDone(true);
   });
 
   return (
     <FormScreen
       title={t('workingHours.title')}
-      hasChanges={JSON.stringify(workingHours) !== JSON.stringify(saved)}
+      hasChanges={change !== null}
       isDone={isDone}
       footer={
         <Button
@@ -60,4 +63,11 @@ export function WorkingHoursScreen(): ReactNode {
       </Text>
     </FormScreen>
   );
+}
+
+function editBetween(opened: WorkingHours | null, workingHours: WorkingHours | null): Edit | null {
+  if (!opened && !workingHours) return null;
+  if (!opened || !workingHours) return { type: 'changeProfile', changes: { workingHours } };
+  const changes = changedFields(opened, workingHours);
+  return changes && { type: 'changeWorkingHours', changes };
 }

@@ -6,10 +6,14 @@ export function editCall(edit: Edit): EditCall {
   switch (edit.type) {
     case 'changeProfile':
       return { method: 'PATCH', path: '/me', body: edit.changes };
+    case 'changeWorkingHours':
+      return { method: 'PATCH', path: '/me/working-hours', body: edit.changes };
     case 'requestDeletion':
       return { method: 'POST', path: '/me/deletion', replySchema: deletionReplySchema };
     case 'saveVehicle':
       return { method: 'PUT', path: `/vehicles/${edit.vehicleId}`, body: edit.form };
+    case 'changeVehicle':
+      return { method: 'PATCH', path: `/vehicles/${edit.vehicleId}`, body: edit.changes };
     case 'chooseDefaultVehicle':
       return { method: 'PUT', path: `/vehicles/${edit.vehicleId}/default` };
     case 'deleteVehicle':

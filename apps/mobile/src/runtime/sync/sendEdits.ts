@@ -1,14 +1,14 @@
 import { isLastingRefusal, type ApiError } from '../../api/errors';
 import { isVehicleQueued, readQueuedEdits } from '../../data/editQueue';
-import { isTripEdit } from '../../data/edits';
+import { isTripEdit, type Edit } from '../../data/edits';
 import type { EditRow } from '../../data/rows';
 import { prepareSaveServerTrips } from '../../data/trips';
 import type { Trip } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { editCall } from './editCall';
 
-/** The driver need not be told that the subject of their edit is deleted. */
-const QUIET_CODES = ['not_found', 'trip_deleted'];
+/** The driver loses nothing if the subject of one of these is gone. */
+const MOOT_WITHOUT_SUBJECT: Edit['type'][] = ['deleteVehicle', 'deleteTrip', 'markTipRead'];
 
 export async function sendAccountEdits(account: AccountParts): Promise<void> {
   for (const row of await readQueuedEdits(account.db)) {
@@ -38,7 +38,7 @@ async function settle(account: AccountParts, { id, edit }: EditRow): Promise<voi
 
   // Without its bookmark the next pull brings the server's version, whatever came of the edit.
   if (!isTripEdit(edit)) changes.push(db.bookmarks.prepareRemove(['overviewEtag']));
-  if (refusal && !QUIET_CODES.includes(refusal.reply.code)) {
+  if (refusal && isWorthTelling(edit, refusal)) {
     changes.push(db.refusedEdits.prepareSave([{ id, edit, errorCode: refusal.reply.code }]));
   }
   await db.write(async () => {
@@ -46,6 +46,10 @@ async function settle(account: AccountParts, { id, edit }: EditRow): Promise<voi
     const laterEdits = (await readQueuedEdits(db)).filter((row) => row.id !== id);
     return [...changes, ...prepareSaveServerTrips(db, [serverTrip], laterEdits)];
   });
+}
+
+function isWorthTelling({ type }: Edit, { reply: { code } }: ApiError): boolean {
+  return code === 'not_found' ? !MOOT_WITHOUT_SUBJECT.includes(type) : code !== 'trip_deleted';
 }
 
 /** If the trip was deleted, the next pull says so. */

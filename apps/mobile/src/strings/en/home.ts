@@ -57,8 +57,12 @@ export const home = {
   refused: {
     vehicleLimit: 'A vehicle was not saved, because you already have {{max}}.',
     changeProfile: 'A change to your profile was refused, and has been undone.',
+    changeWorkingHours:
+      'A change to your working hours was not saved. They may have been switched off on another phone.',
     requestDeletion: 'Your request for deletion was refused. Please make it again.',
     saveVehicle: 'A vehicle could not be saved. Please check your vehicles.',
+    changeVehicle:
+      'A change to a vehicle was not saved. It may have been deleted on another phone.',
     chooseDefaultVehicle: 'Your default vehicle could not be changed.',
     deleteVehicle: 'A vehicle could not be deleted.',
     markTipRead: 'A tip could not be marked as read.',

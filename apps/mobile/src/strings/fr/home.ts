@@ -64,8 +64,12 @@ export const home: Catalogue['home'] = {
   refused: {
     vehicleLimit: 'Un véhicule n’a pas été enregistré, car vous en avez déjà {{max}}.',
     changeProfile: 'Une modification de votre profil a été refusée, puis annulée.',
+    changeWorkingHours:
+      'Une modification de vos horaires n’a pas été enregistrée. Ils ont peut-être été désactivés sur un autre téléphone.',
     requestDeletion: 'Votre demande de suppression a été refusée. Merci de la renouveler.',
     saveVehicle: 'Un véhicule n’a pas pu être enregistré. Merci de vérifier vos véhicules.',
+    changeVehicle:
+      'La modification d’un véhicule n’a pas été enregistrée. Il a peut-être été supprimé sur un autre téléphone.',
     chooseDefaultVehicle: 'Votre véhicule par défaut n’a pas pu être changé.',
     deleteVehicle: 'Un véhicule n’a pas pu être supprimé.',
     markTipRead: 'Un conseil n’a pas pu être marqué comme lu.',
