@@ -57,6 +57,7 @@ export interface Secrets {
   get(name: string): Promise<string | null>;
   set(name: string, value: string): Promise<void>;
   remove(name: string): Promise<void>;
+  names(): Promise<string[]>;
 }
 
 /** Each user of a phone has a database of their own. */
@@ -65,6 +66,8 @@ export interface Databases {
   /** Whether its key is left but not its data, as when the app was removed from an iPhone. */
   wasUninstalled(userId: string): Promise<boolean>;
   erase(userId: string): Promise<void>;
+  /** Everyone who has one, signed in or not. */
+  userIds(): Promise<string[]>;
 }
 
 export interface DatabaseFile {
@@ -113,6 +116,8 @@ export interface Notifications {
   /** Lists the channels in the system's settings. It must come before the first `show`. */
   nameChannels(names: Record<NotificationChannel, string>): void;
   show(notification: LocalNotification): void;
+  /** Takes all of the app's notifications from the tray. */
+  clear(): void;
   /** Also reports the tap that launched the app. */
   onOpened(listener: (target: NotificationTarget) => void): Unsubscribe;
 }

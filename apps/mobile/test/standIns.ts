@@ -19,6 +19,7 @@ export function aKeystore() {
     get: async (name) => unlocked().get(name) ?? null,
     set: async (name, value) => void unlocked().set(name, value),
     remove: async (name) => void unlocked().delete(name),
+    names: async () => [...unlocked().keys()],
   };
   function unlocked() {
     if (keystore.isLocked) throw new Error('The keystore is locked');
@@ -117,6 +118,7 @@ export function aNotificationCentre() {
     show(notification) {
       if (notification.channel in channels) shown.push(notification);
     },
+    clear: () => shown.splice(0),
     onOpened: taps.listen,
     tap: (notification) => taps.send(notification.target),
   };

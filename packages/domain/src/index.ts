@@ -1,4 +1,5 @@
 export * from './api/appVersion.ts';
+export * from './api/erasure.ts';
 export * from './api/errors.ts';
 export * from './api/overview.ts';
 export * from './api/privacyPage.ts';

@@ -4,6 +4,7 @@ import Fastify, {
   type FastifyServerOptions,
 } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { erasureRoutes } from '../account/erasureRoutes.ts';
 import { signInRoutes } from '../people/signIn/signInRoutes.ts';
 import { ApiError } from '../platform/http/ApiError.ts';
 import { serveOpenApi } from '../platform/http/openApi.ts';
@@ -48,6 +49,7 @@ export async function buildApp(
   if (services.mapStyleUrl) await app.register(mapLibreFiles);
   await app.register(signInRoutes, services);
   await app.register(fleetRoutes, services);
+  await app.register(erasureRoutes, services);
   await app.register(officeRoutes, services);
   await app.register(privacyRoutes, services);
   return app;

@@ -14,10 +14,14 @@ type AccountCheck = { account: Account; signInGeneration: number } | { refusal: 
 export async function checkAccount(db: Db, id: string): Promise<AccountCheck> {
   const check = await checkAccountBy(db, 'id', id);
   if (check) return check;
-  const marker = await db.selectFrom('erasedUsers').select('id').where('id', '=', id).execute();
   // A phone wipes itself on `account_deleted`. A user who is merely absent, as after restoring an
   // old backup, must keep their unsent trips.
-  return { refusal: marker.length > 0 ? 'account_deleted' : 'account_inactive' };
+  return { refusal: (await isErased(db, id)) ? 'account_deleted' : 'account_inactive' };
+}
+
+export async function isErased(db: Db, id: string): Promise<boolean> {
+  const markers = await db.selectFrom('erasedUsers').select('id').where('id', '=', id).execute();
+  return markers.length > 0;
 }
 
 /** Undefined if there is no such user. */

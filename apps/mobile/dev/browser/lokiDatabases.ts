@@ -42,4 +42,6 @@ export const lokiDatabases: Databases = {
   async erase(userId) {
     await files.delete(userId);
   },
+
+  userIds: async () => (await files.keys()).map(({ url }) => url.slice(url.lastIndexOf('/') + 1)),
 };

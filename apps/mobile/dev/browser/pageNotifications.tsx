@@ -22,5 +22,7 @@ export const pageNotifications: Notifications = {
       </button>
     ));
   },
+  // They fade by themselves, and the page has no tray.
+  clear() {},
   onOpened: (listener) => listenTo(taps, listener),
 };

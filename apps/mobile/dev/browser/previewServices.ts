@@ -65,6 +65,7 @@ const secrets: Secrets = {
   get: async (name) => localStorage.getItem(name),
   set: async (name, value) => localStorage.setItem(name, value),
   remove: async (name) => localStorage.removeItem(name),
+  names: async () => Object.keys(localStorage),
 };
 
 const clock: Clock = {

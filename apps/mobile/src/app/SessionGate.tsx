@@ -29,7 +29,13 @@ export function SessionGate(): ReactNode {
         </Screen>
       );
     case 'signed_out':
-      return <SignInScreen reason={state.reason} isSigningIn={false} />;
+      return (
+        <SignInScreen
+          reason={state.reason}
+          isDeletionUndone={state.isDeletionUndone}
+          isSigningIn={false}
+        />
+      );
     case 'signing_in':
       return <SignInScreen reason={null} isSigningIn />;
     case 'signed_in':

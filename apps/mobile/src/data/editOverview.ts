@@ -16,10 +16,7 @@ export function editOverview(overview: Overview, { edit, madeAt }: EditRow): Ove
       return { ...overview, profile: { ...profile, workingHours } };
     }
     case 'requestDeletion':
-      return {
-        ...overview,
-        profile: { ...profile, autoDetect: false, deletionRequestedAt: madeAt },
-      };
+      return { ...overview, profile: { ...profile, deletionRequestedAt: madeAt } };
     case 'saveVehicle':
       return {
         ...overview,

@@ -111,6 +111,14 @@ export function observeIsKept(
   });
 }
 
+/** Reading a tip is not a change that the driver would know of. */
+export function observeUnsentEditCount(db: LocalDatabase): Observable<number> {
+  return db.observe(
+    [db.edits],
+    async () => (await db.edits.list()).filter(({ edit }) => edit.type !== 'markTipRead').length,
+  );
+}
+
 /** False on a new phone, where an empty list does not yet mean that there are no trips. */
 export function observeHasPulledTrips(db: LocalDatabase): Observable<boolean> {
   return db.observe([db.bookmarks], async () => (await db.bookmarks.find('tripsCursor')) !== null);

@@ -29,4 +29,5 @@ export const keychainSecrets: Secrets = {
   async remove(name) {
     await Keychain.resetGenericPassword({ service: name });
   },
+  names: () => Keychain.getAllGenericPasswordServices(),
 };

@@ -27,6 +27,8 @@ export function localNotifications(): Notifications {
       System.postLocalNotification({ title, body, android_channel_id: channel, ...target }, id);
     },
 
+    clear: () => System.removeAllDeliveredNotifications(),
+
     onOpened(listener) {
       System.getInitialNotification().then((opened) => opened && listener(targetOf(opened)));
       const subscription = System.events().registerNotificationOpened((opened, complete) => {

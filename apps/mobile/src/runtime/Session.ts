@@ -1,9 +1,14 @@
-import { authorize, revoke } from '../api/authorize';
+import { authorize, revoke, type SignedOutReason } from '../api/authorize';
 import type { SessionEnd } from '../api/errors';
 import { forgetTokens, loadTokens, saveTokens, type Tokens } from '../api/tokens';
+import { expireDeletion, isDeletionWaiting } from '../data/deletionRequest';
+import { LocalDatabase } from '../data/LocalDatabase';
 import type { AppParts } from './accountParts';
 import { openAccount, type Account } from './openAccount';
-import { sessionChanged, type SessionState } from './state/sessionSlice';
+import { accountClosed, sessionChanged, type SessionState } from './state/sessionSlice';
+
+/** A secret with the id of the last user, if their sign-in ended while their deletion waited. */
+const UNDONE_DELETION = 'undone-deletion';
 
 /** Who is signed in on this phone. Its steps run one after another, and none of them rejects. */
 export class Session {
@@ -19,6 +24,13 @@ export class Session {
     return this.signedIn?.account ?? null;
   }
 
+  /** Those who are not signed in, but have data on this phone. */
+  async formerUserIds(): Promise<string[]> {
+    await this.lastStep;
+    const userIds = await this.app.services.databases.userIds();
+    return userIds.filter((userId) => userId !== this.signedIn?.userId);
+  }
+
   /** Picks up the stored sign-in. If the keystore is locked, a later call tries again. */
   restore(): Promise<void> {
     return this.inTurn({ phase: 'unavailable' }, async () => {
@@ -28,7 +40,7 @@ export class Session {
       const { phase } = this.app.store.getState().session;
       if (phase === 'signed_out') return;
       await this.stopStrayDetection();
-      this.show({ phase: 'signed_out', reason: null });
+      await this.showSignedOut(null);
     });
   }
 
@@ -37,7 +49,8 @@ export class Session {
       if (this.signedIn) return;
       this.show({ phase: 'signing_in' });
       const result = await authorize(this.app.services);
-      if ('reason' in result) return this.show({ phase: 'signed_out', reason: result.reason });
+      if ('reason' in result) return this.showSignedOut(result.reason);
+      await this.clearEarlierSignIns(result.tokens.userId);
       await saveTokens(this.app.services.secrets, result.tokens);
       await this.open(result.tokens);
     });
@@ -46,6 +59,18 @@ export class Session {
   /** Unsent trips stay in this user's database and journal until they sign in again. */
   signOut(): Promise<void> {
     return this.inTurn({ phase: 'unavailable' }, () => this.close(null));
+  }
+
+  /** For someone who is not signed in, and whom the server has erased. */
+  forgetErased(userId: string): Promise<void> {
+    return this.inTurn(null, async () => {
+      await this.wipe(userId);
+      if (this.signedIn) return;
+      const { databases, notifications } = this.app.services;
+      const wasOnlyUser = (await databases.userIds()).length === 0;
+      if (wasOnlyUser) notifications.clear();
+      await this.showSignedOut(wasOnlyUser ? 'account_deleted' : null);
+    });
   }
 
   /** Lets go of the database and the timers, as when the process ends. Nobody is signed out. */
@@ -68,6 +93,15 @@ export class Session {
     return null;
   }
 
+  /** Comes before the new tokens are stored, so that no launch can send an old request with them. */
+  private async clearEarlierSignIns(userId: string): Promise<void> {
+    const { databases, notifications, secrets } = this.app.services;
+    const db = new LocalDatabase(await databases.open(userId));
+    await expireDeletion(db).finally(() => db.close());
+    await secrets.remove(UNDONE_DELETION);
+    notifications.clear();
+  }
+
   private async open(tokens: Tokens): Promise<void> {
     const account = await openAccount(this.app, tokens, (reason) => {
       this.inTurn({ phase: 'unavailable' }, async () => {
@@ -85,18 +119,29 @@ export class Session {
     this.show({ phase: 'signing_out' });
     this.signedIn = null;
 
+    // A database that cannot be read must not keep anyone from signing out.
+    const wasDeletionWaiting = await isDeletionWaiting(account.db).catch(() => false);
+    const isDeletionUndone = wasDeletionWaiting && reason !== 'account_deleted';
     const tokens = await account.close();
     await services.recorder.stopDetection();
-    if (reason === 'account_deleted') {
-      await services.recorder.eraseUser(userId);
-      await services.databases.erase(userId);
-    }
+    services.notifications.clear();
+    if (reason === 'account_deleted') await this.wipe(userId);
+    if (isDeletionUndone) await services.secrets.set(UNDONE_DELETION, userId);
     // Forgotten last: if the app dies before this, the server's next answer starts it all again.
     await forgetTokens(services.secrets);
-    this.show({ phase: 'signed_out', reason });
+    this.app.store.dispatch(accountClosed());
+    await this.showSignedOut(reason);
 
     if (reason === null) revoke(services, tokens);
-    else this.notifySignedOut();
+    else this.notify(isDeletionUndone ? 'deletionUndone' : 'signedOut');
+  }
+
+  /** The database's key goes last, so that a wipe that is cut short is begun again. */
+  private async wipe(userId: string): Promise<void> {
+    const { databases, recorder, secrets } = this.app.services;
+    if ((await secrets.get(UNDONE_DELETION)) === userId) await secrets.remove(UNDONE_DELETION);
+    await recorder.eraseUser(userId);
+    await databases.erase(userId);
   }
 
   /** The recorder keeps its own settings, so it goes on if the keystore loses the tokens. */
@@ -106,22 +151,28 @@ export class Session {
     const isStopped = state === 'off' && problem === 'none' && !pause;
     if (isStopped) return;
     await recorder.stopDetection();
-    this.notifySignedOut();
+    this.app.services.notifications.clear();
+    this.notify('signedOut');
   }
 
   /** Recording has stopped, which the driver must hear of even with notifications switched off. */
-  private notifySignedOut(): void {
+  private notify(news: 'signedOut' | 'deletionUndone'): void {
     const { services, t } = this.app;
-    const words = t('notifications.signedOut', { returnObjects: true });
+    const words = t(`notifications.${news}`, { returnObjects: true });
     services.notifications.show({ channel: 'account', ...words, target: {} });
   }
 
-  private inTurn(stateOnFailure: SessionState, step: () => Promise<void>): Promise<void> {
+  private inTurn(stateOnFailure: SessionState | null, step: () => Promise<void>): Promise<void> {
     this.lastStep = this.lastStep.then(step).catch((error: unknown) => {
       this.app.services.monitoring.report(error, { area: 'session' });
-      this.show(stateOnFailure);
+      if (stateOnFailure) this.show(stateOnFailure);
     });
     return this.lastStep;
+  }
+
+  private async showSignedOut(reason: SignedOutReason | null): Promise<void> {
+    const undoneDeletion = await this.app.services.secrets.get(UNDONE_DELETION);
+    this.show({ phase: 'signed_out', reason, ...(undoneDeletion && { isDeletionUndone: true }) });
   }
 
   private show(state: SessionState): void {

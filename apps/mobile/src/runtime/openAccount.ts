@@ -4,6 +4,7 @@ import { FleetApi } from '../api/FleetApi';
 import { createHttp } from '../api/http';
 import { SignedInClient } from '../api/SignedInClient';
 import type { Tokens } from '../api/tokens';
+import { cancelDeletion } from '../data/deletionRequest';
 import { queueEdit } from '../data/editQueue';
 import type { Edit } from '../data/edits';
 import { LocalDatabase } from '../data/LocalDatabase';
@@ -24,6 +25,7 @@ export interface Account {
   /** Resolves once the change is stored on the phone. It reaches the server when it can. */
   edit(edit: Edit): Promise<void>;
   dismissRefusedEdit(id: string): Promise<void>;
+  cancelDeletion(): Promise<void>;
   /** Never rejects: the outcome is in the store's `sync` state. */
   sync(): Promise<void>;
   steerRecorder(): Promise<void>;
@@ -73,6 +75,10 @@ export async function openAccount(
       work.sync();
     },
     dismissRefusedEdit: (id) => db.write(() => [db.refusedEdits.prepareRemove([id])]),
+    async cancelDeletion() {
+      await cancelDeletion(db);
+      work.sync();
+    },
     sync: work.sync,
     steerRecorder: work.steer,
     challenges: challengeActions(parts, work.sync),

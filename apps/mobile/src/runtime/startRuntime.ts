@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 import type { PermissionName, Services } from '../services';
 import { createI18n } from '../strings/createI18n';
 import type { AppParts } from './accountParts';
+import { createErasureCheck } from './createErasureCheck';
 import { createJob } from './createJob';
 import { checkPhone } from './recording/checkPhone';
 import { Session } from './Session';
@@ -26,6 +27,7 @@ export function startRuntime(services: Services): Runtime {
   const i18n = createI18n(languageOf(phone.locale()));
   const app: AppParts = { services, store, t: i18n.t };
   const session = new Session(app);
+  const erasureCheck = createErasureCheck(services, session);
   const permissionCheck = createJob(
     () => checkPhone(app),
     (error) => monitoring.report(error, { area: 'recorder' }),
@@ -37,8 +39,10 @@ export function startRuntime(services: Services): Runtime {
     notifications.nameChannels(i18n.t('notifications.channels', { returnObjects: true }));
     await Promise.all([session.restore(), permissionCheck.run()]);
     const { account } = session;
+    const isUnavailable = store.getState().session.phase === 'unavailable';
     if (account) await Promise.all([account.steerRecorder(), account.sync()]);
-    else recorder.reportSyncFinished(store.getState().session.phase === 'unavailable');
+    else recorder.reportSyncFinished(isUnavailable);
+    if (!isUnavailable) await erasureCheck.run();
   }
 
   const syncRequests = recorder.syncRequested(wake);
@@ -59,6 +63,7 @@ export function startRuntime(services: Services): Runtime {
     async stop() {
       syncRequests.remove();
       stopWatchingForeground();
+      await erasureCheck.stop();
       await session.suspend();
     },
   };

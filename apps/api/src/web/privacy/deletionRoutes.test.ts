@@ -34,6 +34,16 @@ test('so does one whom their company has deactivated', async () => {
   expect(await checkAccount(backend.db, driver.id)).toEqual(DELETED);
 });
 
+test('so does one whose company is suspended', async () => {
+  const driver = await backend.addDriver();
+  await backend.changeCompany(driver, { status: 'suspended' });
+  const { code, enter } = await askForCode(driver.email);
+
+  await enter(code);
+
+  expect(await checkAccount(backend.db, driver.id)).toEqual(DELETED);
+});
+
 test('a wrong code deletes nothing', async () => {
   const driver = await backend.addDriver();
   const { code, enter } = await askForCode(driver.email);

@@ -4,6 +4,8 @@ import { migrate, readVersion } from './migrate';
 import type { SqlCipher, SqlConnection } from './sqlCipher';
 import { SqlCipherAdapter } from './SqlCipherAdapter';
 
+const KEY_PREFIX = 'database-key-';
+
 interface Parts {
   sqlCipher: SqlCipher;
   secrets: Secrets;
@@ -63,6 +65,11 @@ export function encryptedDatabases({ sqlCipher, secrets, randomKey }: Parts): Da
       sqlCipher.deleteFile(fileName(userId));
       await secrets.remove(keyName(userId));
     },
+
+    async userIds() {
+      const keyNames = (await secrets.names()).filter((name) => name.startsWith(KEY_PREFIX));
+      return keyNames.map((name) => name.slice(KEY_PREFIX.length));
+    },
   };
 }
 
@@ -71,5 +78,5 @@ function fileName(userId: string): string {
 }
 
 function keyName(userId: string): string {
-  return `database-key-${userId}`;
+  return KEY_PREFIX + userId;
 }

@@ -4,8 +4,9 @@ import { useRuntime } from '../../runtime/hooks';
 import { useAction } from '../../ui/useAction';
 
 /** Opens it in the app's language, which may not be the browser's. */
-export function useOpenPrivacyPage(): () => void {
+export function useOpenPrivacyPage(section: '#deletion' | '' = ''): () => void {
   const { i18n } = useTranslation();
   const { apiUrl, phone } = useRuntime().services;
-  return useAction(() => phone.openInBrowser(`${apiUrl}${PRIVACY_PATH}?lang=${i18n.language}`)).run;
+  const url = `${apiUrl}${PRIVACY_PATH}?lang=${i18n.language}${section}`;
+  return useAction(() => phone.openInBrowser(url)).run;
 }

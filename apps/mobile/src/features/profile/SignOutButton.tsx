@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeUnsentTripCount } from '../../data/queries';
+import { observeUnsentEditCount, observeUnsentTripCount } from '../../data/queries';
 import { useRuntime } from '../../runtime/hooks';
 import { ConfirmedButton } from '../../ui/ConfirmedButton';
 import { useLocalQuery } from '../../ui/useLocalQuery';
@@ -15,8 +15,10 @@ export function SignOutButton({ warning }: Props): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const unsentTrips = useLocalQuery(observeUnsentTripCount);
+  const unsentEdits = useLocalQuery(observeUnsentEditCount);
   const consequences: string[] = [t('profile.signOut.stops')];
   if (unsentTrips) consequences.push(t('profile.signOut.unsent', { count: unsentTrips }));
+  if (unsentEdits) consequences.push(t('profile.signOut.unsentEdits', { count: unsentEdits }));
 
   const label = t('profile.signOut.button');
   return (

@@ -15,10 +15,11 @@ import { RoadGauge } from './RoadGauge';
 
 interface Props {
   reason: SignedOutReason | null;
+  isDeletionUndone?: boolean;
   isSigningIn: boolean;
 }
 
-export function SignInScreen({ reason, isSigningIn }: Props): ReactNode {
+export function SignInScreen({ reason, isDeletionUndone, isSigningIn }: Props): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const openPrivacyPage = useOpenPrivacyPage();
@@ -36,6 +37,7 @@ export function SignInScreen({ reason, isSigningIn }: Props): ReactNode {
         </Column>
       </Column>
       <Column gap="md">
+        {isDeletionUndone && <DeletionUndoneBanner />}
         {reason && <ReasonBanner reason={reason} />}
         <Button label={t('signIn.button')} isBusy={isSigningIn} onPress={() => session.signIn()} />
         <Text variant="caption" color="textSoft" isCentered>
@@ -54,6 +56,19 @@ function ReasonBanner({ reason }: { reason: SignedOutReason }): ReactNode {
     <Banner icon={CircleCheck} tone="good" {...words} />
   ) : (
     <Banner icon={CircleAlert} tone="poor" {...words} />
+  );
+}
+
+function DeletionUndoneBanner(): ReactNode {
+  const { t } = useTranslation();
+  const openDeletionPage = useOpenPrivacyPage('#deletion');
+  return (
+    <Banner
+      icon={CircleAlert}
+      tone="poor"
+      {...t('signIn.deletionUndone', { returnObjects: true })}
+      action={{ label: t('profile.deletion.onTheWeb'), onPress: openDeletionPage }}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import type { RecorderStatus, Restrictions } from '@fleet/recorder';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PermissionName, PermissionStatus } from '../../services';
+import { accountClosed } from './sessionSlice';
 
 /** Why the app has told the recorder to stop. */
 export type OffReason = 'not_set_up' | 'deletion_requested' | 'switched_off' | 'no_vehicle';
@@ -32,6 +33,12 @@ export const detectionSlice = createSlice({
       ...action.payload,
     }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(accountClosed, ({ permissions, restrictions }) => ({
+      ...initialState,
+      permissions,
+      restrictions,
+    })),
 });
 
 export const { detectionChanged } = detectionSlice.actions;

@@ -1,11 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SignedOutReason } from '../../api/authorize';
 
 export type SessionState =
   | { phase: 'starting' }
   /** The keystore or the database could not be opened. Nothing is lost; try again. */
   | { phase: 'unavailable' }
-  | { phase: 'signed_out'; reason: SignedOutReason | null }
+  | { phase: 'signed_out'; reason: SignedOutReason | null; isDeletionUndone?: boolean }
   | { phase: 'signing_in' }
   | { phase: 'signed_in'; userId: string }
   | { phase: 'signing_out' };
@@ -19,3 +19,6 @@ export const sessionSlice = createSlice({
 });
 
 export const { sessionChanged } = sessionSlice.actions;
+
+/** Each slice then forgets what was the user's, and keeps only what is the phone's. */
+export const accountClosed = createAction('session/accountClosed');

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { accountClosed } from './sessionSlice';
 
 interface SyncStatus {
   isOnline: boolean;
@@ -28,6 +29,8 @@ export const syncSlice = createSlice({
       ...action.payload,
     }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(accountClosed, ({ isOnline }) => ({ ...initialState, isOnline })),
 });
 
 export const { syncStatusChanged } = syncSlice.actions;

@@ -6,7 +6,7 @@ import {
   SessionEndedError,
   UnreachableError,
 } from '../../api/errors';
-import { readProfile } from '../../data/overview';
+import { isDeletionWaiting } from '../../data/deletionRequest';
 import type { FaultTags } from '../../services';
 import type { AccountParts } from '../accountParts';
 import { pause } from '../pause';
@@ -41,8 +41,7 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
     }
   }
 
-  const profile = await readProfile(db);
-  if (profile?.deletionRequestedAt) {
+  if (await isDeletionWaiting(db)) {
     await attempt(confirmDeletion);
     return !outcome.hasFailed;
   }

@@ -59,7 +59,8 @@ export const home = {
     changeProfile: 'A change to your profile was refused, and has been undone.',
     changeWorkingHours:
       'A change to your working hours was not saved. They may have been switched off on another phone.',
-    requestDeletion: 'Your request for deletion was refused. Please make it again.',
+    requestDeletion:
+      'Your request for deletion was not carried out. You can make it again in Profile.',
     saveVehicle: 'A vehicle could not be saved. Please check your vehicles.',
     changeVehicle:
       'A change to a vehicle was not saved. It may have been deleted on another phone.',

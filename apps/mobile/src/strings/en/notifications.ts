@@ -28,6 +28,10 @@ export const notifications = {
     title: 'Trips are waiting to be sent',
     body: 'Go online soon. Recording pauses when the store is full.',
   },
+  deletionUndone: {
+    title: 'Your data has not been deleted',
+    body: 'You were signed out first. Open the app to see how to delete it.',
+  },
   signedOut: {
     title: 'You were signed out',
     body: 'Trips are no longer recorded. Open the app to see why.',

@@ -43,8 +43,11 @@ export const profile = {
       '1 trip has not been sent yet. It stays on this phone, and is sent when you sign in here again.',
     unsent_other:
       '{{count}} trips have not been sent yet. They stay on this phone, and are sent when you sign in here again.',
-    deletionWaits:
-      'The server has not confirmed your deletion request. It is sent when you sign in on this phone again.',
+    unsentEdits_one:
+      '1 change has not been sent yet. It stays on this phone, and is sent when you sign in here again.',
+    unsentEdits_other:
+      '{{count}} changes have not been sent yet. They stay on this phone, and are sent when you sign in here again.',
+    deletionWaits: 'The server has not confirmed your deletion request. Signing out cancels it.',
   },
   deletion: {
     button: 'Request data deletion',
@@ -54,6 +57,8 @@ export const profile = {
         'Detection stops now. Your account, trips, scores, vehicles, challenge entries and tips are erased from the server and from this phone, and you are signed out. Any back-office access ends too. This cannot be undone.',
       confirmLabel: 'Delete my data',
     },
+    cancel: 'Cancel the request',
+    onTheWeb: 'Delete on the web',
     waitingTitle: 'Data deletion requested',
     sending:
       'Detection is off. Once the server confirms, this phone’s copy is erased and you are signed out.',

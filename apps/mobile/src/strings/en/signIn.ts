@@ -29,6 +29,11 @@ export const signIn = {
       message: 'Your trips are gone from the server and from this phone.',
     },
   },
+  deletionUndone: {
+    title: 'Your data has not been deleted',
+    message:
+      'Your sign-in ended before your request was carried out. Delete your data on the web with an e-mailed code, or ask your company to erase it.',
+  },
   unavailable: {
     title: 'Your data could not be opened',
     message: 'Nothing is lost. Unlock your phone, check that it has free space, and try again.',

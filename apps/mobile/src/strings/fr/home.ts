@@ -66,7 +66,8 @@ export const home: Catalogue['home'] = {
     changeProfile: 'Une modification de votre profil a été refusée, puis annulée.',
     changeWorkingHours:
       'Une modification de vos horaires n’a pas été enregistrée. Ils ont peut-être été désactivés sur un autre téléphone.',
-    requestDeletion: 'Votre demande de suppression a été refusée. Merci de la renouveler.',
+    requestDeletion:
+      'Votre demande de suppression n’a pas été traitée. Vous pouvez la renouveler dans Profil.',
     saveVehicle: 'Un véhicule n’a pas pu être enregistré. Merci de vérifier vos véhicules.',
     changeVehicle:
       'La modification d’un véhicule n’a pas été enregistrée. Il a peut-être été supprimé sur un autre téléphone.',

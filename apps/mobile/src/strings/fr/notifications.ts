@@ -32,6 +32,10 @@ export const notifications: Catalogue['notifications'] = {
     title: 'Des trajets attendent d’être envoyés',
     body: 'Connectez-vous bientôt à Internet. L’enregistrement s’interrompt quand le stockage est plein.',
   },
+  deletionUndone: {
+    title: 'Vos données n’ont pas été supprimées',
+    body: 'Votre session a été fermée avant. Ouvrez l’application pour savoir comment les supprimer.',
+  },
   signedOut: {
     title: 'Votre session a été fermée',
     body: 'Les trajets ne sont plus enregistrés. Ouvrez l’application pour savoir pourquoi.',

@@ -45,8 +45,12 @@ export const profile: Catalogue['profile'] = {
       '1\u00A0trajet n’a pas encore été envoyé. Il reste sur ce téléphone et partira quand vous vous y reconnecterez.',
     unsent_other:
       '{{count}}\u00A0trajets n’ont pas encore été envoyés. Ils restent sur ce téléphone et partiront quand vous vous y reconnecterez.',
+    unsentEdits_one:
+      '1\u00A0modification n’a pas encore été envoyée. Elle reste sur ce téléphone et partira quand vous vous y reconnecterez.',
+    unsentEdits_other:
+      '{{count}}\u00A0modifications n’ont pas encore été envoyées. Elles restent sur ce téléphone et partiront quand vous vous y reconnecterez.',
     deletionWaits:
-      'Le serveur n’a pas confirmé votre demande de suppression. Elle sera envoyée à votre prochaine connexion sur ce téléphone.',
+      'Le serveur n’a pas confirmé votre demande de suppression. Vous déconnecter l’annule.',
   },
   deletion: {
     button: 'Supprimer mes données',
@@ -56,6 +60,8 @@ export const profile: Catalogue['profile'] = {
         'La détection s’arrête immédiatement. Votre compte, vos trajets, notes, véhicules, participations aux défis et conseils seront effacés du serveur et de ce téléphone, et votre session sera fermée. Tout accès au back-office prendra fin. Cette action est définitive.',
       confirmLabel: 'Tout supprimer',
     },
+    cancel: 'Annuler la demande',
+    onTheWeb: 'Supprimer sur le Web',
     waitingTitle: 'Suppression des données demandée',
     sending:
       'La détection est arrêtée. Dès que le serveur aura confirmé, la copie sur ce téléphone sera effacée et votre session fermée.',

@@ -36,6 +36,11 @@ export const signIn: Catalogue['signIn'] = {
       message: 'Vos trajets ont été effacés du serveur et de ce téléphone.',
     },
   },
+  deletionUndone: {
+    title: 'Vos données n’ont pas été supprimées',
+    message:
+      'Votre session a pris fin avant le traitement de votre demande. Supprimez vos données sur le Web avec un code reçu par e-mail, ou demandez à votre entreprise de les effacer.',
+  },
   unavailable: {
     title: 'Impossible d’ouvrir vos données',
     message:

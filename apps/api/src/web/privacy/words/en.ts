@@ -100,7 +100,7 @@ export const en: PrivacyWords = {
       title: 'What deletion does',
       points: [
         'The server erases your account, trips, scores, vehicles, disputes, challenge entries and tips at once. This cannot be undone.',
-        'It keeps a random id, the date and hashes of your sign-in tokens, so that a phone that is still signed in wipes itself when it next connects. A phone that was signed out keeps its encrypted copy until you remove the app.',
+        'It keeps a random id, the date and hashes of your sign-in tokens, so that a phone that is still signed in wipes itself when it next connects. A phone that was signed out asks by that id when the app is next opened, and then does the same.',
         'The administrators’ log, and any challenge that you made or dispute that you decided as a manager, stay without your name.',
         'Backups of the server hold your data until whoever runs it discards them.',
       ],

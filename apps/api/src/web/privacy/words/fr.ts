@@ -69,7 +69,7 @@ export const fr: PrivacyWords = {
       title: 'Effets de la suppression',
       points: [
         'Le serveur efface aussitôt votre compte, vos trajets, notes, véhicules, contestations, participations aux défis et conseils. Cette action est définitive.',
-        'Il garde un identifiant aléatoire, la date et des empreintes de vos jetons de connexion, pour qu’un téléphone encore connecté efface ses données à son prochain échange. Un téléphone déconnecté garde sa copie chiffrée jusqu’à la désinstallation de l’application.',
+        'Il garde un identifiant aléatoire, la date et des empreintes de vos jetons de connexion, pour qu’un téléphone encore connecté efface ses données à son prochain échange. Un téléphone déconnecté se renseigne avec cet identifiant à la prochaine ouverture de l’application, puis fait de même.',
         'Le journal des administrateurs, ainsi que les défis que vous avez créés et les contestations que vous avez tranchées comme responsable, restent sans votre nom.',
         'Les sauvegardes du serveur contiennent vos données jusqu’à ce que ceux qui l’exploitent les détruisent.',
       ],
