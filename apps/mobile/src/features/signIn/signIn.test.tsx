@@ -25,7 +25,9 @@ test('a driver whose company is suspended is told why they were signed out', asy
 
 test('a first sync that finds no network carries on when it returns', async () => {
   const phone = new TestPhone();
-  phone.network.setAirplaneMode(true);
+  phone.network.meddle(/token/, (send) =>
+    send().finally(() => phone.network.setAirplaneMode(true)),
+  );
   phone.emailToType = (await aDriverReadyToDrive()).email;
   await showApp(phone);
   await press('Sign in');
