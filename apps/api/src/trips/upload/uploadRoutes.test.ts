@@ -258,7 +258,7 @@ test('a chunk that arrives while its trip is being ended replaces nothing', asyn
   const upload = await anUploadWithAllChunks(tripId);
 
   const { sending } = await backend.db.transaction().execute(async (trx) => {
-    await endTrip(trx, { userId: upload.driver.id, tripId }, end);
+    await endTrip(trx, { userId: upload.driver.id, tripId }, end, new Date(end.endAt));
     const sending = upload.sendChunk(0, calmChunk);
     await expect.poll(() => countStalledQueries(backend.db)).toBe(1);
     return { sending };

@@ -13,7 +13,7 @@ import { ALL_HELD, joinTrips } from '../../data/history';
 import { observeHeldFrom, observeTripsOfWeeks } from '../../data/queries';
 import type { TripRow } from '../../data/rows';
 import { useAccount } from '../../runtime/hooks';
-import { inAnyZone } from '../../runtime/sync/fetchTrips';
+import { inAnyZone } from '../../runtime/fetchTrips';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import { addWeeks, sundayOf } from './weeks';
 

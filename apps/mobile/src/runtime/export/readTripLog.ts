@@ -4,7 +4,7 @@ import { joinTrips } from '../../data/history';
 import type { TripRow } from '../../data/rows';
 import { tripDate } from '../../data/tripDate';
 import type { AccountParts } from '../accountParts';
-import { fetchTrips } from '../sync/fetchTrips';
+import { fetchTrips } from '../fetchTrips';
 import { tripLogCsv } from './tripLogCsv';
 
 export interface TripLog {

@@ -1,8 +1,8 @@
 import { DAY_MS, type IsoDate } from '@fleet/domain';
-import { readQueuedEdits } from '../../data/editQueue';
-import type { TripRow } from '../../data/rows';
-import { tripRow } from '../../data/trips';
-import type { AccountParts } from '../accountParts';
+import { readQueuedEdits } from '../data/editQueue';
+import type { TripRow } from '../data/rows';
+import { tripRow } from '../data/trips';
+import type { AccountParts } from './accountParts';
 
 export interface Days {
   first: IsoDate;
