@@ -1,6 +1,7 @@
 import { isRide, MINUTE_MS, periodOfTrip, totalMs } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TripRow } from '../../data/rows';
 import type { ScoreDetails } from '../../replies';
 import { ListCard } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
@@ -9,18 +10,14 @@ import { useFormat } from '../../ui/useFormat';
 import { DenyRidesRow } from './DenyRidesRow';
 
 interface Props {
-  tripId: string;
+  trip: TripRow;
   details: ScoreDetails;
-  timeZone: string;
 }
 
-export function LeftOutStretches({
-  tripId,
-  details: { leftOut = [] },
-  timeZone,
-}: Props): ReactNode {
+export function LeftOutStretches({ trip, details: { leftOut = [] } }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { id: tripId, status, timeZone } = trip;
   if (leftOut.length === 0) return null;
   const stops = leftOut.filter(({ reason }) => reason === 'stop');
   const stoppedMs = totalMs(stops.map(periodOfTrip));
@@ -44,7 +41,7 @@ export function LeftOutStretches({
               />
             ),
         )}
-        {leftOut.some(isRide) && <DenyRidesRow tripId={tripId} />}
+        {status === 'scored' && leftOut.some(isRide) && <DenyRidesRow tripId={tripId} />}
       </ListCard>
     </Section>
   );

@@ -48,7 +48,7 @@ export function TripAnalysis({ trip, details, route }: Props): ReactNode {
         <TripScores trip={trip} rules={details.rules} />
         <ContextTags trip={trip} />
       </Column>
-      <LeftOutStretches tripId={trip.id} details={details} timeZone={trip.timeZone} />
+      <LeftOutStretches trip={trip} details={details} />
       <SubScores details={details} />
       {route && (
         <EventList events={route.events} timeZone={trip.timeZone} onSelect={setSelectedId} />
