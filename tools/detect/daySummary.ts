@@ -6,14 +6,11 @@ import {
   type Period,
   type RecordedTrip,
 } from '@fleet/domain';
-import { collectedRecordings, type Report } from '@fleet/recorder/simulator';
-
-type Mode = Extract<Report, { kind: 'sensors' }>['sensors'];
+import { collectedRecordings, sensorPeriods, type Report } from '@fleet/recorder/simulator';
 
 /** What `detect` prints of one day. */
 export function daySummary(reports: Report[]): object {
-  const gpsOn = periodsIn(['probing', 'recording'], reports);
-  const watching = periodsIn(['watching'], reports);
+  const { gpsOn, watching } = sensorPeriods(reports);
   return {
     trips: tripsInRecordings(collectedRecordings(reports)).map(tripSummary),
     sensorSec: {
@@ -34,20 +31,6 @@ function tripSummary(trip: RecordedTrip): object {
     durationMin: Number(trip.durationMin.toFixed(1)),
     stops: trip.stops.length,
   };
-}
-
-function periodsIn(modes: Mode[], reports: Report[]): Period[] {
-  const periods: Period[] = [];
-  let startAt: number | null = null;
-  for (const { at, sensors } of reports.filter((report) => report.kind === 'sensors')) {
-    if (modes.includes(sensors)) {
-      startAt ??= at;
-    } else if (startAt !== null) {
-      periods.push({ startAt, endAt: at });
-      startAt = null;
-    }
-  }
-  return periods;
 }
 
 function totalSec(periods: Period[]): number {
