@@ -31,6 +31,7 @@ export * from './people/workingHours.ts';
 export * from './recording/drive.ts';
 export * from './recording/drivesIn.ts';
 export * from './recording/joinDrives.ts';
+export * from './recording/parkingPlace.ts';
 export * from './recording/rounds.ts';
 export * from './recording/tripsInRecordings.ts';
 export * from './recording/wholeSecond.ts';

@@ -55,7 +55,8 @@ export function createReplayRecorder({
       const samples = scenarioSamples(scenario, startAt);
       for (const [index, period] of recordedPeriods(scenario, startAt).entries()) {
         const { parked } = scenario.recordings[index];
-        const parkedAt = samples.gps.find(({ t }) => parked && t === startAt + momentMs(parked));
+        const fix = samples.gps.find(({ t }) => parked && t === startAt + momentMs(parked));
+        const parkedAt = fix && { ...fix, speedMps: fix.speedMps ?? 0 };
         await playback.record(randomUuid(), samples, period, { ...options, parkedAt });
       }
     },

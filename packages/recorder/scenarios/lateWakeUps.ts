@@ -94,6 +94,43 @@ export const lateWakeUps: Scenario[] = [
     tripsKm: [4.1],
   },
   {
+    name: 'a trip does not reach back across a probe with no fix, as on an underground ride',
+    steps: [
+      ...parkedPhone,
+      happen('wakeUp'),
+      drive({ kmh: 40, minutes: 2, gps: 'missing' }),
+      stand({ minutes: 3, gps: 'missing' }),
+      ...setOff,
+      park,
+    ],
+    recordings: [{ parked: null, from: '8:00', noticed: '9:05', to: '15:16' }],
+    tripsKm: [4],
+  },
+  {
+    name: 'a trip does not reach back to a probe that ended on foot',
+    steps: [
+      happen('wakeUp'),
+      drive({ kmh: 5, minutes: 7 }),
+      stand({ minutes: 1 }),
+      ...setOff,
+      park,
+    ],
+    recordings: [{ parked: '0:09', from: '8:00', noticed: '9:05', to: '15:16' }],
+    tripsKm: [4],
+  },
+  {
+    name: 'a trip does reach back to a probe that gave up as the vehicle crept away',
+    steps: [
+      happen('wakeUp'),
+      stand({ minutes: 1, seconds: 57 }),
+      drive({ kmh: 60, seconds: 63 }),
+      ...setOff,
+      park,
+    ],
+    recordings: [{ parked: '1:59', from: '3:00', noticed: '4:01', to: '10:16' }],
+    tripsKm: [5.3],
+  },
+  {
     name: 'the phone stays watchful for 15 minutes after a trip, and then asks for a sync',
     steps: [
       ...setOff,

@@ -90,8 +90,8 @@ export type TripStarted = {
   parkedAt?: ParkingPlace;
 };
 
-/** The recorder's last fix before the trip. */
-type ParkingPlace = { t: number; lat: number; lon: number };
+/** The recorder's last fix before the trip. Its speed is 0 unless the driver was on foot. */
+type ParkingPlace = { t: number; lat: number; lon: number; speedMps: number };
 
 /** What came of a wake-up, or of `count` in a row that ended alike. */
 export type WakeUpNote = {

@@ -1,4 +1,4 @@
-import type { Leaderboard, ParkingPlace, Unmeasured } from '@fleet/domain';
+import type { LastFix, Leaderboard, Unmeasured } from '@fleet/domain';
 import type { DrivingEvent, FleetAverages, Trip } from '../replies';
 import type { LocalNotification } from '../services';
 import type { Edit } from './edits';
@@ -9,7 +9,7 @@ export interface TripRow extends Omit<Trip, 'routePolyline' | 'events'> {
   /** Kept until the upload is done. */
   recordedWith: { deviceModel: string; deviceOs: string } | null;
   /** Kept while it is being recorded. */
-  parkedAt?: ParkingPlace;
+  parkedAt?: LastFix;
   /** Kept from then until the upload is done. */
   unmeasured?: Unmeasured;
 }
@@ -74,6 +74,7 @@ export interface BookmarkRow {
     | 'storageWarnedAt'
     | 'syncedAt'
     | 'openRound'
+    | 'lastDriveEnd'
     | 'pausedUntil';
   value: string;
 }

@@ -1,5 +1,5 @@
-import type { ActivityReading, Period } from '../samples/samples.ts';
-import { sliceStates } from '../samples/sliceSamples.ts';
+import { overlapOf } from '../samples/periods.ts';
+import { isWithin, type Period } from '../samples/samples.ts';
 import { KMH_PER_MPS, SECOND_MS } from '../time/units.ts';
 import { metresBetween } from '../track/position.ts';
 import type { TrackPoint } from '../track/trackPoint.ts';
@@ -13,20 +13,19 @@ const SAME_SPOT_M = 50;
 const FASTEST_JOG_KMH = 16;
 
 /** The periods in which the vehicle of a round is on its way, waits in traffic included. */
-export function betweenDrops(track: TrackPoint[], activity: ActivityReading[]): Period[] {
-  const isWalking = (from: TrackPoint, to: TrackPoint): boolean[] =>
-    sliceStates(activity, { startAt: from.t, endAt: to.t }).map(({ type }) => type === 'walking');
+export function betweenDrops(track: TrackPoint[], walks: Period[]): Period[] {
+  const isWalking = ({ t }: TrackPoint): boolean => walks.some((walk) => isWithin(walk, t));
 
   function isJog({ first, last }: Run): boolean {
-    const readings = isWalking(track[first], track[last]);
     const isSlow = ({ speedMps }: TrackPoint): boolean => speedMps * KMH_PER_MPS < FASTEST_JOG_KMH;
     const isUnseen = last === first + 1;
-    return !isUnseen && readings.at(-1) === true && track.slice(first, last + 1).every(isSlow);
+    return !isUnseen && isWalking(track[last]) && track.slice(first, last + 1).every(isSlow);
   }
 
   function isDrop(halt: TrackPoint, restart: TrackPoint): boolean {
     if (metresBetween(halt, restart) > SAME_SPOT_M) return false;
-    return restart.t - halt.t >= SHORTEST_SEATED_DROP_MS || isWalking(halt, restart).includes(true);
+    const hasWalk = walks.some((walk) => overlapOf(walk, { startAt: halt.t, endAt: restart.t }));
+    return hasWalk || restart.t - halt.t >= SHORTEST_SEATED_DROP_MS;
   }
 
   const hops: Run[] = [];
@@ -37,7 +36,7 @@ export function betweenDrops(track: TrackPoint[], activity: ActivityReading[]): 
   }
   // At a brief drop, the roll to a halt and the pulling away can share a second.
   return hops
-    .map((hop) => periodOf(track, hop))
+    .map((hop) => periodOf(track, hop, isWalking))
     .map(({ startAt, endAt }, index, periods) => ({
       startAt,
       endAt: Math.min(endAt, periods.at(index + 1)?.startAt ?? endAt),

@@ -2,9 +2,15 @@ import type { Period } from '../samples/samples.ts';
 import type { Position } from '../track/position.ts';
 import type { TrackPoint } from '../track/trackPoint.ts';
 
-/** Where the recorder last saw the phone before a drive, and when. */
+/** Where the vehicle stood before a drive, and when it was last known to. */
 export interface ParkingPlace extends Position {
   t: number;
+}
+
+/** The recorder's last fix before a recording. The phone may have left the vehicle by then. */
+export interface LastFix extends ParkingPlace {
+  /** 0 unless the driver was on foot. */
+  speedMps: number;
 }
 
 export interface Stretch extends Period {
@@ -21,4 +27,10 @@ export interface Drive extends Stretch {
   wokeAt: Position;
   /** What counts of the drive if it is part of a round. */
   hops: Stretch[];
+  /** It is a round by itself, whose drops were too brief to end the recording. */
+  holdsRound: boolean;
+}
+
+export function totalKm(stretches: Stretch[]): number {
+  return stretches.reduce((sum, { distanceKm }) => sum + distanceKm, 0);
 }

@@ -1,12 +1,10 @@
 import { byStart, periodsAround, totalMs } from '../samples/periods.ts';
 import type { Period } from '../samples/samples.ts';
 import { MINUTE_MS } from '../time/units.ts';
-import { estimatedKm, type EstimatedLeg } from '../track/estimatedLeg.ts';
-import type { Drive } from './drive.ts';
+import { estimatedKm, quickestMs, straightKm, type EstimatedLeg } from '../track/estimatedLeg.ts';
+import { totalKm, type Drive } from './drive.ts';
 import { legFromParking } from './legFromParking.ts';
-
-const MIN_TRIP_KM = 1;
-const MIN_TRIP_MIN = 3;
+import { meetsMinimum } from './tripMinimum.ts';
 
 /** Each moment of it lies in one of the three lists. */
 export interface RecordedTrip extends Period {
@@ -20,11 +18,9 @@ export interface RecordedTrip extends Period {
 
 /** One drive, or the drives of a round, as one trip. */
 export function joinDrives(drives: Drive[]): RecordedTrip {
-  const isRound = drives.length > 1;
+  const isRound = drives.length > 1 || drives[0].holdsRound;
   const measured = isRound ? drives.flatMap((drive) => drive.hops) : drives;
-  const estimatedLegs = drives.flatMap(
-    (drive, index) => legFromParking(index > 0 ? following(drives[index - 1], drive) : drive) ?? [],
-  );
+  const estimatedLegs = drives.flatMap((drive) => legFromParking(drive) ?? []);
   const driving = [...measured, ...estimatedLegs].sort(byStart);
   const whole = { startAt: driving[0].startAt, endAt: driving[driving.length - 1].endAt };
 
@@ -33,16 +29,16 @@ export function joinDrives(drives: Drive[]): RecordedTrip {
     measured: measured.map(({ startAt, endAt }) => ({ startAt, endAt })),
     estimatedLegs,
     stops: periodsAround(driving, whole),
-    distanceKm: measured.reduce((sum, part) => sum + part.distanceKm, estimatedKm(estimatedLegs)),
+    distanceKm: totalKm(measured) + estimatedKm(estimatedLegs),
     durationMin: totalMs(driving) / MINUTE_MS,
   };
 }
 
-export function isLongEnough({ distanceKm, durationMin }: RecordedTrip): boolean {
-  return distanceKm >= MIN_TRIP_KM && durationMin >= MIN_TRIP_MIN;
-}
-
-/** The recorder may last have seen the phone at a door. The vehicle stood where it had stopped. */
-function following({ to, endAt }: Drive, drive: Drive): Drive {
-  return { ...drive, parkedAt: drive.parkedAt && { ...to, t: Math.max(endAt, drive.parkedAt.t) } };
+/** An estimated leg counts only for the least that it can have been, so that no guess makes a trip. */
+export function isLongEnough({ distanceKm, measured, estimatedLegs }: RecordedTrip): boolean {
+  const measuredKm = distanceKm - estimatedKm(estimatedLegs);
+  return meetsMinimum(
+    measuredKm + straightKm(estimatedLegs),
+    totalMs(measured) + quickestMs(estimatedLegs),
+  );
 }

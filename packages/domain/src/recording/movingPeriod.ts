@@ -28,10 +28,28 @@ export function vehicleRuns(track: TrackPoint[]): Run[] {
 }
 
 /** With the pulling away before the run and the rolling to a halt after it, on whole seconds. */
-export function periodOf(track: TrackPoint[], run: Run): Period {
-  const first = endOfRoll(track, run.first, -1);
-  const last = endOfRoll(track, run.last, 1);
-  return { startAt: wholeSecond(first.t), endAt: wholeSecond(last.t) + SECOND_MS };
+export function periodOf(
+  track: TrackPoint[],
+  run: Run,
+  isWalking?: (point: TrackPoint) => boolean,
+): Period {
+  function endOfRoll(from: number, direction: 1 | -1): number {
+    const isInRoll = (point?: TrackPoint): boolean =>
+      point !== undefined &&
+      Math.abs(point.t - track[from].t) <= LONGEST_ROLL_MS &&
+      !isWalking?.(point);
+    let index = from;
+    while (track[index].speedMps > STANDING_MPS && isInRoll(track[index + direction])) {
+      index += direction;
+    }
+    return wholeSecond(track[index].t);
+  }
+
+  return { startAt: endOfRoll(run.first, -1), endAt: endOfRoll(run.last, 1) + SECOND_MS };
+}
+
+export function isWalkingPace({ speedMps }: { speedMps: number }): boolean {
+  return speedMps > STANDING_MPS && speedMps * KMH_PER_MPS < VEHICLE_MOVEMENT.kmh;
 }
 
 /** Gaps in the track that were crossed faster than on foot, though both ends may be at rest. */
@@ -47,14 +65,4 @@ function unseenStretches(track: TrackPoint[]): Run[] {
     }
   }
   return stretches;
-}
-
-function endOfRoll(track: TrackPoint[], from: number, direction: 1 | -1): TrackPoint {
-  const isInReach = (point?: TrackPoint): boolean =>
-    point !== undefined && Math.abs(point.t - track[from].t) <= LONGEST_ROLL_MS;
-  let index = from;
-  while (track[index].speedMps > STANDING_MPS && isInReach(track[index + direction])) {
-    index += direction;
-  }
-  return track[index];
 }

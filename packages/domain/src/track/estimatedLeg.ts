@@ -15,12 +15,21 @@ export const LONGEST_LEG_MS = 6 * MINUTE_MS;
 /** In a straight line and from a standing start. */
 const FASTEST_KMH = 100;
 
-export function isWithinReach({ from, to, startAt, endAt }: EstimatedLeg): boolean {
-  const reachM = ((endAt - startAt) / HOUR_MS) * FASTEST_KMH * 1000;
-  return endAt - startAt <= LONGEST_LEG_MS && metresBetween(from, to) <= reachM;
+type Line = Pick<EstimatedLeg, 'from' | 'to'>;
+
+export function isWithinReach(leg: EstimatedLeg): boolean {
+  const durationMs = leg.endAt - leg.startAt;
+  return durationMs >= quickestMs([leg]) && durationMs <= LONGEST_LEG_MS;
 }
 
-export function estimatedKm(legs: Pick<EstimatedLeg, 'from' | 'to'>[]): number {
-  const straightM = legs.reduce((sum, { from, to }) => sum + metresBetween(from, to), 0);
-  return (straightM * USUAL_DETOUR) / 1000;
+export function estimatedKm(legs: Line[]): number {
+  return straightKm(legs) * USUAL_DETOUR;
+}
+
+export function straightKm(legs: Line[]): number {
+  return legs.reduce((sum, { from, to }) => sum + metresBetween(from, to), 0) / 1000;
+}
+
+export function quickestMs(legs: Line[]): number {
+  return (straightKm(legs) / FASTEST_KMH) * HOUR_MS;
 }

@@ -21,6 +21,26 @@ test('a trip recorded while no JavaScript ran is collected at the next launch', 
   expect(await phone.recorder.readOutbox(driver.id)).toEqual([]);
 });
 
+test('a trip that is noticed late begins where the last one ended, and not at a door nearby', async () => {
+  const timeZone = 'Europe/London';
+  const first = aShortDrive({ startAt: phone.clock.now() - 2 * HOUR_MS }).samples();
+  const van = first.gps.at(-1);
+  const door = { t: van.t + HOUR_MS / 2, lat: van.lat, lon: van.lon + 0.002, speedMps: 0 };
+  const oneKmOn = { lat: van.lat + 0.009, lon: van.lon };
+  const second = aShortDrive({ startAt: van.t + HOUR_MS, from: oneKmOn }).samples();
+  phone.network.setAirplaneMode(true);
+  await phone.recorder.play(first, { timeZone });
+  await phone.settle();
+
+  await phone.recorder.play(second, { timeZone, parkedAt: door });
+  await phone.settle();
+
+  const trips = await phone.db.trips.list();
+  expect(trips.flatMap((trip) => trip.unmeasured?.estimatedLegs ?? [])).toMatchObject([
+    { from: { lat: expect.closeTo(van.lat, 4), lon: expect.closeTo(van.lon, 4) } },
+  ]);
+});
+
 test('a trip is stored once although every acknowledgement fails at first', async () => {
   const { acknowledge } = phone.recorder;
   const tried = new Set();

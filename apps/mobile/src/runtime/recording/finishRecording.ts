@@ -2,13 +2,15 @@ import {
   drivesIn,
   groupDrives,
   isLongEnough,
-  isRoundOpen,
   joinDrives,
+  placeAfter,
   unpackChunk,
+  type DriveGroups,
   type Samples,
 } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
+import { prepareSaveLastDriveEnd, readLastDriveEnd } from '../../data/lastDriveEnd';
 import { prepareSaveOpenRound, readOpenRound, type RecordedDrive } from '../../data/openRound';
 import type { ChunkRow, TripRow } from '../../data/rows';
 import type { Clock } from '../../services';
@@ -26,21 +28,20 @@ export async function finishRecording(account: AccountParts, tripId: string): Pr
   if (recording?.upload !== 'recording') return;
 
   const chunks = await readChunks(account, tripId);
-  const found = drivesIn({
+  const whole = {
     gps: chunks.flatMap((chunk) => chunk.gps),
     activity: chunks.flatMap((chunk) => chunk.activity),
     vehicleId: recording.vehicleId,
     parkedAt: recording.parkedAt,
-  });
+  };
+  const found = drivesIn(whole, await readLastDriveEnd(account.db));
   // The parts of a split recording take new ids, since the last may still need the chunks under this one.
   const nextId = found.length > 1 ? () => account.services.recorder.randomUuid() : () => tripId;
   const drives = found.map((drive) => ({ ...drive, recording, tripId: nextId() }));
 
-  const groups = groupDrives([...(await readOpenRound(account.db)), ...drives]);
-  const last = groups.at(-1);
-  const open = last && isRoundOpen(last, joinDrives(last).endAt) ? last : [];
-  const ended = groups.filter((group) => group !== open);
-  await storeTrips(account, { ended, open }, new Map([[tripId, chunks]]));
+  const round = await readOpenRound(account.db);
+  const groups = groupDrives([...round, ...drives], Date.parse(recording.startAt));
+  await storeTrips(account, groups, new Map([[tripId, chunks]]));
 }
 
 /** Makes a trip of the open round, if it is long enough, once no drive can join it any more. */
@@ -58,14 +59,15 @@ export async function finishRoundIfOver(account: AccountParts): Promise<void> {
     ...outbox.flatMap(({ tripStarted }) => tripStarted?.startAt ?? []),
     ...recordings.map(({ startAt }) => Date.parse(startAt)),
   );
-  if (state === 'probing' || isRoundOpen(round, nextStartAt)) return;
-  await storeTrips(account, { ended: [round], open: [] }, new Map());
+  const groups = groupDrives(round, nextStartAt);
+  if (state === 'probing' || groups.ended.length === 0) return;
+  await storeTrips(account, groups, new Map());
 }
 
 /** In one write, puts trips in place of every recording that the open round does not need. */
 async function storeTrips(
   account: AccountParts,
-  { ended, open }: { ended: RecordedDrive[][]; open: RecordedDrive[] },
+  { ended, open }: DriveGroups<RecordedDrive>,
   unpacked: UnpackedChunks,
 ): Promise<void> {
   const { db } = account;
@@ -76,10 +78,12 @@ async function storeTrips(
 
   const ids = [...unpacked.keys()];
   const spentIds = ids.filter((id) => !recordingIds(open).includes(id));
+  const leftAt = placeAfter([...ended.flat(), ...open]);
   await db.write(async () => [
     await db.trips.prepareReplace(trips, Q.where('id', Q.oneOf(ids))),
     await db.chunks.prepareReplace(chunks, Q.where('tripId', Q.oneOf(spentIds))),
     prepareSaveOpenRound(db, open),
+    ...(leftAt ? [prepareSaveLastDriveEnd(db, leftAt)] : []),
   ]);
 }
 

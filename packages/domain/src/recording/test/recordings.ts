@@ -21,8 +21,15 @@ export function recordings(...legs: Leg[]): Recording[] {
   const made: Recording[] = [{ gps: [], activity: [], vehicleId: 'van' }];
   let [t, lat] = [START, 40];
   for (const { kmh, minutes, seen, isAsleep, hasGps = !isAsleep, fixEverySec = 1 } of legs) {
-    if (isAsleep)
-      made.push({ gps: [], activity: [], vehicleId: 'van', parkedAt: { t, lat, lon: 0 } });
+    if (isAsleep) {
+      const speedMps = made[made.length - 1].gps.at(-1)?.speedMps ?? 0;
+      made.push({
+        gps: [],
+        activity: [],
+        vehicleId: 'van',
+        parkedAt: { t, lat, lon: 0, speedMps },
+      });
+    }
     const { gps, activity } = made[made.length - 1];
     const motion = { speedMps: Math.abs(kmh) / KMH_PER_MPS, headingDeg: kmh < 0 ? 180 : 0 };
     if (seen) activity.push({ t, type: seen, confidence: 100 });
