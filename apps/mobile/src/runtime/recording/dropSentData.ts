@@ -62,7 +62,8 @@ async function routesOfOldTrips(db: LocalDatabase): Promise<Change[]> {
 }
 
 async function oldTrips(db: LocalDatabase): Promise<Change[]> {
-  const isSent = Q.where('upload', 'done');
+  // With an equality, SQLite would take the index on `upload` and sort every trip at each step.
+  const isSent = Q.where('upload', Q.like('done'));
   const trips = await db.trips.list(
     isSent,
     await isOld(db),
