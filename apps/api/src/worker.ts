@@ -6,17 +6,10 @@ import { openServices } from './app/production/openServices.ts';
 import { readSettings } from './app/production/readSettings.ts';
 import { exitWith, runService } from './app/production/runService.ts';
 import { SERVICE_SETTINGS } from './app/production/settings.ts';
-import { isDatabaseOutage } from './platform/db/isDatabaseOutage.ts';
 
 await runService(async () => {
   const settings = readSettings(SERVICE_SETTINGS);
   const services = await openServices(settings);
-
-  // The runner does not await the query that releases a job. `freeStalledJobs` makes up for it.
-  process.on('unhandledRejection', (err) => {
-    if (!isDatabaseOutage(err)) throw err;
-    services.log.warn({ err }, 'A job was not released');
-  });
 
   // Before any job is taken, so that a busy port strands none.
   const { METRICS_HOST: host, WORKER_METRICS_PORT: port } = settings.general;

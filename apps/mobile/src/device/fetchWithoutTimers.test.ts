@@ -1,16 +1,16 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { fetchWithoutTimers } from './fetchWithoutTimers';
 
-const REQUEST_ID = 7;
+let requestId = 0;
 const { Networking } = NativeModules;
-const fromSystem = (event, ...values) => DeviceEventEmitter.emit(event, [REQUEST_ID, ...values]);
+const fromSystem = (event, ...values) => DeviceEventEmitter.emit(event, [requestId, ...values]);
 
 // React Native's own XMLHttpRequest, with timers stopped as Android stops them.
 beforeAll(() => {
   globalThis.XMLHttpRequest = jest.requireActual(
     'react-native/Libraries/Network/XMLHttpRequest',
   ).default;
-  Networking.sendRequest.mockImplementation((_request, onSent) => onSent(REQUEST_ID));
+  Networking.sendRequest.mockImplementation((_request, onSent) => onSent(++requestId));
   jest.useFakeTimers();
 });
 
