@@ -37,6 +37,10 @@ export function isUpdateRequired(error: unknown): boolean {
   return error instanceof ApiError && error.reply.code === 'update_required';
 }
 
+export function isQuotaExceeded(error: unknown): boolean {
+  return error instanceof ApiError && error.reply.code === 'quota_exceeded';
+}
+
 /** Whether sending the same request again would get the same answer. */
 export function isLastingRefusal(error: unknown): error is ApiError {
   return (

@@ -2,6 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 import {
   ApiError,
   ForeignReplyError,
+  isQuotaExceeded,
   isUpdateRequired,
   SessionEndedError,
   UnreachableError,
@@ -23,7 +24,7 @@ const SCORE_WAITS_MS = [300, 1000, 3000];
 /** Sends all that is queued, then pulls all that is new. Resolves with whether every step worked. */
 export async function exchangeWithServer(account: AccountParts): Promise<boolean> {
   const { db, services } = account;
-  const outcome = { hasFailed: false, hasGivenUp: false };
+  const outcome = { hasFailed: false, hasGivenUp: false, isOverQuota: false };
 
   /** A step that fails holds up no other, unless they would all fail in the same way. */
   async function attempt(
@@ -36,6 +37,7 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
     } catch (error) {
       outcome.hasFailed = true;
       outcome.hasGivenUp = stopsEveryRequest(error);
+      outcome.isOverQuota = isQuotaExceeded(error);
       if (isUpdateRequired(error)) await askForUpdate(account);
       else if (isWorthReporting(account, error, tags)) services.monitoring.report(error, tags);
     }
@@ -49,6 +51,7 @@ export async function exchangeWithServer(account: AccountParts): Promise<boolean
   await attempt(sendAccountEdits);
   const trips = await tripsReadyToUpload(db);
   for (const trip of trips) {
+    if (outcome.isOverQuota) break;
     await attempt(() => uploadTrip(account, trip), { area: 'upload', tripId: trip.id });
   }
   await attempt(sendTripEdits);
@@ -76,7 +79,7 @@ async function confirmDeletion({ api, onSessionEnded }: AccountParts): Promise<v
 }
 
 function stopsEveryRequest(error: unknown): boolean {
-  if (error instanceof ForeignReplyError) return false;
+  if (error instanceof ForeignReplyError || isQuotaExceeded(error)) return false;
   if (isUpdateRequired(error)) return true;
   const isRateLimited = error instanceof ApiError && error.status === 429;
   return isRateLimited || error instanceof UnreachableError || error instanceof SessionEndedError;

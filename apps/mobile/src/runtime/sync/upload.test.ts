@@ -181,3 +181,23 @@ test('a trip in a format that the server cannot read yet waits, and is sent once
   await phone.settle();
   expect(await phone.tripStatuses()).toEqual(['scored']);
 });
+
+test('a spent quota stops the uploads, and nothing else', async () => {
+  const { driver, phone } = await aPhoneWithAnUnsentTrip();
+  await phone.drive(laterDrive);
+  const deleted = await backend.addScoredTrip(driver);
+  const kept = await backend.addScoredTrip(driver);
+  await phone.account.edit({ type: 'deleteTrip', tripId: deleted.id });
+  const refuse = jest.fn(() =>
+    Response.json({ code: 'quota_exceeded', message: 'Later' }, { status: 429 }),
+  );
+  phone.network.meddle(/chunks/, refuse);
+  await phone.goOnline();
+  refuse.mockClear();
+
+  await phone.account.sync();
+
+  expect(refuse).toHaveBeenCalledTimes(1);
+  expect(await tripsOnServer(driver)).toMatchObject([{ id: kept.id }]);
+  expect(await phone.db.trips.ids()).toContain(kept.id);
+});
