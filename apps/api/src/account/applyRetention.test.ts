@@ -1,11 +1,13 @@
 import { DAY_MS, HOUR_MS } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { toUpload } from '../../dev/uploadDrive.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
 import { TEST_NOW, useTestBackend } from '../../test/useTestBackend.ts';
 import { addJob } from '../platform/jobs/addJob.ts';
 import { queueScoring } from '../trips/scoring/queueScoring.ts';
+import { holdsPlaces } from './applyRetention.ts';
 
 const backend = await useTestBackend();
 const { db } = backend;
@@ -206,4 +208,14 @@ test('waypoints lose their places even where the trip has no route', async () =>
 
   const row = db.selectFrom('trips').select('waypoints').where('id', '=', id);
   expect((await row.executeTakeFirstOrThrow()).waypoints.filter(({ place }) => place)).toEqual([]);
+});
+
+test('the index of trips with places has the very condition that retention asks for', async () => {
+  await sql`create index asked_for on trips (user_id) where ${holdsPlaces}`.execute(db);
+
+  const { rows } = await sql`
+    select pg_get_expr(indpred, indrelid) from pg_index
+    where indexrelid in ('trips_with_places'::regclass, 'asked_for'::regclass)`.execute(db);
+
+  expect(rows[0]).toEqual(rows[1]);
 });

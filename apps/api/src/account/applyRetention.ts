@@ -13,10 +13,9 @@ export const DEFAULT_CHUNK_RETENTION_DAYS = 30;
 const UNFINISHED_UPLOAD_DAYS = 7;
 
 /** The condition of the index `trips_with_places`. */
-const holdsPlaces = sql<boolean>`(
+export const holdsPlaces = sql<boolean>`(
   route_polyline <> '' or midpoint_lat is not null or unmeasured is not null
-    or events @? '$[*].lat ? (@ != null)'
-  or waypoints @? '$[*].place'
+    or events @? '$[*].lat ? (@ != null)' or waypoints @? '$[*].place'
 )`;
 
 /** What reached the server before these instants goes. A phone's clock may be years off. */

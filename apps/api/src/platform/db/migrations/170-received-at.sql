@@ -15,5 +15,5 @@ where deleted.user_id = deleted_drives.user_id and deleted.trip_id = deleted_dri
 
 drop index trips_with_places;
 create index trips_with_places on trips (user_id, received_at)
-  where route_polyline <> '' or midpoint_lat is not null or events @? '$[*].lat ? (@ != null)'
-    or waypoints @? '$[*].place';
+  where route_polyline <> '' or midpoint_lat is not null or unmeasured is not null
+    or events @? '$[*].lat ? (@ != null)' or waypoints @? '$[*].place';
