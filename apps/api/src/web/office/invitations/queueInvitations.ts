@@ -4,7 +4,7 @@ import type { Db } from '../../../platform/db/database.ts';
 import { addJob } from '../../../platform/jobs/addJob.ts';
 
 export const SEND_INVITATION = 'send_invitation';
-/** Jobs that mail run one at a time across all workers, and give way to every new trip. */
+/** Jobs that mail run one at a time across all workers, after each driver's first waiting trip. */
 export const MAIL_JOB = { queueName: 'mail', priority: 1 };
 /** One job stands for all waiting invitations. */
 export const SENDING_JOB = { ...MAIL_JOB, jobKey: SEND_INVITATION };

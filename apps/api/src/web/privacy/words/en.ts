@@ -127,7 +127,7 @@ export const en: PrivacyWords = {
   outcomes: {
     done: {
       title: 'Your data is deleted',
-      message: 'If the app is still on a phone, remove it to erase that copy too.',
+      message: 'A phone that still has the app erases its copy when the app is next opened online.',
     },
     unknown: {
       title: 'Nothing was deleted',

@@ -97,7 +97,7 @@ export const fr: PrivacyWords = {
     done: {
       title: 'Vos données sont supprimées',
       message:
-        'Si l’application est encore sur un téléphone, désinstallez-la pour effacer aussi cette copie.',
+        'Si l’application est encore sur un téléphone, elle efface sa copie à sa prochaine ouverture avec une connexion.',
     },
     unknown: {
       title: 'Rien n’a été supprimé',
