@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { addContextCommands } from './app/commands/contextCommands.ts';
+import { addEraseAgainCommand } from './app/commands/eraseAgainCommand.ts';
 import { loadDataFolder } from './app/commands/loadDataFolder.ts';
 import { addOfficeCommands } from './app/commands/officeCommands.ts';
 import { connectDatabase } from './app/production/connectDatabase.ts';
@@ -29,6 +30,7 @@ program
 
 addOfficeCommands(program, withDatabase);
 addContextCommands(program, withDatabase);
+addEraseAgainCommand(program, withDatabase);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));
 

@@ -8,7 +8,8 @@ import { migrate, readMigrations } from '../src/platform/db/migrate.ts';
 
 const MAX_CONNECTIONS = 6;
 
-export const testLog = pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' });
+const level = process.env.TEST_LOG_LEVEL;
+export const testLog = level ? pino({ level }) : pino({ level: 'silent' }, { write() {} });
 
 /** A database of the caller's own. `drop()` closes and removes it. */
 export async function createTestDatabase({ migrated = true } = {}) {

@@ -9,6 +9,7 @@ import type { Services } from '../src/platform/services.ts';
 import { readTrip } from '../src/trips/readTrip.ts';
 import { apiClient } from './apiClient.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
+import { dumpDatabase } from './dumpDatabase.ts';
 import { addChallenge, addScoredTrip, addVehicle } from './factories.ts';
 import { addCompany, addDriver, addManager, changeCompany } from './people.ts';
 import { restoreReleasedDatabase } from './restoreReleasedDatabase.ts';
@@ -60,6 +61,8 @@ export async function startTestBackend({
       return readTrip(db, { userId: user.id, tripId });
     },
     finishJobs: () => finishJobs(services),
+    databaseUrl: database.url,
+    dump: () => dumpDatabase(database.url),
     async stop() {
       await worker?.stop();
       await api.stop();

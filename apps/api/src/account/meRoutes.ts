@@ -39,7 +39,7 @@ const schemas = {
   erase: { summary: 'Erase my account and all my data', response: replies(deletionReplySchema) },
 };
 
-export const meRoutes: Routes = async (app, { db, now }) => {
+export const meRoutes: Routes = async (app, { db, log, now }) => {
   await app.register(etag);
 
   app.get('/me', { schema: schemas.read }, ({ user }) => readProfile(db, user.id));
@@ -67,7 +67,7 @@ export const meRoutes: Routes = async (app, { db, now }) => {
 
   app.post('/me/deletion', { schema: schemas.erase }, async ({ user }) => {
     const requestedAt = now();
-    await eraseOwnAccount(db, user, requestedAt);
+    await eraseOwnAccount({ db, log }, user, requestedAt);
     return { deletionRequestedAt: requestedAt.toISOString() };
   });
 };

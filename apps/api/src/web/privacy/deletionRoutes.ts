@@ -60,13 +60,16 @@ function attemptIdOf(
   return `deletion ${attemptCookie.read(request) || attemptCookie.renew(reply)}`;
 }
 
-async function eraseByAddress({ db, now }: Services, email: string): Promise<'done' | 'unknown'> {
+async function eraseByAddress(
+  { db, log, now }: Services,
+  email: string,
+): Promise<'done' | 'unknown'> {
   const user = await db
     .selectFrom('users')
     .select(['id', 'email'])
     .where('email', '=', email)
     .executeTakeFirst();
   if (!user) return 'unknown';
-  await eraseOwnAccount(db, user, now());
+  await eraseOwnAccount({ db, log }, user, now());
   return 'done';
 }

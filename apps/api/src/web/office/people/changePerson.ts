@@ -1,5 +1,6 @@
 import type { Role } from '@fleet/domain';
 import { eraseUser } from '../../../account/eraseUser.ts';
+import { logErasure } from '../../../account/erasureLog.ts';
 import { endSignIns } from '../../../people/signIn/endSignIns.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
@@ -53,7 +54,7 @@ export function resendInvitation(
 }
 
 export function erasePerson(
-  { db, now }: Services,
+  { db, log, now }: Services,
   actor: Administrator,
   key: PersonKey,
 ): Promise<void> {
@@ -62,6 +63,7 @@ export function erasePerson(
     if (fromErasure) throw new ApiError('forbidden', fromErasure);
     await eraseUser(trx, id, now());
     await recordChange(trx, actor, { companyId, action: 'person_erased' });
+    logErasure(log, { userId: id, by: 'company' });
   });
 }
 

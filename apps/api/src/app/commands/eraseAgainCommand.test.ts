@@ -1,0 +1,124 @@
+import { gzipSync } from 'node:zlib';
+import { beforeEach, expect, test } from 'vitest';
+import { runEntry } from '../../../test/runEntry.ts';
+import { hugeScratchFile, scratchFile } from '../../../test/scratchFile.ts';
+import { useTestBackend } from '../../../test/useTestBackend.ts';
+import { findAdministrator } from '../../people/administrators.ts';
+import { createLog } from '../../platform/createLog.ts';
+import { addOperator } from '../../web/office/administrators/changeAdministrators.ts';
+import { erasePerson } from '../../web/office/people/changePerson.ts';
+
+let log = '';
+beforeEach(() => void (log = ''));
+
+// The quietest level that an operator can set.
+const backend = await useTestBackend({
+  log: createLog('error', { write: (line) => (log += line) }),
+});
+
+const eraseAgainFrom = (...files: string[]) =>
+  runEntry('admin', { DATABASE_URL: backend.databaseUrl }, ['erase-again', ...files]).ended;
+const eraseAgain = (content: string | Uint8Array = log) =>
+  eraseAgainFrom(scratchFile('api.log', content));
+
+const statusFor = async (user) => (await backend.as(user).get('/me')).status;
+const byThemselves = (user) => backend.as(user).post('/me/deletion');
+
+async function byTheirCompany({ id, companyId }) {
+  await addOperator(backend.db, 'ada@operator.example');
+  const actor = await findAdministrator(backend.db, 'ada@operator.example');
+  await erasePerson(backend.services, actor, { companyId, personId: id });
+}
+
+/** They are an operator too. */
+async function aDriverWhoCameBack(erase = byThemselves) {
+  const driver = await backend.addDriver();
+  await backend.addScoredTrip(driver);
+  await addOperator(backend.db, driver.email);
+  const dump = await backend.dump();
+  await erase(driver);
+  await dump.restore();
+  return driver;
+}
+
+test('whoever erased themselves is erased again, from the back office too', async () => {
+  const driver = await aDriverWhoCameBack();
+
+  const { output } = await eraseAgain();
+
+  expect(output).toBe('Erasures in the logs: 1. People erased again: 1.\n');
+  expect(await statusFor(driver)).toBe(410);
+  expect(await findAdministrator(backend.db, driver.email)).toBeUndefined();
+});
+
+test('a company’s erasure reaches no further the second time', async () => {
+  const driver = await aDriverWhoCameBack(byTheirCompany);
+
+  await eraseAgain();
+
+  expect(await statusFor(driver)).toBe(410);
+  expect(await findAdministrator(backend.db, driver.email)).toBeDefined();
+});
+
+test('the log holds nothing of them but their random id', async () => {
+  const driver = await backend.addDriver();
+
+  await byThemselves(driver);
+
+  const line = JSON.parse(log);
+  expect(Object.keys(line)).toEqual(['level', 'time', 'pid', 'hostname', 'msg']);
+  expect(line.msg).toBe(`erased-by-self:${driver.id}`);
+});
+
+test('a repeat spares the new account of someone who has joined again', async () => {
+  const { email, companyId } = await aDriverWhoCameBack();
+  await eraseAgain();
+  const newAccount = await backend.addDriver({ email, companyId });
+
+  const { output } = await eraseAgain();
+
+  expect(output).toBe('Erasures in the logs: 1. People erased again: 0.\n');
+  expect(await statusFor(newAccount)).toBe(200);
+});
+
+test('the phone of someone who both joined and left after the dump is told to wipe itself', async () => {
+  const dump = await backend.dump();
+  const driver = await backend.addDriver();
+  await byTheirCompany(driver);
+  await dump.restore();
+
+  await eraseAgain();
+
+  expect(await statusFor(driver)).toBe(410);
+});
+
+test.each([
+  ['journalctl', (line) => `Jan 06 12:00:00 host node[7]: ${line}`],
+  ['Docker', (line) => JSON.stringify({ log: line, stream: 'stdout' })],
+  ['a spreadsheet', (line) => `\uFEFFtime;message\r\n1;"${line.trim().replaceAll('"', '""')}"\r\n`],
+])('a log is read as %s keeps it', async (_keeper, wrap) => {
+  const driver = await aDriverWhoCameBack();
+
+  await eraseAgain(wrap(log));
+
+  expect(await statusFor(driver)).toBe(410);
+});
+
+test.each([
+  ['gzipped', (text) => gzipSync(text), /api\.log.*Unpack it, or save it as UTF-8/],
+  ['in UTF-16', (text) => Buffer.from(text, 'utf16le'), /api\.log.*save it as UTF-8/],
+  ['cut short in an id', (text) => text + text.slice(0, -20), /api\.log.*Line 2 .* cut short/],
+])('a log that is %s is refused, and nobody is erased', async (_fault, spoil, message) => {
+  const driver = await aDriverWhoCameBack();
+
+  const ended = await eraseAgain(spoil(log));
+
+  expect(ended).toEqual({ exitCode: 1, output: expect.stringMatching(message) });
+  expect(await statusFor(driver)).toBe(200);
+});
+
+test('a huge log is refused, with the way to shorten it', async () => {
+  const ended = await eraseAgainFrom(await hugeScratchFile('api.log'));
+
+  expect(ended).toEqual({ exitCode: 1, output: expect.stringContaining('grep erased-by-') });
+});
