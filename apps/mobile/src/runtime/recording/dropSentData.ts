@@ -46,7 +46,10 @@ async function sentChunks(db: LocalDatabase): Promise<Change[]> {
   const unsentTripIds = await db.trips.ids(Q.where('upload', Q.notEq('done')));
   const ids = await db.chunks.ids(
     Q.where('tripId', Q.notIn(unsentTripIds)),
+    // Those of an open round belong to no trip yet.
+    Q.where('uploaded', true),
     Q.sortBy('tripStartAt'),
+    Q.sortBy('seq'),
     Q.take(ROWS_PER_STEP),
   );
   return ids.length > 0 ? [db.chunks.prepareRemove(ids)] : [];

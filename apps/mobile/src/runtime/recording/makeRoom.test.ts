@@ -54,6 +54,17 @@ test('the oldest uploaded chunks go first', async () => {
   expect(await phone.db.routes.count()).toBe(2);
 });
 
+test('the chunks of a round that is no trip yet are never dropped', async () => {
+  const { phone, newer } = await aPhoneWithTwoSentTrips();
+  const sent = await phone.db.chunks.find(`${newer.id}.0`);
+  const unsent = { ...sent, id: 'round.0', tripId: 'round', uploaded: false };
+  await phone.db.write(() => [phone.db.chunks.prepareSave([unsent])]);
+
+  await fillStoreTo(phone, WARN_ABOVE_BYTES);
+
+  expect(await phone.db.chunks.ids()).toEqual(['round.0']);
+});
+
 test('dropping chunks makes the file smaller', async () => {
   const { phone } = await aPhoneWithTwoSentTrips();
   const [file] = readdirSync(phone.folder);
