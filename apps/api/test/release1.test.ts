@@ -157,6 +157,14 @@ describe('going on from what the first release stored', () => {
     expect(trip).toMatchObject(outline(afterwards.queuedTrip));
   });
 
+  test('a trip takes a vehicle that a phone sends again after a restore', async () => {
+    const { id: vehicleId } = await backend.addVehicle(people.zoe);
+
+    const reply = await driver.put(`/trips/${trips.withoutChunks}/vehicle?asOf=1`, { vehicleId });
+
+    expect(reply.body).toMatchObject({ vehicleId, vehicleRevision: 1 });
+  });
+
   test('an unfinished upload needs only its end', async () => {
     await driver.post(`/trips/${trips.unfinished}/end`, names.unfinishedTripEnd);
     await backend.finishJobs();

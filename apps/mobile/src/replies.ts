@@ -63,6 +63,7 @@ export const tripSchema = strict.tripSchema.extend({
   status: orUnknown(strict.TRIP_STATUSES),
   excludedReason: orUnknown(strict.tripSchema.shape.excludedReason.unwrap().options).nullable(),
   transitReason: orUnknown(strict.TRANSIT_REASONS).nullish(),
+  choice: orUnknown(strict.tripSchema.shape.choice.unwrap().unwrap().options).nullish(),
   details: detailsSchema.nullable(),
   weather: orUnknown(strict.WEATHERS),
   traffic: orUnknown(strict.TRAFFICS),

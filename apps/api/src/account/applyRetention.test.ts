@@ -65,6 +65,7 @@ test('after twelve months a trip loses its route and positions, and nothing else
 
   expect(await tripOf(driver)).toEqual({
     ...trip,
+    revision: expect.any(Number),
     routePolyline: '',
     events: [{ ...trip.events[0], lat: null, lon: null }],
   });

@@ -13,11 +13,23 @@ import { queueScoring } from './scoring/queueScoring.ts';
 import { vehicleTypeOf } from './scoring/vehicleTypeOf.ts';
 import { settleDrive } from './settleDrive.ts';
 
-export function assignVehicle(db: Db, key: TripKey, vehicleId: string): Promise<Trip> {
+// An edit that a restore undid is sent again with its first revision as `asOf`. It takes that place
+// in the order of edits, so it never undoes a later one.
+
+export function assignVehicle(
+  db: Db,
+  key: TripKey,
+  vehicleId: string,
+  asOf?: number,
+): Promise<Trip> {
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await readTrip(trx, key);
+    if (asOf !== undefined && asOf <= trip.vehicleRevision && trip.vehicleId) return trip;
     const vehicle = await readVehicle(trx, { userId: key.userId, id: vehicleId });
-    await changeTrip(trx, key, { vehicleId });
+    await changeTrip(trx, key, {
+      vehicleId,
+      vehicleRevision: await revisionOfEdit(trx, key, asOf),
+    });
     // Speed limits depend on the type of vehicle.
     if (vehicle.type !== (await vehicleTypeOf(trx, trip))) await queueScoring(trx, key);
     return readTrip(trx, key);
@@ -30,16 +42,23 @@ export function setExclusion(
   key: TripKey,
   excludedReason: ExcludedReason | null,
   now: Date,
+  asOf?: number,
 ): Promise<Trip> {
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await readTrip(trx, key);
-    if (trip.excludedReason === excludedReason && !trip.transitReason) return trip;
-    const { revision } = await nextRevision(trx, key.userId).executeTakeFirstOrThrow();
-    await changeTrip(trx, key, { choice: excludedReason ?? 'driving', choiceRevision: revision });
+    const isSoAlready = trip.excludedReason === excludedReason && !trip.transitReason;
+    if (asOf === undefined ? isSoAlready : asOf <= trip.choiceRevision) return trip;
+    const choiceRevision = await revisionOfEdit(trx, key, asOf);
+    await changeTrip(trx, key, { choice: excludedReason ?? 'driving', choiceRevision });
     await withdrawUnreadTip(trx, key.userId, now);
     await recountTrips(trx, await settleDrive(trx, trip, now), now);
     return readTrip(trx, key);
   });
+}
+
+async function revisionOfEdit(trx: Db, { userId }: TripKey, asOf = Infinity): Promise<number> {
+  const { revision } = await nextRevision(trx, userId).executeTakeFirstOrThrow();
+  return Math.min(asOf, revision);
 }
 
 /** Has the stretches count that were left out of a drive as rides on trains or ferries. */

@@ -17,7 +17,14 @@ test('a sync with nothing new is empty and keeps its cursor', async () => {
   const { page } = await aDriverWithTrips(2);
   const { cursor } = await page();
 
-  expect(await page(cursor)).toEqual({ trips: [], deletedTripIds: [], cursor, hasMore: false });
+  expect(await page(cursor)).toEqual({
+    trips: [],
+    deletedTripIds: [],
+    deletions: [],
+    lastKeptRevision: Number(cursor),
+    cursor,
+    hasMore: false,
+  });
 });
 
 test('a page carries only what changed or was deleted after its cursor', async () => {

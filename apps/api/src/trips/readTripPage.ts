@@ -1,4 +1,5 @@
 import type { TripPage } from '@fleet/domain';
+import { sql } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
 import { disputesOfTrip, withDisputes } from '../platform/db/withDisputes.ts';
 import { accountDeleted } from '../platform/http/ApiError.ts';
@@ -22,7 +23,7 @@ export async function readTripPage(db: Db, userId: string, since: number): Promi
     .execute();
   const deletions = await db
     .selectFrom('deletedTrips')
-    .select(['tripId', 'revision'])
+    .select(['tripId as id', 'revision'])
     .where('userId', '=', userId)
     .where((eb) => eb.between('revision', since + 1, latest))
     .orderBy('revision')
@@ -37,10 +38,23 @@ export async function readTripPage(db: Db, userId: string, since: number): Promi
   const isOnPage = ({ revision }: { revision: number }): boolean => revision <= cursor;
   return {
     trips: trips.filter(isOnPage).map(withDisputes),
-    deletedTripIds: deletions.filter(isOnPage).map(({ tripId }) => tripId),
+    deletedTripIds: deletions.filter(isOnPage).map(({ id }) => id),
+    deletions: deletions.filter(isOnPage),
+    lastKeptRevision: await readLastKeptRevision(db, userId, since),
     cursor: String(cursor),
     hasMore,
   };
+}
+
+async function readLastKeptRevision(db: Db, userId: string, since: number): Promise<number> {
+  const { rows } = await sql<{ revision: number }>`
+    select greatest(
+      (select max(revision) from trips where user_id = ${userId} and revision <= ${since}),
+      (select max(revision) from deleted_trips where user_id = ${userId} and revision <= ${since}),
+      0
+    ) as revision
+  `.execute(db);
+  return rows[0].revision;
 }
 
 export async function readLatestRevision(db: Db, userId: string): Promise<number> {

@@ -23,7 +23,12 @@ test('undoing the mark gives back the trip as it was', async () => {
   const before = await phone.read(path);
   await phone.put(`${path}/exclusion`, { reason: 'transit' });
 
-  expect((await phone.delete(`${path}/exclusion`)).body).toEqual(before);
+  expect((await phone.delete(`${path}/exclusion`)).body).toEqual({
+    ...before,
+    choice: 'driving',
+    choiceRevision: expect.any(Number),
+    revision: expect.any(Number),
+  });
 });
 
 test('a trip can be moved to another of my vehicles', async () => {
@@ -80,4 +85,15 @@ test('retrying a trip that did not fail leaves it scored', async () => {
   const { phone, path } = await aScoredDrive();
 
   expect((await phone.post(`${path}/retry`)).body.status).toBe('scored');
+});
+
+test('a mark that is sent again cannot claim a revision that is yet to come', async () => {
+  const driver = await backend.addDriver();
+  const { id } = await backend.addScoredTrip(driver);
+
+  const path = `/trips/${id}/exclusion?asOf=999999999999999`;
+  const { body } = await backend.as(driver).put(path, { reason: 'other' });
+
+  expect(body.excludedReason).toBe('other');
+  expect(body.choiceRevision).toBeLessThan(body.revision);
 });

@@ -35,6 +35,10 @@ const rangeSchema = z.object({
 });
 
 const oneTrip = { params: idParams, response: replies(tripSchema) };
+const oneMark = {
+  ...oneTrip,
+  querystring: z.object({ asOf: cursorSchema.min(1).transform(Number).optional() }),
+};
 const schemas = {
   page: {
     summary: 'List my trips that changed or were deleted after a cursor',
@@ -58,9 +62,9 @@ const schemas = {
     body: tripExtentSchema.nullish(),
     response: replies(deletedReplySchema),
   },
-  assignVehicle: { ...oneTrip, summary: 'Change the vehicle of a trip', body: tripVehicleSchema },
-  exclude: { ...oneTrip, summary: 'Mark a trip as "not a driver"', body: tripExclusionSchema },
-  include: { ...oneTrip, summary: 'Undo "not a driver"' },
+  assignVehicle: { ...oneMark, summary: 'Change the vehicle of a trip', body: tripVehicleSchema },
+  exclude: { ...oneMark, summary: 'Mark a trip as "not a driver"', body: tripExclusionSchema },
+  include: { ...oneMark, summary: 'Undo "not a driver"' },
   denyRides: { ...oneTrip, summary: 'Count the stretches that were taken for a train or a ferry' },
   retry: { ...oneTrip, summary: 'Analyse a failed trip again' },
 };
@@ -86,15 +90,21 @@ export const tripRoutes: Routes = async (app, { db, now }) => {
   });
 
   app.put('/trips/:id/vehicle', { schema: schemas.assignVehicle }, (request) =>
-    editOnce(db, request, (trx) => assignVehicle(trx, keyOf(request), request.body.vehicleId)),
+    editOnce(db, request, (trx) =>
+      assignVehicle(trx, keyOf(request), request.body.vehicleId, request.query.asOf),
+    ),
   );
 
   app.put('/trips/:id/exclusion', { schema: schemas.exclude }, (request) =>
-    editOnce(db, request, (trx) => setExclusion(trx, keyOf(request), request.body.reason, now())),
+    editOnce(db, request, (trx) =>
+      setExclusion(trx, keyOf(request), request.body.reason, now(), request.query.asOf),
+    ),
   );
 
   app.delete('/trips/:id/exclusion', { schema: schemas.include }, (request) =>
-    editOnce(db, request, (trx) => setExclusion(trx, keyOf(request), null, now())),
+    editOnce(db, request, (trx) =>
+      setExclusion(trx, keyOf(request), null, now(), request.query.asOf),
+    ),
   );
 
   app.delete('/trips/:id/rides', { schema: schemas.denyRides }, (request) =>

@@ -35,6 +35,7 @@ import {
   type TripPage,
 } from '../replies';
 import type { Monitoring, Phone } from '../services';
+import { ApiError } from './errors';
 import { readBody, type HttpRequest } from './http';
 import { readItems } from './readItems';
 import type { SignedInClient } from './SignedInClient';
@@ -122,6 +123,21 @@ export class FleetApi {
 
   getTrip(id: string): Promise<Trip> {
     return this.read(`/trips/${id}`, tripSchema);
+  }
+
+  /** The trip, or why the server gives none that this app can use. */
+  async findTrip(id: string): Promise<Trip | 'not_found' | 'trip_deleted' | 'unreadable'> {
+    let isThere = false;
+    try {
+      const reply = await this.client.send({ method: 'GET', path: `/trips/${id}` });
+      isThere = readBody(reply, receiptSchema).id === id;
+      return readItems(reply, tripSchema, this.monitoring);
+    } catch (error) {
+      if (isThere) return 'unreadable';
+      const code = error instanceof ApiError && error.reply.code;
+      if (code === 'not_found' || code === 'trip_deleted') return code;
+      throw error;
+    }
   }
 
   async decideDispute(id: string, decision: Decision): Promise<void> {

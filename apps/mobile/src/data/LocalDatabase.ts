@@ -5,9 +5,11 @@ import type { DatabaseFile } from '../services';
 import type {
   BookmarkRow,
   ChunkRow,
+  DeletionRow,
   EditRow,
   FleetAveragesRow,
   LeaderboardRow,
+  LostTripRow,
   NotificationRow,
   RefusedEditRow,
   RouteRow,
@@ -29,6 +31,8 @@ export class LocalDatabase {
   readonly trips: Table<TripRow>;
   readonly routes: Table<RouteRow>;
   readonly chunks: Table<ChunkRow>;
+  readonly deletions: Table<DeletionRow>;
+  readonly lostTrips: Table<LostTripRow>;
   readonly edits: Table<EditRow>;
   readonly profiles: Table<Profile>;
   readonly vehicles: Table<Vehicle>;
@@ -52,6 +56,8 @@ export class LocalDatabase {
     this.trips = new Table(database.get('trips'));
     this.routes = new Table(database.get('routes'));
     this.chunks = new Table(database.get('chunks'));
+    this.deletions = new Table(database.get('deletions'));
+    this.lostTrips = new Table(database.get('lostTrips'));
     this.edits = new Table(database.get('edits'));
     this.profiles = new Table(database.get('profiles'));
     this.vehicles = new Table(database.get('vehicles'));

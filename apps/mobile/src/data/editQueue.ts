@@ -7,7 +7,8 @@ import type { LocalDatabase } from './LocalDatabase';
 import { prepareSaveOverview, readOverview } from './overview';
 import type { EditRow } from './rows';
 import type { Change } from './Table';
-import { prepareEraseTrips } from './trips';
+import { prepareDeleteTrips } from './trips';
+import { UNCONFIRMED } from './unconfirmed';
 
 export function readQueuedEdits(db: LocalDatabase): Promise<EditRow[]> {
   return db.edits.list(Q.sortBy('position'));
@@ -43,10 +44,12 @@ async function prepareLocalEffect(db: LocalDatabase, row: EditRow): Promise<Chan
     const route = await db.routes.find(row.edit.tripId);
     return route ? [db.routes.prepareSave([editRoute(route, row)])] : [];
   }
+  if (row.edit.type === 'deleteTrip') {
+    return prepareDeleteTrips(db, [{ id: row.edit.tripId, revision: UNCONFIRMED }]);
+  }
   if (isTripEdit(row.edit)) {
-    const { tripId } = row.edit;
-    const trip = editTrip(await db.trips.find(tripId), row);
-    return trip ? [db.trips.prepareSave([trip])] : prepareEraseTrips(db, [tripId]);
+    const trip = editTrip(await db.trips.find(row.edit.tripId), row);
+    return trip ? [db.trips.prepareSave([trip])] : [];
   }
   const overview = await readOverview(db);
   return overview ? prepareSaveOverview(db, editOverview(overview, row)) : [];

@@ -20,10 +20,11 @@ type AccountEdit =
   | { type: 'deleteVehicle'; vehicleId: string }
   | { type: 'markTipRead'; tipId: string };
 
+/** `asOf` is the first revision of an edit that is sent again, because a restore undid it. */
 type TripEdit =
-  | { type: 'assignVehicle'; tripId: string; vehicleId: string }
-  | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason }
-  | { type: 'includeTrip'; tripId: string }
+  | { type: 'assignVehicle'; tripId: string; vehicleId: string; asOf?: number }
+  | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason; asOf?: number }
+  | { type: 'includeTrip'; tripId: string; asOf?: number }
   | { type: 'denyRides'; tripId: string }
   | { type: 'disputeEvent'; tripId: string; eventId: string; reason: DisputeReason }
   | { type: 'retryTrip'; tripId: string }

@@ -13,7 +13,7 @@ import { lacksNewestTrips, readHeldFrom } from './history';
 import type { LocalDatabase } from './LocalDatabase';
 import { readOpenRound } from './openRound';
 import { readProfile } from './overview';
-import type { RefusedEditRow, RouteRow, TripRow } from './rows';
+import type { LostTripRow, RefusedEditRow, RouteRow, TripRow } from './rows';
 
 export interface ShownTrip extends TripRow {
   /** False while the trip, or a change to it, has not reached the server. */
@@ -149,6 +149,10 @@ export function observeTips(db: LocalDatabase): Observable<CoachingTip[]> {
 /** Those that wait for this manager, oldest first. */
 export function observeDisputes(db: LocalDatabase): Observable<Dispute[]> {
   return db.observe([db.disputes], () => db.disputes.list(Q.sortBy('createdAt')));
+}
+
+export function observeLostTrips(db: LocalDatabase): Observable<LostTripRow[]> {
+  return db.observe([db.lostTrips], () => db.lostTrips.list());
 }
 
 export function observeRefusedEdits(db: LocalDatabase): Observable<RefusedEditRow[]> {

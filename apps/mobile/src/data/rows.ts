@@ -1,4 +1,4 @@
-import type { LastFix, Leaderboard, Unmeasured } from '@fleet/domain';
+import type { IsoDate, LastFix, Leaderboard, Unmeasured } from '@fleet/domain';
 import type { DrivingEvent, FleetAverages, Trip } from '../replies';
 import type { LocalNotification } from '../services';
 import type { Edit } from './edits';
@@ -29,6 +29,20 @@ export interface ChunkRow {
   seq: number;
   packedBase64: string;
   uploaded: boolean;
+  /** On a trip's first chunk: what else it would take to send the trip again. */
+  sentWith?: Pick<TripRow, 'recordedWith' | 'unmeasured'>;
+}
+
+/** The id of a deleted trip, so that restoring the server cannot bring it back. */
+export interface DeletionRow {
+  id: string;
+  revision: number;
+}
+
+/** A trip that the server has lost and this phone cannot send, kept until the driver has seen that. */
+export interface LostTripRow {
+  id: string;
+  date: IsoDate;
 }
 
 /** A change that the server has yet to hear of. Edits are sent in order of `position`. */

@@ -1,19 +1,29 @@
 import { appSchema, tableSchema, type ColumnSchema, type TableSchema } from '@nozbe/watermelondb';
-import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import {
+  addColumns,
+  createTable,
+  schemaMigrations,
+  unsafeExecuteSql,
+} from '@nozbe/watermelondb/Schema/migrations';
+import { UNCONFIRMED } from './unconfirmed';
+
+const JSON_COLUMN: ColumnSchema = { name: 'json', type: 'string' };
+const REVISION: ColumnSchema = { name: 'revision', type: 'number', isIndexed: true };
 
 /** A row is kept whole in `json`. The fields that queries use are copied into columns. */
 function table(name: string, queriedFields: ColumnSchema[] = []): TableSchema {
-  return tableSchema({ name, columns: [...queriedFields, { name: 'json', type: 'string' }] });
+  return tableSchema({ name, columns: [...queriedFields, JSON_COLUMN] });
 }
 
 export const schema = appSchema({
-  version: 1,
+  version: 2,
   tables: [
     table('trips', [
       { name: 'startAt', type: 'string', isIndexed: true },
       { name: 'weekStart', type: 'string', isIndexed: true },
       { name: 'status', type: 'string', isIndexed: true },
       { name: 'upload', type: 'string', isIndexed: true },
+      REVISION,
     ]),
     table('routes', [{ name: 'startAt', type: 'string', isIndexed: true }]),
     table('chunks', [
@@ -22,6 +32,8 @@ export const schema = appSchema({
       { name: 'seq', type: 'number' },
       { name: 'uploaded', type: 'boolean' },
     ]),
+    table('deletions', [REVISION]),
+    table('lostTrips'),
     table('edits', [{ name: 'position', type: 'number' }]),
     table('profiles'),
     table('vehicles', [{ name: 'createdAt', type: 'string' }]),
@@ -37,4 +49,18 @@ export const schema = appSchema({
 });
 
 /** A change to the schema, or one that a stored row would not fit, needs a new version and a step here. */
-export const migrations = schemaMigrations({ migrations: [] });
+export const migrations = schemaMigrations({
+  migrations: [
+    {
+      toVersion: 2,
+      steps: [
+        addColumns({ table: 'trips', columns: [REVISION] }),
+        createTable({ name: 'deletions', columns: [REVISION, JSON_COLUMN] }),
+        createTable({ name: 'lostTrips', columns: [JSON_COLUMN] }),
+        // The first release would not have noticed that a restore lost them.
+        unsafeExecuteSql(`update trips set revision = ${UNCONFIRMED}
+          where upload = 'done' and (status = 'analysing' or id in (select tripId from chunks));`),
+      ],
+    },
+  ],
+});

@@ -4,7 +4,7 @@ import type { Trip, TripSummary } from '../replies';
 import { editRoute } from './editRoute';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';
-import type { EditRow, RouteRow, TripRow } from './rows';
+import type { DeletionRow, EditRow, RouteRow, TripRow } from './rows';
 import type { Change } from './Table';
 
 /** Takes the server's trips, with the edits that it has not heard of yet laid over them. */
@@ -40,6 +40,19 @@ export function routeRow(
   queuedEdits: EditRow[],
 ): RouteRow {
   return queuedEdits.reduce(editRoute, { id, startAt, polyline: routePolyline, events });
+}
+
+/** Erases the trips, and remembers that they were deleted. */
+export async function prepareDeleteTrips(
+  db: LocalDatabase,
+  deletions: DeletionRow[],
+): Promise<Change[]> {
+  const ids = deletions.map(({ id }) => id);
+  return [
+    ...(await prepareEraseTrips(db, ids)),
+    db.deletions.prepareSave(deletions),
+    db.lostTrips.prepareRemove(ids),
+  ];
 }
 
 export async function prepareEraseTrips(db: LocalDatabase, tripIds: string[]): Promise<Change[]> {

@@ -26,6 +26,7 @@ export interface Account {
   edit(edit: Edit): Promise<void>;
   dismissRefusedEdit(id: string): Promise<void>;
   cancelDeletion(): Promise<void>;
+  dismissLostTrips(): Promise<void>;
   /** Never rejects: the outcome is in the store's `sync` state. */
   sync(): Promise<void>;
   steerRecorder(): Promise<void>;
@@ -79,6 +80,7 @@ export async function openAccount(
       await cancelDeletion(db);
       work.sync();
     },
+    dismissLostTrips: () => db.write(async () => [await db.lostTrips.prepareReplace([])]),
     sync: work.sync,
     steerRecorder: work.steer,
     challenges: challengeActions(parts, work.sync),

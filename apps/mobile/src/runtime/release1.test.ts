@@ -4,23 +4,24 @@ import { join } from 'node:path';
 import keystore from '../../../../fixtures/release-1/phone/keystore.json';
 import rows from '../../../../fixtures/release-1/phone/rows.json';
 import { people, trips } from '../../../../fixtures/release-1/server/names.json';
+import secondRows from '../../../../fixtures/release-2/phone/rows.json';
 import { backend } from '../../test/backend';
 import { TestPhone } from '../../test/TestPhone';
 
-const FILES = join(__dirname, '../../../../fixtures/release-1/phone/files');
+const FIXTURES = join(__dirname, '../../../../fixtures');
 
 const server = backend.as(people.zoe);
 const queued = (type) => rows.edits.find(({ edit }) => edit.type === type).edit;
 
-/** Today's app, launched offline on the files and the keystore that the first release left. */
-async function anUpdatedPhone() {
+/** Today's app, launched offline on the files and the keystore that a release left. */
+async function anUpdatedPhone(release = 'release-1') {
   // The stored access token was signed by another server.
   const accessToken = await backend.accessToken(people.zoe);
   const tokens = JSON.stringify({ ...JSON.parse(keystore.tokens), accessToken });
   const phone = new TestPhone();
   await phone.relaunch(async () => {
     phone.network.setAirplaneMode(true);
-    cpSync(FILES, phone.folder, { recursive: true });
+    cpSync(join(FIXTURES, release, 'phone/files'), phone.folder, { recursive: true });
     for (const [name, value] of Object.entries({ ...keystore, tokens })) {
       await phone.secrets.set(name, value);
     }
@@ -34,10 +35,13 @@ test('the driver is still signed in', async () => {
   expect(phone.state.session).toEqual({ phase: 'signed_in', userId: people.zoe.id });
 });
 
-test('the app finds every value that the first release stored', async () => {
-  const phone = await anUpdatedPhone();
+test.each([
+  ['release-1', rows],
+  ['release-2', secondRows],
+])('the app finds every value that %s stored', async (release, tables) => {
+  const phone = await anUpdatedPhone(release);
 
-  for (const [table, released] of Object.entries(rows)) {
+  for (const [table, released] of Object.entries(tables)) {
     const found = await Promise.all(released.map(({ id }) => phone.db[table].find(id)));
     expect({ [table]: found }).toMatchObject({ [table]: released });
   }
@@ -56,6 +60,16 @@ test('the trip that the first release had not sent is sent and scored', async ()
     distanceKm: expect.closeTo(unsent.distanceKm, 1),
     events: [{ type: 'harsh_brake' }],
   });
+});
+
+test('a trip that the first release waits for in vain since a restore is told as lost', async () => {
+  await backend.db.deleteFrom('trips').where('id', '=', trips.queued).execute();
+  const phone = await anUpdatedPhone();
+
+  await phone.goOnline();
+
+  expect(await phone.db.trips.find(trips.queued)).toBeNull();
+  expect(await phone.db.lostTrips.ids()).toEqual([trips.queued]);
 });
 
 test('the edits to the account that the first release had queued reach the server', async () => {

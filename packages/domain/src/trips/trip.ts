@@ -90,13 +90,29 @@ export const tripSchema = z.object({
   /** An encoded polyline of precision 5. Empty before analysis and after the retention period. */
   routePolyline: z.string(),
   events: z.array(drivingEventSchema),
+  /** The number of its last change. By these a phone sees what a restored server has lost. */
+  revision: z.int().optional(),
+  /** What the driver last said of this very recording: a mark, or `driving` for its undoing. */
+  choice: z.enum([...EXCLUDED_REASONS, 'driving']).nullish(),
+  /** The revisions at which the driver said that, and chose the vehicle. Zero for never. */
+  choiceRevision: z.int().optional(),
+  vehicleRevision: z.int().optional(),
+  /** The driver has said that they drove the stretches that were taken for rides. */
+  isAllDriven: z.boolean().optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 
 export const tripPageSchema = z.object({
   trips: z.array(tripSchema),
   deletedTripIds: z.array(z.uuid()),
-  /** Opaque. Send it as `since` to get what changed afterwards. */
+  /** The same deletions, with their revisions. */
+  deletions: z.array(z.object({ id: z.uuid(), revision: z.int() })),
+  /**
+   * The last revision up to `since` that a trip or deletion still has. Any later one has either
+   * been replaced by a change that is to come, or been lost in a restore.
+   */
+  lastKeptRevision: z.int(),
+  /** A revision. Send it as `since` to get what changed afterwards. */
   cursor: z.string(),
   hasMore: z.boolean(),
 });

@@ -8,6 +8,8 @@ export type VehicleType = (typeof VEHICLE_TYPES)[number];
 export const FUELS = ['petrol', 'diesel', 'hybrid', 'electric', 'other'] as const;
 
 export const MAX_VEHICLES = 10;
+/** Those in use, and as many of the last deleted as fit. */
+export const MAX_LISTED_VEHICLES = 100;
 export const VEHICLE_NAME_LENGTH = { min: 1, max: 40 };
 export const PLATE_LENGTH = { min: 1, max: 16 };
 

@@ -1,4 +1,10 @@
-import { defaultVehicle, MAX_VEHICLES, type Vehicle, type VehicleForm } from '@fleet/domain';
+import {
+  defaultVehicle,
+  MAX_LISTED_VEHICLES,
+  MAX_VEHICLES,
+  type Vehicle,
+  type VehicleForm,
+} from '@fleet/domain';
 import type { Db } from '../../platform/db/database.ts';
 import { ApiError } from '../../platform/http/ApiError.ts';
 import { spendQuotaOnRow } from '../quota.ts';
@@ -9,9 +15,6 @@ export interface VehicleKey {
   id: string;
 }
 
-/** Those in use, and as many of the last deleted as fit. */
-const MAX_LISTED = 100;
-
 const vehicleNotFound = (): ApiError => new ApiError('not_found', 'Vehicle not found');
 
 /** Oldest first, deleted ones included. */
@@ -21,7 +24,7 @@ export function listVehicles(db: Db, userId: string): Promise<Vehicle[]> {
     .selectAll()
     .where('userId', '=', userId)
     .orderBy('deletedAt', (order) => order.desc().nullsFirst())
-    .limit(MAX_LISTED);
+    .limit(MAX_LISTED_VEHICLES);
   return db.selectFrom(listed.as('listed')).selectAll().orderBy('createdAt').execute();
 }
 

@@ -8,6 +8,7 @@ import { ThemedStatusBar } from '../../ui/ThemedStatusBar';
 import { ActiveVehicle } from './ActiveVehicle';
 import { DetectionBanner } from './DetectionBanner';
 import { DetectionLight } from './DetectionLight';
+import { LostTripsBanner } from './LostTripsBanner';
 import { RefusedEditBanner } from './RefusedEditBanner';
 import { SyncBanner } from './SyncBanner';
 import { WeekScores } from './WeekScores';
@@ -41,6 +42,7 @@ export function HomeHeader({ leadsWithScores }: { leadsWithScores: boolean }): R
           </View>
         </FixedScheme>
         <DetectionBanner />
+        <LostTripsBanner />
         <RefusedEditBanner />
         <SyncBanner />
       </ScrollView>

@@ -5,6 +5,7 @@ import type { AccountParts } from '../accountParts';
 import { createJob, type Job } from '../createJob';
 import { syncStatusChanged } from '../state/syncSlice';
 import { LONGEST_DELAY_MS, retryDelayMs } from './backoff';
+import { hasEditToSend } from './sendEdits';
 
 /**
  * Runs `round` when asked, and again by itself: soon if it failed or a score is still to come,
@@ -29,7 +30,7 @@ export function createSyncJob(
     try {
       hasWorked = await round();
       if (hasWorked) await noteSync();
-      isWorkLeft = !hasWorked || (await isTripOnItsWay());
+      isWorkLeft = !hasWorked || (await isTripOnItsWay()) || (await hasEditToSend(db));
       holdsDrives = (await readOpenRound(db)).length > 0;
     } finally {
       planNextRound({ hasWorked, isWorkLeft });
@@ -45,7 +46,8 @@ export function createSyncJob(
   }
 
   async function isTripOnItsWay(): Promise<boolean> {
-    return (await db.trips.count(Q.where('status', Q.oneOf(['pending_upload', 'analysing'])))) > 0;
+    const isOnItsWay = Q.or(Q.where('upload', 'waiting'), Q.where('status', 'analysing'));
+    return (await db.trips.count(isOnItsWay)) > 0;
   }
 
   function planNextRound({

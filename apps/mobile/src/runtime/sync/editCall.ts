@@ -27,17 +27,17 @@ export function editCall(edit: Edit): EditCall {
     case 'assignVehicle':
       return {
         method: 'PUT',
-        path: `/trips/${edit.tripId}/vehicle`,
+        path: `/trips/${edit.tripId}/vehicle${asOfQuery(edit)}`,
         body: { vehicleId: edit.vehicleId },
       };
     case 'excludeTrip':
       return {
         method: 'PUT',
-        path: `/trips/${edit.tripId}/exclusion`,
+        path: `/trips/${edit.tripId}/exclusion${asOfQuery(edit)}`,
         body: { reason: edit.reason },
       };
     case 'includeTrip':
-      return { method: 'DELETE', path: `/trips/${edit.tripId}/exclusion` };
+      return { method: 'DELETE', path: `/trips/${edit.tripId}/exclusion${asOfQuery(edit)}` };
     case 'denyRides':
       return { method: 'DELETE', path: `/trips/${edit.tripId}/rides` };
     case 'disputeEvent':
@@ -56,4 +56,8 @@ export function editCall(edit: Edit): EditCall {
         replySchema: deletedReplySchema,
       };
   }
+}
+
+function asOfQuery({ asOf }: { asOf?: number }): string {
+  return asOf === undefined ? '' : `?asOf=${asOf}`;
 }

@@ -1,10 +1,13 @@
 import { editOverview } from '../../data/editOverview';
 import { readQueuedEdits } from '../../data/editQueue';
+import type { LocalDatabase } from '../../data/LocalDatabase';
 import { prepareSaveOverview, readOverview } from '../../data/overview';
-import type { Overview } from '../../replies';
+import type { EditRow } from '../../data/rows';
+import type { Overview, Vehicle } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { challengeNotifications } from '../notifications/challengeNotifications';
 import { newDisputeNotifications } from '../notifications/disputeNotifications';
+import { lostVehicles, rowsAheadOf } from './lostEdits';
 
 /** Pulls the profile, vehicles, challenges, tips and disputes to decide. */
 export async function pullOverview({ db, api, t, services }: AccountParts): Promise<void> {
@@ -15,7 +18,10 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
   await db.write(async () => {
     const before = await readOverview(db);
     // The driver may have changed something while the reply was on its way.
-    const overview = (await readQueuedEdits(db)).reduce<Overview>(editOverview, news.overview);
+    const queued = await readQueuedEdits(db);
+    const lost = lostVehicles(await readAcceptedVehicles(db, queued), news.overview.vehicles);
+    const requeued = rowsAheadOf(queued, lost, services);
+    const overview = [...requeued, ...queued].reduce<Overview>(editOverview, news.overview);
     const notifications = before
       ? [
           ...challengeNotifications(t, before.challenges, overview.challenges),
@@ -24,6 +30,7 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
       : [];
     return [
       ...(await prepareSaveOverview(db, overview)),
+      db.edits.prepareSave(requeued),
       db.notifications.prepareSave(notifications),
       db.bookmarks.prepareSave([
         { id: 'overviewEtag', value: news.etag },
@@ -32,4 +39,12 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
       ]),
     ];
   });
+}
+
+/** Without those whose adding or deleting the server is yet to hear of, or has refused. */
+async function readAcceptedVehicles(db: LocalDatabase, queued: EditRow[]): Promise<Vehicle[]> {
+  const unacceptedIds = [...queued, ...(await db.refusedEdits.list())].map(
+    ({ edit }) => (edit.type === 'saveVehicle' || edit.type === 'deleteVehicle') && edit.vehicleId,
+  );
+  return (await db.vehicles.list()).filter(({ id }) => !unacceptedIds.includes(id));
 }

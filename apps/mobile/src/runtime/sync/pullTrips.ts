@@ -2,10 +2,12 @@ import { historyKey } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { readQueuedEdits } from '../../data/editQueue';
 import { ALL_HELD, readHeldFrom } from '../../data/history';
-import { prepareEraseTrips, routeRow } from '../../data/trips';
+import { prepareDeleteTrips, routeRow } from '../../data/trips';
+import { unconfirmAfter } from '../../data/unconfirmed';
 import type { TripPage } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { dropSentData } from '../recording/dropSentData';
+import { confirmTrips, hasUnconfirmedTrips } from './confirmTrips';
 import { prepareSavePulledTrips } from './prepareSavePulledTrips';
 import { lacksRecentTrips, pullOlderTrips } from './pullHistory';
 
@@ -13,7 +15,8 @@ import { lacksRecentTrips, pullOlderTrips } from './pullHistory';
 export async function hasTripNews(account: AccountParts): Promise<boolean> {
   const ours = await account.db.bookmarks.find('tripsCursor');
   const latest = await account.db.bookmarks.find('latestTripsCursor');
-  return ours === null || ours.value !== latest?.value || lacksRecentTrips(account);
+  if (ours === null || ours.value !== latest?.value) return true;
+  return (await hasUnconfirmedTrips(account.db)) || lacksRecentTrips(account);
 }
 
 /** Pulls the recent trips that the phone lacks, newest first, and then whatever has changed. */
@@ -24,15 +27,14 @@ export async function pullTrips(account: AccountParts): Promise<void> {
   do {
     const cursor = await account.db.bookmarks.find('tripsCursor');
     page = await account.api.getTrips(cursor?.value);
+    await unconfirmAfter(account.db, page.lastKeptRevision);
     await storePage(account, page);
     if (page.hasMore) await dropSentData(account);
   } while (page.hasMore);
+  await confirmTrips(account);
 }
 
-function storePage(
-  account: AccountParts,
-  { trips, deletedTripIds, cursor }: TripPage,
-): Promise<void> {
+function storePage(account: AccountParts, { trips, deletions, cursor }: TripPage): Promise<void> {
   const { db } = account;
   return db.write(async () => {
     const heldFrom = (await readHeldFrom(db)) ?? ALL_HELD;
@@ -42,7 +44,7 @@ function storePage(
     );
     return [
       ...(await prepareSavePulledTrips(account, wanted)),
-      ...(await prepareEraseTrips(db, deletedTripIds)),
+      ...(await prepareDeleteTrips(db, deletions)),
       db.bookmarks.prepareSave([{ id: 'tripsCursor', value: cursor }]),
     ];
   });

@@ -1,18 +1,21 @@
+import { Q } from '@nozbe/watermelondb';
 import { isLastingRefusal, type ApiError } from '../../api/errors';
 import { isVehicleQueued, readQueuedEdits } from '../../data/editQueue';
 import { isTripEdit, type Edit } from '../../data/edits';
+import type { LocalDatabase } from '../../data/LocalDatabase';
 import type { EditRow } from '../../data/rows';
-import { prepareSaveServerTrips } from '../../data/trips';
-import type { Trip } from '../../replies';
 import type { AccountParts } from '../accountParts';
+import { confirmTrip } from './confirmTrips';
 import { editCall } from './editCall';
+import { prepareSavePulledTrips } from './prepareSavePulledTrips';
+import { pullOverview } from './pullOverview';
 
 /** The driver loses nothing if the subject of one of these is gone. */
 const MOOT_WITHOUT_SUBJECT: Edit['type'][] = ['deleteVehicle', 'deleteTrip', 'markTipRead'];
 
 export async function sendAccountEdits(account: AccountParts): Promise<void> {
   for (const row of await readQueuedEdits(account.db)) {
-    if (!isTripEdit(row.edit)) await settle(account, row);
+    if (!isTripEdit(row.edit) && !(await settle(account, row))) return;
   }
 }
 
@@ -23,17 +26,41 @@ export async function sendTripEdits(account: AccountParts): Promise<void> {
     if (!isTripEdit(edit)) continue;
     // The server would refuse a vehicle that it lacks. Later edits wait too, to keep their order.
     if (edit.type === 'assignVehicle' && isVehicleQueued(queuedEdits, edit.vehicleId)) return;
-    const trip = await account.db.trips.find(edit.tripId);
-    const awaitsUpload = trip !== null && trip.upload !== 'done';
-    if (!awaitsUpload) await settle(account, row);
+    if (await awaitsUpload(account.db, edit)) continue;
+    if (!(await settle(account, row))) return;
   }
 }
 
-/** Takes an edit off the queue, once the server has accepted it or refused it for good. */
-async function settle(account: AccountParts, { id, edit }: EditRow): Promise<void> {
+export async function hasEditToSend(db: LocalDatabase): Promise<boolean> {
+  const queuedEdits = await db.edits.list();
+  return (await Promise.all(queuedEdits.map(({ edit }) => awaitsUpload(db, edit)))).includes(false);
+}
+
+async function awaitsUpload(db: LocalDatabase, edit: Edit): Promise<boolean> {
+  const trip = isTripEdit(edit) ? await db.trips.find(edit.tripId) : null;
+  return trip !== null && trip.upload !== 'done';
+}
+
+/**
+ * Takes an edit off the queue, once the server has accepted it or refused it for good. False if it
+ * must wait, and later ones with it.
+ */
+async function settle(account: AccountParts, row: EditRow): Promise<boolean> {
   const { db, api } = account;
+  const { id, edit } = row;
   const refusal = await refusalOf(api.sendEdit(id, editCall(edit)));
-  const serverTrip = refusal && isTripEdit(edit) ? await findOnServer(account, edit.tripId) : null;
+  if (refusal?.reply.code === 'not_found' && (await requeueVehicle(account, row))) return false;
+  if (refusal && edit.type === 'deleteTrip') {
+    await db.write(() => [db.deletions.prepareRemove([edit.tripId])]);
+  }
+
+  // Read at once, because only the revision that it gave an edit shows whether a restore undoes it.
+  const isTripLeft = isTripEdit(edit) && !(await db.deletions.find(edit.tripId));
+  const serverTrip = isTripLeft ? await api.findTrip(edit.tripId) : 'trip_deleted';
+  if (isTripLeft && serverTrip === 'not_found' && (await db.trips.find(edit.tripId))) {
+    await confirmTrip(account, edit.tripId);
+    return false;
+  }
   const changes = [db.edits.prepareRemove([id])];
 
   // Without its bookmark the next pull brings the server's version, whatever came of the edit.
@@ -42,24 +69,22 @@ async function settle(account: AccountParts, { id, edit }: EditRow): Promise<voi
     changes.push(db.refusedEdits.prepareSave([{ id, edit, errorCode: refusal.reply.code }]));
   }
   await db.write(async () => {
-    if (!serverTrip) return changes;
-    const laterEdits = (await readQueuedEdits(db)).filter((row) => row.id !== id);
-    return [...changes, ...prepareSaveServerTrips(db, [serverTrip], laterEdits)];
+    if (typeof serverTrip === 'string') return changes;
+    return [...changes, ...(await prepareSavePulledTrips(account, [serverTrip], id))];
   });
+  return true;
 }
 
 function isWorthTelling({ type }: Edit, { reply: { code } }: ApiError): boolean {
   return code === 'not_found' ? !MOOT_WITHOUT_SUBJECT.includes(type) : code !== 'trip_deleted';
 }
 
-/** If the trip was deleted, the next pull says so. */
-async function findOnServer({ api }: AccountParts, tripId: string): Promise<Trip | null> {
-  try {
-    return await api.getTrip(tripId);
-  } catch (error) {
-    if (isLastingRefusal(error)) return null;
-    throw error;
-  }
+/** Queues the edit's vehicle again if a restore has lost it, and says whether it did. */
+async function requeueVehicle(account: AccountParts, row: EditRow): Promise<boolean> {
+  if (!('vehicleId' in row.edit)) return false;
+  await pullOverview(account);
+  const editsAhead = await account.db.edits.list(Q.where('position', Q.lt(row.position)));
+  return isVehicleQueued(editsAhead, row.edit.vehicleId);
 }
 
 async function refusalOf(request: Promise<unknown>): Promise<ApiError | null> {

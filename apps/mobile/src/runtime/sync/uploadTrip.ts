@@ -6,6 +6,7 @@ import { isVehicleQueued, readQueuedEdits } from '../../data/editQueue';
 import type { LocalDatabase } from '../../data/LocalDatabase';
 import type { TripRow } from '../../data/rows';
 import { prepareEraseTrips } from '../../data/trips';
+import { UNCONFIRMED } from '../../data/unconfirmed';
 import { withStatus } from '../../data/withStatus';
 import type { AccountParts } from '../accountParts';
 
@@ -41,8 +42,10 @@ async function sendChunks(
     const isDeletedMeanwhile = (await db.trips.find(trip.id)) === null;
     if (isDeletedMeanwhile) return;
     await api.sendChunk(trip.id, chunk.seq, toByteArray(chunk.packedBase64));
+    const { recordedWith, unmeasured } = trip;
+    const sentWith = chunk.seq === 0 ? { recordedWith, unmeasured } : undefined;
     await db.write(async () => [
-      await db.chunks.prepareUpdate(chunk.id, (row) => ({ ...row, uploaded: true })),
+      await db.chunks.prepareUpdate(chunk.id, (row) => ({ ...row, uploaded: true, sentWith })),
     ]);
   }
 }
@@ -79,7 +82,8 @@ async function readEnd(db: LocalDatabase, tripId: string): Promise<TripEnd | nul
 }
 
 function markUpload(db: LocalDatabase, trip: TripRow, upload: TripRow['upload']): Promise<void> {
+  const revision = upload === 'done' ? UNCONFIRMED : 0;
   return db.write(async () => [
-    await db.trips.prepareUpdate(trip.id, (row) => withStatus({ ...row, upload })),
+    await db.trips.prepareUpdate(trip.id, (row) => withStatus({ ...row, upload, revision })),
   ]);
 }

@@ -54,6 +54,10 @@ export const home = {
   offline: 'Offline. Everything syncs later.',
   syncFailed: 'Could not sync. Trying again soon.',
   needsUpdate: 'Update the app to sync again. Your trips are kept on this phone until then.',
+  lostTrips_one:
+    'The server lost a trip ({{days}}) that this phone cannot send again. If another phone recorded it, open the app there.',
+  lostTrips_other:
+    'The server lost {{count}} trips ({{days}}) that this phone cannot send again. If another phone recorded them, open the app there.',
   refused: {
     vehicleLimit: 'A vehicle was not saved, because you already have {{max}}.',
     changeProfile: 'A change to your profile was refused, and has been undone.',

@@ -61,6 +61,10 @@ export const home: Catalogue['home'] = {
   syncFailed: 'La synchronisation a échoué. Nouvel essai sous peu.',
   needsUpdate:
     'Mettez l’application à jour pour synchroniser. D’ici là, vos trajets restent sur ce téléphone.',
+  lostTrips_one:
+    'Le serveur a perdu un trajet ({{days}}) que ce téléphone ne peut pas renvoyer. S’il vient d’un autre téléphone, ouvrez-y l’application.',
+  lostTrips_other:
+    'Le serveur a perdu {{count}}\u00A0trajets ({{days}}) que ce téléphone ne peut pas renvoyer. S’ils viennent d’un autre téléphone, ouvrez-y l’application.',
   refused: {
     vehicleLimit: 'Un véhicule n’a pas été enregistré, car vous en avez déjà {{max}}.',
     changeProfile: 'Une modification de votre profil a été refusée, puis annulée.',

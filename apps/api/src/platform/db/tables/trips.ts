@@ -42,6 +42,7 @@ export interface TripTables {
     /** By the server's clock, unlike the trip's own times. Retention counts from it. */
     receivedAt: Instant;
     vehicleId: string | null;
+    vehicleRevision: Generated<number>;
     startAt: Instant;
     endAt: Instant;
     timeZone: string;

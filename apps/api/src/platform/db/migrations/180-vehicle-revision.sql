@@ -1,0 +1,1 @@
+alter table trips add vehicle_revision bigint not null default 0;
