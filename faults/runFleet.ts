@@ -1,9 +1,11 @@
 import type { Samples } from '@fleet/domain';
 import type { Random } from '@fleet/drives';
+import { dumpDatabase } from '../apps/api/test/dumpDatabase.ts';
 import { branch } from './chance.ts';
 import { driveUnderFaults } from './driveUnderFaults.ts';
 import { FleetPhone } from './FleetPhone.ts';
 import { planTrips, TRIPS_PER_PHONE } from './planTrips.ts';
+import { DUMP_ROUND, RESTORE_ROUND, restoreServer } from './restoreServer.ts';
 import { untilScored } from './scoringQueue.ts';
 import type { Cluster } from './startCluster.ts';
 import { faultOfRound, strikeServer } from './strikeServer.ts';
@@ -51,7 +53,8 @@ export async function runUnderFaults(run: Run, drives: Samples[]) {
   });
 
   const trips = await driveInRounds(run, fleet);
-  await visitAccounts(fleet, () => {});
+  // An account that has lain idle since the restore notices it at one sync, and sends at the next.
+  await visitAccounts(fleet, (phone) => phone.syncUntilItWorks());
   await untilScored(run.cluster.database);
   const accounts = await visitAccounts(fleet, async (phone) => ({
     driver: phone.driver,
@@ -65,8 +68,12 @@ export async function runUnderFaults(run: Run, drives: Samples[]) {
 /** In a round every phone makes one trip, and the server is struck once. */
 async function driveInRounds(run: Run, fleet) {
   const trips = [];
+  const phones = fleet.map(({ phone }) => phone);
+  let dump;
   for (const { phone } of fleet) phone.network.faultRate = FAULT_RATE;
   for (let round = 0; round < TRIPS_PER_PHONE; round++) {
+    if (round === DUMP_ROUND) dump = await dumpDatabase(run.cluster.database.url);
+    if (round === RESTORE_ROUND) await restoreServer(run, dump, phones);
     const driveOne = async ({ phone, random, plan }) => {
       const id = await driveUnderFaults({ phone, random, tally: run.tally }, plan[round]);
       trips.push({ id, ...plan[round] });

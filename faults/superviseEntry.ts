@@ -34,5 +34,12 @@ export function superviseEntry(
       isStopped = true;
       return child.kill();
     },
+    /** After `stop`. */
+    start() {
+      isStopped = false;
+      child = runEntry(entry, settings);
+      child.ended.then(restart);
+      return child.untilReady();
+    },
   };
 }

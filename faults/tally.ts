@@ -19,6 +19,8 @@ const FAULTS = [
   'token expired',
   'phone clock moved',
   'user switched',
+  'trip lost in a restore',
+  'sign-in lost in a restore',
 ] as const;
 
 export type Fault = (typeof FAULTS)[number];

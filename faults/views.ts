@@ -40,8 +40,9 @@ export function leftovers(phone: FleetPhone) {
   ]);
 }
 
-/** A trip without the ids, which differ from one recording of a drive to the next. */
+/** A trip without the ids, revisions and choice, which differ from one recording of a drive to the next. */
 export function resultOf(trip) {
   const events = trip.events.map((event) => ({ ...event, id: undefined }));
-  return { ...trip, events, id: undefined, vehicleId: undefined };
+  const unedited = { revision: 0, choice: null, choiceRevision: 0 };
+  return { ...trip, ...unedited, events, id: undefined, vehicleId: undefined };
 }
