@@ -19,7 +19,7 @@ export interface DriveOptions {
 }
 
 /** A force that builds up over `RAMP_SEC`, holds, and fades over `RAMP_SEC`. */
-export interface Move extends Period {
+interface Move extends Period {
   alongMps2: number;
   /** Positive to the right. */
   acrossMps2: number;
