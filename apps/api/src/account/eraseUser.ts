@@ -1,7 +1,7 @@
 import type { Account } from '../people/accounts.ts';
 import type { Db } from '../platform/db/database.ts';
 import type { Services } from '../platform/services.ts';
-import { logErasure, type Erasure } from './erasureLog.ts';
+import { logAccessChange } from './accessLog.ts';
 import { forgetEverywhere, forgetInCompany } from './forgetAddress.ts';
 
 /**
@@ -37,33 +37,14 @@ export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise
 }
 
 /** The person's own request. It reaches further than their company's, since the address is theirs. */
-export function eraseOwnAccount(
+export async function eraseOwnAccount(
   { db, log }: Pick<Services, 'db' | 'log'>,
   user: Pick<Account, 'id' | 'email'>,
   erasedAt: Date,
 ): Promise<void> {
-  return db.transaction().execute(async (trx) => {
+  await db.transaction().execute(async (trx) => {
     await eraseUser(trx, user.id, erasedAt);
     await forgetEverywhere(trx, user.email);
-    logErasure(log, { userId: user.id, by: 'self' });
   });
-}
-
-/** Repeats an erasure that a restore may have undone. False if the user had not come back. */
-export function eraseAgain(db: Db, { userId, by }: Erasure, erasedAt: Date): Promise<boolean> {
-  return db.transaction().execute(async (trx) => {
-    const [user] = await trx.selectFrom('users').select('email').where('id', '=', userId).execute();
-    if (user) {
-      await eraseUser(trx, userId, erasedAt);
-      if (by === 'self') await forgetEverywhere(trx, user.email);
-      return true;
-    }
-    // They may have joined after the backup, and have a phone that is yet to be told.
-    await trx
-      .insertInto('erasedUsers')
-      .values({ id: userId, erasedAt })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    return false;
-  });
+  logAccessChange(log, { kind: 'erased-by-self', id: user.id });
 }

@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { runEntry } from '../../../test/runEntry.ts';
 import { hugeScratchFile, scratchFile } from '../../../test/scratchFile.ts';
@@ -6,7 +7,7 @@ import { useTestBackend } from '../../../test/useTestBackend.ts';
 import { findAdministrator } from '../../people/administrators.ts';
 import { createLog } from '../../platform/createLog.ts';
 import { addOperator } from '../../web/office/administrators/changeAdministrators.ts';
-import { erasePerson } from '../../web/office/people/changePerson.ts';
+import { erasePerson, setStatus } from '../../web/office/people/changePerson.ts';
 
 let log = '';
 beforeEach(() => void (log = ''));
@@ -16,18 +17,25 @@ const backend = await useTestBackend({
   log: createLog('error', { write: (line) => (log += line) }),
 });
 
-const eraseAgainFrom = (...files: string[]) =>
-  runEntry('admin', { DATABASE_URL: backend.databaseUrl }, ['erase-again', ...files]).ended;
+const admin = (...words: string[]) =>
+  runEntry('admin', { DATABASE_URL: backend.databaseUrl }, words).ended;
 const eraseAgain = (content: string | Uint8Array = log) =>
-  eraseAgainFrom(scratchFile('api.log', content));
+  admin('erase-again', scratchFile('api.log', content));
 
 const statusFor = async (user) => (await backend.as(user).get('/me')).status;
 const byThemselves = (user) => backend.as(user).post('/me/deletion');
 
+async function anOperator(email = 'ada@operator.example') {
+  await addOperator(backend.db, email);
+  return findAdministrator(backend.db, email);
+}
+
 async function byTheirCompany({ id, companyId }) {
-  await addOperator(backend.db, 'ada@operator.example');
-  const actor = await findAdministrator(backend.db, 'ada@operator.example');
-  await erasePerson(backend.services, actor, { companyId, personId: id });
+  await erasePerson(backend.services, await anOperator(), { companyId, personId: id });
+}
+
+async function giveStatus({ id, companyId }, status) {
+  await setStatus(backend.services, await anOperator(), { companyId, personId: id }, status);
 }
 
 /** They are an operator too. */
@@ -46,7 +54,7 @@ test('whoever erased themselves is erased again, from the back office too', asyn
 
   const { output } = await eraseAgain();
 
-  expect(output).toBe('Erasures in the logs: 1. People erased again: 1.\n');
+  expect(output).toBe('Changes in the logs: 1. Made again: 1.\n');
   expect(await statusFor(driver)).toBe(410);
   expect(await findAdministrator(backend.db, driver.email)).toBeUndefined();
 });
@@ -67,7 +75,7 @@ test('the log holds nothing of them but their random id', async () => {
 
   const line = JSON.parse(log);
   expect(Object.keys(line)).toEqual(['level', 'time', 'pid', 'hostname', 'msg']);
-  expect(line.msg).toBe(`erased-by-self:${driver.id}`);
+  expect(line.msg).toBe(`access-change:erased-by-self:0:${driver.id}`);
 });
 
 test('a repeat spares the new account of someone who has joined again', async () => {
@@ -77,7 +85,7 @@ test('a repeat spares the new account of someone who has joined again', async ()
 
   const { output } = await eraseAgain();
 
-  expect(output).toBe('Erasures in the logs: 1. People erased again: 0.\n');
+  expect(output).toBe('Changes in the logs: 1. Made again: 0.\n');
   expect(await statusFor(newAccount)).toBe(200);
 });
 
@@ -90,6 +98,60 @@ test('the phone of someone who both joined and left after the dump is told to wi
   await eraseAgain();
 
   expect(await statusFor(driver)).toBe(410);
+});
+
+test.each([byThemselves, byTheirCompany])(
+  'an erasure whose commit failed is not carried out later (%#)',
+  async (erase) => {
+    const driver = await backend.addDriver();
+    await sql`create table pins (user_id uuid references users initially deferred)`.execute(
+      backend.db,
+    );
+    await sql`insert into pins values (${driver.id})`.execute(backend.db);
+    await Promise.allSettled([erase(driver)]);
+    await sql`drop table pins`.execute(backend.db);
+
+    await eraseAgain();
+
+    expect(await statusFor(driver)).toBe(200);
+  },
+);
+
+test('a leaver is deactivated again', async () => {
+  const driver = await aDriverWhoCameBack((leaver) => giveStatus(leaver, 'deactivated'));
+
+  await eraseAgain();
+
+  expect((await backend.as(driver).get('/me')).body.code).toBe('account_inactive');
+});
+
+test('a lost phone is signed out again and its owner stays active, in any order of the logs', async () => {
+  const driver = await backend.addDriver();
+  await backend.signIn(driver.email);
+  const dump = await backend.dump();
+  await giveStatus(driver, 'deactivated');
+  await giveStatus(driver, 'active');
+  await dump.restore();
+
+  await eraseAgain(log.split('\n').reverse().join('\n'));
+
+  const { rows } = await sql`
+    select status, sign_in_generation, is_ended from users join oauth_records on user_id = users.id
+    where users.id = ${driver.id} and kind = 'Grant'`.execute(backend.db);
+  expect(rows).toEqual([{ status: 'active', signInGeneration: 2, isEnded: true }]);
+});
+
+test('what remove-admin --erase prints has it done again', async () => {
+  const { email } = await anOperator('leaver@operator.example');
+  const dump = await backend.dump();
+  const { output } = await admin('remove-admin', '--erase', email);
+  await dump.restore();
+
+  await eraseAgain(output);
+
+  const entries = backend.db.selectFrom('auditEntries').selectAll().where('subject', '=', email);
+  expect(await entries.execute()).toEqual([]);
+  expect(await findAdministrator(backend.db, email)).toBeUndefined();
 });
 
 test.each([
@@ -118,7 +180,7 @@ test.each([
 });
 
 test('a huge log is refused, with the way to shorten it', async () => {
-  const ended = await eraseAgainFrom(await hugeScratchFile('api.log'));
+  const ended = await admin('erase-again', await hugeScratchFile('api.log'));
 
-  expect(ended).toEqual({ exitCode: 1, output: expect.stringContaining('grep erased-by-') });
+  expect(ended).toEqual({ exitCode: 1, output: expect.stringContaining('grep access-change:') });
 });

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import type { Command } from 'commander';
-import { eraseAgain } from '../../account/eraseUser.ts';
-import { ERASURE_PREFIX, erasuresIn, type Erasure } from '../../account/erasureLog.ts';
+import { accessChangesIn, CHANGE_PREFIX, type AccessChange } from '../../account/accessLog.ts';
+import { repeatAccessChange } from '../../account/repeatAccessChange.ts';
 import { DataFileError } from '../../context/DataFileError.ts';
 import type { Db } from '../../platform/db/database.ts';
 
@@ -13,23 +13,23 @@ export function addEraseAgainCommand(
 ): void {
   program
     .command('erase-again')
-    .description('after a restore, erase whoever has been erased since the backup')
+    .description('after a restore, repeat the erasures, deactivations and removals that it undid')
     .argument('<logs...>', 'the output of every API process, from the backup on')
     .action(async (files: string[]) => {
-      const erasures = (await Array.fromAsync(files, readErasures)).flat();
-      await withDatabase((db) => eraseAll(db, erasures));
+      const changes = (await Array.fromAsync(files, readChanges)).flat();
+      await withDatabase((db) => repeatAll(db, changes));
     });
 }
 
-async function eraseAll(db: Db, erasures: Erasure[]): Promise<void> {
+async function repeatAll(db: Db, changes: AccessChange[]): Promise<void> {
   let count = 0;
-  for (const erasure of erasures) if (await eraseAgain(db, erasure, new Date())) count += 1;
-  console.log(`Erasures in the logs: ${erasures.length}. People erased again: ${count}.`);
+  for (const change of changes) if (await repeatAccessChange(db, change, new Date())) count += 1;
+  console.log(`Changes in the logs: ${changes.length}. Made again: ${count}.`);
 }
 
-async function readErasures(file: string): Promise<Erasure[]> {
+async function readChanges(file: string): Promise<AccessChange[]> {
   if ((await stat(file)).size > MAX_MEGABYTES * 1024 * 1024) {
-    const remedy = `keep only what "grep ${ERASURE_PREFIX}" finds`;
+    const remedy = `keep only what "grep ${CHANGE_PREFIX}" finds`;
     throw new DataFileError(file, `It has more than ${MAX_MEGABYTES} MB: ${remedy}.`);
   }
   const text = await readFile(file, 'utf8');
@@ -37,9 +37,9 @@ async function readErasures(file: string): Promise<Erasure[]> {
     throw new DataFileError(file, 'It is not plain text. Unpack it, or save it as UTF-8.');
   }
   return text.split('\n').flatMap((line, index) =>
-    erasuresIn(line).map((erasure) => {
-      if (erasure) return erasure;
-      throw new DataFileError(file, `Line ${index + 1} has an erasure that is cut short.`);
+    accessChangesIn(line).map((change) => {
+      if (change) return change;
+      throw new DataFileError(file, `Line ${index + 1} has a change that is cut short.`);
     }),
   );
 }

@@ -1,4 +1,5 @@
 import { type Command, InvalidArgumentError } from 'commander';
+import { wordFor } from '../../account/accessLog.ts';
 import { forgetEverywhere } from '../../account/forgetAddress.ts';
 import { findAdministrator, listAdministrators } from '../../people/administrators.ts';
 import type { Db } from '../../platform/db/database.ts';
@@ -56,4 +57,7 @@ async function remove(db: Db, email: string, { erase }: { erase: boolean }): Pro
   if (administrator) await removeAdministrator(db, COMMAND_LINE, administrator);
   if (erase) await db.transaction().execute((trx) => forgetEverywhere(trx, email));
   console.log(`${email} has no access to the back office.`);
+  if (!administrator) return;
+  const word = wordFor({ kind: erase ? 'admin-erased' : 'admin-removed', id: administrator.id });
+  console.log(`Keep this line with the API’s logs, for erase-again: ${word}`);
 }

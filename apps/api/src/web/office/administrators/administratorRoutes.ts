@@ -1,5 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { logAccessChange } from '../../../account/accessLog.ts';
 import { listAdministrators } from '../../../people/administrators.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
@@ -15,7 +16,7 @@ const ROUTE = listPath(':companyId');
 
 const checkAddress = formCheck(z.object({ email: emailSchema }), { email: EMAIL_PROBLEM });
 
-export const administratorRoutes: Routes = async (app, { db }) => {
+export const administratorRoutes: Routes = async (app, { db, log }) => {
   app.get(ROUTE, (_request, reply) => showAdministrators(db, reply, { typed: {} }));
 
   app.post(ROUTE, { schema: formSchema, onRequest: operatorsOnly }, async (request, reply) => {
@@ -38,7 +39,8 @@ export const administratorRoutes: Routes = async (app, { db }) => {
     async (request, reply) => {
       const { administrator, company } = request;
       const id = idInPath(request, 'administratorId');
-      await removeAdministrator(db, administrator, { id, companyId: company.id });
+      const isRemoved = await removeAdministrator(db, administrator, { id, companyId: company.id });
+      if (isRemoved) logAccessChange(log, { kind: 'admin-removed', id });
       return redirectWithNotice(reply, listPath(company.id), 'administrator_removed');
     },
   );

@@ -50,12 +50,12 @@ export function addAdministrator(
   });
 }
 
-/** Their sessions end with them. */
+/** Their sessions end with them. False if the company has no such administrator. */
 export function removeAdministrator(
   db: Db,
   actor: Actor,
   { id, companyId }: Pick<Administrator, 'id' | 'companyId'>,
-): Promise<void> {
+): Promise<boolean> {
   return db.transaction().execute(async (trx) => {
     const removed = await trx
       .deleteFrom('administrators')
@@ -63,8 +63,9 @@ export function removeAdministrator(
       .where('companyId', 'is not distinct from', companyId)
       .returningAll()
       .executeTakeFirst();
-    if (!removed) return;
+    if (!removed) return false;
     const action = isOperator(removed) ? 'operator_removed' : 'administrator_removed';
     await recordChange(trx, actor, { companyId, action, subject: removed.email });
+    return true;
   });
 }

@@ -1,6 +1,6 @@
 import type { Role } from '@fleet/domain';
+import { logAccessChange } from '../../../account/accessLog.ts';
 import { eraseUser } from '../../../account/eraseUser.ts';
-import { logErasure } from '../../../account/erasureLog.ts';
 import { endSignIns } from '../../../people/signIn/endSignIns.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
@@ -22,22 +22,25 @@ export function setRole(db: Db, actor: Administrator, key: PersonKey, role: Role
   });
 }
 
-export function setStatus(
-  db: Db,
+export async function setStatus(
+  { db, log }: Services,
   actor: Administrator,
   key: PersonKey,
   status: UserStatus,
 ): Promise<void> {
-  return withPerson(db, key, async (trx, { id, companyId, email, status: oldStatus }) => {
+  const change = await withPerson(db, key, async (trx, person) => {
+    const { id, companyId, email } = person;
     const { fromStatusChange } = await protectionOf(trx, { email, companyId }, actor);
     if (fromStatusChange) throw new ApiError('forbidden', fromStatusChange);
-    if (status === oldStatus) return;
+    if (status === person.status) return null;
     await trx.updateTable('users').set({ status }).where('id', '=', id).execute();
     // On reactivating too, for a sign-in that was completed just as they were deactivated.
     await endSignIns(trx, { id, email, companyId });
     const action = status === 'active' ? 'person_reactivated' : 'person_deactivated';
     await recordChange(trx, actor, { companyId, action, subject: email });
+    return { kind: status, id, generation: person.signInGeneration + 1 };
   });
+  if (change) logAccessChange(log, change);
 }
 
 /** False if they were invited moments ago. */
@@ -53,18 +56,18 @@ export function resendInvitation(
   });
 }
 
-export function erasePerson(
+export async function erasePerson(
   { db, log, now }: Services,
   actor: Administrator,
   key: PersonKey,
 ): Promise<void> {
-  return withPerson(db, key, async (trx, { id, companyId, email }) => {
+  await withPerson(db, key, async (trx, { id, companyId, email }) => {
     const { fromErasure } = await protectionOf(trx, { email, companyId }, actor);
     if (fromErasure) throw new ApiError('forbidden', fromErasure);
     await eraseUser(trx, id, now());
     await recordChange(trx, actor, { companyId, action: 'person_erased' });
-    logErasure(log, { userId: id, by: 'company' });
   });
+  logAccessChange(log, { kind: 'erased-by-company', id: key.personId });
 }
 
 /** The lock keeps a change from writing the address to the audit log behind an erasure. */

@@ -40,12 +40,12 @@ export const personRoutes: Routes = async (app, services) => {
   });
 
   app.post(`${ROUTE}/deactivate`, async (request, reply) => {
-    await setStatus(db, request.administrator, keyOf(request), 'deactivated');
+    await setStatus(services, request.administrator, keyOf(request), 'deactivated');
     return redirectWithNotice(reply, pageOf(request), 'person_deactivated');
   });
 
   app.post(`${ROUTE}/reactivate`, async (request, reply) => {
-    await setStatus(db, request.administrator, keyOf(request), 'active');
+    await setStatus(services, request.administrator, keyOf(request), 'active');
     return redirectWithNotice(reply, pageOf(request), 'person_reactivated');
   });
 
