@@ -44,11 +44,18 @@ export async function prepareSavePulledTrips(
 
   return [
     ...prepareSaveServerTrips(db, shown, unsent),
+    await prepareDropExpiredChunks(account, trips),
     db.edits.prepareSave(requeued),
     db.lostTrips.prepareRemove(await db.lostTrips.ids(isPulled)),
     db.notifications.prepareSave(tripNotifications(account, before, trips)),
     db.notifications.prepareSave(await decisionNotifications(account, trips)),
   ];
+}
+
+/** Chunks hold places too, so they go when retention takes the route. */
+async function prepareDropExpiredChunks({ db }: AccountParts, trips: Trip[]): Promise<Change> {
+  const ids = trips.filter((trip) => trip.details && !trip.routePolyline).map(({ id }) => id);
+  return db.chunks.prepareRemove(await db.chunks.ids(Q.where('tripId', Q.oneOf(ids))));
 }
 
 /** A trip that was sent again keeps its results, and so its disputes, until it has new ones. */

@@ -22,6 +22,26 @@ test('a trip deleted elsewhere goes, with its route and chunks', async () => {
   expect(await Promise.all([trips.count(), routes.count(), chunks.count()])).toEqual([0, 0, 0]);
 });
 
+test('a trip’s chunks stay as long as its route, and no longer', async () => {
+  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+  await phone.goOnline();
+  await phone.settle();
+  expect(await phone.db.chunks.count()).toBe(2);
+  const longAgo = { receivedAt: '2020-01-01T00:00:00Z' };
+  await backend.db.updateTable('trips').set(longAgo).where('id', '=', tripId).execute();
+  await backend.db
+    .selectNoFrom(({ fn, val }) =>
+      fn('graphile_worker.add_job', [val('apply_retention')]).as('job'),
+    )
+    .execute();
+  await backend.finishJobs();
+
+  await phone.sync();
+
+  expect(await phone.db.chunks.count()).toBe(0);
+  expect(await phone.tripStatuses()).toEqual(['scored']);
+});
+
 test('a challenge that is no longer listed takes its leaderboard with it', async () => {
   const manager = await backend.addManager();
   const { id } = await backend.addChallenge(manager);
