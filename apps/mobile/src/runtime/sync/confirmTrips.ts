@@ -10,9 +10,6 @@ import type { AccountParts } from '../accountParts';
 import { lostMark, rowsAheadOf } from './lostEdits';
 import { prepareSavePulledTrips } from './prepareSavePulledTrips';
 
-/** The first release kept no note of it. */
-const UNKNOWN_PHONE = { deviceModel: '', deviceOs: '' };
-
 export async function hasUnconfirmedTrips(db: LocalDatabase): Promise<boolean> {
   const which = await isUnconfirmed(db);
   return (await db.trips.count(which)) + (await db.deletions.count(which)) > 0;
@@ -48,8 +45,11 @@ export async function confirmTrip(account: AccountParts, id: string): Promise<vo
 async function prepareSendAgain(
   { db, services }: AccountParts,
   trip: TripRow,
-  { sentWith = { recordedWith: UNKNOWN_PHONE } }: ChunkRow,
+  firstChunk: ChunkRow,
 ): Promise<Change[]> {
+  // The first release kept no note of it, but only the phone that recorded a trip has its chunks.
+  const thisPhone = { deviceModel: services.phone.model, deviceOs: services.phone.os };
+  const sentWith = firstChunk.sentWith ?? { recordedWith: thisPhone };
   const queued = await readQueuedEdits(db);
   // They name events that are gone. The route keeps them, until there are new ones to dispute.
   const disputes = queued.filter(
