@@ -76,6 +76,21 @@ describe('trips', () => {
     expect(phone.notifications.shown).toHaveLength(1);
   });
 
+  test('one that the first release sent goes again as this phone’s', async () => {
+    const { phone } = await aDriverWithAPhone();
+    const dump = await backend.dump();
+    const id = await record(phone);
+    await phone.db.write(async () => [
+      await phone.db.chunks.prepareUpdate(`${id}.0`, (row) => ({ ...row, sentWith: undefined })),
+    ]);
+
+    await dump.restore();
+    await catchUp(phone);
+
+    const stored = backend.db.selectFrom('trips').select('deviceOs').where('id', '=', id);
+    expect(await stored.execute()).toEqual([{ deviceOs: 'TestOS 1' }]);
+  });
+
   test('only the lost one is sent again', async () => {
     const { phone } = await aDriverWithAPhone();
     await record(phone);
@@ -273,6 +288,59 @@ describe('vehicles', () => {
     await catchUp(phone);
 
     expect(await tripsOnServer(driver)).toMatchObject([{ vehicleId }]);
+  });
+});
+
+describe('settings', () => {
+  const HOURS = { days: [1, 2, 3], startMinute: 8 * 60, endMinute: 17 * 60 };
+  const choose = (phone, changes) => edit(phone, { type: 'changeProfile', changes });
+
+  test('privacy choices come back, and the phone never drops them', async () => {
+    const { server, phone } = await aDriverWithAPhone();
+    const dump = await backend.dump();
+    const choices = {
+      workingHours: HOURS,
+      autoDetect: false,
+      leaderboardOptOut: true,
+      alias: 'Fox',
+    };
+    await choose(phone, choices);
+
+    await dump.restore();
+    await phone.account.sync();
+    expect(await phone.db.profiles.list()).toMatchObject([choices]);
+    await catchUp(phone);
+
+    expect(await server.read('/me')).toMatchObject(choices);
+    expect(await phone.db.edits.count()).toBe(0);
+  });
+
+  test('one chosen elsewhere since the restore stands, beside one that comes back', async () => {
+    const { server, phone } = await aDriverWithAPhone();
+    const dump = await backend.dump();
+    await choose(phone, { autoDetect: false, alias: 'Fox' });
+
+    await dump.restore();
+    await phone.account.sync();
+    await server.patch('/me', { alias: 'Owl' });
+    await catchUp(phone);
+
+    expect(await server.read('/me')).toMatchObject({ autoDetect: false, alias: 'Owl' });
+  });
+
+  test('a change made during the outage is laid over the lost working hours', async () => {
+    const { server, phone } = await aDriverWithAPhone();
+    const dump = await backend.dump();
+    await choose(phone, { workingHours: HOURS });
+    phone.network.setAirplaneMode(true);
+    await edit(phone, { type: 'changeWorkingHours', changes: { days: [1] } });
+
+    await dump.restore();
+    await phone.goOnline();
+    await catchUp(phone);
+
+    expect((await server.read('/me')).workingHours).toEqual({ ...HOURS, days: [1] });
+    expect(await phone.db.refusedEdits.count()).toBe(0);
   });
 });
 

@@ -26,7 +26,11 @@ test.each([{}, { alias: null }, { leaderboardOptOut: true, autoDetect: false }])
     const phone = backend.as(await backend.addDriver({ alias: 'Fox' }));
     const before = await phone.read('/me');
 
-    expect((await phone.patch('/me', changes)).body).toEqual({ ...before, ...changes });
+    expect((await phone.patch('/me', changes)).body).toEqual({
+      ...before,
+      ...changes,
+      settingRevisions: expect.any(Object),
+    });
   },
 );
 

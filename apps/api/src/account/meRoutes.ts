@@ -10,7 +10,7 @@ import { editOnce } from '../people/editOnce.ts';
 import { changeProfile, changeWorkingHours, readProfile } from '../people/profiles.ts';
 import { listVehicles } from '../people/vehicles/vehicles.ts';
 import type { Routes } from '../platform/http/Routes.ts';
-import { localeQuery, replies } from '../platform/http/schemas.ts';
+import { asOfQuery, localeQuery, replies } from '../platform/http/schemas.ts';
 import { listChallenges } from '../progress/challenges/readChallenges.ts';
 import { listTips, wordTips } from '../progress/coaching/tips.ts';
 import { listWaitingDisputes } from '../trips/disputes/listWaitingDisputes.ts';
@@ -22,6 +22,7 @@ const schemas = {
   read: { summary: 'Read my profile', response: replies(profileSchema) },
   change: {
     summary: 'Change my profile',
+    querystring: asOfQuery,
     body: profileChangesSchema,
     response: replies(profileSchema),
   },
@@ -45,11 +46,13 @@ export const meRoutes: Routes = async (app, { db, log, now }) => {
   app.get('/me', { schema: schemas.read }, ({ user }) => readProfile(db, user.id));
 
   app.patch('/me', { schema: schemas.change }, (request) =>
-    editOnce(db, request, (trx) => changeProfile(trx, request.user.id, request.body)),
+    editOnce(db, request, (trx) =>
+      changeProfile(trx, request.user.id, request.body, now(), request.query.asOf),
+    ),
   );
 
   app.patch('/me/working-hours', { schema: schemas.changeHours }, (request) =>
-    editOnce(db, request, (trx) => changeWorkingHours(trx, request.user.id, request.body)),
+    editOnce(db, request, (trx) => changeWorkingHours(trx, request.user.id, request.body, now())),
   );
 
   app.get('/me/overview', { schema: schemas.overview }, async ({ user, query }) => {

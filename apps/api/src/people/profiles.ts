@@ -7,7 +7,7 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
   const profile = await db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select(['users.id', 'email', 'displayName', 'alias', 'role', 'units'])
+    .select(['users.id', 'email', 'displayName', 'alias', 'role', 'units', 'settingRevisions'])
     .select(['leaderboardOptOut', 'autoDetect', 'workingHours', 'notificationsOn', 'onboardedAt'])
     .select(({ ref }) =>
       jsonBuildObject({
@@ -27,23 +27,36 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
   return { ...profile, deletionRequestedAt: null };
 }
 
+/** A change that a restore undid comes with its first revision as `asOf`, and undoes no later one. */
 export async function changeProfile(
-  db: Db,
+  trx: Db,
   userId: string,
   changes: ProfileChanges,
+  now: Date,
+  asOf = Infinity,
 ): Promise<Profile> {
-  if (Object.keys(changes).length > 0) {
-    await db.updateTable('users').set(changes).where('id', '=', userId).execute();
+  const { settingRevisions = {} } = await readProfile(trx, userId);
+  const revisionOf = (name: string): number => settingRevisions[name] ?? 0;
+  const newer = Object.entries(changes).filter(([name]) => asOf > revisionOf(name));
+  for (const [name] of newer) {
+    const next = Math.max(now.getTime(), revisionOf(name) + 1);
+    settingRevisions[name] = Math.min(asOf, next);
   }
-  return readProfile(db, userId);
+  await trx
+    .updateTable('users')
+    .set({ ...Object.fromEntries(newer), settingRevisions })
+    .where('id', '=', userId)
+    .execute();
+  return readProfile(trx, userId);
 }
 
 export async function changeWorkingHours(
   trx: Db,
   userId: string,
   changes: Partial<WorkingHours>,
+  now: Date,
 ): Promise<Profile> {
   const { workingHours } = await readProfile(trx, userId);
   if (!workingHours) throw new ApiError('conflict', 'No working hours are set');
-  return changeProfile(trx, userId, { workingHours: { ...workingHours, ...changes } });
+  return changeProfile(trx, userId, { workingHours: { ...workingHours, ...changes } }, now);
 }

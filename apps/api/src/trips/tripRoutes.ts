@@ -15,7 +15,7 @@ import type { Account } from '../people/accounts.ts';
 import { editOnce } from '../people/editOnce.ts';
 import type { TripKey } from '../platform/db/tables/trips.ts';
 import type { Routes } from '../platform/http/Routes.ts';
-import { idParams, replies } from '../platform/http/schemas.ts';
+import { asOfQuery, idParams, replies } from '../platform/http/schemas.ts';
 import { deleteTrip } from './deleteTrip.ts';
 import { assignVehicle, denyRides, retryAnalysis, setExclusion } from './editTrip.ts';
 import { readHistoryPage } from './readHistory.ts';
@@ -35,10 +35,7 @@ const rangeSchema = z.object({
 });
 
 const oneTrip = { params: idParams, response: replies(tripSchema) };
-const oneMark = {
-  ...oneTrip,
-  querystring: z.object({ asOf: cursorSchema.min(1).transform(Number).optional() }),
-};
+const oneMark = { ...oneTrip, querystring: asOfQuery };
 const schemas = {
   page: {
     summary: 'List my trips that changed or were deleted after a cursor',

@@ -7,11 +7,14 @@ import type {
 } from '@fleet/domain';
 import type { VehicleForm } from '../replies';
 
-/** A change that the driver can make offline. */
+/**
+ * A change that the driver can make offline. `asOf` is the first revision of one that is sent again,
+ * because a restore undid it.
+ */
 export type Edit = AccountEdit | TripEdit;
 
 type AccountEdit =
-  | { type: 'changeProfile'; changes: ProfileChanges }
+  | { type: 'changeProfile'; changes: ProfileChanges; asOf?: number }
   | { type: 'changeWorkingHours'; changes: Partial<WorkingHours> }
   | { type: 'requestDeletion' }
   | { type: 'saveVehicle'; vehicleId: string; form: VehicleForm }
@@ -20,7 +23,6 @@ type AccountEdit =
   | { type: 'deleteVehicle'; vehicleId: string }
   | { type: 'markTipRead'; tipId: string };
 
-/** `asOf` is the first revision of an edit that is sent again, because a restore undid it. */
 type TripEdit =
   | { type: 'assignVehicle'; tripId: string; vehicleId: string; asOf?: number }
   | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason; asOf?: number }

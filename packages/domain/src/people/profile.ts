@@ -35,6 +35,8 @@ export const profileSchema = z.object({
   units: z.enum(UNIT_SETTINGS),
   onboardedAt: instantSchema.nullable(),
   deletionRequestedAt: instantSchema.nullable(),
+  /** For each field that was ever changed. By these a phone sees what a restore has undone. */
+  settingRevisions: z.record(z.string(), z.int().optional()).optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -5,7 +5,7 @@ import type { Edit } from '../../data/edits';
 export function editCall(edit: Edit): EditCall {
   switch (edit.type) {
     case 'changeProfile':
-      return { method: 'PATCH', path: '/me', body: edit.changes };
+      return { method: 'PATCH', path: `/me${asOfQuery(edit)}`, body: edit.changes };
     case 'changeWorkingHours':
       return { method: 'PATCH', path: '/me/working-hours', body: edit.changes };
     case 'requestDeletion':

@@ -1,10 +1,18 @@
 import { MAX_LISTED_VEHICLES } from '@fleet/domain';
 import type { Edit } from '../../data/edits';
 import type { EditRow, RouteRow, TripRow } from '../../data/rows';
-import type { Trip, Vehicle } from '../../replies';
+import type { Profile, Trip, Vehicle } from '../../replies';
 import type { AccountParts } from '../accountParts';
 
 // Each `lost…` compares the phone's copy with the server's, and gives the edits that a restore undid.
+
+export function lostSettings(held: Profile, onServer: Profile): Edit[] {
+  return Object.entries(held).flatMap(([name, value]): Edit[] => {
+    const asOf = held.settingRevisions?.[name] ?? 0;
+    const isLost = asOf > (onServer.settingRevisions?.[name] ?? 0);
+    return isLost ? [{ type: 'changeProfile', changes: { [name]: value }, asOf }] : [];
+  });
+}
 
 export function lostMark(held: TripRow, onServer?: Trip): Edit[] {
   const { id: tripId, choice, choiceRevision: asOf = 0 } = held;

@@ -7,7 +7,7 @@ import type { Overview, Vehicle } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { challengeNotifications } from '../notifications/challengeNotifications';
 import { newDisputeNotifications } from '../notifications/disputeNotifications';
-import { lostVehicles, rowsAheadOf } from './lostEdits';
+import { lostSettings, lostVehicles, rowsAheadOf } from './lostEdits';
 
 /** Pulls the profile, vehicles, challenges, tips and disputes to decide. */
 export async function pullOverview({ db, api, t, services }: AccountParts): Promise<void> {
@@ -20,6 +20,7 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
     // The driver may have changed something while the reply was on its way.
     const queued = await readQueuedEdits(db);
     const lost = lostVehicles(await readAcceptedVehicles(db, queued), news.overview.vehicles);
+    if (before) lost.unshift(...lostSettings(before.profile, news.overview.profile));
     const requeued = rowsAheadOf(queued, lost, services);
     const overview = [...requeued, ...queued].reduce<Overview>(editOverview, news.overview);
     const notifications = before

@@ -48,6 +48,7 @@ async function awaitsUpload(db: LocalDatabase, edit: Edit): Promise<boolean> {
 async function settle(account: AccountParts, row: EditRow): Promise<boolean> {
   const { db, api } = account;
   const { id, edit } = row;
+  if (edit.type === 'changeWorkingHours' && (await requeueSettings(account, row))) return false;
   const refusal = await refusalOf(api.sendEdit(id, editCall(edit)));
   if (refusal?.reply.code === 'not_found' && (await requeueVehicle(account, row))) return false;
   if (refusal && edit.type === 'deleteTrip') {
@@ -55,6 +56,8 @@ async function settle(account: AccountParts, row: EditRow): Promise<boolean> {
   }
 
   // Read at once, because only the revision that it gave an edit shows whether a restore undoes it.
+  if (edit.type === 'changeProfile' || edit.type === 'changeWorkingHours')
+    await pullOverview(account);
   const isTripLeft = isTripEdit(edit) && !(await db.deletions.find(edit.tripId));
   const serverTrip = isTripLeft ? await api.findTrip(edit.tripId) : 'trip_deleted';
   if (isTripLeft && serverTrip === 'not_found' && (await db.trips.find(edit.tripId))) {
@@ -82,9 +85,18 @@ function isWorthTelling({ type }: Edit, { reply: { code } }: ApiError): boolean 
 /** Queues the edit's vehicle again if a restore has lost it, and says whether it did. */
 async function requeueVehicle(account: AccountParts, row: EditRow): Promise<boolean> {
   if (!('vehicleId' in row.edit)) return false;
+  return isVehicleQueued(await editsAheadAfterPull(account, row), row.edit.vehicleId);
+}
+
+/** The same for settings, so that a part of the working hours is not laid over older ones. */
+async function requeueSettings(account: AccountParts, row: EditRow): Promise<boolean> {
+  const editsAhead = await editsAheadAfterPull(account, row);
+  return editsAhead.some(({ edit }) => edit.type === 'changeProfile');
+}
+
+async function editsAheadAfterPull(account: AccountParts, row: EditRow): Promise<EditRow[]> {
   await pullOverview(account);
-  const editsAhead = await account.db.edits.list(Q.where('position', Q.lt(row.position)));
-  return isVehicleQueued(editsAhead, row.edit.vehicleId);
+  return account.db.edits.list(Q.where('position', Q.lt(row.position)));
 }
 
 async function refusalOf(request: Promise<unknown>): Promise<ApiError | null> {

@@ -34,6 +34,8 @@ export interface PeopleTables {
     notificationsOn: Generated<boolean>;
     units: Generated<UnitSetting>;
     onboardedAt: Instant | null;
+    /** When each field of the profile was last changed, in milliseconds. */
+    settingRevisions: Generated<Partial<Record<string, number>>>;
     /** The revision of the latest change to any of this user's trips. */
     tripRevision: Generated<number>;
     /** The last edits that their phones had carried out, newest first. */

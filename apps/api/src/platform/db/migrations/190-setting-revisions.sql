@@ -1,0 +1,1 @@
+alter table users add setting_revisions jsonb not null default '{}';
