@@ -7,7 +7,7 @@ import { launchOnFixture } from './launchOnFixture.ts';
 import { CORES } from './runSteps.ts';
 
 describe.each(CORES)('$name, on a journal left between two drops', (core) => {
-  const launch = (...steps) => launchOnFixture(core, 'rounds', steps, START + 10 * MINUTE_MS);
+  const launch = (...steps) => launchOnFixture(core, 'release-2', steps, START + 10 * MINUTE_MS);
 
   test('hands over the first hop with its parking place', () => {
     expect(launch(collect('ada')).recordings).toMatchObject([{ parkedAt: ROAD_START }]);

@@ -1,4 +1,4 @@
-import stored from '../../../../../fixtures/rounds/openRound.json';
+import stored from '../../../../../fixtures/release-2/openRound.json';
 import { aDriverReadyToDrive, tripsOnServer } from '../../../test/backend';
 import { aPhoneSignedInAs } from '../../../test/TestPhone';
 
