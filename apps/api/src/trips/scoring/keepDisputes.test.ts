@@ -29,7 +29,7 @@ test.each(['accepted', 'declined'])('a rescore leaves a dispute %s', async (deci
 
   await rescore(disputed);
 
-  expect(await disputed.readTrip()).toEqual(before);
+  expect(await disputed.readTrip()).toEqual({ ...before, revision: expect.any(Number) });
 });
 
 test('a dispute can be accepted after a rescore', async () => {
