@@ -66,6 +66,6 @@ describe('while timers are stopped', () => {
     controller.abort();
 
     await expect(sent).rejects.toThrow('given up');
-    expect(Networking.abortRequest).toHaveBeenCalledWith(REQUEST_ID);
+    expect(Networking.abortRequest).toHaveBeenCalledWith(requestId);
   });
 });
