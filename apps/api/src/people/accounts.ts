@@ -6,6 +6,8 @@ export interface Account {
   email: string;
   companyId: string;
   role: Role;
+  teamId: string | null;
+  managedTeamIds: string[] | null;
 }
 
 type AccountCheck = { account: Account; signInGeneration: number } | { refusal: AccountRefusal };
@@ -33,7 +35,7 @@ export async function checkAccountBy(
   const row = await db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select(['users.id', 'email', 'companyId', 'role'])
+    .select(['users.id', 'email', 'companyId', 'role', 'teamId', 'managedTeamIds'])
     .select(['users.status', 'companies.status as companyStatus', 'signInGeneration'])
     .where(`users.${column}`, '=', value)
     .executeTakeFirst();

@@ -11,6 +11,7 @@ const SECRET = 'A secret of signing in, or its hash';
 /** Every table or column that is not exported, with the reason. */
 const NOT_EXPORTED = {
   companies: 'The company’s own settings. Its name is exported with the user',
+  teams: 'The company’s own. The name of the user’s team is exported with the user',
   kyselyMigration: NOBODYS,
   kyselyMigrationLock: NOBODYS,
   loadedDataFiles: NOBODYS,

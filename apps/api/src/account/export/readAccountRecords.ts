@@ -21,8 +21,9 @@ export async function readAccountRecords(db: Db, userId: string): Promise<RowsBy
   const user = await db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
+    .leftJoin('teams', 'teams.id', 'users.teamId')
     .selectAll('users')
-    .select('companies.name as companyName')
+    .select(['companies.name as companyName', 'teams.name as teamName'])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(accountDeleted);
 

@@ -7,7 +7,7 @@ import type { Account } from '../accounts.ts';
  */
 export async function endSignIns(
   trx: Db,
-  { id, email, companyId }: Omit<Account, 'role'>,
+  { id, email, companyId }: Pick<Account, 'id' | 'email' | 'companyId'>,
 ): Promise<void> {
   await trx
     .updateTable('users')

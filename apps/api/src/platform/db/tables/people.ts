@@ -16,6 +16,11 @@ export interface PeopleTables {
     routeRetentionMonths: Generated<number>;
     createdAt: Generated<string>;
   };
+  teams: {
+    id: Generated<string>;
+    companyId: string;
+    name: string;
+  };
   /** All that is held on a person references this row `on delete cascade`. */
   users: {
     id: Generated<string>;
@@ -25,6 +30,9 @@ export interface PeopleTables {
     displayName: string;
     alias: string | null;
     role: Role;
+    teamId: string | null;
+    /** The teams to which a manager is limited. Null for the whole company. */
+    managedTeamIds: string[] | null;
     status: Generated<UserStatus>;
     /** An access token carries this number, and is dead once it has been raised. */
     signInGeneration: Generated<number>;
