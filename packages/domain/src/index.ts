@@ -51,6 +51,7 @@ export * from './stats/tripContexts.ts';
 export * from './stats/tripTotals.ts';
 export * from './stats/weeklyStats.ts';
 export * from './text/lineOfText.ts';
+export * from './text/spreadsheetCsv.ts';
 export * from './time/calendar.ts';
 export * from './time/units.ts';
 export * from './track/cleanTrack.ts';
