@@ -28,6 +28,7 @@ const REAL_DEVICE_SERVICE = {
     'react-native-app-auth',
     'react-native-device-info',
     'react-native-file-access',
+    'react-native-haptic-feedback',
     'react-native-keychain',
     'react-native-localize',
     'react-native-maps',

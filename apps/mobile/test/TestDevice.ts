@@ -36,6 +36,8 @@ export class TestDevice {
   });
   /** What was reported to monitoring. */
   faults = [];
+  /** What the driver's hand has felt. */
+  haptics = [];
   /** The address that the driver types on the hosted sign-in page. */
   emailToType = '';
   permissions;

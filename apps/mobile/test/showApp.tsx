@@ -7,9 +7,9 @@ import type { TestPhone } from './TestPhone';
 /** Renders the whole app on a phone, and gives the system alerts that it raises. */
 export async function showApp(phone: TestPhone, { TripMap = MarkerList } = {}) {
   const dialogs = someDialogs();
-  await render(
-    <App runtime={phone.runtime} screenServices={{ dialogs, DatePicker, TimePicker, TripMap }} />,
-  );
+  const haptics = { play: (haptic) => phone.haptics.push(haptic) };
+  const screenServices = { dialogs, haptics, DatePicker, TimePicker, TripMap };
+  await render(<App runtime={phone.runtime} screenServices={screenServices} />);
   return dialogs;
 }
 

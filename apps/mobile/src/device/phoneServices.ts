@@ -9,6 +9,7 @@ import { localNotifications } from './localNotifications';
 import { PlatformTripMap } from './map/PlatformTripMap';
 import { nativeClock } from './nativeClock';
 import { opSqlCipher } from './opSqlCipher';
+import { phoneHaptics } from './phoneHaptics';
 import { phoneNetwork } from './phoneNetwork';
 import { PlatformDatePicker } from './PlatformDatePicker';
 import { PlatformTimePicker } from './PlatformTimePicker';
@@ -38,6 +39,7 @@ export function phoneServices(): AppServices {
     clock: nativeClock(recorder),
     phone: thisPhone(),
     dialogs: platformDialogs,
+    haptics: phoneHaptics,
     DatePicker: PlatformDatePicker,
     TimePicker: PlatformTimePicker,
     TripMap: PlatformTripMap,

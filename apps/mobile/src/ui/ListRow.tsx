@@ -4,10 +4,14 @@ import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon } from './Icon';
 import { Column } from './layout';
 import { RowWords, type RowWordsProps } from './RowWords';
+import type { ScreenReaderActions } from './SwipeRow';
 import { space, themedStyles, TOUCH_TARGET } from './theme';
 
 interface Props
-  extends RowWordsProps, Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
+  extends
+    RowWordsProps,
+    ScreenReaderActions,
+    Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron, unless this is given. Null gives nothing. */
   trailing?: ReactNode;

@@ -5,6 +5,7 @@ import type { EventType } from '../replies';
 /** What only the screens need of a device. An entry point hands it all in. */
 export interface ScreenServices {
   dialogs: Dialogs;
+  haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
   TripMap: ComponentType<TripMapProps>;
@@ -28,6 +29,11 @@ export interface Notice {
   title: string;
   message: string;
   closeLabel: string;
+}
+
+export interface Haptics {
+  /** A tick answers a choice. The other two tell how an action went. */
+  play(haptic: 'tick' | 'success' | 'error'): void;
 }
 
 /** The picker is open for as long as it is mounted. */

@@ -11,12 +11,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { ASTRAY, EDGE_WIDTH, SWIPE_SLOP } from '../../ui/motion';
 
 const SLIDE_IN = SlideInRight.duration(280).easing(Easing.bezier(0.2, 0.8, 0.2, 1));
 const SLIDE_OUT = SlideOutRight.duration(200);
 
-const EDGE_WIDTH = 28;
-const SWIPE_SLOP = 10;
 /** A released screen counts as being where its speed would take it in this time. */
 const COAST_SEC = 0.2;
 
@@ -40,7 +39,7 @@ export function StackLayer({ routeKey, isTop, isBottom, onBack, children }: Prop
     enabled: Platform.OS === 'ios' && isTop && !isBottom,
     hitSlop: { left: 0, width: EDGE_WIDTH },
     activeOffsetX: SWIPE_SLOP,
-    failOffsetY: [-2 * SWIPE_SLOP, 2 * SWIPE_SLOP],
+    failOffsetY: ASTRAY,
     onUpdate: ({ translationX }) => {
       'worklet';
       dragged.set(Math.max(0, translationX));

@@ -1,0 +1,26 @@
+import { act, waitFor } from '@testing-library/react-native';
+import {
+  createGestureController,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+/** Puts a finger down and moves it. The returned function lifts it. */
+export async function startDrag(testId: string, movement) {
+  const finger = createGestureController(await waitFor(() => getByGestureTestId(testId)));
+  const event = { velocityX: 0, velocityY: 0, ...movement };
+  await act(async () => {
+    finger.begin();
+    finger.activate({ translationX: 0, translationY: 0 });
+    finger.update(event);
+  });
+  return () => act(async () => finger.end(event));
+}
+
+export async function drag(testId: string, movement) {
+  const lift = await startDrag(testId, movement);
+  await lift();
+}
+
+export function swipeRow(itemKey: string, direction: 'left' | 'right') {
+  return drag(`swipe-${itemKey}`, { translationX: direction === 'right' ? 200 : -200 });
+}
