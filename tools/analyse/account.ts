@@ -1,5 +1,5 @@
 import { vehicleForces } from '@fleet/analysis';
-import { PHONE_EVENT_TYPES, SAFETY_EVENT_TYPES, type EventType } from '@fleet/domain';
+import { PHONE_EVENT_TYPES, SAFETY_EVENT_TYPES, smoothShare, type EventType } from '@fleet/domain';
 import type { AnalysedDrive } from './analyseDrive.ts';
 import { leftOutLines } from './leftOutLines.ts';
 import { unmeasuredPeriods } from './unmeasuredPeriods.ts';
@@ -9,7 +9,7 @@ import { clockTime, EVENT_NAMES, eventCells, headline, scoreText } from './wordi
 export function account(drive: AnalysedDrive): string {
   return [
     section(drive.path, [headline(drive), conditions(drive), sensors(drive)]),
-    section('Scores', scores(drive)),
+    section('Scores', [...scores(drive), smoothDistance(drive)]),
     section('Events', events(drive)),
     section('Left out', leftOutLines(drive)),
     section('Not measured', [...unmeasuredDriving(drive), ...unmeasuredScores(drive)]),
@@ -47,6 +47,13 @@ function scores({ analysis: { safetyScore, distractionScore, details } }: Analys
     ['Distraction', scoreText(distractionScore), phoneBasis],
     ...PHONE_EVENT_TYPES.map(subScore),
   ]);
+}
+
+function smoothDistance({ analysis }: AnalysedDrive): string {
+  const share = smoothShare([analysis]);
+  if (share === null) return 'Smooth distance: —';
+  const [smooth, measured] = [analysis.smoothKm.toFixed(1), analysis.measuredKm.toFixed(1)];
+  return `Smooth distance: ${(share * 100).toFixed(1)}%, or ${smooth} of ${measured} km with no safety event`;
 }
 
 function events({ input, analysis }: AnalysedDrive): string[] {

@@ -59,6 +59,10 @@ test('the account gives each event its time, speed, peak and cost', () => {
   );
 });
 
+test('the account gives the smooth distance', () => {
+  expect(analyse(folderOf(gps)).stdout).toMatch(/Smooth distance: 91\.\d%, or 10\.8 of 11\.8 km/);
+});
+
 test('the account says what was not measured', () => {
   const { stdout } = analyse(folderOf(gps));
 

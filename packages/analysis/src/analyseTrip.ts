@@ -4,12 +4,12 @@ import {
   isWithin,
   sliceStates,
   splitWhere,
-  trackDistanceKm,
   type DrivingEvent,
   type Period,
   type Samples,
   type ScoreDetails,
   type ScoringRules,
+  type SmoothDistance,
   type TrackPoint,
   type Traffic,
   type Unmeasured,
@@ -29,6 +29,7 @@ import { handSensor } from './forces/handSensor.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
 import { CountedTime, isDeletedAt, type LeftOutStretch } from './leftOut/CountedTime.ts';
 import { withUnmeasured } from './leftOut/withUnmeasured.ts';
+import { odometer } from './route/odometer.ts';
 import { encodeRoute, simplifyRoute } from './route/route.ts';
 import { withEstimatedLegs } from './route/withEstimatedLegs.ts';
 import { measuredTypes } from './scores/measuredTypes.ts';
@@ -36,7 +37,7 @@ import { rateTrip } from './scores/rateTrip.ts';
 import { knownShare } from './signals/signal.ts';
 
 /** Stored with each trip. Raise it with any change that can alter a result. */
-export const ANALYSIS_VERSION = 2;
+export const ANALYSIS_VERSION = 3;
 
 /** Time and memory follow the period, whatever the samples hold, so the period is bounded. */
 const LONGEST_ANALYSIS_MS = DAY_MS;
@@ -65,7 +66,7 @@ export interface TripInput {
   deviceOs: string;
 }
 
-export interface TripAnalysis extends TimeOfTrip {
+export interface TripAnalysis extends TimeOfTrip, SmoothDistance {
   distanceKm: number;
   durationMin: number;
   routePolyline: string;
@@ -88,7 +89,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const counted = new CountedTime(period, leftOut, legs);
   const { durationMin } = counted;
   const parts = counted.parts(road);
-  const distanceKm = parts.reduce((km, part) => km + trackDistanceKm(pointsOf(part)), 0);
+  const { distanceKm, stretchOf } = odometer(parts.map(pointsOf));
   const keptTrack = track.filter(({ t }) => !isDeletedAt(leftOut, t));
   const route = simplifyRoute(keptTrack);
   const { points: drawnRoute, estimated } = withEstimatedLegs(route, legs);
@@ -112,7 +113,9 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     period,
     phoneRule,
   );
-  const found = [...harsh, ...speeding, ...phoneUse].sort(byTime);
+  const found = [...harsh, ...speeding, ...phoneUse]
+    .sort(byTime)
+    .map((event) => ({ ...event, stretchKm: stretchOf(event) }));
 
   const forceShares = {
     along: knownShare(counted.values(forces.along)),

@@ -30,6 +30,10 @@ describe('a leg that the phone slept through', () => {
     expect(trip.distractionScore).toBe(without.distractionScore);
   });
 
+  test('adds no smooth distance', () => {
+    expect(trip).toMatchObject({ smoothKm: without.smoothKm, measuredKm: without.measuredKm });
+  });
+
   test('changes neither when the trip is rated again after a dispute', () => {
     expect(rateStoredTrip(trip)).toMatchObject({
       safetyScore: expect.closeTo(trip.safetyScore),

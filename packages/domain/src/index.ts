@@ -47,6 +47,7 @@ export * from './scores/intensity.ts';
 export * from './scores/safetyScore.ts';
 export * from './scores/score.ts';
 export * from './stats/contextStats.ts';
+export * from './stats/smoothDistance.ts';
 export * from './stats/tripContexts.ts';
 export * from './stats/tripTotals.ts';
 export * from './stats/weeklyStats.ts';

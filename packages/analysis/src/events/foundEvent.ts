@@ -15,6 +15,4 @@ export interface FoundEvent extends Pick<DrivingEvent, 'type' | 'intensity'> {
   phoneUse?: DrivingEvent['phoneUse'];
 }
 
-export interface CostedEvent extends FoundEvent {
-  cost: number;
-}
+export type CostedEvent = FoundEvent & Pick<DrivingEvent, 'cost' | 'stretchKm'>;

@@ -19,6 +19,7 @@ export function placeEvent(
     speedKmh: point && round(event.peakKmh ?? point.speedMps * KMH_PER_MPS, 1),
     intensity: event.intensity,
     durationSec: event.durationSec,
+    stretchKm: event.stretchKm,
     peakG: event.peakG ?? null,
     limitKmh: event.limitKmh ?? null,
     limitSource: event.limitSource,

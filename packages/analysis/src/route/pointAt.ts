@@ -16,7 +16,10 @@ export function pointAt(track: TrackPoint[], t: number): (Position & { speedMps:
 }
 
 /** The two neighbouring points between which a moment falls, found by halving. */
-export function pointsAround(track: TrackPoint[], t: number): [TrackPoint, TrackPoint] | null {
+export function pointsAround<Point extends { t: number }>(
+  track: Point[],
+  t: number,
+): [Point, Point] | null {
   let low = 0;
   let high = track.length - 1;
   if (high <= low || t < track[low].t || t > track[high].t) return null;

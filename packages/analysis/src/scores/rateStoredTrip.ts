@@ -1,4 +1,4 @@
-import type { ScoreDetails, Trip } from '@fleet/domain';
+import type { ScoreDetails, SmoothDistance, Trip } from '@fleet/domain';
 import { rateTrip } from './rateTrip.ts';
 
 type Analysed<Field extends keyof Trip> = Pick<Trip, Field> & { details: ScoreDetails };
@@ -11,7 +11,8 @@ export function rateStoredTrip({
   details,
 }: Analysed<'events' | 'distanceKm' | 'durationMin'>): Analysed<
   'events' | 'safetyScore' | 'distractionScore'
-> {
+> &
+  SmoothDistance {
   const rating = rateTrip(events, {
     distanceKm: distanceKm - (details.estimated?.distanceKm ?? 0),
     durationMin: durationMin - (details.estimated?.durationMin ?? 0),

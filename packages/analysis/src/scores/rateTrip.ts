@@ -4,14 +4,16 @@ import {
   isCounted,
   SAFETY_EVENT_TYPES,
   safetyScore,
+  smoothDistance,
   weightedEventsPer100Km,
   type DrivingEvent,
   type EventType,
   type ScoreDetails,
+  type SmoothDistance,
 } from '@fleet/domain';
 import { addedPhoneUse, totalPhoneUse } from './addedPhoneUse.ts';
 
-type RatedEvent = Pick<DrivingEvent, 'type' | 'intensity'> &
+type RatedEvent = Pick<DrivingEvent, 'type' | 'intensity' | 'stretchKm'> &
   Partial<Pick<DrivingEvent, 'phoneUse' | 'dispute'>>;
 
 interface RatedTrip {
@@ -21,7 +23,7 @@ interface RatedTrip {
 }
 
 /** Null stands for "not measured". */
-interface Rating<Event> {
+interface Rating<Event> extends SmoothDistance {
   safetyScore: number | null;
   distractionScore: number | null;
   details: Omit<ScoreDetails, 'measuredShare' | 'knownLimitShare' | 'rules'>;
@@ -44,12 +46,14 @@ export function rateTrip<Event extends RatedEvent>(
   const phoneEvents = isMeasured('phone_handling')
     ? counted(events, ['phone_handling', 'call'])
     : null;
+  const stretches = faults?.map(({ stretchKm }) => stretchKm) ?? [];
   const use = phoneEvents && totalPhoneUse(phoneEvents);
   const costs = costsOf(faults ?? [], phoneEvents ?? [], trip);
 
   return {
     safetyScore: faults && safetyScore(faults, distanceKm),
     distractionScore: use && distractionScore(use, durationMin),
+    ...smoothDistance(stretches, faults ? distanceKm : 0),
     details: {
       subScores: {
         harsh_brake: safetyOf('harsh_brake'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { scoreSchema, type Trip } from '../trips/trip.ts';
+import { smoothShare } from './smoothDistance.ts';
 
 export const tripTotalsSchema = z.object({
   trips: z.int(),
@@ -7,13 +8,14 @@ export const tripTotalsSchema = z.object({
   drivingMin: z.number(),
   safetyScore: scoreSchema,
   distractionScore: scoreSchema,
+  smoothShare: z.number().nullable(),
   weightedEventsPer100Km: z.number().nullable(),
 });
 type TripTotals = z.infer<typeof tripTotalsSchema>;
 
 export type TripFigures = Pick<
   Trip,
-  'distanceKm' | 'durationMin' | 'safetyScore' | 'distractionScore'
+  'distanceKm' | 'durationMin' | 'safetyScore' | 'distractionScore' | 'smoothKm' | 'measuredKm'
 > & { status: string; details: { weightedEventsPer100Km: number | null } | null };
 
 /** Sums and distance-weighted means over the scored trips among those given. */
@@ -25,6 +27,7 @@ export function tripTotals(trips: TripFigures[]): TripTotals {
     drivingMin: scored.reduce((sum, trip) => sum + trip.durationMin, 0),
     safetyScore: distanceWeightedMean(scored, (trip) => trip.safetyScore),
     distractionScore: distanceWeightedMean(scored, (trip) => trip.distractionScore),
+    smoothShare: smoothShare(scored),
     weightedEventsPer100Km: distanceWeightedMean(
       scored,
       (trip) => trip.details?.weightedEventsPer100Km ?? null,

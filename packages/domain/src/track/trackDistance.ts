@@ -14,24 +14,29 @@ const MOVING_FIXES = 5;
 /** Nor ever this high. */
 const NOISIEST_MPS = 5;
 
-/**
- * Includes the stretches with no fixes, such as tunnels. The position of a standing vehicle wanders,
- * so the less its speed vouches for a point, the further it must lie from the last one counted.
- */
 export function trackDistanceKm(track: TrackPoint[]): number {
+  return odometerKm(track).at(-1) ?? 0;
+}
+
+/**
+ * The distance up to each point, with the stretches that have no fixes, such as tunnels. The position
+ * of a standing vehicle wanders, so the less its speed vouches for a point, the further it must lie
+ * from the last one counted.
+ */
+export function odometerKm(track: TrackPoint[]): number[] {
   let totalM = 0;
   let lastCounted = track[0];
-  for (let index = 1; index < track.length; index++) {
-    const point = track[index];
+  return track.map((point, index) => {
+    if (index === 0) return 0;
     const straightM = distance([lastCounted.lon, lastCounted.lat], [point.lon, point.lat]) * 1000;
     const wanderM = isUnderWay(track, index) ? errorM(point) : WIDEST_WANDER_M;
-    if (straightM < wanderM && index < track.length - 1) continue;
+    if (straightM < wanderM && index < track.length - 1) return totalM / 1000;
 
     const isDrivable = straightM <= TOP_SPEED_MPS * secondsBetween(lastCounted, point);
     if (isDrivable) totalM += metresByRoad(straightM, track[index - 1], point);
     lastCounted = point;
-  }
-  return totalM / 1000;
+    return totalM / 1000;
+  });
 }
 
 /** Whether a point's speed is beyond noise, or is one of several in a row above a walk. */

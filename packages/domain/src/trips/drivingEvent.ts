@@ -25,6 +25,10 @@ const countedUseSchema = z.object({
   spans: z.array(z.tuple([z.int(), z.int()])),
 });
 
+/** Where an event began and ended, in measured kilometres from the start of its trip. */
+const stretchKmSchema = z.tuple([z.number(), z.number()]);
+export type StretchKm = z.infer<typeof stretchKmSchema>;
+
 export const drivingEventSchema = z.object({
   id: z.string(),
   type: z.enum(EVENT_TYPES),
@@ -36,6 +40,7 @@ export const drivingEventSchema = z.object({
   speedKmh: z.number().nullable(),
   intensity: z.enum(INTENSITIES),
   durationSec: z.number().nullable(),
+  stretchKm: stretchKmSchema,
   /** Harsh events only. */
   peakG: z.number().nullable(),
   /** Speeding only. */

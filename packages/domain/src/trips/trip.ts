@@ -81,6 +81,9 @@ export const tripSchema = z.object({
   isCopy: z.boolean().optional(),
   safetyScore: scoreSchema,
   distractionScore: scoreSchema,
+  /** Read these two with `smoothShare`. */
+  smoothKm: z.number().optional(),
+  measuredKm: z.number().optional(),
   /** Null until the trip has been analysed. */
   details: scoreDetailsSchema.nullable(),
   isNight: z.boolean(),

@@ -10,7 +10,7 @@ export async function readWeeklyReport(
   const trips = await db
     .selectFrom('trips')
     .select(['status', 'weekStart', 'distanceKm', 'durationMin'])
-    .select(['safetyScore', 'distractionScore', 'details'])
+    .select(['safetyScore', 'distractionScore', 'smoothKm', 'measuredKm', 'details'])
     .select(['isNight', 'isWeekend', 'weather', 'traffic'])
     .where('userId', '=', userId)
     .where('weekStart', 'in', weekStarts)

@@ -12,7 +12,7 @@ export async function recountDriverWeek(
     .selectFrom('trips')
     .select(['distanceKm', 'durationMin', 'safetyScore', 'distractionScore'])
     .select(['isNight', 'isWeekend', 'weather', 'traffic'])
-    .select(['events', disputesOfTrip])
+    .select(['smoothKm', 'measuredKm', 'events', disputesOfTrip])
     .where((eb) => eb.and({ userId, weekStart, status: 'scored' }))
     .execute();
   const figures = weekFigures(trips.map(withDisputes));

@@ -2,9 +2,11 @@ import {
   distanceWeightedMean,
   EVENT_TYPES,
   isCounted,
+  totalSmoothDistance,
   TRIP_CONTEXTS,
   tripContexts,
   type EventType,
+  type SmoothDistance,
   type Trip,
   type TripConditions,
   type TripContext,
@@ -12,7 +14,9 @@ import {
 import type { WeekFigures } from '../../platform/db/tables/weeks.ts';
 
 type Score = 'safetyScore' | 'distractionScore';
-type ScoredTrip = TripConditions & Pick<Trip, 'distanceKm' | 'durationMin' | 'events' | Score>;
+type ScoredTrip = TripConditions &
+  SmoothDistance &
+  Pick<Trip, 'distanceKm' | 'durationMin' | 'events' | Score>;
 
 /** What fleet averages need to know of one driver's scored trips in a week. */
 export function weekFigures(trips: ScoredTrip[]): WeekFigures {
@@ -23,6 +27,7 @@ export function weekFigures(trips: ScoredTrip[]): WeekFigures {
     safetyKm: kmWith('safetyScore', trips),
     distractionScore: distanceWeightedMean(trips, (trip) => trip.distractionScore),
     distractionKm: kmWith('distractionScore', trips),
+    ...totalSmoothDistance(trips),
     drivingMin: minutesOf(trips),
     eventsByType: tally(
       EVENT_TYPES,

@@ -72,6 +72,8 @@ export interface TripTables {
     durationMin: number;
     safetyScore: number | null;
     distractionScore: number | null;
+    smoothKm: Generated<number>;
+    measuredKm: Generated<number>;
     isNight: Generated<boolean>;
     isWeekend: Generated<boolean>;
     weather: Generated<Weather>;

@@ -1,9 +1,9 @@
-import type { EventType, IsoDate, TripContext } from '@fleet/domain';
+import type { EventType, IsoDate, SmoothDistance, TripContext } from '@fleet/domain';
 
 /** A kind that is absent counts as zero. */
 type Tally<Kind extends string> = Partial<Record<Kind, number>>;
 
-export interface WeekFigures {
+export interface WeekFigures extends SmoothDistance {
   safetyScore: number | null;
   /** The distance of the trips that have that score. */
   safetyKm: number;
