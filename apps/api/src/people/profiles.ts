@@ -1,10 +1,11 @@
 import type { Profile, ProfileChanges, WorkingHours } from '@fleet/domain';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../platform/db/database.ts';
 import { accountDeleted, ApiError } from '../platform/http/ApiError.ts';
+import { listManagedTeams } from './teams/management.ts';
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
-  const profile = await db
+  const { managedTeamIds, ...profile } = await db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
     .select(['users.id', 'email', 'displayName', 'alias', 'role', 'units', 'settingRevisions'])
@@ -21,10 +22,22 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
         }),
       }).as('company'),
     )
+    .select(({ selectFrom }) =>
+      jsonObjectFrom(
+        selectFrom('teams').select(['teams.id', 'teams.name']).whereRef('teams.id', '=', 'teamId'),
+      ).as('team'),
+    )
+    .select('managedTeamIds')
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(accountDeleted);
-  // A deletion is carried out as soon as it arrives, so only the phone sees one waiting.
-  return { ...profile, deletionRequestedAt: null };
+  const { role, company } = profile;
+  return {
+    ...profile,
+    managedTeams: await listManagedTeams(db, { role, companyId: company.id, managedTeamIds }),
+    isLimitedToTeams: role === 'manager' && managedTeamIds !== null,
+    // A deletion is carried out as soon as it arrives, so only the phone sees one waiting.
+    deletionRequestedAt: null,
+  };
 }
 
 /** A change that a restore undid comes with its first revision as `asOf`, and undoes no later one. */

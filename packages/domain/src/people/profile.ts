@@ -14,12 +14,20 @@ export type CompanyStatus = (typeof COMPANY_STATUSES)[number];
 export const DISPLAY_NAME_LENGTH = { min: 1, max: 80 };
 export const ALIAS_LENGTH = { min: 1, max: 30 };
 
+export const teamSchema = z.object({ id: z.uuid(), name: z.string() });
+export type Team = z.infer<typeof teamSchema>;
+
 export const profileSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   displayName: z.string(),
   alias: z.string().nullable(),
   role: z.enum(ROLES),
+  team: teamSchema.nullish(),
+  /** Every team for a manager of the whole company, and none for a driver. */
+  managedTeams: z.array(teamSchema).optional(),
+  /** Whether a manager manages those teams alone. */
+  isLimitedToTeams: z.boolean().optional(),
   company: z.object({
     id: z.uuid(),
     name: z.string(),

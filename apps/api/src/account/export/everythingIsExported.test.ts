@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { aDisputedDrive } from '../../../test/disputedDrive.ts';
 import { SHORT_DRIVE } from '../../../test/drives.ts';
 import { exportedFiles } from '../../../test/exportedFiles.ts';
+import { addHelpRequest } from '../../../test/helpRequests.ts';
 import { TEST_NOW, useTestBackend } from '../../../test/useTestBackend.ts';
 
 const NOBODYS = 'Holds nothing on any person';
@@ -57,6 +58,7 @@ async function aPersonWithEverything() {
   await phone.delete(`/trips/${(await backend.addScoredTrip(user)).id}`);
   await phone.put(`/challenges/${(await backend.addChallenge(user)).id}/entry`);
   await phone.put('/me/recording-health', { isHealthy: true });
+  await addHelpRequest(backend.db, user, '2027-01-04');
   await insert('invitations', { userId, state: 'sent', requestedAt: TEST_NOW });
   await insert('auditEntries', {
     companyId,

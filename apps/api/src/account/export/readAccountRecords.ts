@@ -14,6 +14,7 @@ const OWN_TABLES = [
   'recordingHealth',
   'challengeEntries',
   'invitations',
+  'helpRequests',
 ] as const;
 
 /** All that is held on a person, besides trips and samples. */

@@ -2,6 +2,7 @@ import type { ChallengeTables } from './challenges.ts';
 import type { CoachingTables } from './coaching.ts';
 import type { ContextTables } from './context.ts';
 import type { DisputeTables } from './disputes.ts';
+import type { HelpTables } from './help.ts';
 import type { OfficeTables } from './office.ts';
 import type { PeopleTables } from './people.ts';
 import type { RecordingHealthTables } from './recordingHealth.ts';
@@ -20,5 +21,6 @@ export type Tables = PeopleTables &
   RecordingHealthTables &
   ChallengeTables &
   CoachingTables &
+  HelpTables &
   ContextTables &
   OfficeTables;
