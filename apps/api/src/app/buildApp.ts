@@ -13,6 +13,7 @@ import { RequestLog } from '../platform/http/RequestLog.ts';
 import { serveAssets } from '../platform/pages/serveAssets.ts';
 import type { Services } from '../platform/services.ts';
 import { mapLibreFiles } from '../trips/maps/mapLibreFiles.ts';
+import { managerRoutes } from '../web/manager/managerRoutes.ts';
 import { officeRoutes } from '../web/office/officeRoutes.ts';
 import { privacyRoutes } from '../web/privacy/privacyRoutes.ts';
 import { fleetRoutes } from './fleetRoutes.ts';
@@ -51,6 +52,7 @@ export async function buildApp(
   await app.register(fleetRoutes, services);
   await app.register(erasureRoutes, services);
   await app.register(officeRoutes, services);
+  await app.register(managerRoutes, services);
   await app.register(privacyRoutes, services);
   return app;
 }

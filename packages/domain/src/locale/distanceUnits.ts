@@ -9,7 +9,7 @@ export type DistanceUnit = Exclude<UnitSetting, 'automatic'>;
 export const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, miles: KM_PER_MILE };
 
 /** Where speed limits are signed in mph. */
-const MILE_REGIONS = [
+export const MILE_REGIONS = [
   // The United States and its territories
   ...['US', 'AS', 'GU', 'MP', 'PR', 'VI'],
   // The United Kingdom, its dependencies and its territories

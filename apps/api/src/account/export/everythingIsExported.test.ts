@@ -30,6 +30,7 @@ const NOT_EXPORTED = {
   'challenges.finalParticipants': NOBODYS,
   'challenges.createdBy': 'Exported as isMadeByYou, since it may name someone else',
   'challenges.numberSeed': 'Would help to unmask “Driver #n”',
+  'managerSessions.idHash': SECRET,
   'oauthRecords.idHash': SECRET,
   'oauthRecords.grantId': SECRET,
   'oauthRecords.payload': SECRET,
@@ -68,6 +69,7 @@ async function aPersonWithEverything() {
   });
   const { id: administratorId } = await insert('administrators', { email, companyId });
   await insert('officeSessions', { idHash: userId, administratorId, expiresAt: TEST_NOW });
+  await insert('managerSessions', { idHash: userId, userId, expiresAt: TEST_NOW });
   return phone;
 }
 

@@ -82,6 +82,11 @@ async function readSignIns(db: Db, userId: string, email: string): Promise<RowsB
       .select(['userId', 'kind', 'rotations', 'isEnded', 'createdAt', 'consumedAt', 'expiresAt'])
       .where('userId', '=', userId)
       .execute(),
+    managerSessions: await db
+      .selectFrom('managerSessions')
+      .select(['userId', 'expiresAt'])
+      .where('userId', '=', userId)
+      .execute(),
     signInCodes: await db
       .selectFrom('signInCodes')
       .select(['email', 'tries', 'used', 'expiresAt'])

@@ -21,6 +21,7 @@ export async function endSignIns(
     .where('kind', '=', 'Grant')
     .execute();
   await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
+  await trx.deleteFrom('managerSessions').where('userId', '=', id).execute();
 
   const administrator = trx
     .selectFrom('administrators')

@@ -7,10 +7,10 @@ import { ANSWERS_TO_JUNK } from '../../../test/junk.ts';
 import { newAddress, officeBrowser, useTestOffice } from '../../../test/useTestOffice.ts';
 import { writeInviteeList } from './import/inviteeList.ts';
 
-const CALLERS = ['nobody', 'driver', 'otherAdministrator', 'administrator', 'operator'];
+const CALLERS = ['nobody', 'manager', 'otherAdministrator', 'administrator', 'operator'];
 
-// Where each caller ends up: on the sign-in page, or on a page with this status.
-const OUT = 'sign-in';
+// Where each caller ends up: outside the back office, or on a page with this status.
+const OUT = 'out';
 const SIGNED_IN = [OUT, OUT, 200, 200, 200];
 const COMPANY = [OUT, OUT, 404, 200, 200];
 const OPERATORS = [OUT, OUT, 403, 403, 200];
@@ -108,17 +108,17 @@ test.each(ACCESS)(
     const authorization = `Bearer ${await office.accessToken(manager)}`;
     const browsers = {
       nobody: officeBrowser(office),
-      driver: officeBrowser(office, { origin: office.url, authorization }),
+      manager: officeBrowser(office, { origin: office.url, authorization }),
       otherAdministrator: (await office.aCompany()).admin,
       administrator: company.admin,
       operator: await office.anOperator(),
     };
-    await browsers.driver.signIn(manager.email);
+    await browsers.manager.signIn(manager.email);
 
     const seen = [];
     for (const caller of CALLERS) {
       const page = await visit(browsers[caller], route, await idsIn(company), fields());
-      seen.push(page.url.pathname === '/admin/sign-in' ? OUT : page.status);
+      seen.push(['/admin/sign-in', '/manager'].includes(page.url.pathname) ? OUT : page.status);
     }
 
     expect(seen).toEqual(outcomes);

@@ -3,6 +3,7 @@ import type { CoachingTables } from './coaching.ts';
 import type { ContextTables } from './context.ts';
 import type { DisputeTables } from './disputes.ts';
 import type { HelpTables } from './help.ts';
+import type { ManagerTables } from './managers.ts';
 import type { OfficeTables } from './office.ts';
 import type { PeopleTables } from './people.ts';
 import type { RecordingHealthTables } from './recordingHealth.ts';
@@ -23,4 +24,5 @@ export type Tables = PeopleTables &
   CoachingTables &
   HelpTables &
   ContextTables &
+  ManagerTables &
   OfficeTables;

@@ -11,7 +11,7 @@
   --problem: #b42318;
 }
 
-@media (prefers-color-scheme: dark) {
+@media screen and (prefers-color-scheme: dark) {
   :root {
     --ground: #0c0f14;
     --surface: #161b22;

@@ -35,6 +35,12 @@ export const en = {
       `It works once, for ${minutes} minutes, on the page where you asked for it. Never give it to anyone.`,
     unasked: 'If you did not ask for it, you can ignore this e-mail.',
   },
+  officeTitle: 'Reports and back office',
+  noAccess: {
+    title: 'This address has no access',
+    lead: 'These pages are for the managers and administrators of an active company. Drivers sign in from the app. If you should have access, ask your administrator.',
+    again: 'Use another address',
+  },
   failure: {
     title: 'That did not work',
     attemptIsOver: 'This sign-in is no longer open. Close this page and start again from the app.',

@@ -38,6 +38,12 @@ export const fr: PageWords = {
       `Il est valable une seule fois, pendant ${minutes}\u00A0minutes, sur la page où vous l’avez demandé. Ne le communiquez à personne.`,
     unasked: 'Si vous ne l’avez pas demandé, vous pouvez ignorer cet e-mail.',
   },
+  officeTitle: 'Rapports et administration',
+  noAccess: {
+    title: 'Cette adresse n’a pas d’accès',
+    lead: 'Ces pages sont réservées aux responsables et aux administrateurs d’une entreprise active. Les conducteurs se connectent depuis l’application. Si vous devriez y avoir accès, adressez-vous à votre administrateur.',
+    again: 'Utiliser une autre adresse',
+  },
   failure: {
     title: 'Cela n’a pas fonctionné',
     attemptIsOver:

@@ -5,13 +5,14 @@ import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { CompanyRow } from '../../../platform/db/tables/people.ts';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Services } from '../../../platform/services.ts';
-import { SIGN_IN_PATH } from '../paths.ts';
-import { findSignedIn } from './sessions.ts';
+import { MANAGER_PATH, OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
+import { findSignedIn, type SignedIn } from './sessions.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Only routes behind `requireSession` have one. */
     administrator: Administrator;
+    isManagerToo: boolean;
     /** The company in the path. Only routes behind `requireCompany` have one. */
     company: CompanyRow;
   }
@@ -22,12 +23,19 @@ const SUSPENDED = 'Nothing has been erased. Ask the operator of this service to 
 export const pageNotFound = (): ApiError =>
   new ApiError('not_found', 'The address is wrong, or what it showed has been erased.');
 
+export function firstPageOf({ administrator, manager }: SignedIn): string | undefined {
+  if (administrator) return OFFICE_PATH;
+  return manager && MANAGER_PATH;
+}
+
 export function requireSession(app: FastifyInstance, services: Services): void {
   app.decorateRequest('administrator');
+  app.decorateRequest('isManagerToo');
   app.addHook('onRequest', async (request, reply) => {
-    const administrator = await findSignedIn(services, request);
-    if (!administrator) return reply.redirect(SIGN_IN_PATH, 303);
-    request.administrator = administrator;
+    const signedIn = await findSignedIn(services, request);
+    if (!signedIn.administrator) return reply.redirect(firstPageOf(signedIn) ?? SIGN_IN_PATH, 303);
+    request.administrator = signedIn.administrator;
+    request.isManagerToo = signedIn.manager !== undefined;
   });
 }
 

@@ -4,7 +4,9 @@ import { companyPath } from '../paths.ts';
 import { noticeOf } from './notices.ts';
 import * as wording from './wording.ts';
 
-const STYLESHEETS = ['frame', 'controls', 'lists'].map((name) => `/assets/office/${name}.css`);
+export const OFFICE_STYLESHEETS = ['frame', 'controls', 'lists'].map(
+  (name) => `/assets/office/${name}.css`,
+);
 
 /** Draws a template, named from the back office's folder, inside the header and tabs. */
 export function showOfficePage(
@@ -12,12 +14,13 @@ export function showOfficePage(
   template: string,
   values: { title: string; [name: string]: unknown },
 ): Promise<string> {
-  const { administrator, company, url } = reply.request;
+  const { administrator, isManagerToo, company, url } = reply.request;
   return reply.viewAsync('src/web/office/pages/frame', {
     content: `/src/web/office/${template}`,
-    stylesheets: STYLESHEETS,
+    stylesheets: OFFICE_STYLESHEETS,
     administrator,
     isOperator: isOperator(administrator),
+    isManagerToo,
     company,
     companyPath: company && companyPath(company.id),
     notice: noticeOf(url),

@@ -5,7 +5,7 @@
   --gutter: max(16px, (100% - 68rem) / 2);
 }
 
-@media (prefers-color-scheme: dark) {
+@media screen and (prefers-color-scheme: dark) {
   :root {
     --good: #78dba5;
     --good-tint: #12301f;
@@ -69,6 +69,7 @@ main {
 
 .account {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 4px;
   margin-left: auto;

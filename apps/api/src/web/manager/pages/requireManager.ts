@@ -1,0 +1,40 @@
+import type { FastifyInstance } from 'fastify';
+import type { Account } from '../../../people/accounts.ts';
+import type { Services } from '../../../platform/services.ts';
+import { firstPageOf } from '../../office/access/guards.ts';
+import { findSignedIn } from '../../office/access/sessions.ts';
+import { SIGN_IN_PATH } from '../../office/paths.ts';
+import { chooseLocale } from './chooseLocale.ts';
+import { type Reader, readerFor } from './reader.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Only routes behind `requireManager` have these two. It sets `company` too. */
+    manager: Account;
+    reader: Reader;
+  }
+}
+
+export function requireManager(app: FastifyInstance, services: Services): void {
+  app.decorateRequest('manager');
+  app.decorateRequest('reader');
+  app.decorateRequest('company');
+  app.decorateRequest('administrator');
+  app.addHook('onRequest', async (request, reply) => {
+    const signedIn = await findSignedIn(services, request);
+    const { manager, administrator } = signedIn;
+    if (!manager) return reply.redirect(firstPageOf(signedIn) ?? SIGN_IN_PATH, 303);
+
+    const { units, ...company } = await services.db
+      .selectFrom('users')
+      .innerJoin('companies', 'companies.id', 'companyId')
+      .selectAll('companies')
+      .select('units')
+      .where('users.id', '=', manager.id)
+      .executeTakeFirstOrThrow();
+    request.manager = manager;
+    request.company = company;
+    request.reader = readerFor(chooseLocale(reply), units, company.timeZone);
+    if (administrator) request.administrator = administrator;
+  });
+}

@@ -1,0 +1,9 @@
+import type { Language } from '@fleet/domain';
+import { MANAGER_PATH } from '../../office/paths.ts';
+
+/** The tabs, in order. */
+export const SECTIONS = {
+  report: { path: MANAGER_PATH, name: { en: 'Report', fr: 'Rapport' } },
+} satisfies Record<string, { path: string; name: Record<Language, string> }>;
+
+export type Section = keyof typeof SECTIONS;
