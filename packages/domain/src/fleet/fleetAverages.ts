@@ -11,6 +11,18 @@ export const SILENT_PHONE_DAYS = 4;
 /** All that a phone tells the server of its recorder. The reason stays on the phone. */
 export const recordingHealthSchema = z.object({ isHealthy: z.boolean() });
 
+/** The share of phones that would record a trip: under half, up to four in five, or more. */
+export const RECORDING_BANDS = ['low', 'middle', 'high'] as const;
+export type RecordingBand = (typeof RECORDING_BANDS)[number];
+
+export const fleetScoresSchema = z.object({
+  safetyScore: scoreSchema,
+  distractionScore: scoreSchema,
+  /** From 0 to 1. */
+  smoothShare: z.number().nullable(),
+});
+export type FleetScores = z.infer<typeof fleetScoresSchema>;
+
 /** What a manager sees of the fleet. A figure with fewer than five drivers is null or left out. */
 export const fleetAveragesSchema = z.object({
   /** Whole weeks, oldest first. */

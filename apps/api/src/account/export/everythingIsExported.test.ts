@@ -13,6 +13,8 @@ const SECRET = 'A secret of signing in, or its hash';
 const NOT_EXPORTED = {
   companies: 'The company’s own settings. Its name is exported with the user',
   teams: 'The company’s own. The name of the user’s team is exported with the user',
+  closedWeeks: NOBODYS,
+  firstReleaseWeeks: NOBODYS,
   kyselyMigration: NOBODYS,
   kyselyMigrationLock: NOBODYS,
   loadedDataFiles: NOBODYS,
@@ -57,7 +59,10 @@ async function aPersonWithEverything() {
   await phone.post(`/trips/${trip.id}/disputes`, dispute);
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(user);
   await phone.delete(`/trips/${(await backend.addScoredTrip(user)).id}`);
-  await phone.put(`/challenges/${(await backend.addChallenge(user)).id}/entry`);
+  const { id: challengeId } = await backend.addChallenge(user);
+  await phone.put(`/challenges/${challengeId}/entry`);
+  await insert('withdrawnEntries', { userId, challengeId, withdrawnAt: TEST_NOW });
+  await insert('pooledWeeks', { userId, weekStart: '2027-01-04', lastTripAt: TEST_NOW });
   await phone.put('/me/recording-health', { isHealthy: true });
   await addHelpRequest(backend.db, user, '2027-01-04');
   await insert('invitations', { userId, state: 'sent', requestedAt: TEST_NOW });

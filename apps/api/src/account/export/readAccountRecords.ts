@@ -11,8 +11,10 @@ const OWN_TABLES = [
   'deletedTrips',
   'deletedDrives',
   'driverWeeks',
+  'pooledWeeks',
   'recordingHealth',
   'challengeEntries',
+  'withdrawnEntries',
   'invitations',
   'helpRequests',
 ] as const;

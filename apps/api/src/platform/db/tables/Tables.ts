@@ -1,4 +1,5 @@
 import type { ChallengeTables } from './challenges.ts';
+import type { ClosedWeekTables } from './closedWeeks.ts';
 import type { CoachingTables } from './coaching.ts';
 import type { ContextTables } from './context.ts';
 import type { DisputeTables } from './disputes.ts';
@@ -19,6 +20,7 @@ export type Tables = PeopleTables &
   TripTables &
   DisputeTables &
   StatsTables &
+  ClosedWeekTables &
   RecordingHealthTables &
   ChallengeTables &
   CoachingTables &
