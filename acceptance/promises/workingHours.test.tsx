@@ -52,7 +52,7 @@ async function openWorkingHours() {
 
 async function pauseUntilTomorrow() {
   await openTab('Profile');
-  await setSwitch('Pause until tomorrow', true);
+  await setSwitch(/^Pause until/, true);
   await screen.findByText(/^You paused recording/);
 }
 
@@ -163,7 +163,53 @@ describe('promise: private life stays private outside working hours', () => {
   });
 });
 
+describe('promise: working hours can differ by day, and are remembered', () => {
+  test('a day that ends early is private from then on', async () => {
+    const { phone } = await showHomeAt(tuesdayAt(14), NINE_TO_FIVE);
+    await openWorkingHours();
+    await setSwitch('Times differ by day', true);
+    await press(/^Tuesday end/);
+    await pickTime(13);
+
+    await press('Save');
+    await screen.findByText(/^Mon, Wed, Thu, Fri, 09:00 – 17:00\sTue, 09:00 – 13:00$/);
+    await act(() => phone.sync());
+    await driveAndSync(phone, aShortDrive({ startAt: tuesdayAt(14) }));
+
+    expect(await phone.tripStatuses()).toEqual([]);
+  });
+
+  test('hours that were switched off come back as they were', async () => {
+    const { driver, phone } = await showHomeAt(tuesdayAt(12), MONDAY_NIGHT);
+
+    for (const isOn of [false, true]) {
+      await openWorkingHours();
+      await setSwitch('Record only in working hours', isOn);
+      await press('Save');
+      await screen.findByText(isOn ? 'Paused' : 'Idle');
+      await act(() => phone.sync());
+    }
+
+    expect((await backend.as(driver).read('/me')).workingHours).toEqual(MONDAY_NIGHT);
+  });
+});
+
 describe('promise: a driver can pause until tomorrow', () => {
+  test.each([
+    ['Pause until tomorrow', null],
+    ['Pause until tomorrow at 09:00', NINE_TO_FIVE],
+    ['Pause until 22:00 today', { ...MONDAY_NIGHT, days: [1, 2] }],
+    [/^Pause until \d+ \w+ at 22:00$/, MONDAY_NIGHT],
+  ])('the switch says “%s” before and after it is used', async (label, hours) => {
+    await showHomeAt(tuesdayAt(2), hours);
+    await openTab('Profile');
+
+    await setSwitch(label, true);
+    await screen.findByText(/^You paused recording/);
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
   test('the status says paused, why and until when', async () => {
     await showHomeAt(tuesdayAt(12), NINE_TO_FIVE);
 

@@ -27,6 +27,7 @@ export * from './locale/distanceUnits.ts';
 export * from './locale/language.ts';
 export * from './people/chosenName.ts';
 export * from './people/profile.ts';
+export * from './people/timeOnDuty.ts';
 export * from './people/workingHours.ts';
 export * from './recording/drive.ts';
 export * from './recording/drivesIn.ts';

@@ -7,7 +7,13 @@ import { acceptance3, acceptance4, createReplayRecorder } from './index.ts';
 
 const startAt = Date.parse('2027-01-05T11:00:00Z');
 const timeZone = 'Europe/London';
-const settings = { userId: 'ada', vehicleId: 'van', journalLimitBytes: 50_000_000, pausedUntil: 0 };
+const settings = {
+  userId: 'ada',
+  vehicleId: 'van',
+  journalLimitBytes: 50_000_000,
+  shifts: [],
+  pausedUntil: 0,
+};
 const nineteenMinutes = scenarioSamples(acceptance3, startAt);
 
 afterEach(() => vi.useRealTimers());

@@ -55,7 +55,7 @@ export const lateWakeUps: Scenario[] = [
     name: 'a trip does not reach back before the start of the shift',
     steps: [
       ...parkedPhone,
-      startDetection({ days: [2], startMinute: 11 * 60 + 4, endMinute: 17 * 60 }),
+      startDetection({ shifts: [{ days: [2], startMinute: 11 * 60 + 4, endMinute: 17 * 60 }] }),
       drive({ kmh: 60, minutes: 5 }),
       park,
     ],

@@ -1,10 +1,11 @@
+import type { Shift } from '@fleet/domain';
 import type { Pause } from '../src/index.ts';
 import { nothingRecorded, park, setOff } from './language/phrases.ts';
 import { START, type Scenario } from './language/scenario.ts';
 import type { Step } from './language/step.ts';
 import { changeZone, drive, happen, look, startDetection, wait } from './language/verbs.ts';
 
-const [MONDAY, TUESDAY, SATURDAY, SUNDAY] = [1, 2, 6, 7];
+const [MONDAY, TUESDAY, WEDNESDAY, SATURDAY, SUNDAY] = [1, 2, 3, 6, 7];
 const WEEKDAYS = [1, 2, 3, 4, 5];
 
 const pauseUntilMidnight = startDetection({ pausedUntil: Date.parse('2027-01-06T00:00Z') });
@@ -81,6 +82,32 @@ export const workingHours: Scenario[] = [
       offDutyUntil('2027-01-11T11:30Z'),
     ],
     ...nothingRecorded,
+  },
+  {
+    name: 'each day keeps to its own hours, also after a kill',
+    steps: [
+      startDetection({
+        shifts: [shift([WEDNESDAY], '6:30', '17:00'), shift([TUESDAY], '9:00', '11:04')],
+      }),
+      happen('kill'),
+      ...setOff,
+      ...setOff,
+      offDutyUntil('2027-01-06T06:30Z'),
+    ],
+    recordings: [{ from: '0:00', noticed: '1:05', to: '3:59' }],
+    tripsKm: [3.8],
+  },
+  {
+    name: "a trip goes on where a night shift meets the next day's shift",
+    steps: [
+      startDetection({
+        shifts: [shift([MONDAY], '22:00', '11:02'), shift([TUESDAY], '11:02', '17:00')],
+      }),
+      ...setOff,
+      park,
+    ],
+    recordings: [{ from: '0:00', noticed: '1:05', to: '7:16' }],
+    tripsKm: [4],
   },
   {
     name: 'a shift starts an hour sooner once summer time has begun',
@@ -203,12 +230,11 @@ export const workingHours: Scenario[] = [
 ];
 
 function work(days: number[], start: string, end: string, pausedUntil = 0): Step {
-  return startDetection({
-    days,
-    startMinute: minuteOf(start),
-    endMinute: minuteOf(end),
-    pausedUntil,
-  });
+  return startDetection({ shifts: [shift(days, start, end)], pausedUntil });
+}
+
+function shift(days: number[], start: string, end: string): Shift {
+  return { days, startMinute: minuteOf(start), endMinute: minuteOf(end) };
 }
 
 function minuteOf(timeOfDay: string): number {

@@ -43,7 +43,14 @@ function scriptOf({ inputs, killsAfterEveryInput = false, folder }: Run, scratch
     folder: folder ?? scratch,
     killsAfterEveryInput,
   };
-  return [begin, ...inputs.map(({ at, input }) => ({ at, ...input }))].map(scriptLine).join('');
+  return [begin, ...inputs.map(fieldsOf)].map(scriptLine).join('');
+}
+
+/** A script has no nesting, so each shift is a row of numbers. */
+function fieldsOf({ at, input }: TimedInput): object {
+  if (input.kind !== 'startDetection') return { at, ...input };
+  const rows = input.shifts.map((shift) => [shift.startMinute, shift.endMinute, ...shift.days]);
+  return { at, ...input, shifts: rows.join(';') };
 }
 
 function scriptLine(fields: object): string {

@@ -10,14 +10,14 @@ export type DetectionSettings = {
   journalLimitBytes: number;
   /** Whether a missing permission raises a daily reminder. */
   remindersOn: boolean;
-  /** Left out, trips are recorded at any time. */
-  workingHours?: WorkingHours;
+  /** Seven at most. With none, trips are recorded at any time. */
+  shifts: Shift[];
   /** Nothing is recorded before this moment, in Unix milliseconds. */
   pausedUntil: number;
   texts: NotificationTexts;
 };
 
-export type WorkingHours = {
+type Shift = {
   /** The days on which a shift starts, from 1 for Monday to 7 for Sunday. */
   days: number[];
   /** Minutes after midnight, on the phone's local clock. */

@@ -10,5 +10,4 @@ export type {
   TripEnded,
   TripStarted,
   WakeUpNote,
-  WorkingHours,
 } from './NativeTripRecorder.ts';

@@ -1,14 +1,19 @@
 import etag from '@fastify/etag';
 import {
+  asOneShift,
   deletionReplySchema,
   overviewReplySchema,
   profileChangesSchema,
   profileSchema,
   workingHoursSchema,
+  type Profile,
 } from '@fleet/domain';
+import type { FastifyRequest } from 'fastify';
 import { editOnce } from '../people/editOnce.ts';
 import { changeProfile, changeWorkingHours, readProfile } from '../people/profiles.ts';
 import { listVehicles } from '../people/vehicles/vehicles.ts';
+import type { Db } from '../platform/db/database.ts';
+import { isFromFirstRelease } from '../platform/http/requireServedApp.ts';
 import type { Routes } from '../platform/http/Routes.ts';
 import { asOfQuery, localeQuery, replies } from '../platform/http/schemas.ts';
 import { listChallenges } from '../progress/challenges/readChallenges.ts';
@@ -43,7 +48,7 @@ const schemas = {
 export const meRoutes: Routes = async (app, { db, log, now }) => {
   await app.register(etag);
 
-  app.get('/me', { schema: schemas.read }, ({ user }) => readProfile(db, user.id));
+  app.get('/me', { schema: schemas.read }, (request) => readCallersProfile(db, request));
 
   app.patch('/me', { schema: schemas.change }, (request) =>
     editOnce(db, request, (trx) =>
@@ -55,8 +60,9 @@ export const meRoutes: Routes = async (app, { db, log, now }) => {
     editOnce(db, request, (trx) => changeWorkingHours(trx, request.user.id, request.body, now())),
   );
 
-  app.get('/me/overview', { schema: schemas.overview }, async ({ user, query }) => {
-    const profile = await readProfile(db, user.id);
+  app.get('/me/overview', { schema: schemas.overview }, async (request) => {
+    const { user, query } = request;
+    const profile = await readCallersProfile(db, request);
     return {
       profile,
       vehicles: await listVehicles(db, user.id),
@@ -74,3 +80,12 @@ export const meRoutes: Routes = async (app, { db, log, now }) => {
     return { deletionRequestedAt: requestedAt.toISOString() };
   });
 };
+
+async function readCallersProfile(
+  db: Db,
+  request: Pick<FastifyRequest, 'user' | 'headers'>,
+): Promise<Profile> {
+  const profile = await readProfile(db, request.user.id);
+  if (!isFromFirstRelease(request)) return profile;
+  return { ...profile, workingHours: asOneShift(profile.workingHours) };
+}

@@ -1,5 +1,5 @@
-import type { ActivityType, ScreenState } from '@fleet/domain';
-import type { RecorderStatus, WakeUpNote, WorkingHours } from '../../src/index.ts';
+import type { ActivityType, ScreenState, Shift } from '@fleet/domain';
+import type { RecorderStatus, WakeUpNote } from '../../src/index.ts';
 
 export interface Duration {
   hours?: number;
@@ -52,11 +52,12 @@ export interface PhoneState extends RecorderStatus {
   outcomes: WakeUpNote['outcome'][];
 }
 
-export interface Settings extends Partial<WorkingHours> {
+export interface Settings {
   userId: 'ada' | 'ben';
   vehicleId: string;
   journalLimitBytes: number;
   remindersOn: boolean;
+  shifts: Shift[];
   pausedUntil: number;
 }
 

@@ -57,6 +57,7 @@ export function startDetection(settings: Partial<Settings> = {}): Instant {
     vehicleId: 'van',
     journalLimitBytes: 50_000_000,
     remindersOn: true,
+    shifts: [],
     pausedUntil: 0,
   };
   return { kind: 'startDetection', ...usual, ...settings };

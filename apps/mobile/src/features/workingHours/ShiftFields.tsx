@@ -1,57 +1,59 @@
-import { isOvernight, WEEKDAYS, type WorkingHours } from '@fleet/domain';
+import { timesOn, WEEKDAYS, type ShiftTimes, type WorkingHours } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../ui/ChoiceChips';
-import { Field } from '../../ui/Field';
-import { Row } from '../../ui/layout';
-import { TimeField } from '../../ui/TimeField';
+import { ListCard } from '../../ui/Card';
+import { SwitchRow } from '../../ui/SwitchRow';
 import { useFormat } from '../../ui/useFormat';
+import { TimesFields } from './TimesFields';
 
 interface Props {
-  hours: WorkingHours;
-  onChange(hours: WorkingHours): void;
+  hours: Required<WorkingHours>;
+  onChange(changes: Partial<WorkingHours>): void;
 }
 
+/** The times of all the working days, or of each. */
 export function ShiftFields({ hours, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { days } = hours;
+  const differsByDay = hours.byDay.length > 0;
 
-  function toggle(day: number): void {
-    const others = days.filter((other) => other !== day);
-    onChange({ ...hours, days: days.includes(day) ? others : [...others, day].sort() });
+  function setDiffersByDay(differs: boolean): void {
+    onChange({ byDay: differs ? WEEKDAYS.map((day) => ({ day, ...timesOn(day, hours) })) : [] });
+  }
+
+  function changeDay(day: number, changes: Partial<ShiftTimes>): void {
+    const others = hours.byDay.filter((own) => own.day !== day);
+    onChange({ byDay: [...others, { day, ...timesOn(day, hours), ...changes }] });
   }
 
   return (
     <>
-      <Field
-        label={t('workingHours.days')}
-        error={days.length === 0 ? t('workingHours.noDays') : undefined}
-      >
-        <Row wraps>
-          {WEEKDAYS.map((day) => (
-            <Chip
-              key={day}
-              role="checkbox"
-              label={format.weekday(day, 'short')}
-              spokenLabel={format.weekday(day, 'long')}
-              isChosen={days.includes(day)}
-              onPress={() => toggle(day)}
-            />
-          ))}
-        </Row>
-      </Field>
-      <TimeField
-        label={t('workingHours.start')}
-        value={hours.startMinute}
-        onChange={(startMinute) => onChange({ ...hours, startMinute })}
-      />
-      <TimeField
-        label={t('workingHours.end')}
-        hint={isOvernight(hours) ? t('workingHours.endsNextDay') : undefined}
-        value={hours.endMinute}
-        onChange={(endMinute) => onChange({ ...hours, endMinute })}
-      />
+      <ListCard>
+        <SwitchRow
+          title={t('workingHours.differ')}
+          value={differsByDay}
+          onChange={setDiffersByDay}
+        />
+      </ListCard>
+      {differsByDay ? (
+        hours.days.map((day) => (
+          <TimesFields
+            key={day}
+            labels={t('workingHours.timesOfDay', {
+              day: format.weekday(day, 'long'),
+              returnObjects: true,
+            })}
+            times={timesOn(day, hours)}
+            onChange={(changes) => changeDay(day, changes)}
+          />
+        ))
+      ) : (
+        <TimesFields
+          labels={t('workingHours.times', { returnObjects: true })}
+          times={hours}
+          onChange={onChange}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { WorkingHours } from '@fleet/domain';
+import { shiftsOf, type Shift, type WorkingHours } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ export function WorkingHoursRow({ hours }: { hours: WorkingHours | null }): Reac
   const format = useFormat();
   const navigation = useNavigation();
 
-  function summary({ days, startMinute, endMinute }: WorkingHours): string {
+  function summary({ days, startMinute, endMinute }: Shift): string {
     return t('workingHours.summary', {
       days: days.map((day) => format.weekday(day, 'short')).join(', '),
       times: t('formats.range', {
@@ -20,10 +20,12 @@ export function WorkingHoursRow({ hours }: { hours: WorkingHours | null }): Reac
     });
   }
 
+  const lines = hours ? shiftsOf(hours).map(summary) : [t('workingHours.notSet')];
+  if (hours?.recordsAnyTime) lines.push(t('workingHours.recordsAnyTime'));
   return (
     <ListRow
       title={t('workingHours.title')}
-      detail={hours ? summary(hours) : t('workingHours.notSet')}
+      detail={lines.join('\n')}
       onPress={() => navigation.navigate('WorkingHours')}
     />
   );

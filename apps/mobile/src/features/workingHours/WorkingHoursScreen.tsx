@@ -1,4 +1,4 @@
-import { workingHoursSchema, type WorkingHours } from '@fleet/domain';
+import type { WorkingHours } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Edit } from '../../data/edits';
@@ -11,29 +11,46 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useProfile } from '../useProfile';
+import { DaysField } from './DaysField';
 import { ShiftFields } from './ShiftFields';
 
-const SUGGESTED_HOURS: WorkingHours = {
-  days: [1, 2, 3, 4, 5],
+/** With no days, it stands for having no working hours. */
+type TypedHours = Required<WorkingHours>;
+
+const NO_HOURS: TypedHours = {
+  days: [],
   startMinute: 8 * 60,
   endMinute: 18 * 60,
+  byDay: [],
+  recordsAnyTime: true,
 };
+const SUGGESTED_DAYS = [1, 2, 3, 4, 5];
 
 export function WorkingHoursScreen(): ReactNode {
-  const [opened] = useState(useProfile().workingHours);
   const { t } = useTranslation();
   const { edit } = useAccount();
-  const [isLimited, setIsLimited] = useState(opened !== null);
-  const [hours, setHours] = useState(opened ?? SUGGESTED_HOURS);
+  const saved = useProfile().workingHours;
+  const [opened] = useState<TypedHours>(
+    saved ? { byDay: [], recordsAnyTime: false, ...saved } : NO_HOURS,
+  );
+  const [hours, setHours] = useState(opened);
   const [isDone, setIsDone] = useState(false);
 
-  const workingHours = isLimited ? hours : null;
-  const isValid = workingHoursSchema.nullable().safeParse(workingHours).success;
-  const change = editBetween(opened, workingHours);
+  const hasDays = hours.days.length > 0;
+  const isValid = hasDays || hours.recordsAnyTime;
+  const change = editBetween(opened, hours);
+  const update = (changes: Partial<TypedHours>): void => setHours({ ...hours, ...changes });
   const save = useAction(async () => {
     if (change) await edit(change);
     setIsDone(true);
   });
+
+  function setLimited(isLimited: boolean): void {
+    update({
+      recordsAnyTime: !isLimited,
+      days: isLimited && !hasDays ? SUGGESTED_DAYS : hours.days,
+    });
+  }
 
   return (
     <FormScreen
@@ -52,12 +69,19 @@ export function WorkingHoursScreen(): ReactNode {
       <ListCard>
         <SwitchRow
           title={t('workingHours.limit')}
-          detail={t('workingHours.limitHint')}
-          value={isLimited}
-          onChange={setIsLimited}
+          detail={t(hours.recordsAnyTime ? 'workingHours.anyTimeHint' : 'workingHours.limitHint')}
+          value={!hours.recordsAnyTime}
+          onChange={setLimited}
         />
       </ListCard>
-      {isLimited && <ShiftFields hours={hours} onChange={setHours} />}
+      <DaysField
+        label={t('workingHours.days')}
+        hint={t(hasDays ? 'workingHours.purposeHint' : 'workingHours.noDaysHint')}
+        error={isValid ? undefined : t('workingHours.noDays')}
+        days={hours.days}
+        onChange={(days) => update({ days })}
+      />
+      {hasDays && <ShiftFields hours={hours} onChange={update} />}
       <Text variant="detail" color="textSoft">
         {t('workingHours.note')}
       </Text>
@@ -65,9 +89,11 @@ export function WorkingHoursScreen(): ReactNode {
   );
 }
 
-function editBetween(opened: WorkingHours | null, workingHours: WorkingHours | null): Edit | null {
-  if (!opened && !workingHours) return null;
-  if (!opened || !workingHours) return { type: 'changeProfile', changes: { workingHours } };
-  const changes = changedFields(opened, workingHours);
+function editBetween(opened: TypedHours, typed: TypedHours): Edit | null {
+  const [hadHours, hasHours] = [opened, typed].map(({ days }) => days.length > 0);
+  if (hadHours !== hasHours) {
+    return { type: 'changeProfile', changes: { workingHours: hasHours ? typed : null } };
+  }
+  const changes = hasHours ? changedFields(opened, typed) : null;
   return changes && { type: 'changeWorkingHours', changes };
 }

@@ -1,4 +1,4 @@
-import { defaultVehicle } from '@fleet/domain';
+import { defaultVehicle, recordedShifts } from '@fleet/domain';
 import { readProfile } from '../../data/overview';
 import type { Profile, Vehicle } from '../../replies';
 import type { AccountParts } from '../accountParts';
@@ -52,7 +52,7 @@ async function start(
     deviceOs: phone.os,
     journalLimitBytes,
     remindersOn: profile.notificationsOn,
-    workingHours: profile.workingHours ?? undefined,
+    shifts: recordedShifts(profile.workingHours),
     pausedUntil: await readPausedUntil(db),
     texts: t('notifications.recorder', { returnObjects: true }),
   });
