@@ -1,4 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { MAX_PACKED_CHUNK_BYTES } from '@fleet/domain';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../freePort.ts';
@@ -11,7 +13,7 @@ import { startProgram } from './startProgram.ts';
 
 const LOAD_BALANCER = '198.51.100.1';
 
-const port = await freePort();
+const [port, plainPort] = [await freePort(), await freePort()];
 const production = await startProduction({
   PUBLIC_URL: `https://127.0.0.1:${port}`,
   TLS_CERT_FILE: '',
@@ -21,7 +23,16 @@ const production = await startProduction({
 afterAll(production.stop);
 const { db, certificate } = production;
 
-async function startNginx(moreSettings = '') {
+/** The example site, on this test's ports and certificate. */
+const SITE = readFileSync(join(import.meta.dirname, '../../../../deploy/nginx-site.conf'), 'utf8')
+  .replace('listen 80', `listen 127.0.0.1:${plainPort}`)
+  .replace('listen 443 ', `listen 127.0.0.1:${port} `)
+  .replace(':8080', `:${production.settings.PORT}`)
+  .replace('/etc/ssl/fleet/fullchain.pem', certificate.certFile)
+  .replace('/etc/ssl/fleet/privkey.pem', certificate.keyFile);
+const SITE_WITH_DEFAULT_LIMIT = SITE.replace('client_max_body_size 6m;', '');
+
+async function startNginx(site = SITE) {
   const conf = `
     daemon off;
     pid pid;
@@ -31,17 +42,7 @@ async function startNginx(moreSettings = '') {
       access_log off;
       client_body_temp_path bodies;
       proxy_temp_path replies;
-      server {
-        listen 127.0.0.1:${port} ssl;
-        ssl_certificate ${certificate.certFile};
-        ssl_certificate_key ${certificate.keyFile};
-        ${moreSettings}
-        location / {
-          proxy_pass http://127.0.0.1:${production.settings.PORT};
-          proxy_set_header X-Forwarded-Proto $scheme;
-          proxy_set_header X-Forwarded-For $proxy_add_x_forwarded_for;
-        }
-      }
+      ${site}
     }`;
   const command = ['nginx', '-p', '.', '-c', 'conf', '-e', 'stderr'];
   onTestFinished(await startProgram(command, { files: { conf }, readyText: 'start worker' }));
@@ -73,7 +74,7 @@ async function statusOfSixthRequest(clientOf) {
 }
 
 test('the largest chunk reaches the API under nginx’s default limit', async () => {
-  await startNginx();
+  await startNginx(SITE_WITH_DEFAULT_LIMIT);
   const phone = await production.signedInClient((await addDriver(db)).email);
   const chunk = randomBytes(MAX_PACKED_CHUNK_BYTES);
 
@@ -83,13 +84,13 @@ test('the largest chunk reaches the API under nginx’s default limit', async ()
 });
 
 test('a staff file that passes nginx’s default limit can be confirmed too', async () => {
-  await startNginx();
+  await startNginx(SITE_WITH_DEFAULT_LIMIT);
 
   expect((await importStaff('')).text).toContain('The import is done');
 });
 
-test('a staff file of 5 MB passes with the limit that the manual gives', async () => {
-  await startNginx('client_max_body_size 6m;');
+test('a staff file of 5 MB passes through the example site', async () => {
+  await startNginx();
 
   expect((await importStaff('x'.repeat(220))).text).toContain('The import is done');
 });
@@ -104,4 +105,12 @@ test('a client behind both cannot choose its own address', async () => {
   await startNginx();
 
   expect(await statusOfSixthRequest((n) => `203.0.113.${n},192.0.2.1`)).toBe(429);
+});
+
+test('the example site sends plain http on to https', async () => {
+  await startNginx();
+
+  const reply = await fetch(`http://127.0.0.1:${plainPort}/privacy`, { redirect: 'manual' });
+
+  expect(reply.headers.get('location')).toBe('https://fleet.example.com/privacy');
 });
