@@ -93,6 +93,7 @@ async function devServices(
     sendMail: smtpSender({ url: mailbox.smtpUrl, from: SENDER, requireTls: false }),
     invitationsPerMinute: 6000,
     publicUrl: new URL(publicUrl).origin,
+    appLinks: { ios: 'https://demo.example/ios', android: 'https://demo.example/android' },
     signingKeys: [devSigningKey()],
     newSignInCode: randomSignInCode,
     extraRedirectUrls: [new URL('signed-in.html', previewUrl).href],

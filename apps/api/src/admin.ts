@@ -1,8 +1,10 @@
 import { program } from 'commander';
+import { addCheckCommand } from './app/commands/check/checkCommand.ts';
 import { addContextCommands } from './app/commands/contextCommands.ts';
 import { addEraseAgainCommand } from './app/commands/eraseAgainCommand.ts';
 import { loadDataFolder } from './app/commands/loadDataFolder.ts';
 import { addOfficeCommands } from './app/commands/officeCommands.ts';
+import { addRescoreCommand } from './app/commands/rescoreCommand.ts';
 import { connectDatabase } from './app/production/connectDatabase.ts';
 import { readSettings } from './app/production/readSettings.ts';
 import { DATABASE_SETTINGS } from './app/production/settings.ts';
@@ -28,13 +30,15 @@ program
   .description('print a new key for SIGNING_KEYS')
   .action(() => console.log(generateSigningKeyText()));
 
+addCheckCommand(program);
 addOfficeCommands(program, withDatabase);
 addContextCommands(program, withDatabase);
+addRescoreCommand(program, withDatabase);
 addEraseAgainCommand(program, withDatabase);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));
 
-/** Like the API and the worker, each command first brings the schema up to date. */
+/** Like the API and the worker, these commands first bring the schema up to date. */
 async function withDatabase(work: (db: Db) => Promise<void>): Promise<void> {
   const settings = readSettings(DATABASE_SETTINGS);
   const database = await connectDatabase(settings.database, createLog('warn'));

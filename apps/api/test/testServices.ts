@@ -17,6 +17,7 @@ export async function testServices(
     log: testLog,
     contextSource: fixedContextSource,
     mapKey: null,
+    appLinks: {},
     chunkRetentionDays: DEFAULT_CHUNK_RETENTION_DAYS,
     invitationsPerMinute: 6000,
     ...signInStandIn(),

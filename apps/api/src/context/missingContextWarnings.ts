@@ -10,14 +10,16 @@ const NO_WEATHER =
 
 /** What the operator should be told when a server starts. Trips are scored all the same. */
 export async function missingContextWarnings(db: Db): Promise<string[]> {
+  const observation = db.selectFrom('weatherObservations').select('weather').limit(1);
+  const warnings = await roadWarnings(db);
+  return (await observation.executeTakeFirst()) ? warnings : [...warnings, NO_WEATHER];
+}
+
+export async function roadWarnings(db: Db): Promise<string[]> {
   const idsInUse = (await regionsInUse(db)).map(({ id }) => id);
   const warnings = (await outdatedRegions(db)).map(({ id, name }) => {
     const state = idsInUse.includes(id) ? 'keeps its old limits' : 'is not in use';
     return `The road region "${name}" was stored by another version, and ${state}: import it again.`;
   });
-
-  if (idsInUse.length === 0) warnings.push(NO_ROADS);
-  const observation = db.selectFrom('weatherObservations').select('weather').limit(1);
-  if (!(await observation.executeTakeFirst())) warnings.push(NO_WEATHER);
-  return warnings;
+  return idsInUse.length > 0 ? warnings : [...warnings, NO_ROADS];
 }

@@ -21,6 +21,8 @@ export interface Services extends Database {
   invitationsPerMinute: number;
   /** The origin at which phones reach the API, which is also the issuer of its tokens. */
   publicUrl: string;
+  /** Where drivers get the app: a store's page, or a download. */
+  appLinks: { ios?: string; android?: string };
   signingKeys: SigningKeys;
   newSignInCode: () => string;
   /** Where sign-in may return to, besides the phone app. */

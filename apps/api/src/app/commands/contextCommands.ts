@@ -1,11 +1,10 @@
 import { createReadStream, statSync } from 'node:fs';
-import { SingleBar } from 'cli-progress';
 import { InvalidArgumentError, type Command } from 'commander';
 import { describeRoadImport, importRoads } from '../../context/roadImport/importRoads.ts';
-import { regionsInUse, removeRegion } from '../../context/roads/regions.ts';
+import { describeRegions, removeRegion } from '../../context/roads/regions.ts';
 import type { Db } from '../../platform/db/database.ts';
-import { queueRescoring } from '../../trips/scoring/queueRescoring.ts';
 import { describeWeatherImport, importWeather } from '../../trips/weather/importWeather.ts';
+import { withProgressBar } from './progressBar.ts';
 
 export function addContextCommands(
   program: Command,
@@ -35,15 +34,6 @@ export function addContextCommands(
         console.log(describeWeatherImport(await importWeather(db, file, createReadStream(file))));
       }),
     );
-
-  program
-    .command('rescore')
-    .description('score again every trip whose sensor data is still kept')
-    .action(() =>
-      withDatabase(async (db) => {
-        console.log(`Trips queued for the workers to score again: ${await queueRescoring(db)}.`);
-      }),
-    );
 }
 
 function existingFile(path: string): string {
@@ -52,20 +42,9 @@ function existingFile(path: string): string {
 }
 
 async function importRoadsShowingProgress(db: Db, file: string, region?: string): Promise<void> {
-  const bar = new SingleBar({
-    format: '[{bar}] {percentage}% {stage} ({duration_formatted})',
-    // In a deployment's log it becomes a line every few seconds.
-    noTTYOutput: true,
-    notTTYSchedule: 10_000,
-  });
-  const report = await importRoads(db, file, {
-    region,
-    onProgress(stage, shareDone) {
-      if (bar.isActive) bar.update(shareDone, { stage });
-      else bar.start(1, shareDone, { stage });
-    },
-  }).finally(() => bar.stop());
-
+  const report = await withProgressBar((onProgress) =>
+    importRoads(db, file, { region, onProgress }),
+  );
   console.log(describeRoadImport(report));
   console.log(`${await describeRegions(db)} Run \`rescore\` to apply them to past trips.`);
 }
@@ -75,9 +54,4 @@ async function removeRoads(db: Db, region: string): Promise<void> {
     throw new Error(`There is no region "${region}". ${await describeRegions(db)}`);
   }
   console.log(await describeRegions(db));
-}
-
-async function describeRegions(db: Db): Promise<string> {
-  const names = (await regionsInUse(db)).map(({ name }) => name);
-  return `Regions in use: ${names.join(', ') || 'none'}.`;
 }

@@ -1,15 +1,15 @@
-import { type Command, InvalidArgumentError } from 'commander';
+import type { Command } from 'commander';
 import { wordFor } from '../../account/accessLog.ts';
 import { forgetEverywhere } from '../../account/forgetAddress.ts';
 import { findAdministrator, listAdministrators } from '../../people/administrators.ts';
 import type { Db } from '../../platform/db/database.ts';
-import { emailSchema } from '../../platform/mail/emailSchema.ts';
 import {
   addOperator,
   removeAdministrator,
 } from '../../web/office/administrators/changeAdministrators.ts';
 import { COMMAND_LINE } from '../../web/office/audit/recordChange.ts';
 import { OFFICE_PATH } from '../../web/office/paths.ts';
+import { parseEmail } from './parseEmail.ts';
 
 export function addOfficeCommands(
   program: Command,
@@ -34,12 +34,6 @@ export function addOfficeCommands(
     .action((email: string, options: { erase: boolean }) =>
       withDatabase((db) => remove(db, email, options)),
     );
-}
-
-function parseEmail(typed: string): string {
-  const { data: email } = emailSchema.safeParse(typed);
-  if (!email) throw new InvalidArgumentError('It is not an e-mail address.');
-  return email;
 }
 
 async function add(db: Db, email: string): Promise<void> {

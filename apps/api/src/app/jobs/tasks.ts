@@ -2,6 +2,7 @@ import { DAY_MS } from '@fleet/domain';
 import type { CronItem } from 'graphile-worker';
 import { APPLY_RETENTION, applyRetention } from '../../account/applyRetention.ts';
 import { dropSpentSignIns } from '../../people/signIn/dropSpentSignIns.ts';
+import { PING } from '../../platform/jobs/isWorkerRunning.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 import { freezeResults } from '../../progress/challenges/freezeResults.ts';
 import {
@@ -22,6 +23,7 @@ import {
 import { FREE_STALLED_JOBS, freeStalledJobs } from './freeStalledJobs.ts';
 
 export const TASKS: Record<string, Task> = {
+  [PING]: async () => {},
   [SCORE_TRIP]: scoreTrip,
   [FREE_STALLED_JOBS]: freeStalledJobs,
   freeze_results: freezeResults,

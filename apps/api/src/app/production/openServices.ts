@@ -33,6 +33,7 @@ export async function openServices(settings: ServiceSettings): Promise<Services>
     sendMail: countingMailFailures(smtpSender(smtp)),
     invitationsPerMinute: general.INVITATIONS_PER_MINUTE,
     publicUrl: general.PUBLIC_URL,
+    appLinks: { ios: general.IOS_APP_URL, android: general.ANDROID_APP_URL },
     signingKeys: general.SIGNING_KEYS,
     newSignInCode: randomSignInCode,
     extraRedirectUrls: [],

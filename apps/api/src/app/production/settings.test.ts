@@ -58,6 +58,7 @@ test.each([
   ['TLS_CERT_FILE', 'absent.pem'],
   ['MAPKIT_KEY_FILE', 'absent.p8'],
   ['MAP_STYLE_URL', 'http://tiles.example/style.json'],
+  ['IOS_APP_URL', 'javascript:alert(1)'],
   ['CHUNK_RETENTION_DAYS', '0'],
   ['LOG_LEVEL', 'loud'],
 ])('%s cannot be %j', (name, value) => {

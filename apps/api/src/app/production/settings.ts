@@ -11,6 +11,9 @@ import { isLocalHost, listOf, parsedBy, pemFile, wholeNumber } from './settingTy
 const DATABASE_WAIT_MS = 10 * SECOND_MS;
 
 const port = wholeNumber(0, 65_535);
+const appLink = z
+  .url({ protocol: /^https$/, error: 'must be the https address of a store’s page or a download' })
+  .optional();
 
 const database = z
   .object({
@@ -88,6 +91,8 @@ const general = z.object({
   MAP_STYLE_URL: z
     .url({ protocol: /^https$/, error: 'must be the https address of a MapLibre style' })
     .optional(),
+  IOS_APP_URL: appLink,
+  ANDROID_APP_URL: appLink,
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.default(9464),
   WORKER_METRICS_PORT: port.default(9465),

@@ -102,3 +102,8 @@ async function refuseAnotherPlace(transaction: Db, name: string): Promise<void> 
       `To keep both, rename the file or give --region. To replace it, first run \`remove-roads ${name}\`.`,
   );
 }
+
+export async function describeRegions(db: Db): Promise<string> {
+  const names = (await regionsInUse(db)).map(({ name }) => name);
+  return `Regions in use: ${names.join(', ') || 'none'}.`;
+}

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@fleet/domain';
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 
 /** Deadlines, not limits on silence, since a server that drips its answer is never silent. */
 export const MAIL_DEADLINES = {
@@ -27,8 +27,12 @@ export interface SmtpSettings {
   deadlines?: typeof MAIL_DEADLINES;
 }
 
+export function smtpTransport({ url, requireTls }: SmtpSettings): Transporter {
+  return createTransport({ url, requireTLS: requireTls });
+}
+
 export function smtpSender(settings: SmtpSettings): SendMail {
-  const { url, from, requireTls, deadlines = MAIL_DEADLINES } = settings;
+  const { from, deadlines = MAIL_DEADLINES } = settings;
   return async (mail, onHandedOver) => {
     const sending = new AbortController();
     let deadline = setTimeout(() => sending.abort(), deadlines.toHandOverMs);
@@ -38,7 +42,7 @@ export function smtpSender(settings: SmtpSettings): SendMail {
       onHandedOver?.();
     }
 
-    const transport = createTransport({ url, requireTLS: requireTls });
+    const transport = smtpTransport(settings);
     // nodemailer reads a message only when the server has asked for it.
     transport.use('stream', ({ message }, done) => {
       message.processFunc((content) => content.once('end', awaitAnswer));

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
-import { queueScoring } from './queueScoring.ts';
+import { BULK_PRIORITY, queueScoring, SCORE_TRIP } from './queueScoring.ts';
 
 interface TripOwner {
   userId: string;
@@ -8,14 +9,28 @@ interface TripOwner {
 }
 
 /** Has the workers score again every trip whose chunks are still kept, and counts those trips. */
-export async function queueRescoring(db: Db): Promise<number> {
+export async function queueRescoring(
+  db: Db,
+  onProgress?: (shareDone: number) => void,
+): Promise<number> {
+  const users = await db.selectFrom('users').select('id').execute();
   let tripCount = 0;
-  for (const user of await db.selectFrom('users').select('id').execute()) {
+  for (const [index, user] of users.entries()) {
     tripCount += await db
       .transaction()
       .execute((trx) => queueRescoringOf(trx, { userId: user.id }));
+    onProgress?.((index + 1) / users.length);
   }
   return tripCount;
+}
+
+/** Those that wait or are under way. */
+export async function countRescorings(db: Db): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from graphile_worker.jobs
+    where task_identifier = ${SCORE_TRIP} and priority >= ${BULK_PRIORITY} and attempts < max_attempts
+  `.execute(db);
+  return rows[0].count;
 }
 
 /** The same for one driver's trips, or for those in one of their vehicles. */
