@@ -1,4 +1,4 @@
-import { knownZoneOrUtc } from '@fleet/domain';
+import { knownZoneOrUtc, preferredLocale } from '@fleet/domain';
 import { AppState, Linking } from 'react-native';
 import {
   getManufacturerSync,
@@ -13,7 +13,7 @@ export function thisPhone(): Phone {
   return {
     model: `${getManufacturerSync()} ${getModel()}`,
     os: `${getSystemName()} ${getSystemVersion()}`,
-    locale: () => getLocales()[0].languageTag,
+    locale: () => preferredLocale(getLocales().map(({ languageTag }) => languageTag)),
     region: getCountry,
     timeZone: () => knownZoneOrUtc(getTimeZone()),
     uses24HourClock,

@@ -11,7 +11,7 @@ const dates = (settings = {}) =>
 const withPlainSpaces = (text) => text.replace(/\s/g, ' ');
 
 test('numbers follow the phone’s locale', () => {
-  expect(numberFormats({ locale: 'de-DE', unit: 'km' }, t).score(8.44)).toBe('8,4');
+  expect(numberFormats({ locale: 'fr-FR', unit: 'km' }, t).score(8.44)).toBe('8,4');
 });
 
 test('a missing score is a dash', () => {

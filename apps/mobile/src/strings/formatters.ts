@@ -1,3 +1,5 @@
+import { writingLocale } from '@fleet/domain';
+
 // Making a formatter costs far more than using one, and each row of a list uses several.
 export const numberFormatter = madeOnce(
   (locale, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
@@ -12,7 +14,7 @@ function madeOnce<Options, Formatter>(make: Make<Options, Formatter>): Make<Opti
   const formatters = new Map<string, Formatter>();
   return (locale, options) => {
     const key = JSON.stringify([locale, options]);
-    const formatter = formatters.get(key) ?? make(locale, options);
+    const formatter = formatters.get(key) ?? make(writingLocale(locale), options);
     formatters.set(key, formatter);
     return formatter;
   };

@@ -1,4 +1,4 @@
-import { errorReplySchema } from '@fleet/domain';
+import { errorReplySchema, writingLocale } from '@fleet/domain';
 import { z } from 'zod';
 
 export const idParams = z.object({ id: z.uuid() });
@@ -16,7 +16,7 @@ const LANGUAGE_SCRIPT_REGION = /^[a-z]{2,3}(-[a-z]{4})?(-([a-z]{2}|\d{3}))?$/i;
 
 /** A setting that cannot be read gives English and kilometres, because it must not stop a sync. */
 export const localeQuery = z.object({
-  locale: z.string().regex(LANGUAGE_SCRIPT_REGION).catch('en'),
+  locale: z.string().regex(LANGUAGE_SCRIPT_REGION).catch('en').transform(writingLocale),
   region: z.string().catch(''),
 });
 export type LocaleQuery = z.infer<typeof localeQuery>;
