@@ -5,9 +5,7 @@ import type { PermissionName, PermissionStatus, Unsubscribe } from '../../src/se
 
 // What a phone keeps in its system settings. The dev panel changes them, and the stand-ins follow.
 
-const STORAGE_KEY = 'permissions';
-
-export const airplaneMode = new BehaviorSubject(false);
+export const airplaneMode = remembered('airplaneMode', false);
 
 /** The settings that each system has, with none holding the app back. */
 export const SYSTEMS = {
@@ -32,16 +30,25 @@ export const restrictions = new BehaviorSubject<Restrictions>(SYSTEMS.Android);
 
 export const recorderFailure = new BehaviorSubject<Failure>('none');
 
-export const permissionStatuses = new BehaviorSubject<Record<PermissionName, PermissionStatus>>({
-  location: 'granted',
-  motion: 'granted',
-  notifications: 'granted',
-  ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
-});
+export const permissionStatuses = remembered<Record<PermissionName, PermissionStatus>>(
+  'permissions',
+  {
+    location: 'granted',
+    motion: 'granted',
+    notifications: 'granted',
+  },
+);
 
 export function setPermission(name: PermissionName, status: PermissionStatus): void {
   permissionStatuses.next({ ...permissionStatuses.value, [name]: status });
-  localStorage.setItem(STORAGE_KEY, JSON.stringify(permissionStatuses.value));
+}
+
+/** A setting that outlasts a reload, as a phone's outlasts a restart. */
+function remembered<Value>(name: string, atFirst: Value): BehaviorSubject<Value> {
+  const stored = localStorage.getItem(name);
+  const setting = new BehaviorSubject<Value>(stored === null ? atFirst : JSON.parse(stored));
+  setting.subscribe((value) => localStorage.setItem(name, JSON.stringify(value)));
+  return setting;
 }
 
 export function listenTo<Value>(
