@@ -4,6 +4,7 @@ import { Pressable } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Row } from './layout';
+import { useScreenServices } from './screenServices';
 import { Text } from './Text';
 import { radius, space, themedStyles, TOUCH_TARGET } from './theme';
 
@@ -49,13 +50,20 @@ interface ChipProps {
 
 export function Chip({ role, label, spokenLabel, icon, isChosen, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
+  const { haptics } = useScreenServices();
   const ink = isChosen ? 'onAccent' : 'text';
+
+  function choose(): void {
+    haptics.play('tick');
+    onPress();
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={spokenLabel}
       aria-checked={isChosen}
-      onPress={onPress}
+      onPress={choose}
       style={({ pressed }) => [styles.chip, pressed && styles.pressed, isChosen && styles.chosen]}
     >
       {icon && <Icon icon={icon} color={ink} />}

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { ListCard } from './Card';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { RadioMark } from './RadioMark';
+import { useScreenServices } from './screenServices';
 
 interface Props<Value> {
   options: { value: Value; label: string; detail?: string; icon?: LucideIcon }[];
@@ -17,6 +18,13 @@ export function RadioList<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactNode {
+  const { haptics } = useScreenServices();
+
+  function choose(chosen: Value): void {
+    haptics.play('tick');
+    onChange(chosen);
+  }
+
   return (
     <ListCard role="radiogroup">
       {options.map((option) => (
@@ -27,8 +35,8 @@ export function RadioList<Value extends string>({
           title={option.label}
           detail={option.detail}
           leading={option.icon && <Icon icon={option.icon} size={24} />}
-          trailing={option.value === value && <Icon icon={Check} color="accent" />}
-          onPress={() => onChange(option.value)}
+          trailing={<RadioMark isChosen={option.value === value} />}
+          onPress={() => choose(option.value)}
         />
       ))}
     </ListCard>

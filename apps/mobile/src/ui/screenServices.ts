@@ -32,7 +32,7 @@ export interface Notice {
 }
 
 export interface Haptics {
-  /** A tick answers a choice. The other two tell how an action went. */
+  /** A tick answers a choice, and `success` a confirmation. */
   play(haptic: 'tick' | 'success' | 'error'): void;
 }
 

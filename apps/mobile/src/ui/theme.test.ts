@@ -15,6 +15,11 @@ const PAIRS = [
   ]),
 ];
 
+const MARKS = [
+  ['panelEdge', 'ground'],
+  ...['ground', 'surface', 'fill'].map((ground) => ['controlLine', ground]),
+];
+
 /** As WCAG 2 defines it. */
 function contrast(...colors) {
   const [darker, lighter] = colors.map(luminance).sort((first, second) => first - second);
@@ -32,3 +37,19 @@ function luminance(color) {
 test.each(Object.entries(palettes))('all %s text has a contrast of 4.5', (_scheme, colors) => {
   expect(PAIRS.filter(([ink, ground]) => contrast(colors[ink], colors[ground]) < 4.5)).toEqual([]);
 });
+
+test.each(Object.entries(palettes))(
+  'in %s mode, text on Home’s header has a contrast of 4.5',
+  (_scheme, { panel }) => {
+    expect(INKS.filter((ink) => contrast(palettes.dark[ink], panel) < 4.5)).toEqual([]);
+  },
+);
+
+test.each(Object.entries(palettes))(
+  'in %s mode, the header’s edge and the rings of controls have a contrast of 3',
+  (_scheme, colors) => {
+    expect(MARKS.filter(([mark, ground]) => contrast(colors[mark], colors[ground]) < 3)).toEqual(
+      [],
+    );
+  },
+);

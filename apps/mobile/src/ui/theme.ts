@@ -4,6 +4,9 @@ import { useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
 const light = {
   ground: '#F2F4F7',
   surface: '#FFFFFF',
+  /** Home's header, which takes the dark palette's inks in both modes. */
+  panel: '#161B22',
+  panelEdge: '#161B22',
   /** Tags, tracks and pressed rows. */
   fill: '#E8EBF0',
   line: '#DDE1E7',
@@ -32,9 +35,11 @@ export type ColorName = keyof Colors;
 const dark: Colors = {
   ground: '#0C0F14',
   surface: '#161B22',
+  panel: '#1A212B',
+  panelEdge: '#5A6473',
   fill: '#252C37',
   line: '#2B323D',
-  controlLine: '#707A89',
+  controlLine: '#8791A0',
   scrim: 'rgba(0, 0, 0, 0.65)',
   text: '#EEF1F5',
   textSoft: '#A6AFBC',

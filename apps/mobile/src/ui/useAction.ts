@@ -8,6 +8,7 @@ import {
   UnreachableError,
 } from '../api/errors';
 import { useRuntime } from '../runtime/hooks';
+import { useScreenServices } from './screenServices';
 import { useAlert } from './useAlert';
 
 export interface Action<Args extends unknown[]> {
@@ -22,6 +23,7 @@ export function useAction<Args extends unknown[]>(
 ): Action<Args> {
   const { t } = useTranslation();
   const { monitoring } = useRuntime().services;
+  const { haptics } = useScreenServices();
   const alert = useAlert();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the render that disables the button.
@@ -30,6 +32,7 @@ export function useAction<Args extends unknown[]>(
   function showFailure(error: unknown): void {
     const cause = causeOf(error);
     if (cause === 'unexpected') monitoring.report(error, { area: 'screen' });
+    haptics.play('error');
     alert(t(`common.failure.${cause}`, { returnObjects: true }));
   }
 

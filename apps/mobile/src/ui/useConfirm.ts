@@ -6,7 +6,11 @@ type Wording = Pick<Question, 'title' | 'message' | 'confirmLabel'> & Partial<Qu
 /** Asks in the platform's own alert. Unless told otherwise, the action counts as destructive. */
 export function useConfirm(): (wording: Wording) => Promise<boolean> {
   const { t } = useTranslation();
-  const { dialogs } = useScreenServices();
-  return (wording) =>
-    dialogs.confirm({ cancelLabel: t('common.cancel'), isDestructive: true, ...wording });
+  const { dialogs, haptics } = useScreenServices();
+  return async (wording) => {
+    const question = { cancelLabel: t('common.cancel'), isDestructive: true, ...wording };
+    const isAgreed = await dialogs.confirm(question);
+    if (isAgreed) haptics.play('success');
+    return isAgreed;
+  };
 }

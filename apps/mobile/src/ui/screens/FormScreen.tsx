@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useScreenServices } from '../screenServices';
 import { useConfirm } from '../useConfirm';
 import { StackScreen, type StackScreenProps } from './StackScreen';
 
@@ -15,14 +16,17 @@ export function FormScreen({ hasChanges, isDone, ...screen }: Props): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const { haptics } = useScreenServices();
 
   usePreventRemove(hasChanges && !isDone, async ({ data }) => {
     if (await confirm(t('common.discard', { returnObjects: true })))
       navigation.dispatch(data.action);
   });
   useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+    if (!isDone) return;
+    haptics.play('success');
+    navigation.goBack();
+  }, [isDone, haptics, navigation]);
 
   return <StackScreen {...screen} />;
 }
