@@ -2,12 +2,13 @@ import { ERROR_STATUS, type Language, LANGUAGES } from '@fleet/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import { OFFICE_STYLESHEETS } from '../../office/pages/showOfficePage.ts';
+import { formatsFor } from './formats.ts';
 import { type Section, SECTIONS } from './sections.ts';
 import { COMMON_WORDS } from './words/commonWords.ts';
 
-const STYLESHEETS = [
+export const STYLESHEETS = [
   ...OFFICE_STYLESHEETS,
-  ...['print'].map((name) => `/assets/manager/${name}.css`),
+  ...['parts', 'charts', 'print'].map((name) => `/assets/manager/${name}.css`),
 ];
 
 /** Draws a template, named from the managers' folder, inside the header and tabs. */
@@ -29,6 +30,7 @@ export function showManagerPage(
     language,
     translations,
     common: COMMON_WORDS[language],
+    format: formatsFor(reader),
     sections: SECTIONS,
     manager,
     company,

@@ -1,9 +1,42 @@
+import type { DistanceUnit } from '@fleet/domain';
+
 export const en = {
   languageName: 'English',
   skip: 'Skip to the content',
   tabs: 'Managers’ pages',
   backOffice: 'Back office',
   signOut: 'Sign out',
+  week: 'Week of',
+  safety: 'Safety',
+  distraction: 'Distraction',
+  per100: (unit: DistanceUnit): string => `per 100\u00A0${unit}`,
+  events: {
+    harsh_brake: 'Harsh braking',
+    harsh_accel: 'Harsh acceleration',
+    harsh_turn: 'Harsh cornering',
+    speeding: 'Speeding',
+    phone_handling: 'Phone handling',
+    call: 'Call',
+  },
+  focuses: {
+    braking: 'Harsh braking',
+    acceleration: 'Harsh acceleration',
+    cornering: 'Harsh cornering',
+    speeding: 'Speeding',
+    phone: 'Phone use',
+  },
+  contexts: {
+    day: 'Day',
+    night: 'Night',
+    weekday: 'Weekday',
+    weekend: 'Weekend',
+    clear: 'Clear',
+    rain: 'Rain',
+    snow: 'Snow',
+    fog: 'Fog',
+    fluid: 'Fluid traffic',
+    dense: 'Dense traffic',
+  },
   notFound: {
     title: 'Page not found',
     message: 'The address is wrong, or what it showed is no longer shared with you.',
