@@ -165,3 +165,12 @@ textarea {
   font: inherit;
   resize: vertical;
 }
+
+.letter {
+  white-space: pre-line;
+}
+
+button:disabled {
+  opacity: 0.4;
+  pointer-events: none;
+}
