@@ -12,6 +12,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** For mail that comes again and again: a POST to this address stops it. */
+  stopUrl?: string;
 }
 
 /**
@@ -33,7 +35,7 @@ export function smtpTransport({ url, requireTls }: SmtpSettings): Transporter {
 
 export function smtpSender(settings: SmtpSettings): SendMail {
   const { from, deadlines = MAIL_DEADLINES } = settings;
-  return async (mail, onHandedOver) => {
+  return async ({ stopUrl, ...mail }, onHandedOver) => {
     const sending = new AbortController();
     let deadline = setTimeout(() => sending.abort(), deadlines.toHandOverMs);
     function awaitAnswer(): void {
@@ -48,9 +50,18 @@ export function smtpSender(settings: SmtpSettings): SendMail {
       message.processFunc((content) => content.once('end', awaitAnswer));
       done();
     });
-    const headers = { 'Auto-Submitted': 'auto-generated' };
     await transport
-      .sendMail({ ...mail, from, headers, signal: sending.signal })
+      .sendMail({ ...mail, from, headers: headersFor(stopUrl), signal: sending.signal })
       .finally(() => clearTimeout(deadline));
+  };
+}
+
+function headersFor(stopUrl: string | undefined): Record<string, string> {
+  const headers = { 'Auto-Submitted': 'auto-generated' };
+  if (!stopUrl) return headers;
+  return {
+    ...headers,
+    'List-Unsubscribe': `<${stopUrl}>`,
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
   };
 }
