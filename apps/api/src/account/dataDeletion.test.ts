@@ -51,6 +51,9 @@ async function aUserOfEveryFeature() {
   await phone.post(`/trips/${trip.id}/disputes`, dispute);
   await phone.delete(`/trips/${(await backend.addScoredTrip(user)).id}`);
   await phone.put('/me/recording-health', { isHealthy: true });
+  const won = await backend.addChallenge(user);
+  const prize = { userId: user.id, challengeId: won.id, claimedAt: won.endsAt };
+  await db.insertInto('prizes').values(prize).execute();
   const office = await appearInBackOffice(user);
   return {
     phone,

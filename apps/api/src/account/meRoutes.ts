@@ -16,6 +16,7 @@ import type { Db } from '../platform/db/database.ts';
 import { isFromFirstRelease } from '../platform/http/requireServedApp.ts';
 import type { Routes } from '../platform/http/Routes.ts';
 import { asOfQuery, localeQuery, replies } from '../platform/http/schemas.ts';
+import { readableBy } from '../progress/challenges/readableBy.ts';
 import { listChallenges } from '../progress/challenges/readChallenges.ts';
 import { listTips, wordTips } from '../progress/coaching/tips.ts';
 import { listWaitingDisputes } from '../trips/disputes/listWaitingDisputes.ts';
@@ -66,7 +67,7 @@ export const meRoutes: Routes = async (app, { db, log, now }) => {
     return {
       profile,
       vehicles: await listVehicles(db, user.id),
-      challenges: await listChallenges(db, { user, now: now() }),
+      challenges: readableBy(request, await listChallenges(db, { user, now: now() })),
       tips: wordTips(await listTips(db, user.id), profile.units, query),
       disputes: await listWaitingDisputes(db, user),
       latestTripsCursor: String(await readLatestRevision(db, user.id)),

@@ -28,11 +28,13 @@ export const vehicleRoutes: Routes = async (app, { db, now }) => {
   app.get('/vehicles', { schema: schemas.list }, ({ user }) => listVehicles(db, user.id));
 
   app.put('/vehicles/:id', { schema: schemas.save }, (request) =>
-    editOnce(db, request, (trx) => saveVehicleAndRescore(trx, keyOf(request), request.body)),
+    editOnce(db, request, (trx) => saveVehicleAndRescore(trx, keyOf(request), request.body, now())),
   );
 
   app.patch('/vehicles/:id', { schema: schemas.change }, (request) =>
-    editOnce(db, request, (trx) => changeVehicleAndRescore(trx, keyOf(request), request.body)),
+    editOnce(db, request, (trx) =>
+      changeVehicleAndRescore(trx, keyOf(request), request.body, now()),
+    ),
   );
 
   app.put('/vehicles/:id/default', { schema: schemas.makeDefault }, (request) =>

@@ -59,6 +59,8 @@ const ACCESS = [
   ['GET /challenges/CHALLENGE/leaderboard', COMPANY],
   ['PUT /challenges/CHALLENGE/entry', COMPANY],
   ['DELETE /challenges/CHALLENGE/entry', COMPANY],
+  ['PUT /challenges/CHALLENGE/claim', [401, 409, 409, 409, 404]],
+  ['PUT /prizes/PRIZE/given', ITS_MANAGERS],
   ['POST /challenges', ANY_MANAGER, () => ({ ...challengeForm, id: randomUUID() })],
   ['PUT /challenges/CHALLENGE', ITS_MANAGERS, challengeForm],
   ['POST /challenges/CHALLENGE/end', ITS_MANAGERS],
@@ -105,6 +107,9 @@ async function aFleet() {
   };
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(owner);
   await addDisputeIn(companyId);
+  const { id: challengeId } = await backend.addChallenge(manager, { startDate: '2027-01-06' });
+  const prize = { id: randomUUID(), userId: manager.id, challengeId, claimedAt: end.endAt };
+  await backend.db.insertInto('prizes').values(prize).execute();
   const ids = {
     TRIP: (
       await backend.addScoredTrip(owner, {
@@ -116,7 +121,8 @@ async function aFleet() {
     VEHICLE: (await backend.addVehicle(owner, { plate: SECRET })).id,
     TIP: (await phones.owner.read('/coaching/tips'))[0].id,
     DISPUTE: (await phones.manager.read('/disputes'))[0].id,
-    CHALLENGE: (await backend.addChallenge(manager)).id,
+    CHALLENGE: challengeId,
+    PRIZE: prize.id,
     DRAFT: (await backend.addChallenge(manager, { state: 'draft' })).id,
   };
   await phones.owner.put(`/challenges/${ids.CHALLENGE}/entry`);

@@ -2,6 +2,7 @@ import type { Profile, ProfileChanges, WorkingHours } from '@fleet/domain';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../platform/db/database.ts';
 import { accountDeleted, ApiError } from '../platform/http/ApiError.ts';
+import { refuseBorrowedNames } from './refuseBorrowedNames.ts';
 import { listManagedTeams } from './teams/management.ts';
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
@@ -48,9 +49,11 @@ export async function changeProfile(
   now: Date,
   asOf = Infinity,
 ): Promise<Profile> {
-  const { settingRevisions = {} } = await readProfile(trx, userId);
+  const profile = await readProfile(trx, userId);
+  const { settingRevisions = {} } = profile;
   const revisionOf = (name: string): number => settingRevisions[name] ?? 0;
   const newer = Object.entries(changes).filter(([name]) => asOf > revisionOf(name));
+  await refuseBorrowedNames(trx, profile, Object.fromEntries(newer));
   for (const [name] of newer) {
     const next = Math.max(now.getTime(), revisionOf(name) + 1);
     settingRevisions[name] = Math.min(asOf, next);

@@ -3,11 +3,13 @@ import { spendQuotaOnRow } from '../people/quota.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
 import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
+import { recountEntriesOfUser } from '../progress/challenges/recountEntries.ts';
 import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
 import { knownWaypoints, readDrive } from './copies/readDrive.ts';
 import { timeTogether } from './copies/timeTogether.ts';
 import { withoutPlaces } from './copies/waypoints.ts';
 import { eraseTrip } from './eraseTrip.ts';
+import { holdDeletedDrive } from './holdDrive.ts';
 import { recountTrips } from './recountTrip.ts';
 import { settleDrive } from './settleDrive.ts';
 
@@ -15,7 +17,7 @@ type DeletedTrip = TripKey & TripExtent & Pick<TripRow, 'waypoints' | 'receivedA
 
 /**
  * Erases a trip with its copies, those that are yet to arrive included. `unsent` is how the copies
- * are found of a trip that never left its phone.
+ * are found of a trip that never left its phone. Challenges go on counting it.
  */
 export function deleteTrip(
   db: Db,
@@ -24,6 +26,7 @@ export function deleteTrip(
   unsent?: TripExtent | null,
 ): Promise<void> {
   return withUserLock(db, key.userId, async (trx) => {
+    await holdDeletedDrive(trx, key, now, unsent);
     const trip = await eraseTrip(trx, key);
     // Erasing what is stored is never refused. Any other id only adds rows.
     if (!trip) await spendQuotaOnRow(trx, key.userId);
@@ -37,6 +40,8 @@ export function deleteTrip(
       changed.push(trip);
     }
     await recountTrips(trx, changed, now);
+    // A trip with no scores is in no week, but its distance has now been set aside.
+    if (changed.length === 0) await recountEntriesOfUser(trx, key.userId);
   });
 }
 

@@ -14,7 +14,7 @@ export async function recountTrip(
   now: Date,
 ): Promise<void> {
   await recountDriverWeek(trx, userId, weekStart);
-  await recountEntriesOfUser(trx, userId, now);
+  await recountEntriesOfUser(trx, userId);
   await coachDriver(trx, userId, now);
 }
 

@@ -9,15 +9,19 @@ import {
   tripPageSchema,
   tripSchema,
   tripVehicleSchema,
+  type Trip,
 } from '@fleet/domain';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Account } from '../people/accounts.ts';
 import { editOnce } from '../people/editOnce.ts';
+import type { Db } from '../platform/db/database.ts';
 import type { TripKey } from '../platform/db/tables/trips.ts';
 import type { Routes } from '../platform/http/Routes.ts';
 import { asOfQuery, idParams, replies } from '../platform/http/schemas.ts';
 import { deleteTrip } from './deleteTrip.ts';
 import { assignVehicle, denyRides, retryAnalysis, setExclusion } from './editTrip.ts';
+import { holdEditedDrive, scoreBeforeDeletion } from './holdDrive.ts';
 import { readHistoryPage } from './readHistory.ts';
 import { readTrip } from './readTrip.ts';
 import { CHANGES_PER_PAGE, readTripPage } from './readTripPage.ts';
@@ -66,7 +70,18 @@ const schemas = {
   retry: { ...oneTrip, summary: 'Analyse a failed trip again' },
 };
 
-export const tripRoutes: Routes = async (app, { db, now }) => {
+export const tripRoutes: Routes = async (app, services) => {
+  const { db, now } = services;
+
+  /** For an edit that can change what a trip counts for. */
+  async function editCounting(
+    request: FastifyRequest<{ Params: { id: string } }>,
+    edit: (trx: Db) => Promise<Trip>,
+  ): Promise<Trip> {
+    await holdEditedDrive(services, keyOf(request));
+    return editOnce(db, request, edit);
+  }
+
   app.get('/trips', { schema: schemas.page }, ({ user, query }) =>
     readTripPage(db, user.id, Number(query.since)),
   );
@@ -82,30 +97,31 @@ export const tripRoutes: Routes = async (app, { db, now }) => {
   app.get('/trips/:id', { schema: schemas.read }, (request) => readTrip(db, keyOf(request)));
 
   app.delete('/trips/:id', { schema: schemas.delete }, async (request) => {
+    await scoreBeforeDeletion(services, keyOf(request), request.body);
     await editOnce(db, request, (trx) => deleteTrip(trx, keyOf(request), now(), request.body));
     return { deletedId: request.params.id };
   });
 
   app.put('/trips/:id/vehicle', { schema: schemas.assignVehicle }, (request) =>
-    editOnce(db, request, (trx) =>
+    editCounting(request, (trx) =>
       assignVehicle(trx, keyOf(request), request.body.vehicleId, request.query.asOf),
     ),
   );
 
   app.put('/trips/:id/exclusion', { schema: schemas.exclude }, (request) =>
-    editOnce(db, request, (trx) =>
+    editCounting(request, (trx) =>
       setExclusion(trx, keyOf(request), request.body.reason, now(), request.query.asOf),
     ),
   );
 
   app.delete('/trips/:id/exclusion', { schema: schemas.include }, (request) =>
-    editOnce(db, request, (trx) =>
+    editCounting(request, (trx) =>
       setExclusion(trx, keyOf(request), null, now(), request.query.asOf),
     ),
   );
 
   app.delete('/trips/:id/rides', { schema: schemas.denyRides }, (request) =>
-    editOnce(db, request, (trx) => denyRides(trx, keyOf(request), now())),
+    editCounting(request, (trx) => denyRides(trx, keyOf(request), now())),
   );
 
   app.post('/trips/:id/retry', { schema: schemas.retry }, (request) =>

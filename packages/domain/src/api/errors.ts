@@ -25,6 +25,7 @@ export const ERROR_STATUS = {
   already_applied: 409,
   missing_chunks: 409,
   vehicle_limit: 409,
+  name_taken: 409,
   account_deleted: 410,
   trip_deleted: 410,
   too_large: 413,
@@ -42,6 +43,8 @@ export const errorReplySchema = z.object({
   // A plain string, so that an installed app can read the codes of a newer server.
   code: z.string(),
   message: z.string(),
+  /** Names the cause where the code is too broad for the app to word it. */
+  reason: z.string().optional(),
   /** With `missing_chunks`: the `seq` of each chunk to send again. */
   missing: z.array(z.int()).optional(),
 });

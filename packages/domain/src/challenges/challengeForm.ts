@@ -8,6 +8,9 @@ export const REWARD_TEXT_LENGTH = { min: 0, max: 200 };
 export const MAX_CHALLENGE_DAYS = 90;
 export const MAX_CHALLENGE_DISTANCE_KM = 100_000;
 
+const MAX_CHALLENGE_TEAMS = 1000;
+
+/** An edit keeps what is stored for an optional field that it leaves out. */
 export const challengeFormSchema = z.object({
   title: lineOfText(CHALLENGE_TITLE_LENGTH),
   metric: z.enum(CHALLENGE_METRICS),
@@ -17,24 +20,25 @@ export const challengeFormSchema = z.object({
     .number('not_a_number')
     .min(0, 'too_small')
     .max(MAX_CHALLENGE_DISTANCE_KM, 'too_big'),
+  /** An entry with more than this share set aside by hand is not ranked. Null for no limit. */
+  maxSetAsideShare: z.number().min(0).max(1).nullish(),
   rewardText: lineOfText(REWARD_TEXT_LENGTH),
+  /** Null for the whole company. */
+  teamIds: z.array(z.uuid()).min(1, 'no_team').max(MAX_CHALLENGE_TEAMS).nullish(),
   isDraft: z.boolean(),
+  /** Of the challenge as the manager saw it. The edit is refused if another has come since. */
+  revision: z.int().optional(),
 });
 export type ChallengeForm = z.infer<typeof challengeFormSchema>;
 
 /** The phone makes the id, so that a repeated request makes no second challenge. */
 export const newChallengeSchema = challengeFormSchema.extend({ id: z.uuid() });
 
-type ChallengeDateProblem =
+export type ChallengeDateProblem =
   | { field: 'startDate'; code: 'start_in_past' }
   | { field: 'endDate'; code: 'end_not_after_start' | 'too_many_days' | 'end_in_past' };
 
 type SavedChallenge = Pick<Challenge, 'status' | 'startDate'>;
-
-/** A running challenge may keep the start that it has. */
-export function earliestChallengeStart(today: IsoDate, saved?: SavedChallenge): IsoDate {
-  return saved?.status === 'active' ? saved.startDate : today;
-}
 
 /** `today` is in the company's zone, and `saved` is the challenge before an edit. */
 export function challengeDateProblems(
@@ -43,7 +47,7 @@ export function challengeDateProblems(
   saved?: SavedChallenge,
 ): ChallengeDateProblem[] {
   const problems: ChallengeDateProblem[] = [];
-  const earliestStart = earliestChallengeStart(today, saved);
+  const earliestStart = saved?.status === 'active' ? saved.startDate : today;
   const daysIncluded = daysBetween(startDate, endDate) + 1;
   if (startDate < earliestStart) problems.push({ field: 'startDate', code: 'start_in_past' });
   if (endDate <= startDate) problems.push({ field: 'endDate', code: 'end_not_after_start' });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { areResultsFinal, challengePeriod, challengeStatus } from './challengeStatus.ts';
+import { challengePeriod, challengeStatus, uploadDeadline } from './challengeStatus.ts';
 
 const march = challengePeriod({ startDate: '2027-03-01', endDate: '2027-03-31' }, 'Europe/Paris');
 const published = { ...march, state: 'published' };
@@ -24,7 +24,6 @@ test.each(['draft', 'cancelled'])('the clock does not move a %s challenge', (sta
   expect(challengeStatus({ ...march, state }, new Date('2027-03-15'))).toBe(state);
 });
 
-test('results become final 72 hours after the end', () => {
-  expect(areResultsFinal(published, new Date('2027-04-03T21:59:59Z'))).toBe(false);
-  expect(areResultsFinal(published, new Date('2027-04-03T22:00:00Z'))).toBe(true);
+test('uploads count until 72 hours after the end', () => {
+  expect(uploadDeadline(march)).toEqual(new Date('2027-04-03T22:00:00Z'));
 });

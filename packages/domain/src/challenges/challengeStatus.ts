@@ -4,6 +4,8 @@ import type { Challenge, ChallengeStatus } from './challenge.ts';
 
 /** How long after the end a late upload still counts. */
 export const LATE_UPLOAD_HOURS = 72;
+/** After the end, a mark moves an entry only if its trip began in so many last hours. */
+export const LATE_MARK_HOURS = 48;
 
 /** What a manager decided. The rest of a challenge's status comes from the clock. */
 export type ChallengeState = 'draft' | 'published' | 'cancelled';
@@ -35,11 +37,18 @@ export function challengeStatus(
   return now >= new Date(startsAt) ? 'active' : 'upcoming';
 }
 
-/** A challenge that ended at this instant, or before it, has final results. */
+/** A challenge that ended at this instant, or before it, takes no more uploads. */
 export function latestFinalEnd(now: Date): string {
   return new Date(now.getTime() - LATE_UPLOAD_HOURS * HOUR_MS).toISOString();
 }
 
-export function areResultsFinal({ state, endsAt }: StoredChallenge, now: Date): boolean {
-  return state === 'published' && endsAt <= latestFinalEnd(now);
+/** A trip counts if the server acknowledged it before this instant, whenever it is scored. */
+export function uploadDeadline({ endsAt }: ChallengePeriod): Date {
+  return new Date(Date.parse(endsAt) + LATE_UPLOAD_HOURS * HOUR_MS);
+}
+
+/** In a challenge that has ended, a driver's edits to trips that began before this move nothing. */
+export function settledBefore(challenge: ChallengePeriod, now: Date): Date {
+  const openHours = now < uploadDeadline(challenge) ? LATE_MARK_HOURS : 0;
+  return new Date(Date.parse(challenge.endsAt) - openHours * HOUR_MS);
 }

@@ -1,4 +1,15 @@
 import type { ChallengeStatus } from './challenge.ts';
+import type { ChallengeDateProblem } from './challengeForm.ts';
+
+/** The `reason` in the server's refusal of a step. */
+export type ChallengeRefusal =
+  | `challenge_${ChallengeStatus | 'gone' | 'changed' | 'limit'}`
+  | ChallengeDateProblem['code']
+  | 'start_and_metric_fixed'
+  | 'team_gone'
+  | 'not_in_team'
+  | 'not_your_teams'
+  | 'not_a_winner';
 
 type ChallengeStep = 'join' | 'leave' | 'edit' | 'end' | 'cancel';
 

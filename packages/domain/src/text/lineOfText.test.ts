@@ -9,6 +9,8 @@ test('text in any script is kept, without the spaces around it', () => {
 
 test.each([
   ['   ', 'too_short'],
+  ['\u200B\u2060', 'too_short'],
+  ['\u3164 \u2800\uFE0F', 'too_short'],
   ['eleven long', 'too_long'],
   ['two\nlines', 'not_printable'],
   ['nul\0', 'not_printable'],

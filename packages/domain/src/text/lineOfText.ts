@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { visibleText } from './visibleText.ts';
 
 // PostgreSQL cannot store NUL or half a surrogate pair, and no label needs a control character.
 const PRINTABLE = /^[^\p{Cc}\p{Cs}]*$/u;
@@ -10,5 +11,9 @@ export function lineOfText({ min, max }: { min: number; max: number }): z.ZodStr
     .trim()
     .min(min, 'too_short')
     .max(max, 'too_long')
-    .regex(PRINTABLE, 'not_printable');
+    .regex(PRINTABLE, 'not_printable')
+    .refine((text) => min === 0 || visibleText(text) !== '', {
+      error: 'too_short',
+      when: ({ issues }) => issues.length === 0,
+    });
 }

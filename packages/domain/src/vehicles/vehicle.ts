@@ -23,6 +23,9 @@ export type VehicleForm = z.infer<typeof vehicleFormSchema>;
 
 export const vehicleSchema = vehicleFormSchema.extend({
   id: z.uuid(),
+  // The first release stored some that the form now refuses.
+  name: z.string(),
+  plate: z.string().nullable(),
   isDefault: z.boolean(),
   createdAt: instantSchema,
   deletedAt: instantSchema.nullable(),

@@ -29,7 +29,10 @@ const NOT_EXPORTED = {
   'challenges.startsAt': NOBODYS,
   'challenges.endsAt': NOBODYS,
   'challenges.state': NOBODYS,
-  'challenges.finalParticipants': NOBODYS,
+  'challenges.participants': NOBODYS,
+  'challenges.isFinal': NOBODYS,
+  'challenges.teamIds': NOBODYS,
+  'challenges.revision': NOBODYS,
   'challenges.createdBy': 'Exported as isMadeByYou, since it may name someone else',
   'challenges.numberSeed': 'Would help to unmask “Driver #n”',
   'managerSessions.idHash': SECRET,
@@ -61,6 +64,7 @@ async function aPersonWithEverything() {
   await phone.delete(`/trips/${(await backend.addScoredTrip(user)).id}`);
   const { id: challengeId } = await backend.addChallenge(user);
   await phone.put(`/challenges/${challengeId}/entry`);
+  await insert('prizes', { userId, challengeId, claimedAt: TEST_NOW });
   await insert('withdrawnEntries', { userId, challengeId, withdrawnAt: TEST_NOW });
   await insert('pooledWeeks', { userId, weekStart: '2027-01-04', lastTripAt: TEST_NOW });
   await phone.put('/me/recording-health', { isHealthy: true });

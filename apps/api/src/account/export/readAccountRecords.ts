@@ -14,6 +14,8 @@ const OWN_TABLES = [
   'pooledWeeks',
   'recordingHealth',
   'challengeEntries',
+  'heldTrips',
+  'prizes',
   'withdrawnEntries',
   'invitations',
   'helpRequests',
@@ -72,6 +74,7 @@ function readChallengesMadeOrEntered(db: Db, userId: string): Promise<object[]> 
   return db
     .selectFrom('challenges')
     .select(['id', 'title', 'metric', 'startDate', 'endDate', 'minDistanceKm', 'rewardText'])
+    .select(['maxSetAsideShare', 'changes'])
     .select((eb) => eb('createdBy', '=', userId).as('isMadeByYou'))
     .where((eb) => eb('createdBy', '=', userId).or('id', 'in', entered))
     .execute();

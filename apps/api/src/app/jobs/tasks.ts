@@ -5,6 +5,7 @@ import { dropSpentSignIns } from '../../people/signIn/dropSpentSignIns.ts';
 import { PING } from '../../platform/jobs/isWorkerRunning.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 import { freezeResults } from '../../progress/challenges/freezeResults.ts';
+import { storeRanks } from '../../progress/challenges/storeRanks.ts';
 import {
   COACH_ALL_DRIVERS,
   COACH_BATCH,
@@ -26,6 +27,7 @@ export const TASKS: Record<string, Task> = {
   [PING]: async () => {},
   [SCORE_TRIP]: scoreTrip,
   [FREE_STALLED_JOBS]: freeStalledJobs,
+  store_ranks: storeRanks,
   freeze_results: freezeResults,
   [COACH_ALL_DRIVERS]: coachAllDrivers,
   [COACH_BATCH]: coachBatch,
@@ -39,7 +41,8 @@ export const TASKS: Record<string, Task> = {
 /** Times are in UTC. */
 export const SCHEDULE: CronItem[] = [
   { task: FREE_STALLED_JOBS, match: '* * * * *' },
-  { task: 'freeze_results', match: '*/15 * * * *' },
+  { task: 'store_ranks', match: '* * * * *', options: { jobKey: 'store_ranks' } },
+  { task: 'freeze_results', match: '* * * * *', options: { jobKey: 'freeze_results' } },
   { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
   { task: APPLY_RETENTION, match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
   { task: 'drop_spent_sign_ins', match: '40 * * * *' },

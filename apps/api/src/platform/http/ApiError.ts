@@ -1,12 +1,14 @@
 import type { ErrorCode, ErrorReply } from '@fleet/domain';
 
+type Details = Omit<ErrorReply, 'code' | 'message'>;
+
 /** A refusal whose message is meant for the caller. */
 export class ApiError extends Error {
   override name = 'ApiError';
   readonly code: ErrorCode;
-  readonly details: Pick<ErrorReply, 'missing'>;
+  readonly details: Details;
 
-  constructor(code: ErrorCode, message: string, details: Pick<ErrorReply, 'missing'> = {}) {
+  constructor(code: ErrorCode, message: string, details: Details = {}) {
     super(message);
     this.code = code;
     this.details = details;

@@ -1,14 +1,14 @@
 import { localDate, STATUSES_ALLOWING } from '@fleet/domain';
 import { companyTimeZone } from '../../people/companyTimeZone.ts';
 import type { Db } from '../../platform/db/database.ts';
-import { lockChallenge, requireStatus } from './lockChallenge.ts';
+import { lockManagedChallenge, requireStatus } from './lockChallenge.ts';
 import type { Caller } from './readChallenges.ts';
 
 /** Finishes a running challenge now. Trips that began before this moment still count. */
 export function endChallenge(db: Db, caller: Caller, id: string): Promise<void> {
   const { user, now } = caller;
   return db.transaction().execute(async (trx) => {
-    const challenge = await lockChallenge(trx, caller, id);
+    const challenge = await lockManagedChallenge(trx, caller, id);
     if (challenge.status === 'finished') return;
     requireStatus(challenge, STATUSES_ALLOWING.end, 'ended');
     const endDate = localDate(now.getTime(), await companyTimeZone(trx, user.companyId));
@@ -22,7 +22,7 @@ export function endChallenge(db: Db, caller: Caller, id: string): Promise<void> 
 
 export function cancelChallenge(db: Db, caller: Caller, id: string): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    const challenge = await lockChallenge(trx, caller, id);
+    const challenge = await lockManagedChallenge(trx, caller, id);
     if (challenge.status === 'cancelled') return;
     requireStatus(challenge, STATUSES_ALLOWING.cancel, 'cancelled');
     await trx
@@ -35,7 +35,7 @@ export function cancelChallenge(db: Db, caller: Caller, id: string): Promise<voi
 
 export function deleteDraft(db: Db, caller: Caller, id: string): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    requireStatus(await lockChallenge(trx, caller, id), ['draft'], 'deleted');
+    requireStatus(await lockManagedChallenge(trx, caller, id), ['draft'], 'deleted');
     await trx.deleteFrom('challenges').where('id', '=', id).execute();
   });
 }

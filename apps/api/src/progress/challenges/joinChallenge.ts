@@ -1,11 +1,13 @@
 import { createHmac } from 'node:crypto';
-import { STATUSES_ALLOWING } from '@fleet/domain';
+import { STATUSES_ALLOWING, type Challenge } from '@fleet/domain';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { ChallengeRow } from '../../platform/db/tables/challenges.ts';
+import { coversPooledTrips, rememberWithdrawals } from '../entryPrivacy.ts';
 import { lockChallenge, requireStatus } from './lockChallenge.ts';
-import type { Caller } from './readChallenges.ts';
+import { readChallenge, type Caller } from './readChallenges.ts';
 import { recountEntry } from './recountEntries.ts';
+import { refusal } from './refusal.ts';
 
 /** The driver's trips since the start count, whenever they join. */
 export function joinChallenge(db: Db, caller: Caller, challengeId: string): Promise<void> {
@@ -13,24 +15,40 @@ export function joinChallenge(db: Db, caller: Caller, challengeId: string): Prom
   return withUserLock(db, userId, async (trx) => {
     const challenge = await lockChallenge(trx, caller, challengeId);
     requireStatus(challenge, STATUSES_ALLOWING.join, 'joined');
+    if (!challenge.isForMe) {
+      throw refusal('forbidden', 'not_in_team', 'This challenge is for other teams');
+    }
+    const driverNumber = await freeDriverNumber(trx, challenge, userId);
+    const isRankOnly = await coversPooledTrips(trx, caller.user, challenge);
     await trx
       .insertInto('challengeEntries')
-      .values({ userId, challengeId, driverNumber: await freeDriverNumber(trx, challenge, userId) })
+      .values({ userId, challengeId, driverNumber, isRankOnly })
       .onConflict((conflict) => conflict.columns(['userId', 'challengeId']).doNothing())
       .execute();
     await recountEntry(trx, challenge, userId);
+    await forgetCount(trx, challengeId);
   });
 }
 
-export function leaveChallenge(db: Db, caller: Caller, challengeId: string): Promise<void> {
+/** Gives the challenge as they leave it, since someone who has moved team cannot read it after. */
+export function leaveChallenge(db: Db, caller: Caller, challengeId: string): Promise<Challenge> {
   const userId = caller.user.id;
   return withUserLock(db, userId, async (trx) => {
     requireStatus(await lockChallenge(trx, caller, challengeId), STATUSES_ALLOWING.leave, 'left');
+    const challenge = await readChallenge(trx, caller, challengeId);
+    if (!challenge.entry) return challenge;
     await trx
       .deleteFrom('challengeEntries')
       .where((eb) => eb.and({ userId, challengeId }))
       .execute();
+    await rememberWithdrawals(trx, [{ userId, challengeId }], caller.now);
+    await forgetCount(trx, challengeId);
+    return { ...challenge, entry: null, participants: challenge.participants - 1 };
   });
+}
+
+async function forgetCount(trx: Db, id: string): Promise<void> {
+  await trx.updateTable('challenges').set({ participants: null }).where('id', '=', id).execute();
 }
 
 /**

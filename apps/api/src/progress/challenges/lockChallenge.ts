@@ -1,21 +1,41 @@
 import { challengeStatus, type ChallengeStatus } from '@fleet/domain';
 import type { Db } from '../../platform/db/database.ts';
 import type { ChallengeRow } from '../../platform/db/tables/challenges.ts';
-import { ApiError } from '../../platform/http/ApiError.ts';
-import { challengeNotFound, isVisibleTo, type Caller } from './readChallenges.ts';
+import { isFor, isRunBy, isVisibleTo } from './challengeAccess.ts';
+import type { Caller } from './readChallenges.ts';
+import { challengeNotFound, notYourTeams, refusal } from './refusal.ts';
 
-export type LockedChallenge = ChallengeRow & { status: ChallengeStatus };
+export type LockedChallenge = ChallengeRow & {
+  status: ChallengeStatus;
+  isForMe: boolean;
+  isManagedByMe: boolean;
+};
 
 /** Reads a challenge that the caller may see, and keeps it as it is until the transaction ends. */
-export async function lockChallenge(trx: Db, caller: Caller, id: string): Promise<LockedChallenge> {
+export async function lockChallenge(
+  trx: Db,
+  { user, now }: Caller,
+  id: string,
+): Promise<LockedChallenge> {
   const challenge = await trx
     .selectFrom('challenges')
     .selectAll()
+    .select([isFor(user).as('isForMe'), isRunBy(user).as('isManagedByMe')])
     .where('id', '=', id)
-    .where(isVisibleTo(caller))
+    .where(isVisibleTo(user, now))
     .forUpdate()
     .executeTakeFirstOrThrow(challengeNotFound);
-  return { ...challenge, status: challengeStatus(challenge, caller.now) };
+  return { ...challenge, status: challengeStatus(challenge, now) };
+}
+
+export async function lockManagedChallenge(
+  trx: Db,
+  caller: Caller,
+  id: string,
+): Promise<LockedChallenge> {
+  const challenge = await lockChallenge(trx, caller, id);
+  if (!challenge.isManagedByMe) throw notYourTeams();
+  return challenge;
 }
 
 /** `action` completes the sentence "it cannot be …". */
@@ -25,8 +45,9 @@ export function requireStatus(
   action: string,
 ): void {
   if (allowed.includes(status)) return;
-  throw new ApiError(
+  throw refusal(
     'conflict',
+    `challenge_${status}`,
     `This challenge has the status ${status}, so it cannot be ${action}`,
   );
 }

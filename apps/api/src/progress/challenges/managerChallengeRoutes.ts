@@ -8,6 +8,7 @@ import { managersOnly } from '../../people/managersOnly.ts';
 import type { Routes } from '../../platform/http/Routes.ts';
 import { idParams, replies } from '../../platform/http/schemas.ts';
 import { cancelChallenge, deleteDraft, endChallenge } from './closeChallenge.ts';
+import { markPrizeGiven } from './prizes.ts';
 import { readChallenge } from './readChallenges.ts';
 import { createChallenge, editChallenge } from './saveChallenge.ts';
 
@@ -25,6 +26,7 @@ const schemas = {
   },
   end: { ...oneChallenge, summary: 'Finish a running challenge now (managers)' },
   cancel: { ...oneChallenge, summary: 'Cancel a challenge (managers)' },
+  give: { ...oneChallenge, summary: 'Mark a claimed prize as given (managers)' },
   delete: {
     summary: 'Delete a draft (managers)',
     params: idParams,
@@ -57,6 +59,11 @@ export const managerChallengeRoutes: Routes = async (app, { db, now }) => {
     const caller = { user, now: now() };
     await cancelChallenge(db, caller, params.id);
     return readChallenge(db, caller, params.id);
+  });
+
+  app.put('/prizes/:id/given', { schema: schemas.give }, async ({ user, params }) => {
+    const caller = { user, now: now() };
+    return readChallenge(db, caller, await markPrizeGiven(db, caller, params.id));
   });
 
   app.delete('/challenges/:id', { schema: schemas.delete }, async ({ user, params }) => {

@@ -1,15 +1,17 @@
+import { challengeStatus, type Challenge, type ChallengeEntry, type Prize } from '@fleet/domain';
 import {
-  areResultsFinal,
-  challengeStatus,
-  type Challenge,
-  type ChallengeEntry,
-} from '@fleet/domain';
-import { expressionBuilder, type AliasableExpression, type Expression, type SqlBool } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
+  expressionBuilder,
+  sql,
+  type AliasableExpression,
+  type Expression,
+  type SqlBool,
+} from 'kysely';
+import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Account } from '../../people/accounts.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { Tables } from '../../platform/db/tables/Tables.ts';
-import { ApiError } from '../../platform/http/ApiError.ts';
+import { isFor, isRunBy, isVisibleTo } from './challengeAccess.ts';
+import { challengeNotFound } from './refusal.ts';
 
 /** What a challenge looks like depends on who asks, and when. */
 export interface Caller {
@@ -17,92 +19,142 @@ export interface Caller {
   now: Date;
 }
 
-export const PAST_CHALLENGES_LISTED = 20;
+/** Live ones read every entry. Stored ones can be a minute behind other drivers' trips. */
+type Ranks = 'live' | 'stored';
 
-export const challengeNotFound = (): ApiError => new ApiError('not_found', 'Challenge not found');
+export const PAST_CHALLENGES_LISTED = 20;
+const CANCELLED_CHALLENGES_LISTED = 5;
 
 const eb = expressionBuilder<Tables, 'challenges'>();
 
-/** A manager sees all of the company's. A driver sees the open ones, and those that they entered. */
-export function isVisibleTo({ user, now }: Caller): Expression<SqlBool> {
-  const isOfCompany = eb('companyId', '=', user.companyId);
-  if (user.role === 'manager') return isOfCompany;
-  const isOpen = eb('state', '=', 'published').and('endsAt', '>', now.toISOString());
-  const entered = eb
-    .selectFrom('challengeEntries')
-    .select('challengeId')
-    .where('userId', '=', user.id);
-  return isOfCompany.and(eb.or([isOpen, eb('id', 'in', entered)]));
-}
-
-/** Those that end last come first. */
-export function listChallenges(db: Db, caller: Caller): Promise<Challenge[]> {
+/** Those that end last come first. Every sync reads this. */
+export function listChallenges(db: Db, caller: Caller): Promise<Required<Challenge>[]> {
   const isPast = eb('state', '!=', 'draft').and('endsAt', '<=', caller.now.toISOString());
-  const latestPast = db
+  const past = db
     .selectFrom('challenges')
     .select('id')
-    .where(isVisibleTo(caller))
+    .where(isVisibleTo(caller.user, caller.now))
     .where(isPast)
-    .orderBy('endsAt', 'desc')
-    .limit(PAST_CHALLENGES_LISTED);
-  return challengesWhere(db, caller, eb.or([eb.not(isPast), eb('id', 'in', latestPast)]));
+    .orderBy('endsAt', 'desc');
+  const waitingPrizes = eb
+    .selectFrom('prizes')
+    .whereRef('challengeId', '=', 'challenges.id')
+    .where('givenAt', 'is', null);
+  const isListed = eb.or([
+    eb.not(isPast),
+    eb('id', 'in', past.where('state', '=', 'published').limit(PAST_CHALLENGES_LISTED)),
+    eb('id', 'in', past.where('state', '=', 'cancelled').limit(CANCELLED_CHALLENGES_LISTED)),
+    eb.and([isRunBy(caller.user), eb.exists(waitingPrizes)]),
+  ]);
+  return challengesWhere(db, caller, isListed, 'stored');
 }
 
 export async function readChallenge(db: Db, caller: Caller, id: string): Promise<Challenge> {
-  const [challenge] = await challengesWhere(db, caller, eb('id', '=', id));
+  const [challenge] = await challengesWhere(db, caller, eb('id', '=', id), 'live');
   if (!challenge) throw challengeNotFound();
   return challenge;
 }
 
 async function challengesWhere(
   db: Db,
-  caller: Caller,
+  { user, now }: Caller,
   condition: Expression<SqlBool>,
-): Promise<Challenge[]> {
+  ranks: Ranks,
+): Promise<Required<Challenge>[]> {
+  const teams = eb
+    .selectFrom('teams')
+    .select(['teams.id', 'name'])
+    .where(sql<boolean>`teams.id = any(team_ids)`)
+    .orderBy('name');
   const rows = await db
     .selectFrom('challenges')
     .selectAll()
-    .select([participants().as('participants'), entryOf(caller.user).as('entry')])
-    .where(isVisibleTo(caller))
+    .select([entrants(ranks).as('entrants'), entryOf(user, ranks).as('entry')])
+    .select([isFor(user).as('isForMe'), isRunBy(user).as('isManagedByMe')])
+    .select(jsonArrayFrom(teams).as('teams'))
+    .where(isVisibleTo(user, now))
     .where(condition)
     .orderBy('endsAt', 'desc')
     .orderBy('id')
     .execute();
+  const claimable = rows.filter(({ isFinal, isManagedByMe }) => isFinal && isManagedByMe);
+  const prizes = await readPrizes(db, claimable);
   return rows.map((row) => ({
     ...row,
-    status: challengeStatus(row, caller.now),
-    resultsFinal: areResultsFinal(row, caller.now),
+    status: challengeStatus(row, now),
+    resultsFinal: row.isFinal && row.state === 'published',
+    participants: row.entrants,
+    teams: row.teamIds && row.teams,
+    prizes: prizes.filter(({ challengeId }) => challengeId === row.id),
   }));
 }
 
-function participants(): AliasableExpression<number> {
-  const count = eb
-    .selectFrom('challengeStandings')
-    .select(eb.fn.countAll<number>().as('count'))
-    .whereRef('challengeId', '=', 'challenges.id');
-  return eb.fn.coalesce('finalParticipants', count.$asScalar()).$notNull();
+const standings = eb.selectFrom('challengeStandings').whereRef('challengeId', '=', 'challenges.id');
+
+function entrants(ranks: Ranks): AliasableExpression<number> {
+  const count = standings.select(eb.fn.countAll().as('count'));
+  return storedOrLive(ranks, 'participants', count);
 }
 
-/** Ranking reads the other entries, so it is skipped where there is no rank or it is frozen. */
-function entryOf(user: Account): AliasableExpression<ChallengeEntry | null> {
-  const liveRank = eb
-    .selectFrom('challengeStandings')
-    .select('rank')
+function entryOf(user: Account, ranks: Ranks): AliasableExpression<ChallengeEntry | null> {
+  const liveRank = standings.select('rank').where('userId', '=', user.id).limit(1);
+  const prize = eb
+    .selectFrom('prizes')
+    .select(
+      sql<'claimed' | 'given'>`case when given_at is null then 'claimed' else 'given' end`.as(
+        'prize',
+      ),
+    )
     .whereRef('challengeId', '=', 'challenges.id')
-    .where('userId', '=', user.id)
-    .limit(1)
-    .$asScalar();
+    .where('userId', '=', user.id);
   return eb
     .selectFrom('challengeEntries')
-    .select(({ ref, fn }) =>
+    .select(({ ref }) =>
       jsonBuildObject({
         score: ref('score'),
         distanceKm: ref('distanceKm'),
         qualified: ref('qualified'),
-        rank: eb.case().when(ref('qualified')).then(fn.coalesce('finalRank', liveRank)).end(),
+        rank: eb
+          .case()
+          .when(ref('qualified'))
+          .then(storedOrLive(ranks, 'rank', liveRank))
+          .end(),
+        setAsideShare: ref('setAsideShare'),
+        isRankOnly: ref('isRankOnly'),
+        unmeasured: jsonBuildObject({
+          trips: ref('unmeasuredTrips'),
+          distanceKm: ref('unmeasuredKm'),
+        }),
+        prize: prize.$asScalar(),
       }).as('entry'),
     )
     .whereRef('challengeId', '=', 'challenges.id')
     .where('userId', '=', user.id)
     .$asScalar();
+}
+
+/** Final results are always the stored ones. A figure that is not stored yet is always live. */
+function storedOrLive(
+  ranks: Ranks,
+  column: 'participants' | 'rank',
+  live: Expression<unknown>,
+): AliasableExpression<number> {
+  const takesStored = ranks === 'stored' ? sql`true` : sql`is_final`;
+  return sql`coalesce(case when ${takesStored} then ${sql.ref(column)} end, ${live})`;
+}
+
+async function readPrizes(
+  db: Db,
+  challenges: { id: string }[],
+): Promise<(Prize & { challengeId: string })[]> {
+  if (challenges.length === 0) return [];
+  const ids = challenges.map(({ id }) => id);
+  return db
+    .selectFrom('prizes')
+    .innerJoin('users', 'users.id', 'prizes.userId')
+    .select(['prizes.id', 'challengeId', 'displayName as name', 'claimedAt', 'givenAt'])
+    .where('challengeId', 'in', ids)
+    .orderBy('claimedAt')
+    .orderBy('prizes.id')
+    .execute();
 }

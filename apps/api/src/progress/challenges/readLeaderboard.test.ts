@@ -2,6 +2,7 @@ import { LEADERBOARD_ROWS } from '@fleet/domain';
 import { expect, test } from 'vitest';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
 import { freezeResults } from './freezeResults.ts';
+import { storeRanks } from './storeRanks.ts';
 
 const backend = await useTestBackend();
 
@@ -69,6 +70,31 @@ test('my entry has the rank of my row', async () => {
   expect((await backend.as(me).read(contest.path)).entry.rank).toBe(2);
 });
 
+test('being overtaken shows in the challenge at once, and in the list once ranks are stored', async () => {
+  const { leader, enter, path } = await aContestWithALeader();
+  await storeRanks(backend.services);
+  const second = { participants: 3, entry: { rank: 2 } };
+
+  await enter({}, { safetyScore: 10 });
+  expect(await backend.as(leader).read(path)).toMatchObject(second);
+
+  await storeRanks(backend.services);
+  expect(await backend.as(leader).read('/challenges')).toMatchObject([second]);
+});
+
+test('only they see the figures of someone who joins after a week has closed', async () => {
+  const { manager, join, rows } = await aContest();
+  const late = await backend.addDriver({ companyId: manager.companyId });
+  const { weekStart, startAt } = await backend.addScoredTrip(late);
+  const pooled = { userId: late.id, weekStart, lastTripAt: startAt };
+  await backend.db.insertInto('pooledWeeks').values(pooled).execute();
+
+  await join(late);
+
+  expect(await rows()).toMatchObject([{ rank: 1, score: null, distanceKm: 0, isRankOnly: true }]);
+  expect(await rows(late)).toMatchObject([{ rank: 1, score: 10, distanceKm: 20 }]);
+});
+
 test('even a manager gets no name or id of a driver who opted out', async () => {
   const contest = await aContest();
   await contest.enter({ leaderboardOptOut: true }, {});
@@ -81,6 +107,8 @@ test('even a manager gets no name or id of a driver who opted out', async () => 
       distanceKm: 20,
       qualified: true,
       rank: 1,
+      setAsideShare: 0,
+      isRankOnly: false,
     },
   ]);
 });

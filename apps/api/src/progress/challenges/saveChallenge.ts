@@ -1,27 +1,26 @@
-import {
-  challengeDateProblems,
-  challengePeriod,
-  localDate,
-  STATUSES_ALLOWING,
-  type ChallengeForm,
-} from '@fleet/domain';
-import { companyTimeZone } from '../../people/companyTimeZone.ts';
+import { isDeepStrictEqual } from 'node:util';
+import { CHALLENGE_CHANGES, STATUSES_ALLOWING, type ChallengeForm } from '@fleet/domain';
 import { spendQuotaOnRow } from '../../people/quota.ts';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
-import type { ChallengeRow } from '../../platform/db/tables/challenges.ts';
-import { ApiError } from '../../platform/http/ApiError.ts';
-import { lockChallenge, requireStatus, type LockedChallenge } from './lockChallenge.ts';
-import { listChallenges, type Caller } from './readChallenges.ts';
+import { challengeColumns, type FormColumns } from './challengeColumns.ts';
+import { lockManagedChallenge, requireStatus } from './lockChallenge.ts';
+import { withChanges } from './noteChanges.ts';
+import type { Caller } from './readChallenges.ts';
 import { recountEntriesOfChallenge } from './recountEntries.ts';
-
-type FormColumns = Omit<ChallengeForm, 'isDraft'> &
-  Pick<ChallengeRow, 'state' | 'startsAt' | 'endsAt'>;
+import { refusal } from './refusal.ts';
 
 /** Every sync reads them all. */
 export const MAX_CURRENT_CHALLENGES = 50;
 
-const RULES_OF_COUNTING = ['metric', 'minDistanceKm', 'startsAt', 'endsAt'] as const;
+const FIELDS = CHALLENGE_CHANGES.filter((change) => change !== 'scoringRules');
+const RULES_OF_COUNTING = [
+  'metric',
+  'minDistanceKm',
+  'maxSetAsideShare',
+  'startsAt',
+  'endsAt',
+] as const;
 
 /** Sent again with the same id, as after a lost reply, it edits that challenge. */
 export function createChallenge(
@@ -36,7 +35,7 @@ export function createChallenge(
     if (existing.length > 0) return applyEdit(trx, caller, id, form);
     await requireRoomForAnother(trx, caller);
     await spendQuotaOnRow(trx, createdBy);
-    const columns = await checkedColumns(trx, caller, form);
+    const columns = await challengeColumns(trx, caller, form);
     await trx
       .insertInto('challenges')
       .values({ ...columns, id, companyId, createdBy })
@@ -53,37 +52,40 @@ export function editChallenge(
   return db.transaction().execute((trx) => applyEdit(trx, caller, id, form));
 }
 
-async function requireRoomForAnother(trx: Db, caller: Caller): Promise<void> {
-  const listed = await listChallenges(trx, caller);
-  const current = listed.filter(({ status }) => status !== 'finished' && status !== 'cancelled');
+async function requireRoomForAnother(trx: Db, { user, now }: Caller): Promise<void> {
+  const current = await trx
+    .selectFrom('challenges')
+    .select('id')
+    .where('companyId', '=', user.companyId)
+    .where((eb) => eb('state', '=', 'draft').or('endsAt', '>', now.toISOString()))
+    .execute();
   if (current.length < MAX_CURRENT_CHALLENGES) return;
-  throw new ApiError(
-    'conflict',
-    `A company can have at most ${MAX_CURRENT_CHALLENGES} unfinished challenges`,
-  );
+  const message = `A company can have at most ${MAX_CURRENT_CHALLENGES} unfinished challenges`;
+  throw refusal('conflict', 'challenge_limit', message);
 }
 
 async function applyEdit(trx: Db, caller: Caller, id: string, form: ChallengeForm): Promise<void> {
-  const before = await lockChallenge(trx, caller, id);
+  const before = await lockManagedChallenge(trx, caller, id);
   requireStatus(before, STATUSES_ALLOWING.edit, 'edited');
   if (form.isDraft) requireStatus(before, ['draft'], 'made a draft again');
 
-  const columns = await checkedColumns(trx, caller, form, before);
-  await trx.updateTable('challenges').set(columns).where('id', '=', id).execute();
-  if (RULES_OF_COUNTING.some((rule) => columns[rule] !== before[rule])) {
+  const columns = await challengeColumns(trx, caller, form, before);
+  const differs = (name: keyof FormColumns): boolean =>
+    !isDeepStrictEqual(columns[name], before[name]);
+  const changed = FIELDS.filter(differs);
+  // As after a lost reply, which is no conflict with another manager.
+  if (changed.length === 0 && !differs('state')) return;
+  if (form.revision !== undefined && form.revision !== before.revision) {
+    throw refusal('conflict', 'challenge_changed', 'This challenge was changed since you read it');
+  }
+
+  const changes = withChanges(before.status === 'draft' ? [] : changed, caller.now);
+  await trx
+    .updateTable('challenges')
+    .set({ ...columns, changes, revision: before.revision + 1 })
+    .where('id', '=', id)
+    .execute();
+  if (RULES_OF_COUNTING.some(differs)) {
     await recountEntriesOfChallenge(trx, { ...before, ...columns });
   }
-}
-
-async function checkedColumns(
-  trx: Db,
-  { user, now }: Caller,
-  { isDraft, ...form }: ChallengeForm,
-  before?: LockedChallenge,
-): Promise<FormColumns> {
-  const timeZone = await companyTimeZone(trx, user.companyId);
-  const today = localDate(now.getTime(), timeZone);
-  const problem = challengeDateProblems(form, today, before).at(0);
-  if (problem) throw new ApiError('invalid_request', `body/${problem.field} ${problem.code}`);
-  return { ...form, ...challengePeriod(form, timeZone), state: isDraft ? 'draft' : 'published' };
 }

@@ -79,7 +79,7 @@ async function readDeleted(db: Db, span: Span): Promise<Recording[]> {
 }
 
 /** The earliest start lets an index bound the search. */
-function overlaps({ userId, startAt, endAt }: Span): Expression<boolean> {
+export function overlaps({ userId, startAt, endAt }: Span): Expression<boolean> {
   const earliestStart = new Date(Date.parse(startAt) - MAX_TRIP_MS);
   return sql`user_id = ${userId}
     and start_at >= ${earliestStart} and start_at < ${endAt} and end_at > ${startAt}`;

@@ -41,7 +41,12 @@ async function tryScoring(services: Services, key: TripKey, job: Job): Promise<v
   if (!trip) return;
   // Giving up is an attempt of its own, so it happens even if the analysis kills the process.
   if (isGivenUp(job)) return storeFailure(db, key, now());
+  await scoreNow(services, trip);
+}
 
+export async function scoreNow(services: Services, trip: TripRow): Promise<void> {
+  const { db, now } = services;
+  const key = { userId: trip.userId, tripId: trip.id };
   const samples = await loadSamples(db, trip);
   if (!samples) return storeFailure(db, key, now());
   const scoring = await analyse(services, trip, samples);

@@ -16,6 +16,7 @@ export const challenges = {
     safety: 'Safety',
     distraction: 'Distraction',
     combined: 'Combined',
+    smooth: 'Smooth distance',
     unknown: 'Other score',
   },
   timing: {
@@ -62,6 +63,7 @@ export const challenges = {
       safety: 'The best safety score wins',
       distraction: 'The best distraction score wins',
       combined: 'The best mean of safety and distraction wins',
+      smooth: 'The highest share of distance with no harsh driving or speeding wins',
       unknown: 'Update the app to see which score wins',
     },
     weighting: 'Longer trips weigh more. A tie goes to the greater distance.',

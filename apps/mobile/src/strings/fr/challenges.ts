@@ -19,6 +19,7 @@ export const challenges: Catalogue['challenges'] = {
     safety: 'Sécurité',
     distraction: 'Distraction',
     combined: 'Combiné',
+    smooth: 'Distance en souplesse',
     unknown: 'Autre note',
   },
   timing: {
@@ -64,6 +65,7 @@ export const challenges: Catalogue['challenges'] = {
       safety: 'La meilleure note de sécurité l’emporte',
       distraction: 'La meilleure note de distraction l’emporte',
       combined: 'La meilleure moyenne des deux notes l’emporte',
+      smooth: 'La plus grande part de distance sans manœuvre brusque ni excès de vitesse l’emporte',
       unknown: 'Mettez l’application à jour pour savoir quelle note l’emporte',
     },
     weighting:

@@ -1,6 +1,7 @@
 import type { CompanyStatus } from '@fleet/domain';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Services } from '../../../platform/services.ts';
+import { noteNewScoringRules } from '../../../progress/challenges/noteChanges.ts';
 import { type Actor, recordChange } from '../audit/recordChange.ts';
 import {
   CHOICE_NAMES,
@@ -10,6 +11,8 @@ import {
   SETTING_NAMES,
 } from './companyForms.ts';
 import { moveComingChallenges } from './moveComingChallenges.ts';
+
+const RULES = ['distractionRule', 'speedingRule'] as const;
 
 /** Sent again with the same id, as by a double click, it does nothing. */
 export function registerCompany(
@@ -45,6 +48,9 @@ export function changeSettings(
     const after = { ...before, ...settings };
     await trx.updateTable('companies').set(settings).where('id', '=', companyId).execute();
     if (after.timeZone !== before.timeZone) await moveComingChallenges(trx, after, now());
+    if (RULES.some((rule) => after[rule] !== before[rule])) {
+      await noteNewScoringRules(trx, companyId, now());
+    }
 
     for (const key of SETTING_KEYS.filter((key) => after[key] !== before[key])) {
       const [from, to] = [before[key], after[key]].map(

@@ -1,7 +1,6 @@
 import {
   CHALLENGE_METRICS,
   CHALLENGE_TITLE_LENGTH,
-  earliestChallengeStart,
   KM_PER_UNIT,
   MAX_CHALLENGE_DAYS,
   MAX_CHALLENGE_DISTANCE_KM,
@@ -34,7 +33,7 @@ export function FormFields({ control, saved }: Props): ReactNode {
     value,
     label: t(`challenges.metric.${value}`),
   }));
-  const earliest = earliestChallengeStart(today, saved);
+  const earliest = saved?.status === 'active' ? saved.startDate : today;
   const datesHint = t('challenges.form.datesHint', { timeZone, days: MAX_CHALLENGE_DAYS });
   return (
     <>

@@ -1,0 +1,75 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+/** The columns that `trips` and `held_trips` share. */
+const FIGURES = [
+  'start_at',
+  'received_at',
+  'distance_km',
+  'safety_score',
+  'distraction_score',
+  'smooth_km',
+  'measured_km',
+];
+
+const figuresOf = (table: string): RawBuilder<unknown> =>
+  sql.join(FIGURES.map((name) => sql.id(table, name)));
+
+export const COUNTED_COLUMNS = sql.join(
+  ['trip_id', 'standing', ...FIGURES].map((name) => sql.id(name)),
+);
+
+const IS_MARKED = sql`trips.excluded_reason <> 'duplicate' and trips.found_transit is null`;
+
+/**
+ * A driver's trips as a challenge sees them, with the `COUNTED_COLUMNS`. Each is taken from what is
+ * held for that challenge, or else from what a deletion held, or else as it is now.
+ */
+export function countedTrips(
+  userId: Expression<string> | string,
+  challengeId: string | null,
+): RawBuilder<unknown> {
+  const held = sql`(
+    select distinct on (trip_id) * from held_trips
+    where user_id = ${userId} and (challenge_id = ${challengeId} or challenge_id is null)
+    order by trip_id, challenge_id nulls last
+  ) as held`;
+  return sql`(${asHeld(held)} union all ${asTheyAre(userId, held)})`;
+}
+
+/** A longer recording outlives the deletion of a part. Marking it still takes it out. */
+function asHeld(held: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select held.trip_id,
+      case
+        when trips.id is null or held.challenge_id is not null or held.standing = 'ignored'
+          then held.standing
+        when ${IS_MARKED} then 'set_aside'
+        else 'counts'
+      end as standing,
+      ${figuresOf('held')}
+    from ${held} left join trips on (trips.user_id, trips.id) = (held.user_id, held.trip_id)`;
+}
+
+/** A recording that came later and took the place of a held one would count its drive twice. */
+function asTheyAre(
+  userId: Expression<string> | string,
+  held: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  return sql`
+    select trips.id,
+      case
+        when trips.status = 'scored' then 'counts'
+        when ${IS_MARKED} and not trips.is_copy then 'set_aside'
+        else 'ignored'
+      end,
+      ${figuresOf('trips')}
+    from trips
+    where trips.user_id = ${userId}
+      and trips.id not in (select trip_id from ${held})
+      and not exists (
+        select from ${held}
+        join trips as displaced on (displaced.user_id, displaced.id) = (held.user_id, held.trip_id)
+        where held.standing <> 'ignored' and displaced.is_copy
+          and displaced.start_at < trips.end_at and displaced.end_at > trips.start_at
+      )`;
+}

@@ -1,0 +1,95 @@
+import { HOUR_MS, settledBefore } from '@fleet/domain';
+import { sql, type Expression, type Insertable, type RawBuilder } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+import type { ChallengeRow, ChallengeTables } from '../../platform/db/tables/challenges.ts';
+import type { TripRow } from '../../platform/db/tables/trips.ts';
+import { COUNTED_COLUMNS, countedTrips } from './countedTrips.ts';
+import { unfinalChallengesOf } from './recountEntries.ts';
+
+/** A challenge may start on the day that it is published, and a day has up to 25 hours. */
+const LONGEST_DAY_MS = 25 * HOUR_MS;
+
+interface OwnTrips {
+  userId: string;
+  tripIds: string[] | Expression<string[]>;
+}
+
+type UnscoredTrip = Pick<
+  Insertable<ChallengeTables['heldTrips']>,
+  'userId' | 'tripId' | 'startAt' | 'receivedAt' | 'distanceKm'
+>;
+
+/** Whether the driver has entered makes no difference, since they can join at any time. */
+export async function mayYetCount(
+  db: Db,
+  { userId, startAt }: Pick<TripRow, 'userId' | 'startAt'>,
+  now: Date,
+): Promise<boolean> {
+  const condition = isCoverable(sql.val(userId), sql`${startAt}::timestamptz`, now);
+  const { rows } = await sql`select where ${condition}`.execute(db);
+  return rows.length > 0;
+}
+
+/** Has every challenge go on counting the trips as they are now. */
+export async function holdThroughDeletion(trx: Db, { userId, tripIds }: OwnTrips): Promise<void> {
+  await sql`
+    insert into held_trips (user_id, ${COUNTED_COLUMNS})
+    select ${userId}, * from ${countedTrips(userId, null)} as trip where trip_id = any(${tripIds})
+    on conflict (user_id, trip_id, challenge_id) do update set standing = excluded.standing
+  `.execute(trx);
+}
+
+/** A trip that is deleted with no scores to keep is set aside, so that it shows as a mark would. */
+export async function holdAsSetAside(trx: Db, trip: UnscoredTrip): Promise<void> {
+  await trx
+    .insertInto('heldTrips')
+    .values({ ...trip, standing: 'set_aside' })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Those that the driver entered, and whose results are not final yet. */
+export function endedChallengesOf(db: Db, userId: string, now: Date): Promise<ChallengeRow[]> {
+  return unfinalChallengesOf(db, userId).where('endsAt', '<=', now.toISOString()).execute();
+}
+
+/** Has ended challenges go on counting the trips as they are now, but for those of the last hours. */
+export async function holdInEndedChallenges(
+  db: Db,
+  { userId, tripIds }: OwnTrips,
+  now: Date,
+): Promise<void> {
+  for (const challenge of await endedChallengesOf(db, userId, now)) {
+    await sql`
+      insert into held_trips (user_id, challenge_id, ${COUNTED_COLUMNS})
+      select ${userId}, ${challenge.id}, * from ${countedTrips(userId, challenge.id)} as trip
+      where trip_id = any(${tripIds})
+        and start_at >= ${challenge.startsAt} and start_at < ${settledBefore(challenge, now)}
+      on conflict do nothing
+    `.execute(db);
+  }
+}
+
+export async function forgetHeldTrips(db: Db, now: Date): Promise<void> {
+  await sql`
+    delete from held_trips as held
+    where not ${isCoverable(sql`held.user_id`, sql`held.start_at`, now)}
+      or exists (select from challenges where id = held.challenge_id and is_final)
+  `.execute(db);
+}
+
+function isCoverable(
+  userId: Expression<string>,
+  startAt: Expression<string>,
+  now: Date,
+): RawBuilder<boolean> {
+  const [dayAgo, dayAhead] = [-1, 1].map((days) => new Date(now.getTime() + days * LONGEST_DAY_MS));
+  return sql`(
+    ${startAt} > ${dayAgo} and ${startAt} < ${dayAhead}
+    or exists (
+      select from challenges join users using (company_id)
+      where users.id = ${userId} and state = 'published' and not is_final
+        and starts_at <= ${startAt} and ${startAt} < ends_at
+    )
+  )`;
+}
