@@ -3,7 +3,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { aDisputedDrive } from '../../apps/api/test/disputedDrive.ts';
 import { aFleet } from '../../apps/mobile/test/aFleet';
-import { backend } from '../../apps/mobile/test/backend';
+import { backend, tripsOnServer } from '../../apps/mobile/test/backend';
 import { SPEEDING } from '../../apps/mobile/test/scoredTrips';
 import { goOffline, goOnline, openTab, press, showApp } from '../../apps/mobile/test/showApp';
 import { openNewestTrip } from '../../apps/mobile/test/showHome';
@@ -238,4 +238,47 @@ test('promise: an accepted dispute survives a later rescore', async () => {
 
   expect(await screen.findByRole('button', { name: /Dispute accepted/ })).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Safety 10\.0 out of 10/)).toBeOnTheScreen();
+});
+
+/** Opens the event of a company's only manager, after `prepare` has had their trip. */
+async function openSoleManagersEvent(prepare?) {
+  const manager = await backend.addManager();
+  const { companyId } = manager;
+  const administrator = { email: `${randomUUID()}@acme.example`, companyId };
+  await backend.db.insertInto('administrators').values(administrator).execute();
+  await backend.addVehicle(manager);
+  const trip = await backend.addDrive(manager, aDriveWith());
+  await prepare?.(backend.as(manager), trip);
+  const phone = await aPhoneSignedInAs(manager);
+  const dialogs = await showApp(phone);
+  await openNewestTrip();
+  await press(/^Harsh braking,/);
+  const readDispute = async () => (await tripsOnServer(manager))[0].events[0].dispute;
+  return { phone, dialogs, readDispute };
+}
+
+const disputeAsFirstRelease = (server, { id, events }) =>
+  server.post(`/trips/${id}/disputes`, { eventId: events[0].id, reason: 'avoided_hazard' });
+
+test('promise: a sole manager is told first that their dispute goes to the administrators', async () => {
+  const { phone, readDispute } = await openSoleManagersEvent();
+
+  await press('Dispute this event');
+  expect(screen.getByText('It goes to your company’s administrators')).toBeOnTheScreen();
+  await press('I avoided a hazard', 'radio');
+  await press('Send to the administrators');
+  await phone.settle();
+
+  expect(await readDispute()).toMatchObject({ mayGoToAdministrators: true });
+});
+
+test('promise: a dispute that was for managers only, and reaches none, can be sent on', async () => {
+  const { phone, dialogs, readDispute } = await openSoleManagersEvent(disputeAsFirstRelease);
+
+  await press('Send to the administrators');
+  await dialogs.answer(true);
+  await screen.findByText(/until an administrator accepts/);
+  await phone.settle();
+
+  expect(await readDispute()).toMatchObject({ mayGoToAdministrators: true });
 });

@@ -110,10 +110,11 @@ const tipSchema = strict.coachingTipSchema.extend({
 });
 export type CoachingTip = z.infer<typeof tipSchema>;
 
-const { role, units, company } = strict.profileSchema.shape;
+const { role, units, company, disputesGoTo } = strict.profileSchema.shape;
 const profileSchema = strict.profileSchema.extend({
   role: role.catch('driver'),
   units: units.catch('automatic'),
+  disputesGoTo: disputesGoTo.unwrap().catch('managers').optional(),
   company: company.extend({ status: z.string(), rules: rulesSchema }),
 });
 export type Profile = z.infer<typeof profileSchema>;

@@ -31,6 +31,6 @@ export async function addDemoDisputes({ db, now }: Services, manager: UserRow): 
     if (!decision) continue;
     const dispute = db.selectFrom('disputes').select('id').where('eventId', '=', eventId);
     const { id } = await dispute.executeTakeFirstOrThrow();
-    await decideDispute(db, manager, { id, decision }, now());
+    await decideDispute(db, { manager }, { id, decision }, now());
   }
 }

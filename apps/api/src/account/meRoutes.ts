@@ -69,7 +69,7 @@ export const meRoutes: Routes = async (app, { db, log, now }) => {
       vehicles: await listVehicles(db, user.id),
       challenges: readableBy(request, await listChallenges(db, { user, now: now() })),
       tips: wordTips(await listTips(db, user.id), profile.units, query),
-      disputes: await listWaitingDisputes(db, user),
+      disputes: user.role === 'manager' ? await listWaitingDisputes(db, { manager: user }) : [],
       latestTripsCursor: String(await readLatestRevision(db, user.id)),
       firstTripWeek: await readFirstTripWeek(db, user.id),
     };

@@ -4,6 +4,7 @@ import type { Db } from '../platform/db/database.ts';
 import { accountDeleted, ApiError } from '../platform/http/ApiError.ts';
 import { refuseBorrowedNames } from './refuseBorrowedNames.ts';
 import { listManagedTeams } from './teams/management.ts';
+import { disputeDeciders, managerNames } from './teams/theirManagers.ts';
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
   const { managedTeamIds, ...profile } = await db
@@ -28,7 +29,7 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
         selectFrom('teams').select(['teams.id', 'teams.name']).whereRef('teams.id', '=', 'teamId'),
       ).as('team'),
     )
-    .select('managedTeamIds')
+    .select(['managedTeamIds', managerNames.as('managerNames'), disputeDeciders.as('disputesGoTo')])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(accountDeleted);
   const { role, company } = profile;

@@ -1,6 +1,6 @@
 import type {
-  DisputeReason,
   ExcludedReason,
+  NewDispute,
   ProfileChanges,
   TripExtent,
   WorkingHours,
@@ -28,7 +28,7 @@ type TripEdit =
   | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason; asOf?: number }
   | { type: 'includeTrip'; tripId: string; asOf?: number }
   | { type: 'denyRides'; tripId: string }
-  | { type: 'disputeEvent'; tripId: string; eventId: string; reason: DisputeReason }
+  | ({ type: 'disputeEvent'; tripId: string } & NewDispute)
   | { type: 'retryTrip'; tripId: string }
   | { type: 'deleteTrip'; tripId: string; unsent?: TripExtent };
 

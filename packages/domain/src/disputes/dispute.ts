@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { instantSchema } from '../time/calendar.ts';
 import { drivingEventSchema, type EventType } from '../trips/drivingEvent.ts';
-import { DECISIONS, DISPUTE_REASONS, type DisputeReason } from '../trips/eventDispute.ts';
+import {
+  DECISIONS,
+  DISPUTE_REASONS,
+  eventDisputeSchema,
+  type DisputeReason,
+} from '../trips/eventDispute.ts';
 
 /** A manager is given the oldest ones, and the rest as those are decided. */
 export const MOST_LISTED_DISPUTES = 50;
@@ -39,10 +44,9 @@ export const disputeSchema = z.object({
 });
 export type Dispute = z.infer<typeof disputeSchema>;
 
-export const newDisputeSchema = z.object({
-  eventId: z.uuid().toLowerCase(),
-  reason: z.enum(DISPUTE_REASONS),
-});
+export const newDisputeSchema = eventDisputeSchema
+  .omit({ status: true })
+  .extend({ eventId: z.uuid().toLowerCase() });
 export type NewDispute = z.infer<typeof newDisputeSchema>;
 
 export const decisionSchema = z.object({ decision: z.enum(DECISIONS) });

@@ -3,6 +3,7 @@ import { lineOfText } from '../text/lineOfText.ts';
 import { UNIT_SETTINGS } from '../locale/distanceUnits.ts';
 import { scoringRulesSchema } from '../trips/scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
+import { DISPUTE_DECIDERS } from '../trips/eventDispute.ts';
 import { workingHoursSchema } from './workingHours.ts';
 
 export const ROLES = ['driver', 'manager'] as const;
@@ -13,6 +14,8 @@ export type CompanyStatus = (typeof COMPANY_STATUSES)[number];
 
 export const DISPLAY_NAME_LENGTH = { min: 1, max: 80 };
 export const ALIAS_LENGTH = { min: 1, max: 30 };
+
+export const MOST_NAMED_MANAGERS = 10;
 
 export const teamSchema = z.object({ id: z.uuid(), name: z.string() });
 export type Team = z.infer<typeof teamSchema>;
@@ -28,6 +31,9 @@ export const profileSchema = z.object({
   managedTeams: z.array(teamSchema).optional(),
   /** Whether a manager manages those teams alone. */
   isLimitedToTeams: z.boolean().optional(),
+  /** Those who manage this user, up to `MOST_NAMED_MANAGERS`. */
+  managerNames: z.array(z.string()).optional(),
+  disputesGoTo: z.enum(DISPUTE_DECIDERS).optional(),
   company: z.object({
     id: z.uuid(),
     name: z.string(),

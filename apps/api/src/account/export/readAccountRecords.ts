@@ -61,6 +61,7 @@ async function readDisputesMadeOrDecided(db: Db, userId: string): Promise<object
   const disputes = db.selectFrom('disputes').select(['id', 'status', 'decidedAt']);
   const made = disputes
     .select(['userId', 'tripId', 'eventId', 'event', 'reason', 'createdAt'])
+    .select(['mayGoToAdministrators', 'announcedTo'])
     .where('userId', '=', userId);
   const decided = disputes.select('decidedBy').where('decidedBy', '=', userId);
   return [...(await made.execute()), ...(await decided.execute())];

@@ -7,7 +7,7 @@ import {
   addOperator,
   removeAdministrator,
 } from '../../web/office/administrators/changeAdministrators.ts';
-import { COMMAND_LINE } from '../../web/office/audit/recordChange.ts';
+import { COMMAND_LINE } from '../../people/recordChange.ts';
 import { OFFICE_PATH } from '../../web/office/paths.ts';
 import { parseEmail } from './parseEmail.ts';
 

@@ -15,6 +15,11 @@ import {
 import { SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
 import { scoreTrip } from '../../trips/scoring/scoreTrip.ts';
 import { fetchWeather } from '../../trips/weather/fetchWeather.ts';
+import {
+  announceDisputes,
+  MAIL_WAITING_DISPUTES,
+  mailWaitingDisputes,
+} from '../../web/office/administrators/announceDisputes.ts';
 import { SEND_INVITATION, SENDING_JOB } from '../../web/office/invitations/queueInvitations.ts';
 import { sendInvitation } from '../../web/office/invitations/sendInvitation.ts';
 import {
@@ -36,6 +41,8 @@ export const TASKS: Record<string, Task> = {
   fetch_weather: fetchWeather,
   [SEND_INVITATION]: sendInvitation,
   [WELCOME_ADMINISTRATOR]: welcomeAdministrator,
+  announce_disputes: announceDisputes,
+  [MAIL_WAITING_DISPUTES]: mailWaitingDisputes,
 };
 
 /** Times are in UTC. */
@@ -46,6 +53,7 @@ export const SCHEDULE: CronItem[] = [
   { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
   { task: APPLY_RETENTION, match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
   { task: 'drop_spent_sign_ins', match: '40 * * * *' },
+  { task: 'announce_disputes', match: '*/15 * * * *' },
   // The key keeps retries from piling up while the feed is down.
   { task: 'fetch_weather', match: '*/10 * * * *', options: { jobKey: 'fetch_weather' } },
   // Picks up the invitations that an outage, a refusal or a suspension left waiting.

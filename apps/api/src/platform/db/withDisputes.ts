@@ -9,7 +9,9 @@ export type WithDisputes<Row> = Omit<Row, 'events' | 'disputes'> & { events: Dri
 /** Select this from `trips`, and hand each row to `withDisputes`. */
 export const disputesOfTrip = sql<DisputesByEventId>`(
   select coalesce(
-    jsonb_object_agg(event_id, jsonb_build_object('reason', reason, 'status', disputes.status)),
+    jsonb_object_agg(event_id, jsonb_build_object(
+      'reason', reason, 'status', disputes.status, 'mayGoToAdministrators', may_go_to_administrators
+    )),
     '{}'
   )
   from disputes

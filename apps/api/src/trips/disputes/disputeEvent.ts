@@ -8,18 +8,19 @@ import { ApiError } from '../../platform/http/ApiError.ts';
 import { changeTrip } from '../changeTrip.ts';
 import { readTrip } from '../readTrip.ts';
 
-/** An event is disputed once: asking again changes nothing, whatever was decided. */
+/** An event is disputed once: asking again can only let administrators see the dispute. */
 export function disputeEvent(
   db: Db,
   key: TripKey,
-  { eventId, reason }: NewDispute,
+  { eventId, reason, mayGoToAdministrators = false }: NewDispute,
   now: Date,
 ): Promise<Trip> {
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await readTrip(trx, key);
     const event = trip.events.find(({ id }) => id === eventId);
     if (!event) throw new ApiError('not_found', 'Event not found');
-    if (event.dispute) return trip;
+    if (event.dispute && (event.dispute.mayGoToAdministrators || !mayGoToAdministrators))
+      return trip;
 
     const reasons = REASONS_FOR[event.type];
     if (!reasons.includes(reason)) {
@@ -34,7 +35,10 @@ export function disputeEvent(
     const shared = JSON.stringify(sharedEventSchema.parse(event));
     await trx
       .insertInto('disputes')
-      .values({ ...key, eventId, reason, event: shared, createdAt: now })
+      .values({ ...key, eventId, reason, event: shared, mayGoToAdministrators, createdAt: now })
+      .onConflict((conflict) =>
+        conflict.columns(['userId', 'tripId', 'eventId']).doUpdateSet({ mayGoToAdministrators }),
+      )
       .execute();
     await changeTrip(trx, key);
     return readTrip(trx, key);

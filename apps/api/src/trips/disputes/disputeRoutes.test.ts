@@ -160,7 +160,7 @@ test('a driver who becomes a manager cannot decide their own dispute', async () 
 
   expect((await decide('accepted', driver)).body).toEqual({
     code: 'forbidden',
-    message: 'Another manager must decide your own dispute',
+    message: 'Someone else must decide your own dispute',
   });
 });
 

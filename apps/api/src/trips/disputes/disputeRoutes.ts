@@ -40,7 +40,7 @@ export const disputeRoutes: Routes = async (app, { db, now }) => {
   });
 
   app.get('/disputes', { schema: schemas.list, onRequest: managersOnly }, ({ user }) =>
-    listWaitingDisputes(db, user),
+    listWaitingDisputes(db, { manager: user }),
   );
 
   app.put(
@@ -48,7 +48,7 @@ export const disputeRoutes: Routes = async (app, { db, now }) => {
     { schema: schemas.decide, onRequest: managersOnly },
     async ({ user, params, body }) => {
       const decided = { id: params.id, decision: body.decision };
-      await decideDispute(db, user, decided, now());
+      await decideDispute(db, { manager: user }, decided, now());
       return decided;
     },
   );

@@ -1,19 +1,28 @@
 import { MOST_LISTED_DISPUTES, type Dispute } from '@fleet/domain';
-import type { Account } from '../../people/accounts.ts';
 import type { Db } from '../../platform/db/database.ts';
+import { isWaiting, mayBeDecidedBy, type Decider } from './deciders.ts';
 
-/** The disputes that this user may decide, oldest first. */
-export async function listWaitingDisputes(db: Db, user: Account): Promise<Dispute[]> {
-  if (user.role !== 'manager') return [];
-  return db
-    .selectFrom('disputes')
-    .innerJoin('users', 'users.id', 'disputes.userId')
+/** Oldest first. */
+export function listWaitingDisputes(db: Db, decider: Decider): Promise<Dispute[]> {
+  return waitingFor(db, decider)
     .select(['disputes.id', 'disputes.createdAt', 'reason', 'event', 'displayName as driverName'])
-    .where('users.companyId', '=', user.companyId)
-    .where('users.id', '<>', user.id)
-    .where('disputes.status', '=', 'waiting')
     .orderBy('disputes.createdAt')
     .orderBy('disputes.id')
     .limit(MOST_LISTED_DISPUTES)
     .execute();
+}
+
+export async function countWaitingDisputes(db: Db, decider: Decider): Promise<number> {
+  const { total } = await waitingFor(db, decider)
+    .select(({ fn }) => fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow();
+  return total;
+}
+
+function waitingFor(db: Db, decider: Decider) {
+  return db
+    .selectFrom('disputes')
+    .innerJoin('users', 'users.id', 'disputes.userId')
+    .where(isWaiting)
+    .where(mayBeDecidedBy(decider));
 }

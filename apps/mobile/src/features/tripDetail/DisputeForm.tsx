@@ -1,5 +1,6 @@
 import { REASONS_FOR, type DisputeReason } from '@fleet/domain';
 import Eye from 'lucide-react-native/icons/eye';
+import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DrivingEvent } from '../../replies';
@@ -10,6 +11,7 @@ import { Column } from '../../ui/layout';
 import { RadioList } from '../../ui/RadioList';
 import { Section } from '../../ui/Section';
 import { useAction } from '../../ui/useAction';
+import { useProfile } from '../useProfile';
 
 interface Props {
   tripId: string;
@@ -20,10 +22,12 @@ interface Props {
 export function DisputeForm({ tripId, event, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const { edit } = useAccount();
+  const { disputesGoTo = 'managers' } = useProfile();
+  const deciders = t(`disputes.deciders.${disputesGoTo}`, { returnObjects: true });
   const words = t('disputes.form', { returnObjects: true });
   const [chosen, setChosen] = useState<DisputeReason | null>(null);
   const send = useAction((reason: DisputeReason) =>
-    edit({ type: 'disputeEvent', tripId, eventId: event.id, reason }),
+    edit({ type: 'disputeEvent', tripId, eventId: event.id, reason, mayGoToAdministrators: true }),
   );
   const reasons: DisputeReason[] =
     event.type === 'unknown' ? ['did_not_happen'] : REASONS_FOR[event.type];
@@ -36,10 +40,16 @@ export function DisputeForm({ tripId, event, onBack }: Props): ReactNode {
       <Section title={words.why}>
         <RadioList<DisputeReason> options={options} value={chosen} onChange={setChosen} />
       </Section>
+      <Banner
+        icon={Scale}
+        tone={disputesGoTo === 'managers' ? 'neutral' : 'accent'}
+        title={deciders.title}
+        message={deciders.message}
+      />
       <Banner icon={Eye} title={words.sharedTitle} message={words.shared} />
       <Column gap="xs">
         <Button
-          label={words.send}
+          label={deciders.send}
           isDisabled={chosen === null}
           isBusy={send.isRunning}
           onPress={() => chosen && send.run(chosen)}

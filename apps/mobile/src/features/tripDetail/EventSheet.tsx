@@ -29,7 +29,7 @@ export function EventSheet({ tripId, event, timeZone, onClose }: Props): ReactNo
         <DisputeForm tripId={tripId} event={event} onBack={() => setIsDisputing(false)} />
       ) : (
         <>
-          {dispute && <DisputeBanner {...dispute} />}
+          <DisputeBanner tripId={tripId} event={event} />
           <TraceChart event={event} />
           <EventFacts event={event} timeZone={timeZone} />
           {isCounted(event) && <CostSentence event={event} />}

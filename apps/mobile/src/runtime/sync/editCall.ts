@@ -44,7 +44,11 @@ export function editCall(edit: Edit): EditCall {
       return {
         method: 'POST',
         path: `/trips/${edit.tripId}/disputes`,
-        body: { eventId: edit.eventId, reason: edit.reason },
+        body: {
+          eventId: edit.eventId,
+          reason: edit.reason,
+          mayGoToAdministrators: edit.mayGoToAdministrators,
+        },
       };
     case 'retryTrip':
       return { method: 'POST', path: `/trips/${edit.tripId}/retry` };

@@ -42,9 +42,17 @@ export function lostDisputes({ events: held }: RouteRow, onServer: Trip): Edit[]
     const same =
       held.find(({ id }) => id === event.id) ??
       held.find(({ type, at }) => type === event.type && at === event.at);
-    const reason = same?.dispute?.reason;
+    const { reason, mayGoToAdministrators } = same?.dispute ?? {};
     if (event.dispute || !reason || reason === 'unknown') return [];
-    return [{ type: 'disputeEvent', tripId: onServer.id, eventId: event.id, reason }];
+    return [
+      {
+        type: 'disputeEvent',
+        tripId: onServer.id,
+        eventId: event.id,
+        reason,
+        mayGoToAdministrators,
+      },
+    ];
   });
 }
 

@@ -11,22 +11,59 @@ export const disputes: Catalogue['disputes'] = {
   form: {
     open: 'Contester cet événement',
     why: 'Pourquoi ne devrait-il pas compter\u00A0?',
-    sharedTitle: 'Ce que verront vos responsables',
+    sharedTitle: 'Ce qui sera transmis',
     shared:
-      'Votre nom, votre motif et ce seul événement\u00A0: type, date, heure, durée, intensité, vitesse, force et limite, avec son graphique de dix secondes. Ils ne voient jamais le lieu, votre itinéraire ni le reste du trajet. Une contestation acceptée modifie votre note dans les défis en cours\u00A0: ils pourraient donc vous repérer dans un classement, même si vous masquez votre nom.',
-    send: 'Envoyer aux responsables',
+      'Votre nom, votre motif et ce seul événement\u00A0: type, date, heure, durée, intensité, vitesse, force et limite, avec son graphique de dix secondes. Jamais le lieu, votre itinéraire ni le reste du trajet. Une contestation acceptée modifie votre note dans les défis en cours\u00A0: on pourrait donc vous repérer dans un classement, même si vous masquez votre nom.',
     back: 'Revenir à l’événement',
   },
+  deciders: {
+    managers: {
+      title: 'Votre contestation ira à vos responsables',
+      message:
+        'Si vous n’en avez plus avant la décision, elle ira aux administrateurs de votre entreprise ou, à défaut, à l’exploitant du service.',
+      send: 'Envoyer aux responsables',
+      waiting: 'L’événement compte tant qu’un responsable n’a pas accepté votre contestation.',
+    },
+    administrators: {
+      title: 'Votre contestation ira aux administrateurs de votre entreprise',
+      message:
+        'Aucun responsable ne peut trancher. Si cela change avant la décision, elle ira à vos responsables. Faute d’administrateur, elle ira à l’exploitant du service.',
+      send: 'Envoyer aux administrateurs',
+      waiting:
+        'Aucun responsable ne peut trancher. L’événement compte tant qu’un administrateur n’a pas accepté votre contestation.',
+    },
+    operators: {
+      title: 'Votre contestation ira à l’exploitant du service',
+      message:
+        'Personne d’autre dans votre entreprise ne peut trancher. Si un responsable ou un administrateur est nommé avant la décision, elle lui reviendra.',
+      send: 'Envoyer à l’exploitant',
+      waiting:
+        'Personne d’autre dans votre entreprise ne peut trancher. L’événement compte tant que l’exploitant du service n’a pas accepté votre contestation.',
+    },
+    nobody: {
+      title: 'Personne ne peut encore trancher',
+      message:
+        'Vous ne pouvez pas juger votre propre contestation. Elle attendra un autre responsable, administrateur ou exploitant du service, qui la recevra.',
+      send: 'Mettre en attente',
+      waiting:
+        'L’événement compte tant qu’il n’y a pas d’autre responsable, administrateur ou exploitant pour accepter votre contestation.',
+    },
+  },
+  reachesNobody:
+    'Vous l’avez adressée aux seuls responsables, et aucun ne peut trancher. L’événement compte toujours.',
   status: {
     waiting: 'Contesté',
+    on_hold: 'Contestation suspendue',
     accepted: 'Contestation acceptée',
     declined: 'Contestation refusée',
     unknown: 'Contesté',
   },
   outcome: {
-    waiting: 'L’événement compte tant qu’un responsable n’a pas accepté votre contestation.',
+    waiting: 'L’événement compte tant que votre contestation n’est pas acceptée.',
+    on_hold:
+      'Ce trajet ne compte pas, donc personne n’a à trancher. S’il compte de nouveau, votre contestation reprendra.',
     accepted: 'L’événement ne compte plus et les notes du trajet ont été recalculées.',
-    declined: 'Un responsable a examiné l’événement, qui compte toujours.',
+    declined: 'L’événement a été examiné et compte toujours.',
     unknown: 'Mettez l’application à jour pour savoir où en est votre contestation.',
   },
   reasonAndOutcome: '«\u00A0{{reason}}.\u00A0» {{outcome}}',
@@ -72,7 +109,7 @@ export const disputes: Catalogue['disputes'] = {
     tooLate: {
       title: 'Cette contestation n’est plus en attente',
       message:
-        'Un autre responsable a tranché, ou l’événement n’existe plus. Rien n’a été modifié.',
+        'Quelqu’un d’autre a tranché, ou votre décision n’est plus attendue. Rien n’a été modifié.',
     },
   },
 };

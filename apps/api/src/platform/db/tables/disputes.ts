@@ -1,4 +1,4 @@
-import type { DisputeReason, EventDispute, SharedEvent } from '@fleet/domain';
+import type { DisputeDeciders, DisputeReason, EventDispute, SharedEvent } from '@fleet/domain';
 import type { Generated } from 'kysely';
 import type { Instant, Json } from './columns.ts';
 import type { TripKey } from './trips.ts';
@@ -12,9 +12,12 @@ export interface DisputeTables {
     event: Json<SharedEvent>;
     reason: DisputeReason;
     status: Generated<EventDispute['status']>;
+    mayGoToAdministrators: Generated<boolean>;
+    /** Who was to decide it when `announceDisputes` last looked. */
+    announcedTo: DisputeDeciders | null;
     createdAt: Instant;
     decidedAt: Instant | null;
-    /** Null again once that manager is erased. */
+    /** Null if an administrator decided, and again once that manager is erased. */
     decidedBy: string | null;
   };
 }

@@ -18,7 +18,13 @@ export type AuditAction =
   | 'role_changed'
   | 'person_deactivated'
   | 'person_reactivated'
-  | 'person_erased';
+  | 'person_erased'
+  | 'team_made'
+  | 'team_renamed'
+  | 'team_deleted'
+  | 'team_changed'
+  | 'managed_teams_changed'
+  | 'dispute_decided';
 
 export interface OfficeTables {
   administrators: {

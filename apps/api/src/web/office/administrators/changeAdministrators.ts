@@ -1,7 +1,7 @@
 import { isOperator } from '../../../people/administrators.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
-import { type Actor, COMMAND_LINE, recordChange } from '../audit/recordChange.ts';
+import { type Actor, COMMAND_LINE, recordChange } from '../../../people/recordChange.ts';
 import { queueWelcome } from '../invitations/welcomeAdministrator.ts';
 import { ADDRESS_IS_TAKEN, takenAddresses } from '../takenAddresses.ts';
 

@@ -17,4 +17,10 @@ export const AUDIT_ACTIONS: Record<AuditAction, string> = {
   person_deactivated: 'Deactivated {who}',
   person_reactivated: 'Reactivated {who}',
   person_erased: 'Erased a person and all their data',
+  team_made: 'Made a team',
+  team_renamed: 'Renamed a team',
+  team_deleted: 'Deleted a team',
+  team_changed: 'Changed the team of {who}',
+  managed_teams_changed: 'Changed what {who} manages',
+  dispute_decided: 'Decided a dispute',
 };

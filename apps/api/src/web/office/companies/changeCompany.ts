@@ -2,7 +2,7 @@ import type { CompanyStatus } from '@fleet/domain';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Services } from '../../../platform/services.ts';
 import { noteNewScoringRules } from '../../../progress/challenges/noteChanges.ts';
-import { type Actor, recordChange } from '../audit/recordChange.ts';
+import { type Actor, recordChange } from '../../../people/recordChange.ts';
 import {
   CHOICE_NAMES,
   type CompanySettings,

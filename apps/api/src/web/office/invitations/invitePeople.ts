@@ -5,7 +5,7 @@ import type { Db } from '../../../platform/db/database.ts';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import { emailSchema } from '../../../platform/mail/emailSchema.ts';
 import type { Services } from '../../../platform/services.ts';
-import { type Actor, recordChange } from '../audit/recordChange.ts';
+import { type Actor, recordChange } from '../../../people/recordChange.ts';
 import { countOfPeople } from '../pages/wording.ts';
 import { ADDRESS_IS_TAKEN, takenAddresses } from '../takenAddresses.ts';
 import { queueInvitations } from './queueInvitations.ts';

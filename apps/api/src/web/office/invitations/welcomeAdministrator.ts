@@ -1,18 +1,12 @@
-import { SECOND_MS } from '@fleet/domain';
 import { z } from 'zod';
 import type { Db } from '../../../platform/db/database.ts';
 import { addJob } from '../../../platform/jobs/addJob.ts';
 import type { Task } from '../../../platform/jobs/Task.ts';
-import { MAIL_DEADLINES } from '../../../platform/mail/smtpSender.ts';
-import { tryToMail } from '../../../platform/mail/tryToMail.ts';
-import { waitAtMost } from '../../../platform/waitAtMost.ts';
+import { mailInJob } from '../../../platform/mail/mailInJob.ts';
 import { OFFICE_PATH } from '../paths.ts';
 import { MAIL_JOB } from './queueInvitations.ts';
 
 export const WELCOME_ADMINISTRATOR = 'welcome_administrator';
-
-/** Mail that is still under way by then has been handed over. The job is not yet taken for stalled. */
-const PATIENCE_MS = MAIL_DEADLINES.toHandOverMs + 10 * SECOND_MS;
 
 const payloadSchema = z.object({ administratorId: z.uuid() });
 
@@ -30,7 +24,7 @@ export const welcomeAdministrator: Task = async (services, payload) => {
   if (!administrator) return;
 
   const { email, companyName } = administrator;
-  const mailing = tryToMail(services, {
+  await mailInJob(services, {
     to: email,
     subject: `You administer ${companyName} on Fleet Driving Analysis`,
     text: [
@@ -39,6 +33,4 @@ export const welcomeAdministrator: Task = async (services, payload) => {
       'Sign in with this address. You get a code by e-mail, so there is no password.',
     ].join('\n\n'),
   });
-  const outcome = await waitAtMost(PATIENCE_MS, mailing, services.log);
-  if (outcome !== 'sent' && outcome !== 'under_way') throw new Error(`Not mailed: ${outcome}`);
 };

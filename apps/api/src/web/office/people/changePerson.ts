@@ -8,7 +8,7 @@ import type { UserRow, UserStatus } from '../../../platform/db/tables/people.ts'
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Services } from '../../../platform/services.ts';
 import { pageNotFound } from '../access/guards.ts';
-import { recordChange } from '../audit/recordChange.ts';
+import { recordChange } from '../../../people/recordChange.ts';
 import { queueInvitations } from '../invitations/queueInvitations.ts';
 import { protectionOf } from './protectionOf.ts';
 import type { PersonKey } from './readPeople.ts';

@@ -1,5 +1,5 @@
-import type { Db } from '../../../platform/db/database.ts';
-import type { Administrator, AuditAction } from '../../../platform/db/tables/office.ts';
+import type { Db } from '../platform/db/database.ts';
+import type { Administrator, AuditAction } from '../platform/db/tables/office.ts';
 
 export const COMMAND_LINE = 'Command line';
 
