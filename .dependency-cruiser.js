@@ -18,7 +18,7 @@ const TOP_TO_BOTTOM = {
   'apps/api/src/web': 'manager office',
   'apps/api/src/web/manager': 'weeklyMail report challenges disputes help payroll charts pages',
   'apps/api/src/web/office':
-    'companies administrators people import invitations audit access pages',
+    'companies administrators people teams import invitations audit access pages',
   'apps/api/src/trips': 'upload scoring weather copies',
   'apps/api/src/progress': 'fleet recordingHealth',
   'apps/api/src/context': 'roadImport ways matching roads lines limits',

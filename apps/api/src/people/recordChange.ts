@@ -15,7 +15,7 @@ interface Change {
 }
 
 /** Call it in the transaction that makes the change. */
-export async function recordChange(trx: Db, actor: Actor, change: Change): Promise<void> {
+export async function recordChange(trx: Db, actor: Actor, ...changes: Change[]): Promise<void> {
   // The address is read again under a lock, so that an actor who was just erased is not named.
   const actorName =
     actor === COMMAND_LINE
@@ -23,6 +23,6 @@ export async function recordChange(trx: Db, actor: Actor, change: Change): Promi
       : trx.selectFrom('administrators').select('email').where('id', '=', actor.id).forKeyShare();
   await trx
     .insertInto('auditEntries')
-    .values({ ...change, actor: actorName })
+    .values(changes.map((change) => ({ ...change, actor: actorName })))
     .execute();
 }

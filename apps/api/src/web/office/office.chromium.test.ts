@@ -237,3 +237,33 @@ test('an administrator is told of a suspension, and signs out', async () => {
 
   expect(await page.context().cookies()).toMatchObject([{ name: '__Host-office-attempt' }]);
 });
+
+test('an administrator makes a team with a double click, fills it, and limits a manager to it', async () => {
+  const { page, companyId } = await anAdministrator();
+  await addDriver(production.db, { companyId, displayName: 'Ellie Hart' });
+  await press(page, 'Teams', 'Teams');
+  await page.getByLabel('Team name').fill('North depot');
+  await page.getByRole('button', { name: 'Make team' }).dblclick();
+
+  await page.getByRole('link', { name: 'Put them in teams' }).click();
+  await page.getByRole('link', { name: 'Tick all on this page' }).click();
+  await page.getByRole('link', { name: 'Untick all' }).waitFor();
+  await page.getByLabel('Team for the ticked people').selectOption('North depot');
+  await page.getByRole('button', { name: 'Move ticked people' }).click();
+  await page.getByRole('link', { name: 'Show everyone' }).click();
+  await page.getByRole('table').waitFor();
+  await arriveAt(page, 'People');
+  await page.getByRole('link', { name: 'Ellie Hart' }).click();
+  await page.getByLabel('Role').selectOption('Manager');
+  await page.getByLabel('Only some teams').check();
+  await page.getByRole('checkbox', { name: 'North depot' }).check();
+  await press(page, 'Save role and team', 'Ellie Hart');
+  await press(page, 'Teams', 'Teams');
+
+  expect(await page.getByRole('cell').allInnerTexts()).toEqual([
+    'North depot',
+    '1 person',
+    'Ellie Hart',
+  ]);
+  await press(page, 'North depot', 'North depot');
+});

@@ -4,6 +4,7 @@ import { STANDARD_RULES } from '@fleet/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ANSWERS_TO_JUNK } from '../../../test/junk.ts';
+import { addTeam } from '../../../test/teams.ts';
 import { newAddress, officeBrowser, useTestOffice } from '../../../test/useTestOffice.ts';
 import { writeInviteeList } from './import/inviteeList.ts';
 
@@ -51,6 +52,15 @@ const ACCESS = [
   [`POST ${AT}/people/:personId/reactivate`, COMPANY],
   [`GET ${AT}/people/:personId/erase`, COMPANY],
   [`POST ${AT}/people/:personId/erase`, COMPANY],
+  [`POST ${AT}/people/team`, COMPANY, () => ({ team: 'none' })],
+  [`GET ${AT}/teams`, COMPANY],
+  [`POST ${AT}/teams`, COMPANY, () => ({ name: 'South' })],
+  [`GET ${AT}/teams/:teamId`, COMPANY],
+  [`POST ${AT}/teams/:teamId/people`, COMPANY, () => ({ addresses: newAddress() })],
+  [`GET ${AT}/teams/:teamId/rename`, COMPANY],
+  [`POST ${AT}/teams/:teamId/rename`, [OUT, OUT, 404, 409, 409], () => ({ name: 'A', was: 'B' })],
+  [`GET ${AT}/teams/:teamId/delete`, COMPANY],
+  [`POST ${AT}/teams/:teamId/delete`, COMPANY],
   [`GET ${AT}/import`, COMPANY],
   [`POST ${AT}/import`, COMPANY, () => ({ file: 'Email\nsam@acme.example' })],
   [
@@ -91,7 +101,8 @@ function visit(browser, route, ids, fields) {
 
 async function idsIn({ companyId, admin }) {
   const { id: personId } = await office.addDriver({ companyId });
-  return { companyId, personId, administratorId: admin.id };
+  const { id: teamId } = await addTeam(office.db, companyId, personId);
+  return { companyId, personId, teamId, administratorId: admin.id };
 }
 
 test('the table lists every route of the back office', () => {
@@ -154,7 +165,8 @@ test.each([
 
 async function everyPageAbout(company, person) {
   const operator = await office.anOperator();
-  const ids = { companyId: company.id, personId: person.id };
+  const team = await addTeam(office.db, company.id, company.name);
+  const ids = { companyId: company.id, personId: person.id, teamId: team.id };
   const routes = ACCESS.map(({ route }) => route).filter((route) => route.startsWith('GET'));
   return Promise.all(routes.map((route) => visit(operator, route, ids)));
 }

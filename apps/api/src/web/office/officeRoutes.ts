@@ -14,6 +14,7 @@ import { showRefusal } from './pages/showRefusal.ts';
 import { COMPANIES_PATH, OFFICE_PATH, peoplePath } from './paths.ts';
 import { peopleRoutes } from './people/peopleRoutes.ts';
 import { personRoutes } from './people/personRoutes.ts';
+import { teamRoutes } from './teams/teamRoutes.ts';
 
 /** The back office. Each level below adds a guard to those of the level above. */
 export const officeRoutes: Routes = async (app, services) => {
@@ -42,6 +43,7 @@ const companyRoutes: Routes = async (app, services) => {
   requireCompany(app, services);
   await app.register(peopleRoutes, services);
   await app.register(personRoutes, services);
+  await app.register(teamRoutes, services);
   await app.register(importRoutes, services);
   await app.register(administratorRoutes, services);
   await app.register(settingsRoutes, services);

@@ -11,3 +11,7 @@ export function companyPath(companyId: string): string {
 export function peoplePath(companyId: string): string {
   return `${companyPath(companyId)}/people`;
 }
+
+export function teamsPath(companyId: string): string {
+  return `${companyPath(companyId)}/teams`;
+}

@@ -17,29 +17,27 @@ export const inviteeSchema = z.object({
 });
 export type Invitee = z.infer<typeof inviteeSchema>;
 
-export function invitePerson(
-  { db, now }: Services,
+export async function invitePerson(
+  trx: Db,
   actor: Actor,
   companyId: string,
   invitee: Invitee,
-): Promise<{ refusal?: string }> {
+  now: Date,
+): Promise<{ personId: string } | { refusal: string }> {
   const { email, role } = invitee;
-  return db.transaction().execute(async (trx) => {
-    const taken = await takenAddresses(trx, companyId, [email]);
-    if (taken.has(email)) return { refusal: ADDRESS_IS_TAKEN };
-    const userIds = await addNewUsers(trx, companyId, [invitee]);
-    if (userIds.length === 0)
-      return { refusal: 'Someone in this company already has this address.' };
+  const taken = await takenAddresses(trx, companyId, [email]);
+  if (taken.has(email)) return { refusal: ADDRESS_IS_TAKEN };
+  const userIds = await addNewUsers(trx, companyId, [invitee]);
+  if (userIds.length === 0) return { refusal: 'Someone in this company already has this address.' };
 
-    await queueInvitations(trx, userIds, now());
-    await recordChange(trx, actor, {
-      companyId,
-      action: 'person_invited',
-      subject: email,
-      detail: role,
-    });
-    return {};
+  await queueInvitations(trx, userIds, now);
+  await recordChange(trx, actor, {
+    companyId,
+    action: 'person_invited',
+    subject: email,
+    detail: role,
   });
+  return { personId: userIds[0] };
 }
 
 /** Invites all who are new to the company, or else nobody. */

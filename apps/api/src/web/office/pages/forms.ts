@@ -26,3 +26,8 @@ export function formCheck<Values extends object>(
     return { values, form: { typed, problems: Object.fromEntries(problems) } };
   };
 }
+
+/** A box that stands for a person or a team has their id as its name. */
+export function tickedIds(body: object): string[] {
+  return Object.keys(body).filter((name) => z.regexes.guid.test(name));
+}

@@ -1,6 +1,5 @@
 import type { FastifyReply } from 'fastify';
 
-/** A URL carries only the key, so that no link can put its own words on a page. */
 const NOTICES = {
   company_registered: 'The company is registered. Now name its first administrator.',
   company_suspended: 'The company is suspended.',
@@ -14,9 +13,18 @@ const NOTICES = {
   person_deactivated: 'This person is deactivated.',
   person_reactivated: 'This person can sign in again.',
   person_erased: 'The person and all their data are erased.',
+  team_listed: 'The team is in the list. Open it to put people in it.',
+  team_gone: 'That team no longer exists.',
+  all_in_team: 'All of those people are in this team.',
+  nobody_ticked: 'Nobody was ticked, so nothing has changed.',
 };
 
 const noticesByKey = new Map(Object.entries(NOTICES));
+
+/** In an address, a notice would be shown again by Back, a bookmark or anyone's link. */
+const COOKIE = 'office-notice';
+const COOKIE_OPTIONS = { httpOnly: true, sameSite: 'lax', secure: 'auto', path: '/' } as const;
+const COOKIE_LIFE_SEC = 60;
 
 /** Ends a form by going to `path`, which then says what was done. */
 export function redirectWithNotice(
@@ -24,10 +32,14 @@ export function redirectWithNotice(
   path: string,
   notice: keyof typeof NOTICES,
 ): FastifyReply {
-  return reply.redirect(`${path}?done=${notice}`, 303);
+  reply.setCookie(COOKIE, notice, { ...COOKIE_OPTIONS, maxAge: COOKIE_LIFE_SEC });
+  return reply.redirect(path, 303);
 }
 
-export function noticeOf(url: string): string | undefined {
-  const [, query] = url.split('?');
-  return noticesByKey.get(new URLSearchParams(query).get('done') ?? '');
+/** Gives each notice once. */
+export function takeNotice(reply: FastifyReply): string | undefined {
+  const key = reply.request.cookies[COOKIE];
+  if (key === undefined) return undefined;
+  reply.clearCookie(COOKIE, COOKIE_OPTIONS);
+  return noticesByKey.get(key);
 }

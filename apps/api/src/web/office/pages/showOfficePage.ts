@@ -1,10 +1,10 @@
 import type { FastifyReply } from 'fastify';
 import { isOperator } from '../../../people/administrators.ts';
 import { companyPath } from '../paths.ts';
-import { noticeOf } from './notices.ts';
+import { takeNotice } from './notices.ts';
 import * as wording from './wording.ts';
 
-export const OFFICE_STYLESHEETS = ['frame', 'controls', 'lists'].map(
+export const OFFICE_STYLESHEETS = ['frame', 'controls', 'lists', 'ticks'].map(
   (name) => `/assets/office/${name}.css`,
 );
 
@@ -14,7 +14,7 @@ export function showOfficePage(
   template: string,
   values: { title: string; [name: string]: unknown },
 ): Promise<string> {
-  const { administrator, isManagerToo, company, url } = reply.request;
+  const { administrator, isManagerToo, company } = reply.request;
   return reply.viewAsync('src/web/office/pages/frame', {
     content: `/src/web/office/${template}`,
     stylesheets: OFFICE_STYLESHEETS,
@@ -23,7 +23,7 @@ export function showOfficePage(
     isManagerToo,
     company,
     companyPath: company && companyPath(company.id),
-    notice: noticeOf(url),
+    notice: takeNotice(reply),
     wording,
     ...values,
   });

@@ -1,9 +1,10 @@
-import type { CompanyStatus, Role } from '@fleet/domain';
+import type { CompanyStatus, Role, Team } from '@fleet/domain';
 import type { Standing } from '../standings.ts';
 
 export const ROLE_NAMES: Record<Role, string> = { driver: 'Driver', manager: 'Manager' };
 
-export const ROLE_HINT = 'A manager can also run challenges and see the fleet’s averages.';
+export const ROLE_HINT =
+  'A manager can also run challenges, decide disputes, answer requests for help, and see anonymous figures and mileage totals.';
 
 export const COMPANY_STATUS_NAMES: Record<CompanyStatus, string> = {
   active: 'Active',
@@ -17,6 +18,12 @@ export const STANDING_NAMES: Record<Standing, string> = {
   refused: 'E-mail refused',
   deactivated: 'Deactivated',
 };
+
+export const NO_TEAM_NAME = 'No team';
+
+export function teamChoices(teams: Team[]): Record<string, string> {
+  return { none: NO_TEAM_NAME, ...Object.fromEntries(teams.map(({ id, name }) => [id, name])) };
+}
 
 export function formatCount(count: number): string {
   return count.toLocaleString('en');

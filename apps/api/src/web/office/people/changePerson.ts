@@ -1,6 +1,6 @@
-import type { Role } from '@fleet/domain';
 import { logAccessChange } from '../../../account/accessLog.ts';
 import { eraseUser } from '../../../account/eraseUser.ts';
+import { recordChange } from '../../../people/recordChange.ts';
 import { endSignIns } from '../../../people/signIn/endSignIns.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
@@ -8,17 +8,42 @@ import type { UserRow, UserStatus } from '../../../platform/db/tables/people.ts'
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Services } from '../../../platform/services.ts';
 import { pageNotFound } from '../access/guards.ts';
-import { recordChange } from '../../../people/recordChange.ts';
+import { invitePerson, type Invitee } from '../invitations/invitePeople.ts';
 import { queueInvitations } from '../invitations/queueInvitations.ts';
+import { withTeams } from '../teams/changeTeam.ts';
+import { place, versionOf, type Placement } from './placement.ts';
 import { protectionOf } from './protectionOf.ts';
 import type { PersonKey } from './readPeople.ts';
 
-export function setRole(db: Db, actor: Administrator, key: PersonKey, role: Role): Promise<void> {
-  return withPerson(db, key, async (trx, { id, companyId, email, role: oldRole }) => {
-    if (role === oldRole) return;
-    await trx.updateTable('users').set({ role }).where('id', '=', id).execute();
-    const detail = `${oldRole} → ${role}`;
-    await recordChange(trx, actor, { companyId, action: 'role_changed', subject: email, detail });
+/** False if someone has changed the person since the form, which showed version `was`. */
+export function setPlacement(
+  db: Db,
+  actor: Administrator,
+  key: PersonKey,
+  chosen: Partial<Placement>,
+  was?: string,
+): Promise<boolean> {
+  return withTeams(db, key.companyId, async (trx, teams) => {
+    const person = await lockPerson(trx, key);
+    const wanted = { ...person, ...chosen };
+    if (was && ![was, versionOf(wanted)].includes(versionOf(person))) return false;
+    await place(trx, actor, { person, teams }, wanted);
+    return true;
+  });
+}
+
+export function inviteAndPlace(
+  { db, now }: Services,
+  actor: Administrator,
+  companyId: string,
+  invitee: Invitee & Partial<Placement>,
+): Promise<{ refusal?: string }> {
+  return withTeams(db, companyId, async (trx, teams) => {
+    const outcome = await invitePerson(trx, actor, companyId, invitee, now());
+    if ('refusal' in outcome) return outcome;
+    const person = await lockPerson(trx, { companyId, ...outcome });
+    await place(trx, actor, { person, teams }, { ...person, ...invitee });
+    return {};
   });
 }
 
@@ -70,20 +95,21 @@ export async function erasePerson(
   logAccessChange(log, { kind: 'erased-by-company', id: key.personId });
 }
 
-/** The lock keeps a change from writing the address to the audit log behind an erasure. */
 function withPerson<Result>(
   db: Db,
-  { companyId, personId }: PersonKey,
+  key: PersonKey,
   work: (trx: Db, person: UserRow) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
-    const person = await trx
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', personId)
-      .where('companyId', '=', companyId)
-      .forUpdate()
-      .executeTakeFirstOrThrow(pageNotFound);
-    return work(trx, person);
-  });
+  return db.transaction().execute(async (trx) => work(trx, await lockPerson(trx, key)));
+}
+
+/** The lock keeps a change from writing the address to the audit log behind an erasure. */
+function lockPerson(trx: Db, { companyId, personId }: PersonKey): Promise<UserRow> {
+  return trx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', personId)
+    .where('companyId', '=', companyId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(pageNotFound);
 }

@@ -104,7 +104,7 @@ describe('with 51 namesakes', async () => {
   test('“Next” keeps the search', async () => {
     const { html } = await admin.get(`${path}/people?search=dana`);
 
-    expect(html).toContain('href="?page=2&amp;search=dana&amp;status=any"');
+    expect(html).toContain('href="?page=2&amp;search=dana&amp;status=any&amp;team=any"');
   });
 
   test('a page past the end shows the last one', async () => {

@@ -1,21 +1,33 @@
+import { stringify } from 'node:querystring';
 import { DISPLAY_NAME_LENGTH } from '@fleet/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { listTeams } from '../../../people/teams/management.ts';
+import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { inviteeSchema, invitePerson } from '../invitations/invitePeople.ts';
-import { EMAIL_PROBLEM, formCheck, formSchema, type FormState } from '../pages/forms.ts';
+import { inviteeSchema } from '../invitations/invitePeople.ts';
+import { EMAIL_PROBLEM, formCheck, formSchema, tickedIds, type FormState } from '../pages/forms.ts';
 import { listQuerySchema } from '../pages/lists.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { peoplePath } from '../paths.ts';
 import { STANDINGS } from '../standings.ts';
+import { withTeams } from '../teams/changeTeam.ts';
+import { moveToTeam } from '../teams/moveToTeam.ts';
+import { inviteAndPlace } from './changePerson.ts';
+import { NO_TEAM, teamIdOf, teamsChosenIn } from './placement.ts';
 import { listPeople } from './readPeople.ts';
 
 const ROUTE = peoplePath(':companyId');
 
+const querystring = listQuerySchema.extend({
+  status: z.enum(['any', ...STANDINGS]).catch('any'),
+  team: z.uuid().or(z.literal(NO_TEAM)).catch('any'),
+});
 const listSchema = {
-  querystring: listQuerySchema.extend({ status: z.enum(['any', ...STANDINGS]).catch('any') }),
+  querystring: querystring.extend({ ticked: z.coerce.boolean().default(false) }),
 };
+const moveSchema = { querystring, body: z.looseObject({ team: z.string().min(1) }) };
 
 const checkInvitee = formCheck(inviteeSchema, {
   displayName: `Enter a name of up to ${DISPLAY_NAME_LENGTH.max} characters.`,
@@ -24,32 +36,52 @@ const checkInvitee = formCheck(inviteeSchema, {
 });
 
 export const peopleRoutes: Routes = async (app, services) => {
+  const { db } = services;
+
   app.get(ROUTE, { schema: listSchema }, async ({ company, query }, reply) => {
-    const list = await listPeople(services.db, company.id, query);
+    const list = await listPeople(db, company.id, query);
     return showOfficePage(reply, 'people/peoplePage', {
       title: 'People',
       section: 'people',
       list,
       query,
+      teams: await listTeams(db, company.id),
     });
   });
 
-  app.get(`${ROUTE}/new`, async (_request, reply) => showInviteForm(reply, { typed: {} }));
+  app.post(`${ROUTE}/team`, { schema: moveSchema }, async (request, reply) => {
+    const { administrator, company, query, body } = request;
+    const personIds = tickedIds(body);
+    const move = { companyId: company.id, teamId: teamIdOf(body.team) };
+    await withTeams(db, company.id, (trx, teams) =>
+      moveToTeam(trx, administrator, { ...move, teams }, 'id', personIds),
+    );
+    const sameList = `${peoplePath(company.id)}?${stringify(query)}`;
+    return redirectWithNotice(reply, sameList, personIds.length > 0 ? 'saved' : 'nobody_ticked');
+  });
+
+  app.get(`${ROUTE}/new`, async (_request, reply) => showInviteForm(db, reply, { typed: {} }));
 
   app.post(ROUTE, { schema: formSchema }, async ({ administrator, company, body }, reply) => {
-    const { values, form } = checkInvitee(body);
-    if (!values) return showInviteForm(reply.code(400), form);
+    const chosen = teamsChosenIn(body);
+    const { values, form } = checkInvitee({ ...body, ...chosen });
+    if (!values) return showInviteForm(db, reply.code(400), form);
 
-    const { refusal } = await invitePerson(services, administrator, company.id, values);
-    if (refusal) return showInviteForm(reply.code(409), { ...form, problems: { email: refusal } });
+    const { refusal } = await inviteAndPlace(services, administrator, company.id, {
+      ...values,
+      ...chosen,
+    });
+    if (refusal)
+      return showInviteForm(db, reply.code(409), { ...form, problems: { email: refusal } });
     return redirectWithNotice(reply, peoplePath(company.id), 'invited');
   });
 };
 
-function showInviteForm(reply: FastifyReply, form: FormState): Promise<string> {
+async function showInviteForm(db: Db, reply: FastifyReply, form: FormState): Promise<string> {
   return showOfficePage(reply, 'people/invitePage', {
     title: 'Invite a person',
     section: 'people',
+    teams: await listTeams(db, reply.request.company.id),
     form,
   });
 }

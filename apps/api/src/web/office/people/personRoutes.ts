@@ -1,36 +1,35 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { listTeams } from '../../../people/teams/management.ts';
+import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { idInPath } from '../access/guards.ts';
 import { inviteeSchema } from '../invitations/invitePeople.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { peoplePath } from '../paths.ts';
-import { erasePerson, resendInvitation, setRole, setStatus } from './changePerson.ts';
+import { erasePerson, resendInvitation, setPlacement, setStatus } from './changePerson.ts';
+import { teamsChosenIn, versionOf } from './placement.ts';
 import { protectionOf } from './protectionOf.ts';
 import { type PersonKey, readPerson } from './readPeople.ts';
 
 const ROUTE = `${peoplePath(':companyId')}/:personId`;
 
-const roleSchema = { body: inviteeSchema.pick({ role: true }) };
+const roleSchema = { body: inviteeSchema.pick({ role: true }).catchall(z.string()) };
+
+const CHANGED_MEANWHILE =
+  'Nothing was saved, because this person was changed after you opened the page. It now shows that change. Make yours again.';
 
 export const personRoutes: Routes = async (app, services) => {
   const { db } = services;
 
-  app.get(ROUTE, async (request, reply) => {
-    const key = keyOf(request);
-    const person = await readPerson(db, key);
-    const form = { typed: person };
-    return showOfficePage(reply, 'people/personPage', {
-      title: person.displayName,
-      section: 'people',
-      person,
-      protection: await protectionOf(db, { ...key, ...person }, request.administrator),
-      form,
-    });
-  });
+  app.get(ROUTE, (_request, reply) => showPerson(db, reply));
 
   app.post(`${ROUTE}/role`, { schema: roleSchema }, async (request, reply) => {
-    await setRole(db, request.administrator, keyOf(request), request.body.role);
+    const { administrator, body } = request;
+    const chosen = { role: body.role, ...teamsChosenIn(body) };
+    const isSaved = await setPlacement(db, administrator, keyOf(request), chosen, body.was);
+    if (!isSaved) return showPerson(db, reply.code(409), { role: CHANGED_MEANWHILE });
     return redirectWithNotice(reply, pageOf(request), 'saved');
   });
 
@@ -60,6 +59,20 @@ export const personRoutes: Routes = async (app, services) => {
     return redirectWithNotice(reply, peoplePath(request.company.id), 'person_erased');
   });
 };
+
+async function showPerson(db: Db, reply: FastifyReply, problems = {}): Promise<string> {
+  const key = keyOf(reply.request);
+  const person = await readPerson(db, key);
+  return showOfficePage(reply, 'people/personPage', {
+    title: person.displayName,
+    section: 'people',
+    person,
+    teams: await listTeams(db, key.companyId),
+    version: versionOf(person),
+    protection: await protectionOf(db, { ...key, ...person }, reply.request.administrator),
+    form: { typed: person, problems },
+  });
+}
 
 function keyOf(request: FastifyRequest): PersonKey {
   return { companyId: request.company.id, personId: idInPath(request, 'personId') };

@@ -4,9 +4,13 @@ import type { UserRow } from '../../../platform/db/tables/people.ts';
 import { pageNotFound } from '../access/guards.ts';
 import { holdsEveryWord, type ListPage, type ListQuery, readPage } from '../pages/lists.ts';
 import type { Standing } from '../standings.ts';
+import { NO_TEAM } from './placement.ts';
 
 /** All that the back office may see of someone. */
-export type Person = Pick<UserRow, 'id' | 'email' | 'displayName' | 'role'> & {
+export type Person = Pick<
+  UserRow,
+  'id' | 'email' | 'displayName' | 'role' | 'teamId' | 'managedTeamIds'
+> & {
   standing: Standing;
 };
 
@@ -25,10 +29,12 @@ end`;
 export function listPeople(
   db: Db,
   companyId: string,
-  { search, status, page }: ListQuery & { status: Standing | 'any' },
+  { search, status, team, page }: ListQuery & { status: Standing | 'any'; team: string },
 ): Promise<ListPage<Person>> {
   const found = peopleOf(db, companyId)
     .where(holdsEveryWord(searchText, search))
+    .$if(team === NO_TEAM, (people) => people.where('teamId', 'is', null))
+    .$if(team !== NO_TEAM && team !== 'any', (people) => people.where('teamId', '=', team))
     .orderBy(searchText);
   return readPage(db, status === 'any' ? found : found.where(standing, '=', status), page);
 }
@@ -41,6 +47,7 @@ function peopleOf(db: Db, companyId: string) {
   return db
     .selectFrom('users')
     .leftJoin('invitations', 'invitations.userId', 'users.id')
-    .select(['id', 'email', 'displayName', 'role', standing.as('standing')])
+    .select(['id', 'email', 'displayName', 'role', 'teamId', 'managedTeamIds'])
+    .select(standing.as('standing'))
     .where('companyId', '=', companyId);
 }

@@ -38,7 +38,8 @@
 }
 
 input,
-select {
+select,
+textarea {
   width: 100%;
   min-height: 44px;
   padding: 0 12px;
@@ -47,6 +48,11 @@ select {
   background: var(--surface);
   color: inherit;
   font: inherit;
+}
+
+textarea {
+  padding-block: 10px;
+  resize: vertical;
 }
 
 select {

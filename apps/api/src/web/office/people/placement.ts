@@ -1,0 +1,64 @@
+import { hash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { Team } from '@fleet/domain';
+import { recordChange } from '../../../people/recordChange.ts';
+import type { Db } from '../../../platform/db/database.ts';
+import type { Administrator } from '../../../platform/db/tables/office.ts';
+import type { UserRow } from '../../../platform/db/tables/people.ts';
+import { tickedIds } from '../pages/forms.ts';
+import { moveToTeam } from '../teams/moveToTeam.ts';
+
+/** One form sets all three, so that a team's new manager never manages the whole company first. */
+export type Placement = Pick<UserRow, 'role' | 'teamId' | 'managedTeamIds'>;
+
+/** The value that stands for no team, in forms and addresses. */
+export const NO_TEAM = 'none';
+
+export const teamIdOf = (choice: string): string | null => (choice === NO_TEAM ? null : choice);
+
+/** What `teamFields.eta` sent. A company with no teams has no such fields. */
+export function teamsChosenIn(body: Partial<Record<string, string>>): Partial<Placement> {
+  const { team, scope } = body;
+  return {
+    ...(team && { teamId: teamIdOf(team) }),
+    ...(scope && { managedTeamIds: scope === 'company' ? null : tickedIds(body) }),
+  };
+}
+
+/** A form carries this for what it showed, so that it cannot undo a later change. */
+export function versionOf({ role, teamId, managedTeamIds }: Placement): string {
+  return hash('sha256', JSON.stringify([role, teamId, managedTeamIds?.toSorted()]), 'base64url');
+}
+
+/** Makes and audits whatever differs. `teams` come from `withTeams`. */
+export async function place(
+  trx: Db,
+  actor: Administrator,
+  { person, teams }: { person: UserRow; teams: Team[] },
+  { role, teamId, managedTeamIds }: Placement,
+): Promise<void> {
+  const { id, companyId, email: subject } = person;
+  const user = trx.updateTable('users').where('id', '=', id);
+
+  if (role !== person.role) {
+    await user.set({ role }).execute();
+    const detail = `${person.role} → ${role}`;
+    await recordChange(trx, actor, { companyId, action: 'role_changed', subject, detail });
+  }
+
+  await moveToTeam(trx, actor, { companyId, teams, teamId }, 'id', [id]);
+
+  const [before, after] = [person.managedTeamIds, managedTeamIds].map(
+    (ids) => ids && teams.filter((team) => ids.includes(team.id)),
+  );
+  if (!isDeepStrictEqual(before, after)) {
+    await user.set({ managedTeamIds: after && after.map((team) => team.id) }).execute();
+    const detail = `${nameOfLimit(before)} → ${nameOfLimit(after)}`;
+    await recordChange(trx, actor, { companyId, action: 'managed_teams_changed', subject, detail });
+  }
+}
+
+function nameOfLimit(teams: Team[] | null): string {
+  if (teams === null) return 'the whole company';
+  return teams.map(({ name }) => name).join(', ') || 'nobody';
+}

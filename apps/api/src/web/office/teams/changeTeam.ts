@@ -1,0 +1,99 @@
+import type { Team } from '@fleet/domain';
+import { sql } from 'kysely';
+import { recordChange } from '../../../people/recordChange.ts';
+import { listTeams } from '../../../people/teams/management.ts';
+import type { Db } from '../../../platform/db/database.ts';
+import type { Administrator } from '../../../platform/db/tables/office.ts';
+import { pageNotFound } from '../access/guards.ts';
+
+const MOST_TEAMS = 200;
+
+export interface TeamKey {
+  companyId: string;
+  teamId: string;
+}
+
+/** Runs `work` in a transaction, during which nobody else makes, renames or deletes a team. */
+export function withTeams<Result>(
+  db: Db,
+  companyId: string,
+  work: (trx: Db, teams: Team[]) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    await sql`select pg_advisory_xact_lock(hashtext(${`teams of ${companyId}`}))`.execute(trx);
+    return work(trx, await listTeams(trx, companyId));
+  });
+}
+
+/** A team that has this name already is the one that was wanted, as after a double click. */
+export function makeTeam(
+  db: Db,
+  actor: Administrator,
+  companyId: string,
+  name: string,
+): Promise<{ refusal?: string }> {
+  return withTeams(db, companyId, async (trx, teams) => {
+    if (await findTeamNamed(trx, companyId, name)) return {};
+    if (teams.length >= MOST_TEAMS) return { refusal: `A company can have ${MOST_TEAMS} teams.` };
+    await trx.insertInto('teams').values({ companyId, name }).execute();
+    await recordChange(trx, actor, { companyId, action: 'team_made', detail: name });
+    return {};
+  });
+}
+
+/** `was` is the name that the form showed. */
+export function renameTeam(
+  db: Db,
+  actor: Administrator,
+  { companyId, teamId }: TeamKey,
+  { name, was }: { name: string; was: string },
+): Promise<{ refusal?: string }> {
+  return withTeams(db, companyId, async (trx, teams) => {
+    const team = teams.find(({ id }) => id === teamId);
+    if (!team) throw pageNotFound();
+    if (team.name === name) return {};
+    if (team.name !== was) {
+      return { refusal: `It was renamed “${team.name}” meanwhile. Save again to use your name.` };
+    }
+    const namesake = await findTeamNamed(trx, companyId, name);
+    if (namesake && namesake.id !== teamId) return { refusal: 'Another team has this name.' };
+
+    await trx.updateTable('teams').set({ name }).where('id', '=', teamId).execute();
+    const detail = `${team.name} → ${name}`;
+    await recordChange(trx, actor, { companyId, action: 'team_renamed', detail });
+    return {};
+  });
+}
+
+/** A manager who was limited to this team alone stays limited, and so manages nobody. */
+export function deleteTeam(
+  db: Db,
+  actor: Administrator,
+  { companyId, teamId }: TeamKey,
+): Promise<void> {
+  return withTeams(db, companyId, async (trx, teams) => {
+    const team = teams.find(({ id }) => id === teamId);
+    if (!team) return;
+    await trx
+      .updateTable('users')
+      .set('managedTeamIds', sql`array_remove(managed_team_ids, ${teamId})`)
+      .where('companyId', '=', companyId)
+      .where(sql<boolean>`${teamId} = any(managed_team_ids)`)
+      .execute();
+    await trx.deleteFrom('teams').where('id', '=', teamId).execute();
+    await recordChange(trx, actor, { companyId, action: 'team_deleted', detail: team.name });
+  });
+}
+
+function findTeamNamed(
+  db: Db,
+  companyId: string,
+  name: string,
+): Promise<{ id: string } | undefined> {
+  return db
+    .selectFrom('teams')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where(sql<boolean>`lower(name) = lower(${name})`)
+    .executeTakeFirst();
+}

@@ -1,0 +1,189 @@
+import { expect, test } from 'vitest';
+import { addTeam } from '../../../../test/teams.ts';
+import { newAddress, useTestOffice } from '../../../../test/useTestOffice.ts';
+
+const office = await useTestOffice();
+
+async function aCompanyWithATeam() {
+  const { companyId, admin, path } = await office.aCompany();
+  const north = await addTeam(office.db, companyId);
+  return {
+    companyId,
+    admin,
+    path,
+    north,
+    northPath: `${path}/teams/${north.id}`,
+    readAudit: async () => (await admin.get(`${path}/audit`)).rows,
+  };
+}
+
+const profileOf = (user) => office.as(user).read('/me');
+const saying = (...texts) => texts.map((text) => expect.stringContaining(text));
+
+test('a company with no teams hears of them only in the tab where the first is made', async () => {
+  const { companyId, admin, path } = await office.aCompany();
+  const { id } = await office.addManager({ companyId });
+
+  for (const page of ['people', 'people/new', `people/${id}`]) {
+    expect((await admin.get(`${path}/${page}`)).text.match(/team\w*/gi)).toEqual(['Teams']);
+  }
+});
+
+test('a name that differs only in case or spaces makes no second team', async () => {
+  const { admin, path } = await aCompanyWithATeam();
+
+  const page = await admin.post(`${path}/teams`, { name: ' NORTH   depot' });
+
+  expect(page.rows).toEqual(saying('North depot'));
+});
+
+test('a notice is shown once, and no address brings it back', async () => {
+  const { admin, path } = await office.aCompany();
+  const made = await admin.post(`${path}/teams`, { name: 'Vans' });
+
+  const again = await admin.get(made.url.pathname + made.url.search);
+
+  expect(made.text).toContain('The team is in the list');
+  expect(again.text).not.toContain('The team is in the list');
+});
+
+test('a double click renames a team once', async () => {
+  const { admin, northPath, readAudit } = await aCompanyWithATeam();
+  const rename = () => admin.post(`${northPath}/rename`, { was: 'North depot', name: 'Leeds' });
+
+  expect(await Promise.all([rename(), rename()])).toMatchObject([{ status: 200 }, { status: 200 }]);
+  expect(await readAudit()).toEqual(saying('Renamed a team (North depot → Leeds)'));
+});
+
+test('a second tab is told of a rename, instead of undoing it', async () => {
+  const { admin, northPath } = await aCompanyWithATeam();
+  await admin.post(`${northPath}/rename`, { was: 'North depot', name: 'Leeds' });
+
+  const page = await admin.post(`${northPath}/rename`, { was: 'North depot', name: 'York' });
+
+  expect(page.text).toContain('It was renamed “Leeds” meanwhile');
+});
+
+test('a team cannot take another’s name', async () => {
+  const { companyId, admin, northPath } = await aCompanyWithATeam();
+  await addTeam(office.db, companyId, 'Leeds');
+
+  const page = await admin.post(`${northPath}/rename`, { was: 'North depot', name: 'leeds' });
+
+  expect(page.text).toContain('Another team has this name.');
+});
+
+test('pasted addresses are read from spreadsheet rows and from a list of recipients', async () => {
+  const { companyId, admin, north, northPath } = await aCompanyWithATeam();
+  const [ann, bob] = [await office.addDriver({ companyId }), await office.addDriver({ companyId })];
+  const addresses = `Name\tE-mail\r\nAnn\t${ann.email.toUpperCase()}\r\n"Hart, Bob" <${bob.email}>;`;
+
+  await admin.post(`${northPath}/people`, { addresses });
+
+  expect([await profileOf(ann), await profileOf(bob)]).toMatchObject([
+    { team: north },
+    { team: north },
+  ]);
+});
+
+test('a pasted address that is not the company’s is left in the form, and moves nobody', async () => {
+  const { companyId, admin, northPath } = await aCompanyWithATeam();
+  const [ours, theirs] = [await office.addDriver({ companyId }), await office.addDriver()];
+
+  const page = await admin.post(`${northPath}/people`, {
+    addresses: `${ours.email} ${theirs.email}`,
+  });
+
+  expect(page.html).toContain(`>${theirs.email}</textarea>`);
+  expect(page.text).toContain('Found and put in the team: 1 person.');
+  expect((await profileOf(theirs)).team).toBeNull();
+});
+
+test('moving ticked people is audited once, and returns to the same list', async () => {
+  const { companyId, admin, path, north, readAudit } = await aCompanyWithATeam();
+  const { id, email } = await office.addDriver({ companyId });
+  await office.addDriver({ companyId, displayName: 'Unticked' });
+  const move = () => admin.post(`${path}/people/team?team=none`, { team: north.id, [id]: 'on' });
+
+  const [page] = await Promise.all([move(), move()]);
+
+  expect(page.rows).toEqual(saying('Unticked'));
+  expect(await readAudit()).toEqual(saying(`Changed the team of ${email} (No team → North depot)`));
+});
+
+test('another company’s team can be neither joined, managed nor deleted', async () => {
+  const { north, northPath, admin: itsAdmin } = await aCompanyWithATeam();
+  const { companyId, admin, path } = await office.aCompany();
+  const manager = await office.addManager({ companyId });
+
+  await admin.post(`${path}/people/team`, { team: north.id, [manager.id]: 'on' });
+  await admin.post(`${path}/people/${manager.id}/role`, {
+    role: 'manager',
+    scope: 'teams',
+    [north.id]: 'on',
+  });
+  await admin.post(`${path}/teams/${north.id}/delete`);
+
+  expect(await profileOf(manager)).toMatchObject({ team: null, managedTeams: [] });
+  expect((await itsAdmin.get(northPath)).status).toBe(200);
+});
+
+test('a manager can be limited as they are invited', async () => {
+  const { admin, path, north, readAudit } = await aCompanyWithATeam();
+  const invitee = { email: newAddress(), displayName: 'Sam', role: 'manager' };
+
+  await admin.post(`${path}/people`, {
+    ...invitee,
+    team: north.id,
+    scope: 'teams',
+    [north.id]: 'on',
+  });
+
+  expect(await readAudit()).toEqual(
+    saying('manages (the whole company → North depot)', '(No team → North depot)', 'Invited'),
+  );
+});
+
+test('a page that was opened before a manager was limited cannot undo that', async () => {
+  const { companyId, admin, path, north } = await aCompanyWithATeam();
+  const manager = await office.addManager({ companyId });
+  const personPath = `${path}/people/${manager.id}`;
+  const [, was] = (await admin.get(personPath)).html.match(/name="was" value="(.*?)"/);
+  const save = (fields) => admin.post(`${personPath}/role`, { was, role: 'manager', ...fields });
+  await save({ team: 'none', scope: 'teams', [north.id]: 'on' });
+
+  const page = await save({ team: north.id, scope: 'company' });
+
+  expect(page.text).toContain('Nothing was saved');
+  expect(await profileOf(manager)).toMatchObject({ isLimitedToTeams: true, team: null });
+});
+
+test('deleting a manager’s only team leaves them managing nobody', async () => {
+  const { companyId, admin, north, northPath } = await aCompanyWithATeam();
+  await addTeam(office.db, companyId, 'South depot');
+  const manager = await office.addManager({
+    companyId,
+    teamId: north.id,
+    managedTeamIds: [north.id],
+  });
+  expect((await admin.get(`${northPath}/delete`)).text).toContain(
+    'Morgan Manager will manage nobody',
+  );
+
+  const page = await admin.post(`${northPath}/delete`);
+
+  expect(await profileOf(manager)).toMatchObject({
+    team: null,
+    managedTeams: [],
+    isLimitedToTeams: true,
+  });
+  expect(page.text).toContain('Of nobody, until you choose their teams: Morgan Manager');
+});
+
+test('a double click deletes a team once', async () => {
+  const { admin, northPath, readAudit } = await aCompanyWithATeam();
+  const remove = () => admin.post(`${northPath}/delete`);
+
+  expect(await Promise.all([remove(), remove()])).toMatchObject([{ status: 200 }, { status: 200 }]);
+  expect(await readAudit()).toEqual(saying('Deleted a team (North depot)'));
+});
