@@ -29,7 +29,7 @@ const TOP_TO_BOTTOM = {
   'apps/mobile/src': 'device app features ui runtime strings data api',
   'apps/mobile/src/features':
     'challenges coaching health permissions profile home disputes export fleet signIn ' +
-    'privacy workingHours stats tripDetail vehicles trips',
+    'privacy workingHours stats tripDetail vehicles trips mileage',
   'apps/mobile/src/runtime': 'sync recording notifications state',
 
   packages: 'recorder analysis drives domain',
@@ -37,7 +37,7 @@ const TOP_TO_BOTTOM = {
   'packages/analysis/src': 'scores events rides leftOut context route forces signals',
   'packages/domain': 'test src',
   'packages/domain/src':
-    'api challenges coaching disputes fleet people recording scores stats vehicles trips ' +
+    'api challenges coaching disputes fleet mileage people recording scores stats vehicles trips ' +
     'chunks track samples locale text time',
   'packages/drives': 'test src',
   'packages/recorder': 'test dev simulator scenarios src',

@@ -68,16 +68,30 @@ describe('promise: a driver gets a trip log for mileage claims', () => {
         'Distance (km)': '100.00',
         'Distance (miles)': '62.14',
         Drove: 'Yes',
+        Purpose: '',
+        Note: '',
       },
     ]);
   });
 
-  test('a passenger’s trip is marked as not driven', async () => {
-    const phone = await aPhoneWithTrips({ excludedReason: 'passenger' });
+  test('the purpose and the note are its last columns', async () => {
+    const phone = await aPhoneWithTrips({ purpose: 'business', note: 'Boiler, "urgent"' });
 
     await askForTripLog(phone);
 
-    expect(await sharedRows(phone)).toMatchObject([{ Drove: 'No (passenger)' }]);
+    const [row] = await sharedRows(phone);
+    expect(Object.entries(row).slice(-2)).toEqual([
+      ['Purpose', 'Business'],
+      ['Note', 'Boiler, "urgent"'],
+    ]);
+  });
+
+  test('a passenger’s trip is marked as not driven, and is no business trip', async () => {
+    const phone = await aPhoneWithTrips({ excludedReason: 'passenger', purpose: 'business' });
+
+    await askForTripLog(phone);
+
+    expect(await sharedRows(phone)).toMatchObject([{ Drove: 'No (passenger)', Purpose: '' }]);
   });
 
   test('a drive that two phones recorded is there once', async () => {

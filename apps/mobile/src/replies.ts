@@ -64,6 +64,7 @@ export const tripSchema = strict.tripSchema.extend({
   excludedReason: orUnknown(strict.tripSchema.shape.excludedReason.unwrap().options).nullable(),
   transitReason: orUnknown(strict.TRANSIT_REASONS).nullish(),
   choice: orUnknown(strict.tripSchema.shape.choice.unwrap().unwrap().options).nullish(),
+  purpose: strict.tripSchema.shape.purpose.catch(null),
   details: detailsSchema.nullable(),
   weather: orUnknown(strict.WEATHERS),
   traffic: orUnknown(strict.TRAFFICS),

@@ -100,6 +100,7 @@ export interface NotificationTarget {
   tripId?: string;
   challengeId?: string;
   disputeId?: string;
+  mileageMonth?: string;
 }
 
 /** Android lets a driver switch each off. It keeps that choice under the name, so rename none. */

@@ -20,6 +20,7 @@ import { readableBy } from '../progress/challenges/readableBy.ts';
 import { listChallenges } from '../progress/challenges/readChallenges.ts';
 import { listTips, wordTips } from '../progress/coaching/tips.ts';
 import { listWaitingDisputes } from '../trips/disputes/listWaitingDisputes.ts';
+import { listClaims } from '../trips/mileage/listClaims.ts';
 import { readFirstTripWeek } from '../trips/readHistory.ts';
 import { readLatestRevision } from '../trips/readTripPage.ts';
 import { eraseOwnAccount } from './eraseUser.ts';
@@ -70,6 +71,7 @@ export const meRoutes: Routes = async (app, { db, log, now }) => {
       challenges: readableBy(request, await listChallenges(db, { user, now: now() })),
       tips: wordTips(await listTips(db, user.id), profile.units, query),
       disputes: user.role === 'manager' ? await listWaitingDisputes(db, { manager: user }) : [],
+      mileageClaims: await listClaims(db, user.id),
       latestTripsCursor: String(await readLatestRevision(db, user.id)),
       firstTripWeek: await readFirstTripWeek(db, user.id),
     };

@@ -13,6 +13,7 @@ const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
 const challengeForm = aChallengeForm('2027-01-06');
 const event = anEvent();
 const dispute = { eventId: event.id, reason: 'avoided_hazard' };
+const correction = { vehicleId: null, recordedKm: 0, correctionKm: 5, reason: 'Flat battery' };
 
 const CALLERS = ['nobody', 'owner', 'colleague', 'manager', 'otherManager'];
 
@@ -49,6 +50,9 @@ const ACCESS = [
   ['DELETE /trips/TRIP/exclusion', OWNER],
   ['DELETE /trips/TRIP/rides', OWNER],
   ['POST /trips/TRIP/retry', OWNER],
+  ['PUT /trips/TRIP/purpose', OWNER, { purpose: 'business' }],
+  ['PUT /trips/TRIP/note', OWNER, { note: 'Dentist' }],
+  ['PUT /mileage/2026-12', ANYONE, { replaces: 0, lines: [correction] }],
   ['POST /trips/TRIP/disputes', OWNER, dispute],
   ['GET /disputes', ANY_MANAGER],
   ['PUT /disputes/DISPUTE/decision', ITS_MANAGERS, { decision: 'accepted' }],
@@ -74,7 +78,8 @@ const ACCESS = [
 
 const PLACEHOLDER = /(?<=\/)[A-Z]+/;
 /** These take no access token, and have tests of their own. */
-const OTHER_ROUTES = /^\/(auth|erasures|admin|privacy|assets|health|\.well-known|openapi\.json)\b/;
+const OTHER_ROUTES =
+  /^\/(auth|erasures|admin|manager|privacy|assets|health|\.well-known|openapi\.json)\b/;
 /** Found in each of the owner's records, so a reply that holds it has leaked one. */
 const SECRET = '73737.37';
 
@@ -145,7 +150,9 @@ function requestFor({ route, body }, ids) {
 }
 
 test('every route is in the access table', () => {
-  const listed = ACCESS.map(({ route }) => route.replace(PLACEHOLDER, ':id').split('?')[0]);
+  const listed = ACCESS.map(
+    ({ route }) => route.replace(PLACEHOLDER, ':id').replace('2026-12', ':month').split('?')[0],
+  );
 
   expect(listed.sort()).toEqual(servedRoutes.sort());
 });

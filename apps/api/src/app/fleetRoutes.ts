@@ -13,6 +13,7 @@ import { recordingHealthRoutes } from '../progress/recordingHealth/recordingHeal
 import { statsRoutes } from '../progress/statsRoutes.ts';
 import { disputeRoutes } from '../trips/disputes/disputeRoutes.ts';
 import { mapRoutes } from '../trips/maps/mapRoutes.ts';
+import { mileageRoutes } from '../trips/mileage/mileageRoutes.ts';
 import { tripRoutes } from '../trips/tripRoutes.ts';
 import { uploadRoutes } from '../trips/upload/uploadRoutes.ts';
 
@@ -27,6 +28,7 @@ const FEATURES: Routes[] = [
   uploadRoutes,
   tripRoutes,
   disputeRoutes,
+  mileageRoutes,
   statsRoutes,
   challengeRoutes,
   managerChallengeRoutes,

@@ -63,6 +63,9 @@ async function aCallerWithRecords({ path }) {
     endAt: [end.endAt, ...LAST_MOMENTS],
     timeZone: ['UTC', 'Pacific/Kiritimati', 'europe/london'],
     chunkCount: [1, 2],
+    month: ['2000-01', '2027-01', '2199-12'],
+    replaces: [0, 1],
+    lines: [[], [{ vehicleId: null, recordedKm: 0, correctionKm: 5, reason: 'Flat battery' }]],
     before: [end.endAt, `${end.endAt}_${trips[0].id}`],
     page: [`trips:${trips[0].id}:0`],
   };

@@ -33,3 +33,16 @@ export function nextRevision(
     .where('id', '=', userId)
     .returning('tripRevision as revision');
 }
+
+/**
+ * An edit that a restore undid is sent again with its first revision as `asOf`. It takes that place
+ * in the order of edits, so it never undoes a later one.
+ */
+export async function revisionOfEdit(
+  trx: Db,
+  { userId }: TripKey,
+  asOf = Infinity,
+): Promise<number> {
+  const { revision } = await nextRevision(trx, userId).executeTakeFirstOrThrow();
+  return Math.min(asOf, revision);
+}

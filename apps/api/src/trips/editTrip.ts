@@ -5,16 +5,13 @@ import type { Db } from '../platform/db/database.ts';
 import type { TripKey } from '../platform/db/tables/trips.ts';
 import { ApiError } from '../platform/http/ApiError.ts';
 import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
-import { changeTrip, nextRevision } from './changeTrip.ts';
+import { changeTrip, revisionOfEdit } from './changeTrip.ts';
 import { readTrip } from './readTrip.ts';
 import { recountTrips } from './recountTrip.ts';
 import { hasAllChunks } from './scoring/loadSamples.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
 import { vehicleTypeOf } from './scoring/vehicleTypeOf.ts';
 import { settleDrive } from './settleDrive.ts';
-
-// An edit that a restore undid is sent again with its first revision as `asOf`. It takes that place
-// in the order of edits, so it never undoes a later one.
 
 export function assignVehicle(
   db: Db,
@@ -54,11 +51,6 @@ export function setExclusion(
     await recountTrips(trx, await settleDrive(trx, trip, now), now);
     return readTrip(trx, key);
   });
-}
-
-async function revisionOfEdit(trx: Db, { userId }: TripKey, asOf = Infinity): Promise<number> {
-  const { revision } = await nextRevision(trx, userId).executeTakeFirstOrThrow();
-  return Math.min(asOf, revision);
 }
 
 /** Has the stretches count that were left out of a drive as rides on trains or ferries. */

@@ -6,6 +6,7 @@ import { changeTrip } from './changeTrip.ts';
 import { divideDrive, type Verdict } from './copies/divideDrive.ts';
 import { readDrive, type Drive, type Span } from './copies/readDrive.ts';
 import { eraseTrip } from './eraseTrip.ts';
+import { shareLabelsWithCopies } from './labelTrip.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
 
 /**
@@ -20,6 +21,7 @@ export async function settleDrive(trx: Db, trip: Span, now: Date): Promise<TripR
   for (const recording of trips) {
     if (await carryOut(trx, recording, verdicts[recording.id])) changed.push(recording.row);
   }
+  if (trips.length > 1) await shareLabelsWithCopies(trx, trip);
   if (changed.some(({ status }) => status === 'scored')) {
     await withdrawUnreadTip(trx, trip.userId, now);
   }

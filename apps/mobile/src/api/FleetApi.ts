@@ -9,11 +9,13 @@ import {
   mapSourceSchema,
   mapTokenSchema,
   recordingHealthSchema,
+  type ClaimRequest,
   type Decision,
   type ExportPage,
   type Leaderboard,
   type MapSource,
   type MapToken,
+  type Month,
   type TripEnd,
 } from '@fleet/domain';
 import { z } from 'zod';
@@ -138,6 +140,10 @@ export class FleetApi {
       if (code === 'not_found' || code === 'trip_deleted') return code;
       throw error;
     }
+  }
+
+  async submitMileage(month: Month, request: ClaimRequest): Promise<void> {
+    await this.write('PUT', `/mileage/${month}`, receiptSchema, request);
   }
 
   async decideDispute(id: string, decision: Decision): Promise<void> {

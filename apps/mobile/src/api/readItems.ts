@@ -3,7 +3,14 @@ import type { Monitoring } from '../services';
 import { readBody, type HttpReply } from './http';
 
 /** Not vehicles: a phone that left out its only one would stop recording. */
-const LISTS_OF_ITEMS: PropertyKey[] = ['trips', 'events', 'challenges', 'tips', 'disputes'];
+const LISTS_OF_ITEMS: PropertyKey[] = [
+  'trips',
+  'events',
+  'challenges',
+  'tips',
+  'disputes',
+  'mileageClaims',
+];
 
 /** Like `readBody`, but an item that cannot be read is left out and reported. */
 export function readItems<Body>(

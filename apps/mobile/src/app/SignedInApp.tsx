@@ -32,10 +32,11 @@ export function SignedInApp({ target, onOpened }: Props): ReactNode {
 
   useEffect(() => {
     if (!isReady || !target) return;
-    const { tripId, challengeId, disputeId } = target;
+    const { tripId, challengeId, disputeId, mileageMonth } = target;
     if (tripId) navigation.navigate('TripDetail', { tripId });
     if (challengeId) navigation.navigate('ChallengeDetail', { challengeId });
     if (disputeId) navigation.navigate('Disputes');
+    if (mileageMonth) navigation.navigate('Mileage', { month: mileageMonth });
     onOpened();
   }, [isReady, target, navigation, onOpened]);
 

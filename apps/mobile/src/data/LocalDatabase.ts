@@ -1,3 +1,4 @@
+import type { MileageClaim } from '@fleet/domain';
 import { Database, Model } from '@nozbe/watermelondb';
 import { switchMap, type Observable } from 'rxjs';
 import type { Challenge, CoachingTip, Dispute, Profile, Vehicle } from '../replies';
@@ -41,6 +42,7 @@ export class LocalDatabase {
   readonly fleetAverages: Table<FleetAveragesRow>;
   readonly tips: Table<CoachingTip>;
   readonly disputes: Table<Dispute>;
+  readonly mileageClaims: Table<MileageClaim>;
   readonly notifications: Table<NotificationRow>;
   readonly refusedEdits: Table<RefusedEditRow>;
   readonly bookmarks: Table<BookmarkRow>;
@@ -66,6 +68,7 @@ export class LocalDatabase {
     this.fleetAverages = new Table(database.get('fleetAverages'));
     this.tips = new Table(database.get('tips'));
     this.disputes = new Table(database.get('disputes'));
+    this.mileageClaims = new Table(database.get('mileageClaims'));
     this.notifications = new Table(database.get('notifications'));
     this.refusedEdits = new Table(database.get('refusedEdits'));
     this.bookmarks = new Table(database.get('bookmarks'));

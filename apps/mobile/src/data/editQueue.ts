@@ -20,13 +20,18 @@ export function isVehicleQueued(queuedEdits: EditRow[], vehicleId: string | null
   );
 }
 
-/** Shows the edit at once, and queues it for the server in the same transaction. */
-export function queueEdit(db: LocalDatabase, made: Omit<EditRow, 'position'>): Promise<void> {
+/** Shows the edits at once, and queues them in the same transaction. Each is of another trip. */
+export function queueEdits(db: LocalDatabase, made: Omit<EditRow, 'position'>[]): Promise<void> {
   return db.write(async () => {
     const [last] = await db.edits.list(Q.sortBy('position', Q.desc), Q.take(1));
-    const edit = await withUnsentTrip(db, made.edit);
-    const row = { ...made, edit, position: last ? last.position + 1 : 0 };
-    return [db.edits.prepareSave([row]), ...(await prepareLocalEffect(db, row))];
+    const firstPosition = last ? last.position + 1 : 0;
+    const changes: Change[] = [];
+    for (const [index, each] of made.entries()) {
+      const edit = await withUnsentTrip(db, each.edit);
+      const row = { ...each, edit, position: firstPosition + index };
+      changes.push(db.edits.prepareSave([row]), ...(await prepareLocalEffect(db, row)));
+    }
+    return changes;
   });
 }
 

@@ -13,6 +13,10 @@ export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | nul
       return withStatus({ ...trip, excludedReason: edit.reason, transitReason: null });
     case 'includeTrip':
       return withStatus({ ...trip, excludedReason: null, transitReason: null });
+    case 'setPurpose':
+      return { ...trip, purpose: edit.purpose };
+    case 'setNote':
+      return { ...trip, note: edit.note };
     case 'denyRides':
       return trip.status === 'scored' ? { ...trip, status: 'analysing' } : trip;
     case 'disputeEvent':

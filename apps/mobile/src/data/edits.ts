@@ -2,6 +2,7 @@ import type {
   ExcludedReason,
   NewDispute,
   ProfileChanges,
+  Purpose,
   TripExtent,
   WorkingHours,
 } from '@fleet/domain';
@@ -27,6 +28,8 @@ type TripEdit =
   | { type: 'assignVehicle'; tripId: string; vehicleId: string; asOf?: number }
   | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason; asOf?: number }
   | { type: 'includeTrip'; tripId: string; asOf?: number }
+  | { type: 'setPurpose'; tripId: string; purpose: Purpose; asOf?: number }
+  | { type: 'setNote'; tripId: string; note: string | null; asOf?: number }
   | { type: 'denyRides'; tripId: string }
   | ({ type: 'disputeEvent'; tripId: string } & NewDispute)
   | { type: 'retryTrip'; tripId: string }

@@ -19,6 +19,7 @@ export async function readOverview(db: LocalDatabase): Promise<Overview | null> 
     challenges: await db.challenges.list(),
     tips: await db.tips.list(),
     disputes: await db.disputes.list(),
+    mileageClaims: await db.mileageClaims.list(),
   };
 }
 
@@ -34,6 +35,7 @@ export async function prepareSaveOverview(
     db.leaderboards.prepareRemove(await db.leaderboards.ids(isUnlisted)),
     await db.tips.prepareReplace(overview.tips),
     await db.disputes.prepareReplace(overview.disputes),
+    await db.mileageClaims.prepareReplace(overview.mileageClaims),
   ];
 }
 

@@ -16,7 +16,7 @@ function table(name: string, queriedFields: ColumnSchema[] = []): TableSchema {
 }
 
 export const schema = appSchema({
-  version: 2,
+  version: 3,
   tables: [
     table('trips', [
       { name: 'startAt', type: 'string', isIndexed: true },
@@ -42,6 +42,7 @@ export const schema = appSchema({
     table('fleetAverages'),
     table('tips', [{ name: 'createdAt', type: 'string' }]),
     table('disputes', [{ name: 'createdAt', type: 'string' }]),
+    table('mileageClaims'),
     table('notifications'),
     table('refusedEdits'),
     table('bookmarks'),
@@ -61,6 +62,10 @@ export const migrations = schemaMigrations({
         unsafeExecuteSql(`update trips set revision = ${UNCONFIRMED}
           where upload = 'done' and (status = 'analysing' or id in (select tripId from chunks));`),
       ],
+    },
+    {
+      toVersion: 3,
+      steps: [createTable({ name: 'mileageClaims', columns: [JSON_COLUMN] })],
     },
   ],
 });

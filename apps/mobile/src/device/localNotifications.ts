@@ -41,5 +41,6 @@ export function localNotifications(): Notifications {
 }
 
 function targetOf({ payload }: Notification): NotificationTarget {
-  return { tripId: payload.tripId, challengeId: payload.challengeId, disputeId: payload.disputeId };
+  const { tripId, challengeId, disputeId, mileageMonth } = payload;
+  return { tripId, challengeId, disputeId, mileageMonth };
 }

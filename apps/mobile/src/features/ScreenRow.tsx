@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
@@ -9,6 +10,7 @@ import { ListRow } from '../ui/ListRow';
 
 const SCREENS = {
   Fleet: { icon: Users, title: 'fleet.title', summary: 'fleet.summary' },
+  Mileage: { icon: Briefcase, title: 'mileage.title', summary: 'mileage.summary' },
   Export: { icon: Download, title: 'dataExport.title', summary: 'dataExport.summary' },
   WhoSeesWhat: { icon: Eye, title: 'privacy.whoSeesWhat', summary: 'privacy.summary' },
 } as const;

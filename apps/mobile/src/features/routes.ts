@@ -1,3 +1,4 @@
+import type { Month } from '@fleet/domain';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 export type HomeTabs = {
@@ -23,6 +24,10 @@ export type StackRoutes = {
   Disputes: undefined;
   ProfileForm: undefined;
   WorkingHours: undefined;
+  Mileage: { month: Month } | undefined;
+  SortTrips: { month: Month };
+  SubmitMileage: { month: Month };
+  TripNote: { tripId: string; note: string };
   RecordingHealth: undefined;
 };
 

@@ -1,11 +1,11 @@
-import type { Decision, MapSource, MapToken } from '@fleet/domain';
+import type { ClaimRequest, Decision, MapSource, MapToken, Month, Purpose } from '@fleet/domain';
 import type { SessionEnd } from '../api/errors';
 import { FleetApi } from '../api/FleetApi';
 import { createHttp } from '../api/http';
 import { SignedInClient } from '../api/SignedInClient';
 import type { Tokens } from '../api/tokens';
 import { cancelDeletion } from '../data/deletionRequest';
-import { queueEdit } from '../data/editQueue';
+import { queueEdits } from '../data/editQueue';
 import type { Edit } from '../data/edits';
 import { LocalDatabase } from '../data/LocalDatabase';
 import type { TripRow } from '../data/rows';
@@ -18,12 +18,15 @@ import { decideDispute, type DecisionOutcome } from './sync/decideDispute';
 import { pullFleetAverages } from './sync/pullFleetAverages';
 import { pullOlderTrips } from './sync/pullHistory';
 import { pullRoute } from './sync/pullTrips';
+import { submitMileage, type SubmitOutcome } from './sync/submitMileage';
 
 /** The signed-in driver's data, and all that the screens can do with it. */
 export interface Account {
   db: LocalDatabase;
   /** Resolves once the change is stored on the phone. It reaches the server when it can. */
   edit(edit: Edit): Promise<void>;
+  setPurpose(tripIds: string[], purpose: Purpose): Promise<void>;
+  submitMileage(month: Month, request: ClaimRequest): Promise<SubmitOutcome>;
   dismissRefusedEdit(id: string): Promise<void>;
   cancelDeletion(): Promise<void>;
   dismissLostTrips(): Promise<void>;
@@ -65,16 +68,19 @@ export async function openAccount(
   const work = startBackgroundWork(parts);
   const dataExports = new DataExports(parts);
 
+  async function queue(edits: Edit[]): Promise<void> {
+    const madeAt = new Date(clock.now()).toISOString();
+    const rows = edits.map((edit) => ({ id: recorder.randomUuid(), madeAt, edit }));
+    await queueEdits(db, rows);
+    work.sync();
+  }
+
   return {
     db,
-    async edit(edit) {
-      await queueEdit(db, {
-        id: recorder.randomUuid(),
-        madeAt: new Date(clock.now()).toISOString(),
-        edit,
-      });
-      work.sync();
-    },
+    edit: (edit) => queue([edit]),
+    setPurpose: (tripIds, purpose) =>
+      queue(tripIds.map((tripId) => ({ type: 'setPurpose', tripId, purpose }))),
+    submitMileage: (month, request) => submitMileage(parts, work.sync, month, request),
     dismissRefusedEdit: (id) => db.write(() => [db.refusedEdits.prepareRemove([id])]),
     async cancelDeletion() {
       await cancelDeletion(db);

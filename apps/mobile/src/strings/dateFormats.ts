@@ -1,4 +1,4 @@
-import { addDays, localDate, MINUTE_MS, type IsoDate } from '@fleet/domain';
+import { addDays, localDate, MINUTE_MS, type IsoDate, type Month } from '@fleet/domain';
 import type { TFunction } from 'i18next';
 import { dateFormatter } from './formatters';
 
@@ -16,6 +16,8 @@ export interface DateFormats {
   timeRange(period: { startAt: string; endAt: string; timeZone: string }): string;
   /** "7 Jan 2027". */
   date(date: IsoDate): string;
+  /** "January 2027". */
+  month(month: Month): string;
   /** "7 Jan". */
   shortDate(date: IsoDate): string;
   /** "4 Jan – 10 Jan", with the year if it ends in another one. */
@@ -82,14 +84,23 @@ export function dateFormats(
     timeRange: ({ startAt, endAt, timeZone }) =>
       range(time(startAt, timeZone), time(endAt, timeZone)),
     date: (date) => dayAndMonth(date, { year: 'numeric' }),
+    month: (month) =>
+      asHeading(
+        dateFormatter(locale, { month: 'long', year: 'numeric', timeZone: 'UTC' }).format(
+          new Date(`${month}-01`),
+        ),
+      ),
     shortDate: (date) => dayAndMonth(date),
     dateRange: (from, to) => range(dayAndMonth(from), dayAndMonth(to, yearIfOther(to))),
     day(date) {
       if (date === today) return t('formats.today');
       if (date === yesterday) return t('formats.yesterday');
-      const name = dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) });
-      // It heads lists and screens, and French weekdays come with no capital.
-      return name[0].toUpperCase() + name.slice(1);
+      return asHeading(dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) }));
     },
   };
+}
+
+/** French weekdays and months come with no capital. */
+function asHeading(name: string): string {
+  return name[0].toUpperCase() + name.slice(1);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { challengeSchema } from '../challenges/challenge.ts';
 import { coachingTipSchema } from '../coaching/coachingTip.ts';
 import { disputeSchema } from '../disputes/dispute.ts';
+import { mileageClaimSchema } from '../mileage/mileageClaim.ts';
 import { profileSchema } from '../people/profile.ts';
 import { weekStartSchema } from '../trips/trip.ts';
 import { vehicleSchema } from '../vehicles/vehicle.ts';
@@ -14,6 +15,8 @@ export const overviewSchema = z.object({
   tips: z.array(coachingTipSchema),
   /** Those of colleagues that wait for this manager. Empty for a driver. */
   disputes: z.array(disputeSchema),
+  /** The latest of each month that can still be submitted. */
+  mileageClaims: z.array(mileageClaimSchema),
 });
 
 export const overviewReplySchema = overviewSchema.extend({

@@ -3,6 +3,7 @@ import { scoringRulesSchema } from './scoringRules.ts';
 import { instantSchema } from '../time/calendar.ts';
 import { drivingEventSchema, EVENT_TYPES } from './drivingEvent.ts';
 import { leftOutSchema } from './leftOut.ts';
+import { PURPOSES } from './purpose.ts';
 
 export const TRIP_STATUSES = [
   'recording',
@@ -102,6 +103,13 @@ export const tripSchema = z.object({
   vehicleRevision: z.int().optional(),
   /** The driver has said that they drove the stretches that were taken for rides. */
   isAllDriven: z.boolean().optional(),
+  /** Null until working hours or the driver have given one. */
+  purpose: z.enum(PURPOSES).nullish(),
+  /** Nobody but the driver sees it. */
+  note: z.string().nullish(),
+  /** The revisions at which the driver set those two. Zero for never. */
+  purposeRevision: z.int().optional(),
+  noteRevision: z.int().optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

@@ -3,6 +3,7 @@ import { periodOfTrip } from '../samples/periods.ts';
 import { lineOfText } from '../text/lineOfText.ts';
 import { instantSchema, timeZoneSchema } from '../time/calendar.ts';
 import { HOUR_MS } from '../time/units.ts';
+import { PURPOSES } from './purpose.ts';
 import { EXCLUDED_REASONS, TRIP_STATUSES } from './trip.ts';
 import { fitsWithin, unmeasuredSchema } from './unmeasured.ts';
 
@@ -38,6 +39,8 @@ export const tripEndSchema = tripExtentSchema
     deviceModel: lineOfText({ min: 0, max: 200 }),
     deviceOs: lineOfText({ min: 0, max: 200 }),
     unmeasured: unmeasuredSchema.optional(),
+    /** Left out, it follows from the working hours that the server has. */
+    purpose: z.enum(PURPOSES).nullish(),
   })
   .refine((end) => !end.unmeasured || fitsWithin(end.unmeasured, periodOfTrip(end)), {
     path: ['unmeasured'],

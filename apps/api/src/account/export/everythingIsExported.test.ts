@@ -69,6 +69,13 @@ async function aPersonWithEverything() {
   await insert('pooledWeeks', { userId, weekStart: '2027-01-04', lastTripAt: TEST_NOW });
   await phone.put('/me/recording-health', { isHealthy: true });
   await addHelpRequest(backend.db, user, '2027-01-04');
+  await insert('mileageClaims', {
+    userId,
+    month: '2026-12',
+    number: 1,
+    submittedAt: TEST_NOW,
+    lines: '[]',
+  });
   await insert('invitations', { userId, state: 'sent', requestedAt: TEST_NOW });
   await insert('auditEntries', {
     companyId,

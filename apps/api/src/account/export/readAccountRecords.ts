@@ -17,6 +17,7 @@ const OWN_TABLES = [
   'heldTrips',
   'prizes',
   'withdrawnEntries',
+  'mileageClaims',
   'invitations',
   'helpRequests',
 ] as const;

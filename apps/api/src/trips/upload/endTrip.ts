@@ -1,4 +1,5 @@
 import {
+  defaultPurpose,
   localDate,
   MINUTE_MS,
   mondayOf,
@@ -54,6 +55,12 @@ async function insertTrip(
 ): Promise<void> {
   const startAt = Date.parse(end.startAt);
   const stoppedMs = totalMs(end.unmeasured?.stops ?? []);
+  const { workingHours } = await trx
+    .selectFrom('users')
+    .select('workingHours')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const { purpose = defaultPurpose(end, workingHours) } = end;
   await trx
     .with('next', () => nextRevision(trx, userId))
     .insertInto('trips')
@@ -62,6 +69,7 @@ async function insertTrip(
       userId,
       id: tripId,
       receivedAt,
+      purpose,
       revision: selectFrom('next').select('revision'),
       firstRevision: selectFrom('next').select('revision'),
       // A vehicle that is not the user's becomes null. Refusing it would lose the trip.

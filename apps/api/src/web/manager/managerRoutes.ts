@@ -8,6 +8,7 @@ import { pageNotFound } from '../office/access/guards.ts';
 import { MANAGER_PATH } from '../office/paths.ts';
 import { requireManager } from './pages/requireManager.ts';
 import { showManagerRefusal } from './pages/showManagerPage.ts';
+import { payrollRoutes } from './payroll/payrollRoutes.ts';
 import { reportRoutes } from './report/reportRoutes.ts';
 
 /** A manager's pages. They sign in and out through the back office's. */
@@ -25,4 +26,5 @@ const signedInRoutes: Routes = async (app, services) => {
   app.get(`${MANAGER_PATH}/`, async (_request, reply) => reply.redirect(MANAGER_PATH, 303));
   app.get(`${MANAGER_PATH}/*`, () => Promise.reject(pageNotFound()));
   await app.register(reportRoutes, services);
+  await app.register(payrollRoutes, services);
 };

@@ -5,6 +5,10 @@ import { DisputesScreen } from '../../features/disputes/DisputesScreen';
 import { ExportScreen } from '../../features/export/ExportScreen';
 import { FleetScreen } from '../../features/fleet/FleetScreen';
 import { RecordingHealthScreen } from '../../features/health/RecordingHealthScreen';
+import { MileageScreen } from '../../features/mileage/month/MileageScreen';
+import { SortTripsScreen } from '../../features/mileage/sort/SortTripsScreen';
+import { SubmitMileageScreen } from '../../features/mileage/submit/SubmitMileageScreen';
+import { TripNoteScreen } from '../../features/mileage/TripNoteScreen';
 import { PermissionsScreen } from '../../features/permissions/PermissionsScreen';
 import { WhoSeesWhatScreen } from '../../features/privacy/WhoSeesWhatScreen';
 import { ProfileFormScreen } from '../../features/profile/ProfileFormScreen';
@@ -39,6 +43,10 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Disputes" component={DisputesScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+      <Stack.Screen name="Mileage" component={MileageScreen} />
+      <Stack.Screen name="SortTrips" component={SortTripsScreen} />
+      <Stack.Screen name="SubmitMileage" component={SubmitMileageScreen} />
+      <Stack.Screen name="TripNote" component={TripNoteScreen} />
       <Stack.Screen name="WorkingHours" component={WorkingHoursScreen} />
       <Stack.Screen name="RecordingHealth" component={RecordingHealthScreen} />
     </Stack.Navigator>

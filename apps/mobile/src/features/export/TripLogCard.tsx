@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '@fleet/domain';
+import { addMonths, monthOf, type IsoDate } from '@fleet/domain';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +62,6 @@ function useShareTripLog(month: string | undefined): Action<[]> {
 }
 
 function monthOfPeriod(period: Period, today: IsoDate): string | undefined {
-  const monthOf = (date: IsoDate): string => date.slice(0, 'YYYY-MM'.length);
   if (period === 'all') return undefined;
-  return period === 'thisMonth' ? monthOf(today) : monthOf(addDays(`${monthOf(today)}-01`, -1));
+  return period === 'thisMonth' ? monthOf(today) : addMonths(monthOf(today), -1);
 }

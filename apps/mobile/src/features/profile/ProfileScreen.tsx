@@ -33,6 +33,9 @@ export function ProfileScreen(): ReactNode {
           </ListCard>
         </Section>
       )}
+      <ListCard>
+        <ScreenRow to="Mileage" />
+      </ListCard>
       <RecordingSettings />
       <LeaderboardSettings />
       <UnitSettings units={profile.units} />

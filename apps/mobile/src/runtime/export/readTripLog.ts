@@ -1,4 +1,4 @@
-import { addDays } from '@fleet/domain';
+import { daysOfMonth } from '@fleet/domain';
 import { strToU8 } from 'fflate';
 import { joinTrips } from '../../data/history';
 import type { TripRow } from '../../data/rows';
@@ -16,7 +16,7 @@ export interface TripLog {
 export async function readTripLog(account: AccountParts, month?: string): Promise<TripLog> {
   // Read first: a trip that is sent meanwhile is then in both lists, and not in neither.
   const onPhone = await account.db.trips.list();
-  const days = month ? { first: `${month}-01`, last: addDays(`${month}-01`, 30) } : undefined;
+  const days = month ? daysOfMonth(month) : undefined;
   const onServer = await fetchTrips(account, days);
   return logOf(account, joinTrips(onServer, onPhone), month);
 }

@@ -1,4 +1,5 @@
 import {
+  countsAsMileage,
   KM_PER_MILE,
   localDateAndTime,
   spreadsheetCsv,
@@ -20,6 +21,8 @@ const COLUMNS = [
   'km',
   'miles',
   'drove',
+  'purpose',
+  'note',
 ] as const;
 
 interface TripLogStyle {
@@ -48,6 +51,9 @@ export function tripLogCsv(
       km: { number: trip.distanceKm, decimals: 2 },
       miles: { number: trip.distanceKm / KM_PER_MILE, decimals: 2 },
       drove: words.drove[droveAnswer(trip)],
+      // A ride has none, so that the business rows add up to the month's total.
+      purpose: trip.purpose && countsAsMileage(trip) ? t(`mileage.purpose.${trip.purpose}`) : null,
+      note: trip.note ?? null,
     };
   });
 

@@ -1,4 +1,5 @@
 import {
+  defaultPurpose,
   drivesIn,
   groupDrives,
   isLongEnough,
@@ -12,6 +13,7 @@ import { Q } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
 import { prepareSaveLastDriveEnd, readLastDriveEnd } from '../../data/lastDriveEnd';
 import { prepareSaveOpenRound, readOpenRound, type RecordedDrive } from '../../data/openRound';
+import { readProfile } from '../../data/overview';
 import type { ChunkRow, TripRow } from '../../data/rows';
 import type { Clock } from '../../services';
 import type { AccountParts } from '../accountParts';
@@ -88,10 +90,11 @@ async function storeTrips(
 }
 
 async function tripRows(
-  { services: { clock } }: AccountParts,
+  { db, services: { clock } }: AccountParts,
   groups: RecordedDrive[][],
   unpacked: UnpackedChunks,
 ): Promise<{ trips: TripRow[]; chunks: ChunkRow[] }> {
+  const hours = (await readProfile(db))?.workingHours ?? null;
   const trips: TripRow[] = [];
   const chunks: ChunkRow[] = [];
   for (const drives of groups) {
@@ -100,7 +103,7 @@ async function tripRows(
     const trip = waitingRow({ ...drives[0].recording, id: drives[0].tripId }, found);
     const recorded = recordingIds(drives).flatMap((id) => unpacked.get(id) ?? []);
     const trimmed = trimChunks(recorded, found.measured);
-    trips.push(trip);
+    trips.push({ ...trip, purpose: defaultPurpose(trip, hours) });
     chunks.push(
       ...(await mapBetweenFrames(clock, trimmed, (samples, seq) => chunkRow(trip, seq, samples))),
     );

@@ -38,6 +38,18 @@ export function editCall(edit: Edit): EditCall {
       };
     case 'includeTrip':
       return { method: 'DELETE', path: `/trips/${edit.tripId}/exclusion${asOfQuery(edit)}` };
+    case 'setPurpose':
+      return {
+        method: 'PUT',
+        path: `/trips/${edit.tripId}/purpose${asOfQuery(edit)}`,
+        body: { purpose: edit.purpose },
+      };
+    case 'setNote':
+      return {
+        method: 'PUT',
+        path: `/trips/${edit.tripId}/note${asOfQuery(edit)}`,
+        body: { note: edit.note },
+      };
     case 'denyRides':
       return { method: 'DELETE', path: `/trips/${edit.tripId}/rides` };
     case 'disputeEvent':

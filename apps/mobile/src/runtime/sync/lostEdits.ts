@@ -22,6 +22,17 @@ export function lostMark(held: TripRow, onServer?: Trip): Edit[] {
     : [{ type: 'excludeTrip', tripId, reason: choice, asOf }];
 }
 
+export function lostPurpose(held: TripRow, onServer: Trip): Edit[] {
+  const { id: tripId, purpose, purposeRevision: asOf = 0 } = held;
+  const isLost = asOf > (onServer.purposeRevision ?? 0);
+  return purpose && isLost ? [{ type: 'setPurpose', tripId, purpose, asOf }] : [];
+}
+
+export function lostNote(held: TripRow, onServer: Trip): Edit[] {
+  const { id: tripId, note = null, noteRevision: asOf = 0 } = held;
+  return asOf > (onServer.noteRevision ?? 0) ? [{ type: 'setNote', tripId, note, asOf }] : [];
+}
+
 /** A trip that arrives before its lost vehicle is stored without one. */
 export function lostAssignment(held: TripRow, onServer: Trip, vehicleIds: string[]): Edit[] {
   const { id: tripId, vehicleId, vehicleRevision: asOf = 0 } = held;

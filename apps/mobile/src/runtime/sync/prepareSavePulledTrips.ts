@@ -8,7 +8,15 @@ import type { Trip } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { decisionNotifications } from '../notifications/disputeNotifications';
 import { tripNotifications } from '../notifications/tripNotifications';
-import { lostAssignment, lostDenial, lostDisputes, lostMark, rowsAheadOf } from './lostEdits';
+import {
+  lostAssignment,
+  lostDenial,
+  lostDisputes,
+  lostMark,
+  lostNote,
+  lostPurpose,
+  rowsAheadOf,
+} from './lostEdits';
 
 /**
  * Saves the trips, with a notification for each score or decision that is news, and queues again
@@ -35,6 +43,7 @@ export async function prepareSavePulledTrips(
     const route = routes.find(({ id }) => id === trip.id);
     if (held) lost.push(...lostMark(held, trip), ...lostDenial(held, trip));
     if (held) lost.push(...lostAssignment(held, trip, vehicleIds));
+    if (held) lost.push(...lostPurpose(held, trip), ...lostNote(held, trip));
     if (route) lost.push(...lostDisputes(route, trip));
     shown.push(held && route ? withHeldResults(trip, held, route) : trip);
   }

@@ -7,6 +7,7 @@ import type { Overview, Vehicle } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { challengeNotifications } from '../notifications/challengeNotifications';
 import { newDisputeNotifications } from '../notifications/disputeNotifications';
+import { lostClaimNotifications } from '../notifications/lostClaimNotifications';
 import { lostSettings, lostVehicles, rowsAheadOf } from './lostEdits';
 
 /** Pulls the profile, vehicles, challenges, tips and disputes to decide. */
@@ -27,6 +28,7 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
       ? [
           ...challengeNotifications(t, before.challenges, overview.challenges),
           ...newDisputeNotifications(t, before.disputes, overview.disputes),
+          ...lostClaimNotifications({ t, services }, before.mileageClaims, overview.mileageClaims),
         ]
       : [];
     return [

@@ -77,6 +77,7 @@ async function readEnd(db: LocalDatabase, tripId: string): Promise<TripEnd | nul
     distanceKm,
     vehicleId,
     unmeasured,
+    purpose: trip.purpose,
     ...recordedWith,
   };
 }

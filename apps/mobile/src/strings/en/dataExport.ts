@@ -4,7 +4,7 @@ export const dataExport = {
   tripLog: {
     title: 'Trip log',
     about:
-      'A spreadsheet (CSV) for mileage claims: dates, times, vehicle, distance and whether you drove. It holds no routes or scores.',
+      'A spreadsheet (CSV) for mileage claims: dates, times, vehicle, distance, whether you drove, purpose and your notes. It holds no routes or scores.',
     period: 'Period',
     periods: { thisMonth: 'This month', lastMonth: 'Last month', all: 'All trips' },
     share: 'Share trip log',
@@ -26,6 +26,8 @@ export const dataExport = {
       km: 'Distance (km)',
       miles: 'Distance (miles)',
       drove: 'Drove',
+      purpose: 'Purpose',
+      note: 'Note',
     },
     drove: {
       yes: 'Yes',

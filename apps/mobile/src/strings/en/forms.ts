@@ -7,6 +7,8 @@ export const forms = {
     too_long: 'Use at most {{max}} characters.',
     not_printable: 'Remove line breaks and hidden characters.',
     not_a_number: 'Enter a plain number, such as 1500.',
+    not_a_distance: 'Enter at least 0.1.',
+    more_than_recorded: 'This is more than was recorded.',
     too_big: 'Enter {{max}} or less.',
     start_in_past: 'The start date cannot be in the past.',
     end_in_past: 'The end date cannot be in the past.',

@@ -62,7 +62,7 @@ export const home = {
     vehicleLimit: 'A vehicle was not saved, because you already have {{max}}.',
     changeProfile: 'A change to your profile was refused, and has been undone.',
     changeWorkingHours:
-      'A change to your working hours was not saved. They may have been switched off on another phone.',
+      'A change to your working hours was not saved. They may have been removed on another phone.',
     requestDeletion:
       'Your request for deletion was not carried out. You can make it again in Profile.',
     saveVehicle: 'A vehicle could not be saved. Please check your vehicles.',
@@ -75,6 +75,8 @@ export const home = {
     excludeTrip: 'A trip could not be marked as “not a driver”.',
     includeTrip: 'A trip could not be counted again.',
     disputeEvent: 'An event could not be disputed.',
+    setPurpose: 'A trip could not be made business or private.',
+    setNote: 'Your note on a trip could not be saved.',
     denyRides: 'Part of a trip can no longer be counted.',
     retryTrip: 'A trip can no longer be scored.',
     deleteTrip: 'A trip could not be deleted from the server.',

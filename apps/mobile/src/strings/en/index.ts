@@ -9,6 +9,7 @@ import { formats } from './formats';
 import { forms } from './forms';
 import { health } from './health';
 import { home } from './home';
+import { mileage } from './mileage';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { privacy } from './privacy';
@@ -35,6 +36,7 @@ export const en = {
   forms,
   health,
   home,
+  mileage,
   notifications,
   permissions,
   privacy,

@@ -6,7 +6,7 @@ export const dataExport: Catalogue['dataExport'] = {
   tripLog: {
     title: 'Relevé de trajets',
     about:
-      'Un tableau (CSV) pour vos frais de déplacement\u00A0: dates, heures, véhicule, distance et si vous étiez au volant. Il ne contient ni itinéraires ni notes.',
+      'Un tableau (CSV) pour vos frais de déplacement\u00A0: dates, heures, véhicule, distance, si vous étiez au volant, usage et mémos. Il ne contient ni itinéraires ni notes.',
     period: 'Période',
     periods: { thisMonth: 'Ce mois', lastMonth: 'Mois dernier', all: 'Tous les trajets' },
     share: 'Partager le relevé',
@@ -28,6 +28,8 @@ export const dataExport: Catalogue['dataExport'] = {
       km: 'Distance (km)',
       miles: 'Distance (miles)',
       drove: 'Au volant',
+      purpose: 'Usage',
+      note: 'Mémo',
     },
     drove: {
       yes: 'Oui',

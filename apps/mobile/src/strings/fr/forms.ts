@@ -8,6 +8,8 @@ export const forms: Catalogue['forms'] = {
     too_long: 'Saisissez au plus {{max}}\u00A0caractères.',
     not_printable: 'Retirez les sauts de ligne et les caractères invisibles.',
     not_a_number: 'Saisissez un nombre simple, comme 1500.',
+    not_a_distance: 'Saisissez au moins 0,1.',
+    more_than_recorded: 'C’est plus que la distance enregistrée.',
     too_big: 'Saisissez {{max}} au maximum.',
     start_in_past: 'La date de début ne peut pas être dans le passé.',
     end_in_past: 'La date de fin ne peut pas être dans le passé.',

@@ -69,7 +69,7 @@ export const home: Catalogue['home'] = {
     vehicleLimit: 'Un véhicule n’a pas été enregistré, car vous en avez déjà {{max}}.',
     changeProfile: 'Une modification de votre profil a été refusée, puis annulée.',
     changeWorkingHours:
-      'Une modification de vos horaires n’a pas été enregistrée. Ils ont peut-être été désactivés sur un autre téléphone.',
+      'Une modification de vos horaires n’a pas été enregistrée. Ils ont peut-être été supprimés sur un autre téléphone.',
     requestDeletion:
       'Votre demande de suppression n’a pas été traitée. Vous pouvez la renouveler dans Profil.',
     saveVehicle: 'Un véhicule n’a pas pu être enregistré. Merci de vérifier vos véhicules.',
@@ -82,6 +82,8 @@ export const home: Catalogue['home'] = {
     excludeTrip: 'Un trajet n’a pas pu être marqué «\u00A0pas au volant\u00A0».',
     includeTrip: 'Un trajet n’a pas pu être repris en compte.',
     disputeEvent: 'Un événement n’a pas pu être contesté.',
+    setPurpose: 'Un trajet n’a pas pu être classé en professionnel ou privé.',
+    setNote: 'Votre note sur un trajet n’a pas pu être enregistrée.',
     denyRides: 'Une partie d’un trajet ne peut plus être comptée.',
     retryTrip: 'Un trajet ne peut plus être noté.',
     deleteTrip: 'Un trajet n’a pas pu être supprimé du serveur.',

@@ -7,17 +7,26 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../layout';
 import { space, themedStyles } from '../theme';
 
 export interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   header?: ReactNode;
   /** The main action. It stays in view, above the keyboard. */
   footer?: ReactNode;
+  /** The content is a list that scrolls by itself. */
+  holdsList?: boolean;
   children: ReactNode;
 }
 
 /** A whole screen that scrolls, clear of the system's bars and of the keyboard. */
-export function Screen({ header, footer, refreshControl, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  refreshControl,
+  holdsList,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearOfHomeBar = { paddingBottom: bottom + space.md };
@@ -29,13 +38,17 @@ export function Screen({ header, footer, refreshControl, children }: ScreenProps
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {header}
-      <ScrollView
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !footer && clearOfHomeBar]}
-      >
-        {children}
-      </ScrollView>
+      {holdsList ? (
+        <Column fills>{children}</Column>
+      ) : (
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && clearOfHomeBar]}
+        >
+          {children}
+        </ScrollView>
+      )}
       {footer ? <View style={[styles.footer, clearOfHomeBar]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );

@@ -5,6 +5,7 @@ import type { ContextTables } from './context.ts';
 import type { DisputeTables } from './disputes.ts';
 import type { HelpTables } from './help.ts';
 import type { ManagerTables } from './managers.ts';
+import type { MileageTables } from './mileage.ts';
 import type { OfficeTables } from './office.ts';
 import type { PeopleTables } from './people.ts';
 import type { RecordingHealthTables } from './recordingHealth.ts';
@@ -19,6 +20,7 @@ export type Tables = PeopleTables &
   VehicleTables &
   TripTables &
   DisputeTables &
+  MileageTables &
   StatsTables &
   ClosedWeekTables &
   RecordingHealthTables &

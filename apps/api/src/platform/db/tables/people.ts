@@ -29,6 +29,8 @@ export interface PeopleTables {
     email: string;
     displayName: string;
     alias: string | null;
+    /** The company's own, for payroll. */
+    employeeNumber: string | null;
     role: Role;
     teamId: string | null;
     /** The teams to which a manager is limited. Null for the whole company. */

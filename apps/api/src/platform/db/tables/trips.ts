@@ -4,6 +4,7 @@ import type {
   ExcludedReason,
   IsoDate,
   Position,
+  Purpose,
   ScoreDetails,
   Traffic,
   TransitReason,
@@ -43,6 +44,10 @@ export interface TripTables {
     receivedAt: Instant;
     vehicleId: string | null;
     vehicleRevision: Generated<number>;
+    purpose: Purpose | null;
+    purposeRevision: Generated<number>;
+    note: string | null;
+    noteRevision: Generated<number>;
     startAt: Instant;
     endAt: Instant;
     timeZone: string;

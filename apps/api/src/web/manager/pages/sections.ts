@@ -4,6 +4,7 @@ import { MANAGER_PATH } from '../../office/paths.ts';
 /** The tabs, in order. */
 export const SECTIONS = {
   report: { path: MANAGER_PATH, name: { en: 'Report', fr: 'Rapport' } },
+  payroll: { path: `${MANAGER_PATH}/payroll`, name: { en: 'Mileage', fr: 'Kilométrage' } },
 } satisfies Record<string, { path: string; name: Record<Language, string> }>;
 
 export type Section = keyof typeof SECTIONS;

@@ -7,6 +7,7 @@ import {
 } from '@fleet/domain';
 import { z } from 'zod';
 import { challengeFormSchema, type Challenge, type ChallengeForm } from '../../../replies';
+import { typedNumber } from '../../../ui/form/typedNumber';
 
 /** The button that is pressed decides whether it is a draft. */
 export type ChallengeFields = Omit<ChallengeForm, 'isDraft'>;
@@ -16,15 +17,6 @@ export type TypedChallenge = Omit<ChallengeFields, 'minDistanceKm'> & { minDista
 
 const SUGGESTED_DAYS = 28;
 const SUGGESTED_DISTANCE = 100;
-
-/** Keypads offer a point or a comma. Three digits after one could be thousands, so that is refused. */
-const PLAIN_NUMBER = /^\d+([.,]\d{0,2})?$/;
-
-const typedNumber = z
-  .string()
-  .trim()
-  .regex(PLAIN_NUMBER, 'not_a_number')
-  .transform((text) => Number(text.replace(',', '.')));
 
 export function typedChallengeSchema(
   today: IsoDate,

@@ -1,0 +1,55 @@
+import {
+  claimFigures,
+  localDate,
+  type ClaimLine,
+  type DistanceUnit,
+  type SpreadsheetCell,
+} from '@fleet/domain';
+import type { PayrollClaim } from '../../../trips/mileage/readPayroll.ts';
+import type { Reader } from '../pages/reader.ts';
+import { PAYROLL_WORDS } from './words/payrollWords.ts';
+
+/** Both, so that the columns are the same whichever manager downloads the file. */
+const UNITS: DistanceUnit[] = ['km', 'miles'];
+const DISTANCES = ['recorded', 'correction', 'total', 'previous'] as const;
+
+/** The headings, then a row for each driver and vehicle. */
+export function payrollTable(
+  claims: PayrollClaim[],
+  { language, timeZone }: Reader,
+): SpreadsheetCell[][] {
+  const { columns, noVehicle, statuses } = PAYROLL_WORDS[language];
+  const headings = [
+    ...[columns.month, columns.employeeNumber, columns.name, columns.email],
+    ...[columns.vehicle, columns.plate],
+    ...UNITS.flatMap((unit) => DISTANCES.map((name) => `${columns[name]} (${unit})`)),
+    ...[columns.reason, columns.submission, columns.submittedOn, columns.account],
+  ];
+  const rows = claims.flatMap((claim) =>
+    claim.lines.map((line) => [
+      ...[{ dateOrTime: claim.month }, claim.employeeNumber, claim.displayName, claim.email],
+      ...[line.vehicleName ?? noVehicle, line.plate],
+      ...UNITS.flatMap((unit) => distances(line, claim, unit)),
+      line.reason,
+      { number: claim.number, decimals: 0 },
+      { dateOrTime: localDate(Date.parse(claim.submittedAt), timeZone) },
+      statuses[claim.status],
+    ]),
+  );
+  return [headings, ...rows];
+}
+
+function distances(
+  line: ClaimLine,
+  { previousLines }: PayrollClaim,
+  unit: DistanceUnit,
+): SpreadsheetCell[] {
+  const previous = previousLines?.filter(({ vehicleId }) => vehicleId === line.vehicleId);
+  const figures = {
+    ...claimFigures([line], unit),
+    previous: previous && claimFigures(previous, unit).total,
+  };
+  return DISTANCES.map((name) => figures[name]).map((number) =>
+    number === undefined ? null : { number, decimals: 1 },
+  );
+}

@@ -1,0 +1,40 @@
+import { daysOfMonth, weeksOfMonth, type MileageClaim, type Month } from '@fleet/domain';
+import { Q } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
+import { readQueuedEdits } from '../../data/editQueue';
+import { readHeldFrom } from '../../data/history';
+import type { LocalDatabase } from '../../data/LocalDatabase';
+import type { EditRow, TripRow } from '../../data/rows';
+import type { Vehicle } from '../../replies';
+import { inAnyZone } from '../../runtime/fetchTrips';
+
+export interface HeldMonth {
+  month: Month;
+  /** Those of the month's weeks. */
+  trips: TripRow[];
+  /** False if the server may have others, because the month is older than what the phone holds. */
+  isWhole: boolean;
+  tripsCursor?: string;
+  queuedEdits: EditRow[];
+  vehicles: Vehicle[];
+  claim?: MileageClaim;
+}
+
+export function observeMonth(db: LocalDatabase, month: Month): Observable<HeldMonth> {
+  const [firstWeek, lastWeek] = weeksOfMonth(month);
+  return db.observe([db.trips, db.edits, db.bookmarks, db.vehicles, db.mileageClaims], async () => {
+    const heldFrom = await readHeldFrom(db);
+    return {
+      month,
+      trips: await db.trips.list(
+        Q.where('weekStart', Q.gte(firstWeek)),
+        Q.where('weekStart', Q.lte(lastWeek)),
+      ),
+      isWhole: heldFrom !== null && heldFrom <= inAnyZone(daysOfMonth(month)).from,
+      tripsCursor: (await db.bookmarks.find('tripsCursor'))?.value,
+      queuedEdits: await readQueuedEdits(db),
+      vehicles: await db.vehicles.list(Q.sortBy('createdAt')),
+      claim: (await db.mileageClaims.list()).find((claim) => claim.month === month),
+    };
+  });
+}

@@ -1,0 +1,93 @@
+import {
+  businessKm,
+  countsAsMileage,
+  daysOfMonth,
+  monthOfTrip,
+  type MileageClaim,
+  type Month,
+} from '@fleet/domain';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { editTrip } from '../../data/editTrip';
+import { joinTrips } from '../../data/history';
+import type { TripRow } from '../../data/rows';
+import type { Vehicle } from '../../replies';
+import { useAccount } from '../../runtime/hooks';
+import { useLocalQuery } from '../../ui/useLocalQuery';
+import { observeMonth, type HeldMonth } from './observeMonth';
+
+export interface VehicleMileage {
+  vehicleId: string | null;
+  vehicle?: Vehicle;
+  recordedKm: number;
+}
+
+export interface Mileage {
+  /** Those that count, newest first. */
+  trips: TripRow[];
+  /** Business trips that the server turned down, and so cannot count. */
+  refusedCount: number;
+  /** Those in use, and any other that the month's business trips or claim have. */
+  vehicles: VehicleMileage[];
+  claim?: MileageClaim;
+}
+
+/** Hand it to `Pulled`, which fetches the trips of a month that the phone does not hold. */
+interface PulledMileage {
+  copy: Mileage | null;
+  pull(): Promise<void>;
+  version?: string;
+  offlineTitle: string;
+}
+
+export function useMileage(month: Month): PulledMileage {
+  const { t } = useTranslation();
+  const { fetchTrips } = useAccount();
+  const held = useLocalQuery(observeMonth, month);
+  const [fetched, setFetched] = useState<Partial<Record<Month, TripRow[]>>>({});
+  const lacksTrips = held?.month === month && !held.isWhole;
+
+  const pull = useCallback(async () => {
+    if (!lacksTrips) return;
+    const trips = await fetchTrips(daysOfMonth(month));
+    setFetched((others) => ({ ...others, [month]: trips }));
+  }, [fetchTrips, lacksTrips, month]);
+
+  const copy = useMemo(() => {
+    if (held?.month !== month) return null;
+    const onServer = held.isWhole ? [] : fetched[month];
+    return onServer ? mileageOf(held, newestVersions(held, onServer)) : null;
+  }, [held, fetched, month]);
+  return { copy, pull, version: held?.tripsCursor, offlineTitle: t('trips.olderNotHere') };
+}
+
+/** The phone stores an old trip once it has changed it, and then has the newer version. */
+function newestVersions({ trips, queuedEdits }: HeldMonth, fetched: TripRow[]): TripRow[] {
+  const heldRevisions = new Map(trips.map(({ id, revision }) => [id, revision]));
+  const current = fetched
+    .filter(({ id, revision = 0 }) => revision >= (heldRevisions.get(id) ?? 0))
+    .flatMap((trip) => queuedEdits.reduce<TripRow | null>(editTrip, trip) ?? []);
+  return joinTrips(current, trips);
+}
+
+function mileageOf({ month, vehicles, claim }: HeldMonth, known: TripRow[]): Mileage {
+  const driven = known.filter((trip) => countsAsMileage(trip) && monthOfTrip(trip) === month);
+  const business = driven.filter(({ purpose }) => purpose === 'business');
+  const trips = driven
+    .filter(({ upload }) => upload !== 'refused')
+    .sort((first, second) => Date.parse(second.startAt) - Date.parse(first.startAt));
+  const vehicleIds = new Set([
+    ...vehicles.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id),
+    ...[...business, ...(claim?.lines ?? [])].map(({ vehicleId }) => vehicleId),
+  ]);
+  return {
+    trips,
+    claim,
+    refusedCount: business.filter(({ upload }) => upload === 'refused').length,
+    vehicles: [...vehicleIds].map((vehicleId) => ({
+      vehicleId,
+      vehicle: vehicles.find(({ id }) => id === vehicleId),
+      recordedKm: businessKm(trips, vehicleId),
+    })),
+  };
+}
