@@ -6,6 +6,7 @@ import { toUpload, uploadDrive } from '../dev/uploadDrive.ts';
 import { runDueJobs, startWorker } from '../src/app/jobs/startWorker.ts';
 import type { UserRow } from '../src/platform/db/tables/people.ts';
 import type { Services } from '../src/platform/services.ts';
+import { closeWeeks } from '../src/progress/fleet/closeWeeks.ts';
 import { readTrip } from '../src/trips/readTrip.ts';
 import { apiClient } from './apiClient.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
@@ -61,6 +62,8 @@ export async function startTestBackend({
       return readTrip(db, { userId: user.id, tripId });
     },
     finishJobs: () => finishJobs(services),
+    /** Closes the weeks that are due now, or that will be at another moment. */
+    closeWeeks: (at = services.now()) => closeWeeks({ db, now: () => new Date(at) }),
     databaseUrl: database.url,
     dump: () => dumpDatabase(database.url),
     async stop() {

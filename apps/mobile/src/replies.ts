@@ -130,9 +130,10 @@ export const overviewReplySchema = strict.overviewReplySchema.extend({
 export type OverviewReply = z.infer<typeof overviewReplySchema>;
 export type Overview = Omit<OverviewReply, 'latestTripsCursor' | 'firstTripWeek'>;
 
-const { eventTypes, contexts } = strict.fleetAveragesSchema.shape;
+const { eventTypes, contexts, recordingBand } = strict.fleetAveragesSchema.shape;
 export const fleetAveragesSchema = strict.fleetAveragesSchema.extend({
   eventTypes: z.array(eventTypes.element.extend({ name: eventType })),
   contexts: z.array(contexts.element.extend({ name: orUnknown(strict.TRIP_CONTEXTS) })),
+  recordingBand: recordingBand.catch(null),
 });
 export type FleetAverages = z.infer<typeof fleetAveragesSchema>;

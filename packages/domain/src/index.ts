@@ -1,6 +1,7 @@
 export * from './api/appVersion.ts';
 export * from './api/erasure.ts';
 export * from './api/errors.ts';
+export * from './api/managerPages.ts';
 export * from './api/overview.ts';
 export * from './api/privacyPage.ts';
 export * from './api/replies.ts';

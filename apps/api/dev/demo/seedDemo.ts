@@ -8,6 +8,7 @@ import type { Services } from '../../src/platform/services.ts';
 import { freezeResults } from '../../src/progress/challenges/freezeResults.ts';
 import { coachDriver } from '../../src/progress/coaching/coachDriver.ts';
 import { listTips, markTipRead } from '../../src/progress/coaching/tips.ts';
+import { closeWeeks } from '../../src/progress/fleet/closeWeeks.ts';
 import { toUpload, uploadDrive } from '../uploadDrive.ts';
 import { addDemoChallenges } from './demoChallenges.ts';
 import { addDemoDisputes } from './demoDisputes.ts';
@@ -46,10 +47,12 @@ export async function seedDemo(services: Services): Promise<void> {
   await addDemoDisputes(services, manager);
   await freezeResults(services);
   await reportDemoHealth(services);
+  await closeWeeks(services);
   await db.updateTable('companies').set({ name }).where('id', '=', id).execute();
 }
 
 async function startCompanyAfresh(db: Db): Promise<void> {
+  await db.deleteFrom('closedWeeks').where('companyId', '=', DEMO_COMPANY.id).execute();
   await db.deleteFrom('challenges').where('companyId', '=', DEMO_COMPANY.id).execute();
   await db.deleteFrom('users').where('companyId', '=', DEMO_COMPANY.id).execute();
   await db

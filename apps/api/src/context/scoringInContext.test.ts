@@ -108,6 +108,7 @@ test("late weather reaches the fleet's rate of events in that weather", async ()
 
   await importMetarFile(db, metarCsv([{ observation_time: lastWeek, wx_string: 'SN' }]));
 
+  await backend.closeWeeks('2027-01-07T00:00:00Z');
   const { contexts } = await backend.as(manager).read('/fleet/averages');
   expect(contexts).toContainEqual({ name: 'snow', eventsPer100Hours: 0 });
 });

@@ -4,22 +4,11 @@ import { useTestBackend } from '../../test/useTestBackend.ts';
 const backend = await useTestBackend();
 
 const LAST_WEEK = '2026-12-30T10:00:00Z';
-const FOUR_PLAIN_TRIPS = [{}, {}, {}, {}];
 
 async function aDriverWith(...trips) {
   const driver = await backend.addDriver();
   const added = await Promise.all(trips.map((trip) => backend.addScoredTrip(driver, trip)));
   return { phone: backend.as(driver), trips: added };
-}
-
-/** Each trip is made last week, by a different driver of one company. */
-async function fleetWeeksFrom(...trips) {
-  const manager = await backend.addManager();
-  for (const trip of trips) {
-    const driver = await backend.addDriver({ companyId: manager.companyId });
-    await backend.addScoredTrip(driver, { startAt: LAST_WEEK, ...trip });
-  }
-  return (await backend.as(manager).read('/fleet/averages')).weeks;
 }
 
 test('weekly stats are twelve weeks that end with this one', async () => {
@@ -77,45 +66,4 @@ test('a context is shown from its third trip', async () => {
   const { contexts } = await phone.read('/stats/weekly');
 
   expect(contexts.map(({ context }) => context)).toEqual(['weekday', 'rain']);
-});
-
-test('five drivers give a fleet average, weighted by distance', async () => {
-  const weeks = await fleetWeeksFrom(...FOUR_PLAIN_TRIPS, { distanceKm: 80, safetyScore: 5 });
-
-  expect(weeks.at(-1)).toEqual({ weekStart: '2026-12-28', safetyScore: 7.5, distractionScore: 10 });
-});
-
-test('a fleet average has one decimal', async () => {
-  const weeks = await fleetWeeksFrom(...FOUR_PLAIN_TRIPS, { safetyScore: 6.1 });
-
-  expect(weeks.at(-1).safetyScore).toBe(9.2);
-});
-
-test('a score that only four drivers have gives no fleet average', async () => {
-  const weeks = await fleetWeeksFrom(...FOUR_PLAIN_TRIPS, { distractionScore: null });
-
-  expect(weeks.at(-1)).toMatchObject({ safetyScore: 10, distractionScore: null });
-});
-
-test('a passenger does not make up the five', async () => {
-  const weeks = await fleetWeeksFrom(...FOUR_PLAIN_TRIPS, { excludedReason: 'passenger' });
-
-  expect(weeks.at(-1).safetyScore).toBeNull();
-});
-
-test('five trips by one driver give no fleet average', async () => {
-  const manager = await backend.addManager();
-  const driver = await backend.addDriver({ companyId: manager.companyId });
-  for (let count = 0; count < 5; count++)
-    await backend.addScoredTrip(driver, { startAt: LAST_WEEK });
-
-  const { weeks } = await backend.as(manager).read('/fleet/averages');
-
-  expect(weeks.at(-1).safetyScore).toBeNull();
-});
-
-test('the unfinished week is not in the fleet averages', async () => {
-  const weeks = await fleetWeeksFrom(...Array(5).fill({ startAt: '2027-01-05T10:00:00Z' }));
-
-  expect(weeks.filter(({ safetyScore }) => safetyScore !== null)).toEqual([]);
 });

@@ -1,5 +1,4 @@
 import {
-  addDays,
   fleetAveragesSchema,
   isoDateSchema,
   localDate,
@@ -23,7 +22,8 @@ const schemas = {
     response: replies(weeklyReportSchema),
   },
   fleet: {
-    summary: 'Read twelve whole weeks of anonymous figures, and recording health (managers)',
+    summary: 'Read twelve closed weeks of anonymous figures, and recording health (managers)',
+    querystring: z.object({ teamId: z.uuid().toLowerCase().optional() }),
     response: replies(fleetAveragesSchema),
   },
 };
@@ -41,10 +41,6 @@ export const statsRoutes: Routes = async (app, { db, now }) => {
   app.get(
     '/fleet/averages',
     { schema: schemas.fleet, onRequest: managersOnly },
-    async ({ user }) => {
-      // Watching the current week change would show a manager each trip as it arrived.
-      const lastWeek = addDays(mondayOf(await today(user.companyId)), -7);
-      return readFleetAverages(db, user, trendWeeks(lastWeek), now());
-    },
+    ({ user, query }) => readFleetAverages(db, user, query.teamId, now()),
   );
 };

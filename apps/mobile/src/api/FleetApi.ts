@@ -185,8 +185,8 @@ export class FleetApi {
     );
   }
 
-  getFleetAverages(): Promise<FleetAverages> {
-    return this.read('/fleet/averages', fleetAveragesSchema);
+  getFleetAverages(teamId?: string): Promise<FleetAverages> {
+    return this.read(`/fleet/averages${teamId ? `?teamId=${teamId}` : ''}`, fleetAveragesSchema);
   }
 
   getMapSource(): Promise<MapSource> {

@@ -137,8 +137,11 @@ export function observeLeaderboard(
   return db.observe([db.leaderboards], () => db.leaderboards.find(challengeId));
 }
 
-export function observeFleetAverages(db: LocalDatabase): Observable<FleetAverages | null> {
-  return db.observe([db.fleetAverages], () => db.fleetAverages.find('fleet'));
+export function observeFleetAverages(
+  db: LocalDatabase,
+  id: string,
+): Observable<FleetAverages | null> {
+  return db.observe([db.fleetAverages], () => db.fleetAverages.find(id));
 }
 
 /** Newest first. */

@@ -65,8 +65,11 @@ export interface LeaderboardRow extends Leaderboard {
   id: string;
 }
 
+export const ALL_TEAMS = 'all';
+
 export interface FleetAveragesRow extends FleetAverages {
-  id: 'fleet';
+  /** A team's, or `ALL_TEAMS`. */
+  id: string;
 }
 
 /** A notification that waits for the drive to end. */

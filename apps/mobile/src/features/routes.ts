@@ -1,4 +1,4 @@
-import type { Month } from '@fleet/domain';
+import type { Month, Team } from '@fleet/domain';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 export type HomeTabs = {
@@ -19,6 +19,7 @@ export type StackRoutes = {
   ChallengeDetail: { challengeId: string };
   ChallengeForm: { challengeId?: string };
   Fleet: undefined;
+  FleetTeam: { team: Team };
   WhoSeesWhat: undefined;
   Export: undefined;
   Disputes: undefined;

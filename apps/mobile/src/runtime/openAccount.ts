@@ -39,7 +39,7 @@ export interface Account {
   pullRoute(tripId: string): Promise<void>;
   pullOlderTrips(): Promise<void>;
   fetchTrips(days: Days): Promise<TripRow[]>;
-  pullFleetAverages(): Promise<void>;
+  pullFleetAverages(teamId?: string): Promise<void>;
   getMapSource(): Promise<MapSource>;
   getMapToken(): Promise<MapToken>;
   /** Stops all work, and resolves with the last tokens. */
@@ -99,7 +99,7 @@ export async function openAccount(
     pullRoute: (tripId) => pullRoute(parts, tripId),
     pullOlderTrips: () => pullOlderTrips(parts),
     fetchTrips: (days) => fetchTrips(parts, days),
-    pullFleetAverages: () => pullFleetAverages(parts),
+    pullFleetAverages: (teamId) => pullFleetAverages(parts, teamId),
     getMapSource: () => parts.api.getMapSource(),
     getMapToken: () => parts.api.getMapToken(),
     async close() {

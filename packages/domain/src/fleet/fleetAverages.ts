@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { teamSchema } from '../people/profile.ts';
 import { TRIP_CONTEXTS } from '../stats/tripContexts.ts';
 import { EVENT_TYPES } from '../trips/drivingEvent.ts';
 import { scoreSchema, weekStartSchema } from '../trips/trip.ts';
@@ -15,7 +16,7 @@ export const recordingHealthSchema = z.object({ isHealthy: z.boolean() });
 export const RECORDING_BANDS = ['low', 'middle', 'high'] as const;
 export type RecordingBand = (typeof RECORDING_BANDS)[number];
 
-export const fleetScoresSchema = z.object({
+const fleetScoresSchema = z.object({
   safetyScore: scoreSchema,
   distractionScore: scoreSchema,
   /** From 0 to 1. */
@@ -25,19 +26,21 @@ export type FleetScores = z.infer<typeof fleetScoresSchema>;
 
 /** What a manager sees of the fleet. A figure with fewer than five drivers is null or left out. */
 export const fleetAveragesSchema = z.object({
-  /** Whole weeks, oldest first. */
-  weeks: z.array(
-    z.object({
-      weekStart: weekStartSchema,
-      safetyScore: scoreSchema,
-      distractionScore: scoreSchema,
-    }),
-  ),
-  /** Over those weeks, commonest first. */
+  /** Closed weeks, oldest first. */
+  weeks: z.array(fleetScoresSchema.extend({ weekStart: weekStartSchema })),
+  /** How many are blank because the viewer's own trips, as a driver, are in their figures. */
+  ownWeeks: z.int(),
+  /** Commonest first. */
   eventTypes: z.array(z.object({ name: z.enum(EVENT_TYPES), eventsPer100Hours: z.number() })),
   contexts: z.array(z.object({ name: z.enum(TRIP_CONTEXTS), eventsPer100Hours: z.number() })),
-  /** As it is now. */
-  recording: z.object({ drivers: z.int(), healthy: z.int() }).nullable(),
+  /** Those that the viewer manages, by name. None in the figures of one team. */
+  teams: z.array(teamSchema.extend(fleetScoresSchema.shape)),
+  /** The rows of a list all cover the same weeks, which may be only some of those above. */
+  weeksCompared: z.object({ eventTypes: z.int(), contexts: z.int(), teams: z.int() }),
+  /** When the last week closed. */
+  recordingBand: z.enum(RECORDING_BANDS).nullable(),
+  /** The first release's app needs this field, and would show any value as an exact count. */
+  recording: z.null(),
 });
 export type FleetAverages = z.infer<typeof fleetAveragesSchema>;
 

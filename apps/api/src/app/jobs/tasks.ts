@@ -12,6 +12,7 @@ import {
   coachAllDrivers,
   coachBatch,
 } from '../../progress/coaching/coachAllDrivers.ts';
+import { closeWeeks } from '../../progress/fleet/closeWeeks.ts';
 import { SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
 import { scoreTrip } from '../../trips/scoring/scoreTrip.ts';
 import { fetchWeather } from '../../trips/weather/fetchWeather.ts';
@@ -34,6 +35,7 @@ export const TASKS: Record<string, Task> = {
   [FREE_STALLED_JOBS]: freeStalledJobs,
   store_ranks: storeRanks,
   freeze_results: freezeResults,
+  close_weeks: closeWeeks,
   [COACH_ALL_DRIVERS]: coachAllDrivers,
   [COACH_BATCH]: coachBatch,
   [APPLY_RETENTION]: applyRetention,
@@ -50,6 +52,7 @@ export const SCHEDULE: CronItem[] = [
   { task: FREE_STALLED_JOBS, match: '* * * * *' },
   { task: 'store_ranks', match: '* * * * *', options: { jobKey: 'store_ranks' } },
   { task: 'freeze_results', match: '* * * * *', options: { jobKey: 'freeze_results' } },
+  { task: 'close_weeks', match: '5 * * * *', options: { jobKey: 'close_weeks' } },
   { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
   { task: APPLY_RETENTION, match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
   { task: 'drop_spent_sign_ins', match: '40 * * * *' },

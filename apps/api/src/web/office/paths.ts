@@ -1,5 +1,6 @@
+export { MANAGER_PATH } from '@fleet/domain';
+
 export const OFFICE_PATH = '/admin';
-export const MANAGER_PATH = '/manager';
 export const SIGN_IN_PATH = `${OFFICE_PATH}/sign-in`;
 export const COMPANIES_PATH = `${OFFICE_PATH}/companies`;
 export const COMPANY_ROUTE = companyPath(':companyId');

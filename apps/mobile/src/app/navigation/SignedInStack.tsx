@@ -39,6 +39,7 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
       />
       <Stack.Screen name="ChallengeForm" component={ChallengeFormScreen} />
       <Stack.Screen name="Fleet" component={FleetScreen} />
+      <Stack.Screen name="FleetTeam" component={FleetScreen} />
       <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Disputes" component={DisputesScreen} />

@@ -1,4 +1,4 @@
-import { FLEET_MIN_DRIVERS, TREND_WEEKS, type FleetRate } from '@fleet/domain';
+import type { FleetRate } from '@fleet/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,8 @@ import { useFormat } from '../../ui/useFormat';
 interface Props<Name extends string> {
   list: 'eventTypes' | 'contexts';
   rates: FleetRate<Name>[];
+  /** How many the rates cover. */
+  weeks: number;
   labels: Record<Name, string>;
   icons: Record<Name, LucideIcon>;
 }
@@ -20,6 +22,7 @@ interface Props<Name extends string> {
 export function RateList<Name extends string>({
   list,
   rates,
+  weeks,
   labels,
   icons,
 }: Props<Name>): ReactNode {
@@ -28,7 +31,7 @@ export function RateList<Name extends string>({
   return (
     <Section
       title={t(`fleet.${list}.title`)}
-      footnote={t(`fleet.${list}.footnote`, { weeks: TREND_WEEKS, drivers: FLEET_MIN_DRIVERS })}
+      footnote={rates.length > 0 ? t('fleet.sameWeeks', { count: weeks }) : undefined}
     >
       <Card>
         <Column gap="lg" testID={`fleet-${list}`}>

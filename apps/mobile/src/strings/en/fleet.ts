@@ -4,8 +4,18 @@ export const fleet = {
   forManagers: 'For managers',
   tooFew: 'Too few drivers',
   footnote:
-    'Whole weeks only, and only where at least {{drivers}} drivers besides you contributed. Managers never see a driver’s trips or routes.',
+    'A week appears on the Thursday after it, and never changes. Each figure needs {{drivers}} drivers of whom managers know the same, so challenge entrants count apart.',
+  ownWeeks: 'Weeks that hold your own trips as a driver are hidden from you.',
   emptyTitle: 'No averages yet',
+  trend: 'Last {{weeks}} weeks',
+  smooth: {
+    title: 'Smooth distance',
+    meaning: 'With no harsh driving or speeding',
+    share: 'Smooth distance {{share}}',
+  },
+  teams: 'Teams',
+  sameWeeks_one: 'All over the same week.',
+  sameWeeks_other: 'All over the same {{count}} weeks.',
   rates: {
     unit: 'Events per 100 hours of driving',
     spokenRow: '{{name}}, {{rate}} per 100 hours of driving',
@@ -13,19 +23,23 @@ export const fleet = {
   eventTypes: {
     title: 'Commonest events',
     none: 'No type of event is shared by enough drivers.',
-    footnote: 'Over these {{weeks}} weeks. A type appears once {{drivers}} drivers have had it.',
   },
   contexts: {
     title: 'When events happen most',
     none: 'No condition is shared by enough drivers.',
-    footnote:
-      'Over these {{weeks}} weeks, leaving out each week in which a condition would single out fewer than {{drivers}} drivers.',
   },
   recording: {
     title: 'Recording',
-    healthy: 'Healthy for {{healthy}} of {{drivers}} drivers',
-    tooFew: 'This appears once {{drivers}} drivers have set the app up.',
+    bands: {
+      low: 'Healthy on fewer than half of phones',
+      middle: 'Healthy on about 50 to 80% of phones',
+      high: 'Healthy on at least 80% of phones',
+    },
+    when: 'When the last week closed',
+    tooFew: 'This needs a closed week in which {{drivers}} drivers had set the app up.',
     footnote:
       'Recording is not healthy when detection is off, a permission is missing, a phone setting can cost trips, storage is full, or the phone has not been heard from for {{days}} days. The app shows each driver what to fix.',
   },
+  report: { title: 'Full report', summary: 'Up to a year, on the web, to print or download' },
+  driveToo: { title: 'Do you drive too?', summary: 'Add a vehicle to record your own trips' },
 } as const;

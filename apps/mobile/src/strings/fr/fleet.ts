@@ -6,8 +6,18 @@ export const fleet: Catalogue['fleet'] = {
   forManagers: 'Pour les responsables',
   tooFew: 'Trop peu de conducteurs',
   footnote:
-    'Seules figurent les semaines complètes où au moins {{drivers}}\u00A0conducteurs autres que vous ont roulé. Les responsables ne voient jamais les trajets ni les itinéraires d’un conducteur.',
+    'Une semaine apparaît le jeudi suivant et ne change plus. Chaque chiffre demande {{drivers}}\u00A0conducteurs dont les responsables savent la même chose\u00A0: les inscrits à un défi comptent donc à part.',
+  ownWeeks: 'Les semaines qui contiennent vos propres trajets de conducteur vous sont masquées.',
   emptyTitle: 'Pas encore de moyennes',
+  trend: '{{weeks}}\u00A0dernières semaines',
+  smooth: {
+    title: 'Distance en souplesse',
+    meaning: 'Sans manœuvre brusque ni excès de vitesse',
+    share: 'Distance en souplesse\u00A0: {{share}}',
+  },
+  teams: 'Équipes',
+  sameWeeks_one: 'Le tout sur la même semaine.',
+  sameWeeks_other: 'Le tout sur les {{count}}\u00A0mêmes semaines.',
   rates: {
     unit: 'Événements pour 100\u00A0heures de conduite',
     spokenRow: '{{name}}, {{rate}} pour 100\u00A0heures de conduite',
@@ -15,20 +25,30 @@ export const fleet: Catalogue['fleet'] = {
   eventTypes: {
     title: 'Événements les plus fréquents',
     none: 'Aucun type d’événement ne concerne assez de conducteurs.',
-    footnote:
-      'Sur ces {{weeks}}\u00A0semaines. Un type apparaît dès qu’il concerne {{drivers}}\u00A0conducteurs.',
   },
   contexts: {
     title: 'Quand ils surviennent le plus',
     none: 'Aucune condition ne concerne assez de conducteurs.',
-    footnote:
-      'Sur ces {{weeks}}\u00A0semaines, hormis celles où une condition isolerait moins de {{drivers}}\u00A0conducteurs.',
   },
   recording: {
     title: 'Enregistrement',
-    healthy: 'Fonctionne pour {{healthy}} des {{drivers}}\u00A0conducteurs',
-    tooFew: 'Ce chiffre apparaît dès que {{drivers}}\u00A0conducteurs ont configuré l’application.',
+    bands: {
+      low: 'Fonctionne sur moins de la moitié des téléphones',
+      middle: 'Fonctionne sur environ 50 à 80\u00A0% des téléphones',
+      high: 'Fonctionne sur au moins 80\u00A0% des téléphones',
+    },
+    when: 'À la clôture de la dernière semaine',
+    tooFew:
+      'Il faut une semaine close où {{drivers}}\u00A0conducteurs avaient configuré l’application.',
     footnote:
       'L’enregistrement est en défaut si la détection est désactivée, s’il manque une autorisation, si un réglage du téléphone peut faire manquer des trajets, si le stockage est plein ou si le téléphone est muet depuis {{days}}\u00A0jours. L’application indique à chacun quoi corriger.',
+  },
+  report: {
+    title: 'Rapport complet',
+    summary: 'Jusqu’à un an, sur le web, à imprimer ou à télécharger',
+  },
+  driveToo: {
+    title: 'Vous conduisez aussi\u00A0?',
+    summary: 'Ajoutez un véhicule pour enregistrer vos trajets',
   },
 };

@@ -1,0 +1,98 @@
+import { addDays, type IsoDate } from '@fleet/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+import type { CompanyRow } from '../../platform/db/tables/people.ts';
+import { withAdvisoryLock } from '../../platform/db/withAdvisoryLock.ts';
+import type { Services } from '../../platform/services.ts';
+import { closingLock, latestDueWeek, weekClosesAt } from '../weekClosing.ts';
+import { readDrivers } from './closing/readDrivers.ts';
+import { readTrips, type WeekTrip } from './closing/readTrips.ts';
+import { sumWeek } from './closing/sumWeek.ts';
+import { latestClosedWeek } from './readClosedWeeks.ts';
+
+/** A report reaches no further back, and a phone's clock may be decades off. */
+const MOST_PAST_WEEKS = 104;
+
+type Company = Pick<CompanyRow, 'id' | 'timeZone'>;
+
+/** Closes each company's due weeks, oldest first. It is safe to repeat, and to run twice at once. */
+export async function closeWeeks({ db, now }: Pick<Services, 'db' | 'now'>): Promise<void> {
+  for (const company of await db.selectFrom('companies').select(['id', 'timeZone']).execute()) {
+    const lastDue = latestDueWeek(now(), company.timeZone);
+    let weekStart = await firstOpenWeek(db, company.id, lastDue);
+    while (weekStart <= lastDue && !(await awaitsScores(db, company, weekStart))) {
+      await closeWeek(db, company, weekStart, now());
+      weekStart = addDays(weekStart, 7);
+    }
+  }
+}
+
+async function firstOpenWeek(db: Db, companyId: string, lastDue: IsoDate): Promise<IsoDate> {
+  const lastClosed = await latestClosedWeek(db, companyId);
+  if (lastClosed) return addDays(lastClosed, 7);
+  const firstDriven = await db
+    .selectFrom('driverWeeks')
+    .select('weekStart')
+    .where('companyId', '=', companyId)
+    .where((eb) => eb.between('weekStart', addDays(lastDue, -7 * MOST_PAST_WEEKS), lastDue))
+    .orderBy('weekStart')
+    .limit(1)
+    .executeTakeFirst();
+  return firstDriven?.weekStart ?? lastDue;
+}
+
+/** A trip that arrived in time counts, however long the workers were stopped. */
+async function awaitsScores(db: Db, company: Company, weekStart: IsoDate): Promise<boolean> {
+  const waiting = await db
+    .selectFrom('trips')
+    .select('id')
+    .where('userId', 'in', db.selectFrom('users').select('id').where('companyId', '=', company.id))
+    .where((eb) => eb.and({ weekStart, status: 'analysing' }))
+    .where('receivedAt', '<', weekClosesAt(weekStart, company.timeZone).toISOString())
+    .limit(1)
+    .execute();
+  return waiting.length > 0;
+}
+
+function closeWeek(db: Db, company: Company, weekStart: IsoDate, now: Date): Promise<void> {
+  const companyId = company.id;
+  return withAdvisoryLock(db, closingLock(companyId), async (trx) => {
+    const lastClosed = await latestClosedWeek(trx, companyId);
+    if (lastClosed && lastClosed >= weekStart) return;
+
+    const drivers = await readDrivers(trx, companyId, weekStart, now);
+    const { rows, pooled } = sumWeek({
+      weekStart,
+      drivers,
+      trips: await readTrips(trx, drivers, weekStart),
+      isOfFirstRelease: await isOfFirstRelease(trx, companyId, weekStart),
+      isLatest: weekStart === latestDueWeek(now, company.timeZone),
+    });
+    await trx
+      .insertInto('closedWeeks')
+      .values(rows.map((row) => ({ ...row, companyId, weekStart, sums: JSON.stringify(row.sums) })))
+      .execute();
+    await rememberPooled(trx, pooled, weekStart);
+  });
+}
+
+async function isOfFirstRelease(db: Db, companyId: string, weekStart: IsoDate): Promise<boolean> {
+  const weeks = db.selectFrom('firstReleaseWeeks').select('weekStart');
+  return (await weeks.where((eb) => eb.and({ companyId, weekStart })).execute()).length > 0;
+}
+
+/** It passes over a driver who was erased since their trips were read. */
+async function rememberPooled(trx: Db, trips: WeekTrip[], weekStart: IsoDate): Promise<void> {
+  const lastTripAt = new Map<string, string>();
+  for (const { driver, startAt } of trips) {
+    if (startAt > (lastTripAt.get(driver.id) ?? '')) lastTripAt.set(driver.id, startAt);
+  }
+  await sql`
+    insert into pooled_weeks (user_id, week_start, last_trip_at)
+    select id, ${weekStart}, last_trip_at
+    from unnest(${[...lastTripAt.keys()]}::uuid[], ${[...lastTripAt.values()]}::timestamptz[])
+      as pooled (id, last_trip_at)
+    join users using (id)
+    for key share of users
+  `.execute(trx);
+}

@@ -1,0 +1,65 @@
+import { addDays, uploadDeadline, type IsoDate } from '@fleet/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../../platform/db/database.ts';
+import type { ChallengeRow } from '../../../platform/db/tables/challenges.ts';
+import type { TripRow } from '../../../platform/db/tables/trips.ts';
+import { DAYS_AROUND_CHALLENGE } from '../topicNames.ts';
+
+/** An entry that a driver has, or once had, with its challenge's rules. */
+export interface Entry extends Pick<ChallengeRow, 'metric' | 'state' | 'startsAt' | 'endsAt'> {
+  userId: string;
+  challengeId: string;
+  isRankOnly: boolean;
+  withdrawnAt: string | null;
+}
+
+type EnteredTrip = Pick<TripRow, 'startAt' | 'receivedAt' | 'safetyScore' | 'distractionScore'>;
+
+/** Those in the challenges in and around a week. */
+export async function readEntries(db: Db, companyId: string, weekStart: IsoDate): Promise<Entry[]> {
+  // A day more at each end, for trips in other time zones.
+  const from = addDays(weekStart, -DAYS_AROUND_CHALLENGE - 1);
+  const until = addDays(weekStart, 7 + DAYS_AROUND_CHALLENGE + 1);
+  const { rows } = await sql<Entry>`
+    select user_id, challenge_id, is_rank_only, withdrawn_at, metric, state, starts_at, ends_at
+    from challenges, lateral (
+      select user_id, challenge_id, is_rank_only, null as withdrawn_at
+      from challenge_entries
+      where challenge_id = challenges.id
+      union all
+      select user_id, challenge_id, false, withdrawn_at
+      from withdrawn_entries as withdrawn
+      where challenge_id = challenges.id and not exists (
+        select from challenge_entries
+        where user_id = withdrawn.user_id and challenge_id = challenges.id
+      )
+    ) as entry
+    where company_id = ${companyId} and ends_at > ${from} and starts_at < ${until}
+    order by starts_at, challenge_id
+  `.execute(db);
+  return rows;
+}
+
+/** A leaderboard moves with each trip, so it shows each trip that it counts. */
+export function countsTrip(entry: Entry, trip: EnteredTrip): boolean {
+  const isInDates = entry.startsAt <= trip.startAt && trip.startAt < entry.endsAt;
+  const hasBothScores = trip.safetyScore !== null && trip.distractionScore !== null;
+  return (
+    isInDates && (entry.metric !== 'combined' || hasBothScores) && wasOpen(entry, trip.receivedAt)
+  );
+}
+
+function wasOpen(entry: Entry, at: string): boolean {
+  if (entry.withdrawnAt !== null && entry.withdrawnAt < at) return false;
+  return entry.state === 'cancelled' ? at <= entry.endsAt : new Date(at) < uploadDeadline(entry);
+}
+
+/**
+ * Names what these entries show. Null if one was withdrawn: a manager may or may not have looked in
+ * time, so it is like no other, and belongs in no pool.
+ */
+export function whatIsShown(entries: Entry[]): string | null {
+  if (entries.some(({ withdrawnAt }) => withdrawnAt !== null)) return null;
+  const kinds = entries.map(({ isRankOnly, metric }) => (isRankOnly ? 'rank' : metric));
+  return [...new Set(kinds)].sort().join();
+}

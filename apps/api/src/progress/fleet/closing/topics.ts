@@ -1,0 +1,83 @@
+import {
+  COACHING_FOCUSES,
+  DAY_MS,
+  EVENT_TYPES,
+  FOCUS_OF_EVENT,
+  tripContexts,
+  type IsoDate,
+  type TripContext,
+} from '@fleet/domain';
+import type { TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
+import {
+  CHALLENGE_PHASES,
+  challengeTopic,
+  DAYS_AROUND_CHALLENGE,
+  tipTopic,
+} from '../topicNames.ts';
+import type { Entry } from './entries.ts';
+import type { Driver } from './readDrivers.ts';
+import type { WeekTrip } from './readTrips.ts';
+
+/** A kind of driving that has figures of its own. */
+export interface Topic {
+  name: string;
+  measures: readonly TripMeasure[];
+  covers: (trip: WeekTrip) => boolean;
+}
+
+const OPPOSED_CONTEXTS: TripContext[][] = [
+  ['day', 'night'],
+  ['weekday', 'weekend'],
+  ['clear', 'rain', 'snow', 'fog'],
+  ['fluid', 'dense'],
+];
+
+/** Lists of topics that share no trip. Pools are divided by each in turn, while they are large enough. */
+export function opposedTopics(drivers: Driver[], weekStart: IsoDate): Topic[][] {
+  const entries = drivers
+    .flatMap((driver) => driver.entries)
+    .filter(({ state, withdrawnAt }) => state === 'published' && withdrawnAt === null);
+  const entriesByChallenge = Map.groupBy(entries, ({ challengeId }) => challengeId);
+  return [
+    ...OPPOSED_CONTEXTS.map((contexts) => contexts.map(contextTopic)),
+    ...entriesByChallenge.values().map(challengeTopics),
+    tipTopics('before', (tip) => tip.weekStart > weekStart),
+    tipTopics('after', (tip, trip) => tip.weekStart === weekStart && tip.createdAt <= trip.startAt),
+  ];
+}
+
+function contextTopic(name: TripContext): Topic {
+  return { name, measures: EVENT_TYPES, covers: (trip) => tripContexts(trip).includes(name) };
+}
+
+function challengeTopics(entries: Entry[]): Topic[] {
+  const [{ challengeId, startsAt, endsAt }] = entries;
+  const entrants = new Set(entries.map(({ userId }) => userId));
+  const later = (instant: string, days: number): string =>
+    new Date(Date.parse(instant) + days * DAY_MS).toISOString();
+  const periods = {
+    before: [later(startsAt, -DAYS_AROUND_CHALLENGE), startsAt],
+    during: [startsAt, endsAt],
+    after: [endsAt, later(endsAt, DAYS_AROUND_CHALLENGE)],
+  };
+  return CHALLENGE_PHASES.map((phase) => {
+    const [from, until] = periods[phase];
+    return {
+      name: challengeTopic(challengeId, phase),
+      measures: EVENT_TYPES,
+      covers: ({ driver, startAt }) =>
+        entrants.has(driver.id) && from <= startAt && startAt < until,
+    };
+  });
+}
+
+function tipTopics(
+  phase: 'before' | 'after',
+  isInPhase: (tip: Driver['tips'][number], trip: WeekTrip) => boolean,
+): Topic[] {
+  return COACHING_FOCUSES.map((focus) => ({
+    name: tipTopic(focus, phase),
+    measures: EVENT_TYPES.filter((type) => FOCUS_OF_EVENT[type] === focus),
+    covers: (trip) => trip.driver.tips.some((tip) => tip.focus === focus && isInPhase(tip, trip)),
+  }));
+}

@@ -1,0 +1,46 @@
+import type { EventType, FleetScores } from '@fleet/domain';
+import type { Measure, Sum, TopicSums } from '../../platform/db/tables/closedWeeks.ts';
+
+const MINUTES_IN_100_HOURS = 100 * 60;
+
+export function addSums(sums: Sum[]): Sum {
+  return [
+    sums.reduce((all, [total]) => all + total, 0),
+    sums.reduce((all, [, weight]) => all + weight, 0),
+  ];
+}
+
+/** Over one topic's sums from any weeks and teams. Null if none has the measure. */
+export function meanOf(parts: TopicSums[], measure: Measure): number | null {
+  const [total, weight] = addSums(parts.map((part) => part[measure] ?? [0, 0]));
+  return weight > 0 ? total / weight : null;
+}
+
+export function scoresOf(parts: TopicSums[]): FleetScores {
+  return {
+    safetyScore: round(meanOf(parts, 'safety'), 1),
+    distractionScore: round(meanOf(parts, 'distraction'), 1),
+    smoothShare: round(meanOf(parts, 'smooth'), 2),
+  };
+}
+
+/** Whole events of these types for each 100 hours. Null if none of them has a figure. */
+export function rateOf(parts: TopicSums[], types: readonly EventType[]): number | null {
+  const perMinute = types.map((type) => meanOf(parts, type)).filter((rate) => rate !== null);
+  if (perMinute.length === 0) return null;
+  return Math.round(perMinute.reduce((all, rate) => all + rate) * MINUTES_IN_100_HOURS);
+}
+
+/** Rates that can be compared, since a type that one of them lacks is left out of them all. */
+export function ratesOfSameTypes(
+  sides: TopicSums[][],
+  types: readonly EventType[],
+): (number | null)[] {
+  const rated = sides.filter((parts) => rateOf(parts, types) !== null);
+  const shared = types.filter((type) => rated.every((parts) => meanOf(parts, type) !== null));
+  return sides.map((parts) => rateOf(parts, shared));
+}
+
+function round(value: number | null, decimals: number): number | null {
+  return value === null ? null : Math.round(value * 10 ** decimals) / 10 ** decimals;
+}
