@@ -2,7 +2,7 @@ import { isRide, type ExcludedReason, type Trip } from '@fleet/domain';
 import { readVehicle } from '../people/vehicles/vehicles.ts';
 import { withUserLock } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
-import type { TripKey } from '../platform/db/tables/trips.ts';
+import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
 import { ApiError } from '../platform/http/ApiError.ts';
 import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
 import { changeTrip, revisionOfEdit } from './changeTrip.ts';
@@ -17,6 +17,7 @@ export function assignVehicle(
   db: Db,
   key: TripKey,
   vehicleId: string,
+  now: Date,
   asOf?: number,
 ): Promise<Trip> {
   return withUserLock(db, key.userId, async (trx) => {
@@ -28,7 +29,8 @@ export function assignVehicle(
       vehicleRevision: await revisionOfEdit(trx, key, asOf),
     });
     // Speed limits depend on the type of vehicle.
-    if (vehicle.type !== (await vehicleTypeOf(trx, trip))) await queueScoring(trx, key);
+    const isOtherType = vehicle.type !== (await vehicleTypeOf(trx, trip));
+    if (isOtherType && (await hasAllChunks(trx, trip))) await scoreAgain(trx, trip, now);
     return readTrip(trx, key);
   });
 }
@@ -61,11 +63,18 @@ export function denyRides(db: Db, key: TripKey, now: Date): Promise<Trip> {
     if (!(await hasAllChunks(trx, trip))) {
       throw new ApiError('conflict', 'This trip is too old to be scored again');
     }
-    await changeTrip(trx, key, { isAllDriven: true, analysisStatus: 'analysing' });
-    await recountTrips(trx, [trip], now);
-    await queueScoring(trx, key);
+    await changeTrip(trx, key, { isAllDriven: true });
+    await scoreAgain(trx, trip, now);
     return readTrip(trx, key);
   });
+}
+
+/** The driver has said that its scores are wrong, so it counts for nothing until it has new ones. */
+async function scoreAgain(trx: Db, trip: TripRow, now: Date): Promise<void> {
+  const key = { userId: trip.userId, tripId: trip.id };
+  await changeTrip(trx, key, { analysisStatus: 'analysing' });
+  await recountTrips(trx, [trip], now);
+  await queueScoring(trx, key);
 }
 
 /** A trip whose analysis has not failed is left as it is. */

@@ -31,14 +31,27 @@ test('undoing the mark gives back the trip as it was', async () => {
   });
 });
 
-test('a trip can be moved to another of my vehicles', async () => {
+test.each([
+  ['car', 'scored'],
+  ['truck', 'analysing'],
+])('a trip that was scored as a car’s and is moved to a %s is %s', async (type, status) => {
   const { driver, phone, path } = await aScoredDrive();
-  const { id: vehicleId } = await backend.addVehicle(driver);
+  const { id: vehicleId } = await backend.addVehicle(driver, { type });
 
   expect((await phone.put(`${path}/vehicle`, { vehicleId })).body).toMatchObject({
     vehicleId,
-    status: 'scored',
+    status,
   });
+});
+
+test('a trip whose samples are gone keeps its scores in another type of vehicle', async () => {
+  const driver = await backend.addDriver();
+  const trip = await backend.addScoredTrip(driver);
+  const { id: vehicleId } = await backend.addVehicle(driver, { type: 'truck' });
+
+  const { body } = await backend.as(driver).put(`/trips/${trip.id}/vehicle`, { vehicleId });
+
+  expect(body).toMatchObject({ vehicleId, status: 'scored' });
 });
 
 test('a trip cannot be moved to the vehicle of another user', async () => {

@@ -104,7 +104,7 @@ export const tripRoutes: Routes = async (app, services) => {
 
   app.put('/trips/:id/vehicle', { schema: schemas.assignVehicle }, (request) =>
     editCounting(request, (trx) =>
-      assignVehicle(trx, keyOf(request), request.body.vehicleId, request.query.asOf),
+      assignVehicle(trx, keyOf(request), request.body.vehicleId, now(), request.query.asOf),
     ),
   );
 

@@ -8,7 +8,7 @@ export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | nul
 
   switch (edit.type) {
     case 'assignVehicle':
-      return { ...trip, vehicleId: edit.vehicleId };
+      return { ...(edit.needsScoring ? awaitingScores(trip) : trip), vehicleId: edit.vehicleId };
     case 'excludeTrip':
       return withStatus({ ...trip, excludedReason: edit.reason, transitReason: null });
     case 'includeTrip':
@@ -18,7 +18,7 @@ export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | nul
     case 'setNote':
       return { ...trip, note: edit.note };
     case 'denyRides':
-      return trip.status === 'scored' ? { ...trip, status: 'analysing' } : trip;
+      return awaitingScores(trip);
     case 'disputeEvent':
       return trip;
     case 'retryTrip':
@@ -26,4 +26,8 @@ export function editTrip(trip: TripRow | null, { edit }: EditRow): TripRow | nul
     case 'deleteTrip':
       return null;
   }
+}
+
+function awaitingScores(trip: TripRow): TripRow {
+  return trip.status === 'scored' ? { ...trip, status: 'analysing' } : trip;
 }

@@ -25,7 +25,13 @@ type AccountEdit =
   | { type: 'markTipRead'; tipId: string };
 
 type TripEdit =
-  | { type: 'assignVehicle'; tripId: string; vehicleId: string; asOf?: number }
+  | {
+      type: 'assignVehicle';
+      tripId: string;
+      vehicleId: string;
+      needsScoring?: boolean;
+      asOf?: number;
+    }
   | { type: 'excludeTrip'; tripId: string; reason: ExcludedReason; asOf?: number }
   | { type: 'includeTrip'; tripId: string; asOf?: number }
   | { type: 'setPurpose'; tripId: string; purpose: Purpose; asOf?: number }

@@ -12,10 +12,11 @@ export type HomeTabs = {
 export type StackRoutes = {
   Permissions: undefined;
   Home: NavigatorScreenParams<HomeTabs> | undefined;
-  TripDetail: { tripId: string };
+  /** With an `eventId`, it opens at that event. */
+  TripDetail: { tripId: string; eventId?: string };
   Vehicles: undefined;
   /** Without an id, each form makes a new one. */
-  VehicleForm: { vehicleId?: string };
+  VehicleForm: { vehicleId?: string; forTripId?: string };
   ChallengeDetail: { challengeId: string };
   ChallengeForm: { challengeId?: string };
   Fleet: undefined;

@@ -15,19 +15,20 @@ import { shownStatus } from '../trips/shownStatus';
 export function TripStatusBanner({ trip }: { trip: TripRow }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { id: tripId, status, excludedReason, transitReason } = trip;
+  const { id: tripId, excludedReason, transitReason } = trip;
+  const status = shownStatus(trip);
   const include = useAction(() => account.edit({ type: 'includeTrip', tripId }));
 
   if (status === 'scored') return null;
   if (status === 'failed') return <FailedTripBanner tripId={tripId} />;
 
-  const title = t(`trips.status.${shownStatus(trip)}`);
+  const title = t(`trips.status.${status}`);
   if (status === 'unknown' || excludedReason === 'unknown') {
     return (
       <Banner icon={Info} tone="accent" title={title} message={t('tripDetail.unknownStatus')} />
     );
   }
-  if (status !== 'excluded') {
+  if (status !== 'excluded' && status !== 'duplicate') {
     const message = t(`tripDetail.waiting.${status}`);
     return <Banner icon={Hourglass} tone="accent" title={title} message={message} />;
   }

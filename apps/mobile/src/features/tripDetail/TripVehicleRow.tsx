@@ -1,14 +1,18 @@
+import { MAX_VEHICLES } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripRow } from '../../data/rows';
 import { useAccount } from '../../runtime/hooks';
+import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { vehicleIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { RadioList } from '../../ui/RadioList';
 import { Sheet } from '../../ui/Sheet';
 import { useAction } from '../../ui/useAction';
+import { assignVehicle } from '../vehicles/assignVehicle';
 import { useKeptVehicles } from '../vehicles/useKeptVehicles';
 
 export function TripVehicleRow({ trip }: { trip: TripRow }): ReactNode {
@@ -18,10 +22,15 @@ export function TripVehicleRow({ trip }: { trip: TripRow }): ReactNode {
   const vehicles = useKeptVehicles();
   const [isChoosing, setIsChoosing] = useState(false);
   const assign = useAction(async (vehicleId: string) => {
-    await account.edit({ type: 'assignVehicle', tripId: trip.id, vehicleId });
+    await assignVehicle(account, trip.id, vehicleId);
     setIsChoosing(false);
   });
   if (!vehicles) return null;
+
+  function addVehicle(): void {
+    setIsChoosing(false);
+    navigation.navigate('VehicleForm', { forTripId: trip.id });
+  }
 
   const vehicle = vehicles.find(({ id }) => id === trip.vehicleId);
   const missingName = t(trip.vehicleId ? 'tripDetail.vehicle.deleted' : 'tripDetail.vehicle.none');
@@ -37,13 +46,19 @@ export function TripVehicleRow({ trip }: { trip: TripRow }): ReactNode {
         leading={<Icon icon={vehicleIcon(vehicle?.type)} color="accent" />}
         title={vehicle?.name ?? missingName}
         detail={t('tripDetail.vehicle.change')}
-        onPress={() =>
-          vehicles.length > 0 ? setIsChoosing(true) : navigation.navigate('VehicleForm', {})
-        }
+        onPress={() => (vehicles.length > 0 ? setIsChoosing(true) : addVehicle())}
       />
       {isChoosing && (
         <Sheet title={t('tripDetail.vehicle.choose')} onClose={() => setIsChoosing(false)}>
           <RadioList options={options} value={trip.vehicleId} onChange={assign.run} />
+          {vehicles.length < MAX_VEHICLES && (
+            <Button
+              variant="secondary"
+              icon={Plus}
+              label={t('vehicles.add')}
+              onPress={addVehicle}
+            />
+          )}
         </Sheet>
       )}
     </>

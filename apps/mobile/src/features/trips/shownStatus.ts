@@ -1,6 +1,9 @@
 import type { TripRow } from '../../data/rows';
 
-/** A trip that the server set aside is not one that the driver disowned. */
-export function shownStatus({ status, excludedReason }: TripRow): TripRow['status'] | 'duplicate' {
-  return excludedReason === 'duplicate' || excludedReason === 'unknown' ? excludedReason : status;
+type ShownStatus = TripRow['status'] | 'duplicate' | 'rescoring';
+
+export function shownStatus({ status, excludedReason, details }: TripRow): ShownStatus {
+  // A trip that the server set aside is not one that the driver disowned.
+  if (excludedReason === 'duplicate' || excludedReason === 'unknown') return excludedReason;
+  return status === 'analysing' && details ? 'rescoring' : status;
 }

@@ -12,18 +12,27 @@ import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { useAction } from '../../ui/useAction';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import type { RouteProps } from '../routes';
+import { assignVehicle } from './assignVehicle';
 import { DeleteVehicleButton } from './DeleteVehicleButton';
 import { typedVehicle, typedVehicleSchema, VehicleFields } from './VehicleFields';
 
-export function VehicleFormScreen({ route }: RouteProps<'VehicleForm'>): ReactNode {
+export function VehicleFormScreen({ route: { params } }: RouteProps<'VehicleForm'>): ReactNode {
   const vehicles = useLocalQuery(observeVehicles);
   if (!vehicles) return <LoadingScreen />;
-  return <Form saved={vehicles.find(({ id }) => id === route.params.vehicleId)} />;
+  return (
+    <Form saved={vehicles.find(({ id }) => id === params.vehicleId)} forTripId={params.forTripId} />
+  );
 }
 
-function Form({ saved }: { saved: Vehicle | undefined }): ReactNode {
+interface Props {
+  saved: Vehicle | undefined;
+  /** The trip that gets this vehicle. */
+  forTripId: string | undefined;
+}
+
+function Form({ saved, forTripId }: Props): ReactNode {
   const { t } = useTranslation();
-  const { edit } = useAccount();
+  const account = useAccount();
   const { recorder } = useRuntime().services;
   const [opened] = useState(saved);
   const [vehicleId] = useState(() => saved?.id ?? recorder.randomUuid());
@@ -35,8 +44,9 @@ function Form({ saved }: { saved: Vehicle | undefined }): ReactNode {
   const save = useAction<[]>(
     handleSubmit(async (form) => {
       const changes = opened && changedFields(opened, form);
-      if (!opened) await edit({ type: 'saveVehicle', vehicleId, form });
-      if (changes) await edit({ type: 'changeVehicle', vehicleId, changes });
+      if (!opened) await account.edit({ type: 'saveVehicle', vehicleId, form });
+      if (changes) await account.edit({ type: 'changeVehicle', vehicleId, changes });
+      if (forTripId) await assignVehicle(account, forTripId, vehicleId);
       setIsDone(true);
     }),
   );

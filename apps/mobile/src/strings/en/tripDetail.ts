@@ -6,6 +6,7 @@ export const tripDetail = {
     pending_upload:
       'The trip is safe on this phone. Its map and scores follow once it has been sent.',
     analysing: 'Its map and scores will be here in a moment.',
+    rescoring: 'Its new scores will be here in a moment, or once you are back online.',
   },
   excluded: {
     message: '{{reason}}. This trip does not count in your scores, stats or challenges.',

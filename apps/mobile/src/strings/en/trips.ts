@@ -9,6 +9,7 @@ export const trips = {
     recording: 'Recording this trip',
     pending_upload: 'Waiting to upload',
     analysing: 'Being scored',
+    rescoring: 'Being scored again',
     scored: 'Scored',
     excluded: 'Not a driver',
     duplicate: 'Recorded twice',
@@ -26,6 +27,7 @@ export const trips = {
   failed: 'Scoring this trip failed.',
   retry: 'Retry',
   delete: 'Delete trip',
+  swipeToDelete: 'Delete',
   confirmDelete: {
     title: 'Delete this trip?',
     message:

@@ -8,6 +8,7 @@ export const tripDetail: Catalogue['tripDetail'] = {
     pending_upload:
       'Le trajet est bien conservé sur ce téléphone. Sa carte et ses notes suivront après son envoi.',
     analysing: 'Sa carte et ses notes arrivent dans un instant.',
+    rescoring: 'Ses nouvelles notes arrivent dans un instant, ou dès votre retour en ligne.',
   },
   excluded: {
     message: '{{reason}}. Ce trajet ne compte pas dans vos notes, vos statistiques ni vos défis.',

@@ -11,6 +11,7 @@ export const trips: Catalogue['trips'] = {
     recording: 'Enregistrement en cours',
     pending_upload: 'En attente d’envoi',
     analysing: 'Notation en cours',
+    rescoring: 'Nouvelle notation en cours',
     scored: 'Noté',
     excluded: 'Pas au volant',
     duplicate: 'Enregistré deux fois',
@@ -28,6 +29,7 @@ export const trips: Catalogue['trips'] = {
   failed: 'Ce trajet n’a pas pu être noté.',
   retry: 'Réessayer',
   delete: 'Supprimer le trajet',
+  swipeToDelete: 'Supprimer',
   confirmDelete: {
     title: 'Supprimer ce trajet\u00A0?',
     message:
