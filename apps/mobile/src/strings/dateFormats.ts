@@ -1,17 +1,18 @@
-import { addDays, localDate, MINUTE_MS, type IsoDate, type Month } from '@fleet/domain';
+import { addDays, localDate, MINUTE_MS, utcOffset, type IsoDate, type Month } from '@fleet/domain';
 import type { TFunction } from 'i18next';
 import { dateFormatter } from './formatters';
 
 interface DateSettings {
   locale: string;
   uses24HourClock: boolean;
+  phoneZone: string;
   /** In the phone's own zone. */
   today: IsoDate;
 }
 
 export interface DateFormats {
   today: IsoDate;
-  /** The time of day of an instant, in the given zone. */
+  /** The time of day of an instant, in the given zone, which is named if the phone's clock differs. */
   time(instant: string, timeZone: string): string;
   timeRange(period: { startAt: string; endAt: string; timeZone: string }): string;
   /** "7 Jan 2027". */
@@ -35,7 +36,7 @@ const A_MONDAY = '2024-01-01';
 
 /** Hermes has neither `formatRange` nor `Intl.RelativeTimeFormat`, so those words are our own. */
 export function dateFormats(
-  { locale, uses24HourClock, today }: DateSettings,
+  { locale, uses24HourClock, phoneZone, today }: DateSettings,
   t: TFunction,
 ): DateFormats {
   const yesterday = addDays(today, -1);
@@ -50,6 +51,13 @@ export function dateFormats(
     return dateFormatter(locale, { ...hours, minute: '2-digit', timeZone }).format(
       new Date(instant),
     );
+  }
+
+  /** As an offset, because engines differ in the names that they know. */
+  function withZone(times: string, instant: string, timeZone: string): string {
+    if (timeZone === phoneZone) return times;
+    const offset = utcOffset(Date.parse(instant), timeZone);
+    return offset === utcOffset(Date.parse(instant), phoneZone) ? times : `${times} ${offset}`;
   }
 
   // A date with no time is parsed as midnight in UTC.
@@ -74,7 +82,7 @@ export function dateFormats(
 
   return {
     today,
-    time,
+    time: (instant, timeZone) => withZone(time(instant, timeZone), instant, timeZone),
     moment,
     timeOfDay: (minutes) => time(new Date(minutes * MINUTE_MS).toISOString(), 'UTC'),
     weekday: (day, weekday) =>
@@ -82,7 +90,7 @@ export function dateFormats(
         new Date(addDays(A_MONDAY, day - 1)),
       ),
     timeRange: ({ startAt, endAt, timeZone }) =>
-      range(time(startAt, timeZone), time(endAt, timeZone)),
+      withZone(range(time(startAt, timeZone), time(endAt, timeZone)), endAt, timeZone),
     date: (date) => dayAndMonth(date, { year: 'numeric' }),
     month: (month) =>
       asHeading(

@@ -7,7 +7,16 @@ const { t } = createI18n('en');
 const numbers = numberFormats({ locale: 'en-GB', unit: 'km' }, t);
 const inMiles = numberFormats({ locale: 'en-GB', unit: 'miles' }, t);
 const dates = (settings = {}) =>
-  dateFormats({ locale: 'en-GB', uses24HourClock: true, today: '2027-01-01', ...settings }, t);
+  dateFormats(
+    {
+      locale: 'en-GB',
+      uses24HourClock: true,
+      phoneZone: 'Europe/London',
+      today: '2027-01-01',
+      ...settings,
+    },
+    t,
+  );
 const withPlainSpaces = (text) => text.replace(/\s/g, ' ');
 
 test('numbers follow the phone’s locale', () => {
@@ -71,4 +80,17 @@ test('a time of day follows the phone’s 12-hour clock', () => {
   const twelveHours = dates({ uses24HourClock: false });
 
   expect(withPlainSpaces(twelveHours.timeOfDay(17 * 60 + 30))).toBe('5:30 pm');
+});
+
+test.each([
+  ['Europe/Paris', '08:10 UTC+2'],
+  ['America/St_Johns', '03:40 UTC−2:30'],
+  ['UTC', '06:10 UTC'],
+  ['Europe/Lisbon', '07:10'],
+])('on a phone in London, a summer morning in %s reads as %s', (timeZone, text) => {
+  expect(dates().time('2026-06-02T06:10:00.000Z', timeZone)).toBe(text);
+});
+
+test('a moment that lasted under a second is not rounded to nothing', () => {
+  expect(withPlainSpaces(numbers.seconds(0.3))).toBe('0.3 s');
 });

@@ -25,7 +25,7 @@ export interface NumberFormats {
   rate(per100Km: number | null): string;
   /** "42 min", "1 h 5 min". */
   duration(minutes: number): string;
-  /** "8 s", "2 min 5 s". */
+  /** "0.4 s", "8 s", "2 min 5 s". */
   seconds(seconds: number): string;
 }
 
@@ -65,6 +65,9 @@ export function numberFormats({ locale, unit }: NumberSettings, t: TFunction): N
     speed: (kmh) => t(`formats.speed.${unit}`, { value: speedFigure(kmh) }),
     rate: (per100Km) => (per100Km === null ? '—' : number(per100Km * kmPerUnit, 1)),
     duration: (minutes) => inSixties(Math.round(minutes), 'hours', 'minutes'),
-    seconds: (seconds) => inSixties(Math.round(seconds), 'minutes', 'seconds'),
+    seconds: (seconds) =>
+      seconds > 0 && seconds < 1
+        ? t('formats.seconds', { value: number(seconds, 1) })
+        : inSixties(Math.round(seconds), 'minutes', 'seconds'),
   };
 }

@@ -25,14 +25,15 @@ export function FormatProvider({ units, children }: Props): ReactNode {
   const locale = useSyncExternalStore(watch, phone.locale);
   const unit = distanceUnitFor(units, useSyncExternalStore(watch, phone.region));
   const uses24HourClock = useSyncExternalStore(watch, phone.uses24HourClock);
+  const phoneZone = useSyncExternalStore(watch, phone.timeZone);
   const today = useSyncExternalStore(watch, () => localDate(clock.now(), phone.timeZone()));
 
   const format = useMemo(
     () => ({
       ...numberFormats({ locale, unit }, t),
-      ...dateFormats({ locale, uses24HourClock, today }, t),
+      ...dateFormats({ locale, uses24HourClock, phoneZone, today }, t),
     }),
-    [locale, unit, uses24HourClock, today, t],
+    [locale, unit, uses24HourClock, phoneZone, today, t],
   );
   return <FormatContext value={format}>{children}</FormatContext>;
 }

@@ -1,5 +1,6 @@
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
+import { MINUTE_MS } from './units.ts';
 import { fromWallMs, toWallMs } from './wallClock.ts';
 
 /** A day with no zone, as `2027-01-04`. These sort and compare as plain strings. */
@@ -31,6 +32,14 @@ export function localDateAndTime(
 ): { date: IsoDate; time: string } {
   const [date, time] = new Date(toWallMs(epochMs, timeZone)).toISOString().split('T');
   return { date, time: time.slice(0, '09:05'.length) };
+}
+
+/** How a zone's clocks stand at a moment: `UTC`, `UTC+2` or `UTC−3:30`. */
+export function utcOffset(epochMs: number, timeZone: string): string {
+  const minutesAhead = Math.round((toWallMs(epochMs, timeZone) - epochMs) / MINUTE_MS);
+  if (minutesAhead === 0) return 'UTC';
+  const [hours, minutes] = [Math.floor(Math.abs(minutesAhead) / 60), Math.abs(minutesAhead) % 60];
+  return `UTC${minutesAhead > 0 ? '+' : '−'}${hours}${minutes > 0 ? `:${minutes}` : ''}`;
 }
 
 /** The first moment of a day in a zone, in Unix milliseconds. */
