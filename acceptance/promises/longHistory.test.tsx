@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, localDate, mondayOf } from '@fleet/domain';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
 import { aShortDrive } from '../../apps/mobile/test/drives';
@@ -12,6 +12,7 @@ import {
   press,
   showApp,
 } from '../../apps/mobile/test/showApp';
+import { scrollTripsTo } from '../../apps/mobile/test/showHome';
 import { aPhoneSignedInAs, TestPhone } from '../../apps/mobile/test/TestPhone';
 
 const WEEK_MS = 7 * DAY_MS;
@@ -62,9 +63,7 @@ async function aPhoneFullOfHistory() {
 
 async function scrollToEnd() {
   await screen.findAllByTestId('trip-row');
-  await fireEvent.scroll(screen.getByTestId('trip-list'), {
-    nativeEvent: { contentOffset: { x: 0, y: 9500 } },
-  });
+  await scrollTripsTo(9500);
 }
 
 async function openWeekOf({ weekStart }) {

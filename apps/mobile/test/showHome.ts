@@ -18,3 +18,13 @@ export async function openNewestTrip() {
   await fireEvent.press(newest);
   await screen.findByRole('button', { name: 'Delete trip' });
 }
+
+export async function scrollTripsTo(y: number, { listHeight = 20_000 } = {}) {
+  await fireEvent.scroll(await screen.findByTestId('trip-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { width: 390, height: listHeight },
+      layoutMeasurement: { width: 390, height: 844 },
+    },
+  });
+}

@@ -12,6 +12,8 @@ export interface TripRow extends Omit<Trip, 'routePolyline' | 'events'> {
   parkedAt?: LastFix;
   /** Kept from then until the upload is done. */
   unmeasured?: Unmeasured;
+  /** Its `routeOutline`, so that the list reads no routes. */
+  outline?: string;
 }
 
 /** The bulky part of a trip, under the trip's id. It may be dropped for room and fetched again. */

@@ -4,6 +4,7 @@ import type { Trip, TripSummary } from '../replies';
 import { editRoute } from './editRoute';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';
+import { routeOutline } from './routeOutline';
 import type { DeletionRow, EditRow, RouteRow, TripRow } from './rows';
 import type { Change } from './Table';
 
@@ -18,7 +19,7 @@ export function prepareSaveServerTrips(
   for (const { routePolyline, events, ...summary } of trips) {
     const row = tripRow(summary, queuedEdits);
     if (!row) continue;
-    tripRows.push(row);
+    tripRows.push({ ...row, outline: routeOutline(routePolyline) });
     routeRows.push(routeRow({ ...row, routePolyline, events }, queuedEdits));
   }
   return [db.trips.prepareSave(tripRows), db.routes.prepareSave(routeRows)];

@@ -1,5 +1,5 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ChallengesScreen } from '../../features/challenges/list/ChallengesScreen';
 import { CoachingScreen } from '../../features/coaching/CoachingScreen';
 import { HomeHeader } from '../../features/home/HomeHeader';
@@ -12,19 +12,25 @@ import { HomeTabBar } from './HomeTabBar';
 const Tabs = createMaterialTopTabNavigator<HomeTabs>();
 
 export function HomeScreen(): ReactNode {
+  const [isListScrolled, setIsListScrolled] = useState(false);
   return (
     <Tabs.Navigator
       tabBarPosition="bottom"
       tabBar={(props) => <HomeTabBar {...props} />}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
-      layout={({ state, children }) => (
-        <>
-          <HomeHeader leadsWithScores={state.routes[state.index].name === 'Trips'} />
-          {children}
-        </>
-      )}
+      layout={({ state, children }) => {
+        const isOnTrips = state.routes[state.index].name === 'Trips';
+        return (
+          <>
+            <HomeHeader leadsWithScores={isOnTrips} givesWay={isOnTrips && isListScrolled} />
+            {children}
+          </>
+        );
+      }}
     >
-      <Tabs.Screen name="Trips" component={TripsScreen} />
+      <Tabs.Screen name="Trips">
+        {() => <TripsScreen onScrolledDown={setIsListScrolled} />}
+      </Tabs.Screen>
       <Tabs.Screen name="Stats" component={StatsScreen} />
       <Tabs.Screen name="Challenges" component={ChallengesScreen} />
       <Tabs.Screen name="Coaching" component={CoachingScreen} />

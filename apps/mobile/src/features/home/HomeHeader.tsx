@@ -8,6 +8,7 @@ import { ThemedStatusBar } from '../../ui/ThemedStatusBar';
 import { ActiveVehicle } from './ActiveVehicle';
 import { DetectionBanner } from './DetectionBanner';
 import { DetectionLight } from './DetectionLight';
+import { Folding } from './Folding';
 import { LostTripsBanner } from './LostTripsBanner';
 import { RefusedEditBanner } from './RefusedEditBanner';
 import { SyncBanner } from './SyncBanner';
@@ -18,7 +19,13 @@ const TALL_SCREEN_FROM = 700;
 /** Past this share of the screen the header scrolls, so that the tab below keeps its room. */
 const MAX_SCREEN_SHARE = 0.42;
 
-export function HomeHeader({ leadsWithScores }: { leadsWithScores: boolean }): ReactNode {
+interface Props {
+  leadsWithScores: boolean;
+  /** Folds the scores away. The detection light and the banners stay. */
+  givesWay: boolean;
+}
+
+export function HomeHeader({ leadsWithScores, givesWay }: Props): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
@@ -38,7 +45,11 @@ export function HomeHeader({ leadsWithScores }: { leadsWithScores: boolean }): R
               <DetectionLight />
               <ActiveVehicle />
             </Row>
-            <WeekScores isLarge={leadsWithScores && height / fontScale >= TALL_SCREEN_FROM} />
+            <Folding isFolded={givesWay}>
+              <View style={styles.scores}>
+                <WeekScores isLarge={leadsWithScores && height / fontScale >= TALL_SCREEN_FROM} />
+              </View>
+            </Folding>
           </View>
         </FixedScheme>
         <DetectionBanner />
@@ -54,10 +65,9 @@ const useStyles = themedStyles((colors) => ({
   behindStatusBar: { backgroundColor: palettes.dark.surface },
   header: { flexGrow: 0, backgroundColor: colors.ground },
   panel: {
-    gap: space.xs,
     paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.md,
+    paddingVertical: space.xs,
     backgroundColor: palettes.dark.surface,
   },
+  scores: { paddingTop: space.xs, paddingBottom: space.sm },
 }));

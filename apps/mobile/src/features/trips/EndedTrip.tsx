@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions } from 'react-native';
@@ -7,16 +8,19 @@ import { Column, Row } from '../../ui/layout';
 import { SCORE_NAMES } from '../../ui/score/scoreNames';
 import { ScorePair } from '../../ui/score/ScorePair';
 import { useSpokenScore } from '../../ui/score/useSpokenScore';
+import { SwipeRow, type SwipeAction } from '../../ui/SwipeRow';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
+import { RouteThumbnail } from './RouteThumbnail';
 import { shownStatus } from './shownStatus';
 import { TripFacts } from './TripFacts';
 import { useDeleteTrip } from './useDeleteTrip';
 
-/** In points at the usual text size. On a narrower screen the scores move below the times. */
-const WIDE_SCREEN_FROM = 360;
+/** In points at the usual text size. On a narrower screen the scores move below the drawing. */
+const WIDE_SCREEN_FROM = 384;
+const THUMBNAIL_SIZE = { wide: 68, narrow: 48 };
 
 export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
   const { t } = useTranslation();
@@ -27,29 +31,49 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
   const isWide = width / fontScale >= WIDE_SCREEN_FROM;
   const deleteTrip = useDeleteTrip(trip.id);
   const sentence = useSpokenTrip(trip);
+  const deletion: SwipeAction = {
+    label: t('trips.swipeToDelete'),
+    icon: Trash,
+    tone: 'poor',
+    onSwipe: deleteTrip.run,
+  };
   return (
-    <Pressable
-      testID="trip-row"
-      role="button"
-      aria-label={sentence}
-      accessibilityActions={[{ name: 'delete', label: t('trips.delete') }]}
-      onAccessibilityAction={() => deleteTrip.run()}
-      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-      onLongPress={() => deleteTrip.run()}
-      style={({ pressed }) => [styles.row, isWide && styles.wideRow, pressed && styles.pressed]}
-    >
-      <Column aria-hidden gap="xs" fills={isWide}>
-        <Text variant="headline">{format.timeRange(trip)}</Text>
-        <TripFacts trip={trip} />
-      </Column>
-      <Row aria-hidden>
-        {trip.status === 'scored' ? (
-          <ScorePair scores={trip} names={isWide ? 'below' : 'beside'} />
-        ) : (
-          <Tag label={t(`trips.status.${shownStatus(trip)}`)} />
-        )}
-      </Row>
-    </Pressable>
+    <SwipeRow itemKey={trip.id} right={deletion}>
+      {(screenReaderActions) => (
+        <Pressable
+          testID="trip-row"
+          role="button"
+          aria-label={sentence}
+          {...screenReaderActions}
+          onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+          onLongPress={() => deleteTrip.run()}
+          style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        >
+          <Row aria-hidden gap="md">
+            <RouteThumbnail trip={trip} size={THUMBNAIL_SIZE[isWide ? 'wide' : 'narrow']} />
+            <Column fills gap="xs">
+              <Text variant="headline">{format.timeRange(trip)}</Text>
+              <TripFacts trip={trip} />
+              {isWide && <Outcome trip={trip} />}
+            </Column>
+          </Row>
+          {!isWide && <Outcome trip={trip} />}
+        </Pressable>
+      )}
+    </SwipeRow>
+  );
+}
+
+function Outcome({ trip }: { trip: ShownTrip }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row aria-hidden>
+      {trip.status === 'scored' ? (
+        <ScorePair scores={trip} names="beside" />
+      ) : (
+        <Tag label={t(`trips.status.${shownStatus(trip)}`)} />
+      )}
+    </Row>
   );
 }
 
@@ -71,7 +95,6 @@ function useSpokenTrip(trip: ShownTrip): string {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
-  wideRow: { flexDirection: 'row', alignItems: 'center' },
+  row: { gap: space.sm, padding: space.md },
   pressed: { backgroundColor: colors.fill },
 }));

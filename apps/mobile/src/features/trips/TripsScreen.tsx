@@ -20,11 +20,16 @@ import { groupByDay, type TripListItem } from './groupByDay';
 import { OpenRoundBanner } from './OpenRoundBanner';
 import { StartRecordingButton } from './StartRecordingButton';
 import { TripListRow } from './TripListRow';
+import { useScrolledDown } from './useScrolledDown';
 
 /** Only the newest trips are read. The window doubles each time that the driver nears its end. */
 const FIRST_WINDOW = 50;
 
-export function TripsScreen(): ReactNode {
+interface Props {
+  onScrolledDown(isScrolledDown: boolean): void;
+}
+
+export function TripsScreen({ onScrolledDown }: Props): ReactNode {
   const { t } = useTranslation();
   const [reachedCount, setReachedCount] = useState(0);
   const trips = useLocalQuery(observeNewestTrips, Math.max(FIRST_WINDOW, reachedCount * 2));
@@ -33,6 +38,7 @@ export function TripsScreen(): ReactNode {
   const refreshControl = usePullToRefresh(useAccount().sync);
   const list = useRef<FlashListRef<TripListItem>>(null);
   useScrollToTop(list);
+  const onScroll = useScrolledDown(items.length > 0, onScrolledDown);
 
   if (!trips) return <LoadingState />;
   if (trips.length === 0)
@@ -54,6 +60,7 @@ export function TripsScreen(): ReactNode {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      onScroll={onScroll}
       onEndReached={() => setReachedCount(Math.max(reachedCount, trips.length))}
       onEndReachedThreshold={2}
       ListFooterComponent={lacksNextTrip ? NextPage : null}

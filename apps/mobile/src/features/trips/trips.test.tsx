@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { aShortDrive } from '../../../test/drives';
 import { serverError } from '../../../test/replies';
 import { press, showApp } from '../../../test/showApp';
-import { showHome } from '../../../test/showHome';
+import { scrollTripsTo, showHome } from '../../../test/showHome';
 import { aPhoneSignedInAs, TestPhone } from '../../../test/TestPhone';
 import { recordingRow } from '../../runtime/recording/recordedRows';
 
@@ -37,7 +37,7 @@ test('a row is one sentence, with its times in the trip’s own zone', async () 
   await showHome((driver) => backend.addScoredTrip(driver, trip));
 
   expect(await screen.findByTestId('trip-row')).toHaveAccessibleName(
-    '08:10 – 08:40, 20.0 km, 30 min, Safety 7.3 out of 10, Fair, Distraction, no score, Synced',
+    '08:10 – 08:40 UTC+2, 20.0 km, 30 min, Safety 7.3 out of 10, Fair, Distraction, no score, Synced',
   );
 });
 
@@ -71,9 +71,7 @@ test('scrolling down reaches trips beyond those that were read at first', async 
   });
   await screen.findAllByTestId('trip-row');
 
-  await fireEvent.scroll(screen.getByTestId('trip-list'), {
-    nativeEvent: { contentOffset: { x: 0, y: 4300 } },
-  });
+  await scrollTripsTo(4300);
 
   expect(await screen.findByLabelText(/77\.0 km/)).toBeOnTheScreen();
 });
