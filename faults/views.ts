@@ -22,8 +22,12 @@ export function phoneView(phone: FleetPhone) {
   return phone.use(async ({ session: { account } }) => {
     const trips = [];
     for (const row of await account.db.trips.list()) {
-      const route = await account.db.routes.find(row.id);
-      const trip = { ...row, routePolyline: route?.polyline ?? '', events: route?.events ?? [] };
+      const {
+        polyline = '',
+        speedChart,
+        events = [],
+      } = (await account.db.routes.find(row.id)) ?? {};
+      const trip = { ...row, routePolyline: polyline, speedChart, events };
       trips.push(tripSchema.parse(trip));
     }
     return { trips: trips.sort(byId), overview: await readOverview(account.db) };

@@ -78,7 +78,7 @@ export type TripPage = z.infer<typeof tripPageSchema>;
 export const historyPageSchema = strict.historyPageSchema.extend({ trips: z.array(tripSchema) });
 export type HistoryPage = z.infer<typeof historyPageSchema>;
 
-const summarySchema = tripSchema.omit({ routePolyline: true, events: true });
+const summarySchema = tripSchema.omit({ routePolyline: true, speedChart: true, events: true });
 export type TripSummary = z.infer<typeof summarySchema>;
 
 export const summaryPageSchema = strict.summaryPageSchema.extend({ trips: z.array(summarySchema) });

@@ -10,11 +10,13 @@ import {
   type ScoreDetails,
   type ScoringRules,
   type SmoothDistance,
+  type SpeedChart,
   type TrackPoint,
   type Traffic,
   type Unmeasured,
   type VehicleType,
 } from '@fleet/domain';
+import { chartSpeeds } from './context/chartSpeeds.ts';
 import { roadConditions } from './context/roadConditions.ts';
 import type { PointOnRoad, SpeedLimit } from './context/speedLimit.ts';
 import { timeOfTrip, type TimeOfTrip } from './context/timeOfTrip.ts';
@@ -30,6 +32,7 @@ import { vehicleForces } from './forces/vehicleForces.ts';
 import { CountedTime, isDeletedAt, type LeftOutStretch } from './leftOut/CountedTime.ts';
 import { withUnmeasured } from './leftOut/withUnmeasured.ts';
 import { odometer } from './route/odometer.ts';
+import { placeAlong } from './route/placeAlong.ts';
 import { encodeRoute, simplifyRoute } from './route/route.ts';
 import { withEstimatedLegs } from './route/withEstimatedLegs.ts';
 import { measuredTypes } from './scores/measuredTypes.ts';
@@ -70,6 +73,7 @@ export interface TripAnalysis extends TimeOfTrip, SmoothDistance {
   distanceKm: number;
   durationMin: number;
   routePolyline: string;
+  speedChart: SpeedChart | null;
   /** In time order. */
   events: Omit<DrivingEvent, 'id' | 'dispute'>[];
   safetyScore: number | null;
@@ -139,8 +143,13 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     durationMin: durationMin + (estimated?.durationMin ?? 0),
     traffic,
     routePolyline: encodeRoute(drawnRoute),
+    speedChart: chartSpeeds(sureParts.flat(), period),
     events: rating.events.slice(0, MOST_LISTED_EVENTS).map((event) => ({
       ...placeEvent(event, track, route),
+      routeStretches: event.runs?.map(([from, to]) => [
+        placeAlong(drawnRoute, from),
+        placeAlong(drawnRoute, to),
+      ]),
       trace: traceEvent(event, { track, forces, period }),
     })),
     details: {

@@ -53,10 +53,12 @@ function valuesOf(result) {
 const digest = (result) => hash('sha256', valuesOf(result)).slice(0, 6);
 
 test('results change only with ANALYSIS_VERSION', async () => {
-  const lines = [...trips, ...calmTrips].flatMap(({ name, events, routePolyline, ...trip }) => [
-    `${name}: ${valuesOf(trip)} route ${digest(routePolyline)}`,
-    ...events.map(({ trace, ...event }) => `  ${valuesOf(event)} trace ${digest(trace)}`),
-  ]);
+  const lines = [...trips, ...calmTrips].flatMap(
+    ({ name, events, routePolyline, speedChart, ...trip }) => [
+      `${name}: ${valuesOf(trip)} route ${digest(routePolyline)} speeds ${digest(speedChart)}`,
+      ...events.map(({ trace, ...event }) => `  ${valuesOf(event)} trace ${digest(trace)}`),
+    ],
+  );
 
   await expectKeptResults(lines, {
     name: 'ANALYSIS_VERSION',

@@ -75,6 +75,7 @@ export * from './trips/eventTrace.ts';
 export * from './trips/leftOut.ts';
 export * from './trips/purpose.ts';
 export * from './trips/scoringRules.ts';
+export * from './trips/speedChart.ts';
 export * from './trips/trip.ts';
 export * from './trips/tripHistory.ts';
 export * from './trips/tripRequests.ts';

@@ -58,7 +58,7 @@ test('a trip is untouched for twelve months', async () => {
   expect(await tripOf(driver)).toEqual(trip);
 });
 
-test('after twelve months a trip loses its route and positions, and nothing else', async () => {
+test('after twelve months a trip loses its route, speed chart and positions, and nothing else', async () => {
   const { driver, trip } = await driverWithTrip();
 
   await runRetentionAfter({ days: 366 });
@@ -67,6 +67,7 @@ test('after twelve months a trip loses its route and positions, and nothing else
     ...trip,
     revision: expect.any(Number),
     routePolyline: '',
+    speedChart: null,
     events: [{ ...trip.events[0], lat: null, lon: null }],
   });
 });

@@ -78,6 +78,7 @@ async function erasePlaces(trx: Db, userId: string, cutoffs: Cutoffs): Promise<v
   for (const { events, waypoints, ...key } of trips) {
     await changeTrip(trx, key, {
       routePolyline: '',
+      speedChart: null,
       unmeasured: null,
       midpointLat: null,
       midpointLon: null,

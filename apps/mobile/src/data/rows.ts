@@ -1,9 +1,9 @@
-import type { IsoDate, LastFix, Leaderboard, Unmeasured } from '@fleet/domain';
-import type { DrivingEvent, FleetAverages, Trip } from '../replies';
+import type { IsoDate, LastFix, Leaderboard, SpeedChart, Unmeasured } from '@fleet/domain';
+import type { DrivingEvent, FleetAverages, TripSummary } from '../replies';
 import type { LocalNotification } from '../services';
 import type { Edit } from './edits';
 
-export interface TripRow extends Omit<Trip, 'routePolyline' | 'events'> {
+export interface TripRow extends TripSummary {
   /** `done` once the server has acknowledged the trip's end. Until then only this phone has it. */
   upload: 'recording' | 'waiting' | 'refused' | 'done';
   /** Kept until the upload is done. */
@@ -21,6 +21,7 @@ export interface RouteRow {
   id: string;
   startAt: string;
   polyline: string;
+  speedChart?: SpeedChart | null;
   events: DrivingEvent[];
 }
 

@@ -16,11 +16,11 @@ export function prepareSaveServerTrips(
 ): Change[] {
   const tripRows: TripRow[] = [];
   const routeRows: RouteRow[] = [];
-  for (const { routePolyline, events, ...summary } of trips) {
+  for (const { routePolyline, speedChart, events, ...summary } of trips) {
     const row = tripRow(summary, queuedEdits);
     if (!row) continue;
     tripRows.push({ ...row, outline: routeOutline(routePolyline) });
-    routeRows.push(routeRow({ ...row, routePolyline, events }, queuedEdits));
+    routeRows.push(routeRow({ ...row, routePolyline, speedChart, events }, queuedEdits));
   }
   return [db.trips.prepareSave(tripRows), db.routes.prepareSave(routeRows)];
 }
@@ -37,10 +37,10 @@ export function tripRow(summary: TripSummary, queuedEdits: EditRow[]): TripRow |
 }
 
 export function routeRow(
-  { id, startAt, routePolyline, events }: Trip,
+  { id, startAt, routePolyline: polyline, speedChart, events }: Trip,
   queuedEdits: EditRow[],
 ): RouteRow {
-  return queuedEdits.reduce(editRoute, { id, startAt, polyline: routePolyline, events });
+  return queuedEdits.reduce(editRoute, { id, startAt, polyline, speedChart, events });
 }
 
 /** Erases the trips, and remembers that they were deleted. */

@@ -1,4 +1,4 @@
-import type { DrivingEvent } from '@fleet/domain';
+import type { DrivingEvent, TrackPoint } from '@fleet/domain';
 
 /** What an event rule finds. Its place and its cost are added afterwards. */
 export interface FoundEvent extends Pick<DrivingEvent, 'type' | 'intensity'> {
@@ -12,6 +12,8 @@ export interface FoundEvent extends Pick<DrivingEvent, 'type' | 'intensity'> {
   limitSource?: DrivingEvent['limitSource'];
   /** Shown in place of the speed at the event's start. */
   peakKmh?: number;
+  /** The first and last point of each run over the limit. */
+  runs?: [TrackPoint, TrackPoint][];
   phoneUse?: DrivingEvent['phoneUse'];
 }
 

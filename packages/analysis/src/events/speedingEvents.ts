@@ -40,6 +40,7 @@ export function speedingEvents(road: PointOnRoad[]): FoundEvent[] {
       peakKmh: kmh,
       limitKmh,
       limitSource: road[index].limit?.source,
+      runs: spell.map((run) => [road[run[0].index].point, road[run[run.length - 1].index].point]),
     };
   });
 }

@@ -1,3 +1,4 @@
+import { metresBetween } from '@fleet/domain';
 import { aCommute, aDrive } from '@fleet/drives';
 import polyline from '@mapbox/polyline';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
@@ -44,4 +45,26 @@ test('crossing the date line adds no distance and no event', () => {
   }).cruise({ kmh: 50, km: 3 });
 
   expect(analyseDrive(drive)).toMatchObject({ distanceKm: expect.closeTo(3, 1), events: [] });
+});
+
+test('speeding lies along the part of the route where it happened, however the speed changed', () => {
+  const drive = aDrive().cruise({ kmh: 30, minutes: 1 }).cruise({ kmh: 90, minutes: 3 });
+  const limitAt = (_point, second) => ({
+    kmh: second >= 100 && second <= 140 ? 50 : 100,
+    source: 'road',
+  });
+
+  const { routePolyline, events } = analyseDrive(drive, { limitAt });
+
+  const route = polyline.decode(routePolyline);
+  const [from, to] = events[0].routeStretches[0].map((place) => {
+    const [before, after] = route.slice(Math.floor(place));
+    const [lat, lon] = before.map(
+      (degrees, axis) => degrees + (after[axis] - degrees) * (place % 1),
+    );
+    return { lat, lon };
+  });
+  const { gps } = drive.samples();
+  expect(metresBetween(from, gps[100])).toBeLessThan(10);
+  expect(metresBetween(to, gps[140])).toBeLessThan(10);
 });

@@ -4,16 +4,16 @@ import {
   MINUTE_MS,
   totalMs,
   type EstimatedLeg,
-  type Position,
   type ScoreDetails,
   type TrackPoint,
 } from '@fleet/domain';
+import type { TimedPosition } from './placeAlong.ts';
 
 /** The route with both ends of each leg put in and nothing between them, and what the legs come to. */
 export function withEstimatedLegs(
   route: TrackPoint[],
   legs: EstimatedLeg[],
-): { points: Position[] } & Pick<ScoreDetails, 'estimated'> {
+): { points: TimedPosition[] } & Pick<ScoreDetails, 'estimated'> {
   if (legs.length === 0) return { points: route };
 
   const measured = route.filter(({ t }) => !legs.some((leg) => t >= leg.startAt && t <= leg.endAt));

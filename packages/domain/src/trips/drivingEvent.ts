@@ -47,6 +47,8 @@ export const drivingEventSchema = z.object({
   limitKmh: z.number().nullable(),
   /** Speeding only. Events that the first release found have none. */
   limitSource: z.enum(LIMIT_SOURCES).optional(),
+  /** Speeding only: from and to which points of the route, counted from 0 and with fractions. */
+  routeStretches: z.array(z.tuple([z.number(), z.number()])).optional(),
   /** Phone events only. */
   phoneUse: countedUseSchema.nullable(),
   /** The points that this event took from its score, before the score stops at zero. */

@@ -4,6 +4,7 @@ import { instantSchema } from '../time/calendar.ts';
 import { drivingEventSchema, EVENT_TYPES } from './drivingEvent.ts';
 import { leftOutSchema } from './leftOut.ts';
 import { PURPOSES } from './purpose.ts';
+import { speedChartSchema } from './speedChart.ts';
 
 export const TRIP_STATUSES = [
   'recording',
@@ -93,6 +94,8 @@ export const tripSchema = z.object({
   traffic: z.enum(TRAFFICS),
   /** An encoded polyline of precision 5. Empty before analysis and after the retention period. */
   routePolyline: z.string(),
+  /** It goes with the route. A trip that was last scored by the first release has none. */
+  speedChart: speedChartSchema.nullish(),
   events: z.array(drivingEventSchema),
   /** The number of its last change. By these a phone sees what a restored server has lost. */
   revision: z.int().optional(),

@@ -23,6 +23,6 @@ export const historyPageSchema = z.object({
 export type HistoryPage = z.infer<typeof historyPageSchema>;
 
 export const summaryPageSchema = z.object({
-  trips: z.array(tripSchema.omit({ routePolyline: true, events: true })),
+  trips: z.array(tripSchema.omit({ routePolyline: true, speedChart: true, events: true })),
   next,
 });

@@ -34,5 +34,8 @@ screen.audioRoute     ${numbered(AUDIO_ROUTE_CODES)}
 activity.type         ${numbered(ACTIVITY_CODES)}
 activity.confidence   percent
 
-An unknown speed, heading, accuracy or lock state is ${UNKNOWN}.
+A trip's speedChart holds two such lists, in km/h: the highest speed in each of the equal
+steps from its start to its end, and the limit at that moment.
+
+An unknown speed, limit, heading, accuracy or lock state is ${UNKNOWN}.
 `;

@@ -78,6 +78,7 @@ function scoredColumns(
     ...results,
     events: eventsColumn(results.events),
     details: JSON.stringify(results.details),
+    speedChart: results.speedChart && JSON.stringify(results.speedChart),
     // Observations are dropped sooner than chunks, so a rescore may no longer find the weather.
     weather: weather === 'unknown' ? trip.weather : weather,
     midpointAt: midpoint && new Date(midpoint.t),

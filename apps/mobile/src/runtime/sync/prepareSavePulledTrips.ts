@@ -68,11 +68,15 @@ async function prepareDropExpiredChunks({ db }: AccountParts, trips: Trip[]): Pr
 }
 
 /** A trip that was sent again keeps its results, and so its disputes, until it has new ones. */
-function withHeldResults(trip: Trip, held: TripRow, { polyline, events }: RouteRow): Trip {
+function withHeldResults(
+  trip: Trip,
+  held: TripRow,
+  { polyline, speedChart, events }: RouteRow,
+): Trip {
   if (trip.details || trip.status === 'failed') return trip;
   const { safetyScore, distractionScore, details, isAllDriven } = held;
   const results = { safetyScore, distractionScore, details, isAllDriven };
-  return { ...trip, ...results, routePolyline: polyline, events };
+  return { ...trip, ...results, routePolyline: polyline, speedChart, events };
 }
 
 /** The phone's copy shows queued edits too, which the server has not lost but is yet to get. */

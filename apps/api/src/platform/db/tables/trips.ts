@@ -6,6 +6,7 @@ import type {
   Position,
   Purpose,
   ScoreDetails,
+  SpeedChart,
   Traffic,
   TransitReason,
   Trip,
@@ -91,6 +92,8 @@ export interface TripTables {
     /** Held in the trip's row, because they are always read and written with it. */
     events: JsonList<StoredEvent>;
     routePolyline: Generated<string>;
+    /** Speeds and limits can betray a road, so it is erased with the route. */
+    speedChart: Json<SpeedChart> | null;
     /** By which another phone's recording of the drive is known. Empty until an analysis. */
     waypoints: JsonList<Waypoint>;
   };
