@@ -2,7 +2,11 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { launchChromium } from '../../tools/chromium.ts';
 import { startTestBackend } from '../../apps/api/test/startTestBackend.ts';
 import { mapLibreScript } from '../../apps/mobile/src/device/map/mapLibreScript.ts';
-import { mapPage } from '../../apps/mobile/src/device/map/mapPage.ts';
+import {
+  mapPage,
+  showEventsScript,
+  showRegionScript,
+} from '../../apps/mobile/src/device/map/mapPage.ts';
 
 const STYLE_URL = 'https://tiles.example/style.json';
 const street = {
@@ -30,6 +34,7 @@ const polyline = [
   [52.4, -1.5],
   [52.5, -1.6],
 ];
+const region = { lat: 52.45, lon: -1.55, latSpan: 0.14, lonSpan: 0.14 };
 const brake = {
   id: 'brake-1',
   type: 'harsh_brake',
@@ -39,11 +44,12 @@ const brake = {
 };
 const marker = { color: 'red', glyphColor: 'white', glyphText: '▼' };
 const look = {
-  routeColor: '#00f',
-  routeWidth: 5,
-  estimatedDashes: [5, 10],
-  margin: 36,
-  markers: { start: marker, finish: marker, harsh_brake: marker },
+  lines: {
+    measured: { color: '#00f', width: 5 },
+    estimated: { color: '#0ff', width: 5, dashes: [5, 10] },
+    speeding: { color: '#f0f', width: 8 },
+  },
+  markers: { start: marker, finish: marker, pile: marker, harsh_brake: marker },
 };
 
 const backend = await startTestBackend({ hasWorker: false, mapStyleUrl: STYLE_URL });
@@ -52,11 +58,11 @@ const browser = await launchChromium();
 afterAll(() => browser.close().then(backend.stop));
 
 /** Only the API is reached: the page and the style are answered here, and all else is refused. */
-async function openMap({ events = [brake], unreachable = '', isEstimated = false } = {}) {
+async function openMap({ events = [brake], unreachable = '', kinds = ['measured'] } = {}) {
   const page = await browser.newPage({ viewport: { width: 360, height: 300 } });
   onTestFinished(() => page.close());
   const body = mapPage(
-    { polyline, lines: [{ points: polyline, isEstimated }], events },
+    { polyline, lines: kinds.map((kind) => ({ points: polyline, kind })), events, region },
     look,
     mapLibreScript(source),
   );
@@ -108,13 +114,42 @@ test('the style’s streets and the route are both painted', async () => {
     .toEqual(expect.arrayContaining(['0,255,0', '0,0,255']));
 });
 
-test('an estimated leg is painted too, in a style that MapLibre takes', async () => {
-  const page = await openMap({ isEstimated: true });
+test.each([
+  ['estimated', '0,255,255'],
+  ['speeding', '255,0,255'],
+])('a line that is %s is painted over the route in its own style', async (kind, colour) => {
+  const page = await openMap({ kinds: ['measured', kind] });
 
-  await expect.poll(() => coloursOn(page), { timeout: 30_000 }).toContain('0,0,255');
+  await expect.poll(() => coloursOn(page), { timeout: 30_000 }).toContain(colour);
 });
 
-test('the view fits the route, so that an event halfway along is in the middle', async () => {
+test('the app can put a pile, with its count, in place of the markers', async () => {
+  const page = await openMap();
+
+  await page.evaluate(showEventsScript([{ ...brake, count: 3 }]));
+
+  expect(await page.locator('button.marker').allTextContents()).toEqual(['3']);
+});
+
+test('the chosen event is marked', async () => {
+  const page = await openMap();
+
+  await page.evaluate(showEventsScript([{ ...brake, isChosen: true }]));
+
+  expect(await page.locator('[aria-current=true]').getAttribute('aria-label')).toBe(brake.label);
+});
+
+test('the page moves to a new region, and tells how much is then in view', async () => {
+  const page = await openMap();
+
+  await page.evaluate(showRegionScript({ ...region, latSpan: 0.001, lonSpan: 0.01 }));
+
+  await expect
+    .poll(() => page.evaluate('told.at(-1)'), { timeout: 30_000 })
+    .toEqual({ type: 'moved', lonSpan: expect.closeTo(0.01, 4) });
+});
+
+test('the map opens on its region, so that an event halfway along is in the middle', async () => {
   const page = await openMap();
 
   const { x, y, width, height } = await page

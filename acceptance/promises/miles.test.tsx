@@ -58,7 +58,7 @@ describe('promise: a trip in detail is in miles', () => {
   const details = detailsWith({ weightedEventsPer100Km: 5 });
 
   beforeEach(async () => {
-    await backend.addScoredTrip(user, { events: [speeding], details });
+    await backend.addScoredTrip(user, { events: [speeding], details, safetyScore: 5 });
     await showAppIn('GB');
     await openNewestTrip();
   });
@@ -67,8 +67,14 @@ describe('promise: a trip in detail is in miles', () => {
     expect(await screen.findByText(/38 mph, limit 30/)).toBeOnTheScreen();
   });
 
-  test('the rate of events is per 100 miles', async () => {
-    expect(await screen.findByLabelText('Weighted events per 100 miles, 8.0')).toBeOnTheScreen();
+  test('the rate of events is the one that the score is made of', async () => {
+    await screen.findByLabelText(/^Safety 5\.0 out of 10/);
+
+    await press('Behind the scores');
+
+    expect(
+      await screen.findByLabelText(/per 62 miles \(100 km\), 5\.0, Safety is 10 minus this/),
+    ).toBeOnTheScreen();
   });
 });
 

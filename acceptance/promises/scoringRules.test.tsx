@@ -1,7 +1,7 @@
 import { aDrive } from '@fleet/drives';
 import { screen } from '@testing-library/react-native';
 import { backend } from '../../apps/mobile/test/backend';
-import { openTab } from '../../apps/mobile/test/showApp';
+import { openTab, press } from '../../apps/mobile/test/showApp';
 import { openNewestTrip, showHome } from '../../apps/mobile/test/showHome';
 
 const ANY_USE = { distractionRule: 'any_use' };
@@ -93,7 +93,8 @@ describe('promise: drivers see which rules apply', () => {
     await driveBeforeAChangeTo(HANDS_ONLY);
 
     await openNewestTrip();
+    await press('Behind the scores');
 
-    expect(screen.getByText('Any phone use counts')).toBeOnTheScreen();
+    expect(await screen.findByText('Any phone use counts')).toBeOnTheScreen();
   });
 });

@@ -15,3 +15,15 @@ export async function tripsOnServer(driver) {
 export function setCompanyStatus({ companyId }, status) {
   return backend.db.updateTable('companies').set({ status }).where('id', '=', companyId).execute();
 }
+
+/** Has retention take the routes of all the driver's trips. */
+export async function expireRoutes(driver) {
+  const longAgo = { receivedAt: '2020-01-01T00:00:00Z' };
+  await backend.db.updateTable('trips').set(longAgo).where('userId', '=', driver.id).execute();
+  await backend.db
+    .selectNoFrom(({ fn, val }) =>
+      fn('graphile_worker.add_job', [val('apply_retention')]).as('job'),
+    )
+    .execute();
+  await backend.finishJobs();
+}

@@ -24,3 +24,12 @@ export async function drag(testId: string, movement) {
 export function swipeRow(itemKey: string, direction: 'left' | 'right') {
   return drag(`swipe-${itemKey}`, { translationX: direction === 'right' ? 200 : -200 });
 }
+
+export async function tapAt(testId: string, place) {
+  const finger = createGestureController(await waitFor(() => getByGestureTestId(testId)));
+  await act(async () => {
+    finger.begin(place);
+    finger.activate(place);
+    finger.end(place);
+  });
+}

@@ -12,6 +12,7 @@ export const SPEEDING = {
   limitKmh: 50,
   intensity: 'medium',
   durationSec: 14,
+  stretchKm: [3, 3.24],
   peakG: null,
   phoneUse: null,
   cost: 5,

@@ -54,14 +54,15 @@ export function FailingMap({ onFail }) {
   return null;
 }
 
-function MarkerList({ events, onSelectEvent }) {
+function MarkerList({ events, onSelectEvent, ...map }) {
   return (
-    <View testID="trip-map">
-      {events.map(({ id, label }) => (
+    <View testID="trip-map" {...map}>
+      {events.map(({ id, label, isChosen }) => (
         <Pressable
           key={id}
           testID="map-marker"
           aria-label={label}
+          aria-selected={isChosen}
           onPress={() => onSelectEvent(id)}
         />
       ))}

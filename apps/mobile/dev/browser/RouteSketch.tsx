@@ -1,20 +1,13 @@
-import { offsetMetres, type Position } from '@fleet/domain';
-import { decode } from '@mapbox/polyline';
-import { useState, type ReactNode } from 'react';
+import { offsetMetres } from '@fleet/domain';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import {
-  ESTIMATED_DASHES,
-  EventPin,
-  MAP_MARGIN,
-  ROUTE_WIDTH,
-  RouteEnd,
-} from '../../src/ui/mapMarks';
-import { routeLines } from '../../src/ui/routeLines';
-import type { TripMapProps } from '../../src/ui/screenServices';
+import { EventMarker, LINE_LOOKS, RouteEnd } from '../../src/ui/mapMarks';
+import type { RouteLine, RoutePoint } from '../../src/ui/routeLines';
+import type { MapRegion, TripMapProps } from '../../src/ui/screenServices';
 import { Text } from '../../src/ui/Text';
 import { space, useColors } from '../../src/ui/theme';
 
-const MARK_SIZE = 36;
+const MARK_SIZE = 42;
 const GRID_STEPS_KM = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50];
 const MIN_GRID_STEP = 28;
 
@@ -29,7 +22,7 @@ export function RouteSketch(props: TripMapProps): ReactNode {
   return (
     <View
       testID="route-sketch"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.sketch]}
       onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
       {size && <Drawing size={size} {...props} />}
@@ -40,30 +33,32 @@ export function RouteSketch(props: TripMapProps): ReactNode {
 function Drawing({
   size,
   polyline,
-  estimatedSegments,
+  lines,
   events,
+  region,
+  onMove,
   onSelectEvent,
 }: TripMapProps & { size: Size }): ReactNode {
-  const route = decode(polyline).map(([lat, lon]) => ({ lat, lon }));
-  const { place, pointsPerKm } = fitInto(size, route);
+  const { place, pointsPerKm, lonSpan } = fitInto(size, region);
+  useEffect(() => onMove(lonSpan), [onMove, lonSpan]);
   const gridKm = GRID_STEPS_KM.find((km) => km * pointsPerKm >= MIN_GRID_STEP) ?? 100;
-  const lines = routeLines(polyline, estimatedSegments).map(({ points, isEstimated }) => ({
+  const placedLines = lines.map(({ points, kind }) => ({
+    kind,
     points: points
-      .map(([lat, lon]) => place({ lat, lon }))
+      .map(place)
       .map(({ left, top }) => `${left},${top}`)
       .join(' '),
-    dashes: isEstimated ? ESTIMATED_DASHES.join(' ') : undefined,
   }));
   return (
     <>
-      <LinesOnGrid lines={lines} gridStep={gridKm * pointsPerKm} />
+      <LinesOnGrid lines={placedLines} gridStep={gridKm * pointsPerKm} />
       <Text variant="tab" color="textSoft" style={styles.legend}>
         Sketch · {gridKm} km squares
       </Text>
-      <View style={[styles.mark, place(route[0])]}>
+      <View style={[styles.mark, place(polyline[0])]}>
         <RouteEnd end="start" />
       </View>
-      <View style={[styles.mark, place(route[route.length - 1])]}>
+      <View style={[styles.mark, place(polyline[polyline.length - 1])]}>
         <RouteEnd end="finish" />
       </View>
       {events.map((event) => (
@@ -72,9 +67,9 @@ function Drawing({
           role="button"
           aria-label={event.label}
           onPress={() => onSelectEvent(event.id)}
-          style={[styles.mark, place(event)]}
+          style={[styles.mark, place([event.lat, event.lon])]}
         >
-          <EventPin type={event.type} />
+          <EventMarker {...event} />
         </Pressable>
       ))}
     </>
@@ -85,10 +80,11 @@ function LinesOnGrid({
   lines,
   gridStep,
 }: {
-  lines: { points: string; dashes?: string }[];
+  lines: { points: string; kind: RouteLine['kind'] }[];
   gridStep: number;
 }): ReactNode {
   const colors = useColors();
+  const gridId = useId();
   return (
     <svg
       aria-hidden
@@ -98,58 +94,45 @@ function LinesOnGrid({
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      <pattern id="grid" width={gridStep} height={gridStep} patternUnits="userSpaceOnUse">
+      <pattern id={gridId} width={gridStep} height={gridStep} patternUnits="userSpaceOnUse">
         <path d={`M0 ${gridStep}H${gridStep}V0`} stroke={colors.controlLine} opacity={0.4} />
       </pattern>
       <rect width="100%" height="100%" fill={colors.accentTint} />
-      <rect width="100%" height="100%" fill="url(#grid)" />
-      {lines.map(({ points }, index) => (
-        <polyline
-          key={index}
-          points={points}
-          stroke={colors.surface}
-          strokeWidth={2 * ROUTE_WIDTH}
-        />
-      ))}
-      {lines.map(({ points, dashes }, index) => (
-        <polyline
-          key={index}
-          points={points}
-          stroke={colors.accent}
-          strokeWidth={ROUTE_WIDTH}
-          strokeDasharray={dashes}
-        />
-      ))}
+      <rect width="100%" height="100%" fill={`url(#${gridId})`} />
+      {lines.map(({ points, kind }, index) => {
+        const { color, width, dashes } = LINE_LOOKS[kind];
+        return (
+          <g key={index}>
+            <polyline points={points} stroke={colors.surface} strokeWidth={width + 4} />
+            <polyline
+              points={points}
+              stroke={colors[color]}
+              strokeWidth={width}
+              strokeDasharray={dashes?.join(' ')}
+            />
+          </g>
+        );
+      })}
     </svg>
   );
 }
 
-function fitInto({ width, height }: Size, route: Position[]) {
-  const offsets = route.map((position) => offsetMetres(route[0], position));
-  const across = extent(offsets.map(({ east }) => east));
-  const up = extent(offsets.map(({ north }) => north));
-  const scale = Math.min(
-    (width - 2 * MAP_MARGIN) / across.length,
-    (height - 2 * MAP_MARGIN) / up.length,
-  );
+function fitInto({ width, height }: Size, region: MapRegion) {
+  const corner = { lat: region.lat + region.latSpan / 2, lon: region.lon + region.lonSpan / 2 };
+  const half = offsetMetres(region, corner);
+  const scale = Math.min(width / half.east, height / half.north) / 2;
   return {
     pointsPerKm: scale * 1000,
-    place(position: Position) {
-      const { east, north } = offsetMetres(route[0], position);
-      return {
-        left: width / 2 + (east - across.middle) * scale,
-        top: height / 2 - (north - up.middle) * scale,
-      };
+    lonSpan: (region.lonSpan * width) / (2 * half.east * scale),
+    place([lat, lon]: RoutePoint) {
+      const { east, north } = offsetMetres(region, { lat, lon });
+      return { left: width / 2 + east * scale, top: height / 2 - north * scale };
     },
   };
 }
 
-function extent(metres: number[]): { middle: number; length: number } {
-  const [least, most] = [Math.min(...metres), Math.max(...metres)];
-  return { middle: (least + most) / 2, length: Math.max(1, most - least) };
-}
-
 const styles = StyleSheet.create({
+  sketch: { overflow: 'hidden' },
   legend: { position: 'absolute', left: space.md, bottom: space.sm },
   mark: {
     position: 'absolute',

@@ -14,6 +14,8 @@ export type StackRoutes = {
   Home: NavigatorScreenParams<HomeTabs> | undefined;
   /** With an `eventId`, it opens at that event. */
   TripDetail: { tripId: string; eventId?: string };
+  /** It opens on these events, or with none on the whole route. */
+  TripMap: { tripId: string; eventIds: string[] };
   Vehicles: undefined;
   /** Without an id, each form makes a new one. */
   VehicleForm: { vehicleId?: string; forTripId?: string };

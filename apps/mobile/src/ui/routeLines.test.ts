@@ -1,16 +1,34 @@
-import { encode } from '@mapbox/polyline';
-import { routeLines } from './routeLines';
+import { routeLines, speedingLines } from './routeLines';
 
 const points = [0, 1, 2, 3, 4].map((step) => [52 + step, -1]);
 
 test('a route with no estimate is one solid line', () => {
-  expect(routeLines(encode(points), [])).toEqual([{ points, isEstimated: false }]);
+  expect(routeLines(points, [])).toEqual([{ points, kind: 'measured' }]);
 });
 
 test('each estimated leg is a line of its own, and the lines meet', () => {
-  expect(routeLines(encode(points), [0, 3])).toEqual([
-    { points: points.slice(0, 2), isEstimated: true },
-    { points: points.slice(1, 4), isEstimated: false },
-    { points: points.slice(3), isEstimated: true },
+  expect(routeLines(points, [0, 3])).toEqual([
+    { points: points.slice(0, 2), kind: 'estimated' },
+    { points: points.slice(1, 4), kind: 'measured' },
+    { points: points.slice(3), kind: 'estimated' },
   ]);
+});
+
+test.each([
+  [
+    [0.5, 2.25],
+    [52.5, 53, 54, 54.25],
+  ],
+  [
+    [1.25, 1.75],
+    [53.25, 53.75],
+  ],
+  [
+    [3, 4],
+    [55, 56],
+  ],
+])('speeding along %j passes the latitudes %j', (stretch, latitudes) => {
+  const [line] = speedingLines(points, [{ routeStretches: [stretch] }]);
+
+  expect(line.points.map(([lat]) => lat)).toEqual(latitudes);
 });

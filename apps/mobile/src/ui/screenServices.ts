@@ -1,6 +1,7 @@
 import type { IsoDate } from '@fleet/domain';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { EventType } from '../replies';
+import type { RouteLine, RoutePoint } from './routeLines';
 
 /** What only the screens need of a device. An entry point hands it all in. */
 export interface ScreenServices {
@@ -48,23 +49,37 @@ export type DatePickerProps = PickerProps<IsoDate> & { earliest?: IsoDate };
 /** In minutes after midnight. */
 export type TimePickerProps = PickerProps<number>;
 
-interface MapEvent {
+/** The marker of an event, or of a pile of them at the place of the first. */
+export interface MapEvent {
   id: string;
   type: EventType;
   lat: number;
   lon: number;
   /** What a screen reader calls the marker. */
   label: string;
+  count: number;
+  isChosen: boolean;
 }
 
-/** The map fills its parent. */
+/** A middle, and how many degrees to show around it from edge to edge. */
+export interface MapRegion {
+  lat: number;
+  lon: number;
+  latSpan: number;
+  lonSpan: number;
+}
+
+/** The map fills its parent. It draws later lines and markers over earlier ones. */
 export interface TripMapProps {
-  /** An encoded polyline of precision 5, never empty. */
-  polyline: string;
-  /** The points of the polyline from which the way to the next is estimated, in order. */
-  estimatedSegments: number[];
+  /** Never empty. */
+  polyline: RoutePoint[];
+  lines: RouteLine[];
   events: MapEvent[];
-  onSelectEvent(eventId: string): void;
+  /** The map opens on it, and moves to each new one. */
+  region: MapRegion;
+  /** After each move, tells how many degrees of longitude are in view. */
+  onMove(lonSpan: number): void;
+  onSelectEvent(markerId: string): void;
   onFail(): void;
 }
 

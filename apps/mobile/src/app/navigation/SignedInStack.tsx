@@ -13,6 +13,7 @@ import { PermissionsScreen } from '../../features/permissions/PermissionsScreen'
 import { WhoSeesWhatScreen } from '../../features/privacy/WhoSeesWhatScreen';
 import { ProfileFormScreen } from '../../features/profile/ProfileFormScreen';
 import { TripDetailScreen } from '../../features/tripDetail/TripDetailScreen';
+import { TripMapScreen } from '../../features/tripDetail/TripMapScreen';
 import { VehicleFormScreen } from '../../features/vehicles/VehicleFormScreen';
 import { VehiclesScreen } from '../../features/vehicles/VehiclesScreen';
 import { WorkingHoursScreen } from '../../features/workingHours/WorkingHoursScreen';
@@ -28,6 +29,11 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
       <Stack.Screen
         name="TripDetail"
         component={TripDetailScreen}
+        getId={({ params }) => params.tripId}
+      />
+      <Stack.Screen
+        name="TripMap"
+        component={TripMapScreen}
         getId={({ params }) => params.tripId}
       />
       <Stack.Screen name="Vehicles" component={VehiclesScreen} />

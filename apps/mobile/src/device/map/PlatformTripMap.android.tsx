@@ -1,16 +1,14 @@
 import type { MapSource } from '@fleet/domain';
-import { decode } from '@mapbox/polyline';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 import { useAccount } from '../../runtime/hooks';
-import { routeLines } from '../../ui/routeLines';
 import type { TripMapProps } from '../../ui/screenServices';
 import { LoadingState } from '../../ui/states';
 import { useScheme } from '../../ui/theme';
 import { giveTokenScript, MAPKIT_SCRIPT } from './mapKitScript';
 import { mapLibreScript } from './mapLibreScript';
-import { mapPage, pageMessageSchema } from './mapPage';
+import { mapPage, pageMessageSchema, showEventsScript, showRegionScript } from './mapPage';
 import { useMapDeadline } from './useMapDeadline';
 import { usePageLook } from './usePageLook';
 
@@ -45,9 +43,11 @@ interface PageProps extends TripMapProps {
 function MapPage({
   source,
   polyline,
-  estimatedSegments,
+  lines,
   events,
+  region,
   onReady,
+  onMove,
   onSelectEvent,
   onFail,
 }: PageProps): ReactNode {
@@ -57,15 +57,21 @@ function MapPage({
   const look = usePageLook(source.provider === 'mapkit' ? scheme : 'light');
   const webView = useRef<WebView>(null);
   const script = source.provider === 'mapkit' ? MAPKIT_SCRIPT : mapLibreScript(source);
+  // Later markers and regions are sent to the page, since new HTML would load it again.
+  const [first] = useState({ events, region });
   const html = useMemo(
-    () =>
-      mapPage(
-        { polyline: decode(polyline), lines: routeLines(polyline, estimatedSegments), events },
-        look,
-        script,
-      ),
-    [polyline, estimatedSegments, events, look, script],
+    () => mapPage({ polyline, lines, ...first }, look, script),
+    [polyline, lines, first, look, script],
   );
+
+  const [loadCount, setLoadCount] = useState(0);
+  const eventsScript = showEventsScript(events);
+  useEffect(() => {
+    if (loadCount > 0) webView.current?.injectJavaScript(eventsScript);
+  }, [loadCount, eventsScript]);
+  useEffect(() => {
+    if (loadCount > 0) webView.current?.injectJavaScript(showRegionScript(region));
+  }, [loadCount, region]);
 
   async function giveToken(): Promise<void> {
     const { token } = await account.getMapToken();
@@ -75,7 +81,11 @@ function MapPage({
   function hear({ nativeEvent }: WebViewMessageEvent): void {
     const message = pageMessageSchema.parse(JSON.parse(nativeEvent.data));
     if (message.type === 'tokenNeeded') giveToken().catch(onFail);
-    if (message.type === 'ready') onReady();
+    if (message.type === 'ready') {
+      setLoadCount((count) => count + 1);
+      onReady();
+    }
+    if (message.type === 'moved') onMove(message.lonSpan);
     if (message.type === 'failed') onFail();
     if (message.type === 'selected') onSelectEvent(message.eventId);
   }

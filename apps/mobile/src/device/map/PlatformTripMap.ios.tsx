@@ -1,69 +1,63 @@
-import { decode } from '@mapbox/polyline';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Marker, Polyline, type LatLng } from 'react-native-maps';
-import { ESTIMATED_DASHES, EventPin, MAP_MARGIN, ROUTE_WIDTH, RouteEnd } from '../../ui/mapMarks';
-import { routeLines } from '../../ui/routeLines';
-import type { TripMapProps } from '../../ui/screenServices';
+import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+import { EventMarker, LINE_LOOKS, RouteEnd } from '../../ui/mapMarks';
+import type { RouteLine, RoutePoint } from '../../ui/routeLines';
+import type { MapRegion, TripMapProps } from '../../ui/screenServices';
 import { useColors } from '../../ui/theme';
 import { useMapDeadline } from './useMapDeadline';
 
-const edgePadding = { top: MAP_MARGIN, right: MAP_MARGIN, bottom: MAP_MARGIN, left: MAP_MARGIN };
+const MOVE_MS = 350;
 
 export function PlatformTripMap({
   polyline,
-  estimatedSegments,
+  lines,
   events,
+  region,
+  onMove,
   onSelectEvent,
   onFail,
 }: TripMapProps): ReactNode {
-  const colors = useColors();
   const map = useRef<MapView>(null);
   const { isReady, markReady } = useMapDeadline(onFail);
-  const route = useMemo(() => decode(polyline).map(toCoordinate), [polyline]);
-  const lines = useMemo(
-    () => routeLines(polyline, estimatedSegments),
-    [polyline, estimatedSegments],
-  );
+  const moveMs = useReducedMotion() ? 0 : MOVE_MS;
+  const [firstRegion] = useState(region);
 
   useEffect(() => {
-    if (isReady) map.current?.fitToCoordinates(route, { edgePadding, animated: false });
-  }, [isReady, route]);
+    if (isReady && region !== firstRegion) map.current?.animateToRegion(toRegion(region), moveMs);
+  }, [isReady, region, firstRegion, moveMs]);
 
   return (
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
+      initialRegion={toRegion(firstRegion)}
       showsPointsOfInterests={false}
       pitchEnabled={false}
       rotateEnabled={false}
       onMapReady={markReady}
+      onRegionChangeComplete={({ longitudeDelta }) => onMove(longitudeDelta)}
     >
-      {lines.map(({ points, isEstimated }, index) => (
-        <Polyline
-          key={index}
-          coordinates={points.map(toCoordinate)}
-          strokeColor={colors.accent}
-          strokeWidth={ROUTE_WIDTH}
-          lineDashPattern={isEstimated ? ESTIMATED_DASHES : undefined}
-        />
+      {lines.map((line, index) => (
+        <Line key={index} {...line} />
       ))}
-      <Marker coordinate={route[0]}>
+      <Marker coordinate={toCoordinate(polyline[0])}>
         <RouteEnd end="start" />
       </Marker>
-      <Marker coordinate={route[route.length - 1]}>
+      <Marker coordinate={toCoordinate(polyline[polyline.length - 1])}>
         <RouteEnd end="finish" />
       </Marker>
-      {events.map(({ id, type, lat, lon, label }) => (
+      {events.map((event) => (
         <Marker
-          key={id}
-          identifier={type}
-          coordinate={{ latitude: lat, longitude: lon }}
-          zIndex={1}
-          onPress={() => onSelectEvent(id)}
+          key={event.id}
+          identifier={event.type}
+          coordinate={toCoordinate([event.lat, event.lon])}
+          zIndex={event.isChosen ? 2 : 1}
+          onPress={() => onSelectEvent(event.id)}
         >
-          <View accessible role="button" aria-label={label}>
-            <EventPin type={type} />
+          <View accessible role="button" aria-label={event.label} aria-selected={event.isChosen}>
+            <EventMarker {...event} />
           </View>
         </Marker>
       ))}
@@ -71,6 +65,23 @@ export function PlatformTripMap({
   );
 }
 
-function toCoordinate([latitude, longitude]: [number, number]): LatLng {
+const Line = memo(function Line({ points, kind }: RouteLine): ReactNode {
+  const colors = useColors();
+  const { color, width, dashes } = LINE_LOOKS[kind];
+  return (
+    <Polyline
+      coordinates={points.map(toCoordinate)}
+      strokeColor={colors[color]}
+      strokeWidth={width}
+      lineDashPattern={dashes}
+    />
+  );
+});
+
+function toCoordinate([latitude, longitude]: RoutePoint): LatLng {
   return { latitude, longitude };
+}
+
+function toRegion({ lat, lon, latSpan, lonSpan }: MapRegion): Region {
+  return { latitude: lat, longitude: lon, latitudeDelta: latSpan, longitudeDelta: lonSpan };
 }

@@ -1,21 +1,32 @@
 import { aDrive } from '@fleet/drives';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 import { backend } from '../../../test/backend';
 import { findLastView } from '../../../test/findLastView';
-import { goOffline } from '../../../test/showApp';
+import { goOffline, press } from '../../../test/showApp';
 import { openNewestTrip, showHome } from '../../../test/showHome';
 import { TIMEOUT_MS } from '../../api/http';
 import { PlatformTripMap as AndroidMap } from './PlatformTripMap.android';
 import { PlatformTripMap as IosMap } from './PlatformTripMap.ios';
 
 // Native views have nothing to draw on in Jest, so each becomes a plain element with its props.
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+const mockCommands = { injectJavaScript: jest.fn(), animateToRegion: jest.fn() };
+function mockView(Name) {
+  return function NativeView({ ref, ...props }) {
+    useImperativeHandle(ref, () => mockCommands);
+    return <Name {...props} />;
+  };
+}
+jest.mock('react-native-webview', () => ({ WebView: mockView('WebView') }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
-  default: 'MapView',
+  default: mockView('MapView'),
   Marker: 'Marker',
   Polyline: 'Polyline',
 }));
+beforeEach(() => {
+  jest.clearAllMocks();
+});
 
 const MAP_FAILED = 'The map could not be loaded.';
 const mapKit = { provider: 'mapkit', origin: 'https://fleet.example' };
@@ -48,6 +59,40 @@ test('on iOS a marker’s identifier is its event’s type', async () => {
   expect((await findLastView('Marker')).props.identifier).toBe('harsh_brake');
 });
 
+test('on iOS the map opens on the route, before it is ready', async () => {
+  await openTripOn(IosMap);
+
+  expect((await findLastView('MapView')).props.initialRegion).toMatchObject({
+    latitude: expect.closeTo(52.4, 1),
+    longitude: expect.closeTo(-1.5, 1),
+    latitudeDelta: expect.closeTo(0, 1),
+  });
+});
+
+test('on iOS the full map moves to the event that is chosen', async () => {
+  await openTripOn(IosMap);
+  await press('Open the full map');
+  await screen.findByText('1 event');
+  await fireEvent(await findLastView('MapView'), 'mapReady');
+
+  await press('Next event');
+
+  const { latitude } = (await findLastView('Marker')).props.coordinate;
+  expect(mockCommands.animateToRegion.mock.lastCall[0]).toMatchObject({ latitude });
+});
+
+test('on Android a chosen event is sent to the page, which does not load again', async () => {
+  await openTripOn(AndroidMap);
+  const webView = await findLastView('WebView');
+  const { html } = webView.props.source;
+  await fireEvent(webView, 'message', { nativeEvent: { data: '{"type":"ready"}' } });
+
+  await press(/^Harsh braking,/);
+
+  expect(mockCommands.injectJavaScript.mock.lastCall[0]).toContain('"isChosen":true');
+  expect(webView.props.source.html).toBe(html);
+});
+
 test('on iOS an estimated leg is dashed, and the rest is solid', async () => {
   await openTripOn(IosMap, { estimatedLegs: [firstMinute] });
   await findLastView('Polyline');
@@ -62,7 +107,7 @@ test('on Android the page is told which line is estimated', async () => {
 
   const { html } = (await findLastView('WebView')).props.source;
 
-  expect(html).toMatch(/"isEstimated":true.*"isEstimated":false/);
+  expect(html).toMatch(/"kind":"estimated".*"kind":"measured"/);
 });
 
 test('on Android the page has the origin that the token was signed for', async () => {

@@ -29,6 +29,7 @@ export const MAPKIT_SCRIPT = `<script>
 
   function drawTrip() {
     const map = new mapkit.Map('map', {
+      region: toRegion(trip.region),
       colorScheme: look.isDark ? mapkit.Map.ColorSchemes.Dark : mapkit.Map.ColorSchemes.Light,
       isRotationEnabled: false,
       showsMapTypeControl: false,
@@ -39,31 +40,44 @@ export const MAPKIT_SCRIPT = `<script>
       // A marker that stayed selected would ignore the next tap.
       setTimeout(() => (map.selectedAnnotation = null));
     });
+    map.addEventListener('region-change-end', () => moved(map.region.span.longitudeDelta));
 
-    const route = trip.polyline.map(toCoordinate);
-    const items = [
-      ...trip.lines.map(lineOverlay),
-      new mapkit.MarkerAnnotation(route[0], look.markers.start),
-      new mapkit.MarkerAnnotation(route[route.length - 1], look.markers.finish),
-      ...trip.events.map(eventMarker),
-    ];
-    const { margin } = look;
-    map.showItems(items, { padding: new mapkit.Padding(margin, margin, margin, margin) });
+    map.addOverlays(trip.lines.map(lineOverlay));
+    map.addAnnotations([
+      new mapkit.MarkerAnnotation(toCoordinate(trip.polyline[0]), look.markers.start),
+      new mapkit.MarkerAnnotation(toCoordinate(trip.polyline[trip.polyline.length - 1]), look.markers.finish),
+    ]);
+
+    let markers = [];
+    window.showEvents = (events) => {
+      map.removeAnnotations(markers);
+      markers = events.map(eventMarker);
+      map.addAnnotations(markers);
+    };
+    window.showRegion = (region) =>
+      map.setRegionAnimated(toRegion(region), !matchMedia('(prefers-reduced-motion)').matches);
+    showEvents(trip.events);
   }
 
   function toCoordinate([lat, lon]) {
     return new mapkit.Coordinate(lat, lon);
   }
 
-  function lineOverlay({ points, isEstimated }) {
-    const lineDash = isEstimated ? look.estimatedDashes : [];
-    const style = new mapkit.Style({ strokeColor: look.routeColor, lineWidth: look.routeWidth, lineDash });
+  function toRegion({ lat, lon, latSpan, lonSpan }) {
+    return new mapkit.CoordinateRegion(toCoordinate([lat, lon]), new mapkit.CoordinateSpan(latSpan, lonSpan));
+  }
+
+  function lineOverlay({ points, kind }) {
+    const { color, width, dashes = [] } = look.lines[kind];
+    const style = new mapkit.Style({ strokeColor: color, lineWidth: width, lineDash: dashes });
     return new mapkit.PolylineOverlay(points.map(toCoordinate), { style });
   }
 
-  function eventMarker({ id, type, lat, lon, label }) {
-    const options = { ...look.markers[type], accessibilityLabel: label, data: { eventId: id } };
-    return new mapkit.MarkerAnnotation(new mapkit.Coordinate(lat, lon), options);
+  function eventMarker(event) {
+    const { id, lat, lon, label, isChosen } = event;
+    const options = { ...lookOf(event), animates: false, accessibilityLabel: label, data: { eventId: id } };
+    if (isChosen) options.color = look.chosenColor;
+    return new mapkit.MarkerAnnotation(toCoordinate([lat, lon]), options);
   }
 </script>
 <script src="${MAPKIT_URL}" crossorigin async onload="start()" onerror="fail()"></script>`;

@@ -9,15 +9,18 @@ interface Addresses {
 const MARKER_STYLE = `<style>
   .marker { width: 48px; height: 48px; padding: 10px; box-sizing: border-box; border: 0; background: none }
   .marker span { display: block; border: 2px solid; border-radius: 50%; font: 14px/24px sans-serif; text-align: center }
+  .marker[aria-current=true] span { box-shadow: 0 0 0 4px white, 0 0 0 7px black }
 </style>`;
 
 const DRAW_TRIP = `
-  const route = trip.polyline.map(([lat, lon]) => [lon, lat]);
+  const toLngLat = ([lat, lon]) => [lon, lat];
+  const toBounds = ({ lat, lon, latSpan, lonSpan }) =>
+    [lon - lonSpan / 2, lat - latSpan / 2, lon + lonSpan / 2, lat + latSpan / 2];
+
   const map = new maplibre.Map({
     container: 'map',
     style: styleUrl,
-    bounds: route.reduce((bounds, point) => bounds.extend(point), new maplibre.LngLatBounds()),
-    fitBoundsOptions: { padding: look.margin, maxZoom: 16 },
+    bounds: toBounds(trip.region),
     attributionControl: { compact: false },
     dragRotate: false,
     touchPitch: false,
@@ -27,20 +30,33 @@ const DRAW_TRIP = `
   map.once('load', () => {
     // From here on, a tile that cannot be fetched only leaves a blank.
     map.off('error', fail);
-    trip.lines.forEach(drawLine);
-    drawMarkers();
+    Object.entries(look.lines).forEach(drawLines);
+    addMarker('div', look.markers.start, trip.polyline[0], { ariaHidden: true });
+    addMarker('div', look.markers.finish, trip.polyline.at(-1), { ariaHidden: true });
+    showEvents(trip.events);
     ready();
   });
+  map.on('moveend', () => moved(map.getBounds().getEast() - map.getBounds().getWest()));
 
-  function drawLine({ points, isEstimated }, index) {
-    const source = 'trip-route-' + index;
-    const coordinates = points.map(([lat, lon]) => [lon, lat]);
-    map.addSource(source, { type: 'geojson', data: { type: 'LineString', coordinates } });
+  let markers = [];
+  window.showEvents = (events) => {
+    markers.forEach((marker) => marker.remove());
+    markers = events.map((event) => {
+      const button = { ariaLabel: event.label, ariaCurrent: event.isChosen, onclick: () => select(event.id) };
+      return addMarker('button', lookOf(event), [event.lat, event.lon], button);
+    });
+  };
+  window.showRegion = (region) => map.fitBounds(toBounds(region), { duration: 350 });
+
+  function drawLines([kind, { color, width, dashes }]) {
+    const source = 'trip-route-' + kind;
+    const coordinates = trip.lines.filter((line) => line.kind === kind).map(({ points }) => points.map(toLngLat));
+    map.addSource(source, { type: 'geojson', data: { type: 'MultiLineString', coordinates } });
     // The white edge keeps the route visible on a dark style too.
-    addStroke(source, 'edge', { 'line-color': 'white', 'line-width': look.routeWidth + 3 });
-    const paint = { 'line-color': look.routeColor, 'line-width': look.routeWidth };
+    addStroke(source, 'edge', { 'line-color': 'white', 'line-width': width + 3 });
+    const paint = { 'line-color': color, 'line-width': width };
     // MapLibre measures dashes in line widths.
-    if (isEstimated) paint['line-dasharray'] = look.estimatedDashes.map((length) => length / look.routeWidth);
+    if (dashes) paint['line-dasharray'] = dashes.map((length) => length / width);
     addStroke(source, 'line', paint);
   }
 
@@ -49,25 +65,13 @@ const DRAW_TRIP = `
     map.addLayer({ id: source + '-' + name, type: 'line', source, layout, paint });
   }
 
-  function drawMarkers() {
-    addMarker('div', look.markers.start, route[0]).ariaHidden = true;
-    addMarker('div', look.markers.finish, route[route.length - 1]).ariaHidden = true;
-    for (const { id, type, lat, lon, label } of trip.events) {
-      const button = addMarker('button', look.markers[type], [lon, lat]);
-      button.ariaLabel = label;
-      button.onclick = () => select(id);
-    }
-  }
-
-  function addMarker(tag, { color, glyphColor, glyphText }, position) {
+  function addMarker(tag, { color, glyphColor, glyphText }, point, properties) {
     const disc = document.createElement('span');
     disc.textContent = glyphText;
     Object.assign(disc.style, { background: color, color: glyphColor });
-    const element = document.createElement(tag);
-    element.className = 'marker';
+    const element = Object.assign(document.createElement(tag), { className: 'marker', ...properties });
     element.append(disc);
-    new maplibre.Marker({ element }).setLngLat(position).addTo(map);
-    return element;
+    return new maplibre.Marker({ element }).setLngLat(toLngLat(point)).addTo(map);
   }`;
 
 /** Draws a `mapPage` with MapLibre GL JS. */

@@ -1,33 +1,31 @@
 import { z } from 'zod';
-import type { EventType } from '../../replies';
-import type { RouteLine } from '../../ui/routeLines';
+import type { MapEvent, MapRegion, TripMapProps } from '../../ui/screenServices';
 
-interface PageTrip {
-  /** Pairs of latitude and longitude. */
-  polyline: [number, number][];
-  lines: RouteLine[];
-  events: { id: string; type: EventType; lat: number; lon: number; label: string }[];
-}
+type PageTrip = Pick<TripMapProps, 'polyline' | 'lines' | 'events' | 'region'>;
 
 export interface PageLook {
   isDark: boolean;
-  routeColor: string;
-  routeWidth: number;
-  estimatedDashes: number[];
-  margin: number;
-  /** Under each event type and under `start` and `finish`. */
-  markers: Record<string, { title?: string; color: string; glyphColor: string; glyphText: string }>;
+  /** Under each kind of line. */
+  lines: Record<string, { color: string; width: number; dashes?: number[] }>;
+  /** Under each event type, and under `pile`, `start` and `finish`. */
+  markers: Record<
+    string,
+    { title?: string; color: string; glyphColor: string; glyphText?: string }
+  >;
+  chosenColor: string;
 }
 
 /** What the page tells the app. */
 export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['tokenNeeded', 'ready', 'failed']) }),
   z.object({ type: z.literal('selected'), eventId: z.string() }),
+  z.object({ type: z.literal('moved'), lonSpan: z.number() }),
 ]);
 
 /**
- * The part of the page that both maps share. `mapScript` draws `trip` in `look`, and calls `ready`,
- * `select` and `fail`. Scripts are text, because Hermes keeps no source of the app's own functions.
+ * The part of the page that both maps share. `mapScript` draws `trip` in `look`, calls `ready`,
+ * `select`, `moved` and `fail`, and by then has given the window `showEvents` and `showRegion`.
+ * Scripts are text, because Hermes keeps no source of the app's own functions.
  */
 export function mapPage(trip: PageTrip, look: PageLook, mapScript: string): string {
   return `<!doctype html>
@@ -41,11 +39,25 @@ export function mapPage(trip: PageTrip, look: PageLook, mapScript: string): stri
   const tell = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
   const ready = () => tell({ type: 'ready' });
   const select = (eventId) => tell({ type: 'selected', eventId });
+  const moved = (lonSpan) => tell({ type: 'moved', lonSpan });
   const fail = () => tell({ type: 'failed' });
+
+  const lookOf = ({ type, count }) =>
+    count > 1 ? { ...look.markers.pile, glyphText: String(count) } : look.markers[type];
 
   addEventListener('error', fail);
 </script>
 ${mapScript}`;
+}
+
+// A page that is loading again ignores these two. It is sent them anew once it is ready.
+
+export function showEventsScript(events: MapEvent[]): string {
+  return `window.showEvents?.(${literal(events)}); true;`;
+}
+
+export function showRegionScript(region: MapRegion): string {
+  return `window.showRegion?.(${literal(region)}); true;`;
 }
 
 /** JSON that cannot close the script element around it. */

@@ -2,7 +2,7 @@ import { EVENT_TYPES } from '@fleet/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventType } from '../../replies';
-import { ESTIMATED_DASHES, eventColor, MAP_MARGIN, ROUTE_WIDTH } from '../../ui/mapMarks';
+import { eventColor, LINE_LOOKS, PILE_COLOR } from '../../ui/mapMarks';
 import { palettes } from '../../ui/theme';
 import type { PageLook } from './mapPage';
 
@@ -30,14 +30,17 @@ export function usePageLook(scheme: keyof typeof palettes): PageLook {
         glyphText: GLYPHS[type],
       },
     ]);
+    const lines = Object.entries(LINE_LOOKS).map(([kind, line]) => [
+      kind,
+      { ...line, color: colors[line.color] },
+    ]);
     return {
       isDark: scheme === 'dark',
-      routeColor: colors.accent,
-      routeWidth: ROUTE_WIDTH,
-      estimatedDashes: ESTIMATED_DASHES,
-      margin: MAP_MARGIN,
+      lines: Object.fromEntries(lines),
+      chosenColor: colors.accent,
       markers: {
         ...Object.fromEntries(eventMarkers),
+        pile: { color: colors[PILE_COLOR], glyphColor },
         start: { color: colors.accent, glyphColor, glyphText: '○' },
         finish: { color: colors.accent, glyphColor, glyphText: '●' },
       },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../../ui/layout';
-import { FixedScheme, palettes, space, themedStyles } from '../../ui/theme';
+import { FixedScheme, space, themedStyles } from '../../ui/theme';
 import { ThemedStatusBar } from '../../ui/ThemedStatusBar';
 import { ActiveVehicle } from './ActiveVehicle';
 import { DetectionBanner } from './DetectionBanner';
@@ -62,12 +62,14 @@ export function HomeHeader({ leadsWithScores, givesWay }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  behindStatusBar: { backgroundColor: palettes.dark.surface },
+  behindStatusBar: { backgroundColor: colors.panel },
   header: { flexGrow: 0, backgroundColor: colors.ground },
   panel: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    backgroundColor: palettes.dark.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.panelEdge,
+    backgroundColor: colors.panel,
   },
   scores: { paddingTop: space.xs, paddingBottom: space.sm },
 }));

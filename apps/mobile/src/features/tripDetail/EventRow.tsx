@@ -1,7 +1,6 @@
 import { isCounted } from '@fleet/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DrivingEvent } from '../../replies';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { EventPin } from '../../ui/mapMarks';
@@ -9,20 +8,22 @@ import { scoreLoweredBy } from '../../ui/score/scoreNames';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useCostWords } from './useCostWords';
+import type { ShownEvent } from './withPointsLost';
 
 interface Props {
-  event: DrivingEvent;
+  event: ShownEvent;
   timeZone: string;
   onSelect(eventId: string): void;
 }
 
-export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
+export const EventRow = memo(function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const hasLargeText = useHasLargeText();
   const { id, type, at, intensity, speedKmh, limitKmh, limitSource = 'road', dispute } = event;
   const name = t(`driving.event.${type}`);
-  const points = format.number(event.cost, 1);
+  const { figure, sentence } = useCostWords(event);
 
   const facts = [`${format.time(at, timeZone)} · ${t(`driving.intensity.${intensity}`)}`];
   if (speedKmh !== null && limitKmh !== null) {
@@ -30,14 +31,13 @@ export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
     facts.push(t(`tripDetail.events.overLimit.${limitSource}`, speeds));
   }
   if (dispute) facts.push(t(`disputes.status.${dispute.status}`));
-  const cost = isCounted(event)
-    ? t(`tripDetail.events.costSentence.${scoreLoweredBy(type)}`, { points })
-    : t('disputes.outcome.accepted');
+  const cost = isCounted(event) ? sentence : t('disputes.outcome.accepted');
 
+  const showsFigure = figure !== undefined && isCounted(event) && !hasLargeText;
   const costFigure = (
     <Column align="flex-end">
       <Text variant="headline" isTabular>
-        {t('tripDetail.events.cost', { points })}
+        {figure}
       </Text>
       <Text variant="tab" color="textSoft">
         {t(`scores.${scoreLoweredBy(type)}`)}
@@ -49,9 +49,9 @@ export function EventRow({ event, timeZone, onSelect }: Props): ReactNode {
       aria-label={t('tripDetail.events.spoken', { name, facts: facts.join(', '), cost })}
       leading={<EventPin type={type} />}
       title={name}
-      detail={(hasLargeText ? [...facts, cost] : facts).join('\n')}
-      trailing={hasLargeText || !isCounted(event) ? null : costFigure}
+      detail={(showsFigure || !isCounted(event) ? facts : [...facts, cost]).join('\n')}
+      trailing={showsFigure ? costFigure : null}
       onPress={() => onSelect(id)}
     />
   );
-}
+});

@@ -1,27 +1,29 @@
 import { isCounted } from '@fleet/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DrivingEvent } from '../../replies';
 import { Button } from '../../ui/Button';
-import { scoreLoweredBy } from '../../ui/score/scoreNames';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { useFormat } from '../../ui/useFormat';
 import { DisputeBanner } from './DisputeBanner';
 import { DisputeForm } from './DisputeForm';
 import { EventFacts } from './EventFacts';
 import { TraceChart } from './trace/TraceChart';
+import { useCostWords } from './useCostWords';
+import type { ShownEvent } from './withPointsLost';
 
 interface Props {
   tripId: string;
-  event: DrivingEvent;
+  event: ShownEvent;
   timeZone: string;
+  onShowOnMap?(): void;
   onClose(): void;
 }
 
-export function EventSheet({ tripId, event, timeZone, onClose }: Props): ReactNode {
+export function EventSheet({ tripId, event, timeZone, onShowOnMap, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [isDisputing, setIsDisputing] = useState(false);
+  const cost = useCostWords(event);
   const { type, dispute } = event;
   return (
     <Sheet title={t(`driving.event.${type}`)} onClose={onClose}>
@@ -32,7 +34,19 @@ export function EventSheet({ tripId, event, timeZone, onClose }: Props): ReactNo
           <DisputeBanner tripId={tripId} event={event} />
           <TraceChart event={event} />
           <EventFacts event={event} timeZone={timeZone} />
-          {isCounted(event) && <CostSentence event={event} />}
+          {isCounted(event) && (
+            <Text variant="detail" color="textSoft">
+              {cost.sentence}
+            </Text>
+          )}
+          {onShowOnMap && (
+            <Button
+              label={t('tripDetail.map.show')}
+              icon={MapPin}
+              variant="secondary"
+              onPress={onShowOnMap}
+            />
+          )}
           {!dispute && (
             <Button
               label={t('disputes.form.open')}
@@ -43,15 +57,5 @@ export function EventSheet({ tripId, event, timeZone, onClose }: Props): ReactNo
         </>
       )}
     </Sheet>
-  );
-}
-
-function CostSentence({ event }: { event: DrivingEvent }): ReactNode {
-  const { t } = useTranslation();
-  const points = useFormat().number(event.cost, 1);
-  return (
-    <Text variant="detail" color="textSoft">
-      {t(`tripDetail.events.costSentence.${scoreLoweredBy(event.type)}`, { points })}
-    </Text>
   );
 }

@@ -1,6 +1,8 @@
+import { BEST_SCORE } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScoreDetails } from '../../replies';
+import { roundScore } from '../../strings/formatScore';
 import { ListCard } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
 import { Section } from '../../ui/Section';
@@ -11,15 +13,13 @@ export function Measurements({ details }: { details: ScoreDetails }): ReactNode 
   const format = useFormat();
   const { weightedEventsPer100Km, phoneUseMin, unlocks, measuredShare, knownLimitShare } = details;
   return (
-    <Section
-      title={t('tripDetail.measurement.title')}
-      footnote={t('tripDetail.measurement.credit')}
-    >
+    <Section footnote={t('tripDetail.measurement.credit')}>
       <ListCard>
         {weightedEventsPer100Km !== null && (
           <FactRow
-            title={t(`scores.weightedEvents.${format.unit}`)}
-            value={format.rate(weightedEventsPer100Km)}
+            title={t(`tripDetail.measurement.rate.${format.unit}`)}
+            detail={t('tripDetail.measurement.rateExplained')}
+            value={format.number(roundedLikeScore(weightedEventsPer100Km), 1)}
           />
         )}
         {phoneUseMin !== null && (
@@ -42,4 +42,9 @@ export function Measurements({ details }: { details: ScoreDetails }): ReactNode 
       </ListCard>
     </Section>
   );
+}
+
+/** So that the two make ten: a rate of 1.25 reads 1.2, since its score of 8.75 reads 8.8. */
+function roundedLikeScore(rate: number): number {
+  return BEST_SCORE - roundScore(BEST_SCORE - rate);
 }

@@ -10,6 +10,7 @@ import { scoreLoweredBy } from '../../ui/score/scoreNames';
 import { useSpokenScore } from '../../ui/score/useSpokenScore';
 import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
+import { BehindTheScoresRow } from './BehindTheScoresRow';
 import { whyNoScore } from './whyNoScore';
 
 export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
@@ -17,7 +18,7 @@ export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
   const spokenScore = useSpokenScore();
   const keys = [...new Set([...EVENT_TYPES, ...Object.keys(details.subScores)])];
   return (
-    <Section title={t('tripDetail.subScores.title')} footnote={t('tripDetail.subScores.footnote')}>
+    <Section title={t('tripDetail.subScores.title')}>
       <ListCard>
         {keys.map((key) => {
           const type = knownKind(EVENT_TYPES, key);
@@ -39,6 +40,7 @@ export function SubScores({ details }: { details: ScoreDetails }): ReactNode {
             </ValueRow>
           );
         })}
+        <BehindTheScoresRow details={details} />
       </ListCard>
     </Section>
   );

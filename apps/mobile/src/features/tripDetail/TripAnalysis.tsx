@@ -1,66 +1,83 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
 import type { RouteRow, TripRow } from '../../data/rows';
 import type { DrivingEvent, ScoreDetails } from '../../replies';
 import { Column } from '../../ui/layout';
-import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { ContextTags } from './ContextTags';
 import { EventList } from './EventList';
 import { EventSheet } from './EventSheet';
 import { LeftOutStretches } from './LeftOutStretches';
-import { Measurements } from './Measurements';
+import { isPlaced } from './map/useMarkers';
+import { RouteCard } from './RouteCard';
 import { RouteFetcher } from './RouteFetcher';
-import { RouteMap } from './RouteMap';
 import { SubScores } from './SubScores';
 import { TripScores } from './TripScores';
-
-const NO_EVENTS: DrivingEvent[] = [];
+import { useShownEvents } from './useShownEvents';
 
 interface Props {
   trip: TripRow;
   details: ScoreDetails;
   /** Null when it was dropped for room. */
   route: RouteRow | null;
+  firstEventId: string | undefined;
 }
 
-export function TripAnalysis({ trip, details, route }: Props): ReactNode {
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selected = route?.events.find((event) => event.id === selectedId);
-  // Someone else's driving is not this driver's to answer for.
-  const isCounted = trip.status === 'scored';
+export function TripAnalysis({ trip, details, route, firstEventId }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { listed, marked } = useShownEvents(trip, route);
+  // An event stays chosen on the map and the chart after its sheet has closed.
+  const [choice, setChoice] = useState({ id: firstEventId, isOpen: true });
+  const choose = (id: string): void => setChoice({ id, isOpen: false });
+  const open = useCallback((id: string) => setChoice({ id, isOpen: true }), []);
+  const opened = listed.find(({ id }) => choice.isOpen && id === choice.id);
+
+  function expand(events: DrivingEvent[]): void {
+    setChoice({ ...choice, isOpen: false });
+    navigation.navigate('TripMap', { tripId: trip.id, eventIds: events.map(({ id }) => id) });
+  }
 
   const map = route ? (
-    <RouteMap
-      polyline={route.polyline}
-      estimated={details.estimated}
-      events={isCounted ? route.events : NO_EVENTS}
-      timeZone={trip.timeZone}
-      onSelectEvent={setSelectedId}
+    <RouteCard
+      trip={trip}
+      route={route}
+      events={marked}
+      chosenId={choice.id}
+      onChoose={choose}
+      onOpen={open}
+      onExpand={expand}
     />
   ) : (
     <RouteFetcher tripId={trip.id} />
   );
-  if (!isCounted) return <Column gap="md">{map}</Column>;
+  const isScored = trip.status === 'scored';
 
   return (
     <>
       <Column gap="md">
         {map}
-        <TripScores trip={trip} rules={details.rules} />
-        <ContextTags trip={trip} />
+        {isScored && (
+          <>
+            <TripScores trip={trip} rules={details.rules} />
+            <ContextTags trip={trip} />
+          </>
+        )}
       </Column>
-      <LeftOutStretches trip={trip} details={details} />
-      <SubScores details={details} />
-      {route && (
-        <EventList events={route.events} timeZone={trip.timeZone} onSelect={setSelectedId} />
+      {isScored && (
+        <>
+          {route && <EventList events={listed} timeZone={trip.timeZone} onSelect={open} />}
+          <SubScores details={details} />
+          <LeftOutStretches trip={trip} details={details} />
+        </>
       )}
-      <Measurements details={details} />
-      <ScoringRulesSection of="trip" rules={details.rules} />
-      {selected && (
+      {opened && (
         <EventSheet
           tripId={trip.id}
-          event={selected}
+          event={opened}
           timeZone={trip.timeZone}
-          onClose={() => setSelectedId(null)}
+          onShowOnMap={
+            marked.includes(opened) && isPlaced(opened) ? () => expand([opened]) : undefined
+          }
+          onClose={() => choose(opened.id)}
         />
       )}
     </>

@@ -8,7 +8,12 @@ import { openNewestTrip, showHome } from '../../../test/showHome';
 const details = detailsWith({ weightedEventsPer100Km: 12.5 });
 
 const withEvents = (events) => (driver) =>
-  backend.addScoredTrip(driver, { details, events, routePolyline: '_p~iF~ps|U_ulLnnqC' });
+  backend.addScoredTrip(driver, {
+    details,
+    events,
+    safetyScore: 5,
+    routePolyline: '_p~iF~ps|U_ulLnnqC',
+  });
 
 async function openTripWith(events, screenServices?) {
   const app = await showHome(withEvents(events), screenServices);
@@ -70,7 +75,7 @@ test('an event with no position is listed, and has no marker', async () => {
 test('a long list of events can be shown whole', async () => {
   await openTripWith([...'abcdefghi'].map((id) => ({ ...SPEEDING, id })));
 
-  await press('Show all 9 events');
+  await press('Show 3 more');
 
   expect(screen.getAllByText('Speeding')).toHaveLength(9);
 });
@@ -93,7 +98,9 @@ test('a sub-score that was not measured gives the reason, and no number', async 
 test('weighted events are shown past the point where the score stops', async () => {
   await openTripWith([]);
 
-  expect(screen.getByLabelText('Weighted events per 100 km, 12.5')).toBeOnTheScreen();
+  await press('Behind the scores');
+
+  expect(await screen.findByLabelText(/^Weighted events per 100 km, 12\.5/)).toBeOnTheScreen();
 });
 
 test('a trip can be given to another vehicle', async () => {

@@ -1,4 +1,4 @@
-import { aDriverReadyToDrive, backend } from '../../../test/backend';
+import { aDriverReadyToDrive, backend, expireRoutes } from '../../../test/backend';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
 
 test('a new phone gets every page of trips', async () => {
@@ -23,18 +23,11 @@ test('a trip deleted elsewhere goes, with its route and chunks', async () => {
 });
 
 test('a trip’s chunks stay as long as its route, and no longer', async () => {
-  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
+  const { phone, driver } = await aPhoneWithAnUnsentTrip();
   await phone.goOnline();
   await phone.settle();
   expect(await phone.db.chunks.count()).toBe(2);
-  const longAgo = { receivedAt: '2020-01-01T00:00:00Z' };
-  await backend.db.updateTable('trips').set(longAgo).where('id', '=', tripId).execute();
-  await backend.db
-    .selectNoFrom(({ fn, val }) =>
-      fn('graphile_worker.add_job', [val('apply_retention')]).as('job'),
-    )
-    .execute();
-  await backend.finishJobs();
+  await expireRoutes(driver);
 
   await phone.sync();
 

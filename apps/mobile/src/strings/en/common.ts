@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   ok: 'OK',
   save: 'Save',
+  showMore: 'Show {{more}} more',
   tryAgain: 'Try again',
   awaitingNetwork: 'You are offline. The app carries on as soon as you are online.',
   awaitingServer: 'The server did not answer. The app keeps trying.',

@@ -30,6 +30,24 @@ export const tripDetail = {
     loading: 'Getting the route',
     estimated:
       'Dashed: about {{distance}} driven before the phone woke. It counts as distance, and is not scored.',
+    expand: 'Open the full map',
+    show: 'Show on the map',
+    wholeRoute: 'Show the whole route',
+    group: '{{total}} events. First: {{first}}',
+    events_one: '1 event',
+    events_other: '{{count}} events',
+    open: 'Event {{place}} of {{total}}',
+    previous: 'Previous event',
+    next: 'Next event',
+  },
+  speed: {
+    top: 'Top speed {{speed}}',
+    limit: 'Limit',
+    part: {
+      withLimit: '{{times}}: up to {{speed}}, where the limit was {{limit}}',
+      withoutLimit: '{{times}}: up to {{speed}}, with no known limit',
+      unknown: '{{times}}: not measured',
+    },
   },
   notMeasured: {
     safety: 'No usable motion or GPS readings',
@@ -61,7 +79,6 @@ export const tripDetail = {
   },
   subScores: {
     title: 'Sub-scores',
-    footnote: 'Each is the score that the trip would have had with that kind of event alone.',
     name: {
       harsh_brake: 'Braking',
       harsh_accel: 'Acceleration',
@@ -76,9 +93,6 @@ export const tripDetail = {
     title: 'Events',
     none: 'No events on this trip',
     noneDetail: 'Nothing was taken off your scores.',
-    footnote:
-      'Each score starts at 10, loses the points shown, and stops at 0. The same event costs more on a short trip.',
-    showAll: 'Show all {{total}} events',
     marker: '{{type}} at {{time}}',
     overLimit: {
       road: '{{speed}}, limit {{limit}}',
@@ -91,6 +105,11 @@ export const tripDetail = {
       safety: 'It took {{points}} points off this trip’s safety score.',
       distraction: 'It took {{points}} points off this trip’s distraction score.',
       unknown: 'It cost this trip {{points}} points.',
+    },
+    noCost: {
+      tiny: 'It cost less than a tenth of a point.',
+      overlap: 'It cost nothing more, since this time already counts as phone use.',
+      noScore: 'It cost nothing, since this score was not measured.',
     },
     time: 'Time',
     speed: 'Speed',
@@ -135,6 +154,15 @@ export const tripDetail = {
   },
   measurement: {
     title: 'Behind the scores',
+    points:
+      'Each score starts at 10 and stops at 0. The points that it lost are shared among its events, in tenths and by how serious each was. The same event costs more on a short trip.',
+    subScores: 'A sub-score is what the trip would have scored with that kind of event alone.',
+    rate: {
+      km: 'Weighted events per 100\u00A0km',
+      miles: 'Weighted events per 62\u00A0miles (100\u00A0km)',
+    },
+    rateExplained:
+      'Safety is 10 minus this. A low event weighs 0.5, a medium one 1 and a high one 2.',
     phoneUse: 'Phone in use while moving',
     unlocks: 'Unlocks while moving',
     measuredShare: 'Share of the trip measured',

@@ -11,6 +11,7 @@ export const common: Catalogue['common'] = {
   loading: 'Chargement',
   ok: 'OK',
   save: 'Enregistrer',
+  showMore: 'En voir {{more}} de plus',
   tryAgain: 'Réessayer',
   awaitingNetwork: 'Vous êtes hors ligne. L’application reprendra dès le retour du réseau.',
   awaitingServer: 'Le serveur n’a pas répondu. L’application continue d’essayer.',

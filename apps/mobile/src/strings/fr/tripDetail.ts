@@ -35,6 +35,24 @@ export const tripDetail: Catalogue['tripDetail'] = {
     loading: 'Récupération de l’itinéraire',
     estimated:
       'En pointillé\u00A0: environ {{distance}} avant le réveil du téléphone. Cette partie compte dans la distance, mais pas dans les notes.',
+    expand: 'Agrandir la carte',
+    show: 'Voir sur la carte',
+    wholeRoute: 'Voir tout l’itinéraire',
+    group: '{{total}}\u00A0événements. Le premier\u00A0: {{first}}',
+    events_one: '1\u00A0événement',
+    events_other: '{{count}}\u00A0événements',
+    open: 'Événement {{place}} sur {{total}}',
+    previous: 'Événement précédent',
+    next: 'Événement suivant',
+  },
+  speed: {
+    top: 'Vitesse maximale {{speed}}',
+    limit: 'Limite',
+    part: {
+      withLimit: '{{times}}\u00A0: jusqu’à {{speed}}, pour une limite de {{limit}}',
+      withoutLimit: '{{times}}\u00A0: jusqu’à {{speed}}, sans limite connue',
+      unknown: '{{times}}\u00A0: vitesse non mesurée',
+    },
   },
   notMeasured: {
     safety: 'Aucune mesure de mouvement ou de GPS exploitable',
@@ -66,7 +84,6 @@ export const tripDetail: Catalogue['tripDetail'] = {
   },
   subScores: {
     title: 'Détail des notes',
-    footnote: 'Chacune est la note qu’aurait eue le trajet avec ce seul type d’événement.',
     name: {
       harsh_brake: 'Freinage',
       harsh_accel: 'Accélération',
@@ -81,9 +98,6 @@ export const tripDetail: Catalogue['tripDetail'] = {
     title: 'Événements',
     none: 'Aucun événement sur ce trajet',
     noneDetail: 'Aucun point ne vous a été retiré.',
-    footnote:
-      'Chaque note part de 10, perd les points indiqués et s’arrête à 0. Un même événement coûte plus cher sur un trajet court.',
-    showAll: 'Voir les {{total}}\u00A0événements',
     marker: '{{type}} à {{time}}',
     overLimit: {
       road: '{{speed}} au lieu de {{limit}}',
@@ -96,6 +110,11 @@ export const tripDetail: Catalogue['tripDetail'] = {
       safety: 'Il a fait baisser de {{points}} la note de sécurité de ce trajet.',
       distraction: 'Il a fait baisser de {{points}} la note de distraction de ce trajet.',
       unknown: 'Il a fait baisser de {{points}} une note de ce trajet.',
+    },
+    noCost: {
+      tiny: 'Il a coûté moins d’un dixième de point.',
+      overlap: 'Il n’a rien coûté de plus, car ce temps compte déjà comme usage du téléphone.',
+      noScore: 'Il n’a rien coûté, car cette note n’a pas été mesurée.',
     },
     time: 'Heure',
     speed: 'Vitesse',
@@ -149,6 +168,15 @@ export const tripDetail: Catalogue['tripDetail'] = {
   },
   measurement: {
     title: 'Derrière les notes',
+    points:
+      'Chaque note part de 10 et s’arrête à 0. Les points perdus sont répartis entre ses événements, par dixièmes et selon leur gravité. Un même événement coûte plus cher sur un trajet court.',
+    subScores: 'Le détail donne la note qu’aurait eue le trajet avec un seul type d’événement.',
+    rate: {
+      km: 'Événements pondérés pour 100\u00A0km',
+      miles: 'Événements pondérés pour 62\u00A0miles (100\u00A0km)',
+    },
+    rateExplained:
+      'La note de sécurité vaut 10 moins ce chiffre. Un événement pèse 0,5, 1 ou 2 selon son intensité.',
     phoneUse: 'Téléphone utilisé en roulant',
     unlocks: 'Déverrouillages en roulant',
     measuredShare: 'Part du trajet mesurée',
