@@ -1,8 +1,9 @@
 /** @jest-environment-options {"backend": {"hasWorker": false}} */
 import { WEEKDAYS } from '@fleet/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { backend, tripsOnServer } from '../../apps/mobile/test/backend';
 import { aShortDrive } from '../../apps/mobile/test/drives';
+import { swipeRow } from '../../apps/mobile/test/gestures';
 import { goOffline, press, typeInto } from '../../apps/mobile/test/showApp';
 import { openNewestTrip } from '../../apps/mobile/test/showHome';
 import { monthsAgo, openMileage, showTrips } from '../../apps/mobile/test/showMileage';
@@ -15,6 +16,29 @@ async function purposesOnServer({ phone, server, trips }) {
 }
 
 describe('promise: a trip is business or private', () => {
+  test('one swipe in the list changes it, with no network too', async () => {
+    const shown = await showTrips([{ purpose: 'business' }, {}]);
+    await goOffline(shown.phone);
+
+    for (const { id } of shown.trips) await swipeRow(id, 'right');
+
+    expect(await screen.findByRole('button', { name: /, Private,/ })).toBeOnTheScreen();
+    expect(await purposesOnServer(shown)).toEqual(['private', 'business']);
+  });
+
+  test('a screen reader has an action for it', async () => {
+    const shown = await showTrips([{}]);
+    const row = await screen.findByTestId('trip-row');
+    const { name } = row.props.accessibilityActions.find(
+      ({ label }) => label === 'Mark as business',
+    );
+
+    await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: name } });
+
+    await screen.findByRole('button', { name: /, Business,/ });
+    expect(await purposesOnServer(shown)).toEqual(['business']);
+  });
+
   test('its detail sets the purpose and a note', async () => {
     const { driver, phone } = await showTrips([{}]);
     await openNewestTrip();
@@ -37,7 +61,7 @@ describe('promise: a trip is business or private', () => {
     await screen.findByText(/^3 trips are neither business nor private/);
     await press('Sort trips');
 
-    await press('Tick those not sorted');
+    await press('Tick unsorted');
     await press(/ 7\.0\skm/, 'checkbox');
     await press('Mark as business');
     await press('Back');

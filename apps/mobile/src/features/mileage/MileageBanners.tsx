@@ -1,4 +1,5 @@
 import { holdsUpClaim } from '@fleet/domain';
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -9,11 +10,12 @@ import type { Mileage } from './useMileage';
 
 /** Why the month's total may not be all that the driver is owed. */
 export function MileageBanners({
-  mileage: { trips, refusedCount },
+  mileage: { month, trips, refusedCount },
 }: {
   mileage: Mileage;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const unsortedCount = trips.filter(({ purpose }) => !purpose).length;
   const waitingCount = trips.filter(holdsUpClaim).length;
   return (
@@ -23,6 +25,10 @@ export function MileageBanners({
           icon={ListChecks}
           tone="fair"
           message={t('mileage.unsorted', { count: unsortedCount })}
+          action={{
+            label: t('mileage.sort.open'),
+            onPress: () => navigation.navigate('SortTrips', { month }),
+          }}
         />
       )}
       {waitingCount > 0 && (

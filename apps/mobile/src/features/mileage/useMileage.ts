@@ -23,6 +23,7 @@ export interface VehicleMileage {
 }
 
 export interface Mileage {
+  month: Month;
   /** Those that count, newest first. */
   trips: TripRow[];
   /** Business trips that the server turned down, and so cannot count. */
@@ -81,6 +82,7 @@ function mileageOf({ month, vehicles, claim }: HeldMonth, known: TripRow[]): Mil
     ...[...business, ...(claim?.lines ?? [])].map(({ vehicleId }) => vehicleId),
   ]);
   return {
+    month,
     trips,
     claim,
     refusedCount: business.filter(({ upload }) => upload === 'refused').length,

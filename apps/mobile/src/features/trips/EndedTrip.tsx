@@ -1,3 +1,4 @@
+import { countsAsMileage } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -13,6 +14,8 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
+import { PurposeTag } from '../mileage/PurposeTag';
+import { usePurposeSwipe } from '../mileage/usePurposeSwipe';
 import { RouteThumbnail } from './RouteThumbnail';
 import { shownStatus } from './shownStatus';
 import { TripFacts } from './TripFacts';
@@ -31,6 +34,10 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
   const isWide = width / fontScale >= WIDE_SCREEN_FROM;
   const deleteTrip = useDeleteTrip(trip.id);
   const sentence = useSpokenTrip(trip);
+  const otherPurpose = usePurposeSwipe(
+    trip.id,
+    trip.purpose === 'business' ? 'private' : 'business',
+  );
   const deletion: SwipeAction = {
     label: t('trips.swipeToDelete'),
     icon: Trash,
@@ -38,7 +45,11 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
     onSwipe: deleteTrip.run,
   };
   return (
-    <SwipeRow itemKey={trip.id} right={deletion}>
+    <SwipeRow
+      itemKey={trip.id}
+      left={countsAsMileage(trip) ? otherPurpose : undefined}
+      right={deletion}
+    >
       {(screenReaderActions) => (
         <Pressable
           testID="trip-row"
@@ -52,7 +63,10 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
           <Row aria-hidden gap="md">
             <RouteThumbnail trip={trip} size={THUMBNAIL_SIZE[isWide ? 'wide' : 'narrow']} />
             <Column fills gap="xs">
-              <Text variant="headline">{format.timeRange(trip)}</Text>
+              <Row wraps spreads gap="xs">
+                <Text variant="headline">{format.timeRange(trip)}</Text>
+                {trip.purpose && countsAsMileage(trip) && <PurposeTag purpose={trip.purpose} />}
+              </Row>
               <TripFacts trip={trip} />
               {isWide && <Outcome trip={trip} />}
             </Column>
@@ -90,6 +104,7 @@ function useSpokenTrip(trip: ShownTrip): string {
     format.distance(trip.distanceKm),
     format.duration(trip.durationMin),
     ...outcome,
+    ...(trip.purpose && countsAsMileage(trip) ? [t(`mileage.purpose.${trip.purpose}`)] : []),
     t(trip.isSynced ? 'trips.synced' : 'trips.notSynced'),
   ].join(', ');
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { observeHeldFrom, observeLacksNewestTrips, observeNewestTrips } from '../../data/queries';
 import { useAccount } from '../../runtime/hooks';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
 import { EmptyState, LoadingState } from '../../ui/states';
@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
+import { MileageLink } from '../mileage/MileageLink';
 import { AfterFirstPull } from './AfterFirstPull';
 import { AwaitingOlderTrips } from './AwaitingOlderTrips';
 import { groupByDay, type TripListItem } from './groupByDay';
@@ -87,17 +88,20 @@ function NextPage(): ReactNode {
   return heldFrom ? <AwaitingOlderTrips pull={pullOlderTrips} version={heldFrom} /> : null;
 }
 
-function renderItem({ item }: { item: TripListItem }): ReactElement {
-  if (item.type === 'day') return <DayHeading date={item.date} />;
+function renderItem({ item, index }: { item: TripListItem; index: number }): ReactElement {
+  if (item.type === 'day') return <DayHeading date={item.date} isFirst={index === 0} />;
   return <TripListRow trip={item.trip} isFirst={item.isFirst} isLast={item.isLast} />;
 }
 
-function DayHeading({ date }: { date: string }): ReactNode {
+function DayHeading({ date, isFirst }: { date: string; isFirst: boolean }): ReactNode {
   const format = useFormat();
   return (
-    <Text role="heading" variant="label" color="textSoft" style={styles.day}>
-      {format.day(date)}
-    </Text>
+    <Row wraps spreads style={!isFirst && styles.day}>
+      <Text role="heading" variant="label" color="textSoft">
+        {format.day(date)}
+      </Text>
+      {isFirst && <MileageLink />}
+    </Row>
   );
 }
 

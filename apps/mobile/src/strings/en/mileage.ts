@@ -1,6 +1,7 @@
 export const mileage = {
   title: 'Business mileage',
-  summary: 'Your months’ totals, to submit for payroll',
+  link: 'Mileage',
+  summary: 'Monthly totals, to submit for payroll',
   purpose: { label: 'Purpose', business: 'Business', private: 'Private', unsorted: 'Not sorted' },
   makeIt: { business: 'Mark as business', private: 'Mark as private' },
   note: {
@@ -34,9 +35,10 @@ export const mileage = {
   deletedVehicle: '{{name}} (deleted)',
   sort: {
     title: 'Sort trips',
+    open: 'Sort',
     hint: 'Tick trips to mark several at once. Or swipe one: right for business, left for private.',
     all: 'Tick all',
-    unsorted: 'Tick those not sorted',
+    unsorted: 'Tick unsorted',
     none: 'Tick none',
     chosen_one: '{{count}} trip ticked',
     chosen_other: '{{count}} trips ticked',

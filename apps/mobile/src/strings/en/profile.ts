@@ -54,7 +54,7 @@ export const profile = {
     question: {
       title: 'Delete all your data?',
       message:
-        'Detection stops now. Your account, trips, scores, vehicles, challenge entries and tips are erased from the server and from this phone, and you are signed out. Any back-office access ends too. This cannot be undone.',
+        'Detection stops now. Your account, trips, scores, vehicles, challenge entries and tips are erased from the server and from this phone, and you are signed out. Payroll can no longer download your mileage. Any back-office access ends too. This cannot be undone.',
       confirmLabel: 'Delete my data',
     },
     cancel: 'Cancel the request',

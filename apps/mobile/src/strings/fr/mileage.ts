@@ -1,7 +1,8 @@
 import type { Catalogue } from '../Catalogue';
 
 export const mileage: Catalogue['mileage'] = {
-  title: 'Distance professionnelle',
+  title: 'Distance pro',
+  link: 'Distance pro',
   summary: 'Vos totaux mensuels, à déclarer pour la paie',
   purpose: { label: 'Usage', business: 'Pro', private: 'Privé', unsorted: 'Non classé' },
   makeIt: { business: 'Classer en pro', private: 'Classer en privé' },
@@ -37,6 +38,7 @@ export const mileage: Catalogue['mileage'] = {
   deletedVehicle: '{{name}} (supprimé)',
   sort: {
     title: 'Classer les trajets',
+    open: 'Classer',
     hint: 'Cochez des trajets pour les classer ensemble. Ou balayez-en un\u00A0: à droite pour pro, à gauche pour privé.',
     all: 'Tout cocher',
     unsorted: 'Cocher les non classés',

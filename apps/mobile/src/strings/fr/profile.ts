@@ -57,7 +57,7 @@ export const profile: Catalogue['profile'] = {
     question: {
       title: 'Supprimer toutes vos données\u00A0?',
       message:
-        'La détection s’arrête immédiatement. Votre compte, vos trajets, notes, véhicules, participations aux défis et conseils seront effacés du serveur et de ce téléphone, et votre session sera fermée. Tout accès au back-office prendra fin. Cette action est définitive.',
+        'La détection s’arrête immédiatement. Votre compte, vos trajets, notes, véhicules, participations aux défis et conseils seront effacés du serveur et de ce téléphone, et votre session sera fermée. La paie ne pourra plus télécharger vos déclarations. Tout accès au back-office prendra fin. Cette action est définitive.',
       confirmLabel: 'Tout supprimer',
     },
     cancel: 'Annuler la demande',

@@ -42,7 +42,7 @@ export function MileageScreen({ route }: RouteProps<'Mileage'>): ReactNode {
           <>
             {mileage.claim && <ClaimCard claim={mileage.claim} vehicles={mileage.vehicles} />}
             <MileageBanners mileage={mileage} />
-            <MonthTotals month={month} mileage={mileage} />
+            <MonthTotals mileage={mileage} />
           </>
         )}
       </Pulled>

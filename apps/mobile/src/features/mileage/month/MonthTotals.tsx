@@ -1,4 +1,4 @@
-import { mileageKm, type Month } from '@fleet/domain';
+import { mileageKm } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +12,11 @@ import { PurposeTag } from '../PurposeTag';
 import type { Mileage } from '../useMileage';
 import { useMileageWords } from '../useMileageWords';
 
-export function MonthTotals({ month, mileage }: { month: Month; mileage: Mileage }): ReactNode {
+export function MonthTotals({ mileage }: { mileage: Mileage }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const words = useMileageWords();
-  const { trips, vehicles } = mileage;
+  const { month, trips, vehicles } = mileage;
   const business = trips.filter(({ purpose }) => purpose === 'business');
   const own = trips.filter(({ purpose }) => purpose === 'private');
   const total = words.total(vehicles);

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TripRow } from '../../../data/rows';
 import { Button } from '../../../ui/Button';
 import { Divider } from '../../../ui/Card';
@@ -42,11 +42,13 @@ function Shortcuts({ trips, tickedIds, onTick }: Props): ReactNode {
   const { t } = useTranslation();
   const unsorted = trips.filter(({ purpose }) => !purpose);
   const shortcut = (name: 'all' | 'none' | 'unsorted', chosen: TripRow[]): ReactNode => (
-    <Button
-      label={t(`mileage.sort.${name}`)}
-      variant="secondary"
-      onPress={() => onTick(chosen.map(({ id }) => id))}
-    />
+    <View style={styles.shortcut}>
+      <Button
+        label={t(`mileage.sort.${name}`)}
+        variant="secondary"
+        onPress={() => onTick(chosen.map(({ id }) => id))}
+      />
+    </View>
   );
   return (
     <Column gap="md" style={styles.shortcuts}>
@@ -61,4 +63,7 @@ function Shortcuts({ trips, tickedIds, onTick }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ shortcuts: { padding: space.lg } });
+const styles = StyleSheet.create({
+  shortcuts: { padding: space.lg },
+  shortcut: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -27,9 +27,7 @@ export function TripToSort({ trip, isTicked, onPress }: Props): ReactNode {
   const toBusiness = usePurposeSwipe(trip.id, 'business');
   const toPrivate = usePurposeSwipe(trip.id, 'private');
   const day = format.day(tripDate(trip));
-  const facts = [format.timeRange(trip), format.distance(trip.distanceKm), trip.note].filter(
-    Boolean,
-  );
+  const facts = [format.timeRange(trip), format.distance(trip.distanceKm)];
   const purpose = t(`mileage.purpose.${trip.purpose ?? 'unsorted'}`);
   return (
     <SwipeRow itemKey={`sort-${trip.id}`} left={toBusiness} right={toPrivate}>
@@ -38,7 +36,7 @@ export function TripToSort({ trip, isTicked, onPress }: Props): ReactNode {
           {...screenReaderActions}
           role="checkbox"
           aria-checked={isTicked}
-          aria-label={[day, ...facts, purpose].join(', ')}
+          aria-label={[day, ...facts, purpose, trip.note].filter(Boolean).join(', ')}
           onPress={onPress}
           style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
@@ -48,13 +46,18 @@ export function TripToSort({ trip, isTicked, onPress }: Props): ReactNode {
             color={isTicked ? 'accent' : 'textSoft'}
           />
           <Column aria-hidden fills gap="xs">
-            <Row wraps spreads>
-              <Text>{day}</Text>
+            <Text>{day}</Text>
+            <Row wraps spreads gap="xs">
+              <Text variant="detail" color="textSoft">
+                {facts.join(' · ')}
+              </Text>
               <PurposeTag purpose={trip.purpose} />
             </Row>
-            <Text variant="detail" color="textSoft">
-              {facts.join(' · ')}
-            </Text>
+            {trip.note ? (
+              <Text variant="detail" color="textSoft">
+                {trip.note}
+              </Text>
+            ) : null}
           </Column>
         </Pressable>
       )}

@@ -27,7 +27,7 @@ export function SubmitMileageScreen({ route }: RouteProps<'SubmitMileage'>): Rea
   const { trips = [], vehicles = [], claim } = pulled.copy ?? {};
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(typedClaimSchema(vehicles, format.unit)),
+    resolver: zodResolver(typedClaimSchema(vehicles, format.unit), undefined, { raw: true }),
     // A sync may bring another vehicle or claim while the form is open.
     values: typedClaim({ vehicles, claim }, format.unit),
     resetOptions: { keepDirtyValues: true },

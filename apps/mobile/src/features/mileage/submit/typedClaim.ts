@@ -62,33 +62,24 @@ export function largestCorrection(
 export function typedClaimSchema(
   vehicles: VehicleMileage[],
   unit: DistanceUnit,
-): z.ZodType<TypedClaim, TypedClaim> {
-  const uncorrected = z.object({
-    direction: z.literal('none'),
-    distance: z.string(),
-    reason: z.string(),
-  });
-  const fields = vehicles.map((line) => {
-    const corrected = (['add', 'subtract'] as const).map((direction) =>
-      z.object({
-        direction: z.literal(direction),
-        distance: typedNumber
-          .pipe(
-            z
-              .number()
-              .min(0.1, 'not_a_distance')
-              .max(
-                largestCorrection(line, direction, unit),
-                direction === 'add' ? 'too_big' : 'more_than_recorded',
-              ),
-          )
-          .transform(String),
-        reason: lineOfText(CORRECTION_REASON_LENGTH),
-      }),
-    );
-    return [fieldOf(line), z.discriminatedUnion('direction', [uncorrected, ...corrected])] as const;
-  });
+): z.ZodType<unknown, TypedClaim> {
+  const fields = vehicles.map((line) => [fieldOf(line), correctionSchema(line, unit)] as const);
   return z.object(Object.fromEntries(fields));
+}
+
+function correctionSchema(
+  line: VehicleMileage,
+  unit: DistanceUnit,
+): z.ZodType<unknown, TypedCorrection> {
+  const reason = lineOfText(CORRECTION_REASON_LENGTH);
+  const distance = z.number().min(0.1, 'not_a_distance');
+  const added = distance.max(largestCorrection(line, 'add', unit), 'too_big');
+  const takenOff = distance.max(largestCorrection(line, 'subtract', unit), 'more_than_recorded');
+  return z.discriminatedUnion('direction', [
+    z.object({ direction: z.literal('none'), distance: z.string(), reason: z.string() }),
+    z.object({ direction: z.literal('add'), distance: typedNumber.pipe(added), reason }),
+    z.object({ direction: z.literal('subtract'), distance: typedNumber.pipe(takenOff), reason }),
+  ]);
 }
 
 /** What the form would submit. A distance that is not yet a number counts as none. */

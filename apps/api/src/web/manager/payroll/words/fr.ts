@@ -2,9 +2,9 @@ import type { en } from './en.ts';
 
 export const fr: typeof en = {
   title: 'Kilométrage professionnel',
-  lead: 'Les totaux déclarés par les conducteurs, pour chaque véhicule. Leurs trajets et leurs notes restent privés.',
+  lead: 'Les totaux déclarés par les conducteurs, pour chaque véhicule. Leurs trajets et leurs mémos restent privés.',
   empty:
-    'Personne n’a encore déclaré de kilométrage. Les conducteurs le font dans l’application, sous Distance professionnelle.',
+    'Personne n’a encore déclaré de kilométrage. Les conducteurs le font dans l’application, sous Distance pro.',
   months: {
     month: 'Mois',
     drivers: 'Conducteurs',
