@@ -87,7 +87,7 @@ describe('promise: managers get a Fleet view that keeps the five-driver rule', (
   test('it says of five healthy phones no more than a band', async () => {
     await openFleetAfter(...times(5, {}));
 
-    expect(await screen.findByText('Healthy on at least 80% of phones')).toBeOnTheScreen();
+    expect(await screen.findByText('Healthy on about 80% of phones or more')).toBeOnTheScreen();
   });
 
   test('a company with no teams sees no word of them', async () => {

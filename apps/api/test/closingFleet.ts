@@ -50,3 +50,9 @@ export async function aClosingFleet(backend) {
       readFleetReport(backend.db, manager, choice, backend.services.now()),
   };
 }
+
+/** As far as closing a week reads it. It was written early on its Monday. */
+export function aTipRow(user, focus: string, weekStart: string) {
+  const review = { trips: 5, distanceKm: 100, weakness: null };
+  return { userId: user.id, focus, weekStart, review, createdAt: `${weekStart}T03:00:00Z` };
+}

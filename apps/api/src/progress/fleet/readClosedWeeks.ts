@@ -12,7 +12,7 @@ export interface ClosedWeek {
   /** The company's sums, or those of each chosen team that has any. */
   sums: Sums[];
   /** By the id of each team that is compared. */
-  teamScores: Map<string | null, TopicSums>;
+  teamScores: Partial<Record<string, TopicSums>>;
 }
 
 interface Scope {
@@ -22,9 +22,8 @@ interface Scope {
   weekStarts: IsoDate[];
 }
 
-const SCORES_ALONE = sql<TopicSums>`(
-  select jsonb_strip_nulls(to_jsonb(scores))
-  from jsonb_to_record(sums -> 'all') as scores (safety jsonb, distraction jsonb, smooth jsonb)
+const SCORES_BY_TEAM = sql<ClosedWeek['teamScores']>`json_object_agg(
+  team_id, json_build_object('safety', safety, 'distraction', distraction, 'smooth', smooth)
 )`;
 
 export async function latestClosedWeek(db: Db, companyId: string): Promise<IsoDate | undefined> {
@@ -54,8 +53,9 @@ export async function readClosedWeeks(
     .where(teamIds ? sql<boolean>`team_id = any(${teamIds})` : sql<boolean>`team_id is null`)
     .execute();
   const compared = await closed
-    .select(['teamId', SCORES_ALONE.as('scores')])
+    .select(SCORES_BY_TEAM.as('teamScores'))
     .where(sql<boolean>`team_id = any(${comparedTeamIds})`)
+    .groupBy('weekStart')
     .execute();
   const own = await db
     .selectFrom('pooledWeeks')
@@ -71,7 +71,7 @@ export async function readClosedWeeks(
       weekStart,
       isOwn,
       sums: chosen.filter(isShown).map(({ sums }) => sums),
-      teamScores: new Map(compared.filter(isShown).map(({ teamId, scores }) => [teamId, scores])),
+      teamScores: compared.find(isShown)?.teamScores ?? {},
     };
   });
 }

@@ -72,14 +72,12 @@ function compareContexts(period: ClosedWeek[]): FleetPeriod['contexts'] {
 }
 
 function compareTeams(period: ClosedWeek[], teams: Team[]): FleetPeriod['teams'] {
-  const { bars, weeks } = sameWeeks(
-    teams,
-    period,
-    ({ id }, week) => week.teamScores.get(id)?.safety !== undefined,
+  const { bars, weeks } = sameWeeks(teams, period, ({ id }, week) =>
+    Boolean(week.teamScores[id]?.safety),
   );
   const rows = teams.map((team) => {
     const ownWeeks = bars.includes(team) ? weeks : [];
-    return { ...team, ...scoresOf(ownWeeks.flatMap((week) => week.teamScores.get(team.id) ?? [])) };
+    return { ...team, ...scoresOf(ownWeeks.flatMap((week) => week.teamScores[team.id] ?? [])) };
   });
   return { rows, weeks: weeks.length };
 }

@@ -33,7 +33,7 @@ export const fleet = {
     bands: {
       low: 'Healthy on fewer than half of phones',
       middle: 'Healthy on about 50 to 80% of phones',
-      high: 'Healthy on at least 80% of phones',
+      high: 'Healthy on about 80% of phones or more',
     },
     when: 'When the last week closed',
     tooFew: 'This needs a closed week in which {{drivers}} drivers had set the app up.',

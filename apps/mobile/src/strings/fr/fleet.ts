@@ -35,7 +35,7 @@ export const fleet: Catalogue['fleet'] = {
     bands: {
       low: 'Fonctionne sur moins de la moitié des téléphones',
       middle: 'Fonctionne sur environ 50 à 80\u00A0% des téléphones',
-      high: 'Fonctionne sur au moins 80\u00A0% des téléphones',
+      high: 'Fonctionne sur environ 80\u00A0% des téléphones ou plus',
     },
     when: 'À la clôture de la dernière semaine',
     tooFew:

@@ -2,7 +2,11 @@ create table closed_weeks (
   company_id uuid not null references companies on delete cascade,
   team_id uuid references teams on delete cascade,
   week_start date not null,
-  sums jsonb not null
+  sums jsonb not null,
+  -- Comparing teams reads these alone.
+  safety jsonb generated always as (sums #> '{all,safety}') stored,
+  distraction jsonb generated always as (sums #> '{all,distraction}') stored,
+  smooth jsonb generated always as (sums #> '{all,smooth}') stored
 );
 create unique index on closed_weeks (company_id, week_start) where team_id is null;
 create unique index on closed_weeks (team_id, week_start);

@@ -1,20 +1,27 @@
 import type { EventType, IsoDate } from '@fleet/domain';
+import type { GeneratedAlways } from 'kysely';
 import type { Instant, Json } from './columns.ts';
 
-export type TripMeasure = 'safety' | 'distraction' | 'smooth' | EventType;
+type ScoreMeasure = 'safety' | 'distraction' | 'smooth';
+export type TripMeasure = ScoreMeasure | EventType;
 export type Measure = TripMeasure | 'drove' | 'healthy';
 
 /** A figure is the total divided by the weight, which is in kilometres, minutes or people. */
 export type Sum = [total: number, weight: number];
 
-export type TopicSums = Partial<Record<Measure, Sum>>;
+export type TopicSums = Partial<Record<Measure, Sum | null>>;
 
 /** By topic, such as `all` or `night`. What too few drivers stood behind is absent. */
 export type Sums = Partial<Record<string, TopicSums>>;
 
 export interface ClosedWeekTables {
   /** Written once. Each closed week has a row with no team, which is the whole company's. */
-  closedWeeks: { companyId: string; teamId: string | null; weekStart: IsoDate; sums: Json<Sums> };
+  closedWeeks: {
+    companyId: string;
+    teamId: string | null;
+    weekStart: IsoDate;
+    sums: Json<Sums>;
+  } & Record<ScoreMeasure, GeneratedAlways<Sum | null>>;
   /** The weeks whose figures hold some of this driver's trips. */
   pooledWeeks: { userId: string; weekStart: IsoDate; lastTripAt: Instant };
   /** A manager may remember what an entry showed before it was withdrawn. */

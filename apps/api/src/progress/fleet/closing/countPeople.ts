@@ -2,14 +2,10 @@ import { addDays, type IsoDate } from '@fleet/domain';
 import type { Sum } from '../../../platform/db/tables/closedWeeks.ts';
 import { addSums } from '../sums.ts';
 import { whatIsShown } from './entries.ts';
-import { formPools } from './pools.ts';
+import { formPools, type Member } from './pools.ts';
 import type { Driver } from './readDrivers.ts';
-import { mayBePooled } from './readTrips.ts';
 
-interface Person {
-  driver: Driver;
-  shown: string;
-}
+type Person = Member & { driver: Driver };
 
 /** People are pooled as trips are, since a leaderboard shows whose phone is recording. */
 export function poolPeople(drivers: Driver[], weekStart: IsoDate): Person[][] {
@@ -23,15 +19,19 @@ export function poolPeople(drivers: Driver[], weekStart: IsoDate): Person[][] {
       );
       return { driver, shown: whatIsShown(entries) };
     });
-  return formPools(people.filter(mayBePooled));
+  return formPools(people);
 }
 
-/** "All" or "none" would tell of each person in a pool, so those count as all but one, and one. */
+/**
+ * "All" or "none" would tell of each person in a pool. So all and all but one give the same count,
+ * half-way between the two, as do none and one.
+ */
 export function countPeople(pools: Person[][], counts: (driver: Driver) => boolean): Sum {
   return addSums(
     pools.map((pool) => {
       const count = pool.filter(({ driver }) => counts(driver)).length;
-      return [Math.min(Math.max(count, 1), pool.length - 1), pool.length];
+      if (count >= pool.length - 1) return [pool.length - 0.5, pool.length];
+      return [count <= 1 ? 0.5 : count, pool.length];
     }),
   );
 }

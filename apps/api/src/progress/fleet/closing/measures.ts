@@ -1,8 +1,8 @@
 import { EVENT_TYPES, SAFETY_EVENT_TYPES, type EventType } from '@fleet/domain';
 import type { Sum, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
 import { addSums } from '../sums.ts';
-import { isCrowdOrNobody } from './pools.ts';
-import type { PoolTrip, WeekTrip } from './readTrips.ts';
+import { firstDrivers } from './pools.ts';
+import type { WeekTrip } from './readTrips.ts';
 
 export const TRIP_MEASURES: TripMeasure[] = ['safety', 'distraction', 'smooth', ...EVENT_TYPES];
 
@@ -10,18 +10,17 @@ export function sumTrips(trips: WeekTrip[], measure: TripMeasure): Sum {
   return addSums(trips.map((trip) => sumOfTrip(trip, measure)));
 }
 
-/** The trips whose phone measured this. The others hide nobody. */
-export function measuring<Trip extends WeekTrip>(trips: Trip[], measure: TripMeasure): Trip[] {
-  return trips.filter((trip) => {
-    const [, weight] = sumOfTrip(trip, measure);
-    return weight > 0;
-  });
+/** A trip whose phone did not take a measure hides nobody in it. */
+export function isMeasured(trip: WeekTrip, measure: TripMeasure): boolean {
+  const [, weight] = sumOfTrip(trip, measure);
+  return weight > 0;
 }
 
-/** Whether this is a type of event that some of these drivers had, but fewer than five. */
-export function isRareEvent(trips: PoolTrip[], measure: TripMeasure): boolean {
-  const withIt = trips.filter(({ eventTypes }) => eventTypes.some((type) => type === measure));
-  return !isCrowdOrNobody(measuring(withIt, measure));
+/** Up to five of the drivers who had a type of event. None for any other measure. */
+export function driversWith(measure: TripMeasure, trips: WeekTrip[]): string[] {
+  const hasIt = (trip: WeekTrip): boolean =>
+    trip.eventTypes.some((type) => type === measure) && isMeasured(trip, measure);
+  return firstDrivers(trips.values().filter(hasIt));
 }
 
 function sumOfTrip(trip: WeekTrip, measure: TripMeasure): Sum {

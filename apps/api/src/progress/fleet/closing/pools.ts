@@ -7,20 +7,31 @@ import { FLEET_MIN_DRIVERS } from '@fleet/domain';
 /** A trip or, for a count of people, a driver. */
 export interface Member {
   driver: { id: string; teamId: string | null };
-  /** Names what leaderboards have shown of it. Empty for nothing. */
-  shown: string;
+  /** What leaderboards have shown of it: empty for nothing, and null if it may be in no pool. */
+  shown: string | null;
 }
 
-export function isCrowd(members: Member[]): boolean {
-  return driversOf(members).size >= FLEET_MIN_DRIVERS;
+/** The ids of their first five drivers, or of all if there are fewer. */
+export function firstDrivers(members: Iterable<Member>): string[] {
+  const ids = new Set<string>();
+  for (const { driver } of members) {
+    if (ids.add(driver.id).size === FLEET_MIN_DRIVERS) break;
+  }
+  return [...ids];
 }
 
-export function isCrowdOrNobody(members: Member[]): boolean {
-  return members.length === 0 || isCrowd(members);
+export function isCrowd(members: Iterable<Member>): boolean {
+  return firstDrivers(members).length === FLEET_MIN_DRIVERS;
+}
+
+/** Some, but fewer than five. An id may be repeated. */
+export function areFew(driverIds: string[]): boolean {
+  return driverIds.length > 0 && new Set(driverIds).size < FLEET_MIN_DRIVERS;
 }
 
 export function byWhatWasShown<M extends Member>(members: M[]): M[][] {
-  return [...Map.groupBy(members, ({ shown }) => shown).values()];
+  const poolable = members.filter(({ shown }) => shown !== null);
+  return [...Map.groupBy(poolable, ({ shown }) => shown).values()];
 }
 
 /** Those who are too few in their team share a pool across teams. The last few are left out. */
@@ -31,12 +42,10 @@ export function formPools<M extends Member>(members: M[]): M[][] {
   });
 }
 
-/** The pools of each team, and under null those of no one team. */
-export function byTeam<M extends Member>(pools: M[][]): Map<string | null, M[][]> {
-  return Map.groupBy(pools, (pool) => {
-    const { teamId } = pool[0].driver;
-    return pool.every(({ driver }) => driver.teamId === teamId) ? teamId : null;
-  });
+/** Null unless the whole pool is of one team. */
+export function teamOf(pool: Member[]): string | null {
+  const { teamId } = pool[0].driver;
+  return pool.every(({ driver }) => driver.teamId === teamId) ? teamId : null;
 }
 
 /**
@@ -48,8 +57,8 @@ export function dividePool<M extends Member>(pool: M[], kindOf: (member: M) => u
   if (rest.length === 0) return crowds;
   if (isCrowd(rest)) return [...crowds, rest];
 
-  const [largest, ...others] = crowds.sort((a, b) => driversOf(b).size - driversOf(a).size);
-  const mixedDrivers = [...driversOf([...rest, ...largest])].slice(0, FLEET_MIN_DRIVERS);
+  const [largest, ...others] = crowds.sort((first, second) => second.length - first.length);
+  const mixedDrivers = firstDrivers([...rest, ...largest]);
   const moved = largest.filter(({ driver }) => mixedDrivers.includes(driver.id));
   const kept = largest.filter(({ driver }) => !mixedDrivers.includes(driver.id));
   return isCrowd(kept)
@@ -68,8 +77,4 @@ function sortOut<M extends Member>(
     (kind && isCrowd(group) ? crowds : rest).push(group);
   }
   return { crowds, rest: rest.flat() };
-}
-
-function driversOf(members: Member[]): Set<string> {
-  return new Set(members.map(({ driver }) => driver.id));
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database.ts';
 import type { TripRow } from '../../../platform/db/tables/trips.ts';
 import { countsTrip, whatIsShown } from './entries.ts';
+import type { Member } from './pools.ts';
 import type { Driver } from './readDrivers.ts';
 
 /** So that no query of a large company nears its time limit. */
@@ -19,19 +20,9 @@ const COUNTED_EVENT_TYPES = sql<EventType[]>`array(
 
 type Figures = 'startAt' | 'distanceKm' | 'durationMin' | 'safetyScore' | 'distractionScore';
 
-export interface WeekTrip extends Pick<TripRow, Figures>, TripConditions, SmoothDistance {
+export interface WeekTrip extends Member, Pick<TripRow, Figures>, TripConditions, SmoothDistance {
   driver: Driver;
   eventTypes: EventType[];
-  /** What leaderboards have shown of it. Null for a trip that may be in no pool. */
-  shown: string | null;
-}
-
-export type PoolTrip = WeekTrip & { shown: string };
-
-export function mayBePooled<M extends { shown: string | null }>(
-  member: M,
-): member is M & { shown: string } {
-  return member.shown !== null;
 }
 
 export async function readTrips(
@@ -54,7 +45,7 @@ export async function readTrips(
     for (const driver of some) {
       for (const row of rowsOf.get(driver.id) ?? []) {
         const entries = driver.entries.filter((entry) => countsTrip(entry, row));
-        trips.push({ ...row, driver, shown: driver.isKnown ? null : whatIsShown(entries) });
+        trips.push({ driver, shown: driver.isKnown ? null : whatIsShown(entries), ...row });
       }
     }
   }

@@ -1,7 +1,7 @@
 import type { Sums, TopicSums } from '../../../platform/db/tables/closedWeeks.ts';
-import { isRareEvent, measuring, sumTrips, TRIP_MEASURES } from './measures.ts';
-import { byWhatWasShown, isCrowd } from './pools.ts';
-import { mayBePooled, type WeekTrip } from './readTrips.ts';
+import { driversWith, isMeasured, sumTrips, TRIP_MEASURES } from './measures.ts';
+import { areFew, byWhatWasShown, isCrowd } from './pools.ts';
+import type { WeekTrip } from './readTrips.ts';
 
 /**
  * Managers have seen this week with every driver in it, so a figure that left a few out would give
@@ -10,12 +10,12 @@ import { mayBePooled, type WeekTrip } from './readTrips.ts';
 export function sumFirstReleaseWeek(trips: WeekTrip[]): Sums {
   const all: TopicSums = {};
   for (const measure of TRIP_MEASURES) {
-    const measured = measuring(trips, measure);
-    const pooled = measured.filter(mayBePooled);
-    const pools = byWhatWasShown(pooled);
+    const measured = trips.filter((trip) => isMeasured(trip, measure));
+    const pools = byWhatWasShown(measured);
+    const pooled = pools.flat();
     const hidesThePooled = pools.length > 0 && pools.every(isCrowd);
     const hidesTheRest = pooled.length === measured.length || pooled.some(({ shown }) => !shown);
-    if (hidesThePooled && hidesTheRest && !isRareEvent(pooled, measure)) {
+    if (hidesThePooled && hidesTheRest && !areFew(driversWith(measure, pooled))) {
       all[measure] = sumTrips(measured, measure);
     }
   }

@@ -1,44 +1,44 @@
 import type { Sums, TopicSums, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
 import { addSums } from '../sums.ts';
-import { isRareEvent, measuring, sumTrips, TRIP_MEASURES } from './measures.ts';
-import { byTeam, isCrowd } from './pools.ts';
-import type { PoolTrip } from './readTrips.ts';
+import { TRIP_MEASURES } from './measures.ts';
+import { areFew } from './pools.ts';
+import type { TripPool } from './poolTrips.ts';
 import type { Topic } from './topics.ts';
 
-type Pool = PoolTrip[];
-
-const ALL_DRIVING: Topic = { name: 'all', measures: TRIP_MEASURES, covers: () => true };
-
 /** A pool counts towards a topic whole, or not at all. */
-export function sumPools(pools: Pool[], topics: Topic[]): Sums {
-  const counting = new Map(TRIP_MEASURES.map((measure) => [measure, poolsFor(measure, pools)]));
-  const sums: Sums = {};
-  for (const { name, measures, covers } of [ALL_DRIVING, ...topics]) {
-    const inside = pools.filter((pool) => pool.every(covers));
-    // A topic that nobody drove in is stored empty, which tells it from one that too few did.
-    if (inside.length === 0 && pools.some((pool) => pool.some(covers))) continue;
-
-    const topicSums: TopicSums = {};
+export function sumPools(pools: TripPool[], topics: Topic[]): Sums {
+  const tooRare = new Map(TRIP_MEASURES.map((measure) => [measure, whereRare(measure, pools)]));
+  function sumsOf(some: TripPool[], measures: readonly TripMeasure[]): TopicSums {
+    const sums: TopicSums = {};
     for (const measure of measures) {
-      const counted = inside.filter((pool) => counting.get(measure)?.has(pool));
-      if (counted.length === 0) continue;
-      topicSums[measure] = addSums(counted.map((pool) => sumTrips(pool, measure)));
+      const parts = some
+        .filter((pool) => !tooRare.get(measure)?.has(pool))
+        .flatMap((pool) => pool.measures.get(measure) ?? []);
+      if (parts.length > 0) sums[measure] = addSums(parts.map(({ sum }) => sum));
     }
-    sums[name] = topicSums;
+    return sums;
+  }
+
+  const sums: Sums = { all: sumsOf(pools, TRIP_MEASURES) };
+  for (const topic of topics) {
+    const inside = pools.filter(({ covered, trips }) => covered.get(topic) === trips.length);
+    // A topic that nobody drove in is stored empty, which tells it from one that too few did.
+    const hasTooFew = inside.length === 0 && pools.some(({ covered }) => covered.has(topic));
+    if (!hasTooFew) sums[topic.name] = sumsOf(inside, topic.measures);
   }
   return sums;
 }
 
 /**
- * A pool counts if five of its drivers' phones took the measure. A type of event must also be rare
- * neither in the whole, nor in what remains once the teams that show it are taken away.
+ * The pools in which a type of event does not count. Five drivers must have had it, or none: in the
+ * whole, and in what remains once the teams that show it are taken away.
  */
-function poolsFor(measure: TripMeasure, pools: Pool[]): Set<Pool> {
-  const measured = pools.filter((pool) => isCrowd(measuring(pool, measure)));
-  if (isRareEvent(measured.flat(), measure)) return new Set();
+function whereRare(measure: TripMeasure, pools: TripPool[]): Set<TripPool> {
+  const isRareIn = (some: TripPool[]): boolean =>
+    areFew(some.flatMap((pool) => pool.measures.get(measure)?.driversWithEvent ?? []));
+  if (isRareIn(pools)) return new Set(pools);
 
-  const teams = [...byTeam(measured).values()];
-  const remaining = teams.filter((team) => isRareEvent(team.flat(), measure)).flat();
-  const leftOut = isRareEvent(remaining.flat(), measure) ? remaining : [];
-  return new Set(measured).difference(new Set(leftOut));
+  const teams = [...Map.groupBy(pools, ({ teamId }) => teamId).values()];
+  const remaining = teams.filter(isRareIn).flat();
+  return new Set(isRareIn(remaining) ? remaining : []);
 }

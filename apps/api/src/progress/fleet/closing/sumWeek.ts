@@ -1,9 +1,10 @@
 import type { IsoDate } from '@fleet/domain';
 import type { Sums } from '../../../platform/db/tables/closedWeeks.ts';
 import { countPeople, poolPeople } from './countPeople.ts';
-import { byTeam, dividePool, formPools } from './pools.ts';
+import { formPools, teamOf } from './pools.ts';
+import { poolTrips } from './poolTrips.ts';
 import type { Driver } from './readDrivers.ts';
-import { mayBePooled, type WeekTrip } from './readTrips.ts';
+import type { WeekTrip } from './readTrips.ts';
 import { sumFirstReleaseWeek } from './sumFirstReleaseWeek.ts';
 import { sumPools } from './sumPools.ts';
 import { opposedTopics } from './topics.ts';
@@ -37,22 +38,19 @@ export function sumWeek(week: Week): SummedWeek {
 
   if (week.isOfFirstRelease) {
     const sums = withCounts(sumFirstReleaseWeek(trips), people);
-    return { rows: [{ teamId: null, sums }], pooled: formPools(trips.filter(mayBePooled)).flat() };
+    return { rows: [{ teamId: null, sums }], pooled: formPools(trips).flat() };
   }
 
   const topics = opposedTopics(drivers, weekStart);
-  let pools = formPools(trips.filter(mayBePooled));
-  for (const opposed of topics) {
-    const topicOf = (trip: WeekTrip): unknown => opposed.find(({ covers }) => covers(trip));
-    pools = pools.flatMap((pool) => dividePool(pool, topicOf));
-  }
+  const pools = poolTrips(trips, topics);
+  const company = { teamId: null, sums: withCounts(sumPools(pools, topics.flat()), people) };
 
-  const [poolsOf, peopleOf] = [byTeam(pools), byTeam(people)];
+  const poolsOf = Map.groupBy(pools, ({ teamId }) => teamId);
+  const peopleOf = Map.groupBy(people, teamOf);
   const teamIds = new Set([...poolsOf.keys(), ...peopleOf.keys()].filter((id) => id !== null));
   const teams = [...teamIds].map((teamId) => ({
     teamId,
     sums: withCounts(sumPools(poolsOf.get(teamId) ?? [], topics.flat()), peopleOf.get(teamId)),
   }));
-  const company = { teamId: null, sums: withCounts(sumPools(pools, topics.flat()), people) };
-  return { rows: [company, ...teams], pooled: pools.flat() };
+  return { rows: [company, ...teams], pooled: pools.flatMap((pool) => pool.trips) };
 }

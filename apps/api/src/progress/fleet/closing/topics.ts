@@ -32,15 +32,15 @@ const OPPOSED_CONTEXTS: TripContext[][] = [
   ['fluid', 'dense'],
 ];
 
-/** Lists of topics that share no trip. Pools are divided by each in turn, while they are large enough. */
+/** Lists of topics that share no trip. */
 export function opposedTopics(drivers: Driver[], weekStart: IsoDate): Topic[][] {
   const entries = drivers
     .flatMap((driver) => driver.entries)
     .filter(({ state, withdrawnAt }) => state === 'published' && withdrawnAt === null);
   const entriesByChallenge = Map.groupBy(entries, ({ challengeId }) => challengeId);
   return [
-    ...OPPOSED_CONTEXTS.map((contexts) => contexts.map(contextTopic)),
     ...entriesByChallenge.values().map(challengeTopics),
+    ...OPPOSED_CONTEXTS.map((contexts) => contexts.map(contextTopic)),
     tipTopics('before', (tip) => tip.weekStart > weekStart),
     tipTopics('after', (tip, trip) => tip.weekStart === weekStart && tip.createdAt <= trip.startAt),
   ];
