@@ -20,7 +20,7 @@ const TOP_TO_BOTTOM = {
   'apps/api/src/web/office':
     'companies administrators people teams import invitations audit access pages',
   'apps/api/src/trips': 'upload scoring weather copies',
-  'apps/api/src/progress': 'fleet recordingHealth',
+  'apps/api/src/progress': 'help fleet recordingHealth coaching',
   'apps/api/src/context': 'roadImport ways matching roads lines limits',
   'apps/api/src/platform': 'pages mail http jobs db',
 
@@ -28,7 +28,7 @@ const TOP_TO_BOTTOM = {
   'apps/mobile/dev': 'panel browser',
   'apps/mobile/src': 'device app features ui runtime strings data api',
   'apps/mobile/src/features':
-    'challenges coaching health permissions profile home disputes export fleet signIn ' +
+    'challenges coaching health permissions profile home help disputes export fleet signIn ' +
     'privacy workingHours stats tripDetail vehicles trips mileage',
   'apps/mobile/src/runtime': 'sync recording notifications state',
 
@@ -37,7 +37,7 @@ const TOP_TO_BOTTOM = {
   'packages/analysis/src': 'scores events rides leftOut context route forces signals',
   'packages/domain': 'test src',
   'packages/domain/src':
-    'api challenges coaching disputes fleet mileage people recording scores stats vehicles trips ' +
+    'api help challenges coaching disputes fleet mileage people recording scores stats vehicles trips ' +
     'chunks track samples locale text time',
   'packages/drives': 'test src',
   'packages/recorder': 'test dev simulator scenarios src',

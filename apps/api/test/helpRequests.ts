@@ -7,7 +7,15 @@ export function addHelpRequest(db: Db, user: UserRow, firstWeek: string, stopped
   const askedAt = `${firstWeek}T12:00:00.000Z`;
   return db
     .insertInto('helpRequests')
-    .values({ id: randomUUID(), userId: user.id, firstWeek, askedAt, stoppedAt })
+    .values({
+      id: randomUUID(),
+      userId: user.id,
+      tipId: randomUUID(),
+      focus: 'braking',
+      firstWeek,
+      askedAt,
+      stoppedAt,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -111,6 +111,18 @@ const tipSchema = strict.coachingTipSchema.extend({
 });
 export type CoachingTip = z.infer<typeof tipSchema>;
 
+const topicKinds = { focus: tipSchema.shape.focus.unwrap(), context: tipSchema.shape.context };
+
+const helpRequestSchema = strict.helpRequestSchema.extend(topicKinds);
+export type HelpRequest = z.infer<typeof helpRequestSchema>;
+
+const ownHelpRequestSchema = strict.ownHelpRequestSchema.extend({
+  ...topicKinds,
+  /** Null on the phone until the server has the request. */
+  firstWeek: strict.isoDateSchema.nullable(),
+});
+export type OwnHelpRequest = z.infer<typeof ownHelpRequestSchema>;
+
 const { role, units, company, disputesGoTo } = strict.profileSchema.shape;
 const profileSchema = strict.profileSchema.extend({
   role: role.catch('driver'),
@@ -126,6 +138,8 @@ export const overviewReplySchema = strict.overviewReplySchema.extend({
   challenges: z.array(challengeSchema),
   tips: z.array(tipSchema),
   disputes: z.array(disputeSchema),
+  helpRequests: z.array(helpRequestSchema),
+  ownHelpRequests: z.array(ownHelpRequestSchema),
 });
 export type OverviewReply = z.infer<typeof overviewReplySchema>;
 export type Overview = Omit<OverviewReply, 'latestTripsCursor' | 'firstTripWeek'>;

@@ -100,11 +100,13 @@ export interface NotificationTarget {
   tripId?: string;
   challengeId?: string;
   disputeId?: string;
+  helpRequestId?: string;
+  helpNoteId?: string;
   mileageMonth?: string;
 }
 
 /** Android lets a driver switch each off. It keeps that choice under the name, so rename none. */
-type NotificationChannel = 'trips' | 'challenges' | 'disputes' | 'account';
+type NotificationChannel = 'trips' | 'challenges' | 'disputes' | 'help' | 'account';
 
 export interface LocalNotification {
   channel: NotificationChannel;

@@ -24,6 +24,7 @@ export * from './coaching/reviewDriving.ts';
 export * from './disputes/dispute.ts';
 export * from './export/exportPage.ts';
 export * from './fleet/fleetAverages.ts';
+export * from './help/helpRequest.ts';
 export * from './locale/distanceUnits.ts';
 export * from './locale/language.ts';
 export * from './mileage/defaultPurpose.ts';

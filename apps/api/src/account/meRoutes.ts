@@ -2,6 +2,7 @@ import etag from '@fastify/etag';
 import {
   asOneShift,
   deletionReplySchema,
+  distanceUnitFor,
   overviewReplySchema,
   profileChangesSchema,
   profileSchema,
@@ -19,6 +20,7 @@ import { asOfQuery, localeQuery, replies } from '../platform/http/schemas.ts';
 import { readableBy } from '../progress/challenges/readableBy.ts';
 import { listChallenges } from '../progress/challenges/readChallenges.ts';
 import { listTips, wordTips } from '../progress/coaching/tips.ts';
+import { listHelpRequests, listOwnHelpRequests } from '../progress/help/listHelpRequests.ts';
 import { listWaitingDisputes } from '../trips/disputes/listWaitingDisputes.ts';
 import { listClaims } from '../trips/mileage/listClaims.ts';
 import { readFirstTripWeek } from '../trips/readHistory.ts';
@@ -71,6 +73,11 @@ export const meRoutes: Routes = async (app, { db, log, now }) => {
       challenges: readableBy(request, await listChallenges(db, { user, now: now() })),
       tips: wordTips(await listTips(db, user.id), profile.units, query),
       disputes: user.role === 'manager' ? await listWaitingDisputes(db, { manager: user }) : [],
+      helpRequests: await listHelpRequests(db, user, {
+        locale: query.locale,
+        unit: distanceUnitFor(profile.units, query.region),
+      }),
+      ownHelpRequests: await listOwnHelpRequests(db, user.id),
       mileageClaims: await listClaims(db, user.id),
       latestTripsCursor: String(await readLatestRevision(db, user.id)),
       firstTripWeek: await readFirstTripWeek(db, user.id),

@@ -6,6 +6,7 @@ import { toUpload } from '../../dev/uploadDrive.ts';
 import { apiClient } from '../../test/apiClient.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
 import { aChallengeForm, anEvent, aVehicleForm } from '../../test/factories.ts';
+import { addHelpRequest } from '../../test/helpRequests.ts';
 import { ANSWERS_TO_JUNK, asText, junk } from '../../test/junk.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
 
@@ -13,6 +14,7 @@ const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
 const challengeForm = aChallengeForm('2027-01-06');
 const event = anEvent();
 const dispute = { eventId: event.id, reason: 'avoided_hazard' };
+const helpRequest = { tipId: event.id, focus: 'braking', context: null, timeZone: 'UTC' };
 const correction = { vehicleId: null, recordedKm: 0, correctionKm: 5, reason: 'Flat battery' };
 
 const CALLERS = ['nobody', 'owner', 'colleague', 'manager', 'otherManager'];
@@ -72,6 +74,9 @@ const ACCESS = [
   ['DELETE /challenges/DRAFT', ITS_MANAGERS],
   ['GET /coaching/tips', ANYONE],
   ['PUT /coaching/tips/TIP/read', OWNER],
+  ['PUT /help-requests/HELP', [401, 409, 409, 409, 409], helpRequest],
+  ['DELETE /help-requests/HELP', ANYONE],
+  ['POST /help-requests/HELP/notes', ITS_MANAGERS, { text: 'Look ahead' }],
   ['GET /maps/source', ANYONE],
   ['GET /maps/token', ANYONE],
 ].map(([route, statuses, body]) => ({ route, statuses, body }));
@@ -112,6 +117,7 @@ async function aFleet() {
   };
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(owner);
   await addDisputeIn(companyId);
+  const asker = await backend.addDriver({ companyId });
   const { id: challengeId } = await backend.addChallenge(manager, { startDate: '2027-01-06' });
   const prize = { id: randomUUID(), userId: manager.id, challengeId, claimedAt: end.endAt };
   await backend.db.insertInto('prizes').values(prize).execute();
@@ -126,6 +132,7 @@ async function aFleet() {
     VEHICLE: (await backend.addVehicle(owner, { plate: SECRET })).id,
     TIP: (await phones.owner.read('/coaching/tips'))[0].id,
     DISPUTE: (await phones.manager.read('/disputes'))[0].id,
+    HELP: (await addHelpRequest(backend.db, asker, '2027-01-04')).id,
     CHALLENGE: challengeId,
     PRIZE: prize.id,
     DRAFT: (await backend.addChallenge(manager, { state: 'draft' })).id,

@@ -9,6 +9,7 @@ import type { Routes } from '../platform/http/Routes.ts';
 import { challengeRoutes } from '../progress/challenges/challengeRoutes.ts';
 import { managerChallengeRoutes } from '../progress/challenges/managerChallengeRoutes.ts';
 import { coachingRoutes } from '../progress/coaching/coachingRoutes.ts';
+import { helpRoutes } from '../progress/help/helpRoutes.ts';
 import { recordingHealthRoutes } from '../progress/recordingHealth/recordingHealthRoutes.ts';
 import { statsRoutes } from '../progress/statsRoutes.ts';
 import { disputeRoutes } from '../trips/disputes/disputeRoutes.ts';
@@ -33,6 +34,7 @@ const FEATURES: Routes[] = [
   challengeRoutes,
   managerChallengeRoutes,
   coachingRoutes,
+  helpRoutes,
   mapRoutes,
 ];
 

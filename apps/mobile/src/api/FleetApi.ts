@@ -150,6 +150,10 @@ export class FleetApi {
     await this.write('PUT', `/disputes/${id}/decision`, receiptSchema, { decision });
   }
 
+  async answerHelpRequest(id: string, text: string): Promise<void> {
+    await this.write('POST', `/help-requests/${id}/notes`, receiptSchema, { text });
+  }
+
   createChallenge(id: string, form: ChallengeForm): Promise<Challenge> {
     return this.write('POST', '/challenges', challengeSchema, { id, ...form });
   }

@@ -9,6 +9,8 @@ const LISTS_OF_ITEMS: PropertyKey[] = [
   'challenges',
   'tips',
   'disputes',
+  'helpRequests',
+  'ownHelpRequests',
   'mileageClaims',
 ];
 

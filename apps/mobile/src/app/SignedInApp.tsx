@@ -32,10 +32,12 @@ export function SignedInApp({ target, onOpened }: Props): ReactNode {
 
   useEffect(() => {
     if (!isReady || !target) return;
-    const { tripId, challengeId, disputeId, mileageMonth } = target;
+    const { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId } = target;
     if (tripId) navigation.navigate('TripDetail', { tripId });
     if (challengeId) navigation.navigate('ChallengeDetail', { challengeId });
     if (disputeId) navigation.navigate('Disputes');
+    if (helpRequestId) navigation.navigate('HelpRequests');
+    if (helpNoteId) navigation.navigate('Home', { screen: 'Coaching' }, { pop: true });
     if (mileageMonth) navigation.navigate('Mileage', { month: mileageMonth });
     onOpened();
   }, [isReady, target, navigation, onOpened]);

@@ -1,7 +1,15 @@
 import type { MileageClaim } from '@fleet/domain';
 import { Database, Model } from '@nozbe/watermelondb';
 import { switchMap, type Observable } from 'rxjs';
-import type { Challenge, CoachingTip, Dispute, Profile, Vehicle } from '../replies';
+import type {
+  Challenge,
+  CoachingTip,
+  Dispute,
+  HelpRequest,
+  OwnHelpRequest,
+  Profile,
+  Vehicle,
+} from '../replies';
 import type { DatabaseFile } from '../services';
 import type {
   BookmarkRow,
@@ -42,6 +50,8 @@ export class LocalDatabase {
   readonly fleetAverages: Table<FleetAveragesRow>;
   readonly tips: Table<CoachingTip>;
   readonly disputes: Table<Dispute>;
+  readonly helpRequests: Table<HelpRequest>;
+  readonly ownHelpRequests: Table<OwnHelpRequest>;
   readonly mileageClaims: Table<MileageClaim>;
   readonly notifications: Table<NotificationRow>;
   readonly refusedEdits: Table<RefusedEditRow>;
@@ -68,6 +78,8 @@ export class LocalDatabase {
     this.fleetAverages = new Table(database.get('fleetAverages'));
     this.tips = new Table(database.get('tips'));
     this.disputes = new Table(database.get('disputes'));
+    this.helpRequests = new Table(database.get('helpRequests'));
+    this.ownHelpRequests = new Table(database.get('ownHelpRequests'));
     this.mileageClaims = new Table(database.get('mileageClaims'));
     this.notifications = new Table(database.get('notifications'));
     this.refusedEdits = new Table(database.get('refusedEdits'));

@@ -1,6 +1,7 @@
 import { defaultVehicle } from '@fleet/domain';
 import type { Overview, Vehicle, VehicleForm } from '../replies';
 import { isTripEdit } from './edits';
+import { editHelp } from './helpRequests';
 import type { EditRow } from './rows';
 
 /** The account as it will be once the server has this edit. Applying an edit twice is harmless. */
@@ -31,6 +32,9 @@ export function editOverview(overview: Overview, { edit, madeAt }: EditRow): Ove
         ...overview,
         vehicles: withOneDefault(change(vehicles, edit.vehicleId, { deletedAt: madeAt })),
       };
+    case 'askForHelp':
+    case 'stopHelp':
+      return { ...overview, ownHelpRequests: editHelp(overview.ownHelpRequests, edit, madeAt) };
     case 'markTipRead':
       return { ...overview, tips: change(tips, edit.tipId, { readAt: madeAt }) };
   }

@@ -6,13 +6,15 @@ import type {
   TripExtent,
   WorkingHours,
 } from '@fleet/domain';
-import type { VehicleForm } from '../replies';
+import type { OwnHelpRequest, VehicleForm } from '../replies';
 
 /**
  * A change that the driver can make offline. `asOf` is the first revision of one that is sent again,
  * because a restore undid it.
  */
 export type Edit = AccountEdit | TripEdit;
+
+type SharedTip = Pick<OwnHelpRequest, 'tipId' | 'focus' | 'context'>;
 
 type AccountEdit =
   | { type: 'changeProfile'; changes: ProfileChanges; asOf?: number }
@@ -22,6 +24,8 @@ type AccountEdit =
   | { type: 'changeVehicle'; vehicleId: string; changes: Partial<VehicleForm> }
   | { type: 'chooseDefaultVehicle'; vehicleId: string }
   | { type: 'deleteVehicle'; vehicleId: string }
+  | { type: 'askForHelp'; requestId: string; tip: SharedTip; timeZone: string }
+  | { type: 'stopHelp'; requestId: string }
   | { type: 'markTipRead'; tipId: string };
 
 type TripEdit =

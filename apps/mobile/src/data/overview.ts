@@ -19,6 +19,8 @@ export async function readOverview(db: LocalDatabase): Promise<Overview | null> 
     challenges: await db.challenges.list(),
     tips: await db.tips.list(),
     disputes: await db.disputes.list(),
+    helpRequests: await db.helpRequests.list(),
+    ownHelpRequests: await db.ownHelpRequests.list(),
     mileageClaims: await db.mileageClaims.list(),
   };
 }
@@ -35,6 +37,8 @@ export async function prepareSaveOverview(
     db.leaderboards.prepareRemove(await db.leaderboards.ids(isUnlisted)),
     await db.tips.prepareReplace(overview.tips),
     await db.disputes.prepareReplace(overview.disputes),
+    await db.helpRequests.prepareReplace(overview.helpRequests),
+    await db.ownHelpRequests.prepareReplace(overview.ownHelpRequests),
     await db.mileageClaims.prepareReplace(overview.mileageClaims),
   ];
 }

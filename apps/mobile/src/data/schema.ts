@@ -9,6 +9,7 @@ import { UNCONFIRMED } from './unconfirmed';
 
 const JSON_COLUMN: ColumnSchema = { name: 'json', type: 'string' };
 const REVISION: ColumnSchema = { name: 'revision', type: 'number', isIndexed: true };
+const ASKED_AT: ColumnSchema = { name: 'askedAt', type: 'string' };
 
 /** A row is kept whole in `json`. The fields that queries use are copied into columns. */
 function table(name: string, queriedFields: ColumnSchema[] = []): TableSchema {
@@ -42,6 +43,8 @@ export const schema = appSchema({
     table('fleetAverages'),
     table('tips', [{ name: 'createdAt', type: 'string' }]),
     table('disputes', [{ name: 'createdAt', type: 'string' }]),
+    table('helpRequests', [ASKED_AT]),
+    table('ownHelpRequests', [ASKED_AT]),
     table('mileageClaims'),
     table('notifications'),
     table('refusedEdits'),
@@ -65,7 +68,11 @@ export const migrations = schemaMigrations({
     },
     {
       toVersion: 3,
-      steps: [createTable({ name: 'mileageClaims', columns: [JSON_COLUMN] })],
+      steps: [
+        createTable({ name: 'helpRequests', columns: [ASKED_AT, JSON_COLUMN] }),
+        createTable({ name: 'ownHelpRequests', columns: [ASKED_AT, JSON_COLUMN] }),
+        createTable({ name: 'mileageClaims', columns: [JSON_COLUMN] }),
+      ],
     },
   ],
 });

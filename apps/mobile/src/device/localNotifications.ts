@@ -41,6 +41,6 @@ export function localNotifications(): Notifications {
 }
 
 function targetOf({ payload }: Notification): NotificationTarget {
-  const { tripId, challengeId, disputeId, mileageMonth } = payload;
-  return { tripId, challengeId, disputeId, mileageMonth };
+  const { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId } = payload;
+  return { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId };
 }

@@ -26,6 +26,8 @@ export type StackRoutes = {
   WhoSeesWhat: undefined;
   Export: undefined;
   Disputes: undefined;
+  HelpRequests: undefined;
+  HelpRequest: { requestId: string };
   ProfileForm: undefined;
   WorkingHours: undefined;
   Mileage: { month: Month } | undefined;

@@ -36,6 +36,8 @@ export interface Account {
   challenges: ChallengeActions;
   dataExports: DataExports;
   decideDispute(id: string, decision: Decision): Promise<DecisionOutcome>;
+  /** Not queued, since the driver may have stopped the request. */
+  answerHelpRequest(id: string, text: string): Promise<void>;
   pullRoute(tripId: string): Promise<void>;
   pullOlderTrips(): Promise<void>;
   fetchTrips(days: Days): Promise<TripRow[]>;
@@ -96,6 +98,7 @@ export async function openAccount(
       work.sync();
       return outcome;
     },
+    answerHelpRequest: (id, text) => parts.api.answerHelpRequest(id, text).finally(work.sync),
     pullRoute: (tripId) => pullRoute(parts, tripId),
     pullOlderTrips: () => pullOlderTrips(parts),
     fetchTrips: (days) => fetchTrips(parts, days),

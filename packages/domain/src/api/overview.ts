@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { challengeSchema } from '../challenges/challenge.ts';
 import { coachingTipSchema } from '../coaching/coachingTip.ts';
 import { disputeSchema } from '../disputes/dispute.ts';
+import { helpRequestSchema, ownHelpRequestSchema } from '../help/helpRequest.ts';
 import { mileageClaimSchema } from '../mileage/mileageClaim.ts';
 import { profileSchema } from '../people/profile.ts';
 import { weekStartSchema } from '../trips/trip.ts';
@@ -15,6 +16,9 @@ export const overviewSchema = z.object({
   tips: z.array(coachingTipSchema),
   /** Those of colleagues that wait for this manager. Empty for a driver. */
   disputes: z.array(disputeSchema),
+  /** Those put to this manager. Empty for a driver. */
+  helpRequests: z.array(helpRequestSchema),
+  ownHelpRequests: z.array(ownHelpRequestSchema),
   /** The latest of each month that can still be submitted. */
   mileageClaims: z.array(mileageClaimSchema),
 });

@@ -68,7 +68,9 @@ async function aPersonWithEverything() {
   await insert('withdrawnEntries', { userId, challengeId, withdrawnAt: TEST_NOW });
   await insert('pooledWeeks', { userId, weekStart: '2027-01-04', lastTripAt: TEST_NOW });
   await phone.put('/me/recording-health', { isHealthy: true });
-  await addHelpRequest(backend.db, user, '2027-01-04');
+  const { id: requestId } = await addHelpRequest(backend.db, user, '2027-01-04');
+  await insert('helpNotes', { requestId, authorId: userId, text: 'Hello', createdAt: TEST_NOW });
+  await insert('sharedWeeks', { userId, weekStart: '2027-01-04' });
   await insert('mileageClaims', {
     userId,
     month: '2026-12',

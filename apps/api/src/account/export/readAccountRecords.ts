@@ -20,6 +20,7 @@ const OWN_TABLES = [
   'mileageClaims',
   'invitations',
   'helpRequests',
+  'sharedWeeks',
 ] as const;
 
 /** All that is held on a person, besides trips and samples. */
@@ -51,6 +52,7 @@ export async function readAccountRecords(db: Db, userId: string): Promise<RowsBy
       .where('userId', '=', userId)
       .execute(),
     disputes: await readDisputesMadeOrDecided(db, userId),
+    helpNotes: await readNotesReceivedOrWritten(db, userId),
     challenges: await readChallengesMadeOrEntered(db, userId),
     ...(await readSignIns(db, userId, user.email)),
     ...(await readBackOfficeRecords(db, user.email)),
@@ -66,6 +68,15 @@ async function readDisputesMadeOrDecided(db: Db, userId: string): Promise<object
     .where('userId', '=', userId);
   const decided = disputes.select('decidedBy').where('decidedBy', '=', userId);
   return [...(await made.execute()), ...(await decided.execute())];
+}
+
+/** The same goes for a note. */
+async function readNotesReceivedOrWritten(db: Db, userId: string): Promise<object[]> {
+  const notes = db.selectFrom('helpNotes').select(['id', 'text', 'createdAt']);
+  const requests = db.selectFrom('helpRequests').select('id').where('userId', '=', userId);
+  const received = notes.select('requestId').where('requestId', 'in', requests);
+  const written = notes.select('authorId').where('authorId', '=', userId);
+  return [...(await received.execute()), ...(await written.execute())];
 }
 
 function readChallengesMadeOrEntered(db: Db, userId: string): Promise<object[]> {

@@ -12,6 +12,7 @@ import {
   coachAllDrivers,
   coachBatch,
 } from '../../progress/coaching/coachAllDrivers.ts';
+import { shareClosedWeeks } from '../../progress/help/shareClosedWeeks.ts';
 import { closeWeeks } from '../../progress/fleet/closeWeeks.ts';
 import { SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
 import { scoreTrip } from '../../trips/scoring/scoreTrip.ts';
@@ -43,6 +44,7 @@ export const TASKS: Record<string, Task> = {
   fetch_weather: fetchWeather,
   [SEND_INVITATION]: sendInvitation,
   [WELCOME_ADMINISTRATOR]: welcomeAdministrator,
+  share_closed_weeks: shareClosedWeeks,
   announce_disputes: announceDisputes,
   [MAIL_WAITING_DISPUTES]: mailWaitingDisputes,
 };
@@ -56,6 +58,7 @@ export const SCHEDULE: CronItem[] = [
   { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
   { task: APPLY_RETENTION, match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
   { task: 'drop_spent_sign_ins', match: '40 * * * *' },
+  { task: 'share_closed_weeks', match: '10 * * * *' },
   { task: 'announce_disputes', match: '*/15 * * * *' },
   // The key keeps retries from piling up while the feed is down.
   { task: 'fetch_weather', match: '*/10 * * * *', options: { jobKey: 'fetch_weather' } },

@@ -31,11 +31,13 @@ interface Figures {
 export function tipWriter(style: TipStyle): (tip: TipFacts) => string {
   const words = WORDS[languageOf(style.locale)];
   const figures = figuresIn(style, words);
-  return (tip) => {
-    const advice = adviceOf(tip, words.advice);
-    const thingToTry = typeof advice === 'string' ? advice : advice[style.unit];
-    return `${describe(tip.review, words, figures)}\n\n${thingToTry}`;
-  };
+  return (tip) => `${describe(tip.review, words, figures)}\n\n${wordAdvice(tip, style)}`;
+}
+
+/** The thing to try. Managers who are asked for help read it, so it holds nothing of the driver's. */
+export function wordAdvice(tip: TipFacts, { locale, unit }: TipStyle): string {
+  const advice = adviceOf(tip, WORDS[languageOf(locale)].advice);
+  return typeof advice === 'string' ? advice : advice[unit];
 }
 
 function figuresIn({ locale, unit }: TipStyle, words: TipWords): Figures {

@@ -5,6 +5,8 @@ import { DisputesScreen } from '../../features/disputes/DisputesScreen';
 import { ExportScreen } from '../../features/export/ExportScreen';
 import { FleetScreen } from '../../features/fleet/FleetScreen';
 import { RecordingHealthScreen } from '../../features/health/RecordingHealthScreen';
+import { HelpRequestScreen } from '../../features/help/HelpRequestScreen';
+import { HelpRequestsScreen } from '../../features/help/HelpRequestsScreen';
 import { MileageScreen } from '../../features/mileage/month/MileageScreen';
 import { SortTripsScreen } from '../../features/mileage/sort/SortTripsScreen';
 import { SubmitMileageScreen } from '../../features/mileage/submit/SubmitMileageScreen';
@@ -49,6 +51,12 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
       <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Disputes" component={DisputesScreen} />
+      <Stack.Screen name="HelpRequests" component={HelpRequestsScreen} />
+      <Stack.Screen
+        name="HelpRequest"
+        component={HelpRequestScreen}
+        getId={({ params }) => params.requestId}
+      />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
       <Stack.Screen name="Mileage" component={MileageScreen} />
       <Stack.Screen name="SortTrips" component={SortTripsScreen} />

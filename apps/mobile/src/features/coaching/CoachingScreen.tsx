@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
+import { SharedHelp } from '../help/SharedHelp';
 import { AfterFirstPull } from '../trips/AfterFirstPull';
 import { EarlierTips } from './EarlierTips';
 import { TipCard } from './TipCard';
@@ -28,6 +29,7 @@ export function CoachingScreen(): ReactNode {
   if (!tips || scoredTrips === undefined) return <LoadingState />;
   return (
     <TabScreen>
+      <SharedHelp />
       {tips.length > 0 ? (
         <Tips tips={tips} scoredTrips={scoredTrips} />
       ) : (

@@ -12,6 +12,7 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
+import { AskForHelp } from '../help/AskForHelp';
 import { useTipHeading } from './useTipHeading';
 
 export function TipCard({ tip }: { tip: CoachingTip }): ReactNode {
@@ -39,6 +40,7 @@ export function TipCard({ tip }: { tip: CoachingTip }): ReactNode {
         <Text>{advice}</Text>
       </Column>
       <ReadMark tip={tip} />
+      <AskForHelp tip={tip} />
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import type { CoachingTip } from '../../replies';
 import { useRuntime } from '../../runtime/hooks';
 import { EVENT_ICONS } from '../../ui/icons';
 import { useFormat } from '../../ui/useFormat';
+import { tipTopic } from '../tipTopic';
 
 const FOCUS_ICONS: Record<CoachingFocus | 'unknown', LucideIcon> = {
   braking: EVENT_ICONS.harsh_brake,
@@ -24,10 +25,9 @@ export function useTipHeading({ focus, context, createdAt }: CoachingTip): {
   const { t } = useTranslation();
   const format = useFormat();
   const { phone } = useRuntime().services;
-  const subject = t(`coaching.focus.${focus ?? 'none'}`);
   return {
     icon: focus ? FOCUS_ICONS[focus] : ThumbsUp,
-    title: context ? t(`coaching.inContext.${context}`, { subject }) : subject,
+    title: tipTopic(t, { focus, context }),
     date: format.date(localDate(Date.parse(createdAt), phone.timeZone())),
   };
 }

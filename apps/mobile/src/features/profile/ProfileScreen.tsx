@@ -8,6 +8,7 @@ import { ScoringRulesSection } from '../../ui/score/ScoringRulesSection';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { Section } from '../../ui/Section';
 import { DisputesRow } from '../disputes/DisputesRow';
+import { HelpRequestsRow } from '../help/HelpRequestsRow';
 import { PrivacyPageRow } from '../privacy/PrivacyPageRow';
 import { ScreenRow } from '../ScreenRow';
 import { useProfile } from '../useProfile';
@@ -30,6 +31,7 @@ export function ProfileScreen(): ReactNode {
           <ListCard>
             <ScreenRow to="Fleet" />
             <DisputesRow />
+            <HelpRequestsRow />
           </ListCard>
         </Section>
       )}

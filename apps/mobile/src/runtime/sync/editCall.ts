@@ -22,6 +22,14 @@ export function editCall(edit: Edit): EditCall {
         path: `/vehicles/${edit.vehicleId}`,
         replySchema: deletedReplySchema,
       };
+    case 'askForHelp':
+      return {
+        method: 'PUT',
+        path: `/help-requests/${edit.requestId}`,
+        body: { ...edit.tip, timeZone: edit.timeZone },
+      };
+    case 'stopHelp':
+      return { method: 'DELETE', path: `/help-requests/${edit.requestId}` };
     case 'markTipRead':
       return { method: 'PUT', path: `/coaching/tips/${edit.tipId}/read` };
     case 'assignVehicle':

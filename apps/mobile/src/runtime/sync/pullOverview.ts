@@ -7,8 +7,10 @@ import type { Overview, Vehicle } from '../../replies';
 import type { AccountParts } from '../accountParts';
 import { challengeNotifications } from '../notifications/challengeNotifications';
 import { newDisputeNotifications } from '../notifications/disputeNotifications';
+import { helpNotifications } from '../notifications/helpNotifications';
 import { lostClaimNotifications } from '../notifications/lostClaimNotifications';
 import { lostSettings, lostVehicles, rowsAheadOf } from './lostEdits';
+import { lostHelp } from './lostHelp';
 
 /** Pulls the profile, vehicles, challenges, tips and disputes to decide. */
 export async function pullOverview({ db, api, t, services }: AccountParts): Promise<void> {
@@ -22,12 +24,15 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
     const queued = await readQueuedEdits(db);
     const lost = lostVehicles(await readAcceptedVehicles(db, queued), news.overview.vehicles);
     if (before) lost.unshift(...lostSettings(before.profile, news.overview.profile));
+    const heldHelp = before?.ownHelpRequests ?? [];
+    lost.push(...lostHelp(heldHelp, news.overview.ownHelpRequests, services.phone.timeZone()));
     const requeued = rowsAheadOf(queued, lost, services);
     const overview = [...requeued, ...queued].reduce<Overview>(editOverview, news.overview);
     const notifications = before
       ? [
           ...challengeNotifications(t, before.challenges, overview.challenges),
           ...newDisputeNotifications(t, before.disputes, overview.disputes),
+          ...helpNotifications(t, before, overview),
           ...lostClaimNotifications({ t, services }, before.mileageClaims, overview.mileageClaims),
         ]
       : [];

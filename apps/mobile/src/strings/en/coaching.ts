@@ -14,7 +14,7 @@ export const coaching = {
   earlier: 'Earlier tips',
   earlierTip: 'Earlier tip',
   footnote:
-    'A new tip comes each week, from your last {{weeks}} weeks of driving. Only you see it.',
+    'A new tip comes each week, from your last {{weeks}} weeks of driving. Only you see it, unless you ask for help.',
   focus: {
     braking: 'Braking',
     acceleration: 'Acceleration',

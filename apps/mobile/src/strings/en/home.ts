@@ -70,6 +70,8 @@ export const home = {
       'A change to a vehicle was not saved. It may have been deleted on another phone.',
     chooseDefaultVehicle: 'Your default vehicle could not be changed.',
     deleteVehicle: 'A vehicle could not be deleted.',
+    askForHelp: 'Your request for help was not sent. You may have asked already on another phone.',
+    stopHelp: 'Sharing could not be stopped. Try again in Coaching.',
     markTipRead: 'A tip could not be marked as read.',
     assignVehicle: 'The vehicle of a trip could not be changed.',
     excludeTrip: 'A trip could not be marked as “not a driver”.',

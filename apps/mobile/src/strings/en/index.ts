@@ -8,6 +8,7 @@ import { fleet } from './fleet';
 import { formats } from './formats';
 import { forms } from './forms';
 import { health } from './health';
+import { help } from './help';
 import { home } from './home';
 import { mileage } from './mileage';
 import { notifications } from './notifications';
@@ -35,6 +36,7 @@ export const en = {
   formats,
   forms,
   health,
+  help,
   home,
   mileage,
   notifications,

@@ -3,6 +3,7 @@ export const notifications = {
     trips: 'Trip scores',
     challenges: 'Challenges',
     disputes: 'Disputed events',
+    help: 'Requests for help',
     account: 'Sign-in, storage and updates',
   },
   recorder: {

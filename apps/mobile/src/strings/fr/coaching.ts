@@ -17,7 +17,7 @@ export const coaching: Catalogue['coaching'] = {
   earlier: 'Conseils précédents',
   earlierTip: 'Conseil précédent',
   footnote:
-    'Un nouveau conseil arrive chaque semaine, d’après vos {{weeks}}\u00A0dernières semaines de conduite. Personne d’autre ne le voit.',
+    'Un nouveau conseil arrive chaque semaine, d’après vos {{weeks}}\u00A0dernières semaines de conduite. Personne d’autre ne le voit, sauf si vous demandez de l’aide.',
   focus: {
     braking: 'Freinage',
     acceleration: 'Accélération',

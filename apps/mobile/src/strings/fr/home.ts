@@ -77,6 +77,9 @@ export const home: Catalogue['home'] = {
       'La modification d’un véhicule n’a pas été enregistrée. Il a peut-être été supprimé sur un autre téléphone.',
     chooseDefaultVehicle: 'Votre véhicule par défaut n’a pas pu être changé.',
     deleteVehicle: 'Un véhicule n’a pas pu être supprimé.',
+    askForHelp:
+      'Votre demande d’aide n’a pas été envoyée. Vous en avez peut-être déjà fait une sur un autre téléphone.',
+    stopHelp: 'Le partage n’a pas pu être arrêté. Réessayez depuis vos conseils.',
     markTipRead: 'Un conseil n’a pas pu être marqué comme lu.',
     assignVehicle: 'Le véhicule d’un trajet n’a pas pu être changé.',
     excludeTrip: 'Un trajet n’a pas pu être marqué «\u00A0pas au volant\u00A0».',

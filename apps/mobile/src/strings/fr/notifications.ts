@@ -5,6 +5,7 @@ export const notifications: Catalogue['notifications'] = {
     trips: 'Notes des trajets',
     challenges: 'Défis',
     disputes: 'Événements contestés',
+    help: 'Demandes d’aide',
     account: 'Connexion, stockage et mises à jour',
   },
   recorder: {
