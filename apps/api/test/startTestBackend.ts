@@ -7,6 +7,7 @@ import { runDueJobs, startWorker } from '../src/app/jobs/startWorker.ts';
 import type { UserRow } from '../src/platform/db/tables/people.ts';
 import type { Services } from '../src/platform/services.ts';
 import { closeWeeks } from '../src/progress/fleet/closeWeeks.ts';
+import { freezeResults } from '../src/progress/challenges/freezeResults.ts';
 import { readTrip } from '../src/trips/readTrip.ts';
 import { apiClient } from './apiClient.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
@@ -64,6 +65,7 @@ export async function startTestBackend({
     finishJobs: () => finishJobs(services),
     /** Closes the weeks that are due now, or that will be at another moment. */
     closeWeeks: (at = services.now()) => closeWeeks({ db, now: () => new Date(at) }),
+    freezeResults: () => freezeResults(services),
     databaseUrl: database.url,
     dump: () => dumpDatabase(database.url),
     async stop() {

@@ -11,6 +11,7 @@ export * from './challenges/challengeForm.ts';
 export * from './challenges/challengeStatus.ts';
 export * from './challenges/challengeSteps.ts';
 export * from './challenges/leaderboardName.ts';
+export * from './challenges/toldApart.ts';
 export * from './chunks/accelMeans.ts';
 export * from './chunks/chunkCodes.ts';
 export * from './chunks/chunkPeriods.ts';

@@ -35,7 +35,7 @@ const DEMO_CHALLENGES: DemoChallenge[] = [
     title: 'Phone-free month',
     metric: 'distraction',
     minDistanceKm: 100,
-    rewardText: 'A £50 voucher for each of the top three',
+    rewardText: 'A £50 voucher',
     weeks: [-1, 2],
     story: 'left for the demo driver to join',
   },
@@ -77,7 +77,8 @@ export async function addDemoChallenges(
     const id = randomUUID();
     const [firstMonday, lastMonday] = weeks.map((week) => addDays(thisMonday, week * 7));
     const dates = { startDate: firstMonday, endDate: addDays(lastMonday, 6) };
-    await createChallenge(db, manager, id, { ...form, ...dates, isDraft: story === 'draft' });
+    const isDraft = story === 'draft';
+    await createChallenge(db, manager, id, { ...form, ...dates, maxSetAsideShare: 0.2, isDraft });
     if (story === 'draft') continue;
 
     const entrants = story === 'left for the demo driver to join' ? colleagues : drivers;

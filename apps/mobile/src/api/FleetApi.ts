@@ -182,6 +182,14 @@ export class FleetApi {
     return this.write('DELETE', `/challenges/${id}/entry`, challengeSchema);
   }
 
+  claimPrize(challengeId: string): Promise<Challenge> {
+    return this.write('PUT', `/challenges/${challengeId}/claim`, challengeSchema);
+  }
+
+  markPrizeGiven(prizeId: string): Promise<Challenge> {
+    return this.write('PUT', `/prizes/${prizeId}/given`, challengeSchema);
+  }
+
   getLeaderboard(phone: Phone, challengeId: string): Promise<Leaderboard> {
     return this.read(
       `/challenges/${challengeId}/leaderboard?${localeQuery(phone)}`,

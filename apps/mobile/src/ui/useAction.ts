@@ -33,7 +33,10 @@ export function useAction<Args extends unknown[]>(
     const cause = causeOf(error);
     if (cause === 'unexpected') monitoring.report(error, { area: 'screen' });
     haptics.play('error');
-    alert(t(`common.failure.${cause}`, { returnObjects: true }));
+    const reason = isLastingRefusal(error) && error.reply.reason;
+    const message = reason && t(`refusals.reason.${reason}`, { defaultValue: '' });
+    if (message) alert({ title: t('refusals.title'), message });
+    else alert(t(`common.failure.${cause}`, { returnObjects: true }));
   }
 
   async function run(...args: Args): Promise<void> {

@@ -1,7 +1,7 @@
-import { PODIUM_PLACES, type Challenge, type Language, type LeaderboardRow } from '@fleet/domain';
+import type { Challenge, Language, LeaderboardRow } from '@fleet/domain';
 import type { Db } from '../../platform/db/database.ts';
 import { listChallenges, type Caller } from './readChallenges.ts';
-import { readLeaderboardRows } from './readLeaderboard.ts';
+import { readPodium } from './readLeaderboard.ts';
 
 export type ChallengeResult = Required<Challenge> & { podium: Required<LeaderboardRow>[] };
 
@@ -13,8 +13,7 @@ export async function listResults(
 ): Promise<ChallengeResult[]> {
   const finished = (await listChallenges(db, caller)).filter(({ status }) => status === 'finished');
   return Array.fromAsync(finished, async (challenge) => {
-    const rows = await readLeaderboardRows(db, caller, challenge.id, language);
-    const podium = rows.filter(({ rank }) => rank !== null && rank <= PODIUM_PLACES);
+    const podium = await readPodium(db, caller, challenge, language);
     return { ...challenge, podium };
   });
 }

@@ -1,12 +1,16 @@
 import {
   LEADERBOARD_ROWS,
   leaderboardName,
+  PODIUM_PLACES,
+  type Challenge,
+  type ChallengeStanding,
   type Language,
   type Leaderboard,
   type LeaderboardRow,
 } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
+import type { UserRow } from '../../platform/db/tables/people.ts';
 import { readChallenge, type Caller } from './readChallenges.ts';
 
 /** After the ranked entries come the others, nearest to qualifying first. */
@@ -14,7 +18,11 @@ const POSITION = sql<number>`row_number() over (
   order by rank, case when is_rank_only then 0 else distance_km end desc, driver_number
 )`;
 
+const NAMING = ['displayName', 'alias', 'leaderboardOptOut'] as const;
 const HIDDEN_FIGURES = { score: null, distanceKm: 0 };
+
+type Entrant = Required<ChallengeStanding> &
+  Pick<UserRow, (typeof NAMING)[number]> & { userId: string; driverNumber: number };
 
 export async function readLeaderboard(
   db: Db,
@@ -23,35 +31,60 @@ export async function readLeaderboard(
   language: Language,
 ): Promise<Leaderboard> {
   const { participants } = await readChallenge(db, caller, challengeId);
-  return { rows: await readLeaderboardRows(db, caller, challengeId, language), participants };
+  const entrants = await readLeadersAndMe(db, challengeId, caller);
+  return { rows: entrants.map((entrant) => toRow(entrant, caller, language)), participants };
 }
 
 /** For a challenge that the caller is known to see. */
-export async function readLeaderboardRows(
+export async function readPodium(
   db: Db,
   caller: Caller,
-  challengeId: string,
+  { id, resultsFinal }: Challenge,
   language: Language,
 ): Promise<Required<LeaderboardRow>[]> {
+  const leaders = await (resultsFinal
+    ? readFinalLeaders(db, id)
+    : readLeadersAndMe(db, id, caller));
+  return leaders
+    .filter(({ rank }) => rank !== null && rank <= PODIUM_PLACES)
+    .map((entrant) => toRow(entrant, caller, language));
+}
+
+function readLeadersAndMe(db: Db, challengeId: string, { user }: Caller): Promise<Entrant[]> {
   const standings = db
     .selectFrom('challengeStandings')
     .selectAll()
     .select(POSITION.as('position'))
     .where('challengeId', '=', challengeId);
-  const shown = await db
+  return db
     .selectFrom(standings.as('standing'))
     .innerJoin('users', 'users.id', 'standing.userId')
     .selectAll('standing')
-    .select(['displayName', 'alias', 'leaderboardOptOut'])
-    .where((eb) => eb('position', '<=', LEADERBOARD_ROWS).or('userId', '=', caller.user.id))
+    .select(NAMING)
+    .where((eb) => eb('position', '<=', LEADERBOARD_ROWS).or('userId', '=', user.id))
     .orderBy('position')
     .execute();
+}
 
-  return shown.map((entry) => {
-    const { rank, qualified, setAsideShare, isRankOnly } = entry;
-    const isMe = entry.userId === caller.user.id;
-    const { score, distanceKm } = isRankOnly && !isMe ? HIDDEN_FIGURES : entry;
-    const name = leaderboardName(entry, language);
-    return { name, isMe, rank, qualified, score, distanceKm, setAsideShare, isRankOnly };
-  });
+/** Their ranks are stored, so an index gives the first few without reading the rest. */
+function readFinalLeaders(db: Db, challengeId: string): Promise<Entrant[]> {
+  return db
+    .selectFrom('challengeEntries as entry')
+    .innerJoin('users', 'users.id', 'entry.userId')
+    .selectAll('entry')
+    .select(NAMING)
+    .where('challengeId', '=', challengeId)
+    .where('qualified', '=', true)
+    .orderBy('score', 'desc')
+    .orderBy('distanceKm', 'desc')
+    .limit(LEADERBOARD_ROWS)
+    .execute();
+}
+
+function toRow(entrant: Entrant, { user }: Caller, language: Language): Required<LeaderboardRow> {
+  const { rank, qualified, setAsideShare, isRankOnly } = entrant;
+  const isMe = entrant.userId === user.id;
+  const { score, distanceKm } = isRankOnly && !isMe ? HIDDEN_FIGURES : entrant;
+  const name = leaderboardName(entrant, language);
+  return { name, isMe, rank, qualified, score, distanceKm, setAsideShare, isRankOnly };
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { aFleet, inDays, openChallenges } from '../../../test/aFleet';
 import { backend } from '../../../test/backend';
 import { lostReply, serverError } from '../../../test/replies';
@@ -49,6 +49,7 @@ describe('a new challenge', () => {
         startDate: inDays(2),
         endDate: inDays(9),
         minDistanceKm: 62.5,
+        maxSetAsideShare: 0.2,
         rewardText: 'A day off',
       },
     ]);
@@ -102,6 +103,12 @@ describe('a new challenge', () => {
     await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
 
+  test('offers no choice of teams in a company that has none', async () => {
+    await startForm();
+
+    expect(screen.queryByText('Who can join')).toBeNull();
+  });
+
   test('keeps what was typed when the server fails', async () => {
     const { phone, dialogs } = await startForm();
     phone.network.meddle(/POST \/challenges/, serverError);
@@ -132,6 +139,34 @@ describe('a new challenge', () => {
 
     expect(await group('drafts')).toHaveTextContent(/Spring cup/);
     expect(await challengesOf(driver)).toEqual([]);
+  });
+});
+
+describe('in a company with teams', () => {
+  async function startForm({ isLimited }) {
+    const { id: companyId } = await backend.addCompany();
+    const teams = ['North', 'South'].map((name) => ({ companyId, name }));
+    const [north] = await backend.db.insertInto('teams').values(teams).returning('id').execute();
+    const managedTeamIds = isLimited ? [north.id] : null;
+    await openChallenges(await backend.addManager({ companyId, managedTeamIds }));
+    await press('New challenge');
+    await typeInto('Title', 'Depot cup');
+  }
+
+  test('a challenge is published for the chosen team, which its manager is not in', async () => {
+    await startForm({ isLimited: false });
+
+    await press('South', 'checkbox');
+    await press('Publish');
+
+    expect(await group('active')).toHaveTextContent(/\d{1,2} \w+ · South$/);
+  });
+
+  test('a limited manager is offered only their own', async () => {
+    await startForm({ isLimited: true });
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName('North');
+    expect(screen.getByRole('checkbox')).toBeChecked();
   });
 });
 
@@ -166,6 +201,33 @@ describe('a running challenge', () => {
     await press('Save');
 
     expect(await screen.findByText('Two days off')).toBeOnTheScreen();
+  });
+
+  test('offers no change of its start or metric', async () => {
+    await openChallenge();
+
+    await press('Edit challenge');
+
+    await screen.findByText(/its start and metric are fixed/);
+    expect(screen.queryByRole('button', { name: /^Start date/ })).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'Distraction' })).toBeNull();
+  });
+
+  test('that another manager edits meanwhile says so, and then keeps both edits', async () => {
+    const { manager, phone, dialogs } = await openChallenge();
+    await press('Edit challenge');
+    await typeInto('Reward', 'Two days off');
+    const [challenge] = await challengesOf(manager);
+    const theirs = { ...challenge, isDraft: false, title: 'Their title' };
+    await backend.as(manager).put(`/challenges/${challenge.id}`, theirs);
+    await act(() => phone.sync());
+
+    await press('Save');
+    await waitFor(() => expect(dialogs.alerts[0].message).toMatch(/^Another manager/));
+    await press('Save');
+
+    expect(await screen.findByText('Two days off')).toBeOnTheScreen();
+    expect(await challengesOf(manager)).toMatchObject([{ title: 'Their title' }]);
   });
 
   test('cannot be given an end in the past', async () => {

@@ -2,6 +2,8 @@ import { KM_PER_UNIT } from '@fleet/domain';
 import { useTranslation } from 'react-i18next';
 import type { Challenge } from '../../replies';
 import { useFormat } from '../../ui/useFormat';
+import { isOverLimit } from './isOverLimit';
+import { useCloseFigures } from './useCloseFigures';
 
 export interface Standing {
   sentence: string;
@@ -13,6 +15,7 @@ export interface Standing {
 export function useStanding(challenge: Challenge): Standing | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const figures = useCloseFigures();
   const { entry, status, minDistanceKm } = challenge;
 
   if (!entry || status === 'cancelled') return null;
@@ -28,13 +31,20 @@ export function useStanding(challenge: Challenge): Standing | null {
     });
     return { sentence };
   }
+  if (isOverLimit(entry, challenge)) {
+    const [share, limit] = [entry.setAsideShare ?? 0, challenge.maxSetAsideShare ?? 1];
+    const shares = { share: figures.percent(share, [limit]), limit: format.percent(limit) };
+    return { sentence: t('challenges.standing.overLimit', shares) };
+  }
   if (status === 'finished') return { sentence: t('challenges.standing.missed') };
   if (minDistanceKm === 0) return { sentence: t('challenges.standing.needsTrip') };
+
+  // Rounded down, so that 99.97 km never reads as all of 100.
+  const driven = Math.floor(entry.distanceKm / KM_PER_UNIT[format.unit]);
   return {
-    // Rounded down, so that 99.97 km never reads as all of 100.
     sentence: t('challenges.standing.qualifying', {
-      driven: format.number(Math.floor(entry.distanceKm / KM_PER_UNIT[format.unit])),
-      needed: format.distance(minDistanceKm),
+      driven: format.number(driven),
+      needed: figures.distance(minDistanceKm, [driven * KM_PER_UNIT[format.unit]]),
     }),
     qualifyingShare: entry.distanceKm / minDistanceKm,
   };

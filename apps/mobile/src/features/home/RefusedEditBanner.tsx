@@ -15,10 +15,11 @@ export function RefusedEditBanner(): ReactNode {
   const refused = useLocalQuery(observeRefusedEdits)?.at(0);
   if (!refused) return null;
 
-  const message =
-    refused.errorCode === 'vehicle_limit'
-      ? t('home.refused.vehicleLimit', { max: MAX_VEHICLES })
-      : t(`home.refused.${refused.edit.type}`);
+  const causes: Partial<Record<string, string>> = {
+    vehicle_limit: t('home.refused.vehicleLimit', { max: MAX_VEHICLES }),
+    name_taken: t('refusals.nameTaken'),
+  };
+  const message = causes[refused.errorCode] ?? t(`home.refused.${refused.edit.type}`);
   return (
     <Banner
       isStrip

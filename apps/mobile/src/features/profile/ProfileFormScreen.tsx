@@ -1,4 +1,10 @@
-import { ALIAS_LENGTH, aliasSchema, DISPLAY_NAME_LENGTH, displayNameSchema } from '@fleet/domain';
+import {
+  ALIAS_LENGTH,
+  aliasSchema,
+  DISPLAY_NAME_LENGTH,
+  displayNameSchema,
+  isNumberedName,
+} from '@fleet/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,9 +19,12 @@ import { FormScreen } from '../../ui/screens/FormScreen';
 import { useAction } from '../../ui/useAction';
 import { useProfile } from '../useProfile';
 
+const isFree = (name: string): boolean => !isNumberedName(name);
+
+/** Only the server knows the colleagues' names. */
 const namesSchema = z.object({
-  displayName: displayNameSchema,
-  alias: blankAsNull.pipe(aliasSchema.nullable()),
+  displayName: displayNameSchema.refine(isFree, 'numbered_name'),
+  alias: blankAsNull.pipe(aliasSchema.refine(isFree, 'numbered_name').nullable()),
 });
 
 export function ProfileFormScreen(): ReactNode {

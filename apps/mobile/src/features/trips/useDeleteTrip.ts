@@ -10,7 +10,10 @@ export function useDeleteTrip(tripId: string, onDeleted?: () => void): Action<[]
   const confirm = useConfirm();
   return useAction(async () => {
     const question = t('trips.confirmDelete', { returnObjects: true });
-    const message = `${question.message}\n\n${t('trips.deletesCopies')}`;
+    const trip = await account.db.trips.find(tripId);
+    const staysUnscored = trip && (trip.upload !== 'done' || trip.status === 'failed');
+    const inChallenges = t(`challenges.deletingTrip.${staysUnscored ? 'unscored' : 'scored'}`);
+    const message = [question.message, inChallenges, t('trips.deletesCopies')].join('\n\n');
     if (!(await confirm({ ...question, message }))) return;
     await account.edit({ type: 'deleteTrip', tripId });
     onDeleted?.();

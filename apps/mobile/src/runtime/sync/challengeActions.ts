@@ -1,4 +1,5 @@
-import { UnreachableError } from '../../api/errors';
+import type { Leaderboard } from '@fleet/domain';
+import { isLastingRefusal, UnreachableError } from '../../api/errors';
 import type { LocalDatabase } from '../../data/LocalDatabase';
 import type { Change } from '../../data/Table';
 import type { Challenge, ChallengeForm } from '../../replies';
@@ -17,6 +18,8 @@ export interface ChallengeActions {
   cancel(id: string): Promise<void>;
   join(id: string): Promise<void>;
   leave(id: string): Promise<void>;
+  claimPrize(id: string): Promise<void>;
+  markPrizeGiven(prizeId: string): Promise<void>;
   pullLeaderboard(id: string): Promise<void>;
 }
 
@@ -31,7 +34,13 @@ export function challengeActions(
   }
 
   async function keep(reply: Promise<Challenge>): Promise<void> {
-    await apply(db.challenges.prepareSave([await reply]));
+    await apply(db.challenges.prepareSave([await reply.catch(catchUp)]));
+  }
+
+  /** A refusal mostly means that this phone's copy is out of date. */
+  async function catchUp(error: unknown): Promise<never> {
+    if (isLastingRefusal(error)) await sync();
+    throw error;
   }
 
   return {
@@ -40,6 +49,8 @@ export function challengeActions(
     end: (id) => keep(api.endChallenge(id)),
     cancel: (id) => keep(api.cancelChallenge(id)),
     leave: (id) => keep(api.leaveChallenge(id)),
+    claimPrize: (id) => keep(api.claimPrize(id)),
+    markPrizeGiven: (prizeId) => keep(api.markPrizeGiven(prizeId)),
 
     async join(id) {
       // Joining ahead of a queued opt-out would show the driver's name to colleagues.
@@ -49,15 +60,25 @@ export function challengeActions(
     },
 
     async deleteDraft(id) {
-      await api.deleteDraftChallenge(id);
+      await api.deleteDraftChallenge(id).catch(catchUp);
       await apply(db.challenges.prepareRemove([id]));
     },
 
     async pullLeaderboard(id) {
       const leaderboard = await api.getLeaderboard(services.phone, id);
-      await db.write(() => [db.leaderboards.prepareSave([{ id, ...leaderboard }])]);
+      await db.write(async () => [
+        db.leaderboards.prepareSave([{ id, ...leaderboard }]),
+        await db.challenges.prepareUpdate(id, (challenge) => rankedAsOn(leaderboard, challenge)),
+      ]);
     },
   };
+}
+
+/** The rank that a sync brings can be a minute older than the leaderboard's. */
+function rankedAsOn({ rows, participants }: Leaderboard, challenge: Challenge): Challenge {
+  const mine = rows.find(({ isMe }) => isMe);
+  if (!mine?.qualified || !challenge.entry?.qualified) return challenge;
+  return { ...challenge, participants, entry: { ...challenge.entry, rank: mine.rank } };
 }
 
 async function isOptOutQueued(db: LocalDatabase): Promise<boolean> {

@@ -3,7 +3,7 @@ export const challenges = {
   empty: {
     title: 'No challenges yet',
     driver: 'When your fleet manager starts one, you can join it here.',
-    manager: 'Start one to reward safe, attentive driving. Every driver in your company can join.',
+    manager: 'Start one to reward safe, attentive driving.',
   },
   group: {
     drafts: 'Drafts',
@@ -28,7 +28,10 @@ export const challenges = {
     provisional: 'Provisional results',
     final: 'Final results',
     cancelled: 'Cancelled',
+    prizeToClaim: 'Prize to claim',
+    prizeToGive: 'Prize to give',
   },
+  percent: '{{value}}%',
   reward: 'Reward',
   spokenReward: 'Reward: {{reward}}',
   join: 'Join challenge',
@@ -48,6 +51,45 @@ export const challenges = {
     qualifying: '{{driven}} of {{needed}} to qualify',
     needsTrip: 'Your first scored trip gives you a rank',
     missed: 'You did not drive far enough for a rank',
+    overLimit: 'Not ranked: you set aside {{share}} of your distance, and the limit is {{limit}}.',
+    rankOnly:
+      'You joined after a week had closed, so others see your rank but not your score or distance. That keeps your colleagues anonymous.',
+  },
+  unmeasured: {
+    title_one: '1 trip left out ({{distance}})',
+    title_other: '{{count}} trips left out ({{distance}})',
+    why: 'A trip counts only if the phone measured all that this challenge needs. To measure distraction, an iPhone needs a passcode.',
+  },
+  changes: {
+    heading: 'Changed since it was published',
+    line: '{{what}}, on {{date}}',
+    title: 'The title',
+    metric: 'The metric',
+    startDate: 'The start date',
+    endDate: 'The end date',
+    minDistanceKm: 'The minimum distance',
+    maxSetAsideShare: 'The limit on “not a driver”',
+    rewardText: 'The reward',
+    teamIds: 'Who can join',
+    scoringRules: 'How your company scores new trips',
+  },
+  prize: {
+    won: 'You won',
+    mine: {
+      unclaimed: 'Claim your prize, so that your managers know whom to reward.',
+      claimed: 'You have claimed your prize. Your managers have your name.',
+      given: 'Your prize has been given.',
+    },
+    claims: 'Whom to reward',
+    noClaim: 'No winner has claimed the prize yet. Their name appears here when they do.',
+    waiting: 'Won, and has claimed the prize',
+    given: 'Has been given the prize',
+  },
+  deletingTrip: {
+    scored:
+      'Deleting never improves a challenge entry. Its date, distance and scores stay for up to a day, or until the challenges that cover it are final.',
+    unscored:
+      'It has no scores yet, so challenges count it as set aside, like “not a driver”. Its date and distance stay until they are final.',
   },
   detail: {
     title: 'Challenge',
@@ -70,6 +112,12 @@ export const challenges = {
     minDistance: 'Drive at least {{distance}}',
     anyDistance: 'Any distance qualifies',
     qualifying: 'Only scored trips that you drove count.',
+    anySetAside: 'No limit on “not a driver”',
+    maxSetAside: 'Set aside at most {{limit}} as “not a driver”',
+    settingAside:
+      'The leaderboard shows this share of your distance. After the end, only marks on trips of the last {{hours}} hours count. A deleted trip goes on counting.',
+    teams: 'Only their people can join. You keep your entry if you change team.',
+    deletedTeam: 'A team that no longer exists',
     period:
       'Trips that start on these days count, whenever you join. Results are final {{hours}} hours after the end.',
   },
@@ -77,7 +125,12 @@ export const challenges = {
     title: 'Leaderboard',
     none: 'Nobody has joined yet.',
     me: '{{name}} (you)',
-    unranked: '{{distance}}, not qualified',
+    tooShort: '{{distance}} of {{needed}}, not qualified',
+    noTrip: 'No trip counted',
+    joinedLate: 'Joined late',
+    exactScore: 'Score {{score}}',
+    setAside: '{{share}} set aside',
+    overLimit: '{{share}} set aside, over the limit',
     showAll: 'Show all {{rows}}',
     showTop: 'Show the top {{rows}}',
     joined_zero: 'Nobody has joined yet. Ranks appear once the challenge starts.',
@@ -92,6 +145,30 @@ export const challenges = {
         message:
           'You come off its leaderboard. If you join again before it ends, all your trips count again.',
         confirmLabel: 'Leave',
+      },
+    },
+    leaveForGood: {
+      question: {
+        title: 'Leave this challenge?',
+        message: 'You come off its leaderboard. It is not for your team, so you cannot join again.',
+        confirmLabel: 'Leave',
+      },
+    },
+    claim: {
+      button: 'Claim my prize',
+      question: {
+        title: 'Claim your prize?',
+        message:
+          'Its managers will see your name, and so learn which entry and alias are yours. The leaderboard does not change.',
+        confirmLabel: 'Claim',
+      },
+    },
+    give: {
+      button: 'Mark as given',
+      question: {
+        title: 'Has this prize been given?',
+        message: 'The winner will see that it has. This cannot be undone.',
+        confirmLabel: 'Mark as given',
       },
     },
     end: {
@@ -125,7 +202,20 @@ export const challenges = {
     editTitle: 'Edit challenge',
     fields: {
       title: { label: 'Title' },
-      metric: { label: 'Metric', hint: 'Combined is the mean of the two scores.' },
+      metric: {
+        label: 'Metric',
+        hint: 'Combined is the mean of the two scores. Smooth distance is the share driven with no harsh driving or speeding.',
+      },
+      teams: {
+        label: 'Who can join',
+        hint: 'Whoever has joined keeps their entry.',
+        wholeCompany: 'Whole company',
+        noneChosen: 'Choose who can join.',
+      },
+      maxSetAsideShare: {
+        label: 'Limit on “not a driver”',
+        hint: 'A driver who sets aside more of their distance than this is not ranked.',
+      },
       startDate: { label: 'Start date' },
       endDate: { label: 'End date' },
       minDistance: {
@@ -134,11 +224,13 @@ export const challenges = {
       },
       rewardText: { label: 'Reward', hint: 'Optional. What the winner gets.' },
     },
+    noLimit: 'No limit',
     datesHint: 'Both days count, in {{timeZone}} time. At most {{days}} days.',
     publish: 'Publish',
     saveDraft: 'Save as draft',
-    draftHint: 'Only managers see a draft. Publishing tells every driver.',
-    running: 'This challenge is running. A new metric, date or distance recounts every entry.',
+    draftHint: 'Only managers see a draft. Publishing tells everyone who can join.',
+    running:
+      'This challenge is running, so its start and metric are fixed. Entrants are told of any other change.',
     offline: 'You are offline. A challenge can be saved only online.',
   },
 } as const;

@@ -6,6 +6,7 @@ export const forms = {
     too_short_other: 'Use at least {{count}} characters.',
     too_long: 'Use at most {{max}} characters.',
     not_printable: 'Remove line breaks and hidden characters.',
+    numbered_name: 'This kind of name is kept for drivers who hide their name.',
     not_a_number: 'Enter a plain number, such as 1500.',
     not_a_distance: 'Enter at least 0.1.',
     more_than_recorded: 'This is more than was recorded.',

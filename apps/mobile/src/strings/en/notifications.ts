@@ -43,5 +43,9 @@ export const notifications = {
     finished: 'Your challenge has finished',
     resultsFinal: 'The final results are in',
     cancelled: 'Your challenge was cancelled',
+    changed: 'Your challenge has changed',
+    newScoringRules: 'New scoring rules apply in your challenge',
+    won: 'You won your challenge',
+    prizeClaimed: 'A winner has claimed their prize',
   },
 } as const;

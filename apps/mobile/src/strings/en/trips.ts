@@ -31,7 +31,7 @@ export const trips = {
   confirmDelete: {
     title: 'Delete this trip?',
     message:
-      'Its route, events and scores are erased from this phone and from the server. This cannot be undone.',
+      'Its route, events and sensor data are erased from this phone and from the server. This cannot be undone.',
     confirmLabel: 'Delete',
   },
   deletesCopies:

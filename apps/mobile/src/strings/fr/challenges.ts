@@ -5,8 +5,7 @@ export const challenges: Catalogue['challenges'] = {
   empty: {
     title: 'Pas encore de défi',
     driver: 'Quand votre responsable de flotte en lancera un, vous pourrez y participer ici.',
-    manager:
-      'Lancez-en un pour récompenser une conduite sûre et attentive. Tous les conducteurs de votre entreprise peuvent y participer.',
+    manager: 'Lancez-en un pour récompenser une conduite sûre et attentive.',
   },
   group: {
     drafts: 'Brouillons',
@@ -31,7 +30,10 @@ export const challenges: Catalogue['challenges'] = {
     provisional: 'Résultats provisoires',
     final: 'Résultats définitifs',
     cancelled: 'Annulé',
+    prizeToClaim: 'Prix à réclamer',
+    prizeToGive: 'Prix à remettre',
   },
+  percent: '{{value}}\u00A0%',
   reward: 'Récompense',
   spokenReward: 'Récompense\u00A0: {{reward}}',
   join: 'Participer au défi',
@@ -50,6 +52,46 @@ export const challenges: Catalogue['challenges'] = {
     qualifying: '{{driven}} sur {{needed}} pour vous qualifier',
     needsTrip: 'Votre premier trajet noté vous fera entrer au classement',
     missed: 'Votre distance n’a pas suffi pour entrer au classement',
+    overLimit:
+      'Hors classement\u00A0: vous avez écarté {{share}} de votre distance, et la limite est de {{limit}}.',
+    rankOnly:
+      'Vous avez rejoint le défi après la clôture d’une semaine\u00A0: les autres voient votre place, mais ni votre note ni votre distance. Vos collègues restent ainsi anonymes.',
+  },
+  unmeasured: {
+    title_one: '1\u00A0trajet non compté ({{distance}})',
+    title_other: '{{count}}\u00A0trajets non comptés ({{distance}})',
+    why: 'Un trajet ne compte que si le téléphone a mesuré tout ce que ce défi demande. Pour mesurer la distraction, un iPhone doit avoir un code.',
+  },
+  changes: {
+    heading: 'Modifié depuis sa publication',
+    line: '{{what}}, le {{date}}',
+    title: 'Le titre',
+    metric: 'Le critère',
+    startDate: 'La date de début',
+    endDate: 'La date de fin',
+    minDistanceKm: 'La distance minimale',
+    maxSetAsideShare: 'La limite de distance écartée',
+    rewardText: 'La récompense',
+    teamIds: 'Qui peut participer',
+    scoringRules: 'Les règles de notation des nouveaux trajets',
+  },
+  prize: {
+    won: 'Vous avez gagné',
+    mine: {
+      unclaimed: 'Réclamez votre prix pour que vos responsables sachent qui récompenser.',
+      claimed: 'Vous avez réclamé votre prix. Vos responsables ont votre nom.',
+      given: 'Votre prix vous a été remis.',
+    },
+    claims: 'Qui récompenser',
+    noClaim: 'Personne n’a encore réclamé le prix. Le nom du gagnant apparaîtra alors ici.',
+    waiting: 'A gagné et réclamé le prix',
+    given: 'A reçu le prix',
+  },
+  deletingTrip: {
+    scored:
+      'Supprimer un trajet n’améliore jamais un résultat de défi. Sa date, sa distance et ses notes restent un jour au plus, ou jusqu’aux résultats définitifs des défis qui le couvrent.',
+    unscored:
+      'Comme il n’a pas encore de notes, les défis le comptent dans votre distance écartée. Sa date et sa distance restent jusqu’à leurs résultats définitifs.',
   },
   detail: {
     title: 'Défi',
@@ -73,6 +115,13 @@ export const challenges: Catalogue['challenges'] = {
     minDistance: 'Parcourez au moins {{distance}}',
     anyDistance: 'Aucune distance minimale',
     qualifying: 'Seuls comptent les trajets notés où vous étiez au volant.',
+    anySetAside: 'Aucune limite de distance écartée',
+    maxSetAside: 'Écartez au plus {{limit}} de votre distance',
+    settingAside:
+      'Le classement montre la part que vous marquez «\u00A0Pas au volant\u00A0». Après la fin, seuls les trajets des {{hours}}\u00A0dernières heures peuvent être écartés. Un trajet supprimé compte toujours.',
+    teams:
+      'Seuls leurs membres peuvent participer. Vous restez dans le défi si vous changez d’équipe.',
+    deletedTeam: 'Une équipe qui n’existe plus',
     period:
       'Les trajets commencés ces jours-là comptent, quelle que soit la date de votre inscription. Les résultats sont définitifs {{hours}}\u00A0heures après la fin.',
   },
@@ -80,7 +129,12 @@ export const challenges: Catalogue['challenges'] = {
     title: 'Classement',
     none: 'Personne ne participe encore.',
     me: '{{name}} (vous)',
-    unranked: '{{distance}}, hors classement',
+    tooShort: '{{distance}} sur {{needed}}, hors classement',
+    noTrip: 'Aucun trajet compté',
+    joinedLate: 'Inscription tardive',
+    exactScore: 'Note de {{score}}',
+    setAside: '{{share}} écartés',
+    overLimit: '{{share}} écartés, limite dépassée',
     showAll: 'Tout afficher ({{rows}})',
     showTop: 'Afficher les {{rows}} premiers',
     joined_zero: 'Personne ne participe encore. Le classement apparaîtra au début du défi.',
@@ -96,6 +150,31 @@ export const challenges: Catalogue['challenges'] = {
         message:
           'Vous sortirez du classement. Si vous revenez avant la fin, tous vos trajets compteront à nouveau.',
         confirmLabel: 'Quitter',
+      },
+    },
+    leaveForGood: {
+      question: {
+        title: 'Quitter ce défi\u00A0?',
+        message:
+          'Vous sortirez du classement. Il n’est pas ouvert à votre équipe\u00A0: vous ne pourrez pas revenir.',
+        confirmLabel: 'Quitter',
+      },
+    },
+    claim: {
+      button: 'Réclamer mon prix',
+      question: {
+        title: 'Réclamer votre prix\u00A0?',
+        message:
+          'Les responsables du défi verront votre nom, et sauront donc quelle ligne et quel pseudo sont les vôtres. Le classement ne change pas.',
+        confirmLabel: 'Réclamer',
+      },
+    },
+    give: {
+      button: 'Marquer comme remis',
+      question: {
+        title: 'Ce prix a-t-il été remis\u00A0?',
+        message: 'Le gagnant le verra. Cette action est définitive.',
+        confirmLabel: 'Marquer comme remis',
       },
     },
     end: {
@@ -129,7 +208,20 @@ export const challenges: Catalogue['challenges'] = {
     editTitle: 'Modifier le défi',
     fields: {
       title: { label: 'Titre' },
-      metric: { label: 'Critère', hint: '«\u00A0Combiné\u00A0» est la moyenne des deux notes.' },
+      metric: {
+        label: 'Critère',
+        hint: '«\u00A0Combiné\u00A0» est la moyenne des deux notes. La distance en souplesse est la part parcourue sans manœuvre brusque ni excès de vitesse.',
+      },
+      teams: {
+        label: 'Qui peut participer',
+        hint: 'Ceux qui participent déjà restent dans le défi.',
+        wholeCompany: 'Toute l’entreprise',
+        noneChosen: 'Choisissez qui peut participer.',
+      },
+      maxSetAsideShare: {
+        label: 'Limite de distance écartée',
+        hint: 'Un conducteur qui marque «\u00A0Pas au volant\u00A0» une plus grande part de sa distance n’est pas classé.',
+      },
       startDate: { label: 'Date de début' },
       endDate: { label: 'Date de fin' },
       minDistance: {
@@ -138,13 +230,14 @@ export const challenges: Catalogue['challenges'] = {
       },
       rewardText: { label: 'Récompense', hint: 'Facultatif. Ce que remporte le gagnant.' },
     },
+    noLimit: 'Aucune',
     datesHint: 'Les deux jours comptent (fuseau {{timeZone}}). {{days}}\u00A0jours au plus.',
     publish: 'Publier',
     saveDraft: 'Enregistrer le brouillon',
     draftHint:
-      'Seuls les responsables voient un brouillon. À la publication, tous les conducteurs sont prévenus.',
+      'Seuls les responsables voient un brouillon. À la publication, tous ceux qui peuvent participer sont prévenus.',
     running:
-      'Ce défi est en cours. Changer le critère, une date ou la distance recalcule tous les résultats.',
+      'Ce défi est en cours\u00A0: son début et son critère sont figés. Les participants sont prévenus de tout autre changement.',
     offline: 'Vous êtes hors ligne. Un défi ne peut être enregistré qu’en ligne.',
   },
 };

@@ -7,6 +7,7 @@ export const forms: Catalogue['forms'] = {
     too_short_other: 'Saisissez au moins {{count}}\u00A0caractères.',
     too_long: 'Saisissez au plus {{max}}\u00A0caractères.',
     not_printable: 'Retirez les sauts de ligne et les caractères invisibles.',
+    numbered_name: 'Ce type de nom est réservé aux conducteurs qui masquent le leur.',
     not_a_number: 'Saisissez un nombre simple, comme 1500.',
     not_a_distance: 'Saisissez au moins 0,1.',
     more_than_recorded: 'C’est plus que la distance enregistrée.',

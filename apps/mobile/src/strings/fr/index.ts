@@ -16,6 +16,7 @@ import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { privacy } from './privacy';
 import { profile } from './profile';
+import { refusals } from './refusals';
 import { scores } from './scores';
 import { scoringRules } from './scoringRules';
 import { signIn } from './signIn';
@@ -43,6 +44,7 @@ export const fr: Catalogue = {
   permissions,
   privacy,
   profile,
+  refusals,
   scores,
   scoringRules,
   signIn,

@@ -47,5 +47,9 @@ export const notifications: Catalogue['notifications'] = {
     finished: 'Votre défi est terminé',
     resultsFinal: 'Les résultats définitifs sont arrivés',
     cancelled: 'Votre défi a été annulé',
+    changed: 'Votre défi a été modifié',
+    newScoringRules: 'Nouvelles règles de notation dans votre défi',
+    won: 'Vous avez gagné votre défi',
+    prizeClaimed: 'Un gagnant a réclamé son prix',
   },
 };

@@ -33,7 +33,7 @@ export const trips: Catalogue['trips'] = {
   confirmDelete: {
     title: 'Supprimer ce trajet\u00A0?',
     message:
-      'Son itinéraire, ses événements et ses notes seront effacés de ce téléphone et du serveur. Cette action est définitive.',
+      'Son itinéraire, ses événements et ses données de capteurs seront effacés de ce téléphone et du serveur. Cette action est définitive.',
     confirmLabel: 'Supprimer',
   },
   deletesCopies:

@@ -44,6 +44,18 @@ test('an administrator’s change of a scoring rule is in the audit log', async 
   ]);
 });
 
+test('a new scoring rule is noted on a running challenge, for its entrants', async () => {
+  const { companyId, admin, path } = await office.aCompany();
+  const manager = await office.addManager({ companyId });
+  const { id } = await office.addChallenge(manager);
+
+  await admin.post(`${path}/settings/rules`, { distractionRule: 'any_use', speedingRule: 'off' });
+
+  expect((await office.as(manager).read(`/challenges/${id}`)).changes).toHaveProperty(
+    'scoringRules',
+  );
+});
+
 test('an unknown scoring rule is refused', async () => {
   const { admin, path } = await office.aCompany();
 

@@ -12,15 +12,18 @@ import { StackScreen } from '../../../ui/screens/StackScreen';
 import { usePullToRefresh } from '../../../ui/screens/usePullToRefresh';
 import { EmptyState } from '../../../ui/states';
 import type { RouteProps } from '../../routes';
-import { useProfile } from '../../useProfile';
+import { hasWonPrize } from '../hasWonPrize';
 import { isOpenToJoin } from '../isOpenToJoin';
 import { JoinButton } from '../JoinButton';
 import { useChallenges } from '../useChallenges';
 import { ChallengeHeading } from './ChallengeHeading';
+import { Changes } from './Changes';
 import { ClosingActions } from './ClosingActions';
 import { Leaderboard } from './Leaderboard';
+import { MyPrize, PrizeClaims } from './Prizes';
 import { Rules } from './Rules';
 import { StandingCard } from './StandingCard';
+import { UnmeasuredTrips } from './UnmeasuredTrips';
 
 export function ChallengeDetailScreen({ route }: RouteProps<'ChallengeDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +55,6 @@ function Detail({ challenge }: { challenge: Challenge }): ReactNode {
   const refreshControl = usePullToRefresh(() =>
     Promise.all([sync(), challenges.pullLeaderboard(challenge.id)]),
   );
-  const isManager = useProfile().role === 'manager';
   const isOpen = isOpenToJoin(challenge);
   const editButton = (
     <IconButton
@@ -65,12 +67,16 @@ function Detail({ challenge }: { challenge: Challenge }): ReactNode {
   return (
     <StackScreen
       title={t('challenges.detail.title')}
-      action={isManager && challengeAllows(challenge, 'edit') && editButton}
+      action={challenge.isManagedByMe && challengeAllows(challenge, 'edit') && editButton}
       footer={isOpen && <JoinButton challenge={challenge} variant="primary" />}
       refreshControl={refreshControl}
     >
       <ChallengeHeading challenge={challenge} />
+      {hasWonPrize(challenge) && <MyPrize challenge={challenge} />}
+      <PrizeClaims challenge={challenge} />
+      <Changes challenge={challenge} />
       {isOpen ? <Rules challenge={challenge} /> : <StandingCard challenge={challenge} />}
+      <UnmeasuredTrips challenge={challenge} />
       <Leaderboard challenge={challenge} />
       {!isOpen && <Rules challenge={challenge} />}
       <ClosingActions challenge={challenge} />

@@ -7,18 +7,18 @@ import type { Challenge } from '../../../replies';
 import { useAccount } from '../../../runtime/hooks';
 import { ConfirmedButton } from '../../../ui/ConfirmedButton';
 import { Column } from '../../../ui/layout';
-import { useProfile } from '../../useProfile';
 
 /** The ways out of a challenge: a driver leaves it, and a manager ends or cancels it. */
 export function ClosingActions({ challenge }: { challenge: Challenge }): ReactNode {
-  const isManager = useProfile().role === 'manager';
+  const { isManagedByMe, isForMe = true } = challenge;
   const { t } = useTranslation();
   const { challenges } = useAccount();
   const offers = [
     { step: 'leave', isTheirs: challenge.entry !== null, variant: 'secondary', icon: undefined },
-    { step: 'end', isTheirs: isManager, variant: 'secondary', icon: Flag },
-    { step: 'cancel', isTheirs: isManager, variant: 'destructive', icon: Ban },
+    { step: 'end', isTheirs: isManagedByMe, variant: 'secondary', icon: Flag },
+    { step: 'cancel', isTheirs: isManagedByMe, variant: 'destructive', icon: Ban },
   ] as const;
+  const leaving = isForMe ? 'leave' : 'leaveForGood';
 
   return (
     <Column gap="sm">
@@ -30,7 +30,9 @@ export function ClosingActions({ challenge }: { challenge: Challenge }): ReactNo
             label={t(`challenges.step.${step}.button`)}
             variant={variant}
             icon={icon}
-            question={t(`challenges.step.${step}.question`, { returnObjects: true })}
+            question={t(`challenges.step.${step === 'leave' ? leaving : step}.question`, {
+              returnObjects: true,
+            })}
             onConfirm={() => challenges[step](challenge.id)}
           />
         ))}

@@ -1,46 +1,44 @@
-import type { LeaderboardRow } from '@fleet/domain';
+import { PODIUM_PLACES } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { ScoreBadge } from '../../../ui/score/ScoreBadge';
 import { useSpokenScore } from '../../../ui/score/useSpokenScore';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
 import { useFormat } from '../../../ui/useFormat';
 import { ValueRow } from '../../../ui/ValueRow';
+import { MetricBadge, usePercentage } from '../MetricBadge';
+import { metricName } from '../metricName';
+import { scoresOf, useEntrantFacts, type Entrant } from './useEntrantFacts';
 
-const PODIUM_PLACES = 3;
 const RANK_WIDTH = 28;
 
-export function EntrantRow({
-  entrant,
-  scoreLabel,
-}: {
-  entrant: LeaderboardRow;
-  scoreLabel: string;
-}): ReactNode {
+export function EntrantRow(entrant: Entrant): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const spokenScore = useSpokenScore();
   const styles = useStyles();
-  const { rank, score, isMe } = entrant;
-  const name = isMe ? t('challenges.leaderboard.me', { name: entrant.name }) : entrant.name;
-  const distance = format.distance(entrant.distanceKm);
-  const detail = rank === null ? t('challenges.leaderboard.unranked', { distance }) : distance;
-  const place = rank !== null && t('challenges.standing.place', { count: rank, ordinal: true });
+  const facts = useEntrantFacts(entrant);
+  const { challenge, row, rivals } = entrant;
+  const { rank, score, isMe } = row;
+  const result = { metric: challenge.metric, score, rivals: scoresOf(rivals) };
+  const percentage = usePercentage(result);
 
+  const showsResult = isMe || !row.isRankOnly;
+  const label = metricName(t, challenge.metric);
+  const spokenResult = percentage ? `${label} ${percentage}` : spokenScore(label, score);
+  const name = isMe ? t('challenges.leaderboard.me', { name: row.name }) : row.name;
+  const place = rank !== null && t('challenges.standing.place', { count: rank, ordinal: true });
+  const spoken = [place, name, showsResult && spokenResult, ...facts];
   return (
     <View style={isMe && styles.mine}>
       <ValueRow
         role="listitem"
-        aria-label={[place, name, spokenScore(scoreLabel, score), detail]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={spoken.filter(Boolean).join(', ')}
         leading={<RankMark rank={rank} />}
         title={name}
-        detail={detail}
+        detail={facts.join('\n')}
       >
-        <ScoreBadge label={scoreLabel} score={score} />
+        {showsResult && <MetricBadge {...result} />}
       </ValueRow>
     </View>
   );

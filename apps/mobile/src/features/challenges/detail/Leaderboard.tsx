@@ -1,4 +1,4 @@
-import { LEADERBOARD_ROWS, type Leaderboard as Board } from '@fleet/domain';
+import { LEADERBOARD_ROWS, type Leaderboard as Board, type LeaderboardRow } from '@fleet/domain';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeLeaderboard } from '../../../data/queries';
@@ -12,7 +12,6 @@ import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../ui/useLocalQuery';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
 import { useProfile } from '../../useProfile';
-import { metricName } from '../metricName';
 import { EntrantRow } from './EntrantRow';
 
 /** So that the rules below a long leaderboard stay within reach. */
@@ -35,19 +34,18 @@ export function Leaderboard({ challenge }: { challenge: Challenge }): ReactNode 
 }
 
 function PulledBoard({ challenge }: { challenge: Challenge }): ReactNode {
-  const { t } = useTranslation();
   const { challenges } = useAccount();
-  const { id, metric } = challenge;
+  const { id } = challenge;
   const copy = useLocalQuery(observeLeaderboard, id);
   const pull = useCallback(() => challenges.pullLeaderboard(id), [challenges, id]);
   return (
     <Pulled copy={copy} pull={pull} version={JSON.stringify(challenge)}>
-      {(board) => <Entrants board={board} scoreLabel={metricName(t, metric)} />}
+      {(board) => <Entrants board={board} challenge={challenge} />}
     </Pulled>
   );
 }
 
-function Entrants({ board, scoreLabel }: { board: Board; scoreLabel: string }): ReactNode {
+function Entrants({ board, challenge }: { board: Board; challenge: Challenge }): ReactNode {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const { rows, participants } = board;
@@ -61,13 +59,19 @@ function Entrants({ board, scoreLabel }: { board: Board; scoreLabel: string }): 
   return (
     <ListCard testID="leaderboard">
       {shown.map((row, index) => (
-        <EntrantRow key={index} entrant={row} scoreLabel={scoreLabel} />
+        <EntrantRow key={index} challenge={challenge} row={row} rivals={rivalsOf(row, rows)} />
       ))}
       {shown.length < rows.length && (
         <Button label={moreLabel} variant="plain" onPress={() => setShowsAll(true)} />
       )}
     </ListCard>
   );
+}
+
+function rivalsOf(row: LeaderboardRow, rows: LeaderboardRow[]): LeaderboardRow[] {
+  const compared = rows.filter(({ rank, score }) => rank !== null && score !== null);
+  const place = compared.indexOf(row);
+  return place < 0 ? [] : compared.filter((_rival, index) => Math.abs(index - place) === 1);
 }
 
 function Note({ text }: { text: string }): ReactNode {

@@ -4,15 +4,17 @@ import { useWindowDimensions } from 'react-native';
 import type { Challenge } from '../../../replies';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
+import { Bar } from '../../../ui/Progress';
 import { ScoreFigure } from '../../../ui/score/ScoreFigure';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { usePercentage } from '../MetricBadge';
 import { metricName } from '../metricName';
 import { StandingLine } from '../StandingLine';
 import { useStanding } from '../useStanding';
 
-const MIN_RANK_WIDTH = 112;
+const MIN_FIGURE_WIDTH = 112;
 
 export function StandingCard({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +24,10 @@ export function StandingCard({ challenge }: { challenge: Challenge }): ReactNode
 
   const { rank, score, distanceKm } = entry;
   return (
-    <Section title={t('challenges.standing.title')}>
+    <Section
+      title={t('challenges.standing.title')}
+      footnote={entry.isRankOnly ? t('challenges.standing.rankOnly') : undefined}
+    >
       <Card testID="standing">
         {score !== null && (
           <Row gap="xl" align="flex-start" wraps>
@@ -34,12 +39,28 @@ export function StandingCard({ challenge }: { challenge: Challenge }): ReactNode
                 sentence={standing.sentence}
               />
             )}
-            <ScoreFigure label={metricName(t, metric)} score={score} />
+            <Result metric={metric} score={score} />
           </Row>
         )}
         {rank === null && <StandingLine {...standing} />}
       </Card>
     </Section>
+  );
+}
+
+function Result({ metric, score }: { metric: string; score: number }): ReactNode {
+  const label = metricName(useTranslation().t, metric);
+  const percentage = usePercentage({ metric, score });
+  const { fontScale } = useWindowDimensions();
+  if (!percentage) return <ScoreFigure label={label} score={score} />;
+  return (
+    <Column accessible gap="xs" style={{ flexGrow: 1, flexBasis: MIN_FIGURE_WIDTH * fontScale }}>
+      <Column>
+        <Text variant="label">{label}</Text>
+        <Text variant="figure">{percentage}</Text>
+      </Column>
+      <Bar share={score / 100} />
+    </Column>
   );
 }
 
@@ -59,7 +80,7 @@ function Rank({ rank, participants, distanceKm, sentence }: RankProps): ReactNod
     <Column
       accessible
       aria-label={`${sentence}, ${counted}`}
-      style={{ flexGrow: 1, flexBasis: MIN_RANK_WIDTH * fontScale }}
+      style={{ flexGrow: 1, flexBasis: MIN_FIGURE_WIDTH * fontScale }}
     >
       <Text variant="label">{t('challenges.standing.rank')}</Text>
       <Row gap="xs" align="baseline" wraps>

@@ -12,12 +12,19 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Challenge } from '../../../replies';
 import { DateField } from '../../../ui/DateField';
+import { Field } from '../../../ui/Field';
 import { FormChoice } from '../../../ui/form/FormChoice';
 import { FormTextField } from '../../../ui/form/FormTextField';
 import { useProblemText } from '../../../ui/form/useProblemText';
+import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { metricName } from '../metricName';
 import { useCompanyTime } from '../useChallenges';
+import { TeamsField } from './TeamsField';
+import { NO_LIMIT } from './typedChallenge';
 import type { ChallengeControl } from './useChallengeEditor';
+
+const SET_ASIDE_LIMITS = [0.1, 0.2, 0.3, 0.5];
 
 interface Props {
   control: ChallengeControl;
@@ -26,14 +33,13 @@ interface Props {
 
 export function FormFields({ control, saved }: Props): ReactNode {
   const { t } = useTranslation();
-  const { unit } = useFormat();
+  const { unit, percent } = useFormat();
   const { today, timeZone } = useCompanyTime();
   const words = t('challenges.form.fields', { returnObjects: true });
-  const metrics = CHALLENGE_METRICS.map((value) => ({
-    value,
-    label: t(`challenges.metric.${value}`),
-  }));
-  const earliest = saved?.status === 'active' ? saved.startDate : today;
+  const limits = [
+    ...SET_ASIDE_LIMITS.map((share) => ({ value: String(share), label: percent(share) })),
+    { value: NO_LIMIT, label: t('challenges.form.noLimit') },
+  ];
   const datesHint = t('challenges.form.datesHint', { timeZone, days: MAX_CHALLENGE_DAYS });
   return (
     <>
@@ -43,8 +49,8 @@ export function FormFields({ control, saved }: Props): ReactNode {
         limits={CHALLENGE_TITLE_LENGTH}
         {...words.title}
       />
-      <FormChoice control={control} name="metric" options={metrics} {...words.metric} />
-      <FormDate control={control} name="startDate" earliest={earliest} />
+      <TeamsField control={control} />
+      <MetricAndStart control={control} saved={saved} />
       <FormDate control={control} name="endDate" earliest={today} hint={datesHint} />
       <FormTextField
         control={control}
@@ -53,6 +59,12 @@ export function FormFields({ control, saved }: Props): ReactNode {
         inputMode="decimal"
         label={words.minDistance.label[unit]}
         hint={words.minDistance.hint}
+      />
+      <FormChoice
+        control={control}
+        name="maxSetAsideShare"
+        options={limits}
+        {...words.maxSetAsideShare}
       />
       <FormTextField
         control={control}
@@ -63,6 +75,33 @@ export function FormFields({ control, saved }: Props): ReactNode {
         enterKeyHint="done"
         {...words.rewardText}
       />
+    </>
+  );
+}
+
+/** Both are fixed once the challenge is running. */
+function MetricAndStart({ control, saved }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { today } = useCompanyTime();
+  const words = t('challenges.form.fields', { returnObjects: true });
+  const metrics = CHALLENGE_METRICS.map((value) => ({ value, label: metricName(t, value) }));
+  if (saved?.status === 'active') {
+    return (
+      <>
+        <Field label={words.metric.label}>
+          <Text color="textSoft">{metricName(t, saved.metric)}</Text>
+        </Field>
+        <Field label={words.startDate.label}>
+          <Text color="textSoft">{format.day(saved.startDate)}</Text>
+        </Field>
+      </>
+    );
+  }
+  return (
+    <>
+      <FormChoice control={control} name="metric" options={metrics} {...words.metric} />
+      <FormDate control={control} name="startDate" earliest={today} />
     </>
   );
 }

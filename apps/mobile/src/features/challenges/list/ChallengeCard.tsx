@@ -8,7 +8,6 @@ import type { Challenge } from '../../../replies';
 import { Card, Divider } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
-import { ScoreBadge } from '../../../ui/score/ScoreBadge';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { space, themedStyles } from '../../../ui/theme';
@@ -16,6 +15,7 @@ import { useFormat } from '../../../ui/useFormat';
 import { challengeTiming } from '../challengeTiming';
 import { isOpenToJoin } from '../isOpenToJoin';
 import { JoinButton } from '../JoinButton';
+import { MetricBadge } from '../MetricBadge';
 import { metricName } from '../metricName';
 import { StandingLine } from '../StandingLine';
 import { useCompanyTime } from '../useChallenges';
@@ -49,6 +49,7 @@ function Summary({ challenge }: Props): ReactNode {
   const facts = [
     metricName(t, challenge.metric),
     useFormat().dateRange(challenge.startDate, challenge.endDate),
+    ...(challenge.teams ?? []).map(({ name }) => name),
   ];
   const reward = status === 'finished' || status === 'cancelled' ? '' : rewardText;
   const spoken = [
@@ -76,7 +77,7 @@ function Summary({ challenge }: Props): ReactNode {
       </Row>
       <Column>
         <Text variant="headline">{title}</Text>
-        <Text variant="detail" color="textSoft">
+        <Text variant="detail" color="textSoft" numberOfLines={3}>
           {facts.join(' · ')}
         </Text>
       </Column>
@@ -104,7 +105,6 @@ function StandingRow({
   challenge: Challenge;
   standing: Standing;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <Divider />
@@ -112,7 +112,7 @@ function StandingRow({
         <Column fills>
           <StandingLine {...standing} />
         </Column>
-        {entry?.qualified && <ScoreBadge label={metricName(t, metric)} score={entry.score} />}
+        {entry?.qualified && <MetricBadge metric={metric} score={entry.score} />}
       </Row>
     </>
   );

@@ -52,13 +52,17 @@ export function ChallengesScreen(): ReactNode {
 function ManagerTools(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLimitedToTeams, managedTeams = [] } = useProfile();
+  const managesNobody = isLimitedToTeams && managedTeams.length === 0;
   return (
     <Column gap="sm">
-      <Button
-        label={t('challenges.new')}
-        icon={Plus}
-        onPress={() => navigation.navigate('ChallengeForm', {})}
-      />
+      {!managesNobody && (
+        <Button
+          label={t('challenges.new')}
+          icon={Plus}
+          onPress={() => navigation.navigate('ChallengeForm', {})}
+        />
+      )}
       <ListCard>
         <ScreenRow to="Fleet" />
       </ListCard>

@@ -1,0 +1,191 @@
+import { DAY_MS } from '@fleet/domain';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { aFleet, enter, inDays, openChallenges } from '../../../test/aFleet';
+import { backend } from '../../../test/backend';
+import { openTab, press, showApp, typeInto } from '../../../test/showApp';
+import { aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
+
+const CARD = /^Smooth fortnight,/;
+
+const entrant = (name) => screen.findByRole('listitem', { name });
+
+describe('deleting a trip', () => {
+  async function deleteTrip(dialogs, phone) {
+    await userEvent.longPress(await screen.findByRole('button', { name: /\d\skm/ }));
+    const question = await dialogs.answer(true);
+    await screen.findByText(/^No trips yet/);
+    await act(() => phone.goOnline());
+    return question;
+  }
+
+  test('says that its scores stay, and the entry keeps them', async () => {
+    const { driver, addChallenge } = await aFleet();
+    await enter(driver, await addChallenge(), { safetyScore: 2 });
+    const { dialogs, phone } = await openChallenges(driver);
+    await openTab('Trips');
+
+    const { message } = await deleteTrip(dialogs, phone);
+    await openTab('Challenges');
+    await press(CARD);
+
+    expect(message).toContain('Its date, distance and scores stay');
+    expect((await backend.as(driver).read('/trips')).trips).toEqual([]);
+    expect(await entrant(/Safety 2.0/)).toBeOnTheScreen();
+  });
+
+  test('that was never sent says that it is set aside, and the entry shows that', async () => {
+    const { phone, driver } = await aPhoneWithAnUnsentTrip();
+    const challenge = await backend.addChallenge(driver);
+    await enter(driver, challenge);
+
+    const { message } = await deleteTrip(await showApp(phone), phone);
+
+    const { entry } = await backend.as(driver).read(`/challenges/${challenge.id}`);
+    expect(message).toContain('challenges count it as set aside');
+    expect(entry.setAsideShare).toBe(1);
+  });
+});
+
+describe('an entry', () => {
+  async function openEntry(fields, trips, rivalsTrip?) {
+    const { driver, addDriver, addChallenge } = await aFleet();
+    const challenge = await addChallenge(fields);
+    for (const trip of trips) await enter(driver, challenge, trip);
+    if (rivalsTrip) await enter(await addDriver(), challenge, rivalsTrip);
+    await openChallenges(driver);
+    await press(CARD);
+  }
+
+  test('just over the limit on distance set aside is told why it has no rank', async () => {
+    const marked = { distanceKm: 20.3, excludedReason: 'passenger' };
+
+    await openEntry({ maxSetAsideShare: 0.2 }, [{ distanceKm: 79.7 }, marked]);
+
+    expect(await entrant(/20.3% set aside, over the limit/)).toBeOnTheScreen();
+    expect(screen.getByTestId('standing')).toHaveTextContent(
+      /20.3% of your distance, and the limit is 20%/,
+    );
+  });
+
+  test('names the trips that it leaves out, and why', async () => {
+    await openEntry({ metric: 'combined' }, [{}, { distanceKm: 31, distractionScore: null }]);
+
+    const name = /31.0\skm.*did not report when it was unlocked/;
+    expect(await screen.findByText('1 trip left out (31.0 km)')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('just under the minimum shows the digits that it lacks', async () => {
+    await openEntry({ minDistanceKm: 100 }, [{ distanceKm: 99.97 }]);
+
+    expect(await entrant(/99.97\skm of 100.00\skm, not qualified/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['score', { safetyScore: 8.441 }, { safetyScore: 8.444 }, /^2nd.*Score 8.441/],
+    ['distance', { distanceKm: 120.1 }, { distanceKm: 120.4 }, /^2nd.*120.1\skm/],
+  ])('just behind on %s shows the digits that decide', async (_name, mine, theirs, row) => {
+    await openEntry({}, [mine], theirs);
+
+    expect(await entrant(row)).toBeOnTheScreen();
+  });
+
+  test('by smooth distance is a percentage', async () => {
+    await openEntry({ metric: 'smooth' }, [{ distanceKm: 20, smoothKm: 17 }]);
+
+    expect(await entrant(/Smooth distance 85%/)).toBeOnTheScreen();
+    expect(screen.getByTestId('standing')).toHaveTextContent(/85%$/);
+  });
+});
+
+describe('a prize', () => {
+  async function aShyWinner() {
+    const { manager, addDriver, addChallenge } = await aFleet();
+    const winner = await addDriver({ displayName: 'Sam Secret', leaderboardOptOut: true });
+    const { id } = await addChallenge();
+    await enter(winner, { id }, { startAt: `${inDays(-6)}T12:00:00Z`, receivedAt: inDays(-5) });
+    async function finish() {
+      const end = { endDate: inDays(-5), endsAt: new Date(Date.now() - 4 * DAY_MS).toISOString() };
+      await backend.db.updateTable('challenges').set(end).where('id', '=', id).execute();
+      await backend.freezeResults();
+    }
+    return { manager, winner, finish, path: `/challenges/${id}` };
+  }
+
+  test('is announced to its winner, whose claim tells the manager their name', async () => {
+    const { manager, winner, finish, path } = await aShyWinner();
+    const { phone, dialogs } = await openChallenges(winner);
+    await finish();
+    await act(() => phone.sync());
+    await press(/Prize to claim/);
+
+    await press('Claim my prize');
+    await dialogs.answer(true);
+
+    await screen.findByText(/You have claimed your prize/);
+    expect(phone.notifications.shown).toContainEqual(
+      expect.objectContaining({ title: 'You won your challenge' }),
+    );
+    expect((await backend.as(manager).read(path)).prizes).toMatchObject([{ name: 'Sam Secret' }]);
+  });
+
+  test('that was claimed is marked given by a manager', async () => {
+    const { manager, winner, finish, path } = await aShyWinner();
+    await finish();
+    await backend.as(winner).put(`${path}/claim`);
+    const { dialogs } = await openChallenges(manager);
+    await press(/Prize to give/);
+    await screen.findByText('Sam Secret');
+
+    await press('Mark as given');
+    await dialogs.answer(true);
+
+    expect(await screen.findByText('Has been given the prize')).toBeOnTheScreen();
+  });
+});
+
+test('an entrant is told of a change', async () => {
+  const { manager, driver, addChallenge } = await aFleet();
+  const challenge = await addChallenge();
+  await enter(driver, challenge);
+  const { phone } = await openChallenges(driver);
+  const edited = { ...challenge, isDraft: false, minDistanceKm: 500 };
+  await backend.as(manager).put(`/challenges/${challenge.id}`, edited);
+
+  await act(() => phone.sync());
+  await press(CARD);
+
+  expect(await screen.findByText(/^The minimum distance, on/)).toBeOnTheScreen();
+  expect(phone.notifications.shown).toMatchObject([{ title: 'Your challenge has changed' }]);
+});
+
+test('a refused step names its cause, and the screen catches up', async () => {
+  const { manager, addChallenge } = await aFleet();
+  const { id } = await addChallenge();
+  const { dialogs } = await openChallenges(manager);
+  await backend.as(manager).post(`/challenges/${id}/cancel`);
+
+  await press(/^Join challenge/);
+
+  await waitFor(() =>
+    expect(dialogs.alerts).toMatchObject([{ message: 'This challenge was cancelled.' }]),
+  );
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+test.each([
+  ['driver #7', /is kept for drivers who hide their name/],
+  ['NIGHT\u200B OWL', /could be taken for a colleague’s/],
+])('the alias %j is turned down, with the cause', async (alias, cause) => {
+  const { driver, addDriver } = await aFleet();
+  await addDriver({ alias: 'Night Owl' });
+  await openChallenges(driver);
+  await openTab('Profile');
+  await press(/^Display alias/);
+
+  await typeInto('Display alias', alias);
+  await press('Save');
+
+  expect(await screen.findByText(cause)).toBeOnTheScreen();
+  expect((await backend.as(driver).read('/me')).alias).toBeNull();
+});

@@ -1,0 +1,5 @@
+import type { Challenge } from '../../replies';
+
+export function hasWonPrize({ resultsFinal, rewardText, entry }: Challenge): boolean {
+  return resultsFinal && rewardText !== '' && entry?.rank === 1;
+}
