@@ -47,6 +47,18 @@ test('a trip deleted before it is scored counts, and its samples go at once', as
   expect(await driver.entry()).toMatchObject(ALL_OF_IT);
 });
 
+test('a trip deleted before it is scored counts for what no other phone recorded', async () => {
+  const driver = await aDriverWithTwoPhones();
+  await driver.record(GOOD_PART);
+
+  await driver.delete(await driver.send([0, 6]));
+
+  expect(await driver.entry()).toMatchObject({
+    ...ALL_OF_IT,
+    score: expect.closeTo((10 * 8) / 12, 0),
+  });
+});
+
 test('a trip that cannot be scored is still deleted, and is set aside', async () => {
   const driver = await aDriverWithTwoPhones();
   backend.setContext({ weather: () => Promise.reject(new Error('Down')) });

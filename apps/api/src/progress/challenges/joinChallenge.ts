@@ -20,13 +20,14 @@ export function joinChallenge(db: Db, caller: Caller, challengeId: string): Prom
     }
     const driverNumber = await freeDriverNumber(trx, challenge, userId);
     const isRankOnly = await coversPooledTrips(trx, caller.user, challenge);
-    await trx
+    const added = await trx
       .insertInto('challengeEntries')
       .values({ userId, challengeId, driverNumber, isRankOnly })
       .onConflict((conflict) => conflict.columns(['userId', 'challengeId']).doNothing())
+      .returning('userId')
       .execute();
     await recountEntry(trx, challenge, userId);
-    await forgetCount(trx, challengeId);
+    await addToParticipants(trx, challengeId, added.length);
   });
 }
 
@@ -42,13 +43,17 @@ export function leaveChallenge(db: Db, caller: Caller, challengeId: string): Pro
       .where((eb) => eb.and({ userId, challengeId }))
       .execute();
     await rememberWithdrawals(trx, [{ userId, challengeId }], caller.now);
-    await forgetCount(trx, challengeId);
+    await addToParticipants(trx, challengeId, -1);
     return { ...challenge, entry: null, participants: challenge.participants - 1 };
   });
 }
 
-async function forgetCount(trx: Db, id: string): Promise<void> {
-  await trx.updateTable('challenges').set({ participants: null }).where('id', '=', id).execute();
+async function addToParticipants(trx: Db, id: string, count: number): Promise<void> {
+  await trx
+    .updateTable('challenges')
+    .set((eb) => ({ participants: eb('participants', '+', count) }))
+    .where('id', '=', id)
+    .execute();
 }
 
 /**

@@ -19,16 +19,16 @@ export interface Caller {
   now: Date;
 }
 
-/** Live ones read every entry. Stored ones can be a minute behind other drivers' trips. */
-type Ranks = 'live' | 'stored';
-
 export const PAST_CHALLENGES_LISTED = 20;
 const CANCELLED_CHALLENGES_LISTED = 5;
 
 const eb = expressionBuilder<Tables, 'challenges'>();
 
-/** Those that end last come first. Every sync reads this. */
-export function listChallenges(db: Db, caller: Caller): Promise<Required<Challenge>[]> {
+/**
+ * Those that end last come first. Every sync reads this, so it takes the stored ranks, which can be
+ * a minute behind.
+ */
+export async function listChallenges(db: Db, caller: Caller): Promise<Required<Challenge>[]> {
   const isPast = eb('state', '!=', 'draft').and('endsAt', '<=', caller.now.toISOString());
   const past = db
     .selectFrom('challenges')
@@ -46,20 +46,44 @@ export function listChallenges(db: Db, caller: Caller): Promise<Required<Challen
     eb('id', 'in', past.where('state', '=', 'cancelled').limit(CANCELLED_CHALLENGES_LISTED)),
     eb.and([isRunBy(caller.user), eb.exists(waitingPrizes)]),
   ]);
-  return challengesWhere(db, caller, isListed, 'stored');
+  return Array.fromAsync(await challengesWhere(db, caller, isListed), (challenge) =>
+    lacksRank(challenge) ? withLiveRank(db, caller, challenge) : challenge,
+  );
 }
 
 export async function readChallenge(db: Db, caller: Caller, id: string): Promise<Challenge> {
-  const [challenge] = await challengesWhere(db, caller, eb('id', '=', id), 'live');
+  const [challenge] = await challengesWhere(db, caller, eb('id', '=', id));
   if (!challenge) throw challengeNotFound();
-  return challenge;
+  return withLiveRank(db, caller, challenge);
+}
+
+/** The entry has only just qualified, or so many have left that its stored rank is impossible. */
+function lacksRank({ entry, participants }: Challenge): boolean {
+  return entry?.qualified === true && (entry.rank === null || entry.rank > participants);
+}
+
+/** This reads every entry, unless the results are final. */
+async function withLiveRank(
+  db: Db,
+  { user }: Caller,
+  challenge: Required<Challenge>,
+): Promise<Required<Challenge>> {
+  if (challenge.resultsFinal) return challenge;
+  const { participants, rank } = await db
+    .selectFrom('challengeStandings')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('participants'),
+      fn.min('rank').filterWhere('userId', '=', user.id).as('rank'),
+    ])
+    .where('challengeId', '=', challenge.id)
+    .executeTakeFirstOrThrow();
+  return { ...challenge, participants, entry: challenge.entry && { ...challenge.entry, rank } };
 }
 
 async function challengesWhere(
   db: Db,
   { user, now }: Caller,
   condition: Expression<SqlBool>,
-  ranks: Ranks,
 ): Promise<Required<Challenge>[]> {
   const teams = eb
     .selectFrom('teams')
@@ -69,7 +93,7 @@ async function challengesWhere(
   const rows = await db
     .selectFrom('challenges')
     .selectAll()
-    .select([entrants(ranks).as('entrants'), entryOf(user, ranks).as('entry')])
+    .select(entryOf(user).as('entry'))
     .select([isFor(user).as('isForMe'), isRunBy(user).as('isManagedByMe')])
     .select(jsonArrayFrom(teams).as('teams'))
     .where(isVisibleTo(user, now))
@@ -83,21 +107,12 @@ async function challengesWhere(
     ...row,
     status: challengeStatus(row, now),
     resultsFinal: row.isFinal && row.state === 'published',
-    participants: row.entrants,
     teams: row.teamIds && row.teams,
     prizes: prizes.filter(({ challengeId }) => challengeId === row.id),
   }));
 }
 
-const standings = eb.selectFrom('challengeStandings').whereRef('challengeId', '=', 'challenges.id');
-
-function entrants(ranks: Ranks): AliasableExpression<number> {
-  const count = standings.select(eb.fn.countAll().as('count'));
-  return storedOrLive(ranks, 'participants', count);
-}
-
-function entryOf(user: Account, ranks: Ranks): AliasableExpression<ChallengeEntry | null> {
-  const liveRank = standings.select('rank').where('userId', '=', user.id).limit(1);
+function entryOf(user: Account): AliasableExpression<ChallengeEntry | null> {
   const prize = eb
     .selectFrom('prizes')
     .select(
@@ -114,11 +129,7 @@ function entryOf(user: Account, ranks: Ranks): AliasableExpression<ChallengeEntr
         score: ref('score'),
         distanceKm: ref('distanceKm'),
         qualified: ref('qualified'),
-        rank: eb
-          .case()
-          .when(ref('qualified'))
-          .then(storedOrLive(ranks, 'rank', liveRank))
-          .end(),
+        rank: eb.case().when(ref('qualified')).then(ref('rank')).end(),
         setAsideShare: ref('setAsideShare'),
         isRankOnly: ref('isRankOnly'),
         unmeasured: jsonBuildObject({
@@ -131,16 +142,6 @@ function entryOf(user: Account, ranks: Ranks): AliasableExpression<ChallengeEntr
     .whereRef('challengeId', '=', 'challenges.id')
     .where('userId', '=', user.id)
     .$asScalar();
-}
-
-/** Final results are always the stored ones. A figure that is not stored yet is always live. */
-function storedOrLive(
-  ranks: Ranks,
-  column: 'participants' | 'rank',
-  live: Expression<unknown>,
-): AliasableExpression<number> {
-  const takesStored = ranks === 'stored' ? sql`true` : sql`is_final`;
-  return sql`coalesce(case when ${takesStored} then ${sql.ref(column)} end, ${live})`;
 }
 
 async function readPrizes(

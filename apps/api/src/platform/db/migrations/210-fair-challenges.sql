@@ -46,6 +46,11 @@ create view challenge_standings as
     partition by challenge_id order by qualified desc, score desc, distance_km desc
   );
 
+update challenges
+set participants = (select count(*) from challenge_standings where challenge_id = challenges.id)
+where not is_final;
+alter table challenges alter participants set default 0, alter participants set not null;
+
 create table prizes (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,

@@ -21,8 +21,8 @@ export interface ChallengeTables {
     changes: Generated<Partial<Record<ChallengeChange, string>>>;
     /** A secret, so that nobody can work out which user is "Driver #n". */
     numberSeed: Generated<string>;
-    /** As `storeRanks` last counted them. Null once someone has joined or left since. */
-    participants: number | null;
+    /** Follows joining and leaving. `storeRanks` corrects it for deactivations and erasures. */
+    participants: Generated<number>;
     /** Set by `freezeResults`, also for a cancelled challenge. Its entries never change again. */
     isFinal: Generated<boolean>;
   };

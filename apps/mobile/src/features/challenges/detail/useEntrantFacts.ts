@@ -44,7 +44,8 @@ export function useEntrantFacts({ challenge, row, rivals }: Entrant): string[] {
     return t(`challenges.leaderboard.${verdict}`, { share });
   }
 
-  return [distance(), exactScore(), setAside()].filter((fact) => fact !== null);
+  const result = [distance(), exactScore()].filter(Boolean).join(' · ');
+  return [result, setAside()].filter((fact) => fact !== null);
 }
 
 export function scoresOf(rows: LeaderboardRow[]): number[] {
