@@ -41,6 +41,7 @@ async function aCallerWithRecords({ path }) {
   const upload = { id: randomUUID() };
   await phone.post(`/trips/${upload.id}/chunks?seq=0`, chunks[0]);
   const vehicle = await backend.addVehicle(manager);
+  const prize = await aPrizeWonBy(manager);
   const recordsByPath = {
     trips: [trips[0], upload],
     vehicles: [vehicle],
@@ -48,7 +49,9 @@ async function aCallerWithRecords({ path }) {
     challenges: [
       await backend.addChallenge(manager),
       await backend.addChallenge(manager, { state: 'draft' }),
+      ...(path.endsWith('/claim') ? [{ id: prize.challengeId }] : []),
     ],
+    prizes: [prize],
     coaching: await phone.read('/coaching/tips'),
   };
   const records = recordsByPath[path.split('/')[1]] ?? [];
@@ -63,6 +66,8 @@ async function aCallerWithRecords({ path }) {
     endAt: [end.endAt, ...LAST_MOMENTS],
     timeZone: ['UTC', 'Pacific/Kiritimati', 'europe/london'],
     chunkCount: [1, 2],
+    teamIds: [null, null, null, [randomUUID()]],
+    revision: [1],
     month: ['2000-01', '2027-01', '2199-12'],
     replaces: [0, 1],
     lines: [[], [{ vehicleId: null, recordedKm: 0, correctionKm: 5, reason: 'Flat battery' }]],
@@ -70,6 +75,15 @@ async function aCallerWithRecords({ path }) {
     page: [`trips:${trips[0].id}:0`],
   };
   return { phone, known };
+}
+
+async function aPrizeWonBy(user) {
+  const { id } = await backend.addChallenge(user, { startDate: '2026-12-01', isFinal: true });
+  const key = { userId: user.id, challengeId: id };
+  const entry = { ...key, driverNumber: 1, qualified: true, rank: 1 };
+  await backend.db.insertInto('challengeEntries').values(entry).execute();
+  const prize = { ...key, claimedAt: end.endAt };
+  return backend.db.insertInto('prizes').values(prize).returningAll().executeTakeFirst();
 }
 
 async function disputesBefore(manager) {

@@ -87,7 +87,7 @@ export const challenges = {
   },
   deletingTrip: {
     scored:
-      'Deleting never improves a challenge entry. Its date, distance and scores stay for up to a day, or until the challenges that cover it are final.',
+      'Deleting a trip never helps in a challenge. Its date, distance and scores stay for about a day, or until the challenges that cover it are final.',
     unscored:
       'It has no scores yet, so challenges count it as set aside, like “not a driver”. Its date and distance stay until they are final.',
   },

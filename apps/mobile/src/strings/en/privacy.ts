@@ -18,7 +18,7 @@ export const privacy = {
     },
     colleagues: {
       title: 'If you join a challenge',
-      sees: 'Everyone in your company sees your score, distance and rank in it. You can hide your name in Profile.',
+      sees: 'Everyone in your company may see your score, distance, rank and the share that you set aside. You can hide your name in Profile. Claiming a prize tells its managers your name.',
     },
     administrators: {
       title: 'Administrators',

@@ -89,7 +89,7 @@ export const challenges: Catalogue['challenges'] = {
   },
   deletingTrip: {
     scored:
-      'Supprimer un trajet n’améliore jamais un résultat de défi. Sa date, sa distance et ses notes restent un jour au plus, ou jusqu’aux résultats définitifs des défis qui le couvrent.',
+      'Supprimer un trajet n’améliore jamais un résultat de défi. Sa date, sa distance et ses notes restent environ un jour, ou jusqu’aux résultats définitifs des défis qui le couvrent.',
     unscored:
       'Comme il n’a pas encore de notes, les défis le comptent dans votre distance écartée. Sa date et sa distance restent jusqu’à leurs résultats définitifs.',
   },

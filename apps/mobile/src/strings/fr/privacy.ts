@@ -23,7 +23,7 @@ export const privacy: Catalogue['privacy'] = {
     },
     colleagues: {
       title: 'Si vous participez à un défi',
-      sees: 'Toute votre entreprise y voit votre note, votre distance et votre place. Vous pouvez masquer votre nom dans Profil.',
+      sees: 'Toute votre entreprise peut y voir votre note, votre distance, votre place et la part que vous écartez. Vous pouvez masquer votre nom dans Profil. Réclamer un prix donne votre nom aux responsables du défi.',
     },
     administrators: {
       title: 'Les administrateurs',

@@ -55,7 +55,7 @@ export const en: PrivacyWords = {
         points: [
           'Your trips, routes, weekly scores, vehicles, tips and working hours are shown only to you.',
           `Managers see fleet averages, and how many drivers’ recording works. Each figure covers at least ${facts.fewestDrivers} drivers and names nobody. A manager who watches a figure change, or sees a count of all or none, may still learn something about one driver.`,
-          'If you join a challenge, everyone in your company sees your score, distance and rank in it. You can hide your name in Profile.',
+          'If you join a challenge, everyone in your company may see your score, distance, rank and the share that you set aside. You can hide your name in Profile. Claiming a prize tells its managers your name.',
           'If you dispute an event, managers see your name, your reason and that event’s kind, time and measurements, but never the place. If they accept it, the change in a challenge can show them which entry is yours.',
           'Administrators see your name, e-mail address and role, and whether you are invited, set up or deactivated.',
           'Whoever runs the server can read its database and backups.',
@@ -66,7 +66,7 @@ export const en: PrivacyWords = {
         points: [
           `A scored trip’s raw sensor readings are kept for ${periods('en', 'day', [facts.readingDays])} after they arrive, or until its route is erased if that comes first.`,
           `Routes and the places of events are kept for ${routePeriod(facts)}. The server erases what has expired once a day.`,
-          'A trip’s times, distance, events and scores stay until you delete that trip. So that no phone can bring it back, the server then keeps its id, and for as long as it keeps routes, its times and distances, with no place.',
+          'A trip’s times, distance, events and scores stay until you delete that trip. So that no phone can bring it back, the server then keeps its id, and for as long as it keeps routes, its times and distances, with no place. Its scores stay for about a day, or until the challenges that cover it are final.',
           'The rest stays until your data is deleted.',
         ],
       },

@@ -24,7 +24,7 @@ export const fr: PrivacyWords = {
         points: [
           'Vos trajets, itinéraires, notes de la semaine, véhicules, conseils et horaires de travail ne sont montrés qu’à vous.',
           `Les responsables voient les moyennes de la flotte et le nombre de conducteurs dont l’enregistrement fonctionne. Chaque chiffre couvre au moins ${facts.fewestDrivers}\u00A0conducteurs et ne nomme personne. Un responsable qui suit l’évolution d’un chiffre, ou qui lit «\u00A0tous\u00A0» ou «\u00A0aucun\u00A0», peut toutefois en déduire quelque chose sur un conducteur.`,
-          'Si vous participez à un défi, toute votre entreprise y voit votre note, votre distance et votre place. Vous pouvez masquer votre nom dans Profil.',
+          'Si vous participez à un défi, toute votre entreprise peut y voir votre note, votre distance, votre place et la part que vous écartez. Vous pouvez masquer votre nom dans Profil. Réclamer un prix donne votre nom aux responsables du défi.',
           'Si vous contestez un événement, les responsables voient votre nom, votre motif, ainsi que la nature, l’heure et les mesures de cet événement, mais jamais le lieu. S’ils acceptent, le changement dans un défi peut leur révéler quelle ligne est la vôtre.',
           'Les administrateurs voient votre nom, votre adresse e-mail, votre rôle, et si votre compte est invité, configuré ou désactivé.',
           'Ceux qui exploitent le serveur peuvent lire sa base de données et ses sauvegardes.',
@@ -35,7 +35,7 @@ export const fr: PrivacyWords = {
         points: [
           `Les mesures brutes d’un trajet noté sont conservées ${periods('fr', 'day', [facts.readingDays])} après leur réception, ou jusqu’à l’effacement de son itinéraire s’il a lieu avant.`,
           `Les itinéraires et les lieux des événements sont conservés pendant ${routePeriod(facts)}. Le serveur efface une fois par jour ce qui a expiré.`,
-          'Les heures, la distance, les événements et les notes d’un trajet restent jusqu’à ce que vous le supprimiez. Pour qu’aucun téléphone ne le rétablisse, le serveur garde alors son identifiant et, aussi longtemps que les itinéraires, ses heures et distances, sans aucun lieu.',
+          'Les heures, la distance, les événements et les notes d’un trajet restent jusqu’à ce que vous le supprimiez. Pour qu’aucun téléphone ne le rétablisse, le serveur garde alors son identifiant et, aussi longtemps que les itinéraires, ses heures et distances, sans aucun lieu. Ses notes restent environ un jour, ou jusqu’aux résultats définitifs des défis qui le couvrent.',
           'Le reste est conservé jusqu’à la suppression de vos données.',
         ],
       },
