@@ -3,6 +3,7 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native-web';
 import { name } from '../app.json';
+import { treatMouseAsFinger } from './browser/mouseAsFinger';
 import { previewServices } from './browser/previewServices';
 import { DevPanel } from './panel/DevPanel';
 
@@ -10,6 +11,7 @@ import { DevPanel } from './panel/DevPanel';
 await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
 const { registerApp } = await import('../src/app/registerApp');
 
+treatMouseAsFinger();
 const services = previewServices(import.meta.env.API_URL);
 const runtime = registerApp(services);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('app') });

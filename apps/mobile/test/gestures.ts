@@ -1,4 +1,5 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import {
   createGestureController,
   getByGestureTestId,
@@ -32,4 +33,19 @@ export async function tapAt(testId: string, place) {
     finger.activate(place);
     finger.end(place);
   });
+}
+
+/** Presses as a finger does: at a spot, and only if nothing lies over that spot in its window. */
+export async function pressAt(spot: { pageX: number; pageY: number }, name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  let ownWindow = control;
+  while (ownWindow.props.testID !== 'window') ownWindow = ownWindow.parent;
+  ownWindow.props.onStartShouldSetResponderCapture({ nativeEvent: spot });
+  const covers = within(ownWindow).queryAllByTestId('covered-spot');
+  if (!covers.some((cover) => liesOver(cover, spot))) await userEvent.press(control);
+}
+
+function liesOver(view, { pageX, pageY }) {
+  const { left, top, width, height } = StyleSheet.flatten(view.props.style);
+  return pageX > left && pageX < left + width && pageY > top && pageY < top + height;
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-lib
 import { useEffect } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 import { App } from '../src/app/App';
+import { setReducedMotion } from './accessibility';
 import type { TestPhone } from './TestPhone';
 
 /** Renders the whole app on a phone, and gives the system alerts that it raises. */
@@ -10,6 +11,7 @@ export async function showApp(phone: TestPhone, { TripMap = MarkerList } = {}) {
   const haptics = { play: (haptic) => phone.haptics.push(haptic) };
   const screenServices = { dialogs, haptics, DatePicker, TimePicker, TripMap };
   await render(<App runtime={phone.runtime} screenServices={screenServices} />);
+  await setReducedMotion(true);
   return dialogs;
 }
 

@@ -32,12 +32,13 @@ export function aKeystore() {
 export function aClock() {
   const timers = new Set<{ dueAt: number; fire(): void }>();
   let skippedMs = 0;
+  let areTimersHeld = false;
   const now = () => Date.now() + skippedMs;
   return {
     now,
     after(milliseconds, callback) {
       const timer = { dueAt: now() + milliseconds, fire };
-      const timeout = setTimeout(fire, milliseconds).unref();
+      const timeout = setTimeout(() => areTimersHeld || fire(), milliseconds).unref();
       function cancel() {
         clearTimeout(timeout);
         timers.delete(timer);
@@ -48,6 +49,10 @@ export function aClock() {
       }
       timers.add(timer);
       return cancel;
+    },
+    /** From now on a timer fires only on `skip`, however slow the machine is. */
+    holdTimers() {
+      areTimersHeld = true;
     },
     skip(milliseconds) {
       skippedMs += milliseconds;

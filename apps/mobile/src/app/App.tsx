@@ -5,8 +5,11 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 import { RuntimeContext } from '../runtime/hooks';
 import type { Runtime } from '../runtime/startRuntime';
+import { DoubleTapGuard } from '../ui/doubleTaps';
 import { ScreenServicesContext, type ScreenServices } from '../ui/screenServices';
+import { SheetExits } from '../ui/sheet/SheetExits';
 import { ThemedStatusBar } from '../ui/ThemedStatusBar';
+import { ReducedMotion } from './ReducedMotion';
 import { ScreenBoundary } from './ScreenBoundary';
 import { SessionGate } from './SessionGate';
 
@@ -24,9 +27,14 @@ export function App({ runtime, screenServices }: Props): ReactNode {
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <ThemedStatusBar />
-                <ScreenBoundary>
-                  <SessionGate />
-                </ScreenBoundary>
+                <ReducedMotion />
+                <DoubleTapGuard>
+                  <SheetExits>
+                    <ScreenBoundary>
+                      <SessionGate />
+                    </ScreenBoundary>
+                  </SheetExits>
+                </DoubleTapGuard>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </I18nextProvider>

@@ -1,17 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { BackHandler, Dimensions } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { backend } from '../../test/backend';
 import { aShortDrive } from '../../test/drives';
+import { drag, startDrag } from '../../test/gestures';
 import { press, typeInto } from '../../test/showApp';
 import { openNewestTrip, showHome } from '../../test/showHome';
 
-function swipeFromEdge(translationX) {
-  fireGestureHandler(getByGestureTestId('edge-swipe'), [
-    { state: State.END, translationX, velocityX: 0 },
-  ]);
-}
+const swipeFromEdge = (translationX) => drag('edge-swipe', { translationX });
 
 test('tapping "Your trip is scored" opens that trip', async () => {
   const { phone } = await showHome();
@@ -66,9 +62,24 @@ test('a swipe from the edge goes back', async () => {
   await showHome(backend.addScoredTrip);
   await openNewestTrip();
 
-  swipeFromEdge(600);
+  await swipeFromEdge(600);
 
   expect(await screen.findByRole('tab', { name: 'Trips' })).toBeOnTheScreen();
+});
+
+test('the screen below moves with a swipe from the edge', async () => {
+  const { width } = Dimensions.get('window');
+  const shifts = () =>
+    screen
+      .getAllByTestId('stack-layer', { includeHiddenElements: true })
+      .map((layer) => getAnimatedStyle(layer).transform[0].translateX / width);
+  await showHome();
+  await press(/^Active vehicle/);
+  await waitFor(() => expect(shifts()).toEqual([-0.3, 0]));
+
+  await startDrag('edge-swipe', { translationX: width / 2 });
+
+  await waitFor(() => expect(shifts()).toEqual([-0.15, 0.5]));
 });
 
 test('a swipe from the edge asks before typed text is lost', async () => {
@@ -77,7 +88,7 @@ test('a swipe from the edge asks before typed text is lost', async () => {
   await press(/^Add/);
   await typeInto('Name', 'Red van');
 
-  swipeFromEdge(600);
+  await swipeFromEdge(600);
   await dialogs.answer(false);
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Red van');

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { useAnnouncement } from './announcements';
+import { useIgnoreSecondTap } from './doubleTaps';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -39,11 +41,12 @@ export function Banner({
   const { fontScale } = useWindowDimensions();
   const wordsWidth = Math.max(MIN_WORDS_WIDTH, message.length * WIDTH_PER_LETTER);
   const { ink, tint } = TONES[tone];
+  const ignoreSecondTap = useIgnoreSecondTap();
+  useAnnouncement(title === undefined ? message : `${title}. ${message}`);
   return (
     <Row wraps style={[styles.banner, isStrip && styles.strip, { backgroundColor: colors[tint] }]}>
       <Row
         accessible
-        aria-live="polite"
         gap="md"
         align="flex-start"
         style={[styles.words, { flexBasis: wordsWidth * fontScale }]}
@@ -57,7 +60,10 @@ export function Banner({
       {action && (
         <Pressable
           role="button"
-          onPress={() => action.onPress()}
+          onPress={() => {
+            ignoreSecondTap();
+            return action.onPress();
+          }}
           style={({ pressed }) => [styles.action, pressed && PRESSED_STYLE]}
         >
           <Text variant="label" color="accent">

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { useIgnoreSecondTap } from './doubleTaps';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { PRESSED_STYLE, radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
@@ -33,6 +34,7 @@ export function Button({
   isDisabled = false,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const ignoreSecondTap = useIgnoreSecondTap();
   const { ink, ground } = VARIANTS[variant];
   return (
     <Pressable
@@ -40,7 +42,10 @@ export function Button({
       aria-label={spokenLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => {
+        ignoreSecondTap();
+        onPress();
+      }}
       style={({ pressed }) => [
         styles.button,
         ground && { backgroundColor: colors[ground] },

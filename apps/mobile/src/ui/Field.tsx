@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from './announcements';
 import { Column } from './layout';
 import { Text } from './Text';
 import { radius, space, themedStyles, TOUCH_TARGET } from './theme';
@@ -17,12 +18,13 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}. ${error}`);
   return (
     <Column gap="sm">
       <Text variant="label">{label}</Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="detail" color="poor">
+        <Text role="alert" variant="detail" color="poor">
           {error}
         </Text>
       )}

@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from './Icon';
-import { ASTRAY, EDGE_WIDTH, SWIPE_SLOP } from './motion';
+import { ASTRAY, EDGE_WIDTH, SLIDE, SWIPE_SLOP } from './motion';
 import { useScreenServices } from './screenServices';
 import { Text } from './Text';
 import { space, useColors } from './theme';
@@ -76,7 +76,7 @@ export function SwipeRow({ itemKey, left, right, children }: Props): ReactNode {
     onDeactivate: ({ canceled }) => {
       'worklet';
       if (!canceled && wouldAct(dragged.get())) scheduleOnRN(act, dragged.get());
-      dragged.set(withTiming(0));
+      dragged.set(withTiming(0, SLIDE));
     },
   });
 

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './announcements';
 import { Button } from './Button';
 import { IconDisc } from './Icon';
 import { Column } from './layout';
@@ -20,6 +21,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
+  useAnnouncement(title);
   return (
     <View style={styles.state}>
       <IconDisc icon={icon} tone={tone} size={64} />

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HomeTabs } from '../../features/routes';
+import { useScreenAnnouncement } from '../../ui/announcements';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { PRESSED_STYLE, radius, space, themedStyles } from '../../ui/theme';
@@ -30,6 +31,8 @@ export function HomeTabBar({ state, navigation }: MaterialTopTabBarProps): React
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const current = state.routes[state.index];
+  // Only when Home comes to the front: a screen reader names a pressed tab by itself.
+  useScreenAnnouncement(t(`home.tabs.${TABS[state.index].name}`));
 
   function press(name: keyof HomeTabs): void {
     // A second press is an event, on which a list scrolls back to its top.

@@ -7,10 +7,12 @@ import {
   type StackNavigationState,
   type TypedNavigator,
 } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { LayoutAnimationConfig } from 'react-native-reanimated';
+import { LayoutAnimationConfig, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { StackRoutes } from '../../features/routes';
+import { useIgnoreSecondTap } from '../../ui/doubleTaps';
+import { SLIDE } from '../../ui/motion';
 import { StackLayer } from './StackLayer';
 
 interface Props {
@@ -22,7 +24,17 @@ interface Props {
 function StackNavigator(props: Props): ReactNode {
   const { state, descriptors, navigation, render } = useNavigationBuilder(StackRouter, props);
   const topKey = state.routes[state.index].key;
-  useEffect(() => Keyboard.dismiss(), [topKey]);
+  const ignoreSecondTap = useIgnoreSecondTap();
+  const position = useSharedValue(state.index);
+  const settle = useCallback(
+    () => position.set(withTiming(state.index, SLIDE)),
+    [position, state.index],
+  );
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    ignoreSecondTap();
+    settle();
+  }, [topKey, ignoreSecondTap, settle]);
 
   return render(
     <LayoutAnimationConfig skipEntering skipExiting>
@@ -31,9 +43,13 @@ function StackNavigator(props: Props): ReactNode {
           <StackLayer
             key={key}
             routeKey={key}
+            index={index}
+            position={position}
             isTop={key === topKey}
-            isBottom={index === 0}
-            onBack={() => navigation.dispatch(StackActions.pop())}
+            settle={settle}
+            onBack={() =>
+              navigation.dispatch({ ...StackActions.pop(), source: key, target: state.key })
+            }
           >
             {descriptors[key].render()}
           </StackLayer>

@@ -3,36 +3,50 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
-  Easing,
-  SlideInRight,
+  clamp,
+  interpolate,
   SlideOutRight,
   useAnimatedStyle,
-  useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ASTRAY, EDGE_WIDTH, SWIPE_SLOP } from '../../ui/motion';
+import { IsInFront } from '../../ui/announcements';
+import { ASTRAY, EDGE_WIDTH, isThrownAway, SLIDE, SWIPE_SLOP } from '../../ui/motion';
 
-const SLIDE_IN = SlideInRight.duration(280).easing(Easing.bezier(0.2, 0.8, 0.2, 1));
-const SLIDE_OUT = SlideOutRight.duration(200);
-
-/** A released screen counts as being where its speed would take it in this time. */
-const COAST_SEC = 0.2;
+const SLIDE_OUT = SlideOutRight.duration(SLIDE.duration).easing(SLIDE.easing);
+/** A covered screen lies this share of its width to the left. */
+const COVERED_SHIFT = 0.3;
 
 interface Props {
   routeKey: string;
+  index: number;
+  /** The index of the screen in view. It is between two while one slides over the other. */
+  position: SharedValue<number>;
   isTop: boolean;
-  isBottom: boolean;
+  /** Slides to the top screen, which a notification may have changed during a swipe. */
+  settle(): void;
   onBack(): void;
   children: ReactNode;
 }
 
 /** One screen of the stack. It slides in and out, and on iOS follows a swipe from the edge. */
-export function StackLayer({ routeKey, isTop, isBottom, onBack, children }: Props): ReactNode {
+export function StackLayer({
+  routeKey,
+  index,
+  position,
+  isTop,
+  settle,
+  onBack,
+  children,
+}: Props): ReactNode {
   const { width } = useWindowDimensions();
+  const isBottom = index === 0;
   const asksFirst = usePreventRemoveContext().preventedRoutes[routeKey]?.preventRemove === true;
-  const dragged = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragged.get() }] }));
+  const sliding = useAnimatedStyle(() => {
+    const share = interpolate(index - position.get(), [-1, 0, 1], [-COVERED_SHIFT, 0, 1], 'clamp');
+    return { transform: [{ translateX: share * width }] };
+  });
 
   const edgeSwipe = usePanGesture({
     testID: isTop ? 'edge-swipe' : undefined,
@@ -42,12 +56,16 @@ export function StackLayer({ routeKey, isTop, isBottom, onBack, children }: Prop
     failOffsetY: ASTRAY,
     onUpdate: ({ translationX }) => {
       'worklet';
-      dragged.set(Math.max(0, translationX));
+      position.set(index - clamp(translationX / width, 0, 1));
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
-      const goesBack = !canceled && translationX + velocityX * COAST_SEC > width / 2;
-      if (!goesBack || asksFirst) dragged.set(withTiming(0));
+      const goesBack = !canceled && isThrownAway(translationX, velocityX, width);
+      if (goesBack && !asksFirst) {
+        position.set(withTiming(index - 1, SLIDE, () => scheduleOnRN(onBack)));
+        return;
+      }
+      scheduleOnRN(settle);
       if (goesBack) scheduleOnRN(onBack);
     },
   });
@@ -56,12 +74,13 @@ export function StackLayer({ routeKey, isTop, isBottom, onBack, children }: Prop
     <Animated.View
       aria-hidden={!isTop}
       onAccessibilityEscape={isBottom ? undefined : onBack}
-      entering={isBottom ? undefined : SLIDE_IN}
       exiting={isBottom ? undefined : SLIDE_OUT}
       style={[StyleSheet.absoluteFill, !isTop && styles.covered]}
     >
       <GestureDetector gesture={edgeSwipe}>
-        <Animated.View style={[styles.screen, dragStyle]}>{children}</Animated.View>
+        <Animated.View testID="stack-layer" style={[styles.screen, sliding]}>
+          <IsInFront value={isTop}>{children}</IsInFront>
+        </Animated.View>
       </GestureDetector>
     </Animated.View>
   );

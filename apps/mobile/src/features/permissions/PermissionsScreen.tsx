@@ -2,6 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useRuntime } from '../../runtime/hooks';
+import { useAnnouncement } from '../../ui/announcements';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { Column } from '../../ui/layout';
@@ -10,7 +11,9 @@ import { MAX_TITLE_SCALE, StackScreen, type StackScreenProps } from '../../ui/sc
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useHasLargeText } from '../../ui/useHasLargeText';
+import { SignOutButton } from '../profile/SignOutButton';
 import { ScreenRow } from '../ScreenRow';
+import { useProfile } from '../useProfile';
 import { PermissionStep, type Step } from './PermissionStep';
 import { SettingsBanner } from './SettingsBanner';
 import { useFinishPermissions } from './useFinishPermissions';
@@ -41,6 +44,8 @@ export function PermissionsScreen(): ReactNode {
   // Apple wants an explanation to lead to its prompt: no "Allow", no "Not now" and no way back.
   const isBeforePrompt = current !== undefined && current !== 'battery';
   const label = t(current === 'battery' ? 'permissions.openSettings' : 'permissions.continue');
+  useAnnouncement(isOnboarding ? t('permissions.welcome') : undefined);
+  useAnnouncement(current && t(`permissions.steps.${current}.title`));
 
   const footer = current ? (
     <Column>
@@ -73,7 +78,22 @@ export function PermissionsScreen(): ReactNode {
         </ListCard>
       )}
       <StepList steps={steps} currentIndex={currentIndex} />
+      {isOnboarding && <WhoIsSignedIn />}
     </Frame>
+  );
+}
+
+/** Profile is out of reach until onboarding ends, which is too late for the wrong person. */
+function WhoIsSignedIn(): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useProfile();
+  return (
+    <Column gap="sm">
+      <Text variant="detail" color="textSoft" isCentered>
+        {t('permissions.signedInAs', { email })}
+      </Text>
+      <SignOutButton />
+    </Column>
   );
 }
 

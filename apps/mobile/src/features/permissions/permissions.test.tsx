@@ -51,7 +51,7 @@ test('the button before a prompt says "Continue", and there is no way round', as
   await showOnboarding({ motion: 'not_asked' });
 
   expect(screen.getByRole('button', { name: /Motion/ })).toHaveTextContent('Continue');
-  expect(screen.getAllByRole('button', { name: /^(?!Who sees what)./ })).toHaveLength(1);
+  expect(screen.getAllByRole('button', { name: /^(?!Who sees what|Sign out)./ })).toHaveLength(1);
 });
 
 test('a driver who refuses every prompt still reaches Home', async () => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SignedOutReason } from '../../api/authorize';
 import { useRuntime } from '../../runtime/hooks';
+import { useScreenAnnouncement } from '../../ui/announcements';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
@@ -23,6 +24,7 @@ export function SignInScreen({ reason, isDeletionUndone, isSigningIn }: Props): 
   const { t } = useTranslation();
   const { session } = useRuntime();
   const openPrivacyPage = useOpenPrivacyPage();
+  useScreenAnnouncement(t('common.appName'));
   return (
     <Screen>
       <Column gap="xl" style={styles.welcome}>

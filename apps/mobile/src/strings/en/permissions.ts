@@ -36,5 +36,6 @@ export const permissions = {
   },
   openSettings: 'Open settings',
   notNow: 'Not now',
+  signedInAs: 'Signed in as {{email}}',
   continue: 'Continue',
 } as const;

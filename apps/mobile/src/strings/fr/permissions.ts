@@ -39,5 +39,6 @@ export const permissions: Catalogue['permissions'] = {
   },
   openSettings: 'Ouvrir les réglages',
   notNow: 'Plus tard',
+  signedInAs: 'Session ouverte avec {{email}}',
   continue: 'Continuer',
 };

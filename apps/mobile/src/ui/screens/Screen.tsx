@@ -7,6 +7,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KEYBOARD_IN_LISTS } from '../keyboardInLists';
 import { Column } from '../layout';
 import { space, themedStyles } from '../theme';
 
@@ -43,7 +44,7 @@ export function Screen({
       ) : (
         <ScrollView
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
+          {...KEYBOARD_IN_LISTS}
           contentContainerStyle={[styles.content, !footer && clearOfHomeBar]}
         >
           {children}

@@ -1,9 +1,10 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { useScreenAnnouncement } from '../announcements';
 import { IconButton } from '../Button';
 import { Divider } from '../Card';
 import { Row } from '../layout';
@@ -25,7 +26,7 @@ export function StackScreen({ title, action, ...screen }: StackScreenProps): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isIos = Platform.OS === 'ios';
-  useFocusEffect(useCallback(() => AccessibilityInfo.announceForAccessibility(title), [title]));
+  useScreenAnnouncement(title);
 
   const titleBar = (
     <Row gap="xs" style={styles.bar}>

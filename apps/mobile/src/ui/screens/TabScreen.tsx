@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAccount } from '../../runtime/hooks';
+import { KEYBOARD_IN_LISTS } from '../keyboardInLists';
 import { space } from '../theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -10,7 +11,7 @@ export function TabScreen({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_IN_LISTS}
       contentContainerStyle={styles.content}
     >
       {children}
