@@ -23,9 +23,9 @@ export function BehindTheScoresRow({ details }: { details: ScoreDetails }): Reac
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <Measurements details={details} />
           <Text variant="detail">{t('tripDetail.measurement.points')}</Text>
           <Text variant="detail">{t('tripDetail.measurement.subScores')}</Text>
-          <Measurements details={details} />
           <ScoringRulesSection of="trip" rules={details.rules} />
         </Sheet>
       )}

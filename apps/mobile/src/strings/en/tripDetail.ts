@@ -41,7 +41,7 @@ export const tripDetail = {
     next: 'Next event',
   },
   speed: {
-    top: 'Top speed {{speed}}',
+    title: { km: 'Speed in km/h', miles: 'Speed in mph' },
     limit: 'Limit',
     part: {
       withLimit: '{{times}}: up to {{speed}}, where the limit was {{limit}}',

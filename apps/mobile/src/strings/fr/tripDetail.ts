@@ -46,7 +46,7 @@ export const tripDetail: Catalogue['tripDetail'] = {
     next: 'Événement suivant',
   },
   speed: {
-    top: 'Vitesse maximale {{speed}}',
+    title: { km: 'Vitesse en km/h', miles: 'Vitesse en mph' },
     limit: 'Limite',
     part: {
       withLimit: '{{times}}\u00A0: jusqu’à {{speed}}, pour une limite de {{limit}}',

@@ -14,26 +14,34 @@ import { speedPaths } from './speedPaths';
 import { SpokenSpeeds } from './SpokenSpeeds';
 
 const HEIGHT = 76;
-/** Leaves room for the chosen event's ring. */
+/** Leaves room for the chosen event's ring, and for half of a figure of the scale. */
 const INSET = 7;
 const BOTTOM = HEIGHT - INSET;
 
 export interface SpeedPlotProps {
   trip: TripRow;
   steps: SpeedStep[];
+  topKmh: number;
   events: DrivingEvent[];
   chosenId: string | undefined;
   onChoose(event: DrivingEvent): void;
 }
 
 /** The drawing alone, with a dot for each event. A tap chooses the nearest. */
-export function SpeedPlot({ trip, steps, events, chosenId, onChoose }: SpeedPlotProps): ReactNode {
+export function SpeedPlot({
+  trip,
+  steps,
+  topKmh,
+  events,
+  chosenId,
+  onChoose,
+}: SpeedPlotProps): ReactNode {
   const colors = useColors();
   const { haptics } = useScreenServices();
   const [width, setWidth] = useState(0);
   const paths = useMemo(
-    () => speedPaths(steps, { width, top: INSET, bottom: BOTTOM }),
-    [steps, width],
+    () => speedPaths(steps, { width, topKmh, top: INSET, bottom: BOTTOM }),
+    [steps, width, topKmh],
   );
   const { startAt, endAt } = periodOfTrip(trip);
   const dots = events.map((event) => ({
@@ -66,7 +74,9 @@ export function SpeedPlot({ trip, steps, events, chosenId, onChoose }: SpeedPlot
       >
         <Svg width={width} height={HEIGHT} fill="none" strokeLinejoin="round">
           <Path d={paths.underSpeed} fill={colors.accentTint} />
-          <Line x2={width} y1={BOTTOM} y2={BOTTOM} stroke={colors.line} />
+          {[INSET, HEIGHT / 2, BOTTOM].map((y) => (
+            <Line key={y} x2={width} y1={y} y2={y} stroke={colors.line} />
+          ))}
           <Path d={paths.limit} stroke={colors.poorMark} {...BOUND_LINE} />
           <Path d={paths.speed} stroke={colors.accent} strokeWidth={2} />
           <Dots dots={dots} />
@@ -108,5 +118,5 @@ function Dots({ dots }: { dots: { x: number; y: number; color: ColorName }[] }):
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT },
+  plot: { flex: 1, height: HEIGHT },
 });

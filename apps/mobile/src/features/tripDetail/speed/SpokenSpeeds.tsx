@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TripRow } from '../../../data/rows';
 import { useFormat } from '../../../ui/useFormat';
-import { fastestOf } from './fastestOf';
 
 const MOST_PARTS = 8;
 const SHORTEST_PART_MS = 2 * MINUTE_MS;
@@ -55,6 +54,14 @@ export const SpokenSpeeds = memo(function SpokenSpeeds({ trip, steps }: Props): 
     </View>
   );
 });
+
+/** Its speed is null only if no step's is known. */
+function fastestOf(steps: SpeedStep[]): SpeedStep {
+  return steps.reduce(
+    (fastest, step) => ((step.speedKmh ?? -1) > (fastest.speedKmh ?? -1) ? step : fastest),
+    { speedKmh: null, limitKmh: null },
+  );
+}
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row' },

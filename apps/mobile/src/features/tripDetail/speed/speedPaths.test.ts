@@ -1,6 +1,6 @@
 import { speedPaths } from './speedPaths';
 
-const plot = { width: 30, top: 0, bottom: 100 };
+const plot = { width: 30, topKmh: 100, top: 0, bottom: 100 };
 const step = (speedKmh, limitKmh) => ({ speedKmh, limitKmh });
 
 test('an unknown speed breaks the line, and never drops it to zero', () => {

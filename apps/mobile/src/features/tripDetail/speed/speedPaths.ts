@@ -1,11 +1,9 @@
 import { splitWhere, type SpeedStep } from '@fleet/domain';
 
-/** The scale reaches at least this, so that a slow trip looks slow. */
-const LEAST_TOP_KMH = 50;
-
 interface Plot {
   width: number;
-  /** How far down the highest value lies, and zero. */
+  topKmh: number;
+  /** How far down `topKmh` lies, and zero. */
   top: number;
   bottom: number;
 }
@@ -19,11 +17,7 @@ interface SpeedPaths {
 }
 
 /** The chart's lines, as SVG paths that break wherever a value is unknown. */
-export function speedPaths(steps: SpeedStep[], { width, top, bottom }: Plot): SpeedPaths {
-  const topKmh = Math.max(
-    LEAST_TOP_KMH,
-    ...steps.flatMap(({ speedKmh, limitKmh }) => [speedKmh ?? 0, limitKmh ?? 0]),
-  );
+export function speedPaths(steps: SpeedStep[], { width, topKmh, top, bottom }: Plot): SpeedPaths {
   const x = (step: number): number => (step * width) / steps.length;
   const y = (kmh: number): number => bottom - (kmh / topKmh) * (bottom - top);
   const point = (step: number, kmh: number): string => `${x(step).toFixed(1)},${y(kmh).toFixed(1)}`;
