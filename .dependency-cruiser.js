@@ -29,7 +29,7 @@ const TOP_TO_BOTTOM = {
   'apps/mobile/src': 'device app features ui runtime strings data api',
   'apps/mobile/src/features':
     'challenges coaching health permissions profile home help disputes export fleet signIn ' +
-    'privacy workingHours stats tripDetail vehicles trips mileage',
+    'privacy workingHours stats ownDisputes tripDetail vehicles trips mileage',
   'apps/mobile/src/runtime': 'sync recording notifications state',
 
   packages: 'recorder analysis drives domain',

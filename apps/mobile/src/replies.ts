@@ -44,6 +44,13 @@ const disputeSchema = strict.disputeSchema.extend({
 export type Dispute = z.infer<typeof disputeSchema>;
 export type SharedEvent = Dispute['event'];
 
+export const ownDisputeSchema = strict.ownDisputeSchema.extend({
+  ...eventKinds,
+  dispute: eventDisputeSchema,
+});
+export type OwnDispute = z.infer<typeof ownDisputeSchema>;
+export const ownDisputesSchema = z.object({ disputes: z.array(ownDisputeSchema) });
+
 const rulesSchema = strict.scoringRulesSchema.extend({
   distractionRule: orUnknown(strict.scoringRulesSchema.shape.distractionRule.options),
   speedingRule: orUnknown(strict.scoringRulesSchema.shape.speedingRule.options),

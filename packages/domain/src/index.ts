@@ -23,6 +23,7 @@ export * from './coaching/coachingTip.ts';
 export * from './coaching/generalAdvice.ts';
 export * from './coaching/reviewDriving.ts';
 export * from './disputes/dispute.ts';
+export * from './disputes/ownDispute.ts';
 export * from './export/exportPage.ts';
 export * from './fleet/fleetAverages.ts';
 export * from './help/helpRequest.ts';

@@ -56,6 +56,7 @@ const ACCESS = [
   ['PUT /trips/TRIP/note', OWNER, { note: 'Dentist' }],
   ['PUT /mileage/2026-12', ANYONE, { replaces: 0, lines: [correction] }],
   ['POST /trips/TRIP/disputes', OWNER, dispute],
+  ['GET /me/disputes', ANYONE],
   ['GET /disputes', ANY_MANAGER],
   ['PUT /disputes/DISPUTE/decision', ITS_MANAGERS, { decision: 'accepted' }],
   ['GET /stats/weekly?until=2027-01-04', ANYONE],

@@ -24,6 +24,7 @@ import {
   fleetAveragesSchema,
   historyPageSchema,
   overviewReplySchema,
+  ownDisputesSchema,
   summaryPageSchema,
   tripPageSchema,
   tripSchema,
@@ -32,6 +33,7 @@ import {
   type FleetAverages,
   type HistoryPage,
   type OverviewReply,
+  type OwnDispute,
   type SummaryPage,
   type Trip,
   type TripPage,
@@ -144,6 +146,10 @@ export class FleetApi {
 
   async submitMileage(month: Month, request: ClaimRequest): Promise<void> {
     await this.write('PUT', `/mileage/${month}`, receiptSchema, request);
+  }
+
+  getOwnDisputes(): Promise<{ disputes: OwnDispute[] }> {
+    return this.read('/me/disputes', ownDisputesSchema);
   }
 
   async decideDispute(id: string, decision: Decision): Promise<void> {

@@ -6,6 +6,7 @@ import type {
   CoachingTip,
   Dispute,
   HelpRequest,
+  OwnDispute,
   OwnHelpRequest,
   Profile,
   Vehicle,
@@ -53,6 +54,7 @@ export class LocalDatabase {
   readonly helpRequests: Table<HelpRequest>;
   readonly ownHelpRequests: Table<OwnHelpRequest>;
   readonly mileageClaims: Table<MileageClaim>;
+  readonly ownDisputes: Table<OwnDispute>;
   readonly notifications: Table<NotificationRow>;
   readonly refusedEdits: Table<RefusedEditRow>;
   readonly bookmarks: Table<BookmarkRow>;
@@ -81,6 +83,7 @@ export class LocalDatabase {
     this.helpRequests = new Table(database.get('helpRequests'));
     this.ownHelpRequests = new Table(database.get('ownHelpRequests'));
     this.mileageClaims = new Table(database.get('mileageClaims'));
+    this.ownDisputes = new Table(database.get('ownDisputes'));
     this.notifications = new Table(database.get('notifications'));
     this.refusedEdits = new Table(database.get('refusedEdits'));
     this.bookmarks = new Table(database.get('bookmarks'));

@@ -5,6 +5,7 @@ import { isTripEdit, type Edit } from './edits';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';
 import { prepareSaveOverview, readOverview } from './overview';
+import { ownDisputesOn } from './ownDisputes';
 import type { EditRow } from './rows';
 import type { Change } from './Table';
 import { prepareDeleteTrips } from './trips';
@@ -47,7 +48,13 @@ async function withUnsentTrip(db: LocalDatabase, edit: Edit): Promise<Edit> {
 async function prepareLocalEffect(db: LocalDatabase, row: EditRow): Promise<Change[]> {
   if (row.edit.type === 'disputeEvent') {
     const route = await db.routes.find(row.edit.tripId);
-    return route ? [db.routes.prepareSave([editRoute(route, row)])] : [];
+    const trip = await db.trips.find(row.edit.tripId);
+    if (!trip || !route) return [];
+    const edited = editRoute(route, row);
+    return [
+      db.routes.prepareSave([edited]),
+      db.ownDisputes.prepareSave(ownDisputesOn(trip, edited)),
+    ];
   }
   if (row.edit.type === 'deleteTrip') {
     return prepareDeleteTrips(db, [{ id: row.edit.tripId, revision: UNCONFIRMED }]);

@@ -10,6 +10,10 @@ import { UNCONFIRMED } from './unconfirmed';
 const JSON_COLUMN: ColumnSchema = { name: 'json', type: 'string' };
 const REVISION: ColumnSchema = { name: 'revision', type: 'number', isIndexed: true };
 const ASKED_AT: ColumnSchema = { name: 'askedAt', type: 'string' };
+const OWN_DISPUTE_FIELDS: ColumnSchema[] = [
+  { name: 'tripId', type: 'string', isIndexed: true },
+  { name: 'at', type: 'string' },
+];
 
 /** A row is kept whole in `json`. The fields that queries use are copied into columns. */
 function table(name: string, queriedFields: ColumnSchema[] = []): TableSchema {
@@ -46,6 +50,7 @@ export const schema = appSchema({
     table('helpRequests', [ASKED_AT]),
     table('ownHelpRequests', [ASKED_AT]),
     table('mileageClaims'),
+    table('ownDisputes', OWN_DISPUTE_FIELDS),
     table('notifications'),
     table('refusedEdits'),
     table('bookmarks'),
@@ -71,6 +76,7 @@ export const migrations = schemaMigrations({
       steps: [
         createTable({ name: 'helpRequests', columns: [ASKED_AT, JSON_COLUMN] }),
         createTable({ name: 'ownHelpRequests', columns: [ASKED_AT, JSON_COLUMN] }),
+        createTable({ name: 'ownDisputes', columns: [...OWN_DISPUTE_FIELDS, JSON_COLUMN] }),
         createTable({ name: 'mileageClaims', columns: [JSON_COLUMN] }),
       ],
     },

@@ -4,16 +4,17 @@ import type { Trip, TripSummary } from '../replies';
 import { editRoute } from './editRoute';
 import { editTrip } from './editTrip';
 import type { LocalDatabase } from './LocalDatabase';
+import { ownDisputesOn } from './ownDisputes';
 import { routeOutline } from './routeOutline';
 import type { DeletionRow, EditRow, RouteRow, TripRow } from './rows';
 import type { Change } from './Table';
 
 /** Takes the server's trips, with the edits that it has not heard of yet laid over them. */
-export function prepareSaveServerTrips(
+export async function prepareSaveServerTrips(
   db: LocalDatabase,
   trips: Trip[],
   queuedEdits: EditRow[],
-): Change[] {
+): Promise<Change[]> {
   const tripRows: TripRow[] = [];
   const routeRows: RouteRow[] = [];
   for (const { routePolyline, speedChart, events, ...summary } of trips) {
@@ -22,7 +23,12 @@ export function prepareSaveServerTrips(
     tripRows.push({ ...row, outline: routeOutline(routePolyline) });
     routeRows.push(routeRow({ ...row, routePolyline, speedChart, events }, queuedEdits));
   }
-  return [db.trips.prepareSave(tripRows), db.routes.prepareSave(routeRows)];
+  const disputes = tripRows.flatMap((row, index) => ownDisputesOn(row, routeRows[index]));
+  return [
+    db.trips.prepareSave(tripRows),
+    db.routes.prepareSave(routeRows),
+    await db.ownDisputes.prepareReplace(disputes, isOfTrips(trips.map(({ id }) => id))),
+  ];
 }
 
 /** Null if its deletion is queued. */
@@ -53,14 +59,19 @@ export async function prepareDeleteTrips(
     ...(await prepareEraseTrips(db, ids)),
     db.deletions.prepareSave(deletions),
     db.lostTrips.prepareRemove(ids),
+    await db.ownDisputes.prepareReplace([], isOfTrips(ids)),
   ];
 }
 
 export async function prepareEraseTrips(db: LocalDatabase, tripIds: string[]): Promise<Change[]> {
-  const chunkIds = await db.chunks.ids(Q.where('tripId', Q.oneOf(tripIds)));
+  const chunkIds = await db.chunks.ids(isOfTrips(tripIds));
   return [
     db.trips.prepareRemove(tripIds),
     db.routes.prepareRemove(tripIds),
     db.chunks.prepareRemove(chunkIds),
   ];
+}
+
+function isOfTrips(tripIds: string[]): Q.Clause {
+  return Q.where('tripId', Q.oneOf(tripIds));
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
+import Scale from 'lucide-react-native/icons/scale';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { ListRow } from '../ui/ListRow';
 const SCREENS = {
   Fleet: { icon: Users, title: 'fleet.title', summary: 'fleet.summary' },
   Mileage: { icon: Briefcase, title: 'mileage.title', summary: 'mileage.summary' },
+  OwnDisputes: { icon: Scale, title: 'ownDisputes.title', summary: 'ownDisputes.summary' },
   Export: { icon: Download, title: 'dataExport.title', summary: 'dataExport.summary' },
   WhoSeesWhat: { icon: Eye, title: 'privacy.whoSeesWhat', summary: 'privacy.summary' },
 } as const;

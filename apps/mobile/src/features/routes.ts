@@ -28,6 +28,7 @@ export type StackRoutes = {
   Disputes: undefined;
   HelpRequests: undefined;
   HelpRequest: { requestId: string };
+  OwnDisputes: undefined;
   ProfileForm: undefined;
   WorkingHours: undefined;
   Mileage: { month: Month } | undefined;

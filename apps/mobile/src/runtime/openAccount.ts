@@ -17,6 +17,7 @@ import { challengeActions, type ChallengeActions } from './sync/challengeActions
 import { decideDispute, type DecisionOutcome } from './sync/decideDispute';
 import { pullFleetAverages } from './sync/pullFleetAverages';
 import { pullOlderTrips } from './sync/pullHistory';
+import { pullOwnDisputes } from './sync/pullOwnDisputes';
 import { pullRoute } from './sync/pullTrips';
 import { submitMileage, type SubmitOutcome } from './sync/submitMileage';
 
@@ -38,6 +39,7 @@ export interface Account {
   decideDispute(id: string, decision: Decision): Promise<DecisionOutcome>;
   /** Not queued, since the driver may have stopped the request. */
   answerHelpRequest(id: string, text: string): Promise<void>;
+  pullOwnDisputes(): Promise<void>;
   pullRoute(tripId: string): Promise<void>;
   pullOlderTrips(): Promise<void>;
   fetchTrips(days: Days): Promise<TripRow[]>;
@@ -99,6 +101,7 @@ export async function openAccount(
       return outcome;
     },
     answerHelpRequest: (id, text) => parts.api.answerHelpRequest(id, text).finally(work.sync),
+    pullOwnDisputes: () => pullOwnDisputes(parts),
     pullRoute: (tripId) => pullRoute(parts, tripId),
     pullOlderTrips: () => pullOlderTrips(parts),
     fetchTrips: (days) => fetchTrips(parts, days),

@@ -3,6 +3,7 @@ import {
   decisionSchema,
   disputeSchema,
   newDisputeSchema,
+  ownDisputesSchema,
   tripSchema,
 } from '@fleet/domain';
 import { z } from 'zod';
@@ -12,6 +13,7 @@ import type { Routes } from '../../platform/http/Routes.ts';
 import { idParams, replies } from '../../platform/http/schemas.ts';
 import { decideDispute } from './decideDispute.ts';
 import { disputeEvent } from './disputeEvent.ts';
+import { listOwnDisputes } from './listOwnDisputes.ts';
 import { listWaitingDisputes } from './listWaitingDisputes.ts';
 
 const schemas = {
@@ -20,6 +22,10 @@ const schemas = {
     params: idParams,
     body: newDisputeSchema,
     response: replies(tripSchema),
+  },
+  listOwn: {
+    summary: 'List my latest disputes and their outcomes',
+    response: replies(ownDisputesSchema),
   },
   list: {
     summary: 'List the disputes that wait for my decision (managers)',
@@ -38,6 +44,10 @@ export const disputeRoutes: Routes = async (app, { db, now }) => {
     const key = { userId: request.user.id, tripId: request.params.id };
     return editOnce(db, request, (trx) => disputeEvent(trx, key, request.body, now()));
   });
+
+  app.get('/me/disputes', { schema: schemas.listOwn }, async ({ user }) => ({
+    disputes: await listOwnDisputes(db, user.id),
+  }));
 
   app.get('/disputes', { schema: schemas.list, onRequest: managersOnly }, ({ user }) =>
     listWaitingDisputes(db, { manager: user }),

@@ -11,6 +11,7 @@ import { MileageScreen } from '../../features/mileage/month/MileageScreen';
 import { SortTripsScreen } from '../../features/mileage/sort/SortTripsScreen';
 import { SubmitMileageScreen } from '../../features/mileage/submit/SubmitMileageScreen';
 import { TripNoteScreen } from '../../features/mileage/TripNoteScreen';
+import { OwnDisputesScreen } from '../../features/ownDisputes/OwnDisputesScreen';
 import { PermissionsScreen } from '../../features/permissions/PermissionsScreen';
 import { WhoSeesWhatScreen } from '../../features/privacy/WhoSeesWhatScreen';
 import { ProfileFormScreen } from '../../features/profile/ProfileFormScreen';
@@ -57,6 +58,7 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
         component={HelpRequestScreen}
         getId={({ params }) => params.requestId}
       />
+      <Stack.Screen name="OwnDisputes" component={OwnDisputesScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
       <Stack.Screen name="Mileage" component={MileageScreen} />
       <Stack.Screen name="SortTrips" component={SortTripsScreen} />

@@ -37,6 +37,7 @@ export function ProfileScreen(): ReactNode {
       )}
       <ListCard>
         <ScreenRow to="Mileage" />
+        <ScreenRow to="OwnDisputes" />
       </ListCard>
       <RecordingSettings />
       <LeaderboardSettings />

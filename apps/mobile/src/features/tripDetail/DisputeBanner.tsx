@@ -18,7 +18,7 @@ const LOOKS = {
 
 interface Props {
   tripId: string;
-  event: DrivingEvent;
+  event: Pick<DrivingEvent, 'id' | 'dispute'>;
 }
 
 /** Tells the driver where their dispute stands. */

@@ -52,7 +52,7 @@ export async function prepareSavePulledTrips(
   const unsent = [...requeued, ...queued.filter(({ id }) => id !== settledId)];
 
   return [
-    ...prepareSaveServerTrips(db, shown, unsent),
+    ...(await prepareSaveServerTrips(db, shown, unsent)),
     await prepareDropExpiredChunks(account, trips),
     db.edits.prepareSave(requeued),
     db.lostTrips.prepareRemove(await db.lostTrips.ids(isPulled)),

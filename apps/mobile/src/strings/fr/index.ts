@@ -13,6 +13,7 @@ import { help } from './help';
 import { home } from './home';
 import { mileage } from './mileage';
 import { notifications } from './notifications';
+import { ownDisputes } from './ownDisputes';
 import { permissions } from './permissions';
 import { privacy } from './privacy';
 import { profile } from './profile';
@@ -41,6 +42,7 @@ export const fr: Catalogue = {
   home,
   mileage,
   notifications,
+  ownDisputes,
   permissions,
   privacy,
   profile,
