@@ -52,11 +52,9 @@ async function openWaitingBrake(manager) {
 test('promise: tapping a harsh event shows its ten-second trace, though the chunks are gone', async () => {
   await openEvent();
 
-  expect(await screen.findByLabelText(/^Speed over ten seconds: from \d/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Speed, from \d/)).toBeOnTheScreen();
   expect(
-    screen.getByLabelText(
-      /^Braking force over ten seconds: .* 0\.4\d\sg at most\. Harsh from 0\.30\sg/,
-    ),
+    screen.getByLabelText(/^Braking force, peak 0\.4\d\sg\. Harsh from 0\.30\sg/),
   ).toBeOnTheScreen();
 });
 
@@ -121,7 +119,7 @@ test('promise: a manager sees the disputed event’s trace', async () => {
 
   await openWaitingBrake(manager);
 
-  expect(await screen.findByLabelText(/^Braking force over ten seconds/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Braking force, peak/)).toBeOnTheScreen();
 });
 
 test('promise: a manager is sent neither the route, the position nor the trip’s id', async () => {

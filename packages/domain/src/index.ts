@@ -24,6 +24,7 @@ export * from './coaching/generalAdvice.ts';
 export * from './coaching/reviewDriving.ts';
 export * from './disputes/dispute.ts';
 export * from './disputes/ownDispute.ts';
+export * from './disputes/tracePanels.ts';
 export * from './export/exportPage.ts';
 export * from './fleet/fleetAverages.ts';
 export * from './help/helpRequest.ts';

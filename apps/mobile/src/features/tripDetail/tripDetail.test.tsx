@@ -53,7 +53,7 @@ test('a trace tells the limit, and what was not measured', async () => {
 
   await press(/^Speeding,/);
 
-  expect(await screen.findByLabelText(/^Speed over ten seconds: .* Limit 50/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Speed, from .* Limit 50/)).toBeOnTheScreen();
   expect(screen.getByText('Force: not measured.')).toBeOnTheScreen();
 });
 

@@ -121,12 +121,12 @@ export const tripDetail = {
     duration: 'Duration',
   },
   trace: {
-    speed: 'Speed',
-    force: {
+    name: {
+      speed: 'Speed',
       harsh_brake: 'Braking force',
       harsh_accel: 'Acceleration force',
       harsh_turn: 'Cornering force',
-      any: 'Force',
+      force: 'Force',
     },
     limit: 'Limit {{value}}',
     threshold: 'Harsh from {{value}}',
@@ -134,8 +134,8 @@ export const tripDetail = {
     start: 'Start',
     before: '{{time}} before',
     after: '{{time}} after',
-    upTo: '{{name}}, up to {{highest}}',
-    spoken: '{{name}} over ten seconds: from {{first}} to {{last}}, and {{highest}} at most.',
+    withPeak: '{{name}}, peak {{peak}}',
+    fromTo: '{{name}}, from {{first}} to {{last}}',
     notMeasured: '{{name}}: not measured.',
   },
   vehicle: {

@@ -130,12 +130,12 @@ export const tripDetail: Catalogue['tripDetail'] = {
     duration: 'Durée',
   },
   trace: {
-    speed: 'Vitesse',
-    force: {
+    name: {
+      speed: 'Vitesse',
       harsh_brake: 'Force de freinage',
       harsh_accel: 'Force d’accélération',
       harsh_turn: 'Force latérale',
-      any: 'Force',
+      force: 'Force',
     },
     limit: 'Limite {{value}}',
     threshold: 'Brusque dès {{value}}',
@@ -143,9 +143,8 @@ export const tripDetail: Catalogue['tripDetail'] = {
     start: 'Début',
     before: '{{time}} avant',
     after: '{{time}} après',
-    upTo: '{{name}}, jusqu’à {{highest}}',
-    spoken:
-      '{{name}} sur dix secondes\u00A0: de {{first}} à {{last}}, avec un maximum de {{highest}}.',
+    withPeak: '{{name}}, pic à {{peak}}',
+    fromTo: '{{name}}, de {{first}} à {{last}}',
     notMeasured: '{{name}}\u00A0: non mesurée.',
   },
   vehicle: {

@@ -1,3 +1,4 @@
+import type { TracePanel } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { Circle, Line, Svg } from 'react-native-svg';
 import { useColors } from '../../../ui/theme';
@@ -8,18 +9,9 @@ const INSET = 5;
 
 export const BOUND_LINE = { strokeWidth: 1.5, strokeDasharray: [4, 3] };
 
-export interface TraceLineProps {
-  readings: (number | null)[];
-  /** The limit or threshold. */
-  bound: number | null;
-  /** The scale reaches at least this, so that small values look small. */
-  leastTop: number;
-}
-
 /** The drawing alone, from zero up. A missing reading leaves a gap. */
-export function TraceLine({ readings, bound, leastTop }: TraceLineProps): ReactNode {
+export function TraceLine({ readings, bound, top }: TracePanel): ReactNode {
   const colors = useColors();
-  const top = Math.max(leastTop, ...[...readings, bound].map((value) => value ?? 0));
   const x = (index: number): string => `${(index * 100) / (readings.length - 1)}%`;
   const y = (value: number): number => HEIGHT - INSET - (value / top) * (HEIGHT - 2 * INSET);
   const middle = readings[Math.floor(readings.length / 2)];

@@ -1,23 +1,20 @@
+import type { TracePanel as Panel } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Line, Svg } from 'react-native-svg';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
-import { BOUND_LINE, TraceLine, type TraceLineProps } from './TraceLine';
-
-interface Props extends TraceLineProps {
-  name: string;
-  boundName: 'limit' | 'threshold';
-  withUnit(value: number): string;
-}
+import { useFormat } from '../../../ui/useFormat';
+import { BOUND_LINE, TraceLine } from './TraceLine';
 
 /** One quantity of a trace. A screen reader gets it as a sentence. */
-export function TracePanel({ name, boundName, withUnit, ...line }: Props): ReactNode {
+export function TracePanel({ panel }: { panel: Panel }): ReactNode {
   const { t } = useTranslation();
-  const { readings, bound } = line;
-  const known = readings.filter((reading) => reading !== null);
-  if (known.length === 0) {
+  const format = useFormat();
+  const { summary, bound } = panel;
+  const name = t(`tripDetail.trace.name.${panel.name}`);
+  if (!summary) {
     return (
       <Text variant="detail" color="textSoft">
         {t('tripDetail.trace.notMeasured', { name })}
@@ -25,19 +22,29 @@ export function TracePanel({ name, boundName, withUnit, ...line }: Props): React
     );
   }
 
-  const first = withUnit(known[0]);
-  const last = withUnit(known[known.length - 1]);
-  const highest = withUnit(Math.max(...known));
-  const spoken = t('tripDetail.trace.spoken', { name, first, last, highest });
+  const isSpeed = panel.name === 'speed';
+  const withUnit = (value: number): string =>
+    isSpeed
+      ? format.speed(value)
+      : t('tripDetail.events.peakG', { value: format.number(value, 2) });
+  const heading =
+    'peak' in summary
+      ? t('tripDetail.trace.withPeak', { name, peak: withUnit(summary.peak) })
+      : t('tripDetail.trace.fromTo', {
+          name,
+          first: withUnit(summary.first),
+          last: withUnit(summary.last),
+        });
+  const boundName = isSpeed ? 'limit' : 'threshold';
   const legend =
     bound === null ? null : t(`tripDetail.trace.${boundName}`, { value: withUnit(bound) });
   return (
-    <Column accessible role="img" aria-label={legend ? `${spoken} ${legend}.` : spoken} gap="xs">
+    <Column accessible role="img" aria-label={legend ? `${heading}. ${legend}` : heading} gap="xs">
       <Row spreads wraps gap="xs">
-        <Text variant="captionStrong">{t('tripDetail.trace.upTo', { name, highest })}</Text>
+        <Text variant="captionStrong">{heading}</Text>
         {legend !== null && <BoundLegend label={legend} />}
       </Row>
-      <TraceLine {...line} />
+      <TraceLine {...panel} />
     </Column>
   );
 }
