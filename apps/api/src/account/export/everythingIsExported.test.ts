@@ -42,6 +42,7 @@ const NOT_EXPORTED = {
   'officeSessions.idHash': SECRET,
   'signInCodes.attemptHash': SECRET,
   'signInCodes.codeHash': SECRET,
+  'weeklyMails.stopToken': 'The secret of the link that stops the mail',
 };
 
 const backend = await useTestBackend();
@@ -87,6 +88,7 @@ async function aPersonWithEverything() {
   });
   const { id: administratorId } = await insert('administrators', { email, companyId });
   await insert('officeSessions', { idHash: userId, administratorId, expiresAt: TEST_NOW });
+  await insert('weeklyMails', { userId, isOn: true, locale: 'en' });
   await insert('managerSessions', { idHash: userId, userId, expiresAt: TEST_NOW });
   return phone;
 }

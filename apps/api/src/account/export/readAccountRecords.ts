@@ -51,6 +51,11 @@ export async function readAccountRecords(db: Db, userId: string): Promise<RowsBy
       .select(['userId', 'tripId', 'seq', 'receivedAt', 'size'])
       .where('userId', '=', userId)
       .execute(),
+    weeklyMails: await db
+      .selectFrom('weeklyMails')
+      .select(['userId', 'isOn', 'locale', 'mailedWeek', 'triedAt'])
+      .where('userId', '=', userId)
+      .execute(),
     disputes: await readDisputesMadeOrDecided(db, userId),
     helpNotes: await readNotesReceivedOrWritten(db, userId),
     challenges: await readChallengesMadeOrEntered(db, userId),

@@ -18,6 +18,11 @@ import { SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
 import { scoreTrip } from '../../trips/scoring/scoreTrip.ts';
 import { fetchWeather } from '../../trips/weather/fetchWeather.ts';
 import {
+  SEND_WEEKLY_MAIL,
+  sendWeeklyMail,
+  WEEKLY_MAIL_JOB,
+} from '../../web/manager/weeklyMail/sendWeeklyMail.ts';
+import {
   announceDisputes,
   MAIL_WAITING_DISPUTES,
   mailWaitingDisputes,
@@ -43,6 +48,7 @@ export const TASKS: Record<string, Task> = {
   drop_spent_sign_ins: dropSpentSignIns,
   fetch_weather: fetchWeather,
   [SEND_INVITATION]: sendInvitation,
+  [SEND_WEEKLY_MAIL]: sendWeeklyMail,
   [WELCOME_ADMINISTRATOR]: welcomeAdministrator,
   share_closed_weeks: shareClosedWeeks,
   announce_disputes: announceDisputes,
@@ -60,6 +66,7 @@ export const SCHEDULE: CronItem[] = [
   { task: 'drop_spent_sign_ins', match: '40 * * * *' },
   { task: 'share_closed_weeks', match: '10 * * * *' },
   { task: 'announce_disputes', match: '*/15 * * * *' },
+  { task: SEND_WEEKLY_MAIL, match: '*/10 * * * *', options: WEEKLY_MAIL_JOB },
   // The key keeps retries from piling up while the feed is down.
   { task: 'fetch_weather', match: '*/10 * * * *', options: { jobKey: 'fetch_weather' } },
   // Picks up the invitations that an outage, a refusal or a suspension left waiting.

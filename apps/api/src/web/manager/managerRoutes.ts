@@ -4,20 +4,30 @@ import { refuseCrossSiteForms } from '../../platform/pages/refuseCrossSiteForms.
 import { serveAssets } from '../../platform/pages/serveAssets.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
 import { wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
-import { pageNotFound } from '../office/access/guards.ts';
+import { pageNotFound, requireCompany, requireSession } from '../office/access/guards.ts';
+import { showRefusal } from '../office/pages/showRefusal.ts';
 import { MANAGER_PATH } from '../office/paths.ts';
+import { administratorDisputeRoutes, managerDisputeRoutes } from './disputes/disputeRoutes.ts';
 import { requireManager } from './pages/requireManager.ts';
 import { showManagerRefusal } from './pages/showManagerPage.ts';
 import { payrollRoutes } from './payroll/payrollRoutes.ts';
 import { reportRoutes } from './report/reportRoutes.ts';
+import { stopRoutes } from './weeklyMail/stopRoutes.ts';
+import { weeklyMailRoutes } from './weeklyMail/weeklyMailRoutes.ts';
 
 /** A manager's pages. They sign in and out through the back office's. */
 export const managerRoutes: Routes = async (app, services) => {
   await setUpPages(app, [], wordsForBrowser);
+  await serveAssets(app, '/assets/manager', new URL('pages/assets', import.meta.url));
+  await app.register(stopRoutes, services);
+  await app.register(cookieRoutes, services);
+};
+
+const cookieRoutes: Routes = async (app, services) => {
   await app.register(cookie);
   refuseCrossSiteForms(app, services);
-  await serveAssets(app, '/assets/manager', new URL('pages/assets', import.meta.url));
   await app.register(signedInRoutes, services);
+  await app.register(administratorRoutes, services);
 };
 
 const signedInRoutes: Routes = async (app, services) => {
@@ -27,4 +37,14 @@ const signedInRoutes: Routes = async (app, services) => {
   app.get(`${MANAGER_PATH}/*`, () => Promise.reject(pageNotFound()));
   await app.register(reportRoutes, services);
   await app.register(payrollRoutes, services);
+  await app.register(managerDisputeRoutes, services);
+  await app.register(weeklyMailRoutes, services);
+};
+
+/** The one page that the back office borrows, behind its own guards. */
+const administratorRoutes: Routes = async (app, services) => {
+  requireSession(app, services);
+  requireCompany(app, services);
+  app.setErrorHandler(showRefusal);
+  await app.register(administratorDisputeRoutes, services);
 };

@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright-core';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { launchChromium } from '../../../../../tools/chromium.ts';
 import { apiClient } from '../../../test/apiClient.ts';
+import { arriveAt, press, WIDE } from '../../../test/checkPage.ts';
 import { SHORT_DRIVE } from '../../../test/drives.ts';
 import { addCompany, addDriver } from '../../../test/people.ts';
 import { refreshOverHttp } from '../../../test/signInOverHttp.ts';
@@ -12,8 +12,6 @@ import { newAddress } from '../../../test/useTestOffice.ts';
 import { MAX_FILE_BYTES } from './import/limits.ts';
 
 const EVENTUALLY = { timeout: 50_000 };
-const NARROW = { width: 320, height: 568 };
-const WIDE = { width: 1280, height: 800 };
 
 const production = await startProduction();
 const browser = await launchChromium();
@@ -45,33 +43,6 @@ async function signedInWindow(companyId: string | null) {
 async function anAdministrator() {
   const { id: companyId } = await addCompany(production.db, { name: 'Borough Couriers' });
   return { companyId, page: await signedInWindow(companyId) };
-}
-
-/** Waits for the page with this heading, and checks it narrow and dark, then wide and light. */
-async function arriveAt(page: Page, heading: string) {
-  await page.getByRole('heading', { name: heading, level: 1 }).waitFor();
-  await page.waitForLoadState();
-  for (const [viewport, colorScheme] of [
-    [NARROW, 'dark'],
-    [WIDE, 'light'],
-  ]) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    // The other mode opens a new tab each time, for the sake of frames, and there are none.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    expect(violations, heading).toEqual([]);
-    expect(await page.evaluate('document.documentElement.scrollWidth'), heading).toBe(
-      viewport.width,
-    );
-  }
-}
-
-/** Works a link or button with the keyboard. */
-async function press(page: Page, name: string, nextHeading: string) {
-  const named = { name, exact: true };
-  const control = page.getByRole('button', named).or(page.getByRole('link', named));
-  await Promise.all([page.waitForEvent('load'), control.press('Enter')]);
-  await arriveAt(page, nextHeading);
 }
 
 async function signIn(page: Page, email: string, firstHeading: string) {

@@ -25,7 +25,7 @@ const ACCESS = [
   ['GET /admin/', SIGNED_IN],
   ['GET /admin/*', [OUT, OUT, 404, 404, 404]],
   ['GET /admin/sign-in', SIGNED_IN],
-  ['POST /admin/sign-in', [200, 200, 200, 200, 200], () => ({ email: newAddress() })],
+  ['POST /admin/sign-in', [200, OUT, 200, 200, 200], () => ({ email: newAddress() })],
   ['GET /admin/sign-in/code', SIGNED_IN],
   ['POST /admin/sign-in/code', SIGNED_IN, () => ({ code: '123456' })],
   ['GET /admin/no-access', [200, 200, 200, 200, 200]],
@@ -81,6 +81,8 @@ const ACCESS = [
   [`POST ${AT}/settings/suspend`, OPERATORS_IN_COMPANY],
   [`POST ${AT}/settings/reactivate`, OPERATORS_IN_COMPANY],
   [`GET ${AT}/audit`, COMPANY],
+  [`GET ${AT}/disputes`, COMPANY],
+  [`POST ${AT}/disputes/:disputeId`, [OUT, OUT, 404, 404, 404], () => ({ decision: 'accepted' })],
 ].map(([route, outcomes, fields = () => ({})]) => ({ route, outcomes, fields }));
 
 const servedRoutes = [];

@@ -1,3 +1,5 @@
+import type { IsoDate } from '@fleet/domain';
+import type { Generated } from 'kysely';
 import type { Instant } from './columns.ts';
 
 export interface ManagerTables {
@@ -6,5 +8,16 @@ export interface ManagerTables {
     idHash: string;
     userId: string;
     expiresAt: Instant;
+  };
+  /** The row outlives a stop, so that the link in every earlier mail goes on working. */
+  weeklyMails: {
+    userId: string;
+    isOn: boolean;
+    locale: string;
+    /** In each mail's link. All that it can do is stop the mail. */
+    stopToken: Generated<string>;
+    /** The Monday of the latest week that needs no more mailing. */
+    mailedWeek: IsoDate | null;
+    triedAt: Instant | null;
   };
 }

@@ -43,7 +43,7 @@ export function formatsFor({ locale, unit, timeZone }: Reader): Formats {
   const moment = dates({ year: 'numeric', hour: 'numeric', minute: 'numeric', timeZone });
 
   function numbers(options: Intl.NumberFormatOptions): Formats['number'] {
-    const byDecimals = [0, 1, 2, 3, 4].map(
+    const byDecimals = [0, 1, 2, 3, 4, 5, 6].map(
       (digits) =>
         new Intl.NumberFormat(locale, {
           minimumFractionDigits: digits,

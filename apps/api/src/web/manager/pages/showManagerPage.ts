@@ -8,7 +8,7 @@ import { COMMON_WORDS } from './words/commonWords.ts';
 
 export const STYLESHEETS = [
   ...OFFICE_STYLESHEETS,
-  ...['parts', 'charts', 'print'].map((name) => `/assets/manager/${name}.css`),
+  ...['parts', 'charts', 'report', 'print'].map((name) => `/assets/manager/${name}.css`),
 ];
 
 /** Draws a template, named from the managers' folder, inside the header and tabs. */

@@ -5,6 +5,7 @@ import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { CompanyRow } from '../../../platform/db/tables/people.ts';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Services } from '../../../platform/services.ts';
+import { countWaitingDisputes } from '../../../trips/disputes/listWaitingDisputes.ts';
 import { MANAGER_PATH, OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { findSignedIn, type SignedIn } from './sessions.ts';
 
@@ -15,6 +16,8 @@ declare module 'fastify' {
     isManagerToo: boolean;
     /** The company in the path. Only routes behind `requireCompany` have one. */
     company: CompanyRow;
+    /** How many of its disputes this administrator has to decide. */
+    waitingDisputes: number;
   }
 }
 
@@ -42,6 +45,7 @@ export function requireSession(app: FastifyInstance, services: Services): void {
 /** Lets in operators, and the company's own administrators unless it is suspended. */
 export function requireCompany(app: FastifyInstance, { db }: Services): void {
   app.decorateRequest('company');
+  app.decorateRequest('waitingDisputes');
   app.addHook('onRequest', async (request) => {
     const { administrator } = request;
     const company = await db
@@ -55,6 +59,10 @@ export function requireCompany(app: FastifyInstance, { db }: Services): void {
       if (company.status === 'suspended') throw new ApiError('company_suspended', SUSPENDED);
     }
     request.company = company;
+    request.waitingDisputes = await countWaitingDisputes(db, {
+      administrator,
+      companyId: company.id,
+    });
   });
 }
 

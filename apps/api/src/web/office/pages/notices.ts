@@ -32,14 +32,20 @@ export function redirectWithNotice(
   path: string,
   notice: keyof typeof NOTICES,
 ): FastifyReply {
-  reply.setCookie(COOKIE, notice, { ...COOKIE_OPTIONS, maxAge: COOKIE_LIFE_SEC });
-  return reply.redirect(path, 303);
+  return leaveNoticeKey(reply, notice).redirect(path, 303);
+}
+
+export function takeNotice(reply: FastifyReply): string | undefined {
+  return noticesByKey.get(takeNoticeKey(reply) ?? '');
+}
+
+export function leaveNoticeKey(reply: FastifyReply, key: string): FastifyReply {
+  return reply.setCookie(COOKIE, key, { ...COOKIE_OPTIONS, maxAge: COOKIE_LIFE_SEC });
 }
 
 /** Gives each notice once. */
-export function takeNotice(reply: FastifyReply): string | undefined {
+export function takeNoticeKey(reply: FastifyReply): string | undefined {
   const key = reply.request.cookies[COOKIE];
-  if (key === undefined) return undefined;
-  reply.clearCookie(COOKIE, COOKIE_OPTIONS);
-  return noticesByKey.get(key);
+  if (key !== undefined) reply.clearCookie(COOKIE, COOKIE_OPTIONS);
+  return key;
 }

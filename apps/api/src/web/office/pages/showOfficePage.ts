@@ -14,7 +14,7 @@ export function showOfficePage(
   template: string,
   values: { title: string; [name: string]: unknown },
 ): Promise<string> {
-  const { administrator, isManagerToo, company } = reply.request;
+  const { administrator, isManagerToo, company, waitingDisputes } = reply.request;
   return reply.viewAsync('src/web/office/pages/frame', {
     content: `/src/web/office/${template}`,
     stylesheets: OFFICE_STYLESHEETS,
@@ -23,6 +23,7 @@ export function showOfficePage(
     isManagerToo,
     company,
     companyPath: company && companyPath(company.id),
+    waitingDisputes,
     notice: takeNotice(reply),
     wording,
     ...values,

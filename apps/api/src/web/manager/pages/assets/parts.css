@@ -50,6 +50,10 @@ small {
 .scrolls {
   position: relative;
   overflow-x: auto;
+  /* A shadow says that there is more, until the cover that scrolls with the table reaches it. */
+  background:
+    linear-gradient(var(--surface) 0 0) right / 16px no-repeat local,
+    linear-gradient(to left, var(--line), transparent) right / 16px no-repeat scroll;
 }
 
 table.numbers thead {
@@ -66,7 +70,7 @@ table.numbers tbody tr {
 }
 
 .numbers :is(th, td) {
-  padding: 10px 0 10px 16px;
+  padding: 10px 0 10px clamp(6px, 2vw, 16px);
   text-align: right;
   vertical-align: baseline;
   overflow-wrap: normal;

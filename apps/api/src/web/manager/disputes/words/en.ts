@@ -1,0 +1,58 @@
+export const en = {
+  title: 'Disputes',
+  leadForManagers:
+    'Longest waiting first. You see the one event, never the place or the trip. Your own disputes go to someone else.',
+  leadForAdministrators:
+    'No manager may decide these, so they come to you. You see the one event, never the place or the trip.',
+  empty: 'No disputes are waiting. When a driver disputes an event, it appears here.',
+  more: (shown: number, total: number): string =>
+    `These are the oldest ${shown} of ${total}. The rest appear as you decide.`,
+  reasons: {
+    avoided_hazard: 'I avoided a hazard',
+    wrong_limit: 'The speed limit is wrong',
+    passenger_had_phone: 'A passenger had the phone',
+    did_not_happen: 'It did not happen',
+  },
+  intensities: { low: 'Low', medium: 'Medium', high: 'High' },
+  facts: {
+    time: 'Time',
+    speed: 'Speed',
+    noSpeed: 'No GPS signal',
+    limit: { road: 'Speed limit', legal: 'Legal limit', highest_legal: 'Highest legal limit' },
+    intensity: 'Intensity',
+    duration: 'Duration',
+  },
+  trace: {
+    names: {
+      speed: 'Speed',
+      harsh_brake: 'Braking force',
+      harsh_accel: 'Acceleration force',
+      harsh_turn: 'Cornering force',
+      force: 'Force',
+    },
+    withPeak: (name: string, peak: string): string => `${name}, peak ${peak}`,
+    fromTo: (name: string, first: string, last: string): string =>
+      `${name}, from ${first} to ${last}`,
+    notMeasured: (name: string): string => `${name}: not measured`,
+    limit: (value: string): string => `Limit ${value}`,
+    threshold: (value: string): string => `Harsh from ${value}`,
+    before: (time: string): string => `${time} before`,
+    after: (time: string): string => `${time} after`,
+    peak: 'Peak',
+    start: 'Start',
+  },
+  decision: 'Your decision',
+  decisions: {
+    accepted: { name: 'Accept', effect: 'The event stops counting in the driver’s scores.' },
+    declined: { name: 'Decline', effect: 'It goes on counting, and the driver is told.' },
+  },
+  decide: 'Decide for good',
+  outcomes: {
+    accepted: 'The dispute was accepted. Its event no longer counts.',
+    declined: 'The dispute was declined. Its event still counts.',
+    tooLate:
+      'Your decision was not saved: that dispute is not waiting for you. Someone else may have decided it, or its trip no longer counts.',
+  },
+};
+
+export type DisputeWords = typeof en;
