@@ -3,6 +3,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { launchChromium } from '../../../../../tools/chromium.ts';
 import { arriveAt, press, WIDE } from '../../../test/checkPage.ts';
 import { aDisputedDrive } from '../../../test/disputedDrive.ts';
+import { addHelpRequest } from '../../../test/helpRequests.ts';
 import { aReportedFleet } from '../../../test/reportedFleet.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
 import { aWonChallenge } from '../../../test/wonChallenge.ts';
@@ -88,6 +89,20 @@ test('a manager decides a dispute', async () => {
   await press(page, 'Decide for good', 'Disputes');
 
   expect(await page.getByRole('status').innerText()).toContain('The dispute was accepted');
+});
+
+test('a manager answers a driver who asked for help', async () => {
+  const manager = await backend.addManager();
+  const driver = await backend.addDriver({ companyId: manager.companyId });
+  await addHelpRequest(backend.db, driver, '2027-01-04');
+  const page = await signedInWindow(manager);
+
+  await press(page, '1 request for help', 'Drivers who asked for help');
+  await page.getByRole('link', { name: driver.displayName }).click();
+  await page.getByLabel('Your note').fill('Ride with me on Friday.');
+  await press(page, 'Send note', driver.displayName);
+
+  expect(await page.getByRole('listitem').innerText()).toContain('Ride with me on Friday.');
 });
 
 test('a manager chooses the weekly e-mail', async () => {

@@ -8,6 +8,7 @@ import { pageNotFound, requireCompany, requireSession } from '../office/access/g
 import { showRefusal } from '../office/pages/showRefusal.ts';
 import { MANAGER_PATH } from '../office/paths.ts';
 import { administratorDisputeRoutes, managerDisputeRoutes } from './disputes/disputeRoutes.ts';
+import { helpRoutes } from './help/helpRoutes.ts';
 import { requireManager } from './pages/requireManager.ts';
 import { showManagerRefusal } from './pages/showManagerPage.ts';
 import { payrollRoutes } from './payroll/payrollRoutes.ts';
@@ -38,6 +39,7 @@ const signedInRoutes: Routes = async (app, services) => {
   await app.register(reportRoutes, services);
   await app.register(payrollRoutes, services);
   await app.register(managerDisputeRoutes, services);
+  await app.register(helpRoutes, services);
   await app.register(weeklyMailRoutes, services);
 };
 

@@ -29,7 +29,7 @@ export function scoreMeasures({ words, common }: Style): ScoreMeasure[] {
     { name: common.safety, ...outOfTen, ...reading((scores) => scores.safetyScore) },
     { name: common.distraction, ...outOfTen, ...reading((scores) => scores.distractionScore) },
     {
-      name: words.smooth,
+      name: common.smooth,
       ...percentage,
       ...reading(({ smoothShare }) => (smoothShare === null ? null : smoothShare * 100)),
     },

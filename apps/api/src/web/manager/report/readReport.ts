@@ -5,6 +5,7 @@ import type { Services } from '../../../platform/services.ts';
 import { type ChallengeResult, listResults } from '../../../progress/challenges/listResults.ts';
 import type { FleetPeriod, FleetReport } from '../../../progress/fleet/FleetReport.ts';
 import { readFleetReport } from '../../../progress/fleet/readFleetReport.ts';
+import { listHelpRequests } from '../../../progress/help/listHelpRequests.ts';
 import { countWaitingDisputes } from '../../../trips/disputes/listWaitingDisputes.ts';
 import type { Reader } from '../pages/reader.ts';
 
@@ -36,8 +37,10 @@ export async function readReport(
   const results = (await listResults(db, { user: manager, now: now() }, reader.language))
     .filter(({ teams }) => !teamId || (teams?.some(isShown) ?? true))
     .filter((result) => result.endDate >= firstDay || prizesToGive(result).length > 0);
+  const helpRequests = await listHelpRequests(db, manager, reader);
   const waiting: Report['waiting'] = [
     { kind: 'disputes', total: await countWaitingDisputes(db, { manager }) },
+    { kind: 'help', total: helpRequests.filter(({ notes }) => notes.length === 0).length },
     { kind: 'prizes', total: results.flatMap(prizesToGive).length },
   ];
   return {

@@ -9,6 +9,7 @@ export const en = {
   week: 'Week of',
   safety: 'Safety',
   distraction: 'Distraction',
+  smooth: 'Smooth distance',
   per100: (unit: DistanceUnit): string => `per 100\u00A0${unit}`,
   events: {
     harsh_brake: 'Harsh braking',

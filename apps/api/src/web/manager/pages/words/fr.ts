@@ -9,6 +9,7 @@ export const fr: typeof en = {
   week: 'Semaine du',
   safety: 'Sécurité',
   distraction: 'Distraction',
+  smooth: 'Distance en souplesse',
   per100: (unit) => `aux 100\u00A0${unit}`,
   events: {
     harsh_brake: 'Freinage brusque',

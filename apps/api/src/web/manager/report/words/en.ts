@@ -89,7 +89,6 @@ export const en = {
     rising: (event: string, from: string, to: string): string =>
       `${event} rose most, from ${from} to ${to}.`,
   },
-  smooth: 'Smooth distance',
   drivers: 'Drivers taking part',
   units: {
     score: 'out of 10',

@@ -80,7 +80,6 @@ export const fr: ReportWords = {
     rising: (event, from, to) =>
       `Plus forte hausse\u00A0: ${event.toLowerCase()}, de ${from} à ${to}.`,
   },
-  smooth: 'Distance en souplesse',
   drivers: 'Conducteurs participants',
   units: {
     score: 'sur 10',
