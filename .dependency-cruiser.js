@@ -28,8 +28,8 @@ const TOP_TO_BOTTOM = {
   'apps/mobile/dev': 'panel browser',
   'apps/mobile/src': 'device app features ui runtime strings data api',
   'apps/mobile/src/features':
-    'challenges coaching health permissions profile home help disputes export fleet signIn ' +
-    'privacy workingHours stats ownDisputes tripDetail vehicles trips mileage',
+    'recap challenges coaching health permissions profile home help disputes export fleet signIn ' +
+    'privacy workingHours stats ownDisputes tripDetail vehicles trips mileage progress',
   'apps/mobile/src/runtime': 'sync recording notifications state',
 
   packages: 'recorder analysis drives domain',

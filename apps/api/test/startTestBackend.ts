@@ -5,9 +5,11 @@ import { sql } from 'kysely';
 import { toUpload, uploadDrive } from '../dev/uploadDrive.ts';
 import { runDueJobs, startWorker } from '../src/app/jobs/startWorker.ts';
 import type { UserRow } from '../src/platform/db/tables/people.ts';
+import { addJob } from '../src/platform/jobs/addJob.ts';
 import type { Services } from '../src/platform/services.ts';
 import { closeWeeks } from '../src/progress/fleet/closeWeeks.ts';
 import { freezeResults } from '../src/progress/challenges/freezeResults.ts';
+import { coachDriver } from '../src/progress/coaching/coachDriver.ts';
 import { readTrip } from '../src/trips/readTrip.ts';
 import { apiClient } from './apiClient.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
@@ -66,6 +68,9 @@ export async function startTestBackend({
     /** Closes the weeks that are due now, or that will be at another moment. */
     closeWeeks: (at = services.now()) => closeWeeks({ db, now: () => new Date(at) }),
     freezeResults: () => freezeResults(services),
+    runTask: (name: string) => addJob(db, name, {}).then(() => finishJobs(services)),
+    /** Writes the tip that the driver would get at that instant. */
+    coach: (user: UserRow, at: string) => coachDriver(db, user.id, new Date(at)),
     databaseUrl: database.url,
     dump: () => dumpDatabase(database.url),
     async stop() {

@@ -115,6 +115,8 @@ export type Challenge = z.infer<typeof challengeSchema>;
 const tipSchema = strict.coachingTipSchema.extend({
   focus: orUnknown(strict.COACHING_FOCUSES).nullable(),
   context: strict.coachingTipSchema.shape.context.catch(null),
+  eventType: strict.coachingTipSchema.shape.eventType.catch(null),
+  goal: strict.coachingTipSchema.shape.goal.catch(null),
 });
 export type CoachingTip = z.infer<typeof tipSchema>;
 
@@ -149,7 +151,7 @@ export const overviewReplySchema = strict.overviewReplySchema.extend({
   ownHelpRequests: z.array(ownHelpRequestSchema),
 });
 export type OverviewReply = z.infer<typeof overviewReplySchema>;
-export type Overview = Omit<OverviewReply, 'latestTripsCursor' | 'firstTripWeek'>;
+export type Overview = Omit<OverviewReply, 'latestTripsCursor' | 'firstTripWeek' | 'records'>;
 
 const { eventTypes, contexts, recordingBand } = strict.fleetAveragesSchema.shape;
 export const fleetAveragesSchema = strict.fleetAveragesSchema.extend({

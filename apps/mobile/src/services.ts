@@ -103,10 +103,13 @@ export interface NotificationTarget {
   helpRequestId?: string;
   helpNoteId?: string;
   mileageMonth?: string;
+  /** The week whose recap it opens. */
+  weekStart?: string;
 }
 
 /** Android lets a driver switch each off. It keeps that choice under the name, so rename none. */
-type NotificationChannel = 'trips' | 'challenges' | 'disputes' | 'help' | 'account';
+type NotificationChannel =
+  'trips' | 'recap' | 'challenges' | 'disputes' | 'help' | 'account' | 'midDrive';
 
 export interface LocalNotification {
   channel: NotificationChannel;

@@ -1,3 +1,12 @@
+import { EVENT_TYPES } from '../src/trips/drivingEvent.ts';
+
+/** Every other sub-score is 10. */
+export function detailsWith(subScores = {}) {
+  return {
+    subScores: { ...Object.fromEntries(EVENT_TYPES.map((type) => [type, 10])), ...subScores },
+  };
+}
+
 /** A clean, scored weekday trip, with only the fields that stats and coaching read. */
 export function aTrip(fields = {}) {
   return {
@@ -8,7 +17,7 @@ export function aTrip(fields = {}) {
     durationMin: 30,
     safetyScore: 10,
     distractionScore: 10,
-    details: null,
+    details: detailsWith(),
     isNight: false,
     isWeekend: false,
     weather: 'unknown',

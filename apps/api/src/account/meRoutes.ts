@@ -21,6 +21,7 @@ import { readableBy } from '../progress/challenges/readableBy.ts';
 import { listChallenges } from '../progress/challenges/readChallenges.ts';
 import { listTips, wordTips } from '../progress/coaching/tips.ts';
 import { listHelpRequests, listOwnHelpRequests } from '../progress/help/listHelpRequests.ts';
+import { readRecords } from '../progress/weeks/personalRecords.ts';
 import { listWaitingDisputes } from '../trips/disputes/listWaitingDisputes.ts';
 import { listClaims } from '../trips/mileage/listClaims.ts';
 import { readFirstTripWeek } from '../trips/readHistory.ts';
@@ -81,6 +82,7 @@ export const meRoutes: Routes = async (app, { db, log, now }) => {
       mileageClaims: await listClaims(db, user.id),
       latestTripsCursor: String(await readLatestRevision(db, user.id)),
       firstTripWeek: await readFirstTripWeek(db, user.id),
+      records: await readRecords(db, user.id),
     };
   });
 

@@ -32,13 +32,15 @@ export function SignedInApp({ target, onOpened }: Props): ReactNode {
 
   useEffect(() => {
     if (!isReady || !target) return;
-    const { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId } = target;
+    const { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId, weekStart } =
+      target;
     if (tripId) navigation.navigate('TripDetail', { tripId });
     if (challengeId) navigation.navigate('ChallengeDetail', { challengeId });
     if (disputeId) navigation.navigate('Disputes');
     if (helpRequestId) navigation.navigate('HelpRequests');
     if (helpNoteId) navigation.navigate('Home', { screen: 'Coaching' }, { pop: true });
     if (mileageMonth) navigation.navigate('Mileage', { month: mileageMonth });
+    if (weekStart) navigation.navigate('Recap', { weekStart });
     onOpened();
   }, [isReady, target, navigation, onOpened]);
 

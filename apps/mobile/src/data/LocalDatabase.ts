@@ -21,6 +21,7 @@ import type {
   LeaderboardRow,
   LostTripRow,
   NotificationRow,
+  RecordsRow,
   RefusedEditRow,
   RouteRow,
   TripRow,
@@ -50,6 +51,7 @@ export class LocalDatabase {
   readonly leaderboards: Table<LeaderboardRow>;
   readonly fleetAverages: Table<FleetAveragesRow>;
   readonly tips: Table<CoachingTip>;
+  readonly records: Table<RecordsRow>;
   readonly disputes: Table<Dispute>;
   readonly helpRequests: Table<HelpRequest>;
   readonly ownHelpRequests: Table<OwnHelpRequest>;
@@ -79,6 +81,7 @@ export class LocalDatabase {
     this.leaderboards = new Table(database.get('leaderboards'));
     this.fleetAverages = new Table(database.get('fleetAverages'));
     this.tips = new Table(database.get('tips'));
+    this.records = new Table(database.get('records'));
     this.disputes = new Table(database.get('disputes'));
     this.helpRequests = new Table(database.get('helpRequests'));
     this.ownHelpRequests = new Table(database.get('ownHelpRequests'));

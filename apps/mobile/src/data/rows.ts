@@ -1,4 +1,11 @@
-import type { IsoDate, LastFix, Leaderboard, SpeedChart, Unmeasured } from '@fleet/domain';
+import type {
+  IsoDate,
+  LastFix,
+  Leaderboard,
+  PersonalRecords,
+  SpeedChart,
+  Unmeasured,
+} from '@fleet/domain';
 import type { DrivingEvent, FleetAverages, TripSummary } from '../replies';
 import type { LocalNotification } from '../services';
 import type { Edit } from './edits';
@@ -75,6 +82,10 @@ export interface FleetAveragesRow extends FleetAverages {
   id: string;
 }
 
+export interface RecordsRow extends PersonalRecords {
+  id: 'own';
+}
+
 /** A notification that waits for the drive to end. */
 export interface NotificationRow extends LocalNotification {
   id: string;
@@ -92,6 +103,7 @@ export interface BookmarkRow {
     | 'refusedVersion'
     | 'healthReport'
     | 'storageWarnedAt'
+    | 'recappedWeek'
     | 'syncedAt'
     | 'openRound'
     | 'lastDriveEnd'

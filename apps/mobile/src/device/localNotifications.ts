@@ -4,8 +4,9 @@ import type { Notifications, NotificationTarget } from '../services';
 /** Above the recorder's own ids, and within Android's 32 bits. */
 const ID_RANGE = { from: 10_000, size: 2 ** 30 };
 
-/** Android's level for a sound, with no banner over the app in front. */
-const DEFAULT_IMPORTANCE = 3;
+/** Android's levels. Neither puts a banner over the app in front. */
+const IMPORTANCE = { silent: 2, withSound: 3 } as const;
+const SILENT_CHANNEL = 'midDrive';
 
 export function localNotifications(): Notifications {
   // While the app is open, iOS drops a notification unless it is told to show it.
@@ -16,15 +17,18 @@ export function localNotifications(): Notifications {
   return {
     // Creating a channel again only renames it. On iOS the library does nothing.
     nameChannels(names) {
-      for (const [channelId, name] of Object.entries(names))
-        System.setNotificationChannel({ channelId, name, importance: DEFAULT_IMPORTANCE });
+      for (const [channelId, name] of Object.entries(names)) {
+        const importance = IMPORTANCE[channelId === SILENT_CHANNEL ? 'silent' : 'withSound'];
+        System.setNotificationChannel({ channelId, name, importance });
+      }
     },
 
     show({ channel, title, body, target }) {
       // The library would count ids from zero at each launch, and so replace an unread notification.
       const id = ID_RANGE.from + Math.floor(Math.random() * ID_RANGE.size);
+      const delivery = { android_channel_id: channel, silent: channel === SILENT_CHANNEL };
       // @ts-expect-error Its type is the class of a received notification; the native side reads a plain payload.
-      System.postLocalNotification({ title, body, android_channel_id: channel, ...target }, id);
+      System.postLocalNotification({ title, body, ...delivery, ...target }, id);
     },
 
     clear: () => System.removeAllDeliveredNotifications(),
@@ -41,6 +45,7 @@ export function localNotifications(): Notifications {
 }
 
 function targetOf({ payload }: Notification): NotificationTarget {
-  const { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId } = payload;
-  return { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId };
+  const { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId, weekStart } =
+    payload;
+  return { tripId, challengeId, disputeId, mileageMonth, helpRequestId, helpNoteId, weekStart };
 }

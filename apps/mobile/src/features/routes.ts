@@ -16,6 +16,7 @@ export type StackRoutes = {
   TripDetail: { tripId: string; eventId?: string };
   /** It opens on these events, or with none on the whole route. */
   TripMap: { tripId: string; eventIds: string[] };
+  Recap: { weekStart: string };
   Vehicles: undefined;
   /** Without an id, each form makes a new one. */
   VehicleForm: { vehicleId?: string; forTripId?: string };

@@ -1,9 +1,11 @@
+import type { RecorderStatus } from '@fleet/recorder';
 import { authorize, revoke, type SignedOutReason } from '../api/authorize';
 import type { SessionEnd } from '../api/errors';
 import { forgetTokens, loadTokens, saveTokens, type Tokens } from '../api/tokens';
 import { expireDeletion, isDeletionWaiting } from '../data/deletionRequest';
 import { LocalDatabase } from '../data/LocalDatabase';
 import type { AppParts } from './accountParts';
+import { isDriving } from './notifications/isDriving';
 import { openAccount, type Account } from './openAccount';
 import { accountClosed, sessionChanged, type SessionState } from './state/sessionSlice';
 
@@ -123,6 +125,7 @@ export class Session {
     const wasDeletionWaiting = await isDeletionWaiting(account.db).catch(() => false);
     const isDeletionUndone = wasDeletionWaiting && reason !== 'account_deleted';
     const tokens = await account.close();
+    const status = await services.recorder.getStatus();
     await services.recorder.stopDetection();
     services.notifications.clear();
     if (reason === 'account_deleted') await this.wipe(userId);
@@ -133,7 +136,7 @@ export class Session {
     await this.showSignedOut(reason);
 
     if (reason === null) revoke(services, tokens);
-    else this.notify(isDeletionUndone ? 'deletionUndone' : 'signedOut');
+    else this.notify(isDeletionUndone ? 'deletionUndone' : 'signedOut', status);
   }
 
   /** The database's key goes last, so that a wipe that is cut short is begun again. */
@@ -147,19 +150,21 @@ export class Session {
   /** The recorder keeps its own settings, so it goes on if the keystore loses the tokens. */
   private async stopStrayDetection(): Promise<void> {
     const { recorder } = this.app.services;
-    const { state, problem, pause } = await recorder.getStatus();
-    const isStopped = state === 'off' && problem === 'none' && !pause;
+    const status = await recorder.getStatus();
+    const isStopped = status.state === 'off' && status.problem === 'none' && !status.pause;
     if (isStopped) return;
     await recorder.stopDetection();
     this.app.services.notifications.clear();
-    this.notify('signedOut');
+    this.notify('signedOut', status);
   }
 
   /** Recording has stopped, which the driver must hear of even with notifications switched off. */
-  private notify(news: 'signedOut' | 'deletionUndone'): void {
+  private notify(news: 'signedOut' | 'deletionUndone', before: RecorderStatus): void {
     const { services, t } = this.app;
     const words = t(`notifications.${news}`, { returnObjects: true });
-    services.notifications.show({ channel: 'account', ...words, target: {} });
+    // With the sensors off, nothing will tell when the drive is over.
+    const channel = isDriving(before) ? 'midDrive' : 'account';
+    services.notifications.show({ channel, ...words, target: {} });
   }
 
   private inTurn(stateOnFailure: SessionState | null, step: () => Promise<void>): Promise<void> {

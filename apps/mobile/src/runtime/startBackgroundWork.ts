@@ -1,5 +1,6 @@
 import type { AccountParts } from './accountParts';
 import { createJob } from './createJob';
+import { queueRecap } from './notifications/queueRecap';
 import { showWaitingNotifications } from './notifications/showWaitingNotifications';
 import { checkPhone } from './recording/checkPhone';
 import { collectRecordings, isEndedTripInJournal } from './recording/collectRecordings';
@@ -32,6 +33,7 @@ export function startBackgroundWork(account: AccountParts): BackgroundWork {
     const hasWorked = await exchangeWithServer(account);
     await makeRoom(account);
     await steer.run();
+    if (hasWorked) await queueRecap(account);
     await notify.run();
     return hasWorked && !(await isEndedTripInJournal(account));
   });

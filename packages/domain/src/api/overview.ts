@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { challengeSchema } from '../challenges/challenge.ts';
 import { coachingTipSchema } from '../coaching/coachingTip.ts';
+import { personalRecordsSchema } from '../coaching/personalRecords.ts';
 import { disputeSchema } from '../disputes/dispute.ts';
 import { helpRequestSchema, ownHelpRequestSchema } from '../help/helpRequest.ts';
 import { mileageClaimSchema } from '../mileage/mileageClaim.ts';
@@ -28,4 +29,6 @@ export const overviewReplySchema = overviewSchema.extend({
   latestTripsCursor: z.string(),
   /** The week of the oldest trip, which a phone may not hold. */
   firstTripWeek: weekStartSchema.nullable(),
+  /** Over every trip, so they too cannot be worked out on a phone. */
+  records: personalRecordsSchema,
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { aTrip, someTrips } from '../../test/aTrip.ts';
+import { aTrip, detailsWith, someTrips } from '../../test/aTrip.ts';
 import { reviewDriving } from './reviewDriving.ts';
 
 const NOW = new Date('2027-01-06T12:00:00Z');
@@ -55,4 +55,13 @@ test('a clearly better last week is an improvement', () => {
 
 test('a week off is not an improvement', () => {
   expect(weaknessIn(someTrips(5, { startAt: WEEKS_AGO, events: [BRAKE] })).improvement).toBeNull();
+});
+
+test('a rate leaves out the trips that could not have shown the event', () => {
+  const blind = someTrips(3, { details: detailsWith({ harsh_brake: null }) });
+
+  expect(reviewDriving([...blind, ...someTrips(2, { events: [BRAKE] })], NOW)).toMatchObject({
+    distanceKm: 40,
+    weakness: { overall: { per100Km: 5 } },
+  });
 });

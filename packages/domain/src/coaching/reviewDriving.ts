@@ -1,4 +1,5 @@
 import { CONTEXT_MIN_TRIPS } from '../stats/contextStats.ts';
+import { eventRate, type EventRate } from '../stats/eventRate.ts';
 import {
   TRIP_CONTEXTS,
   tripContexts,
@@ -7,9 +8,9 @@ import {
 } from '../stats/tripContexts.ts';
 import { DAY_MS } from '../time/units.ts';
 import { EVENT_TYPES, type EventType } from '../trips/drivingEvent.ts';
-import { isCounted } from '../trips/eventDispute.ts';
 import type { Trip } from '../trips/trip.ts';
-import { COACHING_MIN_TRIPS, type CoachingFocus } from './coachingTip.ts';
+import type { CoachingFocus } from './coachingTip.ts';
+import { COACHING_MIN_TRIPS } from './coachingWindow.ts';
 
 export const FOCUS_OF_EVENT: Record<EventType, CoachingFocus> = {
   harsh_brake: 'braking',
@@ -23,24 +24,22 @@ export const FOCUS_OF_EVENT: Record<EventType, CoachingFocus> = {
 /** A smaller fall from one week to the next is likely to be chance. */
 const IMPROVED_RATE_SHARE = 0.75;
 
-type ReviewedTrip = TripConditions & Pick<Trip, 'status' | 'startAt' | 'distanceKm' | 'events'>;
+type ReviewedTrip = TripConditions &
+  Pick<Trip, 'status' | 'startAt' | 'distanceKm' | 'events' | 'details'>;
 
-interface EventRate {
-  events: number;
-  trips: number;
-  per100Km: number;
-}
+type Rate = Omit<EventRate, 'distanceKm'>;
 
 export interface Weakness {
   eventType: EventType;
-  overall: EventRate;
+  overall: Rate;
   /** Null where no condition is worse than the driver's trips as a whole. */
-  worstContext: (EventRate & { context: TripContext }) | null;
+  worstContext: (Rate & { context: TripContext }) | null;
   /** The last seven days, if they were clearly better than those before. */
-  improvement: EventRate | null;
+  improvement: Rate | null;
 }
 
 export interface DrivingReview {
+  /** The driving in which the weakness was measured. */
   trips: number;
   distanceKm: number;
   /** Null for a driver with no events. */
@@ -51,12 +50,17 @@ export interface DrivingReview {
 export function reviewDriving(recentTrips: ReviewedTrip[], now: Date): DrivingReview | null {
   const trips = recentTrips.filter((trip) => trip.status === 'scored');
   if (trips.length < COACHING_MIN_TRIPS) return null;
-  return { trips: trips.length, distanceKm: totalKm(trips), weakness: findWeakness(trips, now) };
+  const weakness = findWeakness(trips, now);
+  const measured = eventRate(trips, weakness?.eventType ?? null);
+  // Driving of which nothing was measured is not clean driving.
+  if (measured.trips === 0) return null;
+  return { trips: measured.trips, distanceKm: measured.distanceKm, weakness };
 }
 
 function findWeakness(trips: ReviewedTrip[], now: Date): Weakness | null {
   const rates = EVENT_TYPES.map((eventType) => ({ eventType, ...eventRate(trips, eventType) }));
-  const [{ eventType, ...overall }] = rates.sort(highestRateFirst);
+  // By the rate over all the driving, or one event in the only kilometre that could show it would win.
+  const [{ eventType, ...overall }] = rates.sort((first, second) => second.events - first.events);
   if (overall.per100Km === 0) return null;
   return {
     eventType,
@@ -69,7 +73,7 @@ function findWeakness(trips: ReviewedTrip[], now: Date): Weakness | null {
 function findWorstContext(
   trips: ReviewedTrip[],
   type: EventType,
-  overall: EventRate,
+  overall: Rate,
 ): Weakness['worstContext'] {
   const rates = TRIP_CONTEXTS.map((context) => {
     const inContext = trips.filter((trip) => tripContexts(trip).includes(context));
@@ -78,10 +82,10 @@ function findWorstContext(
   const worse = rates.filter(
     (rate) => rate.trips >= CONTEXT_MIN_TRIPS && rate.per100Km > overall.per100Km,
   );
-  return worse.sort(highestRateFirst).at(0) ?? null;
+  return worse.sort((first, second) => second.per100Km - first.per100Km).at(0) ?? null;
 }
 
-function findImprovement(trips: ReviewedTrip[], type: EventType, now: Date): EventRate | null {
+function findImprovement(trips: ReviewedTrip[], type: EventType, now: Date): Rate | null {
   const weekAgo = now.getTime() - 7 * DAY_MS;
   const lastWeeksTrips = trips.filter((trip) => Date.parse(trip.startAt) >= weekAgo);
   const earlierTrips = trips.filter((trip) => Date.parse(trip.startAt) < weekAgo);
@@ -89,24 +93,4 @@ function findImprovement(trips: ReviewedTrip[], type: EventType, now: Date): Eve
   const before = eventRate(earlierTrips, type);
   const isComparable = Math.min(lately.trips, before.trips) >= CONTEXT_MIN_TRIPS;
   return isComparable && lately.per100Km < before.per100Km * IMPROVED_RATE_SHARE ? lately : null;
-}
-
-function eventRate(trips: ReviewedTrip[], type: EventType): EventRate {
-  const events = trips
-    .flatMap((trip) => trip.events)
-    .filter((event) => event.type === type && isCounted(event)).length;
-  const distanceKm = totalKm(trips);
-  return {
-    events,
-    trips: trips.length,
-    per100Km: distanceKm > 0 ? (events * 100) / distanceKm : 0,
-  };
-}
-
-function totalKm(trips: ReviewedTrip[]): number {
-  return trips.reduce((sum, trip) => sum + trip.distanceKm, 0);
-}
-
-function highestRateFirst(first: EventRate, second: EventRate): number {
-  return second.per100Km - first.per100Km;
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { smoothDistance, smoothShare } from './smoothDistance.ts';
+import { roundSmoothShare, smoothDistance, smoothShare } from './smoothDistance.ts';
 
 const at = (km) => [km, km];
 
@@ -46,4 +46,8 @@ test('one more event never adds smooth distance, and never leaves all of it', as
       expect(smoothKm).toBeLessThan(measuredKm);
     }),
   );
+});
+
+test('one event in 500 km is not rounded away', () => {
+  expect([499 / 500, 1].map(roundSmoothShare)).toEqual([0.99, 1]);
 });

@@ -30,3 +30,8 @@ export function smoothShare(parts: Partial<SmoothDistance>[]): number | null {
   const { smoothKm, measuredKm } = totalSmoothDistance(parts);
   return measuredKm > 0 ? smoothKm / measuredKm : null;
 }
+
+/** To a whole percent, of which only a distance with no event has 100. */
+export function roundSmoothShare(share: number): number {
+  return share === 1 ? 1 : Math.min(99, Math.round(share * 100)) / 100;
+}

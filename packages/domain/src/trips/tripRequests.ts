@@ -41,6 +41,8 @@ export const tripEndSchema = tripExtentSchema
     unmeasured: unmeasuredSchema.optional(),
     /** Left out, it follows from the working hours that the server has. */
     purpose: z.enum(PURPOSES).nullish(),
+    /** The phone has later trips yet to send, for which the week's tip waits. */
+    hasTripsBehind: z.boolean().optional(),
   })
   .refine((end) => !end.unmeasured || fitsWithin(end.unmeasured, periodOfTrip(end)), {
     path: ['unmeasured'],

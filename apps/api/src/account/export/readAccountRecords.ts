@@ -11,6 +11,7 @@ const OWN_TABLES = [
   'deletedTrips',
   'deletedDrives',
   'driverWeeks',
+  'personalRecords',
   'pooledWeeks',
   'recordingHealth',
   'challengeEntries',

@@ -14,6 +14,7 @@ import {
 } from '../../progress/coaching/coachAllDrivers.ts';
 import { shareClosedWeeks } from '../../progress/help/shareClosedWeeks.ts';
 import { closeWeeks } from '../../progress/fleet/closeWeeks.ts';
+import { countRecords } from '../../progress/weeks/personalRecords.ts';
 import { SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
 import { scoreTrip } from '../../trips/scoring/scoreTrip.ts';
 import { fetchWeather } from '../../trips/weather/fetchWeather.ts';
@@ -44,6 +45,7 @@ export const TASKS: Record<string, Task> = {
   close_weeks: closeWeeks,
   [COACH_ALL_DRIVERS]: coachAllDrivers,
   [COACH_BATCH]: coachBatch,
+  count_records: countRecords,
   [APPLY_RETENTION]: applyRetention,
   drop_spent_sign_ins: dropSpentSignIns,
   fetch_weather: fetchWeather,

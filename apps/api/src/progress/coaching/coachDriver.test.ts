@@ -1,5 +1,6 @@
 import { STANDARD_RULES } from '@fleet/domain';
 import { expect, test } from 'vitest';
+import { detailsWith } from '../../../../../packages/domain/test/aTrip.ts';
 import { anEvent } from '../../../test/factories.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
 
@@ -14,7 +15,10 @@ async function focusOfTip(type, { scoredUnder, today }) {
   await backend.changeCompany(driver, today);
   const events = [anEvent({ type }), anEvent({ type }), anEvent({ type: 'harsh_brake' })];
   for (let trips = 0; trips < 5; trips++) {
-    await backend.addScoredTrip(driver, { events, details: { rules: scoredUnder } });
+    await backend.addScoredTrip(driver, {
+      events,
+      details: { ...detailsWith(), rules: scoredUnder },
+    });
   }
   return (await backend.as(driver).read('/coaching/tips'))[0].focus;
 }

@@ -1,22 +1,23 @@
 import {
+  addDays,
   COACHING_WINDOW_DAYS,
   DAY_MS,
   localDate,
   mondayOf,
   reviewDriving,
-  standsUnder,
-  type DrivingEvent,
+  setGoal,
   type IsoDate,
-  type ScoringRules,
-  type Trip,
 } from '@fleet/domain';
-import { companyRulesOf } from '../../people/companyRulesOf.ts';
+import type { DeleteQueryBuilder, DeleteResult } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
-import { disputesOfTrip, withDisputes } from '../../platform/db/withDisputes.ts';
+import type { Tables } from '../../platform/db/tables/Tables.ts';
+import type { TripRow } from '../../platform/db/tables/trips.ts';
 import { chooseTip } from './chooseTip.ts';
+import { isBacklogArriving } from './isBacklogArriving.ts';
+import { readCoachedTrips } from './readCoachedTrips.ts';
 import { listTips } from './tips.ts';
 
-/** Writes this week's tip, unless the driver has it already or has driven too little. */
+/** Writes this week's tip and goal, once the driver has enough trips and no more are on their way. */
 export async function coachDriver(trx: Db, userId: string, now: Date): Promise<void> {
   const earlierTips = await listTips(trx, userId);
   const weekStart = weekOf(now);
@@ -25,42 +26,45 @@ export async function coachDriver(trx: Db, userId: string, now: Date): Promise<v
 
   const daysFromNow = (days: number): string =>
     new Date(now.getTime() + days * DAY_MS).toISOString();
-  const trips = await trx
-    .selectFrom('trips')
-    .select(['status', 'startAt', 'distanceKm', 'events', 'details'])
-    .select(['isNight', 'isWeekend', 'weather', 'traffic', disputesOfTrip])
-    .where('userId', '=', userId)
-    // Up to tomorrow, because a phone's clock may run fast.
-    .where((eb) => eb.between('startAt', daysFromNow(-COACHING_WINDOW_DAYS), daysFromNow(1)))
-    .execute();
-  const rules = await companyRulesOf(trx, userId);
-  const coached = trips
-    .map(withDisputes)
-    .map((trip) => ({ ...trip, events: eventsUnder(rules, trip) }));
-  const review = reviewDriving(coached, now);
+  // A goal's four weeks end on Monday, so that it holds still if the tip is written again.
+  const from = new Date(addDays(weekStart, -COACHING_WINDOW_DAYS)).toISOString();
+  if (await isBacklogArriving(trx, userId, from, now)) return;
+  // Up to tomorrow, because a phone's clock may run fast.
+  const trips = await readCoachedTrips(trx, userId, { from, to: daysFromNow(1) });
+  const reviewedFrom = daysFromNow(-COACHING_WINDOW_DAYS);
+  const reviewed = trips.filter(({ startAt }) => startAt >= reviewedFrom);
+  const review = reviewDriving(reviewed, now);
   if (!review) return;
 
+  const goal = setGoal(trips, review.weakness?.eventType ?? null, weekStart);
   await trx
     .insertInto('coachingTips')
-    .values({ ...chooseTip(review, earlierTips), userId, weekStart, createdAt: now })
+    .values({ ...chooseTip(review, earlierTips), goal, userId, weekStart, createdAt: now })
     .execute();
 }
 
 /** So that a tip does not blame the driver for a trip that they have since disowned. */
 export async function withdrawUnreadTip(trx: Db, userId: string, now: Date): Promise<void> {
-  await trx
-    .deleteFrom('coachingTips')
-    .where((eb) => eb.and({ userId, weekStart: weekOf(now) }))
-    .where('readAt', 'is', null)
+  await deleteUnreadTip(trx, userId, now).execute();
+}
+
+/** Nothing tells of the trips that wait on a phone with no network, until they arrive. */
+export async function withdrawTipThatMissed(trx: Db, trip: TripRow, now: Date): Promise<void> {
+  await deleteUnreadTip(trx, trip.userId, now)
+    .where('createdAt', '>', trip.endAt)
+    .where('createdAt', '<=', trip.receivedAt)
     .execute();
 }
 
-/** So that no tip is about something that the company has since stopped counting. */
-function eventsUnder(
-  rules: ScoringRules,
-  { events, details }: Pick<Trip, 'events' | 'details'>,
-): DrivingEvent[] {
-  return events.filter(({ type }) => standsUnder(rules, type, details?.rules ?? rules));
+function deleteUnreadTip(
+  trx: Db,
+  userId: string,
+  now: Date,
+): DeleteQueryBuilder<Tables, 'coachingTips', DeleteResult> {
+  return trx
+    .deleteFrom('coachingTips')
+    .where((eb) => eb.and({ userId, weekStart: weekOf(now) }))
+    .where('readAt', 'is', null);
 }
 
 function weekOf(now: Date): IsoDate {

@@ -22,7 +22,11 @@ export function listTips(db: Db, userId: string): Promise<TipRow[]> {
 /** Tips are worded when they are read, so that old ones too follow a new language or unit. */
 export function wordTips(tips: TipRow[], units: UnitSetting, phone: LocaleQuery): CoachingTip[] {
   const write = tipWriter({ locale: phone.locale, unit: distanceUnitFor(units, phone.region) });
-  return tips.map((tip) => ({ ...tip, text: write(tip) }));
+  return tips.map((tip) => ({
+    ...tip,
+    eventType: tip.review.weakness?.eventType ?? null,
+    text: write(tip),
+  }));
 }
 
 export function markTipRead(

@@ -53,7 +53,7 @@ export function storeFailure(db: Db, key: TripKey, now: Date): Promise<void> {
     if (trip.analysisStatus === 'analysing') {
       await changeTrip(trx, key, { analysisStatus: 'failed' });
     }
-    await recountTrips(trx, await settleDrive(trx, trip, now), now);
+    await recountTrips(trx, [trip, ...(await settleDrive(trx, trip, now))], now);
   });
 }
 

@@ -15,6 +15,7 @@ import { OwnDisputesScreen } from '../../features/ownDisputes/OwnDisputesScreen'
 import { PermissionsScreen } from '../../features/permissions/PermissionsScreen';
 import { WhoSeesWhatScreen } from '../../features/privacy/WhoSeesWhatScreen';
 import { ProfileFormScreen } from '../../features/profile/ProfileFormScreen';
+import { RecapScreen } from '../../features/recap/RecapScreen';
 import { TripDetailScreen } from '../../features/tripDetail/TripDetailScreen';
 import { TripMapScreen } from '../../features/tripDetail/TripMapScreen';
 import { VehicleFormScreen } from '../../features/vehicles/VehicleFormScreen';
@@ -39,6 +40,7 @@ export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissi
         component={TripMapScreen}
         getId={({ params }) => params.tripId}
       />
+      <Stack.Screen name="Recap" component={RecapScreen} />
       <Stack.Screen name="Vehicles" component={VehiclesScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
       <Stack.Screen

@@ -19,7 +19,10 @@ import { useLocalQuery } from '../../ui/useLocalQuery';
 import { SharedHelp } from '../help/SharedHelp';
 import { AfterFirstPull } from '../trips/AfterFirstPull';
 import { EarlierTips } from './EarlierTips';
+import { GoalOutcome } from './GoalOutcome';
 import { TipCard } from './TipCard';
+import { TipEvents } from './TipEvents';
+import { WeeksGoal } from './WeeksGoal';
 
 const WINDOW_WEEKS = COACHING_WINDOW_DAYS / 7;
 
@@ -51,22 +54,21 @@ function useRecentScoredTrips(): number | undefined {
   );
 }
 
-function Tips({
-  tips: [latest, ...earlier],
-  scoredTrips,
-}: {
-  tips: CoachingTip[];
-  scoredTrips: number;
-}): ReactNode {
+function Tips({ tips, scoredTrips }: { tips: CoachingTip[]; scoredTrips: number }): ReactNode {
   const { t } = useTranslation();
+  const [latest, ...earlier] = tips;
+  const lastGoal = earlier.at(0)?.goal;
   return (
     <>
+      <WeeksGoal tips={tips} />
       <Section
         title={t('coaching.latest')}
         footnote={t('coaching.footnote', { weeks: WINDOW_WEEKS })}
       >
+        {lastGoal && <GoalOutcome goal={lastGoal} />}
         <TipCard tip={latest} />
       </Section>
+      {latest.eventType && <TipEvents type={latest.eventType} tipAt={latest.createdAt} />}
       {scoredTrips < COACHING_MIN_TRIPS && (
         <Card>
           <Text variant="label">{t('coaching.resting')}</Text>

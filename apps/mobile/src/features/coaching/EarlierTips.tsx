@@ -7,6 +7,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { Tag } from '../../ui/Tag';
+import { GoalOutcome } from './GoalOutcome';
 import { TipCard } from './TipCard';
 import { useTipHeading } from './useTipHeading';
 
@@ -24,6 +25,7 @@ export function EarlierTips({ tips }: { tips: CoachingTip[] }): ReactNode {
       {openTip && (
         <Sheet title={t('coaching.earlierTip')} onClose={() => setOpenTipId(null)}>
           <TipCard tip={openTip} />
+          {openTip.goal && <GoalOutcome goal={openTip.goal} />}
         </Sheet>
       )}
     </Section>

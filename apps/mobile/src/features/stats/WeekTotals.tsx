@@ -16,10 +16,13 @@ export function WeekTotals({ week, weekBefore }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const dates = format.dateRange(week.weekStart, sundayOf(week.weekStart));
+  // For 100 km whatever the driver's unit, since that is the figure behind the score.
+  const rate = (per100Km: number | null): string =>
+    per100Km === null ? '—' : format.number(per100Km, 1);
   const eventsDetail =
     weekBefore.weightedEventsPer100Km === null
       ? t('stats.totals.eventsHint')
-      : t('stats.totals.eventsBefore', { before: format.rate(weekBefore.weightedEventsPer100Km) });
+      : t('stats.totals.eventsBefore', { before: rate(weekBefore.weightedEventsPer100Km) });
   const footnote = t('stats.totals.footnote', {
     low: format.number(EVENT_WEIGHTS.low, 1),
     medium: format.number(EVENT_WEIGHTS.medium),
@@ -33,8 +36,8 @@ export function WeekTotals({ week, weekBefore }: Props): ReactNode {
         <FactRow title={t('stats.totals.trips')} value={format.number(week.trips)} />
         <FactRow title={t('stats.totals.drivingTime')} value={format.duration(week.drivingMin)} />
         <FactRow
-          title={t(`scores.weightedEvents.${format.unit}`)}
-          value={format.rate(week.weightedEventsPer100Km)}
+          title={t(`tripDetail.measurement.rate.${format.unit}`)}
+          value={rate(week.weightedEventsPer100Km)}
           detail={eventsDetail}
         />
       </ListCard>

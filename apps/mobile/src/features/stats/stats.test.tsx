@@ -82,10 +82,10 @@ test('a week’s score weighs each trip by its distance', async () => {
   expect((await pickedWeek()).getByLabelText('Safety 8.0 out of 10, Good')).toBeOnTheScreen();
 });
 
-test('a week with no scored trip shows a dash for each score', async () => {
+test('a week with no scored trip shows a dash for each figure', async () => {
   await openStats([aTrip(1)]);
 
-  expect((await pickedWeek()).getAllByText('—')).toHaveLength(2);
+  expect((await pickedWeek()).getAllByText('—')).toHaveLength(3);
 });
 
 test('a score is compared with the week before', async () => {

@@ -2,9 +2,11 @@ import {
   contextStats,
   historyKey,
   TREND_WEEKS,
+  trendOf,
   trendWeeks,
   weeklyStats,
   type IsoDate,
+  type Trend,
   type WeeklyReport,
   type WeeklyStat,
 } from '@fleet/domain';
@@ -20,6 +22,11 @@ import { addWeeks, sundayOf } from './weeks';
 interface LocalReport extends WeeklyReport {
   /** What the first of the twelve weeks is compared with. */
   weekBeforeFirst: WeeklyStat;
+  /** Those of the twelve weeks. */
+  scoredTrips: TripRow[];
+  trend: Trend | null;
+  /** Whether the phone itself holds every trip from this week on. */
+  isHeldFrom(week: WeeklyStat): boolean;
   /** Whether the figures have every trip from this week on. */
   isWholeFrom(week: WeeklyStat): boolean;
   /** Makes them whole. */
@@ -40,12 +47,19 @@ export function useWeeklyReport(lastWeek: IsoDate): LocalReport | undefined {
     const trips = joinTrips(onPhone, older ?? []);
     const charted = trendWeeks(lastWeek);
     const [weekBeforeFirst, ...weeks] = weeklyStats(trips, [earliestWeek, ...charted]);
+    const scoredTrips = trips.filter(
+      ({ status, weekStart }) => status === 'scored' && charted.includes(weekStart),
+    );
+    const isHeldFrom = ({ weekStart }: WeeklyStat): boolean =>
+      isHeld(inAnyZone({ first: weekStart, last: lastWeek }).from);
     return {
       weekBeforeFirst,
       weeks,
-      contexts: contextStats(trips.filter((trip) => charted.includes(trip.weekStart))),
-      isWholeFrom: ({ weekStart }) =>
-        fetched !== undefined || isHeld(inAnyZone({ first: weekStart, last: lastWeek }).from),
+      contexts: contextStats(scoredTrips),
+      scoredTrips,
+      trend: trendOf(scoredTrips),
+      isHeldFrom,
+      isWholeFrom: (week) => fetched !== undefined || isHeldFrom(week),
       fetchOlderTrips,
     };
   }, [onPhone, heldFrom, fetched, fetchOlderTrips, earliestWeek, lastWeek]);

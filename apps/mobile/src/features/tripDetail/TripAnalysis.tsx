@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import type { RouteRow, TripRow } from '../../data/rows';
 import type { DrivingEvent, ScoreDetails } from '../../replies';
 import { Column } from '../../ui/layout';
+import { TripProgress } from '../progress/TripProgress';
 import { ContextTags } from './ContextTags';
 import { EventList } from './EventList';
 import { EventSheet } from './EventSheet';
@@ -58,6 +59,7 @@ export function TripAnalysis({ trip, details, route, firstEventId }: Props): Rea
         {isScored && (
           <>
             <TripScores trip={trip} rules={details.rules} />
+            <TripProgress trip={trip} events={marked} onSelectEvent={open} />
             <ContextTags trip={trip} />
           </>
         )}

@@ -1,5 +1,6 @@
 import { aDrive } from '@fleet/drives';
-import { aDriverReadyToDrive, backend } from '../../../test/backend';
+import { waitFor } from '@testing-library/react-native';
+import { aDriverReadyToDrive, backend, setCompanyStatus } from '../../../test/backend';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
 
 test('a trip that was set aside is announced, so that a driver can object', async () => {
@@ -94,6 +95,21 @@ describe('a challenge', () => {
 
     expect(phone.notifications.shown).toEqual([]);
   });
+});
+
+test('a sign-out that cuts a drive short is told silently', async () => {
+  const driver = await aDriverReadyToDrive();
+  const phone = await aPhoneSignedInAs(driver);
+  await phone.recorder.startRecording();
+  await setCompanyStatus(driver, 'suspended');
+
+  await phone.sync();
+
+  await waitFor(() =>
+    expect(phone.notifications.shown).toMatchObject([
+      { channel: 'midDrive', title: 'You were signed out' },
+    ]),
+  );
 });
 
 test('the first sync of a new phone announces nothing', async () => {

@@ -1,10 +1,10 @@
 import { readProfile } from '../../data/overview';
 import type { AccountParts } from '../accountParts';
+import { isDriving } from './isDriving';
 
 /** A notification would tempt the driver to touch the phone, so none is shown during a drive. */
 export async function showWaitingNotifications({ db, services }: AccountParts): Promise<void> {
-  const { state } = await services.recorder.getStatus();
-  if (state === 'recording' || state === 'probing') return;
+  if (isDriving(await services.recorder.getStatus())) return;
 
   const waiting = await db.notifications.list();
   if (waiting.length === 0) return;

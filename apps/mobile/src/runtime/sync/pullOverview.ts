@@ -38,6 +38,7 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
       : [];
     return [
       ...(await prepareSaveOverview(db, overview)),
+      db.records.prepareSave([{ id: 'own', ...news.overview.records }]),
       db.edits.prepareSave(requeued),
       db.notifications.prepareSave(notifications),
       db.bookmarks.prepareSave([

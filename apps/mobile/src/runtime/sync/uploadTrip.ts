@@ -69,8 +69,13 @@ async function readEnd(db: LocalDatabase, tripId: string): Promise<TripEnd | nul
   const trip = await db.trips.find(tripId);
   if (!trip?.recordedWith) return null;
   const { startAt, endAt, timeZone, distanceKm, vehicleId, unmeasured, recordedWith } = trip;
+  const behind = await db.trips.count(
+    Q.where('upload', 'waiting'),
+    Q.where('startAt', Q.gt(startAt)),
+  );
   return {
     chunkCount,
+    hasTripsBehind: behind > 0,
     startAt,
     endAt,
     timeZone,

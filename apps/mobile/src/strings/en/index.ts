@@ -16,6 +16,7 @@ import { ownDisputes } from './ownDisputes';
 import { permissions } from './permissions';
 import { privacy } from './privacy';
 import { profile } from './profile';
+import { progress } from './progress';
 import { refusals } from './refusals';
 import { scores } from './scores';
 import { scoringRules } from './scoringRules';
@@ -46,6 +47,7 @@ export const en = {
   permissions,
   privacy,
   profile,
+  progress,
   refusals,
   scores,
   scoringRules,

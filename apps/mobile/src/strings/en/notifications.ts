@@ -1,10 +1,12 @@
 export const notifications = {
   channels: {
     trips: 'Trip scores',
+    recap: 'Week in review',
     challenges: 'Challenges',
     disputes: 'Disputed events',
     help: 'Requests for help',
     account: 'Sign-in, storage and updates',
+    midDrive: 'Silent notices during a drive',
   },
   recorder: {
     recordingChannel: 'Trip recording',
@@ -24,6 +26,10 @@ export const notifications = {
   tripSetAside: {
     title: 'Your trip is not counted',
     body: 'It looks like public transport. If you were driving, open it and say so.',
+  },
+  recap: {
+    title: 'Your week in review',
+    body: 'Safety {{safety}}, distraction {{distraction}}. See what changed and what went well.',
   },
   storageLow: {
     title: 'Trips are waiting to be sent',

@@ -13,8 +13,4 @@ export const scores = {
     level: 'No change',
     spoken: 'Compared with the week before: {{trend}}',
   },
-  weightedEvents: {
-    km: 'Weighted events per 100\u00A0km',
-    miles: 'Weighted events per 100\u00A0miles',
-  },
 } as const;

@@ -9,12 +9,35 @@ export const stats = {
     spoken: '{{name}}, {{dates}}. Choose another week',
   },
   noTrips: 'No scored trips',
+  headline: {
+    early: { title: 'Your trend starts here', detail: 'It shows after a second week of driving.' },
+    steady: 'Your driving is steady',
+    alike_one: 'The latest week is much like the one before.',
+    alike_other: 'The latest {{count}} weeks are much like the {{count}} before.',
+    up: {
+      safetyScore: 'Your safety score is up',
+      distractionScore: 'You use the phone less',
+      smoothShare: 'Your driving is smoother',
+    },
+    down: {
+      safetyScore: 'Your safety score is down',
+      distractionScore: 'You use the phone more',
+      smoothShare: 'Your driving is less smooth',
+    },
+    change_one: '{{name}} {{after}} in the latest week, from\u00A0{{before}}.',
+    change_other: '{{name}} {{after}} over the latest {{count}} weeks, from\u00A0{{before}}.',
+  },
+  changes: {
+    title: 'What changed',
+    events: { km: 'Events for each 100\u00A0km', miles: 'Events for each 100\u00A0miles' },
+  },
   trend: {
     latest: 'Last {{weeks}} weeks',
     earlier: '{{weeks}} weeks to {{date}}',
+    footnote: '{{weeks}}. Higher is better. A gap is a week with no score.',
+    bars: 'Smooth distance, 0 to 100%',
     list: 'Scores by week',
     spokenWeek: '{{dates}}. {{safety}}. {{distraction}}.',
-    footnote: 'Higher is better for both. A gap is a week with no score.',
   },
   totals: {
     title: 'Totals for {{dates}}',
@@ -24,7 +47,7 @@ export const stats = {
     eventsHint: 'Lower is better',
     eventsBefore: 'Lower is better. {{before}} the week before.',
     footnote:
-      'Harsh driving and speeding count {{low}}, {{medium}} or {{high}} each, by intensity. This figure shows progress even while a safety score is 0.',
+      'Harsh driving and speeding count {{low}}, {{medium}} or {{high}} each, by intensity. A trip’s safety score is 10 minus this figure, and stops at 0.',
   },
   contexts: {
     title: 'By conditions',

@@ -3,10 +3,12 @@ import type { Catalogue } from '../Catalogue';
 export const notifications: Catalogue['notifications'] = {
   channels: {
     trips: 'Notes des trajets',
+    recap: 'Bilan de la semaine',
     challenges: 'Défis',
     disputes: 'Événements contestés',
     help: 'Demandes d’aide',
     account: 'Connexion, stockage et mises à jour',
+    midDrive: 'Avis silencieux pendant la conduite',
   },
   recorder: {
     recordingChannel: 'Enregistrement des trajets',
@@ -28,6 +30,10 @@ export const notifications: Catalogue['notifications'] = {
   tripSetAside: {
     title: 'Votre trajet n’est pas compté',
     body: 'Il ressemble à un trajet en transports en commun. Si vous étiez au volant, ouvrez-le pour le signaler.',
+  },
+  recap: {
+    title: 'Le bilan de votre semaine',
+    body: 'Sécurité {{safety}} et distraction {{distraction}}. Voyez ce qui a changé et vos réussites.',
   },
   storageLow: {
     title: 'Des trajets attendent d’être envoyés',

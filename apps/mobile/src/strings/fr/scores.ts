@@ -15,8 +15,4 @@ export const scores: Catalogue['scores'] = {
     level: 'Stable',
     spoken: 'Par rapport à la semaine précédente\u00A0: {{trend}}',
   },
-  weightedEvents: {
-    km: 'Événements pondérés aux 100\u00A0km',
-    miles: 'Événements pondérés aux 100\u00A0miles',
-  },
 };

@@ -11,13 +11,40 @@ export const stats: Catalogue['stats'] = {
     spoken: '{{name}} ({{dates}}). Choisir une autre semaine',
   },
   noTrips: 'Aucun trajet noté',
+  headline: {
+    early: {
+      title: 'Votre tendance commence ici',
+      detail: 'Elle apparaît après une deuxième semaine de conduite.',
+    },
+    steady: 'Votre conduite est stable',
+    alike_one: 'La dernière semaine ressemble à la précédente.',
+    alike_other:
+      'Les {{count}}\u00A0dernières semaines ressemblent aux {{count}}\u00A0précédentes.',
+    up: {
+      safetyScore: 'Votre note de sécurité monte',
+      distractionScore: 'Vous utilisez moins le téléphone',
+      smoothShare: 'Votre conduite est plus souple',
+    },
+    down: {
+      safetyScore: 'Votre note de sécurité baisse',
+      distractionScore: 'Vous utilisez davantage le téléphone',
+      smoothShare: 'Votre conduite est moins souple',
+    },
+    change_one: '{{name}}\u00A0: {{after}} la dernière semaine, contre {{before}} avant.',
+    change_other:
+      '{{name}}\u00A0: {{after}} sur les {{count}}\u00A0dernières semaines, contre {{before}} avant.',
+  },
+  changes: {
+    title: 'Ce qui a changé',
+    events: { km: 'Événements aux 100\u00A0km', miles: 'Événements aux 100\u00A0miles' },
+  },
   trend: {
     latest: '{{weeks}}\u00A0dernières semaines',
     earlier: '{{weeks}}\u00A0semaines jusqu’au {{date}}',
+    footnote: '{{weeks}}. Plus c’est haut, mieux c’est. Un vide est une semaine sans note.',
+    bars: 'Distance en souplesse, 0 à 100\u00A0%',
     list: 'Notes par semaine',
     spokenWeek: '{{dates}}\u00A0: {{safety}}. {{distraction}}.',
-    footnote:
-      'Pour les deux courbes, 10 est la meilleure note. Un vide correspond à une semaine sans note.',
   },
   totals: {
     title: 'Totaux, {{dates}}',
@@ -27,7 +54,7 @@ export const stats: Catalogue['stats'] = {
     eventsHint: 'Moins il y en a, mieux c’est',
     eventsBefore: 'Moins il y en a, mieux c’est. {{before}} la semaine précédente.',
     footnote:
-      'Chaque manœuvre brusque ou excès de vitesse compte pour {{low}}, pour {{medium}} ou pour {{high}}, selon son intensité. Ce chiffre montre vos progrès même quand la note de sécurité est à 0.',
+      'Chaque manœuvre brusque ou excès de vitesse compte pour {{low}}, pour {{medium}} ou pour {{high}}, selon son intensité. La note de sécurité d’un trajet vaut 10 moins ce chiffre, sans descendre sous 0.',
   },
   contexts: {
     title: 'Selon les conditions',

@@ -1,4 +1,11 @@
-import type { CoachingTip, DrivingReview, GeneralAdvice, IsoDate } from '@fleet/domain';
+import type {
+  CoachingTip,
+  DrivingReview,
+  GeneralAdvice,
+  Goal,
+  IsoDate,
+  PersonalRecords,
+} from '@fleet/domain';
 import type { Generated, Selectable } from 'kysely';
 import type { Instant } from './columns.ts';
 
@@ -17,7 +24,10 @@ export interface CoachingTables {
     weekStart: IsoDate;
     createdAt: Instant;
     readAt: Instant | null;
+    goal: Goal | null;
   };
+  /** As they stood after each week with scored trips. The latest row holds today's. */
+  personalRecords: { userId: string; weekStart: IsoDate; records: PersonalRecords };
 }
 
 export type TipRow = Selectable<CoachingTables['coachingTips']>;

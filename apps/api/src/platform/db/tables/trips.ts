@@ -56,6 +56,8 @@ export interface TripTables {
     chunkCount: number;
     deviceModel: string;
     deviceOs: string;
+    /** Its phone had later trips yet to send. */
+    hasTripsBehind: Generated<boolean>;
     /** As the phone sent it. It holds places, so it is erased with the route. */
     unmeasured: Json<Unmeasured> | null;
     /** Kept apart from the driver's mark, so that neither can overwrite the other. */

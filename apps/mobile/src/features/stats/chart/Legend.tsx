@@ -1,22 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Line, Rect, Svg } from 'react-native-svg';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SCORE_NAMES, type ScoreName } from '../../../ui/score/scoreNames';
-import { useColors } from '../../../ui/theme';
-import { LINE_WIDTH, SERIES } from './chartStyle';
+import { space, useColors } from '../../../ui/theme';
+import { BAR_RADIUS, LINE_WIDTH, SERIES } from './chartStyle';
 
 export function Legend(): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
   return (
-    <Row aria-hidden gap="md" wraps>
+    <Row aria-hidden gap="md" wraps style={styles.legend}>
       {SCORE_NAMES.map((name) => (
         <Row key={name}>
           <LineSample name={name} />
           <Text variant="captionStrong">{t(`scores.${name}`)}</Text>
         </Row>
       ))}
+      <Row style={styles.longItem}>
+        <Svg width={10} height={14}>
+          <Rect width={10} height={14} rx={BAR_RADIUS} fill={colors.line} />
+        </Svg>
+        <Text variant="captionStrong">{t('stats.trend.bars')}</Text>
+      </Row>
     </Row>
   );
 }
@@ -38,3 +46,8 @@ function LineSample({ name }: { name: ScoreName }): ReactNode {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { rowGap: space.xs },
+  longItem: { maxWidth: '100%' },
+});

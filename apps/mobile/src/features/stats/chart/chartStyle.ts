@@ -5,6 +5,7 @@ export const SCORE_TICKS = [BEST_SCORE, 8, 6, 4, 2, 0];
 export const TICK_HEIGHT = 28;
 
 export const LINE_WIDTH = 2;
+export const BAR_RADIUS = 3;
 
 /** The two lines differ in dash and marker too, for those who cannot tell the colours apart. */
 export const SERIES = {

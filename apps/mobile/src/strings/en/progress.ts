@@ -1,0 +1,78 @@
+export const progress = {
+  figure: {
+    safetyScore: 'Safety',
+    distractionScore: 'Distraction',
+    smoothShare: 'Smooth distance',
+  },
+  smoothPart: '{{smooth}} of {{measured}} with no harsh driving or speeding',
+  eventNames: {
+    harsh_brake: 'Hard stops',
+    harsh_accel: 'Harsh accelerations',
+    harsh_turn: 'Harsh turns',
+    speeding: 'Spells of speeding',
+    phone_handling: 'Spells of phone use',
+    call: 'Calls',
+  },
+  events: {
+    harsh_brake_one: '{{figure}} hard stop',
+    harsh_brake_other: '{{figure}} hard stops',
+    harsh_accel_one: '{{figure}} harsh acceleration',
+    harsh_accel_other: '{{figure}} harsh accelerations',
+    harsh_turn_one: '{{figure}} harsh turn',
+    harsh_turn_other: '{{figure}} harsh turns',
+    speeding_one: '{{figure}} spell of speeding',
+    speeding_other: '{{figure}} spells of speeding',
+    phone_handling_one: '{{figure}} spell of phone use',
+    phone_handling_other: '{{figure}} spells of phone use',
+    call_one: '{{figure}} call',
+    call_other: '{{figure}} calls',
+    any_one: '{{figure}} event',
+    any_other: '{{figure}} events',
+  },
+  usual: {
+    safety: {
+      up: 'Smoother than your usual',
+      down: 'Less smooth than your usual',
+      level: 'As smooth as your usual',
+      figures: '{{own}}, against {{usual}} in the four weeks before',
+    },
+    distraction: {
+      up: 'More phone use than your usual',
+      down: 'Less phone use than your usual',
+      level: 'As much phone use as your usual',
+      figures: '{{own}} an hour, against {{usual}} in the four weeks before',
+    },
+  },
+  costMost: '{{what}} cost most',
+  costShare: {
+    safety: '{{percent}} of the safety points lost',
+    distraction: '{{percent}} of the distraction points lost',
+  },
+  streaks: {
+    title: 'Trips in a row',
+    name: {
+      phoneFree: 'Without the phone',
+      smooth: 'Smooth all the way',
+      withinLimit: 'Without speeding',
+    },
+    isBest: 'Your best yet',
+    best: 'Your best is {{best}}',
+    footnote: 'A day off breaks none of these, nor does a trip that could not be measured.',
+  },
+  bests: {
+    title: 'Personal bests',
+    name: {
+      safetyScore: 'Safest week',
+      distractionScore: 'Most focused week',
+      smoothShare: 'Smoothest week',
+    },
+    footnote: 'Any finished week with {{distance}} counts. Driving further earns nothing.',
+  },
+  recap: {
+    title: 'Week in review',
+    highlights: 'What went well',
+    newBest: 'A new personal best',
+    outOf_one: 'Out of {{count}} trip',
+    outOf_other: 'Out of {{count}} trips',
+  },
+} as const;
