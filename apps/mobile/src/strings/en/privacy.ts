@@ -6,7 +6,7 @@ export const privacy = {
   audiences: {
     you: {
       title: 'Only you',
-      sees: 'Your trips, routes, weekly scores, vehicles, coaching tips and working hours.',
+      sees: 'Your trips, routes, speed charts, weekly scores, vehicles, coaching tips and working hours.',
     },
     managers: {
       title: 'Your managers',

@@ -11,7 +11,7 @@ export const privacy: Catalogue['privacy'] = {
   audiences: {
     you: {
       title: 'Vous uniquement',
-      sees: 'Vos trajets, itinéraires, notes de la semaine, véhicules, conseils et horaires de travail.',
+      sees: 'Vos trajets, itinéraires, courbes de vitesse, notes de la semaine, véhicules, conseils et horaires de travail.',
     },
     managers: {
       title: 'Vos responsables',

@@ -65,7 +65,7 @@ export const en: PrivacyWords = {
         title: 'How long it is kept',
         points: [
           `A scored trip’s raw sensor readings are kept for ${periods('en', 'day', [facts.readingDays])} after they arrive, or until its route is erased if that comes first.`,
-          `Routes and the places of events are kept for ${routePeriod(facts)}. The server erases what has expired once a day.`,
+          `Routes, speed charts and the places of events are kept for ${routePeriod(facts)}. The server erases what has expired once a day.`,
           'A trip’s times, distance, events and scores stay until you delete that trip. So that no phone can bring it back, the server then keeps its id, and for as long as it keeps routes, its times and distances, with no place. Its scores stay for about a day, or until the challenges that cover it are final.',
           'The rest stays until your data is deleted.',
         ],

@@ -34,7 +34,7 @@ export const fr: PrivacyWords = {
         title: 'Durées de conservation',
         points: [
           `Les mesures brutes d’un trajet noté sont conservées ${periods('fr', 'day', [facts.readingDays])} après leur réception, ou jusqu’à l’effacement de son itinéraire s’il a lieu avant.`,
-          `Les itinéraires et les lieux des événements sont conservés pendant ${routePeriod(facts)}. Le serveur efface une fois par jour ce qui a expiré.`,
+          `Les itinéraires, les courbes de vitesse et les lieux des événements sont conservés pendant ${routePeriod(facts)}. Le serveur efface une fois par jour ce qui a expiré.`,
           'Les heures, la distance, les événements et les notes d’un trajet restent jusqu’à ce que vous le supprimiez. Pour qu’aucun téléphone ne le rétablisse, le serveur garde alors son identifiant et, aussi longtemps que les itinéraires, ses heures et distances, sans aucun lieu. Ses notes restent environ un jour, ou jusqu’aux résultats définitifs des défis qui le couvrent.',
           'Le reste est conservé jusqu’à la suppression de vos données.',
         ],
