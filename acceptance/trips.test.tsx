@@ -9,7 +9,7 @@ import {
 } from '../apps/mobile/test/backend';
 import { aShortDrive } from '../apps/mobile/test/drives';
 import { swipeRow } from '../apps/mobile/test/gestures';
-import { SPEEDING } from '../apps/mobile/test/scoredTrips';
+import { ROUTE, SPEEDING } from '../apps/mobile/test/scoredTrips';
 import { goOffline, openTab, press, showApp, typeInto } from '../apps/mobile/test/showApp';
 import { openNewestTrip, scrollTripsTo, showHome } from '../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../apps/mobile/test/TestPhone';
@@ -83,7 +83,7 @@ test('acceptance 8: deleting default vehicle A makes B the default, and its trip
 });
 
 describe('the list', () => {
-  const aRoute = (driver) => backend.addScoredTrip(driver, { routePolyline: '_p~iF~ps|U_ulLnnqC' });
+  const aRoute = (driver) => backend.addScoredTrip(driver, { routePolyline: ROUTE });
 
   test('a row keeps its drawing when its route is dropped for room', async () => {
     const { phone } = await showHome(aRoute);
@@ -218,6 +218,7 @@ describe('an event’s figures', () => {
 
     expect(await screen.findByLabelText('Duration, 0.3 s')).toBeOnTheScreen();
     expect(screen.getByLabelText('Peak force, 0.33 g')).toBeOnTheScreen();
+    expect(screen.getByText('Braking force, peak 0.33 g')).toBeOnTheScreen();
   });
 
   test('a trip abroad names its zone in the list, in its heading and on its events', async () => {

@@ -142,7 +142,10 @@ describe('promise: a driver gets a trip log for mileage claims', () => {
 describe('promise: a driver gets all that is held on them', () => {
   test('the archive has the account, each trip’s route, and its raw samples', async () => {
     const driver = await aDriverReadyToDrive();
-    const { id, startAt, routePolyline } = await backend.addDrive(driver, aShortDrive());
+    const { id, startAt, routePolyline, speedChart } = await backend.addDrive(
+      driver,
+      aShortDrive(),
+    );
     const phone = await aPhoneSignedInAs(driver);
 
     await askForAllData(phone);
@@ -150,7 +153,10 @@ describe('promise: a driver gets all that is held on them', () => {
     const files = await sharedArchive(phone);
     const json = (name) => JSON.parse(strFromU8(files[name]));
     expect(json('account.json').users).toMatchObject([{ email: driver.email }]);
-    expect(json(`trips/${startAt.split('T')[0]}_${id}.json`)).toMatchObject({ routePolyline });
+    expect(json(`trips/${startAt.split('T')[0]}_${id}.json`)).toMatchObject({
+      routePolyline,
+      speedChart,
+    });
     expect(unpackChunk(files[`samples/${id}/0.json.gz`]).gps.length).toBeGreaterThan(250);
   });
 

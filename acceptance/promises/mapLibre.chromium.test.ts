@@ -146,7 +146,10 @@ test('the page moves to a new region, and tells how much is then in view', async
 
   await expect
     .poll(() => page.evaluate('told.at(-1)'), { timeout: 30_000 })
-    .toEqual({ type: 'moved', lonSpan: expect.closeTo(0.01, 4) });
+    .toMatchObject({
+      type: 'moved',
+      view: { lon: expect.closeTo(region.lon, 4), lonSpan: expect.closeTo(0.01, 4) },
+    });
 });
 
 test('the map opens on its region, so that an event halfway along is in the middle', async () => {

@@ -3,7 +3,7 @@ import { aDrive } from '@fleet/drives';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { backend, tripsOnServer } from '../../apps/mobile/test/backend';
 import { tapAt } from '../../apps/mobile/test/gestures';
-import { SPEEDING } from '../../apps/mobile/test/scoredTrips';
+import { ROUTE, SPEEDING } from '../../apps/mobile/test/scoredTrips';
 import { FailingMap, goOffline, press } from '../../apps/mobile/test/showApp';
 import { openNewestTrip, showHome } from '../../apps/mobile/test/showHome';
 
@@ -18,6 +18,8 @@ const drive = aDrive()
   .cruise({ kmh: 60, minutes: 1 })
   .cruise({ kmh: 120, minutes: 1 })
   .cruise({ kmh: 60, minutes: 1 });
+
+const A_STOP = expect.stringMatching(/^Harsh braking at/);
 
 const map = () => screen.getByTestId('trip-map');
 const markers = () =>
@@ -45,12 +47,13 @@ describe('promise: the map tells a trip’s story', () => {
     ]);
   });
 
-  test('zooming in takes a pile apart', async () => {
-    await openTheTrip();
+  test('zooming in takes a pile apart, and drops the markers that are far out of view', async () => {
+    const { driver } = await openTheTrip();
+    const { lat, lon } = (await tripsOnServer(driver))[0].events[0];
 
-    await fireEvent(map(), 'move', 0.005);
+    await fireEvent(map(), 'move', { lat, lon, latSpan: 0.003, lonSpan: 0.005 });
 
-    expect(markers()).toHaveLength(3);
+    expect(markers()).toEqual([A_STOP, A_STOP]);
   });
 
   test('a tap on a pile opens the full map, near enough to tell its events apart', async () => {
@@ -59,7 +62,7 @@ describe('promise: the map tells a trip’s story', () => {
     await fireEvent.press(screen.getByLabelText(/^2 events/));
 
     await screen.findByText('Event 1 of 3');
-    expect(markers()).toHaveLength(3);
+    expect(markers()).toEqual([A_STOP, A_STOP]);
   });
 
   test('speeding is drawn from its marker, for as far as it went', async () => {
@@ -153,7 +156,7 @@ describe('promise: a speed chart runs under the map', () => {
   });
 
   test('a trip from before charts were kept has its map and markers alone', async () => {
-    const stored = { events: [SPEEDING], routePolyline: '_p~iF~ps|U_ulLnnqC' };
+    const stored = { events: [SPEEDING], routePolyline: ROUTE };
     await showHome((driver) => backend.addScoredTrip(driver, stored));
 
     await openNewestTrip();

@@ -1,6 +1,12 @@
 import { EVENT_TYPES, STANDARD_RULES } from '@fleet/domain';
+import { encode } from '@mapbox/polyline';
 
 // Parts of a trip, for `backend.addScoredTrip`.
+
+export const ROUTE = encode([
+  [52.39, -1.5],
+  [52.41, -1.5],
+]);
 
 export const SPEEDING = {
   id: 'speeding',

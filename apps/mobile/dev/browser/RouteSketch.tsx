@@ -1,5 +1,5 @@
 import { offsetMetres } from '@fleet/domain';
-import { useEffect, useId, useState, type ReactNode } from 'react';
+import { useEffect, useId, useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { EventMarker, LINE_LOOKS, RouteEnd } from '../../src/ui/mapMarks';
 import type { RouteLine, RoutePoint } from '../../src/ui/routeLines';
@@ -39,8 +39,8 @@ function Drawing({
   onMove,
   onSelectEvent,
 }: TripMapProps & { size: Size }): ReactNode {
-  const { place, pointsPerKm, lonSpan } = fitInto(size, region);
-  useEffect(() => onMove(lonSpan), [onMove, lonSpan]);
+  const { place, pointsPerKm, view } = useMemo(() => fitInto(size, region), [size, region]);
+  useEffect(() => onMove(view), [onMove, view]);
   const gridKm = GRID_STEPS_KM.find((km) => km * pointsPerKm >= MIN_GRID_STEP) ?? 100;
   const placedLines = lines.map(({ points, kind }) => ({
     kind,
@@ -123,7 +123,11 @@ function fitInto({ width, height }: Size, region: MapRegion) {
   const scale = Math.min(width / half.east, height / half.north) / 2;
   return {
     pointsPerKm: scale * 1000,
-    lonSpan: (region.lonSpan * width) / (2 * half.east * scale),
+    view: {
+      ...region,
+      latSpan: (region.latSpan * height) / (2 * half.north * scale),
+      lonSpan: (region.lonSpan * width) / (2 * half.east * scale),
+    },
     place([lat, lon]: RoutePoint) {
       const { east, north } = offsetMetres(region, { lat, lon });
       return { left: width / 2 + east * scale, top: height / 2 - north * scale };

@@ -77,8 +77,8 @@ export interface TripMapProps {
   events: MapEvent[];
   /** The map opens on it, and moves to each new one. */
   region: MapRegion;
-  /** After each move, tells how many degrees of longitude are in view. */
-  onMove(lonSpan: number): void;
+  /** After each move, tells what is in view. */
+  onMove(view: MapRegion): void;
   onSelectEvent(markerId: string): void;
   onFail(): void;
 }

@@ -85,7 +85,7 @@ function MapPage({
       setLoadCount((count) => count + 1);
       onReady();
     }
-    if (message.type === 'moved') onMove(message.lonSpan);
+    if (message.type === 'moved') onMove(message.view);
     if (message.type === 'failed') onFail();
     if (message.type === 'selected') onSelectEvent(message.eventId);
   }

@@ -37,7 +37,7 @@ export function PlatformTripMap({
       pitchEnabled={false}
       rotateEnabled={false}
       onMapReady={markReady}
-      onRegionChangeComplete={({ longitudeDelta }) => onMove(longitudeDelta)}
+      onRegionChangeComplete={(view) => onMove(fromRegion(view))}
     >
       {lines.map((line, index) => (
         <Line key={index} {...line} />
@@ -84,4 +84,8 @@ function toCoordinate([latitude, longitude]: RoutePoint): LatLng {
 
 function toRegion({ lat, lon, latSpan, lonSpan }: MapRegion): Region {
   return { latitude: lat, longitude: lon, latitudeDelta: latSpan, longitudeDelta: lonSpan };
+}
+
+function fromRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapRegion {
+  return { lat: latitude, lon: longitude, latSpan: latitudeDelta, lonSpan: longitudeDelta };
 }

@@ -40,7 +40,10 @@ export const MAPKIT_SCRIPT = `<script>
       // A marker that stayed selected would ignore the next tap.
       setTimeout(() => (map.selectedAnnotation = null));
     });
-    map.addEventListener('region-change-end', () => moved(map.region.span.longitudeDelta));
+    map.addEventListener('region-change-end', () => {
+      const { center, span } = map.region;
+      moved({ lat: center.latitude, lon: center.longitude, latSpan: span.latitudeDelta, lonSpan: span.longitudeDelta });
+    });
 
     map.addOverlays(trip.lines.map(lineOverlay));
     map.addAnnotations([

@@ -36,7 +36,11 @@ const DRAW_TRIP = `
     showEvents(trip.events);
     ready();
   });
-  map.on('moveend', () => moved(map.getBounds().getEast() - map.getBounds().getWest()));
+  map.on('moveend', () => {
+    const { lat, lng } = map.getCenter();
+    const [[west, south], [east, north]] = map.getBounds().toArray();
+    moved({ lat, lon: lng, latSpan: north - south, lonSpan: east - west });
+  });
 
   let markers = [];
   window.showEvents = (events) => {

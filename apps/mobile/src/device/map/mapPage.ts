@@ -19,7 +19,10 @@ export interface PageLook {
 export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['tokenNeeded', 'ready', 'failed']) }),
   z.object({ type: z.literal('selected'), eventId: z.string() }),
-  z.object({ type: z.literal('moved'), lonSpan: z.number() }),
+  z.object({
+    type: z.literal('moved'),
+    view: z.record(z.enum(['lat', 'lon', 'latSpan', 'lonSpan']), z.number()),
+  }),
 ]);
 
 /**
@@ -39,7 +42,7 @@ export function mapPage(trip: PageTrip, look: PageLook, mapScript: string): stri
   const tell = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
   const ready = () => tell({ type: 'ready' });
   const select = (eventId) => tell({ type: 'selected', eventId });
-  const moved = (lonSpan) => tell({ type: 'moved', lonSpan });
+  const moved = (view) => tell({ type: 'moved', view });
   const fail = () => tell({ type: 'failed' });
 
   const lookOf = ({ type, count }) =>

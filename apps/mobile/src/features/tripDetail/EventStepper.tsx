@@ -2,8 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { TripRow } from '../../data/rows';
+import { useStatusAnnouncement } from '../../ui/announcements';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -26,11 +27,7 @@ export function EventStepper({ trip, events, chosenId, onChoose }: Props): React
   const [isOpen, setIsOpen] = useState(false);
   const index = events.findIndex(({ id }) => id === chosenId);
   const total = events.length;
-
-  function step(by: number): void {
-    onChoose(events[index + by]);
-    AccessibilityInfo.announceForAccessibility(nameOf(events[index + by]));
-  }
+  useStatusAnnouncement(index < 0 ? undefined : nameOf(events[index]));
 
   return (
     <Row style={styles.bar}>
@@ -38,7 +35,7 @@ export function EventStepper({ trip, events, chosenId, onChoose }: Props): React
         icon={ChevronLeft}
         label={t('tripDetail.map.previous')}
         isDisabled={index <= 0}
-        onPress={() => step(-1)}
+        onPress={() => onChoose(events[index - 1])}
       />
       <Column fills>
         {index < 0 ? (
@@ -57,7 +54,7 @@ export function EventStepper({ trip, events, chosenId, onChoose }: Props): React
         icon={ChevronRight}
         label={t('tripDetail.map.next')}
         isDisabled={index === total - 1}
-        onPress={() => step(1)}
+        onPress={() => onChoose(events[index + 1])}
       />
       {isOpen && index >= 0 && (
         <EventSheet

@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RouteRow, TripRow } from '../../data/rows';
 import type { DrivingEvent } from '../../replies';
+import { useScreenAnnouncement } from '../../ui/announcements';
 import { space, themedStyles } from '../../ui/theme';
 import type { RouteProps } from '../routes';
 import { EventStepper } from './EventStepper';
@@ -47,6 +48,7 @@ function FullMap({ trip, route, eventIds }: Props): ReactNode {
   const choose = (event: DrivingEvent): void => setFocus([event]);
   const { polyline = '', speedChart } = route ?? {};
   const top = insets.top + space.xs;
+  useScreenAnnouncement(t('tripDetail.map.title'));
 
   return (
     <View style={styles.screen}>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, tripsOnServer } from '../../../test/backend';
 import { aShortDrive } from '../../../test/drives';
-import { detailsWith, SPEEDING } from '../../../test/scoredTrips';
+import { detailsWith, ROUTE, SPEEDING } from '../../../test/scoredTrips';
 import { FailingMap, goOffline, goOnline, press } from '../../../test/showApp';
 import { openNewestTrip, showHome } from '../../../test/showHome';
 
@@ -12,7 +12,7 @@ const withEvents = (events) => (driver) =>
     details,
     events,
     safetyScore: 5,
-    routePolyline: '_p~iF~ps|U_ulLnnqC',
+    routePolyline: ROUTE,
   });
 
 async function openTripWith(events, screenServices?) {

@@ -24,6 +24,7 @@ export const tripDetail = {
     undo: 'Count this one instead',
   },
   map: {
+    title: 'Map',
     failed: 'The map could not be loaded.',
     noRoute: 'No route is kept for this trip.',
     notOnPhone: 'The route and events of this older trip are on the server. Go online to see them.',

@@ -28,6 +28,7 @@ export const tripDetail: Catalogue['tripDetail'] = {
     undo: 'Compter plutôt celui-ci',
   },
   map: {
+    title: 'Carte',
     failed: 'La carte n’a pas pu être chargée.',
     noRoute: 'Aucun itinéraire n’est conservé pour ce trajet.',
     notOnPhone:

@@ -3,8 +3,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { TripRow } from '../../../data/rows';
 import type { DrivingEvent } from '../../../replies';
 import { routeLines, speedingLines, type RoutePoint } from '../../../ui/routeLines';
-import { useScreenServices } from '../../../ui/screenServices';
-import { metresAcross, regionAround } from './regionAround';
+import { useScreenServices, type MapRegion } from '../../../ui/screenServices';
+import { regionAround, squared } from './regions';
 import { isPlaced, useMarkers } from './useMarkers';
 
 interface Props {
@@ -31,7 +31,7 @@ export function RouteMap({
   onFail,
 }: Props): ReactNode {
   const { TripMap } = useScreenServices();
-  const [lonSpan, setLonSpan] = useState<number>();
+  const [view, setView] = useState<MapRegion>();
   const estimatedSegments = trip.details?.estimated?.routeSegments;
 
   const route = useMemo(() => decode(polyline), [polyline]);
@@ -44,7 +44,7 @@ export function RouteMap({
   const { markers, eventsUnder } = useMarkers(
     placed,
     trip.timeZone,
-    metresAcross(region, lonSpan),
+    view ?? squared(region),
     chosenId,
   );
 
@@ -60,7 +60,7 @@ export function RouteMap({
       lines={lines}
       events={markers}
       region={region}
-      onMove={setLonSpan}
+      onMove={setView}
       onSelectEvent={select}
       onFail={onFail}
     />

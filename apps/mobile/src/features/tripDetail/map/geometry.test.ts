@@ -2,7 +2,7 @@ import { degreesBetween, metresBetween } from '@fleet/domain';
 import * as fc from 'fast-check';
 import '../../../../../../tools/seedPropertyTests';
 import { groupNearby } from './groupNearby';
-import { regionAround } from './regionAround';
+import { regionAround } from './regions';
 
 const within = (min, max) => fc.double({ min, max, noNaN: true });
 /** In Fiji, on both sides of the 180th meridian. */

@@ -2,12 +2,11 @@ import type { TracePanel } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { Circle, Line, Svg } from 'react-native-svg';
 import { useColors } from '../../../ui/theme';
+import { BOUND_LINE } from '../BoundLegend';
 
 const HEIGHT = 56;
 /** Leaves room for the dot and the width of a line. */
 const INSET = 5;
-
-export const BOUND_LINE = { strokeWidth: 1.5, strokeDasharray: [4, 3] };
 
 /** The drawing alone, from zero up. A missing reading leaves a gap. */
 export function TraceLine({ readings, bound, top }: TracePanel): ReactNode {

@@ -1,12 +1,11 @@
 import type { TracePanel as Panel } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Line, Svg } from 'react-native-svg';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { useColors } from '../../../ui/theme';
 import { useFormat } from '../../../ui/useFormat';
-import { BOUND_LINE, TraceLine } from './TraceLine';
+import { BoundLegend } from '../BoundLegend';
+import { TraceLine } from './TraceLine';
 
 /** One quantity of a trace. A screen reader gets it as a sentence. */
 export function TracePanel({ panel }: { panel: Panel }): ReactNode {
@@ -46,19 +45,5 @@ export function TracePanel({ panel }: { panel: Panel }): ReactNode {
       </Row>
       <TraceLine {...panel} />
     </Column>
-  );
-}
-
-function BoundLegend({ label }: { label: string }): ReactNode {
-  const colors = useColors();
-  return (
-    <Row gap="xs">
-      <Svg width={18} height={4}>
-        <Line x2={18} y1={2} y2={2} stroke={colors.poorMark} {...BOUND_LINE} />
-      </Svg>
-      <Text variant="caption" color="textSoft">
-        {label}
-      </Text>
-    </Row>
   );
 }
