@@ -17,6 +17,20 @@ describe('promise: a driver is told who sees what', () => {
     expect(await screen.findByText(/at least 5 drivers and names nobody/)).toBeOnTheScreen();
   });
 
+  test('it names each thing that a driver can choose to share', async () => {
+    await readItWhileOnboarding();
+
+    const choices = await screen.findAllByText(/^If you /);
+
+    expect(choices.map(({ props }) => props.children)).toEqual([
+      'If you join a challenge',
+      'If you claim a prize',
+      'If you dispute an event',
+      'If you submit mileage',
+      'If you ask for help',
+    ]);
+  });
+
   test('onboarding then goes on where it was', async () => {
     await readItWhileOnboarding();
 

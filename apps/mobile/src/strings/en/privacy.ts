@@ -3,32 +3,52 @@ export const privacy = {
   whoSeesWhat: 'Who sees what',
   summary: 'Your routes are shown only to you',
   page: { title: 'Privacy policy', summary: 'What is kept, and how to have it deleted' },
-  audiences: {
-    you: {
-      title: 'Only you',
-      sees: 'Your trips, routes, speed charts, weekly scores, vehicles, coaching tips and working hours.',
+  sections: {
+    you: 'Shown only to you',
+    byChoice: 'Shared only if you choose',
+    always: 'Seen without asking you',
+    nobody: 'Seen by nobody',
+  },
+  rows: {
+    driving: {
+      title: 'Your driving',
+      sees: 'Your routes, places, single trips with their speed charts and notes, weekly scores, tips, goals, streaks, working hours and pauses.',
+    },
+    challenge: {
+      title: 'If you join a challenge',
+      sees: 'Anyone in your company may follow your score, distance and rank, and the share of distance that you set aside. A trip that you delete still counts in it. You can hide your name in Profile.',
+    },
+    prize: {
+      title: 'If you claim a prize',
+      sees: 'The challenge’s managers learn that you are its winner, by name.',
+    },
+    dispute: {
+      title: 'If you dispute an event',
+      sees: 'Your managers see your name, your reason and that one event: its time, speed, force and limit. Never the route or the place. If no manager may decide, it goes to the administrators, or else to the operator of this service.',
+    },
+    mileage: {
+      title: 'If you submit mileage',
+      sees: 'Your managers see who you are, and the month’s business total for each vehicle, with its plate and any correction. Never a trip or a day.',
+    },
+    help: {
+      title: 'If you ask for help',
+      sees: 'Your managers see your name, the tip’s topic and advice, and your weekly figures from that week until you stop. Never a trip or a place.',
     },
     managers: {
-      title: 'Your managers',
-      sees: 'Fleet averages, and how many drivers’ recording works. Each figure covers at least {{drivers}} drivers and names nobody.',
-    },
-    disputes: {
-      title: 'If you dispute an event',
-      sees: 'Your managers see your name, your reason and that one event: its time, speed, force and limit. Never the route or the place.',
-    },
-    colleagues: {
-      title: 'If you join a challenge',
-      sees: 'Everyone in your company may see your score, distance, rank and the share that you set aside. You can hide your name in Profile. Claiming a prize tells its managers your name.',
+      title: 'Managers',
+      sees: 'Figures for the company and its teams, worked out once for each finished week. Each covers at least {{drivers}} drivers and names nobody. Yours cannot be worked out from them, even with all else that a manager sees.',
     },
     administrators: {
       title: 'Administrators',
-      sees: 'Your name, e-mail address and role, and whether you have set the app up.',
+      sees: 'Your name, e-mail address, employee number, role and team, and whether you have set the app up.',
     },
-    nobody: {
+    services: {
+      title: 'The operator and the map',
+      sees: 'The operator, who runs your company’s server, can read its database. The map’s provider learns the area of a trip that you open.',
+    },
+    unrecorded: {
       title: 'Never recorded',
       sees: 'Who you call, what is said, and which apps you use.',
     },
   },
-  footnote:
-    'Your data is kept on your company’s Fleet Driving server, and whoever runs that server can read its database. The map provider learns the area of a trip that you open.',
 } as const;

@@ -42,10 +42,10 @@ export const en: PrivacyWords = {
       {
         title: 'What is collected',
         points: [
-          'From your company: your name, e-mail address and role.',
-          'From you: your vehicles and plates, alias, working hours and other settings, the challenges that you join, and your corrections and disputes.',
+          'From your company: your name, e-mail address, employee number, role and team.',
+          'From you: your vehicles and plates, alias, working hours and other settings, the challenges that you join, your trips’ purposes and notes, and your corrections, disputes, prize claims, mileage and requests for help.',
           'During a trip, even when the app is closed: your precise location, speed and acceleration, whether you are driving or walking, whether the screen is unlocked, and whether you are on a call, hands-free or not. Each trip also carries its time zone and the phone’s model and system.',
-          'From these, the server works out your routes, driving events, scores, challenge results and coaching tips. It also notes when you sign in or read a tip, and whether your phone is ready to record.',
+          'From these, the server works out your routes, driving events, scores, challenge results, coaching tips and goals. It also notes when you sign in or read a tip, and whether your phone is ready to record.',
           'Between trips, the phone uses location and motion to notice the next one, and remembers where you parked. It sends only the places that belong to a trip.',
           'No trip is recorded outside the working hours that you set, or while you pause. Who you call, what is said and which apps you use are never recorded.',
         ],
@@ -53,11 +53,13 @@ export const en: PrivacyWords = {
       {
         title: 'Who sees what',
         points: [
-          'Your trips, routes, weekly scores, vehicles, tips and working hours are shown only to you.',
-          `Managers see fleet averages, and how many drivers’ recording works. Each figure covers at least ${facts.fewestDrivers} drivers and names nobody. A manager who watches a figure change, or sees a count of all or none, may still learn something about one driver.`,
-          'If you join a challenge, everyone in your company may see your score, distance, rank and the share that you set aside. You can hide your name in Profile. Claiming a prize tells its managers your name.',
-          'If you dispute an event, managers see your name, your reason and that event’s kind, time and measurements, but never the place. If they accept it, the change in a challenge can show them which entry is yours.',
-          'Administrators see your name, e-mail address and role, and whether you are invited, set up or deactivated.',
+          'Your routes, places, single trips with their speed charts and notes, weekly scores, tips, goals, streaks, working hours and pauses are shown only to you.',
+          `Managers see figures for the company and its teams, worked out once for each finished week. Each covers at least ${facts.fewestDrivers} drivers and names nobody. Yours cannot be worked out from them, even with all else that a manager sees.`,
+          'If you join a challenge, anyone in your company may follow your score, distance and rank, and the share of distance that you set aside. You can hide your name in Profile. If you claim its prize, its managers learn your name.',
+          'If you dispute an event, your managers see your name, your reason and that event’s kind, time and measurements, but never the place. If they accept it, the change in a challenge can show them which entry is yours. If no manager may decide, it goes to the administrators, or else to whoever runs the server.',
+          'If you submit a month’s business mileage, your managers see your name, e-mail address and employee number, and each vehicle’s name, plate and total, with any correction and its reason.',
+          'If you ask for help, your managers see your name, the tip’s topic and advice, and your weekly figures from that week until you stop. They see no trip and no place.',
+          'Administrators see your name, e-mail address, employee number, role and team, and whether you are invited, set up or deactivated.',
           'Whoever runs the server can read its database and backups.',
         ],
       },
@@ -66,7 +68,8 @@ export const en: PrivacyWords = {
         points: [
           `A scored trip’s raw sensor readings are kept for ${periods('en', 'day', [facts.readingDays])} after they arrive, or until its route is erased if that comes first.`,
           `Routes, speed charts and the places of events are kept for ${routePeriod(facts)}. The server erases what has expired once a day.`,
-          'A trip’s times, distance, events and scores stay until you delete that trip. So that no phone can bring it back, the server then keeps its id, and for as long as it keeps routes, its times and distances, with no place. Its scores stay for about a day, or until the challenges that cover it are final.',
+          'A trip’s times, distance, events and scores stay until you delete that trip. So that no phone can bring it back, the server then keeps its id, and for as long as it keeps routes, its times and distances, with no place.',
+          'A deleted trip’s date, distance and scores go on counting in challenges, and stay for about a day, or until all that cover it are final.',
           'The rest stays until your data is deleted.',
         ],
       },
@@ -99,9 +102,10 @@ export const en: PrivacyWords = {
     afterDeletion: {
       title: 'What deletion does',
       points: [
-        'The server erases your account, trips, scores, vehicles, disputes, challenge entries and tips at once. This cannot be undone.',
+        'The server erases your account, trips, scores, vehicles, disputes, challenge entries, prizes, mileage, tips, requests for help and notes at once. This cannot be undone.',
         'It keeps a random id, the date and hashes of your sign-in tokens, so that a phone that is still signed in wipes itself when it next connects. A phone that was signed out asks by that id when the app is next opened, and then does the same.',
         'The administrators’ log, and any challenge that you made or dispute that you decided as a manager, stay without your name.',
+        'The figures of finished weeks stay as they are. They hold nothing about you as a person.',
         'Backups of the server hold your data until whoever runs it discards them.',
       ],
     },

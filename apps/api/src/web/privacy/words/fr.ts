@@ -11,10 +11,10 @@ export const fr: PrivacyWords = {
       {
         title: 'Ce qui est collecté',
         points: [
-          'Auprès de votre entreprise\u00A0: votre nom, votre adresse e-mail et votre rôle.',
-          'Auprès de vous\u00A0: vos véhicules et leurs plaques, votre pseudo, vos horaires de travail et autres réglages, les défis auxquels vous participez, vos corrections et vos contestations.',
+          'Auprès de votre entreprise\u00A0: votre nom, votre adresse e-mail, votre matricule, votre rôle et votre équipe.',
+          'Auprès de vous\u00A0: vos véhicules et leurs plaques, votre pseudo, vos horaires de travail et autres réglages, les défis auxquels vous participez, le motif et le mémo de vos trajets, vos corrections, contestations, prix réclamés, distances déclarées et demandes d’aide.',
           'Pendant un trajet, même quand l’application est fermée\u00A0: votre position exacte, votre vitesse et vos accélérations, si vous roulez ou marchez, si l’écran est déverrouillé et si un appel est en cours, en mains libres ou non. Chaque trajet porte aussi son fuseau horaire, ainsi que le modèle et le système du téléphone.',
-          'Le serveur en déduit vos itinéraires, événements de conduite, notes, résultats aux défis et conseils. Il retient aussi quand vous vous connectez ou lisez un conseil, et si votre téléphone est prêt à enregistrer.',
+          'Le serveur en déduit vos itinéraires, événements de conduite, notes, résultats aux défis, conseils et objectifs. Il retient aussi quand vous vous connectez ou lisez un conseil, et si votre téléphone est prêt à enregistrer.',
           'Entre deux trajets, le téléphone utilise la position et les mouvements pour remarquer le suivant, et retient votre lieu de stationnement. Il n’envoie que les lieux qui font partie d’un trajet.',
           'Aucun trajet n’est enregistré en dehors des horaires que vous avez définis, ni pendant une pause. Qui vous appelez, ce qui se dit et les applications que vous utilisez ne sont jamais enregistrés.',
         ],
@@ -22,11 +22,13 @@ export const fr: PrivacyWords = {
       {
         title: 'Qui voit quoi',
         points: [
-          'Vos trajets, itinéraires, notes de la semaine, véhicules, conseils et horaires de travail ne sont montrés qu’à vous.',
-          `Les responsables voient les moyennes de la flotte et le nombre de conducteurs dont l’enregistrement fonctionne. Chaque chiffre couvre au moins ${facts.fewestDrivers}\u00A0conducteurs et ne nomme personne. Un responsable qui suit l’évolution d’un chiffre, ou qui lit «\u00A0tous\u00A0» ou «\u00A0aucun\u00A0», peut toutefois en déduire quelque chose sur un conducteur.`,
-          'Si vous participez à un défi, toute votre entreprise peut y voir votre note, votre distance, votre place et la part que vous écartez. Vous pouvez masquer votre nom dans Profil. Réclamer un prix donne votre nom aux responsables du défi.',
-          'Si vous contestez un événement, les responsables voient votre nom, votre motif, ainsi que la nature, l’heure et les mesures de cet événement, mais jamais le lieu. S’ils acceptent, le changement dans un défi peut leur révéler quelle ligne est la vôtre.',
-          'Les administrateurs voient votre nom, votre adresse e-mail, votre rôle, et si votre compte est invité, configuré ou désactivé.',
+          'Vos itinéraires, lieux, trajets avec leurs courbes de vitesse et mémos, notes de la semaine, conseils, objectifs, séries, horaires de travail et pauses ne sont montrés qu’à vous.',
+          `Les responsables voient les chiffres de l’entreprise et de ses équipes, calculés une fois pour chaque semaine terminée. Chacun couvre au moins ${facts.fewestDrivers}\u00A0conducteurs et ne nomme personne. Les vôtres ne peuvent pas en être déduits, même avec tout ce que voit un responsable.`,
+          'Si vous participez à un défi, toute votre entreprise peut y suivre votre note, votre distance, votre place et la part de distance que vous écartez. Vous pouvez masquer votre nom dans Profil. Si vous réclamez un prix, les responsables du défi apprennent votre nom.',
+          'Si vous contestez un événement, vos responsables voient votre nom, votre motif, ainsi que la nature, l’heure et les mesures de cet événement, mais jamais le lieu. S’ils acceptent, le changement dans un défi peut leur révéler quelle ligne est la vôtre. Si aucun responsable ne peut trancher, la contestation va aux administrateurs ou, à défaut, à ceux qui exploitent le serveur.',
+          'Si vous déclarez la distance professionnelle d’un mois, vos responsables voient votre nom, votre adresse e-mail et votre matricule, ainsi que le nom, la plaque et le total de chaque véhicule, avec toute correction et son motif.',
+          'Si vous demandez de l’aide, vos responsables voient votre nom, le thème et le conseil, puis vos chiffres hebdomadaires, de cette semaine-là jusqu’à ce que vous arrêtiez. Ils ne voient ni trajet ni lieu.',
+          'Les administrateurs voient votre nom, votre adresse e-mail, votre matricule, votre rôle, votre équipe, et si votre compte est invité, configuré ou désactivé.',
           'Ceux qui exploitent le serveur peuvent lire sa base de données et ses sauvegardes.',
         ],
       },
@@ -35,7 +37,8 @@ export const fr: PrivacyWords = {
         points: [
           `Les mesures brutes d’un trajet noté sont conservées ${periods('fr', 'day', [facts.readingDays])} après leur réception, ou jusqu’à l’effacement de son itinéraire s’il a lieu avant.`,
           `Les itinéraires, les courbes de vitesse et les lieux des événements sont conservés pendant ${routePeriod(facts)}. Le serveur efface une fois par jour ce qui a expiré.`,
-          'Les heures, la distance, les événements et les notes d’un trajet restent jusqu’à ce que vous le supprimiez. Pour qu’aucun téléphone ne le rétablisse, le serveur garde alors son identifiant et, aussi longtemps que les itinéraires, ses heures et distances, sans aucun lieu. Ses notes restent environ un jour, ou jusqu’aux résultats définitifs des défis qui le couvrent.',
+          'Les heures, la distance, les événements et les notes d’un trajet restent jusqu’à ce que vous le supprimiez. Pour qu’aucun téléphone ne le rétablisse, le serveur garde alors son identifiant et, aussi longtemps que les itinéraires, ses heures et distances, sans aucun lieu.',
+          'La date, la distance et les notes d’un trajet supprimé comptent toujours dans les défis, et restent environ un jour, ou jusqu’aux résultats définitifs de tous ceux qui le couvrent.',
           'Le reste est conservé jusqu’à la suppression de vos données.',
         ],
       },
@@ -68,9 +71,10 @@ export const fr: PrivacyWords = {
     afterDeletion: {
       title: 'Effets de la suppression',
       points: [
-        'Le serveur efface aussitôt votre compte, vos trajets, notes, véhicules, contestations, participations aux défis et conseils. Cette action est définitive.',
+        'Le serveur efface aussitôt votre compte, vos trajets, notes, véhicules, contestations, participations aux défis, prix, distances déclarées, conseils, demandes d’aide et messages. Cette action est définitive.',
         'Il garde un identifiant aléatoire, la date et des empreintes de vos jetons de connexion, pour qu’un téléphone encore connecté efface ses données à son prochain échange. Un téléphone déconnecté se renseigne avec cet identifiant à la prochaine ouverture de l’application, puis fait de même.',
         'Le journal des administrateurs, ainsi que les défis que vous avez créés et les contestations que vous avez tranchées comme responsable, restent sans votre nom.',
+        'Les chiffres des semaines terminées restent inchangés. Ils ne contiennent rien sur vous en particulier.',
         'Les sauvegardes du serveur contiennent vos données jusqu’à ce que ceux qui l’exploitent les détruisent.',
       ],
     },
