@@ -178,8 +178,11 @@ test.each(ACCESS)('$route gives each caller the right status', async (row) => {
 test.each(ACCESS)('$route neither shows nor changes the records of another', async (row) => {
   const { phones, ids } = await aFleet();
   const { owner, ...others } = phones;
-  const ownRecords = () =>
-    Promise.all(['/me', '/vehicles', '/trips', '/coaching/tips'].map(owner.read));
+  const ownRecords = async () => [
+    // A manager who erases their own account is no longer named there.
+    { ...(await owner.read('/me')), managerNames: null, disputesGoTo: null },
+    ...(await Promise.all(['/vehicles', '/trips', '/coaching/tips'].map(owner.read))),
+  ];
   const before = await ownRecords();
 
   const replies = await Promise.all(

@@ -5,6 +5,7 @@ import { toUpload } from '../../dev/uploadDrive.ts';
 import { apiClient } from '../../test/apiClient.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
 import { anEvent } from '../../test/factories.ts';
+import { addHelpRequest } from '../../test/helpRequests.ts';
 import { allowedBy, ANSWERS_TO_JUNK, asText, junk } from '../../test/junk.ts';
 import { aSigningKey } from '../../test/signInStandIn.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
@@ -42,6 +43,7 @@ async function aCallerWithRecords({ path }) {
   await phone.post(`/trips/${upload.id}/chunks?seq=0`, chunks[0]);
   const vehicle = await backend.addVehicle(manager);
   const prize = await aPrizeWonBy(manager);
+  const asker = await backend.addDriver({ companyId: manager.companyId });
   const recordsByPath = {
     trips: [trips[0], upload],
     vehicles: [vehicle],
@@ -52,6 +54,7 @@ async function aCallerWithRecords({ path }) {
       ...(path.endsWith('/claim') ? [{ id: prize.challengeId }] : []),
     ],
     prizes: [prize],
+    'help-requests': [await addHelpRequest(backend.db, asker, '2027-01-04')],
     coaching: await phone.read('/coaching/tips'),
   };
   const records = recordsByPath[path.split('/')[1]] ?? [];

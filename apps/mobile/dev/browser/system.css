@@ -40,6 +40,7 @@ dialog {
   border-radius: 16px;
   background: var(--surface);
   text-align: center;
+  white-space: pre-line;
 
   &::backdrop {
     background: rgb(0 0 0 / 45%);

@@ -4,7 +4,7 @@ import type { Db } from '../../platform/db/database.ts';
 import type { Account } from '../accounts.ts';
 
 // A manager manages the whole company, unless they are limited to some teams. People in no team
-// are managed only by managers of the whole company. A limit to no team at all leaves nobody.
+// are managed only by managers of the whole company. A limit may name deleted teams, or none.
 
 type Manager = Pick<Account, 'companyId' | 'role' | 'managedTeamIds'>;
 
@@ -27,7 +27,15 @@ export function listTeams(db: Db, companyId: string): Promise<Team[]> {
 export async function listManagedTeams(db: Db, user: Manager): Promise<Team[]> {
   if (user.role !== 'manager') return [];
   const teams = await listTeams(db, user.companyId);
-  return teams.filter(({ id }) => user.managedTeamIds?.includes(id) ?? true);
+  return limitOf(user, teams) ?? teams;
+}
+
+/** Those of the company's teams to which a manager is limited. Null for the whole company. */
+export function limitOf(
+  { managedTeamIds }: Pick<Manager, 'managedTeamIds'>,
+  teams: Team[],
+): Team[] | null {
+  return managedTeamIds && teams.filter(({ id }) => managedTeamIds.includes(id));
 }
 
 /** A condition on `users`: whether this user manages that person, who may be themselves. */

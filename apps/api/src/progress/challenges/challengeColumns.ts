@@ -63,13 +63,13 @@ async function chosenTeamIds(
   before?: LockedChallenge,
 ): Promise<string[] | null> {
   if (before && form.teamIds === undefined) return before.teamIds;
-  const { teamIds = managedTeamIds } = form;
+  const known = (await listTeams(trx, companyId)).map(({ id }) => id);
+  const { teamIds = managedTeamIds && managedTeamIds.filter((id) => known.includes(id)) } = form;
   if (managedTeamIds && !(teamIds?.length && teamIds.every((id) => managedTeamIds.includes(id)))) {
     throw notYourTeams();
   }
   if (!teamIds) return null;
 
-  const known = (await listTeams(trx, companyId)).map(({ id }) => id);
   if (!teamIds.every((id) => known.includes(id))) {
     throw refusal('conflict', 'team_gone', 'The company has no such team');
   }

@@ -11,7 +11,7 @@ import { useProfile } from '../useProfile';
 export function IdentityCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { displayName, email, company, role } = useProfile();
+  const { displayName, email, company, role, team } = useProfile();
   return (
     <ListCard>
       <ListRow
@@ -24,7 +24,7 @@ export function IdentityCard(): ReactNode {
       <ListRow
         leading={<IconDisc icon={Building} tone="neutral" />}
         title={company.name}
-        detail={t(`profile.role.${role}`)}
+        detail={[t(`profile.role.${role}`), team?.name].filter(Boolean).join(' · ')}
       />
     </ListCard>
   );

@@ -26,7 +26,7 @@ export function setPlacement(
   return withTeams(db, key.companyId, async (trx, teams) => {
     const person = await lockPerson(trx, key);
     const wanted = { ...person, ...chosen };
-    if (was && ![was, versionOf(wanted)].includes(versionOf(person))) return false;
+    if (was && ![was, versionOf(wanted, teams)].includes(versionOf(person, teams))) return false;
     await place(trx, actor, { person, teams }, wanted);
     return true;
   });

@@ -63,12 +63,13 @@ export const personRoutes: Routes = async (app, services) => {
 async function showPerson(db: Db, reply: FastifyReply, problems = {}): Promise<string> {
   const key = keyOf(reply.request);
   const person = await readPerson(db, key);
+  const teams = await listTeams(db, key.companyId);
   return showOfficePage(reply, 'people/personPage', {
     title: person.displayName,
     section: 'people',
     person,
-    teams: await listTeams(db, key.companyId),
-    version: versionOf(person),
+    teams,
+    version: versionOf(person, teams),
     protection: await protectionOf(db, { ...key, ...person }, reply.request.administrator),
     form: { typed: person, problems },
   });

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Team } from '@fleet/domain';
 import { recordChange } from '../../../people/recordChange.ts';
+import { limitOf } from '../../../people/teams/management.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { UserRow } from '../../../platform/db/tables/people.ts';
@@ -26,8 +27,9 @@ export function teamsChosenIn(body: Partial<Record<string, string>>): Partial<Pl
 }
 
 /** A form carries this for what it showed, so that it cannot undo a later change. */
-export function versionOf({ role, teamId, managedTeamIds }: Placement): string {
-  return hash('sha256', JSON.stringify([role, teamId, managedTeamIds?.toSorted()]), 'base64url');
+export function versionOf(placement: Placement, teams: Team[]): string {
+  const limit = limitOf(placement, teams)?.map(({ id }) => id);
+  return hash('sha256', JSON.stringify([placement.role, placement.teamId, limit]), 'base64url');
 }
 
 /** Makes and audits whatever differs. `teams` come from `withTeams`. */
@@ -48,9 +50,8 @@ export async function place(
 
   await moveToTeam(trx, actor, { companyId, teams, teamId }, 'id', [id]);
 
-  const [before, after] = [person.managedTeamIds, managedTeamIds].map(
-    (ids) => ids && teams.filter((team) => ids.includes(team.id)),
-  );
+  const before = limitOf(person, teams);
+  const after = limitOf({ managedTeamIds }, teams);
   if (!isDeepStrictEqual(before, after)) {
     await user.set({ managedTeamIds: after && after.map((team) => team.id) }).execute();
     const detail = `${nameOfLimit(before)} → ${nameOfLimit(after)}`;

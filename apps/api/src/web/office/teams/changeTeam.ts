@@ -65,7 +65,7 @@ export function renameTeam(
   });
 }
 
-/** A manager who was limited to this team alone stays limited, and so manages nobody. */
+/** Its id stays in managers' limits, where it matches nobody. */
 export function deleteTeam(
   db: Db,
   actor: Administrator,
@@ -74,12 +74,6 @@ export function deleteTeam(
   return withTeams(db, companyId, async (trx, teams) => {
     const team = teams.find(({ id }) => id === teamId);
     if (!team) return;
-    await trx
-      .updateTable('users')
-      .set('managedTeamIds', sql`array_remove(managed_team_ids, ${teamId})`)
-      .where('companyId', '=', companyId)
-      .where(sql<boolean>`${teamId} = any(managed_team_ids)`)
-      .execute();
     await trx.deleteFrom('teams').where('id', '=', teamId).execute();
     await recordChange(trx, actor, { companyId, action: 'team_deleted', detail: team.name });
   });

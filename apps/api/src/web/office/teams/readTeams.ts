@@ -1,5 +1,5 @@
 import type { Team } from '@fleet/domain';
-import { listTeams } from '../../../people/teams/management.ts';
+import { limitOf, listTeams } from '../../../people/teams/management.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { UserRow } from '../../../platform/db/tables/people.ts';
 import { pageNotFound } from '../access/guards.ts';
@@ -31,16 +31,21 @@ export async function readTeams(db: Db, companyId: string): Promise<CompanyTeams
     .select(({ fn }) => ['teamId', fn.countAll<number>().as('count')])
     .groupBy('teamId')
     .execute();
-  const managers = await people
+  const managerRows = await people
     .select(['id', 'displayName', 'managedTeamIds'])
     .where('role', '=', 'manager')
     .orderBy('displayName')
     .execute();
+  const teams = await listTeams(db, companyId);
+  const managers = managerRows.map((manager) => ({
+    ...manager,
+    managedTeamIds: limitOf(manager, teams)?.map(({ id }) => id) ?? null,
+  }));
 
   const countIn = (id: string | null): number =>
     counts.find(({ teamId }) => teamId === id)?.count ?? 0;
   return {
-    teams: (await listTeams(db, companyId)).map((team) => ({
+    teams: teams.map((team) => ({
       ...team,
       peopleCount: countIn(team.id),
       managers: managers.filter(({ managedTeamIds }) => managedTeamIds?.includes(team.id)),
