@@ -69,7 +69,10 @@ export const challengeSchema = z.object({
   /** Raised by each edit. */
   revision: z.int().optional(),
   /** When each of the `CHALLENGE_CHANGES` last happened, since it was published. */
-  changes: z.record(z.string(), instantSchema.optional()).optional(),
+  changes: z
+    .object(Object.fromEntries(CHALLENGE_CHANGES.map((name) => [name, instantSchema])))
+    .partial()
+    .optional(),
   status: z.enum(CHALLENGE_STATUSES),
   /** True once late uploads can no longer change the results. */
   resultsFinal: z.boolean(),

@@ -14,10 +14,7 @@ export function isFor({ teamId }: Account): RawBuilder<boolean> {
 /** A manager who is limited to some teams must manage all of those that it is for. */
 export function isRunBy({ role, managedTeamIds }: Account): RawBuilder<boolean> {
   if (role !== 'manager' || !managedTeamIds) return sql.lit(role === 'manager');
-  return sql`(
-    team_ids is not null and team_ids && ${managedTeamIds}
-    and not exists (select from teams where id = any(team_ids) and id <> all(${managedTeamIds}))
-  )`;
+  return sql`(team_ids is not null and team_ids <@ ${managedTeamIds})`;
 }
 
 /**

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { aContest, AFTER_THE_END, UPLOAD_DEADLINE } from '../../../test/aContest.ts';
+import { startTestBackend } from '../../../test/startTestBackend.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
 import { applyRetention } from '../../account/applyRetention.ts';
 
@@ -140,6 +141,25 @@ describe('setting distance aside', () => {
 
     expect(await contest.entry()).toMatchObject(BOTH_TRIPS);
   });
+});
+
+test('an entry that the first release stored shows its share set aside', async () => {
+  const releaseChanges = `update public.trips set excluded_reason = 'passenger'`;
+  const upgraded = await startTestBackend({
+    release: 'release-1',
+    releaseChanges,
+    hasWorker: false,
+  });
+  onTestFinished(upgraded.stop);
+
+  const shares = await upgraded.db
+    .selectFrom('challengeEntries')
+    .select('setAsideShare')
+    .where('rank', 'is', null)
+    .distinct()
+    .execute();
+
+  expect(shares).toEqual([{ setAsideShare: 1 }]);
 });
 
 describe('after the end', () => {

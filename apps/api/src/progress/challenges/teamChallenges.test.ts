@@ -138,12 +138,12 @@ describe('a manager who is limited to a team', () => {
     expect(await northManager.read('/challenges')).toEqual([]);
   });
 
-  test('manages one whose other team has been deleted', async () => {
+  test('does not come to manage one when its other team is deleted', async () => {
     const { north, south, northManager, challengeFor } = await twoDepots();
     const path = await challengeFor([north, south]);
 
     await deleteTeam(south);
 
-    expect((await northManager.post(`${path}/end`)).body.status).toBe('finished');
+    expect((await northManager.post(`${path}/end`)).status).toBe(403);
   });
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Challenge } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { Button } from '../../ui/Button';
+import { useScreenServices } from '../../ui/screenServices';
 import { useAction } from '../../ui/useAction';
 
 interface Props {
@@ -13,7 +14,8 @@ interface Props {
 export function JoinButton({ challenge: { id, title }, variant }: Props): ReactNode {
   const { t } = useTranslation();
   const { challenges } = useAccount();
-  const join = useAction(() => challenges.join(id));
+  const { haptics } = useScreenServices();
+  const join = useAction(() => challenges.join(id).then(() => haptics.play('success')));
   return (
     <Button
       label={t('challenges.join')}

@@ -72,6 +72,20 @@ describe('a challenge', () => {
     ]);
   });
 
+  test('is announced to an entrant when the scoring rules change', async () => {
+    const { id, startsAt } = await backend.addChallenge(manager);
+    await backend.as(driver).put(`/challenges/${id}/entry`);
+    const phone = await aPhoneSignedInAs(driver);
+    const changes = { scoringRules: startsAt };
+    await backend.db.updateTable('challenges').set({ changes }).where('id', '=', id).execute();
+
+    await phone.sync();
+
+    expect(phone.notifications.shown).toMatchObject([
+      { title: 'New scoring rules apply in your challenge' },
+    ]);
+  });
+
   test.each([
     ['end', 'Your challenge has finished'],
     ['cancel', 'Your challenge was cancelled'],
