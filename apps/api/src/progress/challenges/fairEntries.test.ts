@@ -92,6 +92,17 @@ describe('a deleted trip', () => {
     expect(await contest.entry()).toMatchObject(BOTH_TRIPS);
   });
 
+  test('counts once when a restore undoes the deletion and the phone repeats it', async () => {
+    const contest = await withABadTrip();
+    const dump = await backend.dump();
+    await contest.delete(contest.bad);
+
+    await dump.restore();
+    await contest.delete(contest.bad);
+
+    expect(await contest.entry()).toMatchObject(BOTH_TRIPS);
+  });
+
   test('leaves no scores if no challenge can cover it', async () => {
     const contest = await aContest(backend);
 
