@@ -9,6 +9,7 @@ interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
+  headerLines: string[];
   receivedAt: string;
   /** The sign-in code, in a message that carries one. */
   code: string | null;
@@ -34,11 +35,12 @@ export async function startMailbox(
     ...options,
     disableReverseLookup: true,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      simpleParser(stream).then(({ subject = '', text = '', ...mail }) => {
+        const headerLines = mail.headerLines.map(({ line }) => line);
         const code = text.match(/ code .* (\d{6})$/m)?.[1] ?? null;
         const receivedAt = new Date().toISOString();
         for (const { address } of envelope.rcptTo) {
-          messages.unshift({ to: address, subject, text, receivedAt, code });
+          messages.unshift({ to: address, subject, text, headerLines, receivedAt, code });
         }
         beforeAnswer(envelope.rcptTo[0].address).then(() => done(), done);
       }, done);

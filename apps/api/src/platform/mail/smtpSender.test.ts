@@ -36,3 +36,16 @@ test('a line break in a subject adds no recipient', async () => {
 
   expect(mailbox.messages).toMatchObject([{ to: MAIL.to, subject: 'Café Bcc: sam@acme.example' }]);
 });
+
+test('a mail program is told where its own button can stop a mail', async () => {
+  const { send, mailbox } = await senderAndMailbox(false);
+
+  await send({ ...MAIL, stopUrl: 'https://fleet.example/stop' });
+
+  expect(mailbox.messages[0].headerLines).toEqual(
+    expect.arrayContaining([
+      'List-Unsubscribe: <https://fleet.example/stop>',
+      'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+    ]),
+  );
+});

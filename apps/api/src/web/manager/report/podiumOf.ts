@@ -1,8 +1,14 @@
+import { toldApart } from '@fleet/domain';
 import type { ChallengeResult } from '../../../progress/challenges/listResults.ts';
 
 type Place = ChallengeResult['podium'][number] & { decimals: number };
 
 /** Each score has enough decimals to explain its rank. */
 export function podiumOf({ podium }: ChallengeResult): Place[] {
-  return podium.map((place) => ({ ...place, decimals: 2 }));
+  const scores = podium.flatMap(({ score }) => score ?? []);
+  return podium.map((place) => {
+    if (place.score === null) return { ...place, decimals: 0 };
+    const { value: score, decimals } = toldApart(place.score, scores, 1);
+    return { ...place, score, decimals };
+  });
 }

@@ -1,5 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
+import { aClosingFleet, times } from '../../../../test/closingFleet.ts';
+import { anEvent } from '../../../../test/factories.ts';
 import { aReportedFleet } from '../../../../test/reportedFleet.ts';
 import { useTestDesk } from '../../../../test/useTestDesk.ts';
 import { aWonChallenge } from '../../../../test/wonChallenge.ts';
@@ -43,6 +45,24 @@ describe('the page', () => {
 
   test('shows a week with no figures as dashes, never as zero', async () => {
     expect((await manager.get(MONTH)).text).toMatch(/21 Dec 2026 — — — .* 28 Dec 2026 7.5 10.0/);
+  });
+
+  test('gives each condition’s rate beside its period before', async () => {
+    expect((await manager.get(MONTH)).text).toContain('Weekday 100 down from 200');
+  });
+
+  test('calls what follows a challenge a change', async () => {
+    desk.setClock('2026-12-20T12:00:00Z');
+    const other = await aClosingFleet(desk);
+    const twoStops = { startAt: '2026-12-16T10:00:00Z', events: [anEvent(), anEvent()] };
+    const entrants = await other.addDrivers(times(5, twoStops));
+    await other.addChallenge(entrants, { endDate: '2027-01-03' });
+    for (const driver of entrants) await other.drive(driver, { events: [anEvent()] });
+    await other.close();
+
+    const { text } = await (await desk.atDesk(other.manager)).get(MONTH);
+
+    expect(text).toMatch(/changes, not effects.* Smooth fortnight 200 100 —/);
   });
 
   test('can be of one team', async () => {

@@ -3,8 +3,9 @@ import { startMailbox } from '../../../../dev/mailbox/startMailbox.ts';
 import { aReportedFleet } from '../../../../test/reportedFleet.ts';
 import { useTestDesk } from '../../../../test/useTestDesk.ts';
 import { newAddress, officeBrowser } from '../../../../test/useTestOffice.ts';
+import { addJob } from '../../../platform/jobs/addJob.ts';
 import { smtpSender } from '../../../platform/mail/smtpSender.ts';
-import { sendWeeklyMail } from './sendWeeklyMail.ts';
+import { SEND_WEEKLY_MAIL, sendWeeklyMail } from './sendWeeklyMail.ts';
 
 const THURSDAY = '2027-01-07T00:00:00Z';
 const AN_HOUR_LATER = '2027-01-07T01:00:00Z';
@@ -100,6 +101,16 @@ test('each week comes once', async () => {
     '4 Jan 2027',
     '28 Dec 2026',
   ]);
+});
+
+test('one job reaches every manager who chose it', async () => {
+  const [one, other] = [await aSubscriber(), await aSubscriber()];
+  await desk.closeWeeks(THURSDAY);
+
+  await addJob(desk.db, SEND_WEEKLY_MAIL, {});
+
+  expect(await desk.mailTo(one.email)).toHaveLength(1);
+  expect(await desk.mailTo(other.email)).toHaveLength(1);
 });
 
 test('two workers at once send one copy', async () => {

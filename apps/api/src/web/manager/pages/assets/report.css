@@ -70,7 +70,7 @@
 
 .panel .heading {
   gap: 0 24px;
-  margin: 0;
+  margin: 0 0 4px;
 }
 
 .panel.wide > p {

@@ -6,7 +6,7 @@ type ScoreSentence = (score: string, to: string, from: string) => string;
 const moves: Record<'improved' | 'worsened' | 'steady' | 'alone', ScoreSentence> = {
   improved: (score, to, from) => `${score} improved from ${from} to ${to}.`,
   worsened: (score, to, from) => `${score} worsened from ${from} to ${to}.`,
-  steady: (score, to) => `${score} is steady at ${to}.`,
+  steady: (score, to) => `${score} is much the same, at ${to}.`,
   alone: (score, to) => `${score} is ${to}.`,
 };
 
@@ -141,7 +141,7 @@ export const en = {
       title: 'Change around a challenge',
       lead: 'The entrants’ events of the kinds that it judged. Before and after are two weeks each.',
       none: (drivers: number): string =>
-        `This appears once a challenge with at least ${drivers} entrants has ended, and its weeks have closed.`,
+        `This appears once a challenge with at least ${drivers} entrants has run in a closed week.`,
     },
   },
   results: {

@@ -39,7 +39,7 @@ export const fr: ReportWords = {
     moves: {
       improved: (score, to, from) => `${score} s’est améliorée, passant de ${from} à ${to}.`,
       worsened: (score, to, from) => `${score} s’est dégradée, passant de ${from} à ${to}.`,
-      steady: (score, to) => `${score} est stable, à ${to}.`,
+      steady: (score, to) => `${score} est à peu près stable, à ${to}.`,
       alone: (score, to) => `${score} est de ${to}.`,
     },
     nothingBefore: (weeks) =>
@@ -139,7 +139,7 @@ export const fr: ReportWords = {
       title: 'Évolution autour d’un défi',
       lead: 'Les événements jugés par le défi, chez ses participants. Avant et après couvrent deux semaines chacun.',
       none: (drivers) =>
-        `Ce tableau apparaît dès qu’un défi d’au moins ${drivers}\u00A0participants est terminé et que ses semaines sont closes.`,
+        `Ce tableau apparaît dès qu’un défi d’au moins ${drivers}\u00A0participants a eu lieu pendant une semaine close.`,
     },
   },
   results: {
