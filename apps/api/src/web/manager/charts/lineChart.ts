@@ -1,7 +1,7 @@
 /** With more points than this, only those that no line would show get a dot. */
 const MOST_DOTS = 14;
 
-export interface Series {
+interface Series {
   /** Its class in the stylesheet. */
   kind: 'now' | 'before' | 'bound';
   /** Evenly spaced from left to right. Null leaves a gap. */

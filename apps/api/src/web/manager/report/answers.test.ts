@@ -55,7 +55,7 @@ test('a gap that rounding could make singles out no team or condition', () => {
 test('without teams, the worst condition is named', () => {
   expect(ask(whereToGain, { contexts: { rain: 60, day: 40 } })).toMatchObject({
     headline: 'Rain',
-    sentences: ['Events are most frequent in rain, at 60 per 100\u00A0hours.'],
+    sentences: ['Events are most frequent in the rain, at 60 per 100\u00A0hours.'],
   });
 });
 

@@ -3,7 +3,7 @@ import { type Measure, rateOf, scoreMeasures } from './measures.ts';
 import type { Style } from './style.ts';
 import { type Trend, trendOf } from './trendOf.ts';
 
-export interface Bar {
+interface Bar {
   now: number | null;
   before: number | null;
   decimals: number;

@@ -76,7 +76,7 @@ export const en: PrivacyWords = {
       {
         title: 'Who else receives data',
         points: [
-          'The server’s mail provider carries your invitation and your codes, and so gets your name and address.',
+          'The server’s mail provider carries your invitation and your codes, and so gets your name and address. It also carries the weekly e-mail of a manager who chooses it, which holds only anonymous figures.',
           `When you open a trip, the map’s provider learns its area and your IP address. ${mapProviders(facts)}`,
           'A version of the app that reports its errors sends them to Sentry, with technical details of the phone and a trip’s random id. Sentry sees your IP address, but gets no position, name or e-mail address.',
           'Your phone finds its position with Apple’s or Google’s location services. Scoring sends no position outside the server, and the app has no advertising.',

@@ -45,7 +45,7 @@ export const fr: PrivacyWords = {
       {
         title: 'Autres destinataires',
         points: [
-          'Le service de messagerie du serveur achemine votre invitation et vos codes, et reçoit donc votre nom et votre adresse.',
+          'Le service de messagerie du serveur achemine votre invitation et vos codes, et reçoit donc votre nom et votre adresse. Il achemine aussi l’e-mail hebdomadaire des responsables qui le demandent, qui ne contient que des chiffres anonymes.',
           `Quand vous ouvrez un trajet, le fournisseur de la carte en connaît la zone, ainsi que votre adresse IP. ${mapProviders(facts)}`,
           'Une version de l’application qui signale ses erreurs les envoie à Sentry, avec des détails techniques sur le téléphone et l’identifiant aléatoire d’un trajet. Sentry voit votre adresse IP, mais ne reçoit ni position, ni nom, ni adresse e-mail.',
           'Votre téléphone se localise grâce aux services d’Apple ou de Google. Le calcul des notes n’envoie aucune position hors du serveur, et l’application ne contient pas de publicité.',

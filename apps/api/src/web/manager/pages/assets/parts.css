@@ -159,17 +159,6 @@ table.numbers tbody tr {
   margin: 0 0 12px;
 }
 
-textarea {
-  width: 100%;
-  padding: 10px 12px;
-  border: 1px solid var(--control-line);
-  border-radius: 10px;
-  background: var(--surface);
-  color: inherit;
-  font: inherit;
-  resize: vertical;
-}
-
 .letter {
   white-space: pre-line;
 }

@@ -1,3 +1,5 @@
+import { en as tipWords } from '../../../../progress/coaching/words/en.ts';
+
 const count = (number: number, one: string, many: string): string =>
   `${number.toLocaleString('en')} ${number === 1 ? one : many}`;
 
@@ -65,18 +67,7 @@ export const en = {
       `${team} improved most, from ${from} to ${to}.`,
     context: (when: string, rate: string): string =>
       `Events are most frequent ${when}, at ${rate} per 100\u00A0hours.`,
-    contexts: {
-      day: 'by day',
-      night: 'at night',
-      weekday: 'on weekdays',
-      weekend: 'at weekends',
-      clear: 'in clear weather',
-      rain: 'in rain',
-      snow: 'in snow',
-      fog: 'in fog',
-      fluid: 'in fluid traffic',
-      dense: 'in dense traffic',
-    },
+    contexts: tipWords.contexts,
   },
   workOn: {
     question: 'What should we work on?',
@@ -115,7 +106,7 @@ export const en = {
     title: 'Events',
     lead: 'Commonest first, each on its own scale. Lower is better.',
     rare: (events: string, drivers: number): string =>
-      `There is no rate for ${events}: one appears once ${drivers} drivers have that event in the same week.`,
+      `Too rare to have a rate: ${events}. One appears once ${drivers} drivers have that event in the same week.`,
   },
   teams: { title: 'Teams side by side', rowName: 'Team' },
   contexts: {

@@ -1,3 +1,4 @@
+import { fr as tipWords } from '../../../../progress/coaching/words/fr.ts';
 import type { ReportWords } from './en.ts';
 
 const count = (number: number, one: string, many: string): string =>
@@ -56,18 +57,7 @@ export const fr: ReportWords = {
     climber: (team, from, to) => `${team} a le plus progressé, passant de ${from} à ${to}.`,
     context: (when, rate) =>
       `Les événements sont le plus fréquents ${when}\u00A0: ${rate} pour 100\u00A0heures.`,
-    contexts: {
-      day: 'de jour',
-      night: 'de nuit',
-      weekday: 'en semaine',
-      weekend: 'le week-end',
-      clear: 'par temps clair',
-      rain: 'sous la pluie',
-      snow: 'sous la neige',
-      fog: 'dans le brouillard',
-      fluid: 'dans un trafic fluide',
-      dense: 'dans un trafic dense',
-    },
+    contexts: tipWords.contexts,
   },
   workOn: {
     question: 'Sur quoi travailler\u00A0?',
