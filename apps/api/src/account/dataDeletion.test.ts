@@ -50,6 +50,8 @@ async function aUserOfEveryFeature() {
   const dispute = { eventId: trip.events[0].id, reason: 'avoided_hazard' };
   await phone.post(`/trips/${trip.id}/disputes`, dispute);
   await phone.delete(`/trips/${(await backend.addScoredTrip(user)).id}`);
+  const line = { vehicleId: null, recordedKm: 0, correctionKm: 5, reason: 'Flat battery' };
+  await phone.put('/mileage/2026-12', { replaces: 0, lines: [line] });
   await phone.put('/me/recording-health', { isHealthy: true });
   const won = await backend.addChallenge(user);
   const prize = { userId: user.id, challengeId: won.id, claimedAt: won.endsAt };

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStatusAnnouncement } from '../../../ui/announcements';
 import { IconButton } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -18,6 +19,7 @@ export function MonthPicker({
   const { t } = useTranslation();
   const format = useFormat();
   const thisMonth = monthOf(format.today);
+  useStatusAnnouncement(format.month(month));
   return (
     <Row spreads>
       <IconButton
