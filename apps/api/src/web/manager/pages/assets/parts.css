@@ -53,7 +53,8 @@ small {
   /* A shadow says that there is more, until the cover that scrolls with the table reaches it. */
   background:
     linear-gradient(var(--surface) 0 0) right / 16px no-repeat local,
-    linear-gradient(to left, var(--line), transparent) right / 16px no-repeat scroll;
+    linear-gradient(to left, var(--line), transparent) right / 16px no-repeat scroll,
+    var(--surface);
 }
 
 table.numbers thead {
