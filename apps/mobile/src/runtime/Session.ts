@@ -5,7 +5,7 @@ import { forgetTokens, loadTokens, saveTokens, type Tokens } from '../api/tokens
 import { expireDeletion, isDeletionWaiting } from '../data/deletionRequest';
 import { LocalDatabase } from '../data/LocalDatabase';
 import type { AppParts } from './accountParts';
-import { isDriving } from './notifications/isDriving';
+import { mayBeDriving } from './notifications/mayBeDriving';
 import { openAccount, type Account } from './openAccount';
 import { accountClosed, sessionChanged, type SessionState } from './state/sessionSlice';
 
@@ -163,7 +163,7 @@ export class Session {
     const { services, t } = this.app;
     const words = t(`notifications.${news}`, { returnObjects: true });
     // With the sensors off, nothing will tell when the drive is over.
-    const channel = isDriving(before) ? 'midDrive' : 'account';
+    const channel = mayBeDriving(before) ? 'midDrive' : 'account';
     services.notifications.show({ channel, ...words, target: {} });
   }
 

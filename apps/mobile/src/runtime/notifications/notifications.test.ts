@@ -29,10 +29,14 @@ describe('a scored trip', () => {
     ]);
   });
 
-  test('is not announced until the next drive is over', async () => {
+  test.each([
+    { state: 'recording', problem: 'none' },
+    { state: 'probing', problem: 'none' },
+    { state: 'off', problem: 'storage_full' },
+  ])('waits while the recorder is $state with the problem $problem', async (status) => {
     const { phone } = await aPhoneWithAnUnsentTrip();
     const driving = jest.spyOn(phone.recorder, 'getStatus');
-    driving.mockResolvedValue({ state: 'recording', problem: 'none', journalBytes: 0 });
+    driving.mockResolvedValue({ ...status, journalBytes: 0 });
     await phone.goOnline();
     expect(phone.notifications.shown).toEqual([]);
 

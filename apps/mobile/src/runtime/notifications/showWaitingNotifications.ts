@@ -1,10 +1,10 @@
 import { readProfile } from '../../data/overview';
 import type { AccountParts } from '../accountParts';
-import { isDriving } from './isDriving';
+import { mayBeDriving } from './mayBeDriving';
 
 /** A notification would tempt the driver to touch the phone, so none is shown during a drive. */
 export async function showWaitingNotifications({ db, services }: AccountParts): Promise<void> {
-  if (isDriving(await services.recorder.getStatus())) return;
+  if (mayBeDriving(await services.recorder.getStatus())) return;
 
   const waiting = await db.notifications.list();
   if (waiting.length === 0) return;
