@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
-import polyline from '@mapbox/polyline';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../apps/mobile/test/backend';
 import { aBrake, aTripOfWeek, several, showAppAfter } from '../apps/mobile/test/drivenWeeks';
@@ -72,7 +71,8 @@ describe('the weekly goal', () => {
 
 describe('a tip', () => {
   const AT_ONE_PLACE = /^3 times at the same place/;
-  const routePolyline = polyline.encode([52, 52.3].map((lat) => [lat, -1.5]));
+  /** Due north from 52° N, 1.5° W. */
+  const routePolyline = '_gk|H~}cH_ry@?';
   const threeAtOnePlace = (fields = {}) =>
     lastWeeksTrips((index) => aBrake({ lat: 52 + Math.max(0, index - 2) / 10 })).map((trip) => ({
       ...trip,

@@ -10,7 +10,7 @@ export const EXPORT_GUIDE = `Your Fleet Driving data (format 1)
 
 trip-log.csv   Every trip, for a spreadsheet.
 account.json   Your profile, settings, vehicles, weekly figures, challenges, disputes, tips,
-               submitted mileage, requests for help, sign-ins and entries in the back
+               goals, streaks, submitted mileage, requests for help, sign-ins and entries in the back
                office’s audit log.
 trips/         One file a trip, with its scores, events and route. The route is an
                encoded polyline of precision 5.

@@ -89,6 +89,21 @@ test('an unread tip stops blaming the driver for a ride as a passenger', async (
   expect(await tips()).toMatchObject([{ focus: 'braking' }]);
 });
 
+test('a tip that is written again days later keeps its goal', async () => {
+  const driver = await backend.addDriver();
+  const goal = async () => (await backend.as(driver).read('/coaching/tips'))[0].goal.mostPer100Km;
+  for (const day of [10, 21, 22, 23, 24, 25]) {
+    const events = Array(day === 10 ? 9 : 1).fill(anEvent());
+    await backend.addScoredTrip(driver, { startAt: `2026-12-${day}T10:00Z`, events });
+  }
+  const wednesdaysGoal = await goal();
+  backend.setClock('2027-01-09T12:00Z');
+
+  await backend.as(driver).delete(`/trips/${(await backend.addScoredTrip(driver)).id}`);
+
+  expect(await goal()).toBe(wednesdaysGoal);
+});
+
 test('a tip keeps the time at which it was first read', async () => {
   const { phone, tips } = await aDriverWithTrips(5);
   const [{ id }] = await tips();

@@ -9,7 +9,7 @@ export const profile: Catalogue['profile'] = {
     autoDetectOn: 'Les trajets s’enregistrent tout seuls.',
     autoDetectOff: 'Aucun trajet n’est enregistré.',
     notifications: 'Notifications',
-    notificationsHint: 'Trajets notés, défis et rappels.',
+    notificationsHint: 'Trajets notés, bilan de la semaine, défis et rappels.',
     notificationsBlocked: 'Votre téléphone ne les autorise pas encore. Voir Autorisations.',
     noVehicle: 'Aucun pour l’instant\u00A0: la détection est arrêtée',
     permissions: 'Autorisations',
