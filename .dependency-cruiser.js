@@ -15,7 +15,7 @@ const TOP_TO_BOTTOM = {
   'apps/api': 'test dev src',
   'apps/api/src': 'app web account trips progress context people platform',
   'apps/api/src/app': 'commands production monitoring jobs',
-  'apps/api/src/web': 'manager office',
+  'apps/api/src/web': 'manager office welcome',
   'apps/api/src/web/manager': 'weeklyMail report challenges disputes help payroll charts pages',
   'apps/api/src/web/office':
     'companies administrators people teams import invitations audit access pages',

@@ -16,6 +16,7 @@ import { mapLibreFiles } from '../trips/maps/mapLibreFiles.ts';
 import { managerRoutes } from '../web/manager/managerRoutes.ts';
 import { officeRoutes } from '../web/office/officeRoutes.ts';
 import { privacyRoutes } from '../web/privacy/privacyRoutes.ts';
+import { welcomeRoutes } from '../web/welcome/welcomeRoutes.ts';
 import { fleetRoutes } from './fleetRoutes.ts';
 
 /** Routes that take a file set their own limit. */
@@ -54,5 +55,6 @@ export async function buildApp(
   await app.register(officeRoutes, services);
   await app.register(managerRoutes, services);
   await app.register(privacyRoutes, services);
+  await app.register(welcomeRoutes, services);
   return app;
 }

@@ -10,6 +10,7 @@ import { companyAuditRoutes, wholeAuditRoutes } from './audit/auditRoutes.ts';
 import { companyListRoutes } from './companies/companyListRoutes.ts';
 import { settingsRoutes } from './companies/settingsRoutes.ts';
 import { importRoutes } from './import/importRoutes.ts';
+import { reminderRoutes } from './invitations/reminderRoutes.ts';
 import { showRefusal } from './pages/showRefusal.ts';
 import { COMPANIES_PATH, OFFICE_PATH, peoplePath } from './paths.ts';
 import { peopleRoutes } from './people/peopleRoutes.ts';
@@ -43,6 +44,7 @@ const companyRoutes: Routes = async (app, services) => {
   requireCompany(app, services);
   await app.register(peopleRoutes, services);
   await app.register(personRoutes, services);
+  await app.register(reminderRoutes, services);
   await app.register(teamRoutes, services);
   await app.register(importRoutes, services);
   await app.register(administratorRoutes, services);

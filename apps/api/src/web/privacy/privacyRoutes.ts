@@ -1,26 +1,20 @@
-import { FLEET_MIN_DRIVERS, LANGUAGES, PRIVACY_PATH } from '@fleet/domain';
-import { z } from 'zod';
+import { FLEET_MIN_DRIVERS, PRIVACY_PATH } from '@fleet/domain';
 import type { Routes } from '../../platform/http/Routes.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
-import { languageOfBrowser, wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
+import { pageLanguage } from '../../platform/pages/words/pageLanguage.ts';
+import { wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
 import type { Services } from '../../platform/services.ts';
 import { deletionPath, deletionRoutes } from './deletionRoutes.ts';
 import type { ServerFacts } from './words/en.ts';
 import { PRIVACY_WORDS } from './words/privacyWords.ts';
-
-const schema = { querystring: z.object({ lang: z.enum(LANGUAGES).optional().catch(undefined) }) };
 
 /** For anyone, with no sign-in. The page is docs/privacy.md in a driver's words: change the two together. */
 export const privacyRoutes: Routes = async (app, services) => {
   await setUpPages(app, [], wordsForBrowser);
   await app.register(deletionRoutes, services);
 
-  app.get(PRIVACY_PATH, { schema }, async (request, reply) => {
-    const language = request.query.lang ?? languageOfBrowser(request.raw);
-    const translations = LANGUAGES.filter((other) => other !== language).map((other) => ({
-      language: other,
-      name: PRIVACY_WORDS[other].languageName,
-    }));
+  app.get(PRIVACY_PATH, async (request, reply) => {
+    const { language, translations } = pageLanguage(request);
     return reply.viewAsync('src/web/privacy/privacyPage', {
       language,
       translations,

@@ -15,6 +15,7 @@ export type AuditAction =
   | 'person_invited'
   | 'people_imported'
   | 'invitation_resent'
+  | 'people_reminded'
   | 'role_changed'
   | 'person_deactivated'
   | 'person_reactivated'
@@ -46,6 +47,8 @@ export interface OfficeTables {
     requestedAt: Instant;
     /** When to mail it. Null once it was sent or given up. */
     dueAt: Instant | null;
+    invitedBy: string | null;
+    isReminder: Generated<boolean>;
   };
   /** Only `actor` and `subject` may name a person, by address. An erasure makes them null. */
   auditEntries: {

@@ -1,4 +1,11 @@
-import type { CompanyStatus, Role, ScoringRules, UnitSetting, WorkingHours } from '@fleet/domain';
+import type {
+  CompanyStatus,
+  Language,
+  Role,
+  ScoringRules,
+  UnitSetting,
+  WorkingHours,
+} from '@fleet/domain';
 import type { Generated, Selectable } from 'kysely';
 import type { Instant } from './columns.ts';
 
@@ -10,6 +17,8 @@ export interface PeopleTables {
     name: string;
     status: Generated<CompanyStatus>;
     timeZone: string;
+    /** That of its invitations. */
+    language: Generated<Language>;
     distractionRule: Generated<ScoringRules['distractionRule']>;
     speedingRule: Generated<ScoringRules['speedingRule']>;
     /** How long trips keep their routes and event positions: 1 to 120. */
@@ -32,6 +41,8 @@ export interface PeopleTables {
     /** The company's own, for payroll. */
     employeeNumber: string | null;
     role: Role;
+    /** That of their invitation, or null for the company's. The app follows the phone. */
+    language: Language | null;
     teamId: string | null;
     /** The teams to which a manager is limited. Null for the whole company. */
     managedTeamIds: string[] | null;

@@ -13,6 +13,7 @@ export const AUDIT_ACTIONS: Record<AuditAction, string> = {
   person_invited: 'Invited {who}',
   people_imported: 'Invited people from a file',
   invitation_resent: 'Resent the invitation to {who}',
+  people_reminded: 'Reminded people to set the app up',
   role_changed: 'Changed the role of {who}',
   person_deactivated: 'Deactivated {who}',
   person_reactivated: 'Reactivated {who}',

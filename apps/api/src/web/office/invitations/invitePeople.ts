@@ -1,11 +1,12 @@
 import { displayNameSchema, ROLES } from '@fleet/domain';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { recordChange } from '../../../people/recordChange.ts';
 import type { Db } from '../../../platform/db/database.ts';
+import type { Administrator } from '../../../platform/db/tables/office.ts';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import { emailSchema } from '../../../platform/mail/emailSchema.ts';
 import type { Services } from '../../../platform/services.ts';
-import { type Actor, recordChange } from '../../../people/recordChange.ts';
 import { countOfPeople } from '../pages/wording.ts';
 import { ADDRESS_IS_TAKEN, takenAddresses } from '../takenAddresses.ts';
 import { queueInvitations } from './queueInvitations.ts';
@@ -19,7 +20,7 @@ export type Invitee = z.infer<typeof inviteeSchema>;
 
 export async function invitePerson(
   trx: Db,
-  actor: Actor,
+  actor: Administrator,
   companyId: string,
   invitee: Invitee,
   now: Date,
@@ -30,7 +31,7 @@ export async function invitePerson(
   const userIds = await addNewUsers(trx, companyId, [invitee]);
   if (userIds.length === 0) return { refusal: 'Someone in this company already has this address.' };
 
-  await queueInvitations(trx, userIds, now);
+  await queueInvitations(trx, actor, userIds, now);
   await recordChange(trx, actor, {
     companyId,
     action: 'person_invited',
@@ -43,7 +44,7 @@ export async function invitePerson(
 /** Invites all who are new to the company, or else nobody. */
 export function inviteAll(
   { db, now }: Services,
-  actor: Actor,
+  actor: Administrator,
   companyId: string,
   invitees: Invitee[],
 ): Promise<void> {
@@ -59,7 +60,7 @@ export function inviteAll(
     }
     if (userIds.length === 0) return;
 
-    await queueInvitations(trx, userIds, now());
+    await queueInvitations(trx, actor, userIds, now());
     const detail = countOfPeople(userIds.length);
     await recordChange(trx, actor, { companyId, action: 'people_imported', detail });
   });

@@ -40,6 +40,11 @@ const backend = await useTestBackend({
   sendMail: smtpSender({ url: mailbox.smtpUrl, from: 'fleet@test.example', requireTls: false }),
 });
 const { db, services } = backend;
+const operator = await db
+  .insertInto('administrators')
+  .values({ email: 'operator@test.example' })
+  .returning('id')
+  .executeTakeFirstOrThrow();
 
 beforeEach(async () => {
   smtp = { ...HEALTHY };
@@ -50,7 +55,7 @@ beforeEach(async () => {
 
 async function invite(fields = {}) {
   const user = await backend.addDriver({ onboardedAt: null, ...fields });
-  await queueInvitations(db, [user.id], services.now());
+  await queueInvitations(db, operator, [user.id], services.now());
   return user;
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Role } from '@fleet/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Language, type Role } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database.ts';
 import type { InvitationState } from '../../../platform/db/tables/office.ts';
@@ -18,7 +18,11 @@ export interface DueInvitation {
   email: string;
   displayName: string;
   role: Role;
+  language: Language;
   companyName: string;
+  /** Null unless one of the company's own administrators sent it. */
+  senderEmail: string | null;
+  isReminder: boolean;
 }
 
 /**
@@ -29,8 +33,13 @@ export function nextDue(db: Db, now: Date): Promise<DueInvitation | undefined> {
   return db
     .selectFrom('invitations')
     .innerJoin('users', 'users.id', 'userId')
-    .innerJoin('companies', 'companies.id', 'companyId')
-    .select(['userId', 'requestedAt', 'email', 'displayName', 'role', 'name as companyName'])
+    .innerJoin('companies', 'companies.id', 'users.companyId')
+    .leftJoin('administrators as sender', (join) =>
+      join.onRef('sender.id', '=', 'invitedBy').onRef('sender.companyId', '=', 'companies.id'),
+    )
+    .select(['userId', 'requestedAt', 'isReminder', 'users.email', 'displayName', 'role'])
+    .select(['name as companyName', 'sender.email as senderEmail'])
+    .select(({ fn }) => fn.coalesce('users.language', 'companies.language').as('language'))
     .where('dueAt', '<=', now.toISOString())
     .where('users.status', '=', 'active')
     .where('companies.status', '=', 'active')

@@ -9,6 +9,9 @@ const NOTICES = {
   administrator_removed: 'The administrator is removed and signed out.',
   invited: 'The invitation is on its way.',
   invited_just_now: 'An invitation was requested minutes ago, so no second one was sent.',
+  reminded: 'The reminders are on their way.',
+  nobody_to_remind:
+    'No reminder was sent. Everyone has set the app up, or was invited or reminded minutes ago.',
   imported: 'The import is done. The invitations are on their way.',
   person_deactivated: 'This person is deactivated.',
   person_reactivated: 'This person can sign in again.',

@@ -75,7 +75,7 @@ export function resendInvitation(
   key: PersonKey,
 ): Promise<boolean> {
   return withPerson(db, key, async (trx, { id, companyId, email }) => {
-    if ((await queueInvitations(trx, [id], now())) === 0) return false;
+    if ((await queueInvitations(trx, actor, [id], now())) === 0) return false;
     await recordChange(trx, actor, { companyId, action: 'invitation_resent', subject: email });
     return true;
   });

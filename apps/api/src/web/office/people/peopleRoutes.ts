@@ -16,7 +16,7 @@ import { withTeams } from '../teams/changeTeam.ts';
 import { moveToTeam } from '../teams/moveToTeam.ts';
 import { inviteAndPlace } from './changePerson.ts';
 import { NO_TEAM, teamIdOf, teamsChosenIn } from './placement.ts';
-import { listPeople } from './readPeople.ts';
+import { countSetUp, listPeople } from './readPeople.ts';
 
 const ROUTE = peoplePath(':companyId');
 
@@ -45,6 +45,7 @@ export const peopleRoutes: Routes = async (app, services) => {
       section: 'people',
       list,
       query,
+      progress: await countSetUp(db, company.id),
       teams: await listTeams(db, company.id),
     });
   });

@@ -39,6 +39,18 @@ export function listPeople(
   return readPage(db, status === 'any' ? found : found.where(standing, '=', status), page);
 }
 
+/** Of those who are not deactivated. */
+export function countSetUp(db: Db, companyId: string): Promise<{ invited: number; setUp: number }> {
+  return db
+    .selectFrom('users')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('invited'),
+      fn.count<number>('onboardedAt').as('setUp'),
+    ])
+    .where((eb) => eb.and({ companyId, status: 'active' }))
+    .executeTakeFirstOrThrow();
+}
+
 export function readPerson(db: Db, { companyId, personId }: PersonKey): Promise<Person> {
   return peopleOf(db, companyId).where('id', '=', personId).executeTakeFirstOrThrow(pageNotFound);
 }

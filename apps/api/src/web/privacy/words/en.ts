@@ -18,7 +18,6 @@ interface Section {
 }
 
 export interface PrivacyWords {
-  languageName: string;
   page(facts: ServerFacts): {
     title: string;
     lead: string;
@@ -34,7 +33,6 @@ export interface PrivacyWords {
 }
 
 export const en: PrivacyWords = {
-  languageName: 'English',
   page: (facts) => ({
     title: 'Privacy policy',
     lead: `The Fleet Driving app records and scores the trips of drivers whom their company has invited. This is what the app and its server, ${facts.host}, do with your data. Your company’s administrator can tell you who runs that server.`,

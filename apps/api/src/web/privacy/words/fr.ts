@@ -3,7 +3,6 @@ import type { PrivacyWords, ServerFacts } from './en.ts';
 import { periods } from './periods.ts';
 
 export const fr: PrivacyWords = {
-  languageName: 'Français',
   page: (facts) => ({
     title: 'Politique de confidentialité',
     lead: `L’application Fleet Driving enregistre et note les trajets des conducteurs invités par leur entreprise. Voici ce que l’application et son serveur, ${facts.host}, font de vos données. L’administrateur de votre entreprise peut vous dire qui exploite ce serveur.`,

@@ -167,6 +167,18 @@ main {
   border: 1px solid var(--accent);
 }
 
+.set-up {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px 24px;
+}
+
+.set-up .figures {
+  margin: 0;
+}
+
 .figures {
   display: flex;
   flex-wrap: wrap;
