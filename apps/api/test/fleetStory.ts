@@ -50,6 +50,8 @@ const aPerson = fc.record({
 const aChallenge = fc.record({
   metric: fc.constantFrom(...CHALLENGE_METRICS),
   appeal: fc.constantFrom(2, 5, 9),
+  /** Nobody joins sooner. */
+  noticedOn: seldom(fc.constant(11), 0, 3),
   startsOn: seldom(fc.nat(4), 0, 2),
   endsOn: seldom(fc.integer({ min: 5, max: 12 }), 13, 4),
   cancelledOn: seldom(aDay),
@@ -145,11 +147,12 @@ async function addFleet(backend, story) {
 
 /** The server refuses whatever comes too late. */
 async function act(backend, { teams, challenges }, { user, entries, movesOn }, day: number) {
-  for (const [place, { id, appeal }] of challenges.entries()) {
+  for (const [place, { id, appeal, noticedOn }] of challenges.entries()) {
     const { reluctance, joinsOn, leavesOn } = entries[place];
     if (appeal <= reluctance) continue;
-    if (joinsOn === day) await backend.as(user).put(`/challenges/${id}/entry`);
-    if (leavesOn === day) await backend.as(user).delete(`/challenges/${id}/entry`);
+    const entry = `/challenges/${id}/entry`;
+    if (Math.max(joinsOn, noticedOn) === day) await backend.as(user).put(entry);
+    if (leavesOn === day) await backend.as(user).delete(entry);
   }
   if (movesOn !== day) return;
   const move = backend.db.updateTable('users').set({ teamId: teams[1].id });
