@@ -2,6 +2,8 @@ import type { Month, Team } from '@fleet/domain';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 export type HomeTabs = {
+  /** Only for a manager who does not drive. */
+  Fleet: undefined;
   Trips: undefined;
   Stats: undefined;
   Challenges: undefined;

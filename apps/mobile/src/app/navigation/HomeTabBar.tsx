@@ -5,6 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Route from 'lucide-react-native/icons/route';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { PRESSED_STYLE, radius, space, themedStyles } from '../../ui/theme';
 
 const TABS: { name: keyof HomeTabs; icon: LucideIcon }[] = [
+  { name: 'Fleet', icon: Users },
   { name: 'Trips', icon: Route },
   { name: 'Stats', icon: ChartLine },
   { name: 'Challenges', icon: Trophy },
@@ -31,8 +33,9 @@ export function HomeTabBar({ state, navigation }: MaterialTopTabBarProps): React
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const current = state.routes[state.index];
+  const tabs = TABS.filter(({ name }) => state.routeNames.includes(name));
   // Only when Home comes to the front: a screen reader names a pressed tab by itself.
-  useScreenAnnouncement(t(`home.tabs.${TABS[state.index].name}`));
+  useScreenAnnouncement(t(`home.tabs.${tabs[state.index].name}`));
 
   function press(name: keyof HomeTabs): void {
     // A second press is an event, on which a list scrolls back to its top.
@@ -43,7 +46,7 @@ export function HomeTabBar({ state, navigation }: MaterialTopTabBarProps): React
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
-      {TABS.map(({ name, icon }) => {
+      {tabs.map(({ name, icon }) => {
         const isSelected = name === current.name;
         const color = isSelected ? 'accent' : 'textSoft';
         const label = t(`home.tabs.${name}`);

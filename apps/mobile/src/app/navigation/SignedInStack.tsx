@@ -18,17 +18,20 @@ import { ProfileFormScreen } from '../../features/profile/ProfileFormScreen';
 import { RecapScreen } from '../../features/recap/RecapScreen';
 import { TripDetailScreen } from '../../features/tripDetail/TripDetailScreen';
 import { TripMapScreen } from '../../features/tripDetail/TripMapScreen';
+import { useProfile } from '../../features/useProfile';
 import { VehicleFormScreen } from '../../features/vehicles/VehicleFormScreen';
 import { VehiclesScreen } from '../../features/vehicles/VehiclesScreen';
 import { WorkingHoursScreen } from '../../features/workingHours/WorkingHoursScreen';
 import { HomeScreen } from './HomeScreen';
+import { ManagerHome } from './ManagerHome';
 import { Stack } from './Stack';
 
 /** With `getId`, opening a second trip adds a screen, and does not reuse the first one's state. */
 export function SignedInStack({ firstScreen }: { firstScreen: 'Home' | 'Permissions' }): ReactNode {
+  const { role } = useProfile();
   return (
     <Stack.Navigator initialRouteName={firstScreen}>
-      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Home" component={role === 'manager' ? ManagerHome : HomeScreen} />
       <Stack.Screen name="Permissions" component={PermissionsScreen} />
       <Stack.Screen
         name="TripDetail"

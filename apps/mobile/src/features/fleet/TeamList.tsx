@@ -49,7 +49,7 @@ function TeamRow({ id, name, smoothShare, ...scores }: ScoredTeam): ReactNode {
       <Row gap="md" style={styles.row}>
         <Column fills gap="xs">
           <RowWords title={name} detail={detail} />
-          {scores.safetyScore !== null && <ScorePair scores={scores} names="beside" />}
+          {scores.safetyScore !== null && <ScorePair scores={scores} names="below" />}
         </Column>
         <Icon icon={ChevronRight} />
       </Row>

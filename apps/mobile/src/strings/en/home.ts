@@ -1,5 +1,6 @@
 export const home = {
   tabs: {
+    Fleet: 'Fleet',
     Trips: 'Trips',
     Stats: 'Stats',
     Challenges: 'Challenges',

@@ -6,7 +6,7 @@ export const fleet: Catalogue['fleet'] = {
   forManagers: 'Pour les responsables',
   tooFew: 'Trop peu de conducteurs',
   footnote:
-    'Une semaine apparaît le jeudi suivant et ne change plus. Chaque chiffre demande {{drivers}}\u00A0conducteurs dont les responsables savent la même chose\u00A0: les inscrits à un défi comptent donc à part.',
+    'Une semaine apparaît le jeudi suivant et ne change plus. Chaque chiffre demande {{drivers}}\u00A0conducteurs, hors responsables. Les inscrits à un défi sont comptés à part.',
   ownWeeks: 'Les semaines qui contiennent vos propres trajets de conducteur vous sont masquées.',
   emptyTitle: 'Pas encore de moyennes',
   trend: '{{weeks}}\u00A0dernières semaines',

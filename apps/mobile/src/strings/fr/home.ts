@@ -2,6 +2,7 @@ import type { Catalogue } from '../Catalogue';
 
 export const home: Catalogue['home'] = {
   tabs: {
+    Fleet: 'Flotte',
     Trips: 'Trajets',
     Stats: 'Stats',
     Challenges: 'Défis',

@@ -5,9 +5,16 @@ import { KEYBOARD_IN_LISTS } from '../keyboardInLists';
 import { space } from '../theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
+interface Props {
+  /** What pulling down does, if not a sync. */
+  refresh?(): Promise<unknown>;
+  children: ReactNode;
+}
+
 /** The scrolling body of one of Home's tabs. Home's header and tab bar take the safe areas. */
-export function TabScreen({ children }: { children: ReactNode }): ReactNode {
-  const refreshControl = usePullToRefresh(useAccount().sync);
+export function TabScreen({ refresh, children }: Props): ReactNode {
+  const { sync } = useAccount();
+  const refreshControl = usePullToRefresh(refresh ?? sync);
   return (
     <ScrollView
       refreshControl={refreshControl}

@@ -1,0 +1,39 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ReactNode } from 'react';
+import { observeFirstWeek, observeVehicles } from '../../data/queries';
+import { ChallengesScreen } from '../../features/challenges/list/ChallengesScreen';
+import { FleetTab } from '../../features/fleet/FleetTab';
+import { DeskHeader } from '../../features/home/DeskHeader';
+import { ProfileScreen } from '../../features/profile/ProfileScreen';
+import type { HomeTabs } from '../../features/routes';
+import { LoadingScreen } from '../../ui/screens/LoadingScreen';
+import { useLocalQuery } from '../../ui/useLocalQuery';
+import { HomeScreen } from './HomeScreen';
+import { HomeTabBar } from './HomeTabBar';
+
+const Tabs = createMaterialTopTabNavigator<HomeTabs>();
+
+/** A manager starts on the fleet, until a vehicle or a trip makes them a driver too. */
+export function ManagerHome(): ReactNode {
+  const vehicles = useLocalQuery(observeVehicles);
+  const firstWeek = useLocalQuery(observeFirstWeek);
+  if (vehicles === undefined || firstWeek === undefined) return <LoadingScreen />;
+  if (vehicles.length > 0 || firstWeek !== null) return <HomeScreen />;
+  return (
+    <Tabs.Navigator
+      tabBarPosition="bottom"
+      tabBar={(props) => <HomeTabBar {...props} />}
+      screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
+      layout={({ children }) => (
+        <>
+          <DeskHeader />
+          {children}
+        </>
+      )}
+    >
+      <Tabs.Screen name="Fleet" component={FleetTab} />
+      <Tabs.Screen name="Challenges" component={ChallengesScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}
