@@ -129,6 +129,15 @@ describe('contexts', () => {
     expect(contexts).toMatchObject([{ name: 'day' }, { name: 'weekday' }]);
   });
 
+  test('weekdays get no bar where only their nights could be told from the weekend', async () => {
+    const fleet = await aClosingFleet(backend);
+    const drivers = await fleet.addDrivers(times(6));
+    for (const driver of drivers.slice(1)) await fleet.drive(driver, { isNight: true });
+    await fleet.drive(drivers[0], { isWeekend: true });
+
+    expect((await fleet.close()).contexts).toMatchObject([{ name: 'day' }, { name: 'night' }]);
+  });
+
   test('a week that the night’s bar lacks is not in the day’s either', async () => {
     const fleet = await aClosingFleet(backend);
     const harsh = { startAt: A_WEEK_EARLIER, events: [BRAKE, BRAKE, BRAKE] };

@@ -1,4 +1,4 @@
-import type { EventType, FleetScores } from '@fleet/domain';
+import { roundSmoothShare, type EventType, type FleetScores } from '@fleet/domain';
 import type { Measure, Sum, TopicSums } from '../../platform/db/tables/closedWeeks.ts';
 
 const MINUTES_IN_100_HOURS = 100 * 60;
@@ -17,10 +17,11 @@ export function meanOf(parts: TopicSums[], measure: Measure): number | null {
 }
 
 export function scoresOf(parts: TopicSums[]): FleetScores {
+  const smoothShare = meanOf(parts, 'smooth');
   return {
-    safetyScore: round(meanOf(parts, 'safety'), 1),
-    distractionScore: round(meanOf(parts, 'distraction'), 1),
-    smoothShare: round(meanOf(parts, 'smooth'), 2),
+    safetyScore: toOneDecimal(meanOf(parts, 'safety')),
+    distractionScore: toOneDecimal(meanOf(parts, 'distraction')),
+    smoothShare: smoothShare === null ? null : roundSmoothShare(smoothShare),
   };
 }
 
@@ -41,6 +42,6 @@ export function ratesOfSameTypes(
   return sides.map((parts) => rateOf(parts, shared));
 }
 
-function round(value: number | null, decimals: number): number | null {
-  return value === null ? null : Math.round(value * 10 ** decimals) / 10 ** decimals;
+function toOneDecimal(score: number | null): number | null {
+  return score === null ? null : Math.round(score * 10) / 10;
 }

@@ -22,11 +22,16 @@ export function sumPools(pools: TripPool[], topics: Topic[]): Sums {
   const sums: Sums = { all: sumsOf(pools, TRIP_MEASURES) };
   for (const topic of topics) {
     const inside = pools.filter(({ covered, trips }) => covered.get(topic) === trips.length);
+    const [held, all] = [tripsOf(topic, inside), tripsOf(topic, pools)];
+    const holdsEnough = held > 0 && held >= all * topic.leastShare;
     // A topic that nobody drove in is stored empty, which tells it from one that too few did.
-    const hasTooFew = inside.length === 0 && pools.some(({ covered }) => covered.has(topic));
-    if (!hasTooFew) sums[topic.name] = sumsOf(inside, topic.measures);
+    if (holdsEnough || all === 0) sums[topic.name] = sumsOf(inside, topic.measures);
   }
   return sums;
+}
+
+function tripsOf(topic: Topic, pools: TripPool[]): number {
+  return pools.reduce((count, { covered }) => count + (covered.get(topic) ?? 0), 0);
 }
 
 /**

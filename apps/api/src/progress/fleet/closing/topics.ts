@@ -23,6 +23,8 @@ export interface Topic {
   name: string;
   measures: readonly TripMeasure[];
   covers: (trip: WeekTrip) => boolean;
+  /** The share of those trips that its figures must hold, to speak for them all. */
+  leastShare: number;
 }
 
 const OPPOSED_CONTEXTS: TripContext[][] = [
@@ -47,7 +49,12 @@ export function opposedTopics(drivers: Driver[], weekStart: IsoDate): Topic[][] 
 }
 
 function contextTopic(name: TripContext): Topic {
-  return { name, measures: EVENT_TYPES, covers: (trip) => tripContexts(trip).includes(name) };
+  return {
+    name,
+    measures: EVENT_TYPES,
+    leastShare: 0.5,
+    covers: (trip) => tripContexts(trip).includes(name),
+  };
 }
 
 function challengeTopics(entries: Entry[]): Topic[] {
@@ -65,6 +72,7 @@ function challengeTopics(entries: Entry[]): Topic[] {
     return {
       name: challengeTopic(challengeId, phase),
       measures: EVENT_TYPES,
+      leastShare: 0.5,
       covers: ({ driver, startAt }) =>
         entrants.has(driver.id) && from <= startAt && startAt < until,
     };
@@ -78,6 +86,8 @@ function tipTopics(
   return COACHING_FOCUSES.map((focus) => ({
     name: tipTopic(focus, phase),
     measures: EVENT_TYPES.filter((type) => FOCUS_OF_EVENT[type] === focus),
+    // Pools are divided by tips last, so these are always a sample.
+    leastShare: 0,
     covers: (trip) => trip.driver.tips.some((tip) => tip.focus === focus && isInPhase(tip, trip)),
   }));
 }
