@@ -1,4 +1,3 @@
-import { mondayOf } from '@fleet/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { aFleet, inDays } from '../../apps/mobile/test/aFleet';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
@@ -113,16 +112,15 @@ test('promise: a trip set aside for an unknown reason is not called “not a dri
 test('promise: the Fleet view lists unknown events and conditions as “other”', async () => {
   const { manager, addDriver } = await aFleet();
   const trip = {
-    startAt: `${mondayOf(inDays(-7))}T12:00:00Z`,
+    startAt: `${inDays(0)}T12:00:00Z`,
     events: [SPEEDING],
     weather: 'rain',
   };
   for (let count = 0; count < 5; count += 1) await backend.addScoredTrip(await addDriver(), trip);
+  await backend.closeWeeks(`${inDays(14)}T12:00:00Z`);
   const { phone } = await aPhoneServedBy(newerServer, manager);
-  await showApp(phone);
 
-  await openTab('Profile');
-  await press(/^Fleet/);
+  await showApp(phone);
 
   expect(await screen.findByText('Other event')).toBeOnTheScreen();
   expect(screen.getByText('Other conditions')).toBeOnTheScreen();

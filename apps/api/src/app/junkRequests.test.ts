@@ -8,6 +8,7 @@ import { anEvent } from '../../test/factories.ts';
 import { addHelpRequest } from '../../test/helpRequests.ts';
 import { allowedBy, ANSWERS_TO_JUNK, asText, junk } from '../../test/junk.ts';
 import { aSigningKey } from '../../test/signInStandIn.ts';
+import { addTeam } from '../../test/teams.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
 
 const LAST_MOMENTS = ['2199-12-31T23:59:59.999999Z', '2199-12-31T23:59:59.999999999Z'];
@@ -69,6 +70,7 @@ async function aCallerWithRecords({ path }) {
     endAt: [end.endAt, ...LAST_MOMENTS],
     timeZone: ['UTC', 'Pacific/Kiritimati', 'europe/london'],
     chunkCount: [1, 2],
+    teamId: [(await addTeam(backend.db, manager.companyId)).id, randomUUID()],
     teamIds: [null, null, null, [randomUUID()]],
     revision: [1],
     month: ['2000-01', '2027-01', '2199-12'],
