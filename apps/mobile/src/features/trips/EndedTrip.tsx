@@ -1,4 +1,4 @@
-import { countsAsMileage } from '@fleet/domain';
+import { countsAsMileage, smoothShare } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { space, themedStyles } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import { PurposeTag } from '../mileage/PurposeTag';
 import { usePurposeSwipe } from '../mileage/usePurposeSwipe';
+import { useFigureText } from '../progress/useFigureText';
 import { RouteThumbnail } from './RouteThumbnail';
 import { shownStatus } from './shownStatus';
 import { TripFacts } from './TripFacts';
@@ -34,6 +35,7 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
   const isWide = width / fontScale >= WIDE_SCREEN_FROM;
   const deleteTrip = useDeleteTrip(trip.id);
   const sentence = useSpokenTrip(trip);
+  const smooth = useSmoothText(trip);
   const otherPurpose = usePurposeSwipe(
     trip.id,
     trip.purpose === 'business' ? 'private' : 'business',
@@ -67,7 +69,14 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
                 <Text variant="headline">{format.timeRange(trip)}</Text>
                 {trip.purpose && countsAsMileage(trip) && <PurposeTag purpose={trip.purpose} />}
               </Row>
-              <TripFacts trip={trip} />
+              <Row wraps spreads gap="xs">
+                <TripFacts trip={trip} />
+                {smooth !== null && (
+                  <Text variant="caption" color="textSoft">
+                    {smooth}
+                  </Text>
+                )}
+              </Row>
               {isWide && <Outcome trip={trip} />}
             </Column>
           </Row>
@@ -91,10 +100,18 @@ function Outcome({ trip }: { trip: ShownTrip }): ReactNode {
   );
 }
 
+function useSmoothText(trip: ShownTrip): string | null {
+  const { t } = useTranslation();
+  const figureText = useFigureText();
+  const share = trip.status === 'scored' ? smoothShare([trip]) : null;
+  return share === null ? null : t('trips.smooth', { share: figureText('smoothShare', share) });
+}
+
 function useSpokenTrip(trip: ShownTrip): string {
   const { t } = useTranslation();
   const format = useFormat();
   const spokenScore = useSpokenScore();
+  const smooth = useSmoothText(trip);
   const outcome =
     trip.status === 'scored'
       ? SCORE_NAMES.map((name) => spokenScore(t(`scores.${name}`), trip[`${name}Score`]))
@@ -104,6 +121,7 @@ function useSpokenTrip(trip: ShownTrip): string {
     format.distance(trip.distanceKm),
     format.duration(trip.durationMin),
     ...outcome,
+    ...(smooth === null ? [] : [smooth]),
     ...(trip.purpose && countsAsMileage(trip) ? [t(`mileage.purpose.${trip.purpose}`)] : []),
     t(trip.isSynced ? 'trips.synced' : 'trips.notSynced'),
   ].join(', ');

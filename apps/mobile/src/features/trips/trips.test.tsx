@@ -37,7 +37,7 @@ test('a row is one sentence, with its times in the trip’s own zone', async () 
   await showHome((driver) => backend.addScoredTrip(driver, trip));
 
   expect(await screen.findByTestId('trip-row')).toHaveAccessibleName(
-    '08:10 – 08:40 UTC+2, 20.0 km, 30 min, Safety 7.3 out of 10, Fair, Distraction, no score, Synced',
+    '08:10 – 08:40 UTC+2, 20.0 km, 30 min, Safety 7.3 out of 10, Fair, Distraction, no score, 100% smooth, Synced',
   );
 });
 

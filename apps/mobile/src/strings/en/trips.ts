@@ -22,6 +22,7 @@ export const trips = {
     message: 'Your short drives become one trip once you have been parked for 15 minutes.',
   },
   since: 'Since {{time}}',
+  smooth: '{{share}} smooth',
   synced: 'Synced',
   notSynced: 'Not synced yet',
   failed: 'Scoring this trip failed.',

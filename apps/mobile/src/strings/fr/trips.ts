@@ -24,6 +24,7 @@ export const trips: Catalogue['trips'] = {
     message: 'Vos courts déplacements formeront un seul trajet après 15\u00A0minutes d’arrêt.',
   },
   since: 'Depuis {{time}}',
+  smooth: '{{share}} souple',
   synced: 'Synchronisé',
   notSynced: 'Pas encore synchronisé',
   failed: 'Ce trajet n’a pas pu être noté.',
