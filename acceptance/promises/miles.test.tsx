@@ -73,7 +73,7 @@ describe('promise: a trip in detail is in miles', () => {
     await press('Behind the scores');
 
     expect(
-      await screen.findByLabelText(/per 62 miles \(100 km\), 5\.0, Safety is 10 minus this/),
+      await screen.findByLabelText(/per 62 miles, 5\.0, Safety is 10 minus this/),
     ).toBeOnTheScreen();
   });
 });

@@ -160,7 +160,7 @@ export const tripDetail = {
     subScores: 'A sub-score is what the trip would have scored with that kind of event alone.',
     rate: {
       km: 'Weighted events per 100\u00A0km',
-      miles: 'Weighted events per 62\u00A0miles (100\u00A0km)',
+      miles: 'Weighted events per 62\u00A0miles',
     },
     rateExplained:
       'Safety is 10 minus this. A low event weighs 0.5, a medium one 1 and a high one 2.',

@@ -173,7 +173,7 @@ export const tripDetail: Catalogue['tripDetail'] = {
     subScores: 'Le détail donne la note qu’aurait eue le trajet avec un seul type d’événement.',
     rate: {
       km: 'Événements pondérés pour 100\u00A0km',
-      miles: 'Événements pondérés pour 62\u00A0miles (100\u00A0km)',
+      miles: 'Événements pondérés pour 62\u00A0miles',
     },
     rateExplained:
       'La note de sécurité vaut 10 moins ce chiffre. Un événement pèse 0,5, 1 ou 2 selon son intensité.',
