@@ -13,7 +13,7 @@ export const SILENT_PHONE_DAYS = 4;
 export const recordingHealthSchema = z.object({ isHealthy: z.boolean() });
 
 /** The share of phones that would record a trip: under half, up to four in five, or more. */
-export const RECORDING_BANDS = ['low', 'middle', 'high'] as const;
+const RECORDING_BANDS = ['low', 'middle', 'high'] as const;
 export type RecordingBand = (typeof RECORDING_BANDS)[number];
 
 const fleetScoresSchema = z.object({

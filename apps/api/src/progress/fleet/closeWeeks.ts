@@ -17,13 +17,20 @@ type Company = Pick<CompanyRow, 'id' | 'timeZone'>;
 
 /** Closes each company's due weeks, oldest first. It is safe to repeat, and to run twice at once. */
 export async function closeWeeks({ db, now }: Pick<Services, 'db' | 'now'>): Promise<void> {
+  const failures: unknown[] = [];
   for (const company of await db.selectFrom('companies').select(['id', 'timeZone']).execute()) {
-    const lastDue = latestDueWeek(now(), company.timeZone);
-    let weekStart = await firstOpenWeek(db, company.id, lastDue);
-    while (weekStart <= lastDue && !(await awaitsScores(db, company, weekStart))) {
-      await closeWeek(db, company, weekStart, now());
-      weekStart = addDays(weekStart, 7);
-    }
+    // One company's failure must not hold up those after it.
+    await closeDueWeeks(db, company, now()).catch((error) => failures.push(error));
+  }
+  if (failures.length > 0) throw failures[0];
+}
+
+async function closeDueWeeks(db: Db, company: Company, now: Date): Promise<void> {
+  const lastDue = latestDueWeek(now, company.timeZone);
+  let weekStart = await firstOpenWeek(db, company.id, lastDue);
+  while (weekStart <= lastDue && !(await awaitsScores(db, company, weekStart))) {
+    await closeWeek(db, company, weekStart, now);
+    weekStart = addDays(weekStart, 7);
   }
 }
 

@@ -14,7 +14,7 @@ const COUNTED_EVENT_TYPES = sql<EventType[]>`array(
   where not exists (
     select from disputes
     where user_id = trips.user_id and trip_id = trips.id
-      and event_id = (found ->> 'id')::uuid and disputes.status = 'accepted'
+      and event_id::text = found ->> 'id' and disputes.status = 'accepted'
   )
 )`;
 

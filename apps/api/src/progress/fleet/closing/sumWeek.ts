@@ -1,7 +1,7 @@
 import type { IsoDate } from '@fleet/domain';
 import type { Sums } from '../../../platform/db/tables/closedWeeks.ts';
 import { countPeople, poolPeople } from './countPeople.ts';
-import { formPools, teamOf } from './pools.ts';
+import { byWhatWasShown, isCrowd, teamOf } from './pools.ts';
 import { poolTrips } from './poolTrips.ts';
 import type { Driver } from './readDrivers.ts';
 import type { WeekTrip } from './readTrips.ts';
@@ -38,7 +38,8 @@ export function sumWeek(week: Week): SummedWeek {
 
   if (week.isOfFirstRelease) {
     const sums = withCounts(sumFirstReleaseWeek(trips), people);
-    return { rows: [{ teamId: null, sums }], pooled: formPools(trips).flat() };
+    const pooled = byWhatWasShown(trips).filter(isCrowd).flat();
+    return { rows: [{ teamId: null, sums }], pooled };
   }
 
   const topics = opposedTopics(drivers, weekStart);
