@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CoachingTip } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
+import { useStatusAnnouncement } from '../../ui/announcements';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon, IconDisc } from '../../ui/Icon';
@@ -49,10 +50,11 @@ function ReadMark({ tip }: { tip: CoachingTip }): ReactNode {
   const { t } = useTranslation();
   const { edit } = useAccount();
   const markRead = useAction(() => edit({ type: 'markTipRead', tipId: tip.id }));
+  useStatusAnnouncement(tip.readAt ? t('coaching.read') : undefined);
   if (!tip.readAt)
     return <Button label={t('coaching.markRead')} icon={Check} onPress={markRead.run} />;
   return (
-    <Row aria-live="polite">
+    <Row>
       <Tag label={t('coaching.read')} icon={Check} />
     </Row>
   );

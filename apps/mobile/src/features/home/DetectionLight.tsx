@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../runtime/hooks';
 import { selectVerdict } from '../../runtime/state/verdict';
+import { useStatusAnnouncement } from '../../ui/announcements';
 import { IconDisc } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { PRESSED_STYLE, space, TOUCH_TARGET } from '../../ui/theme';
@@ -18,22 +19,24 @@ export function DetectionLight(): ReactNode {
   const verdict = useAppSelector(selectVerdict);
   const { status, fault } = verdict;
   const isAtRisk = status === 'idle' && fault !== undefined;
+  const name = t(`home.detection.${status}.name`);
+  const meaning = t(isAtRisk ? 'home.mayMissTrips' : `home.detection.${status}.meaning`);
+  useStatusAnnouncement(`${name}. ${meaning}`);
 
   return (
     <Pressable
       role="button"
-      aria-live="polite"
       onPress={() => navigation.navigate('RecordingHealth')}
       style={({ pressed }) => [styles.light, pressed && PRESSED_STYLE]}
     >
       <IconDisc {...verdictLook(verdict)} size={32} />
       <View style={styles.words}>
         <Text variant="label" testID="detection-status">
-          {t(`home.detection.${status}.name`)}
+          {name}
         </Text>
         {(isAtRisk || !hasLargeText) && (
           <Text variant="caption" color="textSoft">
-            {t(isAtRisk ? 'home.mayMissTrips' : `home.detection.${status}.meaning`)}
+            {meaning}
           </Text>
         )}
       </View>

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
+import { useStatusAnnouncement } from '../../ui/announcements';
 import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { useScreenServices } from '../../ui/screenServices';
@@ -68,11 +69,12 @@ function WeekName({ weekStart, onPress }: { weekStart: IsoDate; onPress(): void 
   const weeksAgo = weeksBetween(weekStart, mondayOf(format.today));
   const name = weeksAgo > 0 ? t('stats.week.ago', { count: weeksAgo }) : t('stats.week.current');
   const dates = format.dateRange(weekStart, sundayOf(weekStart));
+  const spoken = t('stats.week.spoken', { name, dates });
+  useStatusAnnouncement(spoken);
   return (
     <Pressable
       role="button"
-      aria-label={t('stats.week.spoken', { name, dates })}
-      aria-live="polite"
+      aria-label={spoken}
       onPress={onPress}
       style={({ pressed }) => [styles.name, pressed && PRESSED_STYLE]}
     >

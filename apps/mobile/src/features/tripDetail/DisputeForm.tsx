@@ -9,6 +9,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { RadioList } from '../../ui/RadioList';
+import { useScreenServices } from '../../ui/screenServices';
 import { Section } from '../../ui/Section';
 import { useAction } from '../../ui/useAction';
 import { useProfile } from '../useProfile';
@@ -26,9 +27,17 @@ export function DisputeForm({ tripId, event, onBack }: Props): ReactNode {
   const deciders = t(`disputes.deciders.${disputesGoTo}`, { returnObjects: true });
   const words = t('disputes.form', { returnObjects: true });
   const [chosen, setChosen] = useState<DisputeReason | null>(null);
-  const send = useAction((reason: DisputeReason) =>
-    edit({ type: 'disputeEvent', tripId, eventId: event.id, reason, mayGoToAdministrators: true }),
-  );
+  const { haptics } = useScreenServices();
+  const send = useAction(async (reason: DisputeReason) => {
+    await edit({
+      type: 'disputeEvent',
+      tripId,
+      eventId: event.id,
+      reason,
+      mayGoToAdministrators: true,
+    });
+    haptics.play('success');
+  });
   const reasons: DisputeReason[] =
     event.type === 'unknown' ? ['did_not_happen'] : REASONS_FOR[event.type];
   const options = reasons.map((reason) => ({

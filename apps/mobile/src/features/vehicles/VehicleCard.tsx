@@ -1,16 +1,15 @@
 import { FUELS, VEHICLE_TYPES } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { knownKind, type Vehicle } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
-import { Icon, IconDisc } from '../../ui/Icon';
+import { IconDisc } from '../../ui/Icon';
 import { vehicleIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
+import { RadioMark } from '../../ui/RadioMark';
 import { space } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
 
@@ -43,11 +42,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
         titleColor={isDefault ? 'text' : 'accent'}
         leading={
           <View style={styles.underDisc}>
-            <Icon
-              icon={isDefault ? CircleCheck : Circle}
-              size={24}
-              color={isDefault ? 'accent' : 'controlLine'}
-            />
+            <RadioMark isChosen={isDefault} />
           </View>
         }
         trailing={null}
