@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startDevBackend } from '../apps/api/dev/startDevBackend.ts';
 import { createTestDatabase } from '../apps/api/test/createTestDatabase.ts';
 import { freePort } from '../apps/api/test/freePort.ts';
@@ -11,14 +11,16 @@ const COLD_START_MS = 300_000;
 const host = '127.0.0.1';
 const cacheDir = path.join(import.meta.dirname, '../node_modules/.vite-preview-test');
 
-async function aPreviewPage(running: AsyncDisposableStack) {
+const running = new AsyncDisposableStack();
+let browser, previewUrl;
+
+beforeAll(async () => {
   const database = await createTestDatabase();
   running.defer(database.drop);
   const [apiPort, port] = [await freePort(), await freePort()];
-  const [apiUrl, previewUrl] = [`http://${host}:${apiPort}`, `http://${host}:${port}/`];
+  const apiUrl = `http://${host}:${apiPort}`;
+  previewUrl = `http://${host}:${port}/`;
 
-  const preview = await startPreview({ host, port, apiUrl, cacheDir });
-  running.defer(preview.stop);
   const backend = await startDevBackend({
     host,
     port: apiPort,
@@ -28,10 +30,16 @@ async function aPreviewPage(running: AsyncDisposableStack) {
     realContext: false,
   });
   running.defer(backend.stop);
+  // After the server, whose start would time out while Vite keeps the thread busy.
+  const preview = await startPreview({ host, port, apiUrl, cacheDir });
+  running.defer(preview.stop);
+  browser = running.use(await launchChromium());
+}, COLD_START_MS);
 
-  const page = await running
-    .use(await launchChromium())
-    .newPage({ baseURL: previewUrl, locale: 'en-GB' });
+afterAll(() => running.disposeAsync());
+
+async function aPreviewPage() {
+  const page = await browser.newPage({ baseURL: previewUrl, locale: 'en-GB' });
   page.setDefaultTimeout(COLD_START_MS / 2);
   return page;
 }
@@ -51,8 +59,7 @@ test(
   'in the preview, a driver signs in, replays a drive and opens it scored',
   { timeout: COLD_START_MS },
   async () => {
-    await using running = new AsyncDisposableStack();
-    const page = await aPreviewPage(running);
+    const page = await aPreviewPage();
     const app = page.frameLocator('iframe');
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
@@ -67,5 +74,19 @@ test(
 
     expect(await app.getByRole('dialog').innerText()).toMatch(/Harsh braking.*Intensity\s+Medium/s);
     expect(errors).toEqual([]);
+  },
+);
+
+test(
+  'the preview is still in airplane mode after a restart',
+  { timeout: COLD_START_MS },
+  async () => {
+    const page = await aPreviewPage();
+    await page.goto('/');
+    await page.getByLabel('Airplane mode').check();
+
+    await page.reload();
+
+    expect(await page.getByLabel('Airplane mode').isChecked()).toBe(true);
   },
 );

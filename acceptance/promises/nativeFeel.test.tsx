@@ -1,11 +1,17 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 import { listenToScreenReader, setReducedMotion } from '../../apps/mobile/test/accessibility';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
 import { findLastView } from '../../apps/mobile/test/findLastView';
-import { drag, pressAt, startDrag } from '../../apps/mobile/test/gestures';
-import { goOffline, openTab, press, showApp, typeInto } from '../../apps/mobile/test/showApp';
+import { drag, pressAt, sheetShift, startDrag } from '../../apps/mobile/test/gestures';
+import {
+  goOffline,
+  openTab,
+  press,
+  setSwitch,
+  showApp,
+  typeInto,
+} from '../../apps/mobile/test/showApp';
 import { openNewestTrip, showHome } from '../../apps/mobile/test/showHome';
 import { aPhoneSignedInAs } from '../../apps/mobile/test/TestPhone';
 
@@ -41,13 +47,11 @@ describe('promise: a sheet', () => {
   });
 
   test('follows a short drag, and springs back', async () => {
-    const shift = () => getAnimatedStyle(screen.getByTestId('sheet')).transform[0].translateY;
-
     const lift = await startDrag('sheet-header', { translationY: 80 });
-    await waitFor(() => expect(shift()).toBeCloseTo(80));
+    await waitFor(() => expect(sheetShift()).toBeCloseTo(80));
 
     await lift();
-    await waitFor(() => expect(shift()).toBe(0));
+    await waitFor(() => expect(sheetShift()).toBe(0));
   });
 
   test('stays while a drag scrolls it back to its top', async () => {
@@ -201,6 +205,17 @@ describe('promise: a screen reader says once', () => {
     await press('Save');
 
     expect(said).toEqual(['Name. Fill this in.']);
+  });
+
+  test('a change in whether trips are detected', async () => {
+    const { phone } = await showProfile();
+    const said = listenToScreenReader();
+
+    await setSwitch('Auto-detection', false);
+    await screen.findByText('Auto-detection is off.');
+    await phone.sync();
+
+    expect(said).toEqual(['Paused. Not detecting trips', 'Auto-detection is off.']);
   });
 
   test('the news of a covered screen, when the driver is back there', async () => {

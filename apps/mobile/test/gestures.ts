@@ -4,6 +4,7 @@ import {
   createGestureController,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 /** Puts a finger down and moves it. The returned function lifts it. */
 export async function startDrag(testId: string, movement) {
@@ -20,6 +21,11 @@ export async function startDrag(testId: string, movement) {
 export async function drag(testId: string, movement) {
   const lift = await startDrag(testId, movement);
   await lift();
+}
+
+/** How far the open sheet is below its place. */
+export function sheetShift() {
+  return getAnimatedStyle(screen.getByTestId('sheet')).transform[0].translateY;
 }
 
 export function swipeRow(itemKey: string, direction: 'left' | 'right') {
