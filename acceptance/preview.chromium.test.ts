@@ -70,7 +70,8 @@ test(
     await app.getByText('Idle').waitFor();
     await page.getByRole('button', { name: 'One of each event' }).click();
     await app.getByRole('button', { name: 'Your trip is scored' }).dispatchEvent('click');
-    await app.getByTestId('route-sketch').getByRole('button', { name: 'Harsh braking' }).click();
+    await app.getByTestId('route-sketch').waitFor();
+    await app.getByRole('button', { name: /^Harsh braking,/ }).click();
 
     expect(await app.getByRole('dialog').innerText()).toMatch(/Harsh braking.*Intensity\s+Medium/s);
     expect(errors).toEqual([]);
