@@ -29,7 +29,6 @@ const eventDisputeSchema = strict.eventDisputeSchema.extend({
   reason: orUnknown(strict.DISPUTE_REASONS),
   status: orUnknown(strict.eventDisputeSchema.shape.status.options),
 });
-export type EventDispute = z.infer<typeof eventDisputeSchema>;
 
 const eventSchema = strict.drivingEventSchema.extend({
   ...eventKinds,

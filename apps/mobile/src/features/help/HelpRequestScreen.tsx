@@ -14,6 +14,7 @@ import { FormTextField } from '../../ui/form/FormTextField';
 import { Column } from '../../ui/layout';
 import { FormScreen } from '../../ui/screens/FormScreen';
 import { StackScreen } from '../../ui/screens/StackScreen';
+import { useScreenServices } from '../../ui/screenServices';
 import { Section } from '../../ui/Section';
 import { EmptyState, LoadingState } from '../../ui/states';
 import { Text } from '../../ui/Text';
@@ -50,6 +51,7 @@ export function HelpRequestScreen({ route: { params } }: RouteProps<'HelpRequest
 function RequestWithForm({ request }: { request: HelpRequest }): ReactNode {
   const { t } = useTranslation();
   const { answerHelpRequest } = useAccount();
+  const { haptics } = useScreenServices();
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text: '' },
@@ -57,6 +59,7 @@ function RequestWithForm({ request }: { request: HelpRequest }): ReactNode {
   const send = useAction<[]>(
     handleSubmit(async ({ text }) => {
       await answerHelpRequest(request.id, text);
+      haptics.play('success');
       reset();
     }),
   );
