@@ -91,7 +91,7 @@ test('promise: an unknown kind of event can be disputed', async () => {
   await press(/^Other event,/);
   await press('Dispute this event');
   await press('It did not happen', 'radio');
-  await press('Send to my managers');
+  await press(/^Send /);
 
   await waitFor(async () => {
     const { trips } = await backend.as(driver).read('/trips');

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { toUpload } from '../../dev/uploadDrive.ts';
 import { countStalledQueries } from '../../test/countStalledQueries.ts';
 import { SHORT_DRIVE } from '../../test/drives.ts';
+import { addHelpRequest } from '../../test/helpRequests.ts';
 import { TEST_NOW } from '../../test/useTestBackend.ts';
 import { officeBrowser, useTestOffice } from '../../test/useTestOffice.ts';
 import { coachBatch } from '../progress/coaching/coachAllDrivers.ts';
@@ -56,6 +57,21 @@ async function aUserOfEveryFeature() {
   const won = await backend.addChallenge(user);
   const prize = { userId: user.id, challengeId: won.id, claimedAt: won.endsAt };
   await db.insertInto('prizes').values(prize).execute();
+  const week = { userId: user.id, weekStart: '2027-01-04' };
+  await addHelpRequest(db, user, week.weekStart);
+  await db.insertInto('sharedWeeks').values(week).execute();
+  await db
+    .insertInto('pooledWeeks')
+    .values({ ...week, lastTripAt: TEST_NOW })
+    .execute();
+  await db
+    .insertInto('withdrawnEntries')
+    .values({ userId: user.id, challengeId: won.id, withdrawnAt: TEST_NOW })
+    .execute();
+  await db
+    .insertInto('weeklyMails')
+    .values({ userId: user.id, isOn: true, locale: 'en' })
+    .execute();
   const office = await appearInBackOffice(user);
   return {
     phone,
