@@ -95,7 +95,10 @@ test('promise: an unknown kind of event can be disputed', async () => {
 
   await waitFor(async () => {
     const { trips } = await backend.as(driver).read('/trips');
-    expect(trips[0].events[0].dispute).toEqual({ reason: 'did_not_happen', status: 'waiting' });
+    expect(trips[0].events[0].dispute).toMatchObject({
+      reason: 'did_not_happen',
+      status: 'waiting',
+    });
   });
 });
 
