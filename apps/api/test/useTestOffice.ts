@@ -61,6 +61,12 @@ export function officeBrowser(
     get,
     post,
     upload,
+    /** Opens a page, and gives a function that sends its form with the page's hidden fields. */
+    async openForm(path: string, action = path) {
+      const inputs = (await get(path)).html.matchAll(/type="hidden" name="(\w+)" value="([^"]*)"/g);
+      const hidden = Object.fromEntries(inputs.map(([, name, value]) => [name, unescape(value)]));
+      return (fields = {}) => post(action, { ...hidden, ...fields });
+    },
     async signIn(email: string) {
       await post('/admin/sign-in', { email });
       return post('/admin/sign-in/code', { code: mailbox.latestCode(email) });

@@ -25,6 +25,8 @@ const NOT_EXPORTED = {
   erasedUsers: 'Has a row only once the account is gone',
   erasedRefreshTokens: 'Has a row only once the account is gone',
   rateLimits: 'Short-lived counts under a keyed hash',
+  sentForms: 'The short-lived answer to a form, under the hash of a session',
+  notices: NOBODYS,
   'challenges.companyId': NOBODYS,
   'challenges.startsAt': NOBODYS,
   'challenges.endsAt': NOBODYS,

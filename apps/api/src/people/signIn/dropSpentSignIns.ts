@@ -21,6 +21,8 @@ export async function dropSpentSignIns({ db, now }: Services): Promise<void> {
   await db.deleteFrom('signInCodes').where('expiresAt', '<', ago(OPEN_ATTEMPT_MS)).execute();
   await db.deleteFrom('officeSessions').where('expiresAt', '<', ago(0)).execute();
   await db.deleteFrom('managerSessions').where('expiresAt', '<', ago(0)).execute();
+  await db.deleteFrom('sentForms').where('expiresAt', '<', ago(0)).execute();
+  await db.deleteFrom('notices').where('expiresAt', '<', ago(0)).execute();
   await db.deleteFrom('oauthRecords').where('expiresAt', '<', ago(0)).execute();
   await db
     .deleteFrom('oauthRecords')

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { STANDARD_RULES } from '@fleet/domain';
 import * as fc from 'fast-check';
@@ -33,11 +32,7 @@ const ACCESS = [
   ['GET /admin/audit', OPERATORS],
   ['GET /admin/companies', OPERATORS],
   ['GET /admin/companies/new', OPERATORS],
-  [
-    `POST /admin/companies?id=${randomUUID()}`,
-    OPERATORS,
-    () => ({ ...DETAILS, ...STANDARD_RULES }),
-  ],
+  ['POST /admin/companies', OPERATORS, () => ({ ...DETAILS, ...STANDARD_RULES })],
   [`GET ${AT}/people`, COMPANY],
   [`GET ${AT}/people/new`, COMPANY],
   [
@@ -108,7 +103,7 @@ async function idsIn({ companyId, admin }) {
 }
 
 test('the table lists every route of the back office', () => {
-  const listed = ACCESS.map(({ route }) => route.split('?')[0]);
+  const listed = ACCESS.map(({ route }) => route);
 
   expect(listed.toSorted()).toEqual(servedRoutes.toSorted());
 });

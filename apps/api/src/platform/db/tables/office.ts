@@ -12,6 +12,8 @@ export type AuditAction =
   | 'operator_removed'
   | 'administrator_added'
   | 'administrator_removed'
+  | 'address_looked_up'
+  | 'address_released'
   | 'person_invited'
   | 'people_imported'
   | 'invitation_resent'
@@ -38,6 +40,22 @@ export interface OfficeTables {
   officeSessions: {
     idHash: string;
     administratorId: string;
+    expiresAt: Instant;
+  };
+  /** The last form that each session of the web pages sent. */
+  sentForms: {
+    sessionHash: string;
+    formHash: string;
+    /** Where it led. Null while it is being carried out. */
+    location: string | null;
+    notice: string | null;
+    expiresAt: Instant;
+  };
+  /** What a form did, until the next page has said so. */
+  notices: {
+    ticket: Generated<string>;
+    sessionHash: string;
+    text: string;
     expiresAt: Instant;
   };
   /** Each person's latest invitation. */

@@ -1,4 +1,4 @@
-import { type Decision, DECISIONS, decisionSchema, ERROR_STATUS } from '@fleet/domain';
+import { decisionSchema, ERROR_STATUS } from '@fleet/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
@@ -9,7 +9,7 @@ import {
   listWaitingDisputes,
 } from '../../../trips/disputes/listWaitingDisputes.ts';
 import { idInPath } from '../../office/access/guards.ts';
-import { leaveNoticeKey, takeNoticeKey } from '../../office/pages/notices.ts';
+import { redirectWithNotice } from '../../office/pages/notices.ts';
 import { showOfficePage } from '../../office/pages/showOfficePage.ts';
 import { companyPath } from '../../office/paths.ts';
 import { type Reader, readerFor } from '../pages/reader.ts';
@@ -49,15 +49,12 @@ export const administratorDisputeRoutes = disputeRoutes({
 
 function disputeRoutes({ pathIn, visitorOf, show }: Desk): Routes {
   return async (app, { db, now }) => {
-    async function showDisputes(
-      reply: FastifyReply,
-      outcome?: Decision | 'tooLate',
-    ): Promise<string> {
+    async function showDisputes(reply: FastifyReply, { isTooLate = false } = {}): Promise<string> {
       const { decider, reader } = visitorOf(reply.request);
       const words = DISPUTE_WORDS[reader.language];
       const page = {
         words,
-        outcome,
+        isTooLate,
         lead: 'manager' in decider ? words.leadForManagers : words.leadForAdministrators,
         path: pathIn(reply.request.company.id),
         disputes: describeDisputes(await listWaitingDisputes(db, decider), reader),
@@ -68,22 +65,20 @@ function disputeRoutes({ pathIn, visitorOf, show }: Desk): Routes {
 
     const route = pathIn(':companyId');
 
-    app.get(route, async (_request, reply) => {
-      const notice = takeNoticeKey(reply);
-      const justMade = DECISIONS.find((decision) => decision === notice);
-      return showDisputes(reply, justMade);
-    });
+    app.get(route, (_request, reply) => showDisputes(reply));
 
     app.post(`${route}/:disputeId`, { schema }, async (request, reply) => {
       const { decision } = request.body;
+      const { decider, reader } = visitorOf(request);
       const id = idInPath(request, 'disputeId');
       try {
-        await decideDispute(db, visitorOf(request).decider, { id, decision }, now());
+        await decideDispute(db, decider, { id, decision }, now());
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
-        return showDisputes(reply.code(ERROR_STATUS[error.code]), 'tooLate');
+        return showDisputes(reply.code(ERROR_STATUS[error.code]), { isTooLate: true });
       }
-      return leaveNoticeKey(reply, decision).redirect(pathIn(request.company.id), 303);
+      const notice = DISPUTE_WORDS[reader.language].outcomes[decision];
+      return redirectWithNotice(reply, pathIn(request.company.id), notice);
     });
   };
 }

@@ -3,6 +3,7 @@ import type { Account } from '../../../people/accounts.ts';
 import type { Services } from '../../../platform/services.ts';
 import { firstPageOf } from '../../office/access/guards.ts';
 import { findSignedIn } from '../../office/access/sessions.ts';
+import { carryOutFormsOnce } from '../../office/pages/carryOutFormsOnce.ts';
 import { SIGN_IN_PATH } from '../../office/paths.ts';
 import { chooseLocale } from './chooseLocale.ts';
 import { type Reader, readerFor } from './reader.ts';
@@ -37,4 +38,5 @@ export function requireManager(app: FastifyInstance, services: Services): void {
     request.reader = readerFor(chooseLocale(reply), units, company.timeZone);
     if (administrator) request.administrator = administrator;
   });
+  carryOutFormsOnce(app, services);
 }

@@ -35,6 +35,7 @@ export function showManagerPage(
     manager,
     company,
     isAdministrator: Boolean(administrator),
+    notice: reply.notice,
     ...values,
   });
 }

@@ -6,6 +6,7 @@ import type { CompanyRow } from '../../../platform/db/tables/people.ts';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Services } from '../../../platform/services.ts';
 import { countWaitingDisputes } from '../../../trips/disputes/listWaitingDisputes.ts';
+import { carryOutFormsOnce } from '../pages/carryOutFormsOnce.ts';
 import { MANAGER_PATH, OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { findSignedIn, type SignedIn } from './sessions.ts';
 
@@ -40,6 +41,7 @@ export function requireSession(app: FastifyInstance, services: Services): void {
     request.administrator = signedIn.administrator;
     request.isManagerToo = signedIn.manager !== undefined;
   });
+  carryOutFormsOnce(app, services);
 }
 
 /** Lets in operators, and the company's own administrators unless it is suspended. */

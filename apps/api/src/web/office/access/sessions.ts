@@ -77,6 +77,11 @@ export async function findSignedIn(
   return { administrator, manager: isOwnCompany ? self : undefined };
 }
 
+/** For a request that a guard has let in. */
+export function sessionHashOf({ publicUrl }: Services, request: FastifyRequest): string {
+  return hashToken(sessionCookie(publicUrl).read(request) ?? '');
+}
+
 export async function endSession({ db, publicUrl }: Services, reply: FastifyReply): Promise<void> {
   const cookie = sessionCookie(publicUrl);
   const sessionId = cookie.read(reply.request);

@@ -10,6 +10,8 @@ export const AUDIT_ACTIONS: Record<AuditAction, string> = {
   operator_removed: 'Removed {who} as an operator',
   administrator_added: 'Made {who} an administrator',
   administrator_removed: 'Removed {who} as an administrator',
+  address_looked_up: 'Looked up which company has {who}',
+  address_released: 'Released an address for another company to use',
   person_invited: 'Invited {who}',
   people_imported: 'Invited people from a file',
   invitation_resent: 'Resent the invitation to {who}',

@@ -14,21 +14,16 @@ import { moveComingChallenges } from './moveComingChallenges.ts';
 
 const RULES = ['distractionRule', 'speedingRule'] as const;
 
-/** Sent again with the same id, as by a double click, it does nothing. */
-export function registerCompany(
-  db: Db,
-  actor: Actor,
-  companyId: string,
-  registration: Registration,
-): Promise<void> {
+/** Gives its id. */
+export function registerCompany(db: Db, actor: Actor, registration: Registration): Promise<string> {
   return db.transaction().execute(async (trx) => {
-    const added = await trx
+    const { id: companyId } = await trx
       .insertInto('companies')
-      .values({ id: companyId, ...registration })
-      .onConflict((conflict) => conflict.doNothing())
+      .values(registration)
       .returning('id')
-      .executeTakeFirst();
-    if (added) await recordChange(trx, actor, { companyId, action: 'company_registered' });
+      .executeTakeFirstOrThrow();
+    await recordChange(trx, actor, { companyId, action: 'company_registered' });
+    return companyId;
   });
 }
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { STANDARD_RULES } from '@fleet/domain';
 import { expect, test } from 'vitest';
 import { useTestOffice } from '../../../../test/useTestOffice.ts';
@@ -7,20 +6,30 @@ const office = await useTestOffice();
 const operator = await office.anOperator();
 
 test('a registration that is sent twice makes one company', async () => {
-  const action = `/admin/companies?id=${randomUUID()}`;
+  const send = await operator.openForm('/admin/companies/new', '/admin/companies');
   const details = { name: 'Borough Couriers', timeZone: 'Europe/Paris', ...STANDARD_RULES };
 
-  await Promise.all([operator.post(action, details), operator.post(action, details)]);
+  await Promise.all([send(details), send(details)]);
 
   expect((await operator.get('/admin/companies?search=borough')).rows).toEqual([
     'Borough Couriers Europe/Paris 0 people Active',
   ]);
 });
 
+test('the form that Back brings back registers a second company', async () => {
+  const send = await operator.openForm('/admin/companies/new', '/admin/companies');
+  await send({ name: 'Twin One', timeZone: 'UTC', ...STANDARD_RULES });
+
+  const page = await send({ name: 'Twin Two', timeZone: 'UTC', ...STANDARD_RULES });
+
+  expect(page.text).toMatch(/Twin Two .* The company is registered/);
+  expect((await operator.get('/admin/companies?search=twin')).rows).toHaveLength(2);
+});
+
 test('an unknown time zone is refused, and the typed name stays', async () => {
   const details = { name: 'Red Planet Freight', timeZone: 'Mars/Olympus' };
 
-  const page = await operator.post(`/admin/companies?id=${randomUUID()}`, details);
+  const page = await operator.post('/admin/companies', details);
 
   expect(page.status).toBe(400);
   expect(page.text).toContain('Choose a time zone.');
@@ -49,7 +58,7 @@ test.each([{}, { distractionRule: '' }])(
   async (choice) => {
     const details = { name: 'Undecided', timeZone: 'UTC', speedingRule: 'scored', ...choice };
 
-    const page = await operator.post(`/admin/companies?id=${randomUUID()}`, details);
+    const page = await operator.post('/admin/companies', details);
 
     expect(page.status).toBe(400);
     expect(page.html).toMatch(/id="distractionRule-problem"[^>]*>Choose a distraction rule\./);
@@ -57,15 +66,15 @@ test.each([{}, { distractionRule: '' }])(
 );
 
 test('the rules chosen at registration reach the company’s drivers', async () => {
-  const companyId = randomUUID();
   const rules = { distractionRule: 'hands_only', speedingRule: 'off' };
 
-  await operator.post(`/admin/companies?id=${companyId}`, {
+  const { url } = await operator.post('/admin/companies', {
     name: 'Vale',
     timeZone: 'UTC',
     ...rules,
   });
 
+  const companyId = url.pathname.split('/')[3];
   const { company } = await office.as(await office.addDriver({ companyId })).read('/me');
   expect(company.rules).toEqual(rules);
 });

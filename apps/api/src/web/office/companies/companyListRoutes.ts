@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { STANDARD_RULES } from '@fleet/domain';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database.ts';
 import type { CompanyRow } from '../../../platform/db/tables/people.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { idParams } from '../../../platform/http/schemas.ts';
 import { operatorsOnly } from '../access/guards.ts';
 import { formSchema, type FormState } from '../pages/forms.ts';
 import {
@@ -24,15 +22,12 @@ import { checkRegistration, CHOICE_NAMES, TIME_ZONES } from './companyForms.ts';
 /** No distraction rule suits every fleet: it depends on whether drivers navigate by phone. */
 const PRESELECTED = { speedingRule: STANDARD_RULES.speedingRule };
 
-const schemas = {
-  list: { querystring: listQuerySchema },
-  register: { ...formSchema, querystring: idParams },
-};
+const listSchema = { querystring: listQuerySchema };
 
 export const companyListRoutes: Routes = async (app, { db }) => {
   app.addHook('onRequest', operatorsOnly);
 
-  app.get(COMPANIES_PATH, { schema: schemas.list }, async ({ query }, reply) => {
+  app.get(COMPANIES_PATH, { schema: listSchema }, async ({ query }, reply) => {
     const list = await listCompanies(db, query);
     return showOfficePage(reply, 'companies/companiesPage', {
       title: 'Companies',
@@ -43,26 +38,26 @@ export const companyListRoutes: Routes = async (app, { db }) => {
   });
 
   app.get(`${COMPANIES_PATH}/new`, async (_request, reply) =>
-    showRegisterForm(reply, randomUUID(), { typed: PRESELECTED }),
+    showRegisterForm(reply, { typed: PRESELECTED }),
   );
 
-  app.post(COMPANIES_PATH, { schema: schemas.register }, async (request, reply) => {
-    const { administrator, query, body } = request;
+  app.post(COMPANIES_PATH, { schema: formSchema }, async (request, reply) => {
+    const { administrator, body } = request;
     const { values, form } = checkRegistration(body);
-    if (!values) return showRegisterForm(reply.code(400), query.id, form);
-    await registerCompany(db, administrator, query.id, values);
+    if (!values) return showRegisterForm(reply.code(400), form);
+    const companyId = await registerCompany(db, administrator, values);
     return redirectWithNotice(
       reply,
-      `${companyPath(query.id)}/administrators`,
-      'company_registered',
+      `${companyPath(companyId)}/administrators`,
+      'The company is registered. Now name its first administrator.',
     );
   });
 };
 
-function showRegisterForm(reply: FastifyReply, newId: string, form: FormState): Promise<string> {
+function showRegisterForm(reply: FastifyReply, form: FormState): Promise<string> {
   const page = { title: 'Register a company', section: 'companies' };
   const choices = { timeZones: TIME_ZONES, choiceNames: CHOICE_NAMES };
-  return showOfficePage(reply, 'companies/registerPage', { ...page, ...choices, newId, form });
+  return showOfficePage(reply, 'companies/registerPage', { ...page, ...choices, form });
 }
 
 function listCompanies(

@@ -9,6 +9,8 @@ export const formSchema = { body: z.record(z.string(), z.string()) };
 export interface FormState {
   typed: object;
   problems?: Record<string, string>;
+  /** What someone else has saved, when that is the problem. */
+  stored?: object;
 }
 
 type FormCheck<Values> = (typed: object) => { values?: Values; form: FormState };

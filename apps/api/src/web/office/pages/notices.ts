@@ -1,4 +1,15 @@
-import type { FastifyReply } from 'fastify';
+import { MINUTE_MS } from '@fleet/domain';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { Services } from '../../../platform/services.ts';
+import { sessionHashOf } from '../access/sessions.ts';
+
+declare module 'fastify' {
+  interface FastifyReply {
+    /** What the form did that this reply answers, or that led to this page. */
+    notice: string | null;
+  }
+}
 
 const NOTICES = {
   company_registered: 'The company is registered. Now name its first administrator.',
@@ -24,31 +35,51 @@ const NOTICES = {
 
 const noticesByKey = new Map(Object.entries(NOTICES));
 
-/** In an address, a notice would be shown again by Back, a bookmark or anyone's link. */
-const COOKIE = 'office-notice';
-const COOKIE_OPTIONS = { httpOnly: true, sameSite: 'lax', secure: 'auto', path: '/' } as const;
-const COOKIE_LIFE_SEC = 60;
+const LIFE_MS = MINUTE_MS;
 
-/** Ends a form by going to `path`, which then says what was done. */
+const querySchema = z.object({ done: z.uuid() });
+
+/** Ends a form by going to `path`, which says what was done. A notice never names a person. */
 export function redirectWithNotice(
   reply: FastifyReply,
   path: string,
-  notice: keyof typeof NOTICES,
+  notice: string | null,
 ): FastifyReply {
-  return leaveNoticeKey(reply, notice).redirect(path, 303);
+  reply.notice = noticesByKey.get(notice ?? '') ?? notice;
+  return reply.redirect(path, 303);
 }
 
-export function takeNotice(reply: FastifyReply): string | undefined {
-  return noticesByKey.get(takeNoticeKey(reply) ?? '');
-}
+/** An address holds only a ticket that works once, so Back, a bookmark or a link shows no notice. */
+export function deliverNotices(app: FastifyInstance, services: Services): void {
+  const { db, now, publicUrl } = services;
+  app.decorateReply('notice', null);
 
-export function leaveNoticeKey(reply: FastifyReply, key: string): FastifyReply {
-  return reply.setCookie(COOKIE, key, { ...COOKIE_OPTIONS, maxAge: COOKIE_LIFE_SEC });
-}
+  app.addHook('onSend', async (request, reply) => {
+    if (reply.statusCode !== 303 || !reply.notice) return;
+    const { ticket } = await db
+      .insertInto('notices')
+      .values({
+        sessionHash: sessionHashOf(services, request),
+        text: reply.notice,
+        expiresAt: new Date(now().getTime() + LIFE_MS),
+      })
+      .returning('ticket')
+      .executeTakeFirstOrThrow();
+    const next = new URL(String(reply.getHeader('location')), publicUrl);
+    next.searchParams.set('done', ticket);
+    reply.header('location', next.pathname + next.search + next.hash);
+  });
 
-/** Gives each notice once. */
-export function takeNoticeKey(reply: FastifyReply): string | undefined {
-  const key = reply.request.cookies[COOKIE];
-  if (key !== undefined) reply.clearCookie(COOKIE, COOKIE_OPTIONS);
-  return key;
+  app.addHook('onRequest', async (request, reply) => {
+    const ticket = querySchema.safeParse(request.query).data?.done;
+    if (!ticket) return;
+    const notice = await db
+      .deleteFrom('notices')
+      .where('ticket', '=', ticket)
+      .where('sessionHash', '=', sessionHashOf(services, request))
+      .where('expiresAt', '>', now().toISOString())
+      .returning('text')
+      .executeTakeFirst();
+    reply.notice = notice?.text ?? null;
+  });
 }

@@ -1,7 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { isOperator } from '../../../people/administrators.ts';
 import { companyPath } from '../paths.ts';
-import { takeNotice } from './notices.ts';
 import * as wording from './wording.ts';
 
 export const OFFICE_STYLESHEETS = ['frame', 'controls', 'lists', 'ticks'].map(
@@ -24,7 +23,7 @@ export function showOfficePage(
     company,
     companyPath: company && companyPath(company.id),
     waitingDisputes,
-    notice: takeNotice(reply),
+    notice: reply.notice,
     wording,
     ...values,
   });

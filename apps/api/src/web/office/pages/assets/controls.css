@@ -145,3 +145,16 @@ h2 + .field {
   background: var(--line);
   color: var(--text-soft);
 }
+
+/* A quick server draws the next page between the halves of a double click. */
+main:has(.notice),
+[method='post'] button {
+  animation: ignore-clicks 0.5s;
+}
+
+@keyframes ignore-clicks {
+  from,
+  to {
+    pointer-events: none;
+  }
+}
