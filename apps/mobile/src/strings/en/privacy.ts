@@ -40,7 +40,7 @@ export const privacy = {
     },
     administrators: {
       title: 'Administrators',
-      sees: 'Your name, e-mail address, employee number, role and team, and whether you have set the app up.',
+      sees: 'Your name, e-mail address, employee number, language, role and team, and whether you have set the app up.',
     },
     services: {
       title: 'The operator and the map',

@@ -45,7 +45,7 @@ export const privacy: Catalogue['privacy'] = {
     },
     administrators: {
       title: 'Les administrateurs',
-      sees: 'Votre nom, votre adresse e-mail, votre matricule, votre rôle, votre équipe, et si vous avez configuré l’application.',
+      sees: 'Votre nom, votre adresse e-mail, votre matricule, votre langue, votre rôle, votre équipe, et si vous avez configuré l’application.',
     },
     services: {
       title: 'L’exploitant et la carte',

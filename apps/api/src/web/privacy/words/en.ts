@@ -40,7 +40,7 @@ export const en: PrivacyWords = {
       {
         title: 'What is collected',
         points: [
-          'From your company: your name, e-mail address, employee number, role and team.',
+          'From your company: your name, e-mail address, employee number, language, role and team.',
           'From you: your vehicles and plates, alias, working hours and other settings, the challenges that you join, your trips’ purposes and notes, and your corrections, disputes, prize claims, mileage and requests for help.',
           'During a trip, even when the app is closed: your precise location, speed and acceleration, whether you are driving or walking, whether the screen is unlocked, and whether you are on a call, hands-free or not. Each trip also carries its time zone and the phone’s model and system.',
           'From these, the server works out your routes, driving events, scores, challenge results, coaching tips and goals. It also notes when you sign in or read a tip, and whether your phone is ready to record.',
@@ -57,7 +57,7 @@ export const en: PrivacyWords = {
           'If you dispute an event, your managers see your name, your reason and that event’s kind, time and measurements, but never the place. If they accept it, the change in a challenge can show them which entry is yours. If no manager may decide, it goes to the administrators, or else to whoever runs the server.',
           'If you submit a month’s business mileage, your managers see your name, e-mail address and employee number, and each vehicle’s name, plate and total, with any correction and its reason.',
           'If you ask for help, your managers see your name, the tip’s topic and advice, and your weekly figures from that week until you stop. They see no trip and no place.',
-          'Administrators see your name, e-mail address, employee number, role and team, and whether you are invited, set up or deactivated.',
+          'Administrators see your name, e-mail address, employee number, language, role and team, and whether you are invited, set up or deactivated.',
           'Whoever runs the server can read its database and backups.',
         ],
       },

@@ -10,7 +10,7 @@ export const fr: PrivacyWords = {
       {
         title: 'Ce qui est collecté',
         points: [
-          'Auprès de votre entreprise\u00A0: votre nom, votre adresse e-mail, votre matricule, votre rôle et votre équipe.',
+          'Auprès de votre entreprise\u00A0: votre nom, votre adresse e-mail, votre matricule, votre langue, votre rôle et votre équipe.',
           'Auprès de vous\u00A0: vos véhicules et leurs plaques, votre pseudo, vos horaires de travail et autres réglages, les défis auxquels vous participez, le motif et le mémo de vos trajets, vos corrections, contestations, prix réclamés, distances déclarées et demandes d’aide.',
           'Pendant un trajet, même quand l’application est fermée\u00A0: votre position exacte, votre vitesse et vos accélérations, si vous roulez ou marchez, si l’écran est déverrouillé et si un appel est en cours, en mains libres ou non. Chaque trajet porte aussi son fuseau horaire, ainsi que le modèle et le système du téléphone.',
           'Le serveur en déduit vos itinéraires, événements de conduite, notes, résultats aux défis, conseils et objectifs. Il retient aussi quand vous vous connectez ou lisez un conseil, et si votre téléphone est prêt à enregistrer.',
@@ -27,7 +27,7 @@ export const fr: PrivacyWords = {
           'Si vous contestez un événement, vos responsables voient votre nom, votre motif, ainsi que la nature, l’heure et les mesures de cet événement, mais jamais le lieu. S’ils acceptent, le changement dans un défi peut leur révéler quelle ligne est la vôtre. Si aucun responsable ne peut trancher, la contestation va aux administrateurs ou, à défaut, à ceux qui exploitent le serveur.',
           'Si vous déclarez la distance professionnelle d’un mois, vos responsables voient votre nom, votre adresse e-mail et votre matricule, ainsi que le nom, la plaque et le total de chaque véhicule, avec toute correction et son motif.',
           'Si vous demandez de l’aide, vos responsables voient votre nom, le thème et le conseil, puis vos chiffres hebdomadaires, de cette semaine-là jusqu’à ce que vous arrêtiez. Ils ne voient ni trajet ni lieu.',
-          'Les administrateurs voient votre nom, votre adresse e-mail, votre matricule, votre rôle, votre équipe, et si votre compte est invité, configuré ou désactivé.',
+          'Les administrateurs voient votre nom, votre adresse e-mail, votre matricule, votre langue, votre rôle, votre équipe, et si votre compte est invité, configuré ou désactivé.',
           'Ceux qui exploitent le serveur peuvent lire sa base de données et ses sauvegardes.',
         ],
       },
