@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, sliceSamples } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { toUpload, uploadDrive } from '../../dev/uploadDrive.ts';
 import { aContest, AFTER_THE_END } from '../../test/aContest.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
@@ -36,37 +36,93 @@ async function aDriverWithTwoPhones() {
   };
 }
 
-test('a trip deleted before it is scored counts, and its samples go at once', async () => {
-  const driver = await aDriverWithTwoPhones();
-  const trip = await driver.send(WHOLE);
+/** A truck is speeding all the way, and a car is not. */
+function slowDownTrucks() {
+  const limitFor = (type) => ({ kmh: type === 'truck' ? 30 : 100, source: 'road' });
+  backend.setContext({ speedLimits: async (track, type) => track.map(() => limitFor(type)) });
+}
 
-  await driver.delete(trip);
+function chunksOf({ id }) {
+  return backend.db.selectFrom('tripChunks').select('seq').where('tripId', '=', id).execute();
+}
 
-  const chunks = backend.db.selectFrom('tripChunks').where('tripId', '=', trip.id);
-  expect(await chunks.select('seq').execute()).toEqual([]);
-  expect(await driver.entry()).toMatchObject(ALL_OF_IT);
-});
+describe('a trip that is deleted before it is scored', () => {
+  test('is gone for its driver at once', async () => {
+    const driver = await aDriverWithTwoPhones();
+    const trip = await driver.send(WHOLE);
 
-test('a trip deleted before it is scored counts for what no other phone recorded', async () => {
-  const driver = await aDriverWithTwoPhones();
-  await driver.record(GOOD_PART);
+    await driver.delete(trip);
 
-  await driver.delete(await driver.send([0, 6]));
-
-  expect(await driver.entry()).toMatchObject({
-    ...ALL_OF_IT,
-    score: expect.closeTo((10 * 8) / 12, 0),
+    const { phone } = driver;
+    expect((await phone.get(`/trips/${trip.id}`)).status).toBe(410);
+    expect(await phone.read('/trips')).toMatchObject({ trips: [], deletedTripIds: [trip.id] });
+    expect((await phone.read('/trips/history')).trips).toEqual([]);
   });
-});
 
-test('a trip that cannot be scored is still deleted, and is set aside', async () => {
-  const driver = await aDriverWithTwoPhones();
-  backend.setContext({ weather: () => Promise.reject(new Error('Down')) });
+  test('is scored by the worker, which then erases its samples', async () => {
+    const driver = await aDriverWithTwoPhones();
+    const trip = await driver.send(WHOLE);
 
-  const { status } = await driver.delete(await driver.send(WHOLE));
+    await driver.delete(trip);
 
-  expect(status).toBe(200);
-  expect(await driver.entry()).toMatchObject({ score: null, setAsideShare: 1 });
+    expect((await driver.phone.read(driver.path)).entry.score).toBeNull();
+    expect(await driver.entry()).toMatchObject(ALL_OF_IT);
+    expect(await chunksOf(trip)).toEqual([]);
+  });
+
+  test('counts though it is deleted twice', async () => {
+    const driver = await aDriverWithTwoPhones();
+    const trip = await driver.send(WHOLE);
+
+    await driver.delete(trip);
+    await driver.delete(trip);
+
+    expect(await driver.entry()).toMatchObject(ALL_OF_IT);
+  });
+
+  test('counts though it is deleted through a copy that never left its phone', async () => {
+    const driver = await aDriverWithTwoPhones();
+    const trip = await driver.send(WHOLE);
+    const { startAt, endAt, distanceKm } = await driver.phone.read(`/trips/${trip.id}`);
+
+    await driver.phone.call('DELETE', `/trips/${randomUUID()}`, { startAt, endAt, distanceKm });
+
+    expect(await driver.entry()).toMatchObject(ALL_OF_IT);
+    expect(await chunksOf(trip)).toEqual([]);
+  });
+
+  test('counts for what no other phone recorded', async () => {
+    const driver = await aDriverWithTwoPhones();
+    await driver.record(GOOD_PART);
+
+    await driver.delete(await driver.send([0, 6]));
+
+    expect(await driver.entry()).toMatchObject({
+      ...ALL_OF_IT,
+      score: expect.closeTo((10 * 8) / 12, 0),
+    });
+  });
+
+  test('is erased and set aside if its analysis fails', async () => {
+    const driver = await aDriverWithTwoPhones();
+    backend.setContext({ weather: () => Promise.reject(new Error('Down')) });
+    const trip = await driver.send(WHOLE);
+
+    await driver.delete(trip);
+
+    expect(await driver.entry()).toMatchObject({ score: null, setAsideShare: 1 });
+    expect(await chunksOf(trip)).toEqual([]);
+  });
+
+  test('is erased without waiting if no challenge can cover it', async () => {
+    const driver = await aDriverWithTwoPhones();
+    await driver.freeze();
+    const trip = await driver.send(WHOLE);
+
+    await driver.delete(trip);
+
+    expect(await chunksOf(trip)).toEqual([]);
+  });
 });
 
 test.each([
@@ -135,18 +191,32 @@ test('after the end, marking that part changes nothing', async () => {
   expect(await driver.entry()).toMatchObject(ALL_OF_IT);
 });
 
-test('after the end, an older trip counts though it is marked before it is scored', async () => {
+test('after the end, a mark on an older trip must be sent again once it is scored', async () => {
   const driver = await aDriverWithTwoPhones();
   backend.setClock(AFTER_THE_END);
+  const trip = await driver.send(WHOLE);
 
-  await driver.mark(await driver.send(WHOLE));
+  expect((await driver.mark(trip)).status).toBe(503);
+  await backend.finishJobs();
+  expect((await driver.mark(trip)).status).toBe(200);
 
   expect(await driver.entry()).toMatchObject(ALL_OF_IT);
 });
 
+test('after the end, calling a truck a car does not drop a trip that awaits scores', async () => {
+  slowDownTrucks();
+  const { driver, phone, send, entry } = await aDriverWithTwoPhones();
+  const truck = await backend.addVehicle(driver, { type: 'truck' });
+  backend.setClock(AFTER_THE_END);
+  await send(GOOD_PART);
+
+  await phone.patch(`/vehicles/${truck.id}`, { type: 'car' });
+
+  expect((await entry()).score).toBe(0);
+});
+
 test('after the end, calling a truck a car does not undo its speeding', async () => {
-  const limitFor = (type) => ({ kmh: type === 'truck' ? 30 : 100, source: 'road' });
-  backend.setContext({ speedLimits: async (track, type) => track.map(() => limitFor(type)) });
+  slowDownTrucks();
   const { driver, phone, record, entry } = await aDriverWithTwoPhones();
   const truck = await backend.addVehicle(driver, { type: 'truck' });
   const { id } = await record(GOOD_PART);

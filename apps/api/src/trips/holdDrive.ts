@@ -2,33 +2,27 @@ import type { TripExtent } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { VehicleKey } from '../people/vehicles/vehicles.ts';
 import type { Db } from '../platform/db/database.ts';
-import type { TripKey } from '../platform/db/tables/trips.ts';
-import type { Services } from '../platform/services.ts';
+import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
 import {
-  endedChallengesOf,
   holdAsSetAside,
   holdInEndedChallenges,
   holdThroughDeletion,
-  mayYetCount,
+  mayAnyYetCount,
 } from '../progress/challenges/holdTrips.ts';
 import { knownWaypoints, readDrive } from './copies/readDrive.ts';
 import { LEAST_STRETCH_M } from './copies/recording.ts';
 import { metresOutside, periodOf } from './copies/waypoints.ts';
-import { findTrip } from './readTrip.ts';
-import { scoreWaitingTrips } from './scoring/scoreWaitingTrips.ts';
+import { readTrip } from './readTrip.ts';
 
 // A change to one recording can cut, erase or bring in the others of its drive. So challenges hold
 // them all, once each has its scores.
 
+export type DeletedTrip = TripKey & TripExtent & Pick<TripRow, 'waypoints' | 'receivedAt'>;
+
 /** Comes before a driver's edit of a trip, so that it moves no entry that has settled. */
-export async function holdEditedDrive(services: Services, key: TripKey): Promise<void> {
-  const { db, now } = services;
-  if ((await endedChallengesOf(db, key.userId, now())).length === 0) return;
-  const trip = await findTrip(db, key);
-  if (!trip) return;
-  await scoreWaitingTrips(services, trip);
-  const tripIds = (await readDrive(db, trip)).trips.map(({ id }) => id);
-  await holdInEndedChallenges(db, { userId: key.userId, tripIds }, now());
+export async function holdEditedDrive(trx: Db, key: TripKey, now: Date): Promise<void> {
+  const { rows } = await readDrive(trx, await readTrip(trx, key));
+  await holdInEndedChallenges(trx, { userId: key.userId, tripIds: rows.map(({ id }) => id) }, now);
 }
 
 /** The same before a vehicle's trips are scored again, by the speed limits of another type. */
@@ -39,38 +33,23 @@ export function holdTripsInVehicle(trx: Db, { userId, id }: VehicleKey, now: Dat
   return holdInEndedChallenges(trx, { userId, tripIds }, now);
 }
 
-/** The samples are about to go, so there is no waiting for a worker. */
-export async function scoreBeforeDeletion(
-  services: Services,
-  key: TripKey,
-  unsent?: TripExtent | null,
-): Promise<void> {
-  const { db, now } = services;
-  const trip = (await findTrip(db, key)) ?? (unsent && { ...key, ...unsent });
-  if (trip && (await mayYetCount(db, trip, now()))) await scoreWaitingTrips(services, trip);
+export async function lacksScoresToHold(trx: Db, trip: DeletedTrip, now: Date): Promise<boolean> {
+  const { rows } = await readDrive(trx, trip);
+  const isWaiting = rows.some(({ analysisStatus }) => analysisStatus === 'analysing');
+  return isWaiting && mayAnyYetCount(trx, trip.userId, [trip, ...rows], now);
 }
 
-/** Comes first in the transaction that deletes a trip. */
-export async function holdDeletedDrive(
-  trx: Db,
-  key: TripKey,
-  now: Date,
-  unsent?: TripExtent | null,
-): Promise<void> {
-  const stored = await findTrip(trx, key);
-  const trip = stored ?? (unsent && { ...key, ...unsent, waypoints: [], receivedAt: now });
-  if (!trip) return;
+/** Comes first in the transaction that erases a trip. */
+export async function holdDeletedDrive(trx: Db, trip: DeletedTrip, now: Date): Promise<void> {
+  const { userId, tripId, startAt, receivedAt } = trip;
   const drive = await readDrive(trx, trip);
-  const recordings = [trip, ...drive.trips.map(({ row }) => row)];
-  const covered = await Array.fromAsync(recordings, (row) => mayYetCount(trx, row, now));
-  if (!covered.includes(true)) return;
+  if (!(await mayAnyYetCount(trx, userId, [trip, ...drive.rows], now))) return;
 
   const scored = drive.trips.filter(({ row }) => row.analysisStatus === 'scored');
-  await holdThroughDeletion(trx, { userId: key.userId, tripIds: scored.map(({ id }) => id) });
+  await holdThroughDeletion(trx, { userId, tripIds: scored.map(({ id }) => id) });
 
   const accountedFor = [...scored, ...drive.deleted].map(({ waypoints }) => periodOf(waypoints));
   const metres = metresOutside(knownWaypoints(trip), accountedFor);
   if (metres < LEAST_STRETCH_M) return;
-  const { startAt, receivedAt } = trip;
-  await holdAsSetAside(trx, { ...key, startAt, receivedAt, distanceKm: metres / 1000 });
+  await holdAsSetAside(trx, { userId, tripId, startAt, receivedAt, distanceKm: metres / 1000 });
 }

@@ -21,7 +21,7 @@ import type { Routes } from '../platform/http/Routes.ts';
 import { asOfQuery, idParams, replies } from '../platform/http/schemas.ts';
 import { deleteTrip } from './deleteTrip.ts';
 import { assignVehicle, denyRides, retryAnalysis, setExclusion } from './editTrip.ts';
-import { holdEditedDrive, scoreBeforeDeletion } from './holdDrive.ts';
+import { holdEditedDrive } from './holdDrive.ts';
 import { readHistoryPage } from './readHistory.ts';
 import { readTrip } from './readTrip.ts';
 import { CHANGES_PER_PAGE, readTripPage } from './readTripPage.ts';
@@ -70,16 +70,16 @@ const schemas = {
   retry: { ...oneTrip, summary: 'Analyse a failed trip again' },
 };
 
-export const tripRoutes: Routes = async (app, services) => {
-  const { db, now } = services;
-
+export const tripRoutes: Routes = async (app, { db, now }) => {
   /** For an edit that can change what a trip counts for. */
-  async function editCounting(
+  function editCounting(
     request: FastifyRequest<{ Params: { id: string } }>,
     edit: (trx: Db) => Promise<Trip>,
   ): Promise<Trip> {
-    await holdEditedDrive(services, keyOf(request));
-    return editOnce(db, request, edit);
+    return editOnce(db, request, async (trx) => {
+      await holdEditedDrive(trx, keyOf(request), now());
+      return edit(trx);
+    });
   }
 
   app.get('/trips', { schema: schemas.page }, ({ user, query }) =>
@@ -97,7 +97,6 @@ export const tripRoutes: Routes = async (app, services) => {
   app.get('/trips/:id', { schema: schemas.read }, (request) => readTrip(db, keyOf(request)));
 
   app.delete('/trips/:id', { schema: schemas.delete }, async (request) => {
-    await scoreBeforeDeletion(services, keyOf(request), request.body);
     await editOnce(db, request, (trx) => deleteTrip(trx, keyOf(request), now(), request.body));
     return { deletedId: request.params.id };
   });

@@ -36,6 +36,7 @@ export const ERROR_STATUS = {
   // Not 4xx, after which an app marks its trip failed or drops its edit.
   update_required: 501,
   chunk_too_new: 501,
+  not_scored_yet: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

@@ -1,8 +1,9 @@
 import { HOUR_MS, settledBefore } from '@fleet/domain';
 import { sql, type Expression, type Insertable, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
-import type { ChallengeRow, ChallengeTables } from '../../platform/db/tables/challenges.ts';
+import type { ChallengeTables } from '../../platform/db/tables/challenges.ts';
 import type { TripRow } from '../../platform/db/tables/trips.ts';
+import { ApiError } from '../../platform/http/ApiError.ts';
 import { COUNTED_COLUMNS, countedTrips } from './countedTrips.ts';
 import { unfinalChallengesOf } from './recountEntries.ts';
 
@@ -20,13 +21,16 @@ type UnscoredTrip = Pick<
 >;
 
 /** Whether the driver has entered makes no difference, since they can join at any time. */
-export async function mayYetCount(
+export async function mayAnyYetCount(
   db: Db,
-  { userId, startAt }: Pick<TripRow, 'userId' | 'startAt'>,
+  userId: string,
+  trips: Pick<TripRow, 'startAt'>[],
   now: Date,
 ): Promise<boolean> {
-  const condition = isCoverable(sql.val(userId), sql`${startAt}::timestamptz`, now);
-  const { rows } = await sql`select where ${condition}`.execute(db);
+  const { rows } = await sql`
+    select from unnest(${trips.map(({ startAt }) => startAt)}::timestamptz[]) as start_at
+    where ${isCoverable(sql.val(userId), sql`start_at`, now)}
+  `.execute(db);
   return rows.length > 0;
 }
 
@@ -48,25 +52,32 @@ export async function holdAsSetAside(trx: Db, trip: UnscoredTrip): Promise<void>
     .execute();
 }
 
-/** Those that the driver entered, and whose results are not final yet. */
-export function endedChallengesOf(db: Db, userId: string, now: Date): Promise<ChallengeRow[]> {
-  return unfinalChallengesOf(db, userId).where('endsAt', '<=', now.toISOString()).execute();
-}
-
 /** Has ended challenges go on counting the trips as they are now, but for those of the last hours. */
 export async function holdInEndedChallenges(
-  db: Db,
+  trx: Db,
   { userId, tripIds }: OwnTrips,
   now: Date,
 ): Promise<void> {
-  for (const challenge of await endedChallengesOf(db, userId, now)) {
-    await sql`
-      insert into held_trips (user_id, challenge_id, ${COUNTED_COLUMNS})
-      select ${userId}, ${challenge.id}, * from ${countedTrips(userId, challenge.id)} as trip
-      where trip_id = any(${tripIds})
-        and start_at >= ${challenge.startsAt} and start_at < ${settledBefore(challenge, now)}
-      on conflict do nothing
-    `.execute(db);
+  const ended = unfinalChallengesOf(trx, userId).where('endsAt', '<=', now.toISOString());
+  for (const challenge of await ended.execute()) {
+    const { rows: unscored } = await sql`
+      with newly_held as (
+        insert into held_trips (user_id, challenge_id, ${COUNTED_COLUMNS})
+        select ${userId}, ${challenge.id}, * from ${countedTrips(userId, challenge.id)} as trip
+        where trip_id = any(${tripIds})
+          and start_at >= ${challenge.startsAt} and start_at < ${settledBefore(challenge, now)}
+        on conflict do nothing
+        returning user_id, trip_id
+      )
+      select from trips where (user_id, id) in (table newly_held) and status = 'analysing'
+    `.execute(trx);
+    // Such a trip would count for nothing. The phone keeps its edit, and soon sends it again.
+    if (unscored.length > 0) {
+      throw new ApiError(
+        'not_scored_yet',
+        'A challenge awaits this trip’s scores. Try again soon.',
+      );
+    }
   }
 }
 
@@ -78,6 +89,7 @@ export async function forgetHeldTrips(db: Db, now: Date): Promise<void> {
   `.execute(db);
 }
 
+/** Whether the instant is in a challenge that is not final, or in one that may yet be published. */
 function isCoverable(
   userId: Expression<string>,
   startAt: Expression<string>,

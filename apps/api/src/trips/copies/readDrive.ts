@@ -8,6 +8,8 @@ export type Span = Pick<TripRow, 'userId' | 'startAt' | 'endAt'>;
 
 export interface Drive {
   /** In order of arrival. */
+  rows: TripRow[];
+  /** Those of them that can be compared yet, or that the driver has made a choice for. */
   trips: (Recording & { row: TripRow })[];
   deleted: Recording[];
 }
@@ -42,7 +44,7 @@ export async function readDrive(db: Db, span: Span): Promise<Drive> {
       canCount: row.analysisStatus !== 'failed' && !awaitsItsPlaces(row),
       fixedLeftOut: row.hasSamples ? undefined : row.leftToCopies,
     }));
-  return { trips, deleted: await readDeleted(db, span) };
+  return { rows, trips, deleted: await readDeleted(db, span) };
 }
 
 /** With no track to go by, a trip's times and distance. */
@@ -79,7 +81,7 @@ async function readDeleted(db: Db, span: Span): Promise<Recording[]> {
 }
 
 /** The earliest start lets an index bound the search. */
-export function overlaps({ userId, startAt, endAt }: Span): Expression<boolean> {
+function overlaps({ userId, startAt, endAt }: Span): Expression<boolean> {
   const earliestStart = new Date(Date.parse(startAt) - MAX_TRIP_MS);
   return sql`user_id = ${userId}
     and start_at >= ${earliestStart} and start_at < ${endAt} and end_at > ${startAt}`;

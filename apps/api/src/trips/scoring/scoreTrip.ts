@@ -8,6 +8,7 @@ import type { TripKey, TripRow } from '../../platform/db/tables/trips.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 import type { Services } from '../../platform/services.ts';
 import { waypointsOf } from '../copies/waypoints.ts';
+import { finishDeletions } from '../deleteTrip.ts';
 import { findTrip } from '../readTrip.ts';
 import { fillInWeather } from '../weather/fillInWeather.ts';
 import { loadSamples } from './loadSamples.ts';
@@ -24,7 +25,9 @@ const payloadSchema = z.object({ userId: z.uuid(), tripId: z.uuid() });
 
 export const scoreTrip: Task = async (services, payload, { job }) => {
   try {
-    await tryScoring(services, payloadSchema.parse(payload), job);
+    const key = payloadSchema.parse(payload);
+    await tryScoring(services, key, job);
+    await finishDeletions(services.db, key.userId, services.now());
   } catch (cause) {
     throw isDatabaseOutage(cause) ? new Error(`${OUTAGE}: ${cause.message}`, { cause }) : cause;
   }
@@ -41,12 +44,6 @@ async function tryScoring(services: Services, key: TripKey, job: Job): Promise<v
   if (!trip) return;
   // Giving up is an attempt of its own, so it happens even if the analysis kills the process.
   if (isGivenUp(job)) return storeFailure(db, key, now());
-  await scoreNow(services, trip);
-}
-
-export async function scoreNow(services: Services, trip: TripRow): Promise<void> {
-  const { db, now } = services;
-  const key = { userId: trip.userId, tripId: trip.id };
   const samples = await loadSamples(db, trip);
   if (!samples) return storeFailure(db, key, now());
   const scoring = await analyse(services, trip, samples);

@@ -20,9 +20,9 @@ import { refuseOversizedTrip } from '../tripSize.ts';
 /** Makes a trip of its chunks and queues its analysis. A repeat only reports the status. */
 export function endTrip(db: Db, key: TripKey, end: TripEnd, now: Date): Promise<TripStatus> {
   return withUserLock(db, key.userId, async (trx) => {
+    if (await isTripDeleted(trx, key)) throw tripDeleted();
     const trip = await findTrip(trx, key);
     if (trip) return trip.status;
-    if (await isTripDeleted(trx, key)) throw tripDeleted();
 
     await checkChunks(trx, key, end.chunkCount);
     await spendQuotaOnRow(trx, key.userId);

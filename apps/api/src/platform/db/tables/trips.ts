@@ -10,6 +10,7 @@ import type {
   Traffic,
   TransitReason,
   Trip,
+  TripExtent,
   Unmeasured,
   Weather,
 } from '@fleet/domain';
@@ -106,7 +107,11 @@ export interface TripTables {
     size: ChunkSize | null;
   };
   /** Tells the user's other phones, and keeps a late upload from bringing the trip back. */
-  deletedTrips: TripKey & { revision: number };
+  deletedTrips: TripKey & {
+    revision: number;
+    /** Its times and distance, while its erasure waits for the scores that challenges will keep. */
+    waitingExtent: Json<TripExtent> | null;
+  };
   /** Keeps another phone's recording from bringing a deleted drive back. It holds no place. */
   deletedDrives: TripKey & {
     receivedAt: Instant;
