@@ -29,7 +29,7 @@ async function start({
   await requireFreePort(host, metroPort, '--metro-port');
   const samples = drive === undefined ? null : await readDrive(userPath(drive));
 
-  console.log('Starting. The first time, the demo company’s trips are uploaded and scored.');
+  console.log('Starting. The first time, it takes about half a minute to make the demo company.');
   const previewUrl = `http://localhost:${previewPort}/`;
   const backend = await startDevBackend({
     databaseUrl: devDatabaseUrl(),
@@ -58,7 +58,7 @@ function welcome(
 Fleet Driving Analysis is running. Ctrl-C stops it.
 
   App preview  ${previewUrl}
-  Back office  ${url}/admin
+  Web pages    ${url}/admin
   Mailbox      ${mailboxUrl}
   Fleet API    ${url}/openapi.json
   Metro        port ${metroPort}, for npm run ios and npm run android
@@ -67,10 +67,13 @@ Open the preview, press "Sign in" and give one of these addresses.
 The code arrives in the mailbox beside the phone.
 
   ${demoEmails.driver}   a driver with twelve weeks of trips
-  ${demoEmails.manager}  a fleet manager
+  ${demoEmails.askedForHelp}    a driver who has asked for help
+  ${demoEmails.unmeasured}   a driver whose phone cannot measure distraction
   ${demoEmails.newcomer}      a driver on their first day
+  ${demoEmails.manager}  the manager of all three depots
+  ${demoEmails.teamManager}    the manager of one depot, who does not drive
 
-The back office takes these, with a code from the same mailbox.
+The web pages show both managers their report, and these two the back office.
 
   ${demoEmails.administrator}     the demo company’s administrator
   ${demoEmails.operator}  an operator, who registers companies

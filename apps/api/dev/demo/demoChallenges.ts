@@ -1,88 +1,79 @@
-import { randomUUID } from 'node:crypto';
-import { addDays, type ChallengeForm, type IsoDate } from '@fleet/domain';
-import type { Db } from '../../src/platform/db/database.ts';
-import type { UserRow } from '../../src/platform/db/tables/people.ts';
-import { cancelChallenge } from '../../src/progress/challenges/closeChallenge.ts';
-import { joinChallenge } from '../../src/progress/challenges/joinChallenge.ts';
-import type { Caller } from '../../src/progress/challenges/readChallenges.ts';
-import { createChallenge } from '../../src/progress/challenges/saveChallenge.ts';
-import { DEMO_EMAILS } from './demoPeople.ts';
+import type { ChallengeForm } from '@fleet/domain';
+import { PHONE_FREE_WEEKS } from './demoDrives.ts';
 
-type DemoChallenge = Pick<ChallengeForm, 'title' | 'metric' | 'minDistanceKm' | 'rewardText'> & {
+export type DemoChallenge = Pick<
+  ChallengeForm,
+  'title' | 'metric' | 'minDistanceKm' | 'rewardText'
+> & {
   /** The first and the last, counted from the current week. */
   weeks: [number, number];
-  story: 'all join' | 'left for the demo driver to join' | 'cancelled' | 'draft';
+  /** The team's manager makes it for that team alone. */
+  madeBy: 'manager' | 'teamManager';
+  story: 'many join' | 'left for the demo driver to join' | 'prize claimed' | 'cancelled' | 'draft';
 };
 
-const DEMO_CHALLENGES: DemoChallenge[] = [
+export const DEMO_CHALLENGES: DemoChallenge[] = [
+  {
+    title: 'Steady hands',
+    metric: 'safety',
+    minDistanceKm: 100,
+    rewardText: 'A weekend away for two',
+    weeks: [-11, -9],
+    madeBy: 'manager',
+    story: 'prize claimed',
+  },
   {
     title: 'Eyes on the road',
     metric: 'distraction',
-    minDistanceKm: 150,
+    minDistanceKm: 80,
     rewardText: 'Dinner for two at the Old Mill',
-    weeks: [-8, -5],
-    story: 'all join',
+    weeks: PHONE_FREE_WEEKS,
+    madeBy: 'teamManager',
+    story: 'many join',
   },
   {
     title: 'Smooth operator',
-    metric: 'safety',
-    minDistanceKm: 150,
+    metric: 'smooth',
+    minDistanceKm: 80,
     rewardText: 'An extra day of holiday for the winner',
-    weeks: [-3, 2],
-    story: 'all join',
+    weeks: [-2, 2],
+    madeBy: 'manager',
+    story: 'many join',
   },
   {
     title: 'Phone-free month',
     metric: 'distraction',
-    minDistanceKm: 100,
+    minDistanceKm: 40,
     rewardText: 'A £50 voucher',
     weeks: [-1, 2],
+    madeBy: 'teamManager',
     story: 'left for the demo driver to join',
   },
   {
     title: 'All-round cup',
     metric: 'combined',
-    minDistanceKm: 300,
+    minDistanceKm: 322,
     rewardText: 'The cup, and first pick of the new vans',
     weeks: [3, 8],
-    story: 'all join',
+    madeBy: 'manager',
+    story: 'many join',
   },
   {
     title: 'Depot derby',
     metric: 'combined',
-    minDistanceKm: 100,
+    minDistanceKm: 80,
     rewardText: 'Breakfast on the company',
-    weeks: [-10, -9],
+    weeks: [-16, -15],
+    madeBy: 'teamManager',
     story: 'cancelled',
   },
   {
     title: 'Gentle braking fortnight',
     metric: 'safety',
-    minDistanceKm: 100,
+    minDistanceKm: 80,
     rewardText: '',
     weeks: [9, 10],
+    madeBy: 'manager',
     story: 'draft',
   },
 ];
-
-/** `manager.now` is before the first of them starts. */
-export async function addDemoChallenges(
-  db: Db,
-  manager: Caller,
-  drivers: UserRow[],
-  thisMonday: IsoDate,
-): Promise<void> {
-  const colleagues = drivers.filter(({ email }) => email !== DEMO_EMAILS.driver);
-  for (const { weeks, story, ...form } of DEMO_CHALLENGES) {
-    const id = randomUUID();
-    const [firstMonday, lastMonday] = weeks.map((week) => addDays(thisMonday, week * 7));
-    const dates = { startDate: firstMonday, endDate: addDays(lastMonday, 6) };
-    const isDraft = story === 'draft';
-    await createChallenge(db, manager, id, { ...form, ...dates, maxSetAsideShare: 0.2, isDraft });
-    if (story === 'draft') continue;
-
-    const entrants = story === 'left for the demo driver to join' ? colleagues : drivers;
-    for (const user of entrants) await joinChallenge(db, { user, now: manager.now }, id);
-    if (story === 'cancelled') await cancelChallenge(db, manager, id);
-  }
-}

@@ -1,88 +1,63 @@
-import {
-  addDays,
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  startOfDay,
-  type IsoDate,
-  type Weather,
-} from '@fleet/domain';
-import { aCommute, DRIVING_STYLES, seededRandom, type Drive, type Habits } from '@fleet/drives';
-import type { TripContextSource } from '../../src/platform/TripContextSource.ts';
-import { DEMO_COMPANY, type DemoDriver } from './demoPeople.ts';
+import { addDays, HOUR_MS, MINUTE_MS, startOfDay } from '@fleet/domain';
+import { aCommute, seededRandom, type Drive, type Habits, type Random } from '@fleet/drives';
+import { DEMO_COMPANY } from './demoPeople.ts';
+import type { DemoWeek } from './demoWeeks.ts';
 
-/** A driver makes the first `tripsAWeek` of these. Day 0 is Monday. */
+/** The seed of a road that is driven twice a week, and whose junction keeps catching the driver out. */
+const USUAL_ROAD = 49;
+
+/**
+ * A driver makes the first `tripsAWeek` of these. Day 0 is Monday. Each hour is light all year or
+ * dark all year, so that a trip can be copied to any week.
+ */
 const WEEKLY_ROUND = [
-  { day: 0, hour: 5, minutes: 55, queues: 0 },
-  { day: 3, hour: 13, minutes: 40, queues: 0 },
-  { day: 1, hour: 8.5, minutes: 14, queues: 14 },
-  { day: 1, hour: 14, minutes: 45, queues: 0 },
-  { day: 2, hour: 10, minutes: 35, queues: 0 },
-  { day: 3, hour: 17, minutes: 14, queues: 14 },
-  { day: 4, hour: 22, minutes: 30, queues: 0 },
-  { day: 5, hour: 11, minutes: 35, queues: 0 },
+  { day: 0, hour: 3.25, minutes: 32, queues: 0 },
+  { day: 1, hour: 8.5, minutes: 5, queues: 10 },
+  { day: 1, hour: 14, minutes: 18, queues: 0, road: USUAL_ROAD },
+  { day: 2, hour: 10, minutes: 26, queues: 0 },
+  { day: 3, hour: 12.5, minutes: 18, queues: 0, road: USUAL_ROAD },
+  { day: 4, hour: 22, minutes: 9, queues: 0 },
+  { day: 5, hour: 11, minutes: 14, queues: 0 },
 ];
 
-/** One entry a day, over and over. Eleven, so that each weekday gets every kind in turn. */
-const WEATHER_CYCLE: Weather[] = [
-  'clear',
-  'clear',
-  'rain',
-  'clear',
-  'fog',
-  'clear',
-  'rain',
-  'rain',
-  'clear',
-  'snow',
-  'clear',
-];
+/** The demo driver wins a challenge by leaving the phone alone in these. */
+export const PHONE_FREE_WEEKS: [number, number] = [-6, -5];
 
-/** The share of their bad habits that a driver has lost by the last week. */
-const IMPROVEMENT = 0.75;
+/** The share of trips without a lapse at the wheel. Of 27 real drives, 7 had none. */
+const CALM_SHARE = { atFirst: 0.05, gained: 0.4 };
 
-/** The roads and weather of the made-up drives, which pass 90 km/h only when speeding. */
-export const demoContextSource: TripContextSource = {
-  speedLimits: async (track) => track.map(() => ({ kmh: 90, source: 'road' })),
-  ways: async (track) => track.map(() => 'road'),
-  weather: async ({ t }) => WEATHER_CYCLE[Math.floor(t / DAY_MS) % WEATHER_CYCLE.length],
-};
-
-export interface DemoWeek {
-  monday: IsoDate;
-  /** From 0 in the first week to 1 in the last. */
-  progress: number;
-  seed: number;
-}
-
-export function drivesOfWeek({ style, tripsAWeek }: DemoDriver, week: DemoWeek): Drive[] {
-  const random = seededRandom(week.seed);
-  return WEEKLY_ROUND.slice(0, tripsAWeek).map(({ day, hour, minutes, queues }) => {
+/** A week's number alone decides what happens in them, so the demo is alike on every date. */
+export function drivesOfWeek(week: DemoWeek, tripsAWeek: number): Drive[] {
+  const random = seededRandom(250 * tripsAWeek + week.number);
+  return WEEKLY_ROUND.slice(0, tripsAWeek).map(({ day, hour, minutes, queues, road }) => {
     const midnight = startOfDay(addDays(week.monday, day), DEMO_COMPANY.timeZone);
     const commute = aCommute({
       startAt: midnight + hour * HOUR_MS + Math.round(random.between(0, 45)) * MINUTE_MS,
-      minutes: minutes * random.between(0.75, 1.25),
-      seed: Math.round(random.between(0, 1_000_000)),
+      minutes: minutes * random.between(0.6, 1.4),
+      seed: road ?? Math.round(random.between(0, 1_000_000)),
       // At the usual rate, readings take most of the time of a first start.
       accelHz: 2,
-      style: calmed(DRIVING_STYLES[style], 1 - IMPROVEMENT * week.progress),
+      style: habitsOfTrip(week, random),
     });
     return withQueues(commute, queues);
   });
 }
 
-function calmed(habits: Habits, shareLeft: number): Habits {
+function habitsOfTrip({ number, progress }: DemoWeek, random: Random): Habits {
+  const isCalm = random.chance(CALM_SHARE.atFirst + CALM_SHARE.gained * progress);
+  const haste = isCalm ? 0 : random.between(1, 3) * (1.2 - 0.7 * progress);
+  const fidgeting = PHONE_FREE_WEEKS.includes(number) ? 0 : random.between(0, 2 - progress);
   return {
-    brakes: habits.brakes * shareLeft,
-    accelerations: habits.accelerations * shareLeft,
-    turns: habits.turns * shareLeft,
-    speedings: habits.speedings * shareLeft,
-    unlocks: habits.unlocks * shareLeft,
-    calls: habits.calls * shareLeft,
+    brakes: 5 * haste,
+    accelerations: 1.5 * haste,
+    turns: 1.5 * haste,
+    speedings: haste,
+    unlocks: 3 * fidgeting,
+    calls: fidgeting,
   };
 }
 
 function withQueues(drive: Drive, queues: number): Drive {
   if (queues === 0) return drive;
-  return withQueues(drive.cruise({ kmh: 22, seconds: 45 }).stop({ seconds: 8 }), queues - 1);
+  return withQueues(drive.cruise({ kmh: 14, seconds: 45 }).stop({ seconds: 8 }), queues - 1);
 }

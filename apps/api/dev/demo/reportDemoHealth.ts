@@ -1,8 +1,6 @@
 import type { Services } from '../../src/platform/services.ts';
 import { saveRecordingHealth } from '../../src/progress/recordingHealth/saveRecordingHealth.ts';
-import { DEMO_COMPANY } from './demoPeople.ts';
-
-const DRIVER_WITH_A_FAULT = 'tomasz@demo.example';
+import { DEMO_COMPANY, DEMO_EMAILS } from './demoPeople.ts';
 
 /** The demo's drivers have no phones to report for them, and a report is stale within days. */
 export async function reportDemoHealth({ db, now }: Services): Promise<void> {
@@ -13,7 +11,7 @@ export async function reportDemoHealth({ db, now }: Services): Promise<void> {
     .where('onboardedAt', 'is not', null)
     .execute();
   for (const { id, email } of drivers) {
-    const isHealthy = email !== DRIVER_WITH_A_FAULT;
+    const isHealthy = email !== DEMO_EMAILS.unmeasured;
     await saveRecordingHealth(db, id, { isHealthy, reportedAt: now() });
   }
 }
