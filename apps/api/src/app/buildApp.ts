@@ -6,11 +6,11 @@ import Fastify, {
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { erasureRoutes } from '../account/erasureRoutes.ts';
 import { signInRoutes } from '../people/signIn/signInRoutes.ts';
-import { ApiError } from '../platform/http/ApiError.ts';
 import { serveOpenApi } from '../platform/http/openApi.ts';
 import { replyWithError } from '../platform/http/replyWithError.ts';
 import { RequestLog } from '../platform/http/RequestLog.ts';
 import { serveAssets } from '../platform/pages/serveAssets.ts';
+import { unknownRoutes } from '../platform/pages/unknownRoutes.ts';
 import type { Services } from '../platform/services.ts';
 import { mapLibreFiles } from '../trips/maps/mapLibreFiles.ts';
 import { managerRoutes } from '../web/manager/managerRoutes.ts';
@@ -38,9 +38,6 @@ export async function buildApp(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
-  app.setNotFoundHandler(() => {
-    throw new ApiError('not_found', 'No such route');
-  });
   // A phone's HTTP cache is not encrypted, and replies say where people have been.
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
@@ -56,5 +53,6 @@ export async function buildApp(
   await app.register(managerRoutes, services);
   await app.register(privacyRoutes, services);
   await app.register(welcomeRoutes, services);
+  await app.register(unknownRoutes, services);
   return app;
 }

@@ -41,6 +41,11 @@ export const en = {
     lead: 'These pages are for the managers and administrators of an active company. Drivers sign in from the app. If you should have access, ask your administrator.',
     again: 'Use another address',
   },
+  notFound: {
+    title: 'Page not found',
+    lead: 'Nothing is at this address. Check that it was typed or copied whole.',
+    home: 'Go to the home page',
+  },
   failure: {
     title: 'That did not work',
     attemptIsOver: 'This sign-in is no longer open. Close this page and start again from the app.',
