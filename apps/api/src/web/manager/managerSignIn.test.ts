@@ -26,6 +26,27 @@ test('a manager signs in where administrators do, and starts on the report', asy
   expect((await officeBrowser(desk).signIn(email)).url.pathname).toBe('/manager');
 });
 
+test.each([
+  ['/manager/disputes?lang=fr', '/manager/disputes?lang=fr'],
+  ['/admin/companies', '/manager'],
+])('a manager who opens %s and signs in comes to %s', async (asked, reached) => {
+  const browser = officeBrowser(desk);
+  await browser.get(asked);
+
+  const { url } = await browser.signIn((await desk.addManager()).email);
+
+  expect(url.href).toBe(desk.url + reached);
+});
+
+test('an administrator comes to the page that they opened, at that sign-in only', async () => {
+  const { admin, path } = await desk.aCompany();
+  const browser = officeBrowser(desk);
+  await browser.get(`${path}/disputes`);
+
+  expect((await browser.signIn(admin.email)).url.pathname).toBe(`${path}/disputes`);
+  expect(await endsOn(browser, '/admin/sign-in')).toBe(`${path}/people`);
+});
+
 test('a manager is offered no way to the back office', async () => {
   const manager = await desk.aManager();
 

@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import type { Account } from '../../../people/accounts.ts';
 import type { Services } from '../../../platform/services.ts';
-import { firstPageOf } from '../../office/access/guards.ts';
+import { forgetAskedPage } from '../../office/access/askedPage.ts';
+import { turnAway } from '../../office/access/guards.ts';
 import { findSignedIn } from '../../office/access/sessions.ts';
 import { carryOutFormsOnce } from '../../office/pages/carryOutFormsOnce.ts';
-import { SIGN_IN_PATH } from '../../office/paths.ts';
 import { chooseLocale } from './chooseLocale.ts';
 import { type Reader, readerFor } from './reader.ts';
 
@@ -24,7 +24,8 @@ export function requireManager(app: FastifyInstance, services: Services): void {
   app.addHook('onRequest', async (request, reply) => {
     const signedIn = await findSignedIn(services, request);
     const { manager, administrator } = signedIn;
-    if (!manager) return reply.redirect(firstPageOf(signedIn) ?? SIGN_IN_PATH, 303);
+    if (!manager) return turnAway(reply, signedIn);
+    forgetAskedPage(reply);
 
     const { units, ...company } = await services.db
       .selectFrom('users')

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isOperator } from '../../../people/administrators.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
@@ -8,6 +8,7 @@ import type { Services } from '../../../platform/services.ts';
 import { countWaitingDisputes } from '../../../trips/disputes/listWaitingDisputes.ts';
 import { carryOutFormsOnce } from '../pages/carryOutFormsOnce.ts';
 import { MANAGER_PATH, OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
+import { forgetAskedPage, rememberAskedPage } from './askedPage.ts';
 import { findSignedIn, type SignedIn } from './sessions.ts';
 
 declare module 'fastify' {
@@ -32,12 +33,20 @@ export function firstPageOf({ administrator, manager }: SignedIn): string | unde
   return manager && MANAGER_PATH;
 }
 
+/** To the pages of the role that they do have, or else to sign in. */
+export function turnAway(reply: FastifyReply, signedIn: SignedIn): FastifyReply {
+  const firstPage = firstPageOf(signedIn);
+  if (!firstPage) rememberAskedPage(reply);
+  return reply.redirect(firstPage ?? SIGN_IN_PATH, 303);
+}
+
 export function requireSession(app: FastifyInstance, services: Services): void {
   app.decorateRequest('administrator');
   app.decorateRequest('isManagerToo');
   app.addHook('onRequest', async (request, reply) => {
     const signedIn = await findSignedIn(services, request);
-    if (!signedIn.administrator) return reply.redirect(firstPageOf(signedIn) ?? SIGN_IN_PATH, 303);
+    if (!signedIn.administrator) return turnAway(reply, signedIn);
+    forgetAskedPage(reply);
     request.administrator = signedIn.administrator;
     request.isManagerToo = signedIn.manager !== undefined;
   });

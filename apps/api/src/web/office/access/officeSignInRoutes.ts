@@ -1,11 +1,12 @@
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { randomCookie } from '../../../platform/pages/randomCookie.ts';
 import { wordsForBrowser } from '../../../platform/pages/words/wordsForBrowser.ts';
 import { OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
+import { askedPageOf } from './askedPage.ts';
 import { firstPageOf } from './guards.ts';
-import { endSession, findSignedIn, startSession } from './sessions.ts';
+import { endSession, findSignedIn, type SignedIn, startSession } from './sessions.ts';
 
 const NO_ACCESS_PATH = `${OFFICE_PATH}/no-access`;
 
@@ -30,8 +31,8 @@ const codePages: Routes = async (app, services) => {
 
   // Back, or a second press after the first has signed in, leads here.
   app.addHook('preHandler', async (request, reply) => {
-    const firstPage = firstPageOf(await findSignedIn(services, request));
-    if (request.method === 'GET' && firstPage) return reply.redirect(firstPage, 303);
+    const nextPage = nextPageOf(request, await findSignedIn(services, request));
+    if (request.method === 'GET' && nextPage) return reply.redirect(nextPage, 303);
   });
 
   const pages = emailedCodePages({
@@ -40,11 +41,17 @@ const codePages: Routes = async (app, services) => {
       return { ...words, address: { ...words.address, title: words.officeTitle } };
     },
     findAttempt: async (_request, reply) => ({ attemptId: attemptIdOf(reply), path: SIGN_IN_PATH }),
-    async finish(email, _request, reply) {
+    async finish(email, request, reply) {
       const attemptId = attemptIdOf(reply);
       attemptCookie.clear(reply);
-      return firstPageOf(await startSession(services, reply, email, attemptId)) ?? NO_ACCESS_PATH;
+      const signedIn = await startSession(services, reply, email, attemptId);
+      return nextPageOf(request, signedIn) ?? NO_ACCESS_PATH;
     },
   });
   await app.register(pages, { ...services, prefix: SIGN_IN_PATH });
 };
+
+function nextPageOf(request: FastifyRequest, signedIn: SignedIn): string | undefined {
+  const firstPage = firstPageOf(signedIn);
+  return firstPage && (askedPageOf(request) ?? firstPage);
+}
