@@ -128,7 +128,7 @@ test('an operator who asks for deletion is erased as an operator too', async () 
 
 test('someone who asks for deletion is erased from a company that they once administered', async () => {
   const { admin, path } = await backend.aCompany();
-  await admin.post(`${path}/settings/retention`, { routeRetentionMonths: '6' });
+  await admin.post(`${path}/settings`, { routeRetentionMonths: '24' });
   await (await backend.anOperator()).post(`${path}/administrators/${admin.id}/remove`);
   const driver = await backend.addDriver({ email: admin.email });
 

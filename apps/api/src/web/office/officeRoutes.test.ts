@@ -29,6 +29,10 @@ const ACCESS = [
   ['POST /admin/sign-in/code', SIGNED_IN, () => ({ code: '123456' })],
   ['GET /admin/no-access', [200, 200, 200, 200, 200]],
   ['POST /admin/sign-out', [OUT, OUT, OUT, OUT, OUT]],
+  ['GET /admin/addresses', OPERATORS],
+  ['POST /admin/addresses', OPERATORS, () => ({ email: newAddress() })],
+  ['GET /admin/addresses/:holderId', OPERATORS],
+  ['POST /admin/addresses/:holderId/release', OPERATORS],
   ['GET /admin/audit', OPERATORS],
   ['GET /admin/companies', OPERATORS],
   ['GET /admin/companies/new', OPERATORS],
@@ -69,9 +73,11 @@ const ACCESS = [
   [`POST ${AT}/administrators`, OPERATORS_IN_COMPANY, () => ({ email: newAddress() })],
   [`POST ${AT}/administrators/:administratorId/remove`, OPERATORS_IN_COMPANY],
   [`GET ${AT}/settings`, COMPANY],
-  [`POST ${AT}/settings/rules`, COMPANY, () => STANDARD_RULES],
-  [`POST ${AT}/settings/retention`, COMPANY, () => ({ routeRetentionMonths: '6' })],
-  [`POST ${AT}/settings/details`, OPERATORS_IN_COMPANY, () => DETAILS],
+  [
+    `POST ${AT}/settings`,
+    COMPANY,
+    () => ({ ...DETAILS, ...STANDARD_RULES, routeRetentionMonths: '6' }),
+  ],
   [`GET ${AT}/settings/suspend`, OPERATORS_IN_COMPANY],
   [`POST ${AT}/settings/suspend`, OPERATORS_IN_COMPANY],
   [`POST ${AT}/settings/reactivate`, OPERATORS_IN_COMPANY],
@@ -99,7 +105,7 @@ function visit(browser, route, ids, fields) {
 async function idsIn({ companyId, admin }) {
   const { id: personId } = await office.addDriver({ companyId });
   const { id: teamId } = await addTeam(office.db, companyId, personId);
-  return { companyId, personId, teamId, administratorId: admin.id };
+  return { companyId, personId, holderId: personId, teamId, administratorId: admin.id };
 }
 
 test('the table lists every route of the back office', () => {
@@ -163,7 +169,7 @@ test.each([
 async function everyPageAbout(company, person) {
   const operator = await office.anOperator();
   const team = await addTeam(office.db, company.id, company.name);
-  const ids = { companyId: company.id, personId: person.id, teamId: team.id };
+  const ids = { companyId: company.id, personId: person.id, holderId: person.id, teamId: team.id };
   const routes = ACCESS.map(({ route }) => route).filter((route) => route.startsWith('GET'));
   return Promise.all(routes.map((route) => visit(operator, route, ids)));
 }

@@ -9,6 +9,7 @@ import { administratorRoutes } from './administrators/administratorRoutes.ts';
 import { companyAuditRoutes, wholeAuditRoutes } from './audit/auditRoutes.ts';
 import { companyListRoutes } from './companies/companyListRoutes.ts';
 import { settingsRoutes } from './companies/settingsRoutes.ts';
+import { heldAddressRoutes } from './heldAddresses/heldAddressRoutes.ts';
 import { importRoutes } from './import/importRoutes.ts';
 import { reminderRoutes } from './invitations/reminderRoutes.ts';
 import { showRefusal } from './pages/showRefusal.ts';
@@ -36,6 +37,7 @@ const signedInRoutes: Routes = async (app, services) => {
   app.get(`${OFFICE_PATH}/`, async (_request, reply) => reply.redirect(OFFICE_PATH, 303));
   app.get(`${OFFICE_PATH}/*`, () => Promise.reject(pageNotFound()));
   await app.register(companyListRoutes, services);
+  await app.register(heldAddressRoutes, services);
   await app.register(wholeAuditRoutes, services);
   await app.register(companyRoutes, services);
 };

@@ -3,7 +3,7 @@ import type { Db } from '../../platform/db/database.ts';
 
 /** It does not name the company, which is that company's own business. */
 export const ADDRESS_IS_TAKEN =
-  'This address is in use outside this company, so it cannot be added.';
+  'This address is in use outside this company, so it cannot be added. Ask an operator, listed under Administrators, to release it.';
 
 /** Those of `emails` that drive for another company, or administer one. */
 export async function takenAddresses(

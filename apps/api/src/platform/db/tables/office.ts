@@ -13,6 +13,7 @@ export type AuditAction =
   | 'administrator_added'
   | 'administrator_removed'
   | 'address_looked_up'
+  | 'address_not_found'
   | 'address_released'
   | 'person_invited'
   | 'people_imported'

@@ -1,6 +1,7 @@
 import { ERROR_STATUS, type Language, LANGUAGES } from '@fleet/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../../../platform/http/ApiError.ts';
+import { LANGUAGE_NAMES } from '../../../platform/pages/words/pageLanguage.ts';
 import { OFFICE_STYLESHEETS } from '../../office/pages/showOfficePage.ts';
 import { formatsFor } from './formats.ts';
 import { type Section, SECTIONS } from './sections.ts';
@@ -21,7 +22,7 @@ export function showManagerPage(
   const { language } = reader;
   const translations = LANGUAGES.filter((other) => other !== language).map((other) => ({
     language: other,
-    name: COMMON_WORDS[other].languageName,
+    name: LANGUAGE_NAMES[other],
     path: pathIn(other, reply.request, values.section),
   }));
   return reply.viewAsync('src/web/manager/pages/frame', {

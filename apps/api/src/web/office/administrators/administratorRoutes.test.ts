@@ -48,6 +48,14 @@ test('a removed administrator is signed out at once', async () => {
   expect((await admin.get(`${path}/people`)).url.pathname).toBe('/admin/sign-in');
 });
 
+test('removing an administrator again does not claim to have done it', async () => {
+  const { admin, path } = await office.aCompany();
+  const remove = () => operator.post(`${path}/administrators/${admin.id}/remove`);
+  await remove();
+
+  expect((await remove()).text).toContain('That administrator had already been removed.');
+});
+
 test('a company’s page cannot remove an operator', async () => {
   const { path } = await office.aCompany();
   const other = await office.anOperator();

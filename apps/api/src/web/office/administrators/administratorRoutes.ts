@@ -1,20 +1,16 @@
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
 import { logAccessChange } from '../../../account/accessLog.ts';
 import { listAdministrators } from '../../../people/administrators.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { emailSchema } from '../../../platform/mail/emailSchema.ts';
 import { idInPath, operatorsOnly } from '../access/guards.ts';
-import { EMAIL_PROBLEM, formCheck, formSchema, type FormState } from '../pages/forms.ts';
+import { checkAddress, formSchema, type FormState } from '../pages/forms.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { companyPath } from '../paths.ts';
 import { addAdministrator, removeAdministrator } from './changeAdministrators.ts';
 
 const ROUTE = listPath(':companyId');
-
-const checkAddress = formCheck(z.object({ email: emailSchema }), { email: EMAIL_PROBLEM });
 
 export const administratorRoutes: Routes = async (app, { db, log }) => {
   app.get(ROUTE, (_request, reply) => showAdministrators(db, reply, { typed: {} }));
@@ -30,7 +26,8 @@ export const administratorRoutes: Routes = async (app, { db, log }) => {
     });
     if (refusal)
       return showAdministrators(db, reply.code(409), { ...form, problems: { email: refusal } });
-    return redirectWithNotice(reply, listPath(company.id), 'administrator_added');
+    const notice = 'The administrator is added, and will get an e-mail that says so.';
+    return redirectWithNotice(reply, listPath(company.id), notice);
   });
 
   app.post(
@@ -41,7 +38,10 @@ export const administratorRoutes: Routes = async (app, { db, log }) => {
       const id = idInPath(request, 'administratorId');
       const isRemoved = await removeAdministrator(db, administrator, { id, companyId: company.id });
       if (isRemoved) logAccessChange(log, { kind: 'admin-removed', id });
-      return redirectWithNotice(reply, listPath(company.id), 'administrator_removed');
+      const notice = isRemoved
+        ? 'The administrator is removed and signed out.'
+        : 'That administrator had already been removed.';
+      return redirectWithNotice(reply, listPath(company.id), notice);
     },
   );
 };
@@ -56,6 +56,7 @@ async function showAdministrators(db: Db, reply: FastifyReply, form: FormState):
     title: 'Administrators',
     section: 'administrators',
     administrators,
+    operators: await listAdministrators(db, null),
     form,
   });
 }

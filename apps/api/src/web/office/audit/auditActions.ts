@@ -11,6 +11,7 @@ export const AUDIT_ACTIONS: Record<AuditAction, string> = {
   administrator_added: 'Made {who} an administrator',
   administrator_removed: 'Removed {who} as an administrator',
   address_looked_up: 'Looked up which company has {who}',
+  address_not_found: 'Looked up an address that no company has',
   address_released: 'Released an address for another company to use',
   person_invited: 'Invited {who}',
   people_imported: 'Invited people from a file',

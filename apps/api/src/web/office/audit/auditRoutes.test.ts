@@ -15,7 +15,7 @@ test('the log says who changed what, newest first', async () => {
 
   await admin.post(`${path}/people/${driver.id}/role`, { role: 'manager' });
   await admin.post(`${path}/people/${driver.id}/deactivate`);
-  await operator.post(`${path}/settings/details`, { name: 'Acme', timeZone: 'Europe/London' });
+  await operator.post(`${path}/settings`, { name: 'Acme', timeZone: 'Europe/London' });
 
   expect(await changesOn(admin, `${path}/audit`)).toEqual([
     `Changed a setting (name: Acme Deliveries → Acme) ${operator.email}`,
@@ -30,7 +30,7 @@ test('a form that changes nothing is not logged', async () => {
 
   await admin.post(`${path}/people/${driver.id}/role`, { role: 'driver' });
   await admin.post(`${path}/people/${driver.id}/reactivate`);
-  await admin.post(`${path}/settings/retention`, { routeRetentionMonths: '12' });
+  await admin.post(`${path}/settings`, { routeRetentionMonths: '12' });
   await operator.post(`${path}/settings/reactivate`);
 
   expect(await changesOn(admin, `${path}/audit`)).toEqual([]);
@@ -38,12 +38,12 @@ test('a form that changes nothing is not logged', async () => {
 
 test('a removed administrator is still named for what they did', async () => {
   const { admin, path } = await office.aCompany();
-  await admin.post(`${path}/settings/retention`, { routeRetentionMonths: '1' });
+  await admin.post(`${path}/settings`, { routeRetentionMonths: '24' });
 
   await operator.post(`${path}/administrators/${admin.id}/remove`);
 
   expect(await changesOn(operator, `${path}/audit`)).toContain(
-    `Changed a setting (months to keep routes: 12 → 1) ${admin.email}`,
+    `Changed a setting (months to keep routes: 12 → 24) ${admin.email}`,
   );
 });
 

@@ -5,6 +5,7 @@ import { operatorsOnly } from '../access/guards.ts';
 import { type ListPage, listQuerySchema, readPage } from '../pages/lists.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { COMPANY_ROUTE, OFFICE_PATH } from '../paths.ts';
+import { todaysZoneName } from '../timeZones.ts';
 import { AUDIT_ACTIONS } from './auditActions.ts';
 
 interface AuditLine {
@@ -51,7 +52,7 @@ async function readAuditLog(
     .orderBy('auditEntries.id', 'desc');
   const list = await readPage(db, company ? all.where('companyId', '=', company.id) : all, page);
 
-  const timeZone = company?.timeZone ?? 'UTC';
+  const timeZone = todaysZoneName(company?.timeZone ?? 'UTC');
   const clock = new Intl.DateTimeFormat('en-GB', {
     dateStyle: 'medium',
     timeStyle: 'short',

@@ -16,8 +16,9 @@ import {
 import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { COMPANIES_PATH, companyPath } from '../paths.ts';
+import { todaysZoneName } from '../timeZones.ts';
 import { registerCompany } from './changeCompany.ts';
-import { checkRegistration, CHOICE_NAMES, TIME_ZONES } from './companyForms.ts';
+import { checkRegistration, CHOICE_NAMES } from './companyForms.ts';
 
 /** No distraction rule suits every fleet: it depends on whether drivers navigate by phone. */
 const PRESELECTED = { speedingRule: STANDARD_RULES.speedingRule };
@@ -34,6 +35,7 @@ export const companyListRoutes: Routes = async (app, { db }) => {
       section: 'companies',
       list,
       query,
+      todaysZoneName,
     });
   });
 
@@ -55,9 +57,12 @@ export const companyListRoutes: Routes = async (app, { db }) => {
 };
 
 function showRegisterForm(reply: FastifyReply, form: FormState): Promise<string> {
-  const page = { title: 'Register a company', section: 'companies' };
-  const choices = { timeZones: TIME_ZONES, choiceNames: CHOICE_NAMES };
-  return showOfficePage(reply, 'companies/registerPage', { ...page, ...choices, form });
+  return showOfficePage(reply, 'companies/registerPage', {
+    title: 'Register a company',
+    section: 'companies',
+    choiceNames: CHOICE_NAMES,
+    form,
+  });
 }
 
 function listCompanies(

@@ -13,7 +13,7 @@ test('a new name and time zone reach a driver’s next call', async () => {
   const { companyId, path } = await office.aCompany();
   const phone = office.as(await office.addDriver({ companyId }));
 
-  await operator.post(`${path}/settings/details`, IN_TOKYO);
+  await operator.post(`${path}/settings`, IN_TOKYO);
 
   expect((await phone.read('/me')).company).toMatchObject(IN_TOKYO);
 });
@@ -26,7 +26,7 @@ test.each([
   const manager = await office.addManager({ companyId });
   const { id } = await office.addChallenge(manager, { startDate, endDate: '2027-01-20' });
 
-  await operator.post(`${path}/settings/details`, IN_TOKYO);
+  await operator.post(`${path}/settings`, IN_TOKYO);
 
   expect(await stored('challenges', id)).toMatchObject({ startsAt });
 });
@@ -34,7 +34,7 @@ test.each([
 test('an administrator’s change of a scoring rule is in the audit log', async () => {
   const { admin, path } = await office.aCompany();
 
-  await admin.post(`${path}/settings/rules`, {
+  await admin.post(`${path}/settings`, {
     distractionRule: 'hands_only',
     speedingRule: 'scored',
   });
@@ -49,7 +49,7 @@ test('a new scoring rule is noted on a running challenge, for its entrants', asy
   const manager = await office.addManager({ companyId });
   const { id } = await office.addChallenge(manager);
 
-  await admin.post(`${path}/settings/rules`, { distractionRule: 'any_use', speedingRule: 'off' });
+  await admin.post(`${path}/settings`, { distractionRule: 'any_use', speedingRule: 'off' });
 
   expect((await office.as(manager).read(`/challenges/${id}`)).changes).toHaveProperty(
     'scoringRules',
@@ -59,7 +59,7 @@ test('a new scoring rule is noted on a running challenge, for its entrants', asy
 test('an unknown scoring rule is refused', async () => {
   const { admin, path } = await office.aCompany();
 
-  const page = await admin.post(`${path}/settings/rules`, {
+  const page = await admin.post(`${path}/settings`, {
     distractionRule: 'none',
     speedingRule: 'off',
   });
@@ -73,10 +73,10 @@ test('an unknown scoring rule is refused', async () => {
 test('an administrator sets the retention period, and nothing else with it', async () => {
   const { admin, companyId, path } = await office.aCompany();
 
-  await admin.post(`${path}/settings/retention`, { routeRetentionMonths: '3', name: 'Mine' });
+  await admin.post(`${path}/settings`, { routeRetentionMonths: '24', name: 'Mine' });
 
   expect(await stored('companies', companyId)).toMatchObject({
-    routeRetentionMonths: 3,
+    routeRetentionMonths: 24,
     name: 'Acme Deliveries',
   });
 });
@@ -84,9 +84,66 @@ test('an administrator sets the retention period, and nothing else with it', asy
 test.each(['', '0', '121', '1.5'])('a retention period of “%s” is refused', async (months) => {
   const { admin, path } = await office.aCompany();
 
-  const page = await admin.post(`${path}/settings/retention`, { routeRetentionMonths: months });
+  const page = await admin.post(`${path}/settings`, { routeRetentionMonths: months });
 
   expect(page.text).toContain('Enter a whole number from 1 to 120.');
+});
+
+test('a save from an older tab keeps what the other tab saved', async () => {
+  const { companyId, path } = await office.aCompany();
+  const olderTab = await operator.openForm(`${path}/settings`);
+  await operator.post(`${path}/settings`, { name: 'Vale' });
+
+  await olderTab({ name: 'Acme Deliveries', language: 'fr' });
+
+  expect(await stored('companies', companyId)).toMatchObject({ name: 'Vale', language: 'fr' });
+});
+
+test('the second of two tabs that change one setting is told, and keeps what it typed', async () => {
+  const { path } = await office.aCompany();
+  const olderTab = await operator.openForm(`${path}/settings`);
+  await operator.post(`${path}/settings`, { name: 'Vale' });
+
+  const { text, html } = await olderTab({ name: 'Dale' });
+
+  expect(text).toMatch(/Nothing was saved.* It is now “Vale”/);
+  expect(html).toContain('value="Dale"');
+});
+
+test('a shorter retention period first says which routes will go, and saves nothing', async () => {
+  const { admin, companyId, path } = await office.aCompany();
+
+  const { text } = await admin.post(`${path}/settings`, { routeRetentionMonths: '3' });
+
+  expect(text).toMatch(/every trip uploaded before \d+ October 2026 loses its route/);
+  expect((await stored('companies', companyId)).routeRetentionMonths).toBe(12);
+});
+
+test('a zone is chosen by today’s name, and phones get the name that older ones know', async () => {
+  const { companyId, path } = await office.aCompany();
+  const phone = office.as(await office.addDriver({ companyId }));
+
+  await operator.post(`${path}/settings`, { timeZone: 'Europe/Kyiv' });
+
+  expect((await phone.read('/me')).company.timeZone).toBe('Europe/Kiev');
+});
+
+test('a zone that was stored under its old name is shown by today’s', async () => {
+  const { path } = await office.aCompany({ timeZone: 'Asia/Calcutta' });
+
+  const { html } = await operator.get(`${path}/settings`);
+
+  expect(html).toContain('selected>Asia/Kolkata');
+  expect(html).not.toMatch(/Calcutta|Kiev/);
+});
+
+test.each([
+  ['settings', 'There was no change to save.'],
+  ['settings/reactivate', 'The company was already active.'],
+])('%s says so when it changes nothing', async (form, notice) => {
+  const { path } = await office.aCompany();
+
+  expect((await operator.post(`${path}/${form}`, { language: 'en' })).text).toContain(notice);
 });
 
 test('a suspension shuts the company’s administrators out', async () => {
@@ -103,7 +160,7 @@ test('a suspension shuts the company’s administrators out', async () => {
 test('a suspended company’s administrator can change nothing', async () => {
   const { admin, companyId, path } = await office.aCompany({ status: 'suspended' });
 
-  await admin.post(`${path}/settings/retention`, { routeRetentionMonths: '3' });
+  await admin.post(`${path}/settings`, { routeRetentionMonths: '24' });
 
   expect((await stored('companies', companyId)).routeRetentionMonths).toBe(12);
 });

@@ -1,38 +1,44 @@
 import type { FastifyReply } from 'fastify';
+import { Temporal } from 'temporal-polyfill';
+import { isOperator } from '../../../people/administrators.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import type { Services } from '../../../platform/services.ts';
 import { operatorsOnly } from '../access/guards.ts';
+import { formShowing, savedNotice } from '../pages/edits.ts';
 import { formSchema, type FormState } from '../pages/forms.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { companyPath } from '../paths.ts';
 import { changeSettings, setCompanyStatus } from './changeCompany.ts';
 import {
-  checkDetails,
-  checkRetention,
-  checkRules,
+  checkAdministratorsSettings,
+  checkOperatorsSettings,
   CHOICE_NAMES,
-  type CompanySettings,
-  TIME_ZONES,
+  settingsOf,
 } from './companyForms.ts';
 
 const ROUTE = settingsPath(':companyId');
 const FOR_OPERATORS = { onRequest: operatorsOnly };
 
 export const settingsRoutes: Routes = async (app, services) => {
-  app.get(ROUTE, async (_request, reply) => showSettings(reply, { typed: {} }));
-
-  app.post(`${ROUTE}/rules`, { schema: formSchema }, ({ body }, reply) =>
-    saveSettings(services, reply, checkRules(body)),
+  app.get(ROUTE, async ({ company }, reply) =>
+    showSettings(reply, formShowing(settingsOf(company))),
   );
 
-  app.post(`${ROUTE}/retention`, { schema: formSchema }, ({ body }, reply) =>
-    saveSettings(services, reply, checkRetention(body)),
-  );
+  app.post(ROUTE, { schema: formSchema }, async ({ administrator, company, body }, reply) => {
+    const check = isOperator(administrator) ? checkOperatorsSettings : checkAdministratorsSettings;
+    const { values, form } = check(body);
+    if (!values) return showSettings(reply.code(400), form);
 
-  app.post(`${ROUTE}/details`, { schema: formSchema, ...FOR_OPERATORS }, ({ body }, reply) =>
-    saveSettings(services, reply, checkDetails(body)),
-  );
+    const outcome = await changeSettings(services, administrator, company.id, {
+      wanted: values,
+      shown: body.shown,
+      mayEraseRoutes: 'mayEraseRoutes' in body,
+    });
+    if ('conflict' in outcome) return showSettings(reply.code(409), outcome.conflict);
+    if ('unconfirmed' in outcome)
+      return askToShorten(reply, form, outcome.unconfirmed, services.now());
+    return redirectWithNotice(reply, settingsPath(company.id), savedNotice(outcome.saved));
+  });
 
   app.get(`${ROUTE}/suspend`, FOR_OPERATORS, async ({ company }, reply) =>
     showOfficePage(reply, 'companies/suspendPage', {
@@ -42,13 +48,17 @@ export const settingsRoutes: Routes = async (app, services) => {
   );
 
   app.post(`${ROUTE}/suspend`, FOR_OPERATORS, async ({ administrator, company }, reply) => {
-    await setCompanyStatus(services.db, administrator, company.id, 'suspended');
-    return redirectWithNotice(reply, settingsPath(company.id), 'company_suspended');
+    const isChanged = await setCompanyStatus(services.db, administrator, company.id, 'suspended');
+    const notice = isChanged ? 'The company is suspended.' : 'The company was already suspended.';
+    return redirectWithNotice(reply, settingsPath(company.id), notice);
   });
 
   app.post(`${ROUTE}/reactivate`, FOR_OPERATORS, async ({ administrator, company }, reply) => {
-    await setCompanyStatus(services.db, administrator, company.id, 'active');
-    return redirectWithNotice(reply, settingsPath(company.id), 'company_reactivated');
+    const isChanged = await setCompanyStatus(services.db, administrator, company.id, 'active');
+    const notice = isChanged
+      ? 'The company is active again. Its people can sign in.'
+      : 'The company was already active.';
+    return redirectWithNotice(reply, settingsPath(company.id), notice);
   });
 };
 
@@ -56,24 +66,30 @@ function settingsPath(companyId: string): string {
   return `${companyPath(companyId)}/settings`;
 }
 
-async function saveSettings(
-  services: Services,
-  reply: FastifyReply,
-  { values, form }: { values?: Partial<CompanySettings>; form: FormState },
-): Promise<FastifyReply | string> {
-  const { administrator, company } = reply.request;
-  if (!values) return showSettings(reply.code(400), form);
-  await changeSettings(services, administrator, company.id, values);
-  return redirectWithNotice(reply, settingsPath(company.id), 'saved');
-}
-
-function showSettings(reply: FastifyReply, { typed, problems }: FormState): Promise<string> {
-  const form = { typed: { ...reply.request.company, ...typed }, problems };
+function showSettings(reply: FastifyReply, form: FormState): Promise<string> {
   return showOfficePage(reply, 'companies/settingsPage', {
     title: 'Settings',
     section: 'settings',
-    timeZones: TIME_ZONES,
+    settings: settingsOf(reply.request.company),
     choiceNames: CHOICE_NAMES,
+    form,
+  });
+}
+
+/** It gives a date and no count of trips, which in a small company would be one driver's. */
+function askToShorten(
+  reply: FastifyReply,
+  form: FormState,
+  { routeRetentionMonths: months, ...otherChanges }: { routeRetentionMonths: number },
+  now: Date,
+): Promise<string> {
+  const today = Temporal.Instant.from(now.toISOString()).toZonedDateTimeISO('UTC').toPlainDate();
+  return showOfficePage(reply, 'companies/shortenPage', {
+    title: 'Erase older routes?',
+    section: 'settings',
+    months,
+    firstDayKept: today.subtract({ months }).toLocaleString('en-GB', { dateStyle: 'long' }),
+    otherChanges,
     form,
   });
 }

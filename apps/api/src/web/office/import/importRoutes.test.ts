@@ -40,7 +40,7 @@ test('the preview names each line that is left out, in order', async () => {
   const leaver = await office.addDriver({ companyId, status: 'deactivated' });
 
   expect((await preview(stranger.email, 'sam@', leaver.email)).rows).toEqual([
-    `Line 2 ${stranger.email}: This address is in use outside this company, so it cannot be added.`,
+    `Line 2 ${stranger.email}: This address is in use outside this company, so it cannot be added. Ask an operator, listed under Administrators, to release it.`,
     'Line 3 “sam@” is not one e-mail address.',
     expect.stringContaining(`Line 4 ${leaver.email}: This person is deactivated.`),
   ]);

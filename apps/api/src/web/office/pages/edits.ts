@@ -8,7 +8,7 @@ import type { FormState } from './forms.ts';
 const CHANGED_MEANWHILE =
   'Nothing was saved, because this was changed after you opened the page. Save again to replace it.';
 
-type Edit<Values> =
+export type Edit<Values> =
   { changes: Partial<Values>; conflict?: undefined } | { changes?: undefined; conflict: FormState };
 
 export function formShowing(stored: object): FormState {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emailSchema } from '../../../platform/mail/emailSchema.ts';
 
 export const EMAIL_PROBLEM = 'Enter one e-mail address, such as name@company.com.';
 
@@ -28,6 +29,8 @@ export function formCheck<Values extends object>(
     return { values, form: { typed, problems: Object.fromEntries(problems) } };
   };
 }
+
+export const checkAddress = formCheck(z.object({ email: emailSchema }), { email: EMAIL_PROBLEM });
 
 /** A box that stands for a person or a team has their id as its name. */
 export function tickedIds(body: object): string[] {

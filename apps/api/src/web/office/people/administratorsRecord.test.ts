@@ -11,7 +11,7 @@ async function twoAdministrators() {
   await operator.post(`${path}/administrators`, { email });
   const fellow = officeBrowser(office);
   await fellow.signIn(email);
-  await fellow.post(`${path}/settings/retention`, { routeRetentionMonths: '1' });
+  await fellow.post(`${path}/settings`, { routeRetentionMonths: '24' });
   const driver = await office.addDriver({ companyId, email });
   const administrator = office.db.selectFrom('administrators').where('email', '=', email);
   const { id } = await administrator.select('id').executeTakeFirstOrThrow();

@@ -5,8 +5,10 @@ import { listTeams } from '../../../people/teams/management.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
 import { pageNotFound } from '../access/guards.ts';
+import { checkEdit, type Edit } from '../pages/edits.ts';
 
 const MOST_TEAMS = 200;
+const NAME_IS_TAKEN = 'Another team has this name.';
 
 export interface TeamKey {
   companyId: string;
@@ -25,7 +27,6 @@ export function withTeams<Result>(
   });
 }
 
-/** A team that has this name already is the one that was wanted, as after a double click. */
 export function makeTeam(
   db: Db,
   actor: Administrator,
@@ -33,7 +34,7 @@ export function makeTeam(
   name: string,
 ): Promise<{ refusal?: string }> {
   return withTeams(db, companyId, async (trx, teams) => {
-    if (await findTeamNamed(trx, companyId, name)) return {};
+    if (await findTeamNamed(trx, companyId, name)) return { refusal: NAME_IS_TAKEN };
     if (teams.length >= MOST_TEAMS) return { refusal: `A company can have ${MOST_TEAMS} teams.` };
     await trx.insertInto('teams').values({ companyId, name }).execute();
     await recordChange(trx, actor, { companyId, action: 'team_made', detail: name });
@@ -41,41 +42,41 @@ export function makeTeam(
   });
 }
 
-/** `was` is the name that the form showed. */
 export function renameTeam(
   db: Db,
   actor: Administrator,
   { companyId, teamId }: TeamKey,
-  { name, was }: { name: string; was: string },
-): Promise<{ refusal?: string }> {
+  { name, shown }: { name: string; shown?: string },
+): Promise<Edit<{ name: string }>> {
   return withTeams(db, companyId, async (trx, teams) => {
     const team = teams.find(({ id }) => id === teamId);
     if (!team) throw pageNotFound();
-    if (team.name === name) return {};
-    if (team.name !== was) {
-      return { refusal: `It was renamed “${team.name}” meanwhile. Save again to use your name.` };
-    }
+    const edit = checkEdit({ name: team.name }, { name }, shown);
+    if (!edit.changes?.name) return edit;
     const namesake = await findTeamNamed(trx, companyId, name);
-    if (namesake && namesake.id !== teamId) return { refusal: 'Another team has this name.' };
+    if (namesake && namesake.id !== teamId) {
+      return { conflict: { typed: { name, shown }, problems: { name: NAME_IS_TAKEN } } };
+    }
 
     await trx.updateTable('teams').set({ name }).where('id', '=', teamId).execute();
     const detail = `${team.name} → ${name}`;
     await recordChange(trx, actor, { companyId, action: 'team_renamed', detail });
-    return {};
+    return edit;
   });
 }
 
-/** Its id stays in managers' limits, where it matches nobody. */
+/** False if it was gone already. Its id stays in managers' limits, where it matches nobody. */
 export function deleteTeam(
   db: Db,
   actor: Administrator,
   { companyId, teamId }: TeamKey,
-): Promise<void> {
+): Promise<boolean> {
   return withTeams(db, companyId, async (trx, teams) => {
     const team = teams.find(({ id }) => id === teamId);
-    if (!team) return;
+    if (!team) return false;
     await trx.deleteFrom('teams').where('id', '=', teamId).execute();
     await recordChange(trx, actor, { companyId, action: 'team_deleted', detail: team.name });
+    return true;
   });
 }
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { idInPath } from '../access/guards.ts';
+import { formShowing, savedNotice } from '../pages/edits.ts';
 import { formCheck, formSchema, type FormState } from '../pages/forms.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
@@ -50,17 +51,21 @@ export const teamRoutes: Routes = async (app, { db }) => {
 
     const { refusal } = await makeTeam(db, administrator, company.id, values.name);
     if (refusal) return showTeams(db, reply.code(409), { ...form, problems: { name: refusal } });
-    return redirectWithNotice(reply, teamsPath(company.id), 'team_listed');
+    return redirectWithNotice(
+      reply,
+      teamsPath(company.id),
+      'The team is made. Open it to put people in it.',
+    );
   });
 
   app.post(`${ROUTE}/rename`, { schema: formSchema }, async (request, reply) => {
     const { values, form } = checkName(request.body);
     if (!values) return showTeam(db, reply.code(400), 'renamePage', form);
 
-    const names = { name: values.name, was: request.body.was };
-    const { refusal } = await renameTeam(db, request.administrator, keyOf(request), names);
-    if (!refusal) return redirectWithNotice(reply, pageOf(request), 'saved');
-    return showTeam(db, reply.code(409), 'renamePage', { ...form, problems: { name: refusal } });
+    const sent = { ...values, shown: request.body.shown };
+    const { changes, conflict } = await renameTeam(db, request.administrator, keyOf(request), sent);
+    if (conflict) return showTeam(db, reply.code(409), 'renamePage', conflict);
+    return redirectWithNotice(reply, pageOf(request), savedNotice(changes));
   });
 
   app.post(
@@ -75,7 +80,8 @@ export const teamRoutes: Routes = async (app, { db }) => {
         moveToTeam(trx, request.administrator, { ...key, teams }, 'email', values.addresses),
       );
       const unknown = new Set(values.addresses).difference(new Set(found));
-      if (unknown.size === 0) return redirectWithNotice(reply, pageOf(request), 'all_in_team');
+      if (unknown.size === 0)
+        return redirectWithNotice(reply, pageOf(request), 'All of those people are in this team.');
       return showTeam(db, reply, 'teamPage', {
         typed: { addresses: [...unknown].join('\n') },
         problems: {
@@ -86,8 +92,9 @@ export const teamRoutes: Routes = async (app, { db }) => {
   );
 
   app.post(`${ROUTE}/delete`, async (request, reply) => {
-    await deleteTeam(db, request.administrator, keyOf(request));
-    return redirectWithNotice(reply, teamsPath(request.company.id), 'team_gone');
+    const isDeleted = await deleteTeam(db, request.administrator, keyOf(request));
+    const notice = isDeleted ? 'The team is deleted.' : 'That team had already been deleted.';
+    return redirectWithNotice(reply, teamsPath(request.company.id), notice);
   });
 };
 
@@ -116,7 +123,7 @@ async function showTeam(
     section: 'teams',
     team,
     path: pageOf(reply.request),
-    form: form ?? { typed: team },
+    form: form ?? formShowing({ name: team.name }),
   });
 }
 

@@ -1,7 +1,6 @@
 import type { DistanceUnit } from '@fleet/domain';
 
 export const en = {
-  languageName: 'English',
   skip: 'Skip to the content',
   tabs: 'Managers’ pages',
   backOffice: 'Back office',

@@ -1,7 +1,6 @@
 import type { en } from './en.ts';
 
 export const fr: typeof en = {
-  languageName: 'Français',
   skip: 'Aller au contenu',
   tabs: 'Pages des responsables',
   backOffice: 'Administration',

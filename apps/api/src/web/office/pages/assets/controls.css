@@ -91,6 +91,12 @@ input[type='file'] {
   margin-bottom: 20px;
 }
 
+.field + h2 {
+  margin-top: 28px;
+  padding-top: 24px;
+  border-top: 1px solid var(--line);
+}
+
 h2 + .field {
   margin-top: 16px;
 }
