@@ -7,7 +7,8 @@ import { Replay } from './Replay';
 
 const DEMO_ACCOUNTS = {
   'driver@demo.example': 'Twelve weeks of trips',
-  'manager@demo.example': 'Runs challenges',
+  'manager@demo.example': 'Manages the company',
+  'depot@demo.example': 'Manages one depot',
   'new@demo.example': 'First sign-in',
 };
 

@@ -63,11 +63,7 @@ function Recap({ weekStart }: { weekStart: IsoDate }): ReactNode {
         <Divider />
         <SmoothDistanceBar trips={trips} />
       </Card>
-      {goal && (
-        <Card>
-          <GoalOutcome goal={goal} />
-        </Card>
-      )}
+      {goal && <GoalOutcome goal={goal} />}
       <Highlights weekStart={weekStart} trips={trips} />
       {report.isHeldFrom(weekBefore) && <EventChanges weekStart={weekStart} />}
       <WeeksGoal tips={tips} />

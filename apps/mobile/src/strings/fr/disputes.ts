@@ -79,7 +79,7 @@ export const disputes: Catalogue['disputes'] = {
     noneWaiting: 'Aucune en attente',
     waiting: '{{total}} en attente',
     manyWaiting: 'Au moins {{total}} en attente',
-    footnote: 'Par ordre d’arrivée. Vos propres contestations vont aux autres responsables.',
+    footnote: 'Par ordre d’arrivée. Quelqu’un d’autre tranche vos propres contestations.',
     empty: {
       title: 'Aucune contestation en attente',
       message:

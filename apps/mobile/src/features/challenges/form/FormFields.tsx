@@ -49,7 +49,7 @@ export function FormFields({ control, saved }: Props): ReactNode {
         limits={CHALLENGE_TITLE_LENGTH}
         {...words.title}
       />
-      <TeamsField control={control} />
+      <TeamsField control={control} hasEntrants={Boolean(saved?.participants)} />
       <MetricAndStart control={control} saved={saved} />
       <FormDate control={control} name="endDate" earliest={today} hint={datesHint} />
       <FormTextField

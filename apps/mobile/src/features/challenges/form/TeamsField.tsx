@@ -7,8 +7,13 @@ import { Row } from '../../../ui/layout';
 import { useProfile } from '../../useProfile';
 import type { ChallengeControl } from './useChallengeEditor';
 
+interface Props {
+  control: ChallengeControl;
+  hasEntrants: boolean;
+}
+
 /** Who may join. A company with no teams has no such choice. */
-export function TeamsField({ control }: { control: ChallengeControl }): ReactNode {
+export function TeamsField({ control, hasEntrants }: Props): ReactNode {
   const { t } = useTranslation();
   const { managedTeams = [], isLimitedToTeams } = useProfile();
   const { field, fieldState } = useController({ control, name: 'teamIds' });
@@ -20,7 +25,11 @@ export function TeamsField({ control }: { control: ChallengeControl }): ReactNod
   const toggle = (pressedId: string): void =>
     onChange(managedTeams.map(({ id }) => id).filter((id) => isChosen(id) !== (id === pressedId)));
   return (
-    <Field label={words.label} hint={words.hint} error={fieldState.error && words.noneChosen}>
+    <Field
+      label={words.label}
+      hint={hasEntrants ? words.hint : undefined}
+      error={fieldState.error && words.noneChosen}
+    >
       <Row role="group" aria-label={words.label} wraps>
         {!isLimitedToTeams && (
           <Chip

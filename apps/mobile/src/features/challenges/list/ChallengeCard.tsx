@@ -71,8 +71,10 @@ function Summary({ challenge }: Props): ReactNode {
       }
       style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
     >
-      <Row spreads>
-        <Tag {...timing} />
+      <Row>
+        <Column fills align="flex-start">
+          <Tag {...timing} />
+        </Column>
         <Icon icon={ChevronRight} />
       </Row>
       <Column>
