@@ -16,20 +16,20 @@ import { recountTrips } from './recountTrip.ts';
 import { settleDrive } from './settleDrive.ts';
 
 /**
- * Erases a trip with its copies, those that are yet to arrive included. `unsent` is how the copies
- * are found of a trip that never left its phone. Challenges go on counting it.
+ * Erases a trip with its copies, those that are yet to arrive included. Challenges go on counting
+ * it. `described` stands in for a trip that never left its phone, or that a restore has lost.
  */
 export function deleteTrip(
   db: Db,
   key: TripKey,
   now: Date,
-  unsent?: TripExtent | null,
+  described?: TripExtent | null,
 ): Promise<void> {
   return withUserLock(db, key.userId, async (trx) => {
     const stored = await findTrip(trx, key);
     // Erasing what is stored is never refused. Any other id only adds rows.
     if (!stored) await spendQuotaOnRow(trx, key.userId);
-    const extent = stored ?? unsent;
+    const extent = stored ?? described;
     if (extent) await eraseOnceScored(trx, key, extent, now);
     else await eraseTrip(trx, key);
   });

@@ -58,7 +58,7 @@ const schemas = {
   },
   read: { ...oneTrip, summary: 'Read a trip' },
   delete: {
-    summary: 'Erase a trip and its copies. The body describes one that was never sent',
+    summary: 'Erase a trip and its copies. The body stands in for one that the server lacks',
     params: idParams,
     body: tripExtentSchema.nullish(),
     response: replies(deletedReplySchema),

@@ -28,7 +28,7 @@ export function queueEdits(db: LocalDatabase, made: Omit<EditRow, 'position'>[])
     const firstPosition = last ? last.position + 1 : 0;
     const changes: Change[] = [];
     for (const [index, each] of made.entries()) {
-      const edit = await withUnsentTrip(db, each.edit);
+      const edit = await withTripExtent(db, each.edit);
       const row = { ...each, edit, position: firstPosition + index };
       changes.push(db.edits.prepareSave([row]), ...(await prepareLocalEffect(db, row)));
     }
@@ -36,13 +36,16 @@ export function queueEdits(db: LocalDatabase, made: Omit<EditRow, 'position'>[])
   });
 }
 
-/** To erase another phone's copy of a trip that it never got, the server needs its times and distance. */
-async function withUnsentTrip(db: LocalDatabase, edit: Edit): Promise<Edit> {
+/**
+ * A server that never got a trip, or loses it in a restore, needs its times and distance to erase
+ * its copies and to set it aside in challenges. A ride that the analysis found is not set aside.
+ */
+async function withTripExtent(db: LocalDatabase, edit: Edit): Promise<Edit> {
   if (edit.type !== 'deleteTrip') return edit;
   const trip = await db.trips.find(edit.tripId);
-  if (trip?.upload !== 'waiting') return edit;
+  if ((trip?.upload !== 'waiting' && trip?.upload !== 'done') || trip.transitReason) return edit;
   const { startAt, endAt, distanceKm } = trip;
-  return { ...edit, unsent: { startAt, endAt, distanceKm } };
+  return { ...edit, extent: { startAt, endAt, distanceKm } };
 }
 
 async function prepareLocalEffect(db: LocalDatabase, row: EditRow): Promise<Change[]> {
@@ -57,7 +60,8 @@ async function prepareLocalEffect(db: LocalDatabase, row: EditRow): Promise<Chan
     ];
   }
   if (row.edit.type === 'deleteTrip') {
-    return prepareDeleteTrips(db, [{ id: row.edit.tripId, revision: UNCONFIRMED }]);
+    const { tripId: id, extent } = row.edit;
+    return prepareDeleteTrips(db, [{ id, revision: UNCONFIRMED, extent }]);
   }
   if (isTripEdit(row.edit)) {
     const trip = editTrip(await db.trips.find(row.edit.tripId), row);

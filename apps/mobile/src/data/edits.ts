@@ -43,7 +43,7 @@ type TripEdit =
   | { type: 'denyRides'; tripId: string }
   | ({ type: 'disputeEvent'; tripId: string } & NewDispute)
   | { type: 'retryTrip'; tripId: string }
-  | { type: 'deleteTrip'; tripId: string; unsent?: TripExtent };
+  | { type: 'deleteTrip'; tripId: string; extent?: TripExtent };
 
 export function isTripEdit(edit: Edit): edit is TripEdit {
   return 'tripId' in edit;

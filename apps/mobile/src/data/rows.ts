@@ -4,6 +4,7 @@ import type {
   Leaderboard,
   PersonalRecords,
   SpeedChart,
+  TripExtent,
   Unmeasured,
 } from '@fleet/domain';
 import type { DrivingEvent, FleetAverages, TripSummary } from '../replies';
@@ -47,6 +48,8 @@ export interface ChunkRow {
 export interface DeletionRow {
   id: string;
   revision: number;
+  /** As this phone sent it with the deletion. */
+  extent?: TripExtent;
 }
 
 /** A trip that the server has lost and this phone cannot send, kept until the driver has seen that. */

@@ -55,9 +55,11 @@ export async function prepareDeleteTrips(
   deletions: DeletionRow[],
 ): Promise<Change[]> {
   const ids = deletions.map(({ id }) => id);
+  const known = await db.deletions.list(Q.where('id', Q.oneOf(ids)));
+  const rows = deletions.map((row) => ({ ...known.find(({ id }) => id === row.id), ...row }));
   return [
     ...(await prepareEraseTrips(db, ids)),
-    db.deletions.prepareSave(deletions),
+    db.deletions.prepareSave(rows),
     db.lostTrips.prepareRemove(ids),
     await db.ownDisputes.prepareReplace([], isOfTrips(ids)),
   ];

@@ -1,13 +1,29 @@
+/** @jest-environment-options {"backend": {"hasWorker": false}} */
 import { DAY_MS } from '@fleet/domain';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { aFleet, enter, inDays, openChallenges } from '../../../test/aFleet';
-import { backend } from '../../../test/backend';
+import { backend, tripsOnServer } from '../../../test/backend';
+import { aShortDrive } from '../../../test/drives';
 import { openTab, press, showApp, typeInto } from '../../../test/showApp';
+import { openNewestTrip } from '../../../test/showHome';
 import { aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
 
 const CARD = /^Smooth fortnight,/;
 
 const entrant = (name) => screen.findByRole('listitem', { name });
+
+async function openLeaderboard() {
+  await openTab('Challenges');
+  await press(CARD);
+}
+
+function endDaysAgo({ id }, days) {
+  const end = {
+    endDate: inDays(-days),
+    endsAt: new Date(Date.now() - days * DAY_MS).toISOString(),
+  };
+  return backend.db.updateTable('challenges').set(end).where('id', '=', id).execute();
+}
 
 describe('deleting a trip', () => {
   async function deleteTrip(dialogs, phone) {
@@ -25,12 +41,60 @@ describe('deleting a trip', () => {
     await openTab('Trips');
 
     const { message } = await deleteTrip(dialogs, phone);
-    await openTab('Challenges');
-    await press(CARD);
+    await openLeaderboard();
 
     expect(message).toContain('Its date, distance and scores stay');
-    expect((await backend.as(driver).read('/trips')).trips).toEqual([]);
+    expect(await tripsOnServer(driver)).toEqual([]);
     expect(await entrant(/Safety 2.0/)).toBeOnTheScreen();
+  });
+
+  test('between leaving and joining again changes nothing', async () => {
+    const { driver, addChallenge } = await aFleet();
+    await enter(driver, await addChallenge(), { safetyScore: 2 });
+    const { dialogs, phone } = await openChallenges(driver);
+    await press(CARD);
+    await press('Leave challenge');
+    await dialogs.answer(true);
+    await screen.findByText('Nobody has joined yet.');
+    await press('Back');
+    await openTab('Trips');
+
+    await deleteTrip(dialogs, phone);
+    await openLeaderboard();
+    await press(/^Join challenge/);
+
+    expect(await entrant(/Safety 2.0/)).toBeOnTheScreen();
+  });
+
+  test('that awaits its scores leaves them to the entry', async () => {
+    const { driver, addChallenge } = await aFleet();
+    await enter(driver, await addChallenge());
+    await backend.sendDrive(driver, aShortDrive());
+    const { dialogs, phone } = await openChallenges(driver);
+    await openTab('Trips');
+
+    await deleteTrip(dialogs, phone);
+    await openLeaderboard();
+
+    expect(await entrant(/Safety 10.0/)).toBeOnTheScreen();
+    expect(await phone.tripStatuses()).toEqual([]);
+  });
+
+  test('whose scores a restore then loses has it set aside', async () => {
+    const { driver, addChallenge } = await aFleet();
+    await enter(driver, await addChallenge());
+    const { dialogs, phone } = await openChallenges(driver);
+    const dump = await backend.dump();
+    await backend.addScoredTrip(driver);
+    await act(() => phone.sync());
+    await openTab('Trips');
+    await deleteTrip(dialogs, phone);
+
+    await dump.restore();
+    await act(() => phone.settle());
+    await openLeaderboard();
+
+    expect(await entrant(/100% set aside/)).toBeOnTheScreen();
   });
 
   test('that was never sent says that it is set aside, and the entry shows that', async () => {
@@ -43,6 +107,49 @@ describe('deleting a trip', () => {
     const { entry } = await backend.as(driver).read(`/challenges/${challenge.id}`);
     expect(message).toContain('challenges count it as set aside');
     expect(entry.setAsideShare).toBe(1);
+  });
+});
+
+describe('after the end', () => {
+  test.each([
+    ['of the last 48 hours takes it out', -2, /100% set aside/],
+    ['from before those changes nothing', -4, /Safety 2.0/],
+  ])('marking a trip %s', async (_name, day, row) => {
+    const { driver, addChallenge } = await aFleet();
+    const challenge = await addChallenge();
+    await enter(driver, challenge, { safetyScore: 2, startAt: `${inDays(day)}T12:00:00Z` });
+    await endDaysAgo(challenge, 1);
+    const { phone } = await openChallenges(driver);
+    await openTab('Trips');
+    await openNewestTrip();
+
+    await press(/^Not a driver/);
+    await press(/^Passenger/, 'radio');
+    await act(() => phone.settle());
+    await press('Back');
+    await openLeaderboard();
+
+    expect(await tripsOnServer(driver)).toMatchObject([{ status: 'excluded' }]);
+    expect(await entrant(row)).toBeOnTheScreen();
+  });
+
+  test('results stay provisional until a trip that came in time is scored', async () => {
+    const { driver, addChallenge } = await aFleet();
+    const challenge = await addChallenge({ rewardText: '' });
+    await enter(driver, challenge);
+    const id = await backend.sendDrive(driver, aShortDrive({ startAt: Date.now() - 5 * DAY_MS }));
+    const inTime = { receivedAt: inDays(-2) };
+    await backend.db.updateTable('trips').set(inTime).where('id', '=', id).execute();
+    await endDaysAgo(challenge, 4);
+    await backend.freezeResults();
+    const { phone } = await openChallenges(driver);
+    expect(await screen.findByText('Provisional results')).toBeOnTheScreen();
+
+    await backend.finishJobs();
+    await backend.freezeResults();
+    await act(() => phone.sync());
+
+    expect(await screen.findByText('You came 1st of 1')).toBeOnTheScreen();
   });
 });
 
@@ -104,11 +211,7 @@ describe('a prize', () => {
     const winner = await addDriver({ displayName: 'Sam Secret', leaderboardOptOut: true });
     const { id } = await addChallenge();
     await enter(winner, { id }, { startAt: `${inDays(-6)}T12:00:00Z`, receivedAt: inDays(-5) });
-    async function finish() {
-      const end = { endDate: inDays(-5), endsAt: new Date(Date.now() - 4 * DAY_MS).toISOString() };
-      await backend.db.updateTable('challenges').set(end).where('id', '=', id).execute();
-      await backend.freezeResults();
-    }
+    const finish = () => endDaysAgo({ id }, 4).then(backend.freezeResults);
     return { manager, winner, finish, path: `/challenges/${id}` };
   }
 

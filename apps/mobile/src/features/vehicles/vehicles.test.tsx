@@ -87,6 +87,7 @@ test('a vehicle added offline shows at once, and is sent later', async () => {
 
 test.each([
   ['a blank name', '   ', 'Fill this in.'],
+  ['a name of invisible characters', '\u200B\u3164', 'Fill this in.'],
   ['a name of 41 characters', 'x'.repeat(41), 'Use at most 40 characters.'],
   ['a pasted line break', 'Work\nvan', 'Remove line breaks and hidden characters.'],
 ])('%s is refused beside its field', async (_case, name, message) => {

@@ -72,11 +72,11 @@ async function prepareGiveUp(db: LocalDatabase, trip: TripRow): Promise<Change[]
 async function prepareDeleteAgain({ db, services }: AccountParts): Promise<Change[]> {
   const queued = await readQueuedEdits(db);
   const queuedIds = queued.map(({ edit }) => edit.type === 'deleteTrip' && edit.tripId);
-  const unconfirmedIds = await db.deletions.ids(await isUnconfirmed(db));
-  const ids = unconfirmedIds.filter((id) => !queuedIds.includes(id));
-  const edits = ids.map((tripId) => ({ type: 'deleteTrip', tripId }) as const);
+  const unconfirmed = await db.deletions.list(await isUnconfirmed(db));
+  const lost = unconfirmed.filter(({ id }) => !queuedIds.includes(id));
+  const edits = lost.map(({ id, extent }) => ({ type: 'deleteTrip', tripId: id, extent }) as const);
   return [
     db.edits.prepareSave(rowsAheadOf(queued, edits, services)),
-    db.deletions.prepareSave(ids.map((id) => ({ id, revision: 0 }))),
+    db.deletions.prepareSave(lost.map((row) => ({ ...row, revision: 0 }))),
   ];
 }

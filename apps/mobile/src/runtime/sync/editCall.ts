@@ -76,7 +76,7 @@ export function editCall(edit: Edit): EditCall {
       return {
         method: 'DELETE',
         path: `/trips/${edit.tripId}`,
-        body: edit.unsent,
+        body: edit.extent,
         replySchema: deletedReplySchema,
       };
   }
