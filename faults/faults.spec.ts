@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@fleet/domain';
 import { seededRandom } from '@fleet/drives';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { countRecords, readRecords } from '../apps/api/src/progress/weeks/personalRecords.ts';
 import { makeDrives } from './planTrips.ts';
 import { DRIVES, runCalmly, runUnderFaults } from './runFleet.ts';
 import { startCluster } from './startCluster.ts';
@@ -33,7 +34,6 @@ afterAll(async () => {
 const remainingTrips = () => fleet.trips.filter(({ fate }) => fate !== 'deleted');
 const tripsOf = (driver) => remainingTrips().filter((trip) => trip.driver === driver);
 const idsOf = (trips) => trips.map(({ id }) => id).sort();
-const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 
 test('the fleet made at least 500 trips', () => {
   expect(remainingTrips().length).toBeGreaterThanOrEqual(500);
@@ -62,13 +62,14 @@ test('every trip has the scores, events and route of the calm run', () => {
   }
 });
 
-test('the weekly totals count each trip once', async () => {
-  const weeks = await cluster.database.db.selectFrom('driverWeeks').selectAll().execute();
-  for (const [driver, { trips }] of onServer) {
-    const ownWeeks = weeks.filter(({ userId }) => userId === driver.id);
-    const scored = trips.filter(({ status }) => status === 'scored');
+test('the stored streaks and bests count each trip once', async () => {
+  const { db } = cluster.database;
+  for (const { id } of fleet.drivers) {
+    const stored = await readRecords(db, id);
 
-    expect(sumOf(ownWeeks, 'safetyKm')).toBeCloseTo(sumOf(scored, 'distanceKm'));
+    await countRecords({ db }, { userId: id });
+
+    expect(stored).toEqual(await readRecords(db, id));
   }
 });
 

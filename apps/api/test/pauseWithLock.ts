@@ -16,13 +16,13 @@ export function pauseWithLock(
     const { rows } = await sql`
       select from pg_locks join pg_stat_activity using (pid)
       where datname = current_database() and application_name = ${name}
-        and relation = 'driver_weeks'::regclass and not granted
+        and relation = 'personal_records'::regclass and not granted
     `.execute(db);
     return rows.length > 0;
   }
 
   return db.transaction().execute(async (trx) => {
-    await sql`lock table driver_weeks in share mode`.execute(trx);
+    await sql`lock table personal_records in share mode`.execute(trx);
     await upload?.();
     await vi.waitUntil(isWaiting, { timeout: 45_000 });
     child.kill('SIGSTOP');

@@ -9,7 +9,6 @@ import type { TripRow, TripTables } from '../../src/platform/db/tables/trips.ts'
 import type { Services } from '../../src/platform/services.ts';
 import { recountGoal } from '../../src/progress/coaching/recountGoal.ts';
 import { recountRecords } from '../../src/progress/weeks/personalRecords.ts';
-import { recountDriverWeek } from '../../src/progress/weeks/recountDriverWeek.ts';
 import { nextRevision } from '../../src/trips/changeTrip.ts';
 import { DEMO_CHALLENGES } from './demoChallenges.ts';
 import { weatherAt } from './demoContextSource.ts';
@@ -52,7 +51,6 @@ export async function copyDemoTrips(
     if (isCoached) await renewTip(db, user.id, monday);
     if (trips.length === 0) continue;
     await db.insertInto('trips').values(trips).execute();
-    await recountDriverWeek(db, user.id, monday);
     if (isCoached) await recountGoal(db, user.id, monday);
   }
   await recountRecords(db, user.id, weeks[0].monday);

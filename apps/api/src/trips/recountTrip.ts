@@ -4,7 +4,6 @@ import { recountEntriesOfUser } from '../progress/challenges/recountEntries.ts';
 import { coachDriver, withdrawTipThatMissed } from '../progress/coaching/coachDriver.ts';
 import { recountGoal } from '../progress/coaching/recountGoal.ts';
 import { recountRecords } from '../progress/weeks/personalRecords.ts';
-import { recountDriverWeek } from '../progress/weeks/recountDriverWeek.ts';
 
 /**
  * Updates all that is worked out from a trip, once it has been scored, marked or deleted. It runs
@@ -12,7 +11,6 @@ import { recountDriverWeek } from '../progress/weeks/recountDriverWeek.ts';
  */
 export async function recountTrip(trx: Db, trip: TripRow, now: Date): Promise<void> {
   const { userId, weekStart } = trip;
-  await recountDriverWeek(trx, userId, weekStart);
   await recountEntriesOfUser(trx, userId);
   await recountRecords(trx, userId, weekStart);
   await recountGoal(trx, userId, weekStart);

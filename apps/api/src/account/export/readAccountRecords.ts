@@ -10,7 +10,6 @@ const OWN_TABLES = [
   'vehicles',
   'deletedTrips',
   'deletedDrives',
-  'driverWeeks',
   'personalRecords',
   'pooledWeeks',
   'recordingHealth',

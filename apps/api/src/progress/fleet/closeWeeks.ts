@@ -38,7 +38,8 @@ async function firstOpenWeek(db: Db, companyId: string, lastDue: IsoDate): Promi
   const lastClosed = await latestClosedWeek(db, companyId);
   if (lastClosed) return addDays(lastClosed, 7);
   const firstDriven = await db
-    .selectFrom('driverWeeks')
+    .selectFrom('trips')
+    .innerJoin('users', 'users.id', 'userId')
     .select('weekStart')
     .where('companyId', '=', companyId)
     .where((eb) => eb.between('weekStart', addDays(lastDue, -7 * MOST_PAST_WEEKS), lastDue))

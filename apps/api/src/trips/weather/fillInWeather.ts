@@ -2,7 +2,6 @@ import type { Weather } from '@fleet/domain';
 import { withUserLockUnlessErased } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
-import { recountDriverWeek } from '../../progress/weeks/recountDriverWeek.ts';
 import { changeTrip } from '../changeTrip.ts';
 import { findTrip } from '../readTrip.ts';
 
@@ -13,7 +12,6 @@ export async function fillInWeather(db: Db, key: TripKey, weather: Weather): Pro
     if (trip?.weather !== 'unknown') return false;
     await changeTrip(trx, key, { weather });
     // Weather changes no score, so challenges and this week's tip stand.
-    await recountDriverWeek(trx, key.userId, trip.weekStart);
     return true;
   });
   return isFilled ?? false;

@@ -1,9 +1,6 @@
 alter table trips
   add smooth_km double precision not null default 0,
   add measured_km double precision not null default 0;
-alter table driver_weeks
-  add smooth_km double precision not null default 0,
-  add measured_km double precision not null default 0;
 
 -- Samples and routes may be gone, so a stored event is placed by its time, and its speed gives its
 -- length. A rescore places it exactly.
@@ -47,10 +44,3 @@ update trips set (measured_km, smooth_km) = (
   ) as measured
 )
 where safety_score is not null;
-
-update driver_weeks set (smooth_km, measured_km) = (
-  select coalesce(sum(smooth_km), 0), coalesce(sum(measured_km), 0)
-  from trips
-  where user_id = driver_weeks.user_id and week_start = driver_weeks.week_start
-    and status = 'scored'
-);

@@ -33,3 +33,6 @@ create table first_release_weeks (
 );
 insert into first_release_weeks
   select distinct company_id, week_start from driver_weeks where week_start + 6 <= current_date;
+
+-- It held only sums of trips, for the first release's fleet averages.
+drop table driver_weeks;

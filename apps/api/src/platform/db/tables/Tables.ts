@@ -12,7 +12,6 @@ import type { RecordingHealthTables } from './recordingHealth.ts';
 import type { AuthTables } from './signIn.ts';
 import type { TripTables } from './trips.ts';
 import type { VehicleTables } from './vehicles.ts';
-import type { StatsTables } from './weeks.ts';
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
 export type Tables = PeopleTables &
@@ -21,7 +20,6 @@ export type Tables = PeopleTables &
   TripTables &
   DisputeTables &
   MileageTables &
-  StatsTables &
   ClosedWeekTables &
   RecordingHealthTables &
   ChallengeTables &

@@ -1,7 +1,6 @@
 import { addDays, DAY_MS, SILENT_PHONE_DAYS, type CoachingTip, type IsoDate } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database.ts';
-import { wasSharedForHelp } from '../../wasSharedForHelp.ts';
 import { readEntries, type Entry } from './entries.ts';
 
 type Tip = Pick<CoachingTip, 'focus' | 'createdAt'> & { weekStart: IsoDate };
@@ -28,9 +27,11 @@ export async function readDrivers(
 ): Promise<Driver[]> {
   const nextWeek = addDays(weekStart, 7);
   const heardSince = new Date(now.getTime() - SILENT_PHONE_DAYS * DAY_MS);
-  // Made up here, since a driver who did not drive has no such row.
-  const theirWeek = sql`(select users.id as user_id, ${weekStart}::date as week_start)`;
-  const hasShared = sql`(select ${wasSharedForHelp} from ${theirWeek} as driver_weeks)`;
+  const hasShared = sql`exists (
+    select from help_requests
+    where user_id = users.id and first_week <= ${weekStart}
+      and (stopped_at is null or stopped_at > ${nextWeek})
+  )`;
   const people = await db
     .selectFrom('users')
     .leftJoin('recordingHealth', 'recordingHealth.userId', 'users.id')
