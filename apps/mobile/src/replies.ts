@@ -108,7 +108,14 @@ export type Vehicle = z.infer<typeof vehicleSchema>;
 export const challengeFormSchema = strict.challengeFormSchema.extend({ metric: z.string() });
 export type ChallengeForm = z.infer<typeof challengeFormSchema>;
 
-export const challengeSchema = strict.challengeSchema.extend({ metric: z.string() });
+const challengeEntrySchema = strict.challengeEntrySchema.extend({
+  prize: strict.challengeEntrySchema.shape.prize.catch('claimed'),
+});
+
+export const challengeSchema = strict.challengeSchema.extend({
+  metric: z.string(),
+  entry: challengeEntrySchema.nullable(),
+});
 export type Challenge = z.infer<typeof challengeSchema>;
 
 const tipSchema = strict.coachingTipSchema.extend({

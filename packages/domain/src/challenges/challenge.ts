@@ -38,7 +38,7 @@ const standingSchema = z.object({
 });
 export type ChallengeStanding = z.infer<typeof standingSchema>;
 
-const challengeEntrySchema = standingSchema.extend({
+export const challengeEntrySchema = standingSchema.extend({
   /** The trips that are left out because the phone could not measure what the metric needs. */
   unmeasured: z.object({ trips: z.int(), distanceKm: z.number() }).optional(),
   prize: z.enum(['claimed', 'given']).nullish(),
