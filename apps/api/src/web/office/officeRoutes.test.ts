@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { STANDARD_RULES } from '@fleet/domain';
 import * as fc from 'fast-check';
@@ -53,11 +54,11 @@ const ACCESS = [
   [`POST ${AT}/people/:personId/erase`, COMPANY],
   [`POST ${AT}/people/team`, COMPANY, () => ({ team: 'none' })],
   [`GET ${AT}/teams`, COMPANY],
-  [`POST ${AT}/teams`, COMPANY, () => ({ name: 'South' })],
+  [`POST ${AT}/teams`, COMPANY, () => ({ name: randomUUID() })],
   [`GET ${AT}/teams/:teamId`, COMPANY],
   [`POST ${AT}/teams/:teamId/people`, COMPANY, () => ({ addresses: newAddress() })],
   [`GET ${AT}/teams/:teamId/rename`, COMPANY],
-  [`POST ${AT}/teams/:teamId/rename`, [OUT, OUT, 404, 409, 409], () => ({ name: 'A', was: 'B' })],
+  [`POST ${AT}/teams/:teamId/rename`, COMPANY, () => ({ name: randomUUID() })],
   [`GET ${AT}/teams/:teamId/delete`, COMPANY],
   [`POST ${AT}/teams/:teamId/delete`, COMPANY],
   [`GET ${AT}/import`, COMPANY],
