@@ -18,6 +18,7 @@ export const COUNTED_COLUMNS = sql.join(
   ['trip_id', 'standing', ...FIGURES].map((name) => sql.id(name)),
 );
 
+/** By the driver's hand, unlike a duplicate or a ride that the analysis found. */
 const IS_MARKED = sql`trips.excluded_reason <> 'duplicate' and trips.found_transit is null`;
 
 /**
@@ -36,7 +37,10 @@ export function countedTrips(
   return sql`(${asHeld(held)} union all ${asTheyAre(userId, held)})`;
 }
 
-/** A longer recording outlives the deletion of a part. Marking it still takes it out. */
+/**
+ * Deleting one phone's short recording also holds another phone's longer one, which stays in
+ * `trips`. Its figures are fixed, but the driver can still mark it, or undo a mark.
+ */
 function asHeld(held: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
     select held.trip_id,
@@ -50,7 +54,10 @@ function asHeld(held: RawBuilder<unknown>): RawBuilder<unknown> {
     from ${held} left join trips on (trips.user_id, trips.id) = (held.user_id, held.trip_id)`;
 }
 
-/** A recording that came later and took the place of a held one would count its drive twice. */
+/**
+ * The trips that are not held. One that came later and made a held recording its copy is left out,
+ * or that drive would count twice.
+ */
 function asTheyAre(
   userId: Expression<string> | string,
   held: RawBuilder<unknown>,
