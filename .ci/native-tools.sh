@@ -43,6 +43,7 @@ tree=\$(git rev-parse --show-toplevel 2>/dev/null || pwd -P)
 TREE=\$tree HERE=\$(pwd -P) exec unshare -m sh -ec '
   mount -t proc proc $SWIFT/proc
   mount --bind /tmp $SWIFT/tmp
+  mount --bind /dev/shm $SWIFT/dev/shm
   mkdir -p "$SWIFT\$TREE"
   mount --bind "\$TREE" "$SWIFT\$TREE"
   exec chroot $SWIFT env --chdir="\$HERE" PATH=/usr/bin HOME=/root TMPDIR=/tmp "\$@"' sh "\$@"

@@ -17,7 +17,7 @@ export function runEntry(
 function runScript(script: string, settings: NodeJS.ProcessEnv, args: string[] = []) {
   const child = spawn(process.execPath, [script, ...args], {
     cwd: SOURCE_FOLDER,
-    env: settings,
+    env: { NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE, ...settings },
   });
   const ready = Promise.withResolvers();
   let output = '';
