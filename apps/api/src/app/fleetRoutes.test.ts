@@ -8,6 +8,7 @@ import { SHORT_DRIVE } from '../../test/drives.ts';
 import { aChallengeForm, anEvent, aVehicleForm } from '../../test/factories.ts';
 import { addHelpRequest } from '../../test/helpRequests.ts';
 import { ANSWERS_TO_JUNK, asText, junk } from '../../test/junk.ts';
+import { addTeam } from '../../test/teams.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
 
 const { chunks, end } = toUpload(SHORT_DRIVE.samples(), SHORT_DRIVE.period());
@@ -85,7 +86,7 @@ const ACCESS = [
 const PLACEHOLDER = /(?<=\/)[A-Z]+/;
 /** These take no access token, and have tests of their own. */
 const OTHER_ROUTES =
-  /^\/$|^\/(auth|erasures|admin|manager|privacy|assets|health|\.well-known|openapi\.json)\b/;
+  /^\/$|^\/(auth|erasures|admin|manager|stop-weekly-mail|privacy|assets|health|\.well-known|openapi\.json)\b/;
 /** Found in each of the owner's records, so a reply that holds it has leaked one. */
 const SECRET = '73737.37';
 
@@ -109,12 +110,14 @@ async function aFleet() {
     displayName: SECRET,
     leaderboardOptOut: true,
   });
+  const managedTeamIds = [(await addTeam(backend.db, companyId)).id];
   const phones = {
     nobody: apiClient(backend.url),
     owner: backend.as(owner),
     colleague: backend.as(await backend.addDriver({ companyId })),
     manager: backend.as(manager),
     otherManager: backend.as(await backend.addManager()),
+    otherTeamsManager: backend.as(await backend.addManager({ companyId, managedTeamIds })),
   };
   for (let count = 0; count < 5; count++) await backend.addScoredTrip(owner);
   await addDisputeIn(companyId);
@@ -174,6 +177,17 @@ test.each(ACCESS)('$route gives each caller the right status', async (row) => {
 
   expect(statuses).toEqual(row.statuses);
 });
+
+test.each(ACCESS.filter(({ statuses }) => statuses === ITS_MANAGERS))(
+  '$route refuses a manager who is limited to another team',
+  async (row) => {
+    const { phones, ids } = await aFleet();
+
+    const { status } = await phones.otherTeamsManager.call(...requestFor(row, ids));
+
+    expect(status).toBeOneOf([403, 404]);
+  },
+);
 
 test.each(ACCESS)('$route neither shows nor changes the records of another', async (row) => {
   const { phones, ids } = await aFleet();
