@@ -1,12 +1,18 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { randomCookie } from '../../../platform/pages/randomCookie.ts';
 import { wordsForBrowser } from '../../../platform/pages/words/wordsForBrowser.ts';
+import { carryOutFormsOnce } from '../pages/carryOutFormsOnce.ts';
 import { OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { askedPageOf } from './askedPage.ts';
 import { firstPageOf } from './guards.ts';
-import { endSession, findSignedIn, type SignedIn, startSession } from './sessions.ts';
+import {
+  attemptCookieOf,
+  endSession,
+  findSignedIn,
+  type SignedIn,
+  startSession,
+} from './sessions.ts';
 
 const NO_ACCESS_PATH = `${OFFICE_PATH}/no-access`;
 
@@ -25,9 +31,12 @@ export const officeSignInRoutes: Routes = async (app, services) => {
 };
 
 const codePages: Routes = async (app, services) => {
-  const attemptCookie = randomCookie('office-attempt', services.publicUrl);
+  const attemptCookie = attemptCookieOf(services.publicUrl);
   const attemptIdOf = (reply: FastifyReply): string =>
     `office ${attemptCookie.read(reply.request) || attemptCookie.renew(reply)}`;
+
+  // For the forms that mail a code. "Sign in" has no `formId`: each press must set the cookie.
+  carryOutFormsOnce(app, services);
 
   // Back, or a second press after the first has signed in, leads here.
   app.addHook('preHandler', async (request, reply) => {

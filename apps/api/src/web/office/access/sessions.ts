@@ -77,9 +77,10 @@ export async function findSignedIn(
   return { administrator, manager: isOwnCompany ? self : undefined };
 }
 
-/** For a request that a guard has let in. */
+/** Until there is a session, the attempt to sign in stands for it. */
 export function sessionHashOf({ publicUrl }: Services, request: FastifyRequest): string {
-  return hashToken(sessionCookie(publicUrl).read(request) ?? '');
+  const id = sessionCookie(publicUrl).read(request) ?? attemptCookieOf(publicUrl).read(request);
+  return hashToken(id ?? '');
 }
 
 export async function endSession({ db, publicUrl }: Services, reply: FastifyReply): Promise<void> {
@@ -121,4 +122,8 @@ async function findManager(
 
 function sessionCookie(publicUrl: string): RandomCookie {
   return randomCookie('office-session', publicUrl);
+}
+
+export function attemptCookieOf(publicUrl: string): RandomCookie {
+  return randomCookie('office-attempt', publicUrl);
 }
