@@ -136,6 +136,18 @@ describe('promise: private life stays private outside working hours', () => {
     expect(Math.ceil((Date.parse(endAt) - tuesdayAt(16, 50)) / MINUTE_MS)).toBe(10);
   });
 
+  test('its score waits for the next shift, since the driver is still at the wheel', async () => {
+    const { phone } = await showHomeAt(tuesdayAt(16, 55), NINE_TO_FIVE);
+    await goOffline(phone);
+    await driveAndSync(phone, aShortDrive({ startAt: tuesdayAt(16, 55) }));
+
+    await act(() => setClock(phone, tuesdayAt(17)).then(() => phone.goOnline()));
+    expect(phone.notifications.shown).toEqual([]);
+
+    await act(() => setClock(phone, tuesdayAt(24 + 9)));
+    expect(phone.notifications.shown).toMatchObject([{ channel: 'trips' }]);
+  });
+
   test('a night shift is recorded after midnight', async () => {
     const { driver, phone } = await showHomeAt(tuesdayAt(3), MONDAY_NIGHT);
 
