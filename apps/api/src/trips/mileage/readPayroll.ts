@@ -1,4 +1,4 @@
-import type { ClaimLine, MileageClaim, Month } from '@fleet/domain';
+import type { MileageClaim, Month } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Account } from '../../people/accounts.ts';
 import { isManagedBy } from '../../people/teams/management.ts';
@@ -6,10 +6,7 @@ import type { Db } from '../../platform/db/database.ts';
 import type { UserRow } from '../../platform/db/tables/people.ts';
 
 export type PayrollClaim = Pick<UserRow, 'employeeNumber' | 'displayName' | 'email' | 'status'> &
-  Pick<MileageClaim, 'month' | 'number' | 'submittedAt' | 'lines'> & {
-    /** Those of the claim that this one replaces. */
-    previousLines: ClaimLine[] | null;
-  };
+  Pick<MileageClaim, 'month' | 'number' | 'submittedAt' | 'lines'>;
 
 export interface PayrollMonth {
   month: Month;
@@ -27,11 +24,6 @@ export function readPayroll(db: Db, manager: Account, month: Month): Promise<Pay
     .distinctOn('userId')
     .select(['employeeNumber', 'displayName', 'email', 'status'])
     .select(['month', 'number', 'submittedAt', 'lines'])
-    .select(
-      sql<ClaimLine[] | null>`lead(lines) over (partition by user_id order by number desc)`.as(
-        'previousLines',
-      ),
-    )
     .where(isManagedBy(manager))
     .where('month', '=', month)
     .orderBy('userId')

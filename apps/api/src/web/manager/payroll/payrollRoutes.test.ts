@@ -34,11 +34,9 @@ test('the file has totals only, with a correction and its reason apart', async (
       'Recorded (km)': '100.0',
       'Correction (km)': '16.1',
       'Total (km)': '116.1',
-      'Previous total (km)': '',
       'Recorded (miles)': '62.1',
       'Correction (miles)': '10.0',
       'Total (miles)': '72.1',
-      'Previous total (miles)': '',
       'Reason for the correction': "'=flat battery",
       Submission: '1',
       'Submitted on': '2027-01-06',
@@ -59,7 +57,7 @@ test('the file stays the same when the trip and its vehicle change or go', async
   expect(await rowsFor(manager)).toEqual(before);
 });
 
-test('a second submission shows what it replaces, also for a vehicle that fell to nothing', async () => {
+test('a second submission replaces the first, also for a vehicle that fell to nothing', async () => {
   const manager = await desk.aManager();
   const { user, phone, trip, submit } = await aDriverWhoClaimed(manager);
   const car = await desk.addVehicle(user, { name: 'Car' });
@@ -68,8 +66,8 @@ test('a second submission shows what it replaces, also for a vehicle that fell t
   await submit({ vehicleId: car.id, recordedKm: 100 }, { replaces: 1 });
 
   expect(await rowsFor(manager)).toMatchObject([
-    { Vehicle: 'White van', 'Total (km)': '0.0', 'Previous total (km)': '100.0', Submission: '2' },
-    { Vehicle: 'Car', 'Total (km)': '100.0', 'Previous total (km)': '0.0', Submission: '2' },
+    { Vehicle: 'White van', 'Total (km)': '0.0', Submission: '2' },
+    { Vehicle: 'Car', 'Total (km)': '100.0', Submission: '2' },
   ]);
   expect((await manager.get('/manager/payroll')).rows).toEqual([
     expect.stringMatching(/^December 2026 1 1 /),

@@ -11,7 +11,7 @@ import { PAYROLL_WORDS } from './words/payrollWords.ts';
 
 /** Both, so that the columns are the same whichever manager downloads the file. */
 const UNITS: DistanceUnit[] = ['km', 'miles'];
-const DISTANCES = ['recorded', 'correction', 'total', 'previous'] as const;
+const DISTANCES = ['recorded', 'correction', 'total'] as const;
 
 /** The headings, then a row for each driver and vehicle. */
 export function payrollTable(
@@ -29,7 +29,7 @@ export function payrollTable(
     claim.lines.map((line) => [
       ...[{ dateOrTime: claim.month }, claim.employeeNumber, claim.displayName, claim.email],
       ...[line.vehicleName ?? noVehicle, line.plate],
-      ...UNITS.flatMap((unit) => distances(line, claim, unit)),
+      ...UNITS.flatMap((unit) => distances(line, unit)),
       line.reason,
       { number: claim.number, decimals: 0 },
       { dateOrTime: localDate(Date.parse(claim.submittedAt), timeZone) },
@@ -39,17 +39,7 @@ export function payrollTable(
   return [headings, ...rows];
 }
 
-function distances(
-  line: ClaimLine,
-  { previousLines }: PayrollClaim,
-  unit: DistanceUnit,
-): SpreadsheetCell[] {
-  const previous = previousLines?.filter(({ vehicleId }) => vehicleId === line.vehicleId);
-  const figures = {
-    ...claimFigures([line], unit),
-    previous: previous && claimFigures(previous, unit).total,
-  };
-  return DISTANCES.map((name) => figures[name]).map((number) =>
-    number === undefined ? null : { number, decimals: 1 },
-  );
+function distances(line: ClaimLine, unit: DistanceUnit): SpreadsheetCell[] {
+  const figures = claimFigures([line], unit);
+  return DISTANCES.map((name) => ({ number: figures[name], decimals: 1 }));
 }

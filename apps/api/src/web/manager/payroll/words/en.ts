@@ -12,8 +12,8 @@ export const en = {
   download: 'Download CSV',
   downloadMonth: (month: string): string => `Download CSV for ${month}`,
   notes: [
-    'A total changes only if its driver submits the month again. Their rows then have a higher submission number, and replace all their earlier rows for that month: pay only the difference.',
-    'Someone who is leaving can submit the running month before they are deactivated. Their rows stay until their account is erased.',
+    'A total changes only if its driver submits the month again. Their rows then have a higher submission number, and replace all their earlier rows for that month. They are owed the new total, less whatever you have already paid for it.',
+    'Someone who is leaving can submit the running month before they are deactivated. If they forgot, an administrator can reactivate them. Their rows stay until their account is erased.',
   ],
   columns: {
     month: 'Month',
@@ -25,7 +25,6 @@ export const en = {
     recorded: 'Recorded',
     correction: 'Correction',
     total: 'Total',
-    previous: 'Previous total',
     reason: 'Reason for the correction',
     submission: 'Submission',
     submittedOn: 'Submitted on',

@@ -15,8 +15,8 @@ export const fr: typeof en = {
   download: 'Télécharger le CSV',
   downloadMonth: (month) => `Télécharger le CSV pour ${month}`,
   notes: [
-    'Un total ne change que si son conducteur déclare le mois à nouveau. Ses lignes portent alors un numéro de déclaration plus élevé, et remplacent toutes ses lignes précédentes pour ce mois\u00A0: ne payez que la différence.',
-    'Une personne sur le départ peut déclarer le mois en cours avant d’être désactivée. Ses lignes restent jusqu’à l’effacement de son compte.',
+    'Un total ne change que si son conducteur déclare le mois à nouveau. Ses lignes portent alors un numéro de déclaration plus élevé, et remplacent toutes ses lignes précédentes pour ce mois. Vous lui devez le nouveau total, moins ce que vous avez déjà payé.',
+    'Une personne sur le départ peut déclarer le mois en cours avant d’être désactivée. En cas d’oubli, un administrateur peut la réactiver. Ses lignes restent jusqu’à l’effacement de son compte.',
   ],
   columns: {
     month: 'Mois',
@@ -28,7 +28,6 @@ export const fr: typeof en = {
     recorded: 'Enregistré',
     correction: 'Correction',
     total: 'Total',
-    previous: 'Total précédent',
     reason: 'Motif de la correction',
     submission: 'Déclaration',
     submittedOn: 'Déclaré le',
