@@ -109,7 +109,7 @@ test.each([
   { days: [1, 2, 3, 4, 5], startMinute: 9 * 60, endMinute: 17 * 60 },
   { days: [2, 4, 7], startMinute: 20 * 60, endMinute: 9 * 60 },
   { days: [1, 3, 5], startMinute: 12 * 60, endMinute: 12 * 60 },
-])("the first release's trips get the purpose that a new one would under %j", async (hours) => {
+])("the first release's trips are business within %j, and else not sorted", async (hours) => {
   const { db, drop } = await restoreReleasedDatabase(
     'release-1',
     `update public.users set working_hours = '${JSON.stringify(hours)}';
@@ -122,6 +122,7 @@ test.each([
   const trips = await db.selectFrom('trips').selectAll().execute();
 
   const purposes = trips.map(({ purpose }) => purpose);
-  expect(purposes).toEqual(trips.map((trip) => defaultPurpose(trip, hours)));
-  expect(new Set(purposes)).toEqual(new Set(['business', 'private']));
+  const isAtWork = (trip) => defaultPurpose(trip, hours) === 'business';
+  expect(purposes).toEqual(trips.map((trip) => (isAtWork(trip) ? 'business' : null)));
+  expect(new Set(purposes)).toEqual(new Set(['business', null]));
 });

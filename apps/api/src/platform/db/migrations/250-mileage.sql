@@ -16,14 +16,15 @@ create table mileage_claims (
   primary key (user_id, month, number)
 );
 
--- Stored trips get their purpose from the hours that their driver has now. A trip in a zone that
--- PostgreSQL does not know is left for its driver to sort.
+-- A stored trip is business if it began in the hours that its driver has now. Any other was recorded
+-- under other hours, perhaps at work too, and is left for its driver to sort. So is one in a zone
+-- that PostgreSQL does not know.
 with zones as materialized (select distinct lower(name) as name from pg_timezone_names)
 update trips set purpose = (
   select case
     when working_hours -> 'days' @> to_jsonb(extract(isodow from shift_clock)::integer)
       and extract(epoch from shift_clock::time) / 60 < (end_minute - start_minute + 1439) % 1440 + 1
-    then 'business' else 'private' end
+    then 'business' end
   from jsonb_to_record(working_hours) as given ("startMinute" integer, "endMinute" integer),
     lateral (
       select "startMinute" as start_minute, "endMinute" as end_minute,
