@@ -100,6 +100,17 @@ describe('Stats', () => {
 
     expect(await screen.findByLabelText('Safest week, 9.0, A new personal best')).toBeOnTheScreen();
   });
+
+  test('has a recap that praises the share of clean trips, and not their number', async () => {
+    await openStatsAfter([
+      ...several(3, () => aTripOfWeek(1)),
+      aTripOfWeek(1, { distractionScore: 4 }),
+    ]);
+
+    await press(/^Week in review/);
+
+    expect(await screen.findByLabelText('Without the phone, 75%, 3 of 4 trips')).toBeOnTheScreen();
+  });
 });
 
 describe('the week’s recap', () => {

@@ -26,7 +26,7 @@ interface Props {
   trips: TripRow[];
 }
 
-/** What went well in a week: the personal bests that it set, and its clean trips. */
+/** What went well in a week: its personal bests, and shares that more driving does not raise. */
 export function Highlights({ weekStart, trips }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -61,8 +61,8 @@ export function Highlights({ weekStart, trips }: Props): ReactNode {
             key={name}
             leading={<IconDisc icon={STREAK_ICONS[name]} tone="good" size={32} />}
             title={t(`progress.streaks.name.${name}`)}
-            value={format.number(clean)}
-            detail={t('progress.recap.outOf', { count: measured })}
+            value={format.percent(clean / measured)}
+            detail={t('progress.recap.outOf', { clean, count: measured })}
           />
         ))}
       </ListCard>

@@ -72,7 +72,7 @@ export const progress = {
     title: 'Week in review',
     highlights: 'What went well',
     newBest: 'A new personal best',
-    outOf_one: 'Out of {{count}} trip',
-    outOf_other: 'Out of {{count}} trips',
+    outOf_one: '{{clean}} of {{count}} trip',
+    outOf_other: '{{clean}} of {{count}} trips',
   },
 } as const;

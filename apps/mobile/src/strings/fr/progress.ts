@@ -74,7 +74,7 @@ export const progress: Catalogue['progress'] = {
     title: 'Bilan de la semaine',
     highlights: 'Vos réussites',
     newBest: 'Nouveau record personnel',
-    outOf_one: 'Sur {{count}}\u00A0trajet',
-    outOf_other: 'Sur {{count}}\u00A0trajets',
+    outOf_one: '{{clean}} sur {{count}}\u00A0trajet',
+    outOf_other: '{{clean}} sur {{count}}\u00A0trajets',
   },
 };
