@@ -45,7 +45,7 @@ export const en: PrivacyWords = {
           'During a trip, even when the app is closed: your precise location, speed and acceleration, whether you are driving or walking, whether the screen is unlocked, and whether you are on a call, hands-free or not. Each trip also carries its time zone and the phone’s model and system.',
           'From these, the server works out your routes, driving events, scores, challenge results, coaching tips and goals. It also notes when you sign in or read a tip, and whether your phone is ready to record.',
           'Between trips, the phone uses location and motion to notice the next one, and remembers where you parked. It sends only the places that belong to a trip.',
-          'No trip is recorded outside the working hours that you set, or while you pause. Who you call, what is said and which apps you use are never recorded.',
+          'No trip is recorded while you pause, or outside your working hours if you limit recording to them. Who you call, what is said and which apps you use are never recorded.',
         ],
       },
       {

@@ -15,7 +15,7 @@ export const fr: PrivacyWords = {
           'Pendant un trajet, même quand l’application est fermée\u00A0: votre position exacte, votre vitesse et vos accélérations, si vous roulez ou marchez, si l’écran est déverrouillé et si un appel est en cours, en mains libres ou non. Chaque trajet porte aussi son fuseau horaire, ainsi que le modèle et le système du téléphone.',
           'Le serveur en déduit vos itinéraires, événements de conduite, notes, résultats aux défis, conseils et objectifs. Il retient aussi quand vous vous connectez ou lisez un conseil, et si votre téléphone est prêt à enregistrer.',
           'Entre deux trajets, le téléphone utilise la position et les mouvements pour remarquer le suivant, et retient votre lieu de stationnement. Il n’envoie que les lieux qui font partie d’un trajet.',
-          'Aucun trajet n’est enregistré en dehors des horaires que vous avez définis, ni pendant une pause. Qui vous appelez, ce qui se dit et les applications que vous utilisez ne sont jamais enregistrés.',
+          'Aucun trajet n’est enregistré pendant une pause, ni en dehors de vos horaires si vous y limitez l’enregistrement. Qui vous appelez, ce qui se dit et les applications que vous utilisez ne sont jamais enregistrés.',
         ],
       },
       {
