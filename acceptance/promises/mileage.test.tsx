@@ -1,4 +1,5 @@
-import { KM_PER_MILE } from '@fleet/domain';
+import { KM_PER_MILE, MINUTE_MS } from '@fleet/domain';
+import { deliveryRound } from '@fleet/recorder/dev';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../../apps/mobile/test/backend';
 import { aShortDrive } from '../../apps/mobile/test/drives';
@@ -147,5 +148,70 @@ describe('promise: payroll gets the total that the driver saw', () => {
     expect(screen.getByRole('button', { name: /^Submit / })).toBeDisabled();
     await act(() => phone.goOnline());
     await waitFor(() => expect(screen.getByRole('button', { name: /^Submit / })).toBeEnabled());
+  });
+
+  test.each([
+    ['a trip that is being recorded', ({ recorder }) => recorder.startRecording()],
+    [
+      'a round that may still go on',
+      ({ recorder, clock }) =>
+        recorder.playScenario(deliveryRound, {
+          startAt: clock.now() - 24 * MINUTE_MS,
+          timeZone: 'Europe/London',
+        }),
+    ],
+  ])('%s holds it up, so that a leaver is paid for their last drive', async (_what, record) => {
+    const { phone } = await showForm([BUSINESS]);
+    phone.clock.skip(Date.parse(`${monthsAgo(1)}-15T10:00Z`) - phone.clock.now());
+
+    await act(() => record(phone).then(() => phone.sync()));
+
+    expect(await screen.findByText(/^A trip or round has not ended/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Submit / })).toBeDisabled();
+  });
+
+  test('the question says how many trips are left out for not being sorted', async () => {
+    const shown = await showForm([BUSINESS, {}, {}]);
+
+    const question = await submit(shown, '120.5 km');
+    await submitted('120.5 km');
+
+    expect(question.message).toMatch(/^2 trips are neither business nor private/);
+  });
+});
+
+describe('promise: a month that a restored server lost is not forgotten', () => {
+  const LOST = /^The server has lost your mileage for/;
+
+  async function showAfterRestore(driverFields = {}) {
+    const shown = await showTrips([], driverFields);
+    const dump = await backend.dump();
+    const line = { vehicleId: null, recordedKm: 0, correctionKm: 5, reason: 'Flat battery' };
+    await shown.server.put(`/mileage/${monthsAgo(1)}`, { replaces: 0, lines: [line] });
+    await act(async () => {
+      await shown.phone.sync();
+      await dump.restore();
+      await shown.phone.settle();
+    });
+    return shown;
+  }
+
+  test('a notification asks for it again', async () => {
+    const { phone } = await showAfterRestore();
+
+    expect(phone.notifications.shown).toMatchObject([
+      { title: 'Submit your mileage again', target: { mileageMonth: monthsAgo(1) } },
+    ]);
+  });
+
+  test('with notifications off, Home asks until it is submitted again with its correction', async () => {
+    const shown = await showAfterRestore({ notificationsOn: false });
+    await screen.findByText(LOST);
+
+    await press('Submit again');
+    await submit(shown, '5.0 km');
+
+    await waitFor(() => expect(screen.queryByText(LOST, { hidden: true })).toBeNull());
+    expect(await shown.claims()).toMatchObject([{ lines: [{ reason: 'Flat battery' }] }]);
   });
 });

@@ -84,10 +84,8 @@ describe('promise: a trip is business or private', () => {
 
     expect(await tripsOnServer(driver)).toMatchObject([{ purpose: 'business' }]);
   });
-});
 
-describe('promise: a restored server loses no mileage silently', () => {
-  test('a purpose and a note come back', async () => {
+  test('a restored server gets the purpose and the note back', async () => {
     const { driver, phone, trips } = await showTrips([{ purpose: 'private' }]);
     const dump = await backend.dump();
 
@@ -101,22 +99,5 @@ describe('promise: a restored server loses no mileage silently', () => {
     });
 
     expect(await tripsOnServer(driver)).toMatchObject([{ purpose: 'business', note: 'Boiler' }]);
-  });
-
-  test('the driver is asked to submit a lost month again', async () => {
-    const { phone, server } = await showTrips([]);
-    const dump = await backend.dump();
-    const line = { vehicleId: null, recordedKm: 0, correctionKm: 5, reason: 'Flat battery' };
-    await server.put(`/mileage/${monthsAgo(1)}`, { replaces: 0, lines: [line] });
-
-    await act(async () => {
-      await phone.sync();
-      await dump.restore();
-      await phone.settle();
-    });
-
-    expect(phone.notifications.shown).toMatchObject([
-      { title: 'Submit your mileage again', target: { mileageMonth: monthsAgo(1) } },
-    ]);
   });
 });

@@ -56,6 +56,7 @@ export class LocalDatabase {
   readonly helpRequests: Table<HelpRequest>;
   readonly ownHelpRequests: Table<OwnHelpRequest>;
   readonly mileageClaims: Table<MileageClaim>;
+  readonly lostClaims: Table<MileageClaim>;
   readonly ownDisputes: Table<OwnDispute>;
   readonly notifications: Table<NotificationRow>;
   readonly refusedEdits: Table<RefusedEditRow>;
@@ -86,6 +87,7 @@ export class LocalDatabase {
     this.helpRequests = new Table(database.get('helpRequests'));
     this.ownHelpRequests = new Table(database.get('ownHelpRequests'));
     this.mileageClaims = new Table(database.get('mileageClaims'));
+    this.lostClaims = new Table(database.get('lostClaims'));
     this.ownDisputes = new Table(database.get('ownDisputes'));
     this.notifications = new Table(database.get('notifications'));
     this.refusedEdits = new Table(database.get('refusedEdits'));

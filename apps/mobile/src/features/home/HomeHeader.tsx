@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../../ui/layout';
 import { FixedScheme, space, themedStyles } from '../../ui/theme';
 import { ThemedStatusBar } from '../../ui/ThemedStatusBar';
+import { LostClaimBanner } from '../mileage/LostClaimBanner';
 import { ActiveVehicle } from './ActiveVehicle';
 import { DetectionBanner } from './DetectionBanner';
 import { DetectionLight } from './DetectionLight';
@@ -54,6 +55,7 @@ export function HomeHeader({ leadsWithScores, givesWay }: Props): ReactNode {
         </FixedScheme>
         <DetectionBanner />
         <LostTripsBanner />
+        <LostClaimBanner />
         <RefusedEditBanner />
         <SyncBanner />
       </ScrollView>

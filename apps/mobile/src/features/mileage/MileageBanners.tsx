@@ -2,6 +2,7 @@ import { holdsUpClaim } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import type { Mileage } from './useMileage';
 
 /** Why the month's total may not be all that the driver is owed. */
 export function MileageBanners({
-  mileage: { month, trips, refusedCount },
+  mileage: { month, trips, refusedCount, isRecording },
 }: {
   mileage: Mileage;
 }): ReactNode {
@@ -31,6 +32,7 @@ export function MileageBanners({
           }}
         />
       )}
+      {isRecording && <Banner icon={Hourglass} message={t('mileage.recording')} />}
       {waitingCount > 0 && (
         <Banner icon={CloudUpload} message={t('mileage.waiting', { count: waitingCount })} />
       )}

@@ -28,9 +28,13 @@ export interface Mileage {
   trips: TripRow[];
   /** Business trips that the server turned down, and so cannot count. */
   refusedCount: number;
-  /** Those in use, and any other that the month's business trips or claim have. */
+  /** A drive of the month is not among the trips yet. */
+  isRecording: boolean;
+  /** Those in use, and any other that the month's business trips or claims have. */
   vehicles: VehicleMileage[];
   claim?: MileageClaim;
+  /** A later one, which a restored server no longer has. */
+  lostClaim?: MileageClaim;
 }
 
 /** Hand it to `Pulled`, which fetches the trips of a month that the phone does not hold. */
@@ -71,20 +75,25 @@ function newestVersions({ trips, queuedEdits }: HeldMonth, fetched: TripRow[]): 
   return joinTrips(current, trips);
 }
 
-function mileageOf({ month, vehicles, claim }: HeldMonth, known: TripRow[]): Mileage {
-  const driven = known.filter((trip) => countsAsMileage(trip) && monthOfTrip(trip) === month);
+function mileageOf(held: HeldMonth, known: TripRow[]): Mileage {
+  const { month, openRound, vehicles, claim, lostClaim } = held;
+  const ofMonth = [...known, ...openRound].filter((trip) => monthOfTrip(trip) === month);
+  const driven = ofMonth.filter(countsAsMileage);
   const business = driven.filter(({ purpose }) => purpose === 'business');
   const trips = driven
     .filter(({ upload }) => upload !== 'refused')
     .sort((first, second) => Date.parse(second.startAt) - Date.parse(first.startAt));
+  const claimed = [claim, lostClaim].flatMap((each) => each?.lines ?? []);
   const vehicleIds = new Set([
     ...vehicles.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id),
-    ...[...business, ...(claim?.lines ?? [])].map(({ vehicleId }) => vehicleId),
+    ...[...business, ...claimed].map(({ vehicleId }) => vehicleId),
   ]);
   return {
     month,
     trips,
     claim,
+    lostClaim,
+    isRecording: ofMonth.some(({ status }) => status === 'recording'),
     refusedCount: business.filter(({ upload }) => upload === 'refused').length,
     vehicles: [...vehicleIds].map((vehicleId) => ({
       vehicleId,

@@ -8,12 +8,13 @@ import type { AccountParts } from '../accountParts';
 import { challengeNotifications } from '../notifications/challengeNotifications';
 import { newDisputeNotifications } from '../notifications/disputeNotifications';
 import { helpNotifications } from '../notifications/helpNotifications';
-import { lostClaimNotifications } from '../notifications/lostClaimNotifications';
 import { lostSettings, lostVehicles, rowsAheadOf } from './lostEdits';
 import { lostHelp } from './lostHelp';
+import { prepareKeepLostClaims } from './prepareKeepLostClaims';
 
 /** Pulls the profile, vehicles, challenges, tips and disputes to decide. */
-export async function pullOverview({ db, api, t, services }: AccountParts): Promise<void> {
+export async function pullOverview(account: AccountParts): Promise<void> {
+  const { db, api, t, services } = account;
   const knownEtag = await db.bookmarks.find('overviewEtag');
   const news = await api.getOverview(services.phone, knownEtag?.value);
   if (!news) return;
@@ -33,11 +34,11 @@ export async function pullOverview({ db, api, t, services }: AccountParts): Prom
           ...challengeNotifications(t, before.challenges, overview.challenges),
           ...newDisputeNotifications(t, before.disputes, overview.disputes),
           ...helpNotifications(t, before, overview),
-          ...lostClaimNotifications({ t, services }, before.mileageClaims, overview.mileageClaims),
         ]
       : [];
     return [
       ...(await prepareSaveOverview(db, overview)),
+      ...(await prepareKeepLostClaims(account, overview.mileageClaims)),
       db.records.prepareSave([{ id: 'own', ...news.overview.records }]),
       db.edits.prepareSave(requeued),
       db.notifications.prepareSave(notifications),

@@ -19,6 +19,7 @@ export const mileage = {
   unsorted_one: '{{count}} trip is neither business nor private yet, so it is not in the total.',
   unsorted_other:
     '{{count}} trips are neither business nor private yet, so they are not in the total.',
+  recording: 'A trip or round has not ended yet. You can submit after that.',
   waiting_one: '{{count}} business trip is still being sent or scored. You can submit after that.',
   waiting_other:
     '{{count}} business trips are still being sent or scored. You can submit after that.',
@@ -30,7 +31,6 @@ export const mileage = {
     message: 'Set your working hours, and new trips are sorted for you.',
     fix: 'Set hours',
   },
-  byVehicle: 'By vehicle',
   noVehicle: 'No vehicle',
   deletedVehicle: '{{name}} (deleted)',
   sort: {
@@ -75,7 +75,11 @@ export const mileage = {
     },
   },
   lost: {
-    title: 'Submit your mileage again',
-    body: 'The server has lost a month that you submitted.',
+    message: 'The server has lost your mileage for {{month}}.',
+    fix: 'Submit again',
+    notification: {
+      title: 'Submit your mileage again',
+      body: 'The server has lost a month that you submitted.',
+    },
   },
 } as const;

@@ -21,6 +21,7 @@ export const mileage: Catalogue['mileage'] = {
   unsorted_one: '{{count}} trajet n’est encore ni pro ni privé, et n’est donc pas dans le total.',
   unsorted_other:
     '{{count}} trajets ne sont encore ni pro ni privés, et ne sont donc pas dans le total.',
+  recording: 'Un trajet ou une tournée est en cours. Vous pourrez déclarer ensuite.',
   waiting_one:
     '{{count}} trajet pro est en cours d’envoi ou d’analyse. Vous pourrez déclarer ensuite.',
   waiting_other:
@@ -33,7 +34,6 @@ export const mileage: Catalogue['mileage'] = {
     message: 'Indiquez vos horaires de travail, et les nouveaux trajets seront classés pour vous.',
     fix: 'Mes horaires',
   },
-  byVehicle: 'Par véhicule',
   noVehicle: 'Aucun véhicule',
   deletedVehicle: '{{name}} (supprimé)',
   sort: {
@@ -78,7 +78,11 @@ export const mileage: Catalogue['mileage'] = {
     },
   },
   lost: {
-    title: 'Déclarez à nouveau votre distance',
-    body: 'Le serveur a perdu un mois que vous aviez déclaré.',
+    message: 'Le serveur a perdu votre déclaration pour {{month}}.',
+    fix: 'Redéclarer',
+    notification: {
+      title: 'Déclarez à nouveau votre distance',
+      body: 'Le serveur a perdu un mois que vous aviez déclaré.',
+    },
   },
 };

@@ -24,17 +24,17 @@ export function SubmitMileageScreen({ route }: RouteProps<'SubmitMileage'>): Rea
   const { total } = useMileageWords();
   const [isDone, setIsDone] = useState(false);
   const pulled = useMileage(month);
-  const { trips = [], vehicles = [], claim } = pulled.copy ?? {};
+  const { trips = [], vehicles = [], claim, lostClaim, isRecording } = pulled.copy ?? {};
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(typedClaimSchema(vehicles, format.unit), undefined, { raw: true }),
     // A sync may bring another vehicle or claim while the form is open.
-    values: typedClaim({ vehicles, claim }, format.unit),
+    values: typedClaim({ vehicles, claim: lostClaim ?? claim }, format.unit),
     resetOptions: { keepDirtyValues: true },
   });
   const typed = useWatch({ control, compute: (values: TypedClaim) => values });
   const lines = claimedDistances(vehicles, typed, format.unit);
-  const submitClaim = useSubmitClaim(month, claim);
+  const submitClaim = useSubmitClaim({ month, trips, claim });
   const submit = useAction<[]>(handleSubmit(async () => setIsDone(await submitClaim(lines))));
   const isEmpty =
     !claim && lines.every(({ recordedKm, reason }) => recordedKm === 0 && reason === null);
@@ -47,7 +47,7 @@ export function SubmitMileageScreen({ route }: RouteProps<'SubmitMileage'>): Rea
       footer={
         <Button
           label={t('mileage.form.submitTotal', { distance: total(lines) })}
-          isDisabled={isEmpty || trips.some(holdsUpClaim)}
+          isDisabled={isEmpty || isRecording || trips.some(holdsUpClaim)}
           isBusy={submit.isRunning}
           onPress={submit.run}
         />
