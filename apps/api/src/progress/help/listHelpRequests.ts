@@ -1,8 +1,9 @@
 import type { HelpRequest, OwnHelpRequest } from '@fleet/domain';
-import type { NotNull, SelectQueryBuilder } from 'kysely';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Account } from '../../people/accounts.ts';
 import { isManagedBy } from '../../people/teams/management.ts';
 import type { Db } from '../../platform/db/database.ts';
+import type { TipFacts } from '../../platform/db/tables/coaching.ts';
 import type { Tables } from '../../platform/db/tables/Tables.ts';
 import { wordAdvice, type TipStyle } from '../coaching/tipWriter.ts';
 import { latestNotes, latestWeeks } from './notesAndWeeks.ts';
@@ -10,14 +11,36 @@ import { latestNotes, latestWeeks } from './notesAndWeeks.ts';
 const MOST_FOR_A_MANAGER = 100;
 const MOST_FOR_A_DRIVER = 12;
 
+type Requests = SelectQueryBuilder<Tables, 'helpRequests' | 'users', object>;
+
+const tipOfRequest = sql<TipFacts | null>`(
+  select json_build_object(
+    'focus', tip.focus, 'context', tip.context, 'review', review, 'generalAdvice', general_advice
+  )
+  from coaching_tips as tip where (tip.user_id, tip.id) = (help_requests.user_id, tip_id)
+)`.as('tip');
+
 /** Unanswered ones first, and then the newest. */
 export async function listHelpRequests(
   db: Db,
   manager: Account,
   style: TipStyle,
 ): Promise<HelpRequest[]> {
-  if (manager.role !== 'manager') return [];
-  const requests = await requestsTo(db, manager)
+  return manager.role === 'manager' ? readRequests(requestsTo(db, manager), style) : [];
+}
+
+export async function findHelpRequest(
+  db: Db,
+  manager: Account,
+  id: string,
+  style: TipStyle,
+): Promise<HelpRequest | undefined> {
+  const request = requestsTo(db, manager).where('helpRequests.id', '=', id);
+  return (await readRequests(request, style)).at(0);
+}
+
+async function readRequests(requests: Requests, style: TipStyle): Promise<HelpRequest[]> {
+  const rows = await requests
     .leftJoin('teams', 'teams.id', 'users.teamId')
     .select([
       'helpRequests.id',
@@ -28,26 +51,16 @@ export async function listHelpRequests(
       latestNotes,
       latestWeeks,
     ])
-    .select(['displayName as driverName', 'teams.name as teamName', 'userId', 'tipId'])
+    .select(['displayName as driverName', 'teams.name as teamName', tipOfRequest])
     .orderBy(({ exists, selectFrom }) =>
       exists(selectFrom('helpNotes').whereRef('requestId', '=', 'helpRequests.id')),
     )
     .orderBy('askedAt', 'desc')
     .orderBy('helpRequests.id')
     .limit(MOST_FOR_A_MANAGER)
-    .$narrowType<{ tipId: NotNull; focus: NotNull }>()
+    .$narrowType<{ focus: NotNull }>()
     .execute();
-  if (requests.length === 0) return [];
-
-  const tips = await db
-    .selectFrom('coachingTips')
-    .selectAll()
-    .where((eb) => eb.or(requests.map(({ userId, tipId }) => eb.and({ userId, id: tipId }))))
-    .execute();
-  return requests.map(({ userId, tipId, ...request }) => {
-    const tip = tips.find((one) => one.userId === userId && one.id === tipId);
-    return { ...request, advice: tip ? wordAdvice(tip, style) : null };
-  });
+  return rows.map(({ tip, ...request }) => ({ ...request, advice: tip && wordAdvice(tip, style) }));
 }
 
 /** Newest first, stopped ones included, whose notes the driver keeps. */
@@ -65,10 +78,7 @@ export function listOwnHelpRequests(db: Db, userId: string): Promise<OwnHelpRequ
 }
 
 /** The open requests of the active people whom this user manages. */
-export function requestsTo(
-  db: Db,
-  manager: Account,
-): SelectQueryBuilder<Tables, 'helpRequests' | 'users', object> {
+export function requestsTo(db: Db, manager: Account): Requests {
   return db
     .selectFrom('helpRequests')
     .innerJoin('users', 'users.id', 'helpRequests.userId')

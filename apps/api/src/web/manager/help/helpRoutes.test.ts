@@ -48,6 +48,16 @@ test('a note that is too long is kept in its field, beside the reason', async ()
   );
 });
 
+test('a note is confirmed though it moves its request off the end of a full list', async () => {
+  const { manager, path } = await aRequest();
+  for (let count = 0; count < 100; count++) {
+    const colleague = await desk.addDriver({ companyId: manager.companyId });
+    await addHelpRequest(desk.db, colleague, '2026-12-14');
+  }
+
+  expect((await manager.post(path, { text: 'Look ahead.' })).text).toContain('Look ahead.');
+});
+
 test('a request that the driver has stopped is no longer shown', async () => {
   const { manager, path } = await aRequest({ stoppedAt: '2027-01-04T09:00:00Z' });
 

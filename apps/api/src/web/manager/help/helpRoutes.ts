@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { answerHelpRequest } from '../../../progress/help/answerHelpRequest.ts';
-import { listHelpRequests } from '../../../progress/help/listHelpRequests.ts';
+import { findHelpRequest, listHelpRequests } from '../../../progress/help/listHelpRequests.ts';
 import { idInPath, pageNotFound } from '../../office/access/guards.ts';
 import { SECTIONS } from '../pages/sections.ts';
 import { showManagerPage } from '../pages/showManagerPage.ts';
@@ -43,7 +43,7 @@ async function showRequest(
 ): Promise<string> {
   const { manager, reader } = reply.request;
   const id = idInPath(reply.request, 'requestId');
-  const request = (await listHelpRequests(db, manager, reader)).find((asked) => asked.id === id);
+  const request = await findHelpRequest(db, manager, id, reader);
   if (!request) throw pageNotFound();
   return showManagerPage(reply, 'help/requestPage', {
     title: request.driverName,
