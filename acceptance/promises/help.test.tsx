@@ -59,7 +59,9 @@ test('promise: a driver is told what asking shares, and with whom, before anythi
   const { message } = await dialogs.answer(false);
   await phone.settle();
 
-  expect(message).toMatch(/From this week on.*never see a trip, a place.*Morgan Manager/s);
+  expect(message).toMatch(
+    /From this week on.*hide your name.*never see a trip, a place.*Morgan Manager/s,
+  );
   expect(await seenBy(manager)).toEqual([]);
 });
 

@@ -2,7 +2,7 @@ export const help = {
   ask: {
     button: 'Ask a manager for help',
     title: 'Share this with your managers?',
-    what: 'They will see your name, the topic “{{topic}}” and its advice. From this week on, they will see each finished week’s two scores, smooth distance and rate of those events.',
+    what: 'They will see your name, the topic “{{topic}}” and its advice. From this week on, they will see each finished week’s two scores, smooth distance and rate of those events. From these they could spot you on a leaderboard, even if you hide your name.',
     never:
       'They never see a trip, a place, your goal or an earlier week. You can stop at any time.',
     who: 'It goes to whoever manages you. Today that is: {{names}}.',

@@ -16,7 +16,7 @@ export const privacy = {
     },
     challenge: {
       title: 'If you join a challenge',
-      sees: 'Anyone in your company may follow your score, distance and rank, and the share of distance that you set aside. A trip that you delete still counts in it. You can hide your name in Profile.',
+      sees: 'Anyone in your company may follow your score, distance and rank, and the share of distance that you set aside. A trip that you delete still counts in it. You can hide your name in Profile, but managers could recognise your entry from a dispute, mileage or weeks that you share.',
     },
     prize: {
       title: 'If you claim a prize',
@@ -32,7 +32,7 @@ export const privacy = {
     },
     help: {
       title: 'If you ask for help',
-      sees: 'Your managers see your name, the tip’s topic and advice, and your weekly figures from that week until you stop. Never a trip or a place.',
+      sees: 'Your managers see your name and team, the tip’s topic and advice, and your weekly figures from that week until you stop. Never a trip or a place.',
     },
     managers: {
       title: 'Managers',

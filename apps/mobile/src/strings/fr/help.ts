@@ -4,7 +4,7 @@ export const help: Catalogue['help'] = {
   ask: {
     button: 'Demander l’aide d’un responsable',
     title: 'Partager avec vos responsables\u00A0?',
-    what: 'Ils verront votre nom, le thème «\u00A0{{topic}}\u00A0» et son conseil. À partir de cette semaine, ils verront pour chaque semaine terminée vos deux notes, votre distance en souplesse et la fréquence de ces événements.',
+    what: 'Ils verront votre nom, le thème «\u00A0{{topic}}\u00A0» et son conseil. À partir de cette semaine, ils verront pour chaque semaine terminée vos deux notes, votre distance en souplesse et la fréquence de ces événements. Ils pourraient ainsi vous repérer dans un classement, même si vous masquez votre nom.',
     never:
       'Ils ne voient jamais un trajet, un lieu, votre objectif ni une semaine antérieure. Vous pouvez arrêter à tout moment.',
     who: 'La demande va à vos responsables, actuels ou futurs. Aujourd’hui\u00A0: {{names}}.',

@@ -21,7 +21,7 @@ export const privacy: Catalogue['privacy'] = {
     },
     challenge: {
       title: 'Si vous participez à un défi',
-      sees: 'Toute votre entreprise peut y suivre votre note, votre distance, votre place et la part de distance que vous écartez. Un trajet supprimé y compte toujours. Vous pouvez masquer votre nom dans Profil.',
+      sees: 'Toute votre entreprise peut y suivre votre note, votre distance, votre place et la part de distance que vous écartez. Un trajet supprimé y compte toujours. Vous pouvez masquer votre nom dans Profil, mais une contestation, une distance déclarée ou des semaines partagées peuvent révéler votre ligne à vos responsables.',
     },
     prize: {
       title: 'Si vous réclamez un prix',
@@ -37,7 +37,7 @@ export const privacy: Catalogue['privacy'] = {
     },
     help: {
       title: 'Si vous demandez de l’aide',
-      sees: 'Vos responsables voient votre nom, le thème et le conseil, puis vos chiffres hebdomadaires, de cette semaine-là jusqu’à ce que vous arrêtiez. Jamais un trajet ni un lieu.',
+      sees: 'Vos responsables voient votre nom, votre équipe, le thème et le conseil, puis vos chiffres hebdomadaires, de cette semaine-là jusqu’à ce que vous arrêtiez. Jamais un trajet ni un lieu.',
     },
     managers: {
       title: 'Les responsables',

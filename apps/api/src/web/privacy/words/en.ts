@@ -53,10 +53,10 @@ export const en: PrivacyWords = {
         points: [
           'Your routes, places, single trips with their speed charts and notes, weekly scores, tips, goals, streaks, working hours and pauses are shown only to you.',
           `Managers see figures for the company and its teams, worked out once for each finished week. Each covers at least ${facts.fewestDrivers} drivers and names nobody. Yours cannot be worked out from them, even with all else that a manager sees.`,
-          'If you join a challenge, anyone in your company may follow your score, distance and rank, and the share of distance that you set aside. You can hide your name in Profile. If you claim its prize, its managers learn your name.',
-          'If you dispute an event, your managers see your name, your reason and that event’s kind, time and measurements, but never the place. If they accept it, the change in a challenge can show them which entry is yours. If no manager may decide, it goes to the administrators, or else to whoever runs the server.',
+          'If you join a challenge, anyone in your company may follow your score, distance and rank, and the share of distance that you set aside. You can hide your name in Profile, but managers could recognise your entry from a dispute, mileage or weeks that you share. If you claim its prize, its managers learn your name.',
+          'If you dispute an event, your managers see your name, your reason and that event’s kind, time and measurements, but never the place. If no manager may decide, it goes to the administrators, or else to whoever runs the server.',
           'If you submit a month’s business mileage, your managers see your name, e-mail address and employee number, and each vehicle’s name, plate and total, with any correction and its reason.',
-          'If you ask for help, your managers see your name, the tip’s topic and advice, and your weekly figures from that week until you stop. They see no trip and no place.',
+          'If you ask for help, your managers see your name and team, the tip’s topic and advice, and your weekly figures from that week until you stop. They see no trip and no place. Drivers see their managers’ names.',
           'Administrators see your name, e-mail address, employee number, language, role and team, and whether you are invited, set up or deactivated.',
           'Whoever runs the server can read its database and backups.',
         ],

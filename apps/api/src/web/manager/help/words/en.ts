@@ -8,7 +8,7 @@ export const en = {
   asked: (when: string): string => `Asked for help on ${when}`,
   tip: 'Their tip said:',
   note: 'Your note',
-  noteHint: 'They read it in the app, with your name.',
+  noteHint: 'The driver and their other managers see it, with your name.',
   noteProblem: (longest: number): string => `Write a note of up to ${longest} characters.`,
   send: 'Send note',
   weeks: 'The weeks since they asked',

@@ -11,7 +11,7 @@ export const fr: HelpWords = {
   asked: (when) => `A demandé de l’aide le ${when}`,
   tip: 'Son conseil disait\u00A0:',
   note: 'Votre message',
-  noteHint: 'Il s’affiche dans son application, avec votre nom.',
+  noteHint: 'Le conducteur et ses autres responsables le voient, avec votre nom.',
   noteProblem: (longest) => `Écrivez un message de ${longest}\u00A0caractères au plus.`,
   send: 'Envoyer le message',
   weeks: 'Les semaines depuis sa demande',
