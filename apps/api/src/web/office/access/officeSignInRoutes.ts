@@ -2,17 +2,12 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { wordsForBrowser } from '../../../platform/pages/words/wordsForBrowser.ts';
+import { attemptCookie } from '../cookies.ts';
 import { carryOutFormsOnce } from '../pages/carryOutFormsOnce.ts';
 import { OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { askedPageOf } from './askedPage.ts';
 import { firstPageOf } from './guards.ts';
-import {
-  attemptCookieOf,
-  endSession,
-  findSignedIn,
-  type SignedIn,
-  startSession,
-} from './sessions.ts';
+import { endSession, findSignedIn, type SignedIn, startSession } from './sessions.ts';
 
 const NO_ACCESS_PATH = `${OFFICE_PATH}/no-access`;
 
@@ -31,9 +26,9 @@ export const officeSignInRoutes: Routes = async (app, services) => {
 };
 
 const codePages: Routes = async (app, services) => {
-  const attemptCookie = attemptCookieOf(services.publicUrl);
+  const cookie = attemptCookie(services.publicUrl);
   const attemptIdOf = (reply: FastifyReply): string =>
-    `office ${attemptCookie.read(reply.request) || attemptCookie.renew(reply)}`;
+    `office ${cookie.read(reply.request) || cookie.renew(reply)}`;
 
   // For the forms that mail a code. "Sign in" has no `formId`: each press must set the cookie.
   carryOutFormsOnce(app, services);
@@ -52,7 +47,7 @@ const codePages: Routes = async (app, services) => {
     findAttempt: async (_request, reply) => ({ attemptId: attemptIdOf(reply), path: SIGN_IN_PATH }),
     async finish(email, request, reply) {
       const attemptId = attemptIdOf(reply);
-      attemptCookie.clear(reply);
+      cookie.clear(reply);
       const signedIn = await startSession(services, reply, email, attemptId);
       return nextPageOf(request, signedIn) ?? NO_ACCESS_PATH;
     },

@@ -5,8 +5,8 @@ import { findAdministrator, isDeactivated } from '../../../people/administrators
 import { hashGuessable, hashToken } from '../../../people/signIn/hashes.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
-import { randomCookie, type RandomCookie } from '../../../platform/pages/randomCookie.ts';
 import type { Services } from '../../../platform/services.ts';
+import { sessionCookie } from '../cookies.ts';
 
 /** A working day. */
 const SESSION_LIFE_MS = 12 * HOUR_MS;
@@ -77,12 +77,6 @@ export async function findSignedIn(
   return { administrator, manager: isOwnCompany ? self : undefined };
 }
 
-/** Until there is a session, the attempt to sign in stands for it. */
-export function sessionHashOf({ publicUrl }: Services, request: FastifyRequest): string {
-  const id = sessionCookie(publicUrl).read(request) ?? attemptCookieOf(publicUrl).read(request);
-  return hashToken(id ?? '');
-}
-
 export async function endSession({ db, publicUrl }: Services, reply: FastifyReply): Promise<void> {
   const cookie = sessionCookie(publicUrl);
   const sessionId = cookie.read(reply.request);
@@ -118,12 +112,4 @@ async function findManager(
   const check = await checkAccountBy(db, column, value);
   if (!check || 'refusal' in check) return undefined;
   return check.account.role === 'manager' ? check.account : undefined;
-}
-
-function sessionCookie(publicUrl: string): RandomCookie {
-  return randomCookie('office-session', publicUrl);
-}
-
-export function attemptCookieOf(publicUrl: string): RandomCookie {
-  return randomCookie('office-attempt', publicUrl);
 }

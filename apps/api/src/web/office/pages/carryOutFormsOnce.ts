@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { hashToken } from '../../../people/signIn/hashes.ts';
 import type { Services } from '../../../platform/services.ts';
-import { sessionHashOf } from '../access/sessions.ts';
+import { sessionHashOf } from '../cookies.ts';
 import { deliverNotices, redirectWithNotice } from './notices.ts';
 
 interface SentForm {

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@fleet/domain';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Services } from '../../../platform/services.ts';
-import { sessionHashOf } from '../access/sessions.ts';
+import { sessionHashOf } from '../cookies.ts';
 
 declare module 'fastify' {
   interface FastifyReply {
