@@ -78,7 +78,7 @@ export const mileage: Catalogue['mileage'] = {
     },
   },
   lost: {
-    message: 'Le serveur a perdu votre déclaration pour {{month}}.',
+    message: '{{month}}\u00A0: le serveur a perdu votre déclaration.',
     fix: 'Redéclarer',
     notification: {
       title: 'Déclarez à nouveau votre distance',
