@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@fleet/domain';
+import { addDays, KM_PER_UNIT } from '@fleet/domain';
 import type { UserRow } from '../../src/platform/db/tables/people.ts';
 import type { Services } from '../../src/platform/services.ts';
 import { cancelChallenge } from '../../src/progress/challenges/closeChallenge.ts';
@@ -35,7 +35,7 @@ async function setLastWeekAside({ db, now }: Services, userId: string): Promise<
 async function runChallenge(
   services: Services,
   people: AddedPerson[],
-  { weeks: [first, last], madeBy, story, ...form }: DemoChallenge,
+  { weeks: [first, last], minMiles, madeBy, story, ...form }: DemoChallenge,
 ): Promise<void> {
   const { db } = services;
   const id = randomUUID();
@@ -48,6 +48,7 @@ async function runChallenge(
     startDate: monday(first),
     endDate: addDays(monday(last), 6),
     teamIds,
+    minDistanceKm: minMiles * KM_PER_UNIT.miles,
     maxSetAsideShare: 0.2,
     isDraft: story === 'draft',
   });

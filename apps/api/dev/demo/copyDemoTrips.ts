@@ -12,7 +12,7 @@ import { recountRecords } from '../../src/progress/weeks/personalRecords.ts';
 import { nextRevision } from '../../src/trips/changeTrip.ts';
 import { DEMO_CHALLENGES } from './demoChallenges.ts';
 import { weatherAt } from './demoContextSource.ts';
-import { DEMO_COMPANY, type AddedPerson } from './demoPeople.ts';
+import type { AddedPerson } from './demoPeople.ts';
 import { COMPANY_WEEKS, lastWeeks, mondayOfWeek, type DemoWeek } from './demoWeeks.ts';
 import { renewTip } from './renewTip.ts';
 
@@ -86,7 +86,7 @@ function drawTrip(trips: TripRow[], care: number, random: Random): TripRow {
 }
 
 function copyOf(trip: TripRow, user: UserRow, weekStart: IsoDate, revision: number): NewTrip {
-  const { timeZone } = DEMO_COMPANY;
+  const { timeZone } = trip;
   const shiftMs = startOfDay(weekStart, timeZone) - startOfDay(trip.weekStart, timeZone);
   const moved = (instant: string): Date => new Date(Date.parse(instant) + shiftMs);
   const startAt = moved(trip.startAt).toISOString();

@@ -1,10 +1,8 @@
 import type { ChallengeForm } from '@fleet/domain';
 import { PHONE_FREE_WEEKS } from './demoDrives.ts';
 
-export type DemoChallenge = Pick<
-  ChallengeForm,
-  'title' | 'metric' | 'minDistanceKm' | 'rewardText'
-> & {
+export type DemoChallenge = Pick<ChallengeForm, 'title' | 'metric' | 'rewardText'> & {
+  minMiles: number;
   /** The first and the last, counted from the current week. */
   weeks: [number, number];
   /** The team's manager makes it for that team alone. */
@@ -16,7 +14,7 @@ export const DEMO_CHALLENGES: DemoChallenge[] = [
   {
     title: 'Steady hands',
     metric: 'safety',
-    minDistanceKm: 100,
+    minMiles: 75,
     rewardText: 'A weekend away for two',
     weeks: [-11, -9],
     madeBy: 'manager',
@@ -25,7 +23,7 @@ export const DEMO_CHALLENGES: DemoChallenge[] = [
   {
     title: 'Eyes on the road',
     metric: 'distraction',
-    minDistanceKm: 80,
+    minMiles: 50,
     rewardText: 'Dinner for two at the Old Mill',
     weeks: PHONE_FREE_WEEKS,
     madeBy: 'teamManager',
@@ -34,7 +32,7 @@ export const DEMO_CHALLENGES: DemoChallenge[] = [
   {
     title: 'Smooth operator',
     metric: 'smooth',
-    minDistanceKm: 80,
+    minMiles: 50,
     rewardText: 'An extra day of holiday for the winner',
     weeks: [-2, 2],
     madeBy: 'manager',
@@ -43,7 +41,7 @@ export const DEMO_CHALLENGES: DemoChallenge[] = [
   {
     title: 'Phone-free month',
     metric: 'distraction',
-    minDistanceKm: 40,
+    minMiles: 25,
     rewardText: 'A £50 voucher',
     weeks: [-1, 2],
     madeBy: 'teamManager',
@@ -52,7 +50,7 @@ export const DEMO_CHALLENGES: DemoChallenge[] = [
   {
     title: 'All-round cup',
     metric: 'combined',
-    minDistanceKm: 322,
+    minMiles: 200,
     rewardText: 'The cup, and first pick of the new vans',
     weeks: [3, 8],
     madeBy: 'manager',
@@ -61,7 +59,7 @@ export const DEMO_CHALLENGES: DemoChallenge[] = [
   {
     title: 'Depot derby',
     metric: 'combined',
-    minDistanceKm: 80,
+    minMiles: 50,
     rewardText: 'Breakfast on the company',
     weeks: [-16, -15],
     madeBy: 'teamManager',
@@ -70,7 +68,7 @@ export const DEMO_CHALLENGES: DemoChallenge[] = [
   {
     title: 'Gentle braking fortnight',
     metric: 'safety',
-    minDistanceKm: 80,
+    minMiles: 50,
     rewardText: '',
     weeks: [9, 10],
     madeBy: 'manager',

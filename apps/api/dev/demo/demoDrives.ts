@@ -23,23 +23,34 @@ const WEEKLY_ROUND = [
 /** The demo driver wins a challenge by leaving the phone alone in these. */
 export const PHONE_FREE_WEEKS: [number, number] = [-6, -5];
 
+const DEPOT = { timeZone: DEMO_COMPANY.timeZone, from: { lat: 52.4068, lon: -1.5197 } };
+/** One Saturday's trip is in another time zone. */
+const ABROAD = { week: -2, day: 5, timeZone: 'Europe/Paris', from: { lat: 50.5, lon: 2.5 } };
+
+interface DemoDrive {
+  drive: Drive;
+  timeZone: string;
+}
+
 /** The share of trips without a lapse at the wheel. Of 27 real drives, 7 had none. */
 const CALM_SHARE = { atFirst: 0.05, gained: 0.4 };
 
 /** A week's number alone decides what happens in them, so the demo is alike on every date. */
-export function drivesOfWeek(week: DemoWeek, tripsAWeek: number): Drive[] {
+export function drivesOfWeek(week: DemoWeek, tripsAWeek: number): DemoDrive[] {
   const random = seededRandom(250 * tripsAWeek + week.number);
   return WEEKLY_ROUND.slice(0, tripsAWeek).map(({ day, hour, minutes, queues, road }) => {
-    const midnight = startOfDay(addDays(week.monday, day), DEMO_COMPANY.timeZone);
+    const { timeZone, from } = week.number === ABROAD.week && day === ABROAD.day ? ABROAD : DEPOT;
+    const midnight = startOfDay(addDays(week.monday, day), timeZone);
     const commute = aCommute({
       startAt: midnight + hour * HOUR_MS + Math.round(random.between(0, 45)) * MINUTE_MS,
+      from,
       minutes: minutes * random.between(0.6, 1.4),
       seed: road ?? Math.round(random.between(0, 1_000_000)),
       // At the usual rate, readings take most of the time of a first start.
       accelHz: 2,
       style: habitsOfTrip(week, random),
     });
-    return withQueues(commute, queues);
+    return { drive: withQueues(commute, queues), timeZone };
   });
 }
 

@@ -42,6 +42,7 @@ export type AddedPerson = DemoPerson & { user: UserRow };
 
 const CAR: VehicleForm = { name: 'Pool car', type: 'car', fuel: 'electric', plate: 'DE25 MOC' };
 const VAN: VehicleForm = { name: 'Delivery van', type: 'van', fuel: 'diesel', plate: 'DE24 MOV' };
+const TRUCK: VehicleForm = { name: 'Box truck', type: 'truck', fuel: 'diesel', plate: 'DE22 MOT' };
 
 export const USUAL_HOURS: WorkingHours = {
   days: [1, 2, 3, 4, 5],
@@ -66,7 +67,7 @@ export const DEMO_PEOPLE: DemoPerson[] = [
       teamId: COVENTRY.id,
       workingHours: { ...USUAL_HOURS, byDay: [EARLY_MONDAY] },
     },
-    vehicles: [VAN, CAR],
+    vehicles: [VAN, TRUCK],
     records: { weeks: 12, tripsAWeek: 7, seesScreen: true },
   },
   {

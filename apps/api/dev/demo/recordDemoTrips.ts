@@ -16,11 +16,12 @@ export async function recordDemoTrips(
   const { db, now } = services;
   for (const week of lastWeeks(records.weeks, now())) {
     await renewTip(db, user.id, week.monday);
-    for (const drive of drivesOfWeek(week, records.tripsAWeek)) {
+    for (const { drive, timeZone } of drivesOfWeek(week, records.tripsAWeek)) {
       const endAt = new Date(drive.period().endAt);
       if (endAt > now()) break;
       const samples = records.seesScreen ? drive.samples() : { ...drive.samples(), screen: [] };
-      await uploadDrive({ db, now: () => endAt }, user.id, toUpload(samples, drive.period()));
+      const upload = toUpload(samples, drive.period(), { timeZone });
+      await uploadDrive({ db, now: () => endAt }, user.id, upload);
     }
     await runDueJobs({
       ...services,
