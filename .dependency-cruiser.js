@@ -18,7 +18,7 @@ const TOP_TO_BOTTOM = {
   'apps/api/src/web': 'manager office welcome',
   'apps/api/src/web/manager': 'weeklyMail report challenges disputes help payroll charts pages',
   'apps/api/src/web/office':
-    'companies administrators people teams import invitations audit access pages',
+    'companies administrators heldAddresses import people teams addresses invitations audit access pages',
   'apps/api/src/trips': 'upload scoring weather copies',
   'apps/api/src/progress': 'help fleet recordingHealth coaching',
   'apps/api/src/context': 'roadImport ways matching roads lines limits',
