@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../src/ui/Button';
 import type { DatePickerProps } from '../../src/ui/screenServices';
 import { Sheet } from '../../src/ui/Sheet';
+import { SheetButton } from '../../src/ui/sheet/closers';
 
 export function BrowserDatePicker({
   title,
@@ -21,7 +21,7 @@ export function BrowserDatePicker({
         max="2199-12-31"
         onChange={(event) => setDate(event.target.value)}
       />
-      <Button label="Done" isDisabled={date === ''} onPress={() => onPick(date)} />
+      <SheetButton label="Done" isDisabled={date === ''} onPress={() => onPick(date)} />
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@fleet/domain';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../src/ui/Button';
 import type { TimePickerProps } from '../../src/ui/screenServices';
 import { Sheet } from '../../src/ui/Sheet';
+import { SheetButton } from '../../src/ui/sheet/closers';
 
 export function BrowserTimePicker({ title, value, onPick, onDismiss }: TimePickerProps): ReactNode {
   const [minutes, setMinutes] = useState(value);
@@ -14,7 +14,11 @@ export function BrowserTimePicker({ title, value, onPick, onDismiss }: TimePicke
         defaultValue={new Date(value * MINUTE_MS).toISOString().slice(11, 16)}
         onChange={(event) => setMinutes(event.target.valueAsNumber / MINUTE_MS)}
       />
-      <Button label="Done" isDisabled={Number.isNaN(minutes)} onPress={() => onPick(minutes)} />
+      <SheetButton
+        label="Done"
+        isDisabled={Number.isNaN(minutes)}
+        onPress={() => onPick(minutes)}
+      />
     </Sheet>
   );
 }

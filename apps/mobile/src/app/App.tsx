@@ -6,10 +6,9 @@ import { Provider as StoreProvider } from 'react-redux';
 import { RuntimeContext } from '../runtime/hooks';
 import type { Runtime } from '../runtime/startRuntime';
 import { DoubleTapGuard } from '../ui/doubleTaps';
+import { ReducedMotion } from '../ui/ReducedMotion';
 import { ScreenServicesContext, type ScreenServices } from '../ui/screenServices';
-import { SheetExits } from '../ui/sheet/SheetExits';
 import { ThemedStatusBar } from '../ui/ThemedStatusBar';
-import { ReducedMotion } from './ReducedMotion';
 import { ScreenBoundary } from './ScreenBoundary';
 import { SessionGate } from './SessionGate';
 
@@ -29,11 +28,9 @@ export function App({ runtime, screenServices }: Props): ReactNode {
                 <ThemedStatusBar />
                 <ReducedMotion />
                 <DoubleTapGuard>
-                  <SheetExits>
-                    <ScreenBoundary>
-                      <SessionGate />
-                    </ScreenBoundary>
-                  </SheetExits>
+                  <ScreenBoundary>
+                    <SessionGate />
+                  </ScreenBoundary>
                 </DoubleTapGuard>
               </SafeAreaProvider>
             </GestureHandlerRootView>

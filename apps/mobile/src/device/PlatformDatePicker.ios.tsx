@@ -1,10 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button';
 import { Column } from '../ui/layout';
 import type { DatePickerProps } from '../ui/screenServices';
 import { Sheet } from '../ui/Sheet';
+import { SheetButton } from '../ui/sheet/closers';
 import { useColors } from '../ui/theme';
 import { fromPickerDate, toPickerDate } from './pickerDates';
 
@@ -31,7 +31,7 @@ export function PlatformDatePicker({
           onValueChange={(_event, picked) => setDate(fromPickerDate(picked))}
         />
       </Column>
-      <Button label={t('common.done')} onPress={() => onPick(date)} />
+      <SheetButton label={t('common.done')} onPress={() => onPick(date)} />
     </Sheet>
   );
 }

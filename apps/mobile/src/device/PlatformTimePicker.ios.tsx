@@ -1,10 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button';
 import { Column } from '../ui/layout';
 import type { TimePickerProps } from '../ui/screenServices';
 import { Sheet } from '../ui/Sheet';
+import { SheetButton } from '../ui/sheet/closers';
 import { fromPickerTime, toPickerTime } from './pickerDates';
 
 export function PlatformTimePicker({
@@ -25,7 +25,7 @@ export function PlatformTimePicker({
           onValueChange={(_event, picked) => setTime(picked)}
         />
       </Column>
-      <Button label={t('common.done')} onPress={() => onPick(fromPickerTime(time))} />
+      <SheetButton label={t('common.done')} onPress={() => onPick(fromPickerTime(time))} />
     </Sheet>
   );
 }

@@ -1,29 +1,24 @@
 import X from 'lucide-react-native/icons/x';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
   useNativeGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
-import { withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsInFront } from './announcements';
 import { IconButton } from './Button';
 import { GuardedWindow, useIgnoreSecondTap } from './doubleTaps';
-import { KEYBOARD_IN_LISTS } from './keyboardInLists';
 import { Row } from './layout';
-import { SLIDE } from './motion';
-import { useExitOnUnmount } from './sheet/SheetExits';
+import { CloseSheetThen } from './sheet/closers';
 import { SlidingPanel } from './sheet/SlidingPanel';
-import { TypedFields } from './sheet/typedText';
 import { useDragAway } from './sheet/useDragAway';
 import { useSlide, type Slide } from './sheet/useSlide';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
-import { useAction } from './useAction';
-import { useConfirm } from './useConfirm';
 
 interface Props {
   title: string;
@@ -32,46 +27,40 @@ interface Props {
 }
 
 /**
- * A panel over the bottom of the screen, open for as long as it is mounted. It can be dragged away,
- * and asks before text that was typed in it is lost.
+ * A panel over the bottom of the screen, open for as long as it is mounted. It can be dragged away
+ * with no question, so text is typed on a `FormScreen` and never here.
  */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const confirm = useConfirm();
-  const ignoreSecondTap = useIgnoreSecondTap();
-  const [typedFields] = useState(() => new Set<string>());
-  const [isLeaving, setIsLeaving] = useState(false);
-  const slide = useSlide(isLeaving, () => {
+  const [leaving, setLeaving] = useState<{ next?(): void } | null>(null);
+  const slide = useSlide(leaving !== null, () => {
     onClose();
-    // It comes back up if its screen keeps it, as for an earlier step.
-    setIsLeaving(false);
+    leaving?.next?.();
   });
-  useExitOnUnmount(slide);
+  const dismiss = (): void => setLeaving({});
+
+  const ignoreSecondTap = useIgnoreSecondTap();
   useLayoutEffect(() => {
     ignoreSecondTap();
     return ignoreSecondTap;
   }, [ignoreSecondTap]);
 
-  const { run: dismiss } = useAction(async () => {
-    if (typedFields.size > 0) {
-      slide.sunk.set(withTiming(0, SLIDE));
-      if (!(await confirm(t('common.discard', { returnObjects: true })))) return;
-    }
-    Keyboard.dismiss();
-    setIsLeaving(true);
-  });
+  // Otherwise it would lie over the screen that a notification opens.
+  const isInFront = use(IsInFront);
+  useEffect(() => {
+    if (!isInFront) onClose();
+  }, [isInFront, onClose]);
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismiss}>
-      <GestureHandlerRootView style={[styles.window, isLeaving && styles.leaving]}>
+      <GestureHandlerRootView style={[styles.window, leaving && styles.leaving]}>
         <GuardedWindow>
           <SlidingPanel slide={slide} onDismiss={dismiss}>
             <Header slide={slide} onDismiss={dismiss}>
               {title}
             </Header>
             <Body slide={slide} onDismiss={dismiss}>
-              <TypedFields value={typedFields}>{children}</TypedFields>
+              <CloseSheetThen value={(next) => setLeaving({ next })}>{children}</CloseSheetThen>
             </Body>
           </SlidingPanel>
         </GuardedWindow>
@@ -115,7 +104,6 @@ function Body({ slide, onDismiss, children }: PartProps): ReactNode {
   return (
     <GestureDetector gesture={dragOrScroll} touchAction={isAtTop ? 'pan-down' : 'pan-y'}>
       <ScrollView
-        {...KEYBOARD_IN_LISTS}
         testID="sheet-body"
         bounces={false}
         overScrollMode="never"

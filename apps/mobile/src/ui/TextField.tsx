@@ -1,7 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { Field, useFieldStyles, type FieldProps } from './Field';
-import { useKeptBySheet } from './sheet/typedText';
 import { TOUCH_TARGET, typography, useColors } from './theme';
 
 type Props = FieldProps & Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocus'>;
@@ -10,7 +9,6 @@ export function TextField({ label, hint, error, onBlur, ...input }: Props): Reac
   const colors = useColors();
   const field = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
-  useKeptBySheet(input.value);
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput

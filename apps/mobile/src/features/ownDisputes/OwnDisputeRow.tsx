@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { observeTrip } from '../../data/queries';
 import type { OwnDispute } from '../../replies';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { EventPin } from '../../ui/mapMarks';
 import { Sheet } from '../../ui/Sheet';
+import { SheetButton } from '../../ui/sheet/closers';
 import { Tag } from '../../ui/Tag';
 import { useFormat } from '../../ui/useFormat';
 import { useHasLargeText } from '../../ui/useHasLargeText';
@@ -36,7 +36,6 @@ export function OwnDisputeRow({ event }: { event: OwnDispute }): ReactNode {
   const day = format.day(localDate(Date.parse(at), timeZone));
   const standing = disputeStanding(dispute, { status: tripStatus });
   const outcome = t(`ownDisputes.standing.${standing}`);
-  const close = (): void => setIsOpen(false);
 
   return (
     <>
@@ -49,7 +48,7 @@ export function OwnDisputeRow({ event }: { event: OwnDispute }): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={name} onClose={close}>
+        <Sheet title={name} onClose={() => setIsOpen(false)}>
           {standing === 'on_hold' ? (
             <Banner
               icon={Pause}
@@ -61,7 +60,7 @@ export function OwnDisputeRow({ event }: { event: OwnDispute }): ReactNode {
           )}
           <TraceChart event={event} />
           <EventFacts event={event} timeZone={timeZone} />
-          <OpenTripButton tripId={tripId} onOpen={close} />
+          <OpenTripButton tripId={tripId} />
         </Sheet>
       )}
     </>
@@ -69,14 +68,12 @@ export function OwnDisputeRow({ event }: { event: OwnDispute }): ReactNode {
 }
 
 /** Only for a trip that the phone holds. */
-function OpenTripButton({ tripId, onOpen }: { tripId: string; onOpen(): void }): ReactNode {
+function OpenTripButton({ tripId }: { tripId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const trip = useLocalQuery(observeTrip, tripId);
-
-  function open(): void {
-    onOpen();
-    navigation.navigate('TripDetail', { tripId });
-  }
-  return trip && <Button label={t('ownDisputes.openTrip')} variant="secondary" onPress={open} />;
+  const open = (): void => navigation.navigate('TripDetail', { tripId });
+  return (
+    trip && <SheetButton label={t('ownDisputes.openTrip')} variant="secondary" onPress={open} />
+  );
 }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useRuntime } from '../../runtime/hooks';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { RadioList } from '../../ui/RadioList';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
+import { SheetChoice } from '../../ui/sheet/closers';
 import { useAction } from '../../ui/useAction';
 
 export function UnitSettings({ units }: { units: UnitSetting }): ReactNode {
@@ -15,10 +15,9 @@ export function UnitSettings({ units }: { units: UnitSetting }): ReactNode {
   const { edit } = useAccount();
   const { phone } = useRuntime().services;
   const [isChoosing, setIsChoosing] = useState(false);
-  const choose = useAction(async (chosen: UnitSetting) => {
-    await edit({ type: 'changeProfile', changes: { units: chosen } });
-    setIsChoosing(false);
-  });
+  const choose = useAction((chosen: UnitSetting) =>
+    edit({ type: 'changeProfile', changes: { units: chosen } }),
+  );
 
   const byRegion = t('profile.units.byRegion', {
     unit: words.setting[distanceUnitFor('automatic', phone.region())],
@@ -39,7 +38,7 @@ export function UnitSettings({ units }: { units: UnitSetting }): ReactNode {
       </ListCard>
       {isChoosing && (
         <Sheet title={words.title} onClose={() => setIsChoosing(false)}>
-          <RadioList options={options} value={units} onChange={choose.run} />
+          <SheetChoice options={options} value={units} onChange={choose.run} />
         </Sheet>
       )}
     </Section>

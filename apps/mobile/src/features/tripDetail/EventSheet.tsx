@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
+import { SheetButton } from '../../ui/sheet/closers';
 import { Text } from '../../ui/Text';
 import { DisputeBanner } from './DisputeBanner';
 import { DisputeForm } from './DisputeForm';
@@ -40,7 +41,7 @@ export function EventSheet({ tripId, event, timeZone, onShowOnMap, onClose }: Pr
             </Text>
           )}
           {onShowOnMap && (
-            <Button
+            <SheetButton
               label={t('tripDetail.map.show')}
               icon={MapPin}
               variant="secondary"

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../runtime/hooks';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { RadioList } from '../../ui/RadioList';
 import { Sheet } from '../../ui/Sheet';
+import { SheetChoice } from '../../ui/sheet/closers';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 
@@ -36,7 +36,7 @@ export function NotADriverRow({ tripId }: { tripId: string }): ReactNode {
       />
       {isChoosing && (
         <Sheet title={t('tripDetail.notADriver.choose')} onClose={() => setIsChoosing(false)}>
-          <RadioList options={options} value={null} onChange={exclude.run} />
+          <SheetChoice options={options} value={null} onChange={exclude.run} />
           <Text variant="caption" color="textSoft">
             {t('tripDetail.notADriver.copies')}
           </Text>

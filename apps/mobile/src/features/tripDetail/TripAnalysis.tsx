@@ -33,7 +33,6 @@ export function TripAnalysis({ trip, details, route, firstEventId }: Props): Rea
   const opened = listed.find(({ id }) => choice.isOpen && id === choice.id);
 
   function expand(events: DrivingEvent[]): void {
-    setChoice({ ...choice, isOpen: false });
     navigation.navigate('TripMap', { tripId: trip.id, eventIds: events.map(({ id }) => id) });
   }
 

@@ -5,12 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripRow } from '../../data/rows';
 import { useAccount } from '../../runtime/hooks';
-import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { vehicleIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
-import { RadioList } from '../../ui/RadioList';
 import { Sheet } from '../../ui/Sheet';
+import { SheetButton, SheetChoice } from '../../ui/sheet/closers';
 import { useAction } from '../../ui/useAction';
 import { assignVehicle } from '../vehicles/assignVehicle';
 import { useKeptVehicles } from '../vehicles/useKeptVehicles';
@@ -21,16 +20,9 @@ export function TripVehicleRow({ trip }: { trip: TripRow }): ReactNode {
   const navigation = useNavigation();
   const vehicles = useKeptVehicles();
   const [isChoosing, setIsChoosing] = useState(false);
-  const assign = useAction(async (vehicleId: string) => {
-    await assignVehicle(account, trip.id, vehicleId);
-    setIsChoosing(false);
-  });
+  const assign = useAction((vehicleId: string) => assignVehicle(account, trip.id, vehicleId));
+  const addVehicle = (): void => navigation.navigate('VehicleForm', { forTripId: trip.id });
   if (!vehicles) return null;
-
-  function addVehicle(): void {
-    setIsChoosing(false);
-    navigation.navigate('VehicleForm', { forTripId: trip.id });
-  }
 
   const vehicle = vehicles.find(({ id }) => id === trip.vehicleId);
   const missingName = t(trip.vehicleId ? 'tripDetail.vehicle.deleted' : 'tripDetail.vehicle.none');
@@ -50,9 +42,9 @@ export function TripVehicleRow({ trip }: { trip: TripRow }): ReactNode {
       />
       {isChoosing && (
         <Sheet title={t('tripDetail.vehicle.choose')} onClose={() => setIsChoosing(false)}>
-          <RadioList options={options} value={trip.vehicleId} onChange={assign.run} />
+          <SheetChoice options={options} value={trip.vehicleId} onChange={assign.run} />
           {vehicles.length < MAX_VEHICLES && (
-            <Button
+            <SheetButton
               variant="secondary"
               icon={Plus}
               label={t('vehicles.add')}

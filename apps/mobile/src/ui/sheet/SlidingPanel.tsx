@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../theme';
@@ -7,11 +7,11 @@ import type { Slide } from './useSlide';
 
 interface Props {
   slide: Slide;
-  onDismiss?(): void;
+  onDismiss(): void;
   children: ReactNode;
 }
 
-/** A sheet's panel, above the keyboard, and the shade behind it, which lifts as the panel sinks. */
+/** A sheet's panel and the shade behind it, which lifts as the panel sinks. */
 export function SlidingPanel({ slide: { sunk, height }, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -20,12 +20,12 @@ export function SlidingPanel({ slide: { sunk, height }, onDismiss, children }: P
     transform: [{ translateY: sunk.get() * height.get() }],
   }));
   return (
-    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+    <>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fading]} />
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => onDismiss?.()}
+        onPress={onDismiss}
         style={{ flexGrow: 1, minHeight: top + space.xl }}
       />
       <Animated.View
@@ -36,7 +36,7 @@ export function SlidingPanel({ slide: { sunk, height }, onDismiss, children }: P
       >
         {children}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </>
   );
 }
 

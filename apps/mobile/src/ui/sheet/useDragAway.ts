@@ -1,4 +1,3 @@
-import { Keyboard } from 'react-native';
 import {
   usePanGesture,
   type PanGesture,
@@ -8,8 +7,6 @@ import { clamp, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ASTRAY, isThrownAway, SLIDE, SWIPE_SLOP } from '../motion';
 import type { Slide } from './useSlide';
-
-const dismissKeyboard = (): void => Keyboard.dismiss();
 
 /** Has a sheet's panel follow a finger downwards. One that is not thrown away springs back. */
 export function useDragAway(
@@ -24,10 +21,6 @@ export function useDragAway(
     activeOffsetY: 2 * SWIPE_SLOP,
     failOffsetY: -SWIPE_SLOP,
     failOffsetX: ASTRAY,
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(dismissKeyboard);
-    },
     onUpdate: ({ translationY }) => {
       'worklet';
       sunk.set(clamp(translationY / height.get(), 0, 1));

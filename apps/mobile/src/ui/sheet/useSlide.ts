@@ -15,7 +15,7 @@ export interface Slide {
 
 /** Slides a sheet's panel up, and down again once it is leaving. */
 export function useSlide(isLeaving: boolean, onGone: () => void): Slide {
-  const sunk = useSharedValue(isLeaving ? 0 : 1);
+  const sunk = useSharedValue(1);
   const height = useSharedValue(useWindowDimensions().height);
   const leave = useEffectEvent(() => sunk.set(withTiming(1, LEAVING, () => scheduleOnRN(onGone))));
   useEffect(() => {
