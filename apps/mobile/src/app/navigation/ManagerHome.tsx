@@ -1,17 +1,13 @@
-import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactNode } from 'react';
 import { observeFirstWeek, observeVehicles } from '../../data/queries';
 import { ChallengesScreen } from '../../features/challenges/list/ChallengesScreen';
 import { FleetTab } from '../../features/fleet/FleetTab';
 import { DeskHeader } from '../../features/home/DeskHeader';
 import { ProfileScreen } from '../../features/profile/ProfileScreen';
-import type { HomeTabs } from '../../features/routes';
 import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import { HomeScreen } from './HomeScreen';
-import { HomeTabBar } from './HomeTabBar';
-
-const Tabs = createMaterialTopTabNavigator<HomeTabs>();
+import { BOTTOM_TABS, Tabs } from './homeTabs';
 
 /** A manager starts on the fleet, until a vehicle or a trip makes them a driver too. */
 export function ManagerHome(): ReactNode {
@@ -21,9 +17,7 @@ export function ManagerHome(): ReactNode {
   if (vehicles.length > 0 || firstWeek !== null) return <HomeScreen />;
   return (
     <Tabs.Navigator
-      tabBarPosition="bottom"
-      tabBar={(props) => <HomeTabBar {...props} />}
-      screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
+      {...BOTTOM_TABS}
       layout={({ children }) => (
         <>
           <DeskHeader />
