@@ -1,9 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { listenToScreenReader } from '../../apps/mobile/test/accessibility';
 import { aDriverReadyToDrive, backend } from '../../apps/mobile/test/backend';
 import { findLastView } from '../../apps/mobile/test/findLastView';
-import { drag, pressAt } from '../../apps/mobile/test/gestures';
+import { drag, pressAndroidBack, pressAt } from '../../apps/mobile/test/gestures';
 import {
   goOffline,
   openTab,
@@ -71,15 +71,27 @@ describe('promise: a double tap', () => {
   });
 
   test('on Back goes back once', async () => {
-    await showProfile();
-    await press(/^Vehicles/);
-    await press(/^Add/);
+    const { phone } = await showVehicleForm();
+    phone.clock.holdTimers();
 
     await pressAt(HERE, 'Back');
     await pressAt(HERE, 'Back');
 
     expect(screen.getByRole('heading', { name: 'Vehicles' })).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test('on Android’s back button goes back once', async () => {
+      const { phone } = await showVehicleForm();
+      phone.clock.holdTimers();
+      await act(() => phone.clock.skip(500));
+
+      await pressAndroidBack();
+      await pressAndroidBack();
+
+      expect(screen.getByRole('heading', { name: 'Vehicles' })).toBeOnTheScreen();
+    });
+  }
 
   test.each([
     ['somewhere else', ELSEWHERE, 0],

@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import {
   createGestureController,
   getByGestureTestId,
@@ -39,6 +39,10 @@ export async function tapAt(testId: string, place) {
     finger.activate(place);
     finger.end(place);
   });
+}
+
+export function pressAndroidBack() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Presses as a finger does: at a spot, and only if nothing lies over that spot in its window. */

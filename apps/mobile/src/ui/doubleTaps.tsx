@@ -1,10 +1,10 @@
 import { createContext, use, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../runtime/hooks';
 
 // When a tap brings something else under the finger, the second half of a double tap would press
-// that. So the spot is covered for a moment. The rest of the screen stays free, and so does a
-// control that is meant to be tapped again and again.
+// that. So the spot is covered for a moment, and Android's back button with it. The rest of the
+// screen stays free, and so does a control that is meant to be tapped again and again.
 
 const COVERED_FOR_MS = 400;
 /** How far the second half of a double tap may land from the first. */
@@ -31,22 +31,28 @@ export function useIgnoreSecondTap(): () => void {
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
   const { clock } = useRuntime().services;
   const last = useRef<Spot>(null);
-  const [covered, setCovered] = useState<Spot | null>(null);
+  // A new object each time, so that covering the same spot again starts its time again.
+  const [cover, setCover] = useState<{ spot: Spot | null } | null>(null);
   const touches = useMemo<Touches>(
     () => ({
       note: (spot) => (last.current = spot),
-      // A copy, so that covering the same spot again starts its time again.
-      coverLast: () => setCovered(last.current && { ...last.current }),
+      coverLast: () => setCover({ spot: last.current }),
     }),
     [],
   );
   useEffect(() => {
-    if (covered) return clock.after(COVERED_FOR_MS, () => setCovered(null));
-  }, [covered, clock]);
+    if (cover) return clock.after(COVERED_FOR_MS, () => setCover(null));
+  }, [cover, clock]);
+  useEffect(() => {
+    if (!cover || Platform.OS !== 'android') return;
+    // The newest listener hears the button first, so the navigator never does.
+    const presses = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => presses.remove();
+  }, [cover]);
 
   return (
     <TouchesContext value={touches}>
-      <CoveredSpot value={covered}>
+      <CoveredSpot value={cover?.spot ?? null}>
         <GuardedWindow>{children}</GuardedWindow>
       </CoveredSpot>
     </TouchesContext>
