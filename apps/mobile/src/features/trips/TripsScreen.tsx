@@ -23,7 +23,10 @@ import { StartRecordingButton } from './StartRecordingButton';
 import { TripListRow } from './TripListRow';
 import { useScrolledDown } from './useScrolledDown';
 
-/** Only the newest trips are read. The window doubles each time that the driver nears its end. */
+/**
+ * Only the newest trips are read, and again after each change. The window doubles each time that
+ * the driver nears its end, and shrinks once they are back at the top.
+ */
 const FIRST_WINDOW = 50;
 
 interface Props {
@@ -64,6 +67,7 @@ export function TripsScreen({ onScrolledDown }: Props): ReactNode {
       onScroll={onScroll}
       onEndReached={() => setReachedCount(Math.max(reachedCount, trips.length))}
       onEndReachedThreshold={2}
+      onStartReached={() => setReachedCount((count) => Math.min(count, FIRST_WINDOW))}
       ListFooterComponent={lacksNextTrip ? NextPage : null}
       // Otherwise a new trip would be added above the top of the screen, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

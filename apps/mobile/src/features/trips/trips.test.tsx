@@ -76,19 +76,45 @@ test('scrolling down reaches trips beyond those that were read at first', async 
   expect(await screen.findByLabelText(/77\.0 km/)).toBeOnTheScreen();
 });
 
-test('opening the list reads few of 5,000 trips', async () => {
+async function aPhoneWithTrips(count) {
   const driver = await aDriverReadyToDrive();
   await backend.addScoredTrip(driver, { startAt: '2026-06-02T06:10:00.000Z' });
   const phone = await aPhoneSignedInAs(driver);
   const [trip] = await phone.db.trips.list();
-  const trips = Array.from({ length: 5000 }, (_trip, index) => ({ ...trip, id: `trip-${index}` }));
+  const trips = Array.from({ length: count }, (_trip, index) => ({ ...trip, id: `trip-${index}` }));
   await phone.db.write(() => [phone.db.trips.prepareSave(trips)]);
+  return phone;
+}
+
+test('opening the list reads few of 5,000 trips', async () => {
+  const phone = await aPhoneWithTrips(5000);
   phone.storage.disk.rowsRead = 0;
 
   await showApp(phone);
   await screen.findAllByTestId('trip-row');
 
   expect(phone.storage.disk.rowsRead).toBeLessThan(200);
+});
+
+test('back at its top, a change no longer reads all the trips that were scrolled past', async () => {
+  const phone = await aPhoneWithTrips(400);
+  const { db, storage } = phone;
+  await showApp(phone);
+  storage.disk.rowsRead = 0;
+  await waitFor(async () => {
+    await scrollTripsTo(16_000);
+    expect(storage.disk.rowsRead).toBeGreaterThan(700);
+  });
+  await scrollTripsTo(0);
+  storage.disk.rowsRead = 0;
+
+  const newest = { startAt: '2026-06-03T06:10:00.000Z', distanceKm: 77 };
+  await db.write(async () => [
+    await db.trips.prepareUpdate('trip-0', (trip) => ({ ...trip, ...newest })),
+  ]);
+  await screen.findByLabelText(/77\.0 km/);
+
+  expect(storage.disk.rowsRead).toBeLessThan(400);
 });
 
 test('a long press deletes a trip, once confirmed', async () => {
