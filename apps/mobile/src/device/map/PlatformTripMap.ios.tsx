@@ -1,7 +1,6 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 import { EventMarker, LINE_LOOKS, RouteEnd } from '../../ui/mapMarks';
 import type { RouteLine, RoutePoint } from '../../ui/routeLines';
 import type { MapRegion, TripMapProps } from '../../ui/screenServices';
@@ -21,12 +20,14 @@ export function PlatformTripMap({
 }: TripMapProps): ReactNode {
   const map = useRef<MapView>(null);
   const { isReady, markReady } = useMapDeadline(onFail);
-  const moveMs = useReducedMotion() ? 0 : MOVE_MS;
   const [firstRegion] = useState(region);
 
   useEffect(() => {
-    if (isReady && region !== firstRegion) map.current?.animateToRegion(toRegion(region), moveMs);
-  }, [isReady, region, firstRegion, moveMs]);
+    if (!isReady || region === firstRegion) return;
+    AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+      map.current?.animateToRegion(toRegion(region), isReduced ? 0 : MOVE_MS),
+    );
+  }, [isReady, region, firstRegion]);
 
   return (
     <MapView

@@ -123,12 +123,13 @@ test('on Android a server with no MapKit key leaves the event list alone', async
   expect(screen.getByText('Harsh braking')).toBeOnTheScreen();
 });
 
-test('on Android a failure in the page fails the map', async () => {
+test.each([
+  ['a failure in the page', '{"type":"failed"}'],
+  ['a view that the page could not work out', '{"type":"moved","view":{"lat":null}}'],
+])('on Android %s fails the map', async (_fault, data) => {
   await openTripOn(AndroidMap);
 
-  await fireEvent(await findLastView('WebView'), 'message', {
-    nativeEvent: { data: '{"type":"failed"}' },
-  });
+  await fireEvent(await findLastView('WebView'), 'message', { nativeEvent: { data } });
 
   expect(screen.getByText(MAP_FAILED)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { launchChromium } from '../../../../../tools/chromium.ts';
 import { giveTokenScript, MAPKIT_SCRIPT } from './mapKitScript.ts';
-import { mapPage } from './mapPage.ts';
+import { mapPage, showEventsScript, showRegionScript } from './mapPage.ts';
 
 let browser;
 beforeAll(async () => {
@@ -38,6 +38,18 @@ test.each([
   const page = await openPage({ answer });
 
   expect(await page.evaluate('told')).toContainEqual({ type: 'failed' });
+});
+
+test.each([
+  ['showEvents', showEventsScript([])],
+  ['showRegion', showRegionScript({})],
+])('the page reports a failure when a later %s throws', async (name, script) => {
+  const page = await openPage();
+  await page.evaluate(`told.length = 0; window.${name} = () => null.draw(); true`);
+
+  await page.evaluate(script);
+
+  expect(await page.evaluate('told')).toEqual([{ type: 'failed' }]);
 });
 
 test('a request for a token is answered once, with the next token from the app', async () => {

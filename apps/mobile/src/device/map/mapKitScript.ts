@@ -9,6 +9,7 @@ export function giveTokenScript(token: string): string {
 
 /** Draws a `mapPage` with MapKit JS. */
 export const MAPKIT_SCRIPT = `<script>
+  const MARGIN = 36;
   const tokenRequests = [];
 
   function giveToken(token) {
@@ -29,7 +30,6 @@ export const MAPKIT_SCRIPT = `<script>
 
   function drawTrip() {
     const map = new mapkit.Map('map', {
-      region: toRegion(trip.region),
       colorScheme: look.isDark ? mapkit.Map.ColorSchemes.Dark : mapkit.Map.ColorSchemes.Light,
       isRotationEnabled: false,
       showsMapTypeControl: false,
@@ -45,11 +45,12 @@ export const MAPKIT_SCRIPT = `<script>
       moved({ lat: center.latitude, lon: center.longitude, latSpan: span.latitudeDelta, lonSpan: span.longitudeDelta });
     });
 
-    map.addOverlays(trip.lines.map(lineOverlay));
-    map.addAnnotations([
+    const route = [
+      ...trip.lines.map(lineOverlay),
       new mapkit.MarkerAnnotation(toCoordinate(trip.polyline[0]), look.markers.start),
       new mapkit.MarkerAnnotation(toCoordinate(trip.polyline[trip.polyline.length - 1]), look.markers.finish),
-    ]);
+    ];
+    map.showItems(route, { padding: new mapkit.Padding(MARGIN, MARGIN, MARGIN, MARGIN) });
 
     let markers = [];
     window.showEvents = (events) => {

@@ -15,15 +15,17 @@ export interface PageLook {
   chosenColor: string;
 }
 
-/** What the page tells the app. */
-export const pageMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.enum(['tokenNeeded', 'ready', 'failed']) }),
-  z.object({ type: z.literal('selected'), eventId: z.string() }),
-  z.object({
-    type: z.literal('moved'),
-    view: z.record(z.enum(['lat', 'lon', 'latSpan', 'lonSpan']), z.number()),
-  }),
-]);
+/** What the page tells the app. Anything else means that its map has gone wrong. */
+export const pageMessageSchema = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.enum(['tokenNeeded', 'ready', 'failed']) }),
+    z.object({ type: z.literal('selected'), eventId: z.string() }),
+    z.object({
+      type: z.literal('moved'),
+      view: z.record(z.enum(['lat', 'lon', 'latSpan', 'lonSpan']), z.number()),
+    }),
+  ])
+  .catch({ type: 'failed' });
 
 /**
  * The part of the page that both maps share. `mapScript` draws `trip` in `look`, calls `ready`,
@@ -53,14 +55,17 @@ export function mapPage(trip: PageTrip, look: PageLook, mapScript: string): stri
 ${mapScript}`;
 }
 
-// A page that is loading again ignores these two. It is sent them anew once it is ready.
-
 export function showEventsScript(events: MapEvent[]): string {
-  return `window.showEvents?.(${literal(events)}); true;`;
+  return callInPage('showEvents', events);
 }
 
 export function showRegionScript(region: MapRegion): string {
-  return `window.showRegion?.(${literal(region)}); true;`;
+  return callInPage('showRegion', region);
+}
+
+/** A page that is loading again ignores the call. It is sent it anew once it is ready. */
+function callInPage(name: string, argument: unknown): string {
+  return `try { window.${name}?.(${literal(argument)}); } catch { fail(); } true;`;
 }
 
 /** JSON that cannot close the script element around it. */
