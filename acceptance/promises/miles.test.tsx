@@ -73,7 +73,9 @@ describe('promise: a trip in detail is in miles', () => {
     await press('Behind the scores');
 
     expect(
-      await screen.findByLabelText(/per 62 miles, 5\.0, Safety is 10 minus this/),
+      await screen.findByLabelText(
+        /per 62 miles, 5\.0, Safety is 10 minus this.* Goals .* 100 miles/,
+      ),
     ).toBeOnTheScreen();
   });
 });

@@ -164,6 +164,11 @@ export const tripDetail = {
     },
     rateExplained:
       'Safety is 10 minus this. A low event weighs 0.5, a medium one 1 and a high one 2.',
+    unlikeGoals: {
+      km: 'Goals and tips count each event as 1.',
+      miles:
+        'Scores use the same distance in every country. Goals and tips count each event as 1, over 100\u00A0miles.',
+    },
     phoneUse: 'Phone in use while moving',
     unlocks: 'Unlocks while moving',
     measuredShare: 'Share of the trip measured',

@@ -177,6 +177,11 @@ export const tripDetail: Catalogue['tripDetail'] = {
     },
     rateExplained:
       'La note de sécurité vaut 10 moins ce chiffre. Un événement pèse 0,5, 1 ou 2 selon son intensité.',
+    unlikeGoals: {
+      km: 'Dans les objectifs et les conseils, chaque événement compte pour 1.',
+      miles:
+        'Les notes utilisent la même distance dans tous les pays. Dans les objectifs et les conseils, chaque événement compte pour 1, sur 100\u00A0miles.',
+    },
     phoneUse: 'Téléphone utilisé en roulant',
     unlocks: 'Déverrouillages en roulant',
     measuredShare: 'Part du trajet mesurée',
