@@ -44,7 +44,12 @@ export function holdsEveryWord(
   search: string,
 ): Expression<boolean> {
   const words = search.match(/\S+/g) ?? [];
-  const holds = (word: string) => sql`strpos(${searchText}, without_case_or_accents(${word})) > 0`;
-  const conditions = words.map((word) => sql`(${holds(word)} or ${holds(withAsciiDomain(word))})`);
+  const conditions = words.map(
+    (word) => sql`(
+      strpos(${searchText}, without_case_or_accents(${word})) > 0
+      or strpos(${searchText}, spelt_out(${word})) > 0
+      or strpos(${searchText}, without_case_or_accents(${withAsciiDomain(word)})) > 0
+    )`,
+  );
   return sql<boolean>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }
