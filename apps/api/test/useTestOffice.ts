@@ -57,6 +57,18 @@ export function officeBrowser(
     return browser.open(url + path, { method: 'POST', body }).then(withText);
   }
 
+  function sendPreview(action: string, { url: { pathname }, html }: Page, changes: object) {
+    const controls = [
+      ...html.matchAll(/type="hidden" name="([^"]+)" value="([^"]*)"/g),
+      ...html.matchAll(/type="checkbox" name="([^"]+)" (checked)/g),
+      ...html.matchAll(
+        /<select [^>]*name="([^"]+)">(?:(?!<\/select>).)*value="([^"]*)" selected/gs,
+      ),
+    ];
+    const fields = Object.fromEntries(controls.map(([, name, value]) => [name, value]));
+    return post(pathname.replace(/import.*/, `import/${action}`), { ...fields, ...changes });
+  }
+
   return {
     get,
     post,
@@ -71,11 +83,9 @@ export function officeBrowser(
       await post('/admin/sign-in', { email });
       return post('/admin/sign-in/code', { code: mailbox.latestCode(email) });
     },
-    /** Presses the button of an import's preview. */
-    confirm(preview: Page) {
-      const invitees = unescape(preview.html.match(/name="invitees" value="([^"]*)"/)[1]);
-      return post(`${preview.url.pathname}/confirm`, { invitees });
-    },
+    /** These two press a button of an import's preview, after changing some of its fields. */
+    confirm: (preview: Page, changes = {}) => sendPreview('confirm', preview, changes),
+    updatePreview: (preview: Page, changes = {}) => sendPreview('preview', preview, changes),
   };
 }
 

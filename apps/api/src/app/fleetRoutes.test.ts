@@ -86,7 +86,7 @@ const ACCESS = [
 const PLACEHOLDER = /(?<=\/)[A-Z]+/;
 /** These take no access token, and have tests of their own. */
 const OTHER_ROUTES =
-  /^\/$|^\/(auth|erasures|admin|manager|stop-weekly-mail|privacy|assets|health|\.well-known|openapi\.json)\b/;
+  /^\/$|^\/(auth|erasures|admin|manager|stop-weekly-mail|privacy|new-address|assets|health|\.well-known|openapi\.json)\b/;
 /** Found in each of the owner's records, so a reply that holds it has leaked one. */
 const SECRET = '73737.37';
 

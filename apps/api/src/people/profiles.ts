@@ -7,11 +7,12 @@ import { listManagedTeams } from './teams/management.ts';
 import { disputeDeciders, managerNames } from './teams/theirManagers.ts';
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
-  const { managedTeamIds, ...profile } = await db
+  const { managedTeamIds, newEmail, newEmailToken, ...profile } = await db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
     .select(['users.id', 'email', 'displayName', 'alias', 'role', 'units', 'settingRevisions'])
     .select(['leaderboardOptOut', 'autoDetect', 'workingHours', 'notificationsOn', 'onboardedAt'])
+    .select(['newEmail', 'newEmailToken'])
     .select(({ ref }) =>
       jsonBuildObject({
         id: ref('companies.id'),
@@ -37,6 +38,7 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
     ...profile,
     managedTeams: await listManagedTeams(db, { role, companyId: company.id, managedTeamIds }),
     isLimitedToTeams: role === 'manager' && managedTeamIds !== null,
+    newAddress: newEmail && newEmailToken ? { email: newEmail, token: newEmailToken } : null,
     // A deletion is carried out as soon as it arrives, so only the phone sees one waiting.
     deletionRequestedAt: null,
   };

@@ -17,12 +17,18 @@ export const ALIAS_LENGTH = { min: 1, max: 30 };
 
 export const MOST_NAMED_MANAGERS = 10;
 
+export function newAddressPath(token: string): string {
+  return `/new-address/${token}`;
+}
+
 export const teamSchema = z.object({ id: z.uuid(), name: z.string() });
 export type Team = z.infer<typeof teamSchema>;
 
 export const profileSchema = z.object({
   id: z.uuid(),
   email: z.string(),
+  /** One that the company has asked for. They confirm it at `newAddressPath`. */
+  newAddress: z.object({ email: z.string(), token: z.string() }).nullish(),
   displayName: z.string(),
   alias: z.string().nullable(),
   role: z.enum(ROLES),

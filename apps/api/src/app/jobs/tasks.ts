@@ -24,6 +24,11 @@ import {
   WEEKLY_MAIL_JOB,
 } from '../../web/manager/weeklyMail/sendWeeklyMail.ts';
 import {
+  MAIL_NEW_ADDRESS,
+  mailNewAddress,
+  NEW_ADDRESS_JOB,
+} from '../../web/office/addresses/mailNewAddress.ts';
+import {
   announceDisputes,
   MAIL_WAITING_DISPUTES,
   mailWaitingDisputes,
@@ -50,6 +55,7 @@ export const TASKS: Record<string, Task> = {
   drop_spent_sign_ins: dropSpentSignIns,
   fetch_weather: fetchWeather,
   [SEND_INVITATION]: sendInvitation,
+  [MAIL_NEW_ADDRESS]: mailNewAddress,
   [SEND_WEEKLY_MAIL]: sendWeeklyMail,
   [WELCOME_ADMINISTRATOR]: welcomeAdministrator,
   share_closed_weeks: shareClosedWeeks,
@@ -69,6 +75,7 @@ export const SCHEDULE: CronItem[] = [
   { task: 'share_closed_weeks', match: '10 * * * *' },
   { task: 'announce_disputes', match: '*/15 * * * *' },
   { task: SEND_WEEKLY_MAIL, match: '*/10 * * * *', options: WEEKLY_MAIL_JOB },
+  { task: MAIL_NEW_ADDRESS, match: '*/10 * * * *', options: NEW_ADDRESS_JOB },
   // The key keeps retries from piling up while the feed is down.
   { task: 'fetch_weather', match: '*/10 * * * *', options: { jobKey: 'fetch_weather' } },
   // Picks up the invitations that an outage, a refusal or a suspension left waiting.

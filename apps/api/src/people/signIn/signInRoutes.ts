@@ -7,7 +7,7 @@ import { ApiError } from '../../platform/http/ApiError.ts';
 import type { Routes } from '../../platform/http/Routes.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
 import { wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
-import { checkAccountBy } from '../accounts.ts';
+import { checkAccount, checkAccountBy } from '../accounts.ts';
 import { emailedCodePages } from './codes/emailedCodePages.ts';
 import { hashToken } from './hashes.ts';
 import { ATTEMPTS_PATH, createProvider, redirectUrls } from './oauth/createProvider.ts';
@@ -66,8 +66,9 @@ async function admit(
   email: string,
   attemptId: string,
 ): Promise<InteractionResults> {
+  const unknown = { error: 'access_denied', error_description: ACCESS_RESERVED };
   const check = await checkAccountBy(db, 'email', email);
-  if (!check) return { error: 'access_denied', error_description: ACCESS_RESERVED };
+  if (!check) return unknown;
   if ('refusal' in check) return { error: 'access_denied', error_description: check.refusal };
 
   // The app is our own, so it gets its grant with no consent screen.
@@ -76,5 +77,10 @@ async function admit(
   // Two presses at once then make one grant.
   grant.jti = hashToken(`grant for ${attemptId}`);
   grant.addOIDCScope(SIGN_IN_CLIENT.scopes);
-  return { login: { accountId, remember: false }, consent: { grantId: await grant.save() } };
+  const grantId = await grant.save();
+
+  // A change of address that came just before the grant was stored could not end it.
+  const later = await checkAccount(db, accountId);
+  if ('account' in later && later.account.email !== email) return unknown;
+  return { login: { accountId, remember: false }, consent: { grantId } };
 }

@@ -28,6 +28,7 @@ test('the invitation spells the address as its owner does', async () => {
 });
 
 test('a staff file with two spellings has one person', async () => {
+  const { admin, path } = await office.aCompany();
   const file = 'Email\nkim@müller.example\nkim@xn--mller-kva.example';
 
   expect((await admin.upload(`${path}/import`, file)).rows).toEqual([

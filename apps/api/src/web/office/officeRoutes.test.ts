@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { ANSWERS_TO_JUNK } from '../../../test/junk.ts';
 import { addTeam } from '../../../test/teams.ts';
 import { newAddress, officeBrowser, useTestOffice } from '../../../test/useTestOffice.ts';
-import { writeInviteeList } from './import/inviteeList.ts';
+import { packFile } from './import/packedFile.ts';
 
 const CALLERS = ['nobody', 'manager', 'otherAdministrator', 'administrator', 'operator'];
 
@@ -18,6 +18,10 @@ const OPERATORS = [OUT, OUT, 403, 403, 200];
 const OPERATORS_IN_COMPANY = [OUT, OUT, 404, 403, 200];
 
 const DETAILS = { name: 'Borough Couriers', timeZone: 'Europe/Paris' };
+const PREVIEW = {
+  packedFile: packFile(Buffer.from('Email\nsam@acme.example')),
+  'column:email': '0',
+};
 const AT = '/admin/companies/:companyId';
 
 const ACCESS = [
@@ -46,6 +50,12 @@ const ACCESS = [
     () => ({ email: newAddress(), displayName: 'Sam', role: 'driver' }),
   ],
   [`GET ${AT}/people/:personId`, COMPANY],
+  [
+    `POST ${AT}/people/:personId/details`,
+    COMPANY,
+    () => ({ email: newAddress(), displayName: 'Sam', employeeNumber: '', language: 'fr' }),
+  ],
+  [`POST ${AT}/people/:personId/withdraw-address`, COMPANY],
   [`POST ${AT}/people/:personId/role`, COMPANY, () => ({ role: 'manager' })],
   [`POST ${AT}/people/:personId/resend`, COMPANY],
   [`POST ${AT}/people/:personId/deactivate`, COMPANY],
@@ -53,6 +63,7 @@ const ACCESS = [
   [`GET ${AT}/people/:personId/erase`, COMPANY],
   [`POST ${AT}/people/:personId/erase`, COMPANY],
   [`POST ${AT}/people/team`, COMPANY, () => ({ team: 'none' })],
+  [`POST ${AT}/people/reminders`, COMPANY],
   [`GET ${AT}/teams`, COMPANY],
   [`POST ${AT}/teams`, COMPANY, () => ({ name: randomUUID() })],
   [`GET ${AT}/teams/:teamId`, COMPANY],
@@ -63,13 +74,8 @@ const ACCESS = [
   [`POST ${AT}/teams/:teamId/delete`, COMPANY],
   [`GET ${AT}/import`, COMPANY],
   [`POST ${AT}/import`, COMPANY, () => ({ file: 'Email\nsam@acme.example' })],
-  [
-    `POST ${AT}/import/confirm`,
-    COMPANY,
-    () => ({
-      invitees: writeInviteeList([{ email: newAddress(), displayName: 'Sam', role: 'driver' }]),
-    }),
-  ],
+  [`POST ${AT}/import/preview`, COMPANY, () => PREVIEW],
+  [`POST ${AT}/import/confirm`, [OUT, OUT, 404, 409, 409], () => PREVIEW],
   [`GET ${AT}/administrators`, COMPANY],
   [`POST ${AT}/administrators`, OPERATORS_IN_COMPANY, () => ({ email: newAddress() })],
   [`POST ${AT}/administrators/:administratorId/remove`, OPERATORS_IN_COMPANY],

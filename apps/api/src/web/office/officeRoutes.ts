@@ -5,6 +5,7 @@ import { serveAssets } from '../../platform/pages/serveAssets.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
 import { pageNotFound, requireCompany, requireSession } from './access/guards.ts';
 import { officeSignInRoutes } from './access/officeSignInRoutes.ts';
+import { newAddressRoutes } from './addresses/newAddressRoutes.ts';
 import { administratorRoutes } from './administrators/administratorRoutes.ts';
 import { companyAuditRoutes, wholeAuditRoutes } from './audit/auditRoutes.ts';
 import { companyListRoutes } from './companies/companyListRoutes.ts';
@@ -25,6 +26,7 @@ export const officeRoutes: Routes = async (app, services) => {
   refuseCrossSiteForms(app, services);
   await serveAssets(app, '/assets/office', new URL('pages/assets', import.meta.url));
   await app.register(officeSignInRoutes, services);
+  await app.register(newAddressRoutes, services);
   await app.register(signedInRoutes, services);
 };
 

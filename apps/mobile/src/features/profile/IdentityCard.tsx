@@ -7,11 +7,12 @@ import { ListCard } from '../../ui/Card';
 import { IconDisc } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { useProfile } from '../useProfile';
+import { NewAddressRow } from './NewAddressRow';
 
 export function IdentityCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { displayName, email, company, role, team } = useProfile();
+  const { displayName, email, newAddress, company, role, team } = useProfile();
   return (
     <ListCard>
       <ListRow
@@ -21,6 +22,7 @@ export function IdentityCard(): ReactNode {
         detail={email}
         onPress={() => navigation.navigate('ProfileForm')}
       />
+      {newAddress && <NewAddressRow {...newAddress} />}
       <ListRow
         leading={<IconDisc icon={Building} tone="neutral" />}
         title={company.name}

@@ -30,6 +30,17 @@ test('the profile shows the driver’s name and company', async () => {
   expect(screen.getByText('Acme Deliveries')).toBeOnTheScreen();
 });
 
+test('a new address that the company asks for is confirmed in the browser', async () => {
+  const newEmailToken = crypto.randomUUID();
+  const { phone } = await openProfile({ newEmail: 'dana@new.example', newEmailToken });
+
+  await press(/Confirm your new address.*dana@new\.example/, 'link');
+
+  expect(phone.handset.openedUrls).toEqual([
+    expect.stringContaining(`/new-address/${newEmailToken}`),
+  ]);
+});
+
 test.each([
   ['Auto-detection', 'autoDetect', false],
   ['Notifications', 'notificationsOn', false],

@@ -1,6 +1,10 @@
 export const profile = {
   role: { driver: 'Driver', manager: 'Fleet manager' },
   edit: 'Edit name and alias',
+  newAddress: {
+    title: 'Confirm your new address',
+    detail: 'Your company asks that you sign in with {{email}}.',
+  },
   recording: {
     title: 'Recording',
     autoDetect: 'Auto-detection',

@@ -3,6 +3,10 @@ import type { Catalogue } from '../Catalogue';
 export const profile: Catalogue['profile'] = {
   role: { driver: 'Conducteur', manager: 'Responsable de flotte' },
   edit: 'Modifier le nom et le pseudo',
+  newAddress: {
+    title: 'Confirmer votre nouvelle adresse',
+    detail: 'Votre entreprise vous demande de vous connecter avec {{email}}.',
+  },
   recording: {
     title: 'Enregistrement',
     autoDetect: 'Détection automatique',

@@ -24,7 +24,7 @@ export interface CodeSignIn {
   findAttempt: (
     request: FastifyRequest,
     reply: FastifyReply,
-  ) => Promise<{ attemptId: string; path: string }>;
+  ) => Promise<{ attemptId: string; path: string; suggestedEmail?: string }>;
   /**
    * Called when the person has shown that `email` is theirs. It returns where to go next. A second
    * press calls it again, and must lead to the same sign-in rather than make another.
@@ -34,6 +34,7 @@ export interface CodeSignIn {
 
 interface Visit extends CodeAttempt {
   path: string;
+  suggestedEmail?: string;
   reply: FastifyReply;
 }
 
@@ -64,7 +65,7 @@ export function emailedCodePages({ wordsFor, findAttempt, finish }: CodeSignIn):
     app.get('/', async (request, reply) => {
       const visit = await visitOf(request, reply);
       const sent = await findSentCode(services.db, visit.attemptId);
-      return showAddressPage(visit, { email: sent?.email });
+      return showAddressPage(visit, { email: visit.suggestedEmail ?? sent?.email });
     });
 
     app.post('/', { schema: addressSchema }, async (request, reply) =>

@@ -36,6 +36,12 @@ export interface PeopleTables {
     companyId: string;
     /** In lower case. */
     email: string;
+    /** An address that the company has asked for, and that they are yet to confirm. */
+    newEmail: string | null;
+    /** The secret of the link that confirms it. It stays afterwards, so that the link can say so. */
+    newEmailToken: string | null;
+    /** When to mail that link to `email`. Null once that is done. */
+    newEmailMailDueAt: Instant | null;
     displayName: string;
     alias: string | null;
     /** The company's own, for payroll. */

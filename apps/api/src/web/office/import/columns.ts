@@ -1,58 +1,103 @@
-import { FileProblem } from './FileProblem.ts';
+import { tidy } from './cells.ts';
+import { type Field, isNotTheirOwn, meaningsOf } from './headings.ts';
+import { holdsMoreThan } from './names.ts';
+import { cellsOf, type Table } from './readTable.ts';
+import { arePlainlyStatuses, meansLeft } from './statuses.ts';
 
-/**
- * The headings of each field, as `simplify` leaves them. They must match whole, so that "Line
- * manager e-mail" and "Personal e-mail" are never read. An earlier pattern wins over a later one.
- */
-const HEADINGS = {
-  email: [
-    /^((work|business|company|corporate|office)e?mail|e?mail(work|business|pro|professionnel(le)?))$/,
-    /^((user|contact)?e?mail(id)?|courriel|correo(electronico)?)$/,
-  ],
-  firstName: [/^(first|(first|given|fore)names?|prenom|vorname)$/, /^preferredfirstname$/],
-  lastName: [/^(last|(last|family|sur)name|nomdefamille|nachname)$/],
-  name: [/^(fullname|nomcomplet)$/, /^(name|nom)$/, /^displayname$/],
-  role: [/^(app|user)role$/, /^(role|rolle)$/],
+export type Columns = Partial<Record<Field, number>>;
+
+interface Guess {
+  columns: Columns;
+  /** Where another column would have been as good a guess. */
+  rivals: Columns;
+}
+
+/** Enough to tell what a column holds. */
+const SAMPLE_ROWS = 300;
+
+const looksLikeDate = (cell: string): boolean => /\d\D+\d|\d{5}/.test(cell);
+
+/** A column with such a cell wins over one with a better heading. Other fields ask for any cell. */
+const IS_TELLING: Partial<Record<Field, (cell: string, heading: string) => boolean>> = {
+  email: (cell) => cell.includes('@'),
+  fullName: (cell) => !/\d/.test(cell),
+  status: meansLeft,
+  leavingDate: looksLikeDate,
+  startDate: looksLikeDate,
 };
 
-const FILLER_WORDS = /\b((employee|driver|staff|worker)( ?s)?|primary|legal|required|optional)\b/g;
-
-export type Field = keyof typeof HEADINGS;
-export type Columns = Record<Field, number | undefined>;
-
-export function isHeaderRow(cells: string[]): boolean {
-  return cells.some((cell) => HEADINGS.email.some((pattern) => pattern.test(simplify(cell))));
+export function guessColumns({ header, rows }: Table): Guess {
+  const sample = { header, rows: rows.slice(0, SAMPLE_ROWS) };
+  const { columns, rivals } = byKnownHeadings(sample);
+  const hasAddresses = cellsOf(sample, columns.email).some((cell) => cell.includes('@'));
+  const email = hasAddresses ? columns.email : (columnOfAddresses(sample) ?? columns.email);
+  const status =
+    columns.status ??
+    findOwnColumn(sample, (_heading, column) => arePlainlyStatuses(cellsOf(sample, column)));
+  const { fullName, firstName, lastName, ...others } = columns;
+  const names = nameColumns(sample, { fullName, firstName, lastName });
+  return { columns: { ...others, email, status, ...names }, rivals };
 }
 
-export function findColumns(header: string[]): Columns {
-  return {
-    email: findColumn(header, 'email'),
-    firstName: findColumn(header, 'firstName'),
-    lastName: findColumn(header, 'lastName'),
-    name: findColumn(header, 'name'),
-    role: findColumn(header, 'role'),
-  };
-}
+function byKnownHeadings(table: Table): Guess {
+  const candidates = table.header.flatMap((heading, column) =>
+    meaningsOf(heading)
+      .filter(({ isWhole }) => isWhole)
+      .map(({ field, rank }) => {
+        const isTelling = IS_TELLING[field] ?? Boolean;
+        const tells = cellsOf(table, column).some((cell) => isTelling(cell, heading));
+        return { field, column, rank, tells };
+      }),
+  );
+  type Candidate = (typeof candidates)[number];
+  const bestFirst = (a: Candidate, b: Candidate): number =>
+    Number(b.tells) - Number(a.tells) || a.rank - b.rank;
 
-function findColumn(header: string[], field: Field): number | undefined {
-  for (const pattern of HEADINGS[field]) {
-    const [heading, rival] = header.filter((cell) => pattern.test(simplify(cell)));
-    if (rival) {
-      throw new FileProblem(
-        `The columns “${heading}” and “${rival}” could mean the same. Remove or rename one of them.`,
-      );
-    }
-    if (heading) return header.indexOf(heading);
+  const taken: Candidate[] = [];
+  const rivals: Columns = {};
+  for (const candidate of candidates.toSorted(bestFirst)) {
+    if (taken.some(({ column }) => column === candidate.column)) continue;
+    const earlier = taken.find(({ field }) => field === candidate.field);
+    if (!earlier) taken.push(candidate);
+    else if (bestFirst(earlier, candidate) === 0) rivals[candidate.field] ??= candidate.column;
   }
-  return undefined;
+  return { columns: Object.fromEntries(taken.map(({ field, column }) => [field, column])), rivals };
 }
 
-/** "Employee's E-Mail Address", "employeeEmail" and "EMAIL_ADDRESS" all become "email". */
-function simplify(heading: string): string {
-  const words = heading
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
-    .replace(/(?<=[a-z])(?=[A-Z])|\P{Letter}+/gu, ' ')
-    .toLowerCase();
-  return words.replace(FILLER_WORDS, '').replace(/ |add?resse?s?/g, '');
+/** Whatever it is called. People's own addresses differ from row to row, and their managers' do not. */
+function columnOfAddresses(table: Table): number | undefined {
+  return findOwnColumn(table, (_heading, column) => {
+    const addresses = new Set(cellsOf(table, column).filter((cell) => cell.includes('@')));
+    return addresses.size > table.rows.length / 2;
+  });
+}
+
+function nameColumns(table: Table, { fullName, firstName, lastName }: Columns): Columns {
+  if (fullName === undefined) {
+    const mentioning = (part: Field): number | undefined =>
+      findOwnColumn(table, (heading) => meaningsOf(heading).some(({ field }) => field === part));
+    const first = firstName ?? mentioning('firstName');
+    const last = lastName ?? mentioning('lastName');
+    return first === last ? { fullName: first } : { firstName: first, lastName: last };
+  }
+  if (firstName !== undefined && lastName !== undefined) return { firstName, lastName };
+
+  // "Name" is the first name beside "Surname", and "Nom" is the last name beside "Prénom".
+  const part = firstName ?? lastName;
+  if (part === undefined) return { fullName };
+  const whole = table.rows.filter(({ cells }) =>
+    holdsMoreThan(tidy(cells[fullName]), tidy(cells[part])),
+  );
+  if (whole.length > table.rows.length / 2) return { fullName };
+  return { firstName: firstName ?? fullName, lastName: lastName ?? fullName };
+}
+
+function findOwnColumn(
+  { header }: Table,
+  fits: (heading: string, column: number) => boolean,
+): number | undefined {
+  const found = header.findIndex(
+    (heading, column) => !isNotTheirOwn(heading) && fits(heading, column),
+  );
+  return found < 0 ? undefined : found;
 }

@@ -6,3 +6,4 @@ export const MAX_LINES = 50_000;
 export const MAX_LINE_LENGTH = 10_000;
 /** How far down the header may be, under titles. */
 export const MAX_HEADER_ROW = 30;
+export const MAX_COLUMNS = 1000;

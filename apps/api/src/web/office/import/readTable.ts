@@ -2,19 +2,26 @@ import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { type Options, parse } from 'csv-parse/sync';
 import { formatCount } from '../pages/wording.ts';
-import { isHeaderRow } from './columns.ts';
+import { tidy } from './cells.ts';
 import { FileProblem } from './FileProblem.ts';
-import { MAX_HEADER_ROW, MAX_LINE_LENGTH, MAX_LINES, MAX_PEOPLE } from './limits.ts';
+import { meaningsOf } from './headings.ts';
+import { MAX_COLUMNS, MAX_HEADER_ROW, MAX_LINE_LENGTH, MAX_LINES, MAX_PEOPLE } from './limits.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The first bytes of a zip (.xlsx, .ods, .numbers) and of an .xls. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 const SAVE_AS_CSV = 'Save it as “CSV UTF-8” and send that.';
 
-export interface Row {
+interface Row {
   /** Where it begins in the file, from 1. */
   line: number;
   cells: string[];
+}
+
+export interface Table {
+  header: string[];
+  /** A row is shifted when a separator outside quotes has pushed its cells into the wrong columns. */
+  rows: (Row & { isShifted: boolean })[];
 }
 
 interface Header extends Row {
@@ -22,16 +29,40 @@ interface Header extends Row {
 }
 
 /** The header of a CSV file, and the rows under it that hold anything. */
-export function readTable(file: Buffer): { header: string[]; rows: Row[] } {
+export function readTable(file: Buffer): Table {
   const lines = readLines(file);
   const header = findHeader(lines);
-  const [, ...rows] = parseRows(lines, header.line, { delimiter: header.delimiter });
+  const repeatsHeader = ({ cells }: Row): boolean =>
+    header.cells.every((heading, index) => cells[index] === heading);
+  const rows = parseRows(lines, header.line, { delimiter: header.delimiter }).filter(
+    (row) => !repeatsHeader(row),
+  );
+  if (header.cells.filter(Boolean).length > MAX_COLUMNS) {
+    throw new FileProblem(`The file has more than ${formatCount(MAX_COLUMNS)} columns.`);
+  }
   if (rows.length === 0) throw new FileProblem('The file has a header, but nobody under it.');
   if (rows.length > MAX_PEOPLE) throw tooMany(MAX_PEOPLE, 'people');
 
   const runaway = rows.find((row) => swallowsOtherRows(row, header, lines));
   if (runaway) throw strayQuote(runaway.line);
-  return { header: header.cells, rows };
+  return {
+    header: header.cells.slice(0, MAX_COLUMNS).map(tidy),
+    rows: rows.map((row) => ({
+      ...row,
+      isShifted: row.cells.slice(header.cells.length).some(tidy),
+    })),
+  };
+}
+
+/** A column's cells that hold anything. */
+export function cellsOf(table: Table, column: number | undefined): string[] {
+  if (column === undefined) return [];
+  const rows = table.rows.filter(({ isShifted }) => !isShifted);
+  return rows.map(({ cells }) => tidy(cells[column])).filter(Boolean);
+}
+
+export function headingOf({ header }: Table, column: number | undefined): string {
+  return column === undefined ? '' : header[column];
 }
 
 function readLines(file: Buffer): string[] {
@@ -54,16 +85,22 @@ function readLines(file: Buffer): string[] {
   return lines;
 }
 
-/** The separator is the one that makes the widest header, since titles above it have none. */
+/** The row and separator that give the most headings that we know, and then the most cells. */
 function findHeader(lines: string[]): Header {
   const top = lines.slice(0, MAX_HEADER_ROW);
+  const firstAddressLine = lines.findIndex((text) => text.includes('@')) + 1;
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    parseRows(top, 1, { delimiter, skip_records_with_error: true })
-      .filter(({ cells }) => isHeaderRow(cells) && !cells.some((cell) => cell.includes('@')))
-      .map((row) => ({ ...row, delimiter })),
+    parseRows(top, 1, { delimiter, skip_records_with_error: true }).flatMap((row) => {
+      const filled = row.cells.filter(Boolean).slice(0, MAX_COLUMNS);
+      if (filled.some((cell) => cell.includes('@'))) return [];
+      const known = filled.flatMap((cell) => meaningsOf(cell).find(({ isWhole }) => isWhole) ?? []);
+      const mayBeHeader =
+        row.line < firstAddressLine || known.some(({ field }) => field === 'email');
+      return mayBeHeader ? { ...row, delimiter, known: known.length, filled: filled.length } : [];
+    }),
   );
-  const widest = candidates.toSorted((a, b) => b.cells.length - a.cells.length).at(0);
-  if (widest) return widest;
+  const best = candidates.toSorted((a, b) => b.known - a.known || b.filled - a.filled).at(0);
+  if (best) return best;
   throw new FileProblem(
     'No column is headed “Email” or “Work email”. Put that heading above people’s own addresses.',
   );

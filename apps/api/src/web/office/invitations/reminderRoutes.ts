@@ -7,12 +7,15 @@ import { countOfPeople } from '../pages/wording.ts';
 import { peoplePath } from '../paths.ts';
 import { queueInvitations } from './queueInvitations.ts';
 
+const NOBODY_TO_REMIND =
+  'No reminder was sent. Everyone has set the app up, or was invited or reminded minutes ago.';
+
 export const reminderRoutes: Routes = async (app, { db, now }) => {
   app.post(`${peoplePath(':companyId')}/reminders`, async ({ administrator, company }, reply) => {
     const count = await db
       .transaction()
       .execute((trx) => remindTheRest(trx, administrator, company.id, now()));
-    const notice = count > 0 ? 'reminded' : 'nobody_to_remind';
+    const notice = count > 0 ? 'The reminders are on their way.' : NOBODY_TO_REMIND;
     return redirectWithNotice(reply, peoplePath(company.id), notice);
   });
 };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Db } from '../../../platform/db/database.ts';
 import { withAsciiDomain } from '../../../platform/mail/emailSchema.ts';
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 export const listQuerySchema = z.object({
   page: z.coerce.number().int().min(1).catch(1),

@@ -1,6 +1,8 @@
 import type { CompanyStatus, Role, Team } from '@fleet/domain';
 import type { Standing } from '../standings.ts';
 
+export { LANGUAGE_NAMES } from '../../../platform/pages/words/pageLanguage.ts';
+
 export const ROLE_NAMES: Record<Role, string> = { driver: 'Driver', manager: 'Manager' };
 
 export const ROLE_HINT =

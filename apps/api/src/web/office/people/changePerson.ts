@@ -1,34 +1,64 @@
 import { logAccessChange } from '../../../account/accessLog.ts';
 import { eraseUser } from '../../../account/eraseUser.ts';
 import { recordChange } from '../../../people/recordChange.ts';
-import { endSignIns } from '../../../people/signIn/endSignIns.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { UserRow, UserStatus } from '../../../platform/db/tables/people.ts';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Services } from '../../../platform/services.ts';
 import { pageNotFound } from '../access/guards.ts';
+import { changeAddresses } from '../addresses/changeAddresses.ts';
 import { invitePerson, type Invitee } from '../invitations/invitePeople.ts';
 import { queueInvitations } from '../invitations/queueInvitations.ts';
+import { checkEdit, type Edit } from '../pages/edits.ts';
+import type { FormState } from '../pages/forms.ts';
 import { withTeams } from '../teams/changeTeam.ts';
-import { place, versionOf, type Placement } from './placement.ts';
+import { addressProblem, type Details, detailsOf, numberProblem, saveDetails } from './details.ts';
+import { place, placementOf, type Placement } from './placement.ts';
 import { protectionOf } from './protectionOf.ts';
 import type { PersonKey } from './readPeople.ts';
+import { saveStatus } from './saveStatus.ts';
 
-/** False if someone has changed the person since the form, which showed version `was`. */
 export function setPlacement(
   db: Db,
   actor: Administrator,
   key: PersonKey,
   chosen: Partial<Placement>,
-  was?: string,
-): Promise<boolean> {
+  shown?: string,
+): Promise<Edit<Placement>> {
   return withTeams(db, key.companyId, async (trx, teams) => {
     const person = await lockPerson(trx, key);
-    const wanted = { ...person, ...chosen };
-    if (was && ![was, versionOf(wanted, teams)].includes(versionOf(person, teams))) return false;
-    await place(trx, actor, { person, teams }, wanted);
-    return true;
+    const wanted = placementOf({ ...person, ...chosen }, teams);
+    const edit = checkEdit(placementOf(person, teams), wanted, shown);
+    if (edit.changes) await place(trx, actor, { person, teams }, { ...person, ...edit.changes });
+    return edit;
+  });
+}
+
+export function setDetails(
+  { db, now }: Services,
+  actor: Administrator,
+  key: PersonKey,
+  wanted: Details,
+  shown?: string,
+): Promise<Edit<Details> & { isAskedToConfirm?: boolean }> {
+  return withTeams(db, key.companyId, async (trx) => {
+    const person = await lockPerson(trx, key);
+    const { changes, conflict } = checkEdit(detailsOf(person), wanted, shown);
+    if (conflict) return { conflict };
+    const problems = {
+      ...(await addressProblem(trx, actor, person, changes.email)),
+      ...(await numberProblem(trx, key.companyId, changes.employeeNumber)),
+    };
+    if (Object.keys(problems).length > 0) {
+      return { conflict: { typed: { ...wanted, shown }, problems } };
+    }
+
+    await saveDetails(trx, actor, key.companyId, [{ ...person, changes }]);
+    if (!changes.email) return { changes };
+    const move = { id: person.id, email: person.email, newEmail: changes.email };
+    const { asked } = await changeAddresses(trx, actor, key.companyId, [move], now());
+    return { changes, isAskedToConfirm: asked > 0 };
   });
 }
 
@@ -36,36 +66,48 @@ export function inviteAndPlace(
   { db, now }: Services,
   actor: Administrator,
   companyId: string,
-  invitee: Invitee & Partial<Placement>,
-): Promise<{ refusal?: string }> {
+  invitee: Invitee,
+  chosen: Partial<Placement>,
+): Promise<FormState['problems']> {
   return withTeams(db, companyId, async (trx, teams) => {
+    const problem = await numberProblem(trx, companyId, invitee.employeeNumber);
+    if (problem) return problem;
     const outcome = await invitePerson(trx, actor, companyId, invitee, now());
-    if ('refusal' in outcome) return outcome;
+    if ('refusal' in outcome) return { email: outcome.refusal };
     const person = await lockPerson(trx, { companyId, ...outcome });
-    await place(trx, actor, { person, teams }, { ...person, ...invitee });
-    return {};
+    await place(trx, actor, { person, teams }, { ...person, ...chosen });
+    return undefined;
   });
 }
 
+/** False if they had that status already. */
 export async function setStatus(
   { db, log }: Services,
   actor: Administrator,
   key: PersonKey,
   status: UserStatus,
-): Promise<void> {
-  const change = await withPerson(db, key, async (trx, person) => {
-    const { id, companyId, email } = person;
-    const { fromStatusChange } = await protectionOf(trx, { email, companyId }, actor);
+): Promise<boolean> {
+  const changes = await withPerson(db, key, async (trx, person) => {
+    const { fromStatusChange } = await protectionOf(trx, person, actor);
     if (fromStatusChange) throw new ApiError('forbidden', fromStatusChange);
-    if (status === person.status) return null;
-    await trx.updateTable('users').set({ status }).where('id', '=', id).execute();
-    // On reactivating too, for a sign-in that was completed just as they were deactivated.
-    await endSignIns(trx, { id, email, companyId });
-    const action = status === 'active' ? 'person_reactivated' : 'person_deactivated';
-    await recordChange(trx, actor, { companyId, action, subject: email });
-    return { kind: status, id, generation: person.signInGeneration + 1 };
+    return status === person.status ? [] : saveStatus(trx, actor, key.companyId, [person], status);
   });
-  if (change) logAccessChange(log, change);
+  for (const change of changes) logAccessChange(log, change);
+  return changes.length > 0;
+}
+
+/** False if none was waiting. */
+export function withdrawNewAddress(db: Db, actor: Administrator, key: PersonKey): Promise<boolean> {
+  return withPerson(db, key, async (trx, { id, companyId, email, newEmail }) => {
+    if (!newEmail) return false;
+    await trx
+      .updateTable('users')
+      .set({ newEmail: null, newEmailToken: null, newEmailMailDueAt: null })
+      .where('id', '=', id)
+      .execute();
+    await recordChange(trx, actor, { companyId, action: 'new_address_withdrawn', subject: email });
+    return true;
+  });
 }
 
 /** False if they were invited moments ago. */

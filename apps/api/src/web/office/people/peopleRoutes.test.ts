@@ -33,6 +33,25 @@ describe('inviting', () => {
     ]);
   });
 
+  test('the invitation is in the language that was chosen', async () => {
+    const email = newAddress();
+
+    await invite(await office.aCompany(), { email, language: 'fr' });
+
+    expect(await office.mailTo(email)).toMatchObject([
+      { text: expect.stringContaining('Bonjour') },
+    ]);
+  });
+
+  test('a colleague’s employee number is refused', async () => {
+    const company = await office.aCompany();
+    await invite(company, { email: newAddress(), employeeNumber: '007' });
+
+    const page = await invite(company, { email: newAddress(), employeeNumber: '007' });
+
+    expect(page.text).toContain('Sam Okafor has this number.');
+  });
+
   test('every wrong field is named, and what was typed stays', async () => {
     const page = await invite(await office.aCompany(), { displayName: ' ', email: 'sam@acme' });
 
@@ -51,6 +70,25 @@ describe('inviting', () => {
     expect(page.text).toContain('in use outside this company');
     expect(page.html).not.toContain('Rival');
   });
+});
+
+test.each([
+  ['Niamh O’Brien', ["o'brien", 'OBrien', 'o brien', 'O`Brien', 'O’BRIEN']],
+  ['Niamh O Brien', ["O'Brien", 'obrien']],
+  ['Łukasz Żak', ['lukasz zak', 'ŁUKASZ', 'łukasz']],
+  ['Lukasz Zak', ['Łukasz']],
+  ['Søren Ærø', ['soren', 'SØREN', 'Soeren', 'Sören', 'aero']],
+  ['Soeren Mueller', ['Søren', 'Müller']],
+  ['Jean Luc Weiß', ['jean-luc', 'weiss']],
+])('%s is found as %j', async (displayName, searches) => {
+  const { admin, companyId, path } = await office.aCompany();
+  await office.addDriver({ companyId, displayName });
+  await office.addDriver({ companyId });
+
+  for (const search of searches) {
+    const { rows } = await admin.get(`${path}/people?${new URLSearchParams({ search })}`);
+    expect(rows, search).toEqual([expect.stringContaining(displayName)]);
+  }
 });
 
 describe('the list', async () => {

@@ -1,12 +1,11 @@
 import { stringify } from 'node:querystring';
-import { DISPLAY_NAME_LENGTH } from '@fleet/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { listTeams } from '../../../people/teams/management.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { inviteeSchema } from '../invitations/invitePeople.ts';
-import { EMAIL_PROBLEM, formCheck, formSchema, tickedIds, type FormState } from '../pages/forms.ts';
+import { INVITED, inviteeSchema } from '../invitations/invitePeople.ts';
+import { formCheck, formSchema, tickedIds, type FormState } from '../pages/forms.ts';
 import { listQuerySchema } from '../pages/lists.ts';
 import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
@@ -15,6 +14,7 @@ import { STANDINGS } from '../standings.ts';
 import { withTeams } from '../teams/changeTeam.ts';
 import { moveToTeam } from '../teams/moveToTeam.ts';
 import { inviteAndPlace } from './changePerson.ts';
+import { DETAILS_PROBLEMS } from './details.ts';
 import { NO_TEAM, teamIdOf, teamsChosenIn } from './placement.ts';
 import { countSetUp, listPeople } from './readPeople.ts';
 
@@ -29,11 +29,7 @@ const listSchema = {
 };
 const moveSchema = { querystring, body: z.looseObject({ team: z.string().min(1) }) };
 
-const checkInvitee = formCheck(inviteeSchema, {
-  displayName: `Enter a name of up to ${DISPLAY_NAME_LENGTH.max} characters.`,
-  email: EMAIL_PROBLEM,
-  role: 'Choose a role.',
-});
+const checkInvitee = formCheck(inviteeSchema, { ...DETAILS_PROBLEMS, role: 'Choose a role.' });
 
 export const peopleRoutes: Routes = async (app, services) => {
   const { db } = services;
@@ -54,11 +50,15 @@ export const peopleRoutes: Routes = async (app, services) => {
     const { administrator, company, query, body } = request;
     const personIds = tickedIds(body);
     const move = { companyId: company.id, teamId: teamIdOf(body.team) };
-    await withTeams(db, company.id, (trx, teams) =>
+    const found = await withTeams(db, company.id, (trx, teams) =>
       moveToTeam(trx, administrator, { ...move, teams }, 'id', personIds),
     );
     const sameList = `${peoplePath(company.id)}?${stringify(query)}`;
-    return redirectWithNotice(reply, sameList, personIds.length > 0 ? 'saved' : 'nobody_ticked');
+    const notice =
+      found.length > 0
+        ? `The ticked people are in ${move.teamId ? 'that' : 'no'} team.`
+        : 'Nobody was ticked, so nothing has changed.';
+    return redirectWithNotice(reply, sameList, notice);
   });
 
   app.get(`${ROUTE}/new`, async (_request, reply) => showInviteForm(db, reply, { typed: {} }));
@@ -68,13 +68,9 @@ export const peopleRoutes: Routes = async (app, services) => {
     const { values, form } = checkInvitee({ ...body, ...chosen });
     if (!values) return showInviteForm(db, reply.code(400), form);
 
-    const { refusal } = await inviteAndPlace(services, administrator, company.id, {
-      ...values,
-      ...chosen,
-    });
-    if (refusal)
-      return showInviteForm(db, reply.code(409), { ...form, problems: { email: refusal } });
-    return redirectWithNotice(reply, peoplePath(company.id), 'invited');
+    const problems = await inviteAndPlace(services, administrator, company.id, values, chosen);
+    if (problems) return showInviteForm(db, reply.code(409), { ...form, problems });
+    return redirectWithNotice(reply, peoplePath(company.id), INVITED);
   });
 };
 

@@ -9,6 +9,27 @@ async function aPerson(fields = {}) {
   return { email: user.email, phone: office.as(user), page: `${path}/people/${user.id}` };
 }
 
+test('an edited name reaches the phone, and the audit log does not keep it', async () => {
+  const { email, page, phone } = await aPerson();
+
+  await admin.post(`${page}/details`, { email, displayName: 'Dana Voss' });
+
+  const { text } = await admin.get(`${path}/audit`);
+  expect((await phone.read('/me')).displayName).toBe('Dana Voss');
+  expect(text).toContain(`Changed the details of ${email} (name)`);
+  expect(text).not.toContain('Voss');
+});
+
+test('two tabs that edit different details keep both', async () => {
+  const { email, page } = await aPerson();
+  const save = await admin.openForm(page, `${page}/details`);
+  await save({ email, displayName: 'Dana Driver', employeeNumber: '0042' });
+
+  const { html } = await save({ email, displayName: 'Dana Voss', employeeNumber: '' });
+
+  expect(html).toMatch(/value="Dana Voss".*value="0042"/s);
+});
+
 test('a manager who is made a driver loses a manager’s rights at their next call', async () => {
   const { page, phone } = await aPerson({ role: 'manager' });
 

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Team } from '@fleet/domain';
 import { recordChange } from '../../../people/recordChange.ts';
@@ -26,10 +25,10 @@ export function teamsChosenIn(body: Partial<Record<string, string>>): Partial<Pl
   };
 }
 
-/** A form carries this for what it showed, so that it cannot undo a later change. */
-export function versionOf(placement: Placement, teams: Team[]): string {
-  const limit = limitOf(placement, teams)?.map(({ id }) => id);
-  return hash('sha256', JSON.stringify([placement.role, placement.teamId, limit]), 'base64url');
+/** As its form shows it: without deleted teams, and with the others in one order. */
+export function placementOf(person: Placement, teams: Team[]): Placement {
+  const managedTeamIds = limitOf(person, teams)?.map(({ id }) => id) ?? null;
+  return { role: person.role, teamId: person.teamId, managedTeamIds };
 }
 
 /** Makes and audits whatever differs. `teams` come from `withTeams`. */

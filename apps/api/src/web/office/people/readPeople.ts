@@ -7,12 +7,20 @@ import type { Standing } from '../standings.ts';
 import { NO_TEAM } from './placement.ts';
 
 /** All that the back office may see of someone. */
-export type Person = Pick<
-  UserRow,
-  'id' | 'email' | 'displayName' | 'role' | 'teamId' | 'managedTeamIds'
-> & {
-  standing: Standing;
-};
+export const PERSON_COLUMNS = [
+  'id',
+  'email',
+  'newEmail',
+  'displayName',
+  'employeeNumber',
+  'language',
+  'role',
+  'teamId',
+  'managedTeamIds',
+  'status',
+] as const;
+export type PersonRecord = Pick<UserRow, (typeof PERSON_COLUMNS)[number]>;
+export type Person = PersonRecord & { standing: Standing };
 
 export interface PersonKey {
   companyId: string;
@@ -59,7 +67,7 @@ function peopleOf(db: Db, companyId: string) {
   return db
     .selectFrom('users')
     .leftJoin('invitations', 'invitations.userId', 'users.id')
-    .select(['id', 'email', 'displayName', 'role', 'teamId', 'managedTeamIds'])
+    .select(PERSON_COLUMNS)
     .select(standing.as('standing'))
     .where('companyId', '=', companyId);
 }

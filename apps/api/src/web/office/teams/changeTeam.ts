@@ -7,8 +7,9 @@ import type { Administrator } from '../../../platform/db/tables/office.ts';
 import { pageNotFound } from '../access/guards.ts';
 import { checkEdit, type Edit } from '../pages/edits.ts';
 
-const MOST_TEAMS = 200;
 const NAME_IS_TAKEN = 'Another team has this name.';
+export const MOST_TEAMS = 200;
+export const TEAM_NAME_LENGTH = { min: 1, max: 40 };
 
 export interface TeamKey {
   companyId: string;
@@ -36,10 +37,26 @@ export function makeTeam(
   return withTeams(db, companyId, async (trx, teams) => {
     if (await findTeamNamed(trx, companyId, name)) return { refusal: NAME_IS_TAKEN };
     if (teams.length >= MOST_TEAMS) return { refusal: `A company can have ${MOST_TEAMS} teams.` };
-    await trx.insertInto('teams').values({ companyId, name }).execute();
-    await recordChange(trx, actor, { companyId, action: 'team_made', detail: name });
+    await addTeams(trx, actor, companyId, [name]);
     return {};
   });
+}
+
+/** Call it inside `withTeams`, with names that are free. */
+export async function addTeams(
+  trx: Db,
+  actor: Administrator,
+  companyId: string,
+  names: string[],
+): Promise<Team[]> {
+  if (names.length === 0) return [];
+  const change = { companyId, action: 'team_made' } as const;
+  await recordChange(trx, actor, ...names.map((detail) => ({ ...change, detail })));
+  return trx
+    .insertInto('teams')
+    .values(names.map((name) => ({ companyId, name })))
+    .returning(['id', 'name'])
+    .execute();
 }
 
 export function renameTeam(

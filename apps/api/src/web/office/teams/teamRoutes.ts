@@ -11,22 +11,28 @@ import { showOfficePage } from '../pages/showOfficePage.ts';
 import { countOfPeople, formatCount } from '../pages/wording.ts';
 import { teamsPath } from '../paths.ts';
 import { addressesIn } from './addressesIn.ts';
-import { deleteTeam, makeTeam, renameTeam, withTeams, type TeamKey } from './changeTeam.ts';
+import {
+  deleteTeam,
+  makeTeam,
+  renameTeam,
+  TEAM_NAME_LENGTH,
+  withTeams,
+  type TeamKey,
+} from './changeTeam.ts';
 import { moveToTeam } from './moveToTeam.ts';
 import { readTeam, readTeams } from './readTeams.ts';
 
 const LIST_ROUTE = teamsPath(':companyId');
 const ROUTE = `${LIST_ROUTE}/:teamId`;
 
-const NAME_LENGTH = { min: 1, max: 40 };
 const MOST_PASTED_ADDRESSES = 5000;
 const MAX_PASTED_BYTES = 1024 * 1024;
 
 const checkName = formCheck(
   z.object({
-    name: lineOfText(NAME_LENGTH).transform((name) => name.normalize().replace(/\s+/g, ' ')),
+    name: lineOfText(TEAM_NAME_LENGTH).transform((name) => name.normalize().replace(/\s+/g, ' ')),
   }),
-  { name: `Enter a name of up to ${NAME_LENGTH.max} characters.` },
+  { name: `Enter a name of up to ${TEAM_NAME_LENGTH.max} characters.` },
 );
 
 const checkAddresses = formCheck(

@@ -1,0 +1,78 @@
+import { newAddressPath } from '@fleet/domain';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { findAdministrator } from '../../../people/administrators.ts';
+import { recordChange, THEMSELVES } from '../../../people/recordChange.ts';
+import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.ts';
+import type { Db } from '../../../platform/db/database.ts';
+import type { Routes } from '../../../platform/http/Routes.ts';
+import { languageOfBrowser } from '../../../platform/pages/words/wordsForBrowser.ts';
+import { idInPath } from '../access/guards.ts';
+import { replaceAddresses, whyUnavailable } from './changeAddresses.ts';
+import { ADDRESS_WORDS } from './words/addressWords.ts';
+import type { AddressWords } from './words/en.ts';
+
+const ROUTE = newAddressPath(':token');
+
+const tokenOf = (request: FastifyRequest): string => idInPath(request, 'token');
+
+/** The link shows that the account is theirs, and the code that the new mailbox is. */
+export const newAddressRoutes: Routes = async (app, services) => {
+  const { db } = services;
+
+  app.addHook('preHandler', async (request, reply) => {
+    const person = await holderOf(db, tokenOf(request)).executeTakeFirst();
+    if (!person?.newEmail) return reply.send(await showOutcome(reply, person ? 'done' : 'closed'));
+  });
+
+  const codePages = emailedCodePages({
+    wordsFor: (request) => ADDRESS_WORDS[languageOfBrowser(request)].forms,
+    async findAttempt(request) {
+      const token = tokenOf(request);
+      const person = await holderOf(db, token).executeTakeFirst();
+      const suggestedEmail = person?.newEmail ?? undefined;
+      return { attemptId: `new address ${token}`, path: newAddressPath(token), suggestedEmail };
+    },
+    async finish(email, request) {
+      const token = tokenOf(request);
+      const isDone = await db.transaction().execute((trx) => confirm(trx, token, email));
+      return newAddressPath(token) + (isDone ? '' : '/refused');
+    },
+  });
+  await app.register(codePages, { ...services, prefix: ROUTE });
+
+  app.get(`${ROUTE}/refused`, (_request, reply) => showOutcome(reply, 'refused'));
+};
+
+/** Whether `email` is now the address of the person who was given this token. */
+async function confirm(trx: Db, token: string, email: string): Promise<boolean> {
+  const person = await holderOf(trx, token).forUpdate().executeTakeFirst();
+  if (person?.newEmail !== email) return person?.email === email && !person.newEmail;
+  const { id, companyId } = person;
+  const administers = (await findAdministrator(trx, person.email))?.companyId === companyId;
+  if (administers || (await whyUnavailable(trx, companyId, email))) return false;
+
+  await replaceAddresses(trx, companyId, [{ id, email: person.email, newEmail: email }]);
+  await recordChange(trx, THEMSELVES, {
+    companyId,
+    action: 'new_address_confirmed',
+    subject: email,
+  });
+  return true;
+}
+
+function holderOf(db: Db, token: string) {
+  return db
+    .selectFrom('users')
+    .select(['id', 'companyId', 'email', 'newEmail'])
+    .where('newEmailToken', '=', token)
+    .where('status', '=', 'active');
+}
+
+function showOutcome(
+  reply: FastifyReply,
+  outcome: keyof AddressWords['outcomes'],
+): Promise<string> {
+  const language = languageOfBrowser(reply.request.raw);
+  const words = ADDRESS_WORDS[language].outcomes[outcome];
+  return reply.viewAsync('src/platform/pages/messagePage', { language, ...words });
+}
