@@ -15,6 +15,10 @@ export function repeatAccessChange(db: Db, change: AccessChange, now: Date): Pro
       case 'deactivated':
       case 'active':
         return setStatusAgain(trx, change, change.kind);
+      case 'driver':
+      case 'manager':
+      case 'limited-manager':
+        return setRoleAgain(trx, change);
       case 'admin-removed':
       case 'admin-erased':
         return removeAdministratorAgain(trx, change);
@@ -53,6 +57,24 @@ async function setStatusAgain(
     .executeTakeFirst();
   if (user) await endSignIns(trx, user);
   return user !== undefined;
+}
+
+/** A team that the restore has lost stays in the limit, where it matches nobody. */
+async function setRoleAgain(
+  trx: Db,
+  { kind, id, generation = 0, teamIds = [] }: AccessChange,
+): Promise<boolean> {
+  const { numUpdatedRows } = await trx
+    .updateTable('users')
+    .set({
+      role: kind === 'driver' ? 'driver' : 'manager',
+      managedTeamIds: kind === 'limited-manager' ? teamIds : null,
+      roleGeneration: generation,
+    })
+    .where('id', '=', id)
+    .where('roleGeneration', '<', generation)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
 async function removeAdministratorAgain(trx: Db, { kind, id }: AccessChange): Promise<boolean> {

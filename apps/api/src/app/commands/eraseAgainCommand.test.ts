@@ -3,11 +3,12 @@ import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { runEntry } from '../../../test/runEntry.ts';
 import { hugeScratchFile, scratchFile } from '../../../test/scratchFile.ts';
+import { addTeam } from '../../../test/teams.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
 import { findAdministrator } from '../../people/administrators.ts';
 import { createLog } from '../../platform/createLog.ts';
 import { addOperator } from '../../web/office/administrators/changeAdministrators.ts';
-import { erasePerson, setStatus } from '../../web/office/people/changePerson.ts';
+import { erasePerson, setPlacement, setStatus } from '../../web/office/people/changePerson.ts';
 
 let log = '';
 beforeEach(() => void (log = ''));
@@ -36,6 +37,10 @@ async function byTheirCompany({ id, companyId }) {
 
 async function giveStatus({ id, companyId }, status) {
   await setStatus(backend.services, await anOperator(), { companyId, personId: id }, status);
+}
+
+async function giveRole({ id, companyId }, placement) {
+  await setPlacement(backend.services, await anOperator(), { companyId, personId: id }, placement);
 }
 
 /** They are an operator too. */
@@ -139,6 +144,31 @@ test('a lost phone is signed out again and its owner stays active, in any order 
     select status, sign_in_generation, is_ended from users join oauth_records on user_id = users.id
     where users.id = ${driver.id} and kind = 'Grant'`.execute(backend.db);
   expect(rows).toEqual([{ status: 'active', signInGeneration: 2, isEnded: true }]);
+});
+
+test('a demoted manager is demoted again', async () => {
+  const manager = await backend.addManager();
+  const dump = await backend.dump();
+  await giveRole(manager, { role: 'driver' });
+  await dump.restore();
+
+  await eraseAgain();
+
+  expect((await backend.as(manager).read('/me')).role).toBe('driver');
+});
+
+test('a manager gets their latest limit again, in any order of the logs', async () => {
+  const manager = await backend.addManager();
+  const north = await addTeam(backend.db, manager.companyId);
+  const south = await addTeam(backend.db, manager.companyId, 'South depot');
+  const dump = await backend.dump();
+  await giveRole(manager, { managedTeamIds: [north.id, south.id] });
+  await giveRole(manager, { managedTeamIds: [south.id] });
+  await dump.restore();
+
+  await eraseAgain(log.split('\n').reverse().join('\n'));
+
+  expect((await backend.as(manager).read('/me')).managedTeams).toEqual([south]);
 });
 
 test('what remove-admin --erase prints has it done again', async () => {

@@ -13,7 +13,7 @@ export function addEraseAgainCommand(
 ): void {
   program
     .command('erase-again')
-    .description('after a restore, repeat the erasures, deactivations and removals that it undid')
+    .description('after a restore, repeat the erasures and changes of access that it undid')
     .argument('<logs...>', 'the output of every API process, from the backup on')
     .action(async (files: string[]) => {
       const changes = (await Array.fromAsync(files, readChanges)).flat();

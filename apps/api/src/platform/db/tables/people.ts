@@ -52,6 +52,8 @@ export interface PeopleTables {
     teamId: string | null;
     /** The teams to which a manager is limited. Null for the whole company. */
     managedTeamIds: string[] | null;
+    /** Counts the changes of role or limit that the access log holds. */
+    roleGeneration: Generated<number>;
     status: Generated<UserStatus>;
     /** An access token carries this number, and is dead once it has been raised. */
     signInGeneration: Generated<number>;

@@ -14,25 +14,29 @@ import { checkEdit, type Edit } from '../pages/edits.ts';
 import type { FormState } from '../pages/forms.ts';
 import { withTeams } from '../teams/changeTeam.ts';
 import { addressProblem, type Details, detailsOf, numberProblem, saveDetails } from './details.ts';
-import { place, placementOf, type Placement } from './placement.ts';
+import { countRoleChange, place, placementOf, type Placement } from './placement.ts';
 import { protectionOf } from './protectionOf.ts';
 import type { PersonKey } from './readPeople.ts';
 import { saveStatus } from './saveStatus.ts';
 
-export function setPlacement(
-  db: Db,
+export async function setPlacement(
+  { db, log }: Services,
   actor: Administrator,
   key: PersonKey,
   chosen: Partial<Placement>,
   shown?: string,
 ): Promise<Edit<Placement>> {
-  return withTeams(db, key.companyId, async (trx, teams) => {
+  const { edit, roleChange } = await withTeams(db, key.companyId, async (trx, teams) => {
     const person = await lockPerson(trx, key);
     const wanted = placementOf({ ...person, ...chosen }, teams);
     const edit = checkEdit(placementOf(person, teams), wanted, shown);
     if (edit.changes) await place(trx, actor, { person, teams }, { ...person, ...edit.changes });
-    return edit;
+    const isNewRole =
+      edit.changes?.role !== undefined || edit.changes?.managedTeamIds !== undefined;
+    return { edit, roleChange: isNewRole ? await countRoleChange(trx, person.id) : null };
   });
+  if (roleChange) logAccessChange(log, roleChange);
+  return edit;
 }
 
 export function setDetails(

@@ -69,7 +69,7 @@ export const personRoutes: Routes = async (app, services) => {
   app.post(`${ROUTE}/role`, { schema: roleSchema }, async (request, reply) => {
     const { administrator, body } = request;
     const chosen = { role: body.role, ...teamsChosenIn(body) };
-    const edit = await setPlacement(db, administrator, keyOf(request), chosen, body.shown);
+    const edit = await setPlacement(services, administrator, keyOf(request), chosen, body.shown);
     if (edit.conflict) return showPerson(db, reply.code(409), edit.conflict);
     return redirectWithNotice(reply, pageOf(request), savedNotice(edit.changes));
   });

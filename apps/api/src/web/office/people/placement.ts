@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Team } from '@fleet/domain';
+import type { AccessChange } from '../../../account/accessLog.ts';
 import { recordChange } from '../../../people/recordChange.ts';
 import { limitOf } from '../../../people/teams/management.ts';
 import type { Db } from '../../../platform/db/database.ts';
@@ -56,6 +57,18 @@ export async function place(
     const detail = `${nameOfLimit(before)} → ${nameOfLimit(after)}`;
     await recordChange(trx, actor, { companyId, action: 'managed_teams_changed', subject, detail });
   }
+}
+
+/** After a change of role or limit. Log what it gives after the commit. */
+export async function countRoleChange(trx: Db, id: string): Promise<AccessChange> {
+  const { role, teamIds, generation } = await trx
+    .updateTable('users')
+    .set((eb) => ({ roleGeneration: eb('roleGeneration', '+', 1) }))
+    .where('id', '=', id)
+    .returning(['role', 'managedTeamIds as teamIds', 'roleGeneration as generation'])
+    .executeTakeFirstOrThrow();
+  if (role === 'manager' && teamIds) return { kind: 'limited-manager', teamIds, id, generation };
+  return { kind: role, id, generation };
 }
 
 function nameOfLimit(teams: Team[] | null): string {

@@ -1,0 +1,1 @@
+alter table users add role_generation integer not null default 0;
