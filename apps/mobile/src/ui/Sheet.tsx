@@ -22,6 +22,8 @@ import { radius, space, themedStyles } from './theme';
 
 interface Props {
   title: string;
+  /** Each new step starts at its top, however far the last was scrolled. */
+  step?: string;
   onClose(): void;
   children: ReactNode;
 }
@@ -30,7 +32,7 @@ interface Props {
  * A panel over the bottom of the screen, open for as long as it is mounted. It can be dragged away
  * with no question, so text is typed on a `FormScreen` and never here.
  */
-export function Sheet({ title, onClose, children }: Props): ReactNode {
+export function Sheet({ title, step, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const [leaving, setLeaving] = useState<{ next?(): void } | null>(null);
   const slide = useSlide(leaving !== null, () => {
@@ -59,7 +61,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             <Header slide={slide} onDismiss={dismiss}>
               {title}
             </Header>
-            <Body slide={slide} onDismiss={dismiss}>
+            <Body key={step} slide={slide} onDismiss={dismiss}>
               <CloseSheetThen value={(next) => setLeaving({ next })}>{children}</CloseSheetThen>
             </Body>
           </SlidingPanel>

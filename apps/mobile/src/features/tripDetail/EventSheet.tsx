@@ -26,9 +26,10 @@ export function EventSheet({ tripId, event, timeZone, onShowOnMap, onClose }: Pr
   const [isDisputing, setIsDisputing] = useState(false);
   const cost = useCostWords(event);
   const { type, dispute } = event;
+  const step = isDisputing && !dispute ? 'dispute' : 'facts';
   return (
-    <Sheet title={t(`driving.event.${type}`)} onClose={onClose}>
-      {isDisputing && !dispute ? (
+    <Sheet title={t(`driving.event.${type}`)} step={step} onClose={onClose}>
+      {step === 'dispute' ? (
         <DisputeForm tripId={tripId} event={event} onBack={() => setIsDisputing(false)} />
       ) : (
         <>
