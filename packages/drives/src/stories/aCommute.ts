@@ -14,7 +14,7 @@ export interface Habits {
   calls: number;
 }
 
-export const DRIVING_STYLES = {
+const DRIVING_STYLES = {
   calm: { brakes: 0.3, accelerations: 0.1, turns: 0.1, speedings: 0, unlocks: 0.4, calls: 0 },
   average: {
     brakes: 0.8,
@@ -27,7 +27,7 @@ export const DRIVING_STYLES = {
   brisk: { brakes: 1.8, accelerations: 0.7, turns: 0.9, speedings: 0.6, unlocks: 1.2, calls: 0.2 },
   distracted: { brakes: 1.2, accelerations: 0.1, turns: 0.3, speedings: 0.1, unlocks: 4, calls: 1 },
 } satisfies Record<string, Habits>;
-export type DrivingStyle = keyof typeof DRIVING_STYLES;
+type DrivingStyle = keyof typeof DRIVING_STYLES;
 
 export interface CommuteOptions extends Partial<DriveOptions> {
   /** The drive ends within about two minutes after this. */
