@@ -58,6 +58,7 @@ const ACCESS = [
   [`POST ${AT}/people/:personId/withdraw-address`, COMPANY],
   [`POST ${AT}/people/:personId/role`, COMPANY, () => ({ role: 'manager' })],
   [`POST ${AT}/people/:personId/resend`, COMPANY],
+  [`GET ${AT}/people/:personId/deactivate`, COMPANY],
   [`POST ${AT}/people/:personId/deactivate`, COMPANY],
   [`POST ${AT}/people/:personId/reactivate`, COMPANY],
   [`GET ${AT}/people/:personId/erase`, COMPANY],

@@ -11,30 +11,6 @@ declare module 'fastify' {
   }
 }
 
-const NOTICES = {
-  company_registered: 'The company is registered. Now name its first administrator.',
-  company_suspended: 'The company is suspended.',
-  company_reactivated: 'The company is active again. Its people can sign in.',
-  saved: 'The change is saved.',
-  administrator_added: 'The administrator is added, and will get an e-mail that says so.',
-  administrator_removed: 'The administrator is removed and signed out.',
-  invited: 'The invitation is on its way.',
-  invited_just_now: 'An invitation was requested minutes ago, so no second one was sent.',
-  reminded: 'The reminders are on their way.',
-  nobody_to_remind:
-    'No reminder was sent. Everyone has set the app up, or was invited or reminded minutes ago.',
-  imported: 'The import is done. The invitations are on their way.',
-  person_deactivated: 'This person is deactivated.',
-  person_reactivated: 'This person can sign in again.',
-  person_erased: 'The person and all their data are erased.',
-  team_listed: 'The team is in the list. Open it to put people in it.',
-  team_gone: 'That team no longer exists.',
-  all_in_team: 'All of those people are in this team.',
-  nobody_ticked: 'Nobody was ticked, so nothing has changed.',
-};
-
-const noticesByKey = new Map(Object.entries(NOTICES));
-
 const LIFE_MS = MINUTE_MS;
 
 const querySchema = z.object({ done: z.uuid() });
@@ -45,7 +21,7 @@ export function redirectWithNotice(
   path: string,
   notice: string | null,
 ): FastifyReply {
-  reply.notice = noticesByKey.get(notice ?? '') ?? notice;
+  reply.notice = notice;
   return reply.redirect(path, 303);
 }
 

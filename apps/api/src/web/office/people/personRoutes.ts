@@ -86,6 +86,14 @@ export const personRoutes: Routes = async (app, services) => {
     });
   }
 
+  // Only deactivating oneself is confirmed.
+  app.get(`${ROUTE}/deactivate`, async (request, reply) => {
+    const person = await readPerson(db, keyOf(request));
+    if (person.email !== request.administrator.email) return reply.redirect(pageOf(request), 303);
+    const title = 'Deactivate yourself?';
+    return showOfficePage(reply, 'people/deactivatePage', { title, section: 'people', person });
+  });
+
   app.get(`${ROUTE}/erase`, async (request, reply) => {
     const person = await readPerson(db, keyOf(request));
     const title = `Erase ${person.displayName}?`;
