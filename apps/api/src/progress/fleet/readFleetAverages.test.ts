@@ -208,6 +208,22 @@ describe('teams', () => {
     expect(safetyOf(await fleet.close())).toMatchObject({ North: 8, South: 4 });
   });
 
+  test('a score that lacks one of the compared weeks is not set beside the others', async () => {
+    const { fleet, north, south } = await twoDepots();
+    for (const [{ id: teamId }, distractionScore] of [
+      [north, 1],
+      [south, null],
+    ]) {
+      const trips = times(5, { startAt: A_WEEK_EARLIER, distractionScore });
+      await fleet.addDrivers(trips, { teamId });
+    }
+
+    const { teams, weeksCompared } = await fleet.close();
+
+    expect(weeksCompared.teams).toBe(2);
+    expect(teams.map((team) => team.distractionScore)).toEqual([5.5, null]);
+  });
+
   test('one team’s figures can be read alone', async () => {
     const { fleet, south } = await twoDepots();
     await fleet.close();

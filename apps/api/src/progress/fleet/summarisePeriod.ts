@@ -9,7 +9,7 @@ import {
 import type { FleetPeriod, FleetWeek } from './FleetReport.ts';
 import { partsOf, type ClosedWeek } from './readClosedWeeks.ts';
 import { sameWeeks } from './sameWeeks.ts';
-import { addSums, meanOf, rateOf, ratesOfSameTypes, scoresOf } from './sums.ts';
+import { addSums, meanOf, rateOf, ratesOfSameTypes, SCORE_MEASURES, scoresOf } from './sums.ts';
 
 export function summarisePeriod(weeks: ClosedWeek[], teams: Team[]): FleetPeriod {
   return {
@@ -71,13 +71,20 @@ function compareContexts(period: ClosedWeek[]): FleetPeriod['contexts'] {
   return { rows: commonestFirst(bars, ratesOfSameTypes(sides, EVENT_TYPES)), weeks: weeks.length };
 }
 
+/** Each score of each team is a bar, since a week may have one score and lack another. */
 function compareTeams(period: ClosedWeek[], teams: Team[]): FleetPeriod['teams'] {
-  const { bars, weeks } = sameWeeks(teams, period, ({ id }, week) =>
-    Boolean(week.teamScores[id]?.safety),
+  const { bars, weeks } = sameWeeks(
+    teams.flatMap(({ id }) => SCORE_MEASURES.map((measure) => ({ id, measure }))),
+    period,
+    ({ id, measure }, week) => Boolean(week.teamScores[id]?.[measure]),
   );
   const rows = teams.map((team) => {
-    const ownWeeks = bars.includes(team) ? weeks : [];
-    return { ...team, ...scoresOf(ownWeeks.flatMap((week) => week.teamScores[team.id] ?? [])) };
+    const parts = bars
+      .filter(({ id }) => id === team.id)
+      .flatMap(({ id, measure }) =>
+        weeks.map((week) => ({ [measure]: week.teamScores[id]?.[measure] })),
+      );
+    return { ...team, ...scoresOf(parts) };
   });
   return { rows, weeks: weeks.length };
 }

@@ -3,6 +3,8 @@ import type { Measure, Sum, TopicSums } from '../../platform/db/tables/closedWee
 
 const MINUTES_IN_100_HOURS = 100 * 60;
 
+export const SCORE_MEASURES = ['safety', 'distraction', 'smooth'] as const;
+
 export function addSums(sums: Sum[]): Sum {
   return [
     sums.reduce((all, [total]) => all + total, 0),
