@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { runEntry } from '../../../test/runEntry.ts';
 import { hugeScratchFile, scratchFile } from '../../../test/scratchFile.ts';
 import { addTeam } from '../../../test/teams.ts';
@@ -121,6 +121,15 @@ test.each([byThemselves, byTheirCompany])(
     expect(await statusFor(driver)).toBe(200);
   },
 );
+
+test('weeks that closed since the backup are left blank', async () => {
+  const { companyId } = await backend.addDriver();
+  const closedWeek = { companyId, weekStart: '2024-01-01', sums: '{}' };
+  await backend.db.insertInto('closedWeeks').values(closedWeek).execute();
+  onTestFinished(() => backend.db.deleteFrom('closedWeeks').execute());
+
+  expect((await eraseAgain()).output).toContain('Weeks of fleet figures that stay blank');
+});
 
 test('a leaver is deactivated again', async () => {
   const driver = await aDriverWhoCameBack((leaver) => giveStatus(leaver, 'deactivated'));

@@ -4,6 +4,7 @@ import { accessChangesIn, CHANGE_PREFIX, type AccessChange } from '../../account
 import { repeatAccessChange } from '../../account/repeatAccessChange.ts';
 import { DataFileError } from '../../context/DataFileError.ts';
 import type { Db } from '../../platform/db/database.ts';
+import { blankLostWeeks } from '../../progress/fleet/blankLostWeeks.ts';
 
 const MAX_MEGABYTES = 32;
 
@@ -22,9 +23,11 @@ export function addEraseAgainCommand(
 }
 
 async function repeatAll(db: Db, changes: AccessChange[]): Promise<void> {
+  const lostWeeks = await blankLostWeeks(db, new Date());
   let count = 0;
   for (const change of changes) if (await repeatAccessChange(db, change, new Date())) count += 1;
   console.log(`Changes in the logs: ${changes.length}. Made again: ${count}.`);
+  if (lostWeeks > 0) console.log(`Weeks of fleet figures that stay blank: ${lostWeeks}.`);
 }
 
 async function readChanges(file: string): Promise<AccessChange[]> {
