@@ -55,6 +55,8 @@ const aChallenge = fc.record({
   startsOn: seldom(fc.nat(4), 0, 2),
   endsOn: seldom(fc.integer({ min: 5, max: 12 }), 13, 4),
   cancelledOn: seldom(aDay),
+  /** Its entrants all leave, and join again. */
+  rejoinedOn: seldom(fc.constant(13), undefined, 3),
 });
 
 /** Two weeks in the life of a company. */
@@ -147,12 +149,13 @@ async function addFleet(backend, story) {
 
 /** The server refuses whatever comes too late. */
 async function act(backend, { teams, challenges }, { user, entries, movesOn }, day: number) {
-  for (const [place, { id, appeal, noticedOn }] of challenges.entries()) {
+  for (const [place, { id, appeal, noticedOn, rejoinedOn }] of challenges.entries()) {
     const { reluctance, joinsOn, leavesOn } = entries[place];
     if (appeal <= reluctance) continue;
     const entry = `/challenges/${id}/entry`;
     if (Math.max(joinsOn, noticedOn) === day) await backend.as(user).put(entry);
-    if (leavesOn === day) await backend.as(user).delete(entry);
+    if (leavesOn === day || rejoinedOn === day) await backend.as(user).delete(entry);
+    if (rejoinedOn === day) await backend.as(user).put(entry);
   }
   if (movesOn !== day) return;
   const move = backend.db.updateTable('users').set({ teamId: teams[1].id });

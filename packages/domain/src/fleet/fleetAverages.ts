@@ -28,7 +28,7 @@ export type FleetScores = z.infer<typeof fleetScoresSchema>;
 export const fleetAveragesSchema = z.object({
   /** Closed weeks, oldest first. */
   weeks: z.array(fleetScoresSchema.extend({ weekStart: weekStartSchema })),
-  /** How many are blank because the viewer's own trips, as a driver, are in their figures. */
+  /** How many are blank because the viewer, then a driver, is in their figures. */
   ownWeeks: z.int(),
   /** Commonest first. */
   eventTypes: z.array(z.object({ name: z.enum(EVENT_TYPES), eventsPer100Hours: z.number() })),

@@ -29,7 +29,7 @@ export interface FleetReport {
 export interface FleetPeriod extends FleetScores {
   /** Oldest first. */
   weeks: FleetWeek[];
-  /** How many are blank because the viewer's own trips, as a driver, are in their figures. */
+  /** How many are blank because the viewer, then a driver, is in their figures. */
   ownWeeks: number;
   /** In an average week. */
   drivers: FleetWeek['drivers'];
@@ -54,7 +54,7 @@ export interface Comparison<Row> {
   weeks: number;
 }
 
-/** The entrants' events of the kinds that the metric judges. Before and after are two weeks each. */
+/** The entrants' events of the kinds that the metric judges, up to two weeks before and after. */
 export interface ChallengeChange {
   id: string;
   title: string;

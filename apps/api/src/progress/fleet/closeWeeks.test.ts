@@ -128,6 +128,20 @@ describe('what a manager knows', () => {
     expect(safetyOf(await fleet.close())).toBe(10);
   });
 
+  test('a driver who left and came back does not hide four who joined late', async () => {
+    const fleet = await aClosingFleet(backend);
+    const drivers = await fleet.addDrivers(times(10));
+    const { id } = await fleet.addChallenge(drivers.slice(0, 5));
+    const late = drivers.slice(4, 9);
+    for (const driver of late) await fleet.drive(driver, { startAt: '2027-01-05' });
+    await fleet.close();
+
+    await backend.as(late[0]).delete(`/challenges/${id}/entry`);
+    for (const driver of late) await backend.as(driver).put(`/challenges/${id}/entry`);
+
+    expect((await fleet.close('2027-01-04')).weeks.at(-1).safetyScore).toBeNull();
+  });
+
   test('a trip from before an entrant’s challenge counts', async () => {
     const { fleet, sixth } = await aFleetOfSix();
 
@@ -221,6 +235,15 @@ describe('recording health', () => {
     });
 
     expect(bands).toEqual(['middle', 'middle']);
+  });
+
+  test('it is hidden from one of the five who becomes a manager, though nobody drove', async () => {
+    const { fleet, drivers } = await aFleetReporting(1, 4);
+    await fleet.close('2027-01-04');
+
+    await change(drivers[0], { role: 'manager' });
+
+    expect((await fleet.read({ ...drivers[0], role: 'manager' })).recordingBand).toBeNull();
   });
 
   test('it does not move when drivers switch recording off', async () => {

@@ -6,8 +6,8 @@ import { withAdvisoryLock } from '../../platform/db/withAdvisoryLock.ts';
 import type { Services } from '../../platform/services.ts';
 import { closingLock, latestDueWeek, weekClosesAt } from '../weekClosing.ts';
 import { readDrivers } from './closing/readDrivers.ts';
-import { readTrips, type WeekTrip } from './closing/readTrips.ts';
-import { sumWeek } from './closing/sumWeek.ts';
+import { readTrips } from './closing/readTrips.ts';
+import { sumWeek, type SummedWeek } from './closing/sumWeek.ts';
 import { latestClosedWeek } from './readClosedWeeks.ts';
 
 /** A report reaches no further back, and a phone's clock may be decades off. */
@@ -69,7 +69,7 @@ function closeWeek(db: Db, company: Company, weekStart: IsoDate, now: Date): Pro
     if (lastClosed && lastClosed >= weekStart) return;
 
     const drivers = await readDrivers(trx, companyId, weekStart, now);
-    const { rows, pooled } = sumWeek({
+    const week = sumWeek({
       weekStart,
       drivers,
       trips: await readTrips(trx, drivers, weekStart),
@@ -78,9 +78,11 @@ function closeWeek(db: Db, company: Company, weekStart: IsoDate, now: Date): Pro
     });
     await trx
       .insertInto('closedWeeks')
-      .values(rows.map((row) => ({ ...row, companyId, weekStart, sums: JSON.stringify(row.sums) })))
+      .values(
+        week.rows.map((row) => ({ ...row, companyId, weekStart, sums: JSON.stringify(row.sums) })),
+      )
       .execute();
-    await rememberPooled(trx, pooled, weekStart);
+    await rememberPooled(trx, week, weekStart);
   });
 }
 
@@ -90,9 +92,10 @@ async function isOfFirstRelease(db: Db, companyId: string, weekStart: IsoDate): 
 }
 
 /** It passes over a driver who was erased since their trips were read. */
-async function rememberPooled(trx: Db, trips: WeekTrip[], weekStart: IsoDate): Promise<void> {
-  const lastTripAt = new Map<string, string>();
-  for (const { driver, startAt } of trips) {
+async function rememberPooled(trx: Db, week: SummedWeek, weekStart: IsoDate): Promise<void> {
+  const lastTripAt = new Map<string, string | null>();
+  for (const { driver } of week.pooledPeople) lastTripAt.set(driver.id, null);
+  for (const { driver, startAt } of week.pooledTrips) {
     if (startAt > (lastTripAt.get(driver.id) ?? '')) lastTripAt.set(driver.id, startAt);
   }
   await sql`

@@ -7,7 +7,7 @@ import type { Sums, TopicSums } from '../../platform/db/tables/closedWeeks.ts';
 /** A closed week, as far as one manager may see it. */
 export interface ClosedWeek {
   weekStart: IsoDate;
-  /** Their own trips, from before they were a manager, are in it. They then see nothing of it. */
+  /** They are in its figures, from before they were a manager. They then see nothing of it. */
   isOwn: boolean;
   /** The company's sums, or those of each chosen team that has any. */
   sums: Sums[];

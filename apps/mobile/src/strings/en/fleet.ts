@@ -5,7 +5,7 @@ export const fleet = {
   tooFew: 'Too few drivers',
   footnote:
     'A week appears on the Thursday after it, and never changes. Each figure needs {{drivers}} drivers besides managers. Challenge entrants are counted apart from the rest.',
-  ownWeeks: 'Weeks that hold your own trips as a driver are hidden from you.',
+  ownWeeks: 'Weeks that include you as a driver are hidden from you.',
   emptyTitle: 'No averages yet',
   trend: 'Last {{weeks}} weeks',
   smooth: {

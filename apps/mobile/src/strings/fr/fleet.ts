@@ -7,7 +7,7 @@ export const fleet: Catalogue['fleet'] = {
   tooFew: 'Trop peu de conducteurs',
   footnote:
     'Une semaine apparaît le jeudi suivant et ne change plus. Chaque chiffre demande {{drivers}}\u00A0conducteurs, hors responsables. Les inscrits à un défi sont comptés à part.',
-  ownWeeks: 'Les semaines qui contiennent vos propres trajets de conducteur vous sont masquées.',
+  ownWeeks: 'Les semaines où vous comptiez parmi les conducteurs vous sont masquées.',
   emptyTitle: 'Pas encore de moyennes',
   trend: '{{weeks}}\u00A0dernières semaines',
   smooth: {

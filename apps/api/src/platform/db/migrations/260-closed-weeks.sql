@@ -14,7 +14,7 @@ create unique index on closed_weeks (team_id, week_start);
 create table pooled_weeks (
   user_id uuid not null references users on delete cascade,
   week_start date not null,
-  last_trip_at timestamptz not null,
+  last_trip_at timestamptz,
   primary key (user_id, week_start)
 );
 

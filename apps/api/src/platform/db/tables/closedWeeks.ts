@@ -22,8 +22,8 @@ export interface ClosedWeekTables {
     weekStart: IsoDate;
     sums: Json<Sums>;
   } & Record<ScoreMeasure, GeneratedAlways<Sum | null>>;
-  /** The weeks whose figures hold some of this driver's trips. */
-  pooledWeeks: { userId: string; weekStart: IsoDate; lastTripAt: Instant };
+  /** The weeks whose figures include this driver. No `lastTripAt` if only the counts of people do. */
+  pooledWeeks: { userId: string; weekStart: IsoDate; lastTripAt: Instant | null };
   /** A manager may remember what an entry showed before it was withdrawn. */
   withdrawnEntries: { userId: string; challengeId: string; withdrawnAt: Instant };
   /** The weeks whose figures the first release showed, with every driver in them. */

@@ -5,7 +5,7 @@ import { whatIsShown } from './entries.ts';
 import { formPools, type Member } from './pools.ts';
 import type { Driver } from './readDrivers.ts';
 
-type Person = Member & { driver: Driver };
+export type Person = Member & { driver: Driver };
 
 /** People are pooled as trips are, since a leaderboard shows whose phone is recording. */
 export function poolPeople(drivers: Driver[], weekStart: IsoDate): Person[][] {

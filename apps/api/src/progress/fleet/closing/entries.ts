@@ -5,7 +5,7 @@ import type { ChallengeRow } from '../../../platform/db/tables/challenges.ts';
 import type { TripRow } from '../../../platform/db/tables/trips.ts';
 import { DAYS_AROUND_CHALLENGE } from '../topicNames.ts';
 
-/** An entry that a driver has, or once had, with its challenge's rules. */
+/** An entry that a driver has, or once had. One who left and came back has both. */
 export interface Entry extends Pick<ChallengeRow, 'metric' | 'state' | 'startsAt' | 'endsAt'> {
   userId: string;
   challengeId: string;
@@ -15,7 +15,7 @@ export interface Entry extends Pick<ChallengeRow, 'metric' | 'state' | 'startsAt
 
 type EnteredTrip = Pick<TripRow, 'startAt' | 'receivedAt' | 'safetyScore' | 'distractionScore'>;
 
-/** Those in the challenges in and around a week. */
+/** The entries of the challenges that run in a week, or soon before or after it. */
 export async function readEntries(db: Db, companyId: string, weekStart: IsoDate): Promise<Entry[]> {
   // A day more at each end, for trips in other time zones.
   const from = addDays(weekStart, -DAYS_AROUND_CHALLENGE - 1);
@@ -28,11 +28,8 @@ export async function readEntries(db: Db, companyId: string, weekStart: IsoDate)
       where challenge_id = challenges.id
       union all
       select user_id, challenge_id, false, withdrawn_at
-      from withdrawn_entries as withdrawn
-      where challenge_id = challenges.id and not exists (
-        select from challenge_entries
-        where user_id = withdrawn.user_id and challenge_id = challenges.id
-      )
+      from withdrawn_entries
+      where challenge_id = challenges.id
     ) as entry
     where company_id = ${companyId} and ends_at > ${from} and starts_at < ${until}
     order by starts_at, challenge_id

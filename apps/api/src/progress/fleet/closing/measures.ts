@@ -1,10 +1,10 @@
 import { EVENT_TYPES, SAFETY_EVENT_TYPES, type EventType } from '@fleet/domain';
 import type { Sum, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
-import { addSums } from '../sums.ts';
-import { firstDrivers } from './pools.ts';
+import { addSums, SCORE_MEASURES } from '../sums.ts';
+import { isCrowd } from './pools.ts';
 import type { WeekTrip } from './readTrips.ts';
 
-export const TRIP_MEASURES: TripMeasure[] = ['safety', 'distraction', 'smooth', ...EVENT_TYPES];
+export const TRIP_MEASURES: TripMeasure[] = [...SCORE_MEASURES, ...EVENT_TYPES];
 
 export function sumTrips(trips: WeekTrip[], measure: TripMeasure): Sum {
   return addSums(trips.map((trip) => sumOfTrip(trip, measure)));
@@ -16,11 +16,12 @@ export function isMeasured(trip: WeekTrip, measure: TripMeasure): boolean {
   return weight > 0;
 }
 
-/** Up to five of the drivers who had a type of event. None for any other measure. */
-export function driversWith(measure: TripMeasure, trips: WeekTrip[]): string[] {
+/** Whether the measure is a type of event that some of these drivers had, but fewer than five. */
+export function isRareEvent(measure: TripMeasure, pools: WeekTrip[][]): boolean {
   const hasIt = (trip: WeekTrip): boolean =>
     trip.eventTypes.some((type) => type === measure) && isMeasured(trip, measure);
-  return firstDrivers(trips.values().filter(hasIt));
+  const withIt = pools.flatMap((pool) => pool.filter(hasIt));
+  return withIt.length > 0 && !isCrowd(withIt);
 }
 
 function sumOfTrip(trip: WeekTrip, measure: TripMeasure): Sum {

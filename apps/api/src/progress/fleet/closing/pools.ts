@@ -7,12 +7,15 @@ import { FLEET_MIN_DRIVERS } from '@fleet/domain';
 /** A trip or, for a count of people, a driver. */
 export interface Member {
   driver: { id: string; teamId: string | null };
-  /** What leaderboards have shown of it: empty for nothing, and null if it may be in no pool. */
+  /**
+   * What leaderboards have shown of it, such as "safety" or "rank,smooth". Empty for nothing, and
+   * null if it may be in no pool.
+   */
   shown: string | null;
 }
 
 /** The ids of their first five drivers, or of all if there are fewer. */
-export function firstDrivers(members: Iterable<Member>): string[] {
+function firstDrivers(members: Member[]): string[] {
   const ids = new Set<string>();
   for (const { driver } of members) {
     if (ids.add(driver.id).size === FLEET_MIN_DRIVERS) break;
@@ -20,13 +23,9 @@ export function firstDrivers(members: Iterable<Member>): string[] {
   return [...ids];
 }
 
-export function isCrowd(members: Iterable<Member>): boolean {
+/** Whether at least five drivers are among them. */
+export function isCrowd(members: Member[]): boolean {
   return firstDrivers(members).length === FLEET_MIN_DRIVERS;
-}
-
-/** Some, but fewer than five. An id may be repeated. */
-export function areFew(driverIds: string[]): boolean {
-  return driverIds.length > 0 && new Set(driverIds).size < FLEET_MIN_DRIVERS;
 }
 
 export function byWhatWasShown<M extends Member>(members: M[]): M[][] {

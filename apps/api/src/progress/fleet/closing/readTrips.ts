@@ -1,4 +1,11 @@
-import type { EventType, IsoDate, SmoothDistance, TripConditions } from '@fleet/domain';
+import {
+  tripContexts,
+  type EventType,
+  type IsoDate,
+  type SmoothDistance,
+  type TripConditions,
+  type TripContext,
+} from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database.ts';
 import type { TripRow } from '../../../platform/db/tables/trips.ts';
@@ -20,10 +27,15 @@ const COUNTED_EVENT_TYPES = sql<EventType[]>`array(
 
 type Figures = 'startAt' | 'distanceKm' | 'durationMin' | 'safetyScore' | 'distractionScore';
 
-export interface WeekTrip extends Member, Pick<TripRow, Figures>, TripConditions, SmoothDistance {
+export interface WeekTrip extends Member, Pick<TripRow, Figures>, SmoothDistance {
   driver: Driver;
   eventTypes: EventType[];
+  contexts: TripContext[];
 }
+
+type Row = Omit<WeekTrip, keyof Member | 'contexts'> &
+  TripConditions &
+  Pick<TripRow, 'userId' | 'receivedAt'>;
 
 export async function readTrips(
   db: Db,
@@ -33,21 +45,38 @@ export async function readTrips(
   const trips: WeekTrip[] = [];
   for (let first = 0; first < drivers.length; first += DRIVERS_PER_QUERY) {
     const some = drivers.slice(first, first + DRIVERS_PER_QUERY);
-    const rows = await db
-      .selectFrom('trips')
-      .select(['userId', 'startAt', 'receivedAt', 'distanceKm', 'durationMin'])
-      .select(['safetyScore', 'distractionScore', 'smoothKm', 'measuredKm'])
-      .select(['isNight', 'isWeekend', 'weather', 'traffic', COUNTED_EVENT_TYPES.as('eventTypes')])
-      .where('userId', '=', sql<string>`any(${some.map(({ id }) => id)})`)
-      .where((eb) => eb.and({ weekStart, status: 'scored' }))
-      .execute();
-    const rowsOf = Map.groupBy(rows, ({ userId }) => userId);
+    const rowsOf = Map.groupBy(await readRows(db, some, weekStart), ({ userId }) => userId);
     for (const driver of some) {
-      for (const row of rowsOf.get(driver.id) ?? []) {
-        const entries = driver.entries.filter((entry) => countsTrip(entry, row));
-        trips.push({ driver, shown: driver.isKnown ? null : whatIsShown(entries), ...row });
-      }
+      for (const row of rowsOf.get(driver.id) ?? []) trips.push(toTrip(driver, row));
     }
   }
   return trips;
+}
+
+function readRows(db: Db, drivers: Driver[], weekStart: IsoDate): Promise<Row[]> {
+  return db
+    .selectFrom('trips')
+    .select(['userId', 'startAt', 'receivedAt', 'distanceKm', 'durationMin'])
+    .select(['safetyScore', 'distractionScore', 'smoothKm', 'measuredKm'])
+    .select(['isNight', 'isWeekend', 'weather', 'traffic', COUNTED_EVENT_TYPES.as('eventTypes')])
+    .where('userId', '=', sql<string>`any(${drivers.map(({ id }) => id)})`)
+    .where((eb) => eb.and({ weekStart, status: 'scored' }))
+    .execute();
+}
+
+function toTrip(driver: Driver, row: Row): WeekTrip {
+  const entries = driver.entries.filter((entry) => countsTrip(entry, row));
+  return {
+    driver,
+    shown: driver.isKnown ? null : whatIsShown(entries),
+    startAt: row.startAt,
+    distanceKm: row.distanceKm,
+    durationMin: row.durationMin,
+    safetyScore: row.safetyScore,
+    distractionScore: row.distractionScore,
+    smoothKm: row.smoothKm,
+    measuredKm: row.measuredKm,
+    eventTypes: row.eventTypes,
+    contexts: tripContexts(row),
+  };
 }

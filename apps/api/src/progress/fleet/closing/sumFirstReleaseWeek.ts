@@ -1,6 +1,6 @@
 import type { Sums, TopicSums } from '../../../platform/db/tables/closedWeeks.ts';
-import { driversWith, isMeasured, sumTrips, TRIP_MEASURES } from './measures.ts';
-import { areFew, byWhatWasShown, isCrowd } from './pools.ts';
+import { isMeasured, isRareEvent, sumTrips, TRIP_MEASURES } from './measures.ts';
+import { byWhatWasShown, isCrowd } from './pools.ts';
 import type { WeekTrip } from './readTrips.ts';
 
 /**
@@ -14,8 +14,9 @@ export function sumFirstReleaseWeek(trips: WeekTrip[]): Sums {
     const pools = byWhatWasShown(measured);
     const pooled = pools.flat();
     const hidesThePooled = pools.length > 0 && pools.every(isCrowd);
+    // The rest, such as managers, are hidden only by a pool that no leaderboard has shown.
     const hidesTheRest = pooled.length === measured.length || pooled.some(({ shown }) => !shown);
-    if (hidesThePooled && hidesTheRest && !areFew(driversWith(measure, pooled))) {
+    if (hidesThePooled && hidesTheRest && !isRareEvent(measure, pools)) {
       all[measure] = sumTrips(measured, measure);
     }
   }

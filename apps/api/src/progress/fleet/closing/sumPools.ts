@@ -1,49 +1,61 @@
 import type { Sums, TopicSums, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
 import { addSums } from '../sums.ts';
-import { TRIP_MEASURES } from './measures.ts';
-import { areFew } from './pools.ts';
-import type { TripPool } from './poolTrips.ts';
+import { isMeasured, isRareEvent, sumTrips, TRIP_MEASURES } from './measures.ts';
+import { isCrowd, teamOf } from './pools.ts';
+import type { WeekTrip } from './readTrips.ts';
 import type { Topic } from './topics.ts';
 
-/** A pool counts towards a topic whole, or not at all. */
-export function sumPools(pools: TripPool[], topics: Topic[]): Sums {
-  const tooRare = new Map(TRIP_MEASURES.map((measure) => [measure, whereRare(measure, pools)]));
-  function sumsOf(some: TripPool[], measures: readonly TripMeasure[]): TopicSums {
+type Pool = WeekTrip[];
+
+/** The figures of a company or a team. A pool counts towards each whole, or not at all. */
+export function sumPools(pools: Pool[], topics: Topic[]): Sums {
+  const sumsOfPool = sumEachPool(pools);
+  function addUp(some: Pool[], measures: readonly TripMeasure[]): TopicSums {
     const sums: TopicSums = {};
     for (const measure of measures) {
-      const parts = some
-        .filter((pool) => !tooRare.get(measure)?.has(pool))
-        .flatMap((pool) => pool.measures.get(measure) ?? []);
-      if (parts.length > 0) sums[measure] = addSums(parts.map(({ sum }) => sum));
+      const parts = some.map((pool) => sumsOfPool.get(pool)?.[measure]).filter((sum) => !!sum);
+      if (parts.length > 0) sums[measure] = addSums(parts);
     }
     return sums;
   }
 
-  const sums: Sums = { all: sumsOf(pools, TRIP_MEASURES) };
-  for (const topic of topics) {
-    const inside = pools.filter(({ covered, trips }) => covered.get(topic) === trips.length);
-    const [held, all] = [tripsOf(topic, inside), tripsOf(topic, pools)];
-    const holdsEnough = held > 0 && held >= all * topic.leastShare;
+  const sums: Sums = { all: addUp(pools, TRIP_MEASURES) };
+  for (const { name, measures, covers, leastShare } of topics) {
+    const inside = pools.filter((pool) => pool.every(covers));
+    const held = countTrips(inside);
+    const driven = countTrips(pools.map((pool) => pool.filter(covers)));
+    const holdsEnough = held > 0 && held >= driven * leastShare;
     // A topic that nobody drove in is stored empty, which tells it from one that too few did.
-    if (holdsEnough || all === 0) sums[topic.name] = sumsOf(inside, topic.measures);
+    if (holdsEnough || driven === 0) sums[name] = addUp(inside, measures);
   }
   return sums;
 }
 
-function tripsOf(topic: Topic, pools: TripPool[]): number {
-  return pools.reduce((count, { covered }) => count + (covered.get(topic) ?? 0), 0);
+function countTrips(pools: Pool[]): number {
+  return pools.reduce((count, pool) => count + pool.length, 0);
 }
 
-/**
- * The pools in which a type of event does not count. Five drivers must have had it, or none: in the
- * whole, and in what remains once the teams that show it are taken away.
- */
-function whereRare(measure: TripMeasure, pools: TripPool[]): Set<TripPool> {
-  const isRareIn = (some: TripPool[]): boolean =>
-    areFew(some.flatMap((pool) => pool.measures.get(measure)?.driversWithEvent ?? []));
-  if (isRareIn(pools)) return new Set(pools);
+function sumEachPool(pools: Pool[]): Map<Pool, TopicSums> {
+  const sums = new Map<Pool, TopicSums>();
+  for (const measure of TRIP_MEASURES) {
+    for (const pool of poolsThatCount(measure, pools)) {
+      sums.set(pool, { ...sums.get(pool), [measure]: sumTrips(pool, measure) });
+    }
+  }
+  return sums;
+}
 
-  const teams = [...Map.groupBy(pools, ({ teamId }) => teamId).values()];
-  const remaining = teams.filter(isRareIn).flat();
-  return new Set(isRareIn(remaining) ? remaining : []);
+/** Five phones in a pool must have taken the measure, and an event must not be rare. */
+function poolsThatCount(measure: TripMeasure, pools: Pool[]): Pool[] {
+  const isRareIn = (some: Pool[]): boolean => isRareEvent(measure, some);
+  const measured = pools.filter((pool) =>
+    isCrowd(pool.filter((trip) => isMeasured(trip, measure))),
+  );
+  if (isRareIn(measured)) return [];
+
+  // A team in which it is rare has no rate of its own. But the company's rate less the other teams'
+  // is the rate of all such teams together, so it must not be rare there either.
+  const teams = [...Map.groupBy(measured, teamOf).values()];
+  const unrated = teams.filter(isRareIn).flat();
+  return isRareIn(unrated) ? measured.filter((pool) => !unrated.includes(pool)) : measured;
 }

@@ -3,7 +3,6 @@ import {
   DAY_MS,
   EVENT_TYPES,
   FOCUS_OF_EVENT,
-  tripContexts,
   type IsoDate,
   type TripContext,
 } from '@fleet/domain';
@@ -53,7 +52,7 @@ function contextTopic(name: TripContext): Topic {
     name,
     measures: EVENT_TYPES,
     leastShare: 0.5,
-    covers: (trip) => tripContexts(trip).includes(name),
+    covers: (trip) => trip.contexts.includes(name),
   };
 }
 

@@ -130,7 +130,7 @@ export const en = {
     },
     challenges: {
       title: 'Change around a challenge',
-      lead: 'The entrants’ events of the kinds that it judged. Before and after are two weeks each.',
+      lead: 'The entrants’ events of the kinds that it judged. Before and after are up to two weeks each.',
       none: (drivers: number): string =>
         `This appears once a challenge with at least ${drivers} entrants has run in a closed week.`,
     },
@@ -165,7 +165,7 @@ export const en = {
     markGiven: 'Mark as given',
   },
   ownWeeks: (weeks: number): string =>
-    `${count(weeks, 'week is', 'weeks are')} blank for you, because the figures hold your own trips from before you were a manager.`,
+    `${count(weeks, 'week is', 'weeks are')} blank for you, because the figures include you, from before you were a manager.`,
   closing: (day: string): string =>
     `A week closes three days after it ends, and its figures never change. The next closes on ${day}.`,
   empty: {

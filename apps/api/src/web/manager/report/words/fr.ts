@@ -127,7 +127,7 @@ export const fr: ReportWords = {
     },
     challenges: {
       title: 'Évolution autour d’un défi',
-      lead: 'Les événements jugés par le défi, chez ses participants. Avant et après couvrent deux semaines chacun.',
+      lead: 'Les événements jugés par le défi, chez ses participants. Avant et après couvrent chacun deux semaines au plus.',
       none: (drivers) =>
         `Ce tableau apparaît dès qu’un défi d’au moins ${drivers}\u00A0participants a eu lieu pendant une semaine close.`,
     },
@@ -162,7 +162,7 @@ export const fr: ReportWords = {
     markGiven: 'Marquer comme remise',
   },
   ownWeeks: (weeks) =>
-    `${count(weeks, 'semaine reste vide', 'semaines restent vides')} pour vous, car les chiffres comprennent vos propres trajets, d’avant votre rôle de responsable.`,
+    `${count(weeks, 'semaine reste vide', 'semaines restent vides')} pour vous, car vous comptiez dans ces chiffres avant de devenir responsable.`,
   closing: (day) =>
     `Une semaine est close trois jours après sa fin, et ses chiffres ne changent plus. Prochaine clôture le ${day}.`,
   empty: {
