@@ -9,7 +9,7 @@ const INNER_ZERO = LAST_ZERO + BASE;
 /** More than any reading needs: a time takes nine. */
 const MAX_DIGITS = 11;
 /** A character that is no digit, a number that is too long, or one that is cut short. */
-const FLAW = new RegExp(`[^?-~]|[_-~]{${MAX_DIGITS}}|[_-~]$`);
+const FLAWS = [/[^?-~]/, new RegExp(`[_-~]{${MAX_DIGITS}}`), /[_-~]$/];
 
 export function encodeColumn(integers: number[]): string {
   const differences = integers.map((value, row) => (row === 0 ? value : value - integers[row - 1]));
@@ -27,21 +27,23 @@ function encodeNumber(integer: number): string {
 }
 
 export function isColumn(text: string): boolean {
-  return !FLAW.test(text);
+  return !FLAWS.some((flaw) => flaw.test(text));
 }
 
 export function decodeColumn(column: string): number[] {
   const integers: number[] = [];
+  let integer = 0;
   let unsigned = 0;
   let place = 1;
-  for (const character of column) {
-    const code = character.charCodeAt(0);
+  for (let index = 0; index < column.length; index++) {
+    const code = column.charCodeAt(index);
     unsigned += ((code - LAST_ZERO) % BASE) * place;
     place *= BASE;
     if (code >= INNER_ZERO) continue;
 
-    const difference = unsigned % 2 === 0 ? unsigned / 2 : -(unsigned + 1) / 2;
-    integers.push((integers.at(-1) ?? 0) + difference);
+    const half = unsigned / 2;
+    integer += Number.isInteger(half) ? half : -Math.ceil(half);
+    integers.push(integer);
     unsigned = 0;
     place = 1;
   }
