@@ -9,16 +9,16 @@ const SENSOR_RANGE_MPS2 = 16 * MPS2_PER_G;
 /** One mean for each tenth of a second that has sound readings, stamped with its middle. */
 export function accelMeans(accel: AccelSeries): AccelSeries {
   const means: AccelSeries = { t: [], x: [], y: [], z: [] };
-  const steps = accel.t.map((t) => Math.floor(t / ACCEL_STEP_MS));
-  let firstRow = 0;
-  for (const [row, step] of steps.entries()) {
-    if (steps[row + 1] === step) continue;
-    const [x, y, z] = [accel.x, accel.y, accel.z].map((axis) =>
-      mean(axis.slice(firstRow, row + 1)),
-    );
-    firstRow = row + 1;
+  let start = 0;
+  for (let end = 1; end <= accel.t.length; end++) {
+    const step = stepOf(accel.t[start]);
+    if (end < accel.t.length && stepOf(accel.t[end]) === step) continue;
+    const x = mean(accel.x, start, end);
+    const y = mean(accel.y, start, end);
+    const z = mean(accel.z, start, end);
+    start = end;
 
-    const isInRange = [x, y, z].every((mps2) => Math.abs(mps2) <= SENSOR_RANGE_MPS2);
+    const isInRange = Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) <= SENSOR_RANGE_MPS2;
     if (!isInRange || !Number.isFinite(step)) continue;
     means.t.push((step + 0.5) * ACCEL_STEP_MS);
     means.x.push(x);
@@ -28,6 +28,13 @@ export function accelMeans(accel: AccelSeries): AccelSeries {
   return means;
 }
 
-function mean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+function stepOf(t: number): number {
+  return Math.floor(t / ACCEL_STEP_MS);
+}
+
+/** Of the rows from `start` up to, but not including, `end`. */
+function mean(column: number[], start: number, end: number): number {
+  let sum = 0;
+  for (let row = start; row < end; row++) sum += column[row];
+  return sum / (end - start);
 }
