@@ -12,8 +12,15 @@ export function joinSamples(parts: Samples[]): Samples {
 }
 
 function joinAccel(parts: AccelSeries[]): AccelSeries {
-  const column = (name: keyof AccelSeries): number[] => parts.flatMap((part) => part[name]);
-  const t = column('t');
-  const rowsInOrder = [...t.keys()].sort((first, second) => t[first] - t[second]);
-  return pickRows({ t, x: column('x'), y: column('y'), z: column('z') }, rowsInOrder);
+  // `flatMap` takes many times as long over columns of this length.
+  const column = (name: keyof AccelSeries): number[] =>
+    Array<number>().concat(...parts.map((part) => part[name]));
+  return inTimeOrder({ t: column('t'), x: column('x'), y: column('y'), z: column('z') });
+}
+
+function inTimeOrder(accel: AccelSeries): AccelSeries {
+  const { t } = accel;
+  if (t.every((time, row) => row === 0 || t[row - 1] <= time)) return accel;
+  const rows = [...t.keys()].sort((first, second) => t[first] - t[second]);
+  return pickRows(accel, rows);
 }

@@ -12,6 +12,7 @@ export function sliceSamples(samples: Samples, period: Period): Samples {
 }
 
 function sliceAccel(accel: AccelSeries, period: Period): AccelSeries {
+  if (accel.t.every((t) => isWithin(period, t))) return accel;
   const rows = [...accel.t.keys()].filter((row) => isWithin(period, accel.t[row]));
   return pickRows(accel, rows);
 }
