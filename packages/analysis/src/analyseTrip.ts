@@ -37,7 +37,6 @@ import { encodeRoute, simplifyRoute } from './route/route.ts';
 import { withEstimatedLegs } from './route/withEstimatedLegs.ts';
 import { measuredTypes } from './scores/measuredTypes.ts';
 import { rateTrip } from './scores/rateTrip.ts';
-import { knownShare } from './signals/signal.ts';
 
 /** Stored with each trip. Raise it with any change that can alter a result. */
 export const ANALYSIS_VERSION = 3;
@@ -122,8 +121,8 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     .map((event) => ({ ...event, stretchKm: stretchOf(event) }));
 
   const forceShares = {
-    along: knownShare(counted.values(forces.along)),
-    across: knownShare(counted.values(forces.across)),
+    along: counted.knownShare(forces.along),
+    across: counted.knownShare(forces.across),
   };
   const hasLimits = judgesSpeed && (knownLimitShare > 0 || speeding.length > 0);
   const measured = measuredTypes({

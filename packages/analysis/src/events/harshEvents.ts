@@ -17,7 +17,8 @@ export function harshEvents(forces: Forces, period: Period): FoundEvent[] {
   return HARSH_EVENT_TYPES.flatMap((type) => {
     const force = forceOf(type, forces);
     const gAt = (step: number): number => strength(type, force[step]);
-    const runs = spansWhere(force.length, (step) => gAt(step) >= HARSH_THRESHOLDS_G[type]);
+    const thresholdG = HARSH_THRESHOLDS_G[type];
+    const runs = spansWhere(force.length, (step) => gAt(step) >= thresholdG);
     return joinSpans(runs, LONGEST_PAUSE_STEPS).map((run) => {
       const peak = stepsOf(run).reduce((most, step) => (gAt(step) > gAt(most) ? step : most));
       return {

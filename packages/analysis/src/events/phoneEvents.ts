@@ -6,7 +6,7 @@ import {
   type TrackPoint,
 } from '@fleet/domain';
 import { stepAt, STEPS_PER_SECOND, timeOfStep } from '../signals/signal.ts';
-import { joinSpans, spanOfStep, spansWhere, stepsOf, type Span } from '../signals/spans.ts';
+import { joinSpans, spanOfStep, stepsOf, type Span } from '../signals/spans.ts';
 import type { FoundEvent } from './foundEvent.ts';
 import type { PhoneEventType, PhoneRule } from './phoneRules.ts';
 import { sureSpeedKmh } from './sureSpeed.ts';
@@ -43,7 +43,8 @@ export function phoneEvents(
         if (verdict === null && isMoving(step)) unjudged.add(type);
       }
     }
-    return spansWhere(speedKmh.length, (step) => stepsInUse.has(step))
+    const inOrder = [...stepsInUse].sort((first, second) => first - second);
+    return joinSpans(inOrder.map(spanOfStep), 0)
       .map((spell) => stepsOf(spell).filter(isMoving))
       .filter((steps) => steps.length > 0)
       .map((steps) => describe(type, steps, unlocks, period));

@@ -2,6 +2,7 @@ import {
   isKnown,
   knownOrZero,
   movingMean,
+  signalOf,
   STEPS_PER_SECOND,
   valueAt,
   type Signal,
@@ -52,7 +53,7 @@ function combine(
     if (!isKnown(mismatch[step])) return fromPhoneAlone(phoneG, vibrationG2[step]);
     return fromBoth(phoneG, vibrationG2[step], gps[step], mismatch[step]);
   }
-  return phone.map((_value, step) => {
+  return signalOf(phone.length, (step) => {
     const cautiousG = cautiousAt(step);
     const confirmedG = confirmedForceG(gps, untrimmed, step);
     return Math.abs(confirmedG) > Math.abs(cautiousG) ? confirmedG : cautiousG;
@@ -90,10 +91,10 @@ function gentler(firstG: number, secondG: number): number {
 
 /** What the phone feels for a long time and GPS does not see is the tilt of the road. */
 function withoutSlope(phone: Signal, gps: Signal): Signal {
-  const unseen = subtract(phone, gps).map(knownOrZero);
+  const unseen = signalOf(phone.length, (step) => knownOrZero(phone[step] - gps[step]));
   return subtract(phone, movingMean(unseen, SLOPE_SEC));
 }
 
 function subtract(first: Signal, second: Signal): Signal {
-  return first.map((value, step) => value - second[step]);
+  return signalOf(first.length, (step) => first[step] - second[step]);
 }

@@ -2,6 +2,7 @@ import { accelMeans, type AccelSeries, type Period } from '@fleet/domain';
 import {
   median,
   movingMean,
+  signalOf,
   stepAt,
   stepCount,
   STEPS_PER_SECOND,
@@ -29,7 +30,7 @@ export interface PhoneReadings {
 export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings {
   const raw = onSteps(accelMeans(accel), period);
   const gravity = sensedGravity(raw);
-  const untrimmed = eachAxis((axis) => raw[axis].map((mps2) => mps2 / gravity));
+  const untrimmed = eachAxis((axis) => inG(raw[axis], gravity));
   const instant = trimJolts(untrimmed);
   const smooth = eachAxis((axis) =>
     movingMean(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
@@ -38,14 +39,19 @@ export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings
 }
 
 function onSteps(means: AccelSeries, period: Period): Vector<Signal> {
-  return eachAxis((axis) => {
-    const signal = unknownSignal(stepCount(period));
-    means.t.forEach((t, row) => {
-      const step = stepAt(period, t);
-      if (step >= 0 && step < signal.length) signal[step] = means[axis][row];
-    });
-    return signal;
-  });
+  const { x, y, z } = eachAxis(() => unknownSignal(stepCount(period)));
+  for (let row = 0; row < means.t.length; row++) {
+    const step = stepAt(period, means.t[row]);
+    if (step < 0 || step >= x.length) continue;
+    x[step] = means.x[row];
+    y[step] = means.y[row];
+    z[step] = means.z[row];
+  }
+  return { x, y, z };
+}
+
+function inG(mps2: Signal, gravity: number): Signal {
+  return signalOf(mps2.length, (step) => mps2[step] / gravity);
 }
 
 /**
@@ -63,13 +69,15 @@ function sensedGravity(readings: Vector<Signal>): number {
 
 function trimJolts(readings: Vector<Signal>): Vector<Signal> {
   const around = eachAxis((axis) => movingMean(readings[axis], MANOEUVRE_SEC));
-  const excessShare = readings.x.map((_value, step) => {
-    const joltG = lengthOf(minus(vectorAt(readings, step), vectorAt(around, step)));
-    return 1 - JOLT_G / joltG;
-  });
-  return eachAxis((axis) =>
-    readings[axis].map((g, step) =>
-      excessShare[step] > 0 ? g - (g - around[axis][step]) * excessShare[step] : g,
-    ),
-  );
+  const trimmed = eachAxis((axis) => readings[axis].slice());
+  for (let step = 0; step < readings.x.length; step++) {
+    const jolt = minus(vectorAt(readings, step), vectorAt(around, step));
+    const excessShare = 1 - JOLT_G / lengthOf(jolt);
+    if (excessShare > 0) {
+      trimmed.x[step] -= jolt.x * excessShare;
+      trimmed.y[step] -= jolt.y * excessShare;
+      trimmed.z[step] -= jolt.z * excessShare;
+    }
+  }
+  return trimmed;
 }

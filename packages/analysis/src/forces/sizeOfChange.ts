@@ -1,4 +1,4 @@
-import { STEPS_PER_SECOND, valueAt, type Signal } from '../signals/signal.ts';
+import { STEPS_PER_SECOND, unknownSignal, type Signal } from '../signals/signal.ts';
 
 /**
  * A change runs from this many steps before a moment to as many after it: just long enough for a
@@ -11,9 +11,12 @@ export const CHANGE_REACH = Math.round(0.8 * STEPS_PER_SECOND);
  * of the phone, so the two sensors can be compared before that angle is known.
  */
 export function sizeOfChange(...axes: Signal[]): Signal {
-  return axes[0].map((_value, step) => Math.hypot(...axes.map((axis) => changeAt(axis, step))));
-}
-
-function changeAt(signal: Signal, step: number): number {
-  return valueAt(signal, step + CHANGE_REACH) - valueAt(signal, step - CHANGE_REACH);
+  const sizes = unknownSignal(axes[0].length);
+  for (let step = CHANGE_REACH; step < sizes.length - CHANGE_REACH; step++) {
+    let squares = 0;
+    for (const axis of axes)
+      squares += (axis[step + CHANGE_REACH] - axis[step - CHANGE_REACH]) ** 2;
+    sizes[step] = Math.sqrt(squares);
+  }
+  return sizes;
 }

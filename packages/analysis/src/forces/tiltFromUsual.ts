@@ -13,8 +13,9 @@ const USUAL_SAMPLES = USUAL_SEC / SAMPLE_SEC;
  * mostly lies after it, whichever is nearer. So a phone that is put in a new place has no tilt there.
  */
 export function tiltFromUsual(readings: Vector<Signal>): (step: number) => number {
+  const count = Math.ceil(readings.x.length / SAMPLE_STEPS);
   const samples = eachAxis((axis) =>
-    readings[axis].filter((_value, step) => step % SAMPLE_STEPS === 0),
+    Array.from({ length: count }, (_unused, index) => readings[axis][index * SAMPLE_STEPS]),
   );
   const usualReading = (start: number, end: number): Vector =>
     eachAxis((axis) => median(samples[axis].slice(Math.max(0, start), end)));

@@ -12,7 +12,7 @@ import {
   type ScreenState,
   type TrackPoint,
 } from '@fleet/domain';
-import { stepAt, stepCount, type Signal } from '../signals/signal.ts';
+import { knownCount, stepAt, stepCount, type Signal } from '../signals/signal.ts';
 
 export interface LeftOutStretch extends Period {
   reason: LeftOutReason;
@@ -45,8 +45,7 @@ export class CountedTime {
     this.#counted = periodsAround(this.#uncounted, trip);
     this.#partOfStep = Array<Part>(stepCount(trip) + 1);
     for (const part of [...this.#counted, ...this.#uncounted]) {
-      const end = part.endAt === trip.endAt ? Infinity : stepAt(trip, part.endAt);
-      this.#partOfStep.fill(part, stepAt(trip, part.startAt), end);
+      this.#partOfStep.fill(part, ...this.#stepsOf(part));
     }
   }
 
@@ -62,12 +61,16 @@ export class CountedTime {
 
   /** Unknown at each step that is left out. */
   signal(signal: Signal): Signal {
-    return signal.map((value, step) => (this.#partOfStep[step].reason ? NaN : value));
+    const counted = signal.slice();
+    for (const part of this.#uncounted) counted.fill(NaN, ...this.#stepsOf(part));
+    return counted;
   }
 
-  /** Without the steps that are left out. */
-  values(signal: Signal): number[] {
-    return signal.filter((_value, step) => !this.#partOfStep[step].reason);
+  /** Of the steps that are not left out. */
+  knownShare(signal: Signal): number {
+    const alwaysKnown = new Float64Array(signal.length);
+    const countedSteps = knownCount(this.signal(alwaysKnown));
+    return countedSteps === 0 ? 0 : knownCount(this.signal(signal)) / countedSteps;
   }
 
   /** Unknown while left out, so a phone that is still unlocked afterwards shows no new unlock. */
@@ -94,6 +97,11 @@ export class CountedTime {
         distanceKm: trackDistanceKm(upToNextPoint),
       };
     });
+  }
+
+  #stepsOf({ startAt, endAt }: Part): [start: number, end: number] {
+    const end = endAt === this.#trip.endAt ? Infinity : stepAt(this.#trip, endAt);
+    return [stepAt(this.#trip, startAt), end];
   }
 
   #partAt(t: number): Part {

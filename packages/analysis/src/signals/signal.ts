@@ -1,7 +1,7 @@
 import { ACCEL_STEP_MS, SECOND_MS, type Period } from '@fleet/domain';
 
 /** One value for each tenth of a second of a trip. NaN means unknown, and spreads through sums. */
-export type Signal = number[];
+export type Signal = Float64Array;
 
 export const STEPS_PER_SECOND = SECOND_MS / ACCEL_STEP_MS;
 
@@ -30,7 +30,14 @@ export function stepCount(period: Period): number {
 }
 
 export function unknownSignal(length: number): Signal {
-  return Array<number>(length).fill(NaN);
+  return new Float64Array(length).fill(NaN);
+}
+
+/** Several times as fast as a typed array's own `map`. */
+export function signalOf(length: number, valueOf: (step: number) => number): Signal {
+  const signal = new Float64Array(length);
+  for (let step = 0; step < length; step++) signal[step] = valueOf(step);
+  return signal;
 }
 
 /** Unknown before the signal's start and after its end. */
@@ -57,15 +64,21 @@ export function movingMean(signal: Signal, seconds: number): Signal {
 }
 
 /** The middle one of the known values. Unknown if there are none. */
-export function median(values: number[]): number {
-  const inOrder = values.filter(isKnown).sort((first, second) => first - second);
+export function median(values: ArrayLike<number>): number {
+  const inOrder = Float64Array.from(values).filter(isKnown).sort();
   return inOrder[Math.floor(inOrder.length / 2)] ?? NaN;
 }
 
 export function shiftEarlier(signal: Signal, steps: number): Signal {
-  return signal.map((_value, step) => valueAt(signal, step + steps));
+  return signalOf(signal.length, (step) => valueAt(signal, step + steps));
+}
+
+export function knownCount(signal: Signal): number {
+  let count = 0;
+  for (let step = 0; step < signal.length; step++) if (isKnown(signal[step])) count += 1;
+  return count;
 }
 
 export function knownShare(signal: Signal): number {
-  return signal.length === 0 ? 0 : signal.filter(isKnown).length / signal.length;
+  return signal.length === 0 ? 0 : knownCount(signal) / signal.length;
 }

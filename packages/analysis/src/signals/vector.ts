@@ -18,10 +18,12 @@ export function vectorAt({ x, y, z }: Vector<Signal>, step: number): Vector {
 }
 
 export function meanOver(readings: Vector<Signal>, { start, end }: Span): Vector {
-  return eachAxis(
-    (axis) =>
-      readings[axis].slice(start, end).reduce((sum, value) => sum + value, 0) / (end - start),
-  );
+  return eachAxis((axis) => {
+    const signal = readings[axis];
+    let sum = 0;
+    for (let step = start; step < end; step++) sum += signal[step];
+    return sum / (end - start);
+  });
 }
 
 export function plus(first: Vector, second: Vector): Vector {
