@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { boxAround, gridDistanceM, tileAt, tilesIn, type GridPoint } from './grid.ts';
 import type { Edge, LineSegment, RoadTile } from './RoadTile.ts';
+import type { Segment, SegmentIndex } from './SegmentIndex.ts';
 import { MAX_SEGMENT_M } from './tileFormat.ts';
 
 interface Arrival {
@@ -28,13 +29,11 @@ export class RoadNetwork {
 
   /** Every edge that passes within `radiusM`, and some that pass a little further off. */
   edgesNear(point: GridPoint, radiusM: number): Edge[] {
-    const box = boxAround(point, radiusM);
-    return tilesNear(point, radiusM).flatMap((tile) => this.#tiles.get(tile)?.edgesIn(box) ?? []);
+    return this.#near(point, radiusM, (tile) => tile.edges);
   }
 
   linesNear(point: GridPoint, radiusM: number): LineSegment[] {
-    const box = boxAround(point, radiusM);
-    return tilesNear(point, radiusM).flatMap((tile) => this.#tiles.get(tile)?.linesIn(box) ?? []);
+    return this.#near(point, radiusM, (tile) => tile.lines);
   }
 
   /** The length of the shortest way by road, found by A*. Infinity if it is over `withinM`. */
@@ -55,6 +54,20 @@ export class RoadNetwork {
       }
     }
     return Infinity;
+  }
+
+  #near<Item extends Segment>(
+    point: GridPoint,
+    radiusM: number,
+    indexOf: (tile: RoadTile) => SegmentIndex<Item>,
+  ): Item[] {
+    const box = boxAround(point, radiusM);
+    const found: Item[] = [];
+    for (const number of tilesNear(point, radiusM)) {
+      const tile = this.#tiles.get(number);
+      if (tile) found.push(...indexOf(tile).within(box));
+    }
+    return found;
   }
 
   #edgesLeaving(point: GridPoint): Edge[] {

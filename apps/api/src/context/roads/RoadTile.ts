@@ -1,4 +1,4 @@
-import { gridDistanceM, numberInTile, type GridBox, type GridPoint } from './grid.ts';
+import { gridDistanceM, numberInTile, type GridPoint } from './grid.ts';
 import type { Limits, RoadClass } from '../limits/road.ts';
 import type { Line } from '../lines/line.ts';
 import { SegmentIndex, type Segment } from './SegmentIndex.ts';
@@ -17,8 +17,8 @@ export interface LineSegment extends Segment {
 /** The edges and lines of one stored tile, indexed by where they lie. */
 export class RoadTile {
   readonly segmentCount: number;
-  readonly #index: SegmentIndex<Edge>;
-  readonly #lineIndex: SegmentIndex<LineSegment>;
+  readonly edges: SegmentIndex<Edge>;
+  readonly lines: SegmentIndex<LineSegment>;
   readonly #edgesByStart: Map<number, Edge[]>;
 
   constructor(bytes: Uint8Array) {
@@ -27,21 +27,13 @@ export class RoadTile {
     const lines = pieces.filter((piece) => 'line' in piece).flatMap(segmentsOf);
     this.segmentCount = edges.length + lines.length;
     this.#edgesByStart = Map.groupBy(edges, (edge) => numberInTile(edge.from));
-    this.#index = new SegmentIndex(edges);
-    this.#lineIndex = new SegmentIndex(lines);
+    this.edges = new SegmentIndex(edges);
+    this.lines = new SegmentIndex(lines);
   }
 
   /** The point must lie in this tile. */
   edgesLeaving(point: GridPoint): Edge[] {
     return this.#edgesByStart.get(numberInTile(point)) ?? [];
-  }
-
-  edgesIn(box: GridBox): Edge[] {
-    return this.#index.within(box);
-  }
-
-  linesIn(box: GridBox): LineSegment[] {
-    return this.#lineIndex.within(box);
   }
 }
 

@@ -6,6 +6,8 @@ import type { RoadNetwork } from '../roads/RoadNetwork.ts';
 
 /** A fix further than this from a road or a railway is not on it. */
 export const NEAR_M = 60;
+/** Most fixes are this close to their road, and so small a search meets few others. */
+const USUALLY_WITHIN_M = 10;
 /** The cosine of 45°. A way at a wider angle is being crossed, not followed. */
 const LEAST_ALIGNMENT = 0.7;
 
@@ -13,7 +15,10 @@ export type Spot = Pick<Fix, 'point' | 'direction'>;
 
 /** To the nearest that runs the same way. Infinity if there is none within the radius. */
 export function metresToRoad(spot: Spot, radiusM: number, network: RoadNetwork): number {
-  return nearestM(placesNear(spot, { radiusM, leastAlignment: LEAST_ALIGNMENT }, network));
+  const nearestWithin = (metres: number): number =>
+    nearestM(placesNear(spot, { radiusM: metres, leastAlignment: LEAST_ALIGNMENT }, network));
+  const closeM = nearestWithin(Math.min(USUALLY_WITHIN_M, radiusM));
+  return closeM < Infinity ? closeM : nearestWithin(radiusM);
 }
 
 /** Likewise. A line is stored in one direction and travelled in both. */
