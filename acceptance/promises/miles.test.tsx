@@ -67,15 +67,19 @@ describe('promise: a trip in detail is in miles', () => {
     expect(await screen.findByText(/38 mph, limit 30/)).toBeOnTheScreen();
   });
 
+  test('the score’s rate is told apart from a goal’s', async () => {
+    await press('Behind the scores');
+
+    expect(await screen.findByText(/Goals and tips .* 100 miles/)).toBeOnTheScreen();
+  });
+
   test('the rate of events is the one that the score is made of', async () => {
     await screen.findByLabelText(/^Safety 5\.0 out of 10/);
 
     await press('Behind the scores');
 
     expect(
-      await screen.findByLabelText(
-        /per 62 miles, 5\.0, Safety is 10 minus this.* Goals .* 100 miles/,
-      ),
+      await screen.findByLabelText(/per 62 miles, 5\.0, Safety is 10 minus this/),
     ).toBeOnTheScreen();
   });
 });

@@ -18,7 +18,7 @@ export function Measurements({ details }: { details: ScoreDetails }): ReactNode 
         {weightedEventsPer100Km !== null && (
           <FactRow
             title={t(`tripDetail.measurement.rate.${format.unit}`)}
-            detail={`${t('tripDetail.measurement.rateExplained')} ${t(`tripDetail.measurement.unlikeGoals.${format.unit}`)}`}
+            detail={t('tripDetail.measurement.rateExplained')}
             value={format.number(roundedLikeScore(weightedEventsPer100Km), 1)}
           />
         )}
