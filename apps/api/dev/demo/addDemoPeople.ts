@@ -18,10 +18,13 @@ export async function addDemoPeople(db: Db, onboardedAt: Date): Promise<AddedPer
 
   const usual = { companyId, role: 'driver', workingHours: USUAL_HOURS, onboardedAt } as const;
   const people: AddedPerson[] = [];
-  for (const [number, person] of DEMO_PEOPLE.entries()) {
+  for (const [place, person] of DEMO_PEOPLE.entries()) {
+    const number = String(1001 + place);
+    // A closing week pools drivers in the order of their ids, so that order is fixed.
+    const id = number + randomUUID().slice(number.length);
     const user = await db
       .insertInto('users')
-      .values({ ...usual, employeeNumber: `LD${1001 + number}`, ...person.user })
+      .values({ ...usual, id, employeeNumber: `LD${number}`, ...person.user })
       .returningAll()
       .executeTakeFirstOrThrow();
     for (const vehicle of person.vehicles) {
