@@ -26,7 +26,7 @@ test('the app’s version changes whenever what a sync pulls does', () => {
   const fingerprint = createHash('sha256').update(shape).digest('hex').slice(0, 8);
 
   expect({ version: strict.APP_VERSION, fingerprint }).toEqual({
-    version: 2,
-    fingerprint: '9b303251',
+    version: 3,
+    fingerprint: '6f3f04ac',
   });
 });
