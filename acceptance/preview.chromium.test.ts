@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startDevBackend } from '../apps/api/dev/startDevBackend.ts';
@@ -31,6 +32,8 @@ beforeAll(async () => {
   });
   running.defer(backend.stop);
   // After the server, whose start would time out while Vite keeps the thread busy.
+  // With the libraries of an earlier run, a newly imported one fails the first load.
+  await rm(cacheDir, { recursive: true, force: true });
   const preview = await startPreview({ host, port, apiUrl, cacheDir });
   running.defer(preview.stop);
   browser = running.use(await launchChromium());
