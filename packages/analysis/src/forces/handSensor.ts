@@ -24,33 +24,46 @@ const FACE_UP: Vector = { x: 0, y: 0, z: 1 };
 /** Whether the phone was surely in a hand at a step. Null if there is no accelerometer to tell. */
 export type HandSensor = (step: number) => boolean | null;
 
+export function handSensor(forces: SensedForces): HandSensor {
+  const { x } = forces.phone.readings;
+  if (knownShare(x) < LEAST_MEASURED_SHARE) return () => null;
+
+  // A trip with no unlock and no call never asks.
+  let isInHand: HandSensor | undefined;
+  return (step) => {
+    isInHand ??= isInAny(spansInHand(forces), x.length);
+    return isInHand(step);
+  };
+}
+
 /**
  * A phone is in a hand while it has been moved from its usual angle, unless it lies still where nobody
  * would read it, or no further off than a slip. Shaking tells nothing: a typing hand is steadier
  * than most mounts.
  */
-export function handSensor(forces: SensedForces): HandSensor {
+function spansInHand(forces: SensedForces): Span[] {
   const { readings, resting } = forces.phone;
-  if (knownShare(readings.x) < LEAST_MEASURED_SHARE) return () => null;
-
   const tiltDeg = tiltFromUsual(readings);
   const hasSlipped = (span: Span): boolean =>
     median(stepsOf(span).map(tiltDeg)) < FURTHEST_SLIP_DEG;
   const isPutAside = isInAny(
     resting.filter((span) => hasSlipped(span) || !facesReader(meanOver(readings, span))),
+    readings.x.length,
   );
   const isHeld = (step: number): boolean =>
     !isPutAside(step) && tiltDeg(step) - drivingTiltDeg(forces, step) >= LEAST_TILT_DEG;
-  const holds = joinSpans(spansWhere(readings.x.length, isHeld), LONGEST_PAUSE_STEPS)
-    .filter((span) => stepsOf(span).filter(isHeld).length >= SHORTEST_HOLD_STEPS)
-    // A steep hill tilts a phone as far, but so slowly that its rest is never broken.
-    .filter((span) => !resting.some(({ start, end }) => start <= span.start && span.end <= end));
-  return isInAny(holds);
+  return (
+    joinSpans(spansWhere(readings.x.length, isHeld), LONGEST_PAUSE_STEPS)
+      .filter((span) => stepsOf(span).filter(isHeld).length >= SHORTEST_HOLD_STEPS)
+      // A steep hill tilts a phone as far, but so slowly that its rest is never broken.
+      .filter((span) => !resting.some(({ start, end }) => start <= span.start && span.end <= end))
+  );
 }
 
-function isInAny(spans: Span[]): (step: number) => boolean {
-  const steps = new Set(spans.flatMap(stepsOf));
-  return (step) => steps.has(step);
+function isInAny(spans: Span[], stepCount: number): (step: number) => boolean {
+  const isIn = Array<boolean>(stepCount);
+  for (const { start, end } of spans) isIn.fill(true, start, end);
+  return (step) => isIn[step] ?? false;
 }
 
 function facesReader(reading: Vector): boolean {

@@ -65,8 +65,8 @@ export function movingMean(signal: Signal, seconds: number): Signal {
 
 /** The middle one of the known values. Unknown if there are none. */
 export function median(values: ArrayLike<number>): number {
-  const inOrder = Float64Array.from(values).filter(isKnown).sort();
-  return inOrder[Math.floor(inOrder.length / 2)] ?? NaN;
+  const knownFirst = new Float64Array(values).sort();
+  return knownFirst[Math.floor(knownCount(knownFirst) / 2)] ?? NaN;
 }
 
 export function shiftEarlier(signal: Signal, steps: number): Signal {
