@@ -9,7 +9,7 @@ const INNER_ZERO = LAST_ZERO + BASE;
 /** More than any reading needs: a time takes nine. */
 const MAX_DIGITS = 11;
 /** A character that is no digit, a number that is too long, or one that is cut short. */
-const FLAWS = [/[^?-~]/, new RegExp(`[_-~]{${MAX_DIGITS}}`), /[_-~]$/];
+const FLAWS = [/[^?-~]/, new RegExp('[_-~]'.repeat(MAX_DIGITS)), /[_-~]$/];
 
 export function encodeColumn(integers: number[]): string {
   const differences = integers.map((value, row) => (row === 0 ? value : value - integers[row - 1]));
