@@ -5,7 +5,7 @@ import type { Updateable } from 'kysely';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey, TripRow, TripTables, Waypoint } from '../../platform/db/tables/trips.ts';
-import { eventsColumn } from '../../platform/db/withDisputes.ts';
+import { eventsColumn, type WithDisputes } from '../../platform/db/withDisputes.ts';
 import { changeTrip } from '../changeTrip.ts';
 import { findTrip } from '../readTrip.ts';
 import { recountTrips } from '../recountTrip.ts';
@@ -40,7 +40,9 @@ export function storeScoring(db: Db, key: TripKey, scoring: Scoring, now: Date):
       analysisStatus: 'analysing',
     });
     const changed = await settleDrive(trx, trip, now);
-    await storeResults(trx, key, scoring);
+    // Settling the drive may have erased the trip, or given it other stretches than were analysed.
+    const settled = changed.length > 0 ? await findTrip(trx, key) : trip;
+    if (settled) await storeResults(trx, settled, scoring);
     await recountTrips(trx, [trip, ...changed], now);
   });
 }
@@ -57,10 +59,8 @@ export function storeFailure(db: Db, key: TripKey, now: Date): Promise<void> {
   });
 }
 
-/** Settling the drive may have erased the trip, or given it other stretches than were analysed. */
-async function storeResults(trx: Db, key: TripKey, scoring: Scoring): Promise<void> {
-  const trip = await findTrip(trx, key);
-  if (!trip) return;
+async function storeResults(trx: Db, trip: WithDisputes<TripRow>, scoring: Scoring): Promise<void> {
+  const key = { userId: trip.userId, tripId: trip.id };
   if (!isDeepStrictEqual(scoring.leftToCopies, trip.leftToCopies)) return queueScoring(trx, key);
   const analysis = await keepDisputes(trx, trip, scoring.analysis);
   await changeTrip(trx, key, scoredColumns(trip, analysis, scoring.weather));
