@@ -23,10 +23,10 @@ export function MetricBadge(props: Props): ReactNode {
   );
 }
 
-/** Smooth distance in words. Null for a metric that is a score of ten, or for no score. */
+/** Smooth distance, with a decimal as scores have. Null for any other metric, or no score. */
 export function usePercentage({ metric, score, rivals = [] }: Props): string | null {
   const { percent } = useCloseFigures();
   if (metric !== 'smooth' || score === null) return null;
   const [share, ...others] = [score, ...rivals].map((percentage) => percentage / 100);
-  return percent(share, others);
+  return percent(share, others, 1);
 }

@@ -200,8 +200,8 @@ describe('an entry', () => {
   test('by smooth distance is a percentage', async () => {
     await openEntry({ metric: 'smooth' }, [{ distanceKm: 20, smoothKm: 17 }]);
 
-    expect(await entrant(/Smooth distance 85%/)).toBeOnTheScreen();
-    expect(screen.getByTestId('standing')).toHaveTextContent(/85%$/);
+    expect(await entrant(/Smooth distance 85\.0%/)).toBeOnTheScreen();
+    expect(screen.getByTestId('standing')).toHaveTextContent(/85\.0%$/);
   });
 });
 

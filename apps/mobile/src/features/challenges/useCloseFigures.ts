@@ -6,7 +6,7 @@ import { useFormat } from '../../ui/useFormat';
 interface CloseFigures {
   distance(km: number, others: number[]): string;
   /** Takes shares from 0 to 1. */
-  percent(share: number, others: number[]): string;
+  percent(share: number, others: number[], fewestDecimals?: number): string;
   /** Null if the usual one decimal is enough. */
   exactScore(score: number, others: number[]): string | null;
 }
@@ -24,9 +24,11 @@ export function useCloseFigures(): CloseFigures {
       const value = write(toldApart(inUnit(km), alike.map(inUnit), 1));
       return t(`formats.distance.${format.unit}`, { value });
     },
-    percent(share, others) {
+    percent(share, others, fewestDecimals = 0) {
       // Nearly none must not read as none, nor nearly all as all.
-      const value = write(toldApart(inPercent(share), [0, 1, ...others].map(inPercent), 0));
+      const value = write(
+        toldApart(inPercent(share), [0, 1, ...others].map(inPercent), fewestDecimals),
+      );
       return t('challenges.percent', { value });
     },
     exactScore(score, others) {

@@ -108,7 +108,7 @@ test('weighted events show progress while the score stays at zero', async () => 
     aTrip(0, { safetyScore: 0, details: detailsWith({ weightedEventsPer100Km: 14.5 }) }),
   ]);
 
-  expect(await screen.findByLabelText(/^Weighted events/)).toHaveAccessibleName(
+  expect(await screen.findByLabelText(/^Points lost/)).toHaveAccessibleName(
     /14\.5.*31\.0 the week before/,
   );
 });

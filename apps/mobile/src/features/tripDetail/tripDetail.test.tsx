@@ -100,7 +100,7 @@ test('weighted events are shown past the point where the score stops', async () 
 
   await press('Behind the scores');
 
-  expect(await screen.findByLabelText(/^Weighted events per 100 km, 12\.5/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Points lost per 100 km, 12\.5/)).toBeOnTheScreen();
 });
 
 test('a trip can be given to another vehicle', async () => {

@@ -159,8 +159,8 @@ export const tripDetail = {
       'Each score starts at 10 and stops at 0. The points that it lost are shared among its events, in tenths and by how serious each was. The same event costs more on a short trip.',
     subScores: 'A sub-score is what the trip would have scored with that kind of event alone.',
     rate: {
-      km: 'Weighted events per 100\u00A0km',
-      miles: 'Weighted events per 62\u00A0miles',
+      km: 'Points lost per 100\u00A0km',
+      miles: 'Points lost per 62\u00A0miles',
     },
     rateExplained:
       'Safety is 10 minus this. A low event weighs 0.5, a medium one 1 and a high one 2.',

@@ -172,8 +172,8 @@ export const tripDetail: Catalogue['tripDetail'] = {
       'Chaque note part de 10 et s’arrête à 0. Les points perdus sont répartis entre ses événements, par dixièmes et selon leur gravité. Un même événement coûte plus cher sur un trajet court.',
     subScores: 'Le détail donne la note qu’aurait eue le trajet avec un seul type d’événement.',
     rate: {
-      km: 'Événements pondérés pour 100\u00A0km',
-      miles: 'Événements pondérés pour 62\u00A0miles',
+      km: 'Points perdus pour 100\u00A0km',
+      miles: 'Points perdus pour 62\u00A0miles',
     },
     rateExplained:
       'La note de sécurité vaut 10 moins ce chiffre. Un événement pèse 0,5, 1 ou 2 selon son intensité.',

@@ -6,7 +6,7 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SCORE_NAMES, type ScoreName } from '../../../ui/score/scoreNames';
 import { space, useColors } from '../../../ui/theme';
-import { BAR_RADIUS, LINE_WIDTH, SERIES } from './chartStyle';
+import { BAR_OPACITY, BAR_RADIUS, LINE_WIDTH, SERIES } from './chartStyle';
 
 export function Legend(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +21,13 @@ export function Legend(): ReactNode {
       ))}
       <Row style={styles.longItem}>
         <Svg width={10} height={14}>
-          <Rect width={10} height={14} rx={BAR_RADIUS} fill={colors.line} />
+          <Rect
+            width={10}
+            height={14}
+            rx={BAR_RADIUS}
+            fill={colors.controlLine}
+            opacity={BAR_OPACITY}
+          />
         </Svg>
         <Text variant="captionStrong">{t('stats.trend.bars')}</Text>
       </Row>

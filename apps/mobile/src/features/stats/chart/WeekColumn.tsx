@@ -7,7 +7,7 @@ import { useFormat } from '../../../ui/useFormat';
 import { useFigureText } from '../../progress/useFigureText';
 import { sundayOf } from '../weeks';
 import type { WeekScores } from '../weekScores';
-import { BAR_RADIUS, TICK_HEIGHT } from './chartStyle';
+import { BAR_OPACITY, BAR_RADIUS, TICK_HEIGHT } from './chartStyle';
 
 interface Props {
   week: WeekScores;
@@ -60,6 +60,11 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  bar: { width: '60%', borderRadius: BAR_RADIUS, backgroundColor: colors.line },
-  pickedBar: { backgroundColor: colors.accent, opacity: 0.3 },
+  bar: {
+    width: '60%',
+    borderRadius: BAR_RADIUS,
+    backgroundColor: colors.controlLine,
+    opacity: BAR_OPACITY,
+  },
+  pickedBar: { backgroundColor: colors.accent },
 }));

@@ -6,6 +6,8 @@ export const TICK_HEIGHT = 28;
 
 export const LINE_WIDTH = 2;
 export const BAR_RADIUS = 3;
+/** The lines are drawn over the bars. */
+export const BAR_OPACITY = 0.4;
 
 /** The two lines differ in dash and marker too, for those who cannot tell the colours apart. */
 export const SERIES = {
