@@ -225,7 +225,7 @@ export const challenges = {
       rewardText: { label: 'Reward', hint: 'Optional. What the winner gets.' },
     },
     noLimit: 'No limit',
-    datesHint: 'Both days count, in {{timeZone}} time. At most {{days}} days.',
+    datesHint: 'Both days count, in your company’s time zone. At most {{days}} days.',
     publish: 'Publish',
     saveDraft: 'Save as draft',
     draftHint: 'Only managers see a draft. Publishing tells everyone who can join.',

@@ -231,7 +231,8 @@ export const challenges: Catalogue['challenges'] = {
       rewardText: { label: 'Récompense', hint: 'Facultatif. Ce que remporte le gagnant.' },
     },
     noLimit: 'Aucune',
-    datesHint: 'Les deux jours comptent (fuseau {{timeZone}}). {{days}}\u00A0jours au plus.',
+    datesHint:
+      'Les deux jours comptent, à l’heure de votre entreprise. {{days}}\u00A0jours au plus.',
     publish: 'Publier',
     saveDraft: 'Enregistrer le brouillon',
     draftHint:

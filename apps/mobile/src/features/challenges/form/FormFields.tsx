@@ -34,13 +34,13 @@ interface Props {
 export function FormFields({ control, saved }: Props): ReactNode {
   const { t } = useTranslation();
   const { unit, percent } = useFormat();
-  const { today, timeZone } = useCompanyTime();
+  const { today } = useCompanyTime();
   const words = t('challenges.form.fields', { returnObjects: true });
   const limits = [
     ...SET_ASIDE_LIMITS.map((share) => ({ value: String(share), label: percent(share) })),
     { value: NO_LIMIT, label: t('challenges.form.noLimit') },
   ];
-  const datesHint = t('challenges.form.datesHint', { timeZone, days: MAX_CHALLENGE_DAYS });
+  const datesHint = t('challenges.form.datesHint', { days: MAX_CHALLENGE_DAYS });
   return (
     <>
       <FormTextField
