@@ -7,6 +7,8 @@ import type { StaffRow } from './readStaff.ts';
 export interface MatchedRow extends StaffRow {
   /** Undefined for someone new. */
   member?: Member;
+  /** The line has the member's address, but seems to be about someone else. */
+  isInDoubt?: boolean;
 }
 
 /** A spreadsheet drops leading zeros. */
@@ -20,27 +22,31 @@ export function matchRows(rows: StaffRow[], members: Member[]): MatchedRow[] {
     ...members.map((member) => [member.newEmail, member] as const),
     ...members.map((member) => [member.email, member] as const),
   ]);
-  const listed = new Set(rows.map(({ email, left }) => !left && byAddress.get(email)));
+  const addressed = rows.map((row) => matchByAddress(row, byAddress.get(row.email)));
+  const listed = new Set(
+    addressed.filter(({ left, isInDoubt }) => !left && !isInDoubt).map(({ member }) => member),
+  );
   const byNumber = Map.groupBy(
     members.filter((member) => numberKey(member.employeeNumber) && !listed.has(member)),
     ({ employeeNumber }) => numberKey(employeeNumber),
   );
 
-  const matched = rows.map((row) => {
-    const member = byAddress.get(row.email);
-    if (member) return { ...row, member, problem: row.problem ?? doubtAbout(member, row) };
-    return matchByNumber(row, byNumber.get(numberKey(row.employeeNumber)) ?? []);
-  });
+  const matched = addressed.map((row) =>
+    row.member ? row : matchByNumber(row, byNumber.get(numberKey(row.employeeNumber)) ?? []),
+  );
   return withoutRepeats(matched);
 }
 
 /** A leaver's mailbox may have gone to a newcomer, who must not be given the leaver's trips. */
-function doubtAbout(member: Member, row: StaffRow): string | undefined {
+function matchByAddress(row: StaffRow, member?: Member): MatchedRow {
+  if (!member) return row;
   const [known, given] = [numberKey(member.employeeNumber), numberKey(row.employeeNumber)];
   const hasOtherNumber = known && given && known !== given;
   const hasOtherName = row.displayName && !isSameName(member.displayName, row.displayName);
-  if (!hasOtherNumber || !hasOtherName) return undefined;
-  return `${readableAddress(row.email)} belongs to ${member.displayName}, who has another employee number. If this is the same person, change the number on their page. If not, erase them first.`;
+  if (!hasOtherNumber || !hasOtherName) return { ...row, member };
+
+  const doubt = `${readableAddress(row.email)} belongs to ${member.displayName}, who has another employee number. If this is the same person, change the number on their page. If not, that mailbox opens their account while it is active. To free the address, change theirs, or erase them if they have left.`;
+  return { ...row, member, isInDoubt: true, problem: row.problem ?? doubt };
 }
 
 /** Numbers get used again, so the name must agree in part. */

@@ -178,6 +178,26 @@ describe('a deactivated person who is listed', () => {
   });
 });
 
+describe('someone whose mailbox has gone to a newcomer', () => {
+  const NEWCOMER = '009,Otto Marsh,otto@,Leeds';
+
+  test('can be deactivated if they have left', async () => {
+    const { preview, confirm, statuses } = await aMonthLater();
+
+    await confirm(await preview(EDDA, `${OTTO},Left`, NEWCOMER), { 'deactivate:left': 'on' });
+
+    expect(await statuses()).toEqual(['active', 'deactivated', 'active']);
+  });
+
+  test('is found at their new address, and gets no second account', async () => {
+    const { importLines, people, domain, otto } = await aMonthLater();
+
+    await importLines('002,Otto Pike,o.pike@,Leeds', NEWCOMER);
+
+    expect(await people()).toMatchObject([{}, { id: otto.id, email: `o.pike${domain}` }, {}]);
+  });
+});
+
 describe('a known employee number with another address', () => {
   test('corrects that of someone who never signed in, and invites them there', async () => {
     const { importLines, people, domain, edda } = await aMonthLater();

@@ -140,9 +140,10 @@ function whoIsGone(members: Member[], rows: MatchedRow[]): ImportPlan['gone'] {
   const gone: ImportPlan['gone'] = { left: [], absent: [], elsewhere: [] };
   for (const member of members.filter(({ status }) => status === 'active')) {
     const lines = linesOf.get(member);
+    const own = lines?.filter(({ isInDoubt }) => !isInDoubt) ?? [];
     if (!lines) gone[coveredTeams.has(member.teamId) ? 'absent' : 'elsewhere'].push({ member });
-    else if (lines.every(({ left, problem }) => left && !problem)) {
-      gone.left.push({ member, reason: lines[0].left });
+    else if (own.length > 0 && own.every(({ left, problem }) => left && !problem)) {
+      gone.left.push({ member, reason: own[0].left });
     }
   }
   return gone;
