@@ -5,6 +5,8 @@ export interface RandomCookie {
   read: (request: FastifyRequest) => string | undefined;
   /** Gives the browser a new value, random by default, and returns it. */
   renew: (reply: FastifyReply, value?: string) => string;
+  /** Gives the same value throughout a request, also to a browser that came with none. */
+  readOrRenew: (reply: FastifyReply) => string;
   clear: (reply: FastifyReply) => void;
 }
 
@@ -14,12 +16,16 @@ export function randomCookie(plainName: string, publicUrl: string): RandomCookie
   // The prefix keeps a sibling subdomain from planting a value of its own.
   const name = secure ? `__Host-${plainName}` : plainName;
   const options = { secure, httpOnly: true, sameSite: 'lax', path: '/' } as const;
+
+  function renew(reply: FastifyReply, value = randomBytes(32).toString('base64url')): string {
+    reply.setCookie(name, value, options);
+    return value;
+  }
+
   return {
     read: (request) => request.cookies[name],
-    renew(reply, value = randomBytes(32).toString('base64url')) {
-      reply.setCookie(name, value, options);
-      return value;
-    },
+    renew,
+    readOrRenew: (reply) => (reply.request.cookies[name] ||= renew(reply)),
     clear: (reply) => reply.clearCookie(name, options),
   };
 }

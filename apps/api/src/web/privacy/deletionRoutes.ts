@@ -1,6 +1,6 @@
 import cookie from '@fastify/cookie';
 import { LANGUAGES, PRIVACY_PATH, type Language } from '@fleet/domain';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import { eraseOwnAccount } from '../../account/eraseUser.ts';
 import { emailedCodePages } from '../../people/signIn/codes/emailedCodePages.ts';
 import { findSentCode } from '../../people/signIn/codes/signInCodes.ts';
@@ -29,16 +29,13 @@ function deletionPages(language: Language): Routes {
     // Erasing takes the code with it, so the second tap of a double tap finds none.
     app.addHook('preHandler', async (request, reply) => {
       if (request.routeOptions.url !== `${path}/code`) return;
-      const sent = await findSentCode(services.db, attemptIdOf(services, request, reply));
+      const sent = await findSentCode(services.db, attemptIdOf(services, reply));
       if (!sent) return reply.redirect(`${path}/closed`, 303);
     });
 
     const codePages = emailedCodePages({
       wordsFor: () => forms,
-      findAttempt: async (request, reply) => ({
-        attemptId: attemptIdOf(services, request, reply),
-        path,
-      }),
+      findAttempt: async (_request, reply) => ({ attemptId: attemptIdOf(services, reply), path }),
       finish: async (email) => `${path}/${await eraseByAddress(services, email)}`,
     });
     await app.register(codePages, { ...services, prefix: path });
@@ -51,13 +48,8 @@ function deletionPages(language: Language): Routes {
   };
 }
 
-function attemptIdOf(
-  { publicUrl }: Services,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): string {
-  const attemptCookie = randomCookie('deletion-attempt', publicUrl);
-  return `deletion ${attemptCookie.read(request) || attemptCookie.renew(reply)}`;
+function attemptIdOf({ publicUrl }: Services, reply: FastifyReply): string {
+  return `deletion ${randomCookie('deletion-attempt', publicUrl).readOrRenew(reply)}`;
 }
 
 async function eraseByAddress(

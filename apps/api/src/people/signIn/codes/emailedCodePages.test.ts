@@ -108,7 +108,10 @@ test('a code for one address does not prove the address entered after it', async
 
 test('the page is the same for an address with an account and one without', async () => {
   const withoutNames = ({ page, attempt, email }) =>
-    page.html.replaceAll(email, '').replaceAll(attempt.firstPage.url.pathname, '');
+    page.html
+      .replaceAll(email, '')
+      .replaceAll(attempt.firstPage.url.pathname, '')
+      .replace(/name="formId" value=".*?"/, '');
 
   const known = await askForCode();
   const unknown = await askForCode('stranger@elsewhere.example');

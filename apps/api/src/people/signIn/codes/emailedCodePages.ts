@@ -3,6 +3,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { emailSchema } from '../../../platform/mail/emailSchema.ts';
+import { carryOutFormsOnce } from '../../../platform/pages/carryOutFormsOnce.ts';
+import { redirectWithNotice } from '../../../platform/pages/notices.ts';
 import type { PageWords } from '../../../platform/pages/words/en.ts';
 import type { Services } from '../../../platform/services.ts';
 import { askToWait } from '../askToWait.ts';
@@ -41,8 +43,6 @@ interface Visit extends CodeAttempt {
 interface Form {
   email?: string;
   problem?: string;
-  resent?: boolean;
-  slow?: boolean;
 }
 
 const ADDRESS_PAGE = 'src/people/signIn/codes/addressPage';
@@ -50,9 +50,6 @@ const CODE_PAGE = 'src/people/signIn/codes/codePage';
 
 const addressSchema = { body: z.object({ email: z.string() }) };
 const codeSchema = { body: z.object({ code: z.string() }) };
-const codePageSchema = {
-  querystring: z.object({ resent: z.stringbool(), slow: z.stringbool() }).partial(),
-};
 
 /** The address page and the code page. Register them with a prefix, after `setUpPages`. */
 export function emailedCodePages({ wordsFor, findAttempt, finish }: CodeSignIn): Routes {
@@ -62,6 +59,12 @@ export function emailedCodePages({ wordsFor, findAttempt, finish }: CodeSignIn):
   }
 
   return async (app, services) => {
+    // For the forms that mail a code. That of the code has no `formId`: each press must `finish`.
+    carryOutFormsOnce(app, services, async (reply) => {
+      const { attemptId } = await findAttempt(reply.request, reply);
+      return attemptId;
+    });
+
     app.get('/', async (request, reply) => {
       const visit = await visitOf(request, reply);
       const sent = await findSentCode(services.db, visit.attemptId);
@@ -72,8 +75,8 @@ export function emailedCodePages({ wordsFor, findAttempt, finish }: CodeSignIn):
       submitAddress(services, await visitOf(request, reply), request.body.email),
     );
 
-    app.get('/code', { schema: codePageSchema }, async (request, reply) =>
-      showCodePage(services, await visitOf(request, reply), request.query),
+    app.get('/code', async (request, reply) =>
+      showCodePage(services, await visitOf(request, reply), {}),
     );
 
     app.post('/code', { schema: codeSchema }, async (request, reply) => {
@@ -101,9 +104,11 @@ async function submitAddress(
 
   const isResend = (await findSentCode(services.db, visit.attemptId))?.email === email;
   const outcome = await sendCode(services, visit, email);
-  if (outcome === 'under_way') return visit.reply.redirect(`${visit.path}/code?slow=true`, 303);
+  const codePath = `${visit.path}/code`;
+  const { slowNotice, resentNotice } = visit.words.code;
+  if (outcome === 'under_way') return redirectWithNotice(visit.reply, codePath, slowNotice);
   if (outcome === 'sent') {
-    return visit.reply.redirect(`${visit.path}/code${isResend ? '?resent=true' : ''}`, 303);
+    return redirectWithNotice(visit.reply, codePath, isResend ? resentNotice : null);
   }
   // After a refused resend the earlier code still works, so its page stays.
   const problem = refuseSending(visit, outcome);
@@ -155,6 +160,7 @@ async function showCodePage(
     language: words.language,
     ...words.code,
     path,
+    notice: reply.notice,
     ...code,
     ...form,
   });

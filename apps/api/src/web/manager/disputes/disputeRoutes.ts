@@ -2,6 +2,7 @@ import { decisionSchema, ERROR_STATUS } from '@fleet/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../../../platform/http/ApiError.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
+import { redirectWithNotice } from '../../../platform/pages/notices.ts';
 import { decideDispute } from '../../../trips/disputes/decideDispute.ts';
 import type { Decider } from '../../../trips/disputes/deciders.ts';
 import {
@@ -9,7 +10,6 @@ import {
   listWaitingDisputes,
 } from '../../../trips/disputes/listWaitingDisputes.ts';
 import { idInPath } from '../../office/access/guards.ts';
-import { redirectWithNotice } from '../../office/pages/notices.ts';
 import { showOfficePage } from '../../office/pages/showOfficePage.ts';
 import { companyPath } from '../../office/paths.ts';
 import { type Reader, readerFor } from '../pages/reader.ts';

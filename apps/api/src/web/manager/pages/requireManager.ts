@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import type { Account } from '../../../people/accounts.ts';
+import { carryOutFormsOnce } from '../../../platform/pages/carryOutFormsOnce.ts';
 import type { Services } from '../../../platform/services.ts';
 import { forgetAskedPage } from '../../office/access/askedPage.ts';
 import { turnAway } from '../../office/access/guards.ts';
 import { findSignedIn } from '../../office/access/sessions.ts';
-import { carryOutFormsOnce } from '../../office/pages/carryOutFormsOnce.ts';
+import { sessionCookie } from '../../office/cookies.ts';
 import { chooseLocale } from './chooseLocale.ts';
 import { type Reader, readerFor } from './reader.ts';
 
@@ -39,5 +40,5 @@ export function requireManager(app: FastifyInstance, services: Services): void {
     request.reader = readerFor(chooseLocale(reply), units, company.timeZone);
     if (administrator) request.administrator = administrator;
   });
-  carryOutFormsOnce(app, services);
+  carryOutFormsOnce(app, services, sessionCookie(services.publicUrl).readOrRenew);
 }

@@ -4,9 +4,10 @@ import { isOperator } from '../../../people/administrators.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { CompanyRow } from '../../../platform/db/tables/people.ts';
 import { ApiError } from '../../../platform/http/ApiError.ts';
+import { carryOutFormsOnce } from '../../../platform/pages/carryOutFormsOnce.ts';
 import type { Services } from '../../../platform/services.ts';
 import { countWaitingDisputes } from '../../../trips/disputes/listWaitingDisputes.ts';
-import { carryOutFormsOnce } from '../pages/carryOutFormsOnce.ts';
+import { sessionCookie } from '../cookies.ts';
 import { MANAGER_PATH, OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { forgetAskedPage, rememberAskedPage } from './askedPage.ts';
 import { findSignedIn, type SignedIn } from './sessions.ts';
@@ -50,7 +51,7 @@ export function requireSession(app: FastifyInstance, services: Services): void {
     request.administrator = signedIn.administrator;
     request.isManagerToo = signedIn.manager !== undefined;
   });
-  carryOutFormsOnce(app, services);
+  carryOutFormsOnce(app, services, sessionCookie(services.publicUrl).readOrRenew);
 }
 
 /** Lets in operators, and the company's own administrators unless it is suspended. */

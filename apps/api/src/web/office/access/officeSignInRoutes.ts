@@ -3,7 +3,6 @@ import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { wordsForBrowser } from '../../../platform/pages/words/wordsForBrowser.ts';
 import { attemptCookie } from '../cookies.ts';
-import { carryOutFormsOnce } from '../pages/carryOutFormsOnce.ts';
 import { OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { askedPageOf } from './askedPage.ts';
 import { firstPageOf } from './guards.ts';
@@ -27,11 +26,7 @@ export const officeSignInRoutes: Routes = async (app, services) => {
 
 const codePages: Routes = async (app, services) => {
   const cookie = attemptCookie(services.publicUrl);
-  const attemptIdOf = (reply: FastifyReply): string =>
-    `office ${cookie.read(reply.request) || cookie.renew(reply)}`;
-
-  // For the forms that mail a code. "Sign in" has no `formId`: each press must set the cookie.
-  carryOutFormsOnce(app, services);
+  const attemptIdOf = (reply: FastifyReply): string => `office ${cookie.readOrRenew(reply)}`;
 
   // Back, or a second press after the first has signed in, leads here.
   app.addHook('preHandler', async (request, reply) => {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/database.ts';
 import type { CompanyRow } from '../../../platform/db/tables/people.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
+import { redirectWithNotice } from '../../../platform/pages/notices.ts';
 import { operatorsOnly } from '../access/guards.ts';
 import { formSchema, type FormState } from '../pages/forms.ts';
 import {
@@ -13,7 +14,6 @@ import {
   listQuerySchema,
   readPage,
 } from '../pages/lists.ts';
-import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { COMPANIES_PATH, companyPath } from '../paths.ts';
 import { todaysZoneName } from '../timeZones.ts';

@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { idInPath, operatorsOnly, pageNotFound } from '../access/guards.ts';
 import { checkAddress, formSchema, type FormState } from '../pages/forms.ts';
-import { redirectWithNotice } from '../pages/notices.ts';
+import { redirectWithNotice } from '../../../platform/pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { companyPath, OFFICE_PATH } from '../paths.ts';
 import { readPerson } from '../people/readPeople.ts';

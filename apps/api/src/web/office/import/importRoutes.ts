@@ -6,7 +6,7 @@ import { logAccessChange } from '../../../account/accessLog.ts';
 import { listTeams } from '../../../people/teams/management.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { redirectWithNotice } from '../pages/notices.ts';
+import { redirectWithNotice } from '../../../platform/pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { COMPANY_ROUTE, peoplePath } from '../paths.ts';
 import { takenAddresses } from '../takenAddresses.ts';

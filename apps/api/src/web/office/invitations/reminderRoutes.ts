@@ -2,7 +2,7 @@ import { recordChange } from '../../../people/recordChange.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { redirectWithNotice } from '../pages/notices.ts';
+import { redirectWithNotice } from '../../../platform/pages/notices.ts';
 import { countOfPeople } from '../pages/wording.ts';
 import { peoplePath } from '../paths.ts';
 import { queueInvitations } from './queueInvitations.ts';

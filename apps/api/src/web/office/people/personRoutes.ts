@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { listTeams } from '../../../people/teams/management.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
+import { redirectWithNotice } from '../../../platform/pages/notices.ts';
 import { idInPath } from '../access/guards.ts';
 import { INVITED, inviteeSchema } from '../invitations/invitePeople.ts';
 import { formShowing, savedNotice } from '../pages/edits.ts';
 import { formSchema, type FormState } from '../pages/forms.ts';
-import { redirectWithNotice } from '../pages/notices.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { peoplePath } from '../paths.ts';
 import {

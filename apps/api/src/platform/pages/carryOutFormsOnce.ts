@@ -1,10 +1,9 @@
+import { hash } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND_MS } from '@fleet/domain';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { hashToken } from '../../../people/signIn/hashes.ts';
-import type { Services } from '../../../platform/services.ts';
-import { sessionHashOf } from '../cookies.ts';
+import type { Services } from '../services.ts';
 import { deliverNotices, redirectWithNotice } from './notices.ts';
 
 interface SentForm {
@@ -29,8 +28,15 @@ const bodySchema = z.looseObject({ formId: z.string() });
  * A double click sends a form twice, and the browser drops the first answer. So a copy waits for
  * the first, and is given its redirect and notice. A copy has the same `formId`, which is new each
  * time that a page is drawn, and the same values: Back can bring a page back to be filled in anew.
+ * Until there is a session, `sessionIdOf` gives the id of the attempt to sign in.
  */
-export function carryOutFormsOnce(app: FastifyInstance, services: Services): void {
+export function carryOutFormsOnce(
+  app: FastifyInstance,
+  services: Services,
+  sessionIdOf: (reply: FastifyReply) => string | Promise<string>,
+): void {
+  const sessionHashOf = async (reply: FastifyReply): Promise<string> =>
+    hash('sha256', await sessionIdOf(reply));
   app.decorateRequest('sentForm');
 
   app.addHook('preValidation', async (request, reply) => {
@@ -38,8 +44,8 @@ export function carryOutFormsOnce(app: FastifyInstance, services: Services): voi
     if (!body) return;
     const { formId, ...fields } = body;
     const form = {
-      sessionHash: sessionHashOf(services, request),
-      formHash: hashToken(JSON.stringify([formId, request.url, fields])),
+      sessionHash: await sessionHashOf(reply),
+      formHash: hash('sha256', JSON.stringify([formId, request.url, fields])),
     };
     while (!(await claim(services, form))) {
       const first = await services.db
@@ -62,7 +68,7 @@ export function carryOutFormsOnce(app: FastifyInstance, services: Services): voi
   });
 
   // After the hook above, so that each copy gets a ticket of its own for the notice.
-  deliverNotices(app, services);
+  deliverNotices(app, services, sessionHashOf);
 }
 
 /** False for a copy. A session's next form takes the place of its last, which it may have undone. */

@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@fleet/domain';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
-import type { Services } from '../../../platform/services.ts';
-import { sessionHashOf } from '../cookies.ts';
+import type { Services } from '../services.ts';
 
 declare module 'fastify' {
   interface FastifyReply {
@@ -26,16 +25,19 @@ export function redirectWithNotice(
 }
 
 /** An address holds only a ticket that works once, so Back, a bookmark or a link shows no notice. */
-export function deliverNotices(app: FastifyInstance, services: Services): void {
-  const { db, now, publicUrl } = services;
+export function deliverNotices(
+  app: FastifyInstance,
+  { db, now, publicUrl }: Services,
+  sessionHashOf: (reply: FastifyReply) => Promise<string>,
+): void {
   app.decorateReply('notice', null);
 
-  app.addHook('onSend', async (request, reply) => {
+  app.addHook('onSend', async (_request, reply) => {
     if (reply.statusCode !== 303 || !reply.notice) return;
     const { ticket } = await db
       .insertInto('notices')
       .values({
-        sessionHash: sessionHashOf(services, request),
+        sessionHash: await sessionHashOf(reply),
         text: reply.notice,
         expiresAt: new Date(now().getTime() + LIFE_MS),
       })
@@ -52,7 +54,7 @@ export function deliverNotices(app: FastifyInstance, services: Services): void {
     const notice = await db
       .deleteFrom('notices')
       .where('ticket', '=', ticket)
-      .where('sessionHash', '=', sessionHashOf(services, request))
+      .where('sessionHash', '=', await sessionHashOf(reply))
       .where('expiresAt', '>', now().toISOString())
       .returning('text')
       .executeTakeFirst();
