@@ -5,7 +5,10 @@ const office = await useTestOffice();
 const operator = await office.anOperator();
 
 const find = (email) => operator.post('/admin/addresses', { email });
-const release = ({ url }) => operator.post(`${url.pathname}/release`);
+const release = ({ url, html }) =>
+  operator.post(`${url.pathname}/release`, {
+    shown: html.match(/name="shown" value="(.*?)"/)?.[1],
+  });
 
 async function aCompanyThatWants({ email }) {
   const { admin, path } = await office.aCompany();
@@ -83,6 +86,26 @@ test('an old tab cannot release the address from the company that has it now', a
 
   expect((await release(oldTab)).text).toContain('nothing was changed');
   expect(await accountOf(driver)).toBeDefined();
+});
+
+test('an old tab cannot erase someone who has since moved to another address', async () => {
+  const { admin, companyId, path } = await office.aCompany();
+  const { id, email, displayName } = await office.addDriver({ companyId, onboardedAt: null });
+  const oldTab = await find(email);
+  const corrected = { displayName, email: newAddress() };
+  await admin.post(`${path}/people/${id}/details`, corrected);
+
+  expect((await release(oldTab)).text).toContain('nothing was changed');
+  expect(await accountOf(corrected)).toMatchObject({ id });
+});
+
+test('a page that warned of no erasure erases no account', async () => {
+  const { admin, companyId } = await office.aCompany();
+  const oldTab = await find(admin.email);
+  await office.addDriver({ companyId, email: admin.email });
+
+  expect((await release(oldTab)).text).toContain('nothing was changed');
+  expect(await accountOf(admin)).toBeDefined();
 });
 
 test('an operator whose driver’s account is released stays an operator', async () => {

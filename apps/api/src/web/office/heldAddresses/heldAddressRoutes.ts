@@ -1,8 +1,9 @@
 import type { FastifyReply } from 'fastify';
 import type { Routes } from '../../../platform/http/Routes.ts';
-import { idInPath, operatorsOnly, pageNotFound } from '../access/guards.ts';
-import { checkAddress, formSchema, type FormState } from '../pages/forms.ts';
 import { redirectWithNotice } from '../../../platform/pages/notices.ts';
+import { idInPath, operatorsOnly, pageNotFound } from '../access/guards.ts';
+import { formShowing } from '../pages/edits.ts';
+import { checkAddress, formSchema, type FormState } from '../pages/forms.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
 import { companyPath, OFFICE_PATH } from '../paths.ts';
 import { readPerson } from '../people/readPeople.ts';
@@ -33,16 +34,18 @@ export const heldAddressRoutes: Routes = async (app, services) => {
       title: `${holder.companyName} has this address`,
       section: 'addresses',
       holder,
+      form: formShowing(holder),
       holderPath: companyPath(companyId),
       person: personId && (await readPerson(db, { companyId, personId })),
     });
   });
 
-  app.post(`${PATH}/:holderId/release`, async (request, reply) => {
+  app.post(`${PATH}/:holderId/release`, { schema: formSchema }, async (request, reply) => {
+    const { administrator, body } = request;
     const holderId = idInPath(request, 'holderId');
-    const notice = (await releaseAddress(services, request.administrator, holderId))
+    const notice = (await releaseAddress(services, administrator, holderId, body.shown))
       ? 'The address is released. Another company can now invite it.'
-      : 'That company no longer had the address, so nothing was changed.';
+      : 'That page was out of date, so nothing was changed. Find the address again.';
     return redirectWithNotice(reply, PATH, notice);
   });
 };

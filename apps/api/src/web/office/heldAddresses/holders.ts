@@ -4,6 +4,7 @@ import { eraseUser } from '../../../account/eraseUser.ts';
 import { type Actor, recordChange } from '../../../people/recordChange.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Services } from '../../../platform/services.ts';
+import { shownOf } from '../pages/edits.ts';
 
 /** What an address is in the company that has it: one of its people, its administrator, or both. */
 interface Holder {
@@ -51,17 +52,19 @@ export async function lookUpAddress(
 }
 
 /**
- * Erases the account rather than move it, so no other company gets its trips. It takes the id that
- * was confirmed, since by now the address may be a new account's. False if that id is gone.
+ * Erases the account rather than move it, so no other company gets its trips. False if the holder
+ * is no longer as the operator was `shown`: by now the account may have another address.
  */
 export async function releaseAddress(
   { db, log, now }: Services,
   actor: Actor,
   holderId: string,
+  shown?: string,
 ): Promise<boolean> {
   const released = await db.transaction().execute(async (trx) => {
+    await trx.selectFrom('users').select('id').where('id', '=', holderId).forUpdate().execute();
     const holder = await findHolder(trx, 'id', holderId);
-    if (!holder) return undefined;
+    if (!holder || shownOf(holder) !== shown) return undefined;
     const { email, companyId, personId, administratorId } = holder;
     if (personId) await eraseUser(trx, personId, now());
     if (administratorId) {

@@ -12,8 +12,13 @@ export type Edit<Values> =
   { changes: Partial<Values>; conflict?: undefined } | { changes?: undefined; conflict: FormState };
 
 export function formShowing(stored: object): FormState {
-  const shown = Object.entries(stored).map(([name, value]) => fingerprint(name, value));
-  return { typed: { ...stored, shown: shown.join(' ') } };
+  return { typed: { ...stored, shown: shownOf(stored) } };
+}
+
+export function shownOf(stored: object): string {
+  return Object.entries(stored)
+    .map(([name, value]) => fingerprint(name, value))
+    .join(' ');
 }
 
 /** Call it with `stored` locked. A conflict is the form to show again, with the user's edits in it. */
