@@ -7,6 +7,7 @@ import { changeAddresses } from '../addresses/changeAddresses.ts';
 import { inviteAll } from '../invitations/invitePeople.ts';
 import { formatCount } from '../pages/wording.ts';
 import { saveDetails } from '../people/details.ts';
+import { countRoleChange } from '../people/placement.ts';
 import { saveStatus } from '../people/saveStatus.ts';
 import { addTeams } from '../teams/changeTeam.ts';
 import { moveToTeam } from '../teams/moveToTeam.ts';
@@ -50,6 +51,9 @@ export async function applyImport(
     ...(await saveStatus(trx, actor, companyId, leaving, 'deactivated')),
   ];
   await update(trx, updated, setting);
+  for (const { member } of updated.filter(isPromoted)) {
+    accessChanges.push(await countRoleChange(trx, member.id));
+  }
   await invite(trx, plan, setting);
 
   const notice = noticeOf({

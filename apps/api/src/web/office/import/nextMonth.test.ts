@@ -1,8 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { anImporter } from '../../../../test/staffFiles.ts';
 import { useTestOffice } from '../../../../test/useTestOffice.ts';
+import { accessChangesIn } from '../../../account/accessLog.ts';
+import { createLog } from '../../../platform/createLog.ts';
 
-const office = await useTestOffice();
+let log = '';
+const office = await useTestOffice({ log: createLog('error', { write: (line) => (log += line) }) });
 
 const EDDA = '001,Edda Voss,edda@,Leeds';
 const OTTO = '002,Otto Pike,otto@,Leeds';
@@ -80,6 +83,16 @@ describe('changes', () => {
     await importLines(`${EDDA},,Depot lead`);
 
     expect((await office.as(edda).read('/me')).role).toBe('manager');
+  });
+
+  test('of role are logged, to be repeated after a restore', async () => {
+    const { preview, confirm, edda } = await aMonthLater();
+
+    await confirm(await preview(`${EDDA},,Depot lead`), { 'title:0': 'on' });
+
+    expect(accessChangesIn(log).filter(({ id }) => id === edda.id)).toMatchObject([
+      { kind: 'manager' },
+    ]);
   });
 
   test('that someone made since the preview are not overwritten unseen', async () => {
