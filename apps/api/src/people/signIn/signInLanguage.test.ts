@@ -5,7 +5,8 @@ import { httpBrowser } from '../../../test/httpBrowser.ts';
 import { addDriver } from '../../../test/people.ts';
 import { beginSignIn } from '../../../test/signInOverHttp.ts';
 import { startHttpApi } from '../../../test/startHttpApi.ts';
-import { SIGN_IN_PATH as OFFICE_SIGN_IN_PATH } from '../../web/office/paths.ts';
+import { newAddress, officeBrowser } from '../../../test/useTestOffice.ts';
+import { addOperator } from '../../web/office/administrators/changeAdministrators.ts';
 import { ATTEMPTS_PATH } from './oauth/createProvider.ts';
 
 const database = await createTestDatabase();
@@ -62,6 +63,13 @@ test.each([`${ATTEMPTS_PATH}/gone`, SIGN_IN_PATHS.authorize])(
   },
 );
 
-test('the back office stays in English', async () => {
-  expect((await aBrowser().open(api.url + OFFICE_SIGN_IN_PATH)).html).toContain('Send code');
+test('the back office stays in English after a sign-in in French', async () => {
+  const email = newAddress();
+  await addOperator(database.db, email);
+  const browser = officeBrowser(api, { origin: api.url, 'accept-language': 'fr-FR' });
+
+  const { url, html } = await browser.signIn(email);
+
+  expect(url.pathname).toBe('/admin/companies');
+  expect(html).toContain('<html lang="en">');
 });
