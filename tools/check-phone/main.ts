@@ -15,36 +15,39 @@ import { checkLibraryCalls } from './libraryCalls.ts';
 import { PLATFORMS, type Platform } from './projectFiles.ts';
 import { REPOSITORY } from './reactNativeTools.ts';
 import { bundleRelease, checkBundleSources, compileToBytecode } from './releaseBundle.ts';
+import { checkWakeUp } from './wakeUp.ts';
 import { checkXcodeProject } from './xcodeProject.ts';
+
+type Check = () => string[] | Promise<string[]>;
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'check-phone-'));
 
-run('Xcode project', () => checkXcodeProject(REPOSITORY));
-run('Gradle project', () => checkGradleProject(REPOSITORY));
-run('iOS declarations', () => checkIosDeclarations(REPOSITORY));
-run('Android declarations', () => checkAndroidDeclarations(REPOSITORY));
-run('Languages', () => checkLanguages(REPOSITORY));
-run('Autolinking', () => checkAutolinking(REPOSITORY, readLinkedLibraries()));
-run('Android libraries', () => checkAndroidLibraries(REPOSITORY, readLinkedLibraries()));
-run('iOS libraries', () => checkIosLibraries(REPOSITORY, readLinkedLibraries()));
-run('Calls to libraries', () => checkLibraryCalls(REPOSITORY));
-run('Codegen', checkCodegen);
+await run('Xcode project', () => checkXcodeProject(REPOSITORY));
+await run('Gradle project', () => checkGradleProject(REPOSITORY));
+await run('iOS declarations', () => checkIosDeclarations(REPOSITORY));
+await run('Android declarations', () => checkAndroidDeclarations(REPOSITORY));
+await run('Languages', () => checkLanguages(REPOSITORY));
+await run('Autolinking', () => checkAutolinking(REPOSITORY, readLinkedLibraries()));
+await run('Android libraries', () => checkAndroidLibraries(REPOSITORY, readLinkedLibraries()));
+await run('iOS libraries', () => checkIosLibraries(REPOSITORY, readLinkedLibraries()));
+await run('Calls to libraries', () => checkLibraryCalls(REPOSITORY));
+await run('Codegen', checkCodegen);
 for (const platform of PLATFORMS)
-  run(`Release bundle for ${platform}`, () => checkRelease(platform));
+  await run(`Release bundle for ${platform}`, () => checkRelease(platform));
 
 rmSync(scratch, { recursive: true });
 
-function run(title: string, check: () => string[]): void {
+async function run(title: string, check: Check): Promise<void> {
   console.log(title);
-  const problems = problemsOf(check);
+  const problems = await problemsOf(check);
   for (const problem of problems) console.log(`  FAILED: ${problem}`);
   if (problems.length === 0) console.log('  ok');
   else process.exitCode = 1;
 }
 
-function problemsOf(check: () => string[]): string[] {
+async function problemsOf(check: Check): Promise<string[]> {
   try {
-    return check();
+    return await check();
   } catch (error) {
     return [String(error)];
   }
@@ -55,7 +58,7 @@ function checkCodegen(): string[] {
   return [...checkIosModule(REPOSITORY, specs), ...checkAndroidModule(REPOSITORY, specs)];
 }
 
-function checkRelease(platform: Platform): string[] {
+async function checkRelease(platform: Platform): Promise<string[]> {
   const bundleFile = path.join(scratch, `${platform}.bundle`);
   const sources = bundleRelease(platform, bundleFile);
   const bytes = compileToBytecode(bundleFile);
@@ -65,5 +68,9 @@ function checkRelease(platform: Platform): string[] {
       : `${(bytes / 1e6).toFixed(2)} MB of Hermes bytecode`;
   console.log(`  ${sources.length} modules, ${bytecode}`);
   const unwatched = platform === 'android' ? checkBundleInputs(REPOSITORY, sources) : [];
-  return [...checkBundleSources(sources), ...unwatched];
+  return [
+    ...checkBundleSources(sources),
+    ...unwatched,
+    ...(await checkWakeUp(bundleFile, sources)),
+  ];
 }

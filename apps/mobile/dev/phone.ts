@@ -1,6 +1,7 @@
 import { createReplayRecorder } from '@fleet/recorder/dev';
 import { Alert, DevSettings } from 'react-native';
 import { registerApp } from '../src/app/registerApp';
+import { phoneScreenServices } from '../src/device/phoneScreenServices';
 import { phoneServices } from '../src/device/phoneServices';
 import { BUILT_IN_DRIVES } from './builtInDrives';
 import { DEFAULT_SPEED, replay } from './replay';
@@ -12,8 +13,8 @@ const recorder = createReplayRecorder({
   now: real.clock.now,
   timeZone: real.phone.timeZone,
 });
-const services = { ...real, recorder };
-const runtime = registerApp(services);
+const services = { ...real, ...phoneScreenServices(), recorder };
+const runtime = registerApp(services, () => services);
 
 for (const { name, drive } of BUILT_IN_DRIVES) {
   DevSettings.addMenuItem(`Replay: ${name}`, () => {

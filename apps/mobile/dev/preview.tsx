@@ -13,7 +13,7 @@ const { registerApp } = await import('../src/app/registerApp');
 
 treatMouseAsFinger();
 const services = previewServices(import.meta.env.API_URL);
-const runtime = registerApp(services);
+const runtime = registerApp(services, () => services);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('app') });
 
 const panel = window.parent.document.getElementById('panel');

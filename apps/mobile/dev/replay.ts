@@ -1,8 +1,9 @@
 import { HOUR_MS, periodOfTrip, type Period, type Samples } from '@fleet/domain';
 import { shiftSamples, shiftToFreeTime } from '@fleet/drives';
 import { deliveryRound, drivePeriod, type ReplayRecorder } from '@fleet/recorder/dev';
-import type { AppServices } from '../src/app/AppServices';
 import type { Runtime } from '../src/runtime/startRuntime';
+import type { Services } from '../src/services';
+import type { ScreenServices } from '../src/ui/screenServices';
 
 /** Times faster than real time: slow enough to see the app recording. */
 export const DEFAULT_SPEED = 500;
@@ -10,7 +11,7 @@ export const DEFAULT_SPEED = 500;
 /** The app forgets a deleted trip, but the server would erase a replay of it at the same time. */
 const PLAYED_PERIODS = 'playedPeriods';
 
-export type DevServices = AppServices & { recorder: ReplayRecorder };
+export type DevServices = Services & ScreenServices & { recorder: ReplayRecorder };
 
 export interface DevApp {
   services: DevServices;

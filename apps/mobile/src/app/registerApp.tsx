@@ -1,13 +1,20 @@
 import { AppRegistry } from 'react-native';
 import { name } from '../../app.json';
 import { startRuntime, type Runtime } from '../runtime/startRuntime';
+import type { Services } from '../services';
+import type { ScreenServices } from '../ui/screenServices';
 import { App } from './App';
-import type { AppServices } from './AppServices';
 
-/** The runtime starts at once, because a launch in the background never shows a screen. */
-export function registerApp(services: AppServices): Runtime {
+/**
+ * The runtime starts at once, because a launch in the background never shows a screen. Metro loads
+ * a module at its first use, so the screens and their services wait until the app is opened.
+ */
+export function registerApp(services: Services, getScreenServices: () => ScreenServices): Runtime {
   const runtime = startRuntime(services);
-  const Root = () => <App runtime={runtime} screenServices={services} />;
-  AppRegistry.registerComponent(name, () => Root);
+  AppRegistry.registerComponent(name, () => {
+    const screenServices = getScreenServices();
+    const Root = () => <App runtime={runtime} screenServices={screenServices} />;
+    return Root;
+  });
   return runtime;
 }
