@@ -5,7 +5,7 @@ process.env.FLEET_API_URL = 'https://fleet.example';
 
 export default {
   workspaces: {
-    bench: { entry: ['phone/measureApp.tsx'] },
+    bench: { entry: ['phone/measureApp.tsx', 'phone/time*.ts'] },
     'apps/mobile': {
       entry: ['dev/phone.ts', 'dev/preview.tsx'],
       ignoreDependencies: [
