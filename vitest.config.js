@@ -7,10 +7,10 @@ export default defineConfig({
     // No test may depend on another. Try a different order with `-- --sequence.seed=N`.
     sequence: { shuffle: true, seed: 1 },
     // Long enough for a busy two-core machine. No test measures time.
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     hookTimeout: 120_000,
-    // More would use up the 100 connections that PostgreSQL allows by default.
-    maxWorkers: Math.min(4, availableParallelism()),
+    // One worker is usually waiting. Over four would use up PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(4, availableParallelism() + 1),
     projects: [
       { extends: true, test: { name: 'packages', include: ['{packages,tools}/**/*.test.ts'] } },
       { extends: true, test: { name: 'api', include: ['apps/api/**/*.test.ts'] } },

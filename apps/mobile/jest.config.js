@@ -44,8 +44,8 @@ function project(platform, testFiles) {
 module.exports = {
   // Long enough for a busy two-core machine with a cold Babel cache. No test measures time.
   testTimeout: 120_000,
-  // Each worker runs an API and a worker of its own, with their connections to PostgreSQL.
-  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
+  // One worker is usually waiting. Each has a server of its own, with connections to PostgreSQL.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism() + 1),
   // No test may depend on another. A run prints its seed, and `--seed` repeats its order.
   randomize: true,
   projects: [
