@@ -20,6 +20,8 @@ command -v java >/dev/null || kotlin_tools+=(java)
 for tool in "${kotlin_tools[@]}"; do
   add_command "$tool" <<WRAPPER
 #!/bin/sh
+# For kotlinc, whose runs are too short to repay Java's slower compiler.
+export JAVA_OPTS='-Xmx1g -XX:TieredStopAtLevel=1 -XX:+UseSerialGC'
 CONDA_PREFIX=$KOTLIN JAVA_HOME=$KOTLIN/lib/jvm exec $KOTLIN/bin/$tool "\$@"
 WRAPPER
 done
