@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Administrator } from '../src/platform/db/tables/office.ts';
 import { httpBrowser, type Page } from './httpBrowser.ts';
+import { previewFields } from './previewFields.ts';
 import type { TestBackend } from './startTestBackend.ts';
 import { useTestBackend } from './useTestBackend.ts';
 
@@ -58,14 +59,7 @@ export function officeBrowser(
   }
 
   function sendPreview(action: string, { url: { pathname }, html }: Page, changes: object) {
-    const controls = [
-      ...html.matchAll(/type="hidden" name="([^"]+)" value="([^"]*)"/g),
-      ...html.matchAll(/type="checkbox" name="([^"]+)" (checked)/g),
-      ...html.matchAll(
-        /<select [^>]*name="([^"]+)">(?:(?!<\/select>).)*value="([^"]*)" selected/gs,
-      ),
-    ];
-    const fields = Object.fromEntries(controls.map(([, name, value]) => [name, value]));
+    const fields = previewFields(html);
     return post(pathname.replace(/import.*/, `import/${action}`), { ...fields, ...changes });
   }
 
