@@ -37,7 +37,7 @@ const TOP_TO_BOTTOM = {
   'packages/analysis/src': 'scores events rides leftOut context route forces signals',
   'packages/domain': 'test src',
   'packages/domain/src':
-    'api help challenges coaching disputes fleet mileage people recording scores stats vehicles trips ' +
+    'labels api help challenges coaching disputes fleet mileage people recording scores stats vehicles trips ' +
     'chunks track samples locale text time',
   'packages/drives': 'test src',
   'packages/recorder': 'test dev simulator scenarios src',

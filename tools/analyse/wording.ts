@@ -1,17 +1,10 @@
 import type { TripAnalysis } from '@fleet/analysis';
-import { localDate, type EventType } from '@fleet/domain';
+import { LABELS, localDate } from '@fleet/domain';
 import type { AnalysedDrive } from './analyseDrive.ts';
 
 export type TripEvent = TripAnalysis['events'][number];
 
-export const EVENT_NAMES: Record<EventType, string> = {
-  harsh_brake: 'Harsh braking',
-  harsh_accel: 'Harsh acceleration',
-  harsh_turn: 'Harsh cornering',
-  speeding: 'Speeding',
-  phone_handling: 'Phone handling',
-  call: 'Call',
-};
+export const EVENT_NAMES = LABELS.en.events;
 
 export function clockTime(at: number | string, timeZone: string): string {
   return new Date(at).toLocaleTimeString('en-GB', { timeZone });

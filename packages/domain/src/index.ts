@@ -32,6 +32,7 @@ export * from './disputes/tracePanels.ts';
 export * from './export/exportPage.ts';
 export * from './fleet/fleetAverages.ts';
 export * from './help/helpRequest.ts';
+export * from './labels/labels.ts';
 export * from './locale/distanceUnits.ts';
 export * from './locale/language.ts';
 export * from './mileage/defaultPurpose.ts';

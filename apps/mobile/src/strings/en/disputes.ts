@@ -1,11 +1,7 @@
+import { LABELS } from '@fleet/domain';
+
 export const disputes = {
-  reason: {
-    avoided_hazard: 'I avoided a hazard',
-    wrong_limit: 'The speed limit is wrong',
-    passenger_had_phone: 'A passenger had the phone',
-    did_not_happen: 'It did not happen',
-    unknown: 'Another reason',
-  },
+  reason: { ...LABELS.en.disputeReasons, unknown: 'Another reason' },
   form: {
     open: 'Dispute this event',
     why: 'Why should it not count?',

@@ -1,25 +1,7 @@
+import { LABELS } from '@fleet/domain';
+
 export const driving = {
-  event: {
-    harsh_brake: 'Harsh braking',
-    harsh_accel: 'Harsh acceleration',
-    harsh_turn: 'Harsh cornering',
-    speeding: 'Speeding',
-    phone_handling: 'Phone handling',
-    call: 'Call',
-    unknown: 'Other event',
-  },
-  intensity: { low: 'Low', medium: 'Medium', high: 'High', unknown: 'Other' },
-  context: {
-    day: 'Day',
-    night: 'Night',
-    weekday: 'Weekday',
-    weekend: 'Weekend',
-    clear: 'Clear',
-    rain: 'Rain',
-    snow: 'Snow',
-    fog: 'Fog',
-    fluid: 'Fluid traffic',
-    dense: 'Dense traffic',
-    unknown: 'Other conditions',
-  },
+  event: { ...LABELS.en.events, unknown: 'Other event' },
+  intensity: { ...LABELS.en.intensities, unknown: 'Other' },
+  context: { ...LABELS.en.contexts, unknown: 'Other conditions' },
 } as const;

@@ -1,3 +1,5 @@
+import { LABELS } from '@fleet/domain';
+
 export const tripDetail = {
   title: 'Trip',
   gone: { title: 'This trip is no longer here', message: 'It has been deleted.' },
@@ -122,13 +124,7 @@ export const tripDetail = {
     duration: 'Duration',
   },
   trace: {
-    name: {
-      speed: 'Speed',
-      harsh_brake: 'Braking force',
-      harsh_accel: 'Acceleration force',
-      harsh_turn: 'Cornering force',
-      force: 'Force',
-    },
+    name: LABELS.en.tracePanels,
     limit: 'Limit {{value}}',
     threshold: 'Harsh from {{value}}',
     peak: 'Peak',

@@ -1,13 +1,8 @@
+import { LABELS } from '@fleet/domain';
 import type { Catalogue } from '../Catalogue';
 
 export const disputes: Catalogue['disputes'] = {
-  reason: {
-    avoided_hazard: 'J’ai évité un danger',
-    wrong_limit: 'La limite de vitesse est erronée',
-    passenger_had_phone: 'Un passager avait le téléphone',
-    did_not_happen: 'Cela ne s’est pas produit',
-    unknown: 'Un autre motif',
-  },
+  reason: { ...LABELS.fr.disputeReasons, unknown: 'Un autre motif' },
   form: {
     open: 'Contester cet événement',
     why: 'Pourquoi ne devrait-il pas compter\u00A0?',

@@ -1,3 +1,4 @@
+import { LABELS } from '@fleet/domain';
 import type { Catalogue } from '../Catalogue';
 
 export const tripDetail: Catalogue['tripDetail'] = {
@@ -131,13 +132,7 @@ export const tripDetail: Catalogue['tripDetail'] = {
     duration: 'Durée',
   },
   trace: {
-    name: {
-      speed: 'Vitesse',
-      harsh_brake: 'Force de freinage',
-      harsh_accel: 'Force d’accélération',
-      harsh_turn: 'Force latérale',
-      force: 'Force',
-    },
+    name: LABELS.fr.tracePanels,
     limit: 'Limite {{value}}',
     threshold: 'Brusque dès {{value}}',
     peak: 'Pic',

@@ -1,3 +1,5 @@
+import { LABELS } from '@fleet/domain';
+
 export const en = {
   title: 'Disputes',
   leadForManagers:
@@ -7,13 +9,8 @@ export const en = {
   empty: 'No disputes are waiting. When a driver disputes an event, it appears here.',
   more: (shown: number, total: number): string =>
     `These are the oldest ${shown} of ${total}. The rest appear as you decide.`,
-  reasons: {
-    avoided_hazard: 'I avoided a hazard',
-    wrong_limit: 'The speed limit is wrong',
-    passenger_had_phone: 'A passenger had the phone',
-    did_not_happen: 'It did not happen',
-  },
-  intensities: { low: 'Low', medium: 'Medium', high: 'High' },
+  reasons: LABELS.en.disputeReasons,
+  intensities: LABELS.en.intensities,
   facts: {
     time: 'Time',
     speed: 'Speed',
@@ -23,13 +20,7 @@ export const en = {
     duration: 'Duration',
   },
   trace: {
-    names: {
-      speed: 'Speed',
-      harsh_brake: 'Braking force',
-      harsh_accel: 'Acceleration force',
-      harsh_turn: 'Cornering force',
-      force: 'Force',
-    },
+    names: LABELS.en.tracePanels,
     withPeak: (name: string, peak: string): string => `${name}, peak ${peak}`,
     fromTo: (name: string, first: string, last: string): string =>
       `${name}, from ${first} to ${last}`,

@@ -1,3 +1,4 @@
+import { LABELS } from '@fleet/domain';
 import type { DisputeWords } from './en.ts';
 
 export const fr: DisputeWords = {
@@ -10,13 +11,8 @@ export const fr: DisputeWords = {
     'Aucune contestation en attente. Quand un conducteur conteste un événement, sa demande apparaît ici.',
   more: (shown, total) =>
     `Voici les ${shown} plus anciennes sur ${total}. Les autres apparaîtront au fil de vos décisions.`,
-  reasons: {
-    avoided_hazard: 'J’ai évité un danger',
-    wrong_limit: 'La limite de vitesse est erronée',
-    passenger_had_phone: 'Un passager avait le téléphone',
-    did_not_happen: 'Cela ne s’est pas produit',
-  },
-  intensities: { low: 'Faible', medium: 'Moyenne', high: 'Forte' },
+  reasons: LABELS.fr.disputeReasons,
+  intensities: LABELS.fr.intensities,
   facts: {
     time: 'Heure',
     speed: 'Vitesse',
@@ -30,13 +26,7 @@ export const fr: DisputeWords = {
     duration: 'Durée',
   },
   trace: {
-    names: {
-      speed: 'Vitesse',
-      harsh_brake: 'Force de freinage',
-      harsh_accel: 'Force d’accélération',
-      harsh_turn: 'Force latérale',
-      force: 'Force',
-    },
+    names: LABELS.fr.tracePanels,
     withPeak: (name, peak) => `${name}, pic à ${peak}`,
     fromTo: (name, first, last) => `${name}, de ${first} à ${last}`,
     notMeasured: (name) => `${name}\u00A0: non mesurée`,

@@ -1,4 +1,4 @@
-import type { DistanceUnit } from '@fleet/domain';
+import { LABELS, type DistanceUnit } from '@fleet/domain';
 
 export const en = {
   skip: 'Skip to the content',
@@ -10,14 +10,7 @@ export const en = {
   distraction: 'Distraction',
   smooth: 'Smooth distance',
   per100: (unit: DistanceUnit): string => `per 100\u00A0${unit}`,
-  events: {
-    harsh_brake: 'Harsh braking',
-    harsh_accel: 'Harsh acceleration',
-    harsh_turn: 'Harsh cornering',
-    speeding: 'Speeding',
-    phone_handling: 'Phone handling',
-    call: 'Call',
-  },
+  events: LABELS.en.events,
   focuses: {
     braking: 'Harsh braking',
     acceleration: 'Harsh acceleration',
@@ -25,18 +18,7 @@ export const en = {
     speeding: 'Speeding',
     phone: 'Phone use',
   },
-  contexts: {
-    day: 'Day',
-    night: 'Night',
-    weekday: 'Weekday',
-    weekend: 'Weekend',
-    clear: 'Clear',
-    rain: 'Rain',
-    snow: 'Snow',
-    fog: 'Fog',
-    fluid: 'Fluid traffic',
-    dense: 'Dense traffic',
-  },
+  contexts: LABELS.en.contexts,
   notFound: {
     title: 'Page not found',
     message: 'The address is wrong, or what it showed is no longer shared with you.',

@@ -1,3 +1,4 @@
+import { LABELS } from '@fleet/domain';
 import type { en } from './en.ts';
 
 export const fr: typeof en = {
@@ -10,14 +11,7 @@ export const fr: typeof en = {
   distraction: 'Distraction',
   smooth: 'Distance en souplesse',
   per100: (unit) => `aux 100\u00A0${unit}`,
-  events: {
-    harsh_brake: 'Freinage brusque',
-    harsh_accel: 'Accélération brusque',
-    harsh_turn: 'Virage brusque',
-    speeding: 'Excès de vitesse',
-    phone_handling: 'Usage du téléphone',
-    call: 'Appel',
-  },
+  events: LABELS.fr.events,
   focuses: {
     braking: 'Freinage brusque',
     acceleration: 'Accélération brusque',
@@ -25,18 +19,7 @@ export const fr: typeof en = {
     speeding: 'Excès de vitesse',
     phone: 'Usage du téléphone',
   },
-  contexts: {
-    day: 'Jour',
-    night: 'Nuit',
-    weekday: 'Semaine',
-    weekend: 'Week-end',
-    clear: 'Temps clair',
-    rain: 'Pluie',
-    snow: 'Neige',
-    fog: 'Brouillard',
-    fluid: 'Trafic fluide',
-    dense: 'Trafic dense',
-  },
+  contexts: LABELS.fr.contexts,
   notFound: {
     title: 'Page introuvable',
     message: 'L’adresse est erronée, ou son contenu n’est plus partagé avec vous.',
