@@ -1,7 +1,6 @@
 import type { TripExtent } from '@fleet/domain';
-import type { NotNull } from 'kysely';
 import { spendQuotaOnRow } from '../people/quota.ts';
-import { withUserLock, withUserLockUnlessErased } from '../people/withUserLock.ts';
+import { withUserLock } from '../people/withUserLock.ts';
 import type { Db } from '../platform/db/database.ts';
 import type { TripKey } from '../platform/db/tables/trips.ts';
 import { recountEntriesOfUser } from '../progress/challenges/recountEntries.ts';
@@ -9,8 +8,8 @@ import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
 import { knownWaypoints, readDrive } from './copies/readDrive.ts';
 import { timeTogether } from './copies/timeTogether.ts';
 import { withoutPlaces } from './copies/waypoints.ts';
-import { eraseTrip, markDeleted } from './eraseTrip.ts';
-import { holdDeletedDrive, lacksScoresToHold, type DeletedTrip } from './holdDrive.ts';
+import { eraseTrip } from './eraseTrip.ts';
+import { holdDeletedDrive, type DeletedTrip } from './holdDrive.ts';
 import { findTrip } from './readTrip.ts';
 import { recountTrips } from './recountTrip.ts';
 import { settleDrive } from './settleDrive.ts';
@@ -29,44 +28,14 @@ export function deleteTrip(
     const stored = await findTrip(trx, key);
     // Erasing what is stored is never refused. Any other id only adds rows.
     if (!stored) await spendQuotaOnRow(trx, key.userId);
-    const extent = stored ?? described;
-    if (extent) await eraseOnceScored(trx, key, extent, now);
+    const trip = stored ?? (described && asReceived(described, now));
+    if (trip) await eraseDrive(trx, { ...trip, ...key }, now);
     else await eraseTrip(trx, key);
   });
 }
 
-/** Follows each of a driver's scorings, since a deletion may have been waiting for it. */
-export async function finishDeletions(db: Db, userId: string, now: Date): Promise<void> {
-  const waiting = await db
-    .selectFrom('deletedTrips')
-    .select(['userId', 'tripId', 'waitingExtent'])
-    .where('userId', '=', userId)
-    .where('waitingExtent', 'is not', null)
-    .$narrowType<{ waitingExtent: NotNull }>()
-    .execute();
-  for (const { waitingExtent: extent, ...key } of waiting) {
-    await withUserLockUnlessErased(db, userId, (trx) => eraseOnceScored(trx, key, extent, now));
-  }
-}
-
-/** A drive whose scores are yet to come keeps its samples until a worker has analysed them. */
-async function eraseOnceScored(
-  trx: Db,
-  key: TripKey,
-  { startAt, endAt, distanceKm }: TripExtent,
-  now: Date,
-): Promise<void> {
-  const extent = { startAt, endAt, distanceKm };
-  const stored = await findTrip(trx, key);
-  const deleted = { ...key, ...extent, waypoints: [], receivedAt: now.toISOString(), ...stored };
-  const mustWait = await lacksScoresToHold(trx, deleted, now);
-  await markDeleted(trx, key);
-  await trx
-    .updateTable('deletedTrips')
-    .set({ waitingExtent: mustWait ? JSON.stringify(extent) : null })
-    .where((eb) => eb.and(key))
-    .execute();
-  if (!mustWait) await eraseDrive(trx, deleted, now);
+function asReceived(extent: TripExtent, now: Date): Omit<DeletedTrip, keyof TripKey> {
+  return { ...extent, waypoints: [], receivedAt: now.toISOString() };
 }
 
 async function eraseDrive(trx: Db, deleted: DeletedTrip, now: Date): Promise<void> {

@@ -8,6 +8,7 @@ import {
   holdInEndedChallenges,
   holdThroughDeletion,
   mayAnyYetCount,
+  notScoredYet,
 } from '../progress/challenges/holdTrips.ts';
 import { knownWaypoints, readDrive } from './copies/readDrive.ts';
 import { LEAST_STRETCH_M } from './copies/recording.ts';
@@ -15,7 +16,7 @@ import { metresOutside, periodOf } from './copies/waypoints.ts';
 import { readTrip } from './readTrip.ts';
 
 // A change to one recording can cut, erase or bring in the others of its drive. So challenges hold
-// them all, once each has its scores.
+// them all.
 
 export type DeletedTrip = TripKey & TripExtent & Pick<TripRow, 'waypoints' | 'receivedAt'>;
 
@@ -33,17 +34,12 @@ export function holdTripsInVehicle(trx: Db, { userId, id }: VehicleKey, now: Dat
   return holdInEndedChallenges(trx, { userId, tripIds }, now);
 }
 
-export async function lacksScoresToHold(trx: Db, trip: DeletedTrip, now: Date): Promise<boolean> {
-  const { rows } = await readDrive(trx, trip);
-  const isWaiting = rows.some(({ analysisStatus }) => analysisStatus === 'analysing');
-  return isWaiting && mayAnyYetCount(trx, trip.userId, [trip, ...rows], now);
-}
-
-/** Comes first in the transaction that erases a trip. */
+/** Comes first in the transaction that erases a trip. What was never scored is set aside. */
 export async function holdDeletedDrive(trx: Db, trip: DeletedTrip, now: Date): Promise<void> {
   const { userId, tripId, startAt, receivedAt } = trip;
   const drive = await readDrive(trx, trip);
   if (!(await mayAnyYetCount(trx, userId, [trip, ...drive.rows], now))) return;
+  if (drive.rows.some(isBeingScoredAgain)) throw notScoredYet();
 
   const scored = drive.trips.filter(({ row }) => row.analysisStatus === 'scored');
   await holdThroughDeletion(trx, { userId, tripIds: scored.map(({ id }) => id) });
@@ -52,4 +48,10 @@ export async function holdDeletedDrive(trx: Db, trip: DeletedTrip, now: Date): P
   const metres = metresOutside(knownWaypoints(trip), accountedFor);
   if (metres < LEAST_STRETCH_M) return;
   await holdAsSetAside(trx, { userId, tripId, startAt, receivedAt, distanceKm: metres / 1000 });
+}
+
+/** An edit has voided its scores. Deleting it now would rid an entry of scores that it had. */
+function isBeingScoredAgain({ analysisStatus, analysisVersion, waypoints }: TripRow): boolean {
+  const wasAnalysed = analysisVersion !== null || waypoints.length > 0;
+  return analysisStatus === 'analysing' && wasAnalysed;
 }

@@ -2,7 +2,6 @@ import { historyKey, type HistoryPage, type IsoDate } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
 import { disputesOfTrip, withDisputes } from '../platform/db/withDisputes.ts';
-import { isNotDeleted } from './readTrip.ts';
 import { readLatestRevision } from './readTripPage.ts';
 
 interface Range {
@@ -24,7 +23,6 @@ export async function readHistoryPage(
     .selectAll()
     .select(disputesOfTrip)
     .where('userId', '=', userId)
-    .where(isNotDeleted)
     .where('startAt', '>=', from)
     .where(sql<boolean>`(start_at, id) < (${before.startAt}, ${before.id ?? null})`)
     .orderBy('startAt', 'desc')

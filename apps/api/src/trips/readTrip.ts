@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
 import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
 import { disputesOfTrip, withDisputes, type WithDisputes } from '../platform/db/withDisputes.ts';
@@ -6,16 +5,10 @@ import { ApiError } from '../platform/http/ApiError.ts';
 
 export const tripDeleted = (): ApiError => new ApiError('trip_deleted', 'This trip was deleted');
 
-/** A condition on `trips`. A deleted trip's row stays for as long as its erasure waits for scores. */
-export const isNotDeleted = sql<boolean>`not exists (
-  select from deleted_trips
-  where (user_id, trip_id) = (trips.user_id, trips.id) and waiting_extent is not null
-)`;
-
 export async function readTrip(db: Db, key: TripKey): Promise<WithDisputes<TripRow>> {
   const trip = await findTrip(db, key);
-  if (await isTripDeleted(db, key)) throw tripDeleted();
   if (trip) return trip;
+  if (await isTripDeleted(db, key)) throw tripDeleted();
   // For a colleague's trip too: 403 would reveal that it exists.
   throw new ApiError('not_found', 'Trip not found');
 }

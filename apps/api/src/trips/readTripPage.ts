@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
 import { disputesOfTrip, withDisputes } from '../platform/db/withDisputes.ts';
 import { accountDeleted } from '../platform/http/ApiError.ts';
-import { isNotDeleted } from './readTrip.ts';
 
 /** Few enough to cross a slow network within the app's time-out. */
 export const CHANGES_PER_PAGE = 50;
@@ -18,7 +17,6 @@ export async function readTripPage(db: Db, userId: string, since: number): Promi
     .selectAll()
     .select(disputesOfTrip)
     .where('userId', '=', userId)
-    .where(isNotDeleted)
     .where((eb) => eb.between('revision', since + 1, latest))
     .orderBy('revision')
     .limit(CHANGES_PER_PAGE + 1)

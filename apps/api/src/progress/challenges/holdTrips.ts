@@ -20,6 +20,10 @@ type UnscoredTrip = Pick<
   'userId' | 'tripId' | 'startAt' | 'receivedAt' | 'distanceKm'
 >;
 
+/** The phone keeps its edit, and soon sends it again. */
+export const notScoredYet = (): ApiError =>
+  new ApiError('not_scored_yet', 'A challenge awaits this trip’s scores. Try again soon.');
+
 /** Whether the driver has entered makes no difference, since they can join at any time. */
 export async function mayAnyYetCount(
   db: Db,
@@ -71,13 +75,8 @@ export async function holdInEndedChallenges(
       )
       select from trips where (user_id, id) in (table newly_held) and status = 'analysing'
     `.execute(trx);
-    // Such a trip would count for nothing. The phone keeps its edit, and soon sends it again.
-    if (unscored.length > 0) {
-      throw new ApiError(
-        'not_scored_yet',
-        'A challenge awaits this trip’s scores. Try again soon.',
-      );
-    }
+    // Such a trip would be held as counting for nothing.
+    if (unscored.length > 0) throw notScoredYet();
   }
 }
 

@@ -4,7 +4,6 @@ import { isOperator } from '../../people/administrators.ts';
 import { isManagedBy } from '../../people/teams/management.ts';
 import { disputeDeciders } from '../../people/teams/theirManagers.ts';
 import type { Administrator } from '../../platform/db/tables/office.ts';
-import { isNotDeleted } from '../readTrip.ts';
 
 // The conditions here are on `disputes`, joined to their senders in `users`.
 
@@ -27,6 +26,6 @@ export const isWaiting = sql<boolean>`(
   disputes.status = 'waiting' and users.status = 'active' and exists (
     select from trips
     where (trips.user_id, trips.id) = (disputes.user_id, disputes.trip_id)
-      and trips.status <> 'excluded' and ${isNotDeleted}
+      and trips.status <> 'excluded'
   )
 )`;

@@ -8,7 +8,6 @@ import type { TripKey, TripRow } from '../../platform/db/tables/trips.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 import type { Services } from '../../platform/services.ts';
 import { waypointsOf } from '../copies/waypoints.ts';
-import { finishDeletions } from '../deleteTrip.ts';
 import { findTrip } from '../readTrip.ts';
 import { fillInWeather } from '../weather/fillInWeather.ts';
 import { loadSamples } from './loadSamples.ts';
@@ -25,9 +24,7 @@ const payloadSchema = z.object({ userId: z.uuid(), tripId: z.uuid() });
 
 export const scoreTrip: Task = async (services, payload, { job }) => {
   try {
-    const key = payloadSchema.parse(payload);
-    await tryScoring(services, key, job);
-    await finishDeletions(services.db, key.userId, services.now());
+    await tryScoring(services, payloadSchema.parse(payload), job);
   } catch (cause) {
     throw isDatabaseOutage(cause) ? new Error(`${OUTAGE}: ${cause.message}`, { cause }) : cause;
   }

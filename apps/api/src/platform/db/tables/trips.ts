@@ -10,7 +10,6 @@ import type {
   Traffic,
   TransitReason,
   Trip,
-  TripExtent,
   Unmeasured,
   Weather,
 } from '@fleet/domain';
@@ -107,11 +106,7 @@ export interface TripTables {
     size: ChunkSize | null;
   };
   /** Tells the user's other phones, and keeps a late upload from bringing the trip back. */
-  deletedTrips: TripKey & {
-    revision: number;
-    /** Its times and distance, while its erasure waits for the scores that challenges will keep. */
-    waitingExtent: Json<TripExtent> | null;
-  };
+  deletedTrips: TripKey & { revision: number };
   /** Keeps another phone's recording from bringing a deleted drive back. It holds no place. */
   deletedDrives: TripKey & {
     receivedAt: Instant;
