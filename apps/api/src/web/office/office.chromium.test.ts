@@ -161,7 +161,7 @@ test('a new company imports 300 people, one of them drives, and next month’s f
 });
 
 test.each([
-  ['staff.xlsx', 'CSV UTF-8', Buffer.from('PK\x03\x04')],
+  ['staff.xlsx', 'CSV UTF-8', Buffer.from('PK\x03\x04\x14\0')],
   ['huge.csv', 'larger than 5 MB', Buffer.alloc(2 * MAX_FILE_BYTES, 'a')],
 ])('%s is refused on the same form, with the words "%s"', async (name, words, content) => {
   const { page } = await anAdministrator();

@@ -11,7 +11,7 @@ const LANGUAGE_WORDS: Record<Language, RegExp> = {
 };
 
 /** One line, without the zero-width marks that come along when text is pasted into a cell. */
-export function tidy(cell = ''): string {
+export function tidy(cell: string): string {
   const text = cell
     .normalize()
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
@@ -41,7 +41,7 @@ export function readEmployeeNumber(text: string): string {
   const number = text
     .normalize('NFKC')
     .replace(/^="(.*)"$|^'/, '$1')
-    .replace(/^(\d)[.,]?(\d*)E\+?(\d+)$/i, spellOutUnlessRounded)
+    .replace(/^(\d)[.,](\d+)E\+?(\d+)$/i, spellOutUnlessRounded)
     .replace(/^([\d,. ']+)[.,]00?$/, '$1')
     .replace(/^[1-9]\d{0,2}([, ']\d{3})+$/, (grouped) => grouped.replace(/\D/g, ''));
   return /^0+$/.test(number) ? '' : number;

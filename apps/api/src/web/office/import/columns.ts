@@ -1,7 +1,6 @@
-import { tidy } from './cells.ts';
 import { type Field, isNotTheirOwn, meaningsOf } from './headings.ts';
 import { holdsMoreThan } from './names.ts';
-import { cellsOf, type Table } from './readTable.ts';
+import { cellsOf, samplesOf, type Table } from './readTable.ts';
 import { arePlainlyStatuses, meansLeft } from './statuses.ts';
 
 export type Columns = Partial<Record<Field, number>>;
@@ -12,30 +11,27 @@ interface Guess {
   rivals: Columns;
 }
 
-/** Enough to tell what a column holds. */
-const SAMPLE_ROWS = 300;
-
+const looksLikeAddress = (cell: string): boolean => cell.includes('@');
 const looksLikeDate = (cell: string): boolean => /\d\D+\d|\d{5}/.test(cell);
 
 /** A column with such a cell wins over one with a better heading. Other fields ask for any cell. */
 const IS_TELLING: Partial<Record<Field, (cell: string, heading: string) => boolean>> = {
-  email: (cell) => cell.includes('@'),
+  email: looksLikeAddress,
   fullName: (cell) => !/\d/.test(cell),
   status: meansLeft,
   leavingDate: looksLikeDate,
   startDate: looksLikeDate,
 };
 
-export function guessColumns({ header, rows }: Table): Guess {
-  const sample = { header, rows: rows.slice(0, SAMPLE_ROWS) };
-  const { columns, rivals } = byKnownHeadings(sample);
-  const hasAddresses = cellsOf(sample, columns.email).some((cell) => cell.includes('@'));
-  const email = hasAddresses ? columns.email : (columnOfAddresses(sample) ?? columns.email);
+export function guessColumns(table: Table): Guess {
+  const { columns, rivals } = byKnownHeadings(table);
+  const hasAddresses = samplesOf(table, columns.email).some(looksLikeAddress);
+  const email = hasAddresses ? columns.email : (columnOfAddresses(table) ?? columns.email);
   const status =
     columns.status ??
-    findOwnColumn(sample, (_heading, column) => arePlainlyStatuses(cellsOf(sample, column)));
+    findOwnColumn(table, (_heading, column) => arePlainlyStatuses(samplesOf(table, column)));
   const { fullName, firstName, lastName, ...others } = columns;
-  const names = nameColumns(sample, { fullName, firstName, lastName });
+  const names = nameColumns(table, { fullName, firstName, lastName });
   return { columns: { ...others, email, status, ...names }, rivals };
 }
 
@@ -45,7 +41,7 @@ function byKnownHeadings(table: Table): Guess {
       .filter(({ isWhole }) => isWhole)
       .map(({ field, rank }) => {
         const isTelling = IS_TELLING[field] ?? Boolean;
-        const tells = cellsOf(table, column).some((cell) => isTelling(cell, heading));
+        const tells = samplesOf(table, column).some((cell) => isTelling(cell, heading));
         return { field, column, rank, tells };
       }),
   );
@@ -67,7 +63,7 @@ function byKnownHeadings(table: Table): Guess {
 /** Whatever it is called. People's own addresses differ from row to row, and their managers' do not. */
 function columnOfAddresses(table: Table): number | undefined {
   return findOwnColumn(table, (_heading, column) => {
-    const addresses = new Set(cellsOf(table, column).filter((cell) => cell.includes('@')));
+    const addresses = new Set(cellsOf(table, column).filter(looksLikeAddress));
     return addresses.size > table.rows.length / 2;
   });
 }
@@ -86,7 +82,7 @@ function nameColumns(table: Table, { fullName, firstName, lastName }: Columns): 
   const part = firstName ?? lastName;
   if (part === undefined) return { fullName };
   const whole = table.rows.filter(({ cells }) =>
-    holdsMoreThan(tidy(cells[fullName]), tidy(cells[part])),
+    holdsMoreThan(cells[fullName] ?? '', cells[part] ?? ''),
   );
   if (whole.length > table.rows.length / 2) return { fullName };
   return { firstName: firstName ?? fullName, lastName: lastName ?? fullName };

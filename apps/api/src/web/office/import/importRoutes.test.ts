@@ -159,9 +159,9 @@ test('an address that was taken since the preview stops the whole import', async
 test('a file that cannot be read gets its cause on the upload form', async () => {
   const { admin, path } = await office.aCompany();
 
-  expect(await admin.upload(`${path}/import`, 'PK\x03\x04')).toMatchObject({
+  expect(await admin.upload(`${path}/import`, 'PK\x03\x04\x14\0')).toMatchObject({
     status: 400,
-    text: expect.stringMatching(/Import a CSV.*This is a workbook/),
+    text: expect.stringMatching(/Import a CSV.*If it is a workbook/),
   });
 });
 

@@ -68,6 +68,24 @@ test.each([
   expect(verdicts(heading, 'Active', status)).toEqual(['here', verdict]);
 });
 
+test('under “Active”, a database’s “t” is true, and not “terminated”', () => {
+  expect(verdicts('is_active', 't', 'f')).toEqual(['here', 'left']);
+});
+
+test.each([
+  ['01-Mar-98', 'left'],
+  ['01-Feb-27', 'here'],
+])('someone who left last November, with the start date %s, counts as %s', (start, verdict) => {
+  expect(verdicts('Start date;Leaving date', `${start};30-Nov-26`)).toEqual([verdict]);
+});
+
+test.each([
+  ['Lifecycle stage', 'Active', 'Terminated'],
+  ['Contract end date;Leaving date', '31/12/2030;', '31/12/2030;30/11/2026'],
+])('under “%s”, a leaver is found at the end of a long file', (heading, others, leaver) => {
+  expect(verdicts(heading, ...Array(1000).fill(others), leaver).at(-1)).toBe('left');
+});
+
 test('any day is among the readings of each way to write it', async () => {
   const day = fc.nat(20_000).map((days) => addDays('2000-01-01', days));
   const locale = fc.constantFrom('en-GB', 'en-US', 'fr-FR', 'fr-CA', 'de-DE');

@@ -41,9 +41,9 @@ export function matchRows(rows: StaffRow[], members: Member[]): MatchedRow[] {
 function matchByAddress(row: StaffRow, member?: Member): MatchedRow {
   if (!member) return row;
   const [known, given] = [numberKey(member.employeeNumber), numberKey(row.employeeNumber)];
-  const hasOtherNumber = known && given && known !== given;
-  const hasOtherName = row.displayName && !isSameName(member.displayName, row.displayName);
-  if (!hasOtherNumber || !hasOtherName) return { ...row, member };
+  if (!known || !given || known === given) return { ...row, member };
+  if (!row.displayName || isSameName(member.displayName, row.displayName))
+    return { ...row, member };
 
   const doubt = `${readableAddress(row.email)} belongs to ${member.displayName}, who has another employee number. If this is the same person, change the number on their page. If not, that mailbox opens their account while it is active. To free the address, change theirs, or erase them if they have left.`;
   return { ...row, member, isInDoubt: true, problem: row.problem ?? doubt };

@@ -37,6 +37,7 @@ test.each([
   ['decomposed accents', CLEAN.normalize('NFD')],
   ['title rows', `Driver e-mail list; January\nEmail:,hr@acme.example,,\n\n${CLEAN}`],
   ['empty rows', CLEAN.replaceAll('\n', '\n\n,,\n')],
+  ['a rule under the header', CLEAN.replace('\n', '\n----,-----,----\n')],
   ['empty columns', CLEAN.replaceAll('\n', ',,\n')],
   ['the header on each page', CLEAN.replace('Sam', 'Name,Email,Role\nSam')],
 ])('a file with %s reads like a clean one', (_form, content) => {
@@ -165,6 +166,7 @@ describe('rows', () => {
     ['10,742', '10742'],
     ['1.07420E+04', '10742'],
     ['LDS-7.0', 'LDS-7.0'],
+    ['5501E2', '5501E2'],
     ['N/A', ''],
   ])('the employee number %s is “%s”', (cell, employeeNumber) => {
     expect(readStaffFile(`Email;Staff no.\nsam@acme.example;${cell}`)).toMatchObject([
@@ -205,7 +207,7 @@ describe('rows', () => {
 });
 
 test.each([
-  ['an .xlsx', 'PK\x03\x04\x14\0', 'This is a workbook'],
+  ['an .xlsx', 'PK\x03\x04\x14\0', 'If it is a workbook'],
   ['a picture', '\x89PNG\r\n\0\0', 'not readable text'],
   ['an empty file', '\n', 'The file is empty'],
   ['a header alone', 'Name,Email\n', 'nobody under it'],

@@ -1,7 +1,13 @@
-import { DISPLAY_NAME_LENGTH, displayNameSchema, type IsoDate, type Language } from '@fleet/domain';
+import {
+  addDays,
+  DISPLAY_NAME_LENGTH,
+  displayNameSchema,
+  type IsoDate,
+  type Language,
+} from '@fleet/domain';
 import { EMPLOYEE_NUMBER_LENGTH } from '../invitations/invitePeople.ts';
 import { TEAM_NAME_LENGTH } from '../teams/changeTeam.ts';
-import { quote, readAddress, readEmployeeNumber, readLanguage, tidy } from './cells.ts';
+import { quote, readAddress, readEmployeeNumber, readLanguage } from './cells.ts';
 import { type Choices, isTicked } from './choices.ts';
 import { type DateOrder, dateOrderOf, readDays } from './dates.ts';
 import { type Field, putsSurnameFirst } from './headings.ts';
@@ -10,6 +16,8 @@ import { cellsOf, headingOf, type Table } from './readTable.ts';
 
 const TOO_MANY_CELLS =
   'It has more cells than the header. A cell with a separator in it needs quotes.';
+/** A start that is further ahead is one of the last century, written as 01/03/98. */
+const FURTHEST_START_DAYS = 365;
 
 /** What a line says. A text is empty where it says nothing. */
 export interface StaffRow {
@@ -35,7 +43,7 @@ export function readStaff(table: Table, choices: Choices, today: IsoDate): Staff
   const isSurnameFirst = putsSurnameFirst(headingOf(table, columns.fullName));
 
   return table.rows.map(({ line, cells, isShifted }) => {
-    const cell: Cell = (field) => tidy(cells[columns[field] ?? -1]);
+    const cell: Cell = (field) => cells[columns[field] ?? -1] ?? '';
     const row = {
       line,
       email: readAddress(cell('email')) ?? '',
@@ -79,7 +87,8 @@ function readLeaving(
 
   const starts = readDays(cell('startDate'), order) ?? [];
   const isBackAfter = (day: IsoDate): boolean =>
-    starts.length > 0 && starts.every((start) => start > day);
+    starts.length > 0 &&
+    starts.every((start) => start > day && start <= addDays(today, FURTHEST_START_DAYS));
   const past = days.filter((day) => day <= today && !isBackAfter(day));
   if (past.length === 0) return undefined;
   if (past.length === days.length) return { left: `Left on ${text}` };

@@ -8,13 +8,15 @@ import { meaningsOf } from './headings.ts';
 import { MAX_COLUMNS, MAX_HEADER_ROW, MAX_LINE_LENGTH, MAX_LINES, MAX_PEOPLE } from './limits.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-/** The first bytes of a zip (.xlsx, .ods, .numbers) and of an .xls. */
-const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
-const SAVE_AS_CSV = 'Save it as “CSV UTF-8” and send that.';
+/** Enough to tell what a column holds. */
+const MOST_SAMPLES = 100;
 
 interface Row {
   /** Where it begins in the file, from 1. */
   line: number;
+  /** Later than `line` if a quoted cell holds line breaks. */
+  lastLine: number;
+  /** As `tidy` leaves them. */
   cells: string[];
 }
 
@@ -32,33 +34,40 @@ interface Header extends Row {
 export function readTable(file: Buffer): Table {
   const lines = readLines(file);
   const header = findHeader(lines);
+  if (header.cells.filter(Boolean).length > MAX_COLUMNS) {
+    throw new FileProblem(`The file has more than ${formatCount(MAX_COLUMNS)} columns.`);
+  }
+
   const repeatsHeader = ({ cells }: Row): boolean =>
     header.cells.every((heading, index) => cells[index] === heading);
   const rows = parseRows(lines, header.line, { delimiter: header.delimiter }).filter(
     (row) => !repeatsHeader(row),
   );
-  if (header.cells.filter(Boolean).length > MAX_COLUMNS) {
-    throw new FileProblem(`The file has more than ${formatCount(MAX_COLUMNS)} columns.`);
-  }
   if (rows.length === 0) throw new FileProblem('The file has a header, but nobody under it.');
   if (rows.length > MAX_PEOPLE) throw tooMany(MAX_PEOPLE, 'people');
 
   const runaway = rows.find((row) => swallowsOtherRows(row, header, lines));
   if (runaway) throw strayQuote(runaway.line);
   return {
-    header: header.cells.slice(0, MAX_COLUMNS).map(tidy),
+    header: header.cells.slice(0, MAX_COLUMNS),
     rows: rows.map((row) => ({
       ...row,
-      isShifted: row.cells.slice(header.cells.length).some(tidy),
+      isShifted: row.cells.slice(header.cells.length).some(Boolean),
     })),
   };
 }
 
 /** A column's cells that hold anything. */
-export function cellsOf(table: Table, column: number | undefined): string[] {
+export function cellsOf({ rows }: Table, column: number | undefined): string[] {
   if (column === undefined) return [];
-  const rows = table.rows.filter(({ isShifted }) => !isShifted);
-  return rows.map(({ cells }) => tidy(cells[column])).filter(Boolean);
+  return rows
+    .filter(({ cells, isShifted }) => cells[column] && !isShifted)
+    .map(({ cells }) => cells[column]);
+}
+
+/** A column's first different values. Lists often end with their leavers, who are among them too. */
+export function samplesOf(table: Table, column: number | undefined): string[] {
+  return [...new Set(cellsOf(table, column))].slice(0, MOST_SAMPLES);
 }
 
 export function headingOf({ header }: Table, column: number | undefined): string {
@@ -66,13 +75,13 @@ export function headingOf({ header }: Table, column: number | undefined): string
 }
 
 function readLines(file: Buffer): string[] {
-  if (WORKBOOK_SIGNATURES.includes(file.toString('hex', 0, 4))) {
+  // A byte order mark overrules both. Excel's plain "CSV" is Windows-1252, and has no mark.
+  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252');
+  if (text.includes('\0')) {
     throw new FileProblem(
-      `This is a workbook, such as an .xlsx, and not a CSV file. ${SAVE_AS_CSV}`,
+      'This is not readable text. If it is a workbook, such as an .xlsx, or has another encoding, save it as “CSV UTF-8” and send that.',
     );
   }
-  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252');
-  if (text.includes('\0')) throw new FileProblem(`This file is not readable text. ${SAVE_AS_CSV}`);
   if (text.trim() === '') throw new FileProblem('The file is empty.');
 
   const lines = text.split(/\r\n?|\n/, MAX_LINES + 1);
@@ -109,9 +118,11 @@ function findHeader(lines: string[]): Header {
 function parseRows(lines: string[], firstLine: number, options: Options): Row[] {
   const rows: Row[] = [];
   let line = firstLine;
-  function keep(cells: string[]): null {
-    if (cells.some((cell) => cell.trim() !== '')) rows.push({ line, cells });
-    line += lineCount(cells);
+  function keep(record: string[]): null {
+    const cells = record.map(tidy);
+    const lastLine = line + record.join('').split('\n').length - 1;
+    if (cells.some(Boolean)) rows.push({ line, lastLine, cells });
+    line = lastLine + 1;
     return null;
   }
 
@@ -125,16 +136,11 @@ function parseRows(lines: string[], firstLine: number, options: Options): Row[] 
   return rows;
 }
 
-function lineCount(cells: string[]): number {
-  return cells.join('').split('\n').length;
-}
-
 /** A stray quote makes one cell of all up to the next quote, and the people in it would be lost. */
-function swallowsOtherRows({ line, cells }: Row, header: Header, lines: string[]): boolean {
+function swallowsOtherRows({ line, lastLine }: Row, header: Header, lines: string[]): boolean {
   const looksWhole = (text: string): boolean =>
     text.includes('@') && text.split(header.delimiter).length >= header.cells.length;
-  const ownLines = lines.slice(line - 1, line - 1 + lineCount(cells));
-  return ownLines.length > 1 && ownLines.filter(looksWhole).length > 1;
+  return lastLine > line && lines.slice(line - 1, lastLine).filter(looksWhole).length > 1;
 }
 
 function strayQuote(line: number): FileProblem {

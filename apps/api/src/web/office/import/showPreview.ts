@@ -9,9 +9,9 @@ import type { Choices, PreviewForm } from './choices.ts';
 import { type Field, FIELDS } from './headings.ts';
 import { packFile } from './packedFile.ts';
 import { fingerprintOf, type ImportPlan, isChanged, isPromoted, type Known } from './planImport.ts';
-import { cellsOf, type Table } from './readTable.ts';
+import { samplesOf, type Table } from './readTable.ts';
 
-const SAMPLES = 3;
+const SHOWN_SAMPLES = 3;
 
 const FIELD_NAMES: Record<Field, string> = {
   email: 'Work e-mail',
@@ -64,7 +64,7 @@ export function showPreview(
     fields: FIELDS.map((field) => ({
       field,
       label: FIELD_NAMES[field],
-      samples: [...new Set(cellsOf(table, choices.columns[field]))].slice(0, SAMPLES).map(quote),
+      samples: samplesOf(table, choices.columns[field]).slice(0, SHOWN_SAMPLES).map(quote),
     })),
     choices,
     ticks: form,

@@ -5,8 +5,9 @@ const LEFT =
 /** Away for a while, or yet to go. */
 const STILL_EMPLOYED =
   /\b(leave|absence|maternity|sick|notice|pending|conge|arret|maladie|preavis|prevue?)\b/;
-const YES = /^(yes|y|true|1|x|oui|o|vrai|ja)$/;
-const NO = /^(no|n|false|0|non|faux|nein)$/;
+const YES = /^(yes|y|true|1|x|oui|o|vrai|ja|wahr)$/;
+const NO = /^(no|n|false|0|non|faux|nein|falsch)$/;
+const ASKS_IF_EMPLOYED = /\b(active|actif|aktiv|enabled|employed)$/;
 
 /** Whatever their heading. Not by "Inactive", which a licence or a fuel card can be too. */
 export function arePlainlyStatuses(cells: string[]): boolean {
@@ -19,7 +20,9 @@ export function arePlainlyStatuses(cells: string[]): boolean {
 
 /** "No" means so under "Active", and "Yes" under "Leaver". */
 export function meansLeft(status: string, heading: string): boolean {
-  const words = plainWords(status);
-  const answer = LEFT.test(plainWords(heading)) ? YES : NO;
+  const [words, question] = [plainWords(status), plainWords(heading)];
+  // Under other headings, "T" is "terminated" and "F" is "full-time".
+  if (ASKS_IF_EMPLOYED.test(question) && /^[tf]$/.test(words)) return words === 'f';
+  const answer = LEFT.test(question) ? YES : NO;
   return answer.test(words) || (LEFT.test(words) && !STILL_EMPLOYED.test(words));
 }
