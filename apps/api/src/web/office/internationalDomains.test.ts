@@ -27,6 +27,12 @@ test('the invitation spells the address as its owner does', async () => {
   ]);
 });
 
+test('so does the audit log', async () => {
+  await invite('ivo@müller.example');
+
+  expect((await admin.get(`${path}/audit`)).text).toContain('Invited ivo@müller.example');
+});
+
 test('a staff file with two spellings has one person', async () => {
   const { admin, path } = await office.aCompany();
   const file = 'Email\nkim@müller.example\nkim@xn--mller-kva.example';

@@ -1,6 +1,7 @@
 import type { Db } from '../../../platform/db/database.ts';
 import type { CompanyRow } from '../../../platform/db/tables/people.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
+import { readableAddress } from '../../../platform/mail/emailSchema.ts';
 import { operatorsOnly } from '../access/guards.ts';
 import { type ListPage, listQuerySchema, readPage } from '../pages/lists.ts';
 import { showOfficePage } from '../pages/showOfficePage.ts';
@@ -60,8 +61,10 @@ async function readAuditLog(
   });
   const rows = list.rows.map(({ at, actor, action, subject, detail, companyName }) => ({
     when: clock.format(new Date(at)),
-    who: actor ?? 'An erased person',
-    what: AUDIT_ACTIONS[action].replace('{who}', () => subject ?? 'an erased person'),
+    who: readableAddress(actor ?? 'An erased person'),
+    what: AUDIT_ACTIONS[action].replace('{who}', () =>
+      readableAddress(subject ?? 'an erased person'),
+    ),
     detail,
     companyName,
   }));
