@@ -88,15 +88,22 @@ export async function liveThrough(backend, story) {
     for (const person of fleet.people) await act(backend, fleet, person, day);
     for (const { id, metric, cancelledOn } of fleet.challenges) {
       const { rows } = await manager.read(`/challenges/${id}/leaderboard`);
-      for (const { name, distanceKm } of rows) {
-        const theirs = trips.filter(({ user }) => user.displayName === name);
-        for (const trip of tripsIn(distanceKm, theirs)) trip.shown.add(metric);
-      }
+      for (const trip of await tripsBehind(backend.db, id, rows, trips)) trip.shown.add(metric);
       if (cancelledOn === day) await manager.post(`/challenges/${id}/cancel`);
     }
     if (day === story.firstClosingOn || day === LAST_DAY) await backend.closeWeeks();
   }
   return { ...fleet, trips };
+}
+
+/** Even a rank tells something of a score, so a row shows every trip that its entry counts. */
+async function tripsBehind(db, challengeId: string, rows, trips) {
+  const entries = db.selectFrom('challengeEntries').where('challengeId', '=', challengeId);
+  const listed = trips.filter(({ user }) => rows.some(({ name }) => name === user.displayName));
+  return (await entries.selectAll().execute()).flatMap(({ userId, distanceKm }) => {
+    const theirs = listed.filter(({ user }) => user.id === userId);
+    return tripsIn(distanceKm, theirs);
+  });
 }
 
 /** A trip's kilometres and minutes are a power of two, so a total tells which trips are in it. */

@@ -43,7 +43,7 @@ export const DEMO_CHALLENGES: DemoChallenge[] = [
     metric: 'distraction',
     minMiles: 25,
     rewardText: 'A £50 voucher',
-    weeks: [-1, 2],
+    weeks: [0, 3],
     madeBy: 'teamManager',
     story: 'left for the demo driver to join',
   },

@@ -5,7 +5,7 @@ import { closingLock } from './weekClosing.ts';
 
 /**
  * Whether a new entry would cover trips that are in a closed week's figures. Taking its score away
- * from those would expose the drivers who remain, so others may see only its rank.
+ * from those would expose the drivers who remain, and even its rank would bound that score.
  */
 export async function coversPooledTrips(
   trx: Db,
@@ -24,7 +24,7 @@ export async function coversPooledTrips(
   return pooled.length > 0;
 }
 
-/** For every entry that is deleted, except by erasure. */
+/** For every entry that leaves a leaderboard, except by erasure. */
 export async function rememberWithdrawals(
   trx: Db,
   entries: { userId: string; challengeId: string }[],

@@ -33,12 +33,12 @@ const standingSchema = z.object({
   qualified: z.boolean(),
   /** How much of the driver's distance they set aside by hand, from 0 to 1. */
   setAsideShare: z.number().optional(),
-  /** They joined after a week had closed, so others get no score and a distance of zero. */
-  isRankOnly: z.boolean().optional(),
 });
 export type ChallengeStanding = z.infer<typeof standingSchema>;
 
 export const challengeEntrySchema = standingSchema.extend({
+  /** It covers trips in a closed week's anonymous figures, so it is on no leaderboard. */
+  isPrivate: z.boolean().optional(),
   /** The trips that are left out because the phone could not measure what the metric needs. */
   unmeasured: z.object({ trips: z.int(), distanceKm: z.number() }).optional(),
   prize: z.enum(['claimed', 'given']).nullish(),

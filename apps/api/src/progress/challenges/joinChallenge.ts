@@ -19,15 +19,15 @@ export function joinChallenge(db: Db, caller: Caller, challengeId: string): Prom
       throw refusal('forbidden', 'not_in_team', 'This challenge is for other teams');
     }
     const driverNumber = await freeDriverNumber(trx, challenge, userId);
-    const isRankOnly = await coversPooledTrips(trx, caller.user, challenge);
+    const isPrivate = await coversPooledTrips(trx, caller.user, challenge);
     const added = await trx
       .insertInto('challengeEntries')
-      .values({ userId, challengeId, driverNumber, isRankOnly })
+      .values({ userId, challengeId, driverNumber, isPrivate })
       .onConflict((conflict) => conflict.columns(['userId', 'challengeId']).doNothing())
       .returning('userId')
       .execute();
     await recountEntry(trx, challenge, userId);
-    await addToParticipants(trx, challengeId, added.length);
+    if (!isPrivate) await addToParticipants(trx, challengeId, added.length);
   });
 }
 
@@ -42,6 +42,7 @@ export function leaveChallenge(db: Db, caller: Caller, challengeId: string): Pro
       .deleteFrom('challengeEntries')
       .where((eb) => eb.and({ userId, challengeId }))
       .execute();
+    if (challenge.entry.isPrivate) return { ...challenge, entry: null };
     await rememberWithdrawals(trx, [{ userId, challengeId }], caller.now);
     await addToParticipants(trx, challengeId, -1);
     return { ...challenge, entry: null, participants: challenge.participants - 1 };

@@ -131,7 +131,7 @@ function entryOf(user: Account): AliasableExpression<ChallengeEntry | null> {
         qualified: ref('qualified'),
         rank: eb.case().when(ref('qualified')).then(ref('rank')).end(),
         setAsideShare: ref('setAsideShare'),
-        isRankOnly: ref('isRankOnly'),
+        isPrivate: ref('isPrivate'),
         unmeasured: jsonBuildObject({
           trips: ref('unmeasuredTrips'),
           distanceKm: ref('unmeasuredKm'),

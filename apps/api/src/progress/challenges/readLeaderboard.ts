@@ -14,12 +14,9 @@ import type { UserRow } from '../../platform/db/tables/people.ts';
 import { readChallenge, type Caller } from './readChallenges.ts';
 
 /** After the ranked entries come the others, nearest to qualifying first. */
-const POSITION = sql<number>`row_number() over (
-  order by rank, case when is_rank_only then 0 else distance_km end desc, driver_number
-)`;
+const POSITION = sql<number>`row_number() over (order by rank, distance_km desc, driver_number)`;
 
 const NAMING = ['displayName', 'alias', 'leaderboardOptOut'] as const;
-const HIDDEN_FIGURES = { score: null, distanceKm: 0 };
 
 type Entrant = Required<ChallengeStanding> &
   Pick<UserRow, (typeof NAMING)[number]> & { userId: string; driverNumber: number };
@@ -82,9 +79,7 @@ function readFinalLeaders(db: Db, challengeId: string): Promise<Entrant[]> {
 }
 
 function toRow(entrant: Entrant, { user }: Caller, language: Language): Required<LeaderboardRow> {
-  const { rank, qualified, setAsideShare, isRankOnly } = entrant;
-  const isMe = entrant.userId === user.id;
-  const { score, distanceKm } = isRankOnly && !isMe ? HIDDEN_FIGURES : entrant;
+  const { userId, rank, qualified, score, distanceKm, setAsideShare } = entrant;
   const name = leaderboardName(entrant, language);
-  return { name, isMe, rank, qualified, score, distanceKm, setAsideShare, isRankOnly };
+  return { name, isMe: userId === user.id, rank, qualified, score, distanceKm, setAsideShare };
 }

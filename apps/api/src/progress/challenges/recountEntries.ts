@@ -68,7 +68,7 @@ function recount(
 ): UpdateQueryBuilder<Tables, 'challengeEntries', 'challengeEntries', UpdateResult> {
   const { id, minDistanceKm, maxSetAsideShare } = challenge;
   const columns = sql`score, distance_km, set_aside_share, unmeasured_trips, unmeasured_km`;
-  const isQualified = sql`score is not null
+  const isQualified = sql`not is_private and score is not null
     and distance_km >= ${minDistanceKm} and set_aside_share <= ${maxSetAsideShare ?? 1}`;
   return trx
     .updateTable('challengeEntries')

@@ -66,7 +66,7 @@ describe('deleting a trip', () => {
     expect(await entrant(/Safety 2.0/)).toBeOnTheScreen();
   });
 
-  test('that awaits its scores leaves them to the entry', async () => {
+  test('that awaits its scores erases it, and has it set aside', async () => {
     const { driver, addChallenge } = await aFleet();
     await enter(driver, await addChallenge());
     await backend.sendDrive(driver, aShortDrive());
@@ -76,8 +76,8 @@ describe('deleting a trip', () => {
     await deleteTrip(dialogs, phone);
     await openLeaderboard();
 
-    expect(await entrant(/Safety 10.0/)).toBeOnTheScreen();
-    expect(await phone.tripStatuses()).toEqual([]);
+    expect(await entrant(/100% set aside/)).toBeOnTheScreen();
+    expect(await tripsOnServer(driver)).toEqual([]);
   });
 
   test('whose scores a restore then loses has it set aside', async () => {
@@ -162,6 +162,19 @@ describe('an entry', () => {
     await openChallenges(driver);
     await press(CARD);
   }
+
+  test('made after its trips went into the fleet’s figures is told why it has no rank', async () => {
+    const { driver, addChallenge } = await aFleet();
+    await addChallenge();
+    const { weekStart, startAt: lastTripAt } = await backend.addScoredTrip(driver);
+    const pooled = { userId: driver.id, weekStart, lastTripAt };
+    await backend.db.insertInto('pooledWeeks').values(pooled).execute();
+    await openChallenges(driver);
+
+    await press(/^Join challenge/);
+
+    expect(await screen.findByText(/^Not ranked: you joined late/)).toBeOnTheScreen();
+  });
 
   test('just over the limit on distance set aside is told why it has no rank', async () => {
     const marked = { distanceKm: 20.3, excludedReason: 'passenger' };

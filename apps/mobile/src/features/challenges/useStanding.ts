@@ -31,6 +31,7 @@ export function useStanding(challenge: Challenge): Standing | null {
     });
     return { sentence };
   }
+  if (entry.isPrivate) return { sentence: t('challenges.standing.private') };
   if (isOverLimit(entry, challenge)) {
     const [share, limit] = [entry.setAsideShare ?? 0, challenge.maxSetAsideShare ?? 1];
     const shares = { share: figures.percent(share, [limit]), limit: format.percent(limit) };

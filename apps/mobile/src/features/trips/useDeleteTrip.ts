@@ -11,8 +11,7 @@ export function useDeleteTrip(tripId: string, onDeleted?: () => void): Action<[]
   return useAction(async () => {
     const question = t('trips.confirmDelete', { returnObjects: true });
     const trip = await account.db.trips.find(tripId);
-    const staysUnscored = trip && (trip.upload !== 'done' || trip.status === 'failed');
-    const inChallenges = t(`challenges.deletingTrip.${staysUnscored ? 'unscored' : 'scored'}`);
+    const inChallenges = t(`challenges.deletingTrip.${trip?.details ? 'scored' : 'unscored'}`);
     const message = [question.message, inChallenges, t('trips.deletesCopies')].join('\n\n');
     if (!(await confirm({ ...question, message }))) return;
     await account.edit({ type: 'deleteTrip', tripId });

@@ -52,8 +52,9 @@ export const challenges = {
     needsTrip: 'Your first scored trip gives you a rank',
     missed: 'You did not drive far enough for a rank',
     overLimit: 'Not ranked: you set aside {{share}} of your distance, and the limit is {{limit}}.',
-    rankOnly:
-      'You joined after a week had closed, so others see your rank but not your score or distance. That keeps your colleagues anonymous.',
+    private: 'Not ranked: you joined late, so only you see your entry.',
+    whyPrivate:
+      'Some of your trips were already in the fleet’s anonymous figures. Showing your result could reveal your colleagues’.',
   },
   unmeasured: {
     title_one: '1 trip left out ({{distance}})',
@@ -89,7 +90,7 @@ export const challenges = {
     scored:
       'Deleting a trip never helps in a challenge. Its date, distance and scores stay for about a day, or until the challenges that cover it are final.',
     unscored:
-      'It has no scores yet, so challenges count it as set aside, like “not a driver”. Its date and distance stay until they are final.',
+      'Unless it is scored first, challenges count it as set aside, like “not a driver”. Its date, distance and any scores stay until they are final.',
   },
   detail: {
     title: 'Challenge',
@@ -112,6 +113,9 @@ export const challenges = {
     minDistance: 'Drive at least {{distance}}',
     anyDistance: 'Any distance qualifies',
     qualifying: 'Only scored trips that you drove count.',
+    joinEarly: 'Join early to be ranked',
+    joiningLate:
+      'Each week closes three days after its end. If you drove in one that has closed, your entry may be private, with no rank or prize.',
     anySetAside: 'No limit on “not a driver”',
     maxSetAside: 'Set aside at most {{limit}} as “not a driver”',
     settingAside:
@@ -127,7 +131,6 @@ export const challenges = {
     me: '{{name}} (you)',
     tooShort: '{{distance}} of {{needed}}, not qualified',
     noTrip: 'No trip counted',
-    joinedLate: 'Joined late',
     exactScore: 'Score {{score}}',
     setAside: '{{share}} set aside',
     overLimit: '{{share}} set aside, over the limit',
@@ -143,7 +146,7 @@ export const challenges = {
       question: {
         title: 'Leave this challenge?',
         message:
-          'You come off its leaderboard. If you join again before it ends, all your trips count again.',
+          'You come off its leaderboard. If you join again, all your trips count again, but after a week has closed you may not be ranked.',
         confirmLabel: 'Leave',
       },
     },

@@ -54,8 +54,9 @@ export const challenges: Catalogue['challenges'] = {
     missed: 'Votre distance n’a pas suffi pour entrer au classement',
     overLimit:
       'Hors classement\u00A0: vous avez écarté {{share}} de votre distance, et la limite est de {{limit}}.',
-    rankOnly:
-      'Vous avez rejoint le défi après la clôture d’une semaine\u00A0: les autres voient votre place, mais ni votre note ni votre distance. Vos collègues restent ainsi anonymes.',
+    private: 'Hors classement\u00A0: après une inscription tardive, votre résultat reste privé.',
+    whyPrivate:
+      'Certains de vos trajets figuraient déjà dans les chiffres anonymes de la flotte. Afficher votre résultat pourrait révéler ceux de vos collègues.',
   },
   unmeasured: {
     title_one: '1\u00A0trajet non compté ({{distance}})',
@@ -91,7 +92,7 @@ export const challenges: Catalogue['challenges'] = {
     scored:
       'Supprimer un trajet n’améliore jamais un résultat de défi. Sa date, sa distance et ses notes restent environ un jour, ou jusqu’aux résultats définitifs des défis qui le couvrent.',
     unscored:
-      'Comme il n’a pas encore de notes, les défis le comptent dans votre distance écartée. Sa date et sa distance restent jusqu’à leurs résultats définitifs.',
+      'S’il n’est pas noté d’ici là, les défis le comptent dans votre distance écartée. Sa date, sa distance et ses éventuelles notes restent jusqu’à leurs résultats définitifs.',
   },
   detail: {
     title: 'Défi',
@@ -115,6 +116,9 @@ export const challenges: Catalogue['challenges'] = {
     minDistance: 'Parcourez au moins {{distance}}',
     anyDistance: 'Aucune distance minimale',
     qualifying: 'Seuls comptent les trajets notés où vous étiez au volant.',
+    joinEarly: 'Inscrivez-vous tôt pour entrer au classement',
+    joiningLate:
+      'Chaque semaine est close trois jours après sa fin. Si vous avez conduit pendant une semaine close, votre résultat peut rester privé, sans place ni prix.',
     anySetAside: 'Aucune limite de distance écartée',
     maxSetAside: 'Écartez au plus {{limit}} de votre distance',
     settingAside:
@@ -131,7 +135,6 @@ export const challenges: Catalogue['challenges'] = {
     me: '{{name}} (vous)',
     tooShort: '{{distance}} sur {{needed}}, hors classement',
     noTrip: 'Aucun trajet compté',
-    joinedLate: 'Inscription tardive',
     exactScore: 'Note de {{score}}',
     setAside: '{{share}} écartés',
     overLimit: '{{share}} écartés, limite dépassée',
@@ -148,7 +151,7 @@ export const challenges: Catalogue['challenges'] = {
       question: {
         title: 'Quitter ce défi\u00A0?',
         message:
-          'Vous sortirez du classement. Si vous revenez avant la fin, tous vos trajets compteront à nouveau.',
+          'Vous sortirez du classement. Si vous revenez, tous vos trajets compteront à nouveau, mais après la clôture d’une semaine vous pourriez rester hors classement.',
         confirmLabel: 'Quitter',
       },
     },

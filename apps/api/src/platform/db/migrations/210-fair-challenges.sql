@@ -12,7 +12,7 @@ create index on challenges (company_id) where not is_final;
 
 alter table challenge_entries rename final_rank to rank;
 alter table challenge_entries
-  add is_rank_only boolean not null default false,
+  add is_private boolean not null default false,
   add set_aside_share double precision not null default 0,
   add unmeasured_trips integer not null default 0,
   add unmeasured_km double precision not null default 0;
@@ -37,11 +37,12 @@ from challenges where challenges.id = challenge_id and not is_final;
 create view challenge_standings as
   select
     user_id, challenge_id, driver_number, score, distance_km, set_aside_share, qualified,
-    is_rank_only, rank as stored_rank,
+    rank as stored_rank,
     case when is_final then rank when qualified then rank() over best_first end as rank
   from challenge_entries join challenges on challenges.id = challenge_id
-  -- Until the results are final, someone who has left the company takes no place in them.
-  where is_final or user_id not in (select id from users where status = 'deactivated')
+  where not is_private
+    -- Until the results are final, someone who has left the company takes no place in them.
+    and (is_final or user_id not in (select id from users where status = 'deactivated'))
   window best_first as (
     partition by challenge_id order by qualified desc, score desc, distance_km desc
   );

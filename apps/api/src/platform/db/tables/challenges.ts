@@ -30,8 +30,8 @@ export interface ChallengeTables {
     userId: string;
     challengeId: string;
     driverNumber: number;
-    /** Others see no score or distance. See `coversPooledTrips`. */
-    isRankOnly: Generated<boolean>;
+    /** Only its driver sees it, and it never qualifies. See `coversPooledTrips`. */
+    isPrivate: Generated<boolean>;
     score: number | null;
     distanceKm: Generated<number>;
     setAsideShare: Generated<number>;
@@ -41,7 +41,7 @@ export interface ChallengeTables {
     /** As `storeRanks` last found it. */
     rank: number | null;
   };
-  /** A view of the entries, each with its rank at this moment. */
+  /** A view of the entries that others may see, each with its rank at this moment. */
   challengeStandings: Required<ChallengeStanding> & {
     userId: string;
     challengeId: string;

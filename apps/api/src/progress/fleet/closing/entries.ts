@@ -5,11 +5,10 @@ import type { ChallengeRow } from '../../../platform/db/tables/challenges.ts';
 import type { TripRow } from '../../../platform/db/tables/trips.ts';
 import { DAYS_AROUND_CHALLENGE } from '../topicNames.ts';
 
-/** An entry that a driver has, or once had. One who left and came back has both. */
+/** An entry that is on a leaderboard, or once was. One who left and came back has both. */
 export interface Entry extends Pick<ChallengeRow, 'metric' | 'state' | 'startsAt' | 'endsAt'> {
   userId: string;
   challengeId: string;
-  isRankOnly: boolean;
   withdrawnAt: string | null;
 }
 
@@ -21,13 +20,13 @@ export async function readEntries(db: Db, companyId: string, weekStart: IsoDate)
   const from = addDays(weekStart, -DAYS_AROUND_CHALLENGE - 1);
   const until = addDays(weekStart, 7 + DAYS_AROUND_CHALLENGE + 1);
   const { rows } = await sql<Entry>`
-    select user_id, challenge_id, is_rank_only, withdrawn_at, metric, state, starts_at, ends_at
+    select user_id, challenge_id, withdrawn_at, metric, state, starts_at, ends_at
     from challenges, lateral (
-      select user_id, challenge_id, is_rank_only, null as withdrawn_at
+      select user_id, challenge_id, null as withdrawn_at
       from challenge_entries
-      where challenge_id = challenges.id
+      where challenge_id = challenges.id and not is_private
       union all
-      select user_id, challenge_id, false, withdrawn_at
+      select user_id, challenge_id, withdrawn_at
       from withdrawn_entries
       where challenge_id = challenges.id
     ) as entry
@@ -57,6 +56,5 @@ function wasOpen(entry: Entry, at: string): boolean {
  */
 export function whatIsShown(entries: Entry[]): string | null {
   if (entries.some(({ withdrawnAt }) => withdrawnAt !== null)) return null;
-  const kinds = entries.map(({ isRankOnly, metric }) => (isRankOnly ? 'rank' : metric));
-  return [...new Set(kinds)].sort().join();
+  return [...new Set(entries.map(({ metric }) => metric))].sort().join();
 }

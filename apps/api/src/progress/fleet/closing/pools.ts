@@ -8,7 +8,7 @@ import { FLEET_MIN_DRIVERS } from '@fleet/domain';
 export interface Member {
   driver: { id: string; teamId: string | null };
   /**
-   * What leaderboards have shown of it, such as "safety" or "rank,smooth". Empty for nothing, and
+   * What leaderboards have shown of it, such as "safety" or "safety,smooth". Empty for nothing, and
    * null if it may be in no pool.
    */
   shown: string | null;

@@ -90,7 +90,7 @@ function resultsTable({ results }: Report, { words, format }: Style): Table {
         numberCell(place.rank),
         place.name,
         numberCell(place.score, place.decimals),
-        numberCell(place.isRankOnly ? null : place.distanceKm / KM_PER_UNIT[format.unit]),
+        numberCell(place.distanceKm / KM_PER_UNIT[format.unit]),
       ]),
     ),
   };

@@ -23,12 +23,11 @@ export function EntrantRow(entrant: Entrant): ReactNode {
   const result = { metric: challenge.metric, score, rivals: scoresOf(rivals) };
   const percentage = usePercentage(result);
 
-  const showsResult = isMe || !row.isRankOnly;
   const label = metricName(t, challenge.metric);
   const spokenResult = percentage ? `${label} ${percentage}` : spokenScore(label, score);
   const name = isMe ? t('challenges.leaderboard.me', { name: row.name }) : row.name;
   const place = rank !== null && t('challenges.standing.place', { count: rank, ordinal: true });
-  const spoken = [place, name, showsResult && spokenResult, ...facts];
+  const spoken = [place, name, spokenResult, ...facts];
   return (
     <View style={isMe && styles.mine}>
       <ValueRow
@@ -38,7 +37,7 @@ export function EntrantRow(entrant: Entrant): ReactNode {
         title={name}
         detail={facts.join('\n')}
       >
-        {showsResult && <MetricBadge {...result} />}
+        <MetricBadge {...result} />
       </ValueRow>
     </View>
   );

@@ -69,9 +69,9 @@ function Entrants({ board, challenge }: { board: Board; challenge: Challenge }):
 }
 
 function rivalsOf(row: LeaderboardRow, rows: LeaderboardRow[]): LeaderboardRow[] {
-  const compared = rows.filter(({ rank, score }) => rank !== null && score !== null);
-  const place = compared.indexOf(row);
-  return place < 0 ? [] : compared.filter((_rival, index) => Math.abs(index - place) === 1);
+  const ranked = rows.filter(({ rank }) => rank !== null);
+  const place = ranked.indexOf(row);
+  return place < 0 ? [] : ranked.filter((_rival, index) => Math.abs(index - place) === 1);
 }
 
 function Note({ text }: { text: string }): ReactNode {

@@ -1,5 +1,6 @@
 import { CHALLENGE_METRICS, LATE_MARK_HOURS, LATE_UPLOAD_HOURS } from '@fleet/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Route from 'lucide-react-native/icons/route';
 import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -12,6 +13,7 @@ import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { useFormat } from '../../../ui/useFormat';
+import { isOpenToJoin } from '../isOpenToJoin';
 
 export function Rules({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +45,13 @@ export function Rules({ challenge }: { challenge: Challenge }): ReactNode {
           title={format.dateRange(startDate, endDate)}
           detail={t('challenges.rules.period', { hours: LATE_UPLOAD_HOURS })}
         />
+        {isOpenToJoin(challenge) && (
+          <ListRow
+            leading={<Icon icon={Hourglass} size={24} />}
+            title={t('challenges.rules.joinEarly')}
+            detail={t('challenges.rules.joiningLate')}
+          />
+        )}
         <ListRow
           leading={<Icon icon={Scale} size={24} />}
           title={setAsideRule}

@@ -26,7 +26,7 @@ export function StandingCard({ challenge }: { challenge: Challenge }): ReactNode
   return (
     <Section
       title={t('challenges.standing.title')}
-      footnote={entry.isRankOnly ? t('challenges.standing.rankOnly') : undefined}
+      footnote={entry.isPrivate ? t('challenges.standing.whyPrivate') : undefined}
     >
       <Card testID="standing">
         {score !== null && (

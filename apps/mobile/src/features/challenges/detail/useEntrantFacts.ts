@@ -19,7 +19,6 @@ export function useEntrantFacts({ challenge, row, rivals }: Entrant): string[] {
   const { score, distanceKm, setAsideShare = 0 } = row;
 
   function distance(): string {
-    if (row.isRankOnly && !row.isMe) return t('challenges.leaderboard.joinedLate');
     if (distanceKm < minDistanceKm) {
       return t('challenges.leaderboard.tooShort', {
         distance: figures.distance(distanceKm, [minDistanceKm]),

@@ -157,7 +157,6 @@ export const en = {
     score: 'Score',
     distance: 'Distance',
     setAside: (share: string): string => `${share} set aside`,
-    joinedLate: 'Joined late',
     nobodyRanked: 'Nobody qualified.',
     prize: 'Prize',
     claimed: (name: string): string => `${name} has claimed the prize.`,

@@ -154,7 +154,6 @@ export const fr: ReportWords = {
     score: 'Note',
     distance: 'Distance',
     setAside: (share) => `${share} écartés`,
-    joinedLate: 'Inscription tardive',
     nobodyRanked: 'Personne ne s’est qualifié.',
     prize: 'Récompense',
     claimed: (name) => `${name} a réclamé la récompense.`,
