@@ -15,7 +15,7 @@ import { providerRoutes } from './oauth/providerRoutes.ts';
 
 /** The phone app's hosted sign-in. */
 export const signInRoutes: Routes = async (app, services) => {
-  await setUpPages(app, redirectUrls(services), wordsForBrowser);
+  await setUpPages(app, redirectUrls(services));
   const provider = createProvider(app, services);
   await app.register(providerRoutes(provider), services);
   await app.register(attemptPages(provider), services);

@@ -1,15 +1,15 @@
-import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
 import view from '@fastify/view';
 import { ERROR_STATUS } from '@fleet/domain';
 import { Eta } from 'eta';
-import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../http/ApiError.ts';
 import { readableAddress } from '../mail/emailSchema.ts';
 import { failurePage } from './failurePage.ts';
-import { en, type PageWords } from './words/en.ts';
+import type { PageWords } from './words/en.ts';
+import { wordsForBrowser } from './words/wordsForBrowser.ts';
 
 /** A template is named by its path from here. It reads its values as `it`, and `<%= %>` escapes. */
 const API_FOLDER = join(import.meta.dirname, '../../..');
@@ -21,7 +21,6 @@ const API_FOLDER = join(import.meta.dirname, '../../..');
 export async function setUpPages(
   app: FastifyInstance,
   formRedirectUrls: string[] = [],
-  wordsFor: (request: IncomingMessage) => PageWords = () => en,
 ): Promise<void> {
   await app.register(view, {
     engine: { eta: new Eta() },
@@ -47,9 +46,7 @@ export async function setUpPages(
     referrerPolicy: { policy: 'same-origin' },
   });
   await app.register(formBody);
-  app.setErrorHandler((error: FastifyError, request, reply) =>
-    showError(error, reply, wordsFor(request.raw)),
-  );
+  app.setErrorHandler(showError);
   app.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, hide: true };
   });
@@ -61,7 +58,12 @@ function policySource(url: string): string {
   return origin === 'null' ? protocol : origin;
 }
 
-function showError(error: FastifyError, reply: FastifyReply, words: PageWords): Promise<string> {
+function showError(
+  error: FastifyError,
+  { raw }: FastifyRequest,
+  reply: FastifyReply,
+): Promise<string> {
+  const words = wordsForBrowser(raw);
   const { status, message } = explain(error, words);
   if (status >= 500) reply.log.error({ err: error }, 'Page failed');
   reply.code(status).type('text/html; charset=utf-8');

@@ -16,7 +16,7 @@ export const unknownRoutes: Routes = async (app) => {
       const { language, notFound } = wordsForBrowser(raw);
       return reply
         .code(404)
-        .viewAsync('src/platform/pages/notFoundPage', { language, ...notFound });
+        .viewAsync('src/platform/pages/messagePage', { language, buttonPath: '/', ...notFound });
     });
   });
 };

@@ -3,8 +3,7 @@ import type { Routes } from '../../platform/http/Routes.ts';
 import { refuseCrossSiteForms } from '../../platform/pages/refuseCrossSiteForms.ts';
 import { serveAssets } from '../../platform/pages/serveAssets.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
-import { wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
-import { pageNotFound, requireCompany, requireSession } from '../office/access/guards.ts';
+import { pageNotFound, requireCompany, requireRole } from '../office/access/guards.ts';
 import { showRefusal } from '../office/pages/showRefusal.ts';
 import { MANAGER_PATH } from '../office/paths.ts';
 import { administratorDisputeRoutes, managerDisputeRoutes } from './disputes/disputeRoutes.ts';
@@ -18,7 +17,7 @@ import { weeklyMailRoutes } from './weeklyMail/weeklyMailRoutes.ts';
 
 /** A manager's pages. They sign in and out through the back office's. */
 export const managerRoutes: Routes = async (app, services) => {
-  await setUpPages(app, [], wordsForBrowser);
+  await setUpPages(app);
   await serveAssets(app, '/assets/manager', new URL('pages/assets', import.meta.url));
   await app.register(stopRoutes, services);
   await app.register(cookieRoutes, services);
@@ -45,7 +44,7 @@ const signedInRoutes: Routes = async (app, services) => {
 
 /** The one page that the back office borrows, behind its own guards. */
 const administratorRoutes: Routes = async (app, services) => {
-  requireSession(app, services);
+  requireRole(app, services, 'administrator');
   requireCompany(app, services);
   app.setErrorHandler(showRefusal);
   await app.register(administratorDisputeRoutes, services);

@@ -3,7 +3,7 @@ import type { Routes } from '../../platform/http/Routes.ts';
 import { refuseCrossSiteForms } from '../../platform/pages/refuseCrossSiteForms.ts';
 import { serveAssets } from '../../platform/pages/serveAssets.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
-import { pageNotFound, requireCompany, requireSession } from './access/guards.ts';
+import { pageNotFound, requireCompany, requireRole } from './access/guards.ts';
 import { officeSignInRoutes } from './access/officeSignInRoutes.ts';
 import { newAddressRoutes } from './addresses/newAddressRoutes.ts';
 import { administratorRoutes } from './administrators/administratorRoutes.ts';
@@ -31,7 +31,7 @@ export const officeRoutes: Routes = async (app, services) => {
 };
 
 const signedInRoutes: Routes = async (app, services) => {
-  requireSession(app, services);
+  requireRole(app, services, 'administrator');
   app.setErrorHandler(showRefusal);
   app.get(OFFICE_PATH, async ({ administrator: { companyId } }, reply) =>
     reply.redirect(companyId ? peoplePath(companyId) : COMPANIES_PATH, 303),

@@ -42,7 +42,7 @@ function deletionPages(language: Language): Routes {
 
     for (const [outcome, words] of Object.entries(outcomes)) {
       app.get(`${path}/${outcome}`, (_request, reply) =>
-        reply.viewAsync('src/web/privacy/outcomePage', { language, path, ...words }),
+        reply.viewAsync('src/platform/pages/messagePage', { language, buttonPath: path, ...words }),
       );
     }
   };

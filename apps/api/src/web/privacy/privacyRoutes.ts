@@ -2,7 +2,6 @@ import { FLEET_MIN_DRIVERS, PRIVACY_PATH } from '@fleet/domain';
 import type { Routes } from '../../platform/http/Routes.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
 import { pageLanguage } from '../../platform/pages/words/pageLanguage.ts';
-import { wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
 import type { Services } from '../../platform/services.ts';
 import { deletionPath, deletionRoutes } from './deletionRoutes.ts';
 import type { ServerFacts } from './words/en.ts';
@@ -10,7 +9,7 @@ import { PRIVACY_WORDS } from './words/privacyWords.ts';
 
 /** For anyone, with no sign-in. The page is docs/privacy.md in a driver's words: change the two together. */
 export const privacyRoutes: Routes = async (app, services) => {
-  await setUpPages(app, [], wordsForBrowser);
+  await setUpPages(app);
   await app.register(deletionRoutes, services);
 
   app.get(PRIVACY_PATH, async (request, reply) => {

@@ -4,13 +4,12 @@ import type { Routes } from '../../platform/http/Routes.ts';
 import { serveAssets } from '../../platform/pages/serveAssets.ts';
 import { setUpPages } from '../../platform/pages/setUpPages.ts';
 import { pageLanguage } from '../../platform/pages/words/pageLanguage.ts';
-import { wordsForBrowser } from '../../platform/pages/words/wordsForBrowser.ts';
 import { storeLinks } from './storeLinks.ts';
 import { WELCOME_WORDS } from './words/welcomeWords.ts';
 
 /** The public page to which invitations lead. Printed, it is a poster. */
 export const welcomeRoutes: Routes = async (app, services) => {
-  await setUpPages(app, [], wordsForBrowser);
+  await setUpPages(app);
   await serveAssets(app, '/assets/welcome', new URL('assets', import.meta.url));
   const qrCode = await QRCode.toString(`${services.publicUrl}/`, { type: 'svg' });
 

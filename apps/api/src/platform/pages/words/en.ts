@@ -38,13 +38,14 @@ export const en = {
   officeTitle: 'Reports and back office',
   noAccess: {
     title: 'This address has no access',
-    lead: 'These pages are for the managers and administrators of an active company. Drivers sign in from the app. If you should have access, ask your administrator.',
-    again: 'Use another address',
+    message:
+      'These pages are for the managers and administrators of an active company. Drivers sign in from the app. If you should have access, ask your administrator.',
+    button: 'Use another address',
   },
   notFound: {
     title: 'Page not found',
-    lead: 'Nothing is at this address. Check that it was typed or copied whole.',
-    home: 'Go to the home page',
+    message: 'Nothing is at this address. Check that it was typed or copied whole.',
+    button: 'Go to the home page',
   },
   failure: {
     title: 'That did not work',

@@ -41,13 +41,14 @@ export const fr: PageWords = {
   officeTitle: 'Rapports et administration',
   noAccess: {
     title: 'Cette adresse n’a pas d’accès',
-    lead: 'Ces pages sont réservées aux responsables et aux administrateurs d’une entreprise active. Les conducteurs se connectent depuis l’application. Si vous devriez y avoir accès, adressez-vous à votre administrateur.',
-    again: 'Utiliser une autre adresse',
+    message:
+      'Ces pages sont réservées aux responsables et aux administrateurs d’une entreprise active. Les conducteurs se connectent depuis l’application. Si vous devriez y avoir accès, adressez-vous à votre administrateur.',
+    button: 'Utiliser une autre adresse',
   },
   notFound: {
     title: 'Page introuvable',
-    lead: 'Il n’y a rien à cette adresse. Vérifiez qu’elle a été saisie ou copiée en entier.',
-    home: 'Aller à la page d’accueil',
+    message: 'Il n’y a rien à cette adresse. Vérifiez qu’elle a été saisie ou copiée en entier.',
+    button: 'Aller à la page d’accueil',
   },
   failure: {
     title: 'Cela n’a pas fonctionné',

@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import type { Account } from '../../../people/accounts.ts';
 import { isOperator } from '../../../people/administrators.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { CompanyRow } from '../../../platform/db/tables/people.ts';
@@ -7,16 +8,15 @@ import { ApiError } from '../../../platform/http/ApiError.ts';
 import { carryOutFormsOnce } from '../../../platform/pages/carryOutFormsOnce.ts';
 import type { Services } from '../../../platform/services.ts';
 import { countWaitingDisputes } from '../../../trips/disputes/listWaitingDisputes.ts';
-import { sessionCookie } from '../cookies.ts';
 import { MANAGER_PATH, OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { forgetAskedPage, rememberAskedPage } from './askedPage.ts';
-import { findSignedIn, type SignedIn } from './sessions.ts';
+import { findSignedIn, sessionCookie, type SignedIn } from './sessions.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Only routes behind `requireSession` have one. */
+    /** `requireRole` sets the one of these that it asks for, and the other for someone with both. */
     administrator: Administrator;
-    isManagerToo: boolean;
+    manager: Account;
     /** The company in the path. Only routes behind `requireCompany` have one. */
     company: CompanyRow;
     /** How many of its disputes this administrator has to decide. */
@@ -34,24 +34,24 @@ export function firstPageOf({ administrator, manager }: SignedIn): string | unde
   return manager && MANAGER_PATH;
 }
 
+/** Lets in whoever is signed in with this role, and carries each of their forms out once. */
+export function requireRole(app: FastifyInstance, services: Services, role: keyof SignedIn): void {
+  app.decorateRequest('administrator');
+  app.decorateRequest('manager');
+  app.addHook('onRequest', async (request, reply) => {
+    const signedIn = await findSignedIn(services, request);
+    if (!signedIn[role]) return turnAway(reply, signedIn);
+    forgetAskedPage(reply);
+    Object.assign(request, signedIn);
+  });
+  carryOutFormsOnce(app, services, sessionCookie(services.publicUrl).readOrRenew);
+}
+
 /** To the pages of the role that they do have, or else to sign in. */
-export function turnAway(reply: FastifyReply, signedIn: SignedIn): FastifyReply {
+function turnAway(reply: FastifyReply, signedIn: SignedIn): FastifyReply {
   const firstPage = firstPageOf(signedIn);
   if (!firstPage) rememberAskedPage(reply);
   return reply.redirect(firstPage ?? SIGN_IN_PATH, 303);
-}
-
-export function requireSession(app: FastifyInstance, services: Services): void {
-  app.decorateRequest('administrator');
-  app.decorateRequest('isManagerToo');
-  app.addHook('onRequest', async (request, reply) => {
-    const signedIn = await findSignedIn(services, request);
-    if (!signedIn.administrator) return turnAway(reply, signedIn);
-    forgetAskedPage(reply);
-    request.administrator = signedIn.administrator;
-    request.isManagerToo = signedIn.manager !== undefined;
-  });
-  carryOutFormsOnce(app, services, sessionCookie(services.publicUrl).readOrRenew);
 }
 
 /** Lets in operators, and the company's own administrators unless it is suspended. */

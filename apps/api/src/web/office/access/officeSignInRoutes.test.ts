@@ -30,6 +30,12 @@ test('a driver who enters their code is told to use the app', async () => {
   expect((await officeBrowser(office).signIn(driver.email)).text).toContain('sign in from the app');
 });
 
+test('a sign-in that cannot be read says so in the browser’s language', async () => {
+  const browser = officeBrowser(office, { origin: office.url, 'accept-language': 'fr' });
+
+  expect((await browser.upload('/admin/sign-in', '')).text).toContain('Cela n’a pas fonctionné');
+});
+
 test('a code works only in the browser that asked for it', async () => {
   const { email } = await office.anOperator();
   await officeBrowser(office).post('/admin/sign-in', { email });

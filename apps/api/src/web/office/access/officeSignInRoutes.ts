@@ -1,8 +1,8 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
+import { randomCookie } from '../../../platform/pages/randomCookie.ts';
 import { wordsForBrowser } from '../../../platform/pages/words/wordsForBrowser.ts';
-import { attemptCookie } from '../cookies.ts';
 import { OFFICE_PATH, SIGN_IN_PATH } from '../paths.ts';
 import { askedPageOf } from './askedPage.ts';
 import { firstPageOf } from './guards.ts';
@@ -15,7 +15,8 @@ export const officeSignInRoutes: Routes = async (app, services) => {
 
   app.get(NO_ACCESS_PATH, async (request, reply) => {
     const { language, noAccess } = wordsForBrowser(request.raw);
-    return reply.viewAsync('src/web/office/access/noAccessPage', { language, ...noAccess });
+    const page = { language, buttonPath: SIGN_IN_PATH, ...noAccess };
+    return reply.viewAsync('src/platform/pages/messagePage', page);
   });
 
   app.post(`${OFFICE_PATH}/sign-out`, async (_request, reply) => {
@@ -25,7 +26,7 @@ export const officeSignInRoutes: Routes = async (app, services) => {
 };
 
 const codePages: Routes = async (app, services) => {
-  const cookie = attemptCookie(services.publicUrl);
+  const cookie = randomCookie('office-attempt', services.publicUrl);
   const attemptIdOf = (reply: FastifyReply): string => `office ${cookie.readOrRenew(reply)}`;
 
   // Back, or a second press after the first has signed in, leads here.

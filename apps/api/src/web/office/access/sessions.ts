@@ -5,8 +5,8 @@ import { findAdministrator, isDeactivated } from '../../../people/administrators
 import { hashGuessable, hashToken } from '../../../people/signIn/hashes.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
+import { randomCookie, type RandomCookie } from '../../../platform/pages/randomCookie.ts';
 import type { Services } from '../../../platform/services.ts';
-import { sessionCookie } from '../cookies.ts';
 
 /** A working day. */
 const SESSION_LIFE_MS = 12 * HOUR_MS;
@@ -15,6 +15,10 @@ const SESSION_LIFE_MS = 12 * HOUR_MS;
 export interface SignedIn {
   administrator?: Administrator;
   manager?: Account;
+}
+
+export function sessionCookie(publicUrl: string): RandomCookie {
+  return randomCookie('office-session', publicUrl);
 }
 
 /** One attempt makes one session, however often "Sign in" is pressed. */

@@ -164,6 +164,14 @@ describe('confirming', () => {
   );
 });
 
+test('a link that was cut short says so in the browser’s language', async () => {
+  const { link } = await aDriverWhoIsAsked();
+
+  const page = await officeBrowser(office, { 'accept-language': 'fr' }).get(link.slice(0, -5));
+
+  expect(page.text).toContain('Vérifiez qu’elle a été saisie ou copiée en entier.');
+});
+
 test('a mistyped address is corrected at once, and invited', async () => {
   const invitee = await office.addDriver({ companyId, onboardedAt: null });
   const email = newAddress();

@@ -11,7 +11,8 @@ import { replaceAddresses, whyUnavailable } from './changeAddresses.ts';
 import { ADDRESS_WORDS } from './words/addressWords.ts';
 import type { AddressWords } from './words/en.ts';
 
-const ROUTE = newAddressPath(':token');
+/** A link that was cut short matches no route, and so is told to be copied whole. */
+const ROUTE = newAddressPath(':token(^[0-9a-f-]{36}$)');
 
 const tokenOf = (request: FastifyRequest): string => idInPath(request, 'token');
 

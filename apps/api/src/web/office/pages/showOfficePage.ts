@@ -13,13 +13,13 @@ export function showOfficePage(
   template: string,
   values: { title: string; [name: string]: unknown },
 ): Promise<string> {
-  const { administrator, isManagerToo, company, waitingDisputes } = reply.request;
+  const { administrator, manager, company, waitingDisputes } = reply.request;
   return reply.viewAsync('src/web/office/pages/frame', {
     content: `/src/web/office/${template}`,
     stylesheets: OFFICE_STYLESHEETS,
     administrator,
     isOperator: isOperator(administrator),
-    isManagerToo,
+    isManagerToo: Boolean(manager),
     company,
     companyPath: company && companyPath(company.id),
     waitingDisputes,

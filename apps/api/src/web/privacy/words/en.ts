@@ -28,7 +28,7 @@ export interface PrivacyWords {
   forms: PageWords;
   outcomes: Record<
     'done' | 'unknown' | 'closed',
-    { title: string; message: string; again?: string }
+    { title: string; message: string; button?: string }
   >;
 }
 
@@ -135,13 +135,13 @@ export const en: PrivacyWords = {
       title: 'Nothing was deleted',
       message:
         'No driver’s account has that address. It may be deleted already, or your company may have invited another address.',
-      again: 'Try another address',
+      button: 'Try another address',
     },
     closed: {
       title: 'This request is closed',
       message:
         'If you have just pressed the button twice, your data is deleted. Otherwise the request has expired. To be sure, start again: you will be told if no account is left.',
-      again: 'Start again',
+      button: 'Start again',
     },
   },
 };

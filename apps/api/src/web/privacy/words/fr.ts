@@ -106,13 +106,13 @@ export const fr: PrivacyWords = {
       title: 'Rien n’a été supprimé',
       message:
         'Aucun compte de conducteur n’a cette adresse. Il est peut-être déjà supprimé, ou votre entreprise a invité une autre adresse.',
-      again: 'Essayer une autre adresse',
+      button: 'Essayer une autre adresse',
     },
     closed: {
       title: 'Cette demande est close',
       message:
         'Si vous venez d’appuyer deux fois sur le bouton, vos données sont supprimées. Sinon, la demande a expiré. Pour le vérifier, recommencez\u00A0: vous saurez s’il ne reste aucun compte.',
-      again: 'Recommencer',
+      button: 'Recommencer',
     },
   },
 };
