@@ -7,7 +7,7 @@ import { basename, dirname } from 'node:path';
  */
 const TOP_TO_BOTTOM = {
   '.': 'bench tools apps packages',
-  bench: 'latency reads scale pipeline matching server',
+  bench: 'company latency reads scale pipeline matching server',
 
   // Only for the app's tests, which start the server. ESLint refuses any other import.
   apps: 'mobile api',
