@@ -82,6 +82,17 @@ test('being overtaken shows in the challenge at once, and in the list once ranks
   expect(await backend.as(leader).read('/challenges')).toMatchObject([second]);
 });
 
+test('a new minimum moves the ranks in the list at once', async () => {
+  const { manager, path, enter } = await aContestWithALeader();
+  const farthest = await enter({}, { safetyScore: 5, distanceKm: 90 });
+  await storeRanks(backend.services);
+  const form = { ...(await backend.as(manager).read(path)), isDraft: false };
+
+  await backend.as(manager).put(path, { ...form, minDistanceKm: 50 });
+
+  expect(await backend.as(farthest).read('/challenges')).toMatchObject([{ entry: { rank: 1 } }]);
+});
+
 test('even a manager gets no name or id of a driver who opted out', async () => {
   const contest = await aContest();
   await contest.enter({ leaderboardOptOut: true }, {});

@@ -59,7 +59,7 @@ export async function recountEntry(
 }
 
 export async function recountEntriesOfChallenge(trx: Db, challenge: ChallengeRow): Promise<void> {
-  await recount(trx, challenge).set('rank', null).execute();
+  await recount(trx, challenge).execute();
 }
 
 function recount(

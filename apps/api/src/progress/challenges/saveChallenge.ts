@@ -9,6 +9,7 @@ import { withChanges } from './noteChanges.ts';
 import type { Caller } from './readChallenges.ts';
 import { recountEntriesOfChallenge } from './recountEntries.ts';
 import { refusal } from './refusal.ts';
+import { storeRanksOf } from './storeRanks.ts';
 
 /** Every sync reads them all. */
 export const MAX_CURRENT_CHALLENGES = 50;
@@ -87,5 +88,6 @@ async function applyEdit(trx: Db, caller: Caller, id: string, form: ChallengeFor
     .execute();
   if (RULES_OF_COUNTING.some(differs)) {
     await recountEntriesOfChallenge(trx, { ...before, ...columns });
+    await storeRanksOf(trx, id);
   }
 }

@@ -115,7 +115,7 @@ export const challenges = {
     qualifying: 'Only scored trips that you drove count.',
     joinEarly: 'Join early to be ranked',
     joiningLate:
-      'Each week closes three days after its end. If you drove in one that has closed, your entry may be private, with no rank or prize.',
+      'Each of its weeks closes three days after it ends. If you drove in one that has closed, your entry may be private, with no rank or prize.',
     anySetAside: 'No limit on “not a driver”',
     maxSetAside: 'Set aside at most {{limit}} as “not a driver”',
     settingAside:

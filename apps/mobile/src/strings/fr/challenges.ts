@@ -118,7 +118,7 @@ export const challenges: Catalogue['challenges'] = {
     qualifying: 'Seuls comptent les trajets notés où vous étiez au volant.',
     joinEarly: 'Inscrivez-vous tôt pour entrer au classement',
     joiningLate:
-      'Chaque semaine est close trois jours après sa fin. Si vous avez conduit pendant une semaine close, votre résultat peut rester privé, sans place ni prix.',
+      'Chaque semaine du défi est close trois jours après sa fin. Si vous avez conduit pendant une semaine close, votre résultat peut rester privé, sans place ni prix.',
     anySetAside: 'Aucune limite de distance écartée',
     maxSetAside: 'Écartez au plus {{limit}} de votre distance',
     settingAside:
