@@ -20,7 +20,7 @@ import type { TripRow } from '../src/platform/db/tables/trips.ts';
 import { eventsColumn } from '../src/platform/db/withDisputes.ts';
 import type { Services } from '../src/platform/services.ts';
 import { nextRevision } from '../src/trips/changeTrip.ts';
-import { recountTrip } from '../src/trips/recountTrip.ts';
+import { recountTrips } from '../src/trips/recountTrips.ts';
 
 export function aVehicleForm(fields: Partial<VehicleForm> = {}): VehicleForm {
   return { name: 'White van', type: 'van', fuel: 'diesel', plate: null, ...fields };
@@ -157,7 +157,7 @@ export function addScoredTrip({ db, now }: Services, user: UserRow, fields: Part
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await recountTrip(trx, trip, now());
+    await recountTrips(trx, [trip], now());
     return trip;
   });
 }

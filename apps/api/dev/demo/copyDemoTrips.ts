@@ -7,7 +7,8 @@ import type { Db } from '../../src/platform/db/database.ts';
 import type { UserRow } from '../../src/platform/db/tables/people.ts';
 import type { TripRow, TripTables } from '../../src/platform/db/tables/trips.ts';
 import type { Services } from '../../src/platform/services.ts';
-import { recountGoal } from '../../src/progress/coaching/recountGoal.ts';
+import { recountGoal } from '../../src/progress/coaching/recountCoaching.ts';
+import { listTips } from '../../src/progress/coaching/tips.ts';
 import { recountRecords } from '../../src/progress/weeks/personalRecords.ts';
 import { nextRevision } from '../../src/trips/changeTrip.ts';
 import { DEMO_CHALLENGES } from './demoChallenges.ts';
@@ -51,8 +52,9 @@ export async function copyDemoTrips(
     if (isCoached) await renewTip(db, user.id, monday);
     if (trips.length === 0) continue;
     await db.insertInto('trips').values(trips).execute();
-    if (isCoached) await recountGoal(db, user.id, monday);
   }
+  for (const { goal } of await listTips(db, user.id))
+    if (goal) await recountGoal(db, user.id, goal);
   await recountRecords(db, user.id, weeks[0].monday);
   await nextRevision(db, user.id).execute();
 }

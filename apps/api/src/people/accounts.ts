@@ -1,4 +1,5 @@
-import type { AccountRefusal, Role, TokenClaims } from '@fleet/domain';
+import type { AccountRefusal, CompanyStatus, Role, TokenClaims } from '@fleet/domain';
+import { sql } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
 
 export interface Account {
@@ -11,6 +12,9 @@ export interface Account {
 }
 
 type AccountCheck = { account: Account; signInGeneration: number } | { refusal: AccountRefusal };
+
+/** Every call reads this, and a join would take longer to plan. */
+const statusOfCompany = sql<CompanyStatus>`(select status from companies where id = company_id)`;
 
 /** Whether the user whom a token names may still use the service. */
 export async function checkAccount(db: Db, id: string): Promise<AccountCheck> {
@@ -34,10 +38,9 @@ export async function checkAccountBy(
 ): Promise<AccountCheck | undefined> {
   const row = await db
     .selectFrom('users')
-    .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select(['users.id', 'email', 'companyId', 'role', 'teamId', 'managedTeamIds'])
-    .select(['users.status', 'companies.status as companyStatus', 'signInGeneration'])
-    .where(`users.${column}`, '=', value)
+    .select(['id', 'email', 'companyId', 'role', 'teamId', 'managedTeamIds'])
+    .select(['status', statusOfCompany.as('companyStatus'), 'signInGeneration'])
+    .where(column, '=', value)
     .executeTakeFirst();
   if (!row) return undefined;
 

@@ -1,12 +1,10 @@
 import type { ScoringRules } from '@fleet/domain';
-import type { Db } from '../platform/db/database.ts';
-import { accountDeleted } from '../platform/http/ApiError.ts';
+import { sql, type AliasedRawBuilder } from 'kysely';
 
-export function companyRulesOf(db: Db, userId: string): Promise<ScoringRules> {
-  return db
-    .selectFrom('users')
-    .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select(['distractionRule', 'speedingRule'])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow(accountDeleted);
+/** A column with the rules that the user's company has now. */
+export function companyRulesOf(userId: string): AliasedRawBuilder<ScoringRules, 'companyRules'> {
+  return sql<ScoringRules>`(
+    select json_build_object('distractionRule', distraction_rule, 'speedingRule', speeding_rule)
+    from companies where id = (select company_id from users where id = ${userId})
+  )`.as('companyRules');
 }

@@ -11,7 +11,7 @@ import { withoutPlaces } from './copies/waypoints.ts';
 import { eraseTrip } from './eraseTrip.ts';
 import { holdDeletedDrive, type DeletedTrip } from './holdDrive.ts';
 import { findTrip } from './readTrip.ts';
-import { recountTrips } from './recountTrip.ts';
+import { recountTrips } from './recountTrips.ts';
 import { settleDrive } from './settleDrive.ts';
 
 /**

@@ -6,11 +6,11 @@ import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
 import { ApiError } from '../platform/http/ApiError.ts';
 import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
 import { changeTrip, revisionOfEdit } from './changeTrip.ts';
-import { readTrip } from './readTrip.ts';
-import { recountTrips } from './recountTrip.ts';
+import { readTrip, selectTrip } from './readTrip.ts';
+import { recountTrips } from './recountTrips.ts';
 import { hasAllChunks } from './scoring/loadSamples.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
-import { vehicleTypeOf } from './scoring/vehicleTypeOf.ts';
+import { vehicleTypeOfTrip } from './scoring/vehicleTypeOfTrip.ts';
 import { settleDrive } from './settleDrive.ts';
 
 export function assignVehicle(
@@ -24,12 +24,13 @@ export function assignVehicle(
     const trip = await readTrip(trx, key);
     if (asOf !== undefined && asOf <= trip.vehicleRevision && trip.vehicleId) return trip;
     const vehicle = await readVehicle(trx, { userId: key.userId, id: vehicleId });
+    const before = await selectTrip(trx, key).select(vehicleTypeOfTrip).executeTakeFirstOrThrow();
     await changeTrip(trx, key, {
       vehicleId,
       vehicleRevision: await revisionOfEdit(trx, key, asOf),
     });
     // Speed limits depend on the type of vehicle.
-    const isOtherType = vehicle.type !== (await vehicleTypeOf(trx, trip));
+    const isOtherType = vehicle.type !== before.vehicleType;
     if (isOtherType && (await hasAllChunks(trx, trip))) await scoreAgain(trx, trip, now);
     return readTrip(trx, key);
   });

@@ -1,4 +1,6 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
+import type { Tables } from '../platform/db/tables/Tables.ts';
 import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
 import { disputesOfTrip, withDisputes, type WithDisputes } from '../platform/db/withDisputes.ts';
 import { ApiError } from '../platform/http/ApiError.ts';
@@ -13,21 +15,19 @@ export async function readTrip(db: Db, key: TripKey): Promise<WithDisputes<TripR
   throw new ApiError('not_found', 'Trip not found');
 }
 
-export async function findTrip(
-  db: Db,
-  { userId, tripId }: TripKey,
-): Promise<WithDisputes<TripRow> | undefined> {
-  const trip = await db
-    .selectFrom('trips')
-    .selectAll()
-    .select(disputesOfTrip)
-    .where('userId', '=', userId)
-    .where('id', '=', tripId)
-    .executeTakeFirst();
+export async function findTrip(db: Db, key: TripKey): Promise<WithDisputes<TripRow> | undefined> {
+  const trip = await selectTrip(db, key).select(disputesOfTrip).executeTakeFirst();
   return trip && withDisputes(trip);
 }
 
-export async function isTripDeleted(db: Db, key: TripKey): Promise<boolean> {
+export function selectTrip(
+  db: Db,
+  { userId, tripId }: TripKey,
+): SelectQueryBuilder<Tables, 'trips', TripRow> {
+  return db.selectFrom('trips').selectAll().where('userId', '=', userId).where('id', '=', tripId);
+}
+
+async function isTripDeleted(db: Db, key: TripKey): Promise<boolean> {
   const markers = await db
     .selectFrom('deletedTrips')
     .select('tripId')

@@ -1,5 +1,5 @@
 import { CONTEXT_MIN_TRIPS } from '../stats/contextStats.ts';
-import { eventRate, type EventRate } from '../stats/eventRate.ts';
+import { eventRate, type EventRate, type TripWithEvents } from '../stats/eventRate.ts';
 import {
   TRIP_CONTEXTS,
   tripContexts,
@@ -24,8 +24,7 @@ export const FOCUS_OF_EVENT: Record<EventType, CoachingFocus> = {
 /** A smaller fall from one week to the next is likely to be chance. */
 const IMPROVED_RATE_SHARE = 0.75;
 
-type ReviewedTrip = TripConditions &
-  Pick<Trip, 'status' | 'startAt' | 'distanceKm' | 'events' | 'details'>;
+export type ReviewedTrip = TripConditions & TripWithEvents & Pick<Trip, 'status' | 'startAt'>;
 
 type Rate = Omit<EventRate, 'distanceKm'>;
 
@@ -75,8 +74,9 @@ function findWorstContext(
   type: EventType,
   overall: Rate,
 ): Weakness['worstContext'] {
+  const contexts = trips.map(tripContexts);
   const rates = TRIP_CONTEXTS.map((context) => {
-    const inContext = trips.filter((trip) => tripContexts(trip).includes(context));
+    const inContext = trips.filter((_trip, index) => contexts[index].includes(context));
     return { context, ...eventRate(inContext, type) };
   });
   const worse = rates.filter(

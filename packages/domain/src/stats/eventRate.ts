@@ -17,9 +17,9 @@ export interface EventRate {
 /** Over the driving that would have shown such an event. A null type stands for every type. */
 export function eventRate(scoredTrips: TripWithEvents[], type: EventType | null): EventRate {
   const trips = scoredTrips.filter((trip) => isMeasured(trip, type));
-  const events = trips
-    .flatMap((trip) => trip.events)
-    .filter((event) => (type === null || event.type === type) && isCounted(event)).length;
+  const counts = (event: TripWithEvents['events'][number]): boolean =>
+    (type === null || event.type === type) && isCounted(event);
+  const events = trips.reduce((sum, trip) => sum + trip.events.filter(counts).length, 0);
   const distanceKm = trips.reduce(
     (sum, trip) => sum + trip.distanceKm - (trip.details?.estimated?.distanceKm ?? 0),
     0,
@@ -29,7 +29,7 @@ export function eventRate(scoredTrips: TripWithEvents[], type: EventType | null)
 }
 
 function isMeasured({ details }: TripWithEvents, type: EventType | null): boolean {
-  return Object.entries(details?.subScores ?? {}).some(
-    ([name, score]) => (type === null || name === type) && score !== null,
-  );
+  if (!details) return false;
+  const scores = type === null ? Object.values(details.subScores) : [details.subScores[type]];
+  return scores.some((score) => typeof score === 'number');
 }

@@ -38,19 +38,18 @@ export function poolOptionsFor({ answerMs }: Timeouts): pg.PoolConfig {
  * each transaction another session.
  */
 export function dialectWithTimeouts(pool: pg.Pool, timeouts: Timeouts): Dialect {
-  const setTimeouts = CompiledQuery.raw(`
-    set local lock_timeout = ${timeouts.lockMs};
-    set local statement_timeout = ${timeouts.statementMs};
-    set local idle_in_transaction_session_timeout = ${timeouts.idleTransactionMs}
-  `);
-
   class DriverWithTimeouts extends PostgresDriver {
     override async beginTransaction(
       connection: DatabaseConnection,
-      settings: TransactionSettings,
+      { isolationLevel = 'read committed', accessMode }: TransactionSettings,
     ): Promise<void> {
-      await super.beginTransaction(connection, settings);
-      await connection.executeQuery(setTimeouts);
+      const begin = CompiledQuery.raw(`
+        begin isolation level ${isolationLevel} ${accessMode ?? ''};
+        set local lock_timeout = ${timeouts.lockMs};
+        set local statement_timeout = ${timeouts.statementMs};
+        set local idle_in_transaction_session_timeout = ${timeouts.idleTransactionMs}
+      `);
+      await connection.executeQuery(begin);
     }
   }
   class DialectWithTimeouts extends PostgresDialect {

@@ -1,13 +1,18 @@
 import type { TaskSpec } from 'graphile-worker';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../db/database.ts';
 
-/** Given a transaction, the job exists only if that commits. A lower `priority` runs sooner. */
+interface JobSpec extends Pick<TaskSpec, 'jobKey' | 'maxAttempts' | 'queueName' | 'runAt'> {
+  /** A lower one runs sooner. */
+  priority?: number | Expression<number>;
+}
+
+/** Given a transaction, the job exists only if that commits. */
 export async function addJob(
   db: Db,
   task: string,
   payload: object,
-  spec: Pick<TaskSpec, 'jobKey' | 'maxAttempts' | 'priority' | 'queueName' | 'runAt'> = {},
+  spec: JobSpec = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(

@@ -34,7 +34,25 @@ export function countedTrips(
     where user_id = ${userId} and (challenge_id = ${challengeId} or challenge_id is null)
     order by trip_id, challenge_id nulls last
   ) as held`;
-  return sql`(${asHeld(held)} union all ${asTheyAre(userId, held)})`;
+  return sql`(${asHeld(held)} union all ${tripsAsTheyAre(userId, isUnheld(held))})`;
+}
+
+/** All that `countedTrips` comes to for a driver of whom nothing is held. */
+export function tripsAsTheyAre(
+  userId: Expression<string> | string,
+  condition = sql<boolean>`true`,
+): RawBuilder<unknown> {
+  return sql`(
+    select trips.id as trip_id,
+      case
+        when trips.status = 'scored' then 'counts'
+        when ${IS_MARKED} and not trips.is_copy then 'set_aside'
+        else 'ignored'
+      end as standing,
+      ${figuresOf('trips')}
+    from trips
+    where trips.user_id = ${userId} and ${condition}
+  )`;
 }
 
 /**
@@ -55,28 +73,16 @@ function asHeld(held: RawBuilder<unknown>): RawBuilder<unknown> {
 }
 
 /**
- * The trips that are not held. One that came later and made a held recording its copy is left out,
- * or that drive would count twice.
+ * A trip that came later and made a held recording its copy is left out too, or that drive would
+ * count twice.
  */
-function asTheyAre(
-  userId: Expression<string> | string,
-  held: RawBuilder<unknown>,
-): RawBuilder<unknown> {
+function isUnheld(held: RawBuilder<unknown>): RawBuilder<boolean> {
   return sql`
-    select trips.id,
-      case
-        when trips.status = 'scored' then 'counts'
-        when ${IS_MARKED} and not trips.is_copy then 'set_aside'
-        else 'ignored'
-      end,
-      ${figuresOf('trips')}
-    from trips
-    where trips.user_id = ${userId}
-      and trips.id not in (select trip_id from ${held})
-      and not exists (
-        select from ${held}
-        join trips as displaced on (displaced.user_id, displaced.id) = (held.user_id, held.trip_id)
-        where held.standing <> 'ignored' and displaced.is_copy
-          and displaced.start_at < trips.end_at and displaced.end_at > trips.start_at
-      )`;
+    trips.id not in (select trip_id from ${held})
+    and not exists (
+      select from ${held}
+      join trips as displaced on (displaced.user_id, displaced.id) = (held.user_id, held.trip_id)
+      where held.standing <> 'ignored' and displaced.is_copy
+        and displaced.start_at < trips.end_at and displaced.end_at > trips.start_at
+    )`;
 }

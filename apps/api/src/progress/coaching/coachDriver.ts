@@ -8,10 +8,7 @@ import {
   setGoal,
   type IsoDate,
 } from '@fleet/domain';
-import type { DeleteQueryBuilder, DeleteResult } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
-import type { Tables } from '../../platform/db/tables/Tables.ts';
-import type { TripRow } from '../../platform/db/tables/trips.ts';
 import { chooseTip } from './chooseTip.ts';
 import { isBacklogArriving } from './isBacklogArriving.ts';
 import { readCoachedTrips } from './readCoachedTrips.ts';
@@ -20,9 +17,8 @@ import { listTips } from './tips.ts';
 /** Writes this week's tip and goal, once the driver has enough trips and no more are on their way. */
 export async function coachDriver(trx: Db, userId: string, now: Date): Promise<void> {
   const earlierTips = await listTips(trx, userId);
-  const weekStart = weekOf(now);
-  const latest = earlierTips.at(0);
-  if (latest && weekOf(new Date(latest.createdAt)) >= weekStart) return;
+  const weekStart = tipWeekAt(now);
+  if (earlierTips.some((tip) => tip.weekStart >= weekStart)) return;
 
   const daysFromNow = (days: number): string =>
     new Date(now.getTime() + days * DAY_MS).toISOString();
@@ -45,28 +41,13 @@ export async function coachDriver(trx: Db, userId: string, now: Date): Promise<v
 
 /** So that a tip does not blame the driver for a trip that they have since disowned. */
 export async function withdrawUnreadTip(trx: Db, userId: string, now: Date): Promise<void> {
-  await deleteUnreadTip(trx, userId, now).execute();
-}
-
-/** Nothing tells of the trips that wait on a phone with no network, until they arrive. */
-export async function withdrawTipThatMissed(trx: Db, trip: TripRow, now: Date): Promise<void> {
-  await deleteUnreadTip(trx, trip.userId, now)
-    .where('createdAt', '>', trip.endAt)
-    .where('createdAt', '<=', trip.receivedAt)
+  await trx
+    .deleteFrom('coachingTips')
+    .where((eb) => eb.and({ userId, weekStart: tipWeekAt(now) }))
+    .where('readAt', 'is', null)
     .execute();
 }
 
-function deleteUnreadTip(
-  trx: Db,
-  userId: string,
-  now: Date,
-): DeleteQueryBuilder<Tables, 'coachingTips', DeleteResult> {
-  return trx
-    .deleteFrom('coachingTips')
-    .where((eb) => eb.and({ userId, weekStart: weekOf(now) }))
-    .where('readAt', 'is', null);
-}
-
-function weekOf(now: Date): IsoDate {
+export function tipWeekAt(now: Date): IsoDate {
   return mondayOf(localDate(now.getTime(), 'UTC'));
 }

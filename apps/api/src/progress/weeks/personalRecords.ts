@@ -1,9 +1,10 @@
 import { NO_RECORDS, recordsAfterWeek, type IsoDate, type PersonalRecords } from '@fleet/domain';
-import { sql } from 'kysely';
+import { sql, type QueryCreator } from 'kysely';
 import { z } from 'zod';
 import { withUserLockUnlessErased } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { CoachingTables } from '../../platform/db/tables/coaching.ts';
+import type { Tables } from '../../platform/db/tables/Tables.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 
 type RecordsRow = CoachingTables['personalRecords'];
@@ -19,12 +20,13 @@ export async function readRecords(db: Db, userId: string): Promise<PersonalRecor
 
 /** Goes on from the records of the week before, so a new trip reads only its own week. */
 export async function recountRecords(trx: Db, userId: string, fromWeek: IsoDate): Promise<void> {
-  await trx
-    .deleteFrom('personalRecords')
-    .where('userId', '=', userId)
-    .where('weekStart', '>=', fromWeek)
-    .execute();
-  const kept = await readLatestRow(trx, userId);
+  const dropping = trx.with('dropped', (db) =>
+    db
+      .deleteFrom('personalRecords')
+      .where('userId', '=', userId)
+      .where('weekStart', '>=', fromWeek),
+  );
+  const kept = await readLatestRow(dropping, userId, fromWeek);
   const trips = await trx
     .selectFrom('trips')
     .select(['status', 'weekStart', 'distanceKm', 'durationMin', 'details'])
@@ -52,11 +54,16 @@ export const countRecords: Task = async ({ db }, payload) => {
   );
 };
 
-async function readLatestRow(db: Db, userId: string): Promise<RecordsRow> {
+async function readLatestRow(
+  db: QueryCreator<Tables>,
+  userId: string,
+  beforeWeek = 'infinity',
+): Promise<RecordsRow> {
   const latest = await db
     .selectFrom('personalRecords')
     .selectAll()
     .where('userId', '=', userId)
+    .where('weekStart', '<', beforeWeek)
     .orderBy('weekStart', 'desc')
     .limit(1)
     .executeTakeFirst();

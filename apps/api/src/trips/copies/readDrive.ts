@@ -1,5 +1,5 @@
 import { MAX_TRIP_MS, type TripExtent } from '@fleet/domain';
-import { sql, type Expression } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripRow, Waypoint } from '../../platform/db/tables/trips.ts';
 import type { Recording } from './recording.ts';
@@ -45,6 +45,12 @@ export async function readDrive(db: Db, span: Span): Promise<Drive> {
       fixedLeftOut: row.hasSamples ? undefined : row.leftToCopies,
     }));
   return { rows, trips, deleted: await readDeleted(db, span) };
+}
+
+/** Whether a stored trip shares its time with no other, and with no deleted drive. */
+export function isOnlyRecording(trip: Span): RawBuilder<boolean> {
+  return sql`(select count(*) = 1 from trips where ${overlaps(trip)})
+    and not exists (select from deleted_drives where ${overlaps(trip)})`;
 }
 
 /** With no track to go by, a trip's times and distance. */

@@ -8,7 +8,7 @@ import { ApiError } from '../../platform/http/ApiError.ts';
 import { withdrawUnreadTip } from '../../progress/coaching/coachDriver.ts';
 import { changeTrip } from '../changeTrip.ts';
 import { readTrip } from '../readTrip.ts';
-import { recountTrip } from '../recountTrip.ts';
+import { recountTrips } from '../recountTrips.ts';
 import { isWaiting, mayBeDecidedBy, type Decider } from './deciders.ts';
 
 const WHY_NOT_WAITING = {
@@ -75,5 +75,5 @@ async function rateAgain(trx: Db, key: TripKey, now: Date): Promise<void> {
     details: JSON.stringify(rating.details),
   });
   await withdrawUnreadTip(trx, key.userId, now);
-  await recountTrip(trx, trip, now);
+  await recountTrips(trx, [trip], now);
 }

@@ -2,7 +2,6 @@ import { rateStoredTrip, type TripAnalysis } from '@fleet/analysis';
 import { isCounted, type DrivingEvent } from '@fleet/domain';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripRow } from '../../platform/db/tables/trips.ts';
-import type { WithDisputes } from '../../platform/db/withDisputes.ts';
 import { identifyEvents, type KnownEvent } from './identifyEvents.ts';
 
 export type IdentifiedAnalysis = Omit<TripAnalysis, 'events'> & { events: DrivingEvent[] };
@@ -13,12 +12,16 @@ export type IdentifiedAnalysis = Omit<TripAnalysis, 'events'> & { events: Drivin
  */
 export async function keepDisputes(
   trx: Db,
-  trip: WithDisputes<TripRow>,
+  trip: TripRow,
   analysis: TripAnalysis,
 ): Promise<IdentifiedAnalysis> {
-  const disputed = await disputedEvents(trx, trip);
-  const earlier = [...trip.events, ...missingFrom(trip.events, disputed)];
-  const events = identifyEvents(analysis.events, earlier);
+  const wasScored = trip.details !== null;
+  const disputed = wasScored ? await disputedEvents(trx, trip) : [];
+  const listed = trip.events.map((event) => ({
+    ...event,
+    dispute: disputed.find(({ id }) => id === event.id)?.dispute ?? null,
+  }));
+  const events = identifyEvents(analysis.events, [...listed, ...missingFrom(listed, disputed)]);
 
   for (const { id: eventId } of missingFrom(events, disputed)) {
     await trx

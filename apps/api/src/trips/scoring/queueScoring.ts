@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey } from '../../platform/db/tables/trips.ts';
 import { addJob } from '../../platform/jobs/addJob.ts';
@@ -24,19 +24,20 @@ export async function queueScoring(
   { userId, tripId }: TripKey,
   { isBulk = false }: { isBulk?: boolean } = {},
 ): Promise<void> {
-  const priority = (isBulk ? BULK_PRIORITY : 0) + (await backlogOf(db, userId, isBulk));
+  const priority = sql<number>`${isBulk ? BULK_PRIORITY : 0} + ${backlogOf(userId, isBulk)}`;
   await addJob(db, SCORE_TRIP, { userId, tripId }, { jobKey: jobKey(userId, tripId), priority });
 }
 
 /** A range of keys, unlike a pattern, is found through the queue's index. */
-async function backlogOf(db: Db, userId: string, isBulk: boolean): Promise<number> {
-  const { rows } = await sql`
-    select from graphile_worker.jobs
-    where key between ${jobKey(userId, LOWEST_ID)} and ${jobKey(userId, HIGHEST_ID)}
-      and (priority >= ${BULK_PRIORITY}) = ${isBulk}
-    limit ${LAST_PLACE}
-  `.execute(db);
-  return rows.length;
+function backlogOf(userId: string, isBulk: boolean): Expression<number> {
+  return sql`(
+    select count(*)::integer from (
+      select from graphile_worker.jobs
+      where key between ${jobKey(userId, LOWEST_ID)} and ${jobKey(userId, HIGHEST_ID)}
+        and (priority >= ${BULK_PRIORITY}) = ${isBulk}
+      limit ${LAST_PLACE}
+    ) as backlog
+  )`;
 }
 
 function jobKey(userId: string, tripId: string): string {

@@ -1,5 +1,12 @@
 import { analyseTrip, feltBy, findRides, limitsOffRails } from '@fleet/analysis';
-import { cleanTrack, periodOfTrip, sliceSamples, type Samples } from '@fleet/domain';
+import {
+  cleanTrack,
+  periodOfTrip,
+  sliceSamples,
+  type Samples,
+  type ScoringRules,
+  type VehicleType,
+} from '@fleet/domain';
 import type { Job } from 'graphile-worker';
 import { z } from 'zod';
 import { companyRulesOf } from '../../people/companyRulesOf.ts';
@@ -8,11 +15,11 @@ import type { TripKey, TripRow } from '../../platform/db/tables/trips.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 import type { Services } from '../../platform/services.ts';
 import { waypointsOf } from '../copies/waypoints.ts';
-import { findTrip } from '../readTrip.ts';
+import { selectTrip } from '../readTrip.ts';
 import { fillInWeather } from '../weather/fillInWeather.ts';
 import { loadSamples } from './loadSamples.ts';
 import { storeFailure, storeScoring, type Scoring } from './storeScoring.ts';
-import { vehicleTypeOf } from './vehicleTypeOf.ts';
+import { vehicleTypeOfTrip } from './vehicleTypeOfTrip.ts';
 
 /** The queue waits 3, 7 and 20 seconds after each failed try. */
 export const SCORING_TRIES = 3;
@@ -37,14 +44,16 @@ export function isGivenUp({ attempts, max_attempts, last_error }: Job): boolean 
 
 async function tryScoring(services: Services, key: TripKey, job: Job): Promise<void> {
   const { db, now } = services;
-  const trip = await findTrip(db, key);
+  const trip = await selectTrip(db, key)
+    .select([vehicleTypeOfTrip, companyRulesOf(key.userId)])
+    .executeTakeFirst();
   if (!trip) return;
   // Giving up is an attempt of its own, so it happens even if the analysis kills the process.
   if (isGivenUp(job)) return storeFailure(db, key, now());
   const samples = await loadSamples(db, trip);
   if (!samples) return storeFailure(db, key, now());
   const scoring = await analyse(services, trip, samples);
-  await storeScoring(db, key, scoring, now());
+  await storeScoring(db, trip, scoring, now());
   if (scoring.weather === 'unknown') await askWeatherAgain(services, key, scoring);
 }
 
@@ -60,20 +69,19 @@ async function askWeatherAgain(
 }
 
 async function analyse(
-  { db, contextSource }: Services,
-  trip: TripRow,
+  { contextSource }: Services,
+  trip: TripRow & { vehicleType: VehicleType; companyRules: ScoringRules },
   uploaded: Samples,
 ): Promise<Scoring> {
+  const { vehicleType, timeZone, deviceOs, leftToCopies, isAllDriven } = trip;
   const period = periodOfTrip(trip);
   const samples = sliceSamples(uploaded, period);
   const track = cleanTrack(samples.gps, feltBy(samples.accel, period));
-  const vehicleType = await vehicleTypeOf(db, trip);
   const roadLimits = await contextSource.speedLimits(track, vehicleType);
   const ways = await contextSource.ways(track);
   const rides = findRides(track, ways, roadLimits);
   const speedLimits = limitsOffRails(roadLimits, ways);
-  const rules = trip.details?.rules ?? (await companyRulesOf(db, trip.userId));
-  const { timeZone, deviceOs, leftToCopies, isAllDriven } = trip;
+  const rules = trip.details?.rules ?? trip.companyRules;
   const leftOut = isAllDriven ? leftToCopies : [...rides.leftOut, ...leftToCopies];
   const settings = { timeZone, rules, vehicleType, deviceOs };
   const times = { period, leftOut, unmeasured: trip.unmeasured ?? undefined };

@@ -5,14 +5,15 @@ import type { Updateable } from 'kysely';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripKey, TripRow, TripTables, Waypoint } from '../../platform/db/tables/trips.ts';
-import { eventsColumn, type WithDisputes } from '../../platform/db/withDisputes.ts';
+import { eventsColumn } from '../../platform/db/withDisputes.ts';
 import { changeTrip } from '../changeTrip.ts';
-import { findTrip } from '../readTrip.ts';
-import { recountTrips } from '../recountTrip.ts';
+import { isOnlyRecording } from '../copies/readDrive.ts';
+import { selectTrip } from '../readTrip.ts';
+import { recountTrips } from '../recountTrips.ts';
 import { settleDrive } from '../settleDrive.ts';
 import { keepDisputes, type IdentifiedAnalysis } from './keepDisputes.ts';
 import { queueScoring } from './queueScoring.ts';
-import { vehicleTypeOf } from './vehicleTypeOf.ts';
+import { vehicleTypeOfTrip } from './vehicleTypeOfTrip.ts';
 
 export interface Scoring {
   analysis: TripAnalysis;
@@ -26,22 +27,34 @@ export interface Scoring {
   waypoints: Waypoint[];
 }
 
+type TripColumns = Updateable<TripTables['trips']>;
+
 /** The trip is read afresh, since its driver may have changed or deleted it during the analysis. */
-export function storeScoring(db: Db, key: TripKey, scoring: Scoring, now: Date): Promise<void> {
+export function storeScoring(
+  db: Db,
+  analysed: TripRow,
+  scoring: Scoring,
+  now: Date,
+): Promise<void> {
+  const key = { userId: analysed.userId, tripId: analysed.id };
   return withUserLock(db, key.userId, async (trx) => {
-    const trip = await findTrip(trx, key);
+    const trip = await selectTrip(trx, key)
+      .select([vehicleTypeOfTrip, isOnlyRecording(analysed).as('isOnlyRecording')])
+      .executeTakeFirst();
     if (!trip) return;
-    if (scoring.vehicleType !== (await vehicleTypeOf(trx, trip))) return queueScoring(trx, key);
+    if (scoring.vehicleType !== trip.vehicleType) return queueScoring(trx, key);
     if (scoring.isAllDriven !== trip.isAllDriven) return queueScoring(trx, key);
 
-    await changeTrip(trx, key, {
-      waypoints: JSON.stringify(scoring.waypoints),
-      foundTransit: scoring.foundTransit,
-      analysisStatus: 'analysing',
-    });
+    // Only another recording or a ride can change what a trip counts for, and most have neither.
+    if (trip.isOnlyRecording && scoring.foundTransit === trip.foundTransit) {
+      await storeResults(trx, trip, scoring);
+      return recountTrips(trx, [trip], now);
+    }
+
+    await changeTrip(trx, key, { ...settlingColumns(scoring), analysisStatus: 'analysing' });
     const changed = await settleDrive(trx, trip, now);
     // Settling the drive may have erased the trip, or given it other stretches than were analysed.
-    const settled = changed.length > 0 ? await findTrip(trx, key) : trip;
+    const settled = await selectTrip(trx, key).executeTakeFirst();
     if (settled) await storeResults(trx, settled, scoring);
     await recountTrips(trx, [trip, ...changed], now);
   });
@@ -50,7 +63,7 @@ export function storeScoring(db: Db, key: TripKey, scoring: Scoring, now: Date):
 /** A trip whose scores still stand keeps them. Another leaves its drive to any other recording. */
 export function storeFailure(db: Db, key: TripKey, now: Date): Promise<void> {
   return withUserLock(db, key.userId, async (trx) => {
-    const trip = await findTrip(trx, key);
+    const trip = await selectTrip(trx, key).executeTakeFirst();
     if (!trip) return;
     if (trip.analysisStatus === 'analysing') {
       await changeTrip(trx, key, { analysisStatus: 'failed' });
@@ -59,18 +72,22 @@ export function storeFailure(db: Db, key: TripKey, now: Date): Promise<void> {
   });
 }
 
-async function storeResults(trx: Db, trip: WithDisputes<TripRow>, scoring: Scoring): Promise<void> {
+async function storeResults(trx: Db, trip: TripRow, scoring: Scoring): Promise<void> {
   const key = { userId: trip.userId, tripId: trip.id };
   if (!isDeepStrictEqual(scoring.leftToCopies, trip.leftToCopies)) return queueScoring(trx, key);
   const analysis = await keepDisputes(trx, trip, scoring.analysis);
-  await changeTrip(trx, key, scoredColumns(trip, analysis, scoring.weather));
+  await changeTrip(trx, key, {
+    ...settlingColumns(scoring),
+    ...scoredColumns(trip, analysis, scoring.weather),
+  });
 }
 
-function scoredColumns(
-  trip: TripRow,
-  analysis: IdentifiedAnalysis,
-  weather: Weather,
-): Updateable<TripTables['trips']> {
+/** What `settleDrive` needs to know of an analysis. */
+function settlingColumns({ waypoints, foundTransit }: Scoring): TripColumns {
+  return { waypoints: JSON.stringify(waypoints), foundTransit };
+}
+
+function scoredColumns(trip: TripRow, analysis: IdentifiedAnalysis, weather: Weather): TripColumns {
   const { midpoint, ...results } = analysis;
   // A result that no reply can carry, such as NaN, would block the sync of all later trips.
   tripSchema.parse({ ...trip, ...results });

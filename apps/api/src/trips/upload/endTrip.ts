@@ -7,38 +7,54 @@ import {
   type TripEnd,
   type TripStatus,
 } from '@fleet/domain';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { spendQuotaOnRow } from '../../people/quota.ts';
 import { withUserLock } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
-import type { TripKey } from '../../platform/db/tables/trips.ts';
+import type { ChunkSize, TripKey } from '../../platform/db/tables/trips.ts';
 import { ApiError } from '../../platform/http/ApiError.ts';
 import { nextRevision } from '../changeTrip.ts';
-import { findTrip, isTripDeleted, tripDeleted } from '../readTrip.ts';
+import { tripDeleted } from '../readTrip.ts';
 import { queueScoring } from '../scoring/queueScoring.ts';
 import { refuseOversizedTrip } from '../tripSize.ts';
 
 /** Makes a trip of its chunks and queues its analysis. A repeat only reports the status. */
 export function endTrip(db: Db, key: TripKey, end: TripEnd, now: Date): Promise<TripStatus> {
   return withUserLock(db, key.userId, async (trx) => {
-    if (await isTripDeleted(trx, key)) throw tripDeleted();
-    const trip = await findTrip(trx, key);
-    if (trip) return trip.status;
+    const { isDeleted, status, chunks, workingHours } = await readUpload(trx, key, end.chunkCount);
+    if (isDeleted) throw tripDeleted();
+    if (status) return status;
 
-    await checkChunks(trx, key, end.chunkCount);
+    checkChunks(chunks, end.chunkCount);
     await spendQuotaOnRow(trx, key.userId);
-    await insertTrip(trx, key, end, now);
+    const { purpose = defaultPurpose(end, workingHours) } = end;
+    await insertTrip(trx, key, { ...end, purpose }, now);
     await queueScoring(trx, key);
     return 'analysing';
   });
 }
 
-async function checkChunks(trx: Db, key: TripKey, chunkCount: number): Promise<void> {
-  const chunks = await trx
+function readUpload(trx: Db, key: TripKey, chunkCount: number) {
+  const { userId, tripId } = key;
+  const trip = trx.selectFrom('trips').where((eb) => eb.and({ userId, id: tripId }));
+  const deletion = trx.selectFrom('deletedTrips').where((eb) => eb.and(key));
+  const chunks = trx
     .selectFrom('tripChunks')
-    .select(['seq', 'size'])
     .where((eb) => eb.and(key))
-    .where('seq', '<', chunkCount)
-    .execute();
+    .where('seq', '<', chunkCount);
+  return trx
+    .selectFrom('users')
+    .select(({ exists }) => [
+      exists(deletion.select('tripId')).as('isDeleted'),
+      trip.select('status').as('status'),
+      jsonArrayFrom(chunks.select(['seq', 'size'])).as('chunks'),
+      'workingHours',
+    ])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+function checkChunks(chunks: { seq: number; size: ChunkSize | null }[], chunkCount: number): void {
   const stored = new Set(chunks.map(({ seq }) => seq));
   const missing = [...Array(chunkCount).keys()].filter((seq) => !stored.has(seq));
   if (missing.length > 0) {
@@ -55,12 +71,6 @@ async function insertTrip(
 ): Promise<void> {
   const startAt = Date.parse(end.startAt);
   const stoppedMs = totalMs(end.unmeasured?.stops ?? []);
-  const { workingHours } = await trx
-    .selectFrom('users')
-    .select('workingHours')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const { purpose = defaultPurpose(end, workingHours) } = end;
   await trx
     .with('next', () => nextRevision(trx, userId))
     .insertInto('trips')
@@ -69,7 +79,6 @@ async function insertTrip(
       userId,
       id: tripId,
       receivedAt,
-      purpose,
       revision: selectFrom('next').select('revision'),
       firstRevision: selectFrom('next').select('revision'),
       // A vehicle that is not the user's becomes null. Refusing it would lose the trip.
