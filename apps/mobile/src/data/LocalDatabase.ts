@@ -12,6 +12,7 @@ import type {
   Vehicle,
 } from '../replies';
 import type { DatabaseFile } from '../services';
+import { createTurns } from './createTurns';
 import type {
   BookmarkRow,
   ChunkRow,
@@ -64,6 +65,11 @@ export class LocalDatabase {
 
   private readonly file: DatabaseFile;
   private readonly database: Database;
+  /**
+   * Writes wait here, because WatermelonDB starts one that had to wait by `setTimeout`, and Android
+   * stops timers while the app is not in front.
+   */
+  private readonly inTurn = createTurns();
   private isClosing = false;
 
   constructor(file: DatabaseFile) {
@@ -96,13 +102,7 @@ export class LocalDatabase {
 
   /** No other write runs while `decide` reads. Its changes are stored all together or not at all. */
   write(decide: () => Change[] | Promise<Change[]>): Promise<void> {
-    return this.database.write(async () => {
-      const changes = await decide();
-      const existing = await Promise.all(changes.map(fetchRecords));
-      await this.database.batch(
-        changes.flatMap((change, index) => prepareRecords(change, existing[index])),
-      );
-    });
+    return this.inTurn(async () => this.store(await decide()));
   }
 
   /** Reads now, and again after each write to one of the tables. */
@@ -123,6 +123,15 @@ export class LocalDatabase {
   /** Waits for the writes that were asked for before it. */
   close(): Promise<void> {
     this.isClosing = true;
-    return this.database.write(() => this.file.close());
+    return this.inTurn(() => this.file.close());
+  }
+
+  private async store(changes: Change[]): Promise<void> {
+    const existing = await Promise.all(changes.map(fetchRecords));
+    await this.database.write(() =>
+      this.database.batch(
+        changes.flatMap((change, index) => prepareRecords(change, existing[index])),
+      ),
+    );
   }
 }

@@ -10,6 +10,7 @@ import type {
 import type { SerializedQuery } from '@nozbe/watermelondb/Query';
 import { sanitizedRaw, type RawRecord } from '@nozbe/watermelondb/RawRecord';
 import { fromPromise, type ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
+import { createTurns } from '../createTurns';
 import type { SqlConnection, SqlRow, Statement } from './sqlCipher';
 
 /** Runs WatermelonDB, which has no encryption of its own, on an SQLCipher connection. */
@@ -20,7 +21,7 @@ export class SqlCipherAdapter implements DatabaseAdapter {
   private readonly connection: SqlConnection;
   /** WatermelonDB keeps each record that it has seen, and from then on expects only its id. */
   private readonly recordsSeen = new Set<string>();
-  private lastCall: Promise<unknown> = Promise.resolve();
+  private readonly takeTurn = createTurns();
   private isClosed = false;
 
   constructor(connection: SqlConnection, schema: AppSchema) {
@@ -113,12 +114,10 @@ export class SqlCipherAdapter implements DatabaseAdapter {
 
   /** WatermelonDB relies on its calls being answered in the order in which it made them. */
   private inTurn<Value>(work: () => Promise<Value>): Promise<Value> {
-    const result = this.lastCall.then(() => {
+    return this.takeTurn(() => {
       if (this.isClosed) throw new Error('The database is closed');
       return work();
     });
-    this.lastCall = Promise.allSettled([result]);
-    return result;
   }
 
   private recordOrId(table: string, row: SqlRow): RawRecord | string {

@@ -41,6 +41,16 @@ test('a file whose key is gone for good is replaced from the server', async () =
   expect(await phone.tripStatuses()).toEqual(['scored']);
 });
 
+test('writes that overlap are stored while Android has stopped the timers', async () => {
+  const { db } = await aPhoneSignedInAs(await aDriverReadyToDrive());
+  const save = (id) => db.write(() => [db.lostTrips.prepareSave([{ id }])]);
+  const stoppedTimers = jest.spyOn(globalThis, 'setTimeout').mockReturnValue({ unref() {} });
+
+  await Promise.all([save('first'), save('second')]).finally(() => stoppedTimers.mockRestore());
+
+  expect(await db.lostTrips.count()).toBe(2);
+});
+
 describe('a database of another version', () => {
   const text = { name: 'text', type: 'string' };
   const colour = { name: 'colour', type: 'string' };
