@@ -129,6 +129,19 @@ describe('promise: synced history never stops recording', () => {
   });
 });
 
+test('promise: a sync with nothing new goes through no table that grows with the history', async () => {
+  const { phone } = await aPhoneWithSixtyWeeks();
+  await showApp(phone);
+  await openTab('Profile');
+  await screen.findByRole('button', { name: 'Sign out' });
+  const plans = phone.storage.watchQueryPlans();
+
+  await act(() => phone.sync());
+
+  expect(plans).toContainEqual(expect.stringMatching(/^SEARCH trips/));
+  expect(plans).not.toContainEqual(expect.stringMatching(/^SCAN (trips|routes|chunks|deletions)$/));
+});
+
 describe('promise: old trips are fetched when wanted', () => {
   test('the end of the list says that they need a network, and they come with it', async () => {
     const { phone } = await aPhoneWithSixtyWeeks();

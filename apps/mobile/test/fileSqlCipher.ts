@@ -6,6 +6,7 @@ import type { SqlCipher } from '../src/data/sqlite/sqlCipher';
 /** Real SQLCipher 4 files in a folder, in the same format as on a phone. */
 export function fileSqlCipher(folder: string) {
   const disk = { isFull: false, rowsRead: 0 };
+  let plans: string[] | undefined;
 
   const sqlCipher: SqlCipher = {
     open(fileName, key) {
@@ -24,6 +25,7 @@ export function fileSqlCipher(folder: string) {
 
       return {
         async all(sql, values) {
+          plans?.push(...execute(`explain query plan ${sql}`, values).map(({ detail }) => detail));
           const rows = execute(sql, values);
           disk.rowsRead += rows.length;
           return rows;
@@ -37,5 +39,12 @@ export function fileSqlCipher(folder: string) {
     },
     deleteFile: (fileName) => rmSync(join(folder, fileName), { force: true }),
   };
-  return { sqlCipher, disk };
+
+  /** Gives a list that grows with SQLite's plan for each read from now on, such as `SCAN trips`. */
+  function watchQueryPlans() {
+    plans = [];
+    return plans;
+  }
+
+  return { sqlCipher, disk, watchQueryPlans };
 }

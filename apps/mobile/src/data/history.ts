@@ -22,7 +22,9 @@ export async function lacksNewestTrips(db: LocalDatabase, count: number): Promis
   const heldFrom = await readHeldFrom(db);
   if (heldFrom === null || heldFrom === ALL_HELD) return false;
   const { startAt } = splitHistoryKey(heldFrom);
-  return (await db.trips.count(Q.where('startAt', Q.gte(startAt)))) < count;
+  const isHeld = Q.where('startAt', Q.gte(startAt));
+  const [lastWantedId] = await db.trips.ids(isHeld, Q.skip(count - 1), Q.take(1));
+  return lastWantedId === undefined;
 }
 
 /** Adds those of the others that are missing. */

@@ -14,6 +14,7 @@ import type { LocalDatabase } from './LocalDatabase';
 import { readOpenRound } from './openRound';
 import { readProfile } from './overview';
 import type { LostTripRow, RefusedEditRow, RouteRow, TripRow } from './rows';
+import { IS_UNSENT } from './trips';
 
 export interface ShownTrip extends TripRow {
   /** False while the trip, or a change to it, has not reached the server. */
@@ -82,7 +83,7 @@ export function observeScoredTripCount(db: LocalDatabase, since: string): Observ
 
 export function observeUnsentTripCount(db: LocalDatabase): Observable<number> {
   return db.observe([db.trips, db.bookmarks], async () => {
-    const count = await db.trips.count(Q.where('upload', Q.notEq('done')));
+    const count = await db.trips.count(IS_UNSENT);
     return (await readRoundSoFar(db)) ? count + 1 : count;
   });
 }

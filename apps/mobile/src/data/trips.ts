@@ -9,6 +9,9 @@ import { routeOutline } from './routeOutline';
 import type { DeletionRow, EditRow, RouteRow, TripRow } from './rows';
 import type { Change } from './Table';
 
+/** Trips that only this phone has. SQLite would look for "not done" through the whole history. */
+export const IS_UNSENT: Q.Clause = Q.where('upload', Q.oneOf(['recording', 'waiting', 'refused']));
+
 /** Takes the server's trips, with the edits that it has not heard of yet laid over them. */
 export async function prepareSaveServerTrips(
   db: LocalDatabase,

@@ -3,6 +3,7 @@ import { toByteArray } from 'base64-js';
 import { strToU8 } from 'fflate';
 import type { LocalDatabase } from '../../data/LocalDatabase';
 import { readOpenRound } from '../../data/openRound';
+import { IS_UNSENT } from '../../data/trips';
 import type { OutgoingFile } from '../../services';
 import type { AccountParts } from '../accountParts';
 import { readTripLog } from './readTripLog';
@@ -46,7 +47,7 @@ async function addUnsentTrips(
   file: OutgoingFile,
 ): Promise<void> {
   const held = (await readOpenRound(db)).map((drive) => drive.recording);
-  for (const trip of [...held, ...(await db.trips.list(Q.where('upload', Q.notEq('done'))))]) {
+  for (const trip of [...held, ...(await db.trips.list(IS_UNSENT))]) {
     zip.add(`not-sent-yet/${trip.id}/trip.json`, strToU8(JSON.stringify(trip, null, 2)));
     for (const { seq, packedBase64 } of await db.chunks.list(Q.where('tripId', trip.id))) {
       zip.add(`not-sent-yet/${trip.id}/${seq}.json.gz`, toByteArray(packedBase64));

@@ -2,7 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 import { KEPT_TRIPS, readHeldFrom } from '../../data/history';
 import type { LocalDatabase } from '../../data/LocalDatabase';
 import type { Change } from '../../data/Table';
-import { prepareEraseTrips } from '../../data/trips';
+import { IS_UNSENT, prepareEraseTrips } from '../../data/trips';
 import type { AccountParts } from '../accountParts';
 
 /** Half of the store is kept free, because the journal grows while no JavaScript runs to prune. */
@@ -43,7 +43,7 @@ async function dropWhileFull(account: AccountParts, steps: Step[]): Promise<void
 
 async function sentChunks(db: LocalDatabase): Promise<Change[]> {
   // Until it has acknowledged a trip's end, the server may ask for any of its chunks again.
-  const unsentTripIds = await db.trips.ids(Q.where('upload', Q.notEq('done')));
+  const unsentTripIds = await db.trips.ids(IS_UNSENT);
   const ids = await db.chunks.ids(
     Q.where('tripId', Q.notIn(unsentTripIds)),
     // Those of an open round belong to no trip yet.

@@ -9,9 +9,11 @@ export const WARN_ABOVE_BYTES = 40_000_000;
 /** Drops what the server also has, oldest first, and warns if unsent data alone fills the store. */
 export async function makeRoom(account: AccountParts): Promise<void> {
   const bytesBefore = await usedBytes(account);
+  if (bytesBefore <= PRUNE_ABOVE_BYTES) return warnOnce(account, false);
+
   await dropSentData(account);
   const bytesAfter = await usedBytes(account);
-  if (bytesBefore > PRUNE_ABOVE_BYTES && bytesAfter < bytesBefore) await account.db.shrink();
+  if (bytesAfter < bytesBefore) await account.db.shrink();
   await warnOnce(account, bytesAfter > WARN_ABOVE_BYTES);
 }
 
