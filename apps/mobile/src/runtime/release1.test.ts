@@ -4,29 +4,50 @@ import { join } from 'node:path';
 import keystore from '../../../../fixtures/release-1/phone/keystore.json';
 import rows from '../../../../fixtures/release-1/phone/rows.json';
 import { people, trips } from '../../../../fixtures/release-1/server/names.json';
-import secondRows from '../../../../fixtures/release-2/phone/rows.json';
+import layout from '../../../../fixtures/release-2/phoneDatabase.json';
 import { backend } from '../../test/backend';
-import { TestPhone } from '../../test/TestPhone';
+import { aPhoneSignedInAs, TestPhone } from '../../test/TestPhone';
+import { readVersion } from '../data/sqlite/migrate';
 
-const FIXTURES = join(__dirname, '../../../../fixtures');
+const FILES = join(__dirname, '../../../../fixtures/release-1/phone/files');
 
 const server = backend.as(people.zoe);
 const queued = (type) => rows.edits.find(({ edit }) => edit.type === type).edit;
 
-/** Today's app, launched offline on the files and the keystore that a release left. */
-async function anUpdatedPhone(release = 'release-1') {
+/** Today's app, launched offline on the files and the keystore that the first release left. */
+async function anUpdatedPhone() {
   // The stored access token was signed by another server.
   const accessToken = await backend.accessToken(people.zoe);
   const tokens = JSON.stringify({ ...JSON.parse(keystore.tokens), accessToken });
   const phone = new TestPhone();
   await phone.relaunch(async () => {
     phone.network.setAirplaneMode(true);
-    cpSync(join(FIXTURES, release, 'phone/files'), phone.folder, { recursive: true });
+    cpSync(FILES, phone.folder, { recursive: true });
     for (const [name, value] of Object.entries({ ...keystore, tokens })) {
       await phone.secrets.set(name, value);
     }
   });
   return phone;
+}
+
+async function layoutOf({ storage, secrets }) {
+  const key = await secrets.get(`database-key-${people.zoe.id}`);
+  const file = storage.sqlCipher.open(`fleet-${people.zoe.id}.db`, `x'${key}'`);
+  const parts = await file.all(
+    `select part.name, group_concat(field.name, ' ' order by field.name) as columns
+     from sqlite_schema part, pragma_table_info(part.name) field group by part.name`,
+    [],
+  );
+  const indexes = await file.all(
+    `select name from sqlite_schema
+     where type = 'index' and sql is not null and name not glob '*__status' order by name`,
+    [],
+  );
+  return {
+    version: await readVersion(file).finally(file.close),
+    tables: Object.fromEntries(parts.map(({ name, columns }) => [name, columns])),
+    indexes: indexes.map(({ name }) => name),
+  };
 }
 
 test('the driver is still signed in', async () => {
@@ -36,12 +57,16 @@ test('the driver is still signed in', async () => {
 });
 
 test.each([
-  ['release-1', rows],
-  ['release-2', secondRows],
-])('the app finds every value that %s stored', async (release, tables) => {
-  const phone = await anUpdatedPhone(release);
+  ['an updated', anUpdatedPhone],
+  ['a new', () => aPhoneSignedInAs(people.zoe)],
+])('%s phone’s database has the columns and indexes of its version', async (_name, aPhone) => {
+  expect(await layoutOf(await aPhone())).toEqual(layout);
+});
 
-  for (const [table, released] of Object.entries(tables)) {
+test('the app finds every value that the first release stored', async () => {
+  const phone = await anUpdatedPhone();
+
+  for (const [table, released] of Object.entries(rows)) {
     const found = await Promise.all(released.map(({ id }) => phone.db[table].find(id)));
     expect({ [table]: found }).toMatchObject({ [table]: released });
   }

@@ -1,5 +1,6 @@
 import { HOUR_MS, joinSamples, unpackChunk } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
+import storedRound from '../../../../../fixtures/release-2/openRound.json';
 import { aDriverReadyToDrive, tripsOnServer } from '../../../test/backend';
 import { aShortDrive } from '../../../test/drives';
 import { aPhoneSignedInAs } from '../../../test/TestPhone';
@@ -170,4 +171,19 @@ test('seven hours of driving make two trips, with all the distance between them'
   const trips = await tripsOnServer(driver);
   expect(trips.map((trip) => Math.round(trip.durationMin / 60)).sort()).toEqual([1, 6]);
   expect(trips[0].distanceKm + trips[1].distanceKm).toBeCloseTo(560, -1);
+});
+
+test('a round that was open when the app was updated becomes a trip', async () => {
+  const { db } = phone;
+  phone.clock.now = () => Date.parse('2027-01-05T12:00:00Z');
+  await db.write(() => [
+    db.bookmarks.prepareSave([storedRound.bookmark]),
+    db.chunks.prepareSave(storedRound.chunks),
+  ]);
+
+  await phone.settle();
+
+  expect(await tripsOnServer(driver)).toMatchObject([
+    { status: 'scored', distanceKm: expect.closeTo(3.5, 1) },
+  ]);
 });
