@@ -1,17 +1,26 @@
-import { NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
-const android = { setNotificationChannel: jest.fn(), postLocalNotification: jest.fn() };
+const native = {
+  setNotificationChannel: jest.fn(),
+  postLocalNotification: jest.fn(),
+  finishPresentingNotification: jest.fn(),
+};
 
-/** The real library, as far as the calls that it makes to its Android module. */
+/** The real library, as far as the calls that it makes to its native module. */
+function notificationsOn(system) {
+  jest.replaceProperty(Platform, 'OS', system);
+  NativeModules.RNBridgeModule = native;
+  NativeModules.RNEventEmitter = { addListener() {}, removeListeners() {} };
+  return jest.requireActual('./localNotifications').localNotifications();
+}
+
 function showOnAndroid(channel) {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  NativeModules.RNBridgeModule = android;
-  const notifications = jest.requireActual('./localNotifications').localNotifications();
+  const notifications = notificationsOn('android');
   notifications.nameChannels({ [channel]: 'Its name' });
   notifications.show({ channel, title: 'Scored', body: '', target: {} });
   return {
-    made: android.setNotificationChannel.mock.lastCall[0],
-    posted: android.postLocalNotification.mock.lastCall[0],
+    made: native.setNotificationChannel.mock.lastCall[0],
+    posted: native.postLocalNotification.mock.lastCall[0],
   };
 }
 
@@ -27,4 +36,15 @@ test('a notice during a drive asks both systems for no sound', () => {
     made: { importance: 2 },
     posted: { silent: true },
   });
+});
+
+test.each([
+  ['shows a banner for a notification', { silent: false }, { alert: true }],
+  ['shows none for a notice during a drive', { silent: true }, { alert: false }],
+])('on iOS the open app %s', (_name, payload, shown) => {
+  notificationsOn('ios');
+
+  DeviceEventEmitter.emit('notificationReceived', { identifier: '1', ...payload });
+
+  expect(native.finishPresentingNotification).toHaveBeenLastCalledWith('1', shown);
 });

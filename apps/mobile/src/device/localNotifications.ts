@@ -9,9 +9,10 @@ const IMPORTANCE = { silent: 2, withSound: 3 } as const;
 const SILENT_CHANNEL = 'midDrive';
 
 export function localNotifications(): Notifications {
-  // While the app is open, iOS drops a notification unless it is told to show it.
-  System.events().registerNotificationReceivedForeground((_notification, complete) =>
-    complete({ alert: true }),
+  // While the app is open, iOS drops a notification unless it is told to show it. A silent one
+  // tells of a sign-out, which the screen then shows anyway.
+  System.events().registerNotificationReceivedForeground(({ payload }, complete) =>
+    complete({ alert: !payload.silent }),
   );
 
   return {
@@ -26,6 +27,7 @@ export function localNotifications(): Notifications {
     show({ channel, title, body, target }) {
       // The library would count ids from zero at each launch, and so replace an unread notification.
       const id = ID_RANGE.from + Math.floor(Math.random() * ID_RANGE.size);
+      // Our patch to the library keeps a silent one from lighting an iPhone's screen.
       const delivery = { android_channel_id: channel, silent: channel === SILENT_CHANNEL };
       // @ts-expect-error Its type is the class of a received notification; the native side reads a plain payload.
       System.postLocalNotification({ title, body, ...delivery, ...target }, id);
