@@ -7,7 +7,7 @@ import { SHORT_DRIVE } from '../../test/drives.ts';
 import { TEST_NOW, useTestBackend } from '../../test/useTestBackend.ts';
 import { addJob } from '../platform/jobs/addJob.ts';
 import { queueScoring } from '../trips/scoring/queueScoring.ts';
-import { holdsPlaces } from './applyRetention.ts';
+import { holdsPlaces, TRIPS_A_TRANSACTION } from './applyRetention.ts';
 
 const backend = await useTestBackend();
 const { db } = backend;
@@ -210,6 +210,16 @@ test('waypoints lose their places even where the trip has no route', async () =>
 
   const row = db.selectFrom('trips').select('waypoints').where('id', '=', id);
   expect((await row.executeTakeFirstOrThrow()).waypoints.filter(({ place }) => place)).toEqual([]);
+});
+
+test('one run erases more trips than one transaction takes', async () => {
+  const driver = await backend.addDriver();
+  for (let count = 0; count <= TRIPS_A_TRANSACTION; count++) await backend.addScoredTrip(driver);
+
+  await runRetentionAfter({ days: 366 });
+
+  const trips = db.selectFrom('trips').select('id').where('userId', '=', driver.id);
+  expect(await trips.where(holdsPlaces).execute()).toEqual([]);
 });
 
 test('the index of trips with places has the very condition that retention asks for', async () => {

@@ -11,6 +11,8 @@ export const APPLY_RETENTION = 'apply_retention';
 export const DEFAULT_CHUNK_RETENTION_DAYS = 30;
 /** A phone keeps its chunks until the trip's end is acknowledged, so it can send them again. */
 const UNFINISHED_UPLOAD_DAYS = 7;
+/** A shortened period can make years of trips due, and a driver's uploads wait for their lock. */
+export const TRIPS_A_TRANSACTION = 100;
 
 /** The condition of the index `trips_with_places`. */
 export const holdsPlaces = sql<boolean>`(
@@ -39,17 +41,22 @@ export const applyRetention: Task = async (services, _payload, { abortSignal }) 
       unfinishedUploads: ago({ days: Math.min(UNFINISHED_UPLOAD_DAYS, chunkRetentionDays) }),
     };
     const users = db.selectFrom('users').select('id').where('companyId', '=', company.id);
-    for (const { id: userId } of await users.execute()) {
-      abortSignal.throwIfAborted();
-      // The lock keeps a trip from being ended just as its chunks are dropped.
-      await withUserLockUnlessErased(db, userId, async (trx) => {
-        await dropChunks(trx, userId, cutoffs);
-        await erasePlaces(trx, userId, cutoffs);
-        await forgetDeletedDrives(trx, userId, cutoffs);
-      });
+    for (const { id } of await users.execute()) {
+      do abortSignal.throwIfAborted();
+      while (await eraseSome(db, id, cutoffs));
     }
   }
 };
+
+/** True if more of this user's data may be due. */
+function eraseSome(db: Db, userId: string, cutoffs: Cutoffs): Promise<boolean | undefined> {
+  // The lock keeps a trip from being ended just as its chunks are dropped.
+  return withUserLockUnlessErased(db, userId, async (trx) => {
+    await dropChunks(trx, userId, cutoffs);
+    await forgetDeletedDrives(trx, userId, cutoffs);
+    return (await erasePlaces(trx, userId, cutoffs)) === TRIPS_A_TRANSACTION;
+  });
+}
 
 /** Chunks hold places too, so they never outlive the route. A trip awaiting scores keeps them. */
 async function dropChunks(trx: Db, userId: string, cutoffs: Cutoffs): Promise<void> {
@@ -67,13 +74,16 @@ async function dropChunks(trx: Db, userId: string, cutoffs: Cutoffs): Promise<vo
   `.execute(trx);
 }
 
-async function erasePlaces(trx: Db, userId: string, cutoffs: Cutoffs): Promise<void> {
+/** Gives the number of trips that lost their places. */
+async function erasePlaces(trx: Db, userId: string, cutoffs: Cutoffs): Promise<number> {
   const trips = await trx
     .selectFrom('trips')
     .select(['userId', 'id as tripId', 'events', 'waypoints'])
     .where('userId', '=', userId)
     .where('receivedAt', '<', cutoffs.places)
     .where(holdsPlaces)
+    .orderBy('receivedAt')
+    .limit(TRIPS_A_TRANSACTION)
     .execute();
   for (const { events, waypoints, ...key } of trips) {
     await changeTrip(trx, key, {
@@ -86,6 +96,7 @@ async function erasePlaces(trx: Db, userId: string, cutoffs: Cutoffs): Promise<v
       events: JSON.stringify(events.map((event) => ({ ...event, lat: null, lon: null }))),
     });
   }
+  return trips.length;
 }
 
 async function forgetDeletedDrives(trx: Db, userId: string, cutoffs: Cutoffs): Promise<void> {
