@@ -13,6 +13,7 @@ import { runEntry } from '../test/runEntry.ts';
 import { prepareSignIn, refreshOverHttp } from '../test/signInOverHttp.ts';
 import { startProduction } from '../test/startProduction.ts';
 import { uploadOverHttp } from '../test/uploadOverHttp.ts';
+import { eraseAtOwnRequest } from './account/eraseUser.ts';
 
 const PATIENTLY = { timeout: 45_000 };
 const run = promisify(execFile);
@@ -171,6 +172,16 @@ test('a pg_dump restored into an empty database serves the same trips, with no n
   const restored = await startAnotherApi({ DATABASE_URL });
   const renewed = await refreshOverHttp(restored.url, tokens.refresh_token);
   expect((await clientWith(renewed, restored.url).read('/trips')).trips).toEqual(trips);
+});
+
+test('an erasure that a crash kept out of the log is logged at the next start', async () => {
+  const driver = await addDriver(db);
+  await eraseAtOwnRequest(db, driver, new Date());
+  onTestFinished(() => db.deleteFrom('erasedUsers').execute());
+
+  const api = await startAnotherApi();
+
+  expect(api.output()).toContain(`access-change:erased-by-self:0:${driver.id}`);
 });
 
 test('a busy port gets one sentence', async () => {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@fleet/domain';
+import { logRecentErasures } from './account/eraseUser.ts';
 import { buildApp } from './app/buildApp.ts';
 import { healthRoutes } from './app/monitoring/healthRoutes.ts';
 import { measureRequest } from './app/monitoring/metrics.ts';
@@ -17,6 +18,7 @@ const KEEP_ALIVE_MS = 11 * MINUTE_MS;
 await runService(async () => {
   const settings = readSettings(API_SETTINGS);
   const services = await openServices(settings);
+  await logRecentErasures(services);
 
   const app = await buildApp(services, {
     ...settings.tls,

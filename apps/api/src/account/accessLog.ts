@@ -1,13 +1,15 @@
 import type { Logger } from 'pino';
 
-// A restore brings back whoever was erased, shut out or demoted. So each such change is logged too,
-// as one word that holds only random ids, and that can be found however the logs are kept.
+// A restore brings back whoever was erased, shut out or demoted, and an address that was given up.
+// So each such change is logged too, as one word that names people only by their random ids, and
+// that can be found however the logs are kept.
 
 const KINDS = [
   'erased-by-self',
   'erased-by-company',
   'deactivated',
   'active',
+  'new-address',
   'driver',
   'manager',
   'limited-manager',
@@ -23,13 +25,17 @@ export interface AccessChange {
   generation?: number;
   /** Those of a limited manager. */
   teamIds?: string[];
+  /** A new address, from `sealAddress`. */
+  sealedAddress?: string;
 }
 
 export const CHANGE_PREFIX = 'access-change:';
 const AFTER_PREFIX = /^([\w+-]+):(\d{1,9}):([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})/i;
 
-export function wordFor({ kind, teamIds = [], generation = 0, id }: AccessChange): string {
-  return `${CHANGE_PREFIX}${[kind, ...teamIds].join('+')}:${generation}:${id}`;
+export function wordFor(change: AccessChange): string {
+  const { kind, teamIds = [], sealedAddress, generation = 0, id } = change;
+  const details = sealedAddress ? [sealedAddress] : teamIds;
+  return `${CHANGE_PREFIX}${[kind, ...details].join('+')}:${generation}:${id}`;
 }
 
 /** It is written at any `LOG_LEVEL`. Call it after the commit, since `erase-again` believes it. */
@@ -41,9 +47,11 @@ export function logAccessChange(log: Logger, change: AccessChange): void {
 export function accessChangesIn(line: string): (AccessChange | null)[] {
   const [, ...mentions] = line.split(CHANGE_PREFIX);
   return mentions.map((mention) => {
-    const [, kindAndTeams = '', generation, id] = AFTER_PREFIX.exec(mention) ?? [];
-    const [name, ...teamIds] = kindAndTeams.split('+');
+    const [, kindAndDetails = '', generation, id] = AFTER_PREFIX.exec(mention) ?? [];
+    const [name, ...details] = kindAndDetails.split('+');
     const kind = KINDS.find((known) => known === name);
-    return kind ? { kind, id, generation: Number(generation), teamIds } : null;
+    if (!kind) return null;
+    const extra = kind === 'new-address' ? { sealedAddress: details[0] } : { teamIds: details };
+    return { kind, id, generation: Number(generation), ...extra };
   });
 }

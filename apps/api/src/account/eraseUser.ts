@@ -1,8 +1,12 @@
+import { DAY_MS } from '@fleet/domain';
 import type { Account } from '../people/accounts.ts';
 import type { Db } from '../platform/db/database.ts';
 import type { Services } from '../platform/services.ts';
 import { logAccessChange } from './accessLog.ts';
 import { forgetEverywhere, forgetInCompany } from './forgetAddress.ts';
+
+/** Long enough for a crashed API to have been started again. */
+const RECENT_MS = 7 * DAY_MS;
 
 /**
  * Erases all that their company holds on a user. It leaves a dated marker with the hashes of their
@@ -36,15 +40,34 @@ export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise
   await db.deleteFrom('users').where('id', '=', userId).execute();
 }
 
-/** The person's own request. It reaches further than their company's, since the address is theirs. */
+/** The person's own request reaches further than their company's, since the address is theirs. */
+export async function eraseAtOwnRequest(
+  trx: Db,
+  { id, email }: Pick<Account, 'id' | 'email'>,
+  erasedAt: Date,
+): Promise<void> {
+  await eraseUser(trx, id, erasedAt);
+  await trx.updateTable('erasedUsers').set({ bySelf: true }).where('id', '=', id).execute();
+  await forgetEverywhere(trx, email);
+}
+
 export async function eraseOwnAccount(
   { db, log }: Pick<Services, 'db' | 'log'>,
   user: Pick<Account, 'id' | 'email'>,
   erasedAt: Date,
 ): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    await eraseUser(trx, user.id, erasedAt);
-    await forgetEverywhere(trx, user.email);
-  });
+  await db.transaction().execute((trx) => eraseAtOwnRequest(trx, user, erasedAt));
   logAccessChange(log, { kind: 'erased-by-self', id: user.id });
+}
+
+/** For the API's start, since a crash may have come between an erasure's commit and its log line. */
+export async function logRecentErasures({ db, log, now }: Services): Promise<void> {
+  const markers = await db
+    .selectFrom('erasedUsers')
+    .select(['id', 'bySelf'])
+    .where('erasedAt', '>', new Date(now().getTime() - RECENT_MS).toISOString())
+    .execute();
+  for (const { id, bySelf } of markers) {
+    logAccessChange(log, { kind: bySelf ? 'erased-by-self' : 'erased-by-company', id });
+  }
 }

@@ -42,6 +42,8 @@ export interface PeopleTables {
     newEmailToken: string | null;
     /** When to mail that link to `email`. Null once that is done. */
     newEmailMailDueAt: Instant | null;
+    /** Encrypts their new address in the access log. */
+    logKey: Generated<string>;
     displayName: string;
     alias: string | null;
     /** The company's own, for payroll. */
@@ -77,6 +79,8 @@ export interface PeopleTables {
   erasedUsers: {
     id: string;
     erasedAt: Instant;
+    /** Whether they asked for it, rather than their company. */
+    bySelf: Generated<boolean>;
   };
 }
 

@@ -1,5 +1,7 @@
 import { newAddressPath } from '@fleet/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { logAccessChange, type AccessChange } from '../../../account/accessLog.ts';
+import { sealAddress } from '../../../account/sealedAddress.ts';
 import { findAdministrator } from '../../../people/administrators.ts';
 import { recordChange, THEMSELVES } from '../../../people/recordChange.ts';
 import { emailedCodePages } from '../../../people/signIn/codes/emailedCodePages.ts';
@@ -18,7 +20,7 @@ const tokenOf = (request: FastifyRequest): string => idInPath(request, 'token');
 
 /** The link shows that the account is theirs, and the code that the new mailbox is. */
 export const newAddressRoutes: Routes = async (app, services) => {
-  const { db } = services;
+  const { db, log } = services;
 
   app.addHook('preHandler', async (request, reply) => {
     const person = await holderOf(db, tokenOf(request)).executeTakeFirst();
@@ -35,7 +37,10 @@ export const newAddressRoutes: Routes = async (app, services) => {
     },
     async finish(email, request) {
       const token = tokenOf(request);
-      const isDone = await db.transaction().execute((trx) => confirm(trx, token, email));
+      const { isDone, change } = await db
+        .transaction()
+        .execute((trx) => confirm(trx, token, email));
+      if (change) logAccessChange(log, change);
       return newAddressPath(token) + (isDone ? '' : '/refused');
     },
   });
@@ -44,13 +49,17 @@ export const newAddressRoutes: Routes = async (app, services) => {
   app.get(`${ROUTE}/refused`, (_request, reply) => showOutcome(reply, 'refused'));
 };
 
-/** Whether `email` is now the address of the person who was given this token. */
-async function confirm(trx: Db, token: string, email: string): Promise<boolean> {
+/** It is done if `email` is now the address of the person who was given this token. */
+async function confirm(
+  trx: Db,
+  token: string,
+  email: string,
+): Promise<{ isDone: boolean; change?: AccessChange }> {
   const person = await holderOf(trx, token).forUpdate().executeTakeFirst();
-  if (person?.newEmail !== email) return person?.email === email && !person.newEmail;
+  if (person?.newEmail !== email) return { isDone: person?.email === email && !person.newEmail };
   const { id, companyId } = person;
   const administers = (await findAdministrator(trx, person.email))?.companyId === companyId;
-  if (administers || (await whyUnavailable(trx, companyId, email))) return false;
+  if (administers || (await whyUnavailable(trx, companyId, email))) return { isDone: false };
 
   await replaceAddresses(trx, companyId, [{ id, email: person.email, newEmail: email }]);
   await recordChange(trx, THEMSELVES, {
@@ -58,13 +67,15 @@ async function confirm(trx: Db, token: string, email: string): Promise<boolean> 
     action: 'new_address_confirmed',
     subject: email,
   });
-  return true;
+  const generation = person.signInGeneration + 1;
+  const sealedAddress = await sealAddress(email, person.logKey);
+  return { isDone: true, change: { kind: 'new-address', id, generation, sealedAddress } };
 }
 
 function holderOf(db: Db, token: string) {
   return db
     .selectFrom('users')
-    .select(['id', 'companyId', 'email', 'newEmail'])
+    .select(['id', 'companyId', 'email', 'newEmail', 'signInGeneration', 'logKey'])
     .where('newEmailToken', '=', token)
     .where('status', '=', 'active');
 }
