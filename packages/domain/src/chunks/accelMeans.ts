@@ -18,14 +18,17 @@ export function accelMeans(accel: AccelSeries): AccelSeries {
     const z = mean(accel.z, start, end);
     start = end;
 
-    const isInRange = Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) <= SENSOR_RANGE_MPS2;
-    if (!isInRange || !Number.isFinite(step)) continue;
+    if (!isPossibleReading(x, y, z) || !Number.isFinite(step)) continue;
     means.t.push((step + 0.5) * ACCEL_STEP_MS);
     means.x.push(x);
     means.y.push(y);
     means.z.push(z);
   }
   return means;
+}
+
+export function isPossibleReading(x: number, y: number, z: number): boolean {
+  return Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) <= SENSOR_RANGE_MPS2;
 }
 
 function stepOf(t: number): number {

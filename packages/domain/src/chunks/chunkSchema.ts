@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decodeColumn, isColumn } from './column.ts';
+import { checkColumn, type Column } from './column.ts';
 
 /** The format that phones write now. */
 export const CHUNK_VERSION = 2;
@@ -24,9 +24,12 @@ export const UNKNOWN = -1;
 
 const NOT_A_COLUMN = 'must be a column of encoded integers';
 
-const column = z.string(NOT_A_COLUMN).refine(isColumn, NOT_A_COLUMN).transform(decodeColumn);
+const column = z
+  .string(NOT_A_COLUMN)
+  .transform(checkColumn)
+  .pipe(z.custom<Column>((checked) => checked !== null, NOT_A_COLUMN));
 
-function haveOneLength(columns: Record<string, number[]>): boolean {
+function haveOneLength(columns: Record<string, Column>): boolean {
   return Object.values(columns).every(({ length }) => length === columns.t.length);
 }
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decodeColumn, encodeColumn, isColumn } from './column.ts';
+import { checkColumn, decodeColumn, encodeColumn } from './column.ts';
 
 test('small differences take one character each', () => {
   expect(encodeColumn([0, 1, 0, 15, -1])).toBe('?A@]^');
@@ -15,7 +15,7 @@ test('integers far beyond 32 bits come back as they went in', async () => {
 
   await fc.assert(
     fc.property(integers, (values) => {
-      expect(decodeColumn(encodeColumn(values))).toEqual(values);
+      expect(decodeColumn(checkColumn(encodeColumn(values)))).toEqual(values);
     }),
   );
 });
@@ -28,15 +28,16 @@ test.each([
   ['infinity', encodeColumn([Infinity])],
   ['NaN', encodeColumn([NaN])],
 ])('text with %s is not a column', (_name, text) => {
-  expect(isColumn(text)).toBe(false);
+  expect(checkColumn(text)).toBeNull();
 });
 
 test('whatever passes the check decodes to integers', async () => {
   await fc.assert(
     fc.property(fc.stringMatching(/^[?-~]*[?-^]$/), (text) => {
-      fc.pre(isColumn(text));
+      const column = checkColumn(text);
+      fc.pre(column !== null);
 
-      expect(decodeColumn(text).every(Number.isInteger)).toBe(true);
+      expect(decodeColumn(column).every(Number.isInteger)).toBe(true);
     }),
   );
 });

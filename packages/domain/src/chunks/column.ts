@@ -8,8 +8,13 @@ const LAST_ZERO = '?'.charCodeAt(0);
 const INNER_ZERO = LAST_ZERO + BASE;
 /** More than any reading needs: a time takes nine. */
 const MAX_DIGITS = 11;
-/** A character that is no digit, a number that is too long, or one that is cut short. */
-const FLAWS = [/[^?-~]/, new RegExp('[_-~]'.repeat(MAX_DIGITS)), /[_-~]$/];
+const SIGNS = [1, -1];
+
+/** Text that is known to hold this many integers. Counting them is far less work than decoding. */
+export interface Column {
+  text: string;
+  length: number;
+}
 
 export function encodeColumn(integers: number[]): string {
   const differences = integers.map((value, row) => (row === 0 ? value : value - integers[row - 1]));
@@ -26,26 +31,41 @@ function encodeNumber(integer: number): string {
   return innerDigits + String.fromCharCode(LAST_ZERO + rest);
 }
 
-export function isColumn(text: string): boolean {
-  return !FLAWS.some((flaw) => flaw.test(text));
+/** Null for text with a character that is no digit, a number that is too long, or one cut short. */
+export function checkColumn(text: string): Column | null {
+  let length = 0;
+  let innerDigits = 0;
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    if (code < LAST_ZERO || code >= INNER_ZERO + BASE || innerDigits === MAX_DIGITS) return null;
+    if (code >= INNER_ZERO) {
+      innerDigits += 1;
+    } else {
+      innerDigits = 0;
+      length += 1;
+    }
+  }
+  return innerDigits === 0 ? { text, length } : null;
 }
 
-export function decodeColumn(column: string): number[] {
-  const integers: number[] = [];
+/** Each integer counts steps, of which so many make one unit of the result. */
+export function decodeColumn({ text, length }: Column, stepsPerUnit = 1): number[] {
+  const values = Array<number>(length);
   let integer = 0;
-  let unsigned = 0;
-  let place = 1;
-  for (let index = 0; index < column.length; index++) {
-    const code = column.charCodeAt(index);
-    unsigned += ((code - LAST_ZERO) % BASE) * place;
-    place *= BASE;
-    if (code >= INNER_ZERO) continue;
-
-    const half = unsigned / 2;
-    integer += Number.isInteger(half) ? half : -Math.ceil(half);
-    integers.push(integer);
-    unsigned = 0;
-    place = 1;
+  let index = 0;
+  for (let row = 0; row < length; row++) {
+    let code = text.charCodeAt(index++);
+    const signBit = (code - LAST_ZERO) % 2;
+    let unsigned = 0;
+    let place = 1;
+    while (code >= INNER_ZERO) {
+      unsigned += (code - INNER_ZERO) * place;
+      place *= BASE;
+      code = text.charCodeAt(index++);
+    }
+    unsigned += (code - LAST_ZERO) * place;
+    integer += Math.ceil(unsigned / 2) * SIGNS[signBit];
+    values[row] = integer / stepsPerUnit;
   }
-  return integers;
+  return values;
 }

@@ -9,6 +9,7 @@ import type {
 } from '../samples/samples.ts';
 import { ACTIVITY_CODES, AUDIO_ROUTE_CODES } from './chunkCodes.ts';
 import { chunkSchema, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
+import { decodeColumn, type Column } from './column.ts';
 
 /** Its message names the cause and never quotes a sample, so it is safe to log and to send. */
 export class InvalidChunkError extends Error {
@@ -50,8 +51,10 @@ export function decodeChunk(chunk: Chunk): Samples {
   };
 }
 
-function exceedsDegrees(column: number[], most: number): boolean {
-  return column.some((steps) => Math.abs(steps) > most * STEPS_PER_UNIT.degreeOfPosition);
+function exceedsDegrees(column: Column, most: number): boolean {
+  return decodeColumn(column).some(
+    (steps) => Math.abs(steps) > most * STEPS_PER_UNIT.degreeOfPosition,
+  );
 }
 
 function parseJson(json: string): unknown {
@@ -64,35 +67,49 @@ function parseJson(json: string): unknown {
 }
 
 function decodeGps(gps: Chunk['gps']): GpsFix[] {
-  return gps.t.map((t, row) => ({
+  const lat = decodeColumn(gps.lat, STEPS_PER_UNIT.degreeOfPosition);
+  const lon = decodeColumn(gps.lon, STEPS_PER_UNIT.degreeOfPosition);
+  const speedMps = decodeColumn(gps.speed, STEPS_PER_UNIT.speedMps);
+  const headingDeg = decodeColumn(gps.heading, STEPS_PER_UNIT.headingDeg);
+  const accuracyM = decodeColumn(gps.accuracy, STEPS_PER_UNIT.accuracyM);
+  return decodeColumn(gps.t).map((t, row) => ({
     t,
-    lat: gps.lat[row] / STEPS_PER_UNIT.degreeOfPosition,
-    lon: gps.lon[row] / STEPS_PER_UNIT.degreeOfPosition,
-    speedMps: knownOrNull(gps.speed[row] / STEPS_PER_UNIT.speedMps),
-    headingDeg: knownOrNull(gps.heading[row] / STEPS_PER_UNIT.headingDeg),
-    accuracyM: knownOrNull(gps.accuracy[row] / STEPS_PER_UNIT.accuracyM),
+    lat: lat[row],
+    lon: lon[row],
+    speedMps: knownOrNull(speedMps[row]),
+    headingDeg: knownOrNull(headingDeg[row]),
+    accuracyM: knownOrNull(accuracyM[row]),
   }));
 }
 
 function decodeAccel({ t, x, y, z }: Chunk['accel']): AccelSeries {
-  const toMps2 = (steps: number): number => steps / STEPS_PER_UNIT.accelMps2;
-  return { t, x: x.map(toMps2), y: y.map(toMps2), z: z.map(toMps2) };
+  return {
+    t: decodeColumn(t),
+    x: decodeColumn(x, STEPS_PER_UNIT.accelMps2),
+    y: decodeColumn(y, STEPS_PER_UNIT.accelMps2),
+    z: decodeColumn(z, STEPS_PER_UNIT.accelMps2),
+  };
 }
 
 function decodeScreen(screen: Chunk['screen']): ScreenState[] {
-  return screen.t.map((t, row) => ({
+  const unlocked = decodeColumn(screen.unlocked);
+  const inCall = decodeColumn(screen.inCall);
+  const audioRoute = decodeColumn(screen.audioRoute);
+  return decodeColumn(screen.t).map((t, row) => ({
     t,
-    unlocked: screen.unlocked[row] === UNKNOWN ? null : screen.unlocked[row] === 1,
-    inCall: screen.inCall[row] === 1,
-    audioRoute: kindOfCode(AUDIO_ROUTE_CODES, screen.audioRoute[row]),
+    unlocked: unlocked[row] === UNKNOWN ? null : unlocked[row] === 1,
+    inCall: inCall[row] === 1,
+    audioRoute: kindOfCode(AUDIO_ROUTE_CODES, audioRoute[row]),
   }));
 }
 
 function decodeActivity(activity: Chunk['activity']): ActivityReading[] {
-  return activity.t.map((t, row) => ({
+  const type = decodeColumn(activity.type);
+  const confidence = decodeColumn(activity.confidence);
+  return decodeColumn(activity.t).map((t, row) => ({
     t,
-    type: kindOfCode(ACTIVITY_CODES, activity.type[row]),
-    confidence: activity.confidence[row],
+    type: kindOfCode(ACTIVITY_CODES, type[row]),
+    confidence: confidence[row],
   }));
 }
 

@@ -20,7 +20,12 @@ function joinAccel(parts: AccelSeries[]): AccelSeries {
 
 function inTimeOrder(accel: AccelSeries): AccelSeries {
   const { t } = accel;
-  if (t.every((time, row) => row === 0 || t[row - 1] <= time)) return accel;
+  if (isAscending(t)) return accel;
   const rows = [...t.keys()].sort((first, second) => t[first] - t[second]);
   return pickRows(accel, rows);
+}
+
+function isAscending(times: number[]): boolean {
+  for (let row = 1; row < times.length; row++) if (times[row] < times[row - 1]) return false;
+  return true;
 }

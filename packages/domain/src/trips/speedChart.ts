@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { UNKNOWN } from '../chunks/chunkSchema.ts';
-import { decodeColumn, encodeColumn } from '../chunks/column.ts';
+import { checkColumn, decodeColumn, encodeColumn } from '../chunks/column.ts';
 
 /** The highest speed in one step of a trip, and the limit at that moment. Null where it is unknown. */
 export interface SpeedStep {
@@ -19,8 +19,9 @@ export function encodeSpeedChart(steps: SpeedStep[]): SpeedChart {
 }
 
 export function decodeSpeedChart(chart: SpeedChart): SpeedStep[] {
-  const [speeds, limits] = [chart.speedKmh, chart.limitKmh].map((column) =>
-    decodeColumn(column).map((kmh) => (kmh === UNKNOWN ? null : kmh)),
-  );
+  const [speeds, limits] = [chart.speedKmh, chart.limitKmh].map((text) => {
+    const column = checkColumn(text);
+    return column ? decodeColumn(column).map((kmh) => (kmh === UNKNOWN ? null : kmh)) : [];
+  });
   return speeds.map((speedKmh, index) => ({ speedKmh, limitKmh: limits[index] }));
 }

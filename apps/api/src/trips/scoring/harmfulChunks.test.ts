@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { randomUUID } from 'node:crypto';
-import { decodeColumn, encodeColumn } from '@fleet/domain';
+import { checkColumn, decodeColumn, encodeColumn } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -52,7 +52,7 @@ test('trips that a worker held when it died are not tried together again', async
 });
 
 function withJump(column, fromRow, jump) {
-  const values = decodeColumn(column);
+  const values = decodeColumn(checkColumn(column));
   return encodeColumn(
     values.map((value, row) => value + (row < fromRow % values.length ? 0 : jump)),
   );

@@ -1,8 +1,8 @@
 import { analyseTrip, feltBy, findRides, limitsOffRails } from '@fleet/analysis';
 import {
   cleanTrack,
+  isWithin,
   periodOfTrip,
-  sliceSamples,
   type Samples,
   type ScoringRules,
   type VehicleType,
@@ -71,12 +71,12 @@ async function askWeatherAgain(
 async function analyse(
   { contextSource }: Services,
   trip: TripRow & { vehicleType: VehicleType; companyRules: ScoringRules },
-  uploaded: Samples,
+  samples: Samples,
 ): Promise<Scoring> {
   const { vehicleType, timeZone, deviceOs, leftToCopies, isAllDriven } = trip;
   const period = periodOfTrip(trip);
-  const samples = sliceSamples(uploaded, period);
-  const track = cleanTrack(samples.gps, feltBy(samples.accel, period));
+  const fixes = samples.gps.filter(({ t }) => isWithin(period, t));
+  const track = cleanTrack(fixes, feltBy(samples.accel, period));
   const roadLimits = await contextSource.speedLimits(track, vehicleType);
   const ways = await contextSource.ways(track);
   const rides = findRides(track, ways, roadLimits);
