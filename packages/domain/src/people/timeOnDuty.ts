@@ -1,6 +1,5 @@
-import { Temporal } from 'temporal-polyfill';
 import type { Period } from '../samples/samples.ts';
-import { addDays, localDate, startOfDay } from '../time/calendar.ts';
+import { addDays, dayOfWeek, localDate, startOfDay, type IsoDate } from '../time/calendar.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import { fromWallMs } from '../time/wallClock.ts';
 import { isOvernight, type Shift } from './workingHours.ts';
@@ -24,14 +23,14 @@ export function endOfPause(now: number, shifts: Shift[], timeZone: string): numb
 }
 
 function shiftAtOrAfter(epochMs: number, shift: Shift, timeZone: string): Period {
-  const at = (day: Temporal.PlainDate, minutes: number): number =>
-    fromWallMs(Date.parse(day.toString()) + minutes * MINUTE_MS, timeZone);
-  const endOfShift = (day: Temporal.PlainDate): number =>
-    at(isOvernight(shift) ? day.add({ days: 1 }) : day, shift.endMinute);
+  const at = (day: IsoDate, minutes: number): number =>
+    fromWallMs(Date.parse(day) + minutes * MINUTE_MS, timeZone);
+  const endOfShift = (day: IsoDate): number =>
+    at(isOvernight(shift) ? addDays(day, 1) : day, shift.endMinute);
 
-  let day = Temporal.PlainDate.from(localDate(epochMs, timeZone)).subtract({ days: 1 });
-  while (!shift.days.includes(day.dayOfWeek) || endOfShift(day) <= epochMs) {
-    day = day.add({ days: 1 });
+  let day = addDays(localDate(epochMs, timeZone), -1);
+  while (!shift.days.includes(dayOfWeek(day)) || endOfShift(day) <= epochMs) {
+    day = addDays(day, 1);
   }
   return { startAt: at(day, shift.startMinute), endAt: endOfShift(day) };
 }

@@ -1,12 +1,13 @@
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
-import { MINUTE_MS } from './units.ts';
+import { DAY_MS, MINUTE_MS } from './units.ts';
 import { fromWallMs, toWallMs } from './wallClock.ts';
 
-/** A day with no zone, as `2027-01-04`. These sort and compare as plain strings. */
+/** A day with no zone, as `2027-01-04`. These sort as strings, and `Date` reads them in UTC. */
 export type IsoDate = string;
 
 const SATURDAY = 6;
+const SUNDAY = 7;
 
 export const isoDateSchema = z.iso.date().refine(isInSupportedYears, 'year_out_of_range');
 export const instantSchema = z.iso
@@ -48,19 +49,24 @@ export function startOfDay(date: IsoDate, timeZone: string): number {
 }
 
 export function addDays(date: IsoDate, days: number): IsoDate {
-  return Temporal.PlainDate.from(date).add({ days }).toString();
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().split('T')[0];
 }
 
 export function daysBetween(from: IsoDate, to: IsoDate): number {
-  return Temporal.PlainDate.from(from).until(to).days;
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** From 1 for Monday to 7 for Sunday. */
+export function dayOfWeek(date: IsoDate): number {
+  return new Date(date).getUTCDay() || SUNDAY;
 }
 
 export function mondayOf(date: IsoDate): IsoDate {
-  return addDays(date, 1 - Temporal.PlainDate.from(date).dayOfWeek);
+  return addDays(date, 1 - dayOfWeek(date));
 }
 
 export function isWeekend(date: IsoDate): boolean {
-  return Temporal.PlainDate.from(date).dayOfWeek >= SATURDAY;
+  return dayOfWeek(date) >= SATURDAY;
 }
 
 function isInSupportedYears(text: string): boolean {

@@ -1,4 +1,3 @@
-import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import { addDays, type IsoDate } from './calendar.ts';
 
@@ -14,7 +13,9 @@ export function monthOf(date: IsoDate): Month {
 }
 
 export function addMonths(month: Month, months: number): Month {
-  return monthOf(Temporal.PlainDate.from(`${month}-01`).add({ months }).toString());
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOf(first.toISOString());
 }
 
 export function daysOfMonth(month: Month): { first: IsoDate; last: IsoDate } {
