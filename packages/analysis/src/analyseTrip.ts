@@ -29,7 +29,8 @@ import { traceEvent } from './events/traceEvent.ts';
 import { withTrueLockTimes } from './events/withTrueLockTimes.ts';
 import { handSensor } from './forces/handSensor.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
-import { CountedTime, isDeletedAt, type LeftOutStretch } from './leftOut/CountedTime.ts';
+import { CountedTime } from './leftOut/CountedTime.ts';
+import { describeLeftOut, isDeletedAt, type LeftOutStretch } from './leftOut/leftOutStretch.ts';
 import { withUnmeasured } from './leftOut/withUnmeasured.ts';
 import { odometer } from './route/odometer.ts';
 import { placeAlong } from './route/placeAlong.ts';
@@ -39,7 +40,7 @@ import { measuredTypes } from './scores/measuredTypes.ts';
 import { rateTrip } from './scores/rateTrip.ts';
 
 /** Stored with each trip. Raise it with any change that can alter a result. */
-export const ANALYSIS_VERSION = 3;
+export const ANALYSIS_VERSION = 4;
 
 /** Time and memory follow the period, whatever the samples hold, so the period is bounded. */
 const LONGEST_ANALYSIS_MS = DAY_MS;
@@ -89,7 +90,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const screen = withTrueLockTimes(sliceStates(samples.screen, period), input.deviceOs);
 
   const { leftOut, legs } = withUnmeasured(input.leftOut ?? [], input.unmeasured);
-  const counted = new CountedTime(period, leftOut, legs);
+  const counted = new CountedTime(period, [...leftOut, ...legs]);
   const { durationMin } = counted;
   const parts = counted.parts(road);
   const { distanceKm, stretchOf } = odometer(parts.map(pointsOf));
@@ -98,8 +99,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const { points: drawnRoute, estimated } = withEstimatedLegs(route, legs);
   const sureParts = parts.flatMap(withoutDoubted);
   const { knownLimitShare, traffic } = roadConditions(sureParts);
-  const sureTrack = track.filter(({ isDoubted }) => !isDoubted);
-  const forces = vehicleForces(samples.accel, sureTrack, period, input.vehicleType);
+  const forces = vehicleForces(samples.accel, track, period, input.vehicleType);
 
   const hasDriven = distanceKm >= LEAST_DISTANCE_KM;
   const judgesSpeed = hasDriven && rules.speedingRule === 'scored';
@@ -131,7 +131,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     hasLimits,
     unjudged,
     screen,
-    track: sureParts.flatMap(pointsOf),
+    fixCount: sureParts.reduce((count, part) => count + part.length, 0),
   });
   const rating = rateTrip(found, { distanceKm, durationMin, isMeasured: (type) => measured[type] });
 
@@ -142,7 +142,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     durationMin: durationMin + (estimated?.durationMin ?? 0),
     traffic,
     routePolyline: encodeRoute(drawnRoute),
-    speedChart: chartSpeeds(sureParts.flat(), period),
+    speedChart: chartSpeeds(sureParts, period),
     events: rating.events.slice(0, MOST_LISTED_EVENTS).map((event) => ({
       ...placeEvent(event, track, route),
       routeStretches: event.runs?.map(([from, to]) => [
@@ -156,7 +156,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
       measuredShare: forceShares.along,
       knownLimitShare,
       rules,
-      leftOut: counted.describeLeftOut(track),
+      leftOut: describeLeftOut(leftOut, track),
       ...(estimated && { estimated }),
     },
   };

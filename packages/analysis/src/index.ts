@@ -3,7 +3,7 @@ export { isKnownLimit, type SpeedLimit } from './context/speedLimit.ts';
 export { feltBy } from './forces/feltBy.ts';
 export type { Forces } from './forces/forces.ts';
 export { vehicleForces } from './forces/vehicleForces.ts';
-export { isDeletedAt, type LeftOutStretch } from './leftOut/CountedTime.ts';
+export { isDeletedAt, type LeftOutStretch } from './leftOut/leftOutStretch.ts';
 export { findRides } from './rides/findRides.ts';
 export { limitsOffRails } from './rides/limitsOffRails.ts';
 export type { Way } from './rides/moves.ts';

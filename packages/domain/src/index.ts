@@ -75,6 +75,7 @@ export * from './time/months.ts';
 export * from './time/units.ts';
 export * from './track/cleanTrack.ts';
 export * from './track/estimatedLeg.ts';
+export * from './track/pointsIn.ts';
 export * from './track/position.ts';
 export type { Witness } from './track/dropUnreachable.ts';
 export { isFlown } from './track/reach.ts';

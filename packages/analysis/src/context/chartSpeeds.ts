@@ -14,17 +14,19 @@ const MOST_STEPS = 180;
 const SHORTEST_STEP_MS = 5 * SECOND_MS;
 
 /** Each step is one real moment, so that a speed is never set against another road's limit. */
-export function chartSpeeds(road: PointOnRoad[], { startAt, endAt }: Period): SpeedChart | null {
+export function chartSpeeds(parts: PointOnRoad[][], { startAt, endAt }: Period): SpeedChart | null {
   const count = Math.min(MOST_STEPS, Math.floor((endAt - startAt) / SHORTEST_STEP_MS));
-  if (count === 0 || road.length === 0) return null;
+  if (count === 0 || parts.length === 0) return null;
 
   const stepMs = (endAt - startAt) / count;
   const steps = Array<SpeedStep>(count).fill({ speedKmh: null, limitKmh: null });
-  for (const { point, limit } of road) {
-    const index = Math.min(count - 1, Math.floor((point.t - startAt) / stepMs));
-    const speedKmh = point.speedMps * KMH_PER_MPS;
-    if (speedKmh >= (steps[index].speedKmh ?? 0))
-      steps[index] = { speedKmh, limitKmh: kmhOf(limit) };
+  for (const road of parts) {
+    for (const { point, limit } of road) {
+      const index = Math.min(count - 1, Math.floor((point.t - startAt) / stepMs));
+      const speedKmh = point.speedMps * KMH_PER_MPS;
+      if (speedKmh >= (steps[index].speedKmh ?? 0))
+        steps[index] = { speedKmh, limitKmh: kmhOf(limit) };
+    }
   }
   return encodeSpeedChart(steps);
 }

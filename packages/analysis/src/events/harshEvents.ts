@@ -7,7 +7,7 @@ import {
 } from '@fleet/domain';
 import type { Forces } from '../forces/forces.ts';
 import { STEPS_PER_SECOND, timeOfStep, type Signal } from '../signals/signal.ts';
-import { joinSpans, spansWhere, stepsOf } from '../signals/spans.ts';
+import { joinSpans, spanOfStep, stepsOf, type Span } from '../signals/spans.ts';
 import type { FoundEvent } from './foundEvent.ts';
 
 /** Runs over the threshold that are less than two seconds apart are one manoeuvre. */
@@ -17,9 +17,7 @@ export function harshEvents(forces: Forces, period: Period): FoundEvent[] {
   return HARSH_EVENT_TYPES.flatMap((type) => {
     const force = forceOf(type, forces);
     const gAt = (step: number): number => strength(type, force[step]);
-    const thresholdG = HARSH_THRESHOLDS_G[type];
-    const runs = spansWhere(force.length, (step) => gAt(step) >= thresholdG);
-    return joinSpans(runs, LONGEST_PAUSE_STEPS).map((run) => {
+    return manoeuvres(type, force).map((run) => {
       const peak = stepsOf(run).reduce((most, step) => (gAt(step) > gAt(most) ? step : most));
       return {
         type,
@@ -31,6 +29,15 @@ export function harshEvents(forces: Forces, period: Period): FoundEvent[] {
       };
     });
   });
+}
+
+function manoeuvres(type: HarshEventType, force: Signal): Span[] {
+  const thresholdG = HARSH_THRESHOLDS_G[type];
+  const harshSteps: Span[] = [];
+  for (let step = 0; step < force.length; step++) {
+    if (strength(type, force[step]) >= thresholdG) harshSteps.push(spanOfStep(step));
+  }
+  return joinSpans(harshSteps, LONGEST_PAUSE_STEPS);
 }
 
 export function forceOf(type: HarshEventType, { along, across }: Forces): Signal {

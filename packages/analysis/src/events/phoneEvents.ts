@@ -6,7 +6,7 @@ import {
   type TrackPoint,
 } from '@fleet/domain';
 import { stepAt, STEPS_PER_SECOND, timeOfStep } from '../signals/signal.ts';
-import { joinSpans, spanOfStep, stepsOf, type Span } from '../signals/spans.ts';
+import { countSteps, joinSpans, spanOfStep, spansWithin, type Span } from '../signals/spans.ts';
 import type { FoundEvent } from './foundEvent.ts';
 import type { PhoneEventType, PhoneRule } from './phoneRules.ts';
 import { sureSpeedKmh } from './sureSpeed.ts';
@@ -16,7 +16,7 @@ const MOVING_KMH = 10;
 interface PhoneFindings {
   events: FoundEvent[];
   /** The types of use that the rule could not judge, at some time on the move. */
-  unjudged: Set<PhoneEventType>;
+  unjudged: PhoneEventType[];
 }
 
 /**
@@ -30,25 +30,23 @@ export function phoneEvents(
   rule: PhoneRule,
 ): PhoneFindings {
   const states = statesInUse(screen, period);
-  const unjudged = new Set<PhoneEventType>();
+  if (states.length === 0) return { events: [], unjudged: [] };
+
   const speedKmh = sureSpeedKmh(parts, period);
   const isMoving = (step: number): boolean => speedKmh[step] > MOVING_KMH;
+  const spansJudged = (type: PhoneEventType, verdict: boolean | null): Span[] =>
+    states.flatMap((state) => spansWithin(state, (step) => rule[type](state, step) === verdict));
+
   const events = PHONE_EVENT_TYPES.flatMap((type) => {
     const unlocks = new Set(type === 'phone_handling' ? unlockSteps(screen, period) : []);
-    const stepsInUse = new Set(unlocks);
-    for (const state of states) {
-      for (const step of stepsOf(state)) {
-        const verdict = rule[type](state, step);
-        if (verdict) stepsInUse.add(step);
-        if (verdict === null && isMoving(step)) unjudged.add(type);
-      }
-    }
-    const inOrder = [...stepsInUse].sort((first, second) => first - second);
-    return joinSpans(inOrder.map(spanOfStep), 0)
-      .map((spell) => stepsOf(spell).filter(isMoving))
-      .filter((steps) => steps.length > 0)
-      .map((steps) => describe(type, steps, unlocks, period));
+    return joinSpans([...Array.from(unlocks, spanOfStep), ...spansJudged(type, true)], 0)
+      .map((spell) => spansWithin(spell, isMoving))
+      .filter((spans) => spans.length > 0)
+      .map((spans) => describe(type, spans, unlocks, period));
   });
+  const unjudged = PHONE_EVENT_TYPES.filter((type) =>
+    spansJudged(type, null).some((span) => spansWithin(span, isMoving).length > 0),
+  );
   return { events, unjudged };
 }
 
@@ -70,19 +68,21 @@ function unlockSteps(screen: ScreenState[], period: Period): number[] {
 
 function describe(
   type: PhoneEventType,
-  steps: number[],
+  spans: Span[],
   unlocks: Set<number>,
   period: Period,
 ): FoundEvent {
-  const durationSec = steps.length / STEPS_PER_SECOND;
+  const isUnlock = (step: number): boolean => unlocks.has(step);
+  const durationSec =
+    spans.reduce((sum, { start, end }) => sum + end - start, 0) / STEPS_PER_SECOND;
   return {
     type,
-    t: timeOfStep(period, steps[0]),
+    t: timeOfStep(period, spans[0].start),
     durationSec,
     intensity: phoneIntensity(durationSec),
     phoneUse: {
-      unlocks: steps.filter((step) => unlocks.has(step)).length,
-      spans: joinSpans(steps.map(spanOfStep), 0).map(({ start, end }) => [start, end]),
+      unlocks: spans.reduce((sum, span) => sum + countSteps(span, isUnlock), 0),
+      spans: spans.map(({ start, end }) => [start, end]),
     },
   };
 }

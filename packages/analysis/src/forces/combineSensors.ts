@@ -2,9 +2,9 @@ import {
   isKnown,
   knownOrZero,
   movingMean,
-  signalOf,
   STEPS_PER_SECOND,
   valueAt,
+  zeroSignal,
   type Signal,
 } from '../signals/signal.ts';
 import type { Vector } from '../signals/vector.ts';
@@ -45,19 +45,17 @@ function combine(
 ): Signal {
   const phone = withoutSlope(forceG, gps);
   // Unless the phone is blurred alike, each peak that GPS flattens passes for an error of the phone.
-  const mismatch = subtract(gps, movingMean(phone, gpsBlurSec));
-  function cautiousAt(step: number): number {
-    const phoneG = phone[step];
-    const hasPhone = isKnown(phoneG) && isKnown(vibrationG2[step]);
-    if (!hasPhone) return fromGpsAlone(gps, step);
-    if (!isKnown(mismatch[step])) return fromPhoneAlone(phoneG, vibrationG2[step]);
-    return fromBoth(phoneG, vibrationG2[step], gps[step], mismatch[step]);
-  }
-  return signalOf(phone.length, (step) => {
-    const cautiousG = cautiousAt(step);
+  const blurred = movingMean(phone, gpsBlurSec);
+  const combined = zeroSignal(phone.length);
+  for (let step = 0; step < combined.length; step++) {
+    const hasPhone = isKnown(phone[step]) && isKnown(vibrationG2[step]);
+    const cautiousG = hasPhone
+      ? fromPhone(phone[step], vibrationG2[step], gps[step], gps[step] - blurred[step])
+      : fromGpsAlone(gps, step);
     const confirmedG = confirmedForceG(gps, untrimmed, step);
-    return Math.abs(confirmedG) > Math.abs(cautiousG) ? confirmedG : cautiousG;
-  });
+    combined[step] = Math.abs(confirmedG) > Math.abs(cautiousG) ? confirmedG : cautiousG;
+  }
+  return combined;
 }
 
 /**
@@ -76,7 +74,8 @@ function fromPhoneAlone(phoneG: number, vibrationG2: number): number {
   return Math.sign(phoneG) * Math.max(0, Math.abs(phoneG) - doubtG);
 }
 
-function fromBoth(phoneG: number, vibrationG2: number, gpsG: number, mismatchG: number): number {
+function fromPhone(phoneG: number, vibrationG2: number, gpsG: number, mismatchG: number): number {
+  if (!isKnown(mismatchG)) return fromPhoneAlone(phoneG, vibrationG2);
   if (Math.abs(mismatchG) > CONFLICT_G) return gentler(phoneG, gpsG);
   // The more the phone shakes, the more GPS is believed.
   const gpsShare = vibrationG2 / (vibrationG2 + EVEN_TRUST_VIBRATION_G ** 2);
@@ -91,10 +90,12 @@ function gentler(firstG: number, secondG: number): number {
 
 /** What the phone feels for a long time and GPS does not see is the tilt of the road. */
 function withoutSlope(phone: Signal, gps: Signal): Signal {
-  const unseen = signalOf(phone.length, (step) => knownOrZero(phone[step] - gps[step]));
-  return subtract(phone, movingMean(unseen, SLOPE_SEC));
-}
-
-function subtract(first: Signal, second: Signal): Signal {
-  return signalOf(first.length, (step) => first[step] - second[step]);
+  const unseen = zeroSignal(phone.length);
+  for (let step = 0; step < phone.length; step++) {
+    unseen[step] = knownOrZero(phone[step] - gps[step]);
+  }
+  const slope = movingMean(unseen, SLOPE_SEC);
+  const level = zeroSignal(phone.length);
+  for (let step = 0; step < phone.length; step++) level[step] = phone[step] - slope[step];
+  return level;
 }

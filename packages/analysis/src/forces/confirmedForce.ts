@@ -15,12 +15,15 @@ const MEAN_REACH = (FORCE_MEAN_SEC * STEPS_PER_SECOND) / 2;
 export function confirmedForceG(gps: Signal, untrimmed: Vector<Signal>, step: number): number {
   const seenG = Math.abs(gps[step]);
   if (!isKnown(seenG) || seenG < UNMISTAKABLE_G) return 0;
-  const feltG = pushG(eachAxis((axis) => meanAround(untrimmed[axis], step)));
+  const feltG = pushG(meanAround(untrimmed, step));
   return feltG >= UNMISTAKABLE_G ? Math.sign(gps[step]) * Math.min(seenG, feltG) : 0;
 }
 
-function meanAround(signal: Signal, step: number): number {
-  const known = signal.slice(Math.max(0, step - MEAN_REACH), step + MEAN_REACH).filter(isKnown);
-  if (known.length <= MEAN_REACH) return NaN;
-  return known.reduce((sum, value) => sum + value, 0) / known.length;
+function meanAround(readings: Vector<Signal>, step: number): Vector {
+  return eachAxis((axis) => {
+    const around = readings[axis].subarray(Math.max(0, step - MEAN_REACH), step + MEAN_REACH);
+    const known = around.filter(isKnown);
+    if (known.length <= MEAN_REACH) return NaN;
+    return known.reduce((sum, value) => sum + value, 0) / known.length;
+  });
 }

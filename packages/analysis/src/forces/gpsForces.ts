@@ -4,6 +4,7 @@ import {
   MPS2_PER_G,
   RADIANS_PER_DEGREE,
   secondsBetween,
+  WALKING_MPS,
   type Period,
   type TrackPoint,
 } from '@fleet/domain';
@@ -19,8 +20,6 @@ import { FORCE_MEAN_SEC, type Forces } from './forces.ts';
 
 /** One missed fix can be bridged. A longer gap could hide a whole manoeuvre. */
 const LONGEST_INTERVAL_SEC = 2.5;
-/** At a walking pace a heading is noise, and nothing is harsh. */
-const WALKING_MPS = 1.5;
 
 /** The forces that follow from the change of speed and heading between fixes. */
 export function gpsForces(track: TrackPoint[], period: Period): Forces {
@@ -55,6 +54,7 @@ export function gpsForces(track: TrackPoint[], period: Period): Forces {
 }
 
 function sidewaysChangeMps(from: TrackPoint, to: TrackPoint): number {
+  // At a walking pace a heading is noise, and nothing is harsh.
   if (Math.min(from.speedMps, to.speedMps) < WALKING_MPS) return 0;
   if (from.headingDeg === null || to.headingDeg === null) return NaN;
   const turnRadians = degreesBetween(from.headingDeg, to.headingDeg) * RADIANS_PER_DEGREE;

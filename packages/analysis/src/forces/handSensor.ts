@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@fleet/domain';
-import { isKnown, knownShare, median, STEPS_PER_SECOND } from '../signals/signal.ts';
-import { joinSpans, spansWhere, stepsOf, type Span } from '../signals/spans.ts';
+import { isKnown, knownShare, STEPS_PER_SECOND } from '../signals/signal.ts';
+import { countSteps, joinSpans, spansWhere, type Span } from '../signals/spans.ts';
 import { angleDeg, directionOf, meanOver, vectorAt, type Vector } from '../signals/vector.ts';
 import { LEAST_MEASURED_SHARE } from './forces.ts';
 import { pushG } from './pushG.ts';
@@ -45,25 +45,25 @@ function spansInHand(forces: SensedForces): Span[] {
   const { readings, resting } = forces.phone;
   const tiltDeg = tiltFromUsual(readings);
   const hasSlipped = (span: Span): boolean =>
-    median(stepsOf(span).map(tiltDeg)) < FURTHEST_SLIP_DEG;
+    countSteps(span, (step) => tiltDeg(step) >= FURTHEST_SLIP_DEG) < (span.end - span.start) / 2;
   const isPutAside = isInAny(
-    resting.filter((span) => hasSlipped(span) || !facesReader(meanOver(readings, span))),
+    resting.filter((span) => !facesReader(meanOver(readings, span)) || hasSlipped(span)),
     readings.x.length,
   );
   const isHeld = (step: number): boolean =>
     !isPutAside(step) && tiltDeg(step) - drivingTiltDeg(forces, step) >= LEAST_TILT_DEG;
   return (
     joinSpans(spansWhere(readings.x.length, isHeld), LONGEST_PAUSE_STEPS)
-      .filter((span) => stepsOf(span).filter(isHeld).length >= SHORTEST_HOLD_STEPS)
+      .filter((span) => countSteps(span, isHeld) >= SHORTEST_HOLD_STEPS)
       // A steep hill tilts a phone as far, but so slowly that its rest is never broken.
       .filter((span) => !resting.some(({ start, end }) => start <= span.start && span.end <= end))
   );
 }
 
 function isInAny(spans: Span[], stepCount: number): (step: number) => boolean {
-  const isIn = Array<boolean>(stepCount);
-  for (const { start, end } of spans) isIn.fill(true, start, end);
-  return (step) => isIn[step] ?? false;
+  const isIn = new Uint8Array(stepCount);
+  for (const { start, end } of spans) isIn.fill(1, start, end);
+  return (step) => isIn[step] === 1;
 }
 
 function facesReader(reading: Vector): boolean {

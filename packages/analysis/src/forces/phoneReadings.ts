@@ -1,12 +1,12 @@
-import { accelMeans, type AccelSeries, type Period } from '@fleet/domain';
+import { isPossibleReading, type AccelSeries, type Period } from '@fleet/domain';
 import {
   median,
   movingMean,
-  signalOf,
   stepAt,
   stepCount,
   STEPS_PER_SECOND,
   unknownSignal,
+  zeroSignal,
   type Signal,
 } from '../signals/signal.ts';
 import { eachAxis, lengthOf, meanOver, minus, vectorAt, type Vector } from '../signals/vector.ts';
@@ -28,9 +28,8 @@ export interface PhoneReadings {
 }
 
 export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings {
-  const raw = onSteps(accelMeans(accel), period);
-  const gravity = sensedGravity(raw);
-  const untrimmed = eachAxis((axis) => inG(raw[axis], gravity));
+  const untrimmed = meansOnSteps(accel, period);
+  divideAll(untrimmed, sensedGravity(untrimmed));
   const instant = trimJolts(untrimmed);
   const smooth = eachAxis((axis) =>
     movingMean(movingMean(instant[axis], FORCE_MEAN_SEC), RIPPLE_SEC),
@@ -38,20 +37,30 @@ export function phoneReadings(accel: AccelSeries, period: Period): PhoneReadings
   return { instant, smooth, untrimmed };
 }
 
-function onSteps(means: AccelSeries, period: Period): Vector<Signal> {
-  const { x, y, z } = eachAxis(() => unknownSignal(stepCount(period)));
-  for (let row = 0; row < means.t.length; row++) {
-    const step = stepAt(period, means.t[row]);
-    if (step < 0 || step >= x.length) continue;
-    x[step] = means.x[row];
-    y[step] = means.y[row];
-    z[step] = means.z[row];
+/** A chunk holds one reading a step, but a step that two chunks share has one from each. */
+function meansOnSteps(accel: AccelSeries, period: Period): Vector<Signal> {
+  const counts = new Uint32Array(stepCount(period));
+  const { x, y, z } = eachAxis(() => zeroSignal(counts.length));
+  for (let row = 0; row < accel.t.length; row++) {
+    const step = stepAt(period, accel.t[row]);
+    const isInTrip = step >= 0 && step < counts.length;
+    if (!isInTrip || !isPossibleReading(accel.x[row], accel.y[row], accel.z[row])) continue;
+    x[step] += accel.x[row];
+    y[step] += accel.y[row];
+    z[step] += accel.z[row];
+    counts[step] += 1;
+  }
+  // A step with no reading becomes 0 / 0, which is unknown.
+  for (const sums of [x, y, z]) {
+    for (let step = 0; step < sums.length; step++) sums[step] /= counts[step];
   }
   return { x, y, z };
 }
 
-function inG(mps2: Signal, gravity: number): Signal {
-  return signalOf(mps2.length, (step) => mps2[step] / gravity);
+function divideAll({ x, y, z }: Vector<Signal>, divisor: number): void {
+  for (const signal of [x, y, z]) {
+    for (let step = 0; step < signal.length; step++) signal[step] /= divisor;
+  }
 }
 
 /**

@@ -17,15 +17,16 @@ export function tiltFromUsual(readings: Vector<Signal>): (step: number) => numbe
   const samples = eachAxis((axis) =>
     Array.from({ length: count }, (_unused, index) => readings[axis][index * SAMPLE_STEPS]),
   );
-  const usualReading = (start: number, end: number): Vector =>
-    eachAxis((axis) => median(samples[axis].slice(Math.max(0, start), end)));
-  const usual = samples.x.map((_value, index) => ({
-    before: usualReading(index + 1 - USUAL_SAMPLES, index + 1),
-    after: usualReading(index, index + USUAL_SAMPLES),
-  }));
+  // Over the minutes that end with each sample, and on until they begin with the last one.
+  const usualUpTo = Array.from({ length: count + USUAL_SAMPLES - 1 }, (_unused, index) => {
+    const start = Math.max(0, index + 1 - USUAL_SAMPLES);
+    return eachAxis((axis) => median(samples[axis].slice(start, index + 1)));
+  });
 
   return (step) => {
-    const { before, after } = usual[Math.floor(step / SAMPLE_STEPS)];
+    const index = Math.floor(step / SAMPLE_STEPS);
+    const before = usualUpTo[index];
+    const after = usualUpTo[index + USUAL_SAMPLES - 1];
     const reading = vectorAt(readings, step);
     return Math.min(angleDeg(reading, before), angleDeg(reading, after));
   };

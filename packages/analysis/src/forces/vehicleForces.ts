@@ -23,10 +23,11 @@ export interface SensedForces extends Forces {
  */
 export function vehicleForces(
   accel: AccelSeries,
-  track: TrackPoint[],
+  wholeTrack: TrackPoint[],
   period: Period,
   vehicleType: VehicleType,
 ): SensedForces {
+  const track = wholeTrack.filter((point) => !point.isDoubted);
   const measuredTrack = track.filter((point) => point.isSpeedMeasured);
   const lateGps = gpsForces(measuredTrack, period);
   const readings = phoneReadings(accel, period);

@@ -1,5 +1,5 @@
 import { SECOND_MS, type EstimatedLeg, type Unmeasured } from '@fleet/domain';
-import type { LeftOutStretch } from './CountedTime.ts';
+import type { LeftOutStretch } from './leftOutStretch.ts';
 
 const ALL_MEASURED: Unmeasured = { stops: [], estimatedLegs: [] };
 

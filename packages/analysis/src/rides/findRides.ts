@@ -1,5 +1,5 @@
 import { KMH_PER_MPS, type TrackPoint, type TransitReason } from '@fleet/domain';
-import type { LeftOutStretch } from '../leftOut/CountedTime.ts';
+import type { LeftOutStretch } from '../leftOut/leftOutStretch.ts';
 import { ferryRides } from './ferryRides.ts';
 import { isTooFastToDrive, type Limit } from './isTooFastToDrive.ts';
 import { isUnseen, metresOf, metresOn, movesOf, type Move, type Way } from './moves.ts';
@@ -31,7 +31,8 @@ export function findRides(track: TrackPoint[], ways: Way[], limits: Limit[]): Ri
     ...railRides(all).map((moves) => ({ reason: kindOfTrain(moves), moves })),
     ...ferryRides(all).map((moves): Ride => ({ reason: 'ferry', moves })),
   ];
-  if (isAllRidden(all, rides)) return { transitReason: rides[0].reason, leftOut: [] };
+  if (rides.length > 0 && isAllRidden(all, rides))
+    return { transitReason: rides[0].reason, leftOut: [] };
   return { transitReason: null, leftOut: rides.map(stretchOf) };
 }
 

@@ -1,4 +1,4 @@
-import { isFlown, KMH_PER_MPS, secondsBetween, TOP_SPEED_MPS } from '@fleet/domain';
+import { isFlown, isGap, KMH_PER_MPS, secondsBetween, TOP_SPEED_MPS } from '@fleet/domain';
 import type { SpeedLimit } from '../context/speedLimit.ts';
 import type { Move } from './moves.ts';
 
@@ -19,7 +19,7 @@ export function isTooFastToDrive(moves: Move[], limits: Limit[]): boolean {
 
 /** A few cars are as fast as a train. On a road, or where no limit forbids it, this may be one. */
 function isTooFast({ from, to, mps, way }: Move, limit: Limit): boolean {
-  if (mps > TOP_SPEED_MPS || isFlown(from, to)) return true;
+  if (mps > TOP_SPEED_MPS || (isGap(from, to) && isFlown(from, to))) return true;
   const mayBeCar = way === 'road' || !Number.isFinite(limit?.kmh);
   return !mayBeCar && mps * KMH_PER_MPS > HIGH_SPEED_TRAIN_KMH;
 }

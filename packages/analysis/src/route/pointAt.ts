@@ -1,4 +1,4 @@
-import { degreesBetween, isGap, type Position, type TrackPoint } from '@fleet/domain';
+import { countLeading, degreesBetween, isGap, type Position, type TrackPoint } from '@fleet/domain';
 
 /** Where the vehicle was at a moment, and how fast it went. Null where GPS cannot say. */
 export function pointAt(track: TrackPoint[], t: number): (Position & { speedMps: number }) | null {
@@ -15,18 +15,14 @@ export function pointAt(track: TrackPoint[], t: number): (Position & { speedMps:
   };
 }
 
-/** The two neighbouring points between which a moment falls, found by halving. */
+/** The two neighbouring points between which a moment falls. */
 export function pointsAround<Point extends { t: number }>(
   track: Point[],
   t: number,
 ): [Point, Point] | null {
-  let low = 0;
-  let high = track.length - 1;
-  if (high <= low || t < track[low].t || t > track[high].t) return null;
-  while (high - low > 1) {
-    const middle = Math.floor((low + high) / 2);
-    if (track[middle].t <= t) low = middle;
-    else high = middle;
-  }
-  return [track[low], track[high]];
+  const last = track.length - 1;
+  if (last < 1 || t < track[0].t || t > track[last].t) return null;
+  const reached = countLeading(track, (point) => point.t <= t);
+  const next = Math.min(reached, last);
+  return [track[next - 1], track[next]];
 }

@@ -7,16 +7,15 @@ type WithPhoneUse = Partial<Pick<DrivingEvent, 'phoneUse'>>;
 
 /** What each event adds to those before it in the list, so that an overlap is counted once. */
 export function addedPhoneUse(events: WithPhoneUse[]): PhoneUse[] {
-  const countedSteps = new Set<number>();
+  const spans = events.flatMap(({ phoneUse }) => phoneUse?.spans ?? []);
+  const isCounted = new Uint8Array(spans.reduce((last, [, end]) => Math.max(last, end), 0));
   return events.map(({ phoneUse }) => {
-    const countedBefore = countedSteps.size;
+    let addedSteps = 0;
     for (const [start, end] of phoneUse?.spans ?? []) {
-      for (let step = start; step < end; step++) countedSteps.add(step);
+      for (let step = start; step < end; step++) if (!isCounted[step]) addedSteps += 1;
+      isCounted.fill(1, start, end);
     }
-    return {
-      phoneUseMin: (countedSteps.size - countedBefore) / STEPS_PER_MINUTE,
-      unlocks: phoneUse?.unlocks ?? 0,
-    };
+    return { phoneUseMin: addedSteps / STEPS_PER_MINUTE, unlocks: phoneUse?.unlocks ?? 0 };
   });
 }
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { median, movingMean, shiftEarlier } from './signal.ts';
 
-const meansOfThree = (...values) => [...movingMean(Float64Array.from(values), 0.3)];
+const meansOfThree = (...values) => [...movingMean(Float32Array.from(values), 0.3)];
 
 test('a moving mean is centred on each step', () => {
   expect(meansOfThree(0, 0, 3, 0, 0)).toEqual([0, 1, 1, 1, 0]);
@@ -16,7 +16,7 @@ test('a moving mean leaves a long gap unknown', () => {
 });
 
 test('a signal that is shifted earlier ends unknown', () => {
-  expect(shiftEarlier(Float64Array.of(1, 2, 3), 1)).toEqual(Float64Array.of(2, 3, NaN));
+  expect(shiftEarlier(Float32Array.of(1, 2, 3), 1)).toEqual(Float32Array.of(2, 3, NaN));
 });
 
 test('a median leaves out what is unknown', () => {

@@ -1,7 +1,7 @@
 import { ACCEL_STEP_MS, SECOND_MS, type Period } from '@fleet/domain';
 
 /** One value for each tenth of a second of a trip. NaN means unknown, and spreads through sums. */
-export type Signal = Float64Array;
+export type Signal = Float32Array;
 
 export const STEPS_PER_SECOND = SECOND_MS / ACCEL_STEP_MS;
 
@@ -29,15 +29,12 @@ export function stepCount(period: Period): number {
   return stepAt(period, period.endAt);
 }
 
-export function unknownSignal(length: number): Signal {
-  return new Float64Array(length).fill(NaN);
+export function zeroSignal(length: number): Signal {
+  return new Float32Array(length);
 }
 
-/** Several times as fast as a typed array's own `map`. */
-export function signalOf(length: number, valueOf: (step: number) => number): Signal {
-  const signal = new Float64Array(length);
-  for (let step = 0; step < length; step++) signal[step] = valueOf(step);
-  return signal;
+export function unknownSignal(length: number): Signal {
+  return zeroSignal(length).fill(NaN);
 }
 
 /** Unknown before the signal's start and after its end. */
@@ -49,28 +46,35 @@ export function valueAt(signal: Signal, step: number): number {
 export function movingMean(signal: Signal, seconds: number): Signal {
   const width = Math.round(seconds * STEPS_PER_SECOND);
   const ahead = Math.floor((width - 1) / 2);
-  const means = unknownSignal(signal.length);
+  const means = zeroSignal(signal.length);
   let sum = 0;
   let count = 0;
   for (let step = -ahead; step < signal.length; step++) {
-    const entering = valueAt(signal, step + ahead);
-    const leaving = valueAt(signal, step + ahead - width);
-    sum += knownOrZero(entering) - knownOrZero(leaving);
-    if (isKnown(entering)) count += 1;
-    if (isKnown(leaving)) count -= 1;
-    if (step >= 0 && count > width / 2) means[step] = sum / count;
+    const entering = step + ahead;
+    if (entering < signal.length && isKnown(signal[entering])) {
+      sum += signal[entering];
+      count += 1;
+    }
+    const leaving = entering - width;
+    if (leaving >= 0 && isKnown(signal[leaving])) {
+      sum -= signal[leaving];
+      count -= 1;
+    }
+    if (step >= 0) means[step] = 2 * count > width ? sum / count : NaN;
   }
   return means;
 }
 
 /** The middle one of the known values. Unknown if there are none. */
 export function median(values: ArrayLike<number>): number {
-  const knownFirst = new Float64Array(values).sort();
+  const knownFirst = new Float32Array(values).sort();
   return knownFirst[Math.floor(knownCount(knownFirst) / 2)] ?? NaN;
 }
 
 export function shiftEarlier(signal: Signal, steps: number): Signal {
-  return signalOf(signal.length, (step) => valueAt(signal, step + steps));
+  const shifted = unknownSignal(signal.length);
+  shifted.set(signal.subarray(steps));
+  return shifted;
 }
 
 export function knownCount(signal: Signal): number {

@@ -1,5 +1,6 @@
-import { isWithin, type Period, type Samples } from '../samples/samples.ts';
+import type { Period, Samples } from '../samples/samples.ts';
 import { cleanTrack } from '../track/cleanTrack.ts';
+import { pointsIn } from '../track/pointsIn.ts';
 import { trackDistanceKm } from '../track/trackDistance.ts';
 import type { TrackPoint } from '../track/trackPoint.ts';
 import { MAX_TRIP_MS } from '../trips/tripRequests.ts';
@@ -64,8 +65,4 @@ function measure(track: TrackPoint[], periods: Period[]): Stretch[] {
     const [from, to] = [points.at(0), points.at(-1)];
     return from && to ? [{ ...period, from, to, distanceKm: trackDistanceKm(points) }] : [];
   });
-}
-
-function pointsIn(track: TrackPoint[], period: Period): TrackPoint[] {
-  return track.filter(({ t }) => isWithin(period, t));
 }

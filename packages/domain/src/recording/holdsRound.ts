@@ -1,6 +1,7 @@
 import { overlapOf } from '../samples/periods.ts';
-import { isWithin, type Period } from '../samples/samples.ts';
+import type { Period } from '../samples/samples.ts';
 import { MINUTE_MS } from '../time/units.ts';
+import { pointsIn } from '../track/pointsIn.ts';
 import type { TrackPoint } from '../track/trackPoint.ts';
 import { totalKm, type Stretch } from './drive.ts';
 import { isWalkingPace } from './movingPeriod.ts';
@@ -30,6 +31,6 @@ export function holdsRound(hops: Stretch[], track: TrackPoint[], walks: Period[]
 
 function isSpentOnFoot(stop: Period, track: TrackPoint[], walks: Period[]): boolean {
   const walksInStop = walks.flatMap((walk) => overlapOf(walk, stop) ?? []);
-  const fixes = track.filter(({ t }) => walksInStop.some((walk) => isWithin(walk, t)));
+  const fixes = walksInStop.flatMap((walk) => pointsIn(track, walk));
   return fixes.filter(isWalkingPace).length >= FEWEST_FIXES_ON_FOOT;
 }

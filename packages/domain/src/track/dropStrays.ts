@@ -1,7 +1,7 @@
 import { TOP_SPEED_MPS } from '../samples/possibleFixes.ts';
 import { secondsBetween, type GpsFix } from '../samples/samples.ts';
 import { MINUTE_MS } from '../time/units.ts';
-import { offsetMetres, RADIANS_PER_DEGREE } from './position.ts';
+import { lengthM, offsetMetres, RADIANS_PER_DEGREE } from './position.ts';
 import { AIRLINER_MPS, paceMps } from './reach.ts';
 
 /** How far a good fix can lie from where the one before it points. */
@@ -57,8 +57,7 @@ function continues(
 
   const seconds = secondsBetween(last, fix);
   const { east, north } = offsetMetres(last, fix);
-  if (Math.hypot(east, north) > POSITION_SLACK_M + TOP_SPEED_MPS * seconds)
-    return fliesOn(run, fix);
+  if (lengthM(east, north) > POSITION_SLACK_M + TOP_SPEED_MPS * seconds) return fliesOn(run, fix);
 
   // Some phones report an unknown speed as 0, so 0 points nowhere.
   const { speedMps, headingDeg } = last.speedMps ? last : fix;
@@ -68,7 +67,7 @@ function continues(
     trustsHeading && headingDeg !== null
       ? headingDeg * RADIANS_PER_DEGREE
       : Math.atan2(east, north);
-  const offCourseM = Math.hypot(
+  const offCourseM = lengthM(
     east - expectedM * Math.sin(heading),
     north - expectedM * Math.cos(heading),
   );

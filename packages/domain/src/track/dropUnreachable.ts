@@ -5,7 +5,7 @@ import { isDetour } from './position.ts';
 import { isHurried, metresOutOfReach } from './reach.ts';
 import { splitWhere } from './splitWhere.ts';
 import { onlyCircles, stretchesOf, totalHeadwaySec, type Stretch } from './stretches.ts';
-import type { TrackPoint } from './trackPoint.ts';
+import type { KeptFix, TrackPoint } from './trackPoint.ts';
 
 /** With less headway than this, a side is a passing error, and no rival account of the trip. */
 const LEAST_RIVAL_SEC = 30;
@@ -18,10 +18,7 @@ export type Witness = (points: TrackPoint[]) => boolean;
  * its own fixes agree. The likeliest route is kept. If another side could as well be the true one,
  * whatever the accelerometer does not bear out is marked as doubted. Takes fixes in time order.
  */
-export function dropUnreachable(
-  fixes: GpsFix[],
-  isFelt: Witness,
-): (GpsFix & Pick<TrackPoint, 'isDoubted'>)[] {
+export function dropUnreachable(fixes: GpsFix[], isFelt: Witness): KeptFix[] {
   const stretches = withoutCircles(stretchesOf(fixes));
   if (splitWhere(stretches, disagree).length <= 1) return stretches.flatMap((each) => each.fixes);
 

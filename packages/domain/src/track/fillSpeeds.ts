@@ -1,9 +1,9 @@
 import { TOP_SPEED_MPS } from '../samples/possibleFixes.ts';
 import { secondsBetween, type GpsFix } from '../samples/samples.ts';
 import { SECOND_MS } from '../time/units.ts';
-import { metresBetween, offsetMetres, RADIANS_PER_DEGREE } from './position.ts';
+import { lengthM, metresBetween, offsetMetres, RADIANS_PER_DEGREE } from './position.ts';
 import { paceMps } from './reach.ts';
-import { isGap, USUAL_ACCURACY_M, type TrackPoint } from './trackPoint.ts';
+import { isGap, USUAL_ACCURACY_M, type KeptFix, type TrackPoint } from './trackPoint.ts';
 
 /** Two fixes to each side at one a second: enough for a slow vehicle to outrun their error. */
 const REACH_MS = 1.5 * SECOND_MS;
@@ -15,10 +15,10 @@ const SCATTER_FIXES = 5;
 const SCATTER_MARGIN = 3;
 
 /** Takes speed and heading from the positions where the receiver gave none, or a false zero. */
-export function fillSpeeds(fixes: GpsFix[]): TrackPoint[] {
+export function fillSpeeds(fixes: KeptFix[]): TrackPoint[] {
   const scattersM = fixes.map((_fix, index) => scatterM(fixes, index));
   return fixes.map((fix, index) => {
-    const reported = { ...fix, speedMps: fix.speedMps ?? 0, isSpeedMeasured: true };
+    const reported = asReported(fix);
     if (reported.speedMps > 0) return reported;
 
     const before = neighbour(fixes, index, -1);
@@ -33,6 +33,12 @@ export function fillSpeeds(fixes: GpsFix[]): TrackPoint[] {
     if (fix.speedMps === 0 && !isPassingThrough) return reported;
     return { ...reported, ...velocityBetween(before, after, errorM), isSpeedMeasured: false };
   });
+}
+
+function asReported(fix: KeptFix): TrackPoint {
+  const { t, lat, lon, headingDeg, accuracyM, isDoubted } = fix;
+  const speedMps = fix.speedMps ?? 0;
+  return { t, lat, lon, speedMps, isSpeedMeasured: true, headingDeg, accuracyM, isDoubted };
 }
 
 function neighbour(fixes: GpsFix[], index: number, direction: 1 | -1): GpsFix {
@@ -53,9 +59,7 @@ function scatterM(fixes: GpsFix[], index: number): number {
   if (!before || !after || isGap(before, after)) return 0;
   const share = secondsBetween(before, fix) / secondsBetween(before, after);
   const [part, whole] = [offsetMetres(before, fix), offsetMetres(before, after)];
-  return (
-    SCATTER_MARGIN * Math.hypot(part.east - share * whole.east, part.north - share * whole.north)
-  );
+  return SCATTER_MARGIN * lengthM(part.east - share * whole.east, part.north - share * whole.north);
 }
 
 function velocityBetween(

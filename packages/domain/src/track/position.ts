@@ -10,7 +10,12 @@ const LONGEST_DETOUR = 1.5;
 
 export function metresBetween(from: Position, to: Position): number {
   const { east, north } = offsetMetres(from, to);
-  return Math.hypot(east, north);
+  return lengthM(east, north);
+}
+
+/** `Math.hypot` gives the same, but takes many times as long. */
+export function lengthM(eastM: number, northM: number): number {
+  return Math.sqrt(eastM * eastM + northM * northM);
 }
 
 /** Whether the way out to some places, and back from them, is far longer than the way past them. */

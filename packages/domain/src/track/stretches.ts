@@ -32,7 +32,7 @@ export function totalHeadwaySec(stretches: Stretch[]): number {
 
 /** Whether it does nothing but go round, as a spoofed position commonly does. */
 export function onlyCircles({ fixes }: Stretch): boolean {
-  const headings = fixes.flatMap(({ headingDeg }) => headingDeg ?? []);
+  const headings = fixes.map((fix) => fix.headingDeg).filter((heading) => heading !== null);
   if (headings.length < LEAST_CIRCLING_FIXES) return false;
   const turnsDeg = headings.slice(1).map((to, index) => degreesBetween(headings[index], to));
   const totalDeg = turnsDeg.reduce((sum, degrees) => sum + degrees, 0);

@@ -1,4 +1,4 @@
-import { secondsBetween } from '../samples/samples.ts';
+import { secondsBetween, type GpsFix } from '../samples/samples.ts';
 import type { Position } from './position.ts';
 
 /** A GPS fix that has passed `cleanTrack`. A track holds them in time order, no two at one time. */
@@ -12,6 +12,8 @@ export interface TrackPoint extends Position {
   /** It may be spoofed, so it counts for distance but gives no event. */
   isDoubted?: boolean;
 }
+
+export type KeptFix = GpsFix & Pick<TrackPoint, 'isDoubted'>;
 
 /** For a fix that does not state its accuracy: what a phone reaches under an open sky. */
 export const USUAL_ACCURACY_M = 5;
