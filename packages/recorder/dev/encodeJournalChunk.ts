@@ -1,8 +1,12 @@
-import type { AccelSeries, GpsFix, Samples } from '@fleet/domain';
-import { fromByteArray } from 'base64-js';
 import {
   ACTIVITY_CODES,
   AUDIO_ROUTE_CODES,
+  type AccelSeries,
+  type GpsFix,
+  type Samples,
+} from '@fleet/domain';
+import { fromByteArray } from 'base64-js';
+import {
   JOURNAL_VERSION,
   RECORD_KINDS,
   STEPS_PER_UNIT,

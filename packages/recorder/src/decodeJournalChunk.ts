@@ -1,4 +1,6 @@
 import {
+  ACTIVITY_CODES,
+  AUDIO_ROUTE_CODES,
   emptySamples,
   kindOfCode,
   type AccelSeries,
@@ -9,8 +11,6 @@ import {
 } from '@fleet/domain';
 import { toByteArray } from 'base64-js';
 import {
-  ACTIVITY_CODES,
-  AUDIO_ROUTE_CODES,
   JOURNAL_VERSION,
   RECORD_KINDS,
   SIZE_BYTES,

@@ -1,5 +1,3 @@
-import type { ActivityType, AudioRoute } from '@fleet/domain';
-
 // The form in which both native cores hand a chunk over. docs/recording.md has the layout.
 export const JOURNAL_VERSION = 1;
 
@@ -27,18 +25,3 @@ export const UNKNOWN_MEASURE = 0xffff;
 
 /** A screen record holds a position in this list. */
 export const UNLOCKED_VALUES = [false, true, null];
-
-// As both native cores write each kind. A code is never changed or used again.
-export const AUDIO_ROUTE_CODES: Record<AudioRoute, number> = {
-  unknown: 0,
-  earpiece: 1,
-  speaker: 2,
-  hands_free: 3,
-};
-export const ACTIVITY_CODES: Record<ActivityType, number> = {
-  unknown: 0,
-  still: 1,
-  walking: 2,
-  cycling: 3,
-  driving: 4,
-};

@@ -1,8 +1,8 @@
 import { gzipSync, strToU8 } from 'fflate';
+import { ACTIVITY_CODES, AUDIO_ROUTE_CODES } from '../samples/kindCodes.ts';
 import { possibleFixes } from '../samples/possibleFixes.ts';
 import type { GpsFix, Samples } from '../samples/samples.ts';
 import { accelMeans } from './accelMeans.ts';
-import { ACTIVITY_CODES, AUDIO_ROUTE_CODES } from './chunkCodes.ts';
 import { CHUNK_VERSION, STEPS_PER_UNIT, UNKNOWN, type ChunkJson } from './chunkSchema.ts';
 import { encodeColumn } from './column.ts';
 

@@ -1,5 +1,5 @@
 import { gunzipSync, strFromU8 } from 'fflate';
-import { kindOfCode } from '../samples/kindOfCode.ts';
+import { ACTIVITY_CODES, AUDIO_ROUTE_CODES, kindOfCode } from '../samples/kindCodes.ts';
 import type {
   AccelSeries,
   ActivityReading,
@@ -7,7 +7,6 @@ import type {
   Samples,
   ScreenState,
 } from '../samples/samples.ts';
-import { ACTIVITY_CODES, AUDIO_ROUTE_CODES } from './chunkCodes.ts';
 import { chunkSchema, STEPS_PER_UNIT, UNKNOWN, type Chunk } from './chunkSchema.ts';
 import { decodeColumn, type Column } from './column.ts';
 
