@@ -6,7 +6,6 @@ import { withAdvisoryLock } from '../../platform/db/withAdvisoryLock.ts';
 import type { Services } from '../../platform/services.ts';
 import { closingLock, latestDueWeek, weekClosesAt } from '../weekClosing.ts';
 import { readDrivers } from './closing/readDrivers.ts';
-import { readTrips } from './closing/readTrips.ts';
 import { sumWeek, type SummedWeek } from './closing/sumWeek.ts';
 import { latestClosedWeek } from './readClosedWeeks.ts';
 
@@ -68,11 +67,9 @@ function closeWeek(db: Db, company: Company, weekStart: IsoDate, now: Date): Pro
     const lastClosed = await latestClosedWeek(trx, companyId);
     if (lastClosed && lastClosed >= weekStart) return;
 
-    const drivers = await readDrivers(trx, companyId, weekStart, now);
-    const week = sumWeek({
+    const week = await sumWeek(trx, {
       weekStart,
-      drivers,
-      trips: await readTrips(trx, drivers, weekStart),
+      drivers: await readDrivers(trx, companyId, weekStart, now),
       isOfFirstRelease: await isOfFirstRelease(trx, companyId, weekStart),
       isLatest: weekStart === latestDueWeek(now, company.timeZone),
     });
@@ -92,12 +89,11 @@ async function isOfFirstRelease(db: Db, companyId: string, weekStart: IsoDate): 
 }
 
 /** It passes over a driver who was erased since their trips were read. */
-async function rememberPooled(trx: Db, week: SummedWeek, weekStart: IsoDate): Promise<void> {
-  const lastTripAt = new Map<string, string | null>();
-  for (const { driver } of week.pooledPeople) lastTripAt.set(driver.id, null);
-  for (const { driver, startAt } of week.pooledTrips) {
-    if (startAt > (lastTripAt.get(driver.id) ?? '')) lastTripAt.set(driver.id, startAt);
-  }
+async function rememberPooled(
+  trx: Db,
+  { lastTripAt }: SummedWeek,
+  weekStart: IsoDate,
+): Promise<void> {
   await sql`
     insert into pooled_weeks (user_id, week_start, last_trip_at)
     select id, ${weekStart}, last_trip_at

@@ -1,7 +1,6 @@
-import { EVENT_TYPES, SAFETY_EVENT_TYPES, type EventType } from '@fleet/domain';
-import type { Sum, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
+import { EVENT_TYPES, FLEET_MIN_DRIVERS, SAFETY_EVENT_TYPES, type EventType } from '@fleet/domain';
+import type { Sum, TopicSums, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
 import { addSums, SCORE_MEASURES } from '../sums.ts';
-import { isCrowd } from './pools.ts';
 import type { WeekTrip } from './readTrips.ts';
 
 export const TRIP_MEASURES: TripMeasure[] = [...SCORE_MEASURES, ...EVENT_TYPES];
@@ -16,12 +15,31 @@ export function isMeasured(trip: WeekTrip, measure: TripMeasure): boolean {
   return weight > 0;
 }
 
-/** Whether the measure is a type of event that some of these drivers had, but fewer than five. */
-export function isRareEvent(measure: TripMeasure, pools: WeekTrip[][]): boolean {
-  const hasIt = (trip: WeekTrip): boolean =>
-    trip.eventTypes.some((type) => type === measure) && isMeasured(trip, measure);
-  const withIt = pools.flatMap((pool) => pool.filter(hasIt));
-  return withIt.length > 0 && !isCrowd(withIt);
+/** Their ids, if the measure is a type of event. */
+export function driversWhoHad(measure: TripMeasure, trips: WeekTrip[]): string[] {
+  return trips
+    .filter((trip) => trip.eventTypes.some((type) => type === measure) && isMeasured(trip, measure))
+    .map(({ driver }) => driver.id);
+}
+
+/** An event is rare if some drivers had it, but fewer than five. */
+export function isRare(driverIds: string[]): boolean {
+  return driverIds.length > 0 && new Set(driverIds).size < FLEET_MIN_DRIVERS;
+}
+
+/** A measure that none of its parts has stays absent. */
+export function addUp(
+  measures: readonly TripMeasure[],
+  partsFor: (measure: TripMeasure) => TopicSums[],
+): TopicSums {
+  const sums: TopicSums = {};
+  for (const measure of measures) {
+    const parts = partsFor(measure)
+      .map((part) => part[measure])
+      .filter((sum) => !!sum);
+    if (parts.length > 0) sums[measure] = addSums(parts);
+  }
+  return sums;
 }
 
 function sumOfTrip(trip: WeekTrip, measure: TripMeasure): Sum {

@@ -14,6 +14,7 @@ export interface Driver {
   /** Active, and had set the app up by the week's end. */
   isOnRoll: boolean;
   isHealthy: boolean;
+  hasDriven: boolean;
   entries: Entry[];
   /** This week's and the next's. */
   tips: Tip[];
@@ -32,6 +33,9 @@ export async function readDrivers(
     where user_id = users.id and first_week <= ${weekStart}
       and (stopped_at is null or stopped_at > ${nextWeek})
   )`;
+  const hasDriven = sql<boolean>`exists (
+    select from trips where user_id = users.id and week_start = ${weekStart} and status = 'scored'
+  )`;
   const people = await db
     .selectFrom('users')
     .leftJoin('recordingHealth', 'recordingHealth.userId', 'users.id')
@@ -41,6 +45,7 @@ export async function readDrivers(
       sql<boolean>`role = 'manager' or ${hasShared}`.as('isKnown'),
       sql<boolean>`(status = 'active' and onboarded_at < ${nextWeek}) is true`.as('isOnRoll'),
       sql<boolean>`(is_healthy and reported_at > ${heardSince}) is true`.as('isHealthy'),
+      hasDriven.as('hasDriven'),
     ])
     .where('companyId', '=', companyId)
     .orderBy('id')
@@ -53,10 +58,7 @@ export async function readDrivers(
     .execute();
 
   const tipsOf = Map.groupBy(tips, ({ userId }) => userId);
-  const entriesOf = Map.groupBy(
-    await readEntries(db, companyId, weekStart),
-    ({ userId }) => userId,
-  );
+  const entriesOf = await readEntries(db, companyId, weekStart);
   return people.map((person) => ({
     ...person,
     entries: entriesOf.get(person.id) ?? [],

@@ -13,8 +13,8 @@ import { countsTrip, whatIsShown } from './entries.ts';
 import type { Member } from './pools.ts';
 import type { Driver } from './readDrivers.ts';
 
-/** So that no query of a large company nears its time limit. */
-const DRIVERS_PER_QUERY = 1000;
+/** A row takes several times the memory of its trip, so a large team's are not held all at once. */
+const DRIVERS_PER_QUERY = 200;
 
 const COUNTED_EVENT_TYPES = sql<EventType[]>`array(
   select found ->> 'type' from jsonb_array_elements(events) as found

@@ -1,5 +1,5 @@
 import type { Sums, TopicSums } from '../../../platform/db/tables/closedWeeks.ts';
-import { isMeasured, isRareEvent, sumTrips, TRIP_MEASURES } from './measures.ts';
+import { driversWhoHad, isMeasured, isRare, sumTrips, TRIP_MEASURES } from './measures.ts';
 import { byWhatWasShown, isCrowd } from './pools.ts';
 import type { WeekTrip } from './readTrips.ts';
 
@@ -16,7 +16,7 @@ export function sumFirstReleaseWeek(trips: WeekTrip[]): Sums {
     const hidesThePooled = pools.length > 0 && pools.every(isCrowd);
     // The rest, such as managers, are hidden only by a pool that no leaderboard has shown.
     const hidesTheRest = pooled.length === measured.length || pooled.some(({ shown }) => !shown);
-    if (hidesThePooled && hidesTheRest && !isRareEvent(measure, pools)) {
+    if (hidesThePooled && hidesTheRest && !isRare(driversWhoHad(measure, pooled))) {
       all[measure] = sumTrips(measured, measure);
     }
   }

@@ -1,17 +1,18 @@
 import type { IsoDate } from '@fleet/domain';
+import type { Db } from '../../../platform/db/database.ts';
 import type { Sums } from '../../../platform/db/tables/closedWeeks.ts';
 import { countPeople, poolPeople, type Person } from './countPeople.ts';
 import { byWhatWasShown, dividePool, formPools, isCrowd, teamOf } from './pools.ts';
 import type { Driver } from './readDrivers.ts';
-import type { WeekTrip } from './readTrips.ts';
+import { readTrips, type WeekTrip } from './readTrips.ts';
 import { sumFirstReleaseWeek } from './sumFirstReleaseWeek.ts';
-import { sumPools } from './sumPools.ts';
-import { opposedTopics, type Topic } from './topics.ts';
+import { sumTallies } from './sumTallies.ts';
+import { tallyPools, type Tally } from './tallyPools.ts';
+import { ALL_DRIVING, opposedTopics, type Topic } from './topics.ts';
 
 interface Week {
   weekStart: IsoDate;
   drivers: Driver[];
-  trips: WeekTrip[];
   isOfFirstRelease: boolean;
   /** Only a phone's latest report is kept, which says nothing of a week that closes weeks late. */
   isLatest: boolean;
@@ -20,54 +21,82 @@ interface Week {
 export interface SummedWeek {
   /** The company's, which has no team, and one for each team that has a figure. */
   rows: { teamId: string | null; sums: Sums }[];
-  pooledPeople: Person[];
-  pooledTrips: WeekTrip[];
+  /** By the id of each driver in a pool, when their last pooled trip began, if they have one. */
+  lastTripAt: Map<string, string | null>;
 }
 
 /**
  * Sorts a week's trips into pools, by the rule in `pools.ts`, and sums all the pools for the company
  * and a team's own for each team. People are pooled and counted in the same way.
  */
-export function sumWeek(week: Week): SummedWeek {
-  const { weekStart, drivers, trips } = week;
+export async function sumWeek(db: Db, week: Week): Promise<SummedWeek> {
+  const { weekStart, drivers } = week;
   const people = poolPeople(drivers, weekStart);
-  const pooledPeople = people.flat();
-  const drove = new Set(trips.map(({ driver }) => driver));
-  function withCounts(sums: Sums, counted: Person[][] = []): Sums {
-    const counts = {
-      drove: countPeople(counted, (driver) => drove.has(driver)),
-      healthy: week.isLatest ? countPeople(counted, ({ isHealthy }) => isHealthy) : undefined,
-    };
-    return { ...sums, all: { ...sums.all, ...counts } };
+  const lastTripAt: SummedWeek['lastTripAt'] = new Map(
+    people.flat().map(({ driver }) => [driver.id, null]),
+  );
+  function notePooled(pools: WeekTrip[][]): void {
+    for (const { driver, startAt } of pools.flat()) {
+      if (startAt > (lastTripAt.get(driver.id) ?? '')) lastTripAt.set(driver.id, startAt);
+    }
   }
 
   if (week.isOfFirstRelease) {
-    const sums = withCounts(sumFirstReleaseWeek(trips), people);
-    const pooledTrips = byWhatWasShown(trips).filter(isCrowd).flat();
-    return { rows: [{ teamId: null, sums }], pooledPeople, pooledTrips };
+    const trips = await readTrips(db, drivers, weekStart);
+    notePooled(byWhatWasShown(trips).filter(isCrowd));
+    const sums = withCounts(sumFirstReleaseWeek(trips), people, week);
+    return { rows: [{ teamId: null, sums }], lastTripAt };
   }
 
-  const topics = opposedTopics(drivers, weekStart);
-  const pools = poolTrips(trips, topics);
-  const company = { teamId: null, sums: withCounts(sumPools(pools, topics.flat()), people) };
+  const opposed = opposedTopics(drivers, weekStart);
+  const topics = [ALL_DRIVING, ...opposed.flat()];
+  const tallies: Tally[] = [];
+  for await (const pools of poolsByTeam(db, week)) {
+    notePooled(pools);
+    if (pools.length > 0) tallies.push(tallyPools(dividePools(pools, opposed), topics));
+  }
 
-  const poolsOf = Map.groupBy(pools, teamOf);
+  const sumUp = (some: Tally[] = [], counted: Person[][] = []): Sums =>
+    withCounts(sumTallies(some, topics), counted, week);
+  const company = { teamId: null, sums: sumUp(tallies, people) };
+  const talliesOf = Map.groupBy(tallies, ({ teamId }) => teamId);
   const peopleOf = Map.groupBy(people, teamOf);
-  const teamIds = new Set([...poolsOf.keys(), ...peopleOf.keys()].filter((id) => id !== null));
+  const teamIds = new Set([...talliesOf.keys(), ...peopleOf.keys()].filter((id) => id !== null));
   const teams = [...teamIds].map((teamId) => ({
     teamId,
-    sums: withCounts(sumPools(poolsOf.get(teamId) ?? [], topics.flat()), peopleOf.get(teamId)),
+    sums: sumUp(talliesOf.get(teamId), peopleOf.get(teamId)),
   }));
-  return { rows: [company, ...teams], pooledPeople, pooledTrips: pools.flat() };
+  return { rows: [company, ...teams], lastTripAt };
 }
 
-/** Pools are divided by each list of opposed topics in turn, as far as their size allows. */
-function poolTrips(trips: WeekTrip[], topics: Topic[][]): WeekTrip[][] {
-  let pools = formPools(trips);
+/** Each team's own pools, and last those across teams. So one team's trips are held at a time. */
+async function* poolsByTeam(db: Db, { drivers, weekStart }: Week): AsyncGenerator<WeekTrip[][]> {
+  const leftOver: WeekTrip[][] = [];
+  for (const [teamId, team] of Map.groupBy(drivers, (driver) => driver.teamId)) {
+    const trips = await readTrips(db, team, weekStart);
+    const pools = teamId ? formPools(trips) : [];
+    const pooled = new Set(pools.flat());
+    leftOver.push(trips.filter((trip) => !pooled.has(trip)));
+    yield pools;
+  }
+  yield formPools(leftOver.flat());
+}
+
+/** By each list of opposed topics in turn, as far as their size allows. */
+function dividePools(whole: WeekTrip[][], topics: Topic[][]): WeekTrip[][] {
+  let pools = whole;
   for (const opposed of topics) {
     const topicOf = (trip: WeekTrip): Topic | undefined =>
       opposed.find(({ covers }) => covers(trip));
     pools = pools.flatMap((pool) => dividePool(pool, topicOf));
   }
   return pools;
+}
+
+function withCounts(sums: Sums, people: Person[][], { isLatest }: Week): Sums {
+  const counts = {
+    drove: countPeople(people, ({ hasDriven }) => hasDriven),
+    healthy: isLatest ? countPeople(people, ({ isHealthy }) => isHealthy) : undefined,
+  };
+  return { ...sums, all: { ...sums.all, ...counts } };
 }

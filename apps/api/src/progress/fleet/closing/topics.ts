@@ -14,6 +14,7 @@ import {
   tipTopic,
 } from '../topicNames.ts';
 import type { Entry } from './entries.ts';
+import { TRIP_MEASURES } from './measures.ts';
 import type { Driver } from './readDrivers.ts';
 import type { WeekTrip } from './readTrips.ts';
 
@@ -26,6 +27,13 @@ export interface Topic {
   leastShare: number;
 }
 
+export const ALL_DRIVING: Topic = {
+  name: 'all',
+  measures: TRIP_MEASURES,
+  leastShare: 0,
+  covers: () => true,
+};
+
 const OPPOSED_CONTEXTS: TripContext[][] = [
   ['day', 'night'],
   ['weekday', 'weekend'],
@@ -35,12 +43,11 @@ const OPPOSED_CONTEXTS: TripContext[][] = [
 
 /** Lists of topics that share no trip. */
 export function opposedTopics(drivers: Driver[], weekStart: IsoDate): Topic[][] {
-  const entries = drivers
-    .flatMap((driver) => driver.entries)
-    .filter(({ state, withdrawnAt }) => state === 'published' && withdrawnAt === null);
-  const entriesByChallenge = Map.groupBy(entries, ({ challengeId }) => challengeId);
+  const entries = [...new Set(drivers.flatMap((driver) => driver.entries))].filter(
+    ({ state, withdrawnAt }) => state === 'published' && withdrawnAt === null,
+  );
   return [
-    ...entriesByChallenge.values().map(challengeTopics),
+    ...entries.map(challengeTopics),
     ...OPPOSED_CONTEXTS.map((contexts) => contexts.map(contextTopic)),
     tipTopics('before', (tip) => tip.weekStart > weekStart),
     tipTopics('after', (tip, trip) => tip.weekStart === weekStart && tip.createdAt <= trip.startAt),
@@ -56,9 +63,8 @@ function contextTopic(name: TripContext): Topic {
   };
 }
 
-function challengeTopics(entries: Entry[]): Topic[] {
-  const [{ challengeId, startsAt, endsAt }] = entries;
-  const entrants = new Set(entries.map(({ userId }) => userId));
+function challengeTopics(entry: Entry): Topic[] {
+  const { challengeId, startsAt, endsAt } = entry;
   const later = (instant: string, days: number): string =>
     new Date(Date.parse(instant) + days * DAY_MS).toISOString();
   const periods = {
@@ -73,7 +79,7 @@ function challengeTopics(entries: Entry[]): Topic[] {
       measures: EVENT_TYPES,
       leastShare: 0.5,
       covers: ({ driver, startAt }) =>
-        entrants.has(driver.id) && from <= startAt && startAt < until,
+        from <= startAt && startAt < until && driver.entries.includes(entry),
     };
   });
 }

@@ -1,0 +1,36 @@
+import type { Sums, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
+import { addUp, isRare, TRIP_MEASURES } from './measures.ts';
+import type { Tally } from './tallyPools.ts';
+import type { Topic } from './topics.ts';
+
+/** A team's figures, from its own tally, or the company's, from all of them. */
+export function sumTallies(tallies: Tally[], topics: Topic[]): Sums {
+  const counted = new Map(
+    TRIP_MEASURES.map((measure) => [measure, talliesThatCount(measure, tallies)]),
+  );
+  const sums: Sums = {};
+  for (const topic of topics) {
+    const partsIn = (some: Tally[] = []) => some.flatMap((tally) => tally.topics.get(topic) ?? []);
+    const held = partsIn(tallies).reduce((count, part) => count + part.held, 0);
+    const driven = partsIn(tallies).reduce((count, part) => count + part.driven, 0);
+    const holdsEnough = held > 0 && held >= driven * topic.leastShare;
+    // A topic that nobody drove in is stored empty, which tells it from one that too few did.
+    if (!holdsEnough && driven > 0) continue;
+    sums[topic.name] = addUp(topic.measures, (measure) =>
+      partsIn(counted.get(measure)).map((part) => part.sums),
+    );
+  }
+  return sums;
+}
+
+/** An event must not be rare. */
+function talliesThatCount(measure: TripMeasure, tallies: Tally[]): Tally[] {
+  const isRareIn = (some: Tally[]): boolean =>
+    isRare(some.flatMap(({ driversWith }) => driversWith.get(measure) ?? []));
+  if (isRareIn(tallies)) return [];
+
+  // A team in which it is rare has no rate of its own. But the company's rate less the other teams'
+  // is the rate of all such teams together, so it must not be rare there either.
+  const unrated = tallies.filter((tally) => isRareIn([tally]));
+  return isRareIn(unrated) ? tallies.filter((tally) => !unrated.includes(tally)) : tallies;
+}

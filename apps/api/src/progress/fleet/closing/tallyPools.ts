@@ -1,0 +1,60 @@
+import type { TopicSums, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
+import { addUp, driversWhoHad, isMeasured, sumTrips, TRIP_MEASURES } from './measures.ts';
+import { isCrowd, teamOf } from './pools.ts';
+import type { WeekTrip } from './readTrips.ts';
+import type { Topic } from './topics.ts';
+
+type Pool = WeekTrip[];
+
+/** All that the figures need of one team's pools, or of those across teams. It holds no trip. */
+export interface Tally {
+  teamId: string | null;
+  topics: Map<Topic, TopicTally>;
+  /** For each type of event, the ids of the drivers who had it. */
+  driversWith: Map<TripMeasure, string[]>;
+}
+
+interface TopicTally {
+  /** How many trips the topic covers. */
+  driven: number;
+  /** How many of those are in pools that it covers whole, and so in its sums. */
+  held: number;
+  sums: TopicSums;
+}
+
+/** A pool counts towards a figure whole, or not at all. */
+export function tallyPools(pools: Pool[], topics: Topic[]): Tally {
+  const summed = pools.map((trips) => ({ trips, sums: sumPool(trips) }));
+  const allTrips = pools.flat();
+
+  function tallyTopic({ covers, measures }: Topic): TopicTally {
+    const inside = summed.filter(({ trips }) => trips.every(covers));
+    const parts = inside.map(({ sums }) => sums);
+    return {
+      driven: allTrips.filter(covers).length,
+      held: inside.reduce((count, { trips }) => count + trips.length, 0),
+      sums: addUp(measures, () => parts),
+    };
+  }
+
+  function driversWith(measure: TripMeasure): string[] {
+    const counted = summed.filter(({ sums }) => sums[measure]);
+    return [...new Set(counted.flatMap(({ trips }) => driversWhoHad(measure, trips)))];
+  }
+
+  return {
+    teamId: teamOf(allTrips),
+    topics: new Map(topics.map((topic) => [topic, tallyTopic(topic)])),
+    driversWith: new Map(TRIP_MEASURES.map((measure) => [measure, driversWith(measure)])),
+  };
+}
+
+/** Five phones in a pool must have taken a measure. */
+function sumPool(pool: Pool): TopicSums {
+  const sums: TopicSums = {};
+  for (const measure of TRIP_MEASURES) {
+    const measured = pool.filter((trip) => isMeasured(trip, measure));
+    if (isCrowd(measured)) sums[measure] = sumTrips(pool, measure);
+  }
+  return sums;
+}
