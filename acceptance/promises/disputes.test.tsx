@@ -66,15 +66,8 @@ test('promise: a driver is told what a dispute shares before anything is sent', 
   await phone.settle();
 
   expect(screen.getByText(/^Your name, your reason and this one event/)).toBeOnTheScreen();
-  expect(await readWaiting()).toHaveLength(0);
-});
-
-test('promise: a driver is warned that a dispute can give away their alias', async () => {
-  await openEvent();
-
-  await press('Dispute this event');
-
   expect(screen.getByText(/even if you hide your name/)).toBeOnTheScreen();
+  expect(await readWaiting()).toHaveLength(0);
 });
 
 test('promise: a driver can dispute phone use, because a passenger had the phone', async () => {

@@ -51,13 +51,15 @@ describe('promise: on a phone that mislabels the parts of a date', () => {
     expect(phone.faults).toEqual([]);
   });
 
-  test.each(['Stats', 'Challenges', 'Coaching'])('the %s tab opens', async (tab) => {
+  test('every tab opens', async () => {
     const { phone } = await aPhoneAfterADriveInNewYork();
     await showApp(phone);
 
-    await openTab(tab);
+    for (const tab of ['Stats', 'Challenges', 'Coaching', 'Profile']) {
+      await openTab(tab);
+      expect(screen.getByRole('tab', { name: new RegExp(`^${tab}`) })).toBeSelected();
+    }
 
-    expect(screen.getByRole('tab', { name: new RegExp(`^${tab}`) })).toBeSelected();
     expect(phone.faults).toEqual([]);
   });
 });

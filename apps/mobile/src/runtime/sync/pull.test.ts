@@ -1,14 +1,16 @@
 import { aDriverReadyToDrive, backend, expireRoutes } from '../../../test/backend';
 import { aPhoneSignedInAs, aPhoneWithAnUnsentTrip } from '../../../test/TestPhone';
 
-test('a new phone gets every page of trips', async () => {
+test('a new phone, and one that has been away, get every page of trips', async () => {
   const driver = await aDriverReadyToDrive();
-  for (let count = 0; count < 250; count += 1) await backend.addScoredTrip(driver);
+  const away = await aPhoneSignedInAs(driver);
+  for (let count = 0; count < 110; count += 1) await backend.addScoredTrip(driver);
 
-  const phone = await aPhoneSignedInAs(driver);
+  const newPhone = await aPhoneSignedInAs(driver);
+  await away.sync();
 
   expect((await backend.as(driver).read('/trips')).hasMore).toBe(true);
-  expect(await phone.db.trips.count()).toBe(250);
+  expect([await newPhone.db.trips.count(), await away.db.trips.count()]).toEqual([110, 110]);
 });
 
 test('a trip deleted elsewhere goes, with its route and chunks', async () => {

@@ -101,34 +101,18 @@ test('chunks that the server has dropped meanwhile are sent again', async () => 
   expect(await phone.tripStatuses()).toEqual(['scored']);
 });
 
-test('a trip that the server refuses for good holds up no other', async () => {
+test.each([
+  ['that the server refuses for good', damageBody, 'failed'],
+  ['on which the server keeps failing', serverError, 'pending_upload'],
+  ['that a proxy keeps blocking', proxyRefusal, 'pending_upload'],
+])('a trip %s holds up no other', async (_name, fault, status) => {
   const { phone, tripId } = await aPhoneWithAnUnsentTrip();
   await phone.drive(laterDrive);
-  phone.network.meddle(new RegExp(`${tripId}/chunks`), damageBody);
+  phone.network.meddle(new RegExp(`${tripId}/chunks`), fault);
 
   await phone.goOnline();
 
-  expect(await phone.tripStatuses()).toEqual(['failed', 'scored']);
-});
-
-test('a trip on which the server keeps failing holds up no other', async () => {
-  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
-  await phone.drive(laterDrive);
-  phone.network.meddle(new RegExp(`${tripId}/chunks`), serverError);
-
-  await phone.goOnline();
-
-  expect(await phone.tripStatuses()).toEqual(['pending_upload', 'scored']);
-});
-
-test('a trip that a proxy keeps blocking holds up no other', async () => {
-  const { phone, tripId } = await aPhoneWithAnUnsentTrip();
-  await phone.drive(laterDrive);
-  phone.network.meddle(new RegExp(`${tripId}/chunks`), proxyRefusal);
-
-  await phone.goOnline();
-
-  expect(await phone.tripStatuses()).toEqual(['pending_upload', 'scored']);
+  expect(await phone.tripStatuses()).toEqual([status, 'scored']);
 });
 
 test('a refused trip keeps its data, so that a retry can score it', async () => {

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
 import { backend } from '../apps/mobile/test/backend';
-import { press, showApp, typeInto } from '../apps/mobile/test/showApp';
-import { TestPhone } from '../apps/mobile/test/TestPhone';
+import { openTab, press, showApp, typeInto } from '../apps/mobile/test/showApp';
+import { aPhoneWithAnUnsentTrip, TestPhone } from '../apps/mobile/test/TestPhone';
 
 test('acceptance 1: an account without a company sees the access-reserved message and no Home', async () => {
   const phone = new TestPhone();
@@ -38,4 +39,24 @@ test('acceptance 2: onboarding leads to Vehicles, and detection stays off until 
   await waitFor(async () => expect(await recorderState()).toBe('idle'));
   await press('Done');
   expect(await screen.findByTestId('detection-status')).toHaveTextContent('Idle');
+});
+
+test('acceptance 12: a deletion request stops detection, and its confirmation clears the phone and signs out', async () => {
+  const { phone } = await aPhoneWithAnUnsentTrip();
+  await phone.goOnline();
+  const slowNetwork = Promise.withResolvers();
+  phone.network.meddle(/deletion/, (send) => slowNetwork.promise.then(() => send()));
+  const dialogs = await showApp(phone);
+  await openTab('Profile');
+
+  await press(/^Request data deletion/);
+  await dialogs.answer(true);
+
+  await waitFor(async () => expect((await phone.recorder.getStatus()).state).toBe('off'));
+  expect(await phone.tripStatuses()).toEqual(['scored']);
+
+  slowNetwork.resolve();
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(readdirSync(phone.folder)).toEqual([]);
 });
