@@ -36,6 +36,7 @@ export function tripLogCsv(
   { t, locale }: TripLogStyle,
 ): string {
   const words = t('dataExport.tripLog', { returnObjects: true });
+  const purposes = t('mileage.purpose', { returnObjects: true });
   const rows = trips.map((trip): Record<(typeof COLUMNS)[number], SpreadsheetCell> => {
     const start = localDateAndTime(Date.parse(trip.startAt), trip.timeZone);
     const end = localDateAndTime(Date.parse(trip.endAt), trip.timeZone);
@@ -52,7 +53,7 @@ export function tripLogCsv(
       miles: { number: trip.distanceKm / KM_PER_MILE, decimals: 2 },
       drove: words.drove[droveAnswer(trip)],
       // A ride has none, so that the business rows add up to the month's total.
-      purpose: trip.purpose && countsAsMileage(trip) ? t(`mileage.purpose.${trip.purpose}`) : null,
+      purpose: trip.purpose && countsAsMileage(trip) ? purposes[trip.purpose] : null,
       note: trip.note ?? null,
     };
   });
