@@ -41,7 +41,10 @@ test('an address that no company has is not written to the audit log', async () 
   const email = newAddress();
 
   expect((await find(email)).text).toContain('No company has that address');
-  expect((await operator.get('/admin/audit')).rows[0]).toContain('an address that no company has');
+
+  const [entry] = (await operator.get('/admin/audit')).rows;
+  expect(entry).toContain('an address that no company has');
+  expect(entry).not.toContain(email);
 });
 
 test('a released driver starts at the next company with no trips', async () => {

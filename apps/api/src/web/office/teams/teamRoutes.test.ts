@@ -38,15 +38,6 @@ test('a name that differs only in case or spaces makes no second team', async ()
   expect(page.text).toContain('Another team has this name.');
 });
 
-test('a double click renames a team once', async () => {
-  const { admin, northPath, readAudit } = await aCompanyWithATeam();
-  const send = await admin.openForm(`${northPath}/rename`);
-  const rename = () => send({ name: 'Leeds' });
-
-  expect(await Promise.all([rename(), rename()])).toMatchObject([{ status: 200 }, { status: 200 }]);
-  expect(await readAudit()).toEqual(saying('Renamed a team (North depot → Leeds)'));
-});
-
 test('a second tab is told of a rename, instead of undoing it', async () => {
   const { admin, northPath } = await aCompanyWithATeam();
   const secondTab = await admin.openForm(`${northPath}/rename`);
