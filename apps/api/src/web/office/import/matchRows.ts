@@ -32,7 +32,7 @@ export function matchRows(rows: StaffRow[], members: Member[]): MatchedRow[] {
   );
 
   const matched = addressed.map((row) =>
-    row.member ? row : matchByNumber(row, byNumber.get(numberKey(row.employeeNumber)) ?? []),
+    matchByNumber(row, byNumber.get(numberKey(row.employeeNumber)) ?? []),
   );
   return withoutRepeats(matched);
 }
@@ -49,13 +49,13 @@ function matchByAddress(row: StaffRow, member?: Member): MatchedRow {
   return { ...row, member, isInDoubt: true, problem: row.problem ?? doubt };
 }
 
-/** Numbers get used again, so the name must agree in part. */
-function matchByNumber(row: StaffRow, holders: Member[]): MatchedRow {
+/** Numbers get used again, so the name must agree in part. No two active people may share one. */
+function matchByNumber(row: MatchedRow, holders: Member[]): MatchedRow {
   const isActive = ({ status }: Member): boolean => status === 'active';
   const alike = holders.filter(
     ({ displayName }) => !row.displayName || shareAWord(displayName, row.displayName),
   );
-  if (alike.length > 0) return { ...row, member: alike.find(isActive) ?? alike[0] };
+  if (!row.member && alike.length > 0) return { ...row, member: alike.find(isActive) ?? alike[0] };
 
   const holder = holders.find(isActive);
   if (!holder || row.left || row.problem) return row;

@@ -67,6 +67,12 @@ describe('changes', () => {
     expect((await preview(line, OTTO, RHEA)).text).toContain('Changed 0 Unchanged 3');
   });
 
+  test('give nobody the employee number of a colleague in another depot', async () => {
+    const { preview } = await aMonthLater();
+
+    expect((await preview('003,Edda Voss,edda@')).text).toContain('“003” belongs to Rhea Calder');
+  });
+
   test('leave a name that the driver chose in the app', async () => {
     const { importLines, edda } = await aMonthLater();
     await office.as(edda).patch('/me', { displayName: 'Eddie V' });
