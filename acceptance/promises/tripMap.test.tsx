@@ -27,8 +27,11 @@ const markers = () =>
 const speedingLines = () => map().props.lines.filter(({ kind }) => kind === 'speeding');
 
 beforeAll(() => {
-  const speedLimits = async (track) => track.map(() => ({ kmh: 90, source: 'road' }));
-  backend.services.contextSource = { ...backend.services.contextSource, speedLimits };
+  const roadsAlong = async (track) => ({
+    speedLimits: track.map(() => ({ kmh: 90, source: 'road' })),
+    ways: track.map(() => 'unmapped'),
+  });
+  backend.services.contextSource = { ...backend.services.contextSource, roadsAlong };
 });
 
 async function openTheTrip(screenServices?) {

@@ -24,6 +24,7 @@ import {
 import { packDrive } from '@fleet/drives';
 import { DriveFileError, readDrive } from '@fleet/drives/read';
 import { limitAt } from '../../apps/api/src/context/limits/limitAt.ts';
+import { matchTrack } from '../../apps/api/src/context/matching/matchTrack.ts';
 import type { RoadSource } from '../../apps/api/src/context/roads/RoadNetwork.ts';
 import { waysAlong } from '../../apps/api/src/context/ways/waysAlong.ts';
 import type { Options } from './options.ts';
@@ -49,7 +50,7 @@ export async function analyseDrive(
   const track = cleanTrack(samples.gps, isFelt);
   const limit: SpeedLimit | null = limitKmh ? { kmh: limitKmh, source: 'road' } : null;
   const highestLimits = track.map((point) => limitAt(point, undefined, 'car'));
-  const ways = await waysAlong(track, map);
+  const ways = await waysAlong(await matchTrack(track, map), map);
   const { transitReason, leftOut } = findRides(track, ways, highestLimits);
   const speedLimits = limitsOffRails(
     track.map(() => limit),

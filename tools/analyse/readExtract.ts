@@ -3,7 +3,7 @@ import { readRoads } from '../../apps/api/src/context/roadImport/readRoads.ts';
 import type { TilePart } from '../../apps/api/src/context/roads/regions.ts';
 import {
   RoadNetwork,
-  tilesNear,
+  tilesAround,
   type RoadSource,
 } from '../../apps/api/src/context/roads/RoadNetwork.ts';
 import { RoadTile } from '../../apps/api/src/context/roads/RoadTile.ts';
@@ -17,7 +17,7 @@ export async function readExtract(path: string | undefined): Promise<RoadSource>
   return {
     async networkAround(points, radiusM) {
       const tiles = new Map<number, RoadTile>();
-      for (const number of new Set(points.flatMap((point) => tilesNear(point, radiusM)))) {
+      for (const number of tilesAround(points, radiusM)) {
         const parts = partsByTile.get(number)?.map(({ bytes }) => bytes);
         if (parts) tiles.set(number, new RoadTile(Buffer.concat(parts)));
       }

@@ -5,7 +5,9 @@ import type { TripContextSource } from '../src/platform/TripContextSource.ts';
 const HIGHEST_LIMIT: SpeedLimit = { kmh: 130, source: 'highest_legal' };
 
 export const fixedContextSource: TripContextSource = {
-  speedLimits: async (track) => track.map(() => HIGHEST_LIMIT),
-  ways: async (track) => track.map(() => 'unmapped'),
+  roadsAlong: async (track) => ({
+    speedLimits: track.map(() => HIGHEST_LIMIT),
+    ways: track.map(() => 'unmapped'),
+  }),
   weather: async () => 'clear',
 };

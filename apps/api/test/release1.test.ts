@@ -22,8 +22,7 @@ async function startOnReleasedDatabase(releaseChanges?) {
     releaseChanges,
     hasWorker: false,
     contextSource: {
-      speedLimits: (...args) => context.speedLimits(...args),
-      ways: (...args) => context.ways(...args),
+      roadsAlong: (...args) => context.roadsAlong(...args),
       weather: (...args) => context.weather(...args),
     },
   });
@@ -92,7 +91,9 @@ describe('reading what the first release stored', () => {
     async ({ spots, vehicleType, limit }) => {
       const track = trackAlong(spots, 50);
 
-      expect(await context.speedLimits(track, vehicleType)).toMatchObject(track.map(() => limit));
+      const { speedLimits } = await context.roadsAlong(track, vehicleType);
+
+      expect(speedLimits).toMatchObject(track.map(() => limit));
     },
   );
 
@@ -103,7 +104,9 @@ describe('reading what the first release stored', () => {
       // That release gave a French truck the 130 km/h of cars.
       const highest = { kmh: vehicleType === 'truck' ? 90 : limit.kmh, source: 'highest_legal' };
 
-      expect(await context.speedLimits(track, vehicleType)).toEqual(track.map(() => highest));
+      const { speedLimits } = await context.roadsAlong(track, vehicleType);
+
+      expect(speedLimits).toEqual(track.map(() => highest));
     },
   );
 

@@ -27,7 +27,7 @@ export async function useRealContext() {
     },
     /** The roads' limits that a track meets, in order and without repeats. */
     async limitsAlong(track: TrackPoint[], vehicleType: VehicleType = 'car') {
-      return (await source.speedLimits(track, vehicleType))
+      return (await source.roadsAlong(track, vehicleType)).speedLimits
         .map((limit) => (limit && isKnownLimit(limit) ? Math.round(limit.kmh) : 'unknown'))
         .filter((limit, index, limits) => limit !== limits[index - 1]);
     },

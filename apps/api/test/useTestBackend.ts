@@ -1,10 +1,17 @@
+import type { TrackPoint, VehicleType } from '@fleet/domain';
 import { afterAll, beforeEach } from 'vitest';
 import { fixedContextSource } from '../dev/fixedContextSource.ts';
 import type { Services } from '../src/platform/services.ts';
+import type { RoadsAlong, TripContextSource } from '../src/platform/TripContextSource.ts';
 import { startTestBackend } from './startTestBackend.ts';
 
 /** A Wednesday, the day after the made-up drives take place. */
 export const TEST_NOW = '2027-01-06T12:00:00.000Z';
+
+interface ContextParts extends TripContextSource {
+  speedLimits?(track: TrackPoint[], vehicleType: VehicleType): Promise<RoadsAlong['speedLimits']>;
+  ways?(track: TrackPoint[]): Promise<RoadsAlong['ways']>;
+}
 
 /**
  * One backend for a test file, whose jobs run only when a test says so. A test may move the clock
@@ -12,7 +19,7 @@ export const TEST_NOW = '2027-01-06T12:00:00.000Z';
  */
 export async function useTestBackend(overrides: Partial<Services> = {}) {
   let now = TEST_NOW;
-  let context = fixedContextSource;
+  let context: ContextParts = fixedContextSource;
   beforeEach(() => {
     now = TEST_NOW;
     context = fixedContextSource;
@@ -22,8 +29,13 @@ export async function useTestBackend(overrides: Partial<Services> = {}) {
     hasWorker: false,
     now: () => new Date(now),
     contextSource: {
-      speedLimits: (track, vehicleType) => context.speedLimits(track, vehicleType),
-      ways: (track) => context.ways(track),
+      async roadsAlong(track, vehicleType) {
+        const { speedLimits, ways } = await context.roadsAlong(track, vehicleType);
+        return {
+          speedLimits: (await context.speedLimits?.(track, vehicleType)) ?? speedLimits,
+          ways: (await context.ways?.(track)) ?? ways,
+        };
+      },
       weather: (place) => context.weather(place),
     },
     ...overrides,
@@ -35,7 +47,7 @@ export async function useTestBackend(overrides: Partial<Services> = {}) {
     setClock(instant: string) {
       now = instant;
     },
-    setContext(parts: Partial<Services['contextSource']>) {
+    setContext(parts: Partial<ContextParts>) {
       context = { ...fixedContextSource, ...parts };
     },
   };

@@ -25,9 +25,13 @@ export function weatherAt(t: number): Weather {
 
 /** The roads and weather of the made-up drives. */
 export const demoContextSource: TripContextSource = {
-  speedLimits: async (track) =>
-    track.map((_, index) => ({ kmh: limitMph(track, index) * KM_PER_UNIT.miles, source: 'road' })),
-  ways: async (track) => track.map(() => 'road'),
+  roadsAlong: async (track) => ({
+    speedLimits: track.map((_, index) => ({
+      kmh: limitMph(track, index) * KM_PER_UNIT.miles,
+      source: 'road',
+    })),
+    ways: track.map(() => 'road'),
+  }),
   weather: async ({ t }) => weatherAt(t),
 };
 

@@ -7,7 +7,7 @@ const { addRoads, limitsAlong, source } = await useRealContext();
 const TRACK = trackAlong(eastward(), 45);
 
 async function firstLimit(track = TRACK) {
-  return (await source.speedLimits(track, 'car'))[0];
+  return (await source.roadsAlong(track, 'car')).speedLimits[0];
 }
 
 test("with no roads, the limit is the country's highest", async () => {

@@ -1,10 +1,10 @@
-import type { SpeedLimit } from '@fleet/analysis';
 import type { Position, TrackPoint, VehicleType, Weather } from '@fleet/domain';
 import { sql } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
-import type { TripContextSource } from '../platform/TripContextSource.ts';
+import type { RoadsAlong, TripContextSource } from '../platform/TripContextSource.ts';
 import { limitAt } from './limits/limitAt.ts';
 import { governingEdges } from './matching/governingEdges.ts';
+import { matchTrack } from './matching/matchTrack.ts';
 import { RoadCache } from './roads/RoadCache.ts';
 import { waysAlong } from './ways/waysAlong.ts';
 import { nearestWeather } from './weather/nearestWeather.ts';
@@ -13,20 +13,23 @@ import { nearestWeather } from './weather/nearestWeather.ts';
 export function createRealContextSource(db: Db): TripContextSource {
   const roads = new RoadCache(db);
   return {
-    speedLimits: (track, vehicleType) => speedLimits(roads, track, vehicleType),
-    ways: (track) => waysAlong(track, roads),
+    roadsAlong: (track, vehicleType) => roadsAlong(roads, track, vehicleType),
     weather: (place) => weatherAt(db, place),
   };
 }
 
-async function speedLimits(
+async function roadsAlong(
   roads: RoadCache,
   track: TrackPoint[],
   vehicleType: VehicleType,
-): Promise<(SpeedLimit | null)[]> {
+): Promise<RoadsAlong> {
   const vehicle = vehicleType === 'motorcycle' ? 'car' : vehicleType;
-  const edges = await governingEdges(track, vehicle, roads);
-  return edges.map((edge, index) => limitAt(track[index], edge?.limits, vehicle));
+  const matched = await matchTrack(track, roads);
+  const edges = governingEdges(matched, vehicle);
+  return {
+    speedLimits: edges.map((edge, index) => limitAt(track[index], edge?.limits, vehicle)),
+    ways: await waysAlong(matched, roads),
+  };
 }
 
 async function weatherAt(db: Db, { t, lat, lon }: Position & { t: number }): Promise<Weather> {

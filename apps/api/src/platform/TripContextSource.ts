@@ -1,12 +1,17 @@
 import type { SpeedLimit, Way } from '@fleet/analysis';
 import type { TrackPoint, VehicleType, Weather } from '@fleet/domain';
 
+/** Each list has one entry a point of the track. */
+export interface RoadsAlong {
+  /** Null where nothing is known of the limit. */
+  speedLimits: (SpeedLimit | null)[];
+  /** What the phone went along from there to the next point. */
+  ways: Way[];
+}
+
 /** What the phone's sensors cannot tell about a trip. */
 export interface TripContextSource {
-  /** One entry a point of the track: null where nothing is known of the limit. */
-  speedLimits(track: TrackPoint[], vehicleType: VehicleType): Promise<(SpeedLimit | null)[]>;
-  /** One entry a point of the track: what the phone went along from there to the next. */
-  ways(track: TrackPoint[]): Promise<Way[]>;
+  roadsAlong(track: TrackPoint[], vehicleType: VehicleType): Promise<RoadsAlong>;
   /** `t` is Unix milliseconds. */
   weather(place: { t: number; lat: number; lon: number }): Promise<Weather>;
 }

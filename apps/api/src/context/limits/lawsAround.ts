@@ -3,6 +3,7 @@ import { feature, featuresContaining, type RegionFeature } from '@rapideditor/co
 import { LRUCache } from 'lru-cache';
 import type { Law } from './countryLimits.ts';
 import { COUNTRY_TABLE, lawsOf } from './countryTable.ts';
+import { topLimits, type LegalLimits } from './legalLimits.ts';
 import { stateLawsIn, type Box } from './stateLawsIn.ts';
 
 /** Countries are looked up for a square at a time, some 10 km high. */
@@ -18,6 +19,7 @@ const LAWS_WITH_BORDERS = new Set(
 
 interface Square {
   laws: Law[];
+  top: LegalLimits | null;
   /** Those that the table lacks. */
   unknownLands: RegionFeature[];
 }
@@ -28,7 +30,16 @@ const squares = new LRUCache<number, Square>({ max: 50_000 });
  * Every law that may hold at a position: near a border that of each side, and where we cannot tell
  * the province that of each province. None at sea, or in a country that the table lacks.
  */
-export function lawsAround({ lat, lon }: Position): Law[] {
+export function lawsAround(position: Position): Law[] {
+  return knownSquareAt(position)?.laws ?? [];
+}
+
+/** The highest limits under any of those laws. */
+export function topLimitsAround(position: Position): LegalLimits | null {
+  return knownSquareAt(position)?.top ?? null;
+}
+
+function knownSquareAt({ lat, lon }: Position): Square | null {
   const row = Math.floor(lat / SQUARE_DEG);
   const column = Math.floor(lon / SQUARE_DEG);
   const number = row * SQUARES_A_ROW + column;
@@ -39,7 +50,7 @@ export function lawsAround({ lat, lon }: Position): Law[] {
     squares.set(number, square);
   }
   const isUnknown = square.unknownLands.some((land) => featuresContaining([lon, lat])[0] === land);
-  return isUnknown ? [] : square.laws;
+  return isUnknown ? null : square;
 }
 
 function lookUpSquare(south: number, west: number): Square {
@@ -50,8 +61,10 @@ function lookUpSquare(south: number, west: number): Square {
     south + SQUARE_DEG + BORDER_DOUBT_DEG,
   ];
   const lands = featuresContaining(box).filter((land) => land.geometry);
+  const laws = [...new Set(lands.flatMap((land) => lawsOfLand(land, box)))];
   return {
-    laws: [...new Set(lands.flatMap((land) => lawsOfLand(land, box)))],
+    laws,
+    top: topLimits(laws),
     unknownLands: lands.filter((land) => lawsOfLand(land, box).length === 0),
   };
 }

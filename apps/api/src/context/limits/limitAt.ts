@@ -2,8 +2,7 @@ import type { SpeedLimit } from '@fleet/analysis';
 import type { Position } from '@fleet/domain';
 import { conditionHolds } from './conditionHolds.ts';
 import { NO_LIMIT } from './countryLimits.ts';
-import { lawsAround } from './lawsAround.ts';
-import { topLimits } from './legalLimits.ts';
+import { topLimitsAround } from './lawsAround.ts';
 import { highestLimit } from './parseLimit.ts';
 import type { Limit, LimitedVehicle, Limits } from './road.ts';
 
@@ -48,7 +47,7 @@ function inForce(limit: Limit, t: number, timeZone = 'UTC'): SpeedLimit | null {
 }
 
 function countryTopLimit(position: Position, vehicle: LimitedVehicle): SpeedLimit | null {
-  const top = topLimits(lawsAround(position));
+  const top = topLimitsAround(position);
   const kmh = top ? Math.min(top.car, top[vehicle]) : NO_LIMIT;
   return kmh === NO_LIMIT ? null : { kmh, source: 'highest_legal' };
 }

@@ -3,16 +3,18 @@ import { KMH_PER_MPS, SECOND_MS, type TrackPoint } from '@fleet/domain';
 import { NO_LIMIT } from '../limits/countryLimits.ts';
 import { limitAt } from '../limits/limitAt.ts';
 import type { LimitedVehicle } from '../limits/road.ts';
-import type { RoadCache } from '../roads/RoadCache.ts';
 import type { Edge } from '../roads/RoadTile.ts';
-import { matchRoute, MAX_SEARCH_RADIUS_M } from './matchRoute.ts';
-import { placesNear, type Place } from './placesNear.ts';
-import { steadyFixes, type Fix } from './steadyFixes.ts';
+import type { MatchedTrack } from './matchTrack.ts';
+import { placesOn, type Place } from './placesOn.ts';
+import { searchByStretch } from './searchByStretch.ts';
+import { pointsOf, type Fix } from './steadyFixes.ts';
 
-/** A phone can be this far out for minutes on end, and a sign this far from where it is mapped. */
-const DOUBT_RADIUS_M = 50;
-/** The cosine of 30°: a road at a wider angle to the heading is not the one being driven. */
-const LEAST_ALIGNMENT = 0.866;
+const ALONGSIDE = {
+  /** A phone can be this far out for minutes on end, and a sign this far from where it is mapped. */
+  radiusM: 50,
+  /** The cosine of 30°: a road at a wider angle to the heading is not the one being driven. */
+  leastAlignment: 0.866,
+};
 /** Both are well short of a speeding event, which takes a tenth over the limit for ten seconds. */
 const SUSPECT_SPEED_RATIO = 1.03;
 const SUSPECT_MS = 4 * SECOND_MS;
@@ -22,23 +24,22 @@ const SUSPECT_MS = 4 * SECOND_MS;
  * edge, unless the vehicle stays over its limit and a faster road runs the same way close by. No
  * match is trusted to tell a motorway from the slow road beside, above or under it.
  */
-export async function governingEdges(
-  track: TrackPoint[],
+export function governingEdges(
+  { track, fixes, places, network }: MatchedTrack,
   vehicle: LimitedVehicle,
-  roads: RoadCache,
-): Promise<(Edge | null)[]> {
-  const fixes = steadyFixes(track);
-  const points = fixes.map((fix) => fix.point);
-  const network = await roads.networkAround(points, Math.max(MAX_SEARCH_RADIUS_M, DOUBT_RADIUS_M));
-
-  const edges = matchRoute(fixes, network);
+): (Edge | null)[] {
+  const edges = places.map((place) => place?.edge ?? null);
   const limitsKmh = edges.map(
     (edge, index) => limitAt(track[index], edge?.limits, vehicle)?.kmh ?? NO_LIMIT,
   );
-  const alongside = { radiusM: DOUBT_RADIUS_M, leastAlignment: LEAST_ALIGNMENT };
-  for (const index of suspectedOfSpeeding(fixes, limitsKmh)) {
-    const places = placesNear(fixes[index], alongside, network);
-    edges[index] = fasterEdge(places, limitsKmh[index], track[index], vehicle) ?? edges[index];
+  const suspects = suspectedOfSpeeding(fixes, limitsKmh);
+  const edgesBySuspect = searchByStretch(
+    suspects.map((index) => fixes[index]),
+    (stretch) => network.edgesNear(pointsOf(stretch), ALONGSIDE.radiusM),
+  );
+  for (const [suspect, index] of suspects.entries()) {
+    const others = placesOn(edgesBySuspect[suspect], fixes[index], ALONGSIDE);
+    edges[index] = fasterEdge(others, limitsKmh[index], track[index], vehicle) ?? edges[index];
   }
   return edges;
 }

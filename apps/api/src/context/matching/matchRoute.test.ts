@@ -128,7 +128,10 @@ test('any track gets one answer a point', async () => {
     fc.asyncProperty(fc.array(fc.tuple(position, reading)), async (points) => {
       const track = points.map(([where, rest], index) => ({ t: index * 1000, ...where, ...rest }));
 
-      expect(await source.speedLimits(track, 'car')).toHaveLength(track.length);
+      const { speedLimits, ways } = await source.roadsAlong(track, 'car');
+
+      expect(speedLimits).toHaveLength(track.length);
+      expect(ways).toHaveLength(track.length);
     }),
   );
 });

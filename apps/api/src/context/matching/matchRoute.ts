@@ -3,8 +3,9 @@ import { mappedKmh } from '../limits/limitAt.ts';
 import { gridDistanceM } from '../roads/grid.ts';
 import type { RoadNetwork } from '../roads/RoadNetwork.ts';
 import type { Edge } from '../roads/RoadTile.ts';
-import { placesNear, type Place } from './placesNear.ts';
-import type { Fix } from './steadyFixes.ts';
+import { placesOn, type Place } from './placesOn.ts';
+import { searchByStretch } from './searchByStretch.ts';
+import { pointsOf, type Fix } from './steadyFixes.ts';
 
 // A cost is a negative log-likelihood: one that is 1 higher is e times less likely.
 
@@ -28,7 +29,7 @@ const MAX_PLACE_COST = OFF_ROAD_COST + LEAVE_COST;
 /** Below this, the heading alone costs too much. */
 const LEAST_ALIGNMENT = 1 - MAX_PLACE_COST / CROSSWISE_COST;
 
-export const MAX_SEARCH_RADIUS_M = 60;
+const MAX_SEARCH_RADIUS_M = 60;
 /** A longer detour between two fixes is not looked for. */
 const MAX_DETOUR_M = 20;
 /** Across a longer gap, such as a tunnel, the route is picked up afresh. */
@@ -42,53 +43,69 @@ interface Route {
 }
 
 /**
- * The edge that each fix lies on, or null off the mapped roads. It finds the likeliest route for
+ * The place of each fix on a road, or null off the mapped roads. It finds the likeliest route for
  * the whole trip by the Viterbi algorithm, from distance, heading, speed and how the roads join.
  */
-export function matchRoute(fixes: Fix[], network: RoadNetwork): (Edge | null)[] {
+export function matchRoute(fixes: Fix[], network: RoadNetwork): (Place | null)[] {
+  const edgesByFix = searchByStretch(fixes, (stretch) =>
+    network.edgesNear(pointsOf(stretch), Math.max(...stretch.map(searchRadiusM))),
+  );
   let routes: Route[] = [];
   fixes.forEach((fix, index) => {
     const stepM = index === 0 ? Infinity : gridDistanceM(fixes[index - 1].point, fix.point);
-    routes = dropHopeless(extendRoutes(routes, fix, stepM, network));
+    routes = cheapestFirst(extendRoutes(routes, fix, edgesByFix[index], stepM, network));
   });
 
-  const edges: (Edge | null)[] = [];
-  for (let route = routes.at(0) ?? null; route; route = route.before) {
-    edges.push(route.place?.edge ?? null);
-  }
-  return edges.reverse();
+  const places: (Place | null)[] = [];
+  for (let route = routes.at(0) ?? null; route; route = route.before) places.push(route.place);
+  return places.reverse();
 }
 
-/** Takes and gives routes with the cheapest first. */
-function extendRoutes(routes: Route[], fix: Fix, stepM: number, network: RoadNetwork): Route[] {
+/** A road further off would cost more than being on none. */
+function searchRadiusM({ errorM }: Fix): number {
+  return Math.min(errorM * Math.sqrt(2 * OFF_ROAD_COST), MAX_SEARCH_RADIUS_M);
+}
+
+/** The first of the routes is the cheapest. */
+function extendRoutes(
+  routes: Route[],
+  fix: Fix,
+  edges: Edge[],
+  stepM: number,
+  network: RoadNetwork,
+): Route[] {
   function cheapestRouteTo(place: Place | null, ownCost: number): Route {
     if (stepM > MAX_FOLLOWED_GAP_M) return { place, cost: ownCost, before: routes.at(0) ?? null };
 
     let before = routes[0];
     let leastCost = Infinity;
     for (const route of routes) {
-      // No step costs less than nothing, so the routes that are left cannot win.
-      if (route.cost >= leastCost) break;
+      // No step costs less than nothing, so this route cannot win.
+      if (route.cost >= leastCost) continue;
       const cost = route.cost + stepCost(route.place, place, stepM, network);
       if (cost < leastCost) [before, leastCost] = [route, cost];
     }
     return { place, cost: leastCost + ownCost, before };
   }
 
-  const radiusM = Math.min(fix.errorM * Math.sqrt(2 * OFF_ROAD_COST), MAX_SEARCH_RADIUS_M);
+  const search = { radiusM: searchRadiusM(fix), leastAlignment: LEAST_ALIGNMENT };
   const extended = [cheapestRouteTo(null, OFF_ROAD_COST)];
-  for (const place of placesNear(fix, { radiusM, leastAlignment: LEAST_ALIGNMENT }, network)) {
+  for (const place of placesOn(edges, fix, search)) {
     // If that road goes on, its next edge is the better place.
     if (place.beyondM > fix.errorM) continue;
     const cost = placeCost(place, fix);
     if (cost < MAX_PLACE_COST) extended.push(cheapestRouteTo(place, cost));
   }
-  return extended.sort((first, second) => first.cost - second.cost);
+  return extended;
 }
 
-/** Leaves out those that the cheapest could overtake by jumping. */
-function dropHopeless(routes: Route[]): Route[] {
-  return routes.filter((route) => route.cost < routes[0].cost + JUMP_COST);
+/** The cheapest, and then the others that it could not overtake by jumping. */
+function cheapestFirst(routes: Route[]): Route[] {
+  const cheapest = routes.reduce((least, route) => (route.cost < least.cost ? route : least));
+  const kept = [cheapest];
+  for (const route of routes)
+    if (route !== cheapest && route.cost < cheapest.cost + JUMP_COST) kept.push(route);
+  return kept;
 }
 
 function placeCost({ edge, awayM, alignment }: Place, fix: Fix): number {

@@ -1,5 +1,11 @@
 import { RADIANS_PER_DEGREE, SECOND_MS, type TrackPoint } from '@fleet/domain';
-import { METRES_PER_Y, metresPerX, toGridPoint, type GridPoint } from '../roads/grid.ts';
+import {
+  hypotenuse,
+  METRES_PER_Y,
+  metresPerX,
+  toGridPoint,
+  type GridPoint,
+} from '../roads/grid.ts';
 
 /** However good a fix claims to be, lanes and the map's own error put it this far off a centre line. */
 const LEAST_ERROR_M = 6;
@@ -55,6 +61,10 @@ export function steadyFixes(track: TrackPoint[]): Fix[] {
   return fixes;
 }
 
+export function pointsOf(fixes: Fix[]): GridPoint[] {
+  return fixes.map(({ point }) => point);
+}
+
 function toFix(trackPoint: TrackPoint): Fix {
   const { t, speedMps, isSpeedMeasured, headingDeg, accuracyM } = trackPoint;
   const hasHeading = headingDeg !== null && isSpeedMeasured && speedMps >= HEADING_SPEED_MPS;
@@ -80,7 +90,7 @@ function reckon(start: Estimate, from: Fix, to: Fix): Estimate | null {
   const after = scaled(to.direction, to.speedMps);
   const eastM = ((before.east + after.east) / 2) * seconds;
   const northM = ((before.north + after.north) / 2) * seconds;
-  const changeMps = Math.hypot(after.east - before.east, after.north - before.north);
+  const changeMps = hypotenuse(after.east - before.east, after.north - before.north);
   const errorM = (VELOCITY_ERROR_MPS + changeMps / 2) * seconds;
   const { x, y } = start.point;
   return {

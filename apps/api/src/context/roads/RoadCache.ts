@@ -3,19 +3,19 @@ import { LRUCache } from 'lru-cache';
 import type { Db } from '../../platform/db/database.ts';
 import type { GridPoint } from './grid.ts';
 import { regionsInUse } from './regions.ts';
-import { RoadNetwork, tilesNear, type RoadSource } from './RoadNetwork.ts';
+import { RoadNetwork, tilesAround, type RoadSource } from './RoadNetwork.ts';
 import { RoadTile } from './RoadTile.ts';
 
-/** About 100 MB. */
-const MAX_CACHED_EDGES = 400_000;
+/** A tile in use takes several times its stored size. */
+const MAX_STORED_BYTES = 2_000_000;
 
 /** The stored roads, with the tiles last used kept in memory. */
 export class RoadCache implements RoadSource {
   readonly #db: Db;
   /** A key names the regions in use, so after an import the old tiles are never found again. */
   readonly #tiles = new LRUCache<string, { tile: RoadTile | null }>({
-    maxSize: MAX_CACHED_EDGES,
-    sizeCalculation: ({ tile }) => tile?.segmentCount ?? 1,
+    maxSize: MAX_STORED_BYTES,
+    sizeCalculation: ({ tile }) => tile?.storedBytes ?? 1,
   });
 
   constructor(db: Db) {
@@ -27,7 +27,7 @@ export class RoadCache implements RoadSource {
     const edition = regionIds.join();
     const tiles = new Map<number, RoadTile>();
     const missing: number[] = [];
-    for (const number of new Set(points.flatMap((point) => tilesNear(point, radiusM)))) {
+    for (const number of tilesAround(points, radiusM)) {
       const cached = this.#tiles.get(`${number} ${edition}`);
       if (!cached) missing.push(number);
       else if (cached.tile) tiles.set(number, cached.tile);

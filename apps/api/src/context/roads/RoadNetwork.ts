@@ -1,7 +1,16 @@
+import { splitWhere } from '@fleet/domain';
 import FlatQueue from 'flatqueue';
-import { boxAround, gridDistanceM, tileAt, tilesIn, type GridPoint } from './grid.ts';
+import {
+  boxOf,
+  gridDistanceM,
+  tileAt,
+  tilesIn,
+  widen,
+  type GridBox,
+  type GridPoint,
+} from './grid.ts';
 import type { Edge, LineSegment, RoadTile } from './RoadTile.ts';
-import type { Segment, SegmentIndex } from './SegmentIndex.ts';
+import type { PieceIndex, Segment } from './PieceIndex.ts';
 import { MAX_SEGMENT_M } from './tileFormat.ts';
 
 interface Arrival {
@@ -14,32 +23,39 @@ export interface RoadSource {
   networkAround(points: GridPoint[], radiusM: number): Promise<RoadNetwork>;
 }
 
-/** The tiles that can hold an edge passing within `radiusM` of the point. */
-export function tilesNear(point: GridPoint, radiusM: number): number[] {
-  return tilesIn(boxAround(point, radiusM + MAX_SEGMENT_M));
+/** The tiles that can hold a segment passing within `radiusM` of any of the points. */
+export function tilesAround(points: GridPoint[], radiusM: number): Set<number> {
+  const runs = splitWhere(points, (last, next) => tileAt(last) !== tileAt(next));
+  return new Set(runs.flatMap((run) => tilesReaching(widen(boxOf(run), radiusM))));
+}
+
+function tilesReaching(box: GridBox): number[] {
+  return tilesIn(widen(box, MAX_SEGMENT_M));
 }
 
 /** The roads around one trip. */
 export class RoadNetwork {
   readonly #tiles: Map<number, RoadTile>;
+  /** One fix after another asks the way through the same junctions. */
+  readonly #edgesByStart = new Map<GridPoint, Edge[]>();
 
   constructor(tiles: Map<number, RoadTile>) {
     this.#tiles = tiles;
   }
 
-  /** Every edge that passes within `radiusM`, and some that pass a little further off. */
-  edgesNear(point: GridPoint, radiusM: number): Edge[] {
-    return this.#near(point, radiusM, (tile) => tile.edges);
+  /** Every edge that passes within `radiusM` of any of the points, and some that pass further off. */
+  edgesNear(points: GridPoint[], radiusM: number): Edge[] {
+    return this.#within(widen(boxOf(points), radiusM), (tile) => tile.edges);
   }
 
-  linesNear(point: GridPoint, radiusM: number): LineSegment[] {
-    return this.#near(point, radiusM, (tile) => tile.lines);
+  linesNear(points: GridPoint[], radiusM: number): LineSegment[] {
+    return this.#within(widen(boxOf(points), radiusM), (tile) => tile.lines);
   }
 
   /** The length of the shortest way by road, found by A*. Infinity if it is over `withinM`. */
   metresBetween(start: GridPoint, goal: GridPoint, withinM: number): number {
     if (isSamePoint(start, goal)) return 0;
-    if (gridDistanceM(start, goal) > withinM) return Infinity;
+    if (withinM < 0 || gridDistanceM(start, goal) > withinM) return Infinity;
 
     const driven = new Set<Edge>();
     const queue = new FlatQueue<Arrival>();
@@ -56,22 +72,25 @@ export class RoadNetwork {
     return Infinity;
   }
 
-  #near<Item extends Segment>(
-    point: GridPoint,
-    radiusM: number,
-    indexOf: (tile: RoadTile) => SegmentIndex<Item>,
+  #within<Item extends Segment>(
+    box: GridBox,
+    indexOf: (tile: RoadTile) => PieceIndex<Item>,
   ): Item[] {
-    const box = boxAround(point, radiusM);
-    const found: Item[] = [];
-    for (const number of tilesNear(point, radiusM)) {
+    let found: Item[] = [];
+    for (const number of tilesReaching(box)) {
       const tile = this.#tiles.get(number);
-      if (tile) found.push(...indexOf(tile).within(box));
+      if (tile) found = found.concat(indexOf(tile).within(box));
     }
     return found;
   }
 
   #edgesLeaving(point: GridPoint): Edge[] {
-    return this.#tiles.get(tileAt(point))?.edgesLeaving(point) ?? [];
+    let edges = this.#edgesByStart.get(point);
+    if (!edges) {
+      edges = this.edgesNear([point], 0).filter(({ from }) => isSamePoint(from, point));
+      this.#edgesByStart.set(point, edges);
+    }
+    return edges;
   }
 }
 

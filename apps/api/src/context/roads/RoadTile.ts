@@ -1,8 +1,8 @@
-import { gridDistanceM, numberInTile, type GridPoint } from './grid.ts';
 import type { Limits, RoadClass } from '../limits/road.ts';
 import type { Line } from '../lines/line.ts';
-import { SegmentIndex, type Segment } from './SegmentIndex.ts';
-import { readPieces, type LinePiece, type RoadPiece } from './tileFormat.ts';
+import { boxOf, gridDistanceM } from './grid.ts';
+import { PieceIndex, type Outline, type Segment } from './PieceIndex.ts';
+import { readPieceAt, readPieces, type Piece } from './tileFormat.ts';
 
 /** A straight segment of road, in one direction of travel. Edges join where their ends are equal. */
 export interface Edge extends Segment {
@@ -16,45 +16,41 @@ export interface LineSegment extends Segment {
 
 /** The edges and lines of one stored tile, indexed by where they lie. */
 export class RoadTile {
-  readonly segmentCount: number;
-  readonly edges: SegmentIndex<Edge>;
-  readonly lines: SegmentIndex<LineSegment>;
-  readonly #edgesByStart: Map<number, Edge[]>;
+  readonly storedBytes: number;
+  readonly edges: PieceIndex<Edge>;
+  readonly lines: PieceIndex<LineSegment>;
 
   constructor(bytes: Uint8Array) {
-    const pieces = readPieces(bytes);
-    const edges = readEdges(pieces.filter((piece) => 'road' in piece));
-    const lines = pieces.filter((piece) => 'line' in piece).flatMap(segmentsOf);
-    this.segmentCount = edges.length + lines.length;
-    this.#edgesByStart = Map.groupBy(edges, (edge) => numberInTile(edge.from));
-    this.edges = new SegmentIndex(edges);
-    this.lines = new SegmentIndex(lines);
-  }
-
-  /** The point must lie in this tile. */
-  edgesLeaving(point: GridPoint): Edge[] {
-    return this.#edgesByStart.get(numberInTile(point)) ?? [];
+    const roads: Outline[] = [];
+    const lines: Outline[] = [];
+    for (const { piece, offset } of readPieces(bytes)) {
+      ('road' in piece ? roads : lines).push({ box: boxOf(piece.points), offset });
+    }
+    this.storedBytes = bytes.length;
+    this.edges = new PieceIndex(roads, (offset) => edgesOf(readPieceAt(bytes, offset)));
+    this.lines = new PieceIndex(lines, (offset) => lineSegmentsOf(readPieceAt(bytes, offset)));
   }
 }
 
-function segmentsOf({ line, points }: LinePiece): LineSegment[] {
+function edgesOf(piece: Piece): Edge[] {
+  if (!('road' in piece)) return [];
+  const { roadClass, forward, backward } = piece.road;
+  const edges: Edge[] = [];
+  for (let index = 1; index < piece.points.length; index++) {
+    const from = piece.points[index - 1];
+    const to = piece.points[index];
+    const lengthM = gridDistanceM(from, to);
+    if (forward) edges.push({ from, to, lengthM, roadClass, limits: forward });
+    if (backward) edges.push({ from: to, to: from, lengthM, roadClass, limits: backward });
+  }
+  return edges;
+}
+
+function lineSegmentsOf(piece: Piece): LineSegment[] {
+  if (!('line' in piece)) return [];
+  const { line, points } = piece;
   return points.slice(1).map((to, index) => {
     const from = points[index];
     return { from, to, lengthM: gridDistanceM(from, to), line };
   });
-}
-
-function readEdges(pieces: RoadPiece[]): Edge[] {
-  const edges: Edge[] = [];
-  for (const { road, points } of pieces) {
-    const { roadClass, forward, backward } = road;
-    for (let index = 1; index < points.length; index++) {
-      const from = points[index - 1];
-      const to = points[index];
-      const lengthM = gridDistanceM(from, to);
-      if (forward) edges.push({ from, to, lengthM, roadClass, limits: forward });
-      if (backward) edges.push({ from: to, to: from, lengthM, roadClass, limits: backward });
-    }
-  }
-  return edges;
 }

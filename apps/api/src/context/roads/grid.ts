@@ -31,7 +31,12 @@ export function metresPerX(y: number): number {
 export function gridDistanceM(from: GridPoint, to: GridPoint): number {
   const eastM = (to.x - from.x) * metresPerX(from.y);
   const northM = (to.y - from.y) * METRES_PER_Y;
-  return Math.sqrt(eastM * eastM + northM * northM);
+  return hypotenuse(eastM, northM);
+}
+
+/** `Math.hypot` guards against overflow, which makes it many times slower. */
+export function hypotenuse(first: number, second: number): number {
+  return Math.sqrt(first * first + second * second);
 }
 
 export function pointBetween(from: GridPoint, to: GridPoint, share: number): GridPoint {
@@ -49,19 +54,26 @@ export function toPosition({ x, y }: GridPoint): Position {
   return { lat: y / UNITS_PER_DEGREE, lon: x / UNITS_PER_DEGREE };
 }
 
-export function boxAround({ x, y }: GridPoint, radiusM: number): GridBox {
-  const halfWidth = radiusM / metresPerX(y);
-  const halfHeight = radiusM / METRES_PER_Y;
-  return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+export function boxOf(points: GridPoint[]): GridBox {
+  const [first] = points;
+  const box = { minX: first.x, minY: first.y, maxX: first.x, maxY: first.y };
+  for (const { x, y } of points) {
+    box.minX = Math.min(box.minX, x);
+    box.minY = Math.min(box.minY, y);
+    box.maxX = Math.max(box.maxX, x);
+    box.maxY = Math.max(box.maxY, y);
+  }
+  return box;
+}
+
+export function widen({ minX, minY, maxX, maxY }: GridBox, byM: number): GridBox {
+  const byX = Math.ceil(byM / metresPerX(Math.max(-minY, maxY)));
+  const byY = Math.ceil(byM / METRES_PER_Y);
+  return { minX: minX - byX, minY: minY - byY, maxX: maxX + byX, maxY: maxY + byY };
 }
 
 export function tileAt({ x, y }: GridPoint): number {
   return tileNumber(tileIndex(y), tileIndex(x));
-}
-
-/** Differs for any two points of one tile. */
-export function numberInTile({ x, y }: GridPoint): number {
-  return (y - tileIndex(y) * TILE_UNITS) * TILE_UNITS + (x - tileIndex(x) * TILE_UNITS);
 }
 
 export function tilesIn({ minX, minY, maxX, maxY }: GridBox): number[] {

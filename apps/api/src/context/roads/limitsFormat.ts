@@ -1,7 +1,7 @@
 import { LIMIT_SOURCES, type LimitSource } from '@fleet/domain';
 import type { PbfReader, PbfWriter } from 'pbf';
 import { NO_LIMIT } from '../limits/countryLimits.ts';
-import type { Limit, Limits } from '../limits/road.ts';
+import type { Exception, Limit, Limits } from '../limits/road.ts';
 
 /** A limit is stored in hundredths of a km/h, which leaves the lowest numbers free. */
 const STEPS_PER_KMH = 100;
@@ -65,10 +65,11 @@ function readLimit(reader: PbfReader): Limit {
   const kmh = readKmh(reader);
   const source = SOURCE_BY_CODE.get(reader.readVarint());
   if (!source) throw new Error('A road tile holds a limit from an unknown source');
-  const exceptions = Array.from({ length: reader.readVarint() }, () => ({
-    kmh: readKmh(reader),
-    condition: reader.readString(),
-  }));
+  const count = reader.readVarint();
+  const exceptions: Exception[] = [];
+  while (exceptions.length < count) {
+    exceptions.push({ kmh: readKmh(reader), condition: reader.readString() });
+  }
   return { kmh, source, exceptions };
 }
 

@@ -3,11 +3,13 @@ import { expect, test } from 'vitest';
 import pieces from '../../../../../fixtures/release-2/roads/tile.json' with { type: 'json' };
 import { readPieces } from './tileFormat.ts';
 
+const piecesOf = (bytes) => Array.from(readPieces(bytes), ({ piece }) => piece);
+
 test.each([
   { stored: '0401904ec03e000214280a13', isMapped: false },
   { stored: '0402904ec03e000214280a13', isMapped: true },
 ])('the version 2 tile $stored opens whole', ({ stored, isMapped }) => {
-  expect(readPieces(Buffer.from(stored, 'hex'))).toEqual([
+  expect(piecesOf(Buffer.from(stored, 'hex'))).toEqual([
     {
       road: {
         roadClass: expect.objectContaining({ highway: 'primary' }),
@@ -31,7 +33,7 @@ test('a version 3 tile opens whole', () => {
     new URL('../../../../../fixtures/release-2/roads/tile.bin', import.meta.url),
   );
 
-  expect(readPieces(stored)).toMatchObject(pieces);
+  expect(piecesOf(stored)).toMatchObject(pieces);
 });
 
 test('each class of road keeps the code that version 2 gave it', () => {
@@ -40,5 +42,5 @@ test('each class of road keeps the code that version 2 gave it', () => {
     busway residential service track living_street raceway`.split(/\s+/);
   const emptyPieces = Uint8Array.from(highways.flatMap((_highway, code) => [code, 0, 0, 0]));
 
-  expect(readPieces(emptyPieces).map(({ road }) => road.roadClass.highway)).toEqual(highways);
+  expect(piecesOf(emptyPieces).map(({ road }) => road.roadClass.highway)).toEqual(highways);
 });

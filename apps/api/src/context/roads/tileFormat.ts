@@ -16,12 +16,12 @@ export const MAX_SEGMENT_M = 100;
 /** A tile's bytes are pieces one after another, so two tiles' bytes joined are again a tile. */
 export type Piece = RoadPiece | LinePiece;
 
-export interface RoadPiece {
+interface RoadPiece {
   road: Road;
   points: GridPoint[];
 }
 
-export interface LinePiece {
+interface LinePiece {
   line: Line;
   points: GridPoint[];
 }
@@ -68,16 +68,22 @@ export function writePieces(pieces: Piece[]): Uint8Array {
   return writer.finish();
 }
 
-export function readPieces(bytes: Uint8Array): Piece[] {
+export function* readPieces(bytes: Uint8Array): Generator<{ piece: Piece; offset: number }> {
   const reader = new PbfReader(bytes);
-  const pieces: Piece[] = [];
-  while (reader.pos < reader.length) {
-    const code = reader.readVarint();
-    const line = LINE_BY_CODE.get(code);
-    if (line) pieces.push({ line, points: readPoints(reader) });
-    else pieces.push({ road: readRoad(reader, code), points: readPoints(reader) });
-  }
-  return pieces;
+  while (reader.pos < reader.length) yield { offset: reader.pos, piece: readPiece(reader) };
+}
+
+export function readPieceAt(bytes: Uint8Array, offset: number): Piece {
+  const reader = new PbfReader(bytes);
+  reader.pos = offset;
+  return readPiece(reader);
+}
+
+function readPiece(reader: PbfReader): Piece {
+  const code = reader.readVarint();
+  const line = LINE_BY_CODE.get(code);
+  if (line) return { line, points: readPoints(reader) };
+  return { road: readRoad(reader, code), points: readPoints(reader) };
 }
 
 function writeRoad(writer: PbfWriter, road: Road): void {

@@ -1,22 +1,22 @@
 import { highestKmh } from '../limits/limitAt.ts';
 import type { Line } from '../lines/line.ts';
-import { placesNear, placesOn } from '../matching/placesNear.ts';
+import { placesOn, type Place } from '../matching/placesOn.ts';
 import type { Fix } from '../matching/steadyFixes.ts';
 import type { RoadNetwork } from '../roads/RoadNetwork.ts';
+import type { LineSegment } from '../roads/RoadTile.ts';
 
 /** A fix further than this from a road or a railway is not on it. */
 export const NEAR_M = 60;
 /** Most fixes are this close to their road, and so small a search meets few others. */
 const USUALLY_WITHIN_M = 10;
 /** The cosine of 45°. A way at a wider angle is being crossed, not followed. */
-const LEAST_ALIGNMENT = 0.7;
+export const LEAST_ALIGNMENT = 0.7;
 
 export type Spot = Pick<Fix, 'point' | 'direction'>;
 
 /** To the nearest that runs the same way. Infinity if there is none within the radius. */
 export function metresToRoad(spot: Spot, radiusM: number, network: RoadNetwork): number {
-  const nearestWithin = (metres: number): number =>
-    nearestM(placesNear(spot, { radiusM: metres, leastAlignment: LEAST_ALIGNMENT }, network));
+  const nearestWithin = (metres: number): number => nearestM(roadsAlongside(spot, metres, network));
   const closeM = nearestWithin(Math.min(USUALLY_WITHIN_M, radiusM));
   return closeM < Infinity ? closeM : nearestWithin(radiusM);
 }
@@ -26,17 +26,23 @@ export function metresToLine(
   line: Line,
   spot: Spot,
   radiusM: number,
-  network: RoadNetwork,
+  among: LineSegment[],
 ): number {
-  const segments = network.linesNear(spot.point, radiusM).filter((each) => each.line === line);
+  if (among.length === 0) return Infinity;
+  const segments = among.filter((each) => each.line === line);
   const places = placesOn(segments, spot, { radiusM, leastAlignment: -Infinity });
   return nearestM(places.filter(({ alignment }) => Math.abs(alignment) >= LEAST_ALIGNMENT));
 }
 
 /** The most that a car may do on any road close by that runs the same way. */
 export function fastestRoadKmh(spot: Spot, network: RoadNetwork): number {
-  const places = placesNear(spot, { radiusM: NEAR_M, leastAlignment: LEAST_ALIGNMENT }, network);
+  const places = roadsAlongside(spot, NEAR_M, network);
   return Math.max(...places.map(({ edge }) => highestKmh(edge.limits.car) ?? Infinity));
+}
+
+function roadsAlongside(spot: Spot, radiusM: number, network: RoadNetwork): Place[] {
+  const edges = network.edgesNear([spot.point], radiusM);
+  return placesOn(edges, spot, { radiusM, leastAlignment: LEAST_ALIGNMENT });
 }
 
 function nearestM(places: { awayM: number }[]): number {

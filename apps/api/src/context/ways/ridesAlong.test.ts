@@ -24,10 +24,11 @@ function way(tags, { fromKm = 0, toKm = 40, eastM = 0 } = {}) {
   return { tags, spots: [fromKm, toKm].map((km) => [eastM, km * 1000]) };
 }
 
-async function ridesOf(gps, ways = []) {
-  if (ways.length > 0) await addRoads(ways);
+async function ridesOf(gps, mapped = []) {
+  if (mapped.length > 0) await addRoads(mapped);
   const track = cleanTrack(gps);
-  return findRides(track, await source.ways(track), await source.speedLimits(track, 'car'));
+  const { ways, speedLimits } = await source.roadsAlong(track, 'car');
+  return findRides(track, ways, speedLimits);
 }
 
 const ridesOn = (drive, ways?) => ridesOf(drive.samples().gps, ways);
@@ -156,8 +157,8 @@ describe('at 120 km/h, by a street and a railway', () => {
 
   async function limitHalfway() {
     const track = cleanTrack(journey.samples().gps);
-    const limits = limitsOffRails(await source.speedLimits(track, 'car'), await source.ways(track));
-    return limits[Math.floor(track.length / 2)];
+    const { speedLimits, ways } = await source.roadsAlong(track, 'car');
+    return limitsOffRails(speedLimits, ways)[Math.floor(track.length / 2)];
   }
 
   test.each([

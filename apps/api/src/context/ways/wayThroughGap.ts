@@ -1,13 +1,14 @@
 import type { Way } from '@fleet/analysis';
 import { WALKING_MPS } from '@fleet/domain';
 import type { Line } from '../lines/line.ts';
+import { NETWORK_RADIUS_M } from '../matching/matchTrack.ts';
 import type { Fix } from '../matching/steadyFixes.ts';
 import { gridDistanceM, METRES_PER_Y, metresPerX, pointBetween } from '../roads/grid.ts';
 import type { RoadNetwork, RoadSource } from '../roads/RoadNetwork.ts';
 import { metresToLine, metresToRoad, NEAR_M, type Spot } from './nearby.ts';
 
 /** The last fix before a ferry or a train hides the sky lies within this of its mapped line. */
-export const TERMINAL_M = 250;
+const TERMINAL_M = NETWORK_RADIUS_M;
 /** A way through a gap strays from the straight line by up to a quarter of its length. */
 const BEND_SHARE = 1 / 4;
 const WIDEST_BEND_M = 1000;
@@ -90,7 +91,8 @@ function isOverSubway(fix: Fix, network: RoadNetwork): boolean {
 }
 
 function isBeside(line: Line, { point }: Fix, radiusM: number, network: RoadNetwork): boolean {
-  return metresToLine(line, { point, direction: null }, radiusM, network) < Infinity;
+  const lines = network.linesNear([point], radiusM);
+  return metresToLine(line, { point, direction: null }, radiusM, lines) < Infinity;
 }
 
 function bendM(gap: Gap): number {

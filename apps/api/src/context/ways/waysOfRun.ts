@@ -1,8 +1,8 @@
 import type { Way } from '@fleet/analysis';
 import { KMH_PER_MPS } from '@fleet/domain';
-import type { Fix } from '../matching/steadyFixes.ts';
 import type { RoadNetwork } from '../roads/RoadNetwork.ts';
-import { fastestRoadKmh, metresToLine, metresToRoad, NEAR_M } from './nearby.ts';
+import { fastestRoadKmh, NEAR_M } from './nearby.ts';
+import type { Sighting } from './sightingsOf.ts';
 
 /** On average, a train's fixes lie within this many times their error of the rails. */
 const ON_LINE_ERRORS = 3;
@@ -14,17 +14,6 @@ const AS_NEAR_M = 5;
 const ABSURD_EXCESS_KMH = 50;
 /** Half a minute's worth, which is more than a passing error. */
 const TELLING_FIXES = 30;
-/** A ship passes a harbour's mouth within this of its mapped route. */
-const FAIRWAY_M = 100;
-
-/** How far a fix is from each kind of way. A railway tunnel plays no part: no fix is made in it. */
-interface Sighting {
-  fix: Fix;
-  roadM: number;
-  railsM: number;
-  ferryM: number;
-  rails: 'railway' | 'car_train';
-}
 
 type Verdict = 'rails' | 'road' | 'doubtful';
 
@@ -32,8 +21,7 @@ type Verdict = 'rails' | 'road' | 'doubtful';
  * What the phone went along at each fix of a run from one stop to the next. One fix cannot tell a
  * street from the rails beside it, so all of the run's fixes near rails get one verdict.
  */
-export function waysOfRun(run: Fix[], network: RoadNetwork): Way[] {
-  const sightings = run.map((fix) => sight(fix, network));
+export function waysOfRun(sightings: Sighting[], network: RoadNetwork): Way[] {
   const verdict = railsOrRoad(sightings, network);
   return sightings.map((sighting) => {
     if (isByRails(sighting) && verdict === 'rails') return sighting.rails;
@@ -69,17 +57,6 @@ function isTooFastForRoad(sightings: Sighting[], network: RoadNetwork): boolean 
   const isAbsurd = ({ fix }: Sighting): boolean =>
     fix.speedMps * KMH_PER_MPS > fastestRoadKmh(fix, network) + ABSURD_EXCESS_KMH;
   return sightings.filter(isByRoad).filter(isAbsurd).length >= TELLING_FIXES;
-}
-
-function sight(fix: Fix, network: RoadNetwork): Sighting {
-  const roadM = metresToRoad(fix, NEAR_M, network);
-  if (network.linesNear(fix.point, FAIRWAY_M).length === 0) {
-    return { fix, roadM, railsM: Infinity, ferryM: Infinity, rails: 'railway' };
-  }
-  const carTrainM = metresToLine('car_train', fix, NEAR_M, network);
-  const railsM = Math.min(carTrainM, metresToLine('railway', fix, NEAR_M, network));
-  const ferryM = metresToLine('ferry', fix, FAIRWAY_M, network);
-  return { fix, roadM, railsM, ferryM, rails: carTrainM <= NEAR_M ? 'car_train' : 'railway' };
 }
 
 function isByRails({ railsM }: Sighting): boolean {

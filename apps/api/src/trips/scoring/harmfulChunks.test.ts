@@ -4,7 +4,6 @@ import { checkColumn, decodeColumn, encodeColumn } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fixedContextSource } from '../../../dev/fixedContextSource.ts';
 import { toUpload } from '../../../dev/uploadDrive.ts';
 import { holdJobs } from '../../../test/holdJobs.ts';
 import { useTestBackend } from '../../../test/useTestBackend.ts';
@@ -28,9 +27,9 @@ async function upload(drives) {
 
 test('a chunk that crashes the analysis fails only its own trip', async () => {
   backend.setContext({
-    speedLimits(track, vehicleType) {
+    speedLimits(track) {
       if (track[0].lat < 0) throw new RangeError('A bug that shows south of the equator');
-      return fixedContextSource.speedLimits(track, vehicleType);
+      return track.map(() => null);
     },
   });
   const southern = aDriveAt(9, { from: { lat: -33, lon: 151 } });

@@ -77,8 +77,7 @@ async function analyse(
   const period = periodOfTrip(trip);
   const fixes = samples.gps.filter(({ t }) => isWithin(period, t));
   const track = cleanTrack(fixes, feltBy(samples.accel, period));
-  const roadLimits = await contextSource.speedLimits(track, vehicleType);
-  const ways = await contextSource.ways(track);
+  const { speedLimits: roadLimits, ways } = await contextSource.roadsAlong(track, vehicleType);
   const rides = findRides(track, ways, roadLimits);
   const speedLimits = limitsOffRails(roadLimits, ways);
   const rules = trip.details?.rules ?? trip.companyRules;

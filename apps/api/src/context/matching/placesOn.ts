@@ -1,7 +1,6 @@
-import { METRES_PER_Y, metresPerX } from '../roads/grid.ts';
-import type { RoadNetwork } from '../roads/RoadNetwork.ts';
+import { hypotenuse, METRES_PER_Y, metresPerX } from '../roads/grid.ts';
 import type { Edge } from '../roads/RoadTile.ts';
-import type { Segment } from '../roads/SegmentIndex.ts';
+import type { Segment } from '../roads/PieceIndex.ts';
 import type { Fix } from './steadyFixes.ts';
 
 /** The spot on an edge that is nearest to a fix. */
@@ -20,14 +19,6 @@ export interface Place<On extends Segment = Edge> {
 interface Search {
   radiusM: number;
   leastAlignment: number;
-}
-
-export function placesNear(
-  fix: Pick<Fix, 'point' | 'direction'>,
-  search: Search,
-  network: RoadNetwork,
-): Place[] {
-  return placesOn(network.edgesNear(fix.point, search.radiusM), fix, search);
 }
 
 export function placesOn<On extends Segment>(
@@ -50,7 +41,7 @@ export function placesOn<On extends Segment>(
     const asideM = fixEastM * north - fixNorthM * east;
     const alongM = Math.min(Math.max(aheadM, 0), lengthM);
     const beyondM = Math.abs(aheadM - alongM);
-    const awayM = Math.hypot(asideM, beyondM);
+    const awayM = hypotenuse(asideM, beyondM);
     if (awayM <= radiusM) places.push({ edge, alongM, awayM, beyondM, alignment });
   }
   return places;
