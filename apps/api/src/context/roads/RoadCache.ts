@@ -6,16 +6,18 @@ import { regionsInUse } from './regions.ts';
 import { RoadNetwork, tilesAround, type RoadSource } from './RoadNetwork.ts';
 import { RoadTile } from './RoadTile.ts';
 
-/** A tile in use takes several times its stored size. */
-const MAX_STORED_BYTES = 2_000_000;
+const MAX_HEAP_BYTES = 30e6;
+/** As measured once trips have passed every road of a tile. After one trip it takes about a quarter. */
+const HEAP_BYTES = { aTile: 3000, aStoredByte: 36 };
 
 /** The stored roads, with the tiles last used kept in memory. */
 export class RoadCache implements RoadSource {
   readonly #db: Db;
   /** A key names the regions in use, so after an import the old tiles are never found again. */
   readonly #tiles = new LRUCache<string, { tile: RoadTile | null }>({
-    maxSize: MAX_STORED_BYTES,
-    sizeCalculation: ({ tile }) => tile?.storedBytes ?? 1,
+    maxSize: MAX_HEAP_BYTES,
+    sizeCalculation: ({ tile }) =>
+      HEAP_BYTES.aTile + HEAP_BYTES.aStoredByte * (tile?.storedBytes ?? 0),
   });
 
   constructor(db: Db) {
