@@ -29,7 +29,7 @@ export class BundleRun {
   /** Goes on until the app is idle. Gives the CPU time for which each step held the thread. */
   async run(start: () => void): Promise<number[]> {
     const stepsMs = [];
-    for (let step: typeof start | undefined = start; step; step = this.native.answers.shift()) {
+    for (let step: typeof start | undefined = start; step; step = this.native.tasks.shift()) {
       const before = process.threadCpuUsage();
       step();
       await nextTurn();

@@ -2,7 +2,8 @@ import type { DatabaseSync } from 'node:sqlite';
 
 const TOKENS = JSON.stringify({ userId: 'driver', accessToken: 'a', refreshToken: 'r' });
 const SCREEN = { width: 390, height: 844, scale: 1, fontScale: 1 };
-const ROW_HEIGHT = 80;
+/** A trip's. */
+const ROW_HEIGHT = 102;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface ViewProps {
@@ -11,19 +12,24 @@ interface ViewProps {
   /** Only a list's rows have one. */
   index?: number;
   onClick(event: object): void;
+  onLayout?(event: object): void;
 }
 
 interface Fiber {
   pendingProps: ViewProps;
 }
 
+/** React's work, which gives back what is left of it. */
+type Work = (isOverdue: boolean) => Work | null | undefined;
+
 /** A signed-in phone's native side, which draws nothing, fires no timer and answers no request. */
 export class NativeStandIn {
   hasRequest = false;
+  rowsRead = 0;
   readonly views: ViewProps[] = [];
   readonly errors: unknown[] = [];
-  /** Each gives JavaScript one of the database's answers, which ends its wait. */
-  readonly answers: (() => void)[] = [];
+  /** The event loop's queue: the database's answers, React's work, layouts and frames. */
+  readonly tasks: (() => void)[] = [];
   private readonly database: DatabaseSync;
 
   constructor(database: DatabaseSync) {
@@ -37,7 +43,7 @@ export class NativeStandIn {
       setTimeout() {},
       clearTimeout() {},
       setInterval() {},
-      requestAnimationFrame() {},
+      requestAnimationFrame: (onFrame: () => void) => this.tasks.push(onFrame),
       cancelAnimationFrame() {},
       HermesInternal: { hasPromise: () => true },
       RN$Bridgeless: true,
@@ -45,8 +51,9 @@ export class NativeStandIn {
       RN$handleException: (error: unknown) => this.errors.push(error),
       nativeModuleProxy: new Proxy(this.modules(), { get: (all, name: string) => idle(all[name]) }),
       nativeFabricUIManager: this.uiManager(),
+      nativeRuntimeScheduler: this.scheduler(),
       __nativeComponentRegistry__hasComponent: () => true,
-      SkiaApi: idle({ Recorder: idle }),
+      SkiaApi: idle({ Recorder: idle, PathBuilder: { Make: idle } }),
       SkiaViewApi: idle(),
       __workletsModuleProxy: idle(),
       __reanimatedModuleProxy: idle(),
@@ -82,13 +89,42 @@ export class NativeStandIn {
     };
   }
 
-  /** A view is stood for by its first props. */
+  /** As on a phone, each piece of React's work is a task. Here nothing interrupts one. */
+  private scheduler(): object {
+    type Task = { work: ReturnType<Work> };
+    const queue = (task: Task): Task => {
+      this.tasks.push(() => {
+        task.work = task.work?.(false);
+        if (task.work) queue(task);
+      });
+      return task;
+    };
+    return {
+      unstable_scheduleCallback: (_priority: unknown, work: Work) => queue({ work }),
+      unstable_cancelCallback: (task: Task) => (task.work = null),
+      unstable_shouldYield: () => false,
+      unstable_requestPaint() {},
+      unstable_now: () => performance.now(),
+    };
+  }
+
+  /** A view is stood for by its first props. A chart draws only once it has been told its size. */
   private uiManager(): object {
     const same = (view: ViewProps): ViewProps => view;
+    let laidOut = 0;
     return idle({
       createNode: (_tag: number, _name: string, _root: number, _props: object, fiber: Fiber) => {
         this.views.push(fiber.pendingProps);
         return fiber.pendingProps;
+      },
+      completeRoot: () => {
+        const added = this.views.slice(laidOut);
+        laidOut = this.views.length;
+        this.tasks.push(() =>
+          added.forEach((view) =>
+            view.onLayout?.({ nativeEvent: { layout: boxOf(view) }, persist() {} }),
+          ),
+        );
       },
       cloneNodeWithNewProps: same,
       cloneNodeWithNewChildren: same,
@@ -97,11 +133,14 @@ export class NativeStandIn {
   }
 
   private connection(): object {
-    const all = (sql: string, values: string[]): object[] =>
-      this.database.prepare(sql).all(...values);
+    const all = (sql: string, values: string[]): object[] => {
+      const rows = this.database.prepare(sql).all(...values);
+      this.rowsRead += rows.length;
+      return rows;
+    };
     return idle({
       execute: (sql: string, values: string[]) =>
-        new Promise((resolve) => this.answers.push(() => resolve({ rows: all(sql, values) }))),
+        new Promise((resolve) => this.tasks.push(() => resolve({ rows: all(sql, values) }))),
       executeBatch: (batch: [string, string[]][]) => batch.map((statement) => all(...statement)),
     });
   }
@@ -114,7 +153,17 @@ function measureLayout(
   _onFail: unknown,
   onBox: (...box: number[]) => void,
 ): void {
-  onBox(0, 0, SCREEN.width, view.index === undefined ? SCREEN.height : ROW_HEIGHT);
+  const { x, y, width, height } = boxOf(view);
+  onBox(x, y, width, height);
+}
+
+function boxOf({ index }: ViewProps): Record<'x' | 'y' | 'width' | 'height', number> {
+  return {
+    x: 0,
+    y: 0,
+    width: SCREEN.width,
+    height: index === undefined ? SCREEN.height : ROW_HEIGHT,
+  };
 }
 
 function constants(values: object): object {
