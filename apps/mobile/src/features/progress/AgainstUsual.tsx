@@ -5,10 +5,11 @@ import { observeScoredTrips } from '../../data/progressQueries';
 import type { TripRow } from '../../data/rows';
 import { Divider } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { directionOf } from '../../ui/score/directionOf';
 import type { ScoreName } from '../../ui/score/scoreNames';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
-import { ChangeDisc, directionOf } from './ChangeDisc';
+import { ChangeDisc } from './ChangeDisc';
 import { useFigureText } from './useFigureText';
 import { windowBefore } from './windowBefore';
 

@@ -3,20 +3,9 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Equal from 'lucide-react-native/icons/equal';
 import type { ReactNode } from 'react';
 import { IconDisc } from '../../ui/Icon';
+import type { Direction } from '../../ui/score/directionOf';
 
 const ICONS = { up: ArrowUpRight, down: ArrowDownRight, level: Equal };
-
-export type Direction = keyof typeof ICONS;
-
-/** Two figures that read the same are level, so that the words never contradict them. */
-export function directionOf(
-  before: number,
-  after: number,
-  write: (value: number) => string,
-): Direction {
-  if (write(before) === write(after)) return 'level';
-  return after > before ? 'up' : 'down';
-}
 
 interface Props {
   direction: Direction;

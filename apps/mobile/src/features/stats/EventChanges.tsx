@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeEventfulWeek, type EventfulTrip } from '../../data/progressQueries';
 import { ListCard } from '../../ui/Card';
+import { directionOf } from '../../ui/score/directionOf';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
-import { ChangeDisc, directionOf } from '../progress/ChangeDisc';
+import { ChangeDisc } from '../progress/ChangeDisc';
 import { FigureRow } from '../progress/FigureRow';
 import { addWeeks } from './weeks';
 

@@ -1,8 +1,9 @@
 import type { WeekFigure, WeeklyStat } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { directionOf } from '../../ui/score/directionOf';
 import { useSpokenScore } from '../../ui/score/useSpokenScore';
-import { ChangeDisc, directionOf } from '../progress/ChangeDisc';
+import { ChangeDisc } from '../progress/ChangeDisc';
 import { FigureRow } from '../progress/FigureRow';
 import { useFigureText } from '../progress/useFigureText';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { roundScore } from '../../strings/formatScore';
 import { Text } from '../Text';
 import { useFormat } from '../useFormat';
+import { directionOf } from './directionOf';
 
 interface Props {
   score: number | null;
@@ -15,16 +15,11 @@ export function ScoreTrend({ score, weekBefore }: Props): ReactNode {
   const format = useFormat();
   if (score === null || weekBefore === null) return null;
 
-  const direction = directionOf(roundScore(score) - roundScore(weekBefore));
+  const direction = directionOf(weekBefore, score, format.score);
   const trend = t(`scores.trend.${direction}`, { before: format.score(weekBefore) });
   return (
     <Text aria-label={t('scores.trend.spoken', { trend })} variant="caption" color="textSoft">
       {trend}
     </Text>
   );
-}
-
-function directionOf(change: number): 'up' | 'down' | 'level' {
-  if (change === 0) return 'level';
-  return change > 0 ? 'up' : 'down';
 }

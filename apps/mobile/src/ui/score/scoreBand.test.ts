@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import '../../../../../tools/seedPropertyTests';
 import { formatScore } from '../../strings/formatScore';
 import { scoreBand } from './scoreBand';
 
@@ -18,6 +19,5 @@ test('a score has the band of the figure that is shown for it', async () => {
     fc.property(scores, (score) => {
       expect(scoreBand(score)).toBe(scoreBand(Number(formatScore(score, 'en'))));
     }),
-    { seed: 1 },
   );
 });
