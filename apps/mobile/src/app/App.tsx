@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -8,6 +9,7 @@ import type { Runtime } from '../runtime/startRuntime';
 import { DoubleTapGuard } from '../ui/doubleTaps';
 import { ReducedMotion } from '../ui/ReducedMotion';
 import { ScreenServicesContext, type ScreenServices } from '../ui/screenServices';
+import { SchemeContext } from '../ui/theme';
 import { ThemedStatusBar } from '../ui/ThemedStatusBar';
 import { ScreenBoundary } from './ScreenBoundary';
 import { SessionGate } from './SessionGate';
@@ -18,6 +20,7 @@ interface Props {
 }
 
 export function App({ runtime, screenServices }: Props): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <RuntimeContext value={runtime}>
       <ScreenServicesContext value={screenServices}>
@@ -25,13 +28,15 @@ export function App({ runtime, screenServices }: Props): ReactNode {
           <I18nextProvider i18n={runtime.i18n}>
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <ThemedStatusBar />
-                <ReducedMotion />
-                <DoubleTapGuard>
-                  <ScreenBoundary>
-                    <SessionGate />
-                  </ScreenBoundary>
-                </DoubleTapGuard>
+                <SchemeContext value={scheme}>
+                  <ThemedStatusBar />
+                  <ReducedMotion />
+                  <DoubleTapGuard>
+                    <ScreenBoundary>
+                      <SessionGate />
+                    </ScreenBoundary>
+                  </DoubleTapGuard>
+                </SchemeContext>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </I18nextProvider>

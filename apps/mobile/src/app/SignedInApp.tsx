@@ -44,15 +44,17 @@ export function SignedInApp({ target, onOpened }: Props): ReactNode {
     onOpened();
   }, [isReady, target, navigation, onOpened]);
 
-  if (profile === undefined) return <LoadingScreen />;
-  if (profile === null) return <FirstSyncScreen />;
   return (
-    <ProfileContext value={profile}>
-      <FormatProvider units={profile.units}>
-        <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
-          <SignedInStack firstScreen={profile.onboardedAt ? 'Home' : 'Permissions'} />
-        </NavigationContainer>
-      </FormatProvider>
-    </ProfileContext>
+    <FormatProvider units={profile?.units ?? 'automatic'}>
+      {profile === undefined && <LoadingScreen />}
+      {profile === null && <FirstSyncScreen />}
+      {profile && (
+        <ProfileContext value={profile}>
+          <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
+            <SignedInStack firstScreen={profile.onboardedAt ? 'Home' : 'Permissions'} />
+          </NavigationContainer>
+        </ProfileContext>
+      )}
+    </FormatProvider>
   );
 }

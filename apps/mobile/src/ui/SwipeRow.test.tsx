@@ -35,6 +35,14 @@ test.each([
   expect(felt).toEqual(['tick']);
 });
 
+test('a swipe uncovers the name of its action', async () => {
+  await showRow();
+
+  await startDrag('swipe-first', { translationX: 60 });
+
+  expect(await screen.findByText('left', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('a short swipe does nothing', async () => {
   const { done, felt } = await showRow();
 

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -46,6 +46,8 @@ interface Props {
 export function SwipeRow({ itemKey, left, right, children }: Props): ReactNode {
   const colors = useColors();
   const { haptics } = useScreenServices();
+  // What lies under a row costs a third of its drawing, and few rows are ever swiped.
+  const [wasSwiped, setWasSwiped] = useState(false);
   const dragged = useSharedValue(0);
   const draggedKey = useSharedValue(itemKey);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragged.get() }] }));
@@ -66,6 +68,10 @@ export function SwipeRow({ itemKey, left, right, children }: Props): ReactNode {
       'worklet';
       draggedKey.set(itemKey);
     },
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setWasSwiped, true);
+    },
     onUpdate: ({ translationX }) => {
       'worklet';
       if (draggedKey.get() !== itemKey) return;
@@ -83,8 +89,8 @@ export function SwipeRow({ itemKey, left, right, children }: Props): ReactNode {
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View style={styles.row}>
-        {left && <Uncovered action={left} side="left" dragged={dragged} />}
-        {right && <Uncovered action={right} side="right" dragged={dragged} />}
+        {wasSwiped && left && <Uncovered action={left} side="left" dragged={dragged} />}
+        {wasSwiped && right && <Uncovered action={right} side="right" dragged={dragged} />}
         <Animated.View style={[{ backgroundColor: colors.surface }, dragStyle]}>
           {children({
             accessibilityActions: actions.map(({ label }) => ({ name: label, label })),

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 const light = {
   ground: '#F2F4F7',
@@ -78,12 +78,11 @@ export const typography = {
   tab: { fontSize: 11, lineHeight: 14, fontWeight: '600', letterSpacing: -0.1 },
 } satisfies Record<string, TextStyle>;
 
-/** Fixes the palette of a part of the screen, such as Home's header, which is always dark. */
-export const FixedScheme = createContext<Scheme | null>(null);
+/** The phone's own, except in a part such as Home's header, which is always dark. */
+export const SchemeContext = createContext<Scheme>('light');
 
 export function useScheme(): Scheme {
-  const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return useContext(FixedScheme) ?? phoneScheme;
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Colors {

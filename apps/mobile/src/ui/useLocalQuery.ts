@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { Observable } from 'rxjs';
+import { distinctUntilChanged, type Observable } from 'rxjs';
 import type { LocalDatabase } from '../data/LocalDatabase';
 import { useAccount } from '../runtime/hooks';
 
@@ -18,10 +18,12 @@ export function useLocalQuery<Args extends (string | number)[], Value>(
   if (!shallowEqual(args, followedArgs)) setFollowedArgs(args);
 
   useEffect(() => {
-    const subscription = observe(db, ...followedArgs).subscribe({
-      next: (value) => setResult({ value }),
-      error: (error: Error) => setResult({ error }),
-    });
+    const subscription = observe(db, ...followedArgs)
+      .pipe(distinctUntilChanged())
+      .subscribe({
+        next: (value) => setResult({ value }),
+        error: (error: Error) => setResult({ error }),
+      });
     return () => subscription.unsubscribe();
   }, [db, observe, followedArgs]);
 

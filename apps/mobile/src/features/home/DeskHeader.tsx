@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../ui/Card';
 import { MAX_TITLE_SCALE } from '../../ui/screens/StackScreen';
 import { Text } from '../../ui/Text';
-import { FixedScheme, palettes, space } from '../../ui/theme';
+import { palettes, SchemeContext, space } from '../../ui/theme';
 import { ThemedStatusBar } from '../../ui/ThemedStatusBar';
 import { useProfile } from '../useProfile';
 import { RefusedEditBanner } from './RefusedEditBanner';
@@ -19,7 +19,7 @@ export function DeskHeader(): ReactNode {
   return (
     <>
       <View style={[styles.panel, { paddingTop: top + space.md }]}>
-        <FixedScheme value="dark">
+        <SchemeContext value="dark">
           {isFocused && <ThemedStatusBar />}
           <Text
             role="heading"
@@ -29,7 +29,7 @@ export function DeskHeader(): ReactNode {
           >
             {company.name}
           </Text>
-        </FixedScheme>
+        </SchemeContext>
       </View>
       <Divider />
       <RefusedEditBanner />

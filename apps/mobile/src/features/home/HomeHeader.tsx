@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../../ui/layout';
-import { FixedScheme, space, themedStyles } from '../../ui/theme';
+import { SchemeContext, space, themedStyles } from '../../ui/theme';
 import { ThemedStatusBar } from '../../ui/ThemedStatusBar';
 import { LostClaimBanner } from '../mileage/LostClaimBanner';
 import { ActiveVehicle } from './ActiveVehicle';
@@ -39,7 +39,7 @@ export function HomeHeader({ leadsWithScores, givesWay }: Props): ReactNode {
         persistentScrollbar
         style={[styles.header, { maxHeight: height * MAX_SCREEN_SHARE }]}
       >
-        <FixedScheme value="dark">
+        <SchemeContext value="dark">
           {isFocused && <ThemedStatusBar />}
           <View style={styles.panel}>
             <Row spreads wraps>
@@ -52,7 +52,7 @@ export function HomeHeader({ leadsWithScores, givesWay }: Props): ReactNode {
               </View>
             </Folding>
           </View>
-        </FixedScheme>
+        </SchemeContext>
         <DetectionBanner />
         <LostTripsBanner />
         <LostClaimBanner />

@@ -1,7 +1,7 @@
 import { countsAsMileage, smoothShare } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions } from 'react-native';
 import type { ShownTrip } from '../../data/queries';
@@ -26,16 +26,14 @@ import { useDeleteTrip } from './useDeleteTrip';
 const WIDE_SCREEN_FROM = 384;
 const THUMBNAIL_SIZE = { wide: 68, narrow: 48 };
 
-export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
+export const EndedTrip = memo(function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const format = useFormat();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= WIDE_SCREEN_FROM;
   const deleteTrip = useDeleteTrip(trip.id);
-  const sentence = useSpokenTrip(trip);
-  const smooth = useSmoothText(trip);
+  const { times, smooth, sentence } = useTripWords(trip);
   const otherPurpose = usePurposeSwipe(
     trip.id,
     trip.purpose === 'business' ? 'private' : 'business',
@@ -66,7 +64,7 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
             <RouteThumbnail trip={trip} size={THUMBNAIL_SIZE[isWide ? 'wide' : 'narrow']} />
             <Column fills gap="xs">
               <Row wraps spreads gap="xs">
-                <Text variant="headline">{format.timeRange(trip)}</Text>
+                <Text variant="headline">{times}</Text>
                 {trip.purpose && countsAsMileage(trip) && <PurposeTag purpose={trip.purpose} />}
               </Row>
               <Row wraps spreads gap="xs">
@@ -85,6 +83,11 @@ export function EndedTrip({ trip }: { trip: ShownTrip }): ReactNode {
       )}
     </SwipeRow>
   );
+}, isUnchanged);
+
+/** After a change to one trip all are read again, and so are new objects. */
+function isUnchanged(before: { trip: ShownTrip }, after: { trip: ShownTrip }): boolean {
+  return JSON.stringify(before) === JSON.stringify(after);
 }
 
 function Outcome({ trip }: { trip: ShownTrip }): ReactNode {
@@ -100,31 +103,30 @@ function Outcome({ trip }: { trip: ShownTrip }): ReactNode {
   );
 }
 
-function useSmoothText(trip: ShownTrip): string | null {
-  const { t } = useTranslation();
-  const figureText = useFigureText();
-  const share = trip.status === 'scored' ? smoothShare([trip]) : null;
-  return share === null ? null : t('trips.smooth', { share: figureText('smoothShare', share) });
-}
-
-function useSpokenTrip(trip: ShownTrip): string {
+/** The sentence is the whole row, for a screen reader. */
+function useTripWords(trip: ShownTrip): { times: string; smooth: string | null; sentence: string } {
   const { t } = useTranslation();
   const format = useFormat();
+  const figureText = useFigureText();
   const spokenScore = useSpokenScore();
-  const smooth = useSmoothText(trip);
+  const times = format.timeRange(trip);
+  const share = trip.status === 'scored' ? smoothShare([trip]) : null;
+  const smooth =
+    share === null ? null : t('trips.smooth', { share: figureText('smoothShare', share) });
   const outcome =
     trip.status === 'scored'
       ? SCORE_NAMES.map((name) => spokenScore(t(`scores.${name}`), trip[`${name}Score`]))
       : [t(`trips.status.${shownStatus(trip)}`)];
-  return [
-    format.timeRange(trip),
+  const parts = [
+    times,
     format.distance(trip.distanceKm),
     format.duration(trip.durationMin),
     ...outcome,
-    ...(smooth === null ? [] : [smooth]),
-    ...(trip.purpose && countsAsMileage(trip) ? [t(`mileage.purpose.${trip.purpose}`)] : []),
+    smooth,
+    trip.purpose && countsAsMileage(trip) && t(`mileage.purpose.${trip.purpose}`),
     t(trip.isSynced ? 'trips.synced' : 'trips.notSynced'),
-  ].join(', ');
+  ];
+  return { times, smooth, sentence: parts.filter(Boolean).join(', ') };
 }
 
 const useStyles = themedStyles((colors) => ({

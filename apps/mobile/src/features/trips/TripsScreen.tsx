@@ -1,23 +1,24 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import Route from 'lucide-react-native/icons/route';
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { observeHeldFrom, observeLacksNewestTrips, observeNewestTrips } from '../../data/queries';
+import {
+  observeHeldFrom,
+  observeLacksNewestTrips,
+  observeNewestTrips,
+  type ShownTrip,
+} from '../../data/queries';
 import { useAccount } from '../../runtime/hooks';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { TabScreen } from '../../ui/screens/TabScreen';
 import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
 import { EmptyState, LoadingState } from '../../ui/states';
-import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
-import { MileageLink } from '../mileage/MileageLink';
 import { AfterFirstPull } from './AfterFirstPull';
 import { AwaitingOlderTrips } from './AwaitingOlderTrips';
-import { groupByDay, type TripListItem } from './groupByDay';
 import { OpenRoundBanner } from './OpenRoundBanner';
 import { StartRecordingButton } from './StartRecordingButton';
 import { TripListRow } from './TripListRow';
@@ -38,11 +39,16 @@ export function TripsScreen({ onScrolledDown }: Props): ReactNode {
   const [reachedCount, setReachedCount] = useState(0);
   const trips = useLocalQuery(observeNewestTrips, Math.max(FIRST_WINDOW, reachedCount * 2));
   const lacksNextTrip = useLocalQuery(observeLacksNewestTrips, reachedCount + 1);
-  const items = useMemo(() => groupByDay(trips ?? []), [trips]);
   const refreshControl = usePullToRefresh(useAccount().sync);
-  const list = useRef<FlashListRef<TripListItem>>(null);
+  const list = useRef<FlashListRef<ShownTrip>>(null);
   useScrollToTop(list);
-  const onScroll = useScrolledDown(items.length > 0, onScrolledDown);
+  const onScroll = useScrolledDown(Boolean(trips?.length), onScrolledDown);
+  const renderItem = useCallback<ListRenderItem<ShownTrip>>(
+    ({ item, index }) => (
+      <TripListRow trip={item} above={trips?.[index - 1]} below={trips?.[index + 1]} />
+    ),
+    [trips],
+  );
 
   if (!trips) return <LoadingState />;
   if (trips.length === 0)
@@ -59,11 +65,10 @@ export function TripsScreen({ onScrolledDown }: Props): ReactNode {
     <FlashList
       ref={list}
       testID="trip-list"
-      data={items}
+      data={trips}
       ListHeaderComponent={ListHeader}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      keyExtractor={(trip) => trip.id}
       onScroll={onScroll}
       onEndReached={() => setReachedCount(Math.max(reachedCount, trips.length))}
       onEndReachedThreshold={2}
@@ -92,25 +97,7 @@ function NextPage(): ReactNode {
   return heldFrom ? <AwaitingOlderTrips pull={pullOlderTrips} version={heldFrom} /> : null;
 }
 
-function renderItem({ item, index }: { item: TripListItem; index: number }): ReactElement {
-  if (item.type === 'day') return <DayHeading date={item.date} isFirst={index === 0} />;
-  return <TripListRow trip={item.trip} isFirst={item.isFirst} isLast={item.isLast} />;
-}
-
-function DayHeading({ date, isFirst }: { date: string; isFirst: boolean }): ReactNode {
-  const format = useFormat();
-  return (
-    <Row wraps spreads style={!isFirst && styles.day}>
-      <Text role="heading" variant="label" color="textSoft">
-        {format.day(date)}
-      </Text>
-      {isFirst && <MileageLink />}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   header: { paddingTop: space.md },
-  day: { paddingTop: space.lg, paddingBottom: space.sm },
 });

@@ -54,6 +54,25 @@ test('a trip in a zone that this phone does not know is shown in UTC', async () 
   expect(await screen.findByTestId('trip-row')).toHaveAccessibleName(/^06:10/);
 });
 
+const listedDays = () => screen.getAllByRole('heading').map(({ props }) => props.children);
+
+test('each day’s trips follow one heading', async () => {
+  await showHome(async (driver) => {
+    for (const time of ['02T08', '02T17', '03T08'])
+      await backend.addScoredTrip(driver, { startAt: `2026-06-${time}:00:00.000Z` });
+  });
+  await screen.findAllByTestId('trip-row');
+
+  expect(listedDays()).toEqual([expect.stringMatching(/3 Jun/), expect.stringMatching(/2 Jun/)]);
+});
+
+test('a trip belongs to the day of its own time zone', async () => {
+  const trip = { startAt: '2026-06-02T22:30:00.000Z', timeZone: 'Europe/Paris' };
+  await showHome((driver) => backend.addScoredTrip(driver, trip));
+
+  expect(await screen.findByRole('heading', { name: /3 Jun/ })).toBeOnTheScreen();
+});
+
 test('pulling the list down brings new trips', async () => {
   const { driver } = await showHome(backend.addScoredTrip);
   const list = await screen.findByTestId('trip-list');
