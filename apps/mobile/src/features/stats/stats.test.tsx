@@ -1,4 +1,4 @@
-import { DAY_MS, localDate, mondayOf } from '@fleet/domain';
+import { DAY_MS, historyKey, localDate, mondayOf } from '@fleet/domain';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { aDriverReadyToDrive, backend } from '../../../test/backend';
 import { serverError } from '../../../test/replies';
@@ -156,6 +156,22 @@ describe('the week picker', () => {
 
     expect(await screen.findByLabelText('Scored trips, 0')).toBeOnTheScreen();
   });
+});
+
+test('an old week gets the smooth distance that the first release did not store', async () => {
+  const {
+    phone: { db },
+  } = await openStats([aTrip(30)]);
+  const [trip] = await db.trips.list();
+  await db.write(() => [
+    db.trips.prepareSave([{ ...trip, smoothKm: undefined, measuredKm: undefined }]),
+    db.bookmarks.prepareSave([{ id: 'heldFrom', value: historyKey({ ...trip, ...aTrip(14) }) }]),
+  ]);
+
+  await press(/Choose another week/);
+  await pickDate(weeksAgo(30));
+
+  expect(await (await pickedWeek()).findByText('100%')).toBeOnTheScreen();
 });
 
 test('a condition with fewer than three trips is hidden', async () => {

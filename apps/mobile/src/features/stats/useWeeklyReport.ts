@@ -11,7 +11,7 @@ import {
   type WeeklyStat,
 } from '@fleet/domain';
 import { useCallback, useMemo, useState } from 'react';
-import { ALL_HELD, joinTrips } from '../../data/history';
+import { ALL_HELD } from '../../data/history';
 import { observeHeldFrom, observeTripsOfWeeks } from '../../data/queries';
 import type { TripRow } from '../../data/rows';
 import { useAccount } from '../../runtime/hooks';
@@ -44,7 +44,7 @@ export function useWeeklyReport(lastWeek: IsoDate): LocalReport | undefined {
     if (!onPhone || heldFrom === undefined) return undefined;
     const isHeld = (key: string): boolean => key >= (heldFrom ?? ALL_HELD);
     const older = fetched?.filter((trip) => !isHeld(historyKey(trip)));
-    const trips = joinTrips(onPhone, older ?? []);
+    const trips = older ? layOver(older, onPhone) : onPhone;
     const charted = trendWeeks(lastWeek);
     const [weekBeforeFirst, ...weeks] = weeklyStats(trips, [earliestWeek, ...charted]);
     const scoredTrips = trips.filter(
@@ -63,6 +63,13 @@ export function useWeeklyReport(lastWeek: IsoDate): LocalReport | undefined {
       fetchOlderTrips,
     };
   }, [onPhone, heldFrom, fetched, fetchOlderTrips, earliestWeek, lastWeek]);
+}
+
+/** The phone's rows have the driver's latest edits, but those of an older app lack some figures. */
+function layOver(fetched: TripRow[], onPhone: TripRow[]): TripRow[] {
+  const byId = new Map(fetched.map((trip) => [trip.id, trip]));
+  for (const trip of onPhone) byId.set(trip.id, { ...byId.get(trip.id), ...trip });
+  return [...byId.values()];
 }
 
 /** The server's trips of some weeks, which are undefined until the function has fetched them. */
