@@ -23,6 +23,8 @@ export interface DateFormats {
   shortDate(date: IsoDate): string;
   /** "4 Jan – 10 Jan", with the year if it ends in another one. */
   dateRange(from: IsoDate, to: IsoDate): string;
+  /** The dates of the week that starts on this Monday. */
+  week(weekStart: IsoDate): string;
   /** "Today", "Yesterday" or "Tuesday 5 Jan", with the year if it is another one. */
   day(date: IsoDate): string;
   /** "tomorrow at 09:00" or "on Tuesday 5 Jan at 09:00", for the middle of a sentence. */
@@ -70,6 +72,15 @@ export function dateFormats(
     }).format(new Date(date));
   }
 
+  /** A line never breaks between its day and its month. */
+  function unbroken(date: IsoDate, year?: Intl.DateTimeFormatOptions): string {
+    return dayAndMonth(date, year).replace(' ', '\u00A0');
+  }
+
+  function dateRange(from: IsoDate, to: IsoDate): string {
+    return range(unbroken(from), unbroken(to, yearIfOther(to)));
+  }
+
   function moment(epochMs: number, timeZone: string): string {
     const date = localDate(epochMs, timeZone);
     const at = { time: time(new Date(epochMs).toISOString(), timeZone) };
@@ -91,15 +102,16 @@ export function dateFormats(
       ),
     timeRange: ({ startAt, endAt, timeZone }) =>
       withZone(range(time(startAt, timeZone), time(endAt, timeZone)), endAt, timeZone),
-    date: (date) => dayAndMonth(date, { year: 'numeric' }),
+    date: (date) => unbroken(date, { year: 'numeric' }),
     month: (month) =>
       asHeading(
         dateFormatter(locale, { month: 'long', year: 'numeric', timeZone: 'UTC' }).format(
           new Date(`${month}-01`),
         ),
       ),
-    shortDate: (date) => dayAndMonth(date),
-    dateRange: (from, to) => range(dayAndMonth(from), dayAndMonth(to, yearIfOther(to))),
+    shortDate: (date) => unbroken(date),
+    dateRange,
+    week: (weekStart) => dateRange(weekStart, addDays(weekStart, 6)),
     day(date) {
       if (date === today) return t('formats.today');
       if (date === yesterday) return t('formats.yesterday');

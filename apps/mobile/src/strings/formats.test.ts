@@ -65,6 +65,13 @@ test('today and yesterday go by name', () => {
   expect(['2027-01-01', '2026-12-31'].map(dates().day)).toEqual(['Today', 'Yesterday']);
 });
 
+test.each([
+  ['en-GB', '4\u00A0Jan – 10\u00A0Jan'],
+  ['en-US', 'Jan\u00A04 – Jan\u00A010'],
+])('in %s, a week can break only between its dates', (locale, week) => {
+  expect(dates({ locale }).week('2027-01-04')).toBe(week);
+});
+
 test('a day in another year says which', () => {
   expect(dates().day('2026-12-30')).toMatch(/^Wednesday,? 30 Dec 2026$/);
 });

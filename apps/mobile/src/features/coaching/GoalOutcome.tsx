@@ -8,7 +8,6 @@ import { IconDisc } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
-import { sundayOf } from '../stats/weeks';
 import { useGoalWords } from './useGoalWords';
 
 /** How a goal went. Nothing until its week is over, which in the west is after the next tip. */
@@ -19,7 +18,7 @@ export function GoalOutcome({ goal }: { goal: Goal }): ReactNode {
   if (goal.weekStart >= mondayOf(format.today)) return null;
 
   const isMet = verdict === 'within';
-  const dates = format.dateRange(goal.weekStart, sundayOf(goal.weekStart));
+  const dates = format.week(goal.weekStart);
   const result = rate !== null && goal.eventType ? format.number(rate, 1) : tally;
   return (
     <Card accessible>

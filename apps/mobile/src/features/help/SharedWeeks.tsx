@@ -1,4 +1,4 @@
-import { addDays, SHARED_WEEK_MIN_TRIPS, type SharedWeek } from '@fleet/domain';
+import { SHARED_WEEK_MIN_TRIPS, type SharedWeek } from '@fleet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -51,7 +51,7 @@ function WeekRow({ week, focus }: { week: SharedWeek; focus: HelpRequest['focus'
     facts.push(t('help.weeks.smooth', { share: format.percent(smoothShare) }));
   return (
     <Column accessible gap="xs" style={styles.row}>
-      <Text variant="headline">{format.dateRange(weekStart, addDays(weekStart, 6))}</Text>
+      <Text variant="headline">{format.week(weekStart)}</Text>
       {facts.map((fact) => (
         <Text key={fact} variant="detail" color="textSoft">
           {fact}

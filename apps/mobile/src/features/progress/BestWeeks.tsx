@@ -1,10 +1,4 @@
-import {
-  addDays,
-  BEST_WEEK_MIN_KM,
-  mondayOf,
-  WEEK_FIGURES,
-  type PersonalRecords,
-} from '@fleet/domain';
+import { BEST_WEEK_MIN_KM, mondayOf, WEEK_FIGURES, type PersonalRecords } from '@fleet/domain';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +32,7 @@ export function BestWeeks({ bestWeeks }: Pick<PersonalRecords, 'bestWeeks'>): Re
             leading={<IconDisc icon={Award} size={32} />}
             title={t(`progress.bests.name.${figure}`)}
             value={figureText(figure, value)}
-            detail={format.dateRange(weekStart, addDays(weekStart, 6))}
+            detail={format.week(weekStart)}
           />
         ))}
       </ListCard>

@@ -17,7 +17,6 @@ import type { RouteProps } from '../routes';
 import { EventChanges } from '../stats/EventChanges';
 import { useWeeklyReport } from '../stats/useWeeklyReport';
 import { WeekFigures } from '../stats/WeekFigures';
-import { sundayOf } from '../stats/weeks';
 import { AwaitingOlderTrips } from '../trips/AwaitingOlderTrips';
 import { Highlights } from './Highlights';
 
@@ -53,7 +52,7 @@ function Recap({ weekStart }: { weekStart: IsoDate }): ReactNode {
   return (
     <>
       <Column gap="xs">
-        <Text variant="largeTitle">{format.dateRange(weekStart, sundayOf(weekStart))}</Text>
+        <Text variant="largeTitle">{format.week(weekStart)}</Text>
         <Text variant="detail" color="textSoft">
           {totals.join(' · ')}
         </Text>

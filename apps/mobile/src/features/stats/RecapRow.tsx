@@ -7,7 +7,6 @@ import { ListCard } from '../../ui/Card';
 import { IconDisc } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { useFormat } from '../../ui/useFormat';
-import { sundayOf } from './weeks';
 
 export function RecapRow({ weekStart }: { weekStart: IsoDate }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export function RecapRow({ weekStart }: { weekStart: IsoDate }): ReactNode {
       <ListRow
         leading={<IconDisc icon={CalendarCheck} size={32} />}
         title={t('progress.recap.title')}
-        detail={useFormat().dateRange(weekStart, sundayOf(weekStart))}
+        detail={useFormat().week(weekStart)}
         onPress={() => navigation.navigate('Recap', { weekStart })}
       />
     </ListCard>

@@ -11,7 +11,7 @@ import { useScreenServices } from '../../ui/screenServices';
 import { Text } from '../../ui/Text';
 import { PRESSED_STYLE, space } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
-import { addWeeks, sundayOf, weeksBetween } from './weeks';
+import { addWeeks, weeksBetween } from './weeks';
 
 export interface WeekChoice {
   firstWeek: IsoDate;
@@ -68,7 +68,7 @@ function WeekName({ weekStart, onPress }: { weekStart: IsoDate; onPress(): void 
   const format = useFormat();
   const weeksAgo = weeksBetween(weekStart, mondayOf(format.today));
   const name = weeksAgo > 0 ? t('stats.week.ago', { count: weeksAgo }) : t('stats.week.current');
-  const dates = format.dateRange(weekStart, sundayOf(weekStart));
+  const dates = format.week(weekStart);
   const spoken = t('stats.week.spoken', { name, dates });
   useStatusAnnouncement(spoken);
   return (

@@ -5,7 +5,6 @@ import { ListCard } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/useFormat';
-import { sundayOf } from './weeks';
 
 interface Props {
   week: WeeklyStat;
@@ -15,7 +14,7 @@ interface Props {
 export function WeekTotals({ week, weekBefore }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const dates = format.dateRange(week.weekStart, sundayOf(week.weekStart));
+  const dates = format.week(week.weekStart);
   // For 100 km whatever the driver's unit, since that is the figure behind the score.
   const rate = (per100Km: number | null): string =>
     per100Km === null ? '—' : format.number(per100Km, 1);

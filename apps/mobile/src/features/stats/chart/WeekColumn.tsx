@@ -5,7 +5,6 @@ import { useSpokenScore } from '../../../ui/score/useSpokenScore';
 import { radius, themedStyles } from '../../../ui/theme';
 import { useFormat } from '../../../ui/useFormat';
 import { useFigureText } from '../../progress/useFigureText';
-import { sundayOf } from '../weeks';
 import type { WeekScores } from '../weekScores';
 import { BAR_OPACITY, BAR_RADIUS, TICK_HEIGHT } from './chartStyle';
 
@@ -24,7 +23,7 @@ export function WeekColumn({ week, isPicked, onPress }: Props): ReactNode {
   const styles = useStyles();
   const { smoothShare = null } = week;
   const scores = t('stats.trend.spokenWeek', {
-    dates: format.dateRange(week.weekStart, sundayOf(week.weekStart)),
+    dates: format.week(week.weekStart),
     safety: spokenScore(t('scores.safety'), week.safetyScore),
     distraction: spokenScore(t('scores.distraction'), week.distractionScore),
   });
