@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../src/platform/db/database.ts';
 import { SERVICE_TIMEOUTS } from '../../src/platform/db/timeouts.ts';
+import { addJob } from '../../src/platform/jobs/addJob.ts';
+import { PING } from '../../src/platform/jobs/isWorkerRunning.ts';
 import { testLog } from '../createTestDatabase.ts';
 import { SHORT_DRIVE } from '../drives.ts';
 import { addDriver } from '../people.ts';
@@ -40,6 +42,17 @@ test('an API and a worker that start together sign a driver in and score a trip'
   const tripId = await uploadOverHttp(phone, SHORT_DRIVE);
 
   await expect.poll(() => phone.read(`/trips/${tripId}`)).toMatchObject({ status: 'scored' });
+});
+
+test('a worker finishes job after job', async () => {
+  const { db, pooledUrl } = await aPooledDatabase();
+  const production = await startProduction({ DATABASE_URL: pooledUrl });
+  onTestFinished(production.stop);
+
+  for (let count = 0; count < 20; count++) await addJob(db, PING, {});
+
+  const pings = sql`select from graphile_worker.jobs where task_identifier = ${PING}`;
+  await expect.poll(() => pings.execute(db)).toMatchObject({ rows: [] });
 });
 
 test('a service’s transactions have their timeouts, and leave none to other clients', async () => {

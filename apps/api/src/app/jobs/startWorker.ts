@@ -42,7 +42,14 @@ function runnerOptions(services: Services): RunnerOptions {
   const logger = new Logger((scope) => (level, message) => {
     services.log[level === 'warning' ? 'warn' : level](scope, message);
   });
-  return { pgPool: services.pool, taskList, logger, noHandleSignals: true };
+  return {
+    pgPool: services.pool,
+    taskList,
+    logger,
+    noHandleSignals: true,
+    // Behind a pooler, the next query may go to a connection that has not prepared them.
+    noPreparedStatements: true,
+  };
 }
 
 /** The runner tries only once to put a failed job back, so the failure waits out any outage. */
