@@ -1,73 +1,25 @@
-import { metresBetween, MINUTE_MS, SECOND_MS, sliceSamples } from '@fleet/domain';
+import { SECOND_MS } from '@fleet/domain';
 import { aDrive } from '@fleet/drives';
-import polyline from '@mapbox/polyline';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { toUpload, uploadDrive } from '../../dev/uploadDrive.ts';
-import { exportedFiles } from '../../test/exportedFiles.ts';
+import {
+  aDriverWhoRecorded,
+  aDriverWithTwoPhones,
+  aSteadyDrive,
+  ELSEWHERE,
+  FIRST_HALF,
+  NOON,
+  SECOND_HALF,
+  WHOLE,
+} from '../../test/twoPhones.ts';
 import { useTestBackend } from '../../test/useTestBackend.ts';
-import { readTrip } from './readTrip.ts';
-import { scoreTrip } from './scoring/scoreTrip.ts';
 
 const backend = await useTestBackend();
-const { db, services } = backend;
+const { db } = backend;
 
-const NOON = Date.parse('2027-01-05T12:00:00Z');
-
-/** A kilometre a minute from noon on. */
-function aSteadyDrive(options = {}) {
-  const start = { startAt: NOON - MINUTE_MS, accelHz: 2, ...options };
-  return aDrive(start).cruise({ kmh: 60, minutes: 14 }).samples();
-}
-
-const DRIVE = aSteadyDrive();
-const ELSEWHERE = aSteadyDrive({ from: { lat: 48, lon: 2 } });
-const WHOLE = [0, 12];
-const FIRST_HALF = [0, 6];
-const SECOND_HALF = [6, 12];
-
+const aDriver = () => aDriverWithTwoPhones(backend);
+const aDriverWith = (...recordings) => aDriverWhoRecorded(backend, recordings);
 const failAnalyses = () => backend.setContext({ weather: () => Promise.reject(new Error('Down')) });
-
-async function aDriver() {
-  const user = await backend.addDriver();
-  const phone = backend.as(user);
-
-  /** Uploads what a phone recorded between two minutes after noon. */
-  function send([from, to], samples = DRIVE) {
-    const period = { startAt: NOON + from * MINUTE_MS, endAt: NOON + to * MINUTE_MS };
-    return uploadDrive(services, user.id, toUpload(sliceSamples(samples, period), period));
-  }
-  const settled = (change) => change.finally(backend.finishJobs);
-  const read = (id) => phone.read(`/trips/${id}`);
-
-  return {
-    user,
-    phone,
-    send,
-    read,
-    record: (minutes, samples?) => settled(send(minutes, samples)),
-    score: (tripId) => scoreTrip(services, { userId: user.id, tripId }, { job: { attempts: 1 } }),
-    mark: (id) => settled(phone.put(`/trips/${id}/exclusion`, { reason: 'passenger' })),
-    undo: (id) => settled(phone.delete(`/trips/${id}/exclusion`)),
-    delete: (id) => settled(phone.delete(`/trips/${id}`)),
-    dropChunks: () => db.deleteFrom('tripChunks').where('userId', '=', user.id).execute(),
-    tripIds: async () => (await phone.read('/trips')).trips.map(({ id }) => id),
-    async standing(...ids) {
-      const trips = await Promise.all(ids.map(read));
-      return trips.map(({ excludedReason, status }) => excludedReason ?? status);
-    },
-    async weekKm() {
-      const { weeks } = await phone.read('/stats/weekly');
-      return Math.round(weeks.at(-1).distanceKm);
-    },
-  };
-}
-
-async function aDriverWith(...recordings) {
-  const driver = await aDriver();
-  const ids = await Array.fromAsync(recordings, (minutes) => driver.record(minutes));
-  return [driver, ...ids];
-}
 
 describe('counting', () => {
   test('the second recording of a drive is analysed, and set aside', async () => {
@@ -206,6 +158,15 @@ describe('counting', () => {
     expect(await driver.weekKm()).toBe(24);
   });
 
+  test('a duplicate whose original the first release erased counts once it is scored again', async () => {
+    const [driver, original, copy] = await aDriverWith(WHOLE, WHOLE);
+    await db.deleteFrom('trips').where('id', '=', original).execute();
+
+    await driver.score(copy);
+
+    expect(await driver.standing(copy)).toEqual(['scored']);
+  });
+
   test('two drivers in convoy each keep their trip', async () => {
     await aDriverWith(WHOLE);
 
@@ -305,93 +266,5 @@ describe('a mark', () => {
     await driver.undo(late);
 
     expect(await driver.weekKm()).toBe(12);
-  });
-});
-
-describe('a deletion', () => {
-  test('erases every copy and part, and tells the phones', async () => {
-    const [driver, ...ids] = await aDriverWith(WHOLE, WHOLE, FIRST_HALF);
-
-    await driver.delete(ids[1]);
-
-    const { trips, deletedTripIds } = await driver.phone.read('/trips');
-    expect(trips).toEqual([]);
-    expect(deletedTripIds.sort()).toEqual(ids.sort());
-    expect(await driver.weekKm()).toBe(0);
-  });
-
-  test('erases a copy that arrives later, and keeps no place', async () => {
-    const [driver, first] = await aDriverWith(WHOLE);
-    await driver.delete(first);
-
-    await driver.record(SECOND_HALF);
-
-    const files = await exportedFiles(driver.phone);
-    expect(files.map(({ name }) => name)).toEqual(['README.txt', 'account.json']);
-    const [{ odometer }] = JSON.parse(files[1].bytes).deletedDrives;
-    expect(new Set(odometer.flatMap(Object.keys))).toEqual(new Set(['t', 'metres']));
-  });
-
-  test('of each part erases the whole that arrives later', async () => {
-    const [driver, ...halves] = await aDriverWith(FIRST_HALF, SECOND_HALF);
-    for (const half of halves) await driver.delete(half);
-
-    await driver.record(WHOLE);
-
-    expect(await driver.tripIds()).toEqual([]);
-  });
-
-  test('before either copy is scored erases both', async () => {
-    const driver = await aDriver();
-    const first = await driver.send(WHOLE);
-    await driver.send(WHOLE);
-
-    await driver.delete(first);
-
-    expect(await driver.tripIds()).toEqual([]);
-  });
-
-  test('of a short part takes only that stretch from the whole', async () => {
-    const [driver, , part] = await aDriverWith(WHOLE, [0, 3]);
-
-    await driver.delete(part);
-
-    expect(await driver.weekKm()).toBe(9);
-  });
-
-  test('of a short part leaves no place of it in the whole', async () => {
-    const [driver, whole, part] = await aDriverWith(WHOLE, [0, 3]);
-    const [start] = sliceSamples(DRIVE, { startAt: NOON, endAt: NOON + MINUTE_MS }).gps;
-
-    await driver.delete(part);
-
-    const { routePolyline, waypoints } = await readTrip(db, {
-      userId: driver.user.id,
-      tripId: whole,
-    });
-    const places = [
-      ...polyline.decode(routePolyline).map(([lat, lon]) => ({ lat, lon })),
-      ...waypoints.flatMap(({ place }) => place ?? []),
-    ];
-    expect(places.filter((place) => metresBetween(start, place) < 2500)).toEqual([]);
-  });
-
-  test('spares a trip with the same times and distance elsewhere', async () => {
-    const [driver, first] = await aDriverWith(WHOLE);
-    const elsewhere = await driver.record(WHOLE, ELSEWHERE);
-
-    await driver.delete(first);
-    await driver.score(elsewhere);
-
-    expect(await driver.weekKm()).toBe(12);
-  });
-
-  test('spares another drive of the same time that arrives later', async () => {
-    const [driver, first] = await aDriverWith(WHOLE);
-    await driver.delete(first);
-
-    await driver.record(WHOLE, aDrive({ startAt: NOON }).cruise({ kmh: 50, km: 11 }).samples());
-
-    expect(await driver.weekKm()).toBe(10);
   });
 });
