@@ -13,6 +13,7 @@ update deleted_drives set received_at = to_timestamp(revision / 1000.0)
 from deleted_trips as deleted
 where deleted.user_id = deleted_drives.user_id and deleted.trip_id = deleted_drives.trip_id;
 
+-- `unmeasured` holds the parking place, even in a trip whose analysis failed and so left no route.
 drop index trips_with_places;
 create index trips_with_places on trips (user_id, received_at)
   where route_polyline <> '' or midpoint_lat is not null or unmeasured is not null
