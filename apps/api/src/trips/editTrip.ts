@@ -6,9 +6,9 @@ import type { TripKey, TripRow } from '../platform/db/tables/trips.ts';
 import { ApiError } from '../platform/http/ApiError.ts';
 import { withdrawUnreadTip } from '../progress/coaching/coachDriver.ts';
 import { changeTrip, revisionOfEdit } from './changeTrip.ts';
+import { hasAllChunks } from './hasAllChunks.ts';
 import { readTrip, selectTrip } from './readTrip.ts';
 import { recountTrips } from './recountTrips.ts';
-import { hasAllChunks } from './scoring/loadSamples.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
 import { vehicleTypeOfTrip } from './scoring/vehicleTypeOfTrip.ts';
 import { settleDrive } from './settleDrive.ts';
@@ -31,7 +31,7 @@ export function assignVehicle(
     });
     // Speed limits depend on the type of vehicle.
     const isOtherType = vehicle.type !== before.vehicleType;
-    if (isOtherType && (await hasAllChunks(trx, trip))) await scoreAgain(trx, trip, now);
+    if (isOtherType && (await canBeScoredAgain(trx, key))) await scoreAgain(trx, trip, now);
     return readTrip(trx, key);
   });
 }
@@ -61,7 +61,7 @@ export function denyRides(db: Db, key: TripKey, now: Date): Promise<Trip> {
   return withUserLock(db, key.userId, async (trx) => {
     const trip = await readTrip(trx, key);
     if (!trip.details?.leftOut?.some(isRide)) return trip;
-    if (!(await hasAllChunks(trx, trip))) {
+    if (!(await canBeScoredAgain(trx, key))) {
       throw new ApiError('conflict', 'This trip is too old to be scored again');
     }
     await changeTrip(trx, key, { isAllDriven: true });
@@ -70,10 +70,15 @@ export function denyRides(db: Db, key: TripKey, now: Date): Promise<Trip> {
   });
 }
 
+async function canBeScoredAgain(trx: Db, key: TripKey): Promise<boolean> {
+  return (await selectTrip(trx, key).where(hasAllChunks).executeTakeFirst()) !== undefined;
+}
+
 /** The driver has said that its scores are wrong, so it counts for nothing until it has new ones. */
 async function scoreAgain(trx: Db, trip: TripRow, now: Date): Promise<void> {
   const key = { userId: trip.userId, tripId: trip.id };
   await changeTrip(trx, key, { analysisStatus: 'analysing' });
+  await withdrawUnreadTip(trx, trip.userId, now);
   await recountTrips(trx, [trip], now);
   await queueScoring(trx, key);
 }

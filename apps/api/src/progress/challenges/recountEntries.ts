@@ -53,7 +53,7 @@ export async function recountEntriesOfUser(trx: Db, userId: string): Promise<voi
     .forKeyShare()
     .execute();
   for (const challenge of challenges) {
-    // Few drivers have any, and they make the query three times as slow to plan.
+    // Few drivers have any, and allowing for them makes the query slow to plan.
     const trips = challenge.hasHeldTrips
       ? countedTrips(ENTRANT, challenge.id)
       : tripsAsTheyAre(ENTRANT);

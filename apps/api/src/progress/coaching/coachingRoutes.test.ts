@@ -1,3 +1,4 @@
+import { aDrive } from '@fleet/drives';
 import { expect, test } from 'vitest';
 import { anEvent } from '../../../test/factories.ts';
 import { TEST_NOW, useTestBackend } from '../../../test/useTestBackend.ts';
@@ -13,7 +14,7 @@ async function aDriverWithTrips(count: number, fields = {}) {
   const phone = backend.as(driver);
   const drive = (events = [anEvent()]) => backend.addScoredTrip(driver, { events });
   for (let trips = 0; trips < count; trips++) await drive();
-  return { phone, drive, tips: () => phone.read('/coaching/tips') };
+  return { driver, phone, drive, tips: () => phone.read('/coaching/tips') };
 }
 
 async function runWeeklyJob(now: string) {
@@ -88,6 +89,23 @@ test('an unread tip stops blaming the driver for a ride as a passenger', async (
   await phone.put(`/trips/${ride.id}/exclusion`, { reason: 'passenger' });
 
   expect(await tips()).toMatchObject([{ focus: 'braking' }]);
+});
+
+test('an unread tip stops blaming the driver for a truck’s limits, once the trip is a car’s', async () => {
+  const limitFor = (type) => ({ kmh: type === 'truck' ? 50 : 100, source: 'road' });
+  backend.setContext({ speedLimits: async (track, type) => track.map(() => limitFor(type)) });
+  const { driver, phone, drive, tips } = await aDriverWithTrips(0);
+  await backend.addVehicle(driver, { type: 'truck' });
+  const car = await backend.addVehicle(driver, { type: 'car' });
+  const trip = await backend.addDrive(driver, aDrive().cruise({ kmh: 80, minutes: 4 }));
+  backend.setClock('2027-01-07T12:00Z');
+  for (let count = 0; count < 4; count++) await drive([]);
+  expect(await tips()).toMatchObject([{ focus: 'speeding' }]);
+
+  await phone.put(`/trips/${trip.id}/vehicle`, { vehicleId: car.id });
+  await backend.finishJobs();
+
+  expect(await tips()).toMatchObject([{ focus: null }]);
 });
 
 test('a tip that is written again days later keeps its goal', async () => {

@@ -2,6 +2,7 @@ import { MAX_TRIP_MS, type TripExtent } from '@fleet/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { TripRow, Waypoint } from '../../platform/db/tables/trips.ts';
+import { hasAllChunks } from '../hasAllChunks.ts';
 import type { Recording } from './recording.ts';
 
 export type Span = Pick<TripRow, 'userId' | 'startAt' | 'endAt'>;
@@ -14,16 +15,12 @@ export interface Drive {
   deleted: Recording[];
 }
 
-const hasSamples = sql<boolean>`chunk_count <= (
-  select count(*) from trip_chunks where user_id = trips.user_id and trip_id = trips.id
-)`.as('hasSamples');
-
 /** A user's recordings that overlap this time, those that overlap them, and so on. */
 export async function readDrive(db: Db, span: Span): Promise<Drive> {
   const rows = await db
     .selectFrom('trips')
     .selectAll()
-    .select(hasSamples)
+    .select(hasAllChunks.as('hasSamples'))
     .where(overlaps(span))
     .orderBy('firstRevision')
     .orderBy('startAt')

@@ -1,7 +1,5 @@
 import { decodeChunk, joinSamples, type GpsFix, type Samples } from '@fleet/domain';
-import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
-import type { Tables } from '../../platform/db/tables/Tables.ts';
 import type { ChunkSize, TripRow } from '../../platform/db/tables/trips.ts';
 import { openChunk } from '../openChunk.ts';
 import { refuseOversizedTrip } from '../tripSize.ts';
@@ -11,7 +9,14 @@ const MOST_ANALYSED_FIXES = 45_000;
 
 /** Undefined once any of the trip's chunks has passed its retention period. */
 export async function loadSamples(db: Db, trip: TripRow): Promise<Samples | undefined> {
-  const chunks = await chunksOf(db, trip).select('packed').orderBy('seq').execute();
+  const chunks = await db
+    .selectFrom('tripChunks')
+    .select('packed')
+    .where('userId', '=', trip.userId)
+    .where('tripId', '=', trip.id)
+    .where('seq', '<', trip.chunkCount)
+    .orderBy('seq')
+    .execute();
   if (chunks.length < trip.chunkCount) return undefined;
 
   const parts: Samples[] = [];
@@ -31,17 +36,4 @@ export async function loadSamples(db: Db, trip: TripRow): Promise<Samples | unde
 function thinned(fixes: GpsFix[]): GpsFix[] {
   const step = Math.ceil(fixes.length / MOST_ANALYSED_FIXES);
   return fixes.filter((_fix, index) => index % step === 0);
-}
-
-export async function hasAllChunks(db: Db, trip: TripRow): Promise<boolean> {
-  const chunks = await chunksOf(db, trip).select('seq').execute();
-  return chunks.length === trip.chunkCount;
-}
-
-function chunksOf(db: Db, trip: TripRow): SelectQueryBuilder<Tables, 'tripChunks', object> {
-  return db
-    .selectFrom('tripChunks')
-    .where('userId', '=', trip.userId)
-    .where('tripId', '=', trip.id)
-    .where('seq', '<', trip.chunkCount);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
-import type { TripKey } from '../../platform/db/tables/trips.ts';
-import { BULK_PRIORITY, queueScoring, SCORE_TRIP } from './queueScoring.ts';
+import { hasAllChunks } from '../hasAllChunks.ts';
+import { BULK_PRIORITY, queueBulkScoring, SCORE_TRIP } from './queueScoring.ts';
 
 interface TripOwner {
   userId: string;
@@ -16,9 +16,7 @@ export async function queueRescoring(
   const users = await db.selectFrom('users').select('id').execute();
   let tripCount = 0;
   for (const [index, user] of users.entries()) {
-    tripCount += await db
-      .transaction()
-      .execute((trx) => queueRescoringOf(trx, { userId: user.id }));
+    tripCount += await queueRescoringOf(db, { userId: user.id });
     onProgress?.((index + 1) / users.length);
   }
   return tripCount;
@@ -33,24 +31,22 @@ export async function countRescorings(db: Db): Promise<number> {
   return rows[0].count;
 }
 
-/** The same for one driver's trips, or for those in one of their vehicles. */
+/** As `queueRescoring`, for one driver's trips, or for those in one of their vehicles. */
 export async function queueRescoringOf(db: Db, owner: TripOwner): Promise<number> {
-  const trips = await tripsWithAllChunks(db, owner);
-  for (const trip of trips) await queueScoring(db, trip, { isBulk: true });
-  return trips.length;
-}
-
-/** One that awaits its first scores is left out, so that it keeps its place in the queue. */
-function tripsWithAllChunks(db: Db, { userId, vehicleId }: TripOwner): Promise<TripKey[]> {
-  return db
+  const trips = await db
     .selectFrom('trips')
-    .innerJoin('tripChunks as chunks', (join) =>
-      join.onRef('chunks.userId', '=', 'trips.userId').onRef('chunks.tripId', '=', 'trips.id'),
+    .select(['userId', 'id as tripId'])
+    .where((eb) => eb.and(owner))
+    // Through the chunks, so that older trips are not read.
+    .where(
+      'id',
+      'in',
+      db.selectFrom('tripChunks').select('tripId').where('userId', '=', owner.userId),
     )
-    .select(['trips.userId', 'trips.id as tripId'])
-    .where((eb) => eb.and({ 'trips.userId': userId, vehicleId }))
+    .where(hasAllChunks)
+    // One that awaits its scores keeps its place in the queue.
     .where('analysisStatus', '!=', 'analysing')
-    .groupBy(['trips.userId', 'trips.id'])
-    .having(({ eb, fn, ref }) => eb(fn.countAll(), '>=', ref('chunkCount')))
     .execute();
+  await queueBulkScoring(db, trips);
+  return trips.length;
 }
