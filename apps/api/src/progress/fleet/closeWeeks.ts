@@ -4,7 +4,7 @@ import type { Db } from '../../platform/db/database.ts';
 import type { CompanyRow } from '../../platform/db/tables/people.ts';
 import { withAdvisoryLock } from '../../platform/db/withAdvisoryLock.ts';
 import type { Services } from '../../platform/services.ts';
-import { closingLock, latestDueWeek, weekClosesAt } from '../weekClosing.ts';
+import { awaitsScores, closingLock, latestDueWeek } from '../weekClosing.ts';
 import { readDrivers } from './closing/readDrivers.ts';
 import { sumWeek, type SummedWeek } from './closing/sumWeek.ts';
 import { latestClosedWeek } from './readClosedWeeks.ts';
@@ -25,9 +25,10 @@ export async function closeWeeks({ db, now }: Pick<Services, 'db' | 'now'>): Pro
 }
 
 async function closeDueWeeks(db: Db, company: Company, now: Date): Promise<void> {
-  const lastDue = latestDueWeek(now, company.timeZone);
-  let weekStart = await firstOpenWeek(db, company.id, lastDue);
-  while (weekStart <= lastDue && !(await awaitsScores(db, company, weekStart))) {
+  const { id: companyId, timeZone } = company;
+  const lastDue = latestDueWeek(now, timeZone);
+  let weekStart = await firstOpenWeek(db, companyId, lastDue);
+  while (weekStart <= lastDue && !(await awaitsScores(db, { companyId }, weekStart, timeZone))) {
     await closeWeek(db, company, weekStart, now);
     weekStart = addDays(weekStart, 7);
   }
@@ -46,19 +47,6 @@ async function firstOpenWeek(db: Db, companyId: string, lastDue: IsoDate): Promi
     .limit(1)
     .executeTakeFirst();
   return firstDriven?.weekStart ?? lastDue;
-}
-
-/** A trip that arrived in time counts, however long the workers were stopped. */
-async function awaitsScores(db: Db, company: Company, weekStart: IsoDate): Promise<boolean> {
-  const waiting = await db
-    .selectFrom('trips')
-    .select('id')
-    .where('userId', 'in', db.selectFrom('users').select('id').where('companyId', '=', company.id))
-    .where((eb) => eb.and({ weekStart, status: 'analysing' }))
-    .where('receivedAt', '<', weekClosesAt(weekStart, company.timeZone).toISOString())
-    .limit(1)
-    .execute();
-  return waiting.length > 0;
 }
 
 function closeWeek(db: Db, company: Company, weekStart: IsoDate, now: Date): Promise<void> {

@@ -95,6 +95,16 @@ test('a week is shared when it closes, and no earlier week with it', async () =>
   ]);
 });
 
+test('a week is not shared while a trip that arrived in time awaits its scores', async () => {
+  const { driver, drive, weeksAt } = await aRequest();
+  await drive(3);
+  const trips = backend.db.updateTable('trips').where('userId', '=', driver.id);
+
+  await trips.set({ analysisStatus: 'analysing' }).execute();
+
+  expect(await weeksAt(WEEK_CLOSED)).toEqual([]);
+});
+
 test('a late trip does not move a shared week', async () => {
   const { drive, weeksAt } = await aRequest();
   await drive(3);

@@ -4,7 +4,7 @@ import { withUserLockUnlessErased } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import { disputesOfTrip, withDisputes } from '../../platform/db/withDisputes.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
-import { latestDueWeek } from '../weekClosing.ts';
+import { awaitsScores, latestDueWeek } from '../weekClosing.ts';
 import { sharedFigures } from './sharedFigures.ts';
 
 const nextWeek = sql<IsoDate>`coalesce(
@@ -22,6 +22,7 @@ export const shareClosedWeeks: Task = async ({ db, now }) => {
       const request = await openRequests(trx).where('userId', '=', userId).executeTakeFirst();
       if (!request) return;
       for (let week = request.nextWeek; week <= lastWeek; week = addDays(week, 7)) {
+        if (await awaitsScores(trx, { userId }, week, timeZone)) return;
         await shareWeek(trx, { userId, weekStart: week }, request.focus);
       }
     });
