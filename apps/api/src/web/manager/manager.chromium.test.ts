@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { launchChromium } from '../../../../../tools/chromium.ts';
 import { arriveAt, press, WIDE } from '../../../test/checkPage.ts';
+import { aClaimant } from '../../../test/claimant.ts';
 import { aDisputedDrive } from '../../../test/disputedDrive.ts';
 import { addHelpRequest } from '../../../test/helpRequests.ts';
 import { aReportedFleet } from '../../../test/reportedFleet.ts';
@@ -32,6 +33,14 @@ async function signedInWindow({ email }, options = {}) {
   return page;
 }
 
+async function download(page, linkName) {
+  const [file] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('link', { name: linkName }).click(),
+  ]);
+  return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
+}
+
 test('a manager reads the month’s report, and then one team’s', async () => {
   const page = await signedInWindow(fleet.manager, { locale: 'fr-FR' });
 
@@ -54,12 +63,21 @@ test('the charts’ figures open as a table', async () => {
 test('the CSV is saved with the mark that tells Excel it is UTF-8', async () => {
   const page = await signedInWindow(fleet.manager);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('link', { name: 'Download CSV' }).click(),
-  ]);
+  expect((await download(page, 'Download CSV')).text).toMatch(/^\ufeff"Safety report"/);
+});
 
-  expect(await readFile(await download.path(), 'utf8')).toMatch(/^\ufeff"Safety report"/);
+test('a manager downloads a month’s mileage', async () => {
+  const manager = await backend.addManager();
+  const driver = await aClaimant(backend, { companyId: manager.companyId, displayName: 'Zoë' });
+  await driver.submit({ correctionKm: 12, reason: 'Flat battery' });
+  const page = await signedInWindow(manager);
+
+  await press(page, 'Mileage', 'Business mileage');
+
+  expect(await download(page, 'Download CSV for December 2026')).toEqual({
+    name: 'mileage-2026-12.csv',
+    text: expect.stringMatching(/^\ufeff"Month".*"Zoë"/s),
+  });
 });
 
 test('a printed report has dark ink even in dark mode, and neither controls nor claimants', async () => {

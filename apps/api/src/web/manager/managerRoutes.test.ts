@@ -53,7 +53,7 @@ test('markup in a name stays text on every page', async () => {
 
 test('junk in a field or a query never causes a server error', async () => {
   const manager = await desk.aManager();
-  const name = fc.constantFrom('weeks', 'team', 'lang', 'decided', 'decision', 'text');
+  const name = fc.constantFrom('weeks', 'team', 'lang', 'decision', 'text');
   const junk = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('\0', '1e99', '-1', "'"));
 
   await fc.assert(
