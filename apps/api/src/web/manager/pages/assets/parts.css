@@ -168,3 +168,23 @@ button:disabled {
   opacity: 0.4;
   pointer-events: none;
 }
+
+/* On a phone, the bar keeps to one line: the logo without its name, and the links. */
+@media (max-width: 40rem) {
+  .bar.slim {
+    column-gap: 0;
+    padding: 8px 0 0;
+  }
+
+  .slim .brand {
+    font-size: 0;
+  }
+
+  .slim .account {
+    flex: initial;
+  }
+
+  .slim .account span {
+    display: none;
+  }
+}
