@@ -7,7 +7,7 @@ import type { Tables } from '../../platform/db/tables/Tables.ts';
 const eb = expressionBuilder<Tables, 'challenges'>();
 
 /** Their team decides only whether they may join. An entry outlasts a move to another team. */
-export function isFor({ teamId }: Account): RawBuilder<boolean> {
+export function isFor({ teamId }: Pick<Account, 'teamId'>): RawBuilder<boolean> {
   return sql`(team_ids is null or team_ids @> array[${teamId}::uuid])`;
 }
 

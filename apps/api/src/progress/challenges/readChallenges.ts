@@ -26,15 +26,20 @@ const eb = expressionBuilder<Tables, 'challenges'>();
 
 /**
  * Those that end last come first. Every sync reads this, so it takes the stored ranks, which can be
- * a minute behind.
+ * a minute behind. With `teamId`, only those for that team are listed.
  */
-export async function listChallenges(db: Db, caller: Caller): Promise<Required<Challenge>[]> {
+export async function listChallenges(
+  db: Db,
+  caller: Caller,
+  teamId?: string,
+): Promise<Required<Challenge>[]> {
+  const isWanted = teamId ? isFor({ teamId }) : eb.lit(true);
   const isPast = eb('state', '!=', 'draft').and('endsAt', '<=', caller.now.toISOString());
   const past = db
     .selectFrom('challenges')
     .select('id')
     .where(isVisibleTo(caller.user, caller.now))
-    .where(isPast)
+    .where(isPast.and(isWanted))
     .orderBy('endsAt', 'desc');
   const waitingPrizes = eb
     .selectFrom('prizes')
@@ -46,7 +51,7 @@ export async function listChallenges(db: Db, caller: Caller): Promise<Required<C
     eb('id', 'in', past.where('state', '=', 'cancelled').limit(CANCELLED_CHALLENGES_LISTED)),
     eb.and([isRunBy(caller.user), eb.exists(waitingPrizes)]),
   ]);
-  return Array.fromAsync(await challengesWhere(db, caller, isListed), (challenge) =>
+  return Array.fromAsync(await challengesWhere(db, caller, isListed.and(isWanted)), (challenge) =>
     lacksRank(challenge) ? withLiveRank(db, caller, challenge) : challenge,
   );
 }

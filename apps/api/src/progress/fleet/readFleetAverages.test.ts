@@ -236,8 +236,17 @@ describe('teams', () => {
     const limited = await fleet.addManager({ managedTeamIds: [north.id] });
     await fleet.close();
 
-    expect(safetyOf(await fleet.read(limited))).toEqual({ all: 8, North: 8 });
+    expect(safetyOf(await fleet.read(limited))).toEqual({ all: 8 });
     expect((await backend.as(limited).get(`/fleet/averages?teamId=${south.id}`)).status).toBe(404);
+  });
+
+  test('a manager of two teams has them side by side', async () => {
+    const { fleet, north, south } = await twoDepots();
+    await fleet.addTeam('Yard');
+    const limited = await fleet.addManager({ managedTeamIds: [north.id, south.id] });
+    await fleet.close();
+
+    expect(safetyOf(await fleet.read(limited))).toEqual({ all: 6, North: 8, South: 4 });
   });
 
   test('a manager whose last team was deleted sees nothing', async () => {

@@ -21,16 +21,18 @@ export async function readFleetWeeks(
   now: Date,
 ): Promise<{ weeks: ClosedWeek[]; teams: Team[]; nextClosingAt: string }> {
   const managed = await listManagedTeams(db, manager);
-  const chosenIds = managed.map(({ id }) => id).filter((id) => !teamId || id === teamId);
-  if (teamId && chosenIds.length === 0) throw new ApiError('not_found', 'Team not found');
+  const chosen = managed.filter(({ id }) => !teamId || id === teamId);
+  if (teamId && chosen.length === 0) throw new ApiError('not_found', 'Team not found');
+  const isWholeCompany = !teamId && managesWholeCompany(manager);
+  const compared = isWholeCompany || chosen.length > 1 ? chosen : [];
 
   const zone = await companyTimeZone(db, manager.companyId);
   const last = (await latestClosedWeek(db, manager.companyId)) ?? latestDueWeek(now, zone);
   const weeks = await readClosedWeeks(db, manager, {
-    teamIds: !teamId && managesWholeCompany(manager) ? null : chosenIds,
-    comparedTeamIds: teamId ? [] : chosenIds,
+    teamIds: isWholeCompany ? null : chosen.map(({ id }) => id),
+    comparedTeamIds: compared.map(({ id }) => id),
     weekStarts: Array.from({ length: count }, (_, place) => addDays(last, (place + 1 - count) * 7)),
   });
   const nextClosingAt = weekClosesAt(addDays(last, 7), zone).toISOString();
-  return { weeks, teams: teamId ? [] : managed, nextClosingAt };
+  return { weeks, teams: compared, nextClosingAt };
 }

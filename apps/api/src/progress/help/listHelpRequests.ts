@@ -20,6 +20,8 @@ const tipOfRequest = sql<TipFacts | null>`(
   from coaching_tips as tip where (tip.user_id, tip.id) = (help_requests.user_id, tip_id)
 )`.as('tip');
 
+const isAnswered = sql<boolean>`exists (select from help_notes where request_id = help_requests.id)`;
+
 /** Unanswered ones first, and then the newest. */
 export async function listHelpRequests(
   db: Db,
@@ -27,6 +29,19 @@ export async function listHelpRequests(
   style: TipStyle,
 ): Promise<HelpRequest[]> {
   return manager.role === 'manager' ? readRequests(requestsTo(db, manager), style) : [];
+}
+
+/** It counts those beyond the end of the list too. */
+export function countHelpRequests(
+  db: Db,
+  manager: Account,
+): Promise<{ open: number; unanswered: number }> {
+  return requestsTo(db, manager)
+    .select(({ fn, not }) => [
+      fn.countAll<number>().as('open'),
+      fn.countAll<number>().filterWhere(not(isAnswered)).as('unanswered'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export async function findHelpRequest(
@@ -52,9 +67,7 @@ async function readRequests(requests: Requests, style: TipStyle): Promise<HelpRe
       latestWeeks,
     ])
     .select(['displayName as driverName', 'teams.name as teamName', tipOfRequest])
-    .orderBy(({ exists, selectFrom }) =>
-      exists(selectFrom('helpNotes').whereRef('requestId', '=', 'helpRequests.id')),
-    )
+    .orderBy(isAnswered)
     .orderBy('askedAt', 'desc')
     .orderBy('helpRequests.id')
     .limit(MOST_FOR_A_MANAGER)

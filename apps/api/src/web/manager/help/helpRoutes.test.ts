@@ -11,6 +11,12 @@ async function aRequest({ units = 'km', locale = 'en-GB', stoppedAt = undefined 
   return { manager, driver, path: `/manager/help/${id}` };
 }
 
+async function addAHundredRequests({ companyId }) {
+  for (let count = 0; count < 100; count++) {
+    await addHelpRequest(desk.db, await desk.addDriver({ companyId }), '2026-12-14');
+  }
+}
+
 test('the list says who asked, about what, and that they wait', async () => {
   const { manager } = await aRequest();
 
@@ -48,12 +54,16 @@ test('a note that is too long is kept in its field, beside the reason', async ()
   );
 });
 
+test('the report counts more waiting requests than the list holds', async () => {
+  const { manager } = await aRequest();
+  await addAHundredRequests(manager);
+
+  expect((await manager.get('/manager')).text).toContain('101 requests for help');
+});
+
 test('a note is confirmed though it moves its request off the end of a full list', async () => {
   const { manager, path } = await aRequest();
-  for (let count = 0; count < 100; count++) {
-    const colleague = await desk.addDriver({ companyId: manager.companyId });
-    await addHelpRequest(desk.db, colleague, '2026-12-14');
-  }
+  await addAHundredRequests(manager);
 
   expect((await manager.post(path, { text: 'Look ahead.' })).text).toContain('Look ahead.');
 });

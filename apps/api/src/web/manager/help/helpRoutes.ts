@@ -4,7 +4,11 @@ import { z } from 'zod';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { answerHelpRequest } from '../../../progress/help/answerHelpRequest.ts';
-import { findHelpRequest, listHelpRequests } from '../../../progress/help/listHelpRequests.ts';
+import {
+  countHelpRequests,
+  findHelpRequest,
+  listHelpRequests,
+} from '../../../progress/help/listHelpRequests.ts';
 import { idInPath, pageNotFound } from '../../office/access/guards.ts';
 import { SECTIONS } from '../pages/sections.ts';
 import { showManagerPage } from '../pages/showManagerPage.ts';
@@ -22,6 +26,7 @@ export const helpRoutes: Routes = async (app, { db, now }) => {
       words,
       path,
       requests: await listHelpRequests(db, manager, reader),
+      total: (await countHelpRequests(db, manager)).open,
     });
   });
 

@@ -5,7 +5,7 @@ import type { Services } from '../../../platform/services.ts';
 import { type ChallengeResult, listResults } from '../../../progress/challenges/listResults.ts';
 import type { FleetPeriod, FleetReport } from '../../../progress/fleet/FleetReport.ts';
 import { readFleetReport } from '../../../progress/fleet/readFleetReport.ts';
-import { listHelpRequests } from '../../../progress/help/listHelpRequests.ts';
+import { countHelpRequests } from '../../../progress/help/listHelpRequests.ts';
 import { countWaitingDisputes } from '../../../trips/disputes/listWaitingDisputes.ts';
 import type { Reader } from '../pages/reader.ts';
 
@@ -34,13 +34,13 @@ export async function readReport(
   const managedTeams = await listManagedTeams(db, manager);
   const isShown = ({ id }: Team): boolean => !teamId || id === teamId;
   const [firstDay] = daysOf(figures.period);
-  const results = (await listResults(db, { user: manager, now: now() }, reader.language))
-    .filter(({ teams }) => !teamId || (teams?.some(isShown) ?? true))
-    .filter((result) => result.endDate >= firstDay || prizesToGive(result).length > 0);
-  const helpRequests = await listHelpRequests(db, manager, reader);
+  const latest = await listResults(db, { user: manager, now: now() }, reader.language, teamId);
+  const results = latest.filter(
+    (result) => result.endDate >= firstDay || prizesToGive(result).length > 0,
+  );
   const waiting: Report['waiting'] = [
     { kind: 'disputes', total: await countWaitingDisputes(db, { manager }) },
-    { kind: 'help', total: helpRequests.filter(({ notes }) => notes.length === 0).length },
+    { kind: 'help', total: (await countHelpRequests(db, manager)).unanswered },
     { kind: 'prizes', total: results.flatMap(prizesToGive).length },
   ];
   return {

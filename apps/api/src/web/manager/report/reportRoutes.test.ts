@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { aClosingFleet, times } from '../../../../test/closingFleet.ts';
 import { anEvent } from '../../../../test/factories.ts';
 import { aReportedFleet } from '../../../../test/reportedFleet.ts';
+import { addTeam } from '../../../../test/teams.ts';
 import { useTestDesk } from '../../../../test/useTestDesk.ts';
 import { aWonChallenge } from '../../../../test/wonChallenge.ts';
 
@@ -97,6 +98,10 @@ describe('a manager of one team', () => {
     expect([text, ...(await download(northManager))].join()).not.toMatch(/South|7\.5/);
   });
 
+  test('has no teams to choose from or compare', async () => {
+    expect((await northManager.get(MONTH)).text).not.toMatch(/teams/i);
+  });
+
   test.each(['/manager', '/manager/report.csv'])('cannot ask %s for the other', async (path) => {
     expect((await northManager.get(`${path}?team=${fleet.south.id}`)).status).toBe(404);
   });
@@ -121,6 +126,37 @@ describe('the CSV', () => {
 
   test('keeps a team’s name from running as a formula', async () => {
     expect(await download(manager)).toContainEqual(expect.stringMatching(/^'=South\|6.0\|5.0/));
+  });
+});
+
+describe('more results than are listed', () => {
+  async function aKeenCompany() {
+    const keen = await desk.aManager();
+    const [north, south] = [
+      await addTeam(desk.db, keen.companyId),
+      await addTeam(desk.db, keen.companyId, 'South'),
+    ];
+    await desk.addChallenge(keen, {
+      title: 'North cup',
+      startDate: '2026-11-02',
+      teamIds: [north.id],
+    });
+    for (let count = 0; count < 20; count++) {
+      await desk.addChallenge(keen, { startDate: '2026-12-07', teamIds: [south.id] });
+    }
+    return { keen, north };
+  }
+
+  test('are not left out silently', async () => {
+    const { keen } = await aKeenCompany();
+
+    expect((await keen.get('/manager')).text).toContain('Only the latest 20 are listed');
+  });
+
+  test('do not crowd out those of another team', async () => {
+    const { keen, north } = await aKeenCompany();
+
+    expect((await keen.get(`/manager?team=${north.id}`)).text).toContain('North cup');
   });
 });
 

@@ -2,6 +2,7 @@ import { EVENT_TYPES, FLEET_MIN_DRIVERS } from '@fleet/domain';
 import { z } from 'zod';
 import type { Routes } from '../../../platform/http/Routes.ts';
 import { markPrizeGiven } from '../../../progress/challenges/prizes.ts';
+import { PAST_CHALLENGES_LISTED } from '../../../progress/challenges/readChallenges.ts';
 import { idInPath } from '../../office/access/guards.ts';
 import { MANAGER_PATH } from '../../office/paths.ts';
 import { sendCsv } from '../pages/sendCsv.ts';
@@ -38,6 +39,7 @@ export const reportRoutes: Routes = async (app, services) => {
       periods: PERIODS_IN_WEEKS,
       queryFor,
       fewestDrivers: FLEET_MIN_DRIVERS,
+      mostResults: PAST_CHALLENGES_LISTED,
       report,
       results: report.results.map((result) => ({ ...result, podium: podiumOf(result) })),
       days: daysOf(report.period),

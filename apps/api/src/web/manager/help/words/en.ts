@@ -2,6 +2,8 @@ export const en = {
   title: 'Drivers who asked for help',
   lead: 'Each shares one tip and their weekly figures until they stop it, and never a trip or a place.',
   empty: 'Nobody is asking. A driver can ask from a tip, in the app’s Coaching tab.',
+  more: (shown: number, total: number): string =>
+    `These are ${shown} of ${total}, with those who wait for a note first.`,
   columns: ['Driver', 'About', 'Asked', 'Answer'],
   waiting: 'Waiting for a note',
   answered: 'Answered',

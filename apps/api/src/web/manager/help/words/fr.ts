@@ -5,6 +5,8 @@ export const fr: HelpWords = {
   lead: 'Chacun partage un conseil et ses chiffres hebdomadaires tant qu’il le souhaite, jamais un trajet ni un lieu.',
   empty:
     'Aucune demande en cours. Un conducteur peut en faire une depuis un conseil, dans l’application.',
+  more: (shown, total) =>
+    `En voici ${shown} sur ${total}, à commencer par ceux qui attendent un message.`,
   columns: ['Conducteur', 'Sujet', 'Demande', 'Réponse'],
   waiting: 'Attend un message',
   answered: 'Réponse envoyée',

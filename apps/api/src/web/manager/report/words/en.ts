@@ -138,6 +138,8 @@ export const en = {
   results: {
     title: 'Challenge results',
     none: 'No challenge has ended in this period. Start one from the app’s Challenges tab.',
+    latestOnly: (most: number): string =>
+      `Only the latest ${most} are listed, and any with a prize to give.`,
     challenge: 'Challenge',
     start: 'Start',
     end: 'End',

@@ -135,6 +135,8 @@ export const fr: ReportWords = {
   results: {
     title: 'Résultats des défis',
     none: 'Aucun défi ne s’est terminé sur cette période. Lancez-en un depuis l’onglet Défis de l’application.',
+    latestOnly: (most) =>
+      `Seuls figurent les ${most}\u00A0derniers, et ceux dont la récompense reste à remettre.`,
     challenge: 'Défi',
     start: 'Début',
     end: 'Fin',
