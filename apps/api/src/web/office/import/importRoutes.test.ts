@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { anImporter } from '../../../../test/staffFiles.ts';
 import { addTeam } from '../../../../test/teams.ts';
 import { newAddress, useTestOffice } from '../../../../test/useTestOffice.ts';
@@ -72,6 +72,20 @@ test('a column that would make too many teams imports nobody', async () => {
 
   expect(page.text).toContain('That would make 201 teams');
   expect(await people()).toEqual([]);
+});
+
+test('a preview lists a thousand of those who change, and all of them are changed', async () => {
+  const { preview, confirm, importLines } = await anImporter(office, 'Email,Depot');
+  const allIn = (depot) => Array.from({ length: 1001 }, (_, n) => `${n}@,${depot}`);
+  // Other tests would wait for their invitations to be mailed.
+  onTestFinished(() => office.db.deleteFrom('invitations').execute());
+  await importLines(...allIn('Leeds'));
+
+  const page = await preview(...allIn('York'));
+
+  expect(page.rows).toHaveLength(1000);
+  expect(page.text).toContain('These are the first 1,000 of 1,001 people.');
+  expect((await confirm(page)).text).toContain('1,001 updated');
 });
 
 test('a ticked title makes managers, who can be limited to their own team', async () => {
