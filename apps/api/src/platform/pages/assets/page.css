@@ -185,6 +185,8 @@ button {
   width: 100%;
   min-height: 52px;
   margin-top: 16px;
+  padding-block: 8px;
+  text-align: center;
 }
 
 /* A card to be read. */
@@ -209,10 +211,6 @@ button {
 
 .prose li {
   margin-top: 8px;
-}
-
-.prose .primary {
-  text-align: center;
 }
 
 .alternatives {
