@@ -50,7 +50,6 @@ module.exports = {
   randomize: true,
   projects: [
     project('ios', ['acceptance/**/*.test.tsx', 'apps/mobile/src/**/*.test.ts?(x)']),
-    // Outside `device/`, Android differs only in its title bar and its ways of going back.
-    project('android', ['acceptance/*.test.tsx', 'acceptance/promises/nativeFeel.test.tsx']),
+    project('android', ['acceptance/**/*.test.tsx']),
   ],
 };
