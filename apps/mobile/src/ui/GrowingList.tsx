@@ -1,10 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
+import type { ReactElement, ReactNode } from 'react';
 import { ListCard } from './Card';
+import { useShowMore } from './useShowMore';
 
 /** Few enough to draw between two frames of a slow phone. */
-const ADDED_AT_ONCE = 20;
+export const ROWS_AT_ONCE = 20;
 
 interface Props<Item> {
   items: Item[];
@@ -17,23 +16,15 @@ interface Props<Item> {
 /** A card of rows that shows its first few, and more on request. */
 export function GrowingList<Item>({
   items,
-  shownAtFirst = ADDED_AT_ONCE,
+  shownAtFirst = ROWS_AT_ONCE,
   testID,
   children,
 }: Props<Item>): ReactNode {
-  const { t } = useTranslation();
-  const [shown, setShown] = useState(shownAtFirst);
-  const more = Math.min(ADDED_AT_ONCE, items.length - shown);
+  const { shown, moreButton } = useShowMore(items.length, shownAtFirst, ROWS_AT_ONCE);
   return (
     <ListCard testID={testID}>
       {items.slice(0, shown).map(children)}
-      {more > 0 && (
-        <Button
-          label={t('common.showMore', { more })}
-          variant="plain"
-          onPress={() => setShown(shown + more)}
-        />
-      )}
+      {moreButton}
     </ListCard>
   );
 }

@@ -42,6 +42,17 @@ describe('the list', () => {
     ]);
   });
 
+  test('shows the first five of a long group, and more on request', async () => {
+    const { driver, addChallenge } = await aFleet();
+    for (let count = 0; count < 7; count++) await addChallenge();
+    await openChallenges(driver);
+    expect(await screen.findAllByRole('button', { name: CARD })).toHaveLength(5);
+
+    await press('Show 2 more');
+
+    expect(screen.getAllByRole('button', { name: CARD })).toHaveLength(7);
+  });
+
   test('moves a challenge on by its dates, also offline', async () => {
     const { driver, addChallenge } = await aFleet();
     await enter(driver, await addChallenge({ endDate: inDays(1) }));
@@ -232,7 +243,7 @@ describe('a long leaderboard', () => {
   test('opens out to everyone', async () => {
     const leaderboard = await openAsLastOfThirteen();
 
-    await press('Show all 13');
+    await press('Show 3 more');
 
     expect(leaderboard.getAllByRole('listitem')).toHaveLength(13);
   });

@@ -134,8 +134,6 @@ export const challenges = {
     exactScore: 'Score {{score}}',
     setAside: '{{share}} set aside',
     overLimit: '{{share}} set aside, over the limit',
-    showAll: 'Show all {{rows}}',
-    showTop: 'Show the top {{rows}}',
     joined_zero: 'Nobody has joined yet. Ranks appear once the challenge starts.',
     joined_one: '1 driver has joined. Ranks appear once the challenge starts.',
     joined_other: '{{count}} drivers have joined. Ranks appear once the challenge starts.',

@@ -138,8 +138,6 @@ export const challenges: Catalogue['challenges'] = {
     exactScore: 'Note de {{score}}',
     setAside: '{{share}} écartés',
     overLimit: '{{share}} écartés, limite dépassée',
-    showAll: 'Tout afficher ({{rows}})',
-    showTop: 'Afficher les {{rows}} premiers',
     joined_zero: 'Personne ne participe encore. Le classement apparaîtra au début du défi.',
     joined_one: '1\u00A0personne participe. Le classement apparaîtra au début du défi.',
     joined_other:

@@ -1,15 +1,16 @@
-import { LEADERBOARD_ROWS, type Leaderboard as Board, type LeaderboardRow } from '@fleet/domain';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { LeaderboardRow } from '@fleet/domain';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeLeaderboard } from '../../../data/queries';
 import type { Challenge } from '../../../replies';
 import { useAccount } from '../../../runtime/hooks';
-import { Button } from '../../../ui/Button';
 import { Card, ListCard } from '../../../ui/Card';
+import { ROWS_AT_ONCE } from '../../../ui/GrowingList';
 import { Pulled } from '../../../ui/Pulled';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../ui/useLocalQuery';
+import { useShowMore } from '../../../ui/useShowMore';
 import { leaderboardNameNote } from '../../profile/leaderboardNameNote';
 import { useProfile } from '../../useProfile';
 import { EntrantRow } from './EntrantRow';
@@ -40,30 +41,29 @@ function PulledBoard({ challenge }: { challenge: Challenge }): ReactNode {
   const pull = useCallback(() => challenges.pullLeaderboard(id), [challenges, id]);
   return (
     <Pulled copy={copy} pull={pull} version={JSON.stringify(challenge)}>
-      {(board) => <Entrants board={board} challenge={challenge} />}
+      {({ rows }) => <Entrants rows={rows} challenge={challenge} />}
     </Pulled>
   );
 }
 
-function Entrants({ board, challenge }: { board: Board; challenge: Challenge }): ReactNode {
+function Entrants({
+  rows,
+  challenge,
+}: {
+  rows: LeaderboardRow[];
+  challenge: Challenge;
+}): ReactNode {
   const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  const { rows, participants } = board;
+  const { shown, moreButton } = useShowMore(rows.length, ROWS_AT_FIRST, ROWS_AT_ONCE);
   if (rows.length === 0) return <Note text={t('challenges.leaderboard.none')} />;
 
-  const shown = rows.filter((row, index) => showsAll || index < ROWS_AT_FIRST || row.isMe);
-  const moreLabel =
-    participants > LEADERBOARD_ROWS
-      ? t('challenges.leaderboard.showTop', { rows: LEADERBOARD_ROWS })
-      : t('challenges.leaderboard.showAll', { rows: participants });
+  const leadersAndMe = rows.filter((row, index) => index < shown || row.isMe);
   return (
     <ListCard testID="leaderboard">
-      {shown.map((row, index) => (
+      {leadersAndMe.map((row, index) => (
         <EntrantRow key={index} challenge={challenge} row={row} rivals={rivalsOf(row, rows)} />
       ))}
-      {shown.length < rows.length && (
-        <Button label={moreLabel} variant="plain" onPress={() => setShowsAll(true)} />
-      )}
+      {leadersAndMe.length < rows.length && moreButton}
     </ListCard>
   );
 }

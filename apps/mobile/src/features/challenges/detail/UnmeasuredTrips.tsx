@@ -1,15 +1,14 @@
 import { challengePeriod } from '@fleet/domain';
 import { Q } from '@nozbe/watermelondb';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Observable } from 'rxjs';
 import type { LocalDatabase } from '../../../data/LocalDatabase';
 import type { TripRow } from '../../../data/rows';
 import { tripDate } from '../../../data/tripDate';
 import type { Challenge } from '../../../replies';
-import { Button } from '../../../ui/Button';
-import { ListCard } from '../../../ui/Card';
+import { GrowingList } from '../../../ui/GrowingList';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { useFormat } from '../../../ui/useFormat';
@@ -39,7 +38,6 @@ function TripList({ challenge, count }: { challenge: Challenge; count: number })
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const [showsAll, setShowsAll] = useState(false);
   const { startsAt, endsAt } = challengePeriod(challenge, useCompanyTime().timeZone);
   const trips = (useLocalQuery(observeScoredTrips, startsAt, endsAt) ?? [])
     .flatMap((trip) => {
@@ -51,25 +49,17 @@ function TripList({ challenge, count }: { challenge: Challenge; count: number })
     .reverse();
   if (trips.length === 0) return null;
 
-  const shown = showsAll ? trips : trips.slice(0, ROWS_AT_FIRST);
   return (
-    <ListCard>
-      {shown.map((trip) => (
+    <GrowingList items={trips} shownAtFirst={ROWS_AT_FIRST}>
+      {(trip) => (
         <ListRow
           key={trip.id}
           title={`${format.day(tripDate(trip))} · ${format.distance(trip.distanceKm)}`}
           detail={t(`tripDetail.notMeasured.${trip.lacks}`)}
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
         />
-      ))}
-      {shown.length < trips.length && (
-        <Button
-          label={t('challenges.leaderboard.showAll', { rows: trips.length })}
-          variant="plain"
-          onPress={() => setShowsAll(true)}
-        />
       )}
-    </ListCard>
+    </GrowingList>
   );
 }
 
