@@ -13,10 +13,8 @@ const RECENT_MS = 7 * DAY_MS;
  * refresh tokens, by which their phones learn of it. The foreign keys settle a race: a write that
  * got in first is erased too, and a later one is refused.
  */
-export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise<void> {
-  if (!db.isTransaction) return db.transaction().execute((trx) => eraseUser(trx, userId, erasedAt));
-
-  const user = await db
+export async function eraseUser(trx: Db, userId: string, erasedAt: Date): Promise<void> {
+  const user = await trx
     .selectFrom('users')
     .select(['email', 'companyId'])
     .where('id', '=', userId)
@@ -24,20 +22,20 @@ export async function eraseUser(db: Db, userId: string, erasedAt: Date): Promise
     .executeTakeFirst();
   if (!user) return;
 
-  const refreshTokens = db
+  const refreshTokens = trx
     .selectFrom('oauthRecords')
     .select(['idHash', 'userId'])
     .where('userId', '=', userId)
     .where('kind', '=', 'RefreshToken');
-  await db.insertInto('erasedUsers').values({ id: userId, erasedAt }).execute();
-  await db
+  await trx.insertInto('erasedUsers').values({ id: userId, erasedAt }).execute();
+  await trx
     .insertInto('erasedRefreshTokens')
     .columns(['idHash', 'erasedUser'])
     .expression(refreshTokens)
     .execute();
-  await db.deleteFrom('signInCodes').where('email', '=', user.email).execute();
-  await forgetInCompany(db, user);
-  await db.deleteFrom('users').where('id', '=', userId).execute();
+  await trx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+  await forgetInCompany(trx, user);
+  await trx.deleteFrom('users').where('id', '=', userId).execute();
 }
 
 /** The person's own request reaches further than their company's, since the address is theirs. */

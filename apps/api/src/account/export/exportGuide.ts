@@ -10,8 +10,8 @@ export const EXPORT_GUIDE = `Your Fleet Driving data (format 1)
 
 trip-log.csv   Every trip, for a spreadsheet.
 account.json   Your profile, settings, vehicles, weekly figures, challenges, disputes, tips,
-               goals, streaks, submitted mileage, requests for help, sign-ins and entries in the back
-               office’s audit log.
+               goals, streaks, submitted mileage, requests for help, sign-ins and entries
+               in the back office’s audit log.
 trips/         One file a trip, with its scores, events and route. The route is an
                encoded polyline of precision 5.
 samples/       The raw sensor data that is still kept, in one folder a trip.
