@@ -3,7 +3,7 @@ import { roadSpeedUnit } from '@rapideditor/country-coder';
 import { ROAD_CLASSES, type Road, type RoadClass } from './road.ts';
 import { lawsAround } from './lawsAround.ts';
 import { limitsGoing } from './limitsGoing.ts';
-import { isBeingBuilt, oneWayDirection, type Tags } from './tags.ts';
+import { differsByDirection, isBeingBuilt, oneWayDirection, type Tags } from './tags.ts';
 
 const CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>(
   ROAD_CLASSES.map((roadClass) => [roadClass.highway, roadClass]),
@@ -27,9 +27,11 @@ export function roadFromTags(tags: Tags, position: Position): Road | null {
     laws: lawsAround(position),
     isSignedInMph: roadSpeedUnit([position.lon, position.lat]) === 'mph',
   };
+  const forward = limitsGoing('forward', way);
+  const backward = differsByDirection(tags) ? limitsGoing('backward', way) : forward;
   return {
     roadClass,
-    forward: onlyDirection === 'backward' ? null : limitsGoing('forward', way),
-    backward: onlyDirection === 'forward' ? null : limitsGoing('backward', way),
+    forward: onlyDirection === 'backward' ? null : forward,
+    backward: onlyDirection === 'forward' ? null : backward,
   };
 }

@@ -15,6 +15,10 @@ export function oneWayDirection({ oneway, highway, junction }: Tags): Direction 
   return highway === 'motorway' || junction === 'roundabout' ? 'forward' : null;
 }
 
+export function differsByDirection(tags: Tags): boolean {
+  return Object.keys(tags).some((key) => /:(forward|backward)/.test(key));
+}
+
 export function hasKeyStarting(start: string, tags: Tags): boolean {
   return Object.keys(tags).some((key) => key.startsWith(start));
 }
@@ -25,7 +29,9 @@ export function valuesOf(
   { tags, direction }: { tags: Tags; direction: Direction },
   ending = '',
 ): string[] {
-  return [...keys, ...keys.map((key) => `${key}:${direction}`)]
+  // A way has few of the keys, and making up each of their forms is slow.
+  const used = keys.filter((key) => hasKeyStarting(key, tags));
+  return [...used, ...used.map((key) => `${key}:${direction}`)]
     .map((key) => tags[key + ending])
     .filter((value) => value !== undefined);
 }
