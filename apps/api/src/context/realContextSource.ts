@@ -1,5 +1,4 @@
 import type { Position, TrackPoint, VehicleType, Weather } from '@fleet/domain';
-import { sql } from 'kysely';
 import type { Db } from '../platform/db/database.ts';
 import type { RoadsAlong, TripContextSource } from '../platform/TripContextSource.ts';
 import { limitAt } from './limits/limitAt.ts';
@@ -33,11 +32,7 @@ async function roadsAlong(
 }
 
 async function weatherAt(db: Db, { t, lat, lon }: Position & { t: number }): Promise<Weather> {
-  const nearest = nearestWeather({
-    at: sql`${new Date(t)}::timestamptz`,
-    lat: sql`${lat}::float8`,
-    lon: sql`${lon}::float8`,
-  });
+  const nearest = nearestWeather({ at: new Date(t), lat, lon });
   const { weather } = await db.selectNoFrom(nearest.as('weather')).executeTakeFirstOrThrow();
   return weather ?? 'unknown';
 }
