@@ -80,9 +80,9 @@ function extendRoutes(
     let before = routes[0];
     let leastCost = Infinity;
     for (const route of routes) {
-      // No step costs less than nothing, so this route cannot win.
-      if (route.cost >= leastCost) continue;
-      const cost = route.cost + stepCost(route.place, place, stepM, network);
+      const costToBeat = leastCost - route.cost;
+      if (costToBeat <= 0) continue;
+      const cost = route.cost + stepCost(route.place, place, stepM, costToBeat, network);
       if (cost < leastCost) [before, leastCost] = [route, cost];
     }
     return { place, cost: leastCost + ownCost, before };
@@ -115,14 +115,17 @@ function placeCost({ edge, awayM, alignment }: Place, fix: Fix): number {
   return (awayM / fix.errorM) ** 2 / 2 + (1 - alignment) * CROSSWISE_COST + excess * MAX_SPEED_COST;
 }
 
+/** A way by road is not looked for once it would cost more than `costToBeat`. */
 function stepCost(
   from: Place | null,
   to: Place | null,
   stepM: number,
+  costToBeat: number,
   network: RoadNetwork,
 ): number {
   if (!from || !to) return from === to ? 0 : LEAVE_COST;
-  const detourM = Math.abs(metresByRoad(from, to, stepM + MAX_DETOUR_M, network) - stepM);
+  const withinM = stepM + Math.min(MAX_DETOUR_M, costToBeat / DETOUR_COST_PER_M);
+  const detourM = Math.abs(metresByRoad(from, to, withinM, network) - stepM);
   const turnCost = to.edge.to === from.edge.from ? TURN_ROUND_COST : 0;
   return Math.min(detourM * DETOUR_COST_PER_M + turnCost, JUMP_COST);
 }
