@@ -105,7 +105,7 @@ export const challenges = {
     winner: {
       safety: 'The best safety score wins',
       distraction: 'The best distraction score wins',
-      combined: 'The best mean of safety and distraction wins',
+      combined: 'The best average of safety and distraction wins',
       smooth: 'The highest share of distance with no harsh driving or speeding wins',
       unknown: 'Update the app to see which score wins',
     },
@@ -205,7 +205,7 @@ export const challenges = {
       title: { label: 'Title' },
       metric: {
         label: 'Metric',
-        hint: 'Combined is the mean of the two scores. Smooth distance is the share driven with no harsh driving or speeding.',
+        hint: 'Combined is the average of the two scores. Smooth distance is the share driven with no harsh driving or speeding.',
       },
       teams: {
         label: 'Who can join',

@@ -55,7 +55,7 @@ export const disputes = {
     waiting: 'The event counts until your dispute is accepted.',
     on_hold:
       'This trip is not counted, so nobody is asked to decide. If it counts again, your dispute waits again.',
-    accepted: 'The event no longer counts, and the trip has been rescored.',
+    accepted: 'The event no longer counts, and the trip has been scored again.',
     declined: 'The event was reviewed, and it still counts.',
     unknown: 'Update the app to see where your dispute stands.',
   },

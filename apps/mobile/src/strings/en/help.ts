@@ -2,7 +2,7 @@ export const help = {
   ask: {
     button: 'Ask a manager for help',
     title: 'Share this with your managers?',
-    what: 'They will see your name, the topic “{{topic}}” and its advice. From this week on, they will see each finished week’s two scores, smooth distance and rate of those events. From these they could spot you on a leaderboard, even if you hide your name.',
+    what: 'They will see your name and team, the topic “{{topic}}” and its advice. From this week on, they will see each finished week’s two scores, smooth distance and rate of those events. From these they could spot you on a leaderboard, even if you hide your name.',
     never:
       'They never see a trip, a place, your goal or an earlier week. You can stop at any time.',
     who: 'It goes to whoever manages you. Today that is: {{names}}.',
@@ -34,14 +34,14 @@ export const help = {
     smooth: '{{share}} smooth distance',
     rate: {
       km: '{{events}}: {{rate}} per 100\u00A0km',
-      miles: '{{events}}: {{rate}} per 100\u00A0mi',
+      miles: '{{events}}: {{rate}} per 100\u00A0miles',
     },
     events: {
       braking: 'Hard stops',
-      acceleration: 'Hard accelerations',
-      cornering: 'Sharp turns',
-      speeding: 'Speeding',
-      phone: 'Phone uses',
+      acceleration: 'Harsh accelerations',
+      cornering: 'Harsh turns',
+      speeding: 'Spells of speeding',
+      phone: 'Calls and spells of phone use',
       unknown: 'Events',
     },
   },

@@ -61,7 +61,7 @@ export const mileage = {
     reason: 'Reason',
     reasonHint: 'Your managers see this.',
     whoSees:
-      'Your managers get your name and, for each vehicle, its name, plate, distance, correction and reason. They get no trip, day or note.',
+      'Your managers get your name, e-mail address and employee number, and each vehicle’s name, plate, distance, correction and reason. They get no trip, day or note.',
     submit: 'Submit',
     submitTotal: 'Submit {{distance}}',
     question: 'Submit {{distance}} for {{month}}?',

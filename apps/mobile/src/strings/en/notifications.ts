@@ -33,7 +33,7 @@ export const notifications = {
   },
   storageLow: {
     title: 'Trips are waiting to be sent',
-    body: 'Go online soon. Recording pauses when the store is full.',
+    body: 'Go online soon. Recording pauses when storage is full.',
   },
   deletionUndone: {
     title: 'Your data has not been deleted',

@@ -13,7 +13,7 @@ export const permissions = {
     },
     notifications: {
       title: 'Notifications',
-      why: 'Tells you when a trip is scored, a challenge changes or detection stops. They wait until you have parked.',
+      why: 'Tells you when a trip is scored, a challenge changes or detection stops. None disturbs you while a trip is recorded.',
     },
     battery: {
       title: 'Battery, “Unrestricted”',

@@ -24,11 +24,11 @@ export const privacy = {
     },
     dispute: {
       title: 'If you dispute an event',
-      sees: 'Your managers see your name, your reason and that one event: its time, speed, force and limit. Never the route or the place. If no manager may decide, it goes to the administrators, or else to the operator of this service.',
+      sees: 'Your managers see your name, your reason and that one event: its type, time and measurements, such as speed and force. Never the route or the place. If no manager may decide, it goes to the administrators, or else to the operator of this service.',
     },
     mileage: {
       title: 'If you submit mileage',
-      sees: 'Your managers see who you are, and the month’s business total for each vehicle, with its plate and any correction. Never a trip or a day.',
+      sees: 'Your managers see your name, e-mail address and employee number, and the month’s business total for each vehicle, with its name, plate and any correction. Never a trip or a day.',
     },
     help: {
       title: 'If you ask for help',

@@ -11,7 +11,7 @@ export const profile = {
     autoDetectOn: 'Trips are recorded by themselves.',
     autoDetectOff: 'No trips are recorded.',
     notifications: 'Notifications',
-    notificationsHint: 'Scored trips, your week, challenges and reminders.',
+    notificationsHint: 'Scores, challenges, disputes, help and reminders.',
     notificationsBlocked: 'Your phone does not allow them yet. See Permissions.',
     noVehicle: 'None yet, so detection is off',
     permissions: 'Permissions',

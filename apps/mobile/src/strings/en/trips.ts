@@ -36,5 +36,5 @@ export const trips = {
     confirmLabel: 'Delete',
   },
   deletesCopies:
-    'If another of your phones recorded this drive, that copy is erased too. Times and distances are kept to recognise it. A much longer recording is kept with its route, and only stops counting this part.',
+    'If another of your phones recorded this drive, that copy is erased too. Times and distances are kept to recognise it. A much longer recording stays, without this part’s route or scores.',
 } as const;

@@ -25,7 +25,7 @@ export const coaching: Catalogue['coaching'] = {
     speeding: 'Vitesse',
     phone: 'Téléphone',
     none: 'Conduite sans faute',
-    unknown: 'Autre sujet',
+    unknown: 'Autre thème',
   },
   inContext: {
     day: '{{subject}} de jour',

@@ -29,7 +29,8 @@ export const health: Catalogue['health'] = {
     background_restricted: {
       title: 'Utilisation en arrière-plan',
       fine: 'Autorisée',
-      steps: 'Dans ses paramètres, ouvrez Batterie et autorisez l’utilisation en arrière-plan.',
+      steps:
+        'Dans les paramètres de l’application, ouvrez Batterie et autorisez l’utilisation en arrière-plan.',
     },
     battery_saver: {
       title: 'Économiseur de batterie',
@@ -46,7 +47,7 @@ export const health: Catalogue['health'] = {
       title: 'Hibernation',
       fine: 'Désactivée pour cette application',
       steps:
-        'Dans ses paramètres, désactivez l’option qui suspend l’application si elle est inutilisée. Elle se trouve parfois sous Autorisations.',
+        'Dans les paramètres de l’application, désactivez l’option qui la suspend si elle est inutilisée. Cette option se trouve parfois sous Autorisations.',
     },
     low_power_mode: {
       title: 'Mode économie d’énergie',
@@ -113,7 +114,7 @@ export const health: Catalogue['health'] = {
       not_kept: 'Non conservé\u00A0: trop court, non motorisé ou supprimé',
       on_foot: 'Vous avanciez au pas',
       no_drive: 'Aucune conduite détectée',
-      paused: 'En pause ou hors des heures de travail',
+      paused: 'En pause ou hors horaires de travail',
       no_fix: 'Pas de signal GPS',
       permission_missing: 'Une autorisation manquait',
       storage_full: 'Le stockage était plein',

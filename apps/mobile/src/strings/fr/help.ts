@@ -4,7 +4,7 @@ export const help: Catalogue['help'] = {
   ask: {
     button: 'Demander l’aide d’un responsable',
     title: 'Partager avec vos responsables\u00A0?',
-    what: 'Ils verront votre nom, le thème «\u00A0{{topic}}\u00A0» et son conseil. À partir de cette semaine, ils verront pour chaque semaine terminée vos deux notes, votre distance en souplesse et la fréquence de ces événements. Ils pourraient ainsi vous repérer dans un classement, même si vous masquez votre nom.',
+    what: 'Ils verront votre nom, votre équipe, le thème «\u00A0{{topic}}\u00A0» et son conseil. À partir de cette semaine, ils verront pour chaque semaine terminée vos deux notes, votre distance en souplesse et la fréquence de ces événements. Ils pourraient ainsi vous repérer dans un classement, même si vous masquez votre nom.',
     never:
       'Ils ne voient jamais un trajet, un lieu, votre objectif ni une semaine antérieure. Vous pouvez arrêter à tout moment.',
     who: 'La demande va à vos responsables, actuels ou futurs. Aujourd’hui\u00A0: {{names}}.',
@@ -32,19 +32,19 @@ export const help: Catalogue['help'] = {
     title: 'Semaines partagées',
     none: 'Aucune semaine n’est encore close.',
     footnote:
-      'Une semaine apparaît trois jours après sa fin, puis ne change plus. Il faut {{trips}} trajets pour chaque chiffre.',
+      'Une semaine apparaît trois jours après sa fin, puis ne change plus. Il faut {{trips}}\u00A0trajets pour chaque chiffre.',
     tooFew: 'Trop peu de trajets',
     smooth: '{{share}} de distance en souplesse',
     rate: {
       km: '{{events}}\u00A0: {{rate}} aux 100\u00A0km',
-      miles: '{{events}}\u00A0: {{rate}} aux 100\u00A0mi',
+      miles: '{{events}}\u00A0: {{rate}} aux 100\u00A0miles',
     },
     events: {
       braking: 'Freinages brusques',
       acceleration: 'Accélérations brusques',
       cornering: 'Virages brusques',
       speeding: 'Excès de vitesse',
-      phone: 'Usages du téléphone',
+      phone: 'Appels et utilisations du téléphone',
       unknown: 'Événements',
     },
   },

@@ -23,9 +23,9 @@ export const mileage: Catalogue['mileage'] = {
     '{{count}} trajets ne sont encore ni pro ni privés, et ne sont donc pas dans le total.',
   recording: 'Un trajet ou une tournée est en cours. Vous pourrez déclarer ensuite.',
   waiting_one:
-    '{{count}} trajet pro est en cours d’envoi ou d’analyse. Vous pourrez déclarer ensuite.',
+    '{{count}} trajet pro est en cours d’envoi ou de notation. Vous pourrez déclarer ensuite.',
   waiting_other:
-    '{{count}} trajets pro sont en cours d’envoi ou d’analyse. Vous pourrez déclarer ensuite.',
+    '{{count}} trajets pro sont en cours d’envoi ou de notation. Vous pourrez déclarer ensuite.',
   refused_one:
     '{{count}} trajet pro n’a pas pu être envoyé, et n’est pas dans le total. Réessayez dans Trajets, ou ajoutez-le en correction.',
   refused_other:
@@ -64,7 +64,7 @@ export const mileage: Catalogue['mileage'] = {
     reason: 'Motif',
     reasonHint: 'Vos responsables le voient.',
     whoSees:
-      'Vos responsables reçoivent votre nom et, pour chaque véhicule, son nom, sa plaque, la distance, la correction et son motif. Ils ne reçoivent ni trajet, ni jour, ni mémo.',
+      'Vos responsables reçoivent votre nom, votre adresse e-mail, votre matricule et, pour chaque véhicule, son nom, sa plaque, la distance, la correction et son motif. Ils ne reçoivent ni trajet, ni jour, ni mémo.',
     submit: 'Déclarer',
     submitTotal: 'Déclarer {{distance}}',
     question: '{{month}}\u00A0: déclarer {{distance}}\u00A0?',

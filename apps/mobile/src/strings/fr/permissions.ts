@@ -14,7 +14,7 @@ export const permissions: Catalogue['permissions'] = {
     },
     notifications: {
       title: 'Notifications',
-      why: 'Elles vous préviennent quand un trajet est noté, qu’un défi change ou que la détection s’arrête. Elles attendent la fin de votre trajet.',
+      why: 'Elles vous préviennent quand un trajet est noté, qu’un défi change ou que la détection s’arrête. Aucune ne vous dérange pendant un enregistrement.',
     },
     battery: {
       title: 'Batterie, «\u00A0Sans restriction\u00A0»',

@@ -29,11 +29,11 @@ export const privacy: Catalogue['privacy'] = {
     },
     dispute: {
       title: 'Si vous contestez un événement',
-      sees: 'Vos responsables voient votre nom, votre motif et ce seul événement\u00A0: heure, vitesse, force et limite. Jamais l’itinéraire ni le lieu. Si aucun responsable ne peut trancher, la contestation va aux administrateurs ou, à défaut, à l’exploitant du service.',
+      sees: 'Vos responsables voient votre nom, votre motif et ce seul événement\u00A0: type, heure et mesures, comme la vitesse et la force. Jamais l’itinéraire ni le lieu. Si aucun responsable ne peut trancher, la contestation va aux administrateurs ou, à défaut, à l’exploitant du service.',
     },
     mileage: {
       title: 'Si vous déclarez une distance professionnelle',
-      sees: 'Vos responsables voient votre identité et le total professionnel du mois pour chaque véhicule, avec sa plaque et toute correction. Jamais un trajet ni une journée.',
+      sees: 'Vos responsables voient votre nom, votre adresse e-mail, votre matricule et le total professionnel du mois pour chaque véhicule, avec son nom, sa plaque et toute correction. Jamais un trajet ni une journée.',
     },
     help: {
       title: 'Si vous demandez de l’aide',

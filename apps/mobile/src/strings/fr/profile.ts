@@ -13,7 +13,7 @@ export const profile: Catalogue['profile'] = {
     autoDetectOn: 'Les trajets s’enregistrent tout seuls.',
     autoDetectOff: 'Aucun trajet n’est enregistré.',
     notifications: 'Notifications',
-    notificationsHint: 'Trajets notés, bilan de la semaine, défis et rappels.',
+    notificationsHint: 'Notes, défis, contestations, aide et rappels.',
     notificationsBlocked: 'Votre téléphone ne les autorise pas encore. Voir Autorisations.',
     noVehicle: 'Aucun pour l’instant\u00A0: la détection est arrêtée',
     permissions: 'Autorisations',
@@ -65,7 +65,7 @@ export const profile: Catalogue['profile'] = {
       confirmLabel: 'Tout supprimer',
     },
     cancel: 'Annuler la demande',
-    onTheWeb: 'Supprimer sur le Web',
+    onTheWeb: 'Supprimer sur le web',
     waitingTitle: 'Suppression des données demandée',
     sending:
       'La détection est arrêtée. Dès que le serveur aura confirmé, la copie sur ce téléphone sera effacée et votre session fermée.',

@@ -39,7 +39,7 @@ export const signIn: Catalogue['signIn'] = {
   deletionUndone: {
     title: 'Vos données n’ont pas été supprimées',
     message:
-      'Votre session a pris fin avant le traitement de votre demande. Supprimez vos données sur le Web avec un code reçu par e-mail, ou demandez à votre entreprise de les effacer.',
+      'Votre session a pris fin avant le traitement de votre demande. Supprimez vos données sur le web avec un code reçu par e-mail, ou demandez à votre entreprise de les effacer.',
   },
   unavailable: {
     title: 'Impossible d’ouvrir vos données',

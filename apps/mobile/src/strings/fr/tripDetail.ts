@@ -167,7 +167,7 @@ export const tripDetail: Catalogue['tripDetail'] = {
       'Chaque note part de 10 et s’arrête à 0. Les points perdus sont répartis entre ses événements, par dixièmes et selon leur gravité. Un même événement coûte plus cher sur un trajet court.',
     subScores: 'Le détail donne la note qu’aurait eue le trajet avec un seul type d’événement.',
     rate: {
-      km: 'Points perdus pour 100\u00A0km',
+      km: 'Points perdus aux 100\u00A0km',
       miles: 'Points perdus pour 62\u00A0miles',
     },
     rateExplained:

@@ -38,5 +38,5 @@ export const trips: Catalogue['trips'] = {
     confirmLabel: 'Supprimer',
   },
   deletesCopies:
-    'Si un autre de vos téléphones a enregistré ce trajet, sa copie sera effacée aussi. Les heures et les distances sont gardées pour la reconnaître. Un enregistrement bien plus long sera conservé avec son itinéraire, et seule cette partie cessera de compter.',
+    'Si un autre de vos téléphones a enregistré ce trajet, sa copie sera effacée aussi. Les heures et les distances sont gardées pour la reconnaître. Un enregistrement bien plus long restera, sans l’itinéraire ni les notes de cette partie.',
 };
