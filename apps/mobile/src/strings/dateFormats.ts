@@ -12,6 +12,8 @@ interface DateSettings {
 
 export interface DateFormats {
   today: IsoDate;
+  /** The date on which an instant falls, in the phone's zone unless another is given. */
+  dateOf(instant: string, timeZone?: string): IsoDate;
   /** The time of day of an instant, in the given zone, which is named if the phone's clock differs. */
   time(instant: string, timeZone: string): string;
   timeRange(period: { startAt: string; endAt: string; timeZone: string }): string;
@@ -27,8 +29,8 @@ export interface DateFormats {
   week(weekStart: IsoDate): string;
   /** "Today", "Yesterday" or "Tuesday 5 Jan", with the year if it is another one. */
   day(date: IsoDate): string;
-  /** "tomorrow at 09:00" or "on Tuesday 5 Jan at 09:00", for the middle of a sentence. */
-  moment(epochMs: number, timeZone: string): string;
+  /** "tomorrow at 09:00" or "on Tuesday 5 Jan at 09:00", by the phone's clock. */
+  moment(epochMs: number): string;
   timeOfDay(minutesAfterMidnight: number): string;
   /** From 1 for Monday to 7 for Sunday. */
   weekday(day: number, length: 'long' | 'short'): string;
@@ -81,9 +83,9 @@ export function dateFormats(
     return range(unbroken(from), unbroken(to, yearIfOther(to)));
   }
 
-  function moment(epochMs: number, timeZone: string): string {
-    const date = localDate(epochMs, timeZone);
-    const at = { time: time(new Date(epochMs).toISOString(), timeZone) };
+  function moment(epochMs: number): string {
+    const date = localDate(epochMs, phoneZone);
+    const at = { time: time(new Date(epochMs).toISOString(), phoneZone) };
     if (date === yesterday) return t('formats.moment.yesterday', at);
     if (date === today) return t('formats.moment.today', at);
     if (date === addDays(today, 1)) return t('formats.moment.tomorrow', at);
@@ -93,6 +95,7 @@ export function dateFormats(
 
   return {
     today,
+    dateOf: (instant, timeZone = phoneZone) => localDate(Date.parse(instant), timeZone),
     time: (instant, timeZone) => withZone(time(instant, timeZone), instant, timeZone),
     moment,
     timeOfDay: (minutes) => time(new Date(minutes * MINUTE_MS).toISOString(), 'UTC'),

@@ -80,7 +80,14 @@ test.each([
   ['2027-01-01T23:30Z', 'tomorrow at 00:30'],
   ['2027-01-04T08:00Z', 'on Monday 4 Jan at 09:00'],
 ])('the moment %s reads in Paris as %s', (instant, text) => {
-  expect(dates().moment(Date.parse(instant), 'Europe/Paris')).toBe(text);
+  expect(dates({ phoneZone: 'Europe/Paris' }).moment(Date.parse(instant))).toBe(text);
+});
+
+test('an instant’s date is the phone’s, unless it has a zone of its own', () => {
+  const { dateOf } = dates({ phoneZone: 'Europe/Paris' });
+
+  expect(dateOf('2027-01-01T23:30Z')).toBe('2027-01-02');
+  expect(dateOf('2027-01-01T23:30Z', 'America/Toronto')).toBe('2027-01-01');
 });
 
 test('a time of day follows the phone’s 12-hour clock', () => {

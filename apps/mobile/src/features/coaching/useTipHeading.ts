@@ -1,9 +1,8 @@
-import { localDate, type CoachingFocus } from '@fleet/domain';
+import type { CoachingFocus } from '@fleet/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useTranslation } from 'react-i18next';
 import type { CoachingTip } from '../../replies';
-import { useRuntime } from '../../runtime/hooks';
 import { EVENT_ICONS } from '../../ui/icons';
 import { useFormat } from '../../ui/useFormat';
 import { tipTopic } from '../tipTopic';
@@ -24,10 +23,9 @@ export function useTipHeading({ focus, context, createdAt }: CoachingTip): {
 } {
   const { t } = useTranslation();
   const format = useFormat();
-  const { phone } = useRuntime().services;
   return {
     icon: focus ? FOCUS_ICONS[focus] : ThumbsUp,
     title: tipTopic(t, { focus, context }),
-    date: format.date(localDate(Date.parse(createdAt), phone.timeZone())),
+    date: format.date(format.dateOf(createdAt)),
   };
 }

@@ -1,11 +1,10 @@
-import { localDate } from '@fleet/domain';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeDisputes } from '../../data/queries';
 import type { Dispute } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
-import { ListCard } from '../../ui/Card';
+import { GrowingList } from '../../ui/GrowingList';
 import { ListRow } from '../../ui/ListRow';
 import { EventPin } from '../../ui/mapMarks';
 import { StackScreen } from '../../ui/screens/StackScreen';
@@ -36,11 +35,9 @@ function WaitingDisputes(): ReactNode {
   }
   return (
     <Section footnote={t('disputes.list.footnote')}>
-      <ListCard>
-        {disputes.map((dispute) => (
-          <WaitingDispute key={dispute.id} dispute={dispute} />
-        ))}
-      </ListCard>
+      <GrowingList items={disputes}>
+        {(dispute) => <WaitingDispute key={dispute.id} dispute={dispute} />}
+      </GrowingList>
     </Section>
   );
 }
@@ -49,9 +46,10 @@ function WaitingDisputes(): ReactNode {
 function WaitingDispute({ dispute }: { dispute: Dispute }): ReactNode {
   const { timeZone } = useProfile().company;
   const { t } = useTranslation();
+  const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const { driverName, reason, event } = dispute;
-  const day = useFormat().day(localDate(Date.parse(event.at), timeZone));
+  const day = format.day(format.dateOf(event.at, timeZone));
   const byline = `${driverName} · ${day}`;
   const quote = t('disputes.review.quoted', { reason: t(`disputes.reason.${reason}`) });
   return (

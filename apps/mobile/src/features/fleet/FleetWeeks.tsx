@@ -29,14 +29,14 @@ export function FleetWeeks({ weeks }: Pick<FleetAverages, 'weeks'>): ReactNode {
         />
         <ListCard>
           <FactRow
-            title={t('fleet.smooth.title')}
+            title={t('progress.figure.smoothShare')}
             detail={t('fleet.smooth.meaning')}
             value={week.smoothShare === null ? '—' : format.percent(week.smoothShare)}
           />
         </ListCard>
       </Column>
       <Section
-        title={t('fleet.trend', { weeks: weeks.length })}
+        title={t('stats.trend.latest', { weeks: weeks.length })}
         footnote={t('fleet.footnote', { drivers: FLEET_MIN_DRIVERS })}
       >
         <TrendChart weeks={weeks} pickedWeek={week.weekStart} onPick={setPickedWeek} />

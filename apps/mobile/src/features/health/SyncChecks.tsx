@@ -8,7 +8,6 @@ import { ListCard } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
-import { useMoment } from '../../ui/useMoment';
 import { CheckRow } from './CheckRow';
 import { observeSyncHealth, type SyncHealth } from './observeSyncHealth';
 
@@ -33,7 +32,7 @@ export function SyncChecks(): ReactNode {
 
 function LastTrip({ lastTripEndAt }: SyncHealth): ReactNode {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { moment } = useFormat();
   const detail = lastTripEndAt
     ? t('health.lastTrip.ended', { when: moment(Date.parse(lastTripEndAt)) })
     : t('health.lastTrip.none');
@@ -42,7 +41,7 @@ function LastTrip({ lastTripEndAt }: SyncHealth): ReactNode {
 
 function LastSync({ syncedAt }: SyncHealth): ReactNode {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { moment } = useFormat();
   const { sync } = useAccount();
   const { isOnline, hasFailed, needsUpdate } = useAppSelector((state) => state.sync);
   const isFailing = hasFailed || !isOnline;

@@ -7,8 +7,8 @@ import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
-import { useMoment } from '../../ui/useMoment';
 import { CheckRow } from './CheckRow';
 
 const SHOWN_AT_FIRST = 5;
@@ -54,7 +54,7 @@ export function WakeUpLog(): ReactNode {
 
 function WakeUpRow({ startAt, endAt, outcome, count }: WakeUpNote): ReactNode {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { moment } = useFormat();
   const isKept = useLocalQuery(observeIsKept, startAt, endAt);
   const result = outcome === 'recorded' && isKept === false ? 'not_kept' : outcome;
   return (

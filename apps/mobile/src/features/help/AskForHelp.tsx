@@ -9,8 +9,8 @@ import { Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import { tipTopic } from '../tipTopic';
-import { useManagerNames } from './helpWords';
 import { Notes } from './Notes';
+import { useManagerNames } from './useManagerNames';
 
 /** For the foot of a tip: the way to ask, and the notes from when the driver asked before. */
 export function AskForHelp({ tip }: { tip: CoachingTip }): ReactNode {

@@ -19,10 +19,10 @@ import { Section } from '../../ui/Section';
 import { EmptyState, LoadingState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import type { RouteProps } from '../routes';
 import { tipTopic } from '../tipTopic';
-import { useDateOf } from './helpWords';
 import { Notes } from './Notes';
 import { SharedWeeks } from './SharedWeeks';
 
@@ -88,7 +88,8 @@ function RequestWithForm({ request }: { request: HelpRequest }): ReactNode {
 
 function SharedTip({ request }: { request: HelpRequest }): ReactNode {
   const { t } = useTranslation();
-  const asked = t('help.request.asked', { date: useDateOf()(request.askedAt) });
+  const format = useFormat();
+  const asked = t('help.request.asked', { date: format.date(format.dateOf(request.askedAt)) });
   return (
     <Card>
       <Column accessible>

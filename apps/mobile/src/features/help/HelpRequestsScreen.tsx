@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { observeHelpRequests } from '../../data/helpRequests';
 import type { HelpRequest } from '../../replies';
 import { useAccount } from '../../runtime/hooks';
-import { ListCard } from '../../ui/Card';
+import { GrowingList } from '../../ui/GrowingList';
 import { ListRow } from '../../ui/ListRow';
 import { StackScreen } from '../../ui/screens/StackScreen';
 import { usePullToRefresh } from '../../ui/screens/usePullToRefresh';
@@ -51,16 +51,16 @@ function Group({ title, requests }: { title: string; requests: HelpRequest[] }):
   if (requests.length === 0) return null;
   return (
     <Section title={title}>
-      <ListCard>
-        {requests.map((request) => (
+      <GrowingList items={requests}>
+        {(request) => (
           <ListRow
             key={request.id}
             title={request.driverName}
             detail={[tipTopic(t, request), request.teamName].filter(Boolean).join(' · ')}
             onPress={() => navigation.navigate('HelpRequest', { requestId: request.id })}
           />
-        ))}
-      </ListCard>
+        )}
+      </GrowingList>
     </Section>
   );
 }

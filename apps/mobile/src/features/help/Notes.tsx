@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
-import { useDateOf } from './helpWords';
+import { useFormat } from '../../ui/useFormat';
 
 /** For the inside of a card. */
 export function Notes({ notes }: { notes: HelpNote[] }): ReactNode {
   const styles = useStyles();
-  const dateOf = useDateOf();
+  const format = useFormat();
   return notes.map(({ id, text, authorName, createdAt }) => (
     <Column key={id} accessible gap="xs" style={styles.note}>
       <Text>{text}</Text>
       <Text variant="caption" color="textSoft">
-        {`${authorName} · ${dateOf(createdAt)}`}
+        {`${authorName} · ${format.date(format.dateOf(createdAt))}`}
       </Text>
     </Column>
   ));

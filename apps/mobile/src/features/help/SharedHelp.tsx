@@ -15,9 +15,9 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { useLocalQuery } from '../../ui/useLocalQuery';
 import { tipTopic } from '../tipTopic';
-import { useManagerNames } from './helpWords';
 import { Notes } from './Notes';
 import { SharedWeeks } from './SharedWeeks';
+import { useManagerNames } from './useManagerNames';
 
 /** What the driver is sharing now, with the answers and the way to stop. */
 export function SharedHelp(): ReactNode {
@@ -34,13 +34,14 @@ function OpenRequest({ request }: { request: OwnHelpRequest }): ReactNode {
   const { edit } = useAccount();
   const [showsWeeks, setShowsWeeks] = useState(false);
   const { id: requestId, firstWeek, notes } = request;
+  const audience = useAudience(firstWeek);
   return (
     <Section title={t('help.own.title')}>
       <Card>
         <Column accessible gap="xs">
           <Text variant="headline">{tipTopic(t, request)}</Text>
           <Text variant="detail" color="textSoft">
-            {useAudience(firstWeek)}
+            {audience}
           </Text>
         </Column>
         <Notes notes={notes} />

@@ -1,4 +1,4 @@
-import { disputeStanding, localDate } from '@fleet/domain';
+import { disputeStanding } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +33,7 @@ export function OwnDisputeRow({ event }: { event: OwnDispute }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { type, at, dispute, tripId, tripStatus, timeZone } = event;
   const name = t(`driving.event.${type}`);
-  const day = format.day(localDate(Date.parse(at), timeZone));
+  const day = format.day(format.dateOf(at, timeZone));
   const standing = disputeStanding(dispute, { status: tripStatus });
   const outcome = t(`ownDisputes.standing.${standing}`);
 

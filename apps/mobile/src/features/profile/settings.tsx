@@ -44,7 +44,7 @@ export function RecordingSettings(): ReactNode {
           onPress={() => navigation.navigate('Vehicles')}
         />
         <ListRow
-          title={words.permissions}
+          title={t('permissions.title')}
           detail={words.permissionsHint}
           onPress={() => navigation.navigate('Permissions')}
         />

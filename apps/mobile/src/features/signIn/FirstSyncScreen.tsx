@@ -12,7 +12,11 @@ export function FirstSyncScreen(): ReactNode {
   return (
     <Screen>
       <AwaitingSync {...t('signIn.firstSync', { returnObjects: true })}>
-        <Button label={t('signIn.signOut')} variant="plain" onPress={() => session.signOut()} />
+        <Button
+          label={t('profile.signOut.button')}
+          variant="plain"
+          onPress={() => session.signOut()}
+        />
       </AwaitingSync>
     </Screen>
   );

@@ -9,9 +9,9 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { vehicleIcon } from '../../ui/icons';
 import { Column } from '../../ui/layout';
+import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { StackScreen } from '../../ui/screens/StackScreen';
 import { EmptyState } from '../../ui/states';
-import { LoadingScreen } from '../../ui/screens/LoadingScreen';
 import { useKeptVehicles } from './useKeptVehicles';
 import { VehicleCard } from './VehicleCard';
 

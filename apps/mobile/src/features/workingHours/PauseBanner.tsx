@@ -4,13 +4,13 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/Banner';
-import { useMoment } from '../../ui/useMoment';
+import { useFormat } from '../../ui/useFormat';
 import { useSetPaused } from './useSetPaused';
 
 export function PauseBanner({ pause, isStrip }: { pause: Pause; isStrip: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const moment = useMoment();
+  const { moment } = useFormat();
   const setPaused = useSetPaused();
 
   function fix(): void {

@@ -7,9 +7,7 @@ export const fleet = {
     'A week appears on the Thursday after it, and never changes. Each figure needs {{drivers}} drivers besides managers. Challenge entrants are counted apart from the rest.',
   ownWeeks: 'Weeks that include you as a driver are hidden from you.',
   emptyTitle: 'No averages yet',
-  trend: 'Last {{weeks}} weeks',
   smooth: {
-    title: 'Smooth distance',
     meaning: 'With no harsh driving or speeding',
     share: 'Smooth distance {{share}}',
   },

@@ -14,7 +14,6 @@ export const profile = {
     notificationsHint: 'Scores, challenges, disputes, help and reminders.',
     notificationsBlocked: 'Your phone does not allow them yet. See Permissions.',
     noVehicle: 'None yet, so detection is off',
-    permissions: 'Permissions',
     permissionsHint: 'Location, motion and notifications',
   },
   leaderboards: {

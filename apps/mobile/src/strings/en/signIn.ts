@@ -2,7 +2,6 @@ export const signIn = {
   pitch: 'Your phone notices each trip and scores it. Your manager never sees where you go.',
   button: 'Sign in',
   how: 'Use your work e-mail. We send you a code.',
-  signOut: 'Sign out',
   reasons: {
     access_reserved: {
       title: 'Access is reserved for registered fleets',

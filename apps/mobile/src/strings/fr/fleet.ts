@@ -9,9 +9,7 @@ export const fleet: Catalogue['fleet'] = {
     'Une semaine apparaît le jeudi suivant et ne change plus. Chaque chiffre demande {{drivers}}\u00A0conducteurs, hors responsables. Les inscrits à un défi sont comptés à part.',
   ownWeeks: 'Les semaines où vous comptiez parmi les conducteurs vous sont masquées.',
   emptyTitle: 'Pas encore de moyennes',
-  trend: '{{weeks}}\u00A0dernières semaines',
   smooth: {
-    title: 'Distance en souplesse',
     meaning: 'Sans manœuvre brusque ni excès de vitesse',
     share: 'Distance en souplesse\u00A0: {{share}}',
   },

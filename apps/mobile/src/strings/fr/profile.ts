@@ -16,7 +16,6 @@ export const profile: Catalogue['profile'] = {
     notificationsHint: 'Notes, défis, contestations, aide et rappels.',
     notificationsBlocked: 'Votre téléphone ne les autorise pas encore. Voir Autorisations.',
     noVehicle: 'Aucun pour l’instant\u00A0: la détection est arrêtée',
-    permissions: 'Autorisations',
     permissionsHint: 'Position, mouvements et notifications',
   },
   leaderboards: {

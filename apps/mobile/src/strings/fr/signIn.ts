@@ -5,7 +5,6 @@ export const signIn: Catalogue['signIn'] = {
     'Votre téléphone détecte et note chaque trajet. Votre responsable ne voit jamais où vous allez.',
   button: 'Se connecter',
   how: 'Utilisez votre e-mail professionnel. Nous vous enverrons un code.',
-  signOut: 'Se déconnecter',
   reasons: {
     access_reserved: {
       title: 'L’accès est réservé aux flottes inscrites',

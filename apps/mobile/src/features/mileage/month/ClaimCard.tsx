@@ -1,8 +1,7 @@
-import { localDate, type ClaimLine, type MileageClaim } from '@fleet/domain';
+import type { ClaimLine, MileageClaim } from '@fleet/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../runtime/hooks';
 import { Banner } from '../../../ui/Banner';
 import { ListCard } from '../../../ui/Card';
 import { FactRow } from '../../../ui/FactRow';
@@ -22,9 +21,8 @@ export function ClaimCard({
   const { t } = useTranslation();
   const format = useFormat();
   const { total } = useMileageWords();
-  const { phone } = useRuntime().services;
   const { lines, number, submittedAt } = claim;
-  const date = format.date(localDate(Date.parse(submittedAt), phone.timeZone()));
+  const date = format.date(format.dateOf(submittedAt));
   const hasChanged = vehicles.some(
     ({ vehicleId, recordedKm }) =>
       recordedKm !== (lines.find((line) => line.vehicleId === vehicleId)?.recordedKm ?? 0),

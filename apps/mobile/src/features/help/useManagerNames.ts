@@ -1,7 +1,5 @@
-import { localDate, MOST_NAMED_MANAGERS } from '@fleet/domain';
+import { MOST_NAMED_MANAGERS } from '@fleet/domain';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../runtime/hooks';
-import { useFormat } from '../../ui/useFormat';
 import { useProfile } from '../useProfile';
 
 /** Null for someone who has no manager. */
@@ -11,10 +9,4 @@ export function useManagerNames(): string | null {
   if (managerNames.length === 0) return null;
   const names = managerNames.join(', ');
   return managerNames.length < MOST_NAMED_MANAGERS ? names : t('help.ask.andMore', { names });
-}
-
-export function useDateOf(): (instant: string) => string {
-  const format = useFormat();
-  const { phone } = useRuntime().services;
-  return (instant) => format.date(localDate(Date.parse(instant), phone.timeZone()));
 }
