@@ -40,6 +40,13 @@ async function askForAllData(phone) {
   return dialogs;
 }
 
+async function leaveExport() {
+  await press('Back');
+  await waitFor(() =>
+    expect(screen.queryByText('All my data', { includeHiddenElements: true })).toBeNull(),
+  );
+}
+
 async function sharedFile({ outbox }) {
   await waitFor(() => expect(outbox.shared).toHaveLength(1));
   return outbox.shared[0];
@@ -137,6 +144,23 @@ describe('promise: a driver gets a trip log for mileage claims', () => {
     await waitFor(() => expect(alerts).toMatchObject([{ title: 'No trips in this period' }]));
     expect(phone.outbox.shared).toEqual([]);
   });
+
+  test('no share sheet opens once the driver has left the screen', async () => {
+    const phone = await aPhoneWithTrips({});
+    const slowNetwork = Promise.withResolvers();
+    await openExport(phone);
+    await press('All trips', 'radio');
+    const answered = jest.fn();
+    phone.network.meddle(/summaries/, (send) => slowNetwork.promise.then(send).finally(answered));
+    await press('Share trip log');
+
+    await leaveExport();
+    slowNetwork.resolve();
+    await waitFor(() => expect(answered).toHaveBeenCalled());
+    await phone.sync();
+
+    expect(phone.outbox.shared).toEqual([]);
+  });
 });
 
 describe('promise: a driver gets all that is held on them', () => {
@@ -191,10 +215,7 @@ describe('promise: a driver gets all that is held on them', () => {
     await askForAllData(phone);
     await waitFor(() => expect(phone.outbox.files.size).toBe(1));
 
-    await press('Back');
-    await waitFor(() =>
-      expect(screen.queryByText('All my data', { includeHiddenElements: true })).toBeNull(),
-    );
+    await leaveExport();
     slowNetwork.resolve();
 
     await waitFor(() => expect(phone.outbox.files.size).toBe(0));

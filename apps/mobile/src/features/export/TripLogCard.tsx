@@ -9,10 +9,11 @@ import { ChoiceChips } from '../../ui/ChoiceChips';
 import { Column } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useAction, type Action } from '../../ui/useAction';
+import type { Action } from '../../ui/useAction';
 import { useAlert } from '../../ui/useAlert';
 import { useConfirm } from '../../ui/useConfirm';
 import { useFormat } from '../../ui/useFormat';
+import { useExport } from './useExport';
 
 const PERIODS = ['thisMonth', 'lastMonth', 'all'] as const;
 type Period = (typeof PERIODS)[number];
@@ -43,19 +44,19 @@ export function TripLogCard(): ReactNode {
 function useShareTripLog(month: string | undefined): Action<[]> {
   const { t } = useTranslation();
   const words = t('dataExport.tripLog', { returnObjects: true });
-  const { sync, dataExports } = useAccount();
+  const { dataExports } = useAccount();
   const { store } = useRuntime();
   const alert = useAlert();
   const confirm = useConfirm();
 
-  return useAction(async () => {
-    await sync();
+  return useExport(async (signal) => {
     const mayBeIncomplete = store.getState().sync.hasFailed;
     if (mayBeIncomplete && !(await confirm({ ...words.notSynced, isDestructive: false }))) return;
 
     const log = mayBeIncomplete
       ? await dataExports.readPhonesTripLog(month)
       : await dataExports.readTripLog(month);
+    if (signal.aborted) return;
     if (log.tripCount === 0) alert(words.empty);
     else await dataExports.shareTripLog(log, month);
   });
