@@ -41,6 +41,11 @@ function toNineDecimals(reply) {
   );
 }
 
+/** A tip is stored as figures and worded when it is read, by today's name for its event. */
+function inTodaysWords(reply) {
+  return JSON.parse(JSON.stringify(reply).replaceAll('harsh brakes', 'hard stops'));
+}
+
 /** Closes the stored weeks. They keep no contexts, and recording health is no longer a count. */
 async function expectClosedAs({ weeks, eventTypes }) {
   await backend.finishJobs();
@@ -64,7 +69,9 @@ describe('reading what the first release stored', () => {
   const lasting = answers.replies.filter(({ path }) => path !== '/fleet/averages');
 
   test.each(lasting)('$who gets every value of $path', async ({ who, path, body }) => {
-    expect(await backend.as(people[who]).read(path)).toMatchObject(toNineDecimals(body));
+    expect(await backend.as(people[who]).read(path)).toMatchObject(
+      toNineDecimals(inTodaysWords(body)),
+    );
   });
 
   test('the back office lists every row', async () => {

@@ -7,5 +7,5 @@ export function tipTopic(
   { focus, context }: Pick<CoachingTip, 'focus' | 'context'>,
 ): string {
   const subject = t(`coaching.focus.${focus ?? 'none'}`);
-  return context ? t(`coaching.inContext.${context}`, { subject }) : subject;
+  return context ? `${subject} ${t(`coaching.inContext.${context}`)}` : subject;
 }

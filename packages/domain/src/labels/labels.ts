@@ -6,13 +6,17 @@ import type { DisputeReason } from '../trips/eventDispute.ts';
 
 interface Labels {
   events: Record<EventType, string>;
+  /** After a figure: "3 hard stops". */
+  countedEvents: Record<EventType, { one: string; many: string }>;
   intensities: Record<Intensity, string>;
   contexts: Record<TripContext, string>;
+  /** Within a sentence: "in the rain". */
+  inContexts: Record<TripContext, string>;
   disputeReasons: Record<DisputeReason, string>;
   tracePanels: Record<TracePanel['name'], string>;
 }
 
-/** What a driver in the app and a manager on the web must call by the same name. */
+/** What the app, the server's tips and the managers' pages must call by the same name. */
 export const LABELS: Record<Language, Labels> = {
   en: {
     events: {
@@ -22,6 +26,14 @@ export const LABELS: Record<Language, Labels> = {
       speeding: 'Speeding',
       phone_handling: 'Phone handling',
       call: 'Call',
+    },
+    countedEvents: {
+      harsh_brake: { one: 'hard stop', many: 'hard stops' },
+      harsh_accel: { one: 'harsh acceleration', many: 'harsh accelerations' },
+      harsh_turn: { one: 'harsh turn', many: 'harsh turns' },
+      speeding: { one: 'spell of speeding', many: 'spells of speeding' },
+      phone_handling: { one: 'spell of phone use', many: 'spells of phone use' },
+      call: { one: 'call on the move', many: 'calls on the move' },
     },
     intensities: { low: 'Low', medium: 'Medium', high: 'High' },
     contexts: {
@@ -33,8 +45,20 @@ export const LABELS: Record<Language, Labels> = {
       rain: 'Rain',
       snow: 'Snow',
       fog: 'Fog',
-      fluid: 'Fluid traffic',
+      fluid: 'Light traffic',
       dense: 'Dense traffic',
+    },
+    inContexts: {
+      day: 'by day',
+      night: 'at night',
+      weekday: 'on weekdays',
+      weekend: 'at weekends',
+      clear: 'in clear weather',
+      rain: 'in the rain',
+      snow: 'in snow',
+      fog: 'in fog',
+      fluid: 'in light traffic',
+      dense: 'in dense traffic',
     },
     disputeReasons: {
       avoided_hazard: 'I avoided a hazard',
@@ -59,6 +83,14 @@ export const LABELS: Record<Language, Labels> = {
       phone_handling: 'Usage du téléphone',
       call: 'Appel',
     },
+    countedEvents: {
+      harsh_brake: { one: 'freinage brusque', many: 'freinages brusques' },
+      harsh_accel: { one: 'accélération brusque', many: 'accélérations brusques' },
+      harsh_turn: { one: 'virage brusque', many: 'virages brusques' },
+      speeding: { one: 'excès de vitesse', many: 'excès de vitesse' },
+      phone_handling: { one: 'utilisation du téléphone', many: 'utilisations du téléphone' },
+      call: { one: 'appel au volant', many: 'appels au volant' },
+    },
     intensities: { low: 'Faible', medium: 'Moyenne', high: 'Forte' },
     contexts: {
       day: 'Jour',
@@ -71,6 +103,18 @@ export const LABELS: Record<Language, Labels> = {
       fog: 'Brouillard',
       fluid: 'Trafic fluide',
       dense: 'Trafic dense',
+    },
+    inContexts: {
+      day: 'de jour',
+      night: 'de nuit',
+      weekday: 'en semaine',
+      weekend: 'le week-end',
+      clear: 'par temps clair',
+      rain: 'sous la pluie',
+      snow: 'par temps de neige',
+      fog: 'dans le brouillard',
+      fluid: 'en trafic fluide',
+      dense: 'en trafic dense',
     },
     disputeReasons: {
       avoided_hazard: 'J’ai évité un danger',

@@ -34,9 +34,9 @@ test('the first tip comes with the fifth scored trip', async () => {
 
 test.each([
   ['locale=fr-CA&region=CA', /freinages brusques sur 100\skm/],
-  ['locale=en-US&region=US', /harsh brakes in 62\smiles/],
+  ['locale=en-US&region=US', /hard stops in 62\smiles/],
   ['locale=de-DE&region=DE', /\d\.\d per 100\skm/],
-  ['locale=not_a_tag&region=nowhere', /harsh brakes in 100\skm/],
+  ['locale=not_a_tag&region=nowhere', /hard stops in 100\skm/],
 ])('a tip that is read with %s is worded for it', async (query, words) => {
   const { phone } = await aDriverWithTrips(5);
 

@@ -25,13 +25,13 @@ function everyText(style) {
 
 test('a tip gives the figures of the driver, then its advice', () => {
   expect(textOf(WORST_IN_RAIN)).toBe(
-    'In the last four weeks you had 6 harsh brakes in 300 km, or 2.0 per 100 km. ' +
+    'In the last four weeks you had 6 hard stops in 300 km, or 2.0 per 100 km. ' +
       `The rate was highest in the rain: 5.3 per 100 km.\n\n${enAdvice.inContext.braking.rain}`,
   );
 });
 
 test('one event is named in the singular', () => {
-  expect(textOf(aReview({ overall: aRate(1, 0.3) }))).toContain('1 harsh brake in');
+  expect(textOf(aReview({ overall: aRate(1, 0.3) }))).toContain('1 hard stop in');
 });
 
 test('a tiny rate is not called zero', () => {

@@ -1,4 +1,3 @@
-import { localDate } from '@fleet/domain';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactNode } from 'react';
@@ -24,14 +23,12 @@ export function TipEvents({ type, tipAt }: { type: EventType; tipAt: string }): 
   const { atPlace, examples } = useMemo(() => eventsBehind(type, trips ?? []), [type, trips]);
   if (atPlace.length + examples.length === 0) return null;
 
-  const dayOf = ({ at, timeZone }: OwnEvent): string =>
-    format.shortDate(localDate(Date.parse(at), timeZone));
   const open = ({ tripId, id }: OwnEvent): void =>
     navigation.navigate('TripDetail', { tripId, eventId: id });
   const showOnMap = ({ tripId, id }: OwnEvent): void =>
     navigation.navigate('TripMap', { tripId, eventIds: [id] });
   return (
-    <Section title={t('coaching.events.title')}>
+    <Section title={t('coaching.events.title', { events: t(`progress.eventNames.${type}`) })}>
       <ListCard testID="tip-events">
         {atPlace.length > 0 && (
           <ListRow
@@ -45,9 +42,8 @@ export function TipEvents({ type, tipAt }: { type: EventType; tipAt: string }): 
           <ListRow
             key={event.id}
             leading={<IconDisc icon={EVENT_ICONS[type]} tone="neutral" size={32} />}
-            title={t(`driving.event.${type}`)}
+            title={format.day(format.dateOf(event.at, event.timeZone))}
             detail={[
-              dayOf(event),
               format.time(event.at, event.timeZone),
               t(`driving.intensity.${event.intensity}`),
             ].join(' · ')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/useFormat';
 
 interface GoalWords extends GoalStanding {
-  /** "At most 6 hard stops for each 100 km". */
+  /** "At most 6 hard stops per 100 km". */
   aim: string;
   /** "3 hard stops in 75.0 km". */
   tally: string;

@@ -1,3 +1,5 @@
+import { LABELS } from '@fleet/domain';
+
 export const coaching = {
   empty: {
     title: 'Coaching starts after {{trips}} trips.',
@@ -24,23 +26,12 @@ export const coaching = {
     none: 'Clean driving',
     unknown: 'Other topic',
   },
-  inContext: {
-    day: '{{subject}} by day',
-    night: '{{subject}} at night',
-    weekday: '{{subject}} on weekdays',
-    weekend: '{{subject}} at weekends',
-    clear: '{{subject}} in clear weather',
-    rain: '{{subject}} in the rain',
-    snow: '{{subject}} in snow',
-    fog: '{{subject}} in fog',
-    fluid: '{{subject}} in fluid traffic',
-    dense: '{{subject}} in dense traffic',
-  },
+  inContext: LABELS.en.inContexts,
   goal: {
     title: 'This week’s goal',
     atMost: {
-      km: 'At most {{events}} for each 100\u00A0km',
-      miles: 'At most {{events}} for each 100\u00A0miles',
+      km: 'At most {{events}} per 100\u00A0km',
+      miles: 'At most {{events}} per 100\u00A0miles',
     },
     none: 'Another week with no events',
     rate: 'You are at {{rate}}',
@@ -58,7 +49,7 @@ export const coaching = {
     result: '{{aim}}: you had {{result}}.',
   },
   events: {
-    title: 'In your own trips',
+    title: '{{events}} in your trips',
     samePlace: '{{times}} times at the same place',
     seePlace: 'See where, and be ready for it next time',
   },

@@ -1,3 +1,6 @@
+import { LABELS } from '@fleet/domain';
+import { asPlurals } from '../asPlurals';
+
 export const progress = {
   figure: {
     safetyScore: 'Safety',
@@ -12,20 +15,10 @@ export const progress = {
     speeding: 'Spells of speeding',
     phone_handling: 'Spells of phone use',
     call: 'Calls',
+    unknown: 'Events',
   },
   events: {
-    harsh_brake_one: '{{figure}} hard stop',
-    harsh_brake_other: '{{figure}} hard stops',
-    harsh_accel_one: '{{figure}} harsh acceleration',
-    harsh_accel_other: '{{figure}} harsh accelerations',
-    harsh_turn_one: '{{figure}} harsh turn',
-    harsh_turn_other: '{{figure}} harsh turns',
-    speeding_one: '{{figure}} spell of speeding',
-    speeding_other: '{{figure}} spells of speeding',
-    phone_handling_one: '{{figure}} spell of phone use',
-    phone_handling_other: '{{figure}} spells of phone use',
-    call_one: '{{figure}} call',
-    call_other: '{{figure}} calls',
+    ...asPlurals(LABELS.en.countedEvents),
     any_one: '{{figure}} event',
     any_other: '{{figure}} events',
   },

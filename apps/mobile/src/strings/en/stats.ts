@@ -29,7 +29,7 @@ export const stats = {
   },
   changes: {
     title: 'What changed',
-    events: { km: 'Events for each 100\u00A0km', miles: 'Events for each 100\u00A0miles' },
+    events: { km: 'Events per 100\u00A0km', miles: 'Events per 100\u00A0miles' },
   },
   trend: {
     latest: 'Last {{weeks}} weeks',

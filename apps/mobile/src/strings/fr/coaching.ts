@@ -1,3 +1,4 @@
+import { LABELS } from '@fleet/domain';
 import type { Catalogue } from '../Catalogue';
 
 export const coaching: Catalogue['coaching'] = {
@@ -27,18 +28,7 @@ export const coaching: Catalogue['coaching'] = {
     none: 'Conduite sans faute',
     unknown: 'Autre thème',
   },
-  inContext: {
-    day: '{{subject}} de jour',
-    night: '{{subject}} de nuit',
-    weekday: '{{subject}} en semaine',
-    weekend: '{{subject}} le week-end',
-    clear: '{{subject}} par temps clair',
-    rain: '{{subject}} sous la pluie',
-    snow: '{{subject}} par temps de neige',
-    fog: '{{subject}} dans le brouillard',
-    fluid: '{{subject}} en trafic fluide',
-    dense: '{{subject}} en trafic dense',
-  },
+  inContext: LABELS.fr.inContexts,
   goal: {
     title: 'Objectif de la semaine',
     atMost: {
@@ -61,7 +51,7 @@ export const coaching: Catalogue['coaching'] = {
     result: '{{aim}}. Votre résultat\u00A0: {{result}}.',
   },
   events: {
-    title: 'Dans vos trajets',
+    title: '{{events}} dans vos trajets',
     samePlace: '{{times}}\u00A0fois au même endroit',
     seePlace: 'Repérez-le pour mieux l’anticiper',
   },

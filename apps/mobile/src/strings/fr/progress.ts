@@ -1,3 +1,5 @@
+import { LABELS } from '@fleet/domain';
+import { asPlurals } from '../asPlurals';
 import type { Catalogue } from '../Catalogue';
 
 export const progress: Catalogue['progress'] = {
@@ -14,20 +16,10 @@ export const progress: Catalogue['progress'] = {
     speeding: 'Excès de vitesse',
     phone_handling: 'Utilisations du téléphone',
     call: 'Appels',
+    unknown: 'Événements',
   },
   events: {
-    harsh_brake_one: '{{figure}}\u00A0freinage brusque',
-    harsh_brake_other: '{{figure}}\u00A0freinages brusques',
-    harsh_accel_one: '{{figure}} accélération brusque',
-    harsh_accel_other: '{{figure}} accélérations brusques',
-    harsh_turn_one: '{{figure}}\u00A0virage brusque',
-    harsh_turn_other: '{{figure}}\u00A0virages brusques',
-    speeding_one: '{{figure}}\u00A0excès de vitesse',
-    speeding_other: '{{figure}}\u00A0excès de vitesse',
-    phone_handling_one: '{{figure}}\u00A0utilisation du téléphone',
-    phone_handling_other: '{{figure}}\u00A0utilisations du téléphone',
-    call_one: '{{figure}}\u00A0appel',
-    call_other: '{{figure}}\u00A0appels',
+    ...asPlurals(LABELS.fr.countedEvents),
     any_one: '{{figure}}\u00A0événement',
     any_other: '{{figure}}\u00A0événements',
   },

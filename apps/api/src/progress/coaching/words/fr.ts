@@ -1,28 +1,11 @@
+import { LABELS } from '@fleet/domain';
 import { frAdvice } from './frAdvice.ts';
 import type { TipWords } from './TipWords.ts';
 
 export const fr: TipWords = {
   units: { km: 'km', miles: 'miles' },
-  events: {
-    harsh_brake: { one: 'freinage brusque', many: 'freinages brusques' },
-    harsh_accel: { one: 'accélération brusque', many: 'accélérations brusques' },
-    harsh_turn: { one: 'virage brusque', many: 'virages brusques' },
-    speeding: { one: 'excès de vitesse', many: 'excès de vitesse' },
-    phone_handling: { one: 'utilisation du téléphone', many: 'utilisations du téléphone' },
-    call: { one: 'appel au volant', many: 'appels au volant' },
-  },
-  contexts: {
-    day: 'de jour',
-    night: 'de nuit',
-    weekday: 'en semaine',
-    weekend: 'le week-end',
-    clear: 'par temps clair',
-    rain: 'sous la pluie',
-    snow: 'par temps de neige',
-    fog: 'dans le brouillard',
-    fluid: 'en trafic fluide',
-    dense: 'en trafic dense',
-  },
+  events: LABELS.fr.countedEvents,
+  contexts: LABELS.fr.inContexts,
   under: (figure) => `moins de ${figure}`,
   rate: (figure, distance) => `${figure} aux ${distance}`,
   praise: (distance, trips) =>
