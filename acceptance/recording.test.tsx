@@ -28,7 +28,7 @@ test('acceptance 3: a 15-minute drive gives one trip, pending upload and then sc
 
   await replay(acceptance3);
 
-  await screen.findByRole('button', { name: /Waiting to upload/ });
+  await screen.findByRole('button', { name: /Waiting to be sent/ });
   expect(await phone.tripStatuses()).toEqual(['pending_upload']);
 
   slowNetwork.resolve();

@@ -225,7 +225,7 @@ test('an open trip gets its map as soon as it is scored', async () => {
   await goOffline(phone);
   await phone.drive(aShortDrive());
   await openNewestTrip();
-  await screen.findByText('Waiting to upload');
+  await screen.findByText('Waiting to be sent');
 
   await phone.goOnline();
 

@@ -19,7 +19,10 @@ export function FailedTripBanner({ tripId, isStrip }: Props): ReactNode {
       icon={CircleAlert}
       tone="poor"
       message={t('trips.failed')}
-      action={{ label: t('trips.retry'), onPress: () => edit.run({ type: 'retryTrip', tripId }) }}
+      action={{
+        label: t('common.tryAgain'),
+        onPress: () => edit.run({ type: 'retryTrip', tripId }),
+      }}
     />
   );
 }

@@ -159,10 +159,10 @@ test('a failed trip can be retried', async () => {
   const { phone } = await showHome();
   const stopRefusing = phone.network.meddle(/chunks/, refusal);
   await phone.drive(aShortDrive());
-  await screen.findByText('Scoring this trip failed.');
+  await screen.findByText('This trip could not be sent or scored.');
   stopRefusing();
 
-  await press('Retry');
+  await press('Try again');
   await phone.settle();
 
   expect(await screen.findByRole('button', { name: /Safety 10\.0/ })).toBeOnTheScreen();

@@ -7,7 +7,7 @@ export const trips = {
   olderNotHere: 'Older trips are not on this phone',
   status: {
     recording: 'Recording this trip',
-    pending_upload: 'Waiting to upload',
+    pending_upload: 'Waiting to be sent',
     analysing: 'Being scored',
     rescoring: 'Being scored again',
     scored: 'Scored',
@@ -25,8 +25,7 @@ export const trips = {
   smooth: '{{share}} smooth',
   synced: 'Synced',
   notSynced: 'Not synced yet',
-  failed: 'Scoring this trip failed.',
-  retry: 'Retry',
+  failed: 'This trip could not be sent or scored.',
   delete: 'Delete trip',
   swipeToDelete: 'Delete',
   confirmDelete: {

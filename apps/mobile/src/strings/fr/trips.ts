@@ -27,8 +27,7 @@ export const trips: Catalogue['trips'] = {
   smooth: '{{share}} souple',
   synced: 'Synchronisé',
   notSynced: 'Pas encore synchronisé',
-  failed: 'Ce trajet n’a pas pu être noté.',
-  retry: 'Réessayer',
+  failed: 'Ce trajet n’a pas pu être envoyé ou noté.',
   delete: 'Supprimer le trajet',
   swipeToDelete: 'Supprimer',
   confirmDelete: {
