@@ -47,9 +47,10 @@ interface Route {
  * the whole trip by the Viterbi algorithm, from distance, heading, speed and how the roads join.
  */
 export function matchRoute(fixes: Fix[], network: RoadNetwork): (Place | null)[] {
-  const edgesByFix = searchByStretch(fixes, (stretch) =>
-    network.edgesNear(pointsOf(stretch), Math.max(...stretch.map(searchRadiusM))),
-  );
+  const edgesByFix = searchByStretch(fixes, (stretch) => {
+    const radiusM = stretch.reduce((widestM, fix) => Math.max(widestM, searchRadiusM(fix)), 0);
+    return network.edgesNear(pointsOf(stretch), radiusM);
+  });
   let routes: Route[] = [];
   fixes.forEach((fix, index) => {
     const stepM = index === 0 ? Infinity : gridDistanceM(fixes[index - 1].point, fix.point);
@@ -103,8 +104,9 @@ function extendRoutes(
 function cheapestFirst(routes: Route[]): Route[] {
   const cheapest = routes.reduce((least, route) => (route.cost < least.cost ? route : least));
   const kept = [cheapest];
-  for (const route of routes)
+  for (const route of routes) {
     if (route !== cheapest && route.cost < cheapest.cost + JUMP_COST) kept.push(route);
+  }
   return kept;
 }
 

@@ -9,8 +9,8 @@ import {
   type GridBox,
   type GridPoint,
 } from './grid.ts';
-import type { Edge, LineSegment, RoadTile } from './RoadTile.ts';
 import type { PieceIndex, Segment } from './PieceIndex.ts';
+import type { Edge, LineSegment, RoadTile } from './RoadTile.ts';
 import { MAX_SEGMENT_M } from './tileFormat.ts';
 
 interface Arrival {
@@ -55,7 +55,7 @@ export class RoadNetwork {
   /** The length of the shortest way by road, found by A*. Infinity if it is over `withinM`. */
   metresBetween(start: GridPoint, goal: GridPoint, withinM: number): number {
     if (isSamePoint(start, goal)) return 0;
-    if (withinM < 0 || gridDistanceM(start, goal) > withinM) return Infinity;
+    if (gridDistanceM(start, goal) > withinM) return Infinity;
 
     const driven = new Set<Edge>();
     const queue = new FlatQueue<Arrival>();
