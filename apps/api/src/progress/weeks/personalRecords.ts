@@ -20,6 +20,7 @@ export async function readRecords(db: Db, userId: string): Promise<PersonalRecor
 
 /** Goes on from the records of the week before, so a new trip reads only its own week. */
 export async function recountRecords(trx: Db, userId: string, fromWeek: IsoDate): Promise<void> {
+  // One statement drops the outdated weeks and reads the last that stays.
   const dropping = trx.with('dropped', (db) =>
     db
       .deleteFrom('personalRecords')

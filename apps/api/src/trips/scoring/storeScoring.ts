@@ -46,7 +46,8 @@ export function storeScoring(
     if (scoring.isAllDriven !== trip.isAllDriven) return queueScoring(trx, key);
 
     // Only another recording or a ride can change what a trip counts for, and most have neither.
-    if (trip.isOnlyRecording && !trip.isCopy && scoring.foundTransit === trip.foundTransit) {
+    const standsAlone = trip.isOnlyRecording && !trip.isCopy;
+    if (standsAlone && scoring.foundTransit === trip.foundTransit) {
       await storeResults(trx, trip, scoring);
       return recountTrips(trx, [trip], now);
     }
