@@ -63,6 +63,7 @@ describe('on days of random driving and random faults', () => {
     { kind: 'damageJournal', how: 'cut', bytesFromEnd: 500 },
   );
   const passingFault = fc.constantFrom(
+    ['suspend', 'resume'],
     ['fillDisk', 'freeDisk'],
     ['lockKey', 'unlockKey'],
     ['refuseWakeUps', 'allowWakeUps'],
@@ -101,6 +102,12 @@ describe('on days of random driving and random faults', () => {
     });
 
     swift.forEach((outcome, day) => expect(told(outcome), `day ${day}`).toEqual(told(kotlin[day])));
+  });
+
+  test('both cores run their sensors at the same times', () => {
+    const periods = ({ gpsOn, watching }) => ({ gpsOn, watching });
+
+    expect(swift.map(periods)).toEqual(kotlin.map(periods));
   });
 
   test('every trip that starts has all its chunks, in order, and ends', () => {

@@ -4,6 +4,7 @@ import { park, parkedPhone, setOff } from '../scenarios/language/phrases.ts';
 import { START } from '../scenarios/language/scenario.ts';
 import {
   drive,
+  happen,
   look,
   stand,
   startDetection,
@@ -36,6 +37,14 @@ describe.each(CORES)('$name, with its fence where the phone no longer is', (core
     const tunnel = drive({ kmh: 60, minutes: 11, gps: 'missing' });
 
     expect(runSteps(core, [...watched, ...setOff, tunnel, ...driveHome]).tripsKm).toHaveLength(2);
+  });
+
+  test('records the rest of a drive in which the system suspended the app', () => {
+    const asleep = [happen('suspend'), drive({ kmh: 60, minutes: 20 }), happen('resume')];
+
+    expect(runSteps(core, [...watched, ...setOff, ...asleep, ...driveHome]).tripsKm).toHaveLength(
+      2,
+    );
   });
 
   test('probes ever less often in a cellar', () => {

@@ -4,6 +4,7 @@ import { ROAD_START, timeline } from '../scenarios/language/timeline.ts';
 import { collect, startDetection, wait } from '../scenarios/language/verbs.ts';
 import { collectedRecordings } from '../simulator/collectedRecordings.ts';
 import { kotlinCore, swiftCore } from '../simulator/cores.ts';
+import { sensorPeriods } from '../simulator/sensorPeriods.ts';
 import { simulate } from '../simulator/simulate.ts';
 
 export const CORES = [kotlinCore, swiftCore];
@@ -38,6 +39,7 @@ function outcomeOf(reports) {
     })),
     errors: ofKind('error').map(({ message }) => message),
     rejections: ofKind('rejected').map(({ message }) => message),
+    ...sensorPeriods(reports),
     recordings,
     tripsKm: tripsInRecordings(recordings).map((trip) => toTenth(trip.distanceKm)),
   };

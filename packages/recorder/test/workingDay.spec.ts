@@ -3,8 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { parkedPhone } from '../scenarios/language/phrases.ts';
 import { START } from '../scenarios/language/scenario.ts';
 import { activity, drive, stand, wakeLateBy } from '../scenarios/language/verbs.ts';
-import { collectedRecordings, sensorPeriods, simulate } from '../simulator/index.ts';
-import { CORES, inputsOf } from './runSteps.ts';
+import { CORES, inputsOf, runAll } from './runSteps.ts';
 
 const DROPS = 20;
 const KMH = 30;
@@ -18,13 +17,12 @@ const onFoot = (minutes) => [
 
 function run(core, wakeDelaySec, steps) {
   const inputs = inputsOf([...parkedPhone, wakeLateBy({ seconds: wakeDelaySec }), ...steps]);
-  const [reports] = simulate(core, [
+  const [{ recordings, gpsOn }] = runAll(core, [
     { inputs: inputs.filter(({ input }) => input.kind !== 'accel') },
   ]);
-  const trips = tripsInRecordings(collectedRecordings(reports));
   return {
-    km: trips.reduce((sum, trip) => sum + trip.distanceKm, 0),
-    gpsMs: totalMs(sensorPeriods(reports).gpsOn.filter(({ startAt }) => startAt > START)),
+    km: tripsInRecordings(recordings).reduce((sum, trip) => sum + trip.distanceKm, 0),
+    gpsMs: totalMs(gpsOn.filter(({ startAt }) => startAt > START)),
   };
 }
 

@@ -20,6 +20,8 @@ export type Happening =
   | 'check'
   | 'kill'
   | 'reboot'
+  | 'suspend'
+  | 'resume'
   | 'launch'
   | 'revokePermission'
   | 'grantPermission'
