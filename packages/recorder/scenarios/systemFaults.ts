@@ -20,6 +20,22 @@ export const systemFaults: Scenario[] = [
     tripsKm: [11],
   },
   {
+    name: 'the check that resumes a trip comes as soon on a phone that refuses wake-ups',
+    steps: [
+      happen('reboot'),
+      happen('refuseWakeUps'),
+      happen('launch'),
+      wait({ minutes: 70 }),
+      happen('startRecording'),
+      drive({ kmh: 60, minutes: 5 }),
+      happen('kill'),
+      drive({ kmh: 60, minutes: 6 }),
+      park,
+    ],
+    recordings: [{ from: '70:00', noticed: '70:00', to: '84:16' }],
+    tripsKm: [11],
+  },
+  {
     name: 'a trip resumes after a reboot',
     steps: [...setOff, happen('reboot'), oneKm, oneKm, happen('launch'), oneKm, park],
     recordings: [{ from: '0:00', noticed: '1:05', to: '10:16' }],
