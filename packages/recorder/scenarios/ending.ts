@@ -1,4 +1,4 @@
-import { setOff } from './language/phrases.ts';
+import { park, setOff } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import { activity, drive, happen, look, stand, wait } from './language/verbs.ts';
 
@@ -8,7 +8,7 @@ export const ending: Scenario[] = [
     steps: [
       ...setOff,
       look({ syncDelayMs: null }),
-      stand({ minutes: 4 }),
+      park,
       look({ state: 'idle', sensors: 'watching', fenceKm: 4, syncDelayMs: 0 }),
     ],
     recordings: [{ from: '0:00', noticed: '1:05', to: '7:16' }],
@@ -16,18 +16,13 @@ export const ending: Scenario[] = [
   },
   {
     name: 'a stop of just under three minutes leaves one trip',
-    steps: [
-      ...setOff,
-      stand({ minutes: 3, seconds: 10 }),
-      drive({ kmh: 60, minutes: 1 }),
-      stand({ minutes: 4 }),
-    ],
+    steps: [...setOff, stand({ minutes: 3, seconds: 10 }), drive({ kmh: 60, minutes: 1 }), park],
     recordings: [{ from: '0:00', noticed: '1:05', to: '11:26' }],
     tripsKm: [5],
   },
   {
     name: 'a longer stop makes two trips',
-    steps: [...setOff, stand({ minutes: 4 }), ...setOff, stand({ minutes: 4 })],
+    steps: [...setOff, park, ...setOff, park],
     recordings: [
       { from: '0:00', noticed: '1:05', to: '7:16' },
       { from: '8:00', noticed: '8:15', to: '15:16' },
@@ -36,34 +31,19 @@ export const ending: Scenario[] = [
   },
   {
     name: 'a crawl at 6 km/h is not a stop',
-    steps: [
-      ...setOff,
-      drive({ kmh: 6, minutes: 4 }),
-      drive({ kmh: 60, minutes: 1 }),
-      stand({ minutes: 4 }),
-    ],
+    steps: [...setOff, drive({ kmh: 6, minutes: 4 }), drive({ kmh: 60, minutes: 1 }), park],
     recordings: [{ from: '0:00', noticed: '1:05', to: '12:16' }],
     tripsKm: [5.4],
   },
   {
     name: 'a low-confidence "still" while moving leaves one trip',
-    steps: [
-      ...setOff,
-      activity('still', 30),
-      drive({ kmh: 60, minutes: 4 }),
-      stand({ minutes: 4 }),
-    ],
+    steps: [...setOff, activity('still', 30), drive({ kmh: 60, minutes: 4 }), park],
     recordings: [{ from: '0:00', noticed: '1:05', to: '11:16' }],
     tripsKm: [8],
   },
   {
     name: '"walking" at 60 km/h is not believed',
-    steps: [
-      ...setOff,
-      activity('walking', 100),
-      drive({ kmh: 60, minutes: 3 }),
-      stand({ minutes: 4 }),
-    ],
+    steps: [...setOff, activity('walking', 100), drive({ kmh: 60, minutes: 3 }), park],
     recordings: [{ from: '0:00', noticed: '1:05', to: '10:16' }],
     tripsKm: [7],
   },
@@ -90,7 +70,7 @@ export const ending: Scenario[] = [
       activity('still', 100),
       stand({ minutes: 2 }),
       drive({ kmh: 60, minutes: 1 }),
-      stand({ minutes: 4 }),
+      park,
     ],
     recordings: [{ from: '0:00', noticed: '1:05', to: '11:06' }],
     tripsKm: [5],

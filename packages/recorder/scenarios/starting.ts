@@ -1,4 +1,4 @@
-import { nothingRecorded } from './language/phrases.ts';
+import { nothingRecorded, park } from './language/phrases.ts';
 import type { Scenario } from './language/scenario.ts';
 import { activity, drive, happen, look, stand, startDetection, wait } from './language/verbs.ts';
 
@@ -15,7 +15,7 @@ export const starting: Scenario[] = [
       activity('driving', 70),
       look({ state: 'recording', sensors: 'recording' }),
       drive({ kmh: 60, minutes: 3, seconds: 40 }),
-      stand({ minutes: 4 }),
+      park,
     ],
     recordings: [{ from: '0:00', noticed: '0:20', to: '7:16' }],
     tripsKm: [4],
@@ -66,7 +66,7 @@ export const starting: Scenario[] = [
       happen('wakeUp'),
       stand({ minutes: 1, seconds: 50 }),
       drive({ kmh: 60, minutes: 4 }),
-      stand({ minutes: 4 }),
+      park,
     ],
     recordings: [{ from: '0:00', noticed: '2:55', to: '9:06' }],
     tripsKm: [4],
@@ -91,7 +91,7 @@ export const starting: Scenario[] = [
       drive({ kmh: 60, minutes: 1 }),
       startDetection(),
       drive({ kmh: 60, minutes: 4 }),
-      stand({ minutes: 4 }),
+      park,
     ],
     recordings: [{ from: '1:00', noticed: '2:01', to: '8:16' }],
     tripsKm: [4.1],
