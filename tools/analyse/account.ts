@@ -73,7 +73,7 @@ function unmeasuredDriving({ input, analysis }: AnalysedDrive): string[] {
   if (periods.length === 0) return [];
   const percent = ((1 - analysis.details.measuredShare) * 100).toFixed(1);
   return [
-    `Harsh driving, for ${percent}% of the time: no measured GPS speed, and no usable accelerometer`,
+    `Harsh driving, for ${percent}% of the time: no sure GPS speed, and no usable accelerometer`,
     ...periods.map(
       ({ startAt, endAt }) => `  ${clockTime(startAt, timeZone)} to ${clockTime(endAt, timeZone)}`,
     ),

@@ -71,16 +71,20 @@ test('the account says what was not measured', () => {
   );
 });
 
-test('the account explains the fixes that it left out, also at the start', () => {
-  const spoofed = gps.map((fix, second) =>
-    second < 30 || (second >= 300 && second < 480) ? { ...fix, lat: fix.lat + 1 } : fix,
-  );
+const spoofed = gps.map((fix, second) =>
+  second < 30 || (second >= 300 && second < 480) ? { ...fix, lat: fix.lat + 1 } : fix,
+);
 
+test('the account explains the fixes that it left out, also at the start', () => {
   expect(analyse(folderOf(spoofed)).stdout).toContain(
     'Left out\n' +
       '  11:00:00 to 11:00:29: 30 GPS fixes, where the vehicle could not have been\n' +
       '  11:05:58 to 11:08:59: 182 GPS fixes, where the vehicle could not have been\n',
   );
+});
+
+test('the account lists driving that may be spoofed as not measured', () => {
+  expect(analyse(folderOf(spoofed)).stdout).toMatch(/for 100\.0%.*\n +11:00:30 to 11:10:0\d\n/);
 });
 
 test.each([
