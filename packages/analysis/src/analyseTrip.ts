@@ -30,7 +30,7 @@ import { withTrueLockTimes } from './events/withTrueLockTimes.ts';
 import { handSensor } from './forces/handSensor.ts';
 import { vehicleForces } from './forces/vehicleForces.ts';
 import { CountedTime } from './leftOut/CountedTime.ts';
-import { describeLeftOut, isDeletedAt, type LeftOutStretch } from './leftOut/leftOutStretch.ts';
+import { describeLeftOut, withoutDeleted, type LeftOutStretch } from './leftOut/leftOutStretch.ts';
 import { withUnmeasured } from './leftOut/withUnmeasured.ts';
 import { odometer } from './route/odometer.ts';
 import { placeAlong } from './route/placeAlong.ts';
@@ -38,6 +38,7 @@ import { encodeRoute, simplifyRoute } from './route/route.ts';
 import { withEstimatedLegs } from './route/withEstimatedLegs.ts';
 import { measuredTypes } from './scores/measuredTypes.ts';
 import { rateTrip } from './scores/rateTrip.ts';
+import { knownShare } from './signals/signal.ts';
 
 /** Stored with each trip. Raise it with any change that can alter a result. */
 export const ANALYSIS_VERSION = 4;
@@ -94,7 +95,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
   const { durationMin } = counted;
   const parts = counted.parts(road);
   const { distanceKm, stretchOf } = odometer(parts.map(pointsOf));
-  const keptTrack = track.filter(({ t }) => !isDeletedAt(leftOut, t));
+  const keptTrack = withoutDeleted(track, leftOut);
   const route = simplifyRoute(keptTrack);
   const { points: drawnRoute, estimated } = withEstimatedLegs(route, legs);
   const sureParts = parts.flatMap(withoutDoubted);
@@ -103,11 +104,7 @@ export function analyseTrip(input: TripInput): TripAnalysis {
 
   const hasDriven = distanceKm >= LEAST_DISTANCE_KM;
   const judgesSpeed = hasDriven && rules.speedingRule === 'scored';
-  const countedForces = {
-    along: counted.signal(forces.along),
-    across: counted.signal(forces.across),
-  };
-  const harsh = hasDriven ? harshEvents(countedForces, period) : [];
+  const harsh = hasDriven ? harshEvents(forces, counted.spans, period) : [];
   const speeding = judgesSpeed ? sureParts.flatMap(speedingEvents) : [];
   const phoneRule = rules.distractionRule === 'any_use' ? ANY_USE : handsOnly(handSensor(forces));
   const { events: phoneUse, unjudged } = phoneEvents(
@@ -121,8 +118,8 @@ export function analyseTrip(input: TripInput): TripAnalysis {
     .map((event) => ({ ...event, stretchKm: stretchOf(event) }));
 
   const forceShares = {
-    along: counted.knownShare(forces.along),
-    across: counted.knownShare(forces.across),
+    along: knownShare(forces.along, counted.spans),
+    across: knownShare(forces.across, counted.spans),
   };
   const hasLimits = judgesSpeed && (knownLimitShare > 0 || speeding.length > 0);
   const measured = measuredTypes({

@@ -17,6 +17,10 @@ function analyseWith(drive, lie, circumstances = {}) {
   });
 }
 
+const circlingAt = (from) =>
+  aDrive({ from, hasBends: false }).accelerate({ g: 2 }).turn({ g: 0.6, seconds: 600 }).samples()
+    .gps;
+
 const calmFor = (km) => ({ events: [], distanceKm: expect.closeTo(km, 1) });
 
 describe('in a wait at the lights, with nothing from satellites', () => {
@@ -75,10 +79,7 @@ describe('on ten minutes at 36 km/h', () => {
   const { gps } = drive.samples();
   const trueKm = analyseDrive(drive).distanceKm;
   const airport = northBy(gps[0], 9000);
-  const circling = aDrive({ from: airport, hasBends: false })
-    .accelerate({ g: 2 })
-    .turn({ g: 0.6, seconds: 600 })
-    .samples().gps;
+  const circling = circlingAt(airport);
 
   const during = (from, to, lie) => (fix, second) =>
     second >= from && second < to ? lie(fix, second) : fix;
@@ -175,10 +176,7 @@ describe('on fifteen minutes in town', () => {
   });
 
   test('circling costs nothing, though the silence around it was long enough to get there', () => {
-    const circling = aDrive({ from: northBy(gps[0], 2000), hasBends: false })
-      .accelerate({ g: 2 })
-      .turn({ g: 0.6, seconds: 600 })
-      .samples().gps;
+    const circling = circlingAt(northBy(gps[0], 2000));
     const jammed = gps.toSpliced(100, 700);
     const lied = gps.toSpliced(100, 700, ...circling.slice(400, 500));
 

@@ -1,5 +1,6 @@
 import {
   CHUNK_MS,
+  chunkPeriods,
   emptySamples,
   packChunk,
   pickRows,
@@ -18,8 +19,7 @@ export function packDrive(samples: Samples, period: Period): Uint8Array[] {
 
   const packed: Uint8Array[] = [];
   let chunk = emptySamples();
-  for (const seq of gps.keys()) {
-    const startAt = period.startAt + seq * CHUNK_MS;
+  for (const [seq, chunkPeriod] of chunkPeriods(period).entries()) {
     const candidates = {
       gps: gps[seq],
       accel: pickRows(within.accel, accelRows[seq]),
@@ -27,7 +27,7 @@ export function packDrive(samples: Samples, period: Period): Uint8Array[] {
       screen: [...chunk.screen, ...screen[seq]],
       activity: [...chunk.activity, ...activity[seq]],
     };
-    chunk = sliceSamples(candidates, { startAt, endAt: startAt + CHUNK_MS });
+    chunk = sliceSamples(candidates, chunkPeriod);
     packed.push(packChunk(chunk));
   }
   return packed;
@@ -37,9 +37,10 @@ export function packDrive(samples: Samples, period: Period): Uint8Array[] {
 function byChunk<Item>(
   items: Iterable<Item>,
   timeOf: (item: Item) => number,
-  { startAt, endAt }: Period,
+  period: Period,
 ): Item[][] {
-  const chunks = Array.from({ length: Math.ceil((endAt - startAt) / CHUNK_MS) }, (): Item[] => []);
-  for (const item of items) chunks[Math.floor((timeOf(item) - startAt) / CHUNK_MS)]?.push(item);
+  const chunks = chunkPeriods(period).map((): Item[] => []);
+  for (const item of items)
+    chunks[Math.floor((timeOf(item) - period.startAt) / CHUNK_MS)].push(item);
   return chunks;
 }

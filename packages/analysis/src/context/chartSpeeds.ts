@@ -13,7 +13,10 @@ const MOST_STEPS = 180;
 /** Long enough to hold a fix when GPS skips a few. */
 const SHORTEST_STEP_MS = 5 * SECOND_MS;
 
-/** Each step is one real moment, so that a speed is never set against another road's limit. */
+/**
+ * Each step is one real moment, so that a speed is never set against another road's limit.
+ * Takes the unbroken parts of a trip, none of them empty.
+ */
 export function chartSpeeds(parts: PointOnRoad[][], { startAt, endAt }: Period): SpeedChart | null {
   const count = Math.min(MOST_STEPS, Math.floor((endAt - startAt) / SHORTEST_STEP_MS));
   if (count === 0 || parts.length === 0) return null;

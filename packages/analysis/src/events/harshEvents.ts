@@ -13,11 +13,11 @@ import type { FoundEvent } from './foundEvent.ts';
 /** Runs over the threshold that are less than two seconds apart are one manoeuvre. */
 const LONGEST_PAUSE_STEPS = 2 * STEPS_PER_SECOND - 1;
 
-export function harshEvents(forces: Forces, period: Period): FoundEvent[] {
+export function harshEvents(forces: Forces, counted: Span[], period: Period): FoundEvent[] {
   return HARSH_EVENT_TYPES.flatMap((type) => {
     const force = forceOf(type, forces);
     const gAt = (step: number): number => strength(type, force[step]);
-    return manoeuvres(type, force).map((run) => {
+    return manoeuvres(type, force, counted).map((run) => {
       const peak = stepsOf(run).reduce((most, step) => (gAt(step) > gAt(most) ? step : most));
       return {
         type,
@@ -31,11 +31,13 @@ export function harshEvents(forces: Forces, period: Period): FoundEvent[] {
   });
 }
 
-function manoeuvres(type: HarshEventType, force: Signal): Span[] {
+function manoeuvres(type: HarshEventType, force: Signal, counted: Span[]): Span[] {
   const thresholdG = HARSH_THRESHOLDS_G[type];
   const harshSteps: Span[] = [];
-  for (let step = 0; step < force.length; step++) {
-    if (strength(type, force[step]) >= thresholdG) harshSteps.push(spanOfStep(step));
+  for (const { start, end } of counted) {
+    for (let step = start; step < end; step++) {
+      if (strength(type, force[step]) >= thresholdG) harshSteps.push(spanOfStep(step));
+    }
   }
   return joinSpans(harshSteps, LONGEST_PAUSE_STEPS);
 }

@@ -6,7 +6,14 @@ import {
   type TrackPoint,
 } from '@fleet/domain';
 import { stepAt, STEPS_PER_SECOND, timeOfStep } from '../signals/signal.ts';
-import { countSteps, joinSpans, spanOfStep, spansWithin, type Span } from '../signals/spans.ts';
+import {
+  countSteps,
+  joinSpans,
+  spanOfStep,
+  spansWithin,
+  totalSteps,
+  type Span,
+} from '../signals/spans.ts';
 import type { FoundEvent } from './foundEvent.ts';
 import type { PhoneEventType, PhoneRule } from './phoneRules.ts';
 import { sureSpeedKmh } from './sureSpeed.ts';
@@ -73,8 +80,7 @@ function describe(
   period: Period,
 ): FoundEvent {
   const isUnlock = (step: number): boolean => unlocks.has(step);
-  const durationSec =
-    spans.reduce((sum, { start, end }) => sum + end - start, 0) / STEPS_PER_SECOND;
+  const durationSec = totalSteps(spans) / STEPS_PER_SECOND;
   return {
     type,
     t: timeOfStep(period, spans[0].start),

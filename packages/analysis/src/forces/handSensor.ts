@@ -26,7 +26,7 @@ export type HandSensor = (step: number) => boolean | null;
 
 export function handSensor(forces: SensedForces): HandSensor {
   const { x } = forces.phone.readings;
-  if (knownShare(x) < LEAST_MEASURED_SHARE) return () => null;
+  if (knownShare(x, [{ start: 0, end: x.length }]) < LEAST_MEASURED_SHARE) return () => null;
 
   // A trip with no unlock and no call never asks.
   let isInHand: HandSensor | undefined;

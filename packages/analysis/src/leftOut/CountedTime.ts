@@ -8,7 +8,8 @@ import {
   type ScreenState,
   type TrackPoint,
 } from '@fleet/domain';
-import { knownCount, stepAt, type Signal } from '../signals/signal.ts';
+import { stepAt } from '../signals/signal.ts';
+import type { Span } from '../signals/spans.ts';
 
 const UNSEEN_SCREEN = { unlocked: null, inCall: false, audioRoute: 'unknown' } as const;
 
@@ -35,23 +36,12 @@ export class CountedTime {
     return this.#counted.map(({ startAt, endAt }) => items.slice(indexAt(startAt), indexAt(endAt)));
   }
 
-  /** Unknown at each step that is left out. */
-  signal(signal: Signal): Signal {
-    const counted = signal.slice();
-    for (const part of this.#uncounted) counted.fill(NaN, ...this.#stepsOf(part));
-    return counted;
-  }
-
-  /** Of the steps that are not left out. */
-  knownShare(signal: Signal): number {
-    let known = 0;
-    let steps = 0;
-    for (const period of this.#counted) {
-      const values = signal.subarray(...this.#stepsOf(period));
-      known += knownCount(values);
-      steps += values.length;
-    }
-    return steps === 0 ? 0 : known / steps;
+  /** The steps of each counted period. */
+  get spans(): Span[] {
+    return this.#counted.map(({ startAt, endAt }) => ({
+      start: stepAt(this.#trip, startAt),
+      end: stepAt(this.#trip, endAt),
+    }));
   }
 
   /** Unknown while left out, so a phone that is still unlocked afterwards shows no new unlock. */
@@ -62,10 +52,6 @@ export class CountedTime {
       inForce = { ...inForce, ...change };
       return { ...(this.#counts(change.t) ? inForce : UNSEEN_SCREEN), t: change.t };
     });
-  }
-
-  #stepsOf({ startAt, endAt }: Period): [start: number, end: number] {
-    return [stepAt(this.#trip, startAt), stepAt(this.#trip, endAt)];
   }
 
   #counts(t: number): boolean {

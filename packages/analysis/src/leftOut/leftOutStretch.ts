@@ -18,6 +18,12 @@ export function isDeletedAt(leftOut: LeftOutStretch[], t: number): boolean {
   return leftOut.some((stretch) => stretch.reason === 'deleted' && isWithin(stretch, t));
 }
 
+export function withoutDeleted(track: TrackPoint[], leftOut: LeftOutStretch[]): TrackPoint[] {
+  // A round has hundreds of stops, which are not to be searched again for each point.
+  const deleted = leftOut.filter(({ reason }) => reason === 'deleted');
+  return track.filter(({ t }) => !isDeletedAt(deleted, t));
+}
+
 /** The stretches as they are stored and synced. */
 export function describeLeftOut(leftOut: LeftOutStretch[], track: TrackPoint[]): LeftOut[] {
   const indexAt = (t: number): number => countLeading(track, (point) => point.t < t);

@@ -9,7 +9,7 @@ interface Coverage {
   /** The types of phone use that the company's rule could not judge with these sensors. */
   unjudged: EventType[];
   screen: ScreenState[];
-  /** The fixes that may give an event. */
+  /** Of those that may give an event. */
   fixCount: number;
 }
 

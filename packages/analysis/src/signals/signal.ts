@@ -1,6 +1,10 @@
 import { ACCEL_STEP_MS, SECOND_MS, type Period } from '@fleet/domain';
+import { totalSteps, type Span } from './spans.ts';
 
-/** One value for each tenth of a second of a trip. NaN means unknown, and spreads through sums. */
+/**
+ * One value for each tenth of a second of a trip, to seven digits, where a sensor gives three.
+ * NaN means unknown, and spreads through sums.
+ */
 export type Signal = Float32Array;
 
 export const STEPS_PER_SECOND = SECOND_MS / ACCEL_STEP_MS;
@@ -68,7 +72,8 @@ export function movingMean(signal: Signal, seconds: number): Signal {
 /** The middle one of the known values. Unknown if there are none. */
 export function median(values: ArrayLike<number>): number {
   const knownFirst = new Float32Array(values).sort();
-  return knownFirst[Math.floor(knownCount(knownFirst) / 2)] ?? NaN;
+  const count = knownFirst.findLastIndex(isKnown) + 1;
+  return knownFirst[Math.floor(count / 2)] ?? NaN;
 }
 
 export function shiftEarlier(signal: Signal, steps: number): Signal {
@@ -77,12 +82,14 @@ export function shiftEarlier(signal: Signal, steps: number): Signal {
   return shifted;
 }
 
-export function knownCount(signal: Signal): number {
-  let count = 0;
-  for (let step = 0; step < signal.length; step++) if (isKnown(signal[step])) count += 1;
-  return count;
+/** Of the steps in these spans. */
+export function knownShare(signal: Signal, spans: Span[]): number {
+  const known = spans.reduce((sum, span) => sum + knownCount(signal, span), 0);
+  return known === 0 ? 0 : known / totalSteps(spans);
 }
 
-export function knownShare(signal: Signal): number {
-  return signal.length === 0 ? 0 : knownCount(signal) / signal.length;
+function knownCount(signal: Signal, { start, end }: Span): number {
+  let count = 0;
+  for (let step = start; step < end; step++) if (isKnown(signal[step])) count += 1;
+  return count;
 }

@@ -14,3 +14,7 @@ test('spans are joined across the longest pause, and no further', () => {
     { start: 7, end: 8 },
   ]);
 });
+
+test('a span within another adds nothing to it, in whichever order they come', () => {
+  expect(joinSpans([spanOfStep(3), { start: 0, end: 9 }], 0)).toEqual([{ start: 0, end: 9 }]);
+});

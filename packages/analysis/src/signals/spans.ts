@@ -30,6 +30,10 @@ export function joinSpans(spans: Span[], longestPause: number): Span[] {
   return joined;
 }
 
+export function totalSteps(spans: Span[]): number {
+  return spans.reduce((sum, { start, end }) => sum + end - start, 0);
+}
+
 export function countSteps({ start, end }: Span, holds: (step: number) => boolean): number {
   let count = 0;
   for (let step = start; step < end; step++) if (holds(step)) count += 1;

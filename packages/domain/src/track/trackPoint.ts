@@ -13,6 +13,7 @@ export interface TrackPoint extends Position {
   isDoubted?: boolean;
 }
 
+/** A fix that has passed the filters, and has yet to be given its speed. */
 export type KeptFix = GpsFix & Pick<TrackPoint, 'isDoubted'>;
 
 /** For a fix that does not state its accuracy: what a phone reaches under an open sky. */
