@@ -41,7 +41,7 @@ test('French ranks have French endings', () => {
 test('a French day begins with a capital, as “Aujourd’hui” does', () => {
   const { day } = dateFormats({ locale: 'fr-FR', uses24HourClock: true, today: '2027-01-07' }, t);
 
-  expect(day('2027-01-05')).toBe('Mardi 5 janv.');
+  expect(day('2027-01-05')).toBe('Mardi 5\u00A0janv.');
 });
 
 test('in French the plural starts at two', () => {

@@ -79,6 +79,12 @@ export function dateFormats(
     return dayAndMonth(date, year).replace(' ', '\u00A0');
   }
 
+  /** The same after a weekday, which comes first in each of our languages. */
+  function withWeekday(date: IsoDate): string {
+    const words = dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) });
+    return words.replace(/^(\S+ \S+) /, '$1\u00A0');
+  }
+
   function dateRange(from: IsoDate, to: IsoDate): string {
     return range(unbroken(from), unbroken(to, yearIfOther(to)));
   }
@@ -89,8 +95,7 @@ export function dateFormats(
     if (date === yesterday) return t('formats.moment.yesterday', at);
     if (date === today) return t('formats.moment.today', at);
     if (date === addDays(today, 1)) return t('formats.moment.tomorrow', at);
-    const day = dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) });
-    return t('formats.moment.otherDay', { ...at, day });
+    return t('formats.moment.otherDay', { ...at, day: withWeekday(date) });
   }
 
   return {
@@ -118,7 +123,7 @@ export function dateFormats(
     day(date) {
       if (date === today) return t('formats.today');
       if (date === yesterday) return t('formats.yesterday');
-      return asHeading(dayAndMonth(date, { weekday: 'long', ...yearIfOther(date) }));
+      return asHeading(withWeekday(date));
     },
   };
 }

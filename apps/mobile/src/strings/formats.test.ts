@@ -72,13 +72,20 @@ test.each([
   expect(dates({ locale }).week('2027-01-04')).toBe(week);
 });
 
+test.each([
+  ['en-GB', 'Tuesday 5\u00A0Jan'],
+  ['en-US', 'Tuesday, Jan\u00A05'],
+])('in %s, a day can break only after its weekday', (locale, day) => {
+  expect(dates({ locale }).day('2027-01-05')).toBe(day);
+});
+
 test('a day in another year says which', () => {
-  expect(dates().day('2026-12-30')).toMatch(/^Wednesday,? 30 Dec 2026$/);
+  expect(dates().day('2026-12-30')).toMatch(/^Wednesday,? 30\u00A0Dec 2026$/);
 });
 
 test.each([
   ['2027-01-01T23:30Z', 'tomorrow at 00:30'],
-  ['2027-01-04T08:00Z', 'on Monday 4 Jan at 09:00'],
+  ['2027-01-04T08:00Z', 'on Monday 4\u00A0Jan at 09:00'],
 ])('the moment %s reads in Paris as %s', (instant, text) => {
   expect(dates({ phoneZone: 'Europe/Paris' }).moment(Date.parse(instant))).toBe(text);
 });

@@ -42,7 +42,7 @@ export function TipEvents({ type, tipAt }: { type: EventType; tipAt: string }): 
           <ListRow
             key={event.id}
             leading={<IconDisc icon={EVENT_ICONS[type]} tone="neutral" size={32} />}
-            title={format.day(format.dateOf(event.at, event.timeZone))}
+            title={format.date(format.dateOf(event.at, event.timeZone))}
             detail={[
               format.time(event.at, event.timeZone),
               t(`driving.intensity.${event.intensity}`),
