@@ -123,7 +123,7 @@ test('promise: a manager sees the weeks that follow, until the driver stops', as
   await backend.db.insertInto('sharedWeeks').values(week).execute();
   await backend.as(manager).patch('/me', { units: 'km' });
   const { phone } = await openAsManager(manager);
-  expect(await screen.findByText(/^Speeding: 4\.2 per 100/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Spells of speeding: 4\.2 per 100/)).toBeOnTheScreen();
 
   await backend.as(driver).delete(`/help-requests/${requestId}`);
   await phone.sync();

@@ -84,6 +84,13 @@ describe('promise: payroll gets the total that the driver saw', () => {
     ]);
   });
 
+  test('the question says what managers get', async () => {
+    const question = await submit(await showForm([BUSINESS]), '120.5 km');
+
+    expect(question.message).toContain('get your name, e-mail address and employee number');
+    await submitted('120.5 km');
+  });
+
   test('a correction needs a reason, and cannot take off more than there is', async () => {
     await showForm([BUSINESS]);
 

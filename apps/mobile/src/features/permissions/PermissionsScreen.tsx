@@ -24,6 +24,7 @@ export function PermissionsScreen(): ReactNode {
   const { t } = useTranslation();
   const { requestPermission, services } = useRuntime();
   const steps = useSteps();
+  const hasLargeText = useHasLargeText();
   const isOnboarding = useNavigationState((state) => state.routes[0].name === 'Permissions');
   const finish = useFinishPermissions(isOnboarding);
 
@@ -63,6 +64,12 @@ export function PermissionsScreen(): ReactNode {
     <Button label={label} isBusy={finish.isRunning} onPress={finish.run} />
   );
 
+  const whoSeesWhat = isOnboarding && (
+    <ListCard>
+      <ScreenRow to="WhoSeesWhat" />
+    </ListCard>
+  );
+
   const Frame = isOnboarding || isBeforePrompt ? ScreenWithoutBack : StackScreen;
   return (
     <Frame
@@ -72,12 +79,10 @@ export function PermissionsScreen(): ReactNode {
       footer={footer}
     >
       {!current && <SettingsBanner />}
-      {isOnboarding && (
-        <ListCard>
-          <ScreenRow to="WhoSeesWhat" />
-        </ListCard>
-      )}
+      {!hasLargeText && whoSeesWhat}
       <StepList steps={steps} currentIndex={currentIndex} />
+      {/* Above the steps, it would push the explanation off the screen. */}
+      {hasLargeText && whoSeesWhat}
       {isOnboarding && <WhoIsSignedIn />}
     </Frame>
   );

@@ -16,7 +16,7 @@ export const privacy = {
     },
     challenge: {
       title: 'If you join a challenge',
-      sees: 'Anyone in your company may follow your score, distance and rank, and the share of distance that you set aside. A trip that you delete still counts in it. You can hide your name in Profile, but managers could recognise your entry from a dispute, mileage or weeks that you share.',
+      sees: 'Anyone in your company may follow your score, distance and rank, and the share of distance that you set aside as “not a driver”. A trip that you delete still counts in it. You can hide your name in Profile, but managers could recognise your entry from a dispute, mileage or weeks that you share.',
     },
     prize: {
       title: 'If you claim a prize',

@@ -21,7 +21,7 @@ export const privacy: Catalogue['privacy'] = {
     },
     challenge: {
       title: 'Si vous participez à un défi',
-      sees: 'Toute votre entreprise peut y suivre votre note, votre distance, votre place et la part de distance que vous écartez. Un trajet supprimé y compte toujours. Vous pouvez masquer votre nom dans Profil, mais une contestation, une distance déclarée ou des semaines partagées peuvent révéler votre ligne à vos responsables.',
+      sees: 'Toute votre entreprise peut y suivre votre note, votre distance, votre place et la part de distance que vous écartez («\u00A0Pas au volant\u00A0»). Un trajet supprimé y compte toujours. Vous pouvez masquer votre nom dans Profil, mais une contestation, une distance déclarée ou des semaines partagées peuvent révéler votre ligne à vos responsables.',
     },
     prize: {
       title: 'Si vous réclamez un prix',

@@ -11,7 +11,7 @@ export const fr: PrivacyWords = {
         title: 'Ce qui est collecté',
         points: [
           'Auprès de votre entreprise\u00A0: votre nom, votre adresse e-mail, votre matricule, votre langue, votre rôle et votre équipe.',
-          'Auprès de vous\u00A0: vos véhicules et leurs plaques, votre pseudo, vos horaires de travail et autres réglages, les défis auxquels vous participez, le motif et le mémo de vos trajets, vos corrections, contestations, prix réclamés, distances déclarées et demandes d’aide.',
+          'Auprès de vous\u00A0: vos véhicules et leurs plaques, votre pseudo, vos horaires de travail et autres réglages, les défis auxquels vous participez, l’usage et le mémo de vos trajets, vos corrections, contestations, prix réclamés, distances déclarées et demandes d’aide.',
           'Pendant un trajet, même quand l’application est fermée\u00A0: votre position exacte, votre vitesse et vos accélérations, si vous roulez ou marchez, si l’écran est déverrouillé et si un appel est en cours, en mains libres ou non. Chaque trajet porte aussi son fuseau horaire, ainsi que le modèle et le système du téléphone.',
           'Le serveur en déduit vos itinéraires, événements de conduite, notes, résultats aux défis, conseils et objectifs. Il retient aussi quand vous vous connectez ou lisez un conseil, et si votre téléphone est prêt à enregistrer.',
           'Entre deux trajets, le téléphone utilise la position et les mouvements pour remarquer le suivant, et retient votre lieu de stationnement. Il n’envoie que les lieux qui font partie d’un trajet.',

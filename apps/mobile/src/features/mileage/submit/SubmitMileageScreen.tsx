@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { Pulled } from '../../../ui/Pulled';
 import { FormScreen } from '../../../ui/screens/FormScreen';
-import { Text } from '../../../ui/Text';
 import { useAction } from '../../../ui/useAction';
 import { useFormat } from '../../../ui/useFormat';
 import type { RouteProps } from '../../routes';
@@ -57,9 +56,6 @@ export function SubmitMileageScreen({ route }: RouteProps<'SubmitMileage'>): Rea
       {vehicles.map((line) => (
         <VehicleClaim key={line.vehicleId} line={line} typed={typed} control={control} />
       ))}
-      <Text variant="detail" color="textSoft">
-        {t('mileage.form.whoSees')}
-      </Text>
     </FormScreen>
   );
 }

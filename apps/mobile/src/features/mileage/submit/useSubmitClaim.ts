@@ -31,7 +31,7 @@ export function useSubmitClaim({
     ];
     const isAgreed = await confirm({
       title: t('mileage.form.question', { distance: total(lines), month: format.month(month) }),
-      message: sentences.filter(Boolean).join(' '),
+      message: `${sentences.filter(Boolean).join(' ')}\n\n${t('mileage.form.whoSees')}`,
       confirmLabel: t('mileage.form.submit'),
       isDestructive: false,
     });
