@@ -177,7 +177,12 @@ button:disabled {
   }
 
   .slim .brand {
+    gap: 0;
     font-size: 0;
+  }
+
+  .slim .quiet {
+    padding: 0 8px;
   }
 
   .slim .account {
