@@ -64,14 +64,15 @@ export async function readClosedWeeks(
     .where('weekStart', 'in', weekStarts)
     .execute();
 
+  const chosenIn = Map.groupBy(chosen, (row) => row.weekStart);
   return weekStarts.map((weekStart) => {
-    const isOwn = own.some((row) => row.weekStart === weekStart);
-    const isShown = (row: { weekStart: IsoDate }): boolean => !isOwn && row.weekStart === weekStart;
+    const isOfWeek = (row: { weekStart: IsoDate }): boolean => row.weekStart === weekStart;
+    if (own.some(isOfWeek)) return { weekStart, isOwn: true, sums: [], teamScores: {} };
     return {
       weekStart,
-      isOwn,
-      sums: chosen.filter(isShown).map(({ sums }) => sums),
-      teamScores: compared.find(isShown)?.teamScores ?? {},
+      isOwn: false,
+      sums: chosenIn.get(weekStart)?.map(({ sums }) => sums) ?? [],
+      teamScores: compared.find(isOfWeek)?.teamScores ?? {},
     };
   });
 }

@@ -6,10 +6,12 @@ const MINUTES_IN_100_HOURS = 100 * 60;
 export const SCORE_MEASURES = ['safety', 'distraction', 'smooth'] as const;
 
 export function addSums(sums: Sum[]): Sum {
-  return [
-    sums.reduce((all, [total]) => all + total, 0),
-    sums.reduce((all, [, weight]) => all + weight, 0),
-  ];
+  const all: Sum = [0, 0];
+  for (const sum of sums) {
+    all[0] += sum[0];
+    all[1] += sum[1];
+  }
+  return all;
 }
 
 /** Over one topic's sums from any weeks and teams. Null if none has the measure. */

@@ -16,8 +16,8 @@ import type { Driver } from './readDrivers.ts';
 /** A row takes several times the memory of its trip, so a large team's are not held all at once. */
 const DRIVERS_PER_QUERY = 200;
 
-const COUNTED_EVENT_TYPES = sql<EventType[]>`array(
-  select found ->> 'type' from jsonb_array_elements(events) as found
+const COUNTED_EVENT_TYPES = sql<EventType[]>`(
+  select coalesce(json_agg(found -> 'type'), '[]') from jsonb_array_elements(events) as found
   where not exists (
     select from disputes
     where user_id = trips.user_id and trip_id = trips.id
@@ -77,6 +77,7 @@ function toTrip(driver: Driver, row: Row): WeekTrip {
     smoothKm: row.smoothKm,
     measuredKm: row.measuredKm,
     eventTypes: row.eventTypes,
-    contexts: tripContexts(row),
+    // A filtered array keeps room to grow, which adds up over a week of trips. A copy has none.
+    contexts: [...tripContexts(row)],
   };
 }
