@@ -1,23 +1,23 @@
 import type { Sums, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
 import { addUp, isRare, TRIP_MEASURES } from './measures.ts';
 import type { Tally } from './tallyPools.ts';
-import type { Topic } from './topics.ts';
 
 /** A team's figures, from its own tally, or the company's, from all of them. */
-export function sumTallies(tallies: Tally[], topics: Topic[]): Sums {
+export function sumTallies(tallies: Tally[]): Sums {
   const counted = new Map(
-    TRIP_MEASURES.map((measure) => [measure, talliesThatCount(measure, tallies)]),
+    TRIP_MEASURES.map((measure) => [measure, new Set(talliesThatCount(measure, tallies))]),
   );
+  const allParts = tallies.flatMap((tally) => tally.topics.map((part) => ({ ...part, tally })));
   const sums: Sums = {};
-  for (const topic of topics) {
-    const partsIn = (some: Tally[] = []) => some.flatMap((tally) => tally.topics.get(topic) ?? []);
-    const held = partsIn(tallies).reduce((count, part) => count + part.held, 0);
-    const driven = partsIn(tallies).reduce((count, part) => count + part.driven, 0);
+  for (const parts of Map.groupBy(allParts, ({ topic }) => topic.name).values()) {
+    const [{ topic }] = parts;
+    const held = parts.reduce((count, part) => count + part.held, 0);
+    const driven = parts.reduce((count, part) => count + part.driven, 0);
     const holdsEnough = held > 0 && held >= driven * topic.leastShare;
     // A topic that nobody drove in is stored empty, which tells it from one that too few did.
     if (!holdsEnough && driven > 0) continue;
     sums[topic.name] = addUp(topic.measures, (measure) =>
-      partsIn(counted.get(measure)).map((part) => part.sums),
+      parts.filter(({ tally }) => counted.get(measure)?.has(tally)).map((part) => part.sums),
     );
   }
   return sums;

@@ -2,13 +2,12 @@ import type { IsoDate } from '@fleet/domain';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Sums } from '../../../platform/db/tables/closedWeeks.ts';
 import { countPeople, poolPeople, type Person } from './countPeople.ts';
-import { byWhatWasShown, dividePool, formPools, isCrowd, teamOf } from './pools.ts';
+import { byWhatWasShown, formPools, isCrowd, teamOf } from './pools.ts';
 import type { Driver } from './readDrivers.ts';
 import { readTrips, type WeekTrip } from './readTrips.ts';
 import { sumFirstReleaseWeek } from './sumFirstReleaseWeek.ts';
 import { sumTallies } from './sumTallies.ts';
 import { tallyPools, type Tally } from './tallyPools.ts';
-import { ALL_DRIVING, opposedTopics, type Topic } from './topics.ts';
 
 interface Week {
   weekStart: IsoDate;
@@ -48,16 +47,14 @@ export async function sumWeek(db: Db, week: Week): Promise<SummedWeek> {
     return { rows: [{ teamId: null, sums }], lastTripAt };
   }
 
-  const opposed = opposedTopics(drivers, weekStart);
-  const topics = [ALL_DRIVING, ...opposed.flat()];
   const tallies: Tally[] = [];
   for await (const pools of poolsByTeam(db, week)) {
     notePooled(pools);
-    if (pools.length > 0) tallies.push(tallyPools(dividePools(pools, opposed), topics));
+    if (pools.length > 0) tallies.push(tallyPools(pools, weekStart));
   }
 
   const sumUp = (some: Tally[] = [], counted: Person[][] = []): Sums =>
-    withCounts(sumTallies(some, topics), counted, week);
+    withCounts(sumTallies(some), counted, week);
   const company = { teamId: null, sums: sumUp(tallies, people) };
   const talliesOf = Map.groupBy(tallies, ({ teamId }) => teamId);
   const peopleOf = Map.groupBy(people, teamOf);
@@ -80,17 +77,6 @@ async function* poolsByTeam(db: Db, { drivers, weekStart }: Week): AsyncGenerato
     yield pools;
   }
   yield formPools(leftOver.flat());
-}
-
-/** By each list of opposed topics in turn, as far as their size allows. */
-function dividePools(whole: WeekTrip[][], topics: Topic[][]): WeekTrip[][] {
-  let pools = whole;
-  for (const opposed of topics) {
-    const topicOf = (trip: WeekTrip): Topic | undefined =>
-      opposed.find(({ covers }) => covers(trip));
-    pools = pools.flatMap((pool) => dividePool(pool, topicOf));
-  }
-  return pools;
 }
 
 function withCounts(sums: Sums, people: Person[][], { isLatest }: Week): Sums {

@@ -1,20 +1,22 @@
+import type { IsoDate } from '@fleet/domain';
 import type { TopicSums, TripMeasure } from '../../../platform/db/tables/closedWeeks.ts';
 import { addUp, driversWhoHad, isMeasured, sumTrips, TRIP_MEASURES } from './measures.ts';
-import { isCrowd, teamOf } from './pools.ts';
+import { dividePool, isCrowd, teamOf } from './pools.ts';
 import type { WeekTrip } from './readTrips.ts';
-import type { Topic } from './topics.ts';
+import { ALL_DRIVING, opposedTopics, type Topic } from './topics.ts';
 
 type Pool = WeekTrip[];
 
 /** All that the figures need of one team's pools, or of those across teams. It holds no trip. */
 export interface Tally {
   teamId: string | null;
-  topics: Map<Topic, TopicTally>;
+  topics: TopicTally[];
   /** For each type of event, the ids of the drivers who had it. */
   driversWith: Map<TripMeasure, string[]>;
 }
 
 interface TopicTally {
+  topic: Topic;
   /** How many trips the topic covers. */
   driven: number;
   /** How many of those are in pools that it covers whole, and so in its sums. */
@@ -23,14 +25,18 @@ interface TopicTally {
 }
 
 /** A pool counts towards a figure whole, or not at all. */
-export function tallyPools(pools: Pool[], topics: Topic[]): Tally {
-  const summed = pools.map((trips) => ({ trips, sums: sumPool(trips) }));
+export function tallyPools(pools: Pool[], weekStart: IsoDate): Tally {
   const allTrips = pools.flat();
+  const drivers = [...new Set(allTrips.map(({ driver }) => driver))];
+  const opposed = opposedTopics(drivers, weekStart);
+  const summed = dividePools(pools, opposed).map((trips) => ({ trips, sums: sumPool(trips) }));
 
-  function tallyTopic({ covers, measures }: Topic): TopicTally {
+  function tallyTopic(topic: Topic): TopicTally {
+    const { covers, measures } = topic;
     const inside = summed.filter(({ trips }) => trips.every(covers));
     const parts = inside.map(({ sums }) => sums);
     return {
+      topic,
       driven: allTrips.filter(covers).length,
       held: inside.reduce((count, { trips }) => count + trips.length, 0),
       sums: addUp(measures, () => parts),
@@ -44,9 +50,20 @@ export function tallyPools(pools: Pool[], topics: Topic[]): Tally {
 
   return {
     teamId: teamOf(allTrips),
-    topics: new Map(topics.map((topic) => [topic, tallyTopic(topic)])),
+    topics: [ALL_DRIVING, ...opposed.flat()].map(tallyTopic),
     driversWith: new Map(TRIP_MEASURES.map((measure) => [measure, driversWith(measure)])),
   };
+}
+
+/** By each list of opposed topics in turn, as far as their size allows. */
+function dividePools(whole: Pool[], topics: Topic[][]): Pool[] {
+  let pools = whole;
+  for (const opposed of topics) {
+    const topicOf = (trip: WeekTrip): Topic | undefined =>
+      opposed.find(({ covers }) => covers(trip));
+    pools = pools.flatMap((pool) => dividePool(pool, topicOf));
+  }
+  return pools;
 }
 
 /** Five phones in a pool must have taken a measure. */

@@ -41,7 +41,7 @@ const OPPOSED_CONTEXTS: TripContext[][] = [
   ['fluid', 'dense'],
 ];
 
-/** Lists of topics that share no trip. */
+/** Lists of topics that share no trip. Only challenges that these drivers entered are among them. */
 export function opposedTopics(drivers: Driver[], weekStart: IsoDate): Topic[][] {
   const entries = [...new Set(drivers.flatMap((driver) => driver.entries))].filter(
     ({ state, withdrawnAt }) => state === 'published' && withdrawnAt === null,
