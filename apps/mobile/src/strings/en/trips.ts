@@ -19,7 +19,7 @@ export const trips = {
   startNow: 'Start recording now',
   round: {
     title: 'Round in progress: {{distance}} so far',
-    message: 'Your short drives become one trip once you have been parked for 15 minutes.',
+    message: 'Your short drives become one trip once you have been parked for about 20 minutes.',
   },
   since: 'Since {{time}}',
   smooth: '{{share}} smooth',

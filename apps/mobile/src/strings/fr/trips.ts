@@ -21,7 +21,8 @@ export const trips: Catalogue['trips'] = {
   startNow: 'Enregistrer maintenant',
   round: {
     title: 'Tournée en cours\u00A0: {{distance}} jusqu’ici',
-    message: 'Vos courts déplacements formeront un seul trajet après 15\u00A0minutes d’arrêt.',
+    message:
+      'Vos courts déplacements formeront un seul trajet après environ 20\u00A0minutes d’arrêt.',
   },
   since: 'Depuis {{time}}',
   smooth: '{{share}} souple',
