@@ -195,7 +195,7 @@ test('the question before a deletion says what becomes of other recordings', asy
   await press('Delete trip');
 
   expect((await dialogs.answer(false)).message).toMatch(
-    /copy is erased too.*longer recording is kept/,
+    /copy is erased too.*longer recording stays/,
   );
 });
 
