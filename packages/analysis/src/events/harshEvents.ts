@@ -2,27 +2,28 @@ import {
   HARSH_EVENT_TYPES,
   HARSH_THRESHOLDS_G,
   harshIntensity,
+  splitWhere,
   type HarshEventType,
   type Period,
 } from '@fleet/domain';
 import type { Forces } from '../forces/forces.ts';
 import { STEPS_PER_SECOND, timeOfStep, type Signal } from '../signals/signal.ts';
-import { joinSpans, spanOfStep, stepsOf, type Span } from '../signals/spans.ts';
+import type { Span } from '../signals/spans.ts';
 import type { FoundEvent } from './foundEvent.ts';
 
 /** Runs over the threshold that are less than two seconds apart are one manoeuvre. */
-const LONGEST_PAUSE_STEPS = 2 * STEPS_PER_SECOND - 1;
+const SAME_MANOEUVRE_STEPS = 2 * STEPS_PER_SECOND;
 
 export function harshEvents(forces: Forces, counted: Span[], period: Period): FoundEvent[] {
   return HARSH_EVENT_TYPES.flatMap((type) => {
     const force = forceOf(type, forces);
     const gAt = (step: number): number => strength(type, force[step]);
-    return manoeuvres(type, force, counted).map((run) => {
-      const peak = stepsOf(run).reduce((most, step) => (gAt(step) > gAt(most) ? step : most));
+    return manoeuvres(type, force, counted).map((steps) => {
+      const peak = steps.reduce((most, step) => (gAt(step) > gAt(most) ? step : most));
       return {
         type,
-        t: timeOfStep(period, run.start),
-        durationSec: (run.end - run.start) / STEPS_PER_SECOND,
+        t: timeOfStep(period, steps[0]),
+        durationSec: (steps[steps.length - 1] + 1 - steps[0]) / STEPS_PER_SECOND,
         intensity: harshIntensity(type, gAt(peak)),
         peakAt: timeOfStep(period, peak),
         peakG: Number(gAt(peak).toFixed(3)),
@@ -31,15 +32,16 @@ export function harshEvents(forces: Forces, counted: Span[], period: Period): Fo
   });
 }
 
-function manoeuvres(type: HarshEventType, force: Signal, counted: Span[]): Span[] {
+/** The steps of each that reach the threshold. */
+function manoeuvres(type: HarshEventType, force: Signal, counted: Span[]): number[][] {
   const thresholdG = HARSH_THRESHOLDS_G[type];
-  const harshSteps: Span[] = [];
+  const harshSteps: number[] = [];
   for (const { start, end } of counted) {
     for (let step = start; step < end; step++) {
-      if (strength(type, force[step]) >= thresholdG) harshSteps.push(spanOfStep(step));
+      if (strength(type, force[step]) >= thresholdG) harshSteps.push(step);
     }
   }
-  return joinSpans(harshSteps, LONGEST_PAUSE_STEPS);
+  return splitWhere(harshSteps, (last, next) => next - last > SAME_MANOEUVRE_STEPS);
 }
 
 export function forceOf(type: HarshEventType, { along, across }: Forces): Signal {

@@ -43,7 +43,3 @@ export function countSteps({ start, end }: Span, holds: (step: number) => boolea
 export function spanOfStep(step: number): Span {
   return { start: step, end: step + 1 };
 }
-
-export function stepsOf({ start, end }: Span): number[] {
-  return Array.from({ length: end - start }, (_unused, index) => start + index);
-}

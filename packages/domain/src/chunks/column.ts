@@ -8,7 +8,7 @@ const LAST_ZERO = '?'.charCodeAt(0);
 const INNER_ZERO = LAST_ZERO + BASE;
 /** More than any reading needs: a time takes nine. */
 const MAX_DIGITS = 11;
-const SIGNS = [1, -1];
+const SIGN_OF_BIT = [1, -1];
 
 /** Text that is known to hold this many integers. Counting them is far less work than decoding. */
 export interface Column {
@@ -64,7 +64,7 @@ export function decodeColumn({ text, length }: Column, stepsPerUnit = 1): number
       code = text.charCodeAt(index++);
     }
     unsigned += (code - LAST_ZERO) * place;
-    integer += Math.ceil(unsigned / 2) * SIGNS[signBit];
+    integer += Math.ceil(unsigned / 2) * SIGN_OF_BIT[signBit];
     values[row] = integer / stepsPerUnit;
   }
   return values;
