@@ -50,7 +50,7 @@ export function valueAt(signal: Signal, step: number): number {
 export function movingMean(signal: Signal, seconds: number): Signal {
   const width = Math.round(seconds * STEPS_PER_SECOND);
   const ahead = Math.floor((width - 1) / 2);
-  const means = zeroSignal(signal.length);
+  const means = unknownSignal(signal.length);
   let sum = 0;
   let count = 0;
   for (let step = -ahead; step < signal.length; step++) {
@@ -64,7 +64,7 @@ export function movingMean(signal: Signal, seconds: number): Signal {
       sum -= signal[leaving];
       count -= 1;
     }
-    if (step >= 0) means[step] = 2 * count > width ? sum / count : NaN;
+    if (step >= 0 && 2 * count > width) means[step] = sum / count;
   }
   return means;
 }
