@@ -5,7 +5,7 @@ import type { FleetReport } from './FleetReport.ts';
 import { readFleetWeeks, type FleetChoice } from './readFleetWeeks.ts';
 import { summarisePeriod } from './summarisePeriod.ts';
 
-/** It reads closed weeks alone, so its cost does not depend on the number of drivers. */
+/** It reads closed weeks alone, so its cost grows with the teams, and not with the drivers. */
 export async function readFleetReport(
   db: Db,
   manager: Account,
