@@ -17,7 +17,7 @@ async function aLateEntry(drivers) {
     Promise.all([path, `${path}/leaderboard`].map((at) => manager.read(at)));
   const seenBefore = await readAsManager();
   await phone.put(`${path}/entry`);
-  return { path, phone, readAsManager, seenBefore };
+  return { late, path, phone, readAsManager, seenBefore };
 }
 
 describe('an entry that covers trips in a closed week’s figures', () => {
@@ -50,6 +50,18 @@ describe('an entry that covers trips in a closed week’s figures', () => {
     await phone.delete(`${path}/entry`);
 
     expect(await phone.read('/challenges')).toMatchObject([{ participants: 0 }]);
+  });
+
+  test('is not taken for one that managers saw, when its driver leaves the company', async () => {
+    const { late } = await aLateEntry(5);
+    const { db } = backend;
+    await db.updateTable('users').set('status', 'deactivated').where('id', '=', late.id).execute();
+    backend.setClock('2027-02-01T00:00:00Z');
+
+    await freezeResults(backend.services);
+
+    const withdrawn = db.selectFrom('withdrawnEntries').selectAll().where('userId', '=', late.id);
+    expect(await withdrawn.execute()).toEqual([]);
   });
 });
 

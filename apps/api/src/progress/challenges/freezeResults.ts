@@ -57,7 +57,8 @@ async function dropLeavers(trx: Db, challengeId: string, now: Date): Promise<voi
     .deleteFrom('challengeEntries')
     .where('challengeId', '=', challengeId)
     .where('userId', 'in', leavers)
-    .returning(['userId', 'challengeId'])
+    .returning(['userId', 'challengeId', 'isPrivate'])
     .execute();
-  await rememberWithdrawals(trx, dropped, now);
+  const shown = dropped.filter(({ isPrivate }) => !isPrivate);
+  await rememberWithdrawals(trx, shown, now);
 }
