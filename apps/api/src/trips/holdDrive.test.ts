@@ -74,6 +74,29 @@ describe('a trip that is deleted before it is scored', () => {
   });
 });
 
+describe('what only a longer copy recorded is set aside, if a deletion erases that copy', () => {
+  const AFTER_THE_STOP = [3, 12];
+
+  test('before it is scored', async () => {
+    const driver = await aDriverWithTwoPhones();
+    const shorter = await driver.record(AFTER_THE_STOP);
+    await driver.send(WHOLE);
+
+    await driver.delete(shorter);
+
+    expect((await driver.entry()).setAsideShare).toBeCloseTo(3 / 12, 1);
+  });
+
+  test('when it arrives', async () => {
+    const driver = await aDriverWithTwoPhones();
+    await driver.delete(await driver.record(AFTER_THE_STOP));
+
+    await driver.send(WHOLE);
+
+    expect((await driver.entry()).setAsideShare).toBeCloseTo(3 / 12, 1);
+  });
+});
+
 describe('a deletion right after an edit that has the trip scored again', () => {
   async function aTripMovedToATruck({ driver, phone, record }) {
     const trip = await record(WHOLE);
@@ -135,6 +158,17 @@ test('a good part that arrives after the bad one was deleted does not count twic
   await driver.record(GOOD_PART);
 
   expect(await driver.entry()).toMatchObject(ALL_OF_IT);
+});
+
+test('a bad part that arrives after a good one was deleted counts for what it adds', async () => {
+  const driver = await aDriverWithTwoPhones();
+  await driver.record(GOOD_PART);
+  await driver.delete(await driver.record([9, 12]));
+
+  await driver.record([0, 9]);
+
+  const score = expect.closeTo((10 * 8) / 12, 0);
+  expect(await driver.entry()).toMatchObject({ ...ALL_OF_IT, score });
 });
 
 test('a recording that outlives a deleted part can still be marked', async () => {

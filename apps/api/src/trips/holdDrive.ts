@@ -10,7 +10,7 @@ import {
   mayAnyYetCount,
   notScoredYet,
 } from '../progress/challenges/holdTrips.ts';
-import { knownWaypoints, readDrive } from './copies/readDrive.ts';
+import { knownWaypoints, readDrive, type Drive } from './copies/readDrive.ts';
 import { LEAST_STRETCH_M } from './copies/recording.ts';
 import { metresOutside, periodOf } from './copies/waypoints.ts';
 import { readTrip } from './readTrip.ts';
@@ -36,18 +36,37 @@ export function holdTripsInVehicle(trx: Db, { userId, id }: VehicleKey, now: Dat
 
 /** Comes first in the transaction that erases a trip. What was never scored is set aside. */
 export async function holdDeletedDrive(trx: Db, trip: DeletedTrip, now: Date): Promise<void> {
-  const { userId, tripId, startAt, receivedAt } = trip;
+  const { userId } = trip;
   const drive = await readDrive(trx, trip);
   if (!(await mayAnyYetCount(trx, userId, [trip, ...drive.rows], now))) return;
   if (drive.rows.some(isBeingScoredAgain)) throw notScoredYet();
 
-  const scored = drive.trips.filter(({ row }) => row.analysisStatus === 'scored');
-  await holdThroughDeletion(trx, { userId, tripIds: scored.map(({ id }) => id) });
+  await holdThroughDeletion(trx, { userId, tripIds: scoredIn(drive).map(({ id }) => id) });
+  await setAsideUnscoredPart(trx, trip, drive);
+}
 
-  const accountedFor = [...scored, ...drive.deleted].map(({ waypoints }) => periodOf(waypoints));
-  const metres = metresOutside(knownWaypoints(trip), accountedFor);
+/** Comes before a copy of a deleted trip is erased, since it may go some way beyond that trip. */
+export async function holdDeletedCopy(
+  trx: Db,
+  row: TripRow,
+  drive: Drive,
+  now: Date,
+): Promise<void> {
+  if (!(await mayAnyYetCount(trx, row.userId, [row], now))) return;
+  await setAsideUnscoredPart(trx, { ...row, tripId: row.id }, drive);
+}
+
+async function setAsideUnscoredPart(trx: Db, trip: DeletedTrip, drive: Drive): Promise<void> {
+  const { userId, tripId, startAt, receivedAt } = trip;
+  const accountedFor = [...scoredIn(drive), ...drive.deleted];
+  const periods = accountedFor.map(({ waypoints }) => periodOf(waypoints));
+  const metres = metresOutside(knownWaypoints(trip), periods);
   if (metres < LEAST_STRETCH_M) return;
   await holdAsSetAside(trx, { userId, tripId, startAt, receivedAt, distanceKm: metres / 1000 });
+}
+
+function scoredIn({ trips }: Drive): Drive['trips'] {
+  return trips.filter(({ row }) => row.analysisStatus === 'scored');
 }
 
 /** An edit has voided its scores. Deleting it now would rid an entry of scores that it had. */

@@ -6,6 +6,7 @@ import { changeTrip } from './changeTrip.ts';
 import { divideDrive, type Verdict } from './copies/divideDrive.ts';
 import { readDrive, type Drive, type Span } from './copies/readDrive.ts';
 import { eraseTrip } from './eraseTrip.ts';
+import { holdDeletedCopy } from './holdDrive.ts';
 import { shareLabelsWithCopies } from './labelTrip.ts';
 import { queueScoring } from './scoring/queueScoring.ts';
 
@@ -14,12 +15,15 @@ import { queueScoring } from './scoring/queueScoring.ts';
  * whenever one of them has changed. Gives the trips that it changed, to be recounted.
  */
 export async function settleDrive(trx: Db, trip: Span, now: Date): Promise<TripRow[]> {
-  const { trips, deleted } = await readDrive(trx, trip);
+  const drive = await readDrive(trx, trip);
+  const { trips, deleted } = drive;
   const verdicts = divideDrive([...deleted, ...trips]);
 
   const changed: TripRow[] = [];
   for (const recording of trips) {
-    if (await carryOut(trx, recording, verdicts[recording.id])) changed.push(recording.row);
+    const verdict = verdicts[recording.id];
+    if (verdict.kind === 'deleted') await holdDeletedCopy(trx, recording.row, drive, now);
+    if (await carryOut(trx, recording, verdict)) changed.push(recording.row);
   }
   if (trips.length > 1) await shareLabelsWithCopies(trx, trip);
   if (changed.some(({ status }) => status === 'scored')) {

@@ -1,21 +1,11 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
-/** The columns that `trips` and `held_trips` share. */
-const FIGURES = [
-  'start_at',
-  'received_at',
-  'distance_km',
-  'safety_score',
-  'distraction_score',
-  'smooth_km',
-  'measured_km',
-];
-
-const figuresOf = (table: string): RawBuilder<unknown> =>
-  sql.join(FIGURES.map((name) => sql.id(table, name)));
+// The columns that `trips` and `held_trips` share.
+const FIGURES = ['start_at', 'received_at', 'safety_score', 'distraction_score'];
+const DISTANCES = ['distance_km', 'smooth_km', 'measured_km'];
 
 export const COUNTED_COLUMNS = sql.join(
-  ['trip_id', 'standing', ...FIGURES].map((name) => sql.id(name)),
+  ['trip_id', 'standing', ...FIGURES, ...DISTANCES].map((name) => sql.id(name)),
 );
 
 /** By the driver's hand, unlike a duplicate or a ride that the analysis found. */
@@ -34,25 +24,7 @@ export function countedTrips(
     where user_id = ${userId} and (challenge_id = ${challengeId} or challenge_id is null)
     order by trip_id, challenge_id nulls last
   ) as held`;
-  return sql`(${asHeld(held)} union all ${tripsAsTheyAre(userId, isUnheld(held))})`;
-}
-
-/** All that `countedTrips` comes to for a driver of whom nothing is held. */
-export function tripsAsTheyAre(
-  userId: Expression<string> | string,
-  condition = sql<boolean>`true`,
-): RawBuilder<unknown> {
-  return sql`(
-    select trips.id as trip_id,
-      case
-        when trips.status = 'scored' then 'counts'
-        when ${IS_MARKED} and not trips.is_copy then 'set_aside'
-        else 'ignored'
-      end as standing,
-      ${figuresOf('trips')}
-    from trips
-    where trips.user_id = ${userId} and ${condition}
-  )`;
+  return sql`(${asHeld(held)} union all ${asTheyAre(userId, held)})`;
 }
 
 /**
@@ -73,16 +45,34 @@ function asHeld(held: RawBuilder<unknown>): RawBuilder<unknown> {
 }
 
 /**
- * A trip that came later and made a held recording its copy is left out too, or that drive would
- * count twice.
+ * The trips that are not held. One that came later and made a held recording its copy counts only
+ * for the distance that it adds, or that drive would count twice.
  */
-function isUnheld(held: RawBuilder<unknown>): RawBuilder<boolean> {
+function asTheyAre(
+  userId: Expression<string> | string,
+  held: RawBuilder<unknown>,
+): RawBuilder<unknown> {
   return sql`
-    trips.id not in (select trip_id from ${held})
-    and not exists (
-      select from ${held}
+    select trips.id,
+      case
+        when trips.status = 'scored' then 'counts'
+        when ${IS_MARKED} and not trips.is_copy then 'set_aside'
+        else 'ignored'
+      end,
+      ${figuresOf('trips', sql`greatest(1 - already_held.share, 0)`)}
+    from trips, lateral (
+      select coalesce(sum(displaced.distance_km) / nullif(trips.distance_km, 0), 0) as share
+      from ${held}
       join trips as displaced on (displaced.user_id, displaced.id) = (held.user_id, held.trip_id)
       where held.standing <> 'ignored' and displaced.is_copy
         and displaced.start_at < trips.end_at and displaced.end_at > trips.start_at
-    )`;
+    ) as already_held
+    where trips.user_id = ${userId} and trips.id not in (select trip_id from ${held})`;
+}
+
+function figuresOf(table: string, share = sql`1`): RawBuilder<unknown> {
+  return sql.join([
+    ...FIGURES.map((name) => sql.id(table, name)),
+    ...DISTANCES.map((name) => sql`${sql.id(table, name)} * ${share} as ${sql.id(name)}`),
+  ]);
 }

@@ -10,10 +10,9 @@ import type { Db } from '../../platform/db/database.ts';
 import type { ChallengeRow } from '../../platform/db/tables/challenges.ts';
 import type { Tables } from '../../platform/db/tables/Tables.ts';
 import { meanScore, measuredKm } from '../scoreAggregates.ts';
-import { countedTrips, tripsAsTheyAre } from './countedTrips.ts';
+import { countedTrips } from './countedTrips.ts';
 
 const DISTANCE_KM = sql<number>`trip.distance_km`;
-const ENTRANT = sql<string>`challenge_entries.user_id`;
 
 interface Metric {
   /** Null for a trip that lacks what the metric needs. Such a trip is left out. */
@@ -46,19 +45,9 @@ export function unfinalChallengesOf(
 }
 
 export async function recountEntriesOfUser(trx: Db, userId: string): Promise<void> {
-  const hasHeldTrips = sql<boolean>`exists (select from held_trips where user_id = ${userId})`;
   // With the lock, a manager's edit or the freezing comes wholly before this or wholly after it.
-  const challenges = await unfinalChallengesOf(trx, userId)
-    .select(hasHeldTrips.as('hasHeldTrips'))
-    .forKeyShare()
-    .execute();
-  for (const challenge of challenges) {
-    // Few drivers have any, and allowing for them makes the query slow to plan.
-    const trips = challenge.hasHeldTrips
-      ? countedTrips(ENTRANT, challenge.id)
-      : tripsAsTheyAre(ENTRANT);
-    await recount(trx, challenge, trips).where('userId', '=', userId).execute();
-  }
+  const challenges = await unfinalChallengesOf(trx, userId).forKeyShare().execute();
+  for (const challenge of challenges) await recountEntry(trx, challenge, userId);
 }
 
 export async function recountEntry(
@@ -76,7 +65,6 @@ export async function recountEntriesOfChallenge(trx: Db, challenge: ChallengeRow
 function recount(
   trx: Db,
   challenge: ChallengeRow,
-  trips = countedTrips(ENTRANT, challenge.id),
 ): UpdateQueryBuilder<Tables, 'challengeEntries', 'challengeEntries', UpdateResult> {
   const { id, minDistanceKm, maxSetAsideShare } = challenge;
   const columns = sql`score, distance_km, set_aside_share, unmeasured_trips, unmeasured_km`;
@@ -86,12 +74,12 @@ function recount(
     .updateTable('challengeEntries')
     .set(
       sql`(${columns}, qualified)`,
-      sql`(select ${columns}, ${isQualified} from ${totalsOfEntry(challenge, trips)} as totals)`,
+      sql`(select ${columns}, ${isQualified} from ${totalsOfEntry(challenge)} as totals)`,
     )
     .where('challengeId', '=', id);
 }
 
-function totalsOfEntry(challenge: ChallengeRow, trips: Expression<unknown>): Expression<unknown> {
+function totalsOfEntry(challenge: ChallengeRow): Expression<unknown> {
   const { ofTrip, weight } = METRICS[challenge.metric];
   const score = sql<number | null>`(case when standing = 'counts' then ${ofTrip} end)`;
   const isUnmeasured = sql`standing = 'counts' and ${score} is null`;
@@ -103,7 +91,7 @@ function totalsOfEntry(challenge: ChallengeRow, trips: Expression<unknown>): Exp
       coalesce(${setAsideShare}, 0) as set_aside_share,
       count(*) filter (where ${isUnmeasured}) as unmeasured_trips,
       coalesce(sum(${DISTANCE_KM}) filter (where ${isUnmeasured}), 0) as unmeasured_km
-    from ${trips} as trip
+    from ${countedTrips(sql`challenge_entries.user_id`, challenge.id)} as trip
     where standing <> 'ignored' and received_at < ${uploadDeadline(challenge)}
       and start_at >= ${challenge.startsAt} and start_at < ${challenge.endsAt}
   )`;
