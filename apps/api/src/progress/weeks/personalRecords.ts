@@ -1,10 +1,9 @@
 import { NO_RECORDS, recordsAfterWeek, type IsoDate, type PersonalRecords } from '@fleet/domain';
-import { sql, type QueryCreator } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { withUserLockUnlessErased } from '../../people/withUserLock.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { CoachingTables } from '../../platform/db/tables/coaching.ts';
-import type { Tables } from '../../platform/db/tables/Tables.ts';
 import type { Task } from '../../platform/jobs/Task.ts';
 
 type RecordsRow = CoachingTables['personalRecords'];
@@ -20,14 +19,12 @@ export async function readRecords(db: Db, userId: string): Promise<PersonalRecor
 
 /** Goes on from the records of the week before, so a new trip reads only its own week. */
 export async function recountRecords(trx: Db, userId: string, fromWeek: IsoDate): Promise<void> {
-  // One statement drops the outdated weeks and reads the last that stays.
-  const dropping = trx.with('dropped', (db) =>
-    db
-      .deleteFrom('personalRecords')
-      .where('userId', '=', userId)
-      .where('weekStart', '>=', fromWeek),
-  );
-  const kept = await readLatestRow(dropping, userId, fromWeek);
+  await trx
+    .deleteFrom('personalRecords')
+    .where('userId', '=', userId)
+    .where('weekStart', '>=', fromWeek)
+    .execute();
+  const kept = await readLatestRow(trx, userId);
   const trips = await trx
     .selectFrom('trips')
     .select(['status', 'weekStart', 'distanceKm', 'durationMin', 'details'])
@@ -55,16 +52,11 @@ export const countRecords: Task = async ({ db }, payload) => {
   );
 };
 
-async function readLatestRow(
-  db: QueryCreator<Tables>,
-  userId: string,
-  beforeWeek = 'infinity',
-): Promise<RecordsRow> {
+async function readLatestRow(db: Db, userId: string): Promise<RecordsRow> {
   const latest = await db
     .selectFrom('personalRecords')
     .selectAll()
     .where('userId', '=', userId)
-    .where('weekStart', '<', beforeWeek)
     .orderBy('weekStart', 'desc')
     .limit(1)
     .executeTakeFirst();
