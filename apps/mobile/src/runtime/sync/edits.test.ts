@@ -163,6 +163,23 @@ test('a trip deleted during its upload leaves no chunk on the server', async () 
   expect(await phone.tripStatuses()).toEqual([]);
 });
 
+test('a deletion that must wait for the trip’s new scores is sent again', async () => {
+  const driver = await aDriverReadyToDrive();
+  const trip = await backend.addScoredTrip(driver);
+  const phone = await aPhoneSignedInAs(driver);
+  const mend = phone.network.meddle(/DELETE/, () =>
+    Response.json({ code: 'not_scored_yet', message: 'Try again soon' }, { status: 503 }),
+  );
+  await phone.account.edit({ type: 'deleteTrip', tripId: trip.id });
+  await phone.sync();
+  expect(await tripsOnServer(driver)).toHaveLength(1);
+
+  mend();
+  await phone.sync();
+
+  expect(await tripsOnServer(driver)).toEqual([]);
+});
+
 test('a vehicle past the limit is taken back, and the driver is told', async () => {
   const driver = await backend.addDriver();
   const phone = await aPhoneSignedInAs(driver);
