@@ -69,7 +69,7 @@ describe.each([
 
   test('a filter that differs from the others is found', () => {
     expect(problemsOf(file, '{4,}', '{9,}')).toEqual([
-      "Sentry's filters disagree on what could be a coordinate",
+      "Sentry's filters disagree on what to blank out",
     ]);
   });
 });

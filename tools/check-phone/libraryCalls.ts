@@ -67,6 +67,6 @@ function checkFile(root: string, file: string): string[] {
 /** Only JavaScript's filter can be tested, so Swift's and Kotlin's must have the same pattern. */
 function checkSentryFiltersAgree(root: string): string[] {
   const code = readCode(root, ...SHIPPED_CODE);
-  const patterns = captures(code, /could_?be_?a_?coordinate = (?:Regex\()?[/#"]+([^/"]+)/gi);
-  return patterns.length === 1 ? [] : ["Sentry's filters disagree on what could be a coordinate"];
+  const patterns = captures(code, /id_?or_?coordinate = (?:Regex\()?[/#"]+([^/"]+)/gi);
+  return patterns.length === 1 ? [] : ["Sentry's filters disagree on what to blank out"];
 }

@@ -2,6 +2,7 @@ import * as Sentry from '@sentry/react-native';
 import { startSentry } from './sentryMonitoring';
 
 const TRIP_ID = '0b9d6a7e-51f4-4c83-9a0e-3f7c2d1e8b55';
+const USER_ID = '96f8953a-e93b-4733-bedc-ebb92586076a';
 const HOME = { lat: 52.40817, lon: -1.51094 };
 
 /** The real Sentry client, with its envelopes caught where they would leave the phone. */
@@ -57,6 +58,18 @@ test.each([
   const events = await sentEvents();
   expect(events).toHaveLength(1);
   expect(JSON.stringify(events)).not.toMatch(/52\.?40817|1\.?51094/);
+});
+
+test.each([
+  ['an outbox file', `journal/12.${USER_ID}.${TRIP_ID}.0`, 'journal/[removed]'],
+  ['the database', `fleet-${USER_ID}.db`, 'fleet[removed]'],
+])('the name of %s does not tell whose it is', async (_name, fileName, sent) => {
+  const { monitoring, sentEvents } = startCaughtSentry();
+
+  monitoring.report(new Error(`Cannot open ${fileName}`), { area: 'recorder' });
+
+  const [{ exception }] = await sentEvents();
+  expect(exception.values).toMatchObject([{ value: `Cannot open ${sent}` }]);
 });
 
 test('a report names the kind of phone, but not the phone', async () => {

@@ -1,8 +1,8 @@
 import * as Sentry from '@sentry/react-native';
 import type { Monitoring } from '../services';
 
-/** Degrees with their decimals, or the same as a chunk stores them: scaled to a long integer. */
-const COULD_BE_A_COORDINATE = /-?\d+[.,]\d{2,}|-?\d{4,}/g;
+/** A UUID, degrees with their decimals, or degrees as a chunk stores them: as a long integer. */
+const ID_OR_COORDINATE = /[\da-f.-]{36,}|-?\d+[.,]\d{2,}|-?\d{4,}/g;
 
 /** Crashes are reported by Sentry itself. With no DSN, nothing is sent. */
 export function startSentry(
@@ -27,15 +27,15 @@ export function startSentry(
   };
 }
 
-/** Our own errors never quote a position, but a library's might. */
+/** A library's error might quote a position, or a file that is named after its user. */
 function withoutPersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const values = event.exception?.values?.map((thrown) => ({
     ...thrown,
-    value: blankNumbers(thrown.value),
+    value: blankOut(thrown.value),
   }));
   return {
     ...event,
-    message: blankNumbers(event.message),
+    message: blankOut(event.message),
     exception: { values },
     breadcrumbs: undefined,
     extra: undefined,
@@ -49,6 +49,6 @@ function withoutPersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   };
 }
 
-function blankNumbers(text: string | undefined): string | undefined {
-  return text?.replace(COULD_BE_A_COORDINATE, '[number]');
+function blankOut(text: string | undefined): string | undefined {
+  return text?.replace(ID_OR_COORDINATE, '[removed]');
 }
