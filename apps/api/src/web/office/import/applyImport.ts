@@ -6,7 +6,7 @@ import type { Administrator } from '../../../platform/db/tables/office.ts';
 import { changeAddresses } from '../addresses/changeAddresses.ts';
 import { inviteAll } from '../invitations/invitePeople.ts';
 import { formatCount } from '../pages/wording.ts';
-import { saveDetails } from '../people/details.ts';
+import { refuseSharedNumbers, saveDetails } from '../people/details.ts';
 import { countRoleChange } from '../people/placement.ts';
 import { saveStatus } from '../people/saveStatus.ts';
 import { addTeams } from '../teams/changeTeam.ts';
@@ -55,6 +55,7 @@ export async function applyImport(
     accessChanges.push(await countRoleChange(trx, member.id));
   }
   await invite(trx, plan, setting);
+  await refuseSharedNumbers(trx, companyId);
 
   const notice = noticeOf({
     invited: plan.newcomers.length,

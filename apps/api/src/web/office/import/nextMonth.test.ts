@@ -73,6 +73,14 @@ describe('changes', () => {
     expect((await preview('003,Edda Voss,edda@')).text).toContain('“003” belongs to Rhea Calder');
   });
 
+  test('swap two employee numbers, unless one of the two people is skipped', async () => {
+    const { preview, confirm, otto } = await aMonthLater();
+    const page = await preview('002,Edda Voss,edda@', '001,Otto Pike,otto@');
+
+    expect((await confirm(page, { [`skip:${otto.id}`]: 'on' })).text).toContain('would share');
+    expect((await confirm(page)).text).toContain('2 updated');
+  });
+
   test('leave a name that the driver chose in the app', async () => {
     const { importLines, edda } = await aMonthLater();
     await office.as(edda).patch('/me', { displayName: 'Eddie V' });
@@ -184,6 +192,17 @@ describe('a deactivated person who is listed', () => {
 
     await confirm(await preview(OTTO), { [`reactivate:${otto.id}`]: 'on' });
     expect(await statuses()).toEqual(['active', 'active', 'active']);
+  });
+
+  test('does not come back with an employee number that has gone to a colleague', async () => {
+    const { preview, confirm, importLines, deactivate, statuses, otto } = await aMonthLater();
+    await deactivate(otto);
+    await importLines('002,Ivo Roy,ivo@');
+
+    const page = await confirm(await preview(',,otto@'), { [`reactivate:${otto.id}`]: 'on' });
+
+    expect(page.text).toContain('Ivo Roy and Otto Pike would share');
+    expect(await statuses()).toContain('deactivated');
   });
 
   test('is not offered to a newcomer who was given their mailbox', async () => {

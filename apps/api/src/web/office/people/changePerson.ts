@@ -13,7 +13,14 @@ import { queueInvitations } from '../invitations/queueInvitations.ts';
 import { checkEdit, type Edit } from '../pages/edits.ts';
 import type { FormState } from '../pages/forms.ts';
 import { withTeams } from '../teams/changeTeam.ts';
-import { addressProblem, type Details, detailsOf, numberProblem, saveDetails } from './details.ts';
+import {
+  addressProblem,
+  type Details,
+  detailsOf,
+  numberProblem,
+  refuseSharedNumbers,
+  saveDetails,
+} from './details.ts';
 import { countRoleChange, place, placementOf, type Placement } from './placement.ts';
 import { protectionOf } from './protectionOf.ts';
 import type { PersonKey } from './readPeople.ts';
@@ -91,10 +98,14 @@ export async function setStatus(
   key: PersonKey,
   status: UserStatus,
 ): Promise<boolean> {
-  const changes = await withPerson(db, key, async (trx, person) => {
+  const changes = await withTeams(db, key.companyId, async (trx) => {
+    const person = await lockPerson(trx, key);
     const { fromStatusChange } = await protectionOf(trx, person, actor);
     if (fromStatusChange) throw new ApiError('forbidden', fromStatusChange);
-    return status === person.status ? [] : saveStatus(trx, actor, key.companyId, [person], status);
+    if (status === person.status) return [];
+    const saved = await saveStatus(trx, actor, key.companyId, [person], status);
+    if (status === 'active') await refuseSharedNumbers(trx, key.companyId);
+    return saved;
   });
   for (const change of changes) logAccessChange(log, change);
   return changes.length > 0;

@@ -5,6 +5,7 @@ import { recordChange } from '../../../people/recordChange.ts';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Administrator } from '../../../platform/db/tables/office.ts';
 import type { UserRow } from '../../../platform/db/tables/people.ts';
+import { ApiError } from '../../../platform/http/ApiError.ts';
 import { whyUnavailable } from '../addresses/changeAddresses.ts';
 import { EMPLOYEE_NUMBER_LENGTH, inviteeSchema } from '../invitations/invitePeople.ts';
 import { EMAIL_PROBLEM, formCheck, type FormState } from '../pages/forms.ts';
@@ -90,4 +91,22 @@ export async function numberProblem(
     .where((eb) => eb.and({ companyId, employeeNumber, status: 'active' }))
     .executeTakeFirst();
   return holder && { employeeNumber: `${holder.displayName} has this number.` };
+}
+
+/** Call it last in `withTeams`, whose work it undoes if two active people now have one number. */
+export async function refuseSharedNumbers(trx: Db, companyId: string): Promise<void> {
+  const shared = await trx
+    .selectFrom('users')
+    .select('employeeNumber')
+    .select(sql<string>`string_agg(display_name, ' and ' order by display_name)`.as('names'))
+    .where((eb) => eb.and({ companyId, status: 'active' }))
+    .where('employeeNumber', 'is not', null)
+    .groupBy('employeeNumber')
+    .having(({ fn }) => fn.countAll(), '>', 1)
+    .executeTakeFirst();
+  if (!shared) return;
+  throw new ApiError(
+    'conflict',
+    `${shared.names} would share the employee number “${shared.employeeNumber}”. Give one of them another, and try again.`,
+  );
 }

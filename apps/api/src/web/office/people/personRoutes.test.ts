@@ -38,6 +38,17 @@ test('a manager who is made a driver loses a manager’s rights at their next ca
   expect((await phone.get('/fleet/averages')).status).toBe(403);
 });
 
+test('a leaver whose employee number has gone to a colleague is not reactivated', async () => {
+  const { page, phone } = await aPerson({ displayName: 'Otto Pike', employeeNumber: '7' });
+  await admin.post(`${page}/deactivate`);
+  await aPerson({ displayName: 'Ivo Roy', employeeNumber: '7' });
+
+  const { text } = await admin.post(`${page}/reactivate`);
+
+  expect(text).toContain('Ivo Roy and Otto Pike would share the employee number “7”');
+  expect((await phone.get('/me')).body.code).toBe('account_inactive');
+});
+
 test('a deactivated person is refused at their next call', async () => {
   const { page, phone } = await aPerson();
 
