@@ -204,17 +204,20 @@ test('after the end, marking that part changes nothing', async () => {
   expect(await driver.entry()).toMatchObject(ALL_OF_IT);
 });
 
-test('after the end, a mark on an older trip must be sent again once it is scored', async () => {
-  const driver = await aDriverWithTwoPhones();
-  backend.setClock(AFTER_THE_END);
-  const trip = await driver.send(WHOLE);
+test.each(['mark', 'delete'])(
+  'after the end, a driver can %s an older trip only once it is scored',
+  async (step) => {
+    const driver = await aDriverWithTwoPhones();
+    backend.setClock(AFTER_THE_END);
+    const trip = await driver.send(WHOLE);
 
-  expect((await driver.mark(trip)).status).toBe(503);
-  await backend.finishJobs();
-  expect((await driver.mark(trip)).status).toBe(200);
+    expect((await driver[step](trip)).status).toBe(503);
+    await backend.finishJobs();
+    expect((await driver[step](trip)).status).toBe(200);
 
-  expect(await driver.entry()).toMatchObject(ALL_OF_IT);
-});
+    expect(await driver.entry()).toMatchObject(ALL_OF_IT);
+  },
+);
 
 test('after the end, calling a truck a car does not drop a trip that awaits scores', async () => {
   slowDownTrucks();

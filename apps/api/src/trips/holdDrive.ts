@@ -41,6 +41,7 @@ export async function holdDeletedDrive(trx: Db, trip: DeletedTrip, now: Date): P
   if (!(await mayAnyYetCount(trx, userId, [trip, ...drive.rows], now))) return;
   if (drive.rows.some(isBeingScoredAgain)) throw notScoredYet();
 
+  await holdInEndedChallenges(trx, { userId, tripIds: drive.rows.map(({ id }) => id) }, now);
   await holdThroughDeletion(trx, { userId, tripIds: scoredIn(drive).map(({ id }) => id) });
   await setAsideUnscoredPart(trx, trip, drive);
 }
