@@ -43,7 +43,7 @@ function meansOnSteps(accel: AccelSeries, period: Period): Vector<Signal> {
   const { x, y, z } = eachAxis(() => zeroSignal(counts.length));
   for (let row = 0; row < accel.t.length; row++) {
     const step = stepAt(period, accel.t[row]);
-    const isInTrip = step >= 0 && step < counts.length;
+    const isInTrip = accel.t[row] >= period.startAt && step < counts.length;
     if (!isInTrip || !isPossibleReading(accel.x[row], accel.y[row], accel.z[row])) continue;
     x[step] += accel.x[row];
     y[step] += accel.y[row];
