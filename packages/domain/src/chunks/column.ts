@@ -8,6 +8,7 @@ const LAST_ZERO = '?'.charCodeAt(0);
 const INNER_ZERO = LAST_ZERO + BASE;
 /** More than any reading needs: a time takes nine. */
 const MAX_DIGITS = 11;
+/** Signs come at random, so decoding takes half as long again if it branches on them. */
 const SIGN_OF_BIT = [1, -1];
 
 /** Text that is known to hold this many integers. Counting them is far less work than decoding. */
