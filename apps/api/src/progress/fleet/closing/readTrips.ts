@@ -13,9 +13,6 @@ import { countsTrip, whatIsShown } from './entries.ts';
 import type { Member } from './pools.ts';
 import type { Driver } from './readDrivers.ts';
 
-/** A row takes several times the memory of its trip, so a large team's are not held all at once. */
-const DRIVERS_PER_QUERY = 200;
-
 const COUNTED_EVENT_TYPES = sql<EventType[]>`(
   select coalesce(json_agg(found -> 'type'), '[]') from jsonb_array_elements(events) as found
   where not exists (
@@ -42,15 +39,10 @@ export async function readTrips(
   drivers: Driver[],
   weekStart: IsoDate,
 ): Promise<WeekTrip[]> {
-  const trips: WeekTrip[] = [];
-  for (let first = 0; first < drivers.length; first += DRIVERS_PER_QUERY) {
-    const some = drivers.slice(first, first + DRIVERS_PER_QUERY);
-    const rowsOf = Map.groupBy(await readRows(db, some, weekStart), ({ userId }) => userId);
-    for (const driver of some) {
-      for (const row of rowsOf.get(driver.id) ?? []) trips.push(toTrip(driver, row));
-    }
-  }
-  return trips;
+  const rowsOf = Map.groupBy(await readRows(db, drivers, weekStart), ({ userId }) => userId);
+  return drivers.flatMap(
+    (driver) => rowsOf.get(driver.id)?.map((row) => toTrip(driver, row)) ?? [],
+  );
 }
 
 function readRows(db: Db, drivers: Driver[], weekStart: IsoDate): Promise<Row[]> {
@@ -77,7 +69,6 @@ function toTrip(driver: Driver, row: Row): WeekTrip {
     smoothKm: row.smoothKm,
     measuredKm: row.measuredKm,
     eventTypes: row.eventTypes,
-    // A filtered array keeps room to grow, which adds up over a week of trips. A copy has none.
-    contexts: [...tripContexts(row)],
+    contexts: tripContexts(row),
   };
 }

@@ -2,7 +2,7 @@ import type { Sums, TripMeasure } from '../../../platform/db/tables/closedWeeks.
 import { addUp, isRare, TRIP_MEASURES } from './measures.ts';
 import type { Tally } from './tallyPools.ts';
 
-/** A team's figures, from its own tally, or the company's, from all of them. */
+/** A team's figures, from its own tallies, or the company's, from all of them. */
 export function sumTallies(tallies: Tally[]): Sums {
   const counted = new Map(
     TRIP_MEASURES.map((measure) => [measure, new Set(talliesThatCount(measure, tallies))]),
@@ -31,6 +31,7 @@ function talliesThatCount(measure: TripMeasure, tallies: Tally[]): Tally[] {
 
   // A team in which it is rare has no rate of its own. But the company's rate less the other teams'
   // is the rate of all such teams together, so it must not be rare there either.
-  const unrated = tallies.filter((tally) => isRareIn([tally]));
+  const teams = [...Map.groupBy(tallies, ({ teamId }) => teamId).values()];
+  const unrated = teams.filter(isRareIn).flat();
   return isRareIn(unrated) ? tallies.filter((tally) => !unrated.includes(tally)) : tallies;
 }

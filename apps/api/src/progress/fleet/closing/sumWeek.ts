@@ -2,9 +2,10 @@ import type { IsoDate } from '@fleet/domain';
 import type { Db } from '../../../platform/db/database.ts';
 import type { Sums } from '../../../platform/db/tables/closedWeeks.ts';
 import { countPeople, poolPeople, type Person } from './countPeople.ts';
-import { byWhatWasShown, formPools, isCrowd, teamOf } from './pools.ts';
+import { teamOf } from './pools.ts';
 import type { Driver } from './readDrivers.ts';
-import { readTrips, type WeekTrip } from './readTrips.ts';
+import { readPools } from './readPools.ts';
+import type { WeekTrip } from './readTrips.ts';
 import { sumFirstReleaseWeek } from './sumFirstReleaseWeek.ts';
 import { sumTallies } from './sumTallies.ts';
 import { tallyPools, type Tally } from './tallyPools.ts';
@@ -34,23 +35,24 @@ export async function sumWeek(db: Db, week: Week): Promise<SummedWeek> {
   const lastTripAt: SummedWeek['lastTripAt'] = new Map(
     people.flat().map(({ driver }) => [driver.id, null]),
   );
-  function notePooled(pools: WeekTrip[][]): void {
+  function notePooled(pools: Pick<WeekTrip, 'driver' | 'startAt'>[][]): void {
     for (const { driver, startAt } of pools.flat()) {
       if (startAt > (lastTripAt.get(driver.id) ?? '')) lastTripAt.set(driver.id, startAt);
     }
   }
 
   if (week.isOfFirstRelease) {
-    const trips = await readTrips(db, drivers, weekStart);
-    notePooled(byWhatWasShown(trips).filter(isCrowd));
-    const sums = withCounts(sumFirstReleaseWeek(trips), people, week);
-    return { rows: [{ teamId: null, sums }], lastTripAt };
+    const { sums, pools } = await sumFirstReleaseWeek(db, drivers, weekStart);
+    notePooled(pools);
+    return { rows: [{ teamId: null, sums: withCounts(sums, people, week) }], lastTripAt };
   }
 
   const tallies: Tally[] = [];
-  for await (const pools of poolsByTeam(db, week)) {
+  for await (const pools of readPools(db, drivers, weekStart)) {
     notePooled(pools);
-    if (pools.length > 0) tallies.push(tallyPools(pools, weekStart));
+    for (const ofTeam of Map.groupBy(pools, teamOf).values()) {
+      tallies.push(tallyPools(ofTeam, weekStart));
+    }
   }
 
   const sumUp = (some: Tally[] = [], counted: Person[][] = []): Sums =>
@@ -64,19 +66,6 @@ export async function sumWeek(db: Db, week: Week): Promise<SummedWeek> {
     sums: sumUp(talliesOf.get(teamId), peopleOf.get(teamId)),
   }));
   return { rows: [company, ...teams], lastTripAt };
-}
-
-/** Each team's own pools, and last those across teams. So one team's trips are held at a time. */
-async function* poolsByTeam(db: Db, { drivers, weekStart }: Week): AsyncGenerator<WeekTrip[][]> {
-  const leftOver: WeekTrip[][] = [];
-  for (const [teamId, team] of Map.groupBy(drivers, (driver) => driver.teamId)) {
-    const trips = await readTrips(db, team, weekStart);
-    const pools = teamId ? formPools(trips) : [];
-    const pooled = new Set(pools.flat());
-    leftOver.push(trips.filter((trip) => !pooled.has(trip)));
-    yield pools;
-  }
-  yield formPools(leftOver.flat());
 }
 
 function withCounts(sums: Sums, people: Person[][], { isLatest }: Week): Sums {

@@ -7,7 +7,7 @@ import { ALL_DRIVING, opposedTopics, type Topic } from './topics.ts';
 
 type Pool = WeekTrip[];
 
-/** All that the figures need of one team's pools, or of those across teams. It holds no trip. */
+/** All that the figures need of some pools, all of one team or all across teams. It holds no trip. */
 export interface Tally {
   teamId: string | null;
   topics: TopicTally[];
