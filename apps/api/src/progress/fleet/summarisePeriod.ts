@@ -81,9 +81,9 @@ function compareTeams(period: ClosedWeek[], teams: Team[]): FleetPeriod['teams']
   const rows = teams.map((team) => {
     const parts = bars
       .filter(({ id }) => id === team.id)
-      .flatMap(({ id, measure }) =>
-        weeks.map((week) => ({ [measure]: week.teamScores[id]?.[measure] })),
-      );
+      .map(({ id, measure }) => ({
+        [measure]: addSums(weeks.map((week) => week.teamScores[id]?.[measure] ?? [0, 0])),
+      }));
     return { ...team, ...scoresOf(parts) };
   });
   return { rows, weeks: weeks.length };
