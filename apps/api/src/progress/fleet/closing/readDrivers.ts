@@ -36,6 +36,8 @@ export async function readDrivers(
   const hasDriven = sql<boolean>`exists (
     select from trips where user_id = users.id and week_start = ${weekStart} and status = 'scored'
   )`;
+  // Read before the people, or an entrant who was erased in between would seem not to have entered.
+  const entriesOf = await readEntries(db, companyId, weekStart);
   const people = await db
     .selectFrom('users')
     .leftJoin('recordingHealth', 'recordingHealth.userId', 'users.id')
@@ -58,7 +60,6 @@ export async function readDrivers(
     .execute();
 
   const tipsOf = Map.groupBy(tips, ({ userId }) => userId);
-  const entriesOf = await readEntries(db, companyId, weekStart);
   return people.map((person) => ({
     ...person,
     entries: entriesOf.get(person.id) ?? [],
