@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ListCard } from './Card';
 import { useShowMore } from './useShowMore';
 
-/** Few enough to draw between two frames of a slow phone. */
+/** Few enough to draw within 50 ms with no JIT. */
 export const ROWS_AT_ONCE = 20;
 
 interface Props<Item> {

@@ -243,7 +243,7 @@ describe('a long leaderboard', () => {
   test('opens out to everyone', async () => {
     const leaderboard = await openAsLastOfThirteen();
 
-    await press('Show 3 more');
+    await press('Show 2 more');
 
     expect(leaderboard.getAllByRole('listitem')).toHaveLength(13);
   });

@@ -1,7 +1,8 @@
-import { PODIUM_PLACES } from '@fleet/domain';
-import type { ReactNode } from 'react';
+import { PODIUM_PLACES, type LeaderboardRow } from '@fleet/domain';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import type { Challenge } from '../../../replies';
 import { useSpokenScore } from '../../../ui/score/useSpokenScore';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
@@ -9,16 +10,24 @@ import { useFormat } from '../../../ui/useFormat';
 import { ValueRow } from '../../../ui/ValueRow';
 import { MetricBadge, usePercentage } from '../MetricBadge';
 import { metricName } from '../metricName';
-import { scoresOf, useEntrantFacts, type Entrant } from './useEntrantFacts';
+import { scoresOf, useEntrantFacts } from './useEntrantFacts';
 
 const RANK_WIDTH = 28;
 
-export function EntrantRow(entrant: Entrant): ReactNode {
+interface Props {
+  challenge: Challenge;
+  row: LeaderboardRow;
+  /** The whole leaderboard. */
+  rows: LeaderboardRow[];
+}
+
+/** It is not drawn again when more rows are shown below it. */
+export const EntrantRow = memo(function EntrantRow({ challenge, row, rows }: Props): ReactNode {
   const { t } = useTranslation();
   const spokenScore = useSpokenScore();
   const styles = useStyles();
-  const facts = useEntrantFacts(entrant);
-  const { challenge, row, rivals } = entrant;
+  const rivals = rivalsOf(row, rows);
+  const facts = useEntrantFacts({ challenge, row, rivals });
   const { rank, score, isMe } = row;
   const result = { metric: challenge.metric, score, rivals: scoresOf(rivals) };
   const percentage = usePercentage(result);
@@ -41,6 +50,12 @@ export function EntrantRow(entrant: Entrant): ReactNode {
       </ValueRow>
     </View>
   );
+});
+
+function rivalsOf(row: LeaderboardRow, rows: LeaderboardRow[]): LeaderboardRow[] {
+  const ranked = rows.filter(({ rank }) => rank !== null);
+  const place = ranked.indexOf(row);
+  return place < 0 ? [] : ranked.filter((_rival, index) => Math.abs(index - place) === 1);
 }
 
 function RankMark({ rank }: { rank: number | null }): ReactNode {

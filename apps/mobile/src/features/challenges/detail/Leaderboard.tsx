@@ -54,24 +54,20 @@ function Entrants({
   challenge: Challenge;
 }): ReactNode {
   const { t } = useTranslation();
-  const { shown, moreButton } = useShowMore(rows.length, ROWS_AT_FIRST, ROWS_AT_ONCE);
+  const others = rows.filter(({ isMe }) => !isMe);
+  const { shown, moreButton } = useShowMore(others.length, ROWS_AT_FIRST, ROWS_AT_ONCE);
   if (rows.length === 0) return <Note text={t('challenges.leaderboard.none')} />;
 
-  const leadersAndMe = rows.filter((row, index) => index < shown || row.isMe);
+  const hidden = others.slice(shown);
+  const leadersAndMe = rows.filter((row) => !hidden.includes(row));
   return (
     <ListCard testID="leaderboard">
       {leadersAndMe.map((row, index) => (
-        <EntrantRow key={index} challenge={challenge} row={row} rivals={rivalsOf(row, rows)} />
+        <EntrantRow key={index} challenge={challenge} row={row} rows={rows} />
       ))}
-      {leadersAndMe.length < rows.length && moreButton}
+      {moreButton}
     </ListCard>
   );
-}
-
-function rivalsOf(row: LeaderboardRow, rows: LeaderboardRow[]): LeaderboardRow[] {
-  const ranked = rows.filter(({ rank }) => rank !== null);
-  const place = ranked.indexOf(row);
-  return place < 0 ? [] : ranked.filter((_rival, index) => Math.abs(index - place) === 1);
 }
 
 function Note({ text }: { text: string }): ReactNode {

@@ -4,7 +4,7 @@ import type { Challenge } from '../../../replies';
 import { isOverLimit } from '../isOverLimit';
 import { useCloseFigures } from '../useCloseFigures';
 
-export interface Entrant {
+interface Entrant {
   challenge: Challenge;
   row: LeaderboardRow;
   /** The ranked rows just above and below a ranked one. */
