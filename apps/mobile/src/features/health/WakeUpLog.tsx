@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeIsKept } from '../../data/queries';
 import { useAppSelector, useRuntime } from '../../runtime/hooks';
-import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
+import { GrowingList } from '../../ui/GrowingList';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/useFormat';
@@ -29,24 +29,17 @@ const TONES = {
 export function WakeUpLog(): ReactNode {
   const { t } = useTranslation();
   const notes = useNewestWakeUps();
-  const [showsAll, setShowsAll] = useState(false);
-
   if (!notes) return null;
-  const shown = showsAll ? notes : notes.slice(0, SHOWN_AT_FIRST);
   return (
     <Section title={t('health.wakeUps.title')} footnote={t('health.wakeUps.footnote')}>
-      <ListCard>
-        {notes.length === 0 && <ListRow title={t('health.wakeUps.none')} />}
-        {shown.map((note) => (
-          <WakeUpRow key={`${note.startAt} ${note.outcome}`} {...note} />
-        ))}
-      </ListCard>
-      {shown.length < notes.length && (
-        <Button
-          variant="plain"
-          label={t('health.wakeUps.showEarlier')}
-          onPress={() => setShowsAll(true)}
-        />
+      {notes.length === 0 ? (
+        <ListCard>
+          <ListRow title={t('health.wakeUps.none')} />
+        </ListCard>
+      ) : (
+        <GrowingList items={notes} shownAtFirst={SHOWN_AT_FIRST}>
+          {(note) => <WakeUpRow key={`${note.startAt} ${note.outcome}`} {...note} />}
+        </GrowingList>
       )}
     </Section>
   );

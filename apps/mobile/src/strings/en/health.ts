@@ -98,7 +98,6 @@ export const health = {
     footnote:
       'The phone wakes the app when you move. If a drive has no line here, the phone did not wake it. This list stays on your phone and holds no places.',
     none: 'None yet',
-    showEarlier: 'Show earlier ones',
     when_one: 'Woke {{first}}',
     when_other: 'Woke {{count}} times, between {{first}} and {{last}}',
     outcome: {

@@ -106,7 +106,6 @@ export const health: Catalogue['health'] = {
     footnote:
       'Le téléphone réveille l’application quand vous vous déplacez. Si un trajet ne figure pas ici, c’est qu’il ne l’a pas réveillée. Cette liste reste sur votre téléphone et ne contient aucun lieu.',
     none: 'Aucun pour l’instant',
-    showEarlier: 'Afficher les précédents',
     when_one: 'Réveil {{first}}',
     when_other: '{{count}}\u00A0réveils, entre {{first}} et {{last}}',
     outcome: {
