@@ -19,8 +19,8 @@ export function fromWallMs(wallMs: number, timeZone: string): number {
 
 function offsetMs(epochMs: number, timeZone: string): number {
   const at = Math.floor(epochMs / SECOND_MS) * SECOND_MS;
-  const digits = clockOf(timeZone).format(at).matchAll(/\d+/g);
-  const [month, day, year, hour, minute, second] = Array.from(digits, ([text]) => Number(text));
+  const digits = clockOf(timeZone).format(at).match(/\d+/g) ?? [];
+  const [month, day, year, hour, minute, second] = digits.map(Number);
   // Some engines write the hour after midnight as 24.
   return Date.UTC(year, month - 1, day, hour % 24, minute, second) - at;
 }
