@@ -4,7 +4,7 @@ import { accessChangesIn, CHANGE_PREFIX, type AccessChange } from '../../account
 import { DataFileError } from '../../context/DataFileError.ts';
 import type { Db } from '../../platform/db/database.ts';
 import { blankLostWeeks } from '../../progress/fleet/blankLostWeeks.ts';
-import { repeatAccessChange } from './repeatAccessChange.ts';
+import { repeatAccessChanges } from './repeatAccessChanges.ts';
 
 const MAX_MEGABYTES = 32;
 
@@ -24,10 +24,7 @@ export function addEraseAgainCommand(
 
 async function repeatAll(db: Db, changes: AccessChange[]): Promise<void> {
   const lostWeeks = await blankLostWeeks(db, new Date());
-  // Several processes write the logs, and a later status would pass over an earlier new address.
-  const inOrder = changes.toSorted((a, b) => (a.generation ?? 0) - (b.generation ?? 0));
-  let count = 0;
-  for (const change of inOrder) if (await repeatAccessChange(db, change, new Date())) count += 1;
+  const count = await repeatAccessChanges(db, changes);
   console.log(`Changes in the logs: ${changes.length}. Made again: ${count}.`);
   if (lostWeeks > 0) console.log(`Weeks of fleet figures that stay blank: ${lostWeeks}.`);
 }

@@ -4,7 +4,10 @@ import { beforeEach, expect, test } from 'vitest';
 import { runEntry } from '../../../test/runEntry.ts';
 import { scratchFile } from '../../../test/scratchFile.ts';
 import { newAddress, officeBrowser, useTestOffice } from '../../../test/useTestOffice.ts';
+import { eraseOwnAccount } from '../../account/eraseUser.ts';
+import { findAdministrator } from '../../people/administrators.ts';
 import { createLog } from '../../platform/createLog.ts';
+import { addOperator } from '../../web/office/administrators/changeAdministrators.ts';
 
 let lines = [];
 beforeEach(() => void (lines = []));
@@ -66,6 +69,48 @@ test('if the restore gave the new address to someone else, the old mailbox still
 
   expect(await eraseAgain()).toContain(`${driver.email} is deactivated`);
   expect(await canSignIn(driver.email)).toBe(false);
+});
+
+test('a later reactivation does not let the old mailbox in either', async () => {
+  const { admin, companyId, path } = await office.aCompany();
+  const [driver, other] = [await office.addDriver({ companyId }), await office.addDriver()];
+  const dump = await office.dump();
+  await change(other, { email: newAddress() });
+  await confirmNewAddress(driver, other.email);
+  await admin.post(`${path}/people/${driver.id}/deactivate`);
+  await admin.post(`${path}/people/${driver.id}/reactivate`);
+  await dump.restore();
+
+  await eraseAgain();
+
+  expect(await canSignIn(driver.email)).toBe(false);
+});
+
+test('an address that an erasure freed goes to its new owner again', async () => {
+  const [driver, leaver] = [await office.addDriver(), await office.addDriver()];
+  const dump = await office.dump();
+  await eraseOwnAccount(office.services, leaver, new Date());
+  await confirmNewAddress(driver, leaver.email);
+  await dump.restore();
+  lines.reverse();
+
+  await eraseAgain();
+
+  expect(await canSignIn(leaver.email)).toBe(true);
+});
+
+test('an erasure forgets the address that the person had by then, not their old one', async () => {
+  const [driver, email] = [await office.addDriver(), newAddress()];
+  for (const address of [driver.email, email]) await addOperator(office.db, address);
+  const dump = await office.dump();
+  await confirmNewAddress(driver, email);
+  await eraseOwnAccount(office.services, { ...driver, email }, new Date());
+  await dump.restore();
+
+  await eraseAgain();
+
+  expect(await findAdministrator(office.db, email)).toBeUndefined();
+  expect(await findAdministrator(office.db, driver.email)).toBeDefined();
 });
 
 test('a change that no restore undid is not made again', async () => {

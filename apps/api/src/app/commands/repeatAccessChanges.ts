@@ -7,27 +7,52 @@ import type { Db } from '../../platform/db/database.ts';
 import type { UserRow, UserStatus } from '../../platform/db/tables/people.ts';
 import { replaceAddresses, whyUnavailable } from '../../web/office/addresses/changeAddresses.ts';
 
-/** False if no restore had undone it. */
-export function repeatAccessChange(db: Db, change: AccessChange, now: Date): Promise<boolean> {
-  return db.transaction().execute((trx) => {
-    switch (change.kind) {
-      case 'erased-by-self':
-      case 'erased-by-company':
-        return eraseAgain(trx, change, now);
-      case 'deactivated':
-      case 'active':
-        return setStatusAgain(trx, change, change.kind);
-      case 'new-address':
-        return changeAddressAgain(trx, change);
-      case 'driver':
-      case 'manager':
-      case 'limited-manager':
-        return setRoleAgain(trx, change);
-      case 'admin-removed':
-      case 'admin-erased':
-        return removeAdministratorAgain(trx, change);
-    }
-  });
+/** Gives the number of changes that a restore had undone. */
+export async function repeatAccessChanges(db: Db, changes: AccessChange[]): Promise<number> {
+  const shutOut = new Set<string>();
+  let count = 0;
+  for (const change of inOrder(changes)) {
+    if (await db.transaction().execute((trx) => repeat(trx, change, shutOut))) count += 1;
+  }
+  return count;
+}
+
+/**
+ * Several processes write the logs, so generations put each person's changes in order. A removal
+ * has none, and is their last. Removed people go first, since another may have taken their address.
+ */
+function inOrder(changes: AccessChange[]): AccessChange[] {
+  const removals = changes.filter(({ generation }) => !generation);
+  const others = changes
+    .filter(({ generation }) => generation)
+    .toSorted((a, b) => (a.generation ?? 0) - (b.generation ?? 0));
+  const removed = new Set(removals.map(({ id }) => id));
+  return [
+    ...others.filter(({ id }) => removed.has(id)),
+    ...removals,
+    ...others.filter(({ id }) => !removed.has(id)),
+  ];
+}
+
+/** False if no restore had undone it. `shutOut` gathers the users who are left with an old address. */
+function repeat(trx: Db, change: AccessChange, shutOut: Set<string>): Promise<boolean> {
+  switch (change.kind) {
+    case 'erased-by-self':
+    case 'erased-by-company':
+      return eraseAgain(trx, change, new Date());
+    case 'deactivated':
+    case 'active':
+      return setStatusAgain(trx, change, shutOut.has(change.id) ? 'deactivated' : change.kind);
+    case 'new-address':
+      return changeAddressAgain(trx, change, shutOut);
+    case 'driver':
+    case 'manager':
+    case 'limited-manager':
+      return setRoleAgain(trx, change);
+    case 'admin-removed':
+    case 'admin-erased':
+      return removeAdministratorAgain(trx, change);
+  }
 }
 
 async function eraseAgain(trx: Db, { kind, id }: AccessChange, erasedAt: Date): Promise<boolean> {
@@ -55,7 +80,11 @@ async function setStatusAgain(trx: Db, change: AccessChange, status: UserStatus)
 }
 
 /** Where the new address cannot be had, deactivating the account keeps the old mailbox out. */
-async function changeAddressAgain(trx: Db, change: AccessChange): Promise<boolean> {
+async function changeAddressAgain(
+  trx: Db,
+  change: AccessChange,
+  shutOut: Set<string>,
+): Promise<boolean> {
   const user = await userJustBefore(trx, change);
   if (!user) return false;
 
@@ -63,6 +92,7 @@ async function changeAddressAgain(trx: Db, change: AccessChange): Promise<boolea
   const newEmail = await unsealAddress(change.sealedAddress ?? '', logKey).catch(() => null);
   if (!newEmail || (await whyUnavailable(trx, companyId, newEmail))) {
     console.log(`${email} is deactivated: its owner’s new address is taken, or cannot be read.`);
+    shutOut.add(id);
     return setStatusAgain(trx, change, 'deactivated');
   }
   await replaceAddresses(trx, companyId, [{ id, email, newEmail }]);
