@@ -44,6 +44,7 @@ const NOT_EXPORTED = {
   'officeSessions.idHash': SECRET,
   'signInCodes.attemptHash': SECRET,
   'signInCodes.codeHash': SECRET,
+  'users.logKey': 'A copy would outlive the erasure that must destroy it',
   'weeklyMails.stopToken': 'The secret of the link that stops the mail',
 };
 

@@ -34,7 +34,8 @@ export async function readAccountRecords(db: Db, userId: string): Promise<RowsBy
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(accountDeleted);
 
-  const records: RowsByTable = { users: [user] };
+  // No copy of the key may outlive an erasure.
+  const records: RowsByTable = { users: [{ ...user, logKey: undefined }] };
   for (const table of OWN_TABLES) {
     records[table] = await db.selectFrom(table).selectAll().where('userId', '=', userId).execute();
   }
