@@ -32,6 +32,9 @@ test('a job that has been held for one minute is left to its worker', async () =
   expect(await isFreed('score_trip', { minutes: 1 })).toBe(false);
 });
 
-test('retention, which visits every driver, may take an hour', async () => {
-  expect(await isFreed('apply_retention', { minutes: 60 })).toBe(false);
-});
+test.each(['apply_retention', 'close_weeks'])(
+  '%s, which visits every driver, may take an hour',
+  async (task) => {
+    expect(await isFreed(task, { minutes: 60 })).toBe(false);
+  },
+);

@@ -13,7 +13,7 @@ import {
   coachBatch,
 } from '../../progress/coaching/coachAllDrivers.ts';
 import { shareClosedWeeks } from '../../progress/help/shareClosedWeeks.ts';
-import { closeWeeks } from '../../progress/fleet/closeWeeks.ts';
+import { CLOSE_WEEKS, closeWeeks } from '../../progress/fleet/closeWeeks.ts';
 import { countRecords } from '../../progress/weeks/personalRecords.ts';
 import { SCORE_TRIP } from '../../trips/scoring/queueScoring.ts';
 import { scoreTrip } from '../../trips/scoring/scoreTrip.ts';
@@ -47,7 +47,7 @@ export const TASKS: Record<string, Task> = {
   [FREE_STALLED_JOBS]: freeStalledJobs,
   store_ranks: storeRanks,
   freeze_results: freezeResults,
-  close_weeks: closeWeeks,
+  [CLOSE_WEEKS]: closeWeeks,
   [COACH_ALL_DRIVERS]: coachAllDrivers,
   [COACH_BATCH]: coachBatch,
   count_records: countRecords,
@@ -68,7 +68,7 @@ export const SCHEDULE: CronItem[] = [
   { task: FREE_STALLED_JOBS, match: '* * * * *' },
   { task: 'store_ranks', match: '* * * * *', options: { jobKey: 'store_ranks' } },
   { task: 'freeze_results', match: '* * * * *', options: { jobKey: 'freeze_results' } },
-  { task: 'close_weeks', match: '5 * * * *', options: { jobKey: 'close_weeks' } },
+  { task: CLOSE_WEEKS, match: '5 * * * *', options: { jobKey: CLOSE_WEEKS } },
   { task: COACH_ALL_DRIVERS, match: '0 3 * * 1', options: { backfillPeriod: 7 * DAY_MS } },
   { task: APPLY_RETENTION, match: '30 2 * * *', options: { backfillPeriod: DAY_MS } },
   { task: 'drop_spent_sign_ins', match: '40 * * * *' },

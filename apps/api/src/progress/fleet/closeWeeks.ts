@@ -9,6 +9,8 @@ import { readDrivers } from './closing/readDrivers.ts';
 import { sumWeek, type SummedWeek } from './closing/sumWeek.ts';
 import { latestClosedWeek } from './readClosedWeeks.ts';
 
+export const CLOSE_WEEKS = 'close_weeks';
+
 /** A report reaches no further back, and a phone's clock may be decades off. */
 const MOST_PAST_WEEKS = 104;
 
