@@ -12,6 +12,21 @@ export const COUNTED_COLUMNS = sql.join(
 const IS_MARKED = sql`trips.excluded_reason <> 'duplicate' and trips.found_transit is null`;
 
 /**
+ * Deleting one phone's short recording also holds another phone's longer one, which stays in
+ * `trips`. Its figures are fixed, but the driver can still mark it, or undo a mark.
+ */
+const AS_HELD = sql`
+  select held.trip_id,
+    case
+      when trips.id is null or held.challenge_id is not null or held.standing = 'ignored'
+        then held.standing
+      when ${IS_MARKED} then 'set_aside'
+      else 'counts'
+    end as standing,
+    ${figuresOf('held')}
+  from held left join trips on (trips.user_id, trips.id) = (held.user_id, held.trip_id)`;
+
+/**
  * A driver's trips as a challenge sees them, with the `COUNTED_COLUMNS`. Each is taken from what is
  * held for that challenge, or else from what a deletion held, or else as it is now.
  */
@@ -19,39 +34,21 @@ export function countedTrips(
   userId: Expression<string> | string,
   challengeId: string | null,
 ): RawBuilder<unknown> {
-  const held = sql`(
-    select distinct on (trip_id) * from held_trips
-    where user_id = ${userId} and (challenge_id = ${challengeId} or challenge_id is null)
-    order by trip_id, challenge_id nulls last
-  ) as held`;
-  return sql`(${asHeld(held)} union all ${asTheyAre(userId, held)})`;
-}
-
-/**
- * Deleting one phone's short recording also holds another phone's longer one, which stays in
- * `trips`. Its figures are fixed, but the driver can still mark it, or undo a mark.
- */
-function asHeld(held: RawBuilder<unknown>): RawBuilder<unknown> {
-  return sql`
-    select held.trip_id,
-      case
-        when trips.id is null or held.challenge_id is not null or held.standing = 'ignored'
-          then held.standing
-        when ${IS_MARKED} then 'set_aside'
-        else 'counts'
-      end as standing,
-      ${figuresOf('held')}
-    from ${held} left join trips on (trips.user_id, trips.id) = (held.user_id, held.trip_id)`;
+  return sql`(
+    with held as (
+      select distinct on (trip_id) * from held_trips
+      where user_id = ${userId} and (challenge_id = ${challengeId} or challenge_id is null)
+      order by trip_id, challenge_id nulls last
+    )
+    ${AS_HELD} union all ${asTheyAre(userId)}
+  )`;
 }
 
 /**
  * The trips that are not held. One that came later and made a held recording its copy counts only
  * for the distance that it adds, or that drive would count twice.
  */
-function asTheyAre(
-  userId: Expression<string> | string,
-  held: RawBuilder<unknown>,
-): RawBuilder<unknown> {
+function asTheyAre(userId: Expression<string> | string): RawBuilder<unknown> {
   return sql`
     select trips.id,
       case
@@ -62,12 +59,12 @@ function asTheyAre(
       ${figuresOf('trips', sql`greatest(1 - already_held.share, 0)`)}
     from trips, lateral (
       select coalesce(sum(displaced.distance_km) / nullif(trips.distance_km, 0), 0) as share
-      from ${held}
+      from held
       join trips as displaced on (displaced.user_id, displaced.id) = (held.user_id, held.trip_id)
       where held.standing <> 'ignored' and displaced.is_copy
         and displaced.start_at < trips.end_at and displaced.end_at > trips.start_at
     ) as already_held
-    where trips.user_id = ${userId} and trips.id not in (select trip_id from ${held})`;
+    where trips.user_id = ${userId} and trips.id not in (select trip_id from held)`;
 }
 
 function figuresOf(table: string, share = sql`1`): RawBuilder<unknown> {
