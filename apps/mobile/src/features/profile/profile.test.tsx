@@ -169,3 +169,18 @@ describe('data deletion', () => {
     expect((await dialogs.answer(false)).message).toContain('has not confirmed your deletion');
   });
 });
+
+test.each([
+  ['driver #7', /is kept for drivers who hide their name/],
+  ['NIGHT\u200B OWL', /could be taken for a colleague’s/],
+])('the alias %j is turned down, with the cause', async (alias, cause) => {
+  const { companyId } = await backend.addDriver({ alias: 'Night Owl' });
+  const { expectOnServer } = await openProfile({ companyId });
+  await press(/^Display alias/);
+
+  await typeInto('Display alias', alias);
+  await press('Save');
+
+  expect(await screen.findByText(cause)).toBeOnTheScreen();
+  await expectOnServer({ alias: null });
+});
